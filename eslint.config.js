@@ -1,0 +1,1 @@
+export { default } from '@school-transport/config/eslint/index.js';

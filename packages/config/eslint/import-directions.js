@@ -1,0 +1,42 @@
+const SCOPE = '@school-transport/';
+const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
+
+/**
+ * What each part's source may import. `workspace` lists our own packages; `libraries`, where
+ * present, is the whole list of outside ones, as regular expressions.
+ */
+const PARTS = [
+  { folder: 'packages/types', workspace: [], libraries: ['zod'] },
+  { folder: 'packages/rules', workspace: ['types'], libraries: ['dayjs'] },
+  {
+    folder: 'packages/ui',
+    workspace: [],
+    libraries: ['react', 'react-native[\\w-]*', 'phosphor-react-native', '@expo-google-fonts'],
+  },
+  {
+    folder: 'packages/api-client',
+    workspace: ['types'],
+    libraries: ['axios', 'react', '@tanstack/react-query', 'socket\\.io-client'],
+  },
+  { folder: 'packages/fake-api', workspace: ['types', 'rules'] },
+  { folder: 'backend/api', workspace: ['types', 'rules'] },
+  { folder: 'apps/mobile', workspace: ['types', 'rules', 'ui', 'api-client'] },
+];
+
+function patternsFor({ folder, workspace, libraries }) {
+  const ours = workspace.map((name) => SCOPE + name);
+  const message = `${folder} may import: ${[...ours, ...(libraries ?? ['libraries'])].join(', ')}.`;
+  const forbidden = libraries
+    ? `^(?!\\.|(${[...ours, ...libraries].join('|')})(/|$))`
+    : `^(?!(${ours.join('|')})$)${SCOPE}`;
+  return [
+    { regex: forbidden, message },
+    { regex: '^(\\.\\./)+((apps|backend|packages)/)?[\\w-]+/src(/|$)', message },
+  ];
+}
+
+export const importDirections = PARTS.map((part) => ({
+  files: [`${part.folder}/src/**`],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: patternsFor(part) }] },
+}));

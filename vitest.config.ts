@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/{types,rules,api-client,fake-api,config}/**/*.spec.ts'],
+        },
+      },
+    ],
+  },
+});

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+/** Every error the API answers with: its HTTP status and a message fit to show. */
+export const API_ERRORS = {
+  invalid_request: [400, 'The request is not valid.'],
+  not_a_bus_code: [400, 'This is not a bus code.'],
+  transporter_code: [400, 'This is a transporter code'],
+  not_an_enrolment_code: [400, 'This is not a school sign-in code.'],
+  weak_password: [400, 'Use 8 to 64 characters, with at least one letter and one digit.'],
+  same_password: [400, 'The new password must differ from the current one.'],
+
+  no_session: [401, 'Your session has ended. Sign in again.'],
+  access_revoked: [401, 'Access revoked'],
+  bus_code_invalid: [401, 'This bus code is no longer valid. Ask your transporter for a new one.'],
+  enrolment_invalid: [
+    401,
+    'This school code is invalid or has expired. Ask your transport office for a new one.',
+  ],
+  wrong_credentials: [401, 'Wrong email or password.'],
+  wrong_password: [401, 'That password is not right.'],
+  wrong_code: [401, 'That code is not right. Enter the one your authenticator app shows now.'],
+  challenge_expired: [401, 'That took too long. Sign in again.'],
+  wrong_office_key: [401, 'The office key is missing or wrong.'],
+
+  wrong_role: [403, 'This is not available in your role.'],
+  other_bus: [403, 'You do not have access to this bus.'],
+  other_school: [403, 'You do not have access to this school.'],
+
+  not_found: [404, 'Nothing was found at this address.'],
+  unknown_trip: [404, 'This bus has no such trip.'],
+  no_driver_code: [404, 'This bus has no driver code yet.'],
+
+  conflict: [409, 'This conflicts with what is already stored.'],
+  earlier_trip_open: [409, 'An earlier trip is still open. End it first.'],
+  other_trip_running: [409, 'A trip in the other direction is running. End it first.'],
+  trip_already_run: [409, 'This trip has already been run today.'],
+  trip_has_marks: [409, 'Children are marked on this trip, so it cannot be cancelled.'],
+  trip_closed: [409, 'This trip is already closed.'],
+  two_factor_already_on: [409, 'Two-factor is already on.'],
+  two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
+
+  too_large: [413, 'The request is too large.'],
+  account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],
+  too_many_requests: [429, 'Too many failed attempts. Wait a minute and try again.'],
+  internal: [500, 'Something went wrong on the server. Try again.'],
+  unavailable: [503, 'The server is busy or cannot reach its database. Try again.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof API_ERRORS;
+
+export const errorReplySchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { refusalSchema } from './action';
+import { busSchema, studentSchema } from './bus';
+import { daySchema, idSchema, instantSchema, text } from './fields';
+import { clockedSchoolSchema } from './school';
+import { directionSchema, markKindSchema, tripSchema } from './trip';
+
+export const tallySchema = z.object({ total: z.int(), boarded: z.int(), dropped: z.int() });
+export type Tally = z.infer<typeof tallySchema>;
+
+export const concernKindSchema = z.enum([
+  'child_not_dropped',
+  'no_bus_check',
+  'late_action',
+  'open_too_long',
+  'phone_silent',
+]);
+export type ConcernKind = z.infer<typeof concernKindSchema>;
+
+/** A reason for a bus to need attention, and the trip it comes from. */
+export const concernSchema = z.object({
+  kind: concernKindSchema,
+  tripId: idSchema,
+  direction: directionSchema,
+  date: daySchema,
+});
+export type Concern = z.infer<typeof concernSchema>;
+
+export const busOverviewSchema = busSchema.extend({
+  studentCount: z.int(),
+  hasDriverCode: z.boolean(),
+  /** The same trip as on the driver's board. */
+  trip: tripSchema.extend(tallySchema.shape).nullable(),
+  lastHeardAt: instantSchema.nullable(),
+  /** From the open trip and every trip dated or ended today. */
+  concerns: z.array(concernSchema),
+});
+export type BusOverview = z.infer<typeof busOverviewSchema>;
+
+export const busListSchema = z.array(busOverviewSchema);
+
+export const refusedActionSchema = z.object({
+  id: idSchema,
+  direction: directionSchema,
+  action: z.enum([...markKindSchema.options, 'undo']),
+  reason: refusalSchema,
+  at: instantSchema,
+});
+export type RefusedAction = z.infer<typeof refusedActionSchema>;
+
+export const rosterEntrySchema = studentSchema.extend({
+  /** Standing marks on the roster's trip. */
+  boardedAt: instantSchema.nullable(),
+  droppedAt: instantSchema.nullable(),
+  /** False for a child put on the bus after that trip had ended. */
+  onTrip: z.boolean(),
+  /** From the same trips as the bus's concerns. */
+  refused: z.array(refusedActionSchema),
+});
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+
+export const rosterSchema = z.object({
+  bus: busOverviewSchema,
+  school: clockedSchoolSchema,
+  /** The bus's list, and any rider of its trip who has since been moved. */
+  students: z.array(rosterEntrySchema),
+  serverTime: instantSchema,
+});
+export type Roster = z.infer<typeof rosterSchema>;
+
+export const CHILD_SEARCH_MIN_LENGTH = 2;
+
+export const childSearchSchema = z.object({
+  q: text(100).min(CHILD_SEARCH_MIN_LENGTH, `Type at least ${CHILD_SEARCH_MIN_LENGTH} characters.`),
+});
+export type ChildSearch = z.infer<typeof childSearchSchema>;
+
+export const foundChildSchema = studentSchema.extend({
+  school: clockedSchoolSchema,
+  bus: busSchema,
+  /** The child's latest standing mark, on whichever bus it was made. */
+  lastEvent: z
+    .object({
+      kind: markKindSchema,
+      at: instantSchema,
+      direction: directionSchema,
+      busNumber: z.string(),
+    })
+    .nullable(),
+});
+export type FoundChild = z.infer<typeof foundChildSchema>;
+
+/** `more` says that the list was cut short and a longer name would narrow it. */
+export const foundChildrenSchema = z.object({
+  children: z.array(foundChildSchema),
+  more: z.boolean(),
+});
+export type FoundChildren = z.infer<typeof foundChildrenSchema>;

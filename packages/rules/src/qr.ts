@@ -1,0 +1,14 @@
+import { qrPayloadSchema, type QrPayload } from '@school-transport/types';
+
+export function writeQr(payload: QrPayload): string {
+  return JSON.stringify(payload);
+}
+
+/** What a scanned text says, or null if it is not one of our codes. */
+export function readQr(scanned: string): QrPayload | null {
+  try {
+    return qrPayloadSchema.parse(JSON.parse(scanned));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,21 @@
+import type { Direction } from '@school-transport/types';
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+/**
+ * The school's wall clock at a moment, for reading and formatting only. It needs the offset and no
+ * timezone database, which Hermes lacks; the server works the offset out.
+ */
+export function wallClock(at: number | string, utcOffsetMinutes: number): Dayjs {
+  return dayjs.utc(at).add(utcOffsetMinutes, 'minute');
+}
+
+export function schoolDay(at: number | string, utcOffsetMinutes: number): string {
+  return wallClock(at, utcOffsetMinutes).format('YYYY-MM-DD');
+}
+
+export function defaultDirection(now: number, utcOffsetMinutes: number): Direction {
+  return wallClock(now, utcOffsetMinutes).hour() < 12 ? 'to_school' : 'from_school';
+}

@@ -1,0 +1,37 @@
+import { accountCalls, type AccountApi } from './account/account.api';
+import { authCalls, type AuthApi } from './auth/auth.api';
+import { driverCalls, type DriverApi } from './driver/driver.api';
+import { feedbackCalls, type FeedbackApi } from './feedback/feedback.api';
+import { fleetCalls, type FleetApi } from './fleet/fleet.api';
+import { schoolCalls, type SchoolsApi } from './schools/schools.api';
+import { Channel, createHttp, type Endpoint } from './transport/channel';
+import { TransporterSession, type CredentialStore } from './transport/transporter-session';
+
+export interface ApiOptions extends Endpoint {
+  credentials: CredentialStore;
+}
+
+export interface Api {
+  schools: SchoolsApi;
+  auth: AuthApi;
+  account: AccountApi;
+  fleet: FleetApi;
+  driver: DriverApi;
+  feedback: FeedbackApi;
+}
+
+export function createApi({ credentials, ...endpoint }: ApiOptions): Api {
+  const plain = createHttp(endpoint);
+  const anyone = new Channel(plain);
+  const auth = authCalls(anyone);
+  const session = new TransporterSession(credentials, auth.refresh);
+  const transporter = new Channel(session.intercept(createHttp(endpoint), plain));
+  return {
+    schools: schoolCalls(anyone),
+    auth,
+    account: accountCalls(transporter),
+    fleet: fleetCalls(transporter),
+    driver: driverCalls(anyone),
+    feedback: feedbackCalls(anyone, transporter),
+  };
+}

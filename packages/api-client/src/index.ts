@@ -1,0 +1,15 @@
+export * from './account/account.hooks';
+export { createApi, type Api, type ApiOptions } from './api';
+export * from './auth/auth.hooks';
+export type { BusLine } from './driver/driver.api';
+export * from './feedback/feedback.hooks';
+export * from './fleet/fleet.hooks';
+export * from './hints/hint-socket';
+export * from './query/api-context';
+export * from './query/keys';
+export { createQueryClient, isPersistable } from './query/query-client';
+export type { ApiMutation, ApiQuery } from './query/query-client';
+export * from './schools/schools.hooks';
+export { REQUEST_TIMEOUT_MS } from './transport/channel';
+export { ApiFailure, hasCode, type FailureKind } from './transport/failure';
+export type { CredentialStore } from './transport/transporter-session';

@@ -1,0 +1,80 @@
+import { API_PREFIX } from '@school-transport/types';
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { ApiFailure, failureOf, noAnswer } from './failure';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface Endpoint {
+  /** The server's origin, such as `https://bus.example.org`. */
+  baseUrl: string;
+  adapter?: AxiosAdapter;
+}
+
+interface Schema<Reply> {
+  safeParse(data: unknown): { success: true; data: Reply } | { success: false };
+}
+
+export function createHttp({ baseUrl, adapter }: Endpoint): AxiosInstance {
+  const baseURL = baseUrl.replace(/\/$/, '') + API_PREFIX;
+  return axios.create({ baseURL, adapter, validateStatus: () => true });
+}
+
+export function bearer(token: string): string {
+  return `Bearer ${token}`;
+}
+
+/** Makes calls that end either in a reply checked against its schema or in an `ApiFailure`. */
+export class Channel {
+  constructor(
+    private readonly http: AxiosInstance,
+    private readonly headers: Record<string, string> = {},
+  ) {}
+
+  withToken(token: string): Channel {
+    return new Channel(this.http, { Authorization: bearer(token) });
+  }
+
+  get<Reply>(url: string, schema: Schema<Reply>, params?: object): Promise<Reply> {
+    return this.ask({ method: 'get', url, params }, schema);
+  }
+
+  post<Reply>(url: string, schema: Schema<Reply>, data: object = {}): Promise<Reply> {
+    return this.ask({ method: 'post', url, data }, schema);
+  }
+
+  /** For the routes that have nothing to say. */
+  async tell(method: 'post' | 'delete', url: string, data?: object): Promise<void> {
+    const response = await this.exchange({ method, url, data });
+    if (response.status !== 204) throw failureOf(response);
+  }
+
+  private async ask<Reply>(request: AxiosRequestConfig, schema: Schema<Reply>): Promise<Reply> {
+    const response = await this.exchange(request);
+    if (response.status !== 200) throw failureOf(response);
+    const reply = schema.safeParse(response.data);
+    if (!reply.success) throw noAnswer(response.status);
+    return reply.data;
+  }
+
+  private async exchange(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    // axios's own timeout misses some stalled connections, and Hermes has no AbortSignal.timeout.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await this.http.request({
+        ...request,
+        headers: this.headers,
+        signal: deadline.signal,
+      });
+    } catch (error) {
+      throw error instanceof ApiFailure ? error : noAnswer();
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { errorReplySchema, type ErrorCode } from '@school-transport/types';
+
+/**
+ * `unreachable`: worth trying again, since our server gave no verdict. `unauthorized`: the session
+ * that made the request is over. `refused`: the server said no, and `message` says why.
+ */
+export type FailureKind = 'unreachable' | 'unauthorized' | 'refused';
+
+/** Every failed call throws this. `code` is present exactly when the message is the server's. */
+export class ApiFailure extends Error {
+  override readonly name = 'ApiFailure';
+  readonly kind: FailureKind;
+  readonly status?: number;
+  readonly code?: string;
+
+  constructor(kind: FailureKind, message: string, reply: { status?: number; code?: string } = {}) {
+    super(message);
+    this.kind = kind;
+    this.status = reply.status;
+    this.code = reply.code;
+  }
+}
+
+const SESSION_OVER: readonly string[] = ['no_session', 'access_revoked'] satisfies ErrorCode[];
+
+function kindOf(status: number, code: string): FailureKind {
+  if (status < 400 || status >= 500 || status === 408 || status === 429) return 'unreachable';
+  return status === 401 && SESSION_OVER.includes(code) ? 'unauthorized' : 'refused';
+}
+
+export function noAnswer(status?: number): ApiFailure {
+  return new ApiFailure('unreachable', 'The server could not be reached.', { status });
+}
+
+/** A reply without our error body came from a Wi-Fi login page or a proxy, whatever its status. */
+export function failureOf({ status, data }: { status: number; data: unknown }): ApiFailure {
+  const ours = errorReplySchema.safeParse(data);
+  if (!ours.success) return noAnswer(status);
+  const { code, message } = ours.data.error;
+  return new ApiFailure(kindOf(status, code), message, { status, code });
+}
+
+export function hasCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiFailure && error.code === code;
+}

@@ -1,0 +1,3 @@
+export type EntryParams = {
+  Welcome: undefined;
+};

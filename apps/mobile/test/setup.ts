@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { device as mockDevice, resetDevice } from './device';
+import { mockStorage } from './fakes/mock-storage';
+
+jest.mock('expo-camera', () => mockDevice.camera.module);
+jest.mock('expo-image-picker', () => mockDevice.camera.pickerModule);
+jest.mock('@react-native-community/netinfo', () => mockDevice.netInfo.module);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockDevice.appState }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+mockStorage(async () => {});
+
+require('react-native-reanimated').setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+beforeEach(resetDevice);

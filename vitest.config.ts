@@ -6,7 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
-          include: ['packages/{types,rules,api-client,fake-api,config}/**/*.spec.ts'],
+          include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
         },
       },
     ],

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '../icons/glyphs';
+import { Icon } from '../icons/Icon';
+import { radii, sizes, space } from '../theme/metrics';
+import type { Tone } from '../theme/palette';
+import { useTheme } from '../theme/theme';
+import { useLargeText } from '../theme/type-scale';
+import { Button, type Offer } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  brand: 'info',
+  info: 'info',
+  done: 'done',
+  warning: 'warning',
+  danger: 'error',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Offer;
+  dismiss?: Offer;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** A tinted banner, read out when it appears. */
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon = ICONS[tone],
+  action,
+  dismiss,
+  style,
+  testID,
+}: NoticeProps): ReactElement {
+  const backgroundColor = useTheme().colors.tones[tone].fill;
+  const largeText = useLargeText();
+  useAnnouncement(title ?? message);
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      testID={testID}
+      style={[styles.notice, { backgroundColor }, style]}
+    >
+      {!largeText && (
+        <View style={styles.icon}>
+          <Icon name={icon} ink={tone} />
+        </View>
+      )}
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="strong" ink={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'caption' : 'label'} ink={tone}>
+          {message}
+        </Text>
+        {action && <Button {...action} variant="secondary" small style={styles.action} />}
+      </View>
+      {dismiss && <IconButton {...dismiss} icon="close" ink={tone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radii.control,
+  },
+  icon: { height: sizes.target, justifyContent: 'center' },
+  body: { flex: 1, justifyContent: 'center', paddingVertical: space.md, paddingRight: space.md },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
+});

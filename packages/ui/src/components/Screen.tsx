@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { sizes, space } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { KeyboardSpace } from './KeyboardSpace';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+interface ScreenProps extends Partial<TitleBarProps> {
+  /** Turn off for a screen with its own list; the content is then given no padding either. */
+  scroll?: boolean;
+  /** Stays under the title bar while the content scrolls. */
+  pinned?: ReactNode;
+  /** The main action, which stays above the home bar and the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Screen({
+  title,
+  scroll = true,
+  pinned,
+  footer,
+  children,
+  testID,
+  ...bar
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardSpace style={styles.ground} testID={testID}>
+      <SafeAreaView role="main" style={styles.column}>
+        {title !== undefined && <TitleBar title={title} {...bar} />}
+        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </SafeAreaView>
+    </KeyboardSpace>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  fill: { flex: 1 },
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));

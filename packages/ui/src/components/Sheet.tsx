@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, space } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { useLargeText } from '../theme/type-scale';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Rise } from './Rise';
+import { TitleBar } from './TitleBar';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  /** No side padding, for a menu of `ListRow`s. */
+  flush?: boolean;
+  /** Fixed under the content, unless large text needs the room; it then scrolls with it. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  visible,
+  title,
+  closeLabel,
+  onClose,
+  flush,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const largeText = useLargeText();
+  if (!visible) return null;
+  const actions = footer ? <View style={styles.footer}>{footer}</View> : null;
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[styles.place, { paddingTop: insets.top + space.xl }]}
+    >
+      <Rise style={[styles.sheet, { paddingBottom: insets.bottom + space.xs }]}>
+        <TitleBar
+          title={title}
+          actions={<IconButton icon="close" label={closeLabel} onPress={onClose} />}
+        />
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <View style={!flush && styles.content}>{children}</View>
+          {largeText && actions}
+        </ScrollView>
+        {!largeText && actions}
+      </Rise>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    paddingTop: space.xs,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

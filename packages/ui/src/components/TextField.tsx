@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/metrics';
+import { IconButton } from './IconButton';
+import { InputBox, type InputProps } from './InputBox';
+import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
+
+export interface TextFieldProps extends InputProps {
+  hint?: string;
+  error?: string;
+  /** Makes this a password field. The labels name the button that reveals and hides it. */
+  reveal?: { show: string; hide: string };
+}
+
+export function TextField({ hint, error, reveal, ...input }: TextFieldProps): ReactElement {
+  const [shown, setShown] = useState(false);
+  useAnnouncement(error);
+  const secret = reveal && {
+    secureTextEntry: !shown,
+    autoCapitalize: 'none' as const,
+    autoCorrect: false,
+    trailing: (
+      <IconButton
+        icon={shown ? 'hide' : 'show'}
+        label={shown ? reveal.hide : reveal.show}
+        ink="quiet"
+        onPress={() => setShown(!shown)}
+      />
+    ),
+  };
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {input.label}
+      </Text>
+      <InputBox invalid={Boolean(error)} accessibilityHint={error ?? hint} {...secret} {...input} />
+      {error ? (
+        <Text variant="label" ink="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" ink="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

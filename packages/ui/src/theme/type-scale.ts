@@ -1,0 +1,31 @@
+import type { FontName } from './fonts';
+import { useTextScale } from './text-scale';
+
+export interface Face {
+  font: FontName;
+  size: number;
+  line: number;
+  /** Text that is already large grows less, as in the platforms' own type scales. */
+  maxScale: number;
+}
+
+export const faces = {
+  count: { font: 'Quicksand_700Bold', size: 52, line: 60, maxScale: 1.15 },
+  display: { font: 'Quicksand_700Bold', size: 28, line: 34, maxScale: 1.3 },
+  title: { font: 'Quicksand_700Bold', size: 20, line: 26, maxScale: 1.4 },
+  heading: { font: 'Quicksand_700Bold', size: 17, line: 22, maxScale: 1.8 },
+  body: { font: 'Nunito_500Medium', size: 16, line: 22, maxScale: 2 },
+  strong: { font: 'Nunito_700Bold', size: 16, line: 22, maxScale: 2 },
+  button: { font: 'Nunito_700Bold', size: 16, line: 22, maxScale: 1.5 },
+  caption: { font: 'Nunito_500Medium', size: 14, line: 19, maxScale: 2 },
+  label: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 2 },
+  /** For bars that never scroll away, and so must leave room for the content. */
+  compact: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 1.4 },
+} satisfies Record<string, Face>;
+
+export type TextVariant = keyof typeof faces;
+
+/** True when text is so large that things set side by side should be stacked instead. */
+export function useLargeText(): boolean {
+  return useTextScale() >= 1.4;
+}

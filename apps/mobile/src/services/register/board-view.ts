@@ -1,0 +1,75 @@
+import {
+  settle,
+  standingMarks,
+  tally,
+  type Settlement,
+  type Standing,
+} from '@school-transport/rules';
+import type { Action, Board, Tally } from '@school-transport/types';
+import { needsReplay, splitUnsent, type Entry } from './queue';
+
+/** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
+export interface ChildState {
+  boardedAt: string | null;
+  droppedAt: string | null;
+  /** How this phone's taps for the child stand; `saved` also when it has made none. */
+  delivery: 'saved' | 'waiting' | 'not_saved' | 'refused';
+}
+
+/** The server's snapshot with this phone's queue replayed on top. */
+export interface BoardView {
+  standing: Standing;
+  children: ReadonlyMap<string, ChildState>;
+  counts: Tally;
+  /** Unsent actions for this bus, on any of its trips, that go by themselves. */
+  waiting: number;
+  /** Unsent actions that need `sendNotSaved`. */
+  notSaved: number;
+  /** Those of `notSaved` that date from before the last scan. */
+  leftOver: number;
+  /** While this is above zero, the board's trip can be neither ended nor cancelled. */
+  unsentOnTrip: number;
+  /** Refused actions that the driver has not dismissed. */
+  refusals: Entry[];
+}
+
+/** Runs the queue, and then `extra`, through the same rules as the server will. */
+export function replay(board: Board, entries: readonly Entry[], extra: Action[] = []): Settlement {
+  const { trip, students, marks } = board;
+  if (!trip) return { results: [], decisions: [], marks: [] };
+  const queued = entries.filter((entry) => needsReplay(entry, board)).map(({ action }) => action);
+  const ledger = { trip, riderIds: students.map(({ id }) => id), marks, results: [] };
+  return settle(ledger, [...queued, ...extra], Infinity);
+}
+
+/** `entries` are those of the board's bus, in order. */
+export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
+  const standing = standingMarks(replay(board, entries).marks);
+  const { waiting, notSaved } = splitUnsent(entries);
+  const onTrip = (entry: Entry): boolean => entry.tripId === board.trip?.id;
+
+  // Later assignments win: a child's last tap decides, unless any of theirs is unsent.
+  const deliveries = new Map<string, ChildState['delivery']>();
+  for (const { studentId, status } of entries.filter(onTrip)) {
+    deliveries.set(studentId, status === 'refused' ? 'refused' : 'saved');
+  }
+  for (const { studentId } of waiting.filter(onTrip)) deliveries.set(studentId, 'waiting');
+  for (const { studentId } of notSaved.filter(onTrip)) deliveries.set(studentId, 'not_saved');
+
+  const stateOf = (id: string): ChildState => ({
+    boardedAt: standing.get(id)?.boarded?.markedAt ?? null,
+    droppedAt: standing.get(id)?.dropped?.markedAt ?? null,
+    delivery: deliveries.get(id) ?? 'saved',
+  });
+
+  return {
+    standing,
+    children: new Map(board.students.map(({ id }) => [id, stateOf(id)])),
+    counts: tally(board.students, standing),
+    waiting: waiting.length,
+    notSaved: notSaved.length,
+    leftOver: notSaved.filter(({ status }) => status === 'left').length,
+    unsentOnTrip: [...waiting, ...notSaved].filter(onTrip).length,
+    refusals: entries.filter(({ status }) => status === 'refused'),
+  };
+}

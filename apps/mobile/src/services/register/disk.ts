@@ -1,0 +1,94 @@
+import { boardSchema, type Board } from '@school-transport/types';
+import { z } from 'zod';
+import { entrySchema, type Entry } from './queue';
+
+/** The part of AsyncStorage that the register uses. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
+}
+
+/** Raise this, and add a tested migration, whenever a stored shape changes. */
+export const STORED_FORMAT = 1;
+
+const BOARD_KEY = 'register/board';
+const CLOCK_KEY = 'register/clock-offset';
+const ENTRY_PREFIX = 'register/entry/';
+
+const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
+
+export class NewerFormatError extends Error {}
+
+export interface Stored {
+  board: Board | null;
+  clockOffset: number;
+  /** In queue order. */
+  entries: Entry[];
+  unreadableKeys: string[];
+}
+
+/**
+ * The register's stored form. Each tap has a key of its own, so a tap costs one small write, and
+ * neither a damaged value nor a write made after a failed read can take other taps with it.
+ */
+export class Disk {
+  constructor(private readonly store: KeyValueStore) {}
+
+  async read(): Promise<Stored> {
+    const keys = (await this.store.getAllKeys()).filter((key) => key.startsWith(ENTRY_PREFIX));
+    const [board, clockOffset, entries] = await Promise.all([
+      this.readValue(BOARD_KEY, boardSchema),
+      this.readValue(CLOCK_KEY, z.number()),
+      Promise.all(keys.map((key) => this.readValue(key, entrySchema))),
+    ]);
+    return {
+      board,
+      clockOffset: clockOffset ?? 0,
+      entries: entries.filter((entry) => entry !== null).sort((a, b) => a.seq - b.seq),
+      unreadableKeys: keys.filter((_, index) => entries[index] === null),
+    };
+  }
+
+  putBoard(board: Board): Promise<void> {
+    return this.write([[BOARD_KEY, board]]);
+  }
+
+  removeBoard(): Promise<void> {
+    return this.removeKeys([BOARD_KEY]);
+  }
+
+  putClockOffset(offset: number): Promise<void> {
+    return this.write([[CLOCK_KEY, offset]]);
+  }
+
+  putEntries(entries: readonly Entry[]): Promise<void> {
+    return this.write(entries.map((entry) => [ENTRY_PREFIX + entry.action.id, entry]));
+  }
+
+  removeEntries(entries: readonly Entry[]): Promise<void> {
+    return this.removeKeys(entries.map((entry) => ENTRY_PREFIX + entry.action.id));
+  }
+
+  async removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) await this.store.multiRemove(keys);
+  }
+
+  private async write(pairs: [string, unknown][]): Promise<void> {
+    if (pairs.length === 0) return;
+    await this.store.multiSet(
+      pairs.map(([key, value]) => [key, JSON.stringify({ format: STORED_FORMAT, value })]),
+    );
+  }
+
+  /** Null for a value that is missing or cannot be read. */
+  private async readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
+    const envelope = await this.store
+      .getItem(key)
+      .then((json) => envelopeSchema.parse(JSON.parse(json ?? '')))
+      .catch(() => null);
+    if (envelope && envelope.format > STORED_FORMAT) throw new NewerFormatError();
+    return schema.safeParse(envelope?.value).data ?? null;
+  }
+}

@@ -1,0 +1,65 @@
+import { toInstant } from '@school-transport/rules';
+import { idSchema } from '@school-transport/types';
+import { refuse, valid } from './refusal';
+import type {
+  DriverSession,
+  FakeBus,
+  FakeSchool,
+  FakeState,
+  Session,
+  TransporterSession,
+} from './state';
+
+/** One request, as a route sees it. */
+export interface Call {
+  state: FakeState;
+  token: string | undefined;
+  /** The ids in the path, in order. */
+  ids: string[];
+  /** The body, or the query of a GET. */
+  input: unknown;
+}
+
+/** A method and path, and what answers it. No answer is a 204. */
+export type Route = readonly [signature: string, answer: (call: Call) => unknown];
+
+export function anySession({ state, token = '' }: Call): Session {
+  const bearer = state.bearers.get(token);
+  if (!bearer || state.now() >= bearer.expiresAt) return refuse('no_session');
+  const { session } = bearer;
+  if (session.role === 'transporter') {
+    return state.signedIn.has(session.refreshToken) ? session : refuse('no_session');
+  }
+  if (session.closed || session.code !== session.bus.code) refuse('access_revoked');
+  return session;
+}
+
+export function transporterSession(call: Call): TransporterSession {
+  const session = anySession(call);
+  return session.role === 'transporter' ? session : refuse('wrong_role');
+}
+
+export function driverSession(call: Call): DriverSession {
+  const session = anySession(call);
+  return session.role === 'driver' ? session : refuse('wrong_role');
+}
+
+/** The driver's session, if the path names its own bus. */
+export function driverOfBus(call: Call): DriverSession {
+  const session = driverSession(call);
+  if (call.ids[0]?.toLowerCase() !== session.bus.id) refuse('other_bus');
+  session.bus.lastHeardAt = toInstant(call.state.now());
+  return session;
+}
+
+export function linkedSchool(call: Call, schoolId: unknown): FakeSchool {
+  const { schools } = transporterSession(call).user;
+  const id = valid(idSchema, schoolId);
+  return schools.find((school) => school.id === id) ?? refuse('other_school');
+}
+
+export function managedBus(call: Call): FakeBus {
+  const { schools } = transporterSession(call).user;
+  const bus = call.state.buses.get(valid(idSchema, call.ids[0]));
+  return bus && schools.includes(bus.school) ? bus : refuse('other_bus');
+}

@@ -1,0 +1,27 @@
+import { searchKey } from '@school-transport/rules';
+import { feedbackSchema, schoolSearchSchema, type School } from '@school-transport/types';
+import { anySession, linkedSchool, type Call, type Route } from '../access';
+import { valid } from '../refusal';
+import { schoolView } from '../views';
+
+function searchSchools({ state, input }: Call): School[] {
+  const wanted = searchKey(valid(schoolSearchSchema, input).q);
+  return [...state.schools.values()]
+    .filter(({ name, code }) => [name, code].some((text) => searchKey(text).includes(wanted)))
+    .sort((a, b) => a.name.localeCompare(b.name))
+    .map(schoolView);
+}
+
+function sendFeedback(call: Call): void {
+  const session = anySession(call);
+  const message = valid(feedbackSchema, call.input);
+  const bus = session.role === 'driver' ? session.bus : null;
+  const schoolId = bus?.school.id ?? (message.schoolId && linkedSchool(call, message.schoolId).id);
+  call.state.feedback.push({ ...message, role: session.role, schoolId, busId: bus?.id ?? null });
+}
+
+export const generalRoutes = {
+  health: ['GET /health', () => ({ status: 'ok' })],
+  searchSchools: ['GET /schools', searchSchools],
+  sendFeedback: ['POST /feedback', sendFeedback],
+} satisfies Record<string, Route>;

@@ -1,0 +1,120 @@
+import { HOUR_MS, writeQr } from '@school-transport/rules';
+import type { Student, TokenPair } from '@school-transport/types';
+import { issueTokens, newSession } from './routes/auth';
+import { ensureCode, replaceCode } from './routes/fleet';
+import type { FakeBus, FakeSchool, FakeState, FakeTransporter } from './state';
+
+const ENROLMENT_LIFE_MS = 72 * HOUR_MS;
+const CHILDREN_PER_STOP = 4;
+
+export interface BusPlan extends Partial<Pick<FakeBus, 'number' | 'routeName' | 'capacity'>> {
+  /** How many ("Child 1" and "Child 2" of "Stop 1", and so on), or each one's particulars. */
+  students?: number | Partial<Omit<Student, 'id'>>[];
+}
+
+export interface TransporterPlan extends Partial<Pick<FakeTransporter, 'email' | 'password'>> {
+  twoFactor?: boolean;
+}
+
+/** Does what the transport office would. It returns the fake's own live records. */
+export class Seeder {
+  constructor(private readonly state: FakeState) {}
+
+  school(plan: Partial<Omit<FakeSchool, 'id'>> = {}): FakeSchool {
+    const school = {
+      id: this.state.newId(),
+      name: 'Hillside School',
+      code: `SCH${this.state.schools.size + 1}`,
+      city: 'Leeds',
+      utcOffsetMinutes: 0,
+      ...plan,
+    };
+    this.state.schools.set(school.id, school);
+    return school;
+  }
+
+  bus(school: FakeSchool, { students = 20, ...plan }: BusPlan = {}): FakeBus {
+    const children = Array.isArray(students)
+      ? students
+      : Array.from({ length: students }, () => ({}));
+    const bus: FakeBus = {
+      id: this.state.newId(),
+      number: '7',
+      routeName: 'North Loop',
+      capacity: 40,
+      ...plan,
+      school,
+      students: children.map((particulars, index) => ({ ...this.child(index), ...particulars })),
+      trips: [],
+      code: null,
+      version: 1,
+      lastHeardAt: null,
+    };
+    this.state.buses.set(bus.id, bus);
+    return bus;
+  }
+
+  transporter(schools: FakeSchool[], plan: TransporterPlan = {}): FakeTransporter {
+    const user: FakeTransporter = {
+      id: this.state.newId(),
+      email: `transporter${this.state.transporters.size + 1}@example.org`,
+      password: 'right-password-1',
+      ...plan,
+      schools,
+      twoFactor: plan.twoFactor ? 'on' : 'off',
+      codes: new Set(),
+    };
+    this.state.transporters.set(user.email, user);
+    return user;
+  }
+
+  /** Tokens as if the transporter had signed in. */
+  session(user: FakeTransporter): TokenPair {
+    return issueTokens(this.state, newSession(this.state, user, false));
+  }
+
+  enrolmentQr(user: FakeTransporter): string {
+    const qr = writeQr({ t: 'enrol', s: user.schools[0]?.id ?? '', k: this.state.newId() });
+    this.state.enrolments.set(qr, { user, expiresAt: this.state.now() + ENROLMENT_LIFE_MS });
+    return qr;
+  }
+
+  /** What the transporter's authenticator app would show. It works once. */
+  oneTimeCode(user: FakeTransporter): string {
+    const code = String(700_000 + this.state.nextSerial());
+    user.codes.add(code);
+    return code;
+  }
+
+  /** The text of the bus's active QR code, made if there is none. */
+  driverCode(bus: FakeBus): string {
+    return ensureCode(this.state, bus).qr;
+  }
+
+  regenerateCode(bus: FakeBus): string {
+    return replaceCode(this.state, bus).qr;
+  }
+
+  /** The child stays on a running trip of the old bus, and joins one of the new. */
+  moveChild(child: Student, from: FakeBus, to: FakeBus): void {
+    const moved = from.students.filter(({ id }) => id === child.id);
+    from.students = from.students.filter(({ id }) => id !== child.id);
+    to.students = [...to.students, ...moved];
+    const running = to.trips.find(({ trip }) => trip.state === 'in_progress');
+    if (running) running.riders = [...new Set([...running.riders, ...moved])];
+    from.version++;
+    to.version++;
+  }
+
+  private child(index: number): Student {
+    const stopOrder = Math.floor(index / CHILDREN_PER_STOP) + 1;
+    const name = `Child ${index + 1}`;
+    return {
+      id: this.state.newId(),
+      name,
+      classSection: '4A',
+      stopName: `Stop ${stopOrder}`,
+      stopOrder,
+    };
+  }
+}

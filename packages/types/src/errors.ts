@@ -8,6 +8,7 @@ export const API_ERRORS = {
   not_an_enrolment_code: [400, 'This is not a school sign-in code.'],
   weak_password: [400, 'Use 8 to 64 characters, with at least one letter and one digit.'],
   same_password: [400, 'The new password must differ from the current one.'],
+  invalid_roster: [400, 'The roster has faults, so nothing was imported.'],
 
   no_session: [401, 'Your session has ended. Sign in again.'],
   access_revoked: [401, 'Access revoked'],
@@ -38,6 +39,7 @@ export const API_ERRORS = {
   trip_closed: [409, 'This trip is already closed.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
+  too_many_removals: [409, 'This roster would remove over a fifth of the school.'],
 
   too_large: [413, 'The request is too large.'],
   account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],

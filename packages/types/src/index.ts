@@ -6,6 +6,8 @@ export * from './errors';
 export * from './feedback';
 export * from './fields';
 export * from './fleet';
+export * from './office';
+export * from './office-roster';
 export * from './school';
 export * from './transport';
 export * from './trip';

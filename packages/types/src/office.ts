@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { daySchema, emailSchema, idSchema, instantSchema, text } from './fields';
+import { schoolSchema } from './school';
+import { directionSchema, tripStateSchema } from './trip';
+
+/** Codes ignore case. They travel in addresses, so they hold no spaces or slashes. */
+export const schoolCodeSchema = text(20).regex(
+  /^[\p{L}\p{N}][\p{L}\p{N}._-]*$/u,
+  'A school code is letters and digits, with "-", "_" or "." between them.',
+);
+
+function isTimezone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+  } catch {
+    return false;
+  }
+  // Abbreviations and offsets are ambiguous (IST, BST) or know nothing of summer time (EST).
+  return name.includes('/') || name.toUpperCase() === 'UTC';
+}
+
+export const newSchoolSchema = z.object({
+  code: schoolCodeSchema,
+  name: text(200),
+  city: text(100),
+  timezone: text(100).refine(isTimezone, 'Give a timezone such as Europe/London or Asia/Kolkata.'),
+});
+export type NewSchool = z.infer<typeof newSchoolSchema>;
+
+export const schoolEditSchema = newSchoolSchema.omit({ code: true }).partial();
+export type SchoolEdit = z.infer<typeof schoolEditSchema>;
+
+export const officeSchoolSchema = schoolSchema.extend({ timezone: z.string() });
+export type OfficeSchool = z.infer<typeof officeSchoolSchema>;
+
+export const transporterRefSchema = z.object({ email: emailSchema });
+export type TransporterRef = z.infer<typeof transporterRefSchema>;
+
+const schoolCodesSchema = z.array(schoolCodeSchema).min(1, 'Name at least one school.').max(500);
+
+export const inviteSchema = transporterRefSchema.extend({ schools: schoolCodesSchema });
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const disableSchema = transporterRefSchema.extend({
+  /** Also replace the driver codes that this person could still hold. */
+  regenerate: z.boolean().optional(),
+});
+export type Disable = z.infer<typeof disableSchema>;
+
+export const unlinkSchema = disableSchema.extend({ schools: schoolCodesSchema });
+export type Unlink = z.infer<typeof unlinkSchema>;
+
+export const officeTransporterSchema = z.object({
+  email: z.string(),
+  /** School codes. */
+  schools: z.array(z.string()),
+  hasPassword: z.boolean(),
+  twoFactorEnabled: z.boolean(),
+  locked: z.boolean(),
+  disabled: z.boolean(),
+});
+export type OfficeTransporter = z.infer<typeof officeTransporterSchema>;
+
+export const invitationSchema = officeTransporterSchema.extend({
+  qr: z.string(),
+  expiresAt: instantSchema,
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const withdrawalSchema = officeTransporterSchema.extend({
+  /** The buses with an active driver code in the schools that this person has lost. */
+  buses: z.array(z.object({ id: idSchema, school: z.string(), number: z.string() })),
+  regenerated: z.boolean(),
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
+export const schoolFilterSchema = z.object({ school: schoolCodeSchema.optional() });
+export type SchoolFilter = z.infer<typeof schoolFilterSchema>;
+
+export const registerRangeSchema = z
+  .object({ from: daySchema, to: daySchema })
+  .refine(({ from }) => from >= '1970', { path: ['from'], error: 'This date is out of range.' })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'This is before the first date.' });
+export type RegisterRange = z.infer<typeof registerRangeSchema>;
+
+/** One child on one trip. Times are the school's, as YYYY-MM-DD HH:MM:SS, or empty. */
+export const registerRowSchema = z.object({
+  date: daySchema,
+  direction: directionSchema,
+  bus: z.string(),
+  route: z.string(),
+  student_id: z.string(),
+  name: z.string(),
+  class: z.string(),
+  stop: z.string(),
+  status: z.enum(['not_marked', 'boarded', 'not_dropped', 'dropped']),
+  boarded_at: z.string(),
+  dropped_at: z.string(),
+  late: z.string(),
+  undone: z.string(),
+  refused: z.string(),
+  trip_state: tripStateSchema,
+  trip_started_at: z.string(),
+  trip_ended_at: z.string(),
+  bus_checked_at: z.string(),
+  timezone: z.string(),
+});
+export type RegisterRow = z.infer<typeof registerRowSchema>;
+
+/** The register is sent as lines of JSON. Without this last one, it was cut short. */
+export interface RegisterEnd {
+  complete: true;
+  rows: number;
+}
+
+export const feedbackQuerySchema = schoolFilterSchema.extend({
+  limit: z.coerce.number().pipe(z.int().min(1).max(10_000)).default(100),
+});
+export type FeedbackQuery = z.infer<typeof feedbackQuerySchema>;
+
+export const officeFeedbackSchema = z.object({
+  id: idSchema,
+  createdAt: instantSchema,
+  role: z.enum(['transporter', 'driver']),
+  school: z.string().nullable(),
+  bus: z.string().nullable(),
+  category: z.string().nullable(),
+  text: z.string(),
+});
+export type OfficeFeedback = z.infer<typeof officeFeedbackSchema>;

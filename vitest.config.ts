@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { backendProjects } from './backend/api/test/support/projects.ts';
 
 export default defineConfig({
   test: {
@@ -9,6 +10,7 @@ export default defineConfig({
           include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
         },
       },
+      ...backendProjects(),
     ],
   },
 });

@@ -1,0 +1,30 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { CommonModule, type Foundation } from './common/common.module';
+import { AccountModule } from './modules/account/account.module';
+import { AuthModule } from './modules/auth/auth.module';
+import { FeedbackModule } from './modules/feedback/feedback.module';
+import { FleetModule } from './modules/fleet/fleet.module';
+import { HealthModule } from './modules/health/health.module';
+import { HintsModule } from './modules/hints/hints.module';
+import { OfficeModule } from './modules/office/office.module';
+import { OpenApiModule } from './modules/openapi/openapi.module';
+import { SchoolsModule } from './modules/schools/schools.module';
+
+@Module({
+  imports: [
+    AccountModule,
+    AuthModule,
+    FeedbackModule,
+    FleetModule,
+    HealthModule,
+    HintsModule,
+    OfficeModule,
+    OpenApiModule,
+    SchoolsModule,
+  ],
+})
+export class AppModule {
+  static on(foundation: Foundation): DynamicModule {
+    return { module: AppModule, imports: [CommonModule.on(foundation)] };
+  }
+}

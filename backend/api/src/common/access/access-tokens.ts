@@ -1,0 +1,40 @@
+import { Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import type { KeyObject } from 'node:crypto';
+import { Clock } from '../clock';
+import { Secrets } from '../secrets';
+
+export const ACCESS_TOKEN_SECONDS = 15 * 60;
+
+/** A transporter's short-lived token. It only names a session; the row decides what it may do. */
+@Injectable()
+export class AccessTokens {
+  private readonly jwt: JwtService;
+
+  constructor(
+    secrets: Secrets,
+    private readonly clock: Clock,
+  ) {
+    const key: KeyObject = secrets.keyFor('access tokens');
+    this.jwt = new JwtService({ secretOrKeyProvider: () => key });
+  }
+
+  issue(sessionId: string): string {
+    const iat = this.seconds();
+    return this.jwt.sign({ sid: sessionId, iat, exp: iat + ACCESS_TOKEN_SECONDS });
+  }
+
+  /** The session that a genuine, unexpired token names. */
+  sessionOf(token: string): string | undefined {
+    try {
+      const clockTimestamp = this.seconds();
+      return this.jwt.verify<{ sid: string }>(token, { algorithms: ['HS256'], clockTimestamp }).sid;
+    } catch {
+      return undefined;
+    }
+  }
+
+  private seconds(): number {
+    return Math.floor(this.clock.now() / 1000);
+  }
+}

@@ -1,0 +1,64 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Settings } from '../../config/settings';
+import { ApiError } from '../api-error';
+import { Secrets } from '../secrets';
+import { validate } from '../validation';
+import { bearerOf, type ApiRequest, type Caller } from './caller';
+import { DriverAccess, isDriverToken } from './driver-access';
+import type { Access, EndpointSpec } from './endpoint';
+import { TransporterAccess } from './transporter-access';
+
+const ROLES: Record<Exclude<Access, 'anyone'>, Caller['role'][]> = {
+  transporter: ['transporter'],
+  driver: ['driver'],
+  either: ['transporter', 'driver'],
+  office: ['office'],
+};
+
+function parseInput(request: ApiRequest, { body, query }: EndpointSpec): void {
+  if (query) request.query = validate(query, request.query);
+  if (body) request.body = validate(body, request.body);
+}
+
+/** Holds every request to its route's `@Endpoint`: the caller first, and then the input. */
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly settings: Settings,
+    private readonly secrets: Secrets,
+    private readonly transporters: TransporterAccess,
+    private readonly drivers: DriverAccess,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const request = context.switchToHttp().getRequest<ApiRequest>();
+    const spec = request.routeOptions.config.endpoint;
+    if (!spec) throw new ApiError('wrong_role');
+    if (spec.checksOwnSession && isDriverToken(bearerOf(request))) {
+      try {
+        parseInput(request, spec);
+        return true;
+      } catch {
+        // Bad input takes the usual way, so that a refused caller hears of that first.
+      }
+    }
+    request.caller = await this.admit(request, spec.access);
+    parseInput(request, spec);
+    return true;
+  }
+
+  async admit(request: ApiRequest, access: Access): Promise<Caller | undefined> {
+    if (access === 'anyone') return undefined;
+    const caller = await this.identify(bearerOf(request));
+    if (!caller) throw new ApiError(access === 'office' ? 'wrong_office_key' : 'no_session');
+    if (!ROLES[access].includes(caller.role)) throw new ApiError('wrong_role');
+    if (caller.role === 'driver') this.drivers.checkScope(caller, request.params);
+    if (caller.role === 'transporter') await this.transporters.checkScope(caller, request.params);
+    return caller;
+  }
+
+  private async identify(token: string): Promise<Caller | undefined> {
+    if (this.secrets.same(token, this.settings.officeKey)) return { role: 'office' };
+    return isDriverToken(token) ? this.drivers.identify(token) : this.transporters.identify(token);
+  }
+}

@@ -1,0 +1,45 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD } from '@nestjs/core';
+import { Settings } from '../config/settings';
+import { Database } from '../infra/database/database';
+import { AccessTokens } from './access/access-tokens';
+import { AccessGuard } from './access/access.guard';
+import { DriverAccess } from './access/driver-access';
+import { TransporterAccess } from './access/transporter-access';
+import { Clock } from './clock';
+import { ErrorFilter } from './error.filter';
+import { Secrets } from './secrets';
+
+/** What is made before Nest starts, and outlives it. */
+export interface Foundation {
+  settings: Settings;
+  database: Database;
+  secrets: Secrets;
+  clock: Clock;
+}
+
+@Module({})
+export class CommonModule {
+  static on({ settings, database, secrets, clock }: Foundation): DynamicModule {
+    const shared = [
+      { provide: Settings, useValue: settings },
+      { provide: Database, useValue: database },
+      { provide: Secrets, useValue: secrets },
+      { provide: Clock, useValue: clock },
+      AccessTokens,
+      DriverAccess,
+      TransporterAccess,
+    ];
+    return {
+      module: CommonModule,
+      global: true,
+      providers: [
+        ...shared,
+        AccessGuard,
+        { provide: APP_GUARD, useExisting: AccessGuard },
+        { provide: APP_FILTER, useClass: ErrorFilter },
+      ],
+      exports: shared,
+    };
+  }
+}

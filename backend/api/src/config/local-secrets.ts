@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const DEFAULT_DATA_DIR = 'data';
+
+const FILES = { OFFICE_KEY: 'office-key', SERVER_SECRET: 'server-secret' } as const;
+export type SecretName = keyof typeof FILES;
+
+export function localSecretPath(dataDir: string, name: SecretName): string {
+  return join(dataDir, FILES[name]);
+}
+
+/** The secret that a server on the embedded database keeps in its data folder, if it has one. */
+export function readLocalSecret(dataDir: string, name: SecretName): string | undefined {
+  const path = localSecretPath(dataDir, name);
+  return existsSync(path) ? readFileSync(path, 'utf8').trim() : undefined;
+}
+
+/** Reads the secret, making it first if this data folder has none. */
+export function ensureLocalSecret(dataDir: string, name: SecretName): string {
+  const kept = readLocalSecret(dataDir, name);
+  if (kept !== undefined) return kept;
+  const made = randomBytes(32).toString('base64url');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  writeFileSync(localSecretPath(dataDir, name), `${made}\n`, {
+    flag: 'wx',
+    mode: 0o600,
+    flush: true,
+  });
+  return made;
+}

@@ -1,0 +1,16 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { AccessGuard } from '../common/access/access.guard';
+import type { ApiRequest } from '../common/access/caller';
+
+/** Applies an `@Endpoint`'s own body limit. Strangers are refused before such a body is read. */
+export function allowLargeBodies(fastify: FastifyInstance, guard: AccessGuard): void {
+  fastify.addHook('onRoute', (route) => {
+    const endpoint = route.config?.endpoint;
+    if (!endpoint?.bodyLimit) return;
+    route.bodyLimit = endpoint.bodyLimit;
+    const admit = async (request: FastifyRequest): Promise<void> => {
+      await guard.admit(request as ApiRequest, endpoint.access);
+    };
+    route.onRequest = [route.onRequest ?? [], admit].flat();
+  });
+}

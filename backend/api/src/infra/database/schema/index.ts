@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './drivers';
+export * from './feedback';
+export * from './schools';
+export * from './system';
+export * from './trips';

@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+export const schools = pgTable(
+  'schools',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    code: text().notNull(),
+    name: text().notNull(),
+    city: text().notNull(),
+    timezone: text().notNull(),
+    /** The name and the code, in the form that `searchKey` gives. */
+    searchKey: text().notNull(),
+  },
+  (table) => [uniqueIndex('schools_code').on(sql`lower(${table.code})`)],
+);
+
+export const buses = pgTable(
+  'buses',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    number: text().notNull(),
+    routeName: text().notNull(),
+    capacity: integer().notNull(),
+    /** False once the bus has left the roster. Its history stays. */
+    active: boolean().notNull().default(true),
+    /** Raised by every transaction that changes the bus's board; its row lock orders them. */
+    version: integer().notNull().default(0),
+    lastHeardAt: instant(),
+  },
+  (table) => [uniqueIndex('buses_number').on(table.schoolId, table.number)],
+);
+
+export const students = pgTable(
+  'students',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    /** The office's own id for the child: the roster's `student_id`. */
+    externalId: text().notNull(),
+    busId: uuid()
+      .notNull()
+      .references(() => buses.id),
+    name: text().notNull(),
+    classSection: text().notNull(),
+    stopName: text().notNull(),
+    stopOrder: integer().notNull(),
+    /** False once the child has left the roster. Their history stays. */
+    active: boolean().notNull().default(true),
+    searchKey: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('students_external_id').on(table.schoolId, table.externalId),
+    index('students_on_bus')
+      .on(table.busId)
+      .where(sql`${table.active}`),
+  ],
+);

@@ -1,0 +1,16 @@
+import { bigserial, customType, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+
+/** One row, which says who can read this database. */
+export const storeInfo = pgTable('store_info', {
+  formatVersion: integer().notNull(),
+  secretFingerprint: text().notNull(),
+});
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** Where Socket.IO's PostgreSQL adapter parks, for seconds, a message too long for NOTIFY. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).defaultNow(),
+  payload: bytea(),
+});

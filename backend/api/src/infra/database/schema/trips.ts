@@ -1,0 +1,122 @@
+import type {
+  Direction,
+  MarkKind,
+  Outcome,
+  Refusal,
+  RefusedAction,
+  TripState,
+} from '@school-transport/types';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { driverSessions } from './drivers';
+import { buses, students } from './schools';
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    busId: uuid()
+      .notNull()
+      .references(() => buses.id),
+    date: date().notNull(),
+    direction: text().$type<Direction>().notNull(),
+    state: text().$type<TripState>().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+    busCheckedAt: instant(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => driverSessions.id),
+    /** The bus as it was at Start. */
+    busNumber: text().notNull(),
+    routeName: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('trips_one_per_run')
+      .on(table.busId, table.date, table.direction)
+      .where(sql`${table.state} <> 'void'`),
+    uniqueIndex('trips_one_open')
+      .on(table.busId)
+      .where(sql`${table.state} = 'in_progress'`),
+    index('trips_by_date').on(table.busId, table.date),
+    index('trips_by_end').on(table.busId, table.endedAt),
+  ],
+);
+
+/** The children of a trip, as they were listed when they joined it. */
+export const tripRiders = pgTable(
+  'trip_riders',
+  {
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    studentId: uuid()
+      .notNull()
+      .references(() => students.id),
+    name: text().notNull(),
+    classSection: text().notNull(),
+    stopName: text().notNull(),
+    stopOrder: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tripId, table.studentId] })],
+);
+
+/** A mark action that was applied. Its id is the action's, so the row is also its outcome. */
+export const marks = pgTable(
+  'marks',
+  {
+    tripId: uuid().notNull(),
+    id: uuid().notNull(),
+    studentId: uuid().notNull(),
+    kind: text().$type<MarkKind>().notNull(),
+    markedAt: instant().notNull(),
+    tappedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+    undone: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.id] }),
+    foreignKey({
+      name: 'marks_rider',
+      columns: [table.tripId, table.studentId],
+      foreignColumns: [tripRiders.tripId, tripRiders.studentId],
+    }),
+    uniqueIndex('marks_one_standing')
+      .on(table.tripId, table.studentId, table.kind)
+      .where(sql`not ${table.undone}`),
+    index('marks_latest_of_child').on(table.studentId, table.markedAt),
+  ],
+);
+
+/** Every action that did not become a row of `marks`: undos, duplicates and refusals. */
+export const actions = pgTable(
+  'actions',
+  {
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    id: uuid().notNull(),
+    action: text().$type<RefusedAction['action']>().notNull(),
+    /** As the phone named the child, so it may be nobody. For an undo, its mark's child if known. */
+    studentId: uuid(),
+    /** The mark that an undo names. */
+    markId: uuid(),
+    outcome: text().$type<Outcome>().notNull(),
+    reason: text().$type<Refusal>(),
+    tappedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tripId, table.id] })],
+);

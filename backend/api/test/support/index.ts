@@ -1,0 +1,4 @@
+export { freshSettings, onPostgres, scratchFolder } from './settings';
+export { OFFICE_KEY, SERVER_SECRET } from './templates';
+export { TestApi, useApi } from './test-api';
+export { MONDAY_MORNING, TestClock } from './test-clock';

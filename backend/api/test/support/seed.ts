@@ -1,0 +1,119 @@
+import { DAY_MS, searchKey, writeQr } from '@school-transport/rules';
+import { and, eq, isNull } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { AccessTokens } from '../../src/common/access/access-tokens';
+import { newDriverToken } from '../../src/common/access/driver-access';
+import { randomSecret, Secrets } from '../../src/common/secrets';
+import * as tables from '../../src/infra/database/schema';
+import type { TestApi } from './test-api';
+
+type Fields<Table extends { $inferInsert: object }> = Partial<Table['$inferInsert']>;
+
+const unique = () => randomUUID().slice(0, 8);
+
+/** Writes rows straight to the database. Names are unique, so tests can share one. */
+export class Seed {
+  constructor(private readonly api: TestApi) {}
+
+  private get db() {
+    return this.api.database.db;
+  }
+
+  private get secrets() {
+    return this.api.app.get(Secrets);
+  }
+
+  async school(fields: Fields<typeof tables.schools> = {}) {
+    const { name = `School ${unique()}`, code = unique().toUpperCase() } = fields;
+    const usual = { city: 'Pune', timezone: 'Asia/Kolkata' };
+    const [school] = await this.db
+      .insert(tables.schools)
+      .values({ ...usual, name, code, searchKey: searchKey(`${name} ${code}`), ...fields })
+      .returning();
+    return school!;
+  }
+
+  /** A bus and its children (a number of them, or their names), four to a stop. */
+  async bus(
+    schoolId: string,
+    children: number | string[] = 3,
+    fields: Fields<typeof tables.buses> = {},
+  ) {
+    const [bus] = await this.db
+      .insert(tables.buses)
+      .values({ schoolId, number: unique(), routeName: 'Lake Road', capacity: 40, ...fields })
+      .returning();
+    return { ...bus!, students: await this.students(bus!, children) };
+  }
+
+  async students(bus: { id: string; schoolId: string }, children: number | string[]) {
+    const names = Array.isArray(children)
+      ? children
+      : Array.from({ length: children }, (_, index) => `Child ${index + 1}`);
+    const rows = names.map((name, index) => {
+      const stopOrder = Math.floor(index / 4) + 1;
+      const place = { schoolId: bus.schoolId, busId: bus.id, stopName: `Stop ${stopOrder}` };
+      const child = { name, searchKey: searchKey(name), externalId: unique(), classSection: '4B' };
+      return { ...place, ...child, stopOrder };
+    });
+    return rows.length > 0 ? this.db.insert(tables.students).values(rows).returning() : [];
+  }
+
+  /** A transporter linked to the schools and signed in. */
+  async transporter(schoolIds: string[], fields: Fields<typeof tables.transporters> = {}) {
+    const createdAt = this.api.clock.instant();
+    const [row] = await this.db
+      .insert(tables.transporters)
+      .values({ email: `${unique()}@school.test`, createdAt, ...fields })
+      .returning();
+    const transporterId = row!.id;
+    for (const schoolId of schoolIds) {
+      await this.db.insert(tables.transporterSchools).values({ transporterId, schoolId });
+    }
+    const sessionId = randomUUID();
+    await this.db.insert(tables.sessions).values({
+      id: sessionId,
+      transporterId,
+      refreshHash: this.secrets.hash(randomSecret()),
+      createdAt,
+      expiresAt: this.api.clock.instant(30 * DAY_MS),
+    });
+    return { ...row!, sessionId, token: this.accessToken(sessionId) };
+  }
+
+  /** A new access token, for after the clock has been moved. */
+  accessToken(sessionId: string): string {
+    return this.api.app.get(AccessTokens).issue(sessionId);
+  }
+
+  /** The bus's active code, made if it has none. */
+  async driverCode(busId: string) {
+    const { driverCodes } = tables;
+    const secret = this.secrets.encrypt(randomSecret());
+    await this.db
+      .insert(driverCodes)
+      .values({ busId, secret, issuedAt: this.api.clock.instant() })
+      .onConflictDoNothing();
+    const [code] = await this.db
+      .select()
+      .from(driverCodes)
+      .where(and(eq(driverCodes.busId, busId), isNull(driverCodes.revokedAt)));
+    const qr = writeQr({ t: 'driver', b: busId, k: this.secrets.decrypt(code!.secret) });
+    return { id: code!.id, qr };
+  }
+
+  /** A phone that has scanned the bus's code. */
+  async driver(busId: string) {
+    const code = await this.driverCode(busId);
+    const token = newDriverToken();
+    const sessionId = randomUUID();
+    await this.db.insert(tables.driverSessions).values({
+      id: sessionId,
+      codeId: code.id,
+      tokenHash: this.secrets.hash(token),
+      deviceId: unique(),
+      startedAt: this.api.clock.instant(),
+    });
+    return { token, sessionId, codeId: code.id, qr: code.qr };
+  }
+}

@@ -1,12 +1,81 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+import { version } from './package.json';
+
+// The native shell is drawn before any theme is loaded, so it repeats three of the theme's colours.
+const INDIGO = '#3730A3';
+const GROUND = { light: '#F4F6FB', dark: '#0B1120' };
+
+const CAMERA_REASON = 'The camera reads the QR codes of buses and schools.';
+
+/** What libraries would add to the Android manifest and the app has no use for. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const settingsSchema = z.object({
+  APP_NAME: z.string().trim().min(1).default('School Transport'),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i, 'Write it like org.myschool.transport.')
+    .default('org.example.schooltransport'),
+  APP_BUILD_NUMBER: z.coerce.number().int().min(1).default(1),
+});
+
+const parsed = settingsSchema.safeParse(process.env);
+if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+const settings = parsed.data;
 
 const config: ExpoConfig = {
-  name: 'School Transport',
+  name: settings.APP_NAME,
   slug: 'school-transport',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: settings.APP_ID,
+    buildNumber: String(settings.APP_BUILD_NUMBER),
+  },
+  android: {
+    package: settings.APP_ID,
+    versionCode: settings.APP_BUILD_NUMBER,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: INDIGO,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    // The system's photo picker needs no permission.
+    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    // Its backup rules stay on: they keep stored data out of a phone-to-phone transfer, which
+    // Android 12 and later make even when backup is off.
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: GROUND.light,
+        dark: { backgroundColor: GROUND.dark },
+      },
+    ],
+  ],
 };
 
 export default config;

@@ -11,6 +11,24 @@ export default defineConfig({
         },
       },
       ...backendProjects(),
+      {
+        test: {
+          name: 'scripts',
+          include: ['{scripts,bench}/**/*.spec.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 180_000,
+        },
+      },
+      {
+        test: {
+          name: 'browser',
+          include: ['e2e/**/*.e2e.ts'],
+          globalSetup: ['e2e/support/global-setup.ts'],
+          testTimeout: 180_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
     ],
   },
 });

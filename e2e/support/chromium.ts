@@ -1,0 +1,39 @@
+import { chromium, type Browser } from 'playwright-core';
+import which from 'which';
+
+const USUAL_PROGRAMS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+const NO_BACKGROUND_NETWORKING = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+];
+
+export const NO_CHROMIUM = 'Chromium was not found; install it or set CHROMIUM_PATH';
+
+export function findChromium(): string | undefined {
+  const { CHROMIUM_PATH } = process.env;
+  for (const program of CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_PROGRAMS) {
+    const found = which.sync(program, { nothrow: true });
+    if (found) return found;
+  }
+  return undefined;
+}
+
+export function launchChromium(flags: string[] = []): Promise<Browser> {
+  const executablePath = findChromium();
+  if (!executablePath) throw new Error(NO_CHROMIUM);
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', ...NO_BACKGROUND_NETWORKING, ...flags],
+  });
+}

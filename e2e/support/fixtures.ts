@@ -1,0 +1,42 @@
+import { expect, inject, test as plainTest } from 'vitest';
+import { findChromium, NO_CHROMIUM } from './chromium';
+import { Phone, type PhoneOptions } from './phone';
+import { BuiltServer, type ServerAddress } from './server';
+
+interface Fixtures {
+  /** Shared by all tests, each of which seeds a school of its own. */
+  server: ServerAddress;
+  /** This test's alone, to stop and restart. */
+  ownServer: BuiltServer;
+  /** A fresh install of the app, on the shared server unless another is given. */
+  openPhone(options?: PhoneOptions & { server?: ServerAddress }): Promise<Phone>;
+}
+
+export const test = plainTest.extend<Fixtures>({
+  server: inject('sharedServer'),
+
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from the pattern.
+  ownServer: async ({}, use) => {
+    const server = await BuiltServer.launch();
+    await use(server);
+    await server.dispose();
+  },
+
+  openPhone: async ({ server, skip, task }, use) => {
+    skip(!findChromium(), NO_CHROMIUM);
+    const phones: Phone[] = [];
+    await use(async (options = {}) => {
+      const phone = await Phone.open((options.server ?? server).url, options);
+      phones.push(phone);
+      return phone;
+    });
+
+    if (task.result?.state === 'fail') {
+      const name = task.name.replace(/\W+/g, '-').slice(0, 80);
+      await Promise.allSettled(phones.map((phone, n) => phone.screenshot(`failed/${name}-${n}`)));
+    }
+    const faults = phones.flatMap((phone) => phone.faults);
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,7 @@
+export { expect } from 'vitest';
+export { qrPicture } from './camera';
+export type { Driver } from './driver';
+export { test } from './fixtures';
+export type { Phone, PhoneOptions } from './phone';
+export { rosterRows } from './roster';
+export { officeOf, seedSchool, type SeededSchool, type Transporter } from './school';

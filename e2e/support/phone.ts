@@ -1,0 +1,142 @@
+import { join } from 'node:path';
+import { API_PREFIX } from '@school-transport/types';
+import type { Browser, BrowserContext, Locator, Page, Route } from 'playwright-core';
+import { ROOT } from '../../scripts/lib/paths';
+import { makeScratch, removeFolder } from '../../scripts/lib/scratch';
+import { seriousFaults } from './accessibility';
+import { cameraFlags, writeFilm, type Scene } from './camera';
+import { launchChromium } from './chromium';
+import { watchForFaults } from './page-faults';
+
+export type CameraPermission = 'granted' | 'denied';
+
+export interface PhoneOptions {
+  /** 320 × 568 in place of 360 × 640. */
+  small?: boolean;
+  dark?: boolean;
+  /** 200% text. */
+  largeText?: boolean;
+  camera?: CameraPermission;
+  timezone?: string;
+  /** How many times slower than this machine the phone's processor is. */
+  cpuSlowdown?: number;
+}
+
+const WAIT_MS = 30_000;
+const SCREENSHOTS = join(ROOT, 'e2e/output');
+
+const isAppFile = (url: URL): boolean => !url.pathname.startsWith(API_PREFIX);
+
+async function fetchForBrowser(route: Route): Promise<void> {
+  // A page that closes while a file is on its way is no fault.
+  await route
+    .fetch()
+    .then((response) => route.fulfill({ response }))
+    .catch(() => route.abort().catch(() => undefined));
+}
+
+function newContext(browser: Browser, options: PhoneOptions): Promise<BrowserContext> {
+  return browser.newContext({
+    viewport: options.small ? { width: 320, height: 568 } : { width: 360, height: 640 },
+    deviceScaleFactor: 2,
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    colorScheme: options.dark ? 'dark' : 'light',
+    timezoneId: options.timezone,
+  });
+}
+
+/** The web build on a touch screen. Each phone is a browser of its own, with its own camera. */
+export class Phone {
+  /** The running app. `relaunch` replaces it, so do not keep it across one. */
+  page!: Page;
+
+  private constructor(
+    private readonly address: string,
+    private readonly options: PhoneOptions,
+    private readonly film: string,
+    /** Outlives a relaunch, and so do routes and clocks set on it. */
+    readonly context: BrowserContext,
+    /** Page errors, content-policy violations and requests to other hosts so far. */
+    readonly faults: string[],
+    readonly close: () => Promise<void>,
+  ) {}
+
+  static async open(address: string, options: PhoneOptions = {}): Promise<Phone> {
+    const folder = await makeScratch('phone');
+    const film = join(folder, 'camera.y4m');
+    await writeFilm(film, null);
+    const rootFontSize = `--blink-settings=defaultFontSize=${options.largeText ? 32 : 16}`;
+    const browser = await launchChromium([...cameraFlags(film), rootFontSize]);
+    const context = await newContext(browser, options);
+    context.setDefaultTimeout(WAIT_MS);
+
+    const faults = await watchForFaults(context, address);
+    const phone = new Phone(address, options, film, context, faults, async () => {
+      await browser.close();
+      await removeFolder(folder);
+    });
+    await phone.setCameraPermission(options.camera ?? 'granted');
+    await phone.launch();
+    return phone;
+  }
+
+  /** Ends the app without warning and starts it again; only what it stored is left. */
+  async relaunch(): Promise<void> {
+    await this.page.close();
+    await this.launch();
+  }
+
+  /** Airplane mode. The app's own files still load, as they do from an installed app. */
+  async setOffline(offline: boolean): Promise<void> {
+    if (offline) await this.context.route(isAppFile, fetchForBrowser);
+    await this.context.setOffline(offline);
+    if (!offline) await this.context.unroute(isAppFile, fetchForBrowser);
+  }
+
+  async setCameraPermission(permission: CameraPermission): Promise<void> {
+    await this.context.clearPermissions();
+    await this.context.grantPermissions(permission === 'granted' ? ['camera'] : []);
+  }
+
+  showCamera(scene: Scene): Promise<void> {
+    return writeFilm(this.film, scene);
+  }
+
+  /** Text on the screen. Screens further down the stack are in the page too, but hidden. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  see(text: string | RegExp): Promise<void> {
+    return this.text(text).first().waitFor();
+  }
+
+  seeNo(text: string | RegExp): Promise<void> {
+    return this.text(text).first().waitFor({ state: 'detached' });
+  }
+
+  /** Taps the button with this accessible name. */
+  tap(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('button', { name }).tap();
+  }
+
+  /** Saves the screen as e2e/output/NAME.png and returns it. */
+  screenshot(name: string): Promise<Buffer> {
+    return this.page.screenshot({ path: join(SCREENSHOTS, `${name}.png`), animations: 'disabled' });
+  }
+
+  accessibilityFaults(): Promise<string[]> {
+    return seriousFaults(this.page);
+  }
+
+  private async launch(): Promise<void> {
+    this.page = await this.context.newPage();
+    if (this.options.cpuSlowdown) {
+      const devTools = await this.context.newCDPSession(this.page);
+      await devTools.send('Emulation.setCPUThrottlingRate', { rate: this.options.cpuSlowdown });
+    }
+    await this.page.goto(this.address);
+  }
+}

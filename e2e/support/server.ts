@@ -1,0 +1,94 @@
+import { randomBytes } from 'node:crypto';
+import { execaNode, type ResultPromise } from 'execa';
+import { BUILT_CLI } from '../../scripts/lib/paths';
+import { makeScratch, removeFolder } from '../../scripts/lib/scratch';
+
+/** All that a client needs to know of a server. */
+export interface ServerAddress {
+  url: string;
+  officeKey: string;
+}
+
+const PRINTED_ADDRESS = /http:\/\/127\.0\.0\.1:\d+/;
+
+const newSecret = (): string => randomBytes(32).toString('base64url');
+
+/** Resolves with the first match of `pattern` in a program's output, and rejects if it exits first. */
+export function printed(program: ResultPromise, pattern: RegExp): Promise<RegExpExecArray> {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    const streams = [program.stdout, program.stderr];
+    const read = (chunk: Buffer): void => {
+      output += chunk.toString();
+      const match = pattern.exec(output);
+      if (!match) return;
+      streams.forEach((stream) => stream?.off('data', read));
+      resolve(match);
+    };
+    streams.forEach((stream) => stream?.on('data', read));
+    program.once('close', () => reject(new Error(`It exited without ${pattern}:\n${output}`)));
+  });
+}
+
+/** The built `school-transport serve`, in a process of its own, on a scratch folder. */
+export class BuiltServer implements ServerAddress {
+  url = 'http://127.0.0.1:0';
+  readonly officeKey = newSecret();
+  private readonly secret = newSecret();
+  private program?: ResultPromise;
+
+  private constructor(
+    readonly dataFolder: string,
+    private readonly settings: NodeJS.ProcessEnv,
+  ) {}
+
+  /** On the embedded database, unless `settings` has a DATABASE_URL. */
+  static async launch(settings: NodeJS.ProcessEnv = {}): Promise<BuiltServer> {
+    const server = new BuiltServer(await makeScratch('server'), settings);
+    await server.start();
+    return server;
+  }
+
+  get pid(): number | undefined {
+    return this.program?.pid;
+  }
+
+  /** After a stop, it comes back at the same address with the same data. */
+  async start(): Promise<void> {
+    const place = ['--port', new URL(this.url).port, '--data', this.dataFolder];
+    this.program = execaNode(BUILT_CLI, ['serve', '--host', '127.0.0.1', ...place], {
+      env: this.environment(),
+      nodeOptions: [],
+      ipc: false,
+      buffer: false,
+      reject: false,
+    });
+    [this.url] = await printed(this.program, PRINTED_ADDRESS);
+  }
+
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    this.program?.kill(signal);
+    await this.program;
+  }
+
+  async restart(signal?: NodeJS.Signals): Promise<void> {
+    await this.stop(signal);
+    await this.start();
+  }
+
+  /** Stops it for good and deletes its data. */
+  async dispose(): Promise<void> {
+    await this.stop();
+    await removeFolder(this.dataFolder);
+  }
+
+  private environment(): NodeJS.ProcessEnv {
+    return {
+      // A developer's own database is never used by accident.
+      DATABASE_URL: undefined,
+      OFFICE_KEY: this.officeKey,
+      SERVER_SECRET: this.secret,
+      ...this.settings,
+    };
+  }
+}

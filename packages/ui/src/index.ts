@@ -23,6 +23,7 @@ export { useAnnouncement } from './components/use-announcement';
 export type { IconName } from './icons/glyphs';
 export { Icon } from './icons/Icon';
 export { IconTile } from './icons/IconTile';
+export { SchoolRunScene } from './icons/SchoolRunScene';
 export { fontAssets } from './theme/fonts';
 export { radii, shadow, sizes, space } from './theme/metrics';
 export type { Ink, Tone } from './theme/palette';

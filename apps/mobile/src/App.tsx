@@ -1,7 +1,38 @@
+import { ApiContext } from '@school-transport/api-client';
+import { ToastProvider } from '@school-transport/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useLaunch } from './hooks/use-launch';
+import { Navigation } from './navigation/Navigation';
+import { CrashBoundary } from './screens/app/CrashBoundary';
+import { UsableBuild } from './screens/app/UsableBuild';
+import { api } from './services/api';
 import { queryClient } from './services/query-client';
 
-export function App(): ReactElement {
-  return <QueryClientProvider client={queryClient} />;
+export function App(): ReactElement | null {
+  if (!useLaunch()) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <CrashBoundary>
+          <ApiContext value={api}>
+            <QueryClientProvider client={queryClient}>
+              <ToastProvider>
+                <UsableBuild>
+                  <Navigation />
+                </UsableBuild>
+              </ToastProvider>
+            </QueryClientProvider>
+          </ApiContext>
+        </CrashBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,3 +1,54 @@
+import type { InitialState } from '@react-navigation/native';
+import { BusScannerScreen } from '../screens/entry/scanner/BusScannerScreen';
+import { SchoolScannerScreen } from '../screens/entry/scanner/SchoolScannerScreen';
+import { LinkSchoolScreen } from '../screens/entry/school/LinkSchoolScreen';
+import { SwitchSchoolScreen } from '../screens/entry/school/SwitchSchoolScreen';
+import { SchoolPickerScreen } from '../screens/entry/school/SchoolPickerScreen';
+import { SignInScreen } from '../screens/entry/sign-in/SignInScreen';
+import { TwoFactorScreen } from '../screens/entry/sign-in/TwoFactorScreen';
+import { stepAfterRole } from '../screens/entry/step-after-role';
+import { WelcomeScreen } from '../screens/entry/welcome/WelcomeScreen';
+import { chooseRole, stageOf, type Session } from '../store/session.store';
+import { Stack } from './stack';
+
 export type EntryParams = {
   Welcome: undefined;
+  SchoolPicker: undefined;
+  /** `reason` is why the two-factor step sent the user back. */
+  SignIn: { reason?: string } | undefined;
+  SchoolScanner: undefined;
+  TwoFactor: { challenge: string };
+  BusScanner: undefined;
+  LinkSchool: undefined;
+  SwitchSchool: undefined;
 };
+
+/** The saved role follows the screen, so every kind of Back and Forward keeps it true. */
+const savesRole = (role: Session['role']) => ({ focus: () => chooseRole(role) });
+
+export const entryRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Welcome" component={WelcomeScreen} listeners={savesRole(null)} />
+    <Stack.Screen
+      name="SchoolPicker"
+      component={SchoolPickerScreen}
+      listeners={savesRole('transporter')}
+    />
+    <Stack.Screen name="SignIn" component={SignInScreen} listeners={savesRole('transporter')} />
+    <Stack.Screen name="SchoolScanner" component={SchoolScannerScreen} />
+    <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
+    <Stack.Screen name="BusScanner" component={BusScannerScreen} listeners={savesRole('driver')} />
+  </Stack.Group>
+);
+
+export const linkingRoutes = <Stack.Screen name="LinkSchool" component={LinkSchoolScreen} />;
+
+export const switchSchoolRoute = (
+  <Stack.Screen name="SwitchSchool" component={SwitchSchoolScreen} />
+);
+
+/** A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. */
+export function resumedEntry(session: Session): InitialState | undefined {
+  if (stageOf(session) !== 'entry' || !session.role) return undefined;
+  return { routes: [{ name: 'Welcome' }, { name: stepAfterRole(session.role, session.school) }] };
+}

@@ -1,12 +1,14 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { createQueryClient } from '@school-transport/api-client';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSession } from '../store/session.state';
+import { watchConnection } from './connectivity';
 import { watchForeground } from './foreground';
 
 focusManager.setEventListener(watchForeground);
+onlineManager.setEventListener(watchConnection);
 
-/** Requests are always tried: the phone's own word that it is offline is only a hint. */
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: { networkMode: 'always', retry: false },
-    mutations: { networkMode: 'always' },
-  },
+export const queryClient = createQueryClient();
+
+useSession.subscribe((session, before) => {
+  if (before.tokens && !session.tokens) queryClient.clear();
 });

@@ -1,0 +1,27 @@
+import { TextField, type TextFieldProps } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+
+interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+/** A text field bound to a form, showing the error that the form's schema gives it. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: FormTextFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}

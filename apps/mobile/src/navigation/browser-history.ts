@@ -1,0 +1,5 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RouteParams } from './stack';
+
+/** A phone has its own Back, and the app takes no links. */
+export const browserHistory: LinkingOptions<RouteParams> | undefined = undefined;

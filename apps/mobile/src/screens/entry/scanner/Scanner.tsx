@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Button } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { strings } from '../../../strings';
+import { SlowNote } from '../SlowNote';
+import { StepScreen } from '../StepScreen';
+import { NoCamera } from './NoCamera';
+import { SetbackNotice } from './SetbackNotice';
+import { useCameraAccess } from './use-camera-access';
+import { useScan, type CodeKind } from './use-scan';
+import { Viewfinder } from './Viewfinder';
+
+const words = strings.entry.scanner;
+
+const STEPS = {
+  driver: { role: 'driver', label: strings.entry.steps.scan },
+  enrol: { role: 'transporter', label: strings.entry.signIn.scanQr },
+} as const;
+
+interface ScannerProps {
+  kind: CodeKind;
+  /** Takes a code to the server. Scanning waits for it, and what it throws is shown. */
+  redeem: (qr: string) => Promise<void>;
+  /** `redeem` is waiting for the user's answer, not for the server. */
+  waitingOnUser?: boolean;
+}
+
+export function Scanner({ kind, redeem, waitingOnUser }: ScannerProps): ReactElement {
+  const focused = useIsFocused();
+  const camera = useCameraAccess();
+  const scan = useScan(kind, redeem);
+  const checking = scan.checking && !waitingOnUser;
+  const blind = camera.access === 'denied' || camera.access === 'unavailable';
+  return (
+    <StepScreen
+      step={3}
+      {...STEPS[kind]}
+      footer={
+        <Button
+          variant={camera.access === 'unavailable' ? 'primary' : 'secondary'}
+          icon="photo"
+          label={words.fromPhoto}
+          busy={checking}
+          onPress={scan.fromPhoto}
+        />
+      }
+    >
+      {scan.setback && <SetbackNotice kind={kind} setback={scan.setback} />}
+      <SlowNote waiting={checking} />
+      {blind ? (
+        <NoCamera camera={camera} />
+      ) : (
+        <Viewfinder
+          on={focused && camera.access === 'granted'}
+          caption={checking ? words.checking : words[kind].aim}
+          onCode={scan.fromCamera}
+          onFailure={camera.reportFailure}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { Icon, radii, sizes, space, Text, themedStyles, Touchable } from '@school-transport/ui';
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasTorch } from '../../../services/camera/hardware';
+import { strings } from '../../../strings';
+import { AimFrame } from './AimFrame';
+
+const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+const words = strings.entry.scanner;
+
+interface ViewfinderProps {
+  /** Off, the camera is not merely hidden but released. */
+  on: boolean;
+  caption: string;
+  onCode: (code: string) => void;
+  onFailure: () => void;
+}
+
+export function Viewfinder({ on, caption, onCode, onFailure }: ViewfinderProps): ReactElement {
+  const styles = useStyles();
+  const [torch, setTorch] = useState(false);
+  return (
+    <View style={styles.finder}>
+      {on && (
+        <CameraView
+          facing="back"
+          enableTorch={torch}
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={({ data }) => onCode(data)}
+          onMountError={onFailure}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <AimFrame label={words.viewfinder} />
+      <View style={styles.bar}>
+        <Text variant="compact" ink="onCamera" aria-live="polite" style={styles.caption}>
+          {on ? caption : words.starting}
+        </Text>
+        {on && hasTorch && (
+          <Touchable
+            aria-label={torch ? words.torchOff : words.torchOn}
+            onPress={() => setTorch(!torch)}
+            style={[styles.torch, torch && styles.lit]}
+          >
+            <Icon name="torch" ink="onCamera" solid={torch} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  finder: {
+    flexGrow: 1,
+    minHeight: 200,
+    overflow: 'hidden',
+    borderRadius: radii.hero,
+    backgroundColor: colors.camera.fill,
+  },
+  bar: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    backgroundColor: colors.hero.well,
+  },
+  caption: { flex: 1 },
+  torch: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.hero.fill,
+  },
+  lit: { backgroundColor: colors.switchOn },
+}));

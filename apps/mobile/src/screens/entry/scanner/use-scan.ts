@@ -1,0 +1,67 @@
+import { readQr } from '@school-transport/rules';
+import type { QrPayload } from '@school-transport/types';
+import { useEffect, useRef, useState } from 'react';
+import { pickPhotoCodes } from '../../../services/camera/photo';
+import { Sightings } from './sightings';
+
+export type CodeKind = QrPayload['t'];
+
+/** Why the last scan led nowhere. Only `failed` cost a request. */
+export type Setback =
+  | { why: 'foreign' | 'otherKind' | 'noCodeInPhoto' | 'unreadablePhoto' }
+  | { why: 'failed'; error: unknown; retry: () => void };
+
+export interface Scan {
+  checking: boolean;
+  setback: Setback | null;
+  fromCamera: (code: string) => void;
+  fromPhoto: () => Promise<void>;
+}
+
+/** Hands each scanned code of the right kind to `redeem`: once, and one at a time. */
+export function useScan(kind: CodeKind, redeem: (qr: string) => Promise<void>): Scan {
+  const [checking, setChecking] = useState(false);
+  const [setback, setSetback] = useState<Setback | null>(null);
+  // The camera keeps the first callback that it was given, so that one must not read any state.
+  const [sightings] = useState(() => new Sightings());
+  const busy = useRef(false);
+  const latestRedeem = useRef(redeem);
+  useEffect(() => {
+    latestRedeem.current = redeem;
+  });
+
+  async function check(code: string): Promise<void> {
+    if (busy.current) return;
+    const payload = readQr(code);
+    if (payload?.t !== kind) return setSetback({ why: payload ? 'otherKind' : 'foreign' });
+
+    busy.current = true;
+    setChecking(true);
+    setSetback(null);
+    try {
+      await latestRedeem.current(code);
+    } catch (error) {
+      setSetback({ why: 'failed', error, retry: () => void check(code) });
+    }
+    busy.current = false;
+    setChecking(false);
+  }
+
+  function fromCamera(code: string): void {
+    const isNew = !sightings.stillInView(code);
+    // A code first seen during another's check stays new, and has its turn afterwards.
+    if (isNew && busy.current) return;
+    sightings.note(code);
+    if (isNew) void check(code);
+  }
+
+  async function fromPhoto(): Promise<void> {
+    const codes = await pickPhotoCodes().catch(() => setSetback({ why: 'unreadablePhoto' }));
+    if (!codes) return;
+    const code = codes.find((text) => readQr(text)?.t === kind) ?? codes[0];
+    if (code === undefined) setSetback({ why: 'noCodeInPhoto' });
+    else await check(code);
+  }
+
+  return { checking, setback, fromCamera, fromPhoto };
+}

@@ -1,0 +1,49 @@
+import { useAccount } from '@school-transport/api-client';
+import { EmptyState, Notice, SkeletonList } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { openSchool, useSession } from '../../../store/session.store';
+import { strings } from '../../../strings';
+import { FailureNotice } from '../FailureNotice';
+import { SlowNote } from '../SlowNote';
+import { SchoolList } from './SchoolList';
+
+const words = strings.entry.school;
+
+/** The signed-in transporter's own schools. Choosing one makes it the active school. */
+export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactElement {
+  const { data: account, error, isFetching, refetch } = useAccount();
+  const chosen = useSession((session) => session.school);
+  const retry = (): void => void refetch();
+
+  if (!account) {
+    if (error) return <FailureNotice error={error} onRetry={retry} />;
+    return (
+      <>
+        <SkeletonList label={words.loading} rows={2} />
+        <SlowNote waiting />
+      </>
+    );
+  }
+
+  const { id, schools } = account;
+  if (schools.length === 0) {
+    const action = { label: strings.common.tryAgain, onPress: retry, busy: isFetching };
+    return <EmptyState icon="school" title={words.noneLinked} action={action} />;
+  }
+  return (
+    <>
+      {error && <Notice tone="warning" icon="offline" message={words.offline} />}
+      {chosen && !schools.some((school) => school.id === chosen.id) && (
+        <Notice message={words.notLinked(chosen.name)} />
+      )}
+      <SchoolList
+        schools={schools}
+        activeId={chosen?.id}
+        onChoose={(school) => {
+          openSchool(id, school);
+          onOpened?.();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { School } from '@school-transport/types';
+import { Notice, Screen, space, StepMarker } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../../navigation/stack';
+import { chooseSchool, dismissNotice, useSession, type Role } from '../../../store/session.store';
+import { strings } from '../../../strings';
+import { SchoolSearch } from '../school/SchoolSearch';
+import { stepAfterRole } from '../step-after-role';
+import { ChosenSchool } from './ChosenSchool';
+import { InternetNote } from './InternetNote';
+import { RoleCards } from './RoleCards';
+import { WelcomeHero } from './WelcomeHero';
+
+const { steps, welcome } = strings.entry;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const school = useSession((session) => session.school);
+  const notice = useSession((session) => session.notice);
+  const [typed, setTyped] = useState('');
+  // The matches take the place of what is above them, so that the role cards stay in view.
+  const searching = !school && typed !== '';
+
+  function choose(found: School): void {
+    Keyboard.dismiss();
+    setTyped('');
+    chooseSchool(found);
+  }
+
+  function go(role: Role): void {
+    Keyboard.dismiss();
+    navigation.navigate(stepAfterRole(role, school));
+  }
+
+  return (
+    <Screen>
+      {notice && (
+        <Notice
+          tone={notice === 'revoked' ? 'danger' : 'info'}
+          {...welcome.notices[notice]}
+          dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
+        />
+      )}
+      {!searching && <WelcomeHero />}
+      <View style={styles.step}>
+        <StepMarker step={1} label={steps.school} done={school !== null} />
+        {school ? (
+          <ChosenSchool school={school} onChange={() => chooseSchool(null)} />
+        ) : (
+          <SchoolSearch compact typed={typed} onType={setTyped} onChoose={choose} />
+        )}
+      </View>
+      <View style={styles.step}>
+        <StepMarker step={2} label={steps.role} />
+        <RoleCards onChoose={go} />
+      </View>
+      <InternetNote />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ step: { gap: space.sm } });

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { schoolSchema, tokenPairSchema } from '@school-transport/types';
+import { z } from 'zod';
+import { secrets } from '../services/secrets';
+
+const CHOICES_KEY = 'session';
+const SECRET_KEY = 'session.secret';
+
+const choicesSchema = z.object({
+  role: z.enum(['transporter', 'driver']).nullable(),
+  /** The school chosen on Welcome, then the active one. It stays when a session ends. */
+  school: schoolSchema.nullable(),
+  /** The signed-in transporter, once `school` is known to be one of theirs. */
+  accountId: z.string().nullable(),
+  /** Why the user is back on Welcome. It stays until dismissed. */
+  notice: z.enum(['revoked', 'expired']).nullable(),
+});
+const recordSchema = choicesSchema.extend({ hasSecret: z.boolean() });
+
+const secretSchema = z.object({
+  tokens: tokenPairSchema.nullable(),
+  driverToken: z.string().nullable(),
+});
+
+export type Session = z.infer<typeof choicesSchema> & z.infer<typeof secretSchema>;
+
+export type Role = NonNullable<Session['role']>;
+
+export const NO_SESSION: Session = {
+  role: null,
+  school: null,
+  accountId: null,
+  notice: null,
+  tokens: null,
+  driverToken: null,
+};
+
+async function readAs<T>(schema: z.ZodType<T>, stored: Promise<string | null>): Promise<T | null> {
+  try {
+    return schema.parse(JSON.parse((await stored) ?? ''));
+  } catch {
+    return null;
+  }
+}
+
+/** Never fails: whatever cannot be read, the user is asked for again. */
+export async function readSession(): Promise<Session> {
+  const record = await readAs(recordSchema, AsyncStorage.getItem(CHOICES_KEY));
+  // The iOS keychain outlives a reinstall, so a secret counts only if this install stored it.
+  if (!record?.hasSecret) await secrets.remove(SECRET_KEY).catch(() => undefined);
+  if (!record) return NO_SESSION;
+
+  const { hasSecret, ...choices } = record;
+  const secret = hasSecret ? await readAs(secretSchema, secrets.read(SECRET_KEY)) : null;
+  return secret ? { ...choices, ...secret } : { ...NO_SESSION, ...choices, accountId: null };
+}
+
+async function write({ tokens, driverToken, ...choices }: Session): Promise<void> {
+  const hasSecret = tokens !== null || driverToken !== null;
+  const storing = hasSecret
+    ? secrets.write(SECRET_KEY, JSON.stringify({ tokens, driverToken }))
+    : secrets.remove(SECRET_KEY);
+  const [{ status }] = await Promise.allSettled([storing]);
+  const record = { ...choices, hasSecret: hasSecret && status === 'fulfilled' };
+  await AsyncStorage.setItem(CHOICES_KEY, JSON.stringify(record));
+}
+
+let lastWrite = Promise.resolve();
+
+/**
+ * Writes land in the order asked. One that fails does not stop a driver at the bus door: the
+ * session goes on in memory, and costs at worst another scan or sign-in after a relaunch.
+ */
+export function writeSession(session: Session): Promise<void> {
+  lastWrite = lastWrite.then(() => write(session)).catch(() => undefined);
+  return lastWrite;
+}

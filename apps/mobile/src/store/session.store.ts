@@ -1,0 +1,105 @@
+import type { BusLine } from '@school-transport/api-client';
+import {
+  schoolSchema,
+  type DriverSession,
+  type School,
+  type TokenPair,
+} from '@school-transport/types';
+import { api } from '../services/api';
+import { register } from './register.store';
+import { changeSession, endSession, useSession } from './session.state';
+import { readSession, type Session } from './session.storage';
+
+export { stageOf, useSession, type Stage } from './session.state';
+export type { Role, Session } from './session.storage';
+
+/** Picks up where the user was. It reads only the phone, so it never waits for the network. */
+export async function restoreSession(): Promise<void> {
+  const [session] = await Promise.all([readSession(), register.load()]);
+  const line = lineToCachedBus(session.driverToken);
+  useSession.setState(line ? session : { ...session, driverToken: null });
+  if (line) register.resume(line);
+  else if (!register.state.getState().newerFormat) await wipeRoster();
+}
+
+function lineToCachedBus(token: string | null): BusLine | null {
+  const { board } = register.state.getState();
+  return token && board ? api.driver.forBus(token, board.bus.id) : null;
+}
+
+/** If the disk refuses, the next launch finds a roster with no session and wipes it then. */
+function wipeRoster(): Promise<void> {
+  return register.close().catch(() => undefined);
+}
+
+export function chooseRole(role: Session['role']): void {
+  if (role !== useSession.getState().role) void changeSession({ role });
+}
+
+export function chooseSchool(school: School | null): void {
+  void changeSession({ school });
+}
+
+export function dismissNotice(): void {
+  void changeSession({ notice: null });
+}
+
+function retire({ refreshToken }: TokenPair): void {
+  api.auth.signOut(refreshToken).catch(() => undefined);
+}
+
+/** Completes a sign-in, unless the user changed role or got in another way while it was slow. */
+export async function keepTokens(tokens: TokenPair): Promise<void> {
+  const session = useSession.getState();
+  if (session.role !== 'transporter' || session.tokens) return retire(tokens);
+  await changeSession({ tokens, notice: null });
+}
+
+/** Makes one of the account's own schools the active one. */
+export function openSchool(accountId: string, school: School): void {
+  void changeSession({ accountId, school });
+}
+
+/** Works offline: the server is told if it can be reached. */
+export async function signOut(): Promise<void> {
+  const { tokens } = useSession.getState();
+  if (tokens) retire(tokens);
+  await endSession();
+}
+
+/** Rejects if the board cannot be stored, since taps could then not be stored either. */
+export async function enterDriverMode({ token, board }: DriverSession): Promise<void> {
+  const line = api.driver.forBus(token, board.bus.id);
+  try {
+    await register.open(line, board);
+  } catch (error) {
+    hangUp(line);
+    throw error;
+  }
+  const school = schoolSchema.parse(board.school);
+  await changeSession({ role: 'driver', driverToken: token, school, notice: null });
+}
+
+function hangUp(line: BusLine | null): void {
+  line?.closeSession().catch(() => undefined);
+}
+
+/** Ends a session that a scan opened and the driver did not take up. */
+export function declineBus({ token, board }: DriverSession): void {
+  hangUp(api.driver.forBus(token, board.bus.id));
+}
+
+async function leaveBus(notice: Session['notice']): Promise<void> {
+  await Promise.all([endSession(notice), wipeRoster()]);
+}
+
+/** Works offline: the server is told if it can be reached. */
+export async function exitDriverMode(): Promise<void> {
+  const line = lineToCachedBus(useSession.getState().driverToken);
+  // The register stops first, so that it cannot take the session's end for a revocation.
+  const left = leaveBus(null);
+  hangUp(line);
+  await left;
+}
+
+register.onRevoked(() => void leaveBus('revoked'));

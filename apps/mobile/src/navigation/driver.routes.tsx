@@ -1,3 +1,4 @@
+import { TripBoardScreen } from '../screens/driver/TripBoardScreen';
 import { Stack } from './stack';
 
 export type DriverParams = {
@@ -6,4 +7,8 @@ export type DriverParams = {
 };
 
 /** What a driver reaches after a scan. The first screen is the one that opens. */
-export const driverRoutes = <Stack.Group>{null}</Stack.Group>;
+export const driverRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="TripBoard" component={TripBoardScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,44 @@
+import { isForgotten, toInstant } from '@school-transport/rules';
+import { Screen } from '@school-transport/ui';
+import { useEffect, useState, type ReactElement } from 'react';
+import { keepInSync } from '../../services/bus-link';
+import { register, useRegister } from '../../store/register.store';
+import { useSession } from '../../store/session.store';
+import { useTapFeedback } from './alerts/use-tap-feedback';
+import { BetweenTrips } from './BetweenTrips';
+import { BoardDialogs } from './dialogs/BoardDialogs';
+import { ForgottenTrip } from './ForgottenTrip';
+import { RunningTrip } from './RunningTrip';
+import { todayOn } from './today';
+import { isOpen, useBoard } from './use-board';
+import { useNow } from './use-now';
+
+export function TripBoardScreen(): ReactElement {
+  const driverToken = useSession((session) => session.driverToken);
+  const open = useRegister(isOpen);
+  useEffect(() => (driverToken ? keepInSync(register, driverToken) : undefined), [driverToken]);
+  return (
+    <Screen scroll={false} testID="trip-board">
+      {open && <TripBoard />}
+    </Screen>
+  );
+}
+
+function TripBoard(): ReactElement {
+  const now = useNow();
+  const today = useBoard(({ board }) => todayOn(board, now));
+  const [stillRunningAt, setStillRunningAt] = useState<string>();
+  useTapFeedback(today.trip?.id);
+
+  function content(): ReactElement {
+    const { trip } = today;
+    if (trip?.state !== 'in_progress') return <BetweenTrips key={trip?.id} today={today} />;
+    // "Still running" holds for as long as a new trip would, and is then asked again.
+    const vouchedFor = stillRunningAt && !isForgotten({ ...trip, startedAt: stillRunningAt }, now);
+    if (vouchedFor || !isForgotten(trip, now)) return <RunningTrip key={trip.id} trip={trip} />;
+    const vouch = (): void => setStillRunningAt(toInstant(register.now()));
+    return <ForgottenTrip trip={trip} onStillRunning={vouch} />;
+  }
+
+  return <BoardDialogs trip={today.trip}>{content()}</BoardDialogs>;
+}

@@ -1,0 +1,146 @@
+import type { IconName, Tone } from '@school-transport/ui';
+import type { Entry } from '../../../services/register';
+import { strings } from '../../../strings';
+import { when } from '../school-time';
+import type { OpenRegister } from '../use-board';
+import type { Child } from './tap-feedback';
+
+const words = strings.driver.alerts;
+
+/** What fits in the status strip. */
+export interface Status {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+export type Remedy =
+  'retry' | 'send' | 'discard' | 'dismissRefusals' | 'dismissUnreadable' | 'dismissNotStored';
+
+export interface Alert extends Status {
+  /** What a tap on the strip does, in place of opening the details. */
+  oneTap?: Remedy;
+  /** The details: a title if the strip's will not do, an explanation, and whom it concerns. */
+  heading?: string;
+  help: string;
+  lines?: string[];
+  remedies: Remedy[];
+}
+
+interface Facts extends OpenRegister {
+  notStored: Child[];
+  now: number;
+}
+
+const DANGER = { tone: 'danger', icon: 'error' } as const;
+
+function failedWrites({ notStored }: Facts): Alert | null {
+  const last = notStored.at(-1);
+  if (!last) return null;
+  return {
+    ...DANGER,
+    title: last.name,
+    detail: words.notStored,
+    heading: words.notStoredTitle,
+    help: words.notStoredHelp,
+    lines: notStored.map(({ name }) => name),
+    remedies: ['dismissNotStored'],
+  };
+}
+
+function refusedTaps({ board, view, now }: Facts): Alert | null {
+  const last = view.refusals.at(-1);
+  if (!last) return null;
+  const childOf = ({ studentId }: Entry): string =>
+    board.students.find(({ id }) => id === studentId)?.name ?? words.unknownChild;
+  const reasonOf = ({ reason, message }: Entry): string =>
+    reason ? strings.driver.refusals[reason] : (message ?? strings.common.unexpected);
+  const lineOf = (entry: Entry): string => {
+    const { action } = entry;
+    const what =
+      action.type === 'undo' ? strings.driver.row.undo : strings.driver.steps[action.kind];
+    const time = when(action.at, now, board.school.utcOffsetMinutes);
+    return words.refusal(childOf(entry), what, time, reasonOf(entry));
+  };
+  return {
+    ...DANGER,
+    title: words.refusedFor(childOf(last), view.refusals.length - 1),
+    detail: reasonOf(last),
+    heading: words.refused(view.refusals.length),
+    help: words.refusedHelp,
+    lines: view.refusals.map(lineOf),
+    remedies: ['dismissRefusals'],
+  };
+}
+
+function unreadableTaps({ unreadable }: Facts): Alert | null {
+  if (unreadable === 0) return null;
+  return {
+    ...DANGER,
+    title: words.unreadable(unreadable),
+    help: words.unreadableHelp,
+    remedies: ['dismissUnreadable'],
+  };
+}
+
+function notSavedTaps({ board, view, offline, sendFailing }: Facts): Alert | null {
+  if (view.notSaved === 0) return null;
+  const lines = board.students
+    .filter(({ id }) => view.children.get(id)?.delivery === 'not_saved')
+    .map(({ name }) => name);
+  const shared = { tone: 'danger', icon: 'warning', lines } as const;
+  if (view.leftOver > 0) {
+    return {
+      ...shared,
+      title: words.leftOver(view.leftOver),
+      detail: words.leftOverDetail,
+      help: words.leftOverHelp,
+      remedies: ['send', 'discard'],
+    };
+  }
+  return {
+    ...shared,
+    title: offline || sendFailing ? words.checkConnection : words.held,
+    detail: words.tapToSend(view.notSaved),
+    oneTap: 'send',
+    help: words.heldHelp,
+    remedies: ['send'],
+  };
+}
+
+function refusedBoard({ boardRefusal }: Facts): Alert | null {
+  if (boardRefusal === null) return null;
+  const message = { detail: boardRefusal, help: boardRefusal };
+  return { ...DANGER, ...message, title: words.boardRefused, remedies: ['retry'] };
+}
+
+function lostConnection({ board, view, offline, sendFailing, now }: Facts): Alert | null {
+  const shared = { tone: 'warning', icon: 'offline', oneTap: 'retry' } as const;
+  if (sendFailing && view.waiting > 0) {
+    const help = words.keepMarking(view.waiting);
+    return { ...shared, title: words.checkConnection, help, remedies: ['retry'] };
+  }
+  if (!offline) return null;
+  const since = when(board.serverTime, now, board.school.utcOffsetMinutes);
+  return {
+    ...shared,
+    title: words.offline,
+    detail: words.listAsOf(since),
+    help: words.offlineHelp(since),
+    remedies: ['retry'],
+  };
+}
+
+const MOST_URGENT_FIRST = [
+  failedWrites,
+  refusedTaps,
+  unreadableTaps,
+  notSavedTaps,
+  refusedBoard,
+  lostConnection,
+];
+
+export function alertsOf(facts: Facts): Alert[] {
+  return MOST_URGENT_FIRST.flatMap((check) => check(facts) ?? []);
+}

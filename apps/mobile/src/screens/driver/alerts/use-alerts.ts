@@ -1,0 +1,24 @@
+import type { Offer } from '@school-transport/ui';
+import { register } from '../../../store/register.store';
+import { strings } from '../../../strings';
+import { useBoard } from '../use-board';
+import { alertsOf, type Alert, type Remedy } from './alerts';
+import { useFeedback } from './tap-feedback';
+
+const { dismiss, tryAgain } = strings.common;
+const { send, discard } = strings.driver.alerts;
+
+export const REMEDIES: Record<Remedy, Offer> = {
+  retry: { label: tryAgain, onPress: () => register.sync() },
+  send: { label: send, onPress: () => void register.sendNotSaved() },
+  discard: { label: discard, onPress: () => void register.discardLeftOver() },
+  dismissRefusals: { label: dismiss, onPress: () => void register.dismissRefusals() },
+  dismissUnreadable: { label: dismiss, onPress: () => void register.dismissUnreadable() },
+  dismissNotStored: { label: dismiss, onPress: () => useFeedback.setState({ notStored: [] }) },
+};
+
+/** All that is wrong just now, the most urgent first. */
+export function useAlerts(): Alert[] {
+  const notStored = useFeedback((feedback) => feedback.notStored);
+  return useBoard((state) => alertsOf({ ...state, notStored, now: register.now() }));
+}

@@ -1,0 +1,18 @@
+import { voidTrip } from '@school-transport/rules';
+import { failureMessage } from '../../../services/failure-message';
+import { UnsentActionsError } from '../../../services/register';
+import { strings } from '../../../strings';
+import type { OpenRegister } from '../use-board';
+
+export function canCancelTrip({ board: { trip, serverTime }, view }: OpenRegister): boolean {
+  return trip !== null && 'trip' in voidTrip(trip, view.standing.size > 0, Date.parse(serverTime));
+}
+
+export function countUnsent({ view }: OpenRegister): number {
+  return view.waiting + view.notSaved;
+}
+
+/** Why a trip could not be ended or cancelled. */
+export function closingFailure(error: unknown): string {
+  return error instanceof UnsentActionsError ? strings.driver.cancel.unsent : failureMessage(error);
+}

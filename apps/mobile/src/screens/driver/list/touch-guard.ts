@@ -1,0 +1,42 @@
+/** Scroll events further apart than this are not one movement. */
+const STILL_AFTER_MS = 120;
+
+/** Knows whether the list is moving from a finger's push, rather than standing still. */
+export class ListMotion {
+  private pushedAt = -Infinity;
+  private movedAt = -Infinity;
+
+  readonly pushed = (): void => {
+    this.pushedAt = performance.now();
+  };
+
+  readonly scrolled = (): void => {
+    const now = performance.now();
+    if (now - Math.max(this.pushedAt, this.movedAt) < STILL_AFTER_MS) this.movedAt = now;
+  };
+
+  get moving(): boolean {
+    return performance.now() - this.movedAt < STILL_AFTER_MS;
+  }
+}
+
+/** Lets one touch do at most one thing, and nothing if it came down to stop the list. */
+export class TouchGuard {
+  private spent = false;
+
+  constructor(private readonly list: ListMotion) {}
+
+  readonly begin = (): void => {
+    this.spent = this.list.moving;
+  };
+
+  hold(act: () => void): void {
+    if (!this.spent && !this.list.moving) act();
+    this.spent = true;
+  }
+
+  release(act: () => void): void {
+    if (!this.spent) act();
+    this.spent = false;
+  }
+}

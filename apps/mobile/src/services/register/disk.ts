@@ -21,6 +21,18 @@ const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
 
 export class NewerFormatError extends Error {}
 
+/** The value in a stored envelope, or null if it is missing or damaged. */
+function unwrap<T>(json: string | null, schema: z.ZodType<T>): T | null {
+  try {
+    const { format, value } = envelopeSchema.parse(JSON.parse(json ?? ''));
+    if (format > STORED_FORMAT) throw new NewerFormatError();
+    return schema.parse(value);
+  } catch (error) {
+    if (error instanceof NewerFormatError) throw error;
+    return null;
+  }
+}
+
 export interface Stored {
   board: Board | null;
   clockOffset: number;
@@ -39,13 +51,14 @@ export class Disk {
   async read(): Promise<Stored> {
     const keys = (await this.store.getAllKeys()).filter((key) => key.startsWith(ENTRY_PREFIX));
     const [board, clockOffset, entries] = await Promise.all([
-      this.readValue(BOARD_KEY, boardSchema),
-      this.readValue(CLOCK_KEY, z.number()),
-      Promise.all(keys.map((key) => this.readValue(key, entrySchema))),
+      // The board can be fetched again. A tap cannot, so failing to read one fails the whole read.
+      this.store.getItem(BOARD_KEY).catch(() => null),
+      this.store.getItem(CLOCK_KEY),
+      Promise.all(keys.map(async (key) => unwrap(await this.store.getItem(key), entrySchema))),
     ]);
     return {
-      board,
-      clockOffset: clockOffset ?? 0,
+      board: unwrap(board, boardSchema),
+      clockOffset: unwrap(clockOffset, z.number()) ?? 0,
       entries: entries.filter((entry) => entry !== null).sort((a, b) => a.seq - b.seq),
       unreadableKeys: keys.filter((_, index) => entries[index] === null),
     };
@@ -80,15 +93,5 @@ export class Disk {
     await this.store.multiSet(
       pairs.map(([key, value]) => [key, JSON.stringify({ format: STORED_FORMAT, value })]),
     );
-  }
-
-  /** Null for a value that is missing or cannot be read. */
-  private async readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
-    const envelope = await this.store
-      .getItem(key)
-      .then((json) => envelopeSchema.parse(JSON.parse(json ?? '')))
-      .catch(() => null);
-    if (envelope && envelope.format > STORED_FORMAT) throw new NewerFormatError();
-    return schema.safeParse(envelope?.value).data ?? null;
   }
 }

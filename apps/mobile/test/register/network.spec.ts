@@ -1,0 +1,156 @@
+import { MINUTE_MS } from '@school-transport/rules';
+import { UnsentActionsError } from '../../src/services/register';
+import { POLL_MS } from '../../src/services/register/sender';
+import { MORNING, expectAgreement, outcomes, pass, runningTrip } from './handset';
+
+it.each(['offline', 'lost_reply', 'timeout', 500, 429, 'html'])(
+  'keeps a tap through %s and sends it once, with no prompt from NetInfo',
+  async (fault) => {
+    const { phone, record, children } = await runningTrip();
+    phone.faults.until(fault);
+    await phone.mark(children[0]);
+    expect(phone.view).toMatchObject({ counts: { boarded: 1 }, waiting: 1 });
+    expect(phone.view.children.get(children[0].id).delivery).toBe('waiting');
+
+    await pass(2 * MINUTE_MS);
+    expect(phone.state).toMatchObject({ sendFailing: true, view: { waiting: 1 } });
+
+    phone.faults.liftAll();
+    await pass(MINUTE_MS);
+    expect(outcomes(record)).toEqual(['applied']);
+    expect(phone.state).toMatchObject({ sendFailing: false, offline: false });
+    expectAgreement(phone, record);
+  },
+);
+
+it('backs off while the server is down', async () => {
+  const { phone, children } = await runningTrip();
+  phone.faults.until(500);
+  await phone.mark(children[0]);
+  await pass(MINUTE_MS);
+  const attempts = phone.requests.filter(({ route }) => route === 'sendActions').length;
+  expect(attempts).toBeGreaterThanOrEqual(6);
+  expect(attempts).toBeLessThanOrEqual(8);
+});
+
+it('takes a double tap as one', async () => {
+  const { phone, record, children } = await runningTrip();
+  const results = await Promise.all([phone.mark(children[0]), phone.mark(children[0])]);
+  expect(results).toEqual([{ outcome: 'queued' }, { outcome: 'no_effect' }]);
+  expect(outcomes(record)).toEqual(['applied']);
+});
+
+it('sends a long queue in order, 500 actions to a request, then fetches once', async () => {
+  const { phone, record, children } = await runningTrip();
+  phone.faults.until('offline');
+  for (let round = 0; round < 251; round++) {
+    await phone.mark(children[0]);
+    await phone.undo(children[0]);
+  }
+  phone.requests.length = 0;
+  await phone.reconnect();
+  expect(phone.requests.map(({ route, input }) => input?.actions?.length ?? route)).toEqual([
+    500,
+    2,
+    'board',
+  ]);
+  expect(outcomes(record)).toEqual(Array(502).fill('applied'));
+});
+
+it('does not make a tap wait for a slow board, nor let that board take the tap back', async () => {
+  const { phone, record, children } = await runningTrip();
+  const release = phone.faults.once('held', 'board');
+  await pass(POLL_MS);
+  await phone.mark(children[0]);
+  expect(outcomes(record)).toEqual(['applied']);
+
+  const counts = new Set();
+  phone.register.state.subscribe(({ view }) => counts.add(view.counts.boarded));
+  release();
+  await pass();
+  expect([...counts]).toEqual([1]);
+});
+
+it('does not let an older snapshot replace a newer one', async () => {
+  const { phone, record } = await runningTrip();
+  const release = phone.faults.once('held', 'board');
+  await pass(POLL_MS);
+  await phone.register.endTrip(record.trip.id, true);
+  release();
+  await pass();
+  expect(phone.state.board.trip.state).toBe('completed');
+});
+
+it('shows a 403 as a refusal of that batch, and goes on', async () => {
+  const { phone, record, children } = await runningTrip();
+  phone.faults.once(403, 'sendActions');
+  await phone.mark(children[0]);
+  await phone.mark(children[1]);
+  expect(phone.view.refusals).toMatchObject([
+    { studentId: children[0].id, message: 'You do not have access to this bus.' },
+  ]);
+  expect(phone.view.counts.boarded).toBe(1);
+  expectAgreement(phone, record);
+
+  await phone.relaunch();
+  expect(phone.view.children.get(children[0].id).delivery).toBe('refused');
+  await phone.register.dismissRefusals();
+  expect(phone.view.refusals).toEqual([]);
+});
+
+it('sends the queue before ending, and will not end without it', async () => {
+  const { phone, record, children } = await runningTrip();
+  const lift = phone.faults.until('offline', 'sendActions');
+  await phone.mark(children[0]);
+  await expect(phone.register.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
+  await expect(phone.register.cancelTrip(record.trip.id)).rejects.toThrow(UnsentActionsError);
+
+  lift();
+  await phone.register.endTrip(record.trip.id, true);
+  expect([outcomes(record), record.trip.state]).toEqual([['applied'], 'completed']);
+});
+
+describe('a long time offline', () => {
+  it('sends a mark and its undo 25 minutes later', async () => {
+    const { phone, record, children } = await runningTrip();
+    phone.faults.until('offline');
+    await phone.mark(children[0]);
+    await pass(9 * MINUTE_MS);
+    await phone.undo(children[0]);
+    await pass(16 * MINUTE_MS);
+    await phone.reconnect();
+    expect(outcomes(record)).toEqual(['applied', 'applied']);
+    expect(phone.view.counts.boarded).toBe(0);
+  });
+
+  it('holds a tap after 30 minutes, still counted, until the driver sends it', async () => {
+    const { phone, record, children } = await runningTrip({ direction: 'from_school' });
+    phone.faults.until('offline');
+    await phone.mark(children[0]);
+    await pass(31 * MINUTE_MS);
+    await phone.mark(children[0], 'dropped');
+    await phone.mark(children[1]);
+    await phone.relaunch();
+    await phone.reconnect();
+    expect(phone.view).toMatchObject({ counts: { boarded: 2, dropped: 1 }, notSaved: 2 });
+    expect(phone.view.children.get(children[0].id).delivery).toBe('not_saved');
+    expect(record.marks).toMatchObject([{ studentId: children[1].id }]);
+    await expect(phone.register.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
+
+    await phone.register.sendNotSaved();
+    await pass();
+    const minutes = record.marks.map((mark) => (Date.parse(mark.markedAt) - MORNING) / MINUTE_MS);
+    expect(minutes).toEqual([31, 0, 31]);
+    expectAgreement(phone, record);
+  });
+
+  it('stops calling a tap "not saved" once the board shows that only its reply was lost', async () => {
+    const { phone, record, children } = await runningTrip();
+    phone.faults.until('lost_reply');
+    await phone.mark(children[0]);
+    await pass(31 * MINUTE_MS);
+    expect(phone.view.notSaved).toBe(1);
+    await phone.reconnect();
+    expectAgreement(phone, record);
+  });
+});

@@ -1,0 +1,114 @@
+import { expectAgreement, outcomes, pass, runningTrip } from './handset';
+
+async function queuedOffline(count = 2) {
+  const world = await runningTrip();
+  world.phone.faults.until('offline');
+  for (const child of world.children.slice(0, count)) await world.phone.mark(child);
+  return world;
+}
+
+it('reopens with the whole queue and no network after being killed', async () => {
+  const { phone, record } = await queuedOffline(4);
+  const before = phone.view;
+  await phone.relaunch();
+  expect(phone.view).toEqual(before);
+  await phone.reconnect();
+  expect(record.marks).toHaveLength(4);
+  expectAgreement(phone, record);
+  expect([...phone.storage.items.keys()]).toEqual(['register/board']);
+});
+
+it('shows a row as marked only once its tap is on disk', async () => {
+  const { phone, children } = await runningTrip();
+  const release = phone.storage.hold();
+  const tap = phone.mark(children[0]);
+  await pass();
+  expect(phone.view.counts.boarded).toBe(0);
+  release();
+  await tap;
+  expect(phone.view.counts.boarded).toBe(1);
+});
+
+it('says so when a tap cannot be written, and counts nothing', async () => {
+  const { phone, record, children } = await runningTrip();
+  phone.storage.fail('write');
+  expect(await phone.mark(children[0])).toEqual({ outcome: 'not_stored' });
+  expect([phone.view.counts.boarded, record.log]).toEqual([0, []]);
+  phone.storage.mend();
+  expect(await phone.mark(children[0])).toEqual({ outcome: 'queued' });
+});
+
+it('keeps counting an acknowledged tap while its snapshot cannot be stored', async () => {
+  const { phone, children } = await runningTrip();
+  phone.storage.fail('write', /board/);
+  await phone.mark(children[0]);
+  phone.faults.until('offline');
+  await phone.relaunch();
+  expect(phone.view).toMatchObject({ counts: { boarded: 1 }, waiting: 0 });
+});
+
+it('does not lose the stored queue to a tap made while it is still being read', async () => {
+  const { phone, record, children } = await queuedOffline();
+  const release = phone.storage.hold();
+  const launch = phone.relaunch();
+  const tap = phone.mark(children[2]);
+  release();
+  await Promise.all([launch, tap]);
+  await phone.reconnect();
+  expect(record.marks.map(({ studentId }) => studentId)).toEqual(
+    children.slice(0, 3).map(({ id }) => id),
+  );
+});
+
+it.each([
+  ['is damaged', (storage) => storage.items.set('register/board', '{"format":1,"val')],
+  ['throws on reading', (storage) => storage.fail('read', /board/)],
+  ['cannot be read, like all else', (storage) => storage.fail('read')],
+])('leaves the queue whole when the cached board %s', async (_, damage) => {
+  const { phone, bus, record } = await queuedOffline();
+  damage(phone.storage);
+  await phone.relaunch();
+  expect(phone.state.board).toBeNull();
+
+  phone.storage.mend();
+  phone.faults.liftAll();
+  await phone.scan(bus);
+  await phone.register.sendNotSaved();
+  await pass();
+  expect(outcomes(record)).toEqual(['applied', 'applied']);
+});
+
+it('reports a damaged tap and keeps the others', async () => {
+  const { phone } = await queuedOffline();
+  phone.storage.items.set(`register/entry/${phone.lastId}`, 'garbage');
+  await phone.relaunch();
+  expect(phone.state).toMatchObject({ unreadable: 1, view: { waiting: 1 } });
+  await phone.register.dismissUnreadable();
+  await phone.relaunch();
+  expect(phone.state).toMatchObject({ unreadable: 0, view: { waiting: 1 } });
+});
+
+it('refuses what a newer app stored, and leaves it untouched', async () => {
+  const { phone, children } = await queuedOffline();
+  phone.storage.items.set('register/entry/x', '{"format":2,"value":{}}');
+  const stored = phone.storage.contents();
+  await phone.relaunch();
+  expect(phone.state).toMatchObject({ newerFormat: true, board: null });
+  expect(await phone.mark(children[2])).toEqual({ outcome: 'not_stored' });
+  await expect(phone.register.close()).rejects.toThrow();
+  expect(phone.storage.contents()).toBe(stored);
+});
+
+it('opens a queue stored in format 1', async () => {
+  const { phone, bus, record, children } = await runningTrip();
+  const id = '0b8f6f0e-3c1d-4a57-9d53-1f0f4c1b7a01';
+  phone.storage.items.set(
+    `register/entry/${id}`,
+    `{"format":1,"value":{"seq":1,"busId":"${bus.id}","tripId":"${record.trip.id}",
+      "studentId":"${children[0].id}","queuedAt":1803884400000,"status":"waiting","action":
+      {"id":"${id}","type":"mark","studentId":"${children[0].id}","kind":"boarded",
+       "at":"2027-03-01T07:00:00.000Z"}}}`,
+  );
+  await phone.relaunch();
+  expect(record.marks).toMatchObject([{ id, markedAt: '2027-03-01T07:00:00.000Z' }]);
+});

@@ -1,12 +1,8 @@
 import type { Direction, MarkKind, Refusal } from '@school-transport/types';
+import { common } from './common';
 
 const children = (count: number): string => (count === 1 ? '1 child' : `${count} children`);
 const taps = (count: number): string => (count === 1 ? '1 tap' : `${count} taps`);
-
-const directions: Record<Direction, string> = {
-  to_school: 'To school',
-  from_school: 'From school',
-};
 
 const steps: Record<MarkKind, string> = { boarded: 'Boarding', dropped: 'Drop-off' };
 
@@ -23,13 +19,10 @@ const refusals: Record<Refusal, string> = {
 };
 
 export const driver = {
-  directions,
   steps,
   refusals,
-  close: 'Close',
 
   hero: {
-    bus: (number: string): string => `Bus ${number}`,
     children,
     childrenUnit: (count: number): string => (count === 1 ? 'child' : 'children'),
     noTrip: 'No trip running',
@@ -127,7 +120,7 @@ export const driver = {
   start: {
     direction: 'Direction',
     start: 'Start trip',
-    alreadyRun: (direction: Direction): string => `${directions[direction]} is done today`,
+    alreadyRun: (direction: Direction): string => `${common.direction[direction]} is done today`,
     bothRun: 'Both trips are done for today',
   },
 
@@ -164,7 +157,7 @@ export const driver = {
   forgotten: {
     title: 'Is this trip still running?',
     started: (direction: Direction, when: string): string =>
-      `${directions[direction]}, started ${when}, was never ended.`,
+      `${common.direction[direction]}, started ${when}, was never ended.`,
     end: 'End the earlier trip',
     stillRunning: 'Still running',
   },

@@ -15,7 +15,8 @@ import type { Today } from './today';
 import { TripHero } from './TripHero';
 import { useBoard, type OpenRegister } from './use-board';
 
-const { directions, hints, start: words } = strings.driver;
+const directions = strings.common.direction;
+const { hints, start: words } = strings.driver;
 
 const DIRECTIONS = [
   { value: 'to_school', label: directions.to_school, icon: 'school' },

@@ -59,7 +59,7 @@ function DropOffCheck({ onAnswer }: { onAnswer: (step: MarkKind) => void }): Rea
     <Sheet
       visible
       title={words.title}
-      closeLabel={strings.driver.close}
+      closeLabel={strings.common.close}
       onClose={keepBoarding}
       footer={
         <>

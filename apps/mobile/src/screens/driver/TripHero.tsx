@@ -42,7 +42,7 @@ const HeroTitle = memo(function HeroTitle({ subject }: HeroFrameProps): ReactEle
   return (
     <View style={styles.title}>
       <Text role="heading" variant={variant} ink="onHero" numberOfLines={1} style={styles.shrink}>
-        {strings.driver.hero.bus(number)}
+        {strings.common.busName(number)}
       </Text>
       <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.subject}>
         {subject}
@@ -72,7 +72,7 @@ export function TripHero({ trip, stage, slim }: TripHeroProps): ReactElement {
   const route = useBoard(({ board }) => board.bus.routeName);
   const count = <Count trip={trip} stage={stage} slim={slim} />;
   if (slim) return <HeroCard style={styles.card}>{count}</HeroCard>;
-  const subject = trip ? strings.driver.directions[trip.direction] : route;
+  const subject = trip ? strings.common.direction[trip.direction] : route;
   return <HeroFrame subject={subject}>{count}</HeroFrame>;
 }
 

@@ -15,7 +15,7 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
     <Sheet
       visible
       title={strings.driver.alerts.title}
-      closeLabel={strings.driver.close}
+      closeLabel={strings.common.close}
       onClose={onClose}
     >
       {alerts.map((alert) => (

@@ -27,7 +27,7 @@ export function BoardMenu({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   return (
-    <Sheet visible flush title={words.open} closeLabel={strings.driver.close} onClose={onClose}>
+    <Sheet visible flush title={words.open} closeLabel={strings.common.close} onClose={onClose}>
       <ListRow icon="bus" title={bus.routeName} subtitle={school} />
       {cancellable && (
         <ListRow

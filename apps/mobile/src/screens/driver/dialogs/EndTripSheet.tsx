@@ -47,7 +47,7 @@ export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement
     <Sheet
       visible
       title={words.title}
-      closeLabel={strings.driver.close}
+      closeLabel={strings.common.close}
       onClose={onClose}
       footer={footer}
     >

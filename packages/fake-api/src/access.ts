@@ -1,6 +1,5 @@
 import { toInstant } from '@school-transport/rules';
-import { idSchema } from '@school-transport/types';
-import { refuse, valid } from './refusal';
+import { refuse } from './refusal';
 import type {
   DriverSession,
   FakeBus,
@@ -30,8 +29,8 @@ export function anySession({ state, token = '' }: Call): Session {
   if (session.role === 'transporter') {
     return state.signedIn.has(session.refreshToken) ? session : refuse('no_session');
   }
-  if (session.closed || session.code !== session.bus.code) refuse('access_revoked');
-  return session;
+  if (session.code !== session.bus.code) refuse('access_revoked');
+  return session.closed ? refuse('no_session') : session;
 }
 
 export function transporterSession(call: Call): TransporterSession {
@@ -47,19 +46,18 @@ export function driverSession(call: Call): DriverSession {
 /** The driver's session, if the path names its own bus. */
 export function driverOfBus(call: Call): DriverSession {
   const session = driverSession(call);
-  if (call.ids[0]?.toLowerCase() !== session.bus.id) refuse('other_bus');
+  if (call.ids[0] !== session.bus.id) refuse('other_bus');
   session.bus.lastHeardAt = toInstant(call.state.now());
   return session;
 }
 
-export function linkedSchool(call: Call, schoolId: unknown): FakeSchool {
+export function linkedSchool(call: Call, schoolId: string | undefined): FakeSchool {
   const { schools } = transporterSession(call).user;
-  const id = valid(idSchema, schoolId);
-  return schools.find((school) => school.id === id) ?? refuse('other_school');
+  return schools.find((school) => school.id === schoolId) ?? refuse('other_school');
 }
 
 export function managedBus(call: Call): FakeBus {
   const { schools } = transporterSession(call).user;
-  const bus = call.state.buses.get(valid(idSchema, call.ids[0]));
+  const bus = call.state.buses.get(call.ids[0] ?? '');
   return bus && schools.includes(bus.school) ? bus : refuse('other_bus');
 }

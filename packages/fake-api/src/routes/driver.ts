@@ -14,7 +14,6 @@ import {
   actionBatchSchema,
   driverScanSchema,
   endTripSchema,
-  idSchema,
   startTripSchema,
   type ActionReply,
   type Board,
@@ -40,7 +39,7 @@ function openSession({ state, input }: Call): DriverSession {
 
 function namedTrip(call: Call): { bus: FakeBus; record: FakeTrip } {
   const { bus } = driverOfBus(call);
-  const tripId = valid(idSchema, call.ids[1]);
+  const [, tripId] = call.ids;
   return {
     bus,
     record: bus.trips.find(({ trip }) => trip.id === tripId) ?? refuse('unknown_trip'),

@@ -1,11 +1,23 @@
-CREATE TABLE "enrolments" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+CREATE TABLE "challenges" (
+	"hash" text PRIMARY KEY NOT NULL,
 	"transporter_id" uuid NOT NULL,
+	"can_set_password" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrolments" (
+	"transporter_id" uuid PRIMARY KEY NOT NULL,
 	"school_id" uuid NOT NULL,
 	"code_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"used_at" timestamp (3) with time zone,
 	CONSTRAINT "enrolments_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "guesses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"wrong" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -16,11 +28,6 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash")
-);
---> statement-breakpoint
-CREATE TABLE "sign_in_failures" (
-	"email" text PRIMARY KEY NOT NULL,
-	"failed_at" timestamp (3) with time zone[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "transporter_schools" (
@@ -35,7 +42,7 @@ CREATE TABLE "transporters" (
 	"password_hash" text,
 	"totp_secret" text,
 	"two_factor_enabled" boolean DEFAULT false NOT NULL,
-	"totp_last_step" integer,
+	"totp_used_steps" integer[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"disabled_at" timestamp (3) with time zone,
 	CONSTRAINT "transporters_email_unique" UNIQUE("email")
@@ -164,6 +171,7 @@ CREATE TABLE "trips" (
 	"route_name" text NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_transporter_id_transporters_id_fk" FOREIGN KEY ("transporter_id") REFERENCES "public"."transporters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_transporter_id_transporters_id_fk" FOREIGN KEY ("transporter_id") REFERENCES "public"."transporters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_transporter_id_transporters_id_fk" FOREIGN KEY ("transporter_id") REFERENCES "public"."transporters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -184,6 +192,7 @@ ALTER TABLE "trip_riders" ADD CONSTRAINT "trip_riders_trip_id_trips_id_fk" FOREI
 ALTER TABLE "trip_riders" ADD CONSTRAINT "trip_riders_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_bus_id_buses_id_fk" FOREIGN KEY ("bus_id") REFERENCES "public"."buses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_session_id_driver_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."driver_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "guesses_of_email" ON "guesses" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_of_transporter" ON "sessions" USING btree ("transporter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "driver_codes_one_active" ON "driver_codes" USING btree ("bus_id") WHERE "driver_codes"."revoked_at" is null;--> statement-breakpoint
 CREATE INDEX "driver_sessions_of_code" ON "driver_sessions" USING btree ("code_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { SchoolsController } from './schools.controller';
 
-@Module({})
+@Module({ controllers: [SchoolsController] })
 export class SchoolsModule {}

@@ -10,8 +10,8 @@ export const transporters = pgTable('transporters', {
   /** Encrypted. Set from the start of two-factor enrolment, before it is confirmed. */
   totpSecret: text(),
   twoFactorEnabled: boolean().notNull().default(false),
-  /** The step of the last accepted code, so that a code works once. */
-  totpLastStep: integer(),
+  /** The steps of the latest accepted codes, so that a code works once. */
+  totpUsedSteps: integer().array().notNull().default([]),
   createdAt: instant().notNull(),
   disabledAt: instant(),
 });
@@ -47,19 +47,32 @@ export const sessions = pgTable(
   (table) => [index('sessions_of_transporter').on(table.transporterId)],
 );
 
+/** An enrolment QR that has not been used yet. */
 export const enrolments = pgTable('enrolments', {
-  id: uuid().primaryKey().defaultRandom(),
-  transporterId: transporterId(),
+  transporterId: transporterId().primaryKey(),
   /** The school named in the QR code. */
   schoolId: schoolId(),
   codeHash: text().notNull().unique(),
   expiresAt: instant().notNull(),
-  usedAt: instant(),
 });
 
-/** Keyed by email and not by account, so that unknown emails lock in the same way. */
-export const signInFailures = pgTable('sign_in_failures', {
-  email: text().primaryKey(),
-  /** Oldest first. */
-  failedAt: instant().array().notNull(),
+/** A sign-in that waits for its second factor. */
+export const challenges = pgTable('challenges', {
+  hash: text().primaryKey(),
+  transporterId: transporterId(),
+  canSetPassword: boolean().notNull(),
+  expiresAt: instant().notNull(),
 });
+
+/** A password or code that counts toward the lock: it was wrong, or is still being checked. */
+export const guesses = pgTable(
+  'guesses',
+  {
+    id: uuid().primaryKey(),
+    /** Not the account, so that unknown emails lock in the same way. */
+    email: text().notNull(),
+    at: instant().notNull(),
+    wrong: boolean().notNull().default(false),
+  },
+  (table) => [index('guesses_of_email').on(table.email)],
+);

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { FleetController } from './fleet.controller';
+import { FleetService } from './fleet.service';
 
-@Module({})
+@Module({ controllers: [FleetController], providers: [FleetService] })
 export class FleetModule {}

@@ -1,0 +1,16 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { feedbackSchema, type Feedback } from '@school-transport/types';
+import { Who } from '../../common/access/caller';
+import { Endpoint } from '../../common/access/endpoint';
+import { FeedbackService, type Sender } from './feedback.service';
+
+@Controller('feedback')
+export class FeedbackController {
+  constructor(private readonly feedback: FeedbackService) {}
+
+  @Post()
+  @Endpoint({ access: 'either', summary: 'Send feedback', body: feedbackSchema })
+  send(@Who() sender: Sender, @Body() message: Feedback): Promise<void> {
+    return this.feedback.store(sender, message);
+  }
+}

@@ -1,0 +1,29 @@
+import { Injectable } from '@nestjs/common';
+import type { Feedback } from '@school-transport/types';
+import type { DriverCaller, TransporterCaller } from '../../common/access/caller';
+import { TransporterAccess } from '../../common/access/transporter-access';
+import { Clock } from '../../common/clock';
+import { Database } from '../../infra/database/database';
+import { feedback } from '../../infra/database/schema';
+
+export type Sender = TransporterCaller | DriverCaller;
+
+@Injectable()
+export class FeedbackService {
+  constructor(
+    private readonly database: Database,
+    private readonly transporters: TransporterAccess,
+    private readonly clock: Clock,
+  ) {}
+
+  async store(sender: Sender, { text, category, schoolId }: Feedback): Promise<void> {
+    if (sender.role === 'transporter') await this.transporters.checkScope(sender, { schoolId });
+    const origin =
+      sender.role === 'driver'
+        ? { schoolId: sender.schoolId, busId: sender.busId }
+        : { schoolId, transporterId: sender.transporterId };
+    await this.database.db
+      .insert(feedback)
+      .values({ role: sender.role, ...origin, text, category, createdAt: this.clock.instant() });
+  }
+}

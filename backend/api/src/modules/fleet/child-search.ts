@@ -1,0 +1,47 @@
+import type { FoundChild, FoundChildren } from '@school-transport/types';
+import { wordPatterns } from '../../common/word-patterns';
+import type { Queries } from '../../infra/database/database';
+import { isoText, statement } from '../../infra/database/statement';
+import { clocked, schoolJson, type StoredSchool } from './clocked-school';
+
+export const MOST_CHILDREN_FOUND = 50;
+
+// Within a trip a drop follows its boarding, whatever the phones' clocks said.
+const LAST_EVENT = `
+  select json_build_object('kind', m.kind, 'at', ${isoText('m.marked_at')},
+    'direction', t.direction, 'busNumber', t.bus_number)
+  from marks m
+  join trips t on t.id = m.trip_id
+  where m.student_id = c.id and not m.undone and m.trip_id = (
+    select trip_id from marks where student_id = c.id and not undone
+    order by marked_at desc limit 1)
+  order by m.kind = 'dropped' desc limit 1`;
+
+const MATCHES = statement<Omit<FoundChild, 'school'> & { school: StoredSchool }>(`
+  select c.id, c.name, c.class_section as "classSection", c.stop_name as "stopName",
+    c.stop_order as "stopOrder",
+    (select ${schoolJson('s')} from schools s where id = c.school_id) as school,
+    (select json_build_object('id', id, 'number', number, 'routeName', route_name,
+      'capacity', capacity) from buses where id = c.bus_id) as bus,
+    (${LAST_EVENT}) as "lastEvent"
+  from (
+    select * from students
+    where school_id = any($1::uuid[]) and active and search_key like all($2::text[])
+    order by search_key collate "C", id
+    limit ${MOST_CHILDREN_FOUND + 1}
+  ) c
+  order by c.search_key collate "C", c.id`);
+
+export async function findChildren(
+  queries: Queries,
+  schoolIds: string[],
+  typed: string,
+  now: number,
+): Promise<FoundChildren> {
+  const patterns = wordPatterns(typed);
+  const matches = patterns.length > 0 ? await queries.run(MATCHES, [schoolIds, patterns]) : [];
+  const children = matches
+    .slice(0, MOST_CHILDREN_FOUND)
+    .map((child) => ({ ...child, school: clocked(child.school, now) }));
+  return { children, more: matches.length > children.length };
+}

@@ -1,0 +1,22 @@
+import { MINUTE_MS, toInstant } from '@school-transport/rules';
+import type { ClockedSchool, School, SchoolClock } from '@school-transport/types';
+import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
+
+export type StoredSchool = School & Pick<SchoolClock, 'timezone'>;
+
+/** SQL for the `StoredSchool` of the table with this alias. */
+export function schoolJson(alias: string): string {
+  return `json_build_object('id', ${alias}.id, 'name', ${alias}.name, 'code', ${alias}.code,
+    'city', ${alias}.city, 'timezone', ${alias}.timezone)`;
+}
+
+export function clocked(school: StoredSchool, now: number): ClockedSchool {
+  return { ...school, ...schoolClock(school.timezone, now) };
+}
+
+/** On the day the clocks change, midnight's offset is not the present one. */
+export function startOfToday(clock: SchoolClock): string {
+  const midnightAt = (offset: number): number => Date.parse(clock.today) - offset * MINUTE_MS;
+  const roughly = midnightAt(clock.utcOffsetMinutes);
+  return toInstant(midnightAt(utcOffsetMinutes(clock.timezone, roughly)));
+}

@@ -7,7 +7,7 @@ import {
   type TwoFactorSetup,
 } from '@school-transport/types';
 import { transporterSession, type Call, type Route } from '../access';
-import { refuse, valid } from '../refusal';
+import { Refusal, refuse, valid } from '../refusal';
 import type { FakeState, FakeTransporter } from '../state';
 import { schoolView } from '../views';
 import { guess, spendCode } from './auth';
@@ -23,6 +23,7 @@ function account(call: Call): Account {
 }
 
 function provePassword(state: FakeState, user: FakeTransporter, typed: string | undefined): void {
+  if (typed === undefined) throw new Refusal('wrong_password', 'Enter your current password.');
   guess(state, user.email, () => typed === user.password, 'wrong_password');
 }
 
@@ -39,6 +40,9 @@ function changePassword(call: Call): void {
   session.canSetPassword = false;
   for (const other of state.signedIn.values()) {
     if (other.user === user && other !== session) state.signedIn.delete(other.refreshToken);
+  }
+  for (const [challenge, pending] of state.challenges) {
+    if (pending.session.user === user) state.challenges.delete(challenge);
   }
 }
 

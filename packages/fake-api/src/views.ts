@@ -88,6 +88,7 @@ export function overview(bus: FakeBus, now: number): BusOverview {
     ...busView(bus),
     studentCount: bus.students.length,
     hasDriverCode: bus.code !== null,
+    utcOffsetMinutes: bus.school.utcOffsetMinutes,
     trip: shown ? counted(shown) : null,
     lastHeardAt: bus.lastHeardAt,
     concerns,

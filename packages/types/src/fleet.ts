@@ -29,6 +29,8 @@ export type Concern = z.infer<typeof concernSchema>;
 export const busOverviewSchema = busSchema.extend({
   studentCount: z.int(),
   hasDriverCode: z.boolean(),
+  /** The school's, by which a stored list tells that it is from an earlier day. */
+  utcOffsetMinutes: z.int(),
   /** The same trip as on the driver's board. */
   trip: tripSchema.extend(tallySchema.shape).nullable(),
   lastHeardAt: instantSchema.nullable(),

@@ -2,6 +2,7 @@ import { fontAssets } from '@school-transport/ui';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { openQueryCache } from '../services/query-client';
 import { restoreSession } from '../store/session.store';
 
 void SplashScreen.preventAutoHideAsync();
@@ -13,7 +14,9 @@ export function useLaunch(): boolean {
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void restoreSession().finally(() => setRestored(true));
+    void restoreSession()
+      .then(openQueryCache)
+      .finally(() => setRestored(true));
   }, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();

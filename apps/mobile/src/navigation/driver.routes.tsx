@@ -1,4 +1,5 @@
 import { TripBoardScreen } from '../screens/driver/TripBoardScreen';
+import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
 import { Stack } from './stack';
 
 export type DriverParams = {
@@ -10,5 +11,6 @@ export type DriverParams = {
 export const driverRoutes = (
   <Stack.Group>
     <Stack.Screen name="TripBoard" component={TripBoardScreen} />
+    <Stack.Screen name="Feedback" component={FeedbackScreen} />
   </Stack.Group>
 );

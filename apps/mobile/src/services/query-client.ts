@@ -1,14 +1,66 @@
-import { createQueryClient } from '@school-transport/api-client';
+import { createQueryClient, hasCode, queryKeys, isPersistable } from '@school-transport/api-client';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { useSession } from '../store/session.state';
 import { watchConnection } from './connectivity';
 import { watchForeground } from './foreground';
+import { CACHE_LIFETIME_MS, openCacheFile, wipeCacheFile } from './query-cache-file';
 
 focusManager.setEventListener(watchForeground);
 onlineManager.setEventListener(watchConnection);
 
 export const queryClient = createQueryClient();
 
-useSession.subscribe((session, before) => {
-  if (before.tokens && !session.tokens) queryClient.clear();
+// What the server has refused to show again must not come back as "offline" data later.
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated' || event.action.type !== 'error') return;
+  if (!hasCode(event.action.error, 'other_school')) return;
+  event.query.setState({ data: undefined });
+  queryClient.removeQueries({ queryKey: queryKeys.rosters, type: 'inactive' });
 });
+
+let stopPersisting: (() => void) | undefined;
+
+/** Stores the cache under this account's name; with no account, nothing stays on the phone. */
+function persistFor(accountId: string | null): void {
+  stopPersisting?.();
+  stopPersisting = undefined;
+  if (!accountId) return wipeCacheFile();
+
+  const { persister, close } = openCacheFile();
+  const unsubscribe = persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    buster: accountId,
+    dehydrateOptions: { shouldDehydrateQuery: isPersistable, shouldDehydrateMutation: () => false },
+  });
+  stopPersisting = () => {
+    unsubscribe();
+    close();
+  };
+}
+
+/** A cache that is another account's, too old or unreadable is removed, and costs only a fetch. */
+async function restoreFor(accountId: string): Promise<void> {
+  const { persister } = openCacheFile();
+  await persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: accountId,
+    maxAge: CACHE_LIFETIME_MS,
+  }).catch(() => undefined);
+}
+
+/** Restores the signed-in transporter's cache, and wipes it when their session ends. */
+export async function openQueryCache(): Promise<void> {
+  const { accountId } = useSession.getState();
+  if (accountId) await restoreFor(accountId);
+  persistFor(accountId);
+  useSession.subscribe((session, before) => {
+    if (session.accountId !== before.accountId) persistFor(session.accountId);
+    if (before.tokens && !session.tokens) queryClient.clear();
+  });
+}

@@ -1,1 +1,18 @@
-export const feedback = {} as const;
+export const feedback = {
+  title: 'Feedback',
+  notForEmergencies:
+    'Your transport office reads this later. If a child is missing or in danger, phone the school now.',
+  category: 'Category (optional)',
+  categories: { problem: 'Problem', idea: 'Idea', roster: 'Student list', other: 'Other' },
+  message: 'Your message',
+  length: (typed: number, min: number, max: number): string =>
+    `${min} to ${max} characters. ${typed} so far.`,
+  send: 'Send',
+  sent: 'Feedback sent. Thank you.',
+  discard: {
+    title: 'Discard this message?',
+    message: 'It has not been sent.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+} as const;

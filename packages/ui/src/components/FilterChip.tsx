@@ -47,7 +47,7 @@ export function FilterChip({
 const useStyles = themedStyles((colors) => ({
   chip: {
     minHeight: sizes.target,
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

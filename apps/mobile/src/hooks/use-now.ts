@@ -1,0 +1,18 @@
+import { useEffect, useReducer } from 'react';
+import { watchForeground } from '../services/foreground';
+
+const TICK_MS = 15_000;
+
+/** The phone's time. The component renders again as it passes, and on return to the app. */
+export function useNow(): number {
+  const [, tick] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, TICK_MS);
+    const unwatch = watchForeground(() => tick());
+    return () => {
+      clearInterval(timer);
+      unwatch();
+    };
+  }, []);
+  return Date.now();
+}

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { ConfirmDialog } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
+import { strings } from '../../strings';
+
+const words = strings.feedback.discard;
+
+/** Asks before the screen is left, by any route, with a message unsent. */
+export function DiscardGuard({ unsent }: { unsent: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
+
+  function discard(): void {
+    setLeaving(undefined);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <ConfirmDialog
+      visible={leaving !== undefined}
+      danger
+      title={words.title}
+      message={words.message}
+      confirm={{ label: words.confirm, onPress: discard }}
+      cancel={{ label: words.cancel, onPress: () => setLeaving(undefined) }}
+    />
+  );
+}

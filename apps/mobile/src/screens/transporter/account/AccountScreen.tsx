@@ -1,0 +1,55 @@
+import { queryKeys, useAccount } from '@school-transport/api-client';
+import { Button, Card, ListRow, Screen } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { useBack } from '../../../hooks/use-back';
+import type { ScreenProps } from '../../../navigation/stack';
+import { signOut } from '../../../store/session.store';
+import { strings } from '../../../strings';
+import { useLive } from '../live/use-live';
+import { Freshness } from '../shared/Freshness';
+import { NotLoaded } from '../shared/NotLoaded';
+import { isOffline, shownData } from '../shared/query-state';
+import { LinkedSchools } from './LinkedSchools';
+import { SecuritySettings } from './SecuritySettings';
+
+const words = strings.transporter.account;
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  const query = useAccount();
+  useLive(queryKeys.account);
+  const account = shownData(query);
+  return (
+    <Screen
+      title={words.title}
+      back={useBack()}
+      pinned={<Freshness query={query} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon="exit"
+          label={strings.common.signOut}
+          onPress={() => void signOut()}
+        />
+      }
+    >
+      {account ? (
+        <>
+          <Card flush>
+            <ListRow icon="account" title={account.email} subtitle={words.role} />
+          </Card>
+          <LinkedSchools schools={account.schools} />
+          <SecuritySettings account={account} readOnly={isOffline(query)} />
+        </>
+      ) : (
+        <NotLoaded error={query.error} onRetry={query.refetch} />
+      )}
+      <Card flush>
+        <ListRow
+          icon="feedback"
+          title={strings.feedback.title}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </Card>
+    </Screen>
+  );
+}

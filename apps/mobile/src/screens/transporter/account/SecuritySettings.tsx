@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Account } from '@school-transport/types';
+import { ListRow, ToggleRow } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { strings } from '../../../strings';
+import { Section } from './Section';
+
+const { account: words, password, twoFactor } = strings.transporter;
+
+interface SecuritySettingsProps {
+  account: Account;
+  readOnly: boolean;
+}
+
+export function SecuritySettings({ account, readOnly }: SecuritySettingsProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Section title={words.security}>
+      <ToggleRow
+        icon="shield"
+        title={twoFactor.title}
+        subtitle={account.twoFactorEnabled ? twoFactor.on : twoFactor.off}
+        value={account.twoFactorEnabled}
+        disabled={readOnly}
+        onChange={(on) => navigation.navigate(on ? 'TwoFactorOn' : 'TwoFactorOff')}
+      />
+      <ListRow
+        divided
+        icon="key"
+        title={account.canSetPassword ? password.set : password.change}
+        subtitle={readOnly ? words.needsConnection : undefined}
+        onPress={readOnly ? undefined : () => navigation.navigate('Password')}
+      />
+    </Section>
+  );
+}

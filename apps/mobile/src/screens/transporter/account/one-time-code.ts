@@ -1,0 +1,10 @@
+import { strings } from '../../../strings';
+
+/** The field for an authenticator's code. It has no length limit, so "123 456" can be pasted. */
+export const oneTimeCodeField = {
+  name: 'code',
+  label: strings.transporter.twoFactor.code,
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+  enterKeyHint: 'done',
+} as const;

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAccount } from '@school-transport/api-client';
+import { Notice } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
+import { strings } from '../../../strings';
+
+const words = strings.transporter.password;
+
+/** After enrolment by QR, a password is the only way to sign in again. */
+export function PasswordPrompt(): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: account } = useAccount();
+  const [dismissed, setDismissed] = useState(false);
+  if (!account?.canSetPassword || dismissed) return null;
+  return (
+    <Notice
+      icon="key"
+      message={words.prompt}
+      action={{ label: words.set, onPress: () => navigation.navigate('Password') }}
+      dismiss={{ label: strings.common.dismiss, onPress: () => setDismissed(true) }}
+    />
+  );
+}

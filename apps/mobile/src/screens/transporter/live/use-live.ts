@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { BusHint } from '@school-transport/types';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { coalesce, type Coalesced } from './coalesce';
+import { watchFleet } from './fleet-hints';
+
+/** Covers for a lost hint, and brings what no hint announces, such as a phone falling silent. */
+const POLL_MS = 30_000;
+const DEFAULT_REST_MS = 1500;
+
+interface Liveness {
+  /** Which hints bear on the query. By default none do. */
+  affectedBy?: (hint: BusHint) => boolean;
+  /** The least time between one refetch and the next, however many buses are marking. */
+  restMs?: number;
+}
+
+function joinOrFetch(client: QueryClient, queryKey: QueryKey): Promise<void> {
+  return client.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
+}
+
+/** A request that is already under way may have been answered before the change. */
+async function fetchAfresh(client: QueryClient, queryKey: QueryKey): Promise<void> {
+  if (client.isFetching({ queryKey })) await joinOrFetch(client, queryKey);
+  await joinOrFetch(client, queryKey);
+}
+
+/** Keeps a query up to date while its screen is in front, and catches up on return to it. */
+export function useLive(
+  queryKey: QueryKey,
+  { affectedBy, restMs = DEFAULT_REST_MS }: Liveness = {},
+): void {
+  const client = useQueryClient();
+  const inFront = useIsFocused();
+  const refresher = useRef<Coalesced>(undefined);
+
+  const catchUp = useEffectEvent(() => joinOrFetch(client, queryKey));
+  const refresh = useEffectEvent(() => fetchAfresh(client, queryKey));
+  const hear = useEffectEvent((hint?: BusHint) => {
+    if (!hint || affectedBy?.(hint)) refresher.current?.request();
+  });
+
+  useEffect(() => watchFleet((hint) => hear(hint)), []);
+
+  useEffect(() => {
+    if (!inFront) return;
+    const current = coalesce(() => refresh(), restMs);
+    refresher.current = current;
+    const poll = setInterval(current.request, POLL_MS);
+    void catchUp();
+    return () => {
+      clearInterval(poll);
+      current.stop();
+    };
+  }, [inFront, restMs]);
+}

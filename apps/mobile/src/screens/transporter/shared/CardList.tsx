@@ -1,0 +1,34 @@
+import { space, useTheme, type Offer } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
+
+interface CardListProps<Item> extends FlatListProps<Item> {
+  /** Turns on pull to refresh. */
+  refresh?: Required<Offer>;
+}
+
+/** A virtualised list of cards. Keep `renderItem` stable and its rows memoised. */
+export function CardList<Item extends { id: string }>({
+  refresh,
+  ...list
+}: CardListProps<Item>): ReactElement {
+  const { quiet } = useTheme().colors;
+  return (
+    <FlatList
+      tabIndex={0}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        refresh && (
+          <RefreshControl refreshing={refresh.busy} onRefresh={refresh.onPress} tintColor={quiet} />
+        )
+      }
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,47 @@
+import type { ApiQuery } from '@school-transport/api-client';
+import { MINUTE_MS } from '@school-transport/rules';
+import { Icon, radii, space, Text, themedStyles, useAnnouncement } from '@school-transport/ui';
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../../../hooks/use-now';
+import { strings } from '../../../strings';
+import { isOffline, shownData } from './query-state';
+
+dayjs.extend(relativeTime);
+
+const words = strings.transporter.freshness;
+
+/** Marks data that is not live, with its age: offline, or stored and still being refreshed. */
+export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
+  const styles = useStyles();
+  const now = useNow();
+  const offline = isOffline(query);
+  useAnnouncement(offline ? words.offlineTitle : undefined);
+  const catchingUp = query.isFetching && now - query.dataUpdatedAt > MINUTE_MS;
+  if (shownData(query) === undefined || !(offline || catchingUp)) return null;
+
+  const age = dayjs(Math.min(query.dataUpdatedAt, now)).from(now);
+  return (
+    <View role="status" aria-live="polite" style={styles.bar}>
+      <Icon name={offline ? 'offline' : 'clock'} ink="warning" size={20} />
+      <Text variant="compact" ink="warning" style={styles.words}>
+        {offline ? words.offline(age) : words.updating(age)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.tones.warning.fill,
+  },
+  words: { flex: 1 },
+}));

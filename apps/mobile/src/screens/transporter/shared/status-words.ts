@@ -1,0 +1,90 @@
+import { counter } from '@school-transport/rules';
+import type { BusOverview, Concern, FoundChild, RosterEntry } from '@school-transport/types';
+import type { BadgeProps } from '@school-transport/ui';
+import { strings } from '../../../strings';
+import { otherDay, timeOf, type Calendar } from './calendar';
+
+// Nothing here claims more than was recorded, and whatever is not today's carries its day.
+
+const { child, concerns, findChild, trip: tripWords } = strings.transporter;
+const { busName, direction: directions } = strings.common;
+
+type ShownTrip = BusOverview['trip'];
+export type Status = Required<BadgeProps>;
+
+export function dotted(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function noTrip(calendar: Calendar): Status {
+  const day = otherDay(calendar.fetchedOn, calendar);
+  const label = day ? dotted(day, tripWords.noneRecorded) : tripWords.noneYet;
+  return { label, tone: 'neutral', icon: 'clock' };
+}
+
+/** A bus's live line. Children are "on board" only on a morning trip that is running now. */
+export function tripStatus({ trip, concerns }: BusOverview, calendar: Calendar): Status {
+  if (!trip) return noTrip(calendar);
+  const day = otherDay(trip.date, calendar);
+  const ended = trip.state === 'completed';
+  const running = !ended && !day && !concerns.some(({ kind }) => kind === 'open_too_long');
+  const { done, of } = counter(trip.direction, trip);
+  const morningCount = running ? tripWords.onBoard : tripWords.boarded;
+  const count = trip.direction === 'to_school' ? morningCount : tripWords.dropped;
+  const direction = directions[trip.direction];
+  return {
+    label: dotted(day, ended ? tripWords.ended(direction) : direction, count(`${done}/${of}`)),
+    tone: running ? 'brand' : 'neutral',
+    icon: ended ? 'end' : 'bus',
+  };
+}
+
+export function concernStatus({ kind, direction, date }: Concern, calendar: Calendar): Status {
+  return {
+    label: dotted(concerns[kind], directions[direction], otherDay(date, calendar)),
+    tone: kind === 'child_not_dropped' ? 'danger' : 'warning',
+    icon: 'warning',
+  };
+}
+
+function markStatus(
+  { onTrip, boardedAt, droppedAt }: RosterEntry,
+  trip: NonNullable<ShownTrip>,
+  calendar: Calendar,
+): Status {
+  if (!boardedAt) {
+    const label = dotted(onTrip ? child.notMarked : child.notOnTrip, otherDay(trip.date, calendar));
+    return { label, tone: onTrip ? 'warning' : 'neutral', icon: 'unmarked' };
+  }
+  if (droppedAt)
+    return { label: child.dropped(timeOf(droppedAt, calendar)), tone: 'done', icon: 'dropOff' };
+  const time = timeOf(boardedAt, calendar);
+  if (trip.direction === 'to_school')
+    return { label: child.boarded(time), tone: 'done', icon: 'done' };
+  return trip.state === 'completed'
+    ? { label: child.notDropped(time), tone: 'danger', icon: 'warning' }
+    : { label: child.boarded(time), tone: 'info', icon: 'bus' };
+}
+
+/** An earlier day's mark loses its green, which at a glance would say "safe today". */
+function faded(status: Status, isToday: boolean): Status {
+  return status.tone === 'done' && !isToday ? { ...status, tone: 'neutral' } : status;
+}
+
+export function childStatus(entry: RosterEntry, trip: ShownTrip, calendar: Calendar): Status {
+  if (!trip) return noTrip(calendar);
+  const status = faded(markStatus(entry, trip, calendar), trip.date === calendar.today);
+  return { ...status, label: dotted(status.label, directions[trip.direction]) };
+}
+
+/** The last thing recorded of a child, which may be days old or on another bus. */
+export function lastEventStatus({ lastEvent, bus }: FoundChild, calendar: Calendar): Status {
+  if (!lastEvent) return { label: findChild.nothingRecorded, tone: 'neutral', icon: 'unmarked' };
+  const { kind, at, direction, busNumber } = lastEvent;
+  const otherBus = busNumber === bus.number ? undefined : busName(busNumber);
+  return {
+    label: dotted(child[kind](timeOf(at, calendar)), directions[direction], otherBus),
+    tone: 'neutral',
+    icon: kind === 'boarded' ? 'bus' : 'dropOff',
+  };
+}

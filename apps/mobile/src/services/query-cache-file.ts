@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS } from '@school-transport/rules';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+
+const KEY = 'transporter.cache';
+
+export const CACHE_LIFETIME_MS = 7 * DAY_MS;
+
+/** Android cannot read back an entry of more than 2 MB, and a full roster is about 20 KB. */
+const MOST_QUERIES = 70;
+
+/** The newest replies. A failure is left out, since the next launch tries for itself. */
+function serialize(client: PersistedClient): string {
+  const queries = client.clientState.queries
+    .filter(({ state }) => client.timestamp - state.dataUpdatedAt < CACHE_LIFETIME_MS)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MOST_QUERIES)
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
+/** Writes are throttled, so one may still be due at sign-out. After `close` it is dropped. */
+export function openCacheFile(): { persister: Persister; close: () => void } {
+  let open = true;
+  const persister = createAsyncStoragePersister({
+    key: KEY,
+    serialize,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      setItem: (key, value) => (open ? AsyncStorage.setItem(key, value) : undefined),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  });
+  return { persister, close: () => (open = false) };
+}
+
+/** If this fails, the next launch without an account tries again. */
+export function wipeCacheFile(): void {
+  AsyncStorage.removeItem(KEY).catch(() => undefined);
+}

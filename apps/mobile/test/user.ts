@@ -46,3 +46,14 @@ export async function signIn(user: Transporter, school = user.schools[0]!) {
   await tap('Transporter');
   await submitPassword(user);
 }
+
+export const seeTripBoard = () => screen.findByTestId('trip-board');
+
+export const seeWelcome = () => screen.findByRole('heading', { name: '2 Your role' });
+
+/** Leaves the app, as for the phone's settings, and comes back after `meanwhile`. */
+export async function leaveAndReturn(meanwhile = () => {}) {
+  await act(async () => device.appState.moveTo('background'));
+  meanwhile();
+  await act(async () => device.appState.moveTo('active'));
+}

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import {
+  choose,
+  hint,
+  openBoard,
+  row,
+  rowNames,
+  seeCount,
+  tapRows,
+} from '../../../test/trip-board';
+import { see, tap, type } from '../../../test/user';
+
+it('searches by any part of a name, without case or accents, and keeps the count', async () => {
+  const students = ['Ana Peña', 'Ben Ode', 'Iris Pena'].map((name) => ({ name }));
+  await openBoard({ trip: 'to_school', students });
+
+  await tap('Search by name');
+  await type('Search by name', ' PENA');
+  await tapRows('Iris Pena');
+  expect(rowNames()).toEqual(['Ana Peña', 'Iris Pena']);
+  await seeCount('1/3');
+
+  await type('Search by name', 'zed');
+  await see('No child by that name');
+  await tap('Done');
+  expect(rowNames()).toHaveLength(3);
+});
+
+describe('Remaining', () => {
+  it('keeps a row that is marked, by any phone, until the driver asks', async () => {
+    const { attendant } = await openBoard({ trip: 'to_school', students: 4 });
+    await tapRows(1);
+    await choose('checkbox', 'Remaining');
+    await tapRows(2);
+    await attendant.mark([3]);
+    expect(rowNames()).toEqual(['Child 2', 'Child 3', 'Child 4']);
+    expect(screen.getByRole('heading', { name: 'Stop 1' })).toHaveTextContent(/3 of 4$/);
+
+    await tap('Hide marked children');
+    expect(rowNames()).toEqual(['Child 4']);
+  });
+
+  it('brings back a hidden child whose mark is undone, below the others', async () => {
+    const { attendant } = await openBoard({ trip: 'to_school', students: 3 });
+    await attendant.mark([1]);
+    await choose('checkbox', 'Remaining');
+
+    await attendant.undo(0);
+
+    expect(rowNames()).toEqual(['Child 2', 'Child 3', 'Child 1']);
+    expect(screen.getByTestId('status-strip')).toHaveTextContent(/Child 1.*at the end of the list/);
+  });
+
+  it('shows those still on the bus during Drop-off', async () => {
+    await openBoard({ trip: 'from_school' });
+    await tapRows(1, 2);
+    await choose('radio', 'Drop-off');
+    await tapRows(1);
+    await choose('checkbox', 'Remaining');
+    expect(rowNames()).toEqual(['Child 2']);
+  });
+
+  it('does not hide a marked child from a search', async () => {
+    await openBoard({ trip: 'to_school', students: 1 });
+    await tapRows(1);
+    await choose('checkbox', 'Remaining');
+    await see('Nobody is left to mark');
+    await tap('Search by name');
+    expect(row(1)).toBeChecked();
+  });
+});
+
+it('adds a child who joins mid-trip without moving the other rows', async () => {
+  const { fake, school, bus } = await openBoard({ trip: 'to_school', students: 2 });
+  const other = fake.seed.bus(school, { number: '8', students: [{ name: 'Abe' }] });
+
+  fake.seed.moveChild(other.students[0]!, other, bus);
+  await hint();
+
+  await seeCount('0/3');
+  expect(rowNames()).toEqual(['Child 1', 'Child 2', 'Abe']);
+});

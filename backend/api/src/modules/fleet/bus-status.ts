@@ -95,7 +95,7 @@ export function overviewOf({ school, bus, trips }: BusStatus, now: number): BusO
   const trip = currentTrip(trips, school.today);
   return {
     ...shown,
-    ...{ utcOffsetMinutes: school.utcOffsetMinutes },
+    utcOffsetMinutes: school.utcOffsetMinutes,
     trip: trip && counted(trip),
     concerns: trips.flatMap((recent) => concernsOf(recent, bus.lastHeardAt, now)),
   };

@@ -1,4 +1,4 @@
-import { wallClock } from '@school-transport/rules';
+import { schoolDay, wallClock } from '@school-transport/rules';
 
 const DAY = 'ddd D MMM';
 const TIME = 'HH:mm';
@@ -16,4 +16,10 @@ export function dayAndTime(at: string, utcOffsetMinutes: number): string {
 /** "Tue 5 Jan", for a trip's date. */
 export function dayName(day: string): string {
   return wallClock(day, 0).format(DAY);
+}
+
+/** The time, with its day unless that is today. */
+export function when(at: string, now: number, utcOffsetMinutes: number): string {
+  const today = schoolDay(at, utcOffsetMinutes) === schoolDay(now, utcOffsetMinutes);
+  return (today ? timeOfDay : dayAndTime)(at, utcOffsetMinutes);
 }

@@ -10,7 +10,7 @@ import type { Status } from './alerts/alerts';
 import { StatusStrip } from './alerts/StatusStrip';
 import { Dock } from './Dock';
 import { ChildList } from './list/ChildList';
-import { timeOfDay } from './school-time';
+import { timeOfDay } from '../../services/school-time';
 import type { Today } from './today';
 import { TripHero } from './TripHero';
 import { useBoard, type OpenRegister } from './use-board';

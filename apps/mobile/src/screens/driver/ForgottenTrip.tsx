@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { strings } from '../../strings';
 import { useShowDialog } from './dialogs/dialog-context';
 import { Dock } from './Dock';
-import { dateAndTime } from './school-time';
+import { dayAndTime } from '../../services/school-time';
 import { HeroFrame } from './TripHero';
 import { TripSummary } from './TripSummary';
 import { useBoard } from './use-board';
@@ -21,7 +21,7 @@ interface ForgottenTripProps {
 export function ForgottenTrip({ trip, onStillRunning }: ForgottenTripProps): ReactElement {
   const show = useShowDialog();
   const started = useBoard(({ board }) =>
-    dateAndTime(trip.startedAt, board.school.utcOffsetMinutes),
+    dayAndTime(trip.startedAt, board.school.utcOffsetMinutes),
   );
   return (
     <>

@@ -12,7 +12,7 @@ import { TripTools } from './TripTools';
 
 const { hints } = strings.driver;
 
-/** After that, only the driver changes the step: another phone's drop must not change what a tap does. */
+/** Only the driver changes it from then on: a drop on another phone must not change what a tap does. */
 function openingStep(): MarkKind {
   return register.state.getState().view?.counts.dropped ? 'dropped' : 'boarded';
 }

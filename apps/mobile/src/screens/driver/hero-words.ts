@@ -1,7 +1,7 @@
 import { counter } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import { strings } from '../../strings';
-import { timeOfDay } from './school-time';
+import { timeOfDay } from '../../services/school-time';
 import type { Stage } from './stage';
 import type { OpenRegister } from './use-board';
 

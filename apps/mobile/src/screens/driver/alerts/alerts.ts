@@ -1,7 +1,7 @@
 import type { IconName, Tone } from '@school-transport/ui';
 import type { Entry } from '../../../services/register';
 import { strings } from '../../../strings';
-import { when } from '../school-time';
+import { when } from '../../../services/school-time';
 import type { OpenRegister } from '../use-board';
 import type { Child } from './tap-feedback';
 

@@ -13,7 +13,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../strings';
 import { holdChild, tapChild } from '../alerts/tap-feedback';
-import { timeOfDay } from '../school-time';
+import { timeOfDay } from '../../../services/school-time';
 import { isMarking, type Stage } from '../stage';
 import { useBoard } from '../use-board';
 import { DELIVERY_LOOKS, rowLook, type RowLook } from './row-look';

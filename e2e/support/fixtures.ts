@@ -9,7 +9,7 @@ interface Fixtures {
   /** This test's alone, to stop and restart. */
   ownServer: BuiltServer;
   /** A fresh install of the app, on the shared server unless another is given. */
-  openPhone(options?: PhoneOptions & { server?: ServerAddress }): Promise<Phone>;
+  openPhone(options?: PhoneOptions & { server?: { url: string } }): Promise<Phone>;
 }
 
 export const test = plainTest.extend<Fixtures>({

@@ -1,18 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createApi, type Api } from '@school-transport/api-client';
-import type { BusOverview, OfficeSchool, Student, TokenPair } from '@school-transport/types';
+import type { BusOverview, OfficeSchool, Student } from '@school-transport/types';
 import { OfficeClient } from '../../backend/api/src/cli/office/office-client';
 import { Driver } from './driver';
 import { rosterRows, type BusPlan } from './roster';
 import type { ServerAddress } from './server';
-
-export interface Transporter {
-  email: string;
-  password: string;
-  /** The app's own client, signed in as this transporter. */
-  api: Api;
-  accessToken(): string;
-}
+import { signIn, type Transporter } from './transporter';
 
 export interface SchoolPlan {
   /** By default a name that no other school on the server has. */
@@ -46,18 +38,9 @@ export function officeOf({ url, officeKey }: ServerAddress): OfficeClient {
 async function enrolTransporter(server: ServerAddress, schoolCode: string): Promise<Transporter> {
   const email = `manager-${uniqueTag().toLowerCase()}@school.test`;
   const { qr } = await officeOf(server).invite({ email, schools: [schoolCode] });
-  let tokens: TokenPair | null = null;
-  const keep = (next: TokenPair | null = null): void => void (tokens = next);
-  const api = createApi({
-    baseUrl: server.url,
-    credentials: { read: () => tokens, save: keep, onSessionEnded: keep },
-  });
-
-  const reply = await api.auth.enrol({ qr });
-  if ('challenge' in reply) throw new Error('A new account asked for a second factor.');
-  keep(reply);
-  await api.account.changePassword({ next: PASSWORD });
-  return { email, password: PASSWORD, api, accessToken: () => tokens?.accessToken ?? '' };
+  const session = await signIn(server.url, { qr });
+  await session.api.account.changePassword({ next: PASSWORD });
+  return { ...session, email, password: PASSWORD };
 }
 
 /** Makes a school of the test's own, the way a transport office does. */

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { execaNode, type ResultPromise } from 'execa';
-import { BUILT_CLI } from '../../scripts/lib/paths';
+import type { ResultPromise } from 'execa';
+import { printed, SERVE_READY, startCli } from '../../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../../scripts/lib/scratch';
 
 /** All that a client needs to know of a server. */
@@ -9,26 +9,7 @@ export interface ServerAddress {
   officeKey: string;
 }
 
-const PRINTED_ADDRESS = /http:\/\/127\.0\.0\.1:\d+/;
-
 const newSecret = (): string => randomBytes(32).toString('base64url');
-
-/** Resolves with the first match of `pattern` in a program's output, and rejects if it exits first. */
-export function printed(program: ResultPromise, pattern: RegExp): Promise<RegExpExecArray> {
-  return new Promise((resolve, reject) => {
-    let output = '';
-    const streams = [program.stdout, program.stderr];
-    const read = (chunk: Buffer): void => {
-      output += chunk.toString();
-      const match = pattern.exec(output);
-      if (!match) return;
-      streams.forEach((stream) => stream?.off('data', read));
-      resolve(match);
-    };
-    streams.forEach((stream) => stream?.on('data', read));
-    program.once('close', () => reject(new Error(`It exited without ${pattern}:\n${output}`)));
-  });
-}
 
 /** The built `school-transport serve`, in a process of its own, on a scratch folder. */
 export class BuiltServer implements ServerAddress {
@@ -56,14 +37,11 @@ export class BuiltServer implements ServerAddress {
   /** After a stop, it comes back at the same address with the same data. */
   async start(): Promise<void> {
     const place = ['--port', new URL(this.url).port, '--data', this.dataFolder];
-    this.program = execaNode(BUILT_CLI, ['serve', '--host', '127.0.0.1', ...place], {
+    this.program = startCli(['serve', '--host', '127.0.0.1', ...place], {
       env: this.environment(),
-      nodeOptions: [],
-      ipc: false,
       buffer: false,
-      reject: false,
     });
-    [this.url] = await printed(this.program, PRINTED_ADDRESS);
+    [this.url] = await printed(this.program, SERVE_READY);
   }
 
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {

@@ -9,5 +9,8 @@ export const PART_NAMES = Object.keys(PARTS) as PartName[];
 
 /** Brings the named parts of `dist` up to date. */
 export async function ensureBuilt(names: PartName[] = PART_NAMES): Promise<void> {
-  await Promise.all(names.map((name) => buildPart(PARTS[name])));
+  const builds = names.map((name) => buildPart(PARTS[name]));
+  // One part's failure does not cut the other short.
+  await Promise.allSettled(builds);
+  await Promise.all(builds);
 }

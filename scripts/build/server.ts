@@ -11,7 +11,7 @@ import type { Part } from './part';
 const COMPILED = join(WORK, 'server');
 
 /** Folders of the backend that it reads at run time, from beside the bundle. */
-const DATA_FOLDERS = ['migrations'];
+const DATA_FOLDERS = ['migrations', 'samples'];
 
 /** Nest's injection needs decorator metadata, which tsc emits and esbuild does not. */
 async function compile(): Promise<void> {

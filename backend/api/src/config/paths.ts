@@ -7,3 +7,4 @@ const root = basename(here) === 'config' ? join(here, '..', '..') : here;
 
 export const MIGRATIONS_DIR = join(root, 'migrations');
 export const WEB_DIR = join(root, 'web');
+export const SAMPLES_DIR = join(root, 'samples');

@@ -1,0 +1,65 @@
+// Installs the package in an empty folder, as a user would, and runs what was installed.
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { API_PREFIX, schoolListSchema } from '@school-transport/types';
+import { Command } from 'commander';
+import { execa } from 'execa';
+import { name, version } from '../package.json';
+import { DEMO_READY, printed, SERVE_READY } from './lib/built-cli';
+import { ROOT } from './lib/paths';
+import { makeScratch, removeFolder } from './lib/scratch';
+
+const { git } = new Command('npm run check:package --')
+  .option('--git', "install the clone's last commit from its git URL, in place of the tarball")
+  .parse()
+  .opts<{ git?: true }>();
+
+const folder = await makeScratch('package');
+const inFolder = execa({ cwd: folder, env: { DATABASE_URL: undefined } });
+
+async function packTarball(): Promise<string> {
+  await execa('npm', ['pack', '--pack-destination', folder], { cwd: ROOT });
+  return join(folder, `${name}-${version}.tgz`);
+}
+
+async function fetchOk(url: string): Promise<Response> {
+  const response = await fetch(url);
+  assert.equal(response.status, 200, `${url} answered ${response.status}.`);
+  return response;
+}
+
+async function checkWebApp(url: string): Promise<void> {
+  const script = /<script src="([^"]+)"/.exec(await (await fetchOk(url)).text())?.[1];
+  assert.ok(script, 'The web app has no script.');
+  const code = await (await fetchOk(url + script)).text();
+  const assets = code.match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g);
+  assert.ok(assets, 'The web app names no assets.');
+  for (const asset of assets) await (await fetchOk(url + asset)).arrayBuffer();
+}
+
+async function checkCommand(command: string, ready: RegExp, sampleSchools: number): Promise<void> {
+  const bin = join(folder, 'node_modules/.bin', name);
+  const program = inFolder(bin, [command, '--port', '0'], { reject: false });
+  try {
+    const [url] = await printed(program, ready);
+    await checkWebApp(url);
+    const search = await fetchOk(`${url}${API_PREFIX}/schools?q=greenfield`);
+    assert.equal(schoolListSchema.parse(await search.json()).length, sampleSchools);
+    console.log(`The installed "${name} ${command}" serves the API and the web app.`);
+  } finally {
+    program.kill();
+    await program;
+  }
+}
+
+try {
+  await writeFile(join(folder, 'package.json'), '{ "private": true }');
+  const source = git ? `git+${pathToFileURL(ROOT).href}` : await packTarball();
+  await inFolder('npm', ['install', '--no-audit', '--no-fund', source]);
+  await checkCommand('demo', DEMO_READY, 1);
+  await checkCommand('serve', SERVE_READY, 0);
+} finally {
+  await removeFolder(folder);
+}

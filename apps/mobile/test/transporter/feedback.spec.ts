@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp } from '../launch';
+import { enterAsDriver, see, tap, type } from '../user';
+import { requests, setScene } from './scene';
+
+const MESSAGE = 'The stop order is wrong.';
+
+async function writing(text: string) {
+  const scene = setScene();
+  await scene.open();
+  await tap('Account');
+  await tap('Feedback');
+  await type('Your message', text);
+  return scene;
+}
+
+it('sends a transporter’s message with its category and school, and keeps it through a failure', async () => {
+  const { fake, school } = await writing(MESSAGE);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Problem' }));
+  fake.faults.once(500, 'sendFeedback');
+  await tap('Send');
+  await see('Something went wrong on the server. Try again.');
+
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  await see('Linked schools');
+  expect(fake.state.feedback).toMatchObject([
+    { role: 'transporter', text: MESSAGE, category: 'problem', schoolId: school.id },
+  ]);
+});
+
+it('sends a driver’s message from the Trip Board’s menu', async () => {
+  const { fake, bus } = setScene();
+  await launchApp(fake);
+  await enterAsDriver(fake.seed.driverCode(bus));
+  await tap('Menu');
+  await tap('Feedback');
+  await type('Your message', MESSAGE);
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  expect(fake.state.feedback).toMatchObject([{ role: 'driver', text: MESSAGE, busId: bus.id }]);
+});
+
+it.each([
+  ['too short', '  too short  ', 'Write at least 10 characters.'],
+  ['too long', 'x'.repeat(1001), 'Use at most 1000 characters.'],
+])('refuses a message that is %s, and keeps it', async (_what, text, error) => {
+  const { fake } = await writing(text);
+  await tap('Send');
+  await see(error);
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue(text, { normalizer: String });
+  expect(requests(fake, 'sendFeedback')).toEqual([]);
+});
+
+it('asks before an unsent message is lost', async () => {
+  await writing(MESSAGE);
+  await tap('Back');
+  await tap('Keep writing');
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue(MESSAGE);
+
+  await tap('Back');
+  await tap('Discard');
+  await see('Linked schools');
+});

@@ -1,0 +1,126 @@
+import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
+import { act, screen } from '@testing-library/react-native';
+import { device } from '../device';
+import { killApp, launchApp } from '../launch';
+import { see, submitPassword, tap } from '../user';
+import { drive, hint, pass, row, setScene } from './scene';
+
+const STORED_WITHIN_MS = 3000;
+
+/** A transporter who has looked at Bus 7 during its morning trip, with two children on board. */
+async function withCache() {
+  const scene = setScene();
+  const { fake, bus, open } = scene;
+  await (await drive(fake, bus, 'to_school')).mark(bus.students.slice(0, 2));
+  await open();
+  await tap(/Bus 7/);
+  await see('Child 1');
+  await pass(STORED_WITHIN_MS);
+  return scene;
+}
+
+async function relaunchAfter(ms: number, fake: Parameters<typeof launchApp>[0]) {
+  killApp();
+  jest.setSystemTime(Date.now() + ms);
+  await launchApp(fake);
+}
+
+it('shows the cache after a relaunch, read-only and with its age, until the server is back', async () => {
+  const { fake } = await withCache();
+  const reconnect = fake.faults.until('offline');
+  await relaunchAfter(20 * MINUTE_MS, fake);
+  await see('You are offline. Last updated 20 minutes ago.');
+  await tap(/Bus 7/);
+  await see('Child 1');
+  await pass(100);
+  expect(screen.getByRole('button', { name: 'Driver QR' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Regenerate QR' })).toBeDisabled();
+
+  reconnect();
+  await act(async () => device.netInfo.report(true));
+  await pass(1000);
+  expect(screen.queryByText(/offline/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Driver QR' })).toBeEnabled();
+});
+
+it('marks stored data as old while a slow request is still under way', async () => {
+  const { fake } = await withCache();
+  fake.faults.until('timeout');
+  await relaunchAfter(5 * MINUTE_MS, fake);
+  await see('Updating. Last updated 5 minutes ago.');
+  await pass(15_000);
+  expect(await see(/You are offline/)).toBeVisible();
+});
+
+it('never lets an earlier day pass for today', async () => {
+  const { fake } = await withCache();
+  fake.faults.until('offline');
+  await relaunchAfter(DAY_MS, fake);
+  await see('Tue 5 Jan · To school · 2/4 boarded');
+
+  await tap(/Bus 7/);
+  await see('Status on Tue 5 Jan, not today');
+  expect(
+    row('student-row', 'Child 1').getByText('Boarded Tue 5 Jan, 07:30 · To school'),
+  ).toBeVisible();
+  expect(
+    row('student-row', 'Child 3').getByText('Not marked · Tue 5 Jan · To school'),
+  ).toBeVisible();
+  expect(screen.queryByText(/Today|on board/)).toBeNull();
+});
+
+it('turns the day at the school’s midnight, with the screen left open', async () => {
+  const { fake, open } = setScene();
+  await open();
+  await see('No trip yet');
+  fake.faults.until('offline');
+
+  jest.setSystemTime(Date.parse('2027-01-06T04:58:00Z'));
+  await pass(MINUTE_MS);
+  expect(screen.getByText('No trip yet')).toBeVisible();
+  await pass(2 * MINUTE_MS);
+  expect(screen.getByText('Tue 5 Jan · No trip recorded')).toBeVisible();
+});
+
+it('wipes the cache at sign-out, so the next user sees none of it', async () => {
+  const { fake, school } = await withCache();
+  expect(device.disk.contents()).toContain('Child 1');
+  await tap('Back');
+  await tap('Account');
+  await tap('Sign out');
+  await pass(STORED_WITHIN_MS);
+  expect(device.disk.contents()).not.toMatch(/Child 1|North Loop|@example/);
+
+  fake.faults.until('offline', 'buses');
+  await tap('Transporter');
+  await submitPassword(fake.seed.transporter([school]));
+  await see('You are offline');
+  expect(screen.queryByText('Bus 7')).toBeNull();
+});
+
+it('forgets a school once the server says it is no longer theirs', async () => {
+  const { fake, user, bus } = await withCache();
+  await tap('Back');
+  await pass(STORED_WITHIN_MS);
+  user.schools = [fake.seed.school({ name: 'Riverside Academy' })];
+  await hint(bus);
+  await see('You do not have access to this school.');
+  await pass(STORED_WITHIN_MS);
+  expect(device.disk.contents()).not.toMatch(/Child 1|North Loop/);
+
+  fake.faults.until('offline');
+  await hint(bus);
+  await see('You are offline');
+  expect(screen.queryByText('Bus 7')).toBeNull();
+});
+
+it('starts normally when the cache cannot be read', async () => {
+  const { fake } = await withCache();
+  killApp();
+  device.disk.items.set('transporter.cache', '{"timestamp":');
+  const logs = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+  logs.forEach((log) => log.mockImplementation(() => {}));
+  await launchApp(fake);
+  expect(await see('To school · 2/4 on board')).toBeVisible();
+  logs.forEach((log) => log.mockRestore());
+});

@@ -2,6 +2,9 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { CommonModule, type Foundation } from './common/common.module';
 import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
+import { BoardsModule } from './modules/boards/boards.module';
+import { DriverCodesModule } from './modules/driver-codes/driver-codes.module';
+import { DriverSessionsModule } from './modules/driver-sessions/driver-sessions.module';
 import { FeedbackModule } from './modules/feedback/feedback.module';
 import { FleetModule } from './modules/fleet/fleet.module';
 import { HealthModule } from './modules/health/health.module';
@@ -9,11 +12,15 @@ import { HintsModule } from './modules/hints/hints.module';
 import { OfficeModule } from './modules/office/office.module';
 import { OpenApiModule } from './modules/openapi/openapi.module';
 import { SchoolsModule } from './modules/schools/schools.module';
+import { TripsModule } from './modules/trips/trips.module';
 
 @Module({
   imports: [
     AccountModule,
     AuthModule,
+    BoardsModule,
+    DriverCodesModule,
+    DriverSessionsModule,
     FeedbackModule,
     FleetModule,
     HealthModule,
@@ -21,6 +28,7 @@ import { SchoolsModule } from './modules/schools/schools.module';
     OfficeModule,
     OpenApiModule,
     SchoolsModule,
+    TripsModule,
   ],
 })
 export class AppModule {

@@ -7,6 +7,7 @@ import { AccessGuard } from './common/access/access.guard';
 import { Clock } from './common/clock';
 import type { Foundation } from './common/common.module';
 import { Secrets } from './common/secrets';
+import { forgetServerUrl, recordServerUrl } from './config/server-url';
 import type { Settings } from './config/settings';
 import { createAdapter } from './http/adapter';
 import { allowLargeBodies } from './http/large-bodies';
@@ -42,6 +43,7 @@ export async function startServer(settings: Settings, clock = new Clock()): Prom
   let app: NestFastifyApplication | undefined;
   const close = async (): Promise<void> => {
     await app?.close();
+    if (!settings.databaseUrl) forgetServerUrl(settings.dataDir);
     await database.close();
   };
   try {
@@ -49,6 +51,7 @@ export async function startServer(settings: Settings, clock = new Clock()): Prom
     await app.init();
     const fastify = app.getHttpAdapter().getInstance();
     const url = await fastify.listen({ host: settings.host, port: settings.port });
+    if (!settings.databaseUrl) recordServerUrl(settings.dataDir, url);
     return { url, app, close };
   } catch (error) {
     await close();

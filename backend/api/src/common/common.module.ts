@@ -4,6 +4,7 @@ import { Settings } from '../config/settings';
 import { Database } from '../infra/database/database';
 import { AccessTokens } from './access/access-tokens';
 import { AccessGuard } from './access/access.guard';
+import { Callers } from './access/callers';
 import { DriverAccess } from './access/driver-access';
 import { TransporterAccess } from './access/transporter-access';
 import { Clock } from './clock';
@@ -27,6 +28,7 @@ export class CommonModule {
       { provide: Secrets, useValue: secrets },
       { provide: Clock, useValue: clock },
       AccessTokens,
+      Callers,
       DriverAccess,
       TransporterAccess,
     ];

@@ -16,7 +16,8 @@ function statusOf(error: unknown): number | undefined {
   return (error as { statusCode?: number } | null)?.statusCode;
 }
 
-function toApiError(error: unknown): ApiError {
+/** What to tell the caller. A fault of our own is also logged. */
+export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const status = statusOf(error) ?? 500;
   if (status === 404) return new ApiError('not_found');

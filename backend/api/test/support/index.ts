@@ -1,3 +1,4 @@
+export { busWithPhone, Phone } from './phone';
 export { freshSettings, onPostgres, scratchFolder } from './settings';
 export { OFFICE_KEY, SERVER_SECRET } from './templates';
 export { TestApi, useApi } from './test-api';

@@ -1,9 +1,8 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
-import { Settings } from '../../config/settings';
 import { ApiError } from '../api-error';
-import { Secrets } from '../secrets';
 import { validate } from '../validation';
 import { bearerOf, type ApiRequest, type Caller } from './caller';
+import { Callers } from './callers';
 import { DriverAccess, isDriverToken } from './driver-access';
 import type { Access, EndpointSpec } from './endpoint';
 import { TransporterAccess } from './transporter-access';
@@ -24,8 +23,7 @@ function parseInput(request: ApiRequest, { body, query }: EndpointSpec): void {
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
-    private readonly settings: Settings,
-    private readonly secrets: Secrets,
+    private readonly callers: Callers,
     private readonly transporters: TransporterAccess,
     private readonly drivers: DriverAccess,
   ) {}
@@ -49,16 +47,11 @@ export class AccessGuard implements CanActivate {
 
   async admit(request: ApiRequest, access: Access): Promise<Caller | undefined> {
     if (access === 'anyone') return undefined;
-    const caller = await this.identify(bearerOf(request));
+    const caller = await this.callers.identify(bearerOf(request));
     if (!caller) throw new ApiError(access === 'office' ? 'wrong_office_key' : 'no_session');
     if (!ROLES[access].includes(caller.role)) throw new ApiError('wrong_role');
     if (caller.role === 'driver') this.drivers.checkScope(caller, request.params);
     if (caller.role === 'transporter') await this.transporters.checkScope(caller, request.params);
     return caller;
-  }
-
-  private async identify(token: string): Promise<Caller | undefined> {
-    if (this.secrets.same(token, this.settings.officeKey)) return { role: 'office' };
-    return isDriverToken(token) ? this.drivers.identify(token) : this.transporters.identify(token);
   }
 }

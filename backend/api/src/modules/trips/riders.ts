@@ -1,10 +1,6 @@
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
-
-// Locked in one order, so that two transactions cannot each wait for the other.
-const RAISE_VERSIONS = statement(`
-  update buses set version = version + 1
-  where id in (select id from buses where id = any($1::uuid[]) order by id for no key update)`);
+import { lockBuses, raiseVersions } from '../boards/bus-version';
 
 const ADD_RIDERS = statement(`
   insert into trip_riders (trip_id, student_id, name, class_section, stop_name, stop_order)
@@ -24,6 +20,7 @@ export async function addRiders(tx: Queries, busIds: string[]): Promise<void> {
  * from here to the commit. The lock comes first, so that a trip being started is not missed.
  */
 export async function publishRosterChange(tx: Queries, busIds: string[]): Promise<void> {
-  await tx.run(RAISE_VERSIONS, [busIds]);
+  await lockBuses(tx, busIds);
+  await raiseVersions(tx, busIds);
   await addRiders(tx, busIds);
 }

@@ -1,0 +1,22 @@
+import { Injectable } from '@nestjs/common';
+import { Settings } from '../../config/settings';
+import { Secrets } from '../secrets';
+import type { Caller } from './caller';
+import { DriverAccess, isDriverToken } from './driver-access';
+import { TransporterAccess } from './transporter-access';
+
+@Injectable()
+export class Callers {
+  constructor(
+    private readonly settings: Settings,
+    private readonly secrets: Secrets,
+    private readonly transporters: TransporterAccess,
+    private readonly drivers: DriverAccess,
+  ) {}
+
+  /** Whose bearer token this is, as the database has it now. */
+  async identify(token: string): Promise<Caller | undefined> {
+    if (this.secrets.same(token, this.settings.officeKey)) return { role: 'office' };
+    return isDriverToken(token) ? this.drivers.identify(token) : this.transporters.identify(token);
+  }
+}

@@ -1,0 +1,84 @@
+import { Injectable } from '@nestjs/common';
+import { writeQr } from '@school-transport/rules';
+import type { DriverCode } from '@school-transport/types';
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { randomSecret, Secrets } from '../../common/secrets';
+import { Database, type Queries } from '../../infra/database/database';
+import { lockBuses, raiseVersions } from '../boards/bus-version';
+import { Hints } from '../hints/hints';
+import { findActiveCode, insertCode, revokeCode, type StoredCode } from './driver-codes.repository';
+
+/** `issuedBy` is a transporter's id, or null for the office. */
+@Injectable()
+export class DriverCodesService {
+  constructor(
+    private readonly database: Database,
+    private readonly secrets: Secrets,
+    private readonly clock: Clock,
+    private readonly hints: Hints,
+  ) {}
+
+  async read(busId: string): Promise<DriverCode> {
+    const code = await findActiveCode(this.database, busId);
+    if (!code) throw new ApiError('no_driver_code');
+    return this.show(code);
+  }
+
+  /** The active code, made only if there is none. */
+  generate(busId: string, issuedBy: string | null): Promise<DriverCode> {
+    return this.change(busId, async (tx, active) => active ?? this.issue(tx, busId, issuedBy));
+  }
+
+  /** Revokes the active code at once, and issues another. */
+  regenerate(busId: string, issuedBy: string | null): Promise<DriverCode> {
+    return this.change(busId, async (tx, active) => {
+      if (active) {
+        await revokeCode(tx, active.id, this.clock.instant());
+        // A batch of actions that was admitted a moment ago now loses its write, and is refused.
+        await raiseVersions(tx, [busId]);
+      }
+      return this.issue(tx, busId, issuedBy);
+    });
+  }
+
+  /** The id of the bus's active code, if this is its secret. */
+  async verify(busId: string, secret: string): Promise<string | undefined> {
+    const code = await findActiveCode(this.database, busId);
+    const matches = code && this.secrets.same(secret, this.secrets.decrypt(code.secret));
+    return matches ? code.id : undefined;
+  }
+
+  private async change(
+    busId: string,
+    choose: (tx: Queries, active: StoredCode | undefined) => Promise<StoredCode>,
+  ): Promise<DriverCode> {
+    const { schoolId, code, isNew } = await this.database.transaction(async (tx) => {
+      const [bus] = await lockBuses(tx, [busId]);
+      if (!bus) throw new ApiError('other_bus');
+      const active = await findActiveCode(tx, busId);
+      const code = await choose(tx, active);
+      return { ...bus, code, isNew: code !== active };
+    });
+    if (isNew) this.hints.busesChanged(schoolId, [code.busId]);
+    return this.show(code);
+  }
+
+  private async issue(tx: Queries, busId: string, issuedBy: string | null): Promise<StoredCode> {
+    const code = {
+      id: randomUUID(),
+      busId: busId.toLowerCase(),
+      secret: this.secrets.encrypt(randomSecret()),
+      issuedBy,
+      issuedAt: this.clock.instant(),
+      revokedAt: null,
+    };
+    await insertCode(tx, code);
+    return code;
+  }
+
+  private show({ busId, secret, issuedAt }: StoredCode): DriverCode {
+    return { qr: writeQr({ t: 'driver', b: busId, k: this.secrets.decrypt(secret) }), issuedAt };
+  }
+}

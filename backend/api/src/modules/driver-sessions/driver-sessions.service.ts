@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import { readQr } from '@school-transport/rules';
+import type { DriverScan, DriverSession } from '@school-transport/types';
+import { eq } from 'drizzle-orm';
+import { newDriverToken } from '../../common/access/driver-access';
+import { ApiError } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { Secrets } from '../../common/secrets';
+import { asId } from '../../common/validation';
+import { Database } from '../../infra/database/database';
+import { driverSessions } from '../../infra/database/schema';
+import { BoardsService } from '../boards/boards.service';
+import { DriverCodesService } from '../driver-codes/driver-codes.service';
+
+@Injectable()
+export class DriverSessionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly codes: DriverCodesService,
+    private readonly boards: BoardsService,
+    private readonly secrets: Secrets,
+    private readonly clock: Clock,
+  ) {}
+
+  async open({ qr, deviceId }: DriverScan): Promise<DriverSession> {
+    const payload = readQr(qr);
+    if (!payload) throw new ApiError('not_a_bus_code');
+    if (payload.t === 'enrol') throw new ApiError('transporter_code');
+    const busId = asId(payload.b);
+    const codeId = busId && (await this.codes.verify(busId, payload.k));
+    if (!codeId) throw new ApiError('bus_code_invalid');
+
+    const token = newDriverToken();
+    await this.database.db.insert(driverSessions).values({
+      codeId,
+      deviceId,
+      tokenHash: this.secrets.hash(token),
+      startedAt: this.clock.instant(),
+    });
+    return { token, board: await this.boards.read(token, busId) };
+  }
+
+  async close(sessionId: string): Promise<void> {
+    await this.database.db
+      .update(driverSessions)
+      .set({ endedAt: this.clock.instant() })
+      .where(eq(driverSessions.id, sessionId));
+  }
+}

@@ -1,0 +1,63 @@
+import { Injectable } from '@nestjs/common';
+import { HINT_EVENT, type BusHint } from '@school-transport/types';
+import type { Socket } from 'socket.io';
+import type { DriverCaller, TransporterCaller } from '../../common/access/caller';
+import { DriverAccess } from '../../common/access/driver-access';
+import { TransporterAccess } from '../../common/access/transporter-access';
+
+export type Listener = DriverCaller | TransporterCaller;
+
+/**
+ * This instance's sockets. Their sessions are checked again at each delivery, so nothing that ends
+ * or narrows a session has to tell the sockets.
+ */
+@Injectable()
+export class Audience {
+  private readonly drivers = new Map<Socket, DriverCaller>();
+  private readonly transporters = new Map<Socket, TransporterCaller>();
+
+  constructor(
+    private readonly driverAccess: DriverAccess,
+    private readonly transporterAccess: TransporterAccess,
+  ) {}
+
+  add(socket: Socket, listener: Listener): void {
+    if (listener.role === 'driver') this.drivers.set(socket, listener);
+    else this.transporters.set(socket, listener);
+    socket.once(
+      'disconnect',
+      () => this.drivers.delete(socket) || this.transporters.delete(socket),
+    );
+  }
+
+  async deliver(hints: BusHint[]): Promise<void> {
+    await Promise.all([this.tellDrivers(hints), this.tellTransporters(hints)]);
+  }
+
+  /** The hint goes before the check: it is how an idle board learns that it was revoked. */
+  private async tellDrivers(hints: BusHint[]): Promise<void> {
+    const changed = new Set(hints.flatMap(({ busIds }) => busIds));
+    const told = [...this.drivers].filter(([, { busId }]) => changed.has(busId));
+    if (told.length === 0) return;
+    for (const [socket, { schoolId, busId }] of told) {
+      socket.emit(HINT_EVENT, { schoolId, busIds: [busId] } satisfies BusHint);
+    }
+    const live = await this.driverAccess.live(told.map(([, { sessionId }]) => sessionId));
+    for (const [socket, { sessionId }] of told) if (!live.has(sessionId)) socket.disconnect(true);
+  }
+
+  private async tellTransporters(hints: BusHint[]): Promise<void> {
+    const sockets = [...this.transporters];
+    if (sockets.length === 0) return;
+    const live = await this.transporterAccess.live(sockets.map(([, { sessionId }]) => sessionId));
+    const schoolsOf = new Map(live.map(({ sessionId, schoolIds }) => [sessionId, schoolIds]));
+    const hintOf = new Map(hints.map((hint) => [hint.schoolId, hint]));
+    for (const [socket, { sessionId }] of sockets) {
+      const schoolIds = schoolsOf.get(sessionId);
+      if (!schoolIds) socket.disconnect(true);
+      for (const hint of schoolIds?.flatMap((id) => hintOf.get(id) ?? []) ?? []) {
+        socket.emit(HINT_EVENT, hint);
+      }
+    }
+  }
+}

@@ -1,4 +1,4 @@
-import { hasCode, type ApiFailure } from '@school-transport/api-client';
+import type { ApiFailure } from '@school-transport/api-client';
 import { Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { failureMessage } from '../../services/failure-message';
@@ -6,18 +6,14 @@ import { strings } from '../../strings';
 
 interface FailureNoticeProps {
   error: ApiFailure;
-  /** Offered only when trying again could help. */
-  onRetry?: () => void;
+  onRetry: () => void;
 }
 
-/** Tells a call that got no answer from one that the server refused. */
+/** Tells a call that got no answer from one that the server refused, which is final. */
 export function FailureNotice({ error, onRetry }: FailureNoticeProps): ReactElement {
   const message = failureMessage(error);
-  if (error.kind !== 'unreachable') {
-    const icon = hasCode(error, 'account_locked') ? 'lock' : 'error';
-    return <Notice tone="danger" icon={icon} message={message} />;
-  }
+  if (error.kind !== 'unreachable') return <Notice tone="danger" message={message} />;
   const icon = error.code ? 'warning' : 'offline';
-  const retry = onRetry && { label: strings.common.tryAgain, onPress: onRetry };
+  const retry = { label: strings.common.tryAgain, onPress: onRetry };
   return <Notice tone="warning" icon={icon} message={message} action={retry} />;
 }

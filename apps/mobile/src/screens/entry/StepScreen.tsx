@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { Button, Icon, Screen, space, StepMarker, Text } from '@school-transport/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBack } from '../../hooks/use-back';
 import type { RouteParams } from '../../navigation/stack';
 import { useSession, type Role } from '../../store/session.store';
 import { strings } from '../../strings';
@@ -22,13 +23,13 @@ export function StepScreen({ role, step, label, footer, children }: StepScreenPr
   return (
     <Screen
       title={strings.entry.roles[role].name}
-      back={{ label: strings.common.back, onPress: navigation.goBack }}
+      back={useBack()}
       actions={
         <Button
           small
           variant="quiet"
           label={strings.entry.changeRole}
-          onPress={navigation.popToTop}
+          onPress={() => navigation.popTo('Welcome')}
           style={styles.changeRole}
         />
       }

@@ -43,8 +43,9 @@ describe('with no school chosen', () => {
     world.fake.faults.once('offline');
     await scan(world.code);
     await see(/^No connection/);
-    jest.spyOn(performance, 'now').mockReturnValueOnce(performance.now() + OUT_OF_SIGHT_MS + 1);
-    device.camera.see(world.code);
+    const now = performance.now.bind(performance);
+    jest.spyOn(performance, 'now').mockImplementation(() => now() + OUT_OF_SIGHT_MS + 1);
+    await scan(world.code);
     await seeTripBoard();
   });
 

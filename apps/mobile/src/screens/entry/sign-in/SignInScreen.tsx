@@ -1,15 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useSignIn } from '@school-transport/api-client';
 import { credentialsSchema } from '@school-transport/types';
 import { Button, Notice, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '../../../forms/FormTextField';
+import { SubmitFooter } from '../../../forms/SubmitFooter';
+import { useServerForm } from '../../../forms/use-server-form';
 import type { ScreenProps } from '../../../navigation/stack';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
-import { FormTextField } from '../../../forms/FormTextField';
-import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 import { StepScreen } from '../StepScreen';
 
@@ -17,20 +16,16 @@ const words = strings.entry.signIn;
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
-  });
   const reason = route.params?.reason;
-
-  const submit = handleSubmit((credentials) => {
-    if (signIn.isPending) return;
-    Keyboard.dismiss();
-    navigation.setParams({ reason: undefined });
-    signIn.mutate(credentials, {
-      onSuccess: (reply) =>
-        'challenge' in reply ? navigation.navigate('TwoFactor', reply) : keepTokens(reply),
-    });
+  const form = useServerForm({
+    schema: credentialsSchema,
+    defaultValues: { email: '', password: '' },
+    send: async (credentials) => {
+      navigation.setParams({ reason: undefined });
+      const reply = await signIn.mutateAsync(credentials);
+      if (!('challenge' in reply)) await keepTokens(reply);
+      else if (navigation.isFocused()) navigation.navigate('TwoFactor', reply);
+    },
   });
 
   return (
@@ -38,13 +33,16 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       role="transporter"
       step={3}
       label={strings.entry.steps.signIn}
-      footer={<Button label={words.submit} busy={signIn.isPending} onPress={submit} />}
+      footer={
+        <>
+          <SlowNote waiting={form.busy} />
+          <SubmitFooter form={form} label={words.submit} />
+        </>
+      }
     >
       {reason ? <Notice tone="warning" icon="clock" message={reason} /> : null}
-      {signIn.error && <FailureNotice error={signIn.error} />}
-      <SlowNote waiting={signIn.isPending} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label={words.email}
         inputMode="email"
@@ -53,16 +51,16 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="password"
         label={words.password}
         reveal={strings.common.reveal}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={form.submit}
       />
       <View style={styles.otherWay}>
         <Button

@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { hasCode, useAnswerChallenge } from '@school-transport/api-client';
 import { challengeAnswerSchema } from '@school-transport/types';
-import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormTextField } from '../../../forms/FormTextField';
+import { SubmitFooter } from '../../../forms/SubmitFooter';
+import { useServerForm } from '../../../forms/use-server-form';
 import type { ScreenProps } from '../../../navigation/stack';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
-import { FormTextField } from '../../../forms/FormTextField';
-import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 import { StepScreen } from '../StepScreen';
 
@@ -16,34 +14,31 @@ const words = strings.entry.signIn;
 
 export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>): ReactElement {
   const answer = useAnswerChallenge();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(challengeAnswerSchema),
+  const form = useServerForm({
+    schema: challengeAnswerSchema,
     defaultValues: { challenge: route.params.challenge, code: '' },
+    blame: { wrong_code: 'code' },
+    send: (values) => answer.mutateAsync(values, { onError: startAgainIfExpired }).then(keepTokens),
   });
 
-  const submit = handleSubmit((values) => {
-    if (answer.isPending) return;
-    answer.mutate(values, {
-      onSuccess: keepTokens,
-      onError: (error) => {
-        if (hasCode(error, 'challenge_expired')) {
-          navigation.popTo('SignIn', { reason: error.message });
-        }
-      },
-    });
-  });
+  function startAgainIfExpired(error: Error): void {
+    if (hasCode(error, 'challenge_expired')) navigation.popTo('SignIn', { reason: error.message });
+  }
 
   return (
     <StepScreen
       role="transporter"
       step={3}
       label={words.twoFactor}
-      footer={<Button label={words.verify} busy={answer.isPending} onPress={submit} />}
+      footer={
+        <>
+          <SlowNote waiting={form.busy} />
+          <SubmitFooter form={form} label={words.verify} />
+        </>
+      }
     >
-      {answer.error && <FailureNotice error={answer.error} />}
-      <SlowNote waiting={answer.isPending} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="code"
         label={words.code}
         hint={words.codeHint}
@@ -52,7 +47,7 @@ export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>)
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={form.submit}
       />
     </StepScreen>
   );

@@ -29,7 +29,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
   function go(role: Role): void {
     Keyboard.dismiss();
-    navigation.navigate(stepAfterRole(role, school));
+    // A second finger on the other card must not stack both flows.
+    if (navigation.isFocused()) navigation.navigate(stepAfterRole(role, school));
   }
 
   return (

@@ -10,16 +10,22 @@ export class Queries {
   /** Drizzle's query builder. */
   readonly db: NodePgDatabase;
 
-  constructor(private readonly client: pg.Pool | pg.PoolClient) {
+  constructor(
+    private readonly client: pg.Pool | pg.PoolClient,
+    private readonly timeoutMs?: number,
+  ) {
     this.db = drizzle({ client, casing: 'snake_case' });
   }
 
   /** Runs a prepared statement in one round trip. */
   async run<Row>({ name, text }: Statement<Row>, values: unknown[] = []): Promise<Row[]> {
-    const result = await this.client.query({ name, text, values });
-    return result.rows;
+    const query = { name, text, values, query_timeout: this.timeoutMs };
+    return (await this.client.query(query)).rows;
   }
 }
+
+/** Gives up on a connection that went silent, which would otherwise hold a queue of requests. */
+const LONE_STATEMENT_TIMEOUT_MS = 30_000;
 
 type TransactionMode = 'read write' | 'isolation level repeatable read read only';
 
@@ -28,7 +34,7 @@ export class Database extends Queries {
     readonly pool: pg.Pool,
     private readonly afterClose?: () => Promise<void>,
   ) {
-    super(pool);
+    super(pool, LONE_STATEMENT_TIMEOUT_MS);
   }
 
   /** Use only `tx` inside `work`: the embedded database has one connection, and `tx` holds it. */

@@ -21,7 +21,8 @@ export function isBadValue(error: unknown): boolean {
 const PASSING_CODE =
   /^((08|40|53|57|58)...|25006|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
 /** The driver gives these no code. */
-const PASSING_MESSAGE = /^Connection terminated|^timeout exceeded when|is not queryable$/;
+const PASSING_MESSAGE =
+  /^Connection terminated|^Query read timeout|^timeout exceeded when|is not queryable$/;
 
 /** The database is away or busy, and the same request may succeed later. */
 export function isUnavailable(error: unknown): boolean {

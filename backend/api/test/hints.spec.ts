@@ -1,0 +1,156 @@
+import { HINT_EVENT, HINT_SOCKET_PATH, type BusHint } from '@school-transport/types';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { sessions, transporters, transporterSchools } from '../src/infra/database/schema';
+import { Hints } from '../src/modules/hints/hints';
+import { busWithPhone, OFFICE_KEY, onPostgres, useApi, type TestApi } from './support';
+
+const api = useApi();
+const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 30_000 });
+
+/** Where the sockets connect: on PostgreSQL, not the instance that takes the changes. */
+let far: TestApi;
+
+async function listen(token: unknown) {
+  const options = { path: HINT_SOCKET_PATH, transports: ['websocket'], reconnection: false };
+  const socket = io(far.url, { ...options, forceNew: true, auth: { token } });
+  onTestFinished(() => void socket.disconnect());
+  const heard: BusHint[] = [];
+  socket.on(HINT_EVENT, (hint) => heard.push(hint));
+  await new Promise<void>((resolve, reject) =>
+    socket.on('connect', resolve).on('connect_error', reject),
+  );
+  return { socket, heard };
+}
+
+const announce = (schoolId: string, busId: string) =>
+  api.app.get(Hints).busesChanged(schoolId, [busId]);
+
+async function linkIsUp(listeners: number) {
+  const listening = `select from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN%' and state = 'idle'`;
+  await eventually(async () =>
+    expect((await api.database.pool.query(listening)).rowCount).toBe(listeners),
+  );
+}
+
+beforeAll(async () => {
+  far = onPostgres ? await api.anotherInstance() : api;
+  if (onPostgres) await linkIsUp(2);
+});
+afterAll(() => far.close());
+
+describe('the hint socket', () => {
+  it.each([undefined, '', 'driver.unknown', 'a.b.c', { token: 1 }, OFFICE_KEY])(
+    'turns away the token %j',
+    async (token) => {
+      await expect(listen(token)).rejects.toMatchObject({
+        data: { code: token === OFFICE_KEY ? 'wrong_role' : 'no_session' },
+      });
+    },
+  );
+
+  it("tells a bus's drivers and its school's transporters of each change, and nobody else", async () => {
+    const { school, bus, phone, ann } = await busWithPhone(api);
+    const [nextBus, otherSchool] = [await api.seed.bus(school.id), await api.seed.school()];
+    const attendant = await listen((await phone.second()).token);
+    const manager = await listen((await api.seed.transporter([school.id])).token);
+    const nextDriver = await listen((await api.seed.driver(nextBus.id)).token);
+    const stranger = await listen((await api.seed.transporter([otherSchool.id])).token);
+
+    const expected: BusHint[] = [];
+    for (const change of [
+      () => phone.start(),
+      () => phone.send(phone.mark(ann)),
+      () => phone.end(),
+    ]) {
+      await change();
+      expected.push({ schoolId: school.id, busIds: [bus.id] });
+      await eventually(() =>
+        expect([attendant.heard, manager.heard]).toEqual([expected, expected]),
+      );
+    }
+    // Hints keep their order, so these are the first that the other two hear.
+    announce(school.id, nextBus.id);
+    announce(otherSchool.id, 'theirs');
+    await eventually(() => {
+      expect(nextDriver.heard).toEqual([{ schoolId: school.id, busIds: [nextBus.id] }]);
+      expect(stranger.heard).toEqual([{ schoolId: otherSchool.id, busIds: ['theirs'] }]);
+    });
+  });
+
+  it('merges a burst from 500 buses into at most two hints', async () => {
+    const school = await api.seed.school();
+    const { heard } = await listen((await api.seed.transporter([school.id])).token);
+    const busIds = Array.from({ length: 500 }, () => randomUUID());
+    for (const busId of busIds) announce(school.id, busId);
+    await eventually(() =>
+      expect(heard.flatMap((hint) => hint.busIds).sort()).toEqual(busIds.sort()),
+    );
+    expect(heard.length).toBeLessThanOrEqual(2);
+  });
+
+  it('gives a revoked driver one last hint, drops them and keeps them out', async () => {
+    const { school, bus, phone } = await busWithPhone(api);
+    const { token } = await api.seed.transporter([school.id]);
+    const { socket, heard } = await listen(phone.token);
+    await api.post(`/buses/${bus.id}/driver-code/regenerate`, {}, token).expect(200);
+    await eventually(() => expect(socket.connected).toBe(false));
+    expect(heard).toEqual([{ schoolId: school.id, busIds: [bus.id] }]);
+    await expect(listen(phone.token)).rejects.toThrow('Access revoked');
+  });
+
+  it('tells an unlinked transporter only of their other school', async () => {
+    const [lost, kept] = [await api.seed.school(), await api.seed.school()];
+    const { id, token } = await api.seed.transporter([lost.id, kept.id]);
+    const { heard } = await listen(token);
+    const { transporterId, schoolId } = transporterSchools;
+    await api.database.db
+      .delete(transporterSchools)
+      .where(and(eq(transporterId, id), eq(schoolId, lost.id)));
+    announce(lost.id, 'hidden');
+    announce(kept.id, 'shown');
+    await eventually(() => expect(heard).toEqual([{ schoolId: kept.id, busIds: ['shown'] }]));
+  });
+
+  it('drops a disabled or signed-out transporter without a hint', async () => {
+    const school = await api.seed.school();
+    const disabled = await api.seed.transporter([school.id]);
+    const signedOut = await api.seed.transporter([school.id]);
+    const listeners = [await listen(disabled.token), await listen(signedOut.token)];
+    const { db } = api.database;
+    await db
+      .update(transporters)
+      .set({ disabledAt: api.clock.instant() })
+      .where(eq(transporters.id, disabled.id));
+    await db.delete(sessions).where(eq(sessions.id, signedOut.sessionId));
+    announce(school.id, 'hidden');
+    for (const { socket, heard } of listeners) {
+      await eventually(() => expect(socket.connected).toBe(false));
+      expect(heard).toEqual([]);
+    }
+  });
+
+  it.runIf(onPostgres)(
+    'makes clients reconnect after the link between instances broke',
+    async () => {
+      const { school, bus, phone } = await busWithPhone(api);
+      const before = await listen(phone.token);
+      await api.database.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query like 'LISTEN%'`);
+      await eventually(() => expect(before.socket.connected).toBe(false));
+      await linkIsUp(2);
+      const { heard } = await listen(phone.token);
+      announce(school.id, bus.id);
+      await eventually(() => expect(heard).toHaveLength(1));
+    },
+  );
+
+  it('does not hold up a shutdown', async () => {
+    const { socket } = await listen((await busWithPhone(api)).phone.token);
+    await far.restart();
+    await eventually(() => expect(socket.connected).toBe(false));
+  });
+});

@@ -31,15 +31,18 @@ export const rosterRowsSchema = z.object({ rows: z.array(rosterRowSchema) });
 export type RosterRows = z.infer<typeof rosterRowsSchema>;
 
 // Strict, because a misspelt `dryRun` must not turn a preview into an import.
-export const rosterImportSchema = z.strictObject({
-  // The length is checked first, so an oversized roster is refused without reading its rows.
-  rows: z
-    .array(z.unknown())
-    .max(MAX_ROSTER_ROWS, `Send at most ${MAX_ROSTER_ROWS} rows.`)
-    .pipe(z.array(rosterRowSchema)),
-  dryRun: z.boolean().optional(),
-  allowRemovals: z.boolean().optional(),
-});
+export const rosterImportSchema = z.strictObject(
+  {
+    // The length is checked first, so an oversized roster is refused without reading its rows.
+    rows: z
+      .array(z.unknown())
+      .max(MAX_ROSTER_ROWS, `Send at most ${MAX_ROSTER_ROWS} rows.`)
+      .pipe(z.array(rosterRowSchema)),
+    dryRun: z.boolean().optional(),
+    allowRemovals: z.boolean().optional(),
+  },
+  'Send an object with "rows", and nothing else but "dryRun" and "allowRemovals".',
+);
 export type RosterImport = z.infer<typeof rosterImportSchema>;
 
 export const rosterProblemSchema = z.object({

@@ -93,7 +93,7 @@ export const registerRowSchema = z.object({
   name: z.string(),
   class: z.string(),
   stop: z.string(),
-  status: z.enum(['not_marked', 'boarded', 'not_dropped', 'dropped']),
+  status: z.enum(['not_marked', 'boarded', 'not_dropped', 'dropped', 'not_on_trip']),
   boarded_at: z.string(),
   dropped_at: z.string(),
   late: z.string(),
@@ -124,6 +124,8 @@ export const officeFeedbackSchema = z.object({
   role: z.enum(['transporter', 'driver']),
   school: z.string().nullable(),
   bus: z.string().nullable(),
+  /** A transporter's. Drivers have none. */
+  email: z.string().nullable(),
   category: z.string().nullable(),
   text: z.string(),
 });

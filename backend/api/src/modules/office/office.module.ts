@@ -1,4 +1,32 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
+import { DriverCodesModule } from '../driver-codes/driver-codes.module';
+import { OfficeFeedbackController } from './feedback/office-feedback.controller';
+import { OfficeFeedbackService } from './feedback/office-feedback.service';
+import { RegisterController } from './register/register.controller';
+import { RegisterService } from './register/register.service';
+import { RosterController } from './roster/roster.controller';
+import { RosterService } from './roster/roster.service';
+import { OfficeSchoolsController } from './schools/office-schools.controller';
+import { OfficeSchoolsService } from './schools/office-schools.service';
+import { TransportersController } from './transporters/transporters.controller';
+import { TransportersService } from './transporters/transporters.service';
 
-@Module({})
+@Module({
+  imports: [AuthModule, DriverCodesModule],
+  controllers: [
+    OfficeSchoolsController,
+    RosterController,
+    TransportersController,
+    RegisterController,
+    OfficeFeedbackController,
+  ],
+  providers: [
+    OfficeSchoolsService,
+    RosterService,
+    TransportersService,
+    RegisterService,
+    OfficeFeedbackService,
+  ],
+})
 export class OfficeModule {}

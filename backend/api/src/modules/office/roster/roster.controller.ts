@@ -1,0 +1,42 @@
+import { Body, Controller, Get, Param, Put } from '@nestjs/common';
+import {
+  importReportSchema,
+  MAX_ROSTER_FILE_BYTES,
+  rosterImportSchema,
+  rosterRowsSchema,
+} from '@school-transport/types';
+import type { ImportReport, RosterImport, RosterRows } from '@school-transport/types';
+import { Endpoint } from '../../../common/access/endpoint';
+import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { RosterService } from './roster.service';
+
+@Controller('office/schools/:code/roster')
+export class RosterController {
+  constructor(
+    private readonly schools: OfficeSchoolsService,
+    private readonly rosters: RosterService,
+  ) {}
+
+  @Put()
+  @Endpoint({
+    access: 'office',
+    summary: "Replace a school's whole roster, or preview doing so",
+    body: rosterImportSchema,
+    reply: importReportSchema,
+    // The largest file, and the field names that JSON repeats on every row.
+    bodyLimit: 2 * MAX_ROSTER_FILE_BYTES,
+  })
+  async replace(@Param('code') code: string, @Body() roster: RosterImport): Promise<ImportReport> {
+    return this.rosters.replace((await this.schools.byCode(code)).id, roster);
+  }
+
+  @Get()
+  @Endpoint({
+    access: 'office',
+    summary: "Read a school's roster as rows that import with no change",
+    reply: rosterRowsSchema,
+  })
+  async read(@Param('code') code: string): Promise<RosterRows> {
+    return this.rosters.read((await this.schools.byCode(code)).id);
+  }
+}

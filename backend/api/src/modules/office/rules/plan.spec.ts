@@ -1,0 +1,86 @@
+import type { RosterRow } from '@school-transport/types';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { fromSpreadsheetCell, toSpreadsheetCell } from '../../../cli/office/spreadsheet-cell';
+import { checkRoster, listRoster, planRoster, reportImport } from '.';
+
+const child = (id: string | number, cells: RosterRow = {}): RosterRow => ({
+  ...{ student_id: id, name: `Child ${Number(id)}`, bus: 7, capacity: 40, stop: 'Gate' },
+  ...cells,
+});
+
+function store(rows: RosterRow[]) {
+  const { buses, children } = checkRoster(rows);
+  const stored = <Listed>(record: Listed, id: number) => ({ ...record, id: `${id}`, active: true });
+  return { buses: buses.map(stored), children: children.map(stored) };
+}
+
+function report(before: RosterRow[], after: RosterRow[]) {
+  const roster = checkRoster(after);
+  return reportImport(roster, planRoster(store(before), roster), false);
+}
+
+describe('the plan', () => {
+  it('tells added, moved, changed and removed apart', () => {
+    const { children, buses } = report(
+      [child(1), child(2), child(3), child(4, { bus: 9 })],
+      [child(1), child(2, { bus: 8 }), child(3, { class: '4' }), child(5)],
+    );
+    expect(children).toMatchObject({
+      unchanged: 1,
+      moved: [{ studentId: '2', changes: [{ field: 'bus', from: '7', to: '8' }] }],
+      changed: [{ studentId: '3', changes: [{ field: 'class', from: '', to: '4' }] }],
+      removed: [{ studentId: '4', bus: '9' }],
+      added: [{ studentId: '5' }],
+    });
+    expect(buses).toEqual({ total: 2, added: ['8'], changed: [], removed: ['9'] });
+  });
+
+  it('moves nobody when a bus is only spelt another way', () => {
+    expect(report([child(1, { bus: '07' })], [child(1)])).toMatchObject({
+      children: { unchanged: 1 },
+      buses: { added: [], changed: [{ changes: [{ field: 'bus', from: '07', to: '7' }] }] },
+    });
+  });
+
+  it('knows a child whose id lost its zeros, but only by the same name', () => {
+    const before = [child('001'), child('002'), child('003')];
+    const after = [child(1), child(2, { name: 'Another' }), child(3), child('003')];
+    expect(report(before, after).children).toMatchObject({
+      changed: [{ changes: [{ field: 'student_id', from: '001', to: '1' }] }],
+      added: [{ studentId: '2' }, { studentId: '3' }],
+      removed: [{ studentId: '002' }],
+    });
+  });
+
+  it.each([
+    [8, false],
+    [7, true],
+  ])('with %i of 10 children left needs --allow-removals: %s', (left, needs) => {
+    const ten = Array.from({ length: 10 }, (_, id) => child(id));
+    const newcomers = Array.from({ length: 20 }, (_, id) => child(100 + id));
+    expect(report(ten, [...ten.slice(0, left), ...newcomers]).needsAllowRemovals).toBe(needs);
+  });
+
+  it('is empty for the rows that any roster is listed as', () => {
+    const unit = fc.constantFrom(...`07a=-'"# .\u00a0\u0301\u200b`, 'Bus ', '.0', 'none', '="');
+    const text = fc.string({ unit, minLength: 1, maxLength: 5 });
+    const cells = { student_id: text, name: text, class: text, bus: text, stop: text };
+    const rows = fc.array(fc.record({ ...cells, capacity: fc.constant(9) }), { maxLength: 3 });
+    const throughCsv = (row: RosterRow) =>
+      Object.fromEntries(
+        Object.entries(row).map(([key, cell]) => [
+          key,
+          fromSpreadsheetCell(toSpreadsheetCell(String(cell))),
+        ]),
+      );
+    const reimports = fc.property(rows, (given) => {
+      fc.pre(checkRoster(given).problems.length === 0);
+      const again = checkRoster(listRoster(store(given)).map(throughCsv));
+      const same = { added: [], changed: [], removed: [] };
+      expect(again.problems).toEqual([]);
+      expect(planRoster(store(given), again)).toMatchObject({ buses: same, children: same });
+    });
+    fc.assert(reimports, { seed: 5, numRuns: 3000 });
+  });
+});

@@ -1,0 +1,121 @@
+import type { RosterChange, RosterField } from '@school-transport/types';
+import type { ListedBus } from './bus-draft';
+import { busKey } from './cells';
+import type { ListedChild } from './check';
+
+/** What has left the roster stays stored, inactive, and is the same record if it returns. */
+export type Stored<Listed> = Listed & { id: string; active: boolean };
+
+export interface StoredRoster {
+  buses: readonly Stored<ListedBus>[];
+  children: readonly Stored<ListedChild>[];
+}
+
+export interface Difference<Listed> {
+  added: { now: Listed; was?: Stored<Listed> }[];
+  changed: { now: Listed; was: Stored<Listed>; changes: RosterChange[] }[];
+  removed: Stored<Listed>[];
+  unchanged: number;
+}
+
+export interface RosterPlan {
+  buses: Difference<ListedBus>;
+  children: Difference<ListedChild>;
+  /** Over a fifth of the school's children would leave. */
+  needsAllowRemovals: boolean;
+}
+
+/** How one kind of record is recognised and compared. */
+interface Kind<Listed> {
+  /** Tried in turn; a record found by an earlier key is not offered to a later one. */
+  keys: ((record: Listed) => string)[];
+  fields: [RosterField, keyof Listed, same?: (a: string, b: string) => boolean][];
+}
+
+const BUSES: Kind<ListedBus> = {
+  keys: [({ number }) => busKey(number)],
+  fields: [
+    ['bus', 'number'],
+    ['route', 'routeName'],
+    ['capacity', 'capacity'],
+  ],
+};
+
+const CHILDREN: Kind<ListedChild> = {
+  keys: [
+    ({ studentId }) => studentId,
+    // A spreadsheet drops an id's leading zeros. With the same name, that is still the same child.
+    ({ studentId, name }) => `${studentId.replace(/^0+/, '')}\n${name}`.toLowerCase(),
+  ],
+  fields: [
+    ['student_id', 'studentId'],
+    ['name', 'name'],
+    ['class', 'classSection'],
+    ['bus', 'bus', (a, b) => busKey(a) === busKey(b)],
+    ['stop', 'stopName'],
+    ['stop_order', 'stopOrder'],
+  ],
+};
+
+function pair<Listed>(
+  { keys }: Kind<Listed>,
+  stored: readonly Stored<Listed>[],
+  listed: readonly Listed[],
+): { found: Map<Listed, Stored<Listed>>; left: Set<Stored<Listed>> } {
+  const found = new Map<Listed, Stored<Listed>>();
+  const left = new Set(stored);
+  for (const keyOf of keys) {
+    if (left.size === 0) break;
+    const byKey = new Map([...left].map((was) => [keyOf(was), was]));
+    for (const now of listed) {
+      const was = found.has(now) ? undefined : byKey.get(keyOf(now));
+      if (was && left.delete(was)) found.set(now, was);
+    }
+  }
+  return { found, left };
+}
+
+function changesIn<Listed>({ fields }: Kind<Listed>, was: Listed, now: Listed): RosterChange[] {
+  const changes: RosterChange[] = [];
+  for (const [field, property, same] of fields) {
+    if (was[property] === now[property]) continue;
+    const [from, to] = [String(was[property]), String(now[property])];
+    if (!same?.(from, to)) changes.push({ field, from, to });
+  }
+  return changes;
+}
+
+function differ<Listed>(
+  kind: Kind<Listed>,
+  stored: readonly Stored<Listed>[],
+  listed: readonly Listed[],
+): Difference<Listed> {
+  const { found, left } = pair(kind, stored, listed);
+  const removed = [...left].filter(({ active }) => active);
+  const difference: Difference<Listed> = { added: [], changed: [], removed, unchanged: 0 };
+  for (const now of listed) {
+    const was = found.get(now);
+    if (!was?.active) {
+      difference.added.push({ now, was });
+      continue;
+    }
+    const changes = changesIn(kind, was, now);
+    if (changes.length > 0) difference.changed.push({ now, was, changes });
+    else difference.unchanged += 1;
+  }
+  return difference;
+}
+
+/** What must change for the stored roster to become the listed one. */
+export function planRoster(
+  stored: StoredRoster,
+  listed: { buses: readonly ListedBus[]; children: readonly ListedChild[] },
+): RosterPlan {
+  const children = differ(CHILDREN, stored.children, listed.children);
+  const before = children.removed.length + children.changed.length + children.unchanged;
+  return {
+    buses: differ(BUSES, stored.buses, listed.buses),
+    children,
+    needsAllowRemovals: children.removed.length * 5 > before,
+  };
+}

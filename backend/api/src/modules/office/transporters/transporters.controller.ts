@@ -1,0 +1,88 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import {
+  disableSchema,
+  invitationSchema,
+  inviteSchema,
+  officeTransporterSchema,
+  schoolFilterSchema,
+  transporterRefSchema,
+  unlinkSchema,
+  withdrawalSchema,
+} from '@school-transport/types';
+import type * as Api from '@school-transport/types';
+import { Endpoint } from '../../../common/access/endpoint';
+import { TransportersService } from './transporters.service';
+
+const access = 'office';
+
+/** Emails travel in bodies, never in addresses, which proxies log. */
+@Controller('office/transporters')
+export class TransportersController {
+  constructor(private readonly transporters: TransportersService) {}
+
+  @Get()
+  @Endpoint({
+    access,
+    summary: 'List the transporters',
+    query: schoolFilterSchema,
+    reply: officeTransporterSchema.array(),
+  })
+  list(@Query() { school }: Api.SchoolFilter): Promise<Api.OfficeTransporter[]> {
+    return this.transporters.list(school);
+  }
+
+  @Post('invite')
+  @Endpoint({
+    access,
+    summary: 'Link a new or existing transporter to schools, and issue an enrolment QR code',
+    body: inviteSchema,
+    reply: invitationSchema,
+  })
+  invite(@Body() invite: Api.Invite): Promise<Api.Invitation> {
+    return this.transporters.invite(invite);
+  }
+
+  @Post('unlink')
+  @Endpoint({
+    access,
+    summary: 'Take schools away from a transporter',
+    body: unlinkSchema,
+    reply: withdrawalSchema,
+  })
+  unlink(@Body() unlink: Api.Unlink): Promise<Api.Withdrawal> {
+    return this.transporters.unlink(unlink);
+  }
+
+  @Post('disable')
+  @Endpoint({
+    access,
+    summary: "End all of a transporter's access",
+    body: disableSchema,
+    reply: withdrawalSchema,
+  })
+  disable(@Body() disable: Api.Disable): Promise<Api.Withdrawal> {
+    return this.transporters.disable(disable);
+  }
+
+  @Post('unlock')
+  @Endpoint({
+    access,
+    summary: 'Lift the lock after failed sign-ins',
+    body: transporterRefSchema,
+    reply: officeTransporterSchema,
+  })
+  unlock(@Body() { email }: Api.TransporterRef): Promise<Api.OfficeTransporter> {
+    return this.transporters.unlock(email);
+  }
+
+  @Post('reset-two-factor')
+  @Endpoint({
+    access,
+    summary: "Turn a transporter's two-factor off",
+    body: transporterRefSchema,
+    reply: officeTransporterSchema,
+  })
+  resetTwoFactor(@Body() { email }: Api.TransporterRef): Promise<Api.OfficeTransporter> {
+    return this.transporters.resetTwoFactor(email);
+  }
+}

@@ -1,5 +1,88 @@
 import type { Command } from 'commander';
+import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
+
+type Commands = typeof import('./commands');
+
+function collect(value: string, earlier: string[] = []): string[] {
+  return [...earlier, value];
+}
+
+/** Adds a command that calls the server. Its code is loaded only when it runs. */
+function add(parent: Command, usage: string, description: string, name: keyof Commands): Command {
+  return parent
+    .command(usage)
+    .description(description)
+    .action(async function (this: Command) {
+      const run = (await import('./commands'))[name] as (...given: unknown[]) => Promise<void>;
+      await run(...this.args, this.optsWithGlobals());
+    });
+}
+
+function addSchoolCommands(office: Command): void {
+  const school = office.command('school').description('add, change and list schools');
+  add(school, 'add', 'add a school', 'addSchool')
+    .requiredOption('--code <code>', 'a short code, such as RIVER')
+    .requiredOption('--name <name>', "the school's name")
+    .requiredOption('--city <city>', 'its city')
+    .requiredOption('--timezone <zone>', 'its timezone, such as Europe/London');
+  add(school, 'edit', "change a school's details", 'editSchool')
+    .requiredOption('--code <code>', "the school's code")
+    .option('--name <name>', 'a new name')
+    .option('--city <city>', 'a new city')
+    .option('--timezone <zone>', 'a new timezone');
+  add(school, 'list', 'list the schools', 'listSchools');
+}
+
+function addRecordCommands(office: Command): void {
+  const school = ['--school <code>', "the school's code"] as const;
+  const out = ['--out <file>', 'write a file, which appears only once it is whole'] as const;
+  add(office, 'import <file>', "make a CSV, TSV or XLSX file the school's roster", 'importRoster')
+    .requiredOption(...school)
+    .option('--dry-run', 'only report what would change')
+    .option('--allow-removals', 'allow over a fifth of the children to be removed')
+    .option('--map <field=header>', 'read a field from this column (repeatable)', collect)
+    .option('--encoding <name>', "a text file's encoding, such as windows-1252")
+    .option('--sheet <name>', "the workbook's sheet to read");
+  add(office, 'roster', "print the roster as CSV, in the import's own columns", 'printRoster')
+    .requiredOption(...school)
+    .option(...out);
+  add(office, 'export', 'print the register as CSV: each child on each trip', 'exportRegister')
+    .requiredOption(...school)
+    .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
+    .requiredOption('--to <date>', 'the last day')
+    .option(...out);
+  add(office, 'feedback', 'read feedback from the app, newest first', 'readFeedback')
+    .option('--school <code>', 'from this school only')
+    .option('--limit <number>', 'how many to show (default: 100)');
+}
+
+function addTransporterCommands(office: Command): void {
+  const transporter = office.command('transporter').description("manage transporters' accounts");
+  const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
+  const regenerate = ['--regenerate', 'replace the driver codes they could still hold'] as const;
+  add(transporter, 'invite <email>', 'link to schools and print a sign-in QR code', 'invite')
+    .requiredOption(...schools)
+    .option('--png <file>', 'save the code as a picture');
+  add(transporter, 'list', 'list the transporters', 'listTransporters').option(
+    '--school <code>',
+    'of this school only',
+  );
+  add(transporter, 'unlink <email>', 'take schools away', 'unlink')
+    .requiredOption(...schools)
+    .option(...regenerate);
+  add(transporter, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlock');
+  add(transporter, 'reset-two-factor <email>', 'turn two-factor off', 'resetTwoFactor');
+  add(transporter, 'disable <email>', 'end all access', 'disable').option(...regenerate);
+}
 
 export function registerOffice(program: Command): void {
-  program.command('office');
+  const office = program
+    .command('office')
+    .description('the transport office: calls the server at OFFICE_URL with OFFICE_KEY')
+    .configureHelp({ showGlobalOptions: true })
+    .option('--json', 'print JSON')
+    .option('--data <dir>', "a local server's folder, for its address and key", DEFAULT_DATA_DIR);
+  addSchoolCommands(office);
+  addRecordCommands(office);
+  addTransporterCommands(office);
 }

@@ -1,0 +1,4 @@
+export * from './feedback';
+export * from './records';
+export * from './schools';
+export * from './transporters';

@@ -1,0 +1,90 @@
+import {
+  importReportSchema,
+  invitationSchema,
+  officeFeedbackSchema,
+  officeSchoolSchema,
+  officeTransporterSchema,
+  rosterRowsSchema,
+  withdrawalSchema,
+} from '@school-transport/types';
+import type * as Api from '@school-transport/types';
+import { OfficeConnection, type OfficeAddress } from './office-connection';
+import { readRegister } from './register-reader';
+
+function schoolPath(code: string): string {
+  return `/schools/${encodeURIComponent(code)}`;
+}
+
+function query(values: Record<string, string | undefined>): URLSearchParams {
+  const given = (entry: [string, unknown]): entry is [string, string] => entry[1] !== undefined;
+  return new URLSearchParams(Object.entries(values).filter(given));
+}
+
+/** One method for each route of /api/v1/office. */
+export class OfficeClient {
+  private readonly server: OfficeConnection;
+
+  constructor(address: OfficeAddress) {
+    this.server = new OfficeConnection(address);
+  }
+
+  addSchool(school: Api.NewSchool): Promise<Api.OfficeSchool> {
+    return this.server.call(officeSchoolSchema, 'POST /schools', school);
+  }
+
+  editSchool(code: string, edit: Api.SchoolEdit): Promise<Api.OfficeSchool> {
+    return this.server.call(officeSchoolSchema, `PATCH ${schoolPath(code)}`, edit);
+  }
+
+  schools(): Promise<Api.OfficeSchool[]> {
+    return this.server.call(officeSchoolSchema.array(), 'GET /schools');
+  }
+
+  importRoster(code: string, roster: Api.RosterImport): Promise<Api.ImportReport> {
+    return this.server.call(importReportSchema, `PUT ${schoolPath(code)}/roster`, roster);
+  }
+
+  roster(code: string): Promise<Api.RosterRows> {
+    return this.server.call(rosterRowsSchema, `GET ${schoolPath(code)}/roster`);
+  }
+
+  /** The rows in batches. Reading them fails at the end if the register was cut short. */
+  async register(
+    code: string,
+    { from, to }: Api.RegisterRange,
+  ): Promise<AsyncIterable<Api.RegisterRow[]>> {
+    const route = `GET ${schoolPath(code)}/register?${query({ from, to })}`;
+    return readRegister(await this.server.open(route));
+  }
+
+  invite(invite: Api.Invite): Promise<Api.Invitation> {
+    return this.server.call(invitationSchema, 'POST /transporters/invite', invite);
+  }
+
+  transporters({ school }: Api.SchoolFilter = {}): Promise<Api.OfficeTransporter[]> {
+    const route = `GET /transporters?${query({ school })}`;
+    return this.server.call(officeTransporterSchema.array(), route);
+  }
+
+  unlink(unlink: Api.Unlink): Promise<Api.Withdrawal> {
+    return this.server.call(withdrawalSchema, 'POST /transporters/unlink', unlink);
+  }
+
+  disable(disable: Api.Disable): Promise<Api.Withdrawal> {
+    return this.server.call(withdrawalSchema, 'POST /transporters/disable', disable);
+  }
+
+  unlock(email: string): Promise<Api.OfficeTransporter> {
+    return this.server.call(officeTransporterSchema, 'POST /transporters/unlock', { email });
+  }
+
+  resetTwoFactor(email: string): Promise<Api.OfficeTransporter> {
+    const route = 'POST /transporters/reset-two-factor';
+    return this.server.call(officeTransporterSchema, route, { email });
+  }
+
+  feedback(filter: { school?: string; limit?: string } = {}): Promise<Api.OfficeFeedback[]> {
+    const route = `GET /feedback?${query({ school: filter.school, limit: filter.limit })}`;
+    return this.server.call(officeFeedbackSchema.array(), route);
+  }
+}

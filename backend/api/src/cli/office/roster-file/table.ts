@@ -1,0 +1,25 @@
+import { MAX_ROSTER_FILE_BYTES, MAX_ROSTER_ROWS } from '@school-transport/types';
+
+export interface TableRow {
+  /** As an editor or a spreadsheet numbers it. */
+  line: number;
+  cells: string[];
+}
+
+/** A file's rows that are not blank, and how they were read. */
+export interface Table {
+  rows: TableRow[];
+  source: { encoding: string } | { sheet: string };
+}
+
+/** How many rows may come before the roster's first: titles, notes and the header. */
+export const HEADER_SEARCH_ROWS = 50;
+
+export function tooManyRows(): Error {
+  return new Error(`The file has over ${MAX_ROSTER_ROWS.toLocaleString('en')} rows, the limit.`);
+}
+
+export function checkSize(bytes: number, what: string): void {
+  if (bytes <= MAX_ROSTER_FILE_BYTES) return;
+  throw new Error(`${what} is over ${MAX_ROSTER_FILE_BYTES / 2 ** 20} MB, the limit.`);
+}

@@ -1,0 +1,85 @@
+import { MAX_ROSTER_FILE_BYTES, MAX_ROSTER_ROWS } from '@school-transport/types';
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { findHeader } from './header';
+import type { ColumnMap } from './headings';
+import { HEADER_SEARCH_ROWS, type Table, type TableRow } from './table';
+
+/**
+ * What spreadsheets save text in. Other Latin code pages are left to --encoding: a list of names is
+ * too little to tell them from Windows-1252, and a wrong guess between them is easy to overlook.
+ */
+const ENCODINGS = 'utf-8 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949 gb18030'.split(
+  ' ',
+);
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_CHARACTERS = 64 * 1024;
+
+function decode(bytes: Buffer, chosen?: string): { text: string; encoding: string } {
+  const encoding =
+    chosen ??
+    chardet.detect(bytes, { maxBytes: MAX_ROSTER_FILE_BYTES, includeEncodings: ENCODINGS })
+      .encoding;
+  if (!encoding) throw new Error('This is not a CSV, TSV or XLSX file.');
+  if (!iconv.encodingExists(encoding)) {
+    throw new Error(`There is no encoding "${encoding}". Try utf-8 or windows-1252.`);
+  }
+  return { text: iconv.decode(bytes, encoding), encoding };
+}
+
+/** The delimiter that makes the best header. A `sep=` line is then just another title. */
+function findDelimiter(text: string, map: ColumnMap): string {
+  const lines = text
+    .slice(0, HEADER_SEARCH_CHARACTERS)
+    .split('\n')
+    .filter((line) => /\p{L}/u.test(line));
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = lines
+      .slice(0, HEADER_SEARCH_ROWS)
+      .map((line) => ({ line: 0, cells: line.split(delimiter) }));
+    return findHeader(rows, map).score;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+function strayQuote(line: number): Error {
+  return new Error(`Line ${line} has a quotation mark (") that is not closed. Remove or close it.`);
+}
+
+function toRow(cells: string[], lastLine: number, delimiter: string): TableRow {
+  const tall = cells.filter((cell) => cell.includes('\n'));
+  const line = lastLine - (tall.join('').split('\n').length - 1);
+  // A stray quotation mark swallows the rows up to the next one, which would lose those children.
+  const swallows = (cell: string): boolean =>
+    cell.startsWith('"') || cell.split(delimiter).length >= cells.length;
+  if (tall.some(swallows)) throw strayQuote(line);
+  return { line, cells };
+}
+
+export function readTextFile(bytes: Buffer, map: ColumnMap, chosenEncoding?: string): Table {
+  const { text, encoding } = decode(bytes, chosenEncoding);
+  const lines = text.replace(/\r\n?/g, '\n');
+  const delimiter = findDelimiter(lines, map);
+  const rows: TableRow[] = [];
+  let linesRead = 0;
+  try {
+    parse(lines, {
+      delimiter,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      to: HEADER_SEARCH_ROWS + MAX_ROSTER_ROWS + 1,
+      on_record: (cells, info) => {
+        linesRead = info.lines;
+        rows.push(toRow(cells, linesRead, delimiter));
+        return null;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError ? strayQuote(linesRead + 1) : error;
+  }
+  return { rows, source: { encoding } };
+}

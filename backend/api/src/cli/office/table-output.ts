@@ -1,0 +1,69 @@
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { stringify } from 'csv-stringify/sync';
+import { toSpreadsheetCell } from './spreadsheet-cell';
+import { printable, printableJson } from './terminal';
+
+type Row<Column extends string> = Partial<Record<Column, unknown>>;
+type Batches<Item> = AsyncIterable<Item[]> | Iterable<Item[]>;
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+function csvLines(rows: (readonly string[])[]): string {
+  // Excel splits on semicolons in much of the world, which must not start a cell of its own.
+  return stringify(rows, { record_delimiter: 'windows', quoted_match: ';' });
+}
+
+/** With a byte order mark and CRLF, which is how Excel knows UTF-8. */
+async function* asCsv<Column extends string>(
+  columns: readonly Column[],
+  batches: Batches<Row<Column>>,
+): AsyncGenerator<string> {
+  const cellsOf = (row: Row<Column>): string[] =>
+    columns.map((column) => toSpreadsheetCell(printable(String(row[column] ?? ''))));
+  yield BYTE_ORDER_MARK + csvLines([columns]);
+  for await (const rows of batches) yield csvLines(rows.map(cellsOf));
+}
+
+async function* asJson(batches: Batches<unknown>): AsyncGenerator<string> {
+  let separator = '';
+  yield '{"rows":[';
+  for await (const rows of batches) {
+    yield separator + rows.map(printableJson).join(',\n');
+    separator = ',\n';
+  }
+  yield ']}\n';
+}
+
+/** The file appears only once it is whole. It names children, so only its owner can read it. */
+async function save(text: AsyncIterable<string>, path: string): Promise<void> {
+  const partial = `${path}.${process.pid}.partial`;
+  try {
+    await pipeline(text, createWriteStream(partial, { mode: 0o600 }));
+    await rename(partial, path);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+/** Output already printed cannot be taken back, so a failure is written below it too. */
+async function* markingFailure(text: AsyncIterable<string>): AsyncGenerator<string> {
+  try {
+    yield* text;
+  } catch (error) {
+    yield 'INCOMPLETE: this export was cut short\r\n';
+    throw error;
+  }
+}
+
+/** Streams rows to a file or to standard output, as CSV or JSON. */
+export async function writeTable<Column extends string>(
+  columns: readonly Column[],
+  batches: Batches<Row<Column>>,
+  { json, out }: { json?: boolean; out?: string },
+): Promise<void> {
+  const text = json ? asJson(batches) : asCsv(columns, batches);
+  if (out) await save(text, out);
+  else await pipeline(markingFailure(text), process.stdout, { end: false });
+}

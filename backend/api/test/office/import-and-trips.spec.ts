@@ -1,0 +1,72 @@
+import { describe, expect, it, vi } from 'vitest';
+import { Hints } from '../../src/modules/hints/hints';
+import { useApi } from '../support';
+import { child, children, namesOn, schoolWith } from './support';
+
+const api = useApi();
+const onBus8 = [child(8, { bus: 8 })];
+
+describe('an import during a trip', () => {
+  it('adds new children to it, and removes no rider or mark', async () => {
+    const school = await schoolWith(api, [...children(3), ...onBus8]);
+    const phone = await school.phoneOn('7');
+    const [first, second] = (await phone.start()).students;
+    await phone.send(phone.mark(first!));
+
+    await school.load([child(2, { bus: 8 }), child(3), child(4), ...onBus8], {
+      allowRemovals: true,
+    });
+
+    const board = await phone.board();
+    expect(namesOn(board)).toEqual(['Child 1', 'Child 2', 'Child 3', 'Child 4']);
+    expect(board.marks).toMatchObject([{ studentId: first!.id }]);
+    const taps = [phone.mark(second!), phone.mark(board.students[3]!)];
+    expect(await phone.outcomes(...taps)).toEqual(['applied', 'applied']);
+    await phone.end();
+    expect(namesOn(await phone.start('from_school'))).toEqual(['Child 3', 'Child 4']);
+  });
+
+  it('leaves the trip and its driver to a bus that is gone from the file', async () => {
+    const school = await schoolWith(api, [child(1), ...onBus8]);
+    const phone = await school.phoneOn('7');
+    const { students } = await phone.start();
+    await school.load(onBus8, { allowRemovals: true });
+    expect(await phone.outcomes(phone.mark(students[0]!))).toEqual(['applied']);
+    expect((await phone.end()).trip?.state).toBe('completed');
+  });
+
+  it('raises the versions of just the boards it changes, and hints at them', async () => {
+    const rest = [child(2), ...onBus8, child(9, { bus: 9 })];
+    const school = await schoolWith(api, [child(1), ...rest]);
+    const phones = await Promise.all(['7', '8', '9'].map(school.phoneOn));
+    const versions = () => Promise.all(phones.map(async (phone) => (await phone.board()).version));
+    const before = await versions();
+    const hinted = vi.spyOn(api.app.get(Hints), 'busesChanged');
+
+    await school.load([child(1, { bus: 8 }), ...rest]);
+
+    expect((await versions()).map((version, bus) => version > before[bus]!)).toEqual([
+      true,
+      true,
+      false,
+    ]);
+    expect(hinted.mock.lastCall?.[1].toSorted()).toEqual(
+      [phones[0]!.busId, phones[1]!.busId].sort(),
+    );
+  });
+
+  it('misses no trip that starts at the same moment', async () => {
+    const numbers = Array.from({ length: 12 }, (_, index) => `${index + 1}`);
+    const rows = (each: number, zeros = '') =>
+      children(each * 12, (id) => ({ bus: numbers[id % 12], student_id: `${zeros}${id}` }));
+    const school = await schoolWith(api, rows(20, '00'));
+    const phones = await Promise.all(numbers.map(school.phoneOn));
+
+    // The ids change too, which takes the strongest lock on the rows that a Start refers to.
+    const importing = school.load(rows(30));
+    for (const phone of phones) await phone.start();
+    await importing;
+
+    for (const phone of phones) expect((await phone.board()).students).toHaveLength(30);
+  });
+});

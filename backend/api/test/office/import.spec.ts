@@ -1,0 +1,137 @@
+import { describe, expect, it } from 'vitest';
+import { importFile } from '../../src/cli/office/import-file';
+import { OfficeClient } from '../../src/cli/office/office-client';
+import { OFFICE_KEY, useApi } from '../support';
+import { delimited, HEADER, ROWS, saved } from './roster-files';
+import { child, children, schoolWith } from './support';
+
+const api = useApi();
+
+describe('an import', () => {
+  it('makes the buses and children of a file, and changes nothing the second time', async () => {
+    const school = await schoolWith(api, []);
+    const load = () =>
+      importFile(school.office, saved(delimited([HEADER, ...ROWS])), { school: school.code });
+    expect((await load()).warnings).toEqual(['Bus 15B is over capacity: 3 children for 2 seats.']);
+    expect(await school.buses()).toMatchObject([
+      { number: '4', routeName: 'Quay Road', studentCount: 4, capacity: 30 },
+      { number: '15B', studentCount: 3, capacity: 2 },
+    ]);
+    const phone = await school.phoneOn('4');
+    const board = await phone.board();
+    expect(board.students.map(({ stopOrder }) => stopOrder)).toEqual([1, 1, 2, 10]);
+    expect((await load()).children.unchanged).toBe(7);
+    expect(await phone.board()).toEqual(board);
+  });
+
+  it('keeps any script, and markup, as text', async () => {
+    const names = [
+      'मीरा जोशी',
+      'سلمى نور',
+      '李小龙',
+      '=2+2',
+      '<i>Ann</i>',
+      "'); drop table buses; --",
+    ];
+    const rows = names.map((name, id) => child(id, { name, stop: name, stop_order: id }));
+    expect(await (await schoolWith(api, rows)).roster()).toEqual(rows);
+  });
+
+  it('stores nothing when any row is at fault, and names them all', async () => {
+    const school = await schoolWith(api, children(2));
+    const rows = [...children(3), child(1), child(5, { name: '', line: 60 })];
+    const { body } = await api
+      .request('put', `/office/schools/${school.code}/roster`, OFFICE_KEY)
+      .send({ rows })
+      .expect(400);
+    expect(body.error).toMatchObject({
+      code: 'invalid_roster',
+      problems: [
+        { line: 4, column: 'student_id' },
+        { line: 60, column: 'name' },
+      ],
+    });
+    expect(await school.roster()).toEqual(children(2));
+  });
+
+  it("reports a file's faults of layout and of value together, under its own headings", async () => {
+    const school = await schoolWith(api, []);
+    const rows = [HEADER.with(5, 'Seats'), ROWS[0]!, [...ROWS[1]!, 'x'], ROWS[2]!.with(5, '140')];
+    await expect(
+      importFile(school.office, saved(delimited(rows)), { school: school.code }),
+    ).rejects.toThrow(/line 3: This has 9 cells.*\n.*line 4, column Seats: "140"/);
+    expect(await school.roster()).toEqual([]);
+  });
+
+  it('only reports in a dry run', async () => {
+    const school = await schoolWith(api, children(2));
+    expect(await school.load([child(3, { bus: 8 })], { dryRun: true })).toMatchObject({
+      needsAllowRemovals: true,
+      children: { added: [{ studentId: '3' }], removed: [{}, {}] },
+    });
+    await expect(school.load([], { dry_run: true })).rejects.toThrow('"dryRun"');
+    expect(await school.roster()).toEqual(children(2));
+  });
+
+  it('removes over a fifth only when allowed to', async () => {
+    const school = await schoolWith(api, children(10));
+    await expect(school.load(children(7))).rejects.toMatchObject({ code: 'too_many_removals' });
+    expect(await school.roster()).toHaveLength(10);
+    await school.load(children(7), { allowRemovals: true });
+    expect(await school.roster()).toEqual(children(7));
+  });
+
+  it('takes a child whose bus cell is emptied off the bus, and brings the same child back', async () => {
+    const school = await schoolWith(api, children(5));
+    const phone = await school.phoneOn('7');
+    const { students } = await phone.board();
+    expect(await school.load([...children(4), child(5, { bus: '' })])).toMatchObject({
+      children: { removed: [{ studentId: '5' }] },
+      skipped: [{ line: 5, name: 'Child 5' }],
+    });
+    expect((await phone.board()).students).toEqual(students.slice(0, 4));
+    await school.load(children(5));
+    expect((await phone.board()).students).toEqual(students);
+  });
+
+  it('lets a renamed child be found', async () => {
+    const school = await schoolWith(api, children(1));
+    await school.load([child(1, { name: 'Émile Roux' })]);
+    const { body } = await api.get('/children?q=emile', school.transporter.token).expect(200);
+    expect(body.children).toMatchObject([{ name: 'Émile Roux' }]);
+  });
+
+  it('leaves another school with the same ids and buses alone', async () => {
+    const [first, second] = [
+      await schoolWith(api, children(3)),
+      await schoolWith(api, children(3)),
+    ];
+    await second.load([], { allowRemovals: true });
+    expect(await first.roster()).toEqual(children(3));
+    expect(await second.buses()).toEqual([]);
+  });
+
+  it('never interleaves with another of the same school', async () => {
+    const school = await schoolWith(api, []);
+    const rosters = ['A', 'B', 'C'].map((bus, turn) =>
+      children(1500, (id) => ({
+        bus,
+        student_id: `${id + turn * 500}`,
+        stop_order: id,
+        stop: `S${id}`,
+      })),
+    );
+    await Promise.all(rosters.map((rows) => school.load(rows, { allowRemovals: true })));
+    const stored = await school.roster();
+    expect(stored).toEqual(rosters.find(([first]) => first!.bus === stored[0]!.bus));
+  });
+
+  it('refuses too many rows, and a wrong key whatever the size', async () => {
+    const school = await schoolWith(api, []);
+    await expect(school.load(Array(100_001).fill({}))).rejects.toThrow('at most 100000 rows');
+    const stranger = new OfficeClient({ url: api.url, key: 'wrong' });
+    await expect(stranger.importRoster(school.code, { rows: children(60_000) })).rejects.toThrow(
+      'The office key is missing or wrong.',
+    );
+  });
+});

@@ -4,11 +4,14 @@ import { anySession, linkedSchool, type Call, type Route } from '../access';
 import { valid } from '../refusal';
 import { schoolView } from '../views';
 
+const MOST_SCHOOLS_FOUND = 20;
+
 function searchSchools({ state, input }: Call): School[] {
   const wanted = searchKey(valid(schoolSearchSchema, input).q);
   return [...state.schools.values()]
     .filter(({ name, code }) => [name, code].some((text) => searchKey(text).includes(wanted)))
     .sort((a, b) => a.name.localeCompare(b.name))
+    .slice(0, MOST_SCHOOLS_FOUND)
     .map(schoolView);
 }
 

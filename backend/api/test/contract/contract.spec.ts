@@ -1,0 +1,28 @@
+import { beforeEach, describe } from 'vitest';
+import { MONDAY_MORNING, onPostgres, TestClock, useApi } from '../support';
+import { accountContract } from './account.contract';
+import { fakeBackend, realBackend, type Backend } from './backends';
+import { driverAccessContract } from './driver-access.contract';
+import { fleetContract } from './fleet.contract';
+import { lookupContract } from './lookup.contract';
+import { markingContract } from './marking.contract';
+import { signInContract } from './sign-in.contract';
+import { tripsContract } from './trips.contract';
+import { World } from './world';
+
+function keepsTheContract(backend: Backend) {
+  const world = new World(backend);
+  beforeEach(() => backend.clock.set(MONDAY_MORNING));
+  describe('driver access', () => driverAccessContract(world));
+  describe('trips', () => tripsContract(world));
+  describe('marking', () => markingContract(world));
+  describe('sign-in', () => signInContract(world));
+  describe('account', () => accountContract(world));
+  describe('fleet', () => fleetContract(world));
+  describe('search and feedback', () => lookupContract(world));
+}
+
+describe('the server', () => keepsTheContract(realBackend(useApi())));
+
+// This file runs once for each database, and the fake has none.
+if (!onPostgres) describe('the fake', () => keepsTheContract(fakeBackend(new TestClock())));

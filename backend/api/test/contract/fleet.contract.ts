@@ -1,0 +1,153 @@
+import type { Direction } from '@school-transport/types';
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { expectRefusal, type World } from './world';
+
+export function fleetContract(world: World) {
+  async function watchedTrip(direction: Direction) {
+    const running = await world.onTrip(direction);
+    const { fleet } = (await world.transporter(running.school)).api;
+    const roster = () => fleet.roster(running.bus.id);
+    /** The bus's row in the list, which its roster must agree with. */
+    const row = async () => {
+      const listed = (await fleet.buses(running.school.id)).find(({ id }) => id === running.bus.id);
+      expect((await roster()).bus).toEqual(listed);
+      return listed!;
+    };
+    const concerns = async () => (await row()).concerns.map(({ kind }) => kind);
+    return { ...running, fleet, roster, row, concerns };
+  }
+
+  it('lists a school’s buses by number, with counts and code status', async () => {
+    const [school, empty] = [await world.school(), await world.school()];
+    const crowded = await world.bus(school, { number: '10', capacity: 2 });
+    await world.bus(school, { number: '2', names: [] });
+    const { fleet } = (await world.transporter(school, empty)).api;
+    await fleet.generateCode(crowded.id);
+
+    const idle = { routeName: 'Lake Road', trip: null, lastHeardAt: null, concerns: [] };
+    expect(await fleet.buses(school.id)).toMatchObject([
+      { ...idle, number: '2', studentCount: 0, capacity: 40, hasDriverCode: false },
+      { ...idle, number: '10', studentCount: 3, capacity: 2, hasDriverCode: true },
+    ]);
+    expect(await fleet.buses(empty.id)).toEqual([]);
+    const unmarked = { boardedAt: null, droppedAt: null, onTrip: true, refused: [] };
+    expect((await fleet.roster(crowded.id)).students).toMatchObject(Array(3).fill(unmarked));
+  });
+
+  it('refuses other schools and their buses, from the moment of an unlink', async () => {
+    const { school, bus, line } = await world.depot();
+    const { api, email } = await world.transporter(school);
+    await api.fleet.roster(bus.id);
+    await world.backend.unlink(email, school.id);
+
+    expect((await api.account.read()).schools).toEqual([]);
+    for (const id of [school.id, randomUUID(), 'no-id']) {
+      await expectRefusal(api.fleet.buses(id), 'other_school');
+    }
+    const { roster, driverCode, generateCode, regenerateCode } = api.fleet;
+    for (const call of [roster, driverCode, generateCode, regenerateCode]) {
+      for (const id of [bus.id, randomUUID(), 'no-id']) await expectRefusal(call(id), 'other_bus');
+    }
+    expect((await line.board()).bus.id).toBe(bus.id);
+  });
+
+  it('shows the running trip’s counts and each child’s standing marks', async () => {
+    const { school, trip, send, asha, ben, chen, row, roster } = await watchedTrip('from_school');
+    world.wait(1);
+    const boardedAt = world.at();
+    const mistake = world.mark(chen);
+    await send(world.mark(asha), world.mark(ben), mistake, world.undo(mistake));
+    world.wait(5);
+    await send(world.mark(asha, 'dropped'));
+
+    expect(await row()).toMatchObject({
+      trip: { ...trip, total: 3, boarded: 2, dropped: 1 },
+      lastHeardAt: world.at(),
+      utcOffsetMinutes: 330,
+      concerns: [],
+    });
+    expect(await roster()).toMatchObject({
+      school: { ...school, today: '2026-03-02' },
+      serverTime: world.at(),
+      students: [
+        { name: 'Asha', classSection: '4B', stopName: 'Stop 1', boardedAt, droppedAt: world.at() },
+        { name: 'Ben', boardedAt, droppedAt: null },
+        { name: 'Chen', boardedAt: null, droppedAt: null },
+      ],
+    });
+  });
+
+  it('flags a silent phone, then a trip left open', async () => {
+    const { line, concerns } = await watchedTrip('to_school');
+    world.wait(9);
+    expect(await concerns()).toEqual([]);
+    world.wait(1);
+    expect(await concerns()).toEqual(['phone_silent']);
+    world.wait(171);
+    await line.board();
+    expect(await concerns()).toEqual(['open_too_long']);
+  });
+
+  it('flags a child not dropped and a missing check, for the rest of the day', async () => {
+    const { line, trip, send, asha, row, concerns } = await watchedTrip('from_school');
+    await send(world.mark(asha));
+    await line.endTrip(trip.id, false);
+    const from = { tripId: trip.id, direction: 'from_school', date: '2026-03-02' };
+    expect((await row()).concerns).toEqual([
+      { kind: 'child_not_dropped', ...from },
+      { kind: 'no_bus_check', ...from },
+    ]);
+
+    world.wait(1);
+    await line.startTrip('to_school');
+    expect(await concerns()).toEqual(['child_not_dropped', 'no_bus_check']);
+  });
+
+  it('flags yesterday’s trip on the day that it is ended', async () => {
+    const { line, trip, row, concerns } = await watchedTrip('to_school');
+    world.wait(24 * 60);
+    await line.endTrip(trip.id, false);
+    expect(await row()).toMatchObject({ trip: null, concerns: [{ date: '2026-03-02' }] });
+    world.wait(24 * 60);
+    expect(await concerns()).toEqual([]);
+  });
+
+  it('shows actions that came after the end beside their children', async () => {
+    const { line, trip, send, asha, ben, roster, concerns } = await watchedTrip('to_school');
+    const mark = world.mark(asha);
+    await send(mark);
+    world.wait(1);
+    const late = [world.undo(mark), world.mark(ben)] as const;
+    await line.endTrip(trip.id, true);
+    expect(await concerns()).toEqual([]);
+    world.wait(2);
+    await send(...late);
+
+    expect(await concerns()).toEqual(['late_action']);
+    const refusal = { direction: 'to_school', reason: 'trip_ended', at: world.at(-2) };
+    expect((await roster()).students).toMatchObject([
+      { boardedAt: mark.at, refused: [{ ...refusal, id: late[0].id, action: 'undo' }] },
+      { boardedAt: null, refused: [{ ...refusal, id: late[1].id, action: 'boarded' }] },
+      { refused: [] },
+    ]);
+  });
+
+  it('keeps a moved rider on the roster, and tells a newcomer from a child not marked', async () => {
+    const { school, bus, line, trip, send, asha, row, roster } = await watchedTrip('to_school');
+    const other = await world.bus(school, { number: '8', names: ['Dev', 'Eli'] });
+    await send(world.mark(asha));
+    await line.endTrip(trip.id, true);
+    await world.backend.moveChild(asha, bus.id, other.id);
+    for (const child of other.childIds) await world.backend.moveChild(child, other.id, bus.id);
+
+    expect(await row()).toMatchObject({ studentCount: 4, trip: { total: 3, boarded: 1 } });
+    expect((await roster()).students).toMatchObject([
+      { name: 'Asha', onTrip: true, boardedAt: world.at() },
+      { name: 'Ben', onTrip: true },
+      { name: 'Chen', onTrip: true },
+      { name: 'Dev', onTrip: false },
+      { name: 'Eli', onTrip: false },
+    ]);
+  });
+}

@@ -1,0 +1,103 @@
+import { expect, it } from 'vitest';
+import { expectRefusal, unique, type World } from './world';
+
+export function lookupContract(world: World) {
+  const search = (q: string) => world.phone().api.schools.search(q);
+
+  it('finds schools by name or code, whatever the case and accents', async () => {
+    const tag = unique();
+    const second = await world.school({ name: `Zenith ${tag}` });
+    const first = await world.school({ name: `École ${tag}`, code: `SJ-${unique()}` });
+    expect(await search(` ECOLE ${tag} `)).toEqual([first]);
+    expect(await search(first.code.toLowerCase())).toEqual([first]);
+    expect(await search(tag)).toEqual([first, second]);
+    await expectRefusal(search(' ec '), 'invalid_request');
+  });
+
+  it('gives at most 20 schools', async () => {
+    const tag = unique();
+    for (let count = 0; count < 21; count++) await world.school({ name: `${tag} ${count}` });
+    expect(await search(tag)).toHaveLength(20);
+  });
+
+  it('takes % and _ as text', async () => {
+    const tag = unique();
+    const literal = await world.school({ name: `${tag} 100%_ok` });
+    await world.school({ name: `${tag} 100 is ok` });
+    expect(await search(`${tag} 100%_`)).toEqual([literal]);
+    expect(await search('%%%')).toEqual([]);
+  });
+
+  it('finds a child in the linked schools only, with the last standing mark', async () => {
+    const { school, bus, send, asha } = await world.onTrip('from_school');
+    const second = await world.school();
+    await world.bus(second, { number: '3', names: ['Natásha'] });
+    await world.depot();
+    const { fleet } = (await world.transporter(school, second)).api;
+    const boarding = world.mark(asha);
+    world.wait(1);
+    const drop = world.mark(asha, 'dropped');
+    await send(boarding, drop);
+
+    const event = { direction: 'from_school', busNumber: '7' };
+    expect(await fleet.findChildren('ASHA')).toMatchObject({
+      children: [
+        {
+          id: asha,
+          school,
+          bus: { id: bus.id },
+          lastEvent: { ...event, kind: 'dropped', at: drop.at },
+        },
+        { name: 'Natásha', stopName: 'Stop 1', school: second, lastEvent: null },
+      ],
+      more: false,
+    });
+    await send(world.undo(drop));
+    const [found] = (await fleet.findChildren('asha')).children;
+    expect(found?.lastEvent).toEqual({ ...event, kind: 'boarded', at: boarding.at });
+    expect((await fleet.findChildren('%%')).children).toEqual([]);
+    await expectRefusal(fleet.findChildren('a'), 'invalid_request');
+  });
+
+  it('takes a drop as the last event even when it has its boarding’s time', async () => {
+    const { school, send, asha } = await world.onTrip('from_school');
+    await send(world.mark(asha), world.mark(asha, 'dropped'));
+    const { children } = await (await world.transporter(school)).api.fleet.findChildren('asha');
+    expect(children).toMatchObject([{ lastEvent: { kind: 'dropped' } }]);
+  });
+
+  it('says when a list of children was cut short', async () => {
+    const school = await world.school();
+    await world.bus(school, { names: Array.from({ length: 100 }, (_, index) => `Sam ${index}`) });
+    const { children, more } = await (
+      await world.transporter(school)
+    ).api.fleet.findChildren('sam');
+    expect([children.length, more]).toEqual([50, true]);
+  });
+
+  it('files a driver’s feedback under the session’s school and bus', async () => {
+    const { api, token, school, bus } = await world.depot();
+    const elsewhere = await world.school();
+    await api.feedback.send({ text: ' The horn is stuck. ', schoolId: elsewhere.id }, token);
+    expect(await world.backend.feedback(school.id)).toMatchObject([
+      { role: 'driver', busId: bus.id, text: 'The horn is stuck.' },
+    ]);
+    expect(await world.backend.feedback(elsewhere.id)).toEqual([]);
+  });
+
+  it('takes a transporter’s feedback of 10 to 1000 characters for a linked school', async () => {
+    const [school, elsewhere] = [await world.school(), await world.school()];
+    const { send } = (await world.transporter(school)).api.feedback;
+    const schoolId = school.id;
+    await expectRefusal(send({ text: 'a'.repeat(9), schoolId }), 'invalid_request');
+    await expectRefusal(send({ text: 'a'.repeat(1001), schoolId }), 'invalid_request');
+    await expectRefusal(send({ text: 'a'.repeat(10), schoolId: elsewhere.id }), 'other_school');
+    await expectRefusal(send({ text: 'a'.repeat(10) }, 'made-up'), 'no_session');
+
+    await send({ text: 'a'.repeat(10) });
+    await send({ text: 'a'.repeat(1000), category: 'idea', schoolId });
+    expect(await world.backend.feedback(schoolId)).toContainEqual(
+      expect.objectContaining({ role: 'transporter', busId: null, category: 'idea' }),
+    );
+  });
+}

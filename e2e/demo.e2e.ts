@@ -1,0 +1,104 @@
+import { readdir } from 'node:fs/promises';
+import { TOTP } from 'otpauth';
+import { DEMO_READY, printed, startCli } from '../scripts/lib/built-cli';
+import { makeScratch, removeFolder } from '../scripts/lib/scratch';
+import { expect, signIn, test as browserTest } from './support';
+import { Driver } from './support/driver';
+
+const test = browserTest.extend({
+  // eslint-disable-next-line no-empty-pattern
+  folder: async ({}, use) => {
+    const folder = await makeScratch('demo');
+    await use(folder);
+    await removeFolder(folder);
+  },
+
+  /** Starts the demo in the test's folder, after stopping the one before. */
+  runDemo: async ({ folder }, use) => {
+    let program;
+    const stop = async () => {
+      program?.kill();
+      await program;
+    };
+    await use(async (env = {}) => {
+      await stop();
+      program = startCli(['demo', '--port', '0'], { cwd: folder, env });
+      const { 0: url, input: output } = await printed(program, DEMO_READY);
+      const value = (label) => new RegExp(`${label}: +(.+)`).exec(output)![1];
+      const credentials = { email: value('Email'), password: value('Password') };
+      const { api } = await signIn(url, credentials);
+      return { url, output, api, ...credentials, qr: value('As text'), picture: value('Picture') };
+    });
+    await stop();
+  },
+});
+
+test('the demo loads two schools, and a driver can scan the saved picture', async ({
+  runDemo,
+  openPhone,
+}) => {
+  const { url, api, picture } = await runDemo();
+  expect(new URL(url).hostname).toBe('127.0.0.1');
+  const { schools } = await api.account.read();
+  expect(schools.map(({ code }) => code)).toEqual(['GREENFIELD', 'RIVERSIDE']);
+  const buses = await api.fleet.buses(schools[0].id);
+  expect(buses.map((bus) => `${bus.number}: ${bus.studentCount}/${bus.capacity}`)).toEqual([
+    '3: 18/40',
+    '7: 20/40',
+    '12: 26/24',
+  ]);
+  const { students } = await api.fleet.roster(buses[1].id);
+  expect(new Set(students.map(({ stopName }) => stopName)).size).toBe(5);
+
+  const phone = await openPhone({ server: { url } });
+  await phone.tap(/^Driver/);
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Scan from a photo');
+  await (await chooser).setFiles(picture);
+  await phone.see('Bus 7');
+});
+
+test('running it again keeps the marks, the code and the sign-in', async ({ runDemo }) => {
+  const first = await runDemo();
+  const driver = await Driver.scan(first.api, first.qr);
+  await driver.mark((await driver.start('to_school')).students.slice(0, 3));
+
+  const second = await runDemo();
+  expect(second).toMatchObject({ qr: first.qr, password: first.password });
+  expect(second.output).not.toContain('had been changed');
+  const board = await second.api.driver.forBus(driver.token, driver.busId).board();
+  expect(board.marks).toHaveLength(3);
+  expect(board.students).toHaveLength(20);
+});
+
+test('what it prints works after the user changed all that they can', async ({ runDemo }) => {
+  const { api, url, email, password, qr } = await runDemo();
+  const regenerated = await api.fleet.regenerateCode(JSON.parse(qr).b);
+  await api.account.changePassword({ current: password, next: 'something else 1' });
+  const { secret } = await api.account.setUpTwoFactor();
+  await api.account.confirmTwoFactor({ code: new TOTP({ secret }).generate() });
+  for (let guess = 0; guess < 5; guess++) await signIn(url, { email, password }).catch(() => {});
+  await expect(signIn(url, { email, password })).rejects.toThrow('locked');
+
+  const again = await runDemo();
+  expect(again.output).toContain('had been changed');
+  expect(again.qr).toBe(regenerated.qr);
+  expect((await (await Driver.scan(again.api, again.qr)).board()).bus.number).toBe('7');
+});
+
+test("it ignores a real server's settings and leaves its folder alone", async ({
+  folder,
+  runDemo,
+}) => {
+  await runDemo({ DATABASE_URL: 'not an address', SERVER_SECRET: 'short', OFFICE_KEY: 'short' });
+  expect(await readdir(folder)).toEqual(['demo-data']);
+});
+
+test("it refuses a real server's folder", async ({ ownServer }) => {
+  await ownServer.stop();
+  const before = await readdir(ownServer.dataFolder);
+  const { exitCode, stderr } = await startCli(['demo', '--data', ownServer.dataFolder]);
+  expect(exitCode).toBe(1);
+  expect(stderr).toContain("holds a real server's data");
+  expect(await readdir(ownServer.dataFolder)).toEqual(before);
+});

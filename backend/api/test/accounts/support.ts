@@ -6,6 +6,8 @@ import type { TestApi } from '../support';
 export const PASSWORD = 'yellow bus 42';
 export const STEP_MS = 30_000;
 
+const passwordHash = await hashPassword(PASSWORD);
+
 export function atOnce<T>(count: number, make: (index: number) => PromiseLike<T>): Promise<T[]> {
   return Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 }
@@ -33,7 +35,6 @@ export function signIn(api: TestApi, email: string, password = PASSWORD) {
 /** A signed-in transporter who has a password. */
 export async function member(api: TestApi) {
   const school = await api.seed.school();
-  const passwordHash = await hashPassword(PASSWORD);
   const user = await api.seed.transporter([school.id], { passwordHash });
   const invite = async () => {
     const admin = api.app.get(AccountAdmin);

@@ -1,0 +1,52 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { feedback } from '../../src/infra/database/schema';
+import { MONDAY_MORNING, useApi } from '../support';
+import { refusal } from './support';
+
+const api = useApi();
+const text = 'The stop order is wrong.';
+
+const storedFor = (schoolId: string) =>
+  api.database.db.select().from(feedback).where(eq(feedback.schoolId, schoolId));
+
+describe('feedback', () => {
+  it("is stored with a transporter's school, if that school is linked", async () => {
+    const [own, other] = [await api.seed.school(), await api.seed.school()];
+    const { id, token } = await api.seed.transporter([own.id]);
+    await api.post('/feedback', { text, category: 'Idea', schoolId: own.id }, token).expect(204);
+    await api.post('/feedback', { text }, token).expect(204);
+    await api
+      .post('/feedback', { text, schoolId: other.id }, token)
+      .expect(403)
+      .expect(refusal('other_school'));
+
+    const sender = { role: 'transporter', transporterId: id, busId: null };
+    expect(await storedFor(own.id)).toMatchObject([
+      { ...sender, text, category: 'Idea', createdAt: MONDAY_MORNING },
+    ]);
+    expect(await storedFor(other.id)).toEqual([]);
+  });
+
+  it("takes a driver's school and bus from the session, whatever the body says", async () => {
+    const [own, other] = [await api.seed.school(), await api.seed.school()];
+    const bus = await api.seed.bus(own.id);
+    const { token } = await api.seed.driver(bus.id);
+    await api.post('/feedback', { text, schoolId: other.id }, token).expect(204);
+
+    expect(await storedFor(own.id)).toMatchObject([
+      { role: 'driver', busId: bus.id, transporterId: null, text, category: null },
+    ]);
+  });
+
+  it.each([
+    [9, 400],
+    [10, 204],
+    [1000, 204],
+    [1001, 400],
+  ])('of %i characters is answered with %i', async (length, status) => {
+    const { token } = await api.seed.transporter([]);
+
+    await api.post('/feedback', { text: 'é'.repeat(length) }, token).expect(status);
+  });
+});

@@ -1,0 +1,51 @@
+import {
+  busListSchema,
+  foundChildrenSchema,
+  rosterSchema,
+  type Action,
+  type Direction,
+  type MarkKind,
+} from '@school-transport/types';
+import { eq } from 'drizzle-orm';
+import { students } from '../../src/infra/database/schema';
+import { Phone, type TestApi } from '../support';
+
+/** A school, and its transporter's reads, each checked against the contract. */
+export async function managedSchool(api: TestApi, timezone = 'Asia/Kolkata') {
+  const school = await api.seed.school({ timezone });
+  const { id: transporterId, sessionId } = await api.seed.transporter([school.id]);
+  const read = async (path: string) =>
+    (await api.get(path, api.seed.accessToken(sessionId)).expect(200)).body;
+  return {
+    ...school,
+    transporterId,
+    buses: async () => busListSchema.parse(await read(`/schools/${school.id}/buses`)),
+    roster: async (busId: string) => rosterSchema.parse(await read(`/buses/${busId}/roster`)),
+    find: async (q: string) =>
+      foundChildrenSchema.parse(await read(`/children?q=${encodeURIComponent(q)}`)),
+  };
+}
+
+/** Starts a trip as the bus's driver, whose every tap is then sent at once. */
+export async function runTrip(api: TestApi, busId: string, direction: Direction) {
+  const phone = await Phone.on(api, busId);
+  await phone.start(direction);
+  const tap = (action: Action) => phone.send(action).then(() => action.id);
+  return {
+    id: phone.tripId,
+    token: phone.token,
+    mark: (child: { id: string } | undefined, kind?: MarkKind, at = api.clock.instant()) =>
+      tap({ ...phone.mark(child!, kind), at }),
+    undo: (id: string) => tap(phone.undo({ id })),
+    end: (busChecked?: boolean) => phone.end(busChecked),
+    cancel: () => phone.onTrip('cancel').expect(200),
+  };
+}
+
+export async function editChild(
+  api: TestApi,
+  child: { id: string } | undefined,
+  change: { busId?: string; active?: boolean },
+) {
+  await api.database.db.update(students).set(change).where(eq(students.id, child!.id));
+}

@@ -1,0 +1,86 @@
+import { errorReplySchema } from '@school-transport/types';
+import { describe, expect, it } from 'vitest';
+import { badBodies, badIds, badQueries, unreadableBodies } from './bad-values';
+import { databaseDigest, send, useWatchedApi, type RawRequest, type Route } from './routes';
+import { makeWorld, rightfulRequest } from './world';
+
+const { api, routes } = useWatchedApi();
+
+type Judge = (request: RawRequest, route: Route) => boolean;
+
+const always: Judge = () => true;
+const breaksBodySchema: Judge = ({ body }, { endpoint }) =>
+  !body || !endpoint!.body!.safeParse(JSON.parse(String(body))).success;
+/** Most text is a fair thing to search for. */
+const holdsNul: Judge = ({ query }) => JSON.stringify(query).includes('%00');
+
+function isOurError(text: string): boolean {
+  return text.startsWith('{') && errorReplySchema.safeParse(JSON.parse(text)).success;
+}
+
+function faultIn({ status, text }: { status: number; text: string }, malformed: boolean) {
+  if (status >= 500) return 'failed';
+  if (status === 429) return 'was never looked at';
+  if (status < 400) return malformed ? 'was accepted' : undefined;
+  return isOurError(text) ? undefined : 'got a foreign error';
+}
+
+/** What went wrong when the route's rightful caller sent each spoilt request. */
+async function faultsOf(route: Route, spoil: typeof badIds, isMalformed: Judge) {
+  const requests = spoil(rightfulRequest(api, await makeWorld(api), route));
+  const digest = await databaseDigest(api);
+  // A well-formed wrong password is rightly counted.
+  const digestButGuesses = await databaseDigest(api, ['guesses']);
+  const faults: string[] = [];
+  const tryOne = async (request: RawRequest, malformed: boolean) => {
+    const reply = await send(api, request);
+    const fault = faultIn(reply, malformed);
+    const { params, query, body, type } = request;
+    const sent = JSON.stringify({ query, body, type, params }).replace(/(.{1,7})\1{20,}/g, '$1…');
+    if (fault) faults.push(`${route.name} ${fault} (${reply.status}): ${sent}`);
+    return reply.status;
+  };
+  const noteChange = (before: unknown, after: unknown) => {
+    if (JSON.stringify(before) !== JSON.stringify(after)) faults.push(`${route.name} wrote`);
+  };
+
+  const untouched = await digest();
+  for (const request of requests.filter((each) => isMalformed(each, route))) {
+    await tryOne(request, true);
+  }
+  noteChange(untouched, await digest());
+
+  let before = await digestButGuesses();
+  for (const request of requests.filter((each) => !isMalformed(each, route))) {
+    const status = await tryOne(request, false);
+    const after = await digestButGuesses();
+    if (status >= 400) noteChange(before, after);
+    before = after;
+  }
+  return { faults, sent: requests.length };
+}
+
+describe('bad input gets our error and never a 500, and a refusal changes nothing', () => {
+  it.each([
+    ['bodies with a bad part', badBodies, breaksBodySchema],
+    ['bodies that are not JSON', unreadableBodies, always],
+    ['ids in the path', badIds, always],
+    ['queries', badQueries, holdsNul],
+  ])('%s', { timeout: 300_000 }, async (_, spoil, isMalformed) => {
+    const results = [];
+    for (const route of routes) results.push(await faultsOf(route, spoil, isMalformed));
+
+    expect(results.flatMap(({ faults }) => faults)).toEqual([]);
+    expect(results.reduce((total, { sent }) => total + sent, 0)).toBeGreaterThan(100);
+  });
+
+  it('has a sample to spoil for each route that takes input', async () => {
+    const world = await makeWorld(api);
+
+    for (const route of routes) {
+      const { body, query } = rightfulRequest(api, world, route);
+      expect.soft(Boolean(body), route.name).toBe(Boolean(route.endpoint?.body));
+      expect.soft(Boolean(query), route.name).toBe(Boolean(route.endpoint?.query));
+    }
+  });
+});

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import type { Access } from '../../src/common/access/endpoint';
+import { member, PASSWORD } from '../accounts/support';
+import { runTrip } from '../fleet/support';
+import { OFFICE_KEY, type TestApi } from '../support';
+import type { RawRequest, Route } from './routes';
+
+export const CHILD = 'Zuleikha Quill';
+
+/** A school with a trip under way, and the people who belong to it. */
+export async function makeWorld(api: TestApi) {
+  const user = await member(api);
+  const bus = await api.seed.bus(user.school.id, [CHILD]);
+  const trip = await runTrip(api, bus.id, 'to_school');
+  const { qr } = await api.seed.driverCode(bus.id);
+  return { user, school: user.school, bus, trip, qr, invitation: await user.invite() };
+}
+
+export type World = Awaited<ReturnType<typeof makeWorld>>;
+
+type Sample = [access: Access, input?: Record<string, unknown>];
+
+/**
+ * Who may call each route, and a well-formed body or query for it. This is written out, not read
+ * from the server, so that a new route or a change of access has to be stated twice.
+ */
+export function samples(api: TestApi, world: World): Record<string, Sample> {
+  const { email } = world.user;
+  const schools = [world.school.code];
+  const code = '123456';
+  const at = api.clock.instant();
+  const studentId = world.bus.students[0]!.id;
+  const mark = { id: randomUUID(), type: 'mark', studentId, kind: 'boarded', at };
+  const undo = { id: randomUUID(), type: 'undo', markId: mark.id, at };
+  const place = { name: 'Hill School', city: 'Leeds', timezone: 'Europe/London' };
+  const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
+  const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
+  const message = { text: 'The stop order is wrong.', category: 'Idea' };
+  return {
+    'GET /health': ['anyone'],
+    'GET /openapi.json': ['anyone'],
+    'GET /schools': ['anyone', { q: 'school' }],
+    'POST /auth/sign-in': ['anyone', { email, password: PASSWORD }],
+    'POST /auth/enrol': ['anyone', { qr: world.invitation }],
+    'POST /auth/two-factor': ['anyone', { challenge: 'unknown', code }],
+    'POST /auth/refresh': ['anyone', { refreshToken: 'unknown' }],
+    'POST /auth/sign-out': ['anyone', { refreshToken: 'unknown' }],
+    'POST /driver/sessions': ['anyone', { qr: world.qr, deviceId: 'phone' }],
+
+    'GET /account': ['transporter'],
+    'POST /account/password': ['transporter', { current: PASSWORD, next: 'green bus 43' }],
+    'POST /account/two-factor': ['transporter'],
+    'POST /account/two-factor/confirm': ['transporter', { code }],
+    'POST /account/two-factor/disable': ['transporter', { password: PASSWORD, code }],
+    'GET /children': ['transporter', { q: 'zuleikha' }],
+    'GET /schools/:schoolId/buses': ['transporter'],
+    'GET /buses/:busId/roster': ['transporter'],
+    'GET /buses/:busId/driver-code': ['transporter'],
+    'POST /buses/:busId/driver-code': ['transporter'],
+    'POST /buses/:busId/driver-code/regenerate': ['transporter'],
+
+    'GET /buses/:busId/board': ['driver'],
+    'POST /buses/:busId/trips': ['driver', { direction: 'to_school' }],
+    'POST /buses/:busId/trips/:tripId/actions': ['driver', { actions: [mark, undo] }],
+    'POST /buses/:busId/trips/:tripId/end': ['driver', { busChecked: true }],
+    'POST /buses/:busId/trips/:tripId/cancel': ['driver'],
+    'DELETE /driver/session': ['driver'],
+
+    'POST /feedback': ['either', { ...message, schoolId: world.school.id }],
+
+    'GET /office/feedback': ['office', { school: world.school.code, limit: '10' }],
+    'GET /office/schools': ['office'],
+    'POST /office/schools': ['office', { code: randomUUID().slice(0, 8), ...place }],
+    'PATCH /office/schools/:code': ['office', place],
+    'GET /office/schools/:code/roster': ['office'],
+    'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
+    'GET /office/schools/:code/register': ['office', { from: '2026-03-01', to: '2026-03-31' }],
+    'GET /office/transporters': ['office', { school: world.school.code }],
+    'POST /office/transporters/invite': ['office', { email, schools }],
+    'POST /office/transporters/unlink': ['office', { email, schools, regenerate: true }],
+    'POST /office/transporters/disable': ['office', { email, regenerate: true }],
+    'POST /office/transporters/unlock': ['office', { email }],
+    'POST /office/transporters/reset-two-factor': ['office', { email }],
+  };
+}
+
+/** The route's sample, from someone who may send it. */
+export function rightfulRequest(api: TestApi, world: World, { name, method, path }: Route) {
+  const [access, input] = samples(api, world)[name]!;
+  const { user, school, bus, trip } = world;
+  const tokens = { transporter: user.token, either: user.token, driver: trip.token };
+  const request: RawRequest = {
+    method,
+    path,
+    params: { schoolId: school.id, code: school.code, busId: bus.id, tripId: trip.id },
+    token: { ...tokens, office: OFFICE_KEY, anyone: undefined }[access],
+    ...(method === 'GET'
+      ? { query: input as Record<string, string> }
+      : { body: JSON.stringify(input) }),
+  };
+  return request;
+}

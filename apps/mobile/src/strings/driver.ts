@@ -112,6 +112,7 @@ export const driver = {
     unreadableHelp: 'They were damaged on this phone. Check the list against who is on the bus.',
     boardRefused: 'The list cannot be updated',
     offline: 'Offline',
+    connecting: 'Connecting…',
     listAsOf: (when: string): string => `List as of ${when}`,
     offlineHelp: (when: string): string =>
       `Changes made elsewhere since ${when} are missing. Starting or ending a trip needs a connection.`,

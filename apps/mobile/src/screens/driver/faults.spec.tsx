@@ -57,6 +57,16 @@ describe('the connection', () => {
     expect(screen.queryByText(CHECK_CONNECTION)).toBeNull();
   });
 
+  it('gives the age of a cached board while the server has not answered yet', async () => {
+    const { fake, relaunch } = await openBoard({ trip: 'to_school' });
+    const answer = fake.faults.until('held', 'board');
+    await relaunch(20 * MINUTE_MS);
+    expect(screen.getByTestId('status-strip')).toHaveTextContent('Connecting…List as of 07:30');
+
+    answer();
+    await see('Tap a child who boards');
+  });
+
   it('shows the server’s message when the board is refused', async () => {
     const { fake } = await openBoard({ trip: 'to_school' });
     fake.faults.until(403, 'board');

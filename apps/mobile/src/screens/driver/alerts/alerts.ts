@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@school-transport/rules';
 import type { IconName, Tone } from '@school-transport/ui';
 import type { Entry } from '../../../services/register';
 import { strings } from '../../../strings';
@@ -32,6 +33,9 @@ interface Facts extends OpenRegister {
   notStored: Child[];
   now: number;
 }
+
+/** Several polls: a snapshot this old is from the cache, and no request has failed yet to say so. */
+const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 const DANGER = { tone: 'danger', icon: 'error' } as const;
 
@@ -121,11 +125,11 @@ function lostConnection({ board, view, offline, sendFailing, now }: Facts): Aler
     const help = words.keepMarking(view.waiting);
     return { ...shared, title: words.checkConnection, help, remedies: ['retry'] };
   }
-  if (!offline) return null;
+  if (!offline && now - Date.parse(board.serverTime) < STALE_AFTER_MS) return null;
   const since = when(board.serverTime, now, board.school.utcOffsetMinutes);
   return {
     ...shared,
-    title: words.offline,
+    title: offline ? words.offline : words.connecting,
     detail: words.listAsOf(since),
     help: words.offlineHelp(since),
     remedies: ['retry'],

@@ -2,6 +2,7 @@ import type { Offer } from '@school-transport/ui';
 import { register } from '../../../store/register.store';
 import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
+import { useNow } from '../use-now';
 import { alertsOf, type Alert, type Remedy } from './alerts';
 import { useFeedback } from './tap-feedback';
 
@@ -20,5 +21,6 @@ export const REMEDIES: Record<Remedy, Offer> = {
 /** All that is wrong just now, the most urgent first. */
 export function useAlerts(): Alert[] {
   const notStored = useFeedback((feedback) => feedback.notStored);
-  return useBoard((state) => alertsOf({ ...state, notStored, now: register.now() }));
+  const now = useNow();
+  return useBoard((state) => alertsOf({ ...state, notStored, now }));
 }

@@ -1,6 +1,14 @@
 import type { Direction, Student } from '@school-transport/types';
 import { Button, EmptyState, space } from '@school-transport/ui';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
 import type { Stage } from '../stage';
@@ -9,6 +17,7 @@ import { ChildRow } from './ChildRow';
 import { StopHeader } from './StopHeader';
 import { byStop, type StopSection } from './stops';
 import { ListMotion } from './touch-guard';
+import { useKeptPlace, type Place } from './use-kept-place';
 import { useSteadyRows, type RowChoice } from './use-steady-rows';
 
 const words = strings.driver.list;
@@ -30,12 +39,14 @@ export const ChildList = memo(function ChildList({
   remainingOnly = false,
 }: ChildListProps): ReactElement {
   const [tidyings, setTidyings] = useState(0);
+  const place = useRef<Place>({ stage, offset: 0 });
   const choice = { stage, search, remainingOnly };
   return (
     <Rows
       key={JSON.stringify([choice, tidyings])}
       {...choice}
       direction={direction}
+      place={search === '' && !remainingOnly ? place : undefined}
       onTidy={() => setTidyings(tidyings + 1)}
     />
   );
@@ -43,13 +54,18 @@ export const ChildList = memo(function ChildList({
 
 interface RowsProps extends RowChoice {
   direction: Direction;
+  place?: RefObject<Place>;
   onTidy: () => void;
 }
 
-function Rows({ direction, onTidy, ...choice }: RowsProps): ReactElement {
+function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement {
   const { stage, search } = choice;
   const [motion] = useState(() => new ListMotion());
   const { rows, lingering } = useSteadyRows(choice);
+  const list = useRef<SectionList<Student, StopSection>>(null);
+  const kept = useKeptPlace(place, stage, (y) =>
+    list.current?.getScrollResponder()?.scrollTo({ y, animated: false }),
+  );
   const sections = useMemo(() => byStop(rows), [rows]);
   const renderRow = useCallback(
     ({ item: { id, name, classSection } }: { item: Student }) => (
@@ -65,12 +81,13 @@ function Rows({ direction, onTidy, ...choice }: RowsProps): ReactElement {
   );
   return (
     <SectionList
+      ref={list}
       testID="child-list"
       sections={sections}
       renderItem={renderRow}
       renderSectionHeader={renderHeader}
       stickySectionHeadersEnabled
-      initialNumToRender={FIRST_DRAWN}
+      initialNumToRender={kept.returning ? rows.length + 2 * sections.length : FIRST_DRAWN}
       windowSize={SCREENS_KEPT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -78,7 +95,11 @@ function Rows({ direction, onTidy, ...choice }: RowsProps): ReactElement {
       onTouchMove={motion.pushed}
       onScrollBeginDrag={motion.pushed}
       onScrollEndDrag={motion.pushed}
-      onScroll={motion.scrolled}
+      onScroll={({ nativeEvent }) => {
+        motion.scrolled();
+        kept.remember(nativeEvent.contentOffset.y);
+      }}
+      onContentSizeChange={kept.restore}
       ListEmptyComponent={<NoRows searching={search !== ''} />}
       ListFooterComponent={
         choice.remainingOnly && rows.length > 0 ? (

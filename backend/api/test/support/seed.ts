@@ -2,7 +2,7 @@ import { DAY_MS, searchKey, writeQr } from '@school-transport/rules';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { AccessTokens } from '../../src/common/access/access-tokens';
-import { newDriverToken } from '../../src/common/access/driver-access';
+import { newDriverToken } from '../../src/common/access/driver-token';
 import { randomSecret, Secrets } from '../../src/common/secrets';
 import * as tables from '../../src/infra/database/schema';
 import type { TestApi } from './test-api';

@@ -3,7 +3,8 @@ import { ApiError } from '../api-error';
 import { validate } from '../validation';
 import { bearerOf, type ApiRequest, type Caller } from './caller';
 import { Callers } from './callers';
-import { DriverAccess, isDriverToken } from './driver-access';
+import { DriverAccess } from './driver-access';
+import { isDriverToken } from './driver-token';
 import type { Access, EndpointSpec } from './endpoint';
 import { TransporterAccess } from './transporter-access';
 

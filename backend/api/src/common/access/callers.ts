@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Settings } from '../../config/settings';
 import { Secrets } from '../secrets';
 import type { Caller } from './caller';
-import { DriverAccess, isDriverToken } from './driver-access';
+import { DriverAccess } from './driver-access';
+import { isDriverToken } from './driver-token';
 import { TransporterAccess } from './transporter-access';
 
 @Injectable()

@@ -3,10 +3,8 @@ import { Database } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 import { ApiError } from '../api-error';
 import { Clock } from '../clock';
-import { randomSecret, Secrets } from '../secrets';
+import { Secrets } from '../secrets';
 import type { DriverCaller } from './caller';
-
-const TOKEN_PREFIX = 'driver.';
 
 /** A phone that only reads is noted this often, which is plenty for a 10-minute silence. */
 const HEARD_EVERY_MS = 30_000;
@@ -44,14 +42,6 @@ const LIVE_SESSIONS = statement<{ id: string }>(`
 const NOTE_HEARD = statement(`
   update buses set last_heard_at = $2
   where id = (select id from buses where id = $1 for no key update skip locked)`);
-
-export function newDriverToken(): string {
-  return TOKEN_PREFIX + randomSecret();
-}
-
-export function isDriverToken(token: string): boolean {
-  return token.startsWith(TOKEN_PREFIX);
-}
 
 @Injectable()
 export class DriverAccess {

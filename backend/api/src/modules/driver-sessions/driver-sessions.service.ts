@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { readQr } from '@school-transport/rules';
 import type { DriverScan, DriverSession } from '@school-transport/types';
 import { eq } from 'drizzle-orm';
-import { newDriverToken } from '../../common/access/driver-access';
+import { newDriverToken } from '../../common/access/driver-token';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';

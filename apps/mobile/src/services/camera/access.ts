@@ -1,8 +1,8 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { prepareCamera } from './hardware';
+import { findObstacle, type Obstacle } from './hardware';
 
-export type CameraAccess = 'granted' | 'denied' | 'unavailable';
+export type CameraAccess = 'granted' | 'denied' | Obstacle;
 
 /**
  * Shows the system's prompt if it has never been answered or, with `insist`, whenever access is off.
@@ -10,7 +10,8 @@ export type CameraAccess = 'granted' | 'denied' | 'unavailable';
  */
 export async function findCameraAccess(insist: boolean): Promise<CameraAccess> {
   try {
-    if (!(await prepareCamera())) return 'unavailable';
+    const obstacle = await findObstacle();
+    if (obstacle) return obstacle;
     const { granted, status } = await Camera.getCameraPermissionsAsync();
     if (granted) return 'granted';
     if (status === 'denied' && !insist) return 'denied';

@@ -9,15 +9,19 @@ const words = strings.entry.scanner;
 /** Takes the viewfinder's place, with the reason and the way out. */
 export function NoCamera({ camera }: { camera: CameraControl }): ReactElement {
   const [byHand, setByHand] = useState(false);
-  const again = (
-    <Button variant="quiet" label={strings.common.tryAgain} onPress={camera.askAgain} />
-  );
+  const again = { label: strings.common.tryAgain, onPress: camera.askAgain };
 
   if (camera.access === 'unavailable') {
+    return <EmptyState icon="cameraOff" tone="neutral" {...words.noCamera} action={again} />;
+  }
+  if (camera.access === 'offline') {
     return (
-      <EmptyState icon="cameraOff" tone="neutral" {...words.noCamera}>
-        {again}
-      </EmptyState>
+      <EmptyState
+        icon="offline"
+        tone="warning"
+        title={strings.common.noConnection}
+        action={again}
+      />
     );
   }
   return (
@@ -33,7 +37,7 @@ export function NoCamera({ camera }: { camera: CameraControl }): ReactElement {
           label={words.openSettings}
           onPress={async () => setByHand(!(await camera.openSettings()))}
         />
-        {again}
+        <Button variant="quiet" {...again} />
       </View>
     </EmptyState>
   );

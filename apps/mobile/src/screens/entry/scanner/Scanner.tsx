@@ -30,7 +30,7 @@ export function Scanner({ kind, redeem, waitingOnUser }: ScannerProps): ReactEle
   const camera = useCameraAccess();
   const scan = useScan(kind, redeem);
   const checking = scan.checking && !waitingOnUser;
-  const blind = camera.access === 'denied' || camera.access === 'unavailable';
+  const blind = camera.access !== 'asking' && camera.access !== 'granted';
   return (
     <StepScreen
       step={3}

@@ -1,37 +1,25 @@
 import { Icon, radii, sizes, space, Text, themedStyles, Touchable } from '@school-transport/ui';
-import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { CameraFeed, type CameraFeedProps } from '../../../services/camera/CameraFeed';
 import { hasTorch } from '../../../services/camera/hardware';
 import { strings } from '../../../strings';
 import { AimFrame } from './AimFrame';
 
-const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const words = strings.entry.scanner;
 
-interface ViewfinderProps {
+interface ViewfinderProps extends Omit<CameraFeedProps, 'torch'> {
   /** Off, the camera is not merely hidden but released. */
   on: boolean;
   caption: string;
-  onCode: (code: string) => void;
-  onFailure: () => void;
 }
 
-export function Viewfinder({ on, caption, onCode, onFailure }: ViewfinderProps): ReactElement {
+export function Viewfinder({ on, caption, ...feed }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const [torch, setTorch] = useState(false);
   return (
     <View style={styles.finder}>
-      {on && (
-        <CameraView
-          facing="back"
-          enableTorch={torch}
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onCode(data)}
-          onMountError={onFailure}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {on && <CameraFeed torch={torch} {...feed} />}
       <AimFrame label={words.viewfinder} />
       <View style={styles.bar}>
         <Text variant="compact" ink="onCamera" aria-live="polite" style={styles.caption}>

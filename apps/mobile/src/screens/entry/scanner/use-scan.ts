@@ -1,6 +1,6 @@
 import { readQr } from '@school-transport/rules';
 import type { QrPayload } from '@school-transport/types';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { pickPhotoCodes } from '../../../services/camera/photo';
 import { Sightings } from './sightings';
 
@@ -22,13 +22,9 @@ export interface Scan {
 export function useScan(kind: CodeKind, redeem: (qr: string) => Promise<void>): Scan {
   const [checking, setChecking] = useState(false);
   const [setback, setSetback] = useState<Setback | null>(null);
-  // The camera keeps the first callback that it was given, so that one must not read any state.
   const [sightings] = useState(() => new Sightings());
+  // Not state: a camera can report several frames before the next render.
   const busy = useRef(false);
-  const latestRedeem = useRef(redeem);
-  useEffect(() => {
-    latestRedeem.current = redeem;
-  });
 
   async function check(code: string): Promise<void> {
     if (busy.current) return;
@@ -39,7 +35,7 @@ export function useScan(kind: CodeKind, redeem: (qr: string) => Promise<void>): 
     setChecking(true);
     setSetback(null);
     try {
-      await latestRedeem.current(code);
+      await redeem(code);
     } catch (error) {
       setSetback({ why: 'failed', error, retry: () => void check(code) });
     }

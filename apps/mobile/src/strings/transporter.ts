@@ -48,7 +48,6 @@ export const transporter = {
   busList: {
     switchSchool: 'Switch school',
     needsAttention: (count: number): string => `Needs attention (${count})`,
-    assigned: 'assigned',
     overCapacity: 'Over capacity',
     qrActive: 'QR active',
     qrNone: 'No QR',

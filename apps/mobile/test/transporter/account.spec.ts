@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { device } from '../device';
 import { launchApp } from '../launch';
 import { pickSchool, scan, see, tap, type } from '../user';
@@ -12,7 +13,7 @@ async function onAccount() {
   return scene;
 }
 
-const twoFactorSwitch = () => screen.getByRole('switch');
+const twoFactorSwitch = () => screen.UNSAFE_getByType(Switch);
 const flip = (on: boolean) => act(async () => fireEvent(twoFactorSwitch(), 'valueChange', on));
 
 async function savePassword(current: string | null, next: string, confirm = next) {
@@ -29,9 +30,7 @@ it('lists the linked schools, and is read-only offline', async () => {
   await act(async () => device.netInfo.report(false));
 
   await see(/You are offline/);
-  expect(
-    screen.UNSAFE_getByProps({ 'aria-label': 'Two-factor authentication' }).props.disabled,
-  ).toBe(true);
+  expect(twoFactorSwitch().props.disabled).toBe(true);
   expect(screen.queryByRole('button', { name: /Change password/ })).toBeNull();
 });
 

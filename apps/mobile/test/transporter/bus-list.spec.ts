@@ -97,12 +97,21 @@ it('filters to the buses that need attention, and says why', async () => {
   expect(screen.queryByText('Bus 2')).toBeNull();
   for (const text of [
     'From school, ended · 1/2 dropped',
-    'Ended with a child not dropped · From school',
-    'Ended without the empty-bus check · From school',
-    'A tap arrived after the end · From school',
+    'Ended with a child not dropped',
+    'Ended without the empty-bus check',
+    'A tap arrived after the end',
   ]) {
     expect(bus7().getByText(text)).toBeVisible();
   }
+});
+
+it('keeps a morning concern in view during the afternoon trip, and names its trip', async () => {
+  const { fake, bus, open } = setScene();
+  await (await drive(fake, bus, 'to_school')).end(false);
+  await drive(fake, bus, 'from_school');
+  await open();
+  await see('From school · 0/0 dropped');
+  expect(bus7().getByText('Ended without the empty-bus check · To school')).toBeVisible();
 });
 
 it('notices a silent phone and a forgotten trip, though no hint tells of them', async () => {
@@ -114,11 +123,11 @@ it('notices a silent phone and a forgotten trip, though no hint tells of them', 
 
   jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
   await pass(MINUTE_MS);
-  await see('Phone silent for 10 minutes or more · To school');
+  await see('Phone silent for 10 minutes or more');
 
   jest.setSystemTime(Date.now() + 3 * HOUR_MS);
   await pass(MINUTE_MS);
-  await see('Open for over 3 hours · To school');
+  await see('Open for over 3 hours');
   expect(bus7().getByText('To school · 4/4 boarded')).toBeVisible();
 });
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { KeyboardSpace } from './KeyboardSpace';
+import { ScrollingContent } from './ScrollingContent';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenProps extends Partial<TitleBarProps> {
@@ -33,13 +34,7 @@ export function Screen({
         {title !== undefined && <TitleBar title={title} {...bar} />}
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ScrollingContent>{children}</ScrollingContent>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -54,7 +49,6 @@ const useStyles = themedStyles((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -18,7 +18,7 @@ export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps)
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
 import { ConcernBadges } from '../shared/ConcernBadges';
-import { dotted, tripStatus } from '../shared/status-words';
+import { dotted, tripLine } from '../shared/status-words';
 
 const words = strings.transporter.busDetail;
 
@@ -32,27 +32,32 @@ export function TripSummary({
   roster: { bus, students },
   calendar,
 }: TripSummaryProps): ReactElement {
-  const status = tripStatus(bus, calendar);
+  const { what, count, running } = tripLine(bus, calendar);
   const day = otherDay(bus.trip?.date ?? calendar.fetchedOn, calendar);
-  const running = status.tone === 'brand';
   const Surface = running ? HeroCard : Card;
+  const ink = running ? 'onHero' : 'text';
   const quiet = running ? 'onHeroQuiet' : 'quiet';
   return (
     <View style={styles.summary}>
+      <ConcernBadges bus={bus} calendar={calendar} />
       <Surface style={styles.card}>
         <Text variant="label" ink={day ? 'warning' : quiet}>
           {day ? words.earlierDay(day) : words.today}
         </Text>
-        <Text variant="title" ink={running ? 'onHero' : 'text'}>
-          {status.label}
+        <Text variant="title" ink={ink}>
+          {what}
         </Text>
+        {count && (
+          <Text variant="display" ink={ink}>
+            {count}
+          </Text>
+        )}
         {factsOf(bus, calendar).map((fact) => (
           <Text key={fact} variant="caption" ink={quiet}>
             {fact}
           </Text>
         ))}
       </Surface>
-      <ConcernBadges concerns={bus.concerns} calendar={calendar} />
       <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
         {words.students(students.length)}
       </Text>

@@ -10,7 +10,7 @@ import { useLive } from '../live/use-live';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isOffline, shownData } from '../shared/query-state';
+import { isOffline, isOld, shownData } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { BusRow } from './BusRow';
@@ -46,7 +46,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
     if (buses.length === 0)
       return <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />;
     const showAll = { label: words.showAll, onPress: () => setFiltered(false) };
-    return isOffline(query) ? (
+    return isOffline(query) || isOld(query) ? (
       <EmptyState icon="clock" tone="neutral" title={words.noneWhenUpdated} action={showAll} />
     ) : (
       <EmptyState icon="done" tone="done" title={words.allWell} action={showAll} />
@@ -99,6 +99,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
       }
     >
       <CardList
+        testID="bus-list"
         data={filtered ? flagged : buses}
         renderItem={renderBus}
         refresh={refresh}

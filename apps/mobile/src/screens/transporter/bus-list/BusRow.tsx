@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOverCapacity } from '@school-transport/rules';
 import type { BusOverview } from '@school-transport/types';
-import { Badge, Card, Icon, IconTile, space, Text, useLargeText } from '@school-transport/ui';
+import { Badge, Card, IconTile, space, Text, useLargeText } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import type { Calendar } from '../shared/calendar';
 import { ConcernBadges } from '../shared/ConcernBadges';
-import { tripStatus } from '../shared/status-words';
+import { dotted, tripLine } from '../shared/status-words';
 
 const words = strings.transporter.busList;
 const { busName } = strings.common;
@@ -20,10 +20,12 @@ interface BusRowProps {
 export const BusRow = memo(function BusRow({ bus, calendar }: BusRowProps): ReactElement {
   const navigation = useNavigation();
   const largeText = useLargeText();
+  const { what, count, running } = tripLine(bus, calendar);
   const overCapacity = isOverCapacity(bus);
   return (
     <Card
       testID="bus-row"
+      style={styles.card}
       onPress={() => navigation.navigate('BusDetail', { busId: bus.id, busNumber: bus.number })}
     >
       <View style={!largeText && styles.top}>
@@ -40,19 +42,13 @@ export const BusRow = memo(function BusRow({ bus, calendar }: BusRowProps): Reac
             ink={overCapacity ? 'warning' : 'text'}
           >{`${bus.studentCount}/${bus.capacity}`}</Text>
           <Text variant="caption" ink="quiet">
-            {words.assigned}
+            {bus.hasDriverCode ? words.qrActive : words.qrNone}
           </Text>
         </View>
-        {!largeText && <Icon name="forward" ink="quiet" size={16} />}
       </View>
       <View style={styles.badges}>
-        <ConcernBadges concerns={bus.concerns} calendar={calendar} />
-        <Badge {...tripStatus(bus, calendar)} />
-        <Badge
-          icon="qr"
-          tone={bus.hasDriverCode ? 'info' : 'neutral'}
-          label={bus.hasDriverCode ? words.qrActive : words.qrNone}
-        />
+        <Badge label={dotted(what, count)} tone={running ? 'brand' : 'neutral'} />
+        <ConcernBadges bus={bus} calendar={calendar} />
         {overCapacity && <Badge icon="warning" tone="warning" label={words.overCapacity} />}
       </View>
     </Card>
@@ -60,6 +56,7 @@ export const BusRow = memo(function BusRow({ bus, calendar }: BusRowProps): Reac
 });
 
 const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   names: { flex: 1 },
   seats: { alignItems: 'flex-end' },

@@ -1,6 +1,6 @@
 import { space, useTheme, type Offer } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 
 interface CardListProps<Item> extends FlatListProps<Item> {
   /** Turns on pull to refresh. */
@@ -16,6 +16,8 @@ export function CardList<Item extends { id: string }>({
   return (
     <FlatList
       tabIndex={0}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -29,6 +31,12 @@ export function CardList<Item extends { id: string }>({
   );
 }
 
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  header: { marginBottom: space.sm },
+  gap: { height: space.sm },
+  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -1,17 +1,20 @@
 import type { ApiQuery } from '@school-transport/api-client';
-import { MINUTE_MS } from '@school-transport/rules';
 import { Icon, radii, space, Text, themedStyles, useAnnouncement } from '@school-transport/ui';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDebounced } from '../../../hooks/use-debounced';
 import { useNow } from '../../../hooks/use-now';
 import { strings } from '../../../strings';
-import { isOffline, shownData } from './query-state';
+import { isOffline, isOld, shownData } from './query-state';
 
 dayjs.extend(relativeTime);
 
 const words = strings.transporter.freshness;
+
+/** A bar that came and went within this time would only jolt the list. */
+const QUICK_REPLY_MS = 400;
 
 /** Marks data that is not live, with its age: offline, or stored and still being refreshed. */
 export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
@@ -19,8 +22,9 @@ export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement
   const now = useNow();
   const offline = isOffline(query);
   useAnnouncement(offline ? words.offlineTitle : undefined);
-  const catchingUp = query.isFetching && now - query.dataUpdatedAt > MINUTE_MS;
-  if (shownData(query) === undefined || !(offline || catchingUp)) return null;
+  const catchingUp = query.isFetching && isOld(query);
+  const slowToCatchUp = useDebounced(catchingUp, QUICK_REPLY_MS) && catchingUp;
+  if (shownData(query) === undefined || !(offline || slowToCatchUp)) return null;
 
   const age = dayjs(Math.min(query.dataUpdatedAt, now)).from(now);
   return (

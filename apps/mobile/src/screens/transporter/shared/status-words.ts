@@ -6,7 +6,7 @@ import { otherDay, timeOf, type Calendar } from './calendar';
 
 // Nothing here claims more than was recorded, and whatever is not today's carries its day.
 
-const { child, concerns, findChild, trip: tripWords } = strings.transporter;
+const { child, concerns: concernWords, findChild, trip: tripWords } = strings.transporter;
 const { busName, direction: directions } = strings.common;
 
 type ShownTrip = BusOverview['trip'];
@@ -16,15 +16,22 @@ export function dotted(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function noTrip(calendar: Calendar): Status {
+function noTrip(calendar: Calendar): string {
   const day = otherDay(calendar.fetchedOn, calendar);
-  const label = day ? dotted(day, tripWords.noneRecorded) : tripWords.noneYet;
-  return { label, tone: 'neutral', icon: 'clock' };
+  return day ? dotted(day, tripWords.noneRecorded) : tripWords.noneYet;
 }
 
-/** A bus's live line. Children are "on board" only on a morning trip that is running now. */
-export function tripStatus({ trip, concerns }: BusOverview, calendar: Calendar): Status {
-  if (!trip) return noTrip(calendar);
+export interface TripLine {
+  /** The direction, with whether it has ended and any other day; or that there is no trip. */
+  what: string;
+  count?: string;
+  /** Under way today, and not forgotten. */
+  running: boolean;
+}
+
+/** Children are "on board" only on a morning trip that is running now. */
+export function tripLine({ trip, concerns }: BusOverview, calendar: Calendar): TripLine {
+  if (!trip) return { what: noTrip(calendar), running: false };
   const day = otherDay(trip.date, calendar);
   const ended = trip.state === 'completed';
   const running = !ended && !day && !concerns.some(({ kind }) => kind === 'open_too_long');
@@ -33,15 +40,18 @@ export function tripStatus({ trip, concerns }: BusOverview, calendar: Calendar):
   const count = trip.direction === 'to_school' ? morningCount : tripWords.dropped;
   const direction = directions[trip.direction];
   return {
-    label: dotted(day, ended ? tripWords.ended(direction) : direction, count(`${done}/${of}`)),
-    tone: running ? 'brand' : 'neutral',
-    icon: ended ? 'end' : 'bus',
+    what: dotted(day, ended ? tripWords.ended(direction) : direction),
+    count: count(`${done}/${of}`),
+    running,
   };
 }
 
-export function concernStatus({ kind, direction, date }: Concern, calendar: Calendar): Status {
+/** A concern names its trip, unless that is the one shown beside it. */
+export function concernStatus(concern: Concern, shown: ShownTrip, calendar: Calendar): Status {
+  const { kind, tripId, direction, date } = concern;
+  const trip = tripId === shown?.id ? [] : [directions[direction], otherDay(date, calendar)];
   return {
-    label: dotted(concerns[kind], directions[direction], otherDay(date, calendar)),
+    label: dotted(concernWords[kind], ...trip),
     tone: kind === 'child_not_dropped' ? 'danger' : 'warning',
     icon: 'warning',
   };
@@ -72,7 +82,7 @@ function faded(status: Status, isToday: boolean): Status {
 }
 
 export function childStatus(entry: RosterEntry, trip: ShownTrip, calendar: Calendar): Status {
-  if (!trip) return noTrip(calendar);
+  if (!trip) return { label: noTrip(calendar), tone: 'neutral', icon: 'clock' };
   const status = faded(markStatus(entry, trip, calendar), trip.date === calendar.today);
   return { ...status, label: dotted(status.label, directions[trip.direction]) };
 }

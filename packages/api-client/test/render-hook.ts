@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createElement } from 'react';
-import { act, create } from 'react-test-renderer';
+import { act, createElement } from 'react';
+import { create } from 'react-test-renderer';
 import { onTestFinished, vi } from 'vitest';
 import { ApiContext, createQueryClient, type Api } from '../src';
 
@@ -10,7 +10,7 @@ vi.stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
 export async function renderHook<Input, Result>(
   api: Api,
   useHook: (input: Input) => Result,
-  first?: Input,
+  first?: NoInfer<Input>,
 ) {
   const client = createQueryClient();
   const renders: Result[] = [];

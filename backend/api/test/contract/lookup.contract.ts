@@ -9,15 +9,18 @@ export function lookupContract(world: World) {
     const second = await world.school({ name: `Zenith ${tag}` });
     const first = await world.school({ name: `École ${tag}`, code: `SJ-${unique()}` });
     expect(await search(` ECOLE ${tag} `)).toEqual([first]);
+    expect(await search(`${tag} zen`)).toEqual([second]);
     expect(await search(first.code.toLowerCase())).toEqual([first]);
     expect(await search(tag)).toEqual([first, second]);
     await expectRefusal(search(' ec '), 'invalid_request');
   });
 
-  it('gives at most 20 schools', async () => {
+  it('gives at most 20 schools, and first the one whose code was typed', async () => {
     const tag = unique();
     for (let count = 0; count < 21; count++) await world.school({ name: `${tag} ${count}` });
-    expect(await search(tag)).toHaveLength(20);
+    const coded = await world.school({ name: 'Zenith', code: tag });
+    const found = await search(tag);
+    expect([found.length, found[0]]).toEqual([20, coded]);
   });
 
   it('takes % and _ as text', async () => {

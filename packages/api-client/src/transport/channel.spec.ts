@@ -1,4 +1,4 @@
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { makePhone } from '../../test/phone';
@@ -82,7 +82,7 @@ it('calls a broken connection unreachable', async () => {
 
 it.each([
   ['before it answers', () => {}],
-  ['in the middle of its reply', (response) => response.writeHead(200).write('[')],
+  ['in the middle of its reply', (response: ServerResponse) => response.writeHead(200).write('[')],
 ])('aborts at 15 s when the server hangs %s', async (_, begin) => {
   let arrived: () => void;
   const arrival = new Promise<void>((resolve) => (arrived = resolve));

@@ -1,4 +1,4 @@
-import { byBusNumber, searchKey, toInstant, writeQr } from '@school-transport/rules';
+import { byBusNumber, toInstant, writeQr } from '@school-transport/rules';
 import {
   childSearchSchema,
   type BusOverview,
@@ -8,6 +8,7 @@ import {
 } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
 import { refuse, valid } from '../refusal';
+import { matches } from '../search';
 import type { FakeBus, FakeState } from '../state';
 import { busView, clockedSchool, overview, rosterView } from '../views';
 
@@ -43,11 +44,11 @@ function lastEvent(fleet: FakeBus[], studentId: string): FoundChild['lastEvent']
 
 function findChildren(call: Call): FoundChildren {
   const { schools } = transporterSession(call).user;
-  const wanted = searchKey(valid(childSearchSchema, call.input).q);
+  const { q } = valid(childSearchSchema, call.input);
   const fleet = [...call.state.buses.values()].filter((bus) => schools.includes(bus.school));
   const found = fleet
     .flatMap((bus) => bus.students.map((child) => ({ bus, child })))
-    .filter(({ child }) => searchKey(child.name).includes(wanted))
+    .filter(({ child }) => matches(child.name, q))
     .sort((a, b) => a.child.name.localeCompare(b.child.name));
   const children = found.slice(0, MOST_CHILDREN_FOUND).map(({ bus, child }) => ({
     ...child,

@@ -1,16 +1,17 @@
-import { searchKey } from '@school-transport/rules';
 import { feedbackSchema, schoolSearchSchema, type School } from '@school-transport/types';
 import { anySession, linkedSchool, type Call, type Route } from '../access';
 import { valid } from '../refusal';
+import { matches } from '../search';
 import { schoolView } from '../views';
 
 const MOST_SCHOOLS_FOUND = 20;
 
 function searchSchools({ state, input }: Call): School[] {
-  const wanted = searchKey(valid(schoolSearchSchema, input).q);
+  const { q } = valid(schoolSearchSchema, input);
+  const typedInFull = ({ code }: School): number => Number(code.toLowerCase() === q.toLowerCase());
   return [...state.schools.values()]
-    .filter(({ name, code }) => [name, code].some((text) => searchKey(text).includes(wanted)))
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .filter(({ name, code }) => matches(`${name} ${code}`, q))
+    .sort((a, b) => typedInFull(b) - typedInFull(a) || a.name.localeCompare(b.name))
     .slice(0, MOST_SCHOOLS_FOUND)
     .map(schoolView);
 }

@@ -90,7 +90,7 @@ export async function hint() {
 
 export const row = (child: number | string) =>
   screen.getByLabelText(
-    new RegExp(`^${typeof child === 'number' ? `Child ${child}` : child}, class`),
+    new RegExp(`^${typeof child === 'number' ? `Child ${child}` : child}, 4A`),
   );
 
 export const rowNames = () =>

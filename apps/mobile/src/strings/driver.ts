@@ -41,7 +41,6 @@ export const driver = {
   },
 
   row: {
-    spokenClass: (classSection: string): string => `class ${classSection}`,
     notMarked: 'Not marked',
     rodeIn: 'Not marked · rode in',
     notBoarded: 'Not boarded',
@@ -121,7 +120,7 @@ export const driver = {
   start: {
     direction: 'Direction',
     start: 'Start trip',
-    alreadyRun: (direction: Direction): string => `${common.direction[direction]} is done today`,
+    alreadyRun: (direction: Direction): string => `${common.direction[direction]} is done`,
     bothRun: 'Both trips are done for today',
   },
 

@@ -51,7 +51,7 @@ describe('the connection', () => {
   ])('sends at once when %s', async (_, signal) => {
     const { recorded, reconnect } = await queueOffline(1);
     reconnect();
-    signal();
+    await act(async () => signal());
     await pass(0);
     expect(recorded()).toEqual(['Child 1 boarded']);
     expect(screen.queryByText(CHECK_CONNECTION)).toBeNull();

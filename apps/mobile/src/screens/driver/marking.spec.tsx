@@ -33,7 +33,7 @@ describe('to school', () => {
 
     await seeCount('2/6 on board');
     expect(row(1)).toBeChecked();
-    expect(row(1)).toHaveAccessibleName('Child 1, class 4A, Boarded 08:30');
+    expect(row(1)).toHaveAccessibleName('Child 1, 4A, Boarded 08:30');
     expect(row(2)).not.toBeChecked();
     expect(screen.getByRole('heading', { name: 'Stop 1' })).toHaveTextContent(/1 of 4$/);
     expect(screen.getByRole('heading', { name: 'Stop 2' })).toHaveTextContent(/1 of 2$/);

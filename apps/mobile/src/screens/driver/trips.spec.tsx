@@ -116,7 +116,7 @@ describe('an ended trip', () => {
     await seeCount('1/6 boarded');
     await see('No empty-bus check was recorded');
     expect(screen.queryByText(/on board/)).toBeNull();
-    expect(button('To school is done today')).toBeDisabled();
+    expect(button('To school is done')).toBeDisabled();
     await tapRows(2);
     await see('The trip has ended');
 
@@ -137,7 +137,7 @@ describe('an ended trip', () => {
 
     await see('No trip running');
     await see('List as of Tue 2 Mar, 07:30');
-    expect(row(1)).toHaveAccessibleName('Child 1, class 4A');
+    expect(row(1)).toHaveAccessibleName('Child 1, 4A');
     expect(button('Start trip')).toBeEnabled();
   });
 });

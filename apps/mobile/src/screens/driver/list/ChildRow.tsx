@@ -53,7 +53,7 @@ export const ChildRow = memo(function ChildRow({
   const done = look?.tone === 'done';
   const ink = look?.tone ?? 'text';
   const status = look && (look.at ? `${look.word} ${timeOfDay(look.at, offset)}` : look.word);
-  const spoken = [name, classSection && words.spokenClass(classSection), status, delivery?.word];
+  const spoken = [name, classSection, status, delivery?.word];
   const tint = look?.tone && { backgroundColor: tones[look.tone].fill };
   return (
     <TapOrHold
@@ -126,9 +126,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   pressed: { borderColor: colors.tones.brand.text, backgroundColor: colors.tones.brand.fill },
-  body: { flex: 1 },
+  body: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   classSection: { maxWidth: '35%', textAlign: 'right' },
   delivery: {
     flexDirection: 'row',

@@ -1,0 +1,61 @@
+import type { CDPSession, Locator, Page } from 'playwright-core';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export async function centreOf(target: Locator): Promise<Point> {
+  const box = await target.boundingBox();
+  if (!box) throw new Error('That is not on the screen.');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Raw touches, from which Chromium makes its own scrolls, flings and clicks. */
+export class Finger {
+  private at: Point = { x: 0, y: 0 };
+
+  private constructor(private readonly devTools: CDPSession) {}
+
+  static async on(page: Page): Promise<Finger> {
+    return new Finger(await page.context().newCDPSession(page));
+  }
+
+  async down(at: Point): Promise<void> {
+    this.at = at;
+    await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] });
+  }
+
+  async moveBy(x: number, y: number): Promise<void> {
+    this.at = { x: this.at.x + x, y: this.at.y + y };
+    await this.devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [this.at],
+    });
+  }
+
+  async up(): Promise<void> {
+    await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Throws the content upwards. The events carry their own times, so a busy machine throws as hard. */
+  async fling(from: Point): Promise<void> {
+    const steps = [0, 30, 60, 90, 120, 150];
+    const began = Date.now() / 1000;
+    const events = [
+      ...steps.map((rise, step) => ({
+        type: step === 0 ? ('touchStart' as const) : ('touchMove' as const),
+        touchPoints: [{ x: from.x, y: from.y - rise }],
+      })),
+      { type: 'touchEnd' as const, touchPoints: [] },
+    ];
+    await Promise.all(
+      events.map((event, step) =>
+        this.devTools.send('Input.dispatchTouchEvent', {
+          ...event,
+          timestamp: began + (step - events.length) * 0.008,
+        }),
+      ),
+    );
+  }
+}

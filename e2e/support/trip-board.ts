@@ -1,0 +1,73 @@
+import type { Direction, Student } from '@school-transport/types';
+import type { Locator } from 'playwright-core';
+import type { Phone } from './phone';
+
+type Child = Pick<Student, 'name'>;
+
+const DIRECTIONS = { to_school: 'To school', from_school: 'From school' };
+
+/** The Trip Board as a driver uses it. */
+export class TripBoard {
+  constructor(readonly phone: Phone) {}
+
+  /** From Welcome: one tap and a scan. */
+  static async open(phone: Phone, qr: string): Promise<TripBoard> {
+    await phone.showCamera(qr);
+    await phone.tap('Driver');
+    await phone.page.getByTestId('trip-board').waitFor();
+    return new TripBoard(phone);
+  }
+
+  get list(): Locator {
+    return this.phone.page.getByTestId('child-list');
+  }
+
+  /** The rows that show the pending icon. */
+  get pending(): Locator {
+    return this.list.getByTestId('icon-pending');
+  }
+
+  row({ name }: Child): Locator {
+    return this.list.getByLabel(`${name}, `);
+  }
+
+  /** Waits until the child's row says this, to the eye and to a screen reader. */
+  async seeState(child: Child, state: string): Promise<void> {
+    await this.row(child).and(this.list.getByLabel(state)).getByText(state).waitFor();
+  }
+
+  /** Waits for the counter and the words beside it, such as "12/20 · 3 waiting". */
+  seeCount(count: string): Promise<void> {
+    return this.phone.page
+      .getByTestId('trip-count')
+      .filter({ hasText: new RegExp(`^${count}`) })
+      .waitFor();
+  }
+
+  choose(option: string): Promise<void> {
+    return this.phone.page.getByRole('radio', { name: option }).tap();
+  }
+
+  async start(direction: Direction): Promise<void> {
+    await this.choose(DIRECTIONS[direction]);
+    await this.phone.tap('Start trip');
+    await this.phone.see('End trip');
+  }
+
+  async tap(children: Child[]): Promise<void> {
+    for (const child of children) await this.row(child).tap();
+  }
+
+  /** From the End trip button, with the empty-bus box ticked. */
+  async end(): Promise<void> {
+    await this.phone.tap('End trip');
+    await this.phone.page.getByRole('checkbox', { name: 'the bus is empty' }).tap();
+    await this.phone.tap('Confirm and end');
+    await this.phone.see('Trip ended at');
+  }
+
+  async exit(): Promise<void> {
+    await this.phone.tap('Menu');
+    await this.phone.tap('Exit driver mode');
+  }
+}

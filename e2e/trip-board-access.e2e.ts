@@ -1,0 +1,97 @@
+import { HOUR_MS } from '@school-transport/rules';
+import { expect, seedSchool, test, type PhoneOptions } from './support';
+import { TripBoard } from './support/trip-board';
+
+const NAMES = [
+  'Aarav Shah',
+  'Alexandria Wolfeschlegelsteinhausen-Okonkwo',
+  'Bea Ito',
+  'Chloé Peña',
+  'Diego Costa',
+  'Анна Смирнова',
+  'ليلى حداد',
+  'Zoe Novak',
+];
+
+const PHONES: Record<string, PhoneOptions> = {
+  light: {},
+  dark: { dark: true, small: true },
+  large: { small: true, largeText: true },
+};
+
+for (const [look, options] of Object.entries(PHONES)) {
+  test(`every driver state passes axe: ${look}`, async ({ server, openPhone }) => {
+    const school = await seedSchool(server, {
+      buses: [{ number: '7', students: NAMES, stops: 3 }],
+    });
+    const children = await school.children('7');
+    const attendant = await school.drive('7');
+    const phone = await openPhone(options);
+    const board = await TripBoard.open(phone, await school.driverCode('7'));
+
+    async function check(state: string, sign: string) {
+      await phone.see(sign);
+      await phone.screenshot(`driver/${look}-${state}`);
+      expect.soft(await phone.accessibilityFaults(), state).toEqual([]);
+    }
+
+    await check('before', 'No trip running');
+    await board.start('to_school');
+    await phone.tap('Menu');
+    await check('menu', 'Exit driver mode');
+    await phone.tap('Cancel trip');
+    await check('cancel', 'Cancel this trip?');
+    await phone.tap('Keep trip');
+    await attendant.mark(children.slice(2, 6));
+    await board.seeCount('4/8');
+    await check('morning', 'on board');
+
+    await phone.tap('Search by name');
+    await phone.page.getByRole('textbox').fill('pena');
+    await check('search', 'Chloé Peña');
+    await phone.tap('Done');
+
+    await phone.setOffline(true);
+    await board.tap([children[0]!]);
+    await check('offline', 'Not saved – check connection');
+    await phone.tap('End trip');
+    await check('end-blocked', 'must be sent');
+    await phone.tap('Close');
+    await board.exit();
+    await check('exit', 'kept for 7 days');
+    await phone.tap('Stay');
+
+    await attendant.end(false);
+    await phone.setOffline(false);
+    await check('refused', 'Refused: Aarav Shah');
+    await phone.tap('Show details');
+    await check('details', '1 tap refused');
+    await phone.tap('Dismiss');
+    await check('ended', 'No empty-bus check');
+
+    await board.start('from_school');
+    await board.tap(children.slice(0, 4));
+    await check('boarding', '4 of 8 boarded');
+    await board.choose('Drop-off');
+    await check('left-at-school', 'Rode in this morning');
+    await phone.tap('Go to Drop-off');
+    await board.tap([children[0]!]);
+    await phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
+    await check('drop-off', '3 still on the bus');
+    const room = (await board.list.boundingBox())!.height;
+    expect(room, 'room for three rows').toBeGreaterThan(3 * 64);
+    await phone.tap('End trip');
+    await check('summary', 'Still on the bus');
+    await phone.tap('Close');
+
+    await phone.setOffline(true);
+    await board.tap([children[2]!]);
+    await board.seeCount('2/4 · 1 waiting');
+    await phone.page.close();
+    await phone.context.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
+    await phone.relaunch();
+    await check('forgotten', 'End the earlier trip');
+    await phone.tap('Still running');
+    await check('not-saved', '1 not saved');
+  });
+}

@@ -1,0 +1,117 @@
+import { expect, seedSchool, test, type Phone } from './support';
+import { centreOf, Finger } from './support/finger';
+import type { ServerAddress } from './support/server';
+import { TripBoard } from './support/trip-board';
+
+async function runningTrip(server: ServerAddress, phone: Phone, students = 20) {
+  const school = await seedSchool(server, { buses: [{ number: '7', students, capacity: 100 }] });
+  const attendant = await school.drive('7');
+  const { students: children } = await attendant.start('to_school');
+  const board = await TripBoard.open(phone, await school.driverCode('7'));
+  await board.row(children.at(-1)!).waitFor();
+  const scrolled = () => board.list.evaluate((list) => list.scrollTop);
+  return { board, children, attendant, scrolled, finger: await Finger.on(phone.page) };
+}
+
+test('a drag scrolls the rows under their stop, past a counter that stays', async ({
+  server,
+  openPhone,
+}) => {
+  const { board, children, finger, scrolled } = await runningTrip(server, await openPhone());
+  const fixed = [board.phone.page.getByTestId('trip-count'), board.phone.text('Oak Lane')];
+  const before = await Promise.all(fixed.map(centreOf));
+
+  await finger.down(await centreOf(board.row(children[3]!)));
+  for (let step = 0; step < 6; step++) await finger.moveBy(0, -20);
+  await expect.poll(scrolled).toBeGreaterThan(80);
+  expect(await Promise.all(fixed.map(centreOf))).toEqual(before);
+  await finger.up();
+
+  await board.seeCount('0/20');
+});
+
+// On a busy machine the fling can die before the touch lands, and then the touch is a real tap.
+test('a touch that stops a fling marks nobody', { retry: 2 }, async ({ server, openPhone }) => {
+  const trip = await runningTrip(server, await openPhone(), 100);
+  const { board, children, finger, scrolled, attendant } = trip;
+  const spot = await centreOf(board.row(children[3]!));
+
+  await finger.fling(spot);
+  await expect.poll(scrolled, { interval: 5 }).toBeGreaterThan(200);
+  await finger.down(spot);
+  await finger.up();
+
+  // A later tap is queued behind any that the touch made, so once it is saved there were none.
+  await board.phone.tap('Search by name');
+  await board.phone.page.getByRole('textbox').fill(children[0]!.name);
+  await board.tap([children[0]!]);
+  await board.seeCount('1/100 on board');
+  expect((await attendant.board()).marks).toMatchObject([{ studentId: children[0]!.id }]);
+});
+
+for (const [name, drift] of [
+  ['a still finger', 0],
+  ['a drifting finger', 7],
+] as const) {
+  test(`${name} undoes by a long press, and lifting it does not mark again`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { board, children, finger, attendant } = await runningTrip(server, await openPhone());
+    await board.tap([children[0]!]);
+    await board.seeCount('1/20 on board');
+
+    await finger.down(await centreOf(board.row(children[0]!)));
+    await finger.moveBy(drift, 0);
+    await finger.moveBy(drift, 0);
+    await board.phone.see('Mark undone');
+    await finger.up();
+
+    await board.tap([children[1]!]);
+    await board.seeState(children[1]!, 'Boarded');
+    await board.seeCount('1/20 on board');
+    const { marks } = await attendant.board();
+    expect(marks.filter(({ undone }) => !undone)).toMatchObject([{ studentId: children[1]!.id }]);
+  });
+}
+
+for (const options of [{}, { small: true, largeText: true }]) {
+  test(`no mark or message moves a row, on ${JSON.stringify(options)}`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { board, children, attendant } = await runningTrip(server, await openPhone(options));
+    await board.phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
+    await board.list.evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    const last = children.at(-1)!;
+    await board.row(last).scrollIntoViewIfNeeded();
+    const places = () => Promise.all(children.map((child) => board.row(child).boundingBox()));
+    const before = await places();
+    expect(Math.min(...before.map((box) => box!.height))).toBeGreaterThanOrEqual(64);
+
+    await attendant.mark(children.slice(0, 12));
+    await board.seeCount('12/20');
+    await board.phone.setOffline(true);
+    await board.tap([last]);
+    await board.phone.see('Not saved – check connection');
+    expect(await places()).toEqual(before);
+
+    await board.phone.setOffline(false);
+    await board.phone.seeNo('Not saved – check connection');
+    expect(await places()).toEqual(before);
+  });
+}
+
+test('the list returns to the driver’s stop after a search', async ({ server, openPhone }) => {
+  const { board, children, scrolled } = await runningTrip(server, await openPhone(), 100);
+  await board.tap([children[70]!]);
+  await board.seeCount('1/100 on board');
+  const place = await scrolled();
+
+  await board.phone.tap('Search by name');
+  await board.phone.page.getByRole('textbox').fill(children[2]!.name);
+  await board.tap([children[2]!]);
+  await board.phone.tap('Done');
+
+  await expect.poll(scrolled).toBe(place);
+});

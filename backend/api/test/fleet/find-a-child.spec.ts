@@ -47,6 +47,17 @@ describe('Find a child', () => {
     ]);
   });
 
+  it('finds a child who was taken off the roster for as long as their trip runs', async () => {
+    const { bus, child, found } = await childOnBus();
+    const trip = await runTrip(api, bus.id, 'from_school');
+    await trip.mark(child);
+    await editChild(api, child, { active: false });
+    expect((await found()).lastEvent).toMatchObject({ kind: 'boarded' });
+
+    await trip.end();
+    expect(await found()).toBeUndefined();
+  });
+
   it('says when it has cut the list short', async () => {
     const school = await managedSchool(api);
     await api.seed.bus(school.id, 50);

@@ -17,6 +17,11 @@ const LAST_EVENT = `
     order by marked_at desc limit 1)
   order by m.kind = 'dropped' desc limit 1`;
 
+// A child whom the office takes off the roster mid-trip may still be on the bus.
+const ON_RUNNING_TRIP = `exists (
+  select from trip_riders where student_id = s.id
+    and trip_id = (select id from trips where bus_id = s.bus_id and state = 'in_progress'))`;
+
 const MATCHES = statement<Omit<FoundChild, 'school'> & { school: StoredSchool }>(`
   select c.id, c.name, c.class_section as "classSection", c.stop_name as "stopName",
     c.stop_order as "stopOrder",
@@ -25,8 +30,9 @@ const MATCHES = statement<Omit<FoundChild, 'school'> & { school: StoredSchool }>
       'capacity', capacity) from buses where id = c.bus_id) as bus,
     (${LAST_EVENT}) as "lastEvent"
   from (
-    select * from students
-    where school_id = any($1::uuid[]) and active and search_key like all($2::text[])
+    select * from students s
+    where school_id = any($1::uuid[]) and search_key like all($2::text[])
+      and (active or ${ON_RUNNING_TRIP})
     order by search_key collate "C", id
     limit ${MOST_CHILDREN_FOUND + 1}
   ) c

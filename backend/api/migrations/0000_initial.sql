@@ -205,4 +205,4 @@ CREATE INDEX "marks_latest_of_child" ON "marks" USING btree ("student_id","marke
 CREATE UNIQUE INDEX "trips_one_per_run" ON "trips" USING btree ("bus_id","date","direction") WHERE "trips"."state" <> 'void';--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_open" ON "trips" USING btree ("bus_id") WHERE "trips"."state" = 'in_progress';--> statement-breakpoint
 CREATE INDEX "trips_by_date" ON "trips" USING btree ("bus_id","date");--> statement-breakpoint
-CREATE INDEX "trips_by_end" ON "trips" USING btree ("bus_id","ended_at");
+CREATE INDEX "trips_by_end" ON "trips" USING btree ("bus_id","ended_at") WHERE "trips"."ended_at" is not null;

@@ -49,6 +49,13 @@ describe('the database', () => {
     expect(row?.text === text).toBe(true);
   });
 
+  it('plans a lookup on its index even while the table is empty', async () => {
+    await api.database.pool.query('analyze marks');
+    const lookup = statement('explain select * from marks where trip_id = $1');
+    const plan = await api.database.run(lookup, ['0'.repeat(32)]);
+    expect(JSON.stringify(plan)).toContain('Index Cond');
+  });
+
   it('lets timers run during a loop of queries', async () => {
     let fired = false;
     setTimeout(() => (fired = true), 1);

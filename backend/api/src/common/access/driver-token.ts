@@ -9,4 +9,3 @@ export function newDriverToken(): string {
 export function isDriverToken(token: string): boolean {
   return token.startsWith(TOKEN_PREFIX);
 }
-

@@ -1,15 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import { byStopThenName, currentTrip, directionsRun, toInstant } from '@school-transport/rules';
+import {
+  byStopThenName,
+  currentTrip,
+  directionsRun,
+  schoolDay,
+  toInstant,
+} from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { DriverAccess } from '../../common/access/driver-access';
 import { Clock } from '../../common/clock';
-import { schoolClock } from '../../common/school-clock';
+import { clocked } from '../../common/clocked-school';
 import { Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
-import { readContents, readOutline, type Outline } from './boards.repository';
+import { grouped } from '../../infra/database/grouped';
+import { readContents, readOutlines, type Outline } from './boards.repository';
 
 @Injectable()
 export class BoardsService {
+  private readonly sharedOutline = grouped((tokens: string[]) =>
+    this.outlines(this.database, tokens),
+  );
+
   constructor(
     private readonly database: Database,
     private readonly drivers: DriverAccess,
@@ -22,7 +33,7 @@ export class BoardsService {
    * them; otherwise they are repeated on a snapshot.
    */
   async read(token: string, busId: string): Promise<Board> {
-    const outline = await this.outline(this.database, token, busId);
+    const outline = this.drivers.admit(await this.sharedOutline(token), busId);
     await this.drivers.noteHeard(outline);
     const board = await this.fill(this.database, outline);
     if (board.version === outline.version) return board;
@@ -36,26 +47,32 @@ export class BoardsService {
 
   /** Also checks the session, and that the bus is its own. */
   async outline(queries: Queries, token: string, busId: string): Promise<Outline> {
-    const utcDay = this.clock.instant().slice(0, 'YYYY-MM-DD'.length);
-    return this.drivers.admit(await readOutline(queries, this.secrets.hash(token), utcDay), busId);
+    const [outline] = await this.outlines(queries, [token]);
+    return this.drivers.admit(outline, busId);
   }
 
-  private async fill(queries: Queries, { bus, school, trips }: Outline): Promise<Board> {
+  private outlines(queries: Queries, tokens: string[]): Promise<(Outline | undefined)[]> {
+    const hashes = tokens.map((token) => this.secrets.hash(token));
+    return readOutlines(queries, hashes, schoolDay(this.clock.now(), 0));
+  }
+
+  private async fill(queries: Queries, outline: Outline): Promise<Board> {
     const now = this.clock.now();
-    const clock = schoolClock(school.timezone, now);
-    const trip = currentTrip(trips, clock.today);
-    const morning = trips.find((it) => it.date === clock.today && it.direction === 'to_school');
+    const { bus, trips } = outline;
+    const school = clocked(outline.school, now);
+    const trip = currentTrip(trips, school.today);
+    const morning = trips.find((it) => it.date === school.today && it.direction === 'to_school');
     const { students, ...contents } = await readContents(queries, bus.id, {
       shownId: trip?.id,
       morningId: morning?.id,
     });
     return {
       bus,
-      school: { ...school, ...clock },
+      school,
       students: students.sort(byStopThenName),
       trip,
       ...contents,
-      directionsRun: directionsRun(trips, clock.today),
+      directionsRun: directionsRun(trips, school.today),
       serverTime: toInstant(now),
     };
   }

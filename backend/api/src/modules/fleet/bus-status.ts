@@ -1,8 +1,8 @@
 import { concernsOf, currentTrip, type TripFacts } from '@school-transport/rules';
 import type { Bus, BusOverview, ClockedSchool } from '@school-transport/types';
+import { clocked, schoolJson, startOfToday, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement, type Statement } from '../../infra/database/statement';
-import { clocked, schoolJson, startOfToday, type StoredSchool } from './clocked-school';
 
 type BusRow = Bus &
   Pick<BusOverview, 'studentCount' | 'hasDriverCode' | 'lastHeardAt'> & { active: boolean };

@@ -1,8 +1,8 @@
 import type { FoundChild, FoundChildren } from '@school-transport/types';
 import { wordPatterns } from '../../common/word-patterns';
+import { clocked, schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { isoText, statement } from '../../infra/database/statement';
-import { clocked, schoolJson, type StoredSchool } from './clocked-school';
 
 export const MOST_CHILDREN_FOUND = 50;
 

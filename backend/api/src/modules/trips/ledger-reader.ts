@@ -1,6 +1,7 @@
 import type { Action, ActionResult, Mark, Trip } from '@school-transport/types';
 import { driverSessionSql, type DriverSessionRow } from '../../common/access/driver-access';
 import type { Queries } from '../../infra/database/database';
+import { byPosition, type Positioned } from '../../infra/database/grouped';
 import { statement } from '../../infra/database/statement';
 import { MARK_JSON, TRIP_JSON } from '../boards/json-shapes';
 
@@ -20,7 +21,7 @@ export interface StoredLedger extends DriverSessionRow {
 
 // The limits keep each request a few index lookups, whatever the planner thinks of the tables.
 // An undo does not name its child, so a batch with one gets all of the trip's marks.
-const LEDGERS = statement<StoredLedger & { position: number }>(`
+const LEDGERS = statement<StoredLedger & Positioned>(`
   select r.position, d.*,
     case when t.id is not null then ${TRIP_JSON} end as trip,
     array_to_json(array(
@@ -56,8 +57,5 @@ export async function readLedgers(
   queries: Queries,
   requests: LedgerRequest[],
 ): Promise<(StoredLedger | undefined)[]> {
-  const rows = await queries.run(LEDGERS, [JSON.stringify(requests.map(toParameter))]);
-  const ledgers = new Array<StoredLedger | undefined>(requests.length);
-  for (const row of rows) ledgers[row.position] = row;
-  return ledgers;
+  return byPosition(await queries.run(LEDGERS, [JSON.stringify(requests.map(toParameter))]));
 }

@@ -51,7 +51,9 @@ export const trips = pgTable(
       .on(table.busId)
       .where(sql`${table.state} = 'in_progress'`),
     index('trips_by_date').on(table.busId, table.date),
-    index('trips_by_end').on(table.busId, table.endedAt),
+    index('trips_by_end')
+      .on(table.busId, table.endedAt)
+      .where(sql`${table.endedAt} is not null`),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS, toInstant } from '@school-transport/rules';
 import type { ClockedSchool, School, SchoolClock } from '@school-transport/types';
-import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
+import { schoolClock, utcOffsetMinutes } from './school-clock';
 
 export type StoredSchool = School & Pick<SchoolClock, 'timezone'>;
 

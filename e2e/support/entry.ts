@@ -21,7 +21,10 @@ export async function pickSchool(phone: Phone, { code }: Pick<School, 'code'>): 
   await phone.tap(code);
 }
 
-export async function submitPassword(phone: Phone, { email, password }: Credentials): Promise<void> {
+export async function submitPassword(
+  phone: Phone,
+  { email, password }: Credentials,
+): Promise<void> {
   await field(phone, 'Email').fill(email);
   await field(phone, 'Password').fill(password);
   await phone.tap(/^Sign in$/);

@@ -7,8 +7,8 @@ const asServerSays = (code: ErrorCode): string => API_ERRORS[code][1];
 export const entry = {
   changeRole: 'Change role',
   roles: {
-    transporter: { name: 'Transporter', does: 'Manage buses and driver codes' },
-    driver: { name: 'Driver', does: 'Scan your bus and mark children' },
+    transporter: { name: 'Transporter', does: 'Manage buses and their codes' },
+    driver: { name: 'Driver', does: 'Scan your bus, mark children' },
   },
   steps: { school: 'Your school', role: 'Your role', signIn: 'Sign in', scan: 'Scan your bus' },
 
@@ -29,6 +29,7 @@ export const entry = {
   school: {
     search: 'School name or code',
     hint: `Type at least ${SEARCH_MIN_LENGTH} characters.`,
+    find: 'Find your school',
     searching: 'Searching for schools',
     noMatch: (typed: string) => `No school matches “${typed}”`,
     noMatchHelp: 'Check the spelling, or ask your transport office for the school’s code.',

@@ -17,6 +17,7 @@ export function SchoolRunScene({ style }: { style?: StyleProp<ViewStyle> }): Rea
         height="100%"
         style={StyleSheet.absoluteFill}
       >
+        <Sky />
         <Land />
         <Home />
         <SchoolHouse />
@@ -26,16 +27,22 @@ export function SchoolRunScene({ style }: { style?: StyleProp<ViewStyle> }): Rea
   );
 }
 
+/** Reaches above the view box, to fill a tall one. */
+function Sky(): ReactElement {
+  return (
+    <Path
+      d="M18 26h34M34 17h26M222 12h30M120 -34h44M140 -43h38M250 -72h32M36 -104h36M24 -113h28"
+      stroke={paint.cloud}
+      strokeWidth={9}
+      strokeLinecap="round"
+    />
+  );
+}
+
 /** Drawn far past the view box on both sides, so that it reaches the edges of a wide one. */
 function Land(): ReactElement {
   return (
     <G>
-      <Path
-        d="M18 26h34M34 17h26M222 12h30"
-        stroke={paint.cloud}
-        strokeWidth={9}
-        strokeLinecap="round"
-      />
       <Path d="M-700 80Q-300 30 -40 70T200 62T520 66T1020 70V130H-700Z" fill={paint.farHill} />
       <Path d="M-700 96Q-200 70 60 92T380 84T1020 96V130H-700Z" fill={paint.nearHill} />
       <Rect x={-700} y={108} width={1720} height={24} fill={paint.road} />

@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { Button, Icon, Screen, space, StepMarker, Text } from '@school-transport/ui';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Screen,
+  space,
+  StepMarker,
+  Text,
+  useLargeText,
+} from '@school-transport/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBack } from '../../hooks/use-back';
@@ -20,18 +29,22 @@ interface StepScreenProps {
 export function StepScreen({ role, step, label, footer, children }: StepScreenProps): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<RouteParams>>();
   const school = useSession((session) => session.school);
+  const back = useBack();
+  const largeText = useLargeText();
+  const changeRole = {
+    label: strings.entry.changeRole,
+    onPress: () => navigation.popTo('Welcome'),
+  };
   return (
     <Screen
       title={strings.entry.roles[role].name}
-      back={useBack()}
+      back={back}
       actions={
-        <Button
-          small
-          variant="quiet"
-          label={strings.entry.changeRole}
-          onPress={() => navigation.popTo('Welcome')}
-          style={styles.changeRole}
-        />
+        largeText ? (
+          <IconButton icon="switch" ink="brand" {...changeRole} />
+        ) : (
+          <Button small variant="quiet" {...changeRole} />
+        )
       }
       footer={footer}
     >
@@ -40,7 +53,7 @@ export function StepScreen({ role, step, label, footer, children }: StepScreenPr
         {school && step > 1 && (
           <View style={styles.school}>
             <Icon name="school" ink="brand" size={20} />
-            <Text variant="label" ink="quiet" numberOfLines={2} style={styles.schoolName}>
+            <Text variant="compact" ink="quiet" numberOfLines={2} style={styles.schoolName}>
               {school.name}
             </Text>
           </View>
@@ -52,7 +65,6 @@ export function StepScreen({ role, step, label, footer, children }: StepScreenPr
 }
 
 const styles = StyleSheet.create({
-  changeRole: { maxWidth: '36%' },
   heading: { gap: space.xs },
   school: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.xs },
   schoolName: { flex: 1 },

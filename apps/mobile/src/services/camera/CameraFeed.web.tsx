@@ -29,10 +29,13 @@ export function CameraFeed({ torch, onCode, onFailure }: CameraFeedProps): React
     const opening = navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
 
     async function show(stream: MediaStream): Promise<void> {
-      if (!video.current) return;
-      video.current.srcObject = stream;
+      const screen = video.current;
+      if (!screen) return;
+      screen.srcObject = stream;
       setTrack(stream.getVideoTracks()[0]);
-      await readCodes(video.current, leaving.signal, (code) => report(code));
+      // Not `autoplay`, which a browser pauses whenever the picture is scrolled out of sight.
+      await screen.play();
+      await readCodes(screen, leaving.signal, (code) => report(code));
     }
     opening.then(show).catch(() => leaving.signal.aborted || fail());
 
@@ -51,5 +54,5 @@ export function CameraFeed({ torch, onCode, onFailure }: CameraFeedProps): React
     track?.applyConstraints({ advanced: [wanted] }).catch(() => undefined);
   }, [track, torch]);
 
-  return <video ref={video} aria-hidden autoPlay muted playsInline style={FILL} />;
+  return <video ref={video} aria-hidden muted playsInline style={FILL} />;
 }

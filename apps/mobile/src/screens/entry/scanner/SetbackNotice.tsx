@@ -1,5 +1,5 @@
 import { ApiFailure } from '@school-transport/api-client';
-import { Notice } from '@school-transport/ui';
+import { Notice, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../../strings';
 import { FailureNotice } from '../FailureNotice';
@@ -13,6 +13,8 @@ interface SetbackNoticeProps {
 }
 
 export function SetbackNotice({ kind, setback }: SetbackNoticeProps): ReactElement {
+  // With large text, a second line would push the viewfinder off the screen.
+  const largeText = useLargeText();
   switch (setback.why) {
     case 'failed':
       if (setback.error instanceof ApiFailure) {
@@ -26,6 +28,7 @@ export function SetbackNotice({ kind, setback }: SetbackNoticeProps): ReactEleme
         />
       );
     case 'otherKind':
+      if (largeText) return <Notice message={words[kind].otherKind} />;
       return <Notice icon="qr" title={words[kind].otherKind} message={words[kind].otherKindHelp} />;
     case 'foreign':
       return <Notice tone="warning" icon="qr" message={words[kind].foreign} />;

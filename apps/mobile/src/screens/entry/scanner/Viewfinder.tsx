@@ -19,8 +19,10 @@ export function Viewfinder({ on, caption, ...feed }: ViewfinderProps): ReactElem
   const [torch, setTorch] = useState(false);
   return (
     <View style={styles.finder}>
-      {on && <CameraFeed torch={torch} {...feed} />}
-      <AimFrame label={words.viewfinder} />
+      <View style={styles.picture}>
+        {on && <CameraFeed torch={torch} {...feed} />}
+        <AimFrame label={words.viewfinder} />
+      </View>
       <View style={styles.bar}>
         <Text variant="compact" ink="onCamera" aria-live="polite" style={styles.caption}>
           {on ? caption : words.starting}
@@ -47,6 +49,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.camera.fill,
   },
+  picture: { flexGrow: 1 },
   bar: {
     minHeight: sizes.row,
     flexDirection: 'row',

@@ -1,9 +1,8 @@
 import type { School } from '@school-transport/types';
-import { Badge, Card, sizes } from '@school-transport/ui';
+import { Badge, Card, ListRow, sizes } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
-import { SchoolRow } from './SchoolRow';
 
 interface SchoolListProps {
   schools: School[];
@@ -20,11 +19,18 @@ export function SchoolList({
   compact,
 }: SchoolListProps): ReactElement {
   const rows = schools.map((school, index) => (
-    <SchoolRow key={school.id} school={school} divided={index > 0} onPress={() => onChoose(school)}>
+    <ListRow
+      key={school.id}
+      icon="school"
+      title={school.name}
+      subtitle={strings.entry.school.place(school.city, school.code)}
+      divided={index > 0}
+      onPress={() => onChoose(school)}
+    >
       {school.id === activeId && (
         <Badge tone="done" icon="done" label={strings.entry.school.active} />
       )}
-    </SchoolRow>
+    </ListRow>
   ));
   return (
     <Card flush>

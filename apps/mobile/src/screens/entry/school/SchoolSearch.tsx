@@ -1,6 +1,6 @@
 import { useSchoolSearch } from '@school-transport/api-client';
 import { SEARCH_MIN_LENGTH, type School } from '@school-transport/types';
-import { Notice, SearchField, SkeletonList, space, Text } from '@school-transport/ui';
+import { EmptyState, Notice, SearchField, SkeletonList, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
@@ -34,16 +34,18 @@ export function SchoolSearch({ onType, ...matches }: SchoolSearchProps): ReactEl
         onChangeText={onType}
         autoFocus={!compact}
       />
-      {typed.trim().length >= SEARCH_MIN_LENGTH ? (
-        <Matches {...matches} />
-      ) : (
-        (typed !== '' || !compact) && (
-          <Text variant="caption" ink="quiet">
-            {words.hint}
-          </Text>
-        )
-      )}
+      {typed.trim().length >= SEARCH_MIN_LENGTH ? <Matches {...matches} /> : <Hint {...matches} />}
     </View>
+  );
+}
+
+function Hint({ typed, compact }: MatchesProps): ReactElement | null {
+  if (!compact) return <EmptyState icon="school" title={words.find} message={words.hint} />;
+  if (typed === '') return null;
+  return (
+    <Text variant="caption" ink="quiet">
+      {words.hint}
+    </Text>
   );
 }
 

@@ -1,22 +1,45 @@
 import type { School } from '@school-transport/types';
-import { Card, IconButton } from '@school-transport/ui';
+import { Card, IconButton, IconTile, space, Text, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { SchoolRow } from '../school/SchoolRow';
 
 interface ChosenSchoolProps {
   school: School;
   onChange: () => void;
 }
 
+/** Kept short whatever the name's length, so that the role cards stay in view. */
 export function ChosenSchool({ school, onChange }: ChosenSchoolProps): ReactElement {
-  const label = strings.entry.welcome.changeSchool;
+  const largeText = useLargeText();
   return (
-    <Card flush>
-      <SchoolRow
-        school={school}
-        trailing={<IconButton icon="close" ink="quiet" label={label} onPress={onChange} />}
+    <Card flush style={styles.row}>
+      {!largeText && <IconTile name="school" size={40} />}
+      <View style={styles.words}>
+        <Text variant={largeText ? 'compact' : 'strong'} numberOfLines={2}>
+          {school.name}
+        </Text>
+        <Text variant="caption" ink="quiet" numberOfLines={1}>
+          {school.city}
+        </Text>
+      </View>
+      <IconButton
+        icon="close"
+        ink="quiet"
+        label={strings.entry.welcome.changeSchool}
+        onPress={onChange}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+});

@@ -16,15 +16,15 @@ export function RoleCards({ onChoose }: { onChoose: (role: Role) => void }): Rea
       {CARDS.map(({ role, tone }) => (
         <Card
           key={role}
-          aria-label={strings.entry.roles[role].name}
-          accessibilityHint={strings.entry.roles[role].does}
           onPress={() => onChoose(role)}
           style={[styles.card, !stacked && styles.half]}
         >
-          <View style={styles.top}>
-            <IconTile name={role} tone={tone} />
-            <Icon name="forward" ink="quiet" size={16} />
-          </View>
+          {!stacked && (
+            <View style={styles.top}>
+              <IconTile name={role} tone={tone} />
+              <Icon name="forward" ink="quiet" size={16} />
+            </View>
+          )}
           <View>
             <Text variant="heading">{strings.entry.roles[role].name}</Text>
             <Text variant="caption" ink="quiet">

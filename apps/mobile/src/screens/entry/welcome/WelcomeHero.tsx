@@ -19,7 +19,7 @@ export function WelcomeHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, maxHeight: 380, padding: 0, overflow: 'hidden' },
+  hero: { flexGrow: 1, maxHeight: 440, padding: 0, overflow: 'hidden' },
   words: { paddingTop: space.lg, paddingHorizontal: space.lg },
   scene: { flexGrow: 1, minHeight: 56 },
 });

@@ -35,29 +35,34 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
   return (
     <Screen>
-      {notice && (
-        <Notice
-          tone={notice === 'revoked' ? 'danger' : 'info'}
-          {...welcome.notices[notice]}
-          dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
-        />
-      )}
-      {!searching && <WelcomeHero />}
-      <View style={styles.step}>
-        <StepMarker step={1} label={steps.school} done={school !== null} />
-        {school ? (
-          <ChosenSchool school={school} onChange={() => chooseSchool(null)} />
-        ) : (
-          <SchoolSearch compact typed={typed} onType={setTyped} onChoose={choose} />
+      <View style={styles.page}>
+        {notice && (
+          <Notice
+            tone={notice === 'revoked' ? 'danger' : 'info'}
+            {...welcome.notices[notice]}
+            dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
+          />
         )}
+        {!searching && <WelcomeHero />}
+        <View style={styles.step}>
+          <StepMarker step={1} label={steps.school} done={school !== null} />
+          {school ? (
+            <ChosenSchool school={school} onChange={() => chooseSchool(null)} />
+          ) : (
+            <SchoolSearch compact typed={typed} onType={setTyped} onChoose={choose} />
+          )}
+        </View>
+        <View style={styles.step}>
+          <StepMarker step={2} label={steps.role} />
+          <RoleCards onChoose={go} />
+        </View>
+        <InternetNote />
       </View>
-      <View style={styles.step}>
-        <StepMarker step={2} label={steps.role} />
-        <RoleCards onChoose={go} />
-      </View>
-      <InternetNote />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ step: { gap: space.sm } });
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.lg, paddingTop: space.sm },
+  step: { gap: space.sm },
+});

@@ -7,7 +7,7 @@ import type { LedgerEntry } from './ledger-entry';
 const WRITE = statement<{ busId: string }>(`
   with entries as (
     select e.* from json_to_recordset($1)
-      as e("busId" uuid, version int, "receivedAt" timestamptz, marks json, actions json)
+      as e("busId" uuid, version bigint, "receivedAt" timestamptz, marks json, actions json)
     cross join lateral (
       select from buses where id = e."busId" and version = e.version
       for no key update skip locked) unchanged

@@ -13,7 +13,6 @@ beforeEach(async () => {
   world = twoSchools();
   await launchApp(world.fake);
 });
-afterEach(() => jest.restoreAllMocks());
 
 describe('with no school chosen', () => {
   beforeEach(() => tap('Driver'));
@@ -43,8 +42,7 @@ describe('with no school chosen', () => {
     world.fake.faults.once('offline');
     await scan(world.code);
     await see(/^No connection/);
-    const now = performance.now.bind(performance);
-    jest.spyOn(performance, 'now').mockImplementation(() => now() + OUT_OF_SIGHT_MS + 1);
+    await new Promise((resolve) => setTimeout(resolve, OUT_OF_SIGHT_MS + 100));
     await scan(world.code);
     await seeTripBoard();
   });

@@ -85,7 +85,7 @@ CREATE TABLE "buses" (
 	"route_name" text NOT NULL,
 	"capacity" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"version" integer DEFAULT 0 NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
 	"last_heard_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -109,6 +109,12 @@ CREATE TABLE "students" (
 	"stop_order" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"search_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "failure_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (

@@ -6,11 +6,15 @@ import { AppModule } from './app.module';
 import { AccessGuard } from './common/access/access.guard';
 import { Clock } from './common/clock';
 import type { Foundation } from './common/common.module';
+import { log, nestLogger } from './common/log';
 import { Secrets } from './common/secrets';
 import { forgetServerUrl, recordServerUrl } from './config/server-url';
 import type { Settings } from './config/settings';
 import { createAdapter } from './http/adapter';
+import { compressLists, setApiHeaders } from './http/api-replies';
+import { Connections } from './http/connections';
 import { allowLargeBodies } from './http/large-bodies';
+import { logRequests } from './http/request-log';
 import { serveWebApp } from './http/web-app';
 import { openDatabase } from './infra/database/open';
 import { OpenApiController } from './modules/openapi/openapi.controller';
@@ -24,38 +28,55 @@ export interface RunningServer {
 }
 
 async function createApp(foundation: Foundation): Promise<NestFastifyApplication> {
-  const adapter = createAdapter();
+  const { settings } = foundation;
+  const adapter = createAdapter(settings);
   const app = await NestFactory.create<NestFastifyApplication>(AppModule.on(foundation), adapter, {
-    logger: ['fatal', 'error', 'warn'],
+    logger: nestLogger,
     bodyParser: false,
     abortOnError: false,
   });
   app.setGlobalPrefix(API_PREFIX);
   app.get(OpenApiController).describe(app);
-  allowLargeBodies(adapter.getInstance(), app.get(AccessGuard));
-  await serveWebApp(adapter.getInstance(), foundation.settings.webDir);
+  const fastify = adapter.getInstance();
+  logRequests(fastify);
+  setApiHeaders(fastify);
+  allowLargeBodies(fastify, app.get(AccessGuard));
+  await serveWebApp(fastify, settings.webDir);
+  await compressLists(fastify);
   return app;
 }
 
+async function listen(app: NestFastifyApplication, { host, port }: Settings): Promise<string> {
+  try {
+    return await app.getHttpAdapter().getInstance().listen({ host, port });
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === 'EADDRINUSE')
+      throw new Error(`Port ${port} is in use. Choose another with --port.`);
+    throw new Error(`Cannot listen there (${message}). Check --host and --port.`);
+  }
+}
+
 export async function startServer(settings: Settings, clock = new Clock()): Promise<RunningServer> {
+  log.level = settings.logLevel;
   const secrets = new Secrets(settings.serverSecret);
   const database = await openDatabase(settings, secrets.fingerprint);
+  const connections = new Connections();
   let app: NestFastifyApplication | undefined;
   const close = async (): Promise<void> => {
-    await app?.close();
+    if (app) await connections.drainDuring(app.close());
     if (!settings.databaseUrl) forgetServerUrl(settings.dataDir);
     await database.close();
   };
   try {
     app = await createApp({ settings, database, secrets, clock });
     await app.init();
-    const fastify = app.getHttpAdapter().getInstance();
-    const url = await fastify.listen({ host: settings.host, port: settings.port });
+    connections.watch(app.getHttpServer());
+    const url = await listen(app, settings);
     if (!settings.databaseUrl) recordServerUrl(settings.dataDir, url);
     return { url, app, close };
   } catch (error) {
     await close();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new Error(`Port ${settings.port} is in use. Choose another with --port.`);
+    throw error;
   }
 }

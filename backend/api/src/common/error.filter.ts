@@ -1,15 +1,16 @@
-import { Catch, HttpException, Logger, type ArgumentsHost } from '@nestjs/common';
-import type { ErrorReply } from '@school-transport/types';
+import { Catch, HttpException, type ArgumentsHost } from '@nestjs/common';
+import type { ErrorCode, ErrorReply } from '@school-transport/types';
 import type { FastifyReply } from 'fastify';
-import {
-  isBadValue,
-  isUnavailable,
-  isUniqueViolation,
-  rootCause,
-} from '../infra/database/failures';
+import { isBadValue, isUnavailable, isUniqueViolation } from '../infra/database/failures';
 import { ApiError } from './api-error';
+import { logFault } from './log';
 
-const logger = new Logger('Errors');
+declare module 'fastify' {
+  interface FastifyReply {
+    /** The code that the request was refused with, for its line in the log. */
+    refusal?: ErrorCode;
+  }
+}
 
 function statusOf(error: unknown): number | undefined {
   if (error instanceof HttpException) return error.getStatus();
@@ -17,7 +18,7 @@ function statusOf(error: unknown): number | undefined {
 }
 
 /** What to tell the caller. A fault of our own is also logged. */
-export function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown, requestId?: string): ApiError {
   if (error instanceof ApiError) return error;
   const status = statusOf(error) ?? 500;
   if (status === 404) return new ApiError('not_found');
@@ -25,14 +26,8 @@ export function toApiError(error: unknown): ApiError {
   if (status < 500 || isBadValue(error)) return new ApiError('invalid_request');
   if (isUniqueViolation(error)) return new ApiError('conflict');
   if (isUnavailable(error)) return new ApiError('unavailable');
-  logFault(error);
+  logFault(error, requestId);
   return new ApiError('internal');
-}
-
-/** Logs the root cause alone: its wrappers and fields can hold names and secrets. */
-export function logFault(error: unknown): void {
-  const cause = rootCause(error);
-  logger.error(cause instanceof Error ? cause.stack : 'A value that is not an Error was thrown');
 }
 
 export function errorBody({ code, message, details }: ApiError): ErrorReply {
@@ -40,7 +35,8 @@ export function errorBody({ code, message, details }: ApiError): ErrorReply {
 }
 
 export function sendError(reply: FastifyReply, error: unknown): void {
-  const refusal = toApiError(error);
+  const refusal = toApiError(error, reply.request.id);
+  reply.refusal = refusal.code;
   // A streamed reply that fails half way must not look complete.
   if (reply.raw.headersSent) reply.raw.destroy();
   else void reply.status(refusal.status).type('application/json').send(errorBody(refusal));

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export const DEFAULT_DATA_DIR = 'data';
@@ -14,7 +14,7 @@ export function localSecretPath(dataDir: string, name: SecretName): string {
 /** The secret that a server on the embedded database keeps in its data folder, if it has one. */
 export function readLocalSecret(dataDir: string, name: SecretName): string | undefined {
   const path = localSecretPath(dataDir, name);
-  return existsSync(path) ? readFileSync(path, 'utf8').trim() : undefined;
+  return existsSync(path) ? /\S.*/.exec(readFileSync(path, 'utf8'))?.[0].trim() : undefined;
 }
 
 /** Reads the secret, making it first if this data folder has none. */
@@ -23,10 +23,8 @@ export function ensureLocalSecret(dataDir: string, name: SecretName): string {
   if (kept !== undefined) return kept;
   const made = randomBytes(32).toString('base64url');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  writeFileSync(localSecretPath(dataDir, name), `${made}\n`, {
-    flag: 'wx',
-    mode: 0o600,
-    flush: true,
-  });
-  return made;
+  // Appended, and the first line counts: a file left empty by a crash is mended, and two servers
+  // that start together agree.
+  appendFileSync(localSecretPath(dataDir, name), `${made}\n`, { mode: 0o600, flush: true });
+  return readLocalSecret(dataDir, name) ?? made;
 }

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
@@ -13,13 +13,18 @@ afterEach(() => rmSync(data, { recursive: true }));
 describe('loadSettings', () => {
   it('makes missing secrets once, for the owner alone, where the office command finds them', () => {
     const settings = loadSettings({ data }, {});
-    expect(settings).toMatchObject({ host: '127.0.0.1', port: 3000 });
+    expect(settings).toMatchObject({ host: '127.0.0.1', port: 3000, trustedProxies: [] });
     expect(loadSettings({ data }, {})).toEqual(settings);
     expect(settings.officeKey).not.toBe(settings.serverSecret);
     expect(readLocalSecret(data, 'OFFICE_KEY')).toBe(settings.officeKey);
     for (const name of ['OFFICE_KEY', 'SERVER_SECRET'] as const) {
       expect(statSync(localSecretPath(data, name)).mode & 0o777).toBe(0o600);
     }
+  });
+
+  it('mends a secret file that a crash left empty', () => {
+    writeFileSync(localSecretPath(data, 'SERVER_SECRET'), '');
+    expect(loadSettings({ data }, {}).serverSecret).toBe(readLocalSecret(data, 'SERVER_SECRET'));
   });
 
   it('does not store secrets that come from the environment', () => {
@@ -40,6 +45,13 @@ describe('loadSettings', () => {
     [{ port: 'http' }, {}, /^--port must be a whole number/],
     [{ port: '' }, {}, /^--port must be a whole number/],
     [{ port: '65536' }, {}, /^--port must be a whole number/],
+    [{}, { LOG_LEVEL: 'loud' }, /^LOG_LEVEL must be one of debug/],
+    [{}, { TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
+    [{}, { TRUST_PROXY: '1' }, /^TRUST_PROXY must list/],
+    [{}, { TRUST_PROXY: '10.0.0.1, 0.0.0.0/0' }, /^TRUST_PROXY must list/],
+    [{}, { TRUST_PROXY: '10.0.0.0/33' }, /^TRUST_PROXY must list/],
+    [{}, { FAILURE_LIMIT: '0' }, /^FAILURE_LIMIT must be a whole number from 1/],
+    [{}, { REQUEST_TIMEOUT_SECONDS: '2m' }, /^REQUEST_TIMEOUT_SECONDS must be a whole/],
     [{ host: '' }, {}, /^--host cannot be empty/],
   ])('names the fault in %j %j', (options, env, message) => {
     expect(() => loadSettings({ data, ...options }, env)).toThrow(message);

@@ -4,11 +4,16 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { ApiError } from '../common/api-error';
 import { errorBody, sendError } from '../common/error.filter';
+import type { Settings } from '../config/settings';
+import { requestIds } from './request-log';
 
 /** About three times a full batch of actions. A route that needs more says so in its `@Endpoint`. */
 const BODY_LIMIT_BYTES = 256 * 1024;
 /** Node's limit on a request's head, so that a long id is refused like any other bad id. */
 const MAX_PARAM_LENGTH = 16 * 1024;
+const HEADERS_TIMEOUT_MS = 20_000;
+/** Ends a connection whose client has stopped reading its reply. */
+const SILENCE_TIMEOUT_MS = 300_000;
 
 /** Answers what Node could not read as HTTP. */
 function refuseConnection(error: NodeJS.ErrnoException, socket: Socket): void {
@@ -45,10 +50,18 @@ function acceptJson(fastify: FastifyInstance): void {
   });
 }
 
-export function createAdapter(): FastifyAdapter {
+export function createAdapter({ trustedProxies, requestTimeoutMs }: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
+    requestTimeout: requestTimeoutMs,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
+    http: {
+      headersTimeout: Math.min(HEADERS_TIMEOUT_MS, requestTimeoutMs),
+      connectionsCheckingInterval: 1000,
+    },
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    genReqId: requestIds(),
     skipMiddie: true,
     // Requests that arrive during a shutdown are served, since the database closes last.
     return503OnClosing: false,

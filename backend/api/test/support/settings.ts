@@ -18,5 +18,7 @@ export async function freshSettings({ blank = false } = {}): Promise<Settings> {
   if (dataDir && !blank) cpSync(dataDir, data, { recursive: true });
   const DATABASE_URL =
     serverUrl && (await createDatabase(serverUrl, blank ? {} : { template: TEMPLATE_DATABASE }));
-  return loadSettings({ port: 0, data }, { DATABASE_URL, SERVER_SECRET, OFFICE_KEY });
+  // Every test calls from one address, and many fail on purpose.
+  const lenient = { FAILURE_LIMIT: '100000', LOG_LEVEL: 'error' };
+  return loadSettings({ port: 0, data }, { DATABASE_URL, SERVER_SECRET, OFFICE_KEY, ...lenient });
 }

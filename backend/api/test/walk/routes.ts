@@ -2,6 +2,7 @@ import { API_PREFIX } from '@school-transport/types';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { subscribe } from 'node:diagnostics_channel';
 import type { EndpointSpec } from '../../src/common/access/endpoint';
+import type { Settings } from '../../src/config/settings';
 import { scratchFolder, useApi, type TestApi } from '../support';
 
 export interface Route {
@@ -13,7 +14,10 @@ export interface Route {
 }
 
 /** A server with no web app, and all that it registers with Fastify, through Nest or not. */
-export function useWatchedApi(): { api: TestApi; routes: Route[] } {
+export function useWatchedApi(overrides: Partial<Settings> = {}): {
+  api: TestApi;
+  routes: Route[];
+} {
   const routes: Route[] = [];
   const note = ({ method: methods, url, config }: RouteOptions) => {
     const path = url.replace(API_PREFIX, '');
@@ -25,7 +29,7 @@ export function useWatchedApi(): { api: TestApi; routes: Route[] } {
   subscribe('fastify.initialization', (message) => {
     (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', note);
   });
-  return { api: useApi({ webDir: scratchFolder() }), routes };
+  return { api: useApi({ webDir: scratchFolder(), ...overrides }), routes };
 }
 
 /** A request exactly as it is to be sent. */
@@ -60,7 +64,7 @@ export async function databaseDigest(api: TestApi, except: string[] = []) {
   const { pool } = api.database;
   const { rows } = await pool.query<{ name: string }>(
     `select tablename as name from pg_tables where schemaname = 'public' and tablename <> all($1)`,
-    [['socket_io_attachments', ...except]],
+    [['socket_io_attachments', 'failure_counts', ...except]],
   );
   const digests = rows.map(
     ({ name }) => `(select sum(hashtextextended(t::text, 0)) from "${name}" t) as "${name}"`,

@@ -1,10 +1,18 @@
+import { log, logFault } from '../../common/log';
 import { loadSettings, type SettingOptions } from '../../config/settings';
 import { startServer, type RunningServer } from '../../server';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
+/** In place of Node's own report, which prints an error's message and every field. */
+function crash(error: unknown): never {
+  logFault(error);
+  process.exit(1);
+}
+
 /** Resolves once a signal has stopped the server cleanly. A second signal ends it at once. */
 export async function runUntilStopped(server: RunningServer): Promise<void> {
+  process.on('uncaughtException', crash);
   await new Promise<void>((resolve) => {
     const stop = (): void => {
       for (const signal of STOP_SIGNALS) process.off(signal, stop);
@@ -12,7 +20,9 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
     };
     for (const signal of STOP_SIGNALS) process.on(signal, stop);
   });
+  log.info('stopping');
   await server.close();
+  log.info('stopped');
 }
 
 export async function serve(options: SettingOptions): Promise<void> {

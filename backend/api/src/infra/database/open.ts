@@ -1,10 +1,8 @@
-import type { Settings } from '../../config/settings';
+import type { Place } from '../../config/settings';
 import { Database } from './database';
 import { rootCause } from './failures';
 import { createPool } from './pool';
 import { prepareDatabase } from './prepare';
-
-type Place = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
 async function connectToServer(databaseUrl: string): Promise<Database> {
   const database = new Database(createPool({ connectionString: databaseUrl }));

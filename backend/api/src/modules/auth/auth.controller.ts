@@ -1,4 +1,4 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Post, UseInterceptors } from '@nestjs/common';
 import {
   challengeAnswerSchema,
   credentialsSchema,
@@ -14,6 +14,8 @@ import {
   type TokenPair,
 } from '@school-transport/types';
 import { Endpoint } from '../../common/access/endpoint';
+import { PasswordLimit } from '../../common/limits/password-limit';
+import { SecretLimit } from '../../common/limits/secret-limit';
 import { Sessions } from './sessions';
 import { SignInService } from './sign-in.service';
 
@@ -25,6 +27,7 @@ export class AuthController {
   ) {}
 
   @Post('sign-in')
+  @UseInterceptors(PasswordLimit)
   @Endpoint({
     access: 'anyone',
     summary: 'Sign in with an email and a password',
@@ -36,6 +39,7 @@ export class AuthController {
   }
 
   @Post('enrol')
+  @UseInterceptors(SecretLimit)
   @Endpoint({
     access: 'anyone',
     summary: 'Sign in with an enrolment QR, which works once',
@@ -47,6 +51,7 @@ export class AuthController {
   }
 
   @Post('two-factor')
+  @UseInterceptors(SecretLimit)
   @Endpoint({
     access: 'anyone',
     summary: "Answer a sign-in's challenge with a 6-digit code",
@@ -58,6 +63,7 @@ export class AuthController {
   }
 
   @Post('refresh')
+  @UseInterceptors(SecretLimit)
   @Endpoint({
     access: 'anyone',
     summary: 'Get a new access token; a session ends after 30 days without one',

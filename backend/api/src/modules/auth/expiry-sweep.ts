@@ -2,7 +2,7 @@ import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@
 import { HOUR_MS, LOCK_WINDOW_MS } from '@school-transport/rules';
 import { lte } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
-import { logFault } from '../../common/error.filter';
+import { logFault } from '../../common/log';
 import { Database } from '../../infra/database/database';
 import { challenges, enrolments, guesses, sessions } from '../../infra/database/schema';
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Post, UseInterceptors } from '@nestjs/common';
 import {
   driverScanSchema,
   driverSessionSchema,
@@ -7,6 +7,7 @@ import {
 } from '@school-transport/types';
 import { Who, type DriverCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
+import { SecretLimit } from '../../common/limits/secret-limit';
 import { DriverSessionsService } from './driver-sessions.service';
 
 @Controller('driver')
@@ -14,6 +15,7 @@ export class DriverSessionsController {
   constructor(private readonly sessions: DriverSessionsService) {}
 
   @Post('sessions')
+  @UseInterceptors(SecretLimit)
   @Endpoint({
     access: 'anyone',
     summary: 'Open a bus with its Driver QR code',

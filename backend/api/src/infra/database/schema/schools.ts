@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const schools = pgTable(
@@ -29,7 +38,7 @@ export const buses = pgTable(
     /** False once the bus has left the roster. Its history stays. */
     active: boolean().notNull().default(true),
     /** Raised by every transaction that changes the bus's board; its row lock orders them. */
-    version: integer().notNull().default(0),
+    version: bigint({ mode: 'number' }).notNull().default(0),
     lastHeardAt: instant(),
   },
   (table) => [uniqueIndex('buses_number').on(table.schoolId, table.number)],

@@ -1,9 +1,24 @@
-import { bigserial, customType, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  bigserial,
+  customType,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core';
 
 /** One row, which says who can read this database. */
 export const storeInfo = pgTable('store_info', {
   formatVersion: integer().notNull(),
   secretFingerprint: text().notNull(),
+});
+
+/** Failed sign-ins by address, in the shape that rate-limiter-flexible reads and writes. */
+export const failureCounts = pgTable('failure_counts', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
 });
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

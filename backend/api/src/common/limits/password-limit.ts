@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import type { CallHandler, ExecutionContext, NestInterceptor } from '@nestjs/common';
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { defer, lastValueFrom, type Observable } from 'rxjs';
+import { Settings } from '../../config/settings';
+import { Database } from '../../infra/database/database';
+import { failureCounts } from '../../infra/database/schema';
+import { isFailure, networkOf, tooManyFailures, WINDOW_SECONDS } from './failures';
+import { Turns } from './turns';
+
+/** A failure is known only afterwards, so this is how far a burst can run past the limit. */
+export const CHECKS_AT_ONCE = 8;
+
+/**
+ * Passwords can be guessed across many accounts and are costly to check, so past the limit an
+ * address has none checked until its minute is up. The count is shared by every instance.
+ */
+@Injectable()
+export class PasswordLimit implements NestInterceptor {
+  private readonly turns = new Turns(CHECKS_AT_ONCE);
+  private readonly failures: RateLimiterPostgres;
+
+  constructor({ failureLimit }: Settings, { pool }: Database) {
+    this.failures = new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: getTableName(failureCounts),
+      tableCreated: true,
+      points: failureLimit,
+      duration: WINDOW_SECONDS,
+    });
+  }
+
+  intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
+    const network = networkOf(context);
+    const attempt = async (): Promise<unknown> => {
+      const count = await this.failures.get(network);
+      if (count?.remainingPoints === 0) throw tooManyFailures(context, count);
+      try {
+        return await lastValueFrom(next.handle());
+      } catch (error) {
+        if (isFailure(error)) await this.failures.penalty(network);
+        throw error;
+      }
+    };
+    return defer(() => this.turns.take(network, attempt));
+  }
+}

@@ -1,0 +1,5 @@
+import { ensureBuilt } from '../../../scripts/build/parts';
+
+export default function buildServer(): Promise<void> {
+  return ensureBuilt(['server']);
+}

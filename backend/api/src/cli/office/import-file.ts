@@ -1,4 +1,4 @@
-import { API_ERRORS, type ImportReport, type RosterProblem } from '@school-transport/types';
+import type { ImportReport, RosterProblem } from '@school-transport/types';
 import { checkRoster } from '../../modules/office/rules';
 import { describeProblems } from './import-report';
 import type { OfficeClient } from './office-client';
@@ -16,7 +16,7 @@ export interface FileReport extends ImportReport {
 }
 
 function faulty(file: RosterFile, problems: RosterProblem[]): OfficeRefusal {
-  const lines = [API_ERRORS.invalid_roster[1], ...describeProblems(file.reading, problems)];
+  const lines = describeProblems(file.reading, problems);
   return new OfficeRefusal('invalid_roster', lines.join('\n'), problems);
 }
 

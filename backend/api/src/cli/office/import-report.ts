@@ -1,11 +1,12 @@
 import {
+  API_ERRORS,
   ROSTER_FIELDS,
   type ImportReport,
   type RosterChange,
   type RosterProblem,
 } from '@school-transport/types';
 import type { Reading } from './roster-file/read-roster-file';
-import { counted, printable } from './terminal';
+import { counted } from './terminal';
 
 const LISTED = 20;
 
@@ -26,7 +27,7 @@ export function describeProblems(reading: Reading, problems: readonly RosterProb
     const place = column ? `, column ${reading.columns[column] || column}` : '';
     return `  line ${line}${place}: ${message}`;
   });
-  return [...faults, ...describeReading(reading)].map(printable);
+  return [...describeReading(reading), API_ERRORS.invalid_roster[1], ...faults];
 }
 
 function section<Item>(title: string, items: Item[], describe: (item: Item) => string): string[] {

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
+import { printable } from './terminal';
 
 type Commands = typeof import('./commands');
 
@@ -14,7 +15,9 @@ function add(parent: Command, usage: string, description: string, name: keyof Co
     .description(description)
     .action(async function (this: Command) {
       const run = (await import('./commands'))[name] as (...given: unknown[]) => Promise<void>;
-      await run(...this.args, this.optsWithGlobals());
+      await run(...this.args, this.optsWithGlobals()).catch((cause: Error) => {
+        throw new Error(cause.message.split('\n').map(printable).join('\n'), { cause });
+      });
     });
 }
 

@@ -1,7 +1,6 @@
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
+import { savePrivately } from './files';
 import { toSpreadsheetCell } from './spreadsheet-cell';
 import { printable, printableJson } from './terminal';
 
@@ -36,17 +35,6 @@ async function* asJson(batches: Batches<unknown>): AsyncGenerator<string> {
   yield ']}\n';
 }
 
-/** The file appears only once it is whole. It names children, so only its owner can read it. */
-async function save(text: AsyncIterable<string>, path: string): Promise<void> {
-  const partial = `${path}.${process.pid}.partial`;
-  try {
-    await pipeline(text, createWriteStream(partial, { mode: 0o600 }));
-    await rename(partial, path);
-  } finally {
-    await rm(partial, { force: true });
-  }
-}
-
 /** Output already printed cannot be taken back, so a failure is written below it too. */
 async function* markingFailure(text: AsyncIterable<string>): AsyncGenerator<string> {
   try {
@@ -64,6 +52,6 @@ export async function writeTable<Column extends string>(
   { json, out }: { json?: boolean; out?: string },
 ): Promise<void> {
   const text = json ? asJson(batches) : asCsv(columns, batches);
-  if (out) await save(text, out);
+  if (out) await savePrivately(out, text);
   else await pipeline(markingFailure(text), process.stdout, { end: false });
 }

@@ -7,7 +7,7 @@ export function printable(text: string): string {
 }
 
 export function printLines(lines: readonly string[]): void {
-  process.stdout.write(lines.map((line) => `${printable(line)}\n`).join(''));
+  if (lines.length > 0) console.log(lines.map(printable).join('\n'));
 }
 
 /** JSON leaves some of those characters as they are, so they are escaped here. */

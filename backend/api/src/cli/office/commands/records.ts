@@ -1,4 +1,9 @@
-import { registerRowSchema, ROSTER_FIELDS, type RegisterRange } from '@school-transport/types';
+import {
+  API_ERRORS,
+  registerRowSchema,
+  ROSTER_FIELDS,
+  type RegisterRange,
+} from '@school-transport/types';
 import { importFile, type ImportOptions } from '../import-file';
 import { describeImport } from '../import-report';
 import { OfficeRefusal } from '../office-connection';
@@ -20,7 +25,11 @@ export async function importRoster(
   } catch (error) {
     if (!(error instanceof OfficeRefusal)) throw error;
     const { code, message, problems } = error;
-    show(options, { error: { code, message, problems } }, []);
+    show(
+      options,
+      { error: { code, message: problems ? API_ERRORS.invalid_roster[1] : message, problems } },
+      [],
+    );
     if (code !== 'too_many_removals') throw error;
     const advice = 'See who with --dry-run. If that is right, add --allow-removals.';
     throw new Error(`${message} ${advice}`, { cause: error });

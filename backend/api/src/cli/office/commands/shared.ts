@@ -11,16 +11,19 @@ export interface OfficeOptions {
 const USUAL_URL = 'http://127.0.0.1:3000';
 
 export function connect({ data }: OfficeOptions, env = process.env): OfficeClient {
-  const url = env.OFFICE_URL || readServerUrl(data) || USUAL_URL;
+  const givenKey = env.OFFICE_KEY?.trim();
+  const key = givenKey || readLocalSecret(data, 'OFFICE_KEY');
+  // A folder's own key goes to that folder's server, never to whatever holds the usual port.
+  const url = env.OFFICE_URL || readServerUrl(data) || (givenKey && USUAL_URL);
+  if (!url) {
+    throw new Error(
+      `No server is running on the folder "${data}". Start "school-transport serve", name its folder with --data, or set OFFICE_URL and OFFICE_KEY.`,
+    );
+  }
   if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
     throw new Error('OFFICE_URL must look like https://bus.example.org');
   }
-  const key = env.OFFICE_KEY?.trim() || readLocalSecret(data, 'OFFICE_KEY');
-  if (!key) {
-    throw new Error(
-      `There is no office key in the folder "${data}". Start "school-transport serve" first, name its folder with --data, or set OFFICE_KEY.`,
-    );
-  }
+  if (!key || /[^!-~]/.test(key)) throw new Error("Set OFFICE_KEY to the server's office key.");
   return new OfficeClient({ url, key });
 }
 

@@ -1,5 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import {
   MAX_ROSTER_FILE_BYTES,
   MAX_ROSTER_ROWS,
@@ -9,6 +7,7 @@ import {
   type RosterRow,
 } from '@school-transport/types';
 import { tidy } from '../../../modules/office/rules/cells';
+import { readAtMost } from '../files';
 import { fromSpreadsheetCell } from '../spreadsheet-cell';
 import { resolveColumns, type Columns } from './columns';
 import { findHeader } from './header';
@@ -47,7 +46,7 @@ const HEADER_SCORE = 2;
 const SECOND_HEADER_SCORE = 4;
 
 async function readTable(path: string, map: ColumnMap, options: ReadOptions): Promise<Table> {
-  const bytes = await buffer(createReadStream(path, { end: MAX_ROSTER_FILE_BYTES }));
+  const bytes = await readAtMost(path, MAX_ROSTER_FILE_BYTES + 1);
   checkSize(bytes.length, 'The file');
   const start = bytes.subarray(0, 4);
   if (start.equals(OLD_OR_LOCKED_WORKBOOK)) {

@@ -15,7 +15,7 @@ const MAX_STOP_ORDER = 9999;
 const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
 /** Soft hyphens, zero-width spaces and direction marks. Joiners stay: some scripts need them. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const UNREADABLE = /[\p{Cc}\p{Cs}\ufffd]/u;
+const UNREADABLE = /[\p{Cc}\p{Cs}]/u;
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
 const NOTHING = /^([-–—]+|n\/a|none|null)$/i;
 /** The app supplies the word "Bus". */
@@ -48,6 +48,17 @@ function optional(text: string): string {
   return NOTHING.test(text) ? '' : text;
 }
 
+/** East Asian keyboards type "７" for "7". */
+function narrow(text: string): string {
+  return text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+}
+
+function count(text: string): string {
+  return ROUNDED.test(text) && Number(text) < 1e6
+    ? String(Number(text))
+    : whole(optional(narrow(text)));
+}
+
 function busNumber(text: string): string {
   const number = whole(optional(text.replace(BUS_WORD, '')));
   return /^\d+[a-z]$/.test(number) ? number.toUpperCase() : number;
@@ -62,11 +73,11 @@ export function busKey(number: string): string {
 }
 
 const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
-  student_id: (text) => whole(unguarded(text)),
+  student_id: (text) => whole(unguarded(narrow(text))),
   class: unguarded,
-  bus: (text) => busNumber(unguarded(text)),
-  capacity: (text) => whole(optional(text)),
-  stop_order: (text) => whole(optional(text)),
+  bus: (text) => busNumber(unguarded(narrow(text))),
+  capacity: count,
+  stop_order: count,
 };
 
 /** Repeats until nothing changes, so that a stored value is read again as itself. */
@@ -82,7 +93,9 @@ function rangeFault(text: string, min: number, max: number): string | null {
 
 function faultIn(field: RosterField, text: string): string | null {
   if (text.length > MAX_LENGTH) return `This is longer than ${MAX_LENGTH} characters.`;
-  if (UNREADABLE.test(text)) return 'This holds a character that cannot be read.';
+  if (text.includes('\ufffd'))
+    return 'A letter here was lost, by being read in the wrong encoding.';
+  if (UNREADABLE.test(text)) return 'This holds a control character.';
   if (FORMULA_ERROR.test(text)) return `"${text}" is a spreadsheet error, not a value.`;
   if (field === 'capacity') return rangeFault(text, 1, MAX_CAPACITY);
   if (field === 'stop_order') return rangeFault(text, 0, MAX_STOP_ORDER);
@@ -93,7 +106,8 @@ function faultIn(field: RosterField, text: string): string | null {
   return null;
 }
 
-export function cleanRow(row: RosterRow, line: number, problems: RosterProblem[]): CleanRow {
+export function cleanRow(row: RosterRow, line: number): [CleanRow, RosterProblem[]] {
+  const problems: RosterProblem[] = [];
   const clean = { line } as CleanRow;
   for (const column of ROSTER_FIELDS) {
     const text = respell(column, tidy(String(row[column] ?? '')));
@@ -101,5 +115,5 @@ export function cleanRow(row: RosterRow, line: number, problems: RosterProblem[]
     if (message) problems.push({ line, column, message });
     clean[column] = message ? null : text;
   }
-  return clean;
+  return [clean, problems];
 }

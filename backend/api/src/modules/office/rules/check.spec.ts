@@ -53,6 +53,20 @@ describe('a roster', () => {
     expect(roster.skipped.map(({ studentId }) => studentId)).toEqual(['s0', 's1']);
   });
 
+  it('skips totals and repeated titles, but not a child both on and off a bus', () => {
+    const total = { student_id: 'Total', name: '', bus: '', capacity: 166, stop: '#N/A' };
+    expect(check(total, total)).toMatchObject({ problems: [], warnings: [], skipped: [{}, {}] });
+    expect(check({ bus: '' }, { student_id: 's0' }).problems).toMatchObject([{ line: 2 }]);
+  });
+
+  it('warns when the bus is named only above its children', () => {
+    expect(check({}, { bus: '' }).warnings).toEqual([expect.stringContaining('from line 2')]);
+  });
+
+  it.each(['40', 40, '40.00', '4.0E+01', '４０', '040'])('reads the capacity %j', (capacity) => {
+    expect(check({ capacity }, {})).toMatchObject({ problems: [], buses: [{ capacity: 40 }] });
+  });
+
   it('warns of a bus over capacity', () => {
     expect(check({ capacity: 1 }, { capacity: 1 })).toMatchObject({
       problems: [],
@@ -73,7 +87,7 @@ describe('a roster', () => {
 
 describe('a bus', () => {
   it.each([
-    ['7', ['Bus 7', '7', '7.0', '07', 'BUS NO. 7', '#7', 'bus7', 7]],
+    ['7', ['Bus 7', '7', '7.0', '07', 'BUS NO. 7', '#7', 'bus7', '７', 7]],
     ['12A', ['12a', '12A', '12 A', 'Bus 12-a']],
     ['North', ['Bus North', 'north']],
   ])('is %s however it is written', (number, spellings) => {

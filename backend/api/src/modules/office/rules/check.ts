@@ -32,18 +32,21 @@ export class RosterChecker {
   private readonly skipped: CheckedRoster['skipped'] = [];
   private readonly buses = new Map<string, BusDraft>();
   private readonly seats: { row: CleanRow; bus: string; stop: Stop }[] = [];
-  private readonly lineOfId = new Map<string, number>();
+  private readonly rowOfId = new Map<string, CleanRow>();
+  private stopWithoutBus?: number;
   private rowCount = 0;
 
   read(given: RosterRow): void {
     this.rowCount += 1;
-    const row = cleanRow(given, given.line ?? this.rowCount, this.problems);
+    const [row, faults] = cleanRow(given, given.line ?? this.rowCount);
     const isChild = row.student_id !== '' || row.name !== '' || row.class !== '';
     this.claimId(row);
     if (row.bus === '') {
+      // Nothing of such a row is stored, so a line of totals or a failed look-up is no fault.
       if (isChild) this.skip(row);
       return;
     }
+    this.problems.push(...faults);
     const bus = row.bus === null ? null : this.busOf(row.bus, row.line);
     bus?.read(row);
     if (isChild) this.seat(row, bus);
@@ -52,6 +55,11 @@ export class RosterChecker {
   finish(): CheckedRoster {
     const warnings: string[] = [];
     const buses = [...this.buses.values()].map((bus) => bus.finish(warnings));
+    if (this.stopWithoutBus) {
+      warnings.push(
+        `Children with a stop but no bus were skipped, from line ${this.stopWithoutBus}. Every rider's row must name the bus.`,
+      );
+    }
     const children = this.seats.map(({ row, bus, stop }) => ({
       studentId: row.student_id ?? '',
       name: row.name ?? '',
@@ -64,19 +72,19 @@ export class RosterChecker {
     return { buses, children, skipped: this.skipped, warnings, problems };
   }
 
-  private claimId({ student_id: id, line }: CleanRow): void {
+  private claimId(row: CleanRow): void {
+    const { student_id: id, line } = row;
     if (!id) return;
-    const first = this.lineOfId.get(id);
-    if (first === undefined) {
-      this.lineOfId.set(id, line);
-      return;
-    }
-    const message = `The student id ${id} is used twice: here and on line ${first}.`;
+    const first = this.rowOfId.get(id);
+    if (!first) this.rowOfId.set(id, row);
+    if (!first || (first.bus === '' && row.bus === '')) return;
+    const message = `The student id ${id} is used twice: here and on line ${first.line}.`;
     this.problems.push({ line, column: 'student_id', message });
   }
 
-  private skip({ line, student_id, name }: CleanRow): void {
+  private skip({ line, student_id, name, stop }: CleanRow): void {
     this.skipped.push({ line, studentId: student_id ?? '', name: name ?? '' });
+    if (name && stop) this.stopWithoutBus ??= line;
   }
 
   private busOf(number: string, line: number): BusDraft {

@@ -22,7 +22,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={faces[variant].maxScale}
-      style={[faceStyles[variant], inks[ink], centered && styles.centered, style]}
+      style={[faceStyles[variant], inks[ink], centered ? styles.centered : styles.aligned, style]}
       {...rest}
     />
   );
@@ -36,4 +36,8 @@ const useInks = themedStyles((colors) =>
   Object.fromEntries(Object.entries(inkColors(colors)).map(([ink, color]) => [ink, { color }])),
 );
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Left to itself, a name in a right-to-left script would jump to the far edge of its row.
+  aligned: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});

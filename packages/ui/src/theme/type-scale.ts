@@ -14,6 +14,8 @@ export const faces = {
   display: { font: 'Quicksand_700Bold', size: 28, line: 34, maxScale: 1.3 },
   title: { font: 'Quicksand_700Bold', size: 20, line: 26, maxScale: 1.4 },
   heading: { font: 'Quicksand_700Bold', size: 17, line: 22, maxScale: 1.8 },
+  /** For what must be read at arm's length in sunlight. */
+  large: { font: 'Nunito_700Bold', size: 19, line: 25, maxScale: 1.7 },
   body: { font: 'Nunito_500Medium', size: 16, line: 22, maxScale: 2 },
   strong: { font: 'Nunito_700Bold', size: 16, line: 22, maxScale: 2 },
   button: { font: 'Nunito_700Bold', size: 16, line: 22, maxScale: 1.5 },

@@ -10,6 +10,9 @@ export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 /** Android cannot read back an entry of more than 2 MB, and a full roster is about 20 KB. */
 const MOST_QUERIES = 70;
 
+/** Writing a large fleet holds up the screen, so it is not done for every live update. */
+const WRITE_EVERY_MS = 5000;
+
 /** The newest replies. A failure is left out, since the next launch tries for itself. */
 function serialize(client: PersistedClient): string {
   const queries = client.clientState.queries
@@ -26,6 +29,7 @@ export function openCacheFile(): { persister: Persister; close: () => void } {
   const persister = createAsyncStoragePersister({
     key: KEY,
     serialize,
+    throttleTime: WRITE_EVERY_MS,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       setItem: (key, value) => (open ? AsyncStorage.setItem(key, value) : undefined),

@@ -101,7 +101,7 @@ it('turns two-factor on only after a right code, and off with the password and a
   await type('6-digit code', '000000');
   await tap('Turn on');
   await see(/That code is not right/);
-  await pass(5000);
+  await pass(6000);
   expect(user.twoFactor).not.toBe('on');
   expect(device.disk.contents()).not.toContain(key);
 

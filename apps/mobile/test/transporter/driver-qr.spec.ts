@@ -39,7 +39,7 @@ it('offers Generate when there is no code, and says when that fails', async () =
 
 it('never stores the code on the phone', async () => {
   const { qr } = await showingCode();
-  await pass(5000);
+  await pass(6000);
   expect(device.disk.contents()).toContain('North Loop');
   expect(device.disk.contents()).not.toContain(JSON.parse(qr).k);
 });

@@ -23,4 +23,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // The tests kill the app without warning, so it has no chance to stop its timers.
+  forceExit: true,
+};

@@ -84,6 +84,16 @@ describe('a driver', () => {
     await expectNothingKept();
   });
 
+  test('data from a newer version of the app is left whole, and an update asked for', async () => {
+    killApp();
+    const { items } = device.disk;
+    items.forEach((value, key) => items.set(key, value.replace(/"format":\d+/, '"format":999')));
+    const stored = [device.disk.contents(), device.keychain.contents()];
+    await relaunch();
+    await see('Update the app');
+    expect([device.disk.contents(), device.keychain.contents()]).toEqual(stored);
+  });
+
   const spoil = (items: Map<string, string>, holding: RegExp) =>
     items.forEach((value, key) => holding.test(value) && items.set(key, '{"half'));
 

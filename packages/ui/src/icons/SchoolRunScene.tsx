@@ -27,11 +27,10 @@ export function SchoolRunScene({ style }: { style?: StyleProp<ViewStyle> }): Rea
   );
 }
 
-/** Reaches above the view box, to fill a tall one. */
 function Sky(): ReactElement {
   return (
     <Path
-      d="M18 26h34M34 17h26M222 12h30M120 -34h44M140 -43h38M250 -72h32M36 -104h36M24 -113h28"
+      d="M18 26h34M34 17h26M222 12h30"
       stroke={paint.cloud}
       strokeWidth={9}
       strokeLinecap="round"

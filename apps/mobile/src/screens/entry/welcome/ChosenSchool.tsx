@@ -19,7 +19,7 @@ export function ChosenSchool({ school, onChange }: ChosenSchoolProps): ReactElem
         <Text variant={largeText ? 'compact' : 'strong'} numberOfLines={2}>
           {school.name}
         </Text>
-        <Text variant="caption" ink="quiet" numberOfLines={1}>
+        <Text variant={largeText ? 'compact' : 'caption'} ink="quiet" numberOfLines={1}>
           {school.city}
         </Text>
       </View>

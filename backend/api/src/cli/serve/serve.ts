@@ -1,5 +1,6 @@
 import { log, logFault } from '../../common/log';
 import { loadSettings, type SettingOptions } from '../../config/settings';
+import { keepHeapSmall } from '../../infra/heap';
 import { startServer, type RunningServer } from '../../server';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
@@ -26,6 +27,7 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
 }
 
 export async function serve(options: SettingOptions): Promise<void> {
+  keepHeapSmall();
   const server = await startServer(loadSettings(options, process.env));
   const stopped = runUntilStopped(server);
   console.log(`Listening on ${server.url}`);

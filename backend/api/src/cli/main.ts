@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { registerBackup } from './backup/register';
 import { registerDemo } from './demo/register';
 import { registerOffice } from './office/register';
 import { registerServe } from './serve/register';
@@ -10,6 +11,7 @@ const program = new Command('school-transport').description(
 // Each command imports its code only when it runs, so that none pays for the server's start-up.
 registerServe(program);
 registerDemo(program);
+registerBackup(program);
 registerOffice(program);
 
 try {

@@ -22,6 +22,11 @@ export class Queries {
     const query = { name, text, values, query_timeout: this.timeoutMs };
     return (await this.client.query(query)).rows;
   }
+
+  /** Runs SQL that is not worth preparing, or cannot be, with no time limit. */
+  async runOnce<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+    return (await this.client.query(text, values)).rows;
+  }
 }
 
 /** Gives up on a connection that went silent, which would otherwise hold a queue of requests. */

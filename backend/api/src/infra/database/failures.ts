@@ -17,6 +17,11 @@ export function isBadValue(error: unknown): boolean {
   return /^(22...|54000)$/.test(codeOf(error));
 }
 
+/** A value that does not fit its column, or a row that breaks a constraint. */
+export function isInvalidRow(error: unknown): boolean {
+  return /^2[23]...$/.test(codeOf(error));
+}
+
 /** SQLSTATE classes: connection, deadlock, resources, shutdown, system; then the network's. */
 const PASSING_CODE =
   /^((08|40|53|57|58)...|25006|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;

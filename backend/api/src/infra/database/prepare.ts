@@ -7,11 +7,11 @@ import { storeInfo } from './schema';
 /** Raise it with any migration that an earlier release could not work with. */
 export const FORMAT_VERSION = 1;
 
-const MIGRATION_LOCK = 7_402_113;
+export const MIGRATION_LOCK = 7_402_113;
 
 type StoreInfo = typeof storeInfo.$inferSelect;
 
-async function readStoreInfo({ db }: Queries): Promise<StoreInfo | undefined> {
+export async function readStoreInfo({ db }: Queries): Promise<StoreInfo | undefined> {
   const { rows } = await db.execute(sql`select to_regclass('store_info') as found`);
   return rows[0]?.found ? (await db.select().from(storeInfo))[0] : undefined;
 }

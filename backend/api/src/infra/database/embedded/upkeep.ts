@@ -26,7 +26,8 @@ export async function tidy(pool: pg.Pool): Promise<void> {
 }
 
 /** Tidies every minute until the returned function is called. A failed round waits for the next. */
-export function keepTidy(pool: pg.Pool): () => void {
-  const timer = setInterval(() => tidy(pool).catch(() => undefined), EVERY_MS).unref();
+export function keepTidy(pool: pg.Pool, isPaused: () => boolean): () => void {
+  const round = async (): Promise<void> => (isPaused() ? undefined : tidy(pool));
+  const timer = setInterval(() => round().catch(() => undefined), EVERY_MS).unref();
   return () => clearInterval(timer);
 }

@@ -1,0 +1,32 @@
+import type { Command } from 'commander';
+import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
+import type { SettingOptions } from '../../config/settings';
+import { counted } from '../office/terminal';
+
+const DATA_OPTION = ['--data <dir>', 'folder of the embedded database', DEFAULT_DATA_DIR] as const;
+
+export function registerBackup(program: Command): void {
+  program
+    .command('backup <file>')
+    .description('write the whole database to a file; the server may keep running')
+    .option(...DATA_OPTION)
+    .action(async (file: string, options: SettingOptions) => {
+      const { backup } = await import('./backup');
+      // Unlike death by a signal, an exit removes the unfinished file.
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+      const rows = await backup(file, options, process.env);
+      console.log(`Saved ${counted(rows, 'row')} to ${file}.`);
+      console.log('Restoring needs SERVER_SECRET, which is not in the file. Keep a copy of it.');
+    });
+
+  program
+    .command('restore <file>')
+    .description('fill an empty database from a backup; DATABASE_URL selects a PostgreSQL server')
+    .option(...DATA_OPTION)
+    .action(async (file: string, options: SettingOptions) => {
+      const { restore } = await import('./restore');
+      const { rows, createdAt } = await restore(file, options, process.env);
+      console.log(`Restored ${counted(rows, 'row')}, as they were at ${createdAt}.`);
+      console.log('Start the server with the same SERVER_SECRET.');
+    });
+}

@@ -1,0 +1,62 @@
+import { getTableName } from 'drizzle-orm';
+import type { Database, Queries } from '../database/database';
+import { FORMAT_VERSION, MIGRATION_LOCK } from '../database/prepare';
+import { guesses, storeInfo } from '../database/schema';
+import type { Header } from './archive';
+import { loadRows } from './load-rows';
+import {
+  backedUpAt,
+  dropSchema,
+  LATEST_STEP,
+  migrateBetween,
+  quoted,
+  stepOf,
+} from './schema-steps';
+
+/** A server that was only started, and tried, has rows in these. */
+const NOT_DATA: string[] = [storeInfo, guesses].map(getTableName);
+
+/** Each instance listens for the others' hints. */
+const RUNNING_SERVERS = `
+  select from pg_stat_activity where datname = current_database() and query ilike 'listen %'`;
+
+/**
+ * A phone ignores a board older than the one it has, and that may come from after the backup, or
+ * after an earlier restore of it. No bus changes once a millisecond, so the clock is past both.
+ */
+const LIFT_VERSIONS = 'update buses set version = greatest(version + 1000000, $1)';
+
+async function refuseUnlessEmpty(tx: Queries, step: number): Promise<void> {
+  for (const { name } of backedUpAt(step).filter((table) => !NOT_DATA.includes(table.name))) {
+    if ((await tx.runOnce(`select from ${quoted(name)} limit 1`)).length === 0) continue;
+    throw new Error(
+      'This database already has data. Restore into a new --data folder or an empty database.',
+    );
+  }
+  if ((await tx.runOnce(RUNNING_SERVERS)).length > 0) {
+    throw new Error('A server is using this database. Stop every instance, then restore.');
+  }
+}
+
+/**
+ * Rebuilds the schema as the backup had it, fills it and then migrates, so a later release needs no
+ * code for older backups. It is all one transaction. Gives the number of rows.
+ */
+export function load(
+  database: Database,
+  header: Header,
+  lines: AsyncIterable<string>,
+): Promise<number> {
+  return database.transaction(async (tx) => {
+    await tx.runOnce('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+    const step = await stepOf(tx);
+    await refuseUnlessEmpty(tx, step);
+    await dropSchema(tx, step);
+    await migrateBetween(tx, 0, header.schema);
+    const rows = await loadRows(tx, backedUpAt(header.schema), lines);
+    await migrateBetween(tx, header.schema, LATEST_STEP);
+    await tx.db.update(storeInfo).set({ formatVersion: FORMAT_VERSION });
+    await tx.runOnce(LIFT_VERSIONS, [Date.now()]);
+    return rows;
+  });
+}

@@ -19,7 +19,7 @@ async function runTests(suites: SuiteName[]): Promise<void> {
   const gaps = outOfReach(suites);
   const totals: Totals[] = [];
   if (gaps.length > 0 && process.env.CI === 'true') {
-    console.log('Nothing was run, because with CI=true no test may be skipped.');
+    console.log('Nothing was run, because with CI=true a missing program is a failure.');
     totals.push({ passed: 0, failed: gaps.length, skipped: 0 });
   } else {
     await ensureBuilt();

@@ -14,6 +14,8 @@ services:
       DATABASE_URL: postgres://transport:${POSTGRES_PASSWORD:?}@database/transport
       SERVER_SECRET: ${SERVER_SECRET:?}
       OFFICE_KEY: ${OFFICE_KEY:?}
+      # The host's proxy reaches the container from the network's gateway.
+      TRUST_PROXY: 172.30.77.1
       OFFICE_URL: http://127.0.0.1:3000
     ports:
       # For an HTTPS proxy on this host; phones never speak to it directly.
@@ -34,6 +36,13 @@ services:
       test: [CMD, pg_isready, --host, 127.0.0.1, --username, transport]
       interval: 5s
       retries: 12
+
+networks:
+  default:
+    ipam:
+      config:
+        - subnet: 172.30.77.0/24
+          gateway: 172.30.77.1
 
 volumes:
   database:

@@ -115,3 +115,11 @@ test('the list returns to the driver’s stop after a search', async ({ server, 
 
   await expect.poll(scrolled).toBe(place);
 });
+
+test('a keyboard marks with Enter and undoes with Delete', async ({ server, openPhone }) => {
+  const { board, children } = await runningTrip(server, await openPhone());
+  await board.row(children[0]!).press('Enter');
+  await board.seeCount('1/20 on board');
+  await board.row(children[0]!).press('Delete');
+  await board.seeCount('0/20 on board');
+});

@@ -26,7 +26,7 @@ export const driver = {
     children,
     childrenUnit: (count: number): string => (count === 1 ? 'child' : 'children'),
     noTrip: 'No trip running',
-    earlierTrip: 'Earlier trip still open',
+    earlierTrip: 'Earlier trip',
     onBoard: 'on board',
     boarded: 'boarded',
     dropped: 'dropped',
@@ -90,7 +90,7 @@ export const driver = {
     keepMarking: (count: number): string =>
       `This phone holds ${taps(count)} and keeps trying. You can go on marking.`,
     held: 'Not saved for 30 minutes',
-    tapToSend: (count: number): string => `Tap to send ${taps(count)}`,
+    tapToSend: 'Tap to send',
     heldHelp: 'They still count on this phone, and are sent with their true times.',
     send: 'Send now',
     leftOver: (count: number): string => `${taps(count)} not sent`,

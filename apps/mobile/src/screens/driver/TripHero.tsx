@@ -41,7 +41,7 @@ const HeroTitle = memo(function HeroTitle({ subject }: HeroFrameProps): ReactEle
   const number = useBoard(({ board }) => board.bus.number);
   return (
     <View style={styles.title}>
-      <Text role="heading" variant={variant} ink="onHero" numberOfLines={1} style={styles.shrink}>
+      <Text role="heading" variant={variant} ink="onHero" numberOfLines={1} style={styles.bus}>
         {strings.common.busName(number)}
       </Text>
       <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.subject}>
@@ -120,6 +120,7 @@ function Count({ trip, stage, slim }: TripHeroProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   card: { margin: space.sm, paddingVertical: space.sm },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bus: { flexShrink: 0, maxWidth: '45%' },
   subject: {
     flexShrink: 1,
     paddingHorizontal: space.sm,

@@ -106,7 +106,7 @@ function notSavedTaps({ board, view, offline, sendFailing }: Facts): Alert | nul
   return {
     ...shared,
     title: offline || sendFailing ? words.checkConnection : words.held,
-    detail: words.tapToSend(view.notSaved),
+    detail: words.tapToSend,
     oneTap: 'send',
     help: words.heldHelp,
     remedies: ['send'],

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TouchGuard, type ListMotion } from './touch-guard';
 
@@ -18,7 +18,8 @@ interface TapOrHoldProps extends PressableProps {
 
 /**
  * The tap is React Native's, which a scroll cancels and which keyboards and screen readers can make.
- * The hold is gesture-handler's, which survives a drifting finger; a held key reaches it too.
+ * The hold is gesture-handler's, which survives a drifting finger. React Native's own long press
+ * is wired too, since having one is what stops it from reporting the release as a tap.
  */
 export function TapOrHold({
   motion,
@@ -40,6 +41,12 @@ export function TapOrHold({
         .onStart(() => guard.hold(onHold)),
     [guard, onHold, testID],
   );
+  const inBrowser = Platform.OS === 'web' && {
+    // As on a phone, a tap leaves the focus where it is: in the search field, say.
+    onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
+    // There are no accessibility actions, so the Delete key stands for the hold.
+    onKeyDown: ({ key }: { key: string }) => key === 'Delete' && onHold(),
+  };
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <Pressable
@@ -55,6 +62,7 @@ export function TapOrHold({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'undo' ? onHold() : onTap()
         }
+        {...inBrowser}
         {...rest}
       />
     </GestureDetector>

@@ -3,9 +3,12 @@ import type { BusOverview, RefusedAction, RosterEntry, Trip } from '@school-tran
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 
-const standingMark = (kind: string): string => `(
-  select marked_at from marks
-  where trip_id = $2 and student_id = r.student_id and kind = '${kind}' and not undone)`;
+// Read by trip alone: with the child named too, the planner may walk each child's whole history.
+const STANDING_MARKS = `
+  select student_id, max(marked_at) filter (where kind = 'boarded') as boarded_at,
+    max(marked_at) filter (where kind = 'dropped') as dropped_at
+  from marks where trip_id = $2 and not undone
+  group by student_id`;
 
 // A child who has since left the bus's list is shown as the trip recorded them.
 const CHILDREN = statement<Omit<RosterEntry, 'refused'>>(`
@@ -13,10 +16,11 @@ const CHILDREN = statement<Omit<RosterEntry, 'refused'>>(`
     coalesce(s.class_section, r.class_section) as "classSection",
     coalesce(s.stop_name, r.stop_name) as "stopName",
     coalesce(s.stop_order, r.stop_order) as "stopOrder",
-    ${standingMark('boarded')} as "boardedAt", ${standingMark('dropped')} as "droppedAt",
+    m.boarded_at as "boardedAt", m.dropped_at as "droppedAt",
     ($2::uuid is null or r.student_id is not null) as "onTrip"
   from (select * from students where bus_id = $1 and active) s
-  full join (select * from trip_riders where trip_id = $2) r on r.student_id = s.id`);
+  full join (select * from trip_riders where trip_id = $2) r on r.student_id = s.id
+  left join (${STANDING_MARKS}) m on m.student_id = r.student_id`);
 
 // "offset 0" keeps the planner to one index look-up for each trip, with or without statistics.
 const REFUSED = statement<RefusedAction & { studentId: string }>(`

@@ -4,7 +4,6 @@ import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { BusIcon } from 'phosphor-react-native/src/icons/Bus';
-import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
@@ -27,14 +26,12 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
-import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
-import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
@@ -59,7 +56,6 @@ export const glyphs = {
   account: UserCircleIcon,
   back: ArrowLeftIcon,
   bus: BusIcon,
-  camera: CameraIcon,
   cameraOff: CameraSlashIcon,
   cancel: ProhibitIcon,
   check: CheckIcon,
@@ -81,14 +77,12 @@ export const glyphs = {
   info: InfoIcon,
   internet: WifiHighIcon,
   key: KeyIcon,
-  lock: LockIcon,
   menu: DotsThreeVerticalIcon,
   offline: WifiSlashIcon,
   pending: CloudArrowUpIcon,
   photo: ImageIcon,
   qr: QrCodeIcon,
   refresh: ArrowsClockwiseIcon,
-  scan: ScanIcon,
   school: GraduationCapIcon,
   search: MagnifyingGlassIcon,
   send: PaperPlaneTiltIcon,

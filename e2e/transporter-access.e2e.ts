@@ -1,0 +1,91 @@
+import { expect, seedSchool, test, type Phone, type PhoneOptions } from './support';
+import { signIn } from './support/entry';
+import { fill, openBus } from './support/fleet';
+
+const PHONES: Record<string, PhoneOptions> = {
+  light: {},
+  'dark and small': { dark: true, small: true },
+  'small with 200% text': { small: true, largeText: true },
+};
+
+/** Text that runs off either side of the screen. */
+function textOffScreen(phone: Phone) {
+  return phone.page.evaluate(() =>
+    [...document.querySelectorAll('[dir=auto]')]
+      .filter((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        return left < -1 || right > document.documentElement.clientWidth + 1;
+      })
+      .map((text) => text.textContent),
+  );
+}
+
+for (const [look, options] of Object.entries(PHONES)) {
+  test(`the transporter’s screens fit and pass axe: ${look}`, async ({ server, openPhone }) => {
+    const school = await seedSchool(server, {
+      buses: [
+        { number: '2', students: 18, route: 'North Loop' },
+        {
+          number: '7',
+          capacity: 2,
+          route: 'Old Town, Harbour and Hospital Road',
+          students: ['Maximiliana Wolfeschlegelsteinhausen', 'محمد عبد الرحمن', 'Mei Ito'],
+        },
+        { number: '10', students: 6 },
+      ],
+    });
+    const [morning, afternoon] = [await school.drive('2'), await school.drive('7')];
+    await morning.start('to_school');
+    await morning.mark((await school.children('2')).slice(0, 12));
+    const riders = (await school.children('7')).slice(0, 2);
+    await afternoon.start('from_school');
+    await afternoon.mark(riders);
+    await afternoon.end();
+    await afternoon.mark(riders.slice(0, 1), 'dropped');
+
+    const phone = await openPhone(options);
+    async function check(screen: string, text: string | RegExp) {
+      await phone.see(text);
+      await phone.screenshot(`transporter/${look.replace(/\W+/g, '-')}/${screen}`);
+      expect.soft(await phone.accessibilityFaults(), screen).toEqual([]);
+      expect.soft(await textOffScreen(phone), screen).toEqual([]);
+    }
+
+    await signIn(phone, school);
+    await check('bus-list', '18/40');
+    await openBus(phone, '2');
+    await check('running-trip', 'Boarded');
+    await phone.tap(/^Back$/);
+    await openBus(phone, '7');
+    await check('ended-trip', 'was refused');
+    await phone.tap('Driver QR');
+    await check('driver-qr', 'Issued');
+    await phone.tap('Regenerate QR');
+    await check('regenerate', 'will be signed out');
+    await phone.tap('Cancel');
+    await phone.tap(/^Back$/);
+    await phone.tap(/^Back$/);
+
+    await phone.tap('Find a child');
+    await fill(phone, { 'Child’s name': 'ma' });
+    await check('find-a-child', 'Maximiliana');
+    await phone.tap(/^Back$/);
+
+    await phone.tap('Account');
+    await check('account', 'Linked schools');
+    await phone.page.getByRole('switch').tap();
+    await check('two-factor', 'Or enter this key');
+    await phone.tap(/^Back$/);
+    await phone.tap('Change password');
+    await phone.tap('Save password');
+    await check('password', 'Enter your password.');
+    await phone.tap(/^Back$/);
+    await phone.tap('Feedback');
+    await check('feedback', 'Your message');
+    await phone.tap(/^Back$/);
+    await phone.tap(/^Back$/);
+
+    await phone.setOffline(true);
+    await check('offline', 'You are offline');
+  });
+}

@@ -64,11 +64,12 @@ function describeChanges({ children, buses, skipped }: ImportReport): string[] {
 
 function summary({ dryRun, children, buses, skipped }: ImportReport): string {
   const size = `${counted(children.total, 'child', 'children')} on ${counted(buses.total, 'bus', 'buses')}`;
-  const counts = (['added', 'moved', 'changed', 'removed'] as const).map(
-    (kind) => `${children[kind].length} ${kind}`,
+  const tally = (count: number, word: string): string => counted(count, word, word);
+  const counts = (['added', 'moved', 'changed', 'removed'] as const).map((kind) =>
+    tally(children[kind].length, kind),
   );
-  counts.push(`${children.unchanged} unchanged`);
-  if (skipped.length > 0) counts.push(`${skipped.length} skipped`);
+  counts.push(tally(children.unchanged, 'unchanged'));
+  if (skipped.length > 0) counts.push(tally(skipped.length, 'skipped'));
   return `${dryRun ? 'Dry run, nothing saved. The file has' : 'Imported'} ${size}: ${counts.join(', ')}.`;
 }
 

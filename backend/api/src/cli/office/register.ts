@@ -15,7 +15,9 @@ function add(parent: Command, usage: string, description: string, name: keyof Co
     .description(description)
     .action(async function (this: Command) {
       const run = (await import('./commands'))[name] as (...given: unknown[]) => Promise<void>;
-      await run(...this.args, this.optsWithGlobals()).catch((cause: Error) => {
+      await run(...this.args, this.optsWithGlobals()).catch((cause: NodeJS.ErrnoException) => {
+        // A reader such as `head` has had enough.
+        if (cause.code === 'EPIPE') process.exit(1);
         throw new Error(cause.message.split('\n').map(printable).join('\n'), { cause });
       });
     });

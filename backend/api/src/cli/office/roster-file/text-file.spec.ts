@@ -21,6 +21,10 @@ describe('a text file gives the same roster', () => {
     ['without a last line end', CLEAN.trimEnd()],
     ['under a sep= line', `sep=;\r\n${delimited(TABLE, ';')}`],
     ['under a title with commas', `Bus list, by name, 2026\n\n${delimited(TABLE, ';')}`],
+    [
+      'with line breaks in its title and header',
+      `"Bus\nlist"\n${CLEAN.replace('student_id', '"Student\nID"')}`,
+    ],
     ['with blank rows', delimited([BLANK, HEADER, BLANK, ...ROWS, [], BLANK])],
     ['with a repeated header', delimited([HEADER, ...ROWS.slice(0, 4), HEADER, ...ROWS.slice(4)])],
     [
@@ -106,6 +110,7 @@ describe('a faulty text file', () => {
     ['has no header', delimited(ROWS), 'No header row'],
     ['is not text', Buffer.from([1, 0, 0, 2, 3, 0, 4, 5, 0, 0, 0, 6]), 'not a CSV'],
     ['is over 20 MB', Buffer.alloc(20 * 2 ** 20 + 1, 'a'), 'over 20 MB'],
+    ['has an endless line', `${HEADER}\n${','.repeat(100_001)}`, 'over 100,000 characters'],
     ['has too many rows', `${HEADER}\n${'1,,,,,,,\n'.repeat(100_001)}`, 'over 100,000 rows'],
   ])('is refused if it %s', async (_, content, cause) => {
     await expect(understand(content)).rejects.toThrow(cause);

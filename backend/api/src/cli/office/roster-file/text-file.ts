@@ -14,6 +14,8 @@ const ENCODINGS = 'utf-8 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949
   ' ',
 );
 const DELIMITERS = [',', ';', '\t', '|'];
+const OVERLONG_LINE = /^[^\n]{100001}/m;
+const FEWEST_COLUMNS = 5;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;
 
 function decode(bytes: Buffer, chosen?: string): { text: string; encoding: string } {
@@ -52,26 +54,24 @@ function toRow(cells: string[], lastLine: number, delimiter: string): TableRow {
   const line = lastLine - (tall.join('').split('\n').length - 1);
   // A stray quotation mark swallows the rows up to the next one, which would lose those children.
   const swallows = (cell: string): boolean =>
-    cell.startsWith('"') || cell.split(delimiter).length >= cells.length;
+    cell.startsWith('"') || cell.split(delimiter).length >= Math.max(cells.length, FEWEST_COLUMNS);
   if (tall.some(swallows)) throw strayQuote(line);
   return { line, cells };
 }
 
-export function readTextFile(bytes: Buffer, map: ColumnMap, chosenEncoding?: string): Table {
-  const { text, encoding } = decode(bytes, chosenEncoding);
-  const lines = text.replace(/\r\n?/g, '\n');
-  const delimiter = findDelimiter(lines, map);
+function parseRows(text: string, delimiter: string, fromLine: number, most: number): TableRow[] {
   const rows: TableRow[] = [];
-  let linesRead = 0;
+  let linesRead = fromLine - 1;
   try {
-    parse(lines, {
+    parse(text, {
       delimiter,
       trim: true,
       relax_quotes: true,
       relax_column_count: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
-      to: HEADER_SEARCH_ROWS + MAX_ROSTER_ROWS + 1,
+      from_line: fromLine,
+      to: most,
       on_record: (cells, info) => {
         linesRead = info.lines;
         rows.push(toRow(cells, linesRead, delimiter));
@@ -81,5 +81,18 @@ export function readTextFile(bytes: Buffer, map: ColumnMap, chosenEncoding?: str
   } catch (error) {
     throw error instanceof CsvError ? strayQuote(linesRead + 1) : error;
   }
+  return rows;
+}
+
+export function readTextFile(bytes: Buffer, map: ColumnMap, chosenEncoding?: string): Table {
+  const { text: decoded, encoding } = decode(bytes, chosenEncoding);
+  const text = decoded.replace(/\r\n?/g, '\n');
+  if (OVERLONG_LINE.test(text)) throw new Error('A line is over 100,000 characters, the limit.');
+  const delimiter = findDelimiter(text, map);
+  // The parser is slow on every row that is not as wide as its first, so it starts at the header.
+  const top = parseRows(text, delimiter, 1, HEADER_SEARCH_ROWS);
+  const headerLine = top[findHeader(top, map).index]?.line ?? 1;
+  // One row more than is allowed, to tell that there are too many.
+  const rows = parseRows(text, delimiter, headerLine, 1 + MAX_ROSTER_ROWS + 1);
   return { rows, source: { encoding } };
 }

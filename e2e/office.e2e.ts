@@ -1,20 +1,16 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { execaNode } from 'execa';
 import { describe } from 'vitest';
 import { delimited, HEADER, ROWS, saved } from '../backend/api/test/office/roster-files';
-import { BUILT_CLI } from '../scripts/lib/paths';
+import { startCli } from '../scripts/lib/built-cli';
 import { expect, seedSchool, test } from './support';
 import type { ServerAddress } from './support/server';
 
 const ROSTER = delimited([HEADER, ...ROWS]);
 
 function run(command: string, env: NodeJS.ProcessEnv) {
-  return execaNode(BUILT_CLI, ['office', ...command.split(' ')], {
+  return startCli(['office', ...command.split(' ')], {
     env: { OFFICE_URL: undefined, OFFICE_KEY: undefined, ...env },
-    nodeOptions: [],
-    ipc: false,
-    reject: false,
   });
 }
 

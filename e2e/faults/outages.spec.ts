@@ -1,7 +1,8 @@
 import { listenForHints } from '@school-transport/api-client';
+import { once } from 'node:events';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readServerUrl } from '../../backend/api/src/config/server-url';
-import { startCli } from '../../scripts/lib/built-cli';
+import { printed, SERVE_READY, startCli } from '../../scripts/lib/built-cli';
 import { startMarking } from './support/load';
 import { hasPostgres, ownFolder, ownPostgres, ownServer, SECRETS } from './support/servers';
 
@@ -34,6 +35,24 @@ describe.runIf(hasPostgres)('a restart of PostgreSQL under marking load', () => 
     expect(await health(watched!)).toBe(200);
     await load.finish();
     expect(new Set(load.retried())).toEqual(new Set([503]));
+  });
+});
+
+describe('a server whose log is not being read', () => {
+  it('keeps answering, and still stops cleanly', async () => {
+    const env = { DATABASE_URL: '', LOG_LEVEL: 'debug' };
+    const args = ['serve', '--port', '0', '--data', await ownFolder()];
+    const program = startCli(args, { env, buffer: false, forceKillAfterDelay: 60_000 });
+    onTestFinished(() => void program.kill('SIGKILL'));
+    const [url] = await printed(program, SERVE_READY);
+    program.stdout!.pause();
+    // More lines than the pipe and its reader can hold.
+    for (let round = 0; round < 60; round++) {
+      const answers = await Promise.all(Array.from({ length: 40 }, () => health({ url })));
+      expect(new Set(answers)).toEqual(new Set([200]));
+    }
+    program.kill('SIGTERM');
+    expect(await once(program, 'exit')).toEqual([0, null]);
   });
 });
 

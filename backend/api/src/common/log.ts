@@ -5,7 +5,16 @@ import { rootCause } from '../infra/database/failures';
 /** If nothing reads the log, lines past this are dropped: marking must not wait for it. */
 const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
 
-export const logOutput = pino.destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES });
+const ignore = (): void => undefined;
+
+// Nor may a full disk or a closed pipe end the process. Pino's own stream would hang at exit.
+process.stdout.on('error', ignore);
+
+export const logOutput = {
+  write(line: string): void {
+    if (process.stdout.writableLength < MAX_UNWRITTEN_BYTES) process.stdout.write(line);
+  },
+};
 
 /** JSON lines on standard output. Give it only ids, codes and our own words, never input. */
 export const log = pino(
@@ -37,8 +46,6 @@ function describe(error: unknown): object {
 export function logFault(error: unknown, requestId?: string): void {
   log.error({ requestId, fault: describe(error) }, 'fault');
 }
-
-const ignore = (): void => undefined;
 
 /** Nest would print whole errors. */
 export const nestLogger: LoggerService = {

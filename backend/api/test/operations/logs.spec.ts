@@ -11,7 +11,7 @@ const { api, routes } = useWatchedApi({ logLevel: 'debug' });
 let written: string[];
 beforeEach(() => {
   written = [];
-  vi.spyOn(logOutput, 'write').mockImplementation((line) => written.push(line) > 0);
+  vi.spyOn(logOutput, 'write').mockImplementation((line) => void written.push(line));
 });
 afterEach(() => vi.restoreAllMocks());
 

@@ -12,7 +12,7 @@ export function registerBackup(program: Command): void {
     .option(...DATA_OPTION)
     .action(async (file: string, options: SettingOptions) => {
       const { backup } = await import('./backup');
-      // Unlike death by a signal, an exit removes the unfinished file.
+      // Unlike death by a signal, an exit removes the unfinished file and the copy.
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
       const rows = await backup(file, options, process.env);
       console.log(`Saved ${counted(rows, 'row')} to ${file}.`);

@@ -4,6 +4,7 @@ import { keepHeapSmall } from '../../infra/heap';
 import { startServer, type RunningServer } from '../../server';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+const LOG_FLUSH_MS = 2000;
 
 /** In place of Node's own report, which prints an error's message and every field. */
 function crash(error: unknown): never {
@@ -24,6 +25,8 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
   log.info('stopping');
   await server.close();
   log.info('stopped');
+  // Lines that nothing is reading would keep the process alive.
+  setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();
 }
 
 export async function serve(options: SettingOptions): Promise<void> {

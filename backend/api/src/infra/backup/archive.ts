@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, rmSync } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
 import { syncPath } from '../sync-path';
+import { removingAfter } from '../temporary';
 
 /**
  * A backup is gzipped lines of JSON: a header; for each table a heading and then batches, each an
@@ -48,9 +49,7 @@ export class NewerBackup extends Error {
 /** The file appears whole, for its owner alone, or not at all. */
 export async function writeArchive(file: string, lines: AsyncIterable<string>): Promise<void> {
   const draft = `${file}.${randomUUID().slice(0, 8)}.partial`;
-  const discard = (): void => rmSync(draft, { force: true });
-  process.once('exit', discard);
-  try {
+  await removingAfter(draft, async () => {
     await pipeline(
       async function* () {
         for await (const line of lines) yield `${line}\n`;
@@ -60,10 +59,7 @@ export async function writeArchive(file: string, lines: AsyncIterable<string>): 
     );
     await rename(draft, file);
     syncPath(dirname(file));
-  } finally {
-    process.off('exit', discard);
-    discard();
-  }
+  });
 }
 
 /** The checksum is checked only once the last line has been read. */

@@ -1,6 +1,7 @@
 import { constants, existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { removingAfter } from '../../temporary';
 import { FolderInUseError, lockFolder } from './folder-lock';
 
 const WORKSPACE = 'backup-in-progress';
@@ -65,10 +66,8 @@ export async function withLiveCopy<T>(
   const copy = copyFolderOf(dataDir);
   await mkdir(workspace, { recursive: true, mode: 0o700 });
   const unlock = lockFolder(workspace, 'Another backup of this folder is running.');
-  try {
+  return removingAfter(workspace, async () => {
     await copyCluster(join(dataDir, 'database'), join(copy, 'database'));
-    return await use(copy);
-  } finally {
-    await rm(workspace, { recursive: true, force: true }).finally(unlock);
-  }
+    return use(copy);
+  }).finally(unlock);
 }

@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { hintListeners, killApp, launchApp } from './launch';
-import { enterAsDriver } from './user';
+import { enterAsDriver, tap } from './user';
 
 export const MORNING = '2027-03-02T07:30:00Z';
 
@@ -89,9 +89,7 @@ export async function hint() {
 }
 
 export const row = (child: number | string) =>
-  screen.getByLabelText(
-    new RegExp(`^${typeof child === 'number' ? `Child ${child}` : child}, 4A`),
-  );
+  screen.getByLabelText(new RegExp(`^${typeof child === 'number' ? `Child ${child}` : child}, 4A`));
 
 export const rowNames = () =>
   screen
@@ -129,3 +127,9 @@ export const seeCount = (count: string) =>
   );
 
 export const strip = () => within(screen.getByTestId('status-strip'));
+
+/** Taps a button that has just come up, once it can no longer be half of a double tap. */
+export async function confirm(name: string) {
+  await pass(1000);
+  await tap(name);
+}

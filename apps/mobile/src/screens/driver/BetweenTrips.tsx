@@ -9,6 +9,7 @@ import { strings } from '../../strings';
 import type { Status } from './alerts/alerts';
 import { StatusStrip } from './alerts/StatusStrip';
 import { Dock } from './Dock';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ChildList } from './list/ChildList';
 import { timeOfDay } from '../../services/school-time';
 import type { Today } from './today';
@@ -32,8 +33,14 @@ function idleStatus(trip: Trip | null, { board, view }: OpenRegister): Status {
   return { tone: 'done', icon: 'done', title: hints.busChecked(time) };
 }
 
+interface BetweenTripsProps {
+  today: Today;
+  /** It takes the place of a trip that was on the screen. */
+  afterTrip: boolean;
+}
+
 /** The bus's list, or the record of today's last trip, above the way to start the next. */
-export function BetweenTrips({ today }: { today: Today }): ReactElement {
+export function BetweenTrips({ today, afterTrip }: BetweenTripsProps): ReactElement {
   const { trip } = today;
   const stage = trip ? 'ended' : 'no_trip';
   const idle = useBoard((state) => idleStatus(trip, state));
@@ -43,7 +50,9 @@ export function BetweenTrips({ today }: { today: Today }): ReactElement {
       <ChildList stage={stage} direction={trip?.direction ?? today.usualDirection} />
       <Dock>
         <StatusStrip idle={idle} />
-        <StartTrip {...today} />
+        <DoubleTapGuard active={afterTrip}>
+          <StartTrip {...today} />
+        </DoubleTapGuard>
       </Dock>
     </>
   );

@@ -3,6 +3,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { device } from '../../../test/device';
 import { hintListeners } from '../../../test/launch';
 import {
+  confirm,
   hint,
   MORNING,
   openBoard,
@@ -107,7 +108,7 @@ describe('taps that did not get through', () => {
     expect(row(1)).toHaveAccessibleName(/Not marked, Refused$/);
     await tap(/Refused: Child 1/);
     await see('Child 1 (Boarding, 07:30): The trip has ended');
-    await tap('Dismiss');
+    await confirm('Dismiss');
     expect(screen.queryByText(/refused/i)).toBeNull();
   });
 
@@ -133,7 +134,7 @@ describe('taps that did not get through', () => {
 
     await seeCount('1/6 · 1 waiting');
     await tap(/1 tap could not be read/);
-    await tap('Dismiss');
+    await confirm('Dismiss');
     expect(screen.queryByText(/could not be read/)).toBeNull();
   });
 });
@@ -163,7 +164,7 @@ describe('Exit', () => {
     await enterAsDriver(qr);
     await see(/before the last scan/);
     expect(recorded()).toEqual([]);
-    await tap(answer);
+    await confirm(answer);
 
     await seeCount(`${marks.length}/6 on board`);
     expect(recorded()).toEqual(marks);

@@ -39,11 +39,12 @@ export const ChildRow = memo(function ChildRow({
 }: ChildRowProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme().colors;
-  const offset = useBoard(({ board }) => board.school.utcOffsetMinutes);
-  const { look, delivery } = useBoard(({ board, view }) => {
+  const { look, delivery, offset } = useBoard(({ board, view }) => {
     const child = view.children.get(id);
-    if (!child || stage === 'no_trip') return {};
+    const offset = board.school.utcOffsetMinutes;
+    if (!child || stage === 'no_trip') return { offset };
     return {
+      offset,
       look: rowLook(child, stage, direction, board.rodeInIds.includes(id)),
       delivery: DELIVERY_LOOKS[child.delivery],
     };
@@ -69,7 +70,7 @@ export const ChildRow = memo(function ChildRow({
       <Icon name={look?.icon ?? 'child'} ink={look?.tone ?? 'quiet'} solid={done} size={32} />
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="strong" ink={ink} style={styles.grow}>
+          <Text variant="large" ink={ink} style={styles.grow}>
             {name}
           </Text>
           <Text variant="compact" ink={look?.tone ?? 'quiet'} style={styles.classSection}>

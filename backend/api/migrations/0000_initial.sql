@@ -206,6 +206,7 @@ CREATE UNIQUE INDEX "buses_number" ON "buses" USING btree ("school_id","number")
 CREATE UNIQUE INDEX "schools_code" ON "schools" USING btree (lower("code"));--> statement-breakpoint
 CREATE UNIQUE INDEX "students_external_id" ON "students" USING btree ("school_id","external_id");--> statement-breakpoint
 CREATE INDEX "students_on_bus" ON "students" USING btree ("bus_id") WHERE "students"."active";--> statement-breakpoint
+CREATE INDEX "actions_late" ON "actions" USING btree ("received_at") WHERE reason in ('trip_ended', 'trip_cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "marks_one_standing" ON "marks" USING btree ("trip_id","student_id","kind") WHERE not "marks"."undone";--> statement-breakpoint
 CREATE INDEX "marks_latest_of_child" ON "marks" USING btree ("student_id","marked_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_per_run" ON "trips" USING btree ("bus_id","date","direction") WHERE "trips"."state" <> 'void';--> statement-breakpoint

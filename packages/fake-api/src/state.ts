@@ -20,7 +20,7 @@ export interface FakeTrip {
   riders: Student[];
   marks: Mark[];
   /** Each action received, once, in order of arrival. */
-  log: { action: Action; result: ActionResult }[];
+  log: { action: Action; result: ActionResult; receivedAt: number }[];
 }
 
 export interface FakeBus extends Bus {

@@ -3,10 +3,13 @@ import {
   concernsOf,
   currentTrip,
   directionsRun,
+  gaps,
+  LATE_REFUSALS,
   schoolDay,
   standingMarks,
   tally,
   toInstant,
+  WATCHED_FOR_MS,
 } from '@school-transport/rules';
 import type {
   Board,
@@ -15,6 +18,7 @@ import type {
   ClockedSchool,
   RefusedAction,
   Roster,
+  RosterEntry,
   School,
   Tally,
   Trip,
@@ -63,13 +67,18 @@ export function boardView(bus: FakeBus, now: number): Board {
   };
 }
 
-/** The open trip, and every trip dated or ended today. */
-function recentTrips({ trips, school }: FakeBus, now: number): FakeTrip[] {
-  const today = schoolDay(now, school.utcOffsetMinutes);
-  return trips.filter(
-    ({ trip }) =>
-      trip.date === today || schoolDay(trip.endedAt ?? now, school.utcOffsetMinutes) === today,
-  );
+function lateActions({ log }: FakeTrip): FakeTrip['log'] {
+  return log.filter(({ result }) => result.reason && LATE_REFUSALS.includes(result.reason));
+}
+
+/** The open trip, and those still watched. */
+function recentTrips({ trips }: FakeBus, now: number): FakeTrip[] {
+  return trips.filter((record) => {
+    const { endedAt } = record.trip;
+    if (!endedAt) return true;
+    const lastNews = lateActions(record).at(-1)?.receivedAt ?? Date.parse(endedAt);
+    return now - lastNews < WATCHED_FOR_MS;
+  });
 }
 
 function counted({ trip, riders, marks }: FakeTrip): Trip & Tally {
@@ -79,9 +88,7 @@ function counted({ trip, riders, marks }: FakeTrip): Trip & Tally {
 export function overview(bus: FakeBus, now: number): BusOverview {
   const shown = shownTrip(bus, schoolDay(now, bus.school.utcOffsetMinutes));
   const concerns = recentTrips(bus, now).flatMap((record) => {
-    const hasLateAction = record.log.some(
-      ({ result }) => result.reason === 'trip_ended' || result.reason === 'trip_cancelled',
-    );
+    const hasLateAction = lateActions(record).length > 0;
     return concernsOf({ ...counted(record), hasLateAction }, bus.lastHeardAt, now);
   });
   return {
@@ -101,8 +108,18 @@ function refusedFor(studentId: string, { trip, log }: FakeTrip): RefusedAction[]
     childOf.set(id, action.type === 'mark' ? action.studentId : childOf.get(action.markId));
     if (!reason || childOf.get(id) !== studentId) return [];
     const what = action.type === 'mark' ? action.kind : 'undo';
-    return [{ id, direction: trip.direction, action: what, reason, at: action.at }];
+    return [
+      { id, tripId: trip.id, direction: trip.direction, action: what, reason, at: action.at },
+    ];
   });
+}
+
+function undroppedOn(studentId: string, { trip, marks }: FakeTrip): RosterEntry['undropped'] {
+  const standing = standingMarks(marks);
+  const boarded = standing.get(studentId)?.boarded;
+  const { stillOnBus } = gaps(trip.direction, [{ id: studentId }], standing);
+  const left = trip.state === 'completed' && stillOnBus.length > 0;
+  return left && boarded ? [{ tripId: trip.id, boardedAt: boarded.markedAt }] : [];
 }
 
 export function rosterView(bus: FakeBus, now: number): Roster {
@@ -111,12 +128,20 @@ export function rosterView(bus: FakeBus, now: number): Roster {
   const riders = shown?.riders ?? bus.students;
   const standing = standingMarks(shown?.marks ?? []);
   const recent = recentTrips(bus, now);
-  const students = [...new Set([...bus.students, ...riders])].sort(byStopThenName).map((child) => ({
-    ...child,
-    boardedAt: standing.get(child.id)?.boarded?.markedAt ?? null,
-    droppedAt: standing.get(child.id)?.dropped?.markedAt ?? null,
-    onTrip: riders.includes(child),
-    refused: recent.flatMap((record) => refusedFor(child.id, record)),
-  }));
+  const everyone = new Set([...bus.students, ...recent.flatMap((record) => record.riders)]);
+  const students = [...everyone]
+    .sort(byStopThenName)
+    .map((child) => ({
+      ...child,
+      boardedAt: standing.get(child.id)?.boarded?.markedAt ?? null,
+      droppedAt: standing.get(child.id)?.dropped?.markedAt ?? null,
+      onTrip: riders.includes(child),
+      onList: bus.students.includes(child),
+      undropped: recent.flatMap((record) => undroppedOn(child.id, record)),
+      refused: recent.flatMap((record) => refusedFor(child.id, record)),
+    }))
+    .filter(
+      (child) => child.onTrip || child.onList || child.undropped.length + child.refused.length > 0,
+    );
   return { bus: overview(bus, now), school, students, serverTime: toInstant(now) };
 }

@@ -1,8 +1,24 @@
-import type { Concern, ConcernKind, Tally, Trip } from '@school-transport/types';
+import type {
+  Concern,
+  ConcernKind,
+  Refusal,
+  RosterEntry,
+  Tally,
+  Trip,
+} from '@school-transport/types';
 import { isForgotten } from './lifecycle';
-import { MINUTE_MS } from './time';
+import { DAY_MS, MINUTE_MS } from './time';
 
 export const SILENT_AFTER_MS = 10 * MINUTE_MS;
+
+/**
+ * How long a trip is watched after its end, and after each late action. It is not "until
+ * midnight", or an evening's concern would be gone before anyone was at a desk.
+ */
+export const WATCHED_FOR_MS = DAY_MS;
+
+/** The refusals of an action that came after its trip was closed. */
+export const LATE_REFUSALS: readonly Refusal[] = ['trip_ended', 'trip_cancelled'];
 
 export interface TripFacts extends Trip, Tally {
   /** An action was refused because the trip had been ended or cancelled. */
@@ -23,4 +39,18 @@ export function concernsOf(trip: TripFacts, lastHeardAt: string | null, now: num
   return checks
     .filter(([, holds]) => holds)
     .map(([kind]) => ({ kind, tripId: trip.id, direction: trip.direction, date: trip.date }));
+}
+
+/** The children whom a concern is about; none if it is about the whole bus. */
+export function childrenConcerned(
+  { kind, tripId }: Concern,
+  children: readonly RosterEntry[],
+): RosterEntry[] {
+  const ofTrip = (event: { tripId: string }): boolean => event.tripId === tripId;
+  if (kind === 'child_not_dropped')
+    return children.filter(({ undropped }) => undropped.some(ofTrip));
+  if (kind !== 'late_action') return [];
+  return children.filter(({ refused }) =>
+    refused.some((action) => ofTrip(action) && LATE_REFUSALS.includes(action.reason)),
+  );
 }

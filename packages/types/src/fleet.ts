@@ -34,7 +34,7 @@ export const busOverviewSchema = busSchema.extend({
   /** The same trip as on the driver's board. */
   trip: tripSchema.extend(tallySchema.shape).nullable(),
   lastHeardAt: instantSchema.nullable(),
-  /** From the open trip and every trip dated or ended today. */
+  /** From the open trip, and every trip that ended or got a late action in the last 24 hours. */
   concerns: z.array(concernSchema),
 });
 export type BusOverview = z.infer<typeof busOverviewSchema>;
@@ -43,6 +43,7 @@ export const busListSchema = z.array(busOverviewSchema);
 
 export const refusedActionSchema = z.object({
   id: idSchema,
+  tripId: idSchema,
   direction: directionSchema,
   action: z.enum([...markKindSchema.options, 'undo']),
   reason: refusalSchema,
@@ -54,8 +55,12 @@ export const rosterEntrySchema = studentSchema.extend({
   /** Standing marks on the roster's trip. */
   boardedAt: instantSchema.nullable(),
   droppedAt: instantSchema.nullable(),
-  /** False for a child put on the bus after that trip had ended. */
+  /** False for a child who was not a rider of that trip. */
   onTrip: z.boolean(),
+  /** False for a child whom the office has since moved or removed. */
+  onList: z.boolean(),
+  /** The child's boardings on the trips flagged `child_not_dropped` that have no drop. */
+  undropped: z.array(z.object({ tripId: idSchema, boardedAt: instantSchema })),
   /** From the same trips as the bus's concerns. */
   refused: z.array(refusedActionSchema),
 });
@@ -64,7 +69,7 @@ export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 export const rosterSchema = z.object({
   bus: busOverviewSchema,
   school: clockedSchoolSchema,
-  /** The bus's list, and any rider of its trip who has since been moved. */
+  /** The bus's list, its trip's riders, and every child whom a concern or a refusal is about. */
   students: z.array(rosterEntrySchema),
   serverTime: instantSchema,
 });

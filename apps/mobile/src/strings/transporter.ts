@@ -72,6 +72,7 @@ export const transporter = {
   },
   child: {
     notOnTrip: 'Added after this trip',
+    notOnList: 'No longer on this bus’s list',
     notMarked: 'Not marked',
     boarded: (time: string): string => `Boarded ${time}`,
     dropped: (time: string): string => `Dropped ${time}`,

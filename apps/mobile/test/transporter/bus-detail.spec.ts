@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@school-transport/rules';
+import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { screen } from '@testing-library/react-native';
 import { see, tap, type } from '../user';
 import { drive, hint, pass, row, setScene } from './scene';
@@ -49,6 +49,7 @@ it('shows a drop that came too late beside the child, who is not counted as drop
   await tap(/Bus 7/);
 
   await see('2 of 4 boarded');
+  expect(row('concern', 'A tap arrived after the end').getByText('Child 2')).toBeVisible();
   expect(child(1).getByText('Dropped 07:30 · From school')).toBeVisible();
   expect(child(2).getByText('Boarded 07:30, no drop recorded · From school')).toBeVisible();
   expect(
@@ -56,6 +57,28 @@ it('shows a drop that came too late beside the child, who is not counted as drop
       'Drop tapped at 07:30 (From school) was refused: it arrived after the trip had ended.',
     ),
   ).toBeVisible();
+});
+
+it('names the children of yesterday’s flag, though today’s trip is running', async () => {
+  const { fake, school, bus, open } = setScene();
+  const yesterday = await drive(fake, bus, 'from_school');
+  await yesterday.mark(bus.students.slice(0, 3));
+  await yesterday.mark(bus.students.slice(0, 1), 'dropped');
+  fake.seed.moveChild(bus.students[2]!, bus, fake.seed.bus(school, { number: '2', students: 0 }));
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await yesterday.end();
+  await (await drive(fake, bus, 'to_school')).mark(bus.students);
+  await open();
+  await tap(/Bus 7/);
+
+  await see('Today’s status');
+  const flag = row('concern', 'Ended with a child not dropped · From school · Tue 5 Jan');
+  expect(flag.getByText('Child 2, Child 3')).toBeVisible();
+  const noDrop = 'Boarded Tue 5 Jan, 07:30, no drop recorded · From school';
+  expect(child(1).queryByText(noDrop)).toBeNull();
+  expect(child(2).getByText(noDrop)).toBeVisible();
+  expect(child(3).getByText(noDrop)).toBeVisible();
+  expect(child(3).getByText('No longer on this bus’s list')).toBeVisible();
 });
 
 it('fetches again when a mark lands while a reply is on its way', async () => {

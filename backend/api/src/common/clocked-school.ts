@@ -1,6 +1,5 @@
-import { MINUTE_MS, toInstant } from '@school-transport/rules';
 import type { ClockedSchool, School, SchoolClock } from '@school-transport/types';
-import { schoolClock, utcOffsetMinutes } from './school-clock';
+import { schoolClock } from './school-clock';
 
 export type StoredSchool = School & Pick<SchoolClock, 'timezone'>;
 
@@ -12,11 +11,4 @@ export function schoolJson(alias: string): string {
 
 export function clocked(school: StoredSchool, now: number): ClockedSchool {
   return { ...school, ...schoolClock(school.timezone, now) };
-}
-
-/** On the day the clocks change, midnight's offset is not the present one. */
-export function startOfToday(clock: SchoolClock): string {
-  const midnightAt = (offset: number): number => Date.parse(clock.today) - offset * MINUTE_MS;
-  const roughly = midnightAt(clock.utcOffsetMinutes);
-  return toInstant(midnightAt(utcOffsetMinutes(clock.timezone, roughly)));
 }

@@ -89,7 +89,7 @@ export function fleetContract(world: World) {
     expect(await concerns()).toEqual(['open_too_long']);
   });
 
-  it('flags a child not dropped and a missing check, for the rest of the day', async () => {
+  it('flags a child not dropped and a missing check, through the next trip', async () => {
     const { line, trip, send, asha, row, concerns } = await watchedTrip('from_school');
     await send(world.mark(asha));
     await line.endTrip(trip.id, false);
@@ -109,6 +109,47 @@ export function fleetContract(world: World) {
     world.wait(24 * 60);
     await line.endTrip(trip.id, false);
     expect(await row()).toMatchObject({ trip: null, concerns: [{ date: '2026-03-02' }] });
+    world.wait(24 * 60);
+    expect(await concerns()).toEqual([]);
+  });
+
+  it('keeps a flag past midnight, for 24 hours, and names its child wherever they are moved', async () => {
+    const { school, bus, line, trip, send, asha, ben, roster, concerns } =
+      await watchedTrip('from_school');
+    const undropped = [{ tripId: trip.id, boardedAt: world.at() }];
+    await send(world.mark(asha), world.mark(ben), world.mark(ben, 'dropped'));
+    await line.endTrip(trip.id, true);
+    const other = await world.bus(school, { number: '8', names: [] });
+    for (const child of [asha, ben]) await world.backend.moveChild(child, bus.id, other.id);
+    world.wait(24 * 60 - 1);
+    await line.startTrip('to_school');
+
+    expect(await concerns()).toEqual(['child_not_dropped']);
+    expect((await roster()).students).toMatchObject([
+      { name: 'Asha', onTrip: false, onList: false, boardedAt: null, undropped },
+      { name: 'Chen', onTrip: true, onList: true, undropped: [] },
+    ]);
+    world.wait(1);
+    expect(await concerns()).toEqual([]);
+    expect((await roster()).students).toMatchObject([{ name: 'Chen' }]);
+  });
+
+  it('flags a tap that arrives days after its trip, and names its child', async () => {
+    const { school, bus, line, trip, send, asha, roster, concerns } =
+      await watchedTrip('to_school');
+    const late = world.mark(asha);
+    await line.endTrip(trip.id, true);
+    const other = await world.bus(school, { number: '8', names: [] });
+    await world.backend.moveChild(asha, bus.id, other.id);
+    world.wait(3 * 24 * 60);
+    await send(late);
+
+    expect(await concerns()).toEqual(['late_action']);
+    expect((await roster()).students[0]).toMatchObject({
+      name: 'Asha',
+      onList: false,
+      refused: [{ id: late.id, tripId: trip.id, at: late.at }],
+    });
     world.wait(24 * 60);
     expect(await concerns()).toEqual([]);
   });

@@ -89,4 +89,12 @@ describe('the roster', () => {
       { boardedAt: null, refused: [{ ...late, id: lateMark, action: 'boarded' }] },
     ]);
   });
+
+  it("does not name another school's child whose id a driver's phone sent", async () => {
+    const { bus, entries } = await busWith(['Asha']);
+    const elsewhere = await busWith(['Zoya']);
+    await (await runTrip(api, bus.id, 'to_school')).mark(elsewhere.bus.students[0]);
+
+    expect(await entries()).toMatchObject([{ name: 'Asha', refused: [] }]);
+  });
 });

@@ -74,9 +74,10 @@ function sendActions(call: Call): ActionReply {
     marks: record.marks,
     results: record.log.map(({ result }) => result),
   };
-  const { results, decisions, marks } = settle(ledger, actions, call.state.now());
+  const receivedAt = call.state.now();
+  const { results, decisions, marks } = settle(ledger, actions, receivedAt);
   record.marks = marks;
-  record.log.push(...decisions.map(({ action, result }) => ({ action, result })));
+  record.log.push(...decisions.map(({ action, result }) => ({ action, result, receivedAt })));
   if (decisions.length > 0) bus.version++;
   return { results, version: bus.version };
 }

@@ -1,7 +1,14 @@
-import { concernsOf, currentTrip, type TripFacts } from '@school-transport/rules';
+import {
+  concernsOf,
+  currentTrip,
+  toInstant,
+  WATCHED_FOR_MS,
+  type TripFacts,
+} from '@school-transport/rules';
 import type { Bus, BusOverview, ClockedSchool } from '@school-transport/types';
-import { clocked, schoolJson, startOfToday, type StoredSchool } from '../../common/clocked-school';
+import { clocked, schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
+import { IS_LATE_ACTION } from '../../infra/database/schema/trips';
 import { statement, type Statement } from '../../infra/database/statement';
 
 type BusRow = Bus &
@@ -10,7 +17,7 @@ type BusRow = Bus &
 export interface BusStatus {
   school: ClockedSchool;
   bus: BusRow;
-  /** The open trip, and every trip dated or ended today, oldest first. */
+  /** The open trip, today's, and those still watched, oldest first. */
   trips: TripFacts[];
 }
 
@@ -43,15 +50,19 @@ const RECENT_TRIPS = statement<TripFacts>(`
   select t.id, t.bus_id as "busId", t.date, t.direction, t.state, t.started_at as "startedAt",
     t.ended_at as "endedAt", t.session_id as "sessionId", t.bus_checked_at as "busCheckedAt",
     (select count(*) from trip_riders where trip_id = t.id) as total, m.boarded, m.dropped,
-    exists (
-      select from actions where trip_id = t.id and reason in ('trip_ended', 'trip_cancelled')
-      offset 0
-    ) as "hasLateAction"
-  from unnest($1::uuid[]) as b (id)
-  cross join lateral (
-    select * from trips where bus_id = b.id and state = 'in_progress'
-    union select * from trips where bus_id = b.id and date = $2
-    union select * from trips where bus_id = b.id and ended_at >= $3
+    exists (select from actions where trip_id = t.id and ${IS_LATE_ACTION} offset 0)
+      as "hasLateAction"
+  from (
+    select t.* from unnest($1::uuid[]) as b (id)
+    cross join lateral (
+      select * from trips where bus_id = b.id and state = 'in_progress'
+      union all select * from trips where bus_id = b.id and date = $2
+      union all select * from trips where bus_id = b.id and ended_at > $3
+    ) t
+    union
+    select t.* from (select distinct trip_id from actions where ${IS_LATE_ACTION} and received_at > $3) a
+    cross join lateral (select * from trips where id = a.trip_id offset 0) t
+    where t.bus_id = any($1::uuid[])
   ) t
   cross join lateral (
     select count(*) filter (where kind = 'boarded') as boarded,
@@ -68,7 +79,7 @@ async function read(tx: Queries, chosen: Selection, id: string, now: number): Pr
   const statuses = new Map<string, BusStatus>(
     buses.map((bus) => [bus.id, { school, bus, trips: [] }]),
   );
-  const recent = [[...statuses.keys()], school.today, startOfToday(school)];
+  const recent = [[...statuses.keys()], school.today, toInstant(now - WATCHED_FOR_MS)];
   for (const trip of await tx.run(RECENT_TRIPS, recent)) statuses.get(trip.busId)?.trips.push(trip);
   return [...statuses.values()];
 }

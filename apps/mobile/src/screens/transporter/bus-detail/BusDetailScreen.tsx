@@ -15,7 +15,7 @@ import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { CodeButtons } from './CodeButtons';
 import { StudentRow } from './StudentRow';
-import { TripSummary } from './TripSummary';
+import { RosterHeader } from './RosterHeader';
 
 const words = strings.transporter.busDetail;
 const { busName } = strings.common;
@@ -37,6 +37,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
   const renderStudent = ({ item }: { item: RosterEntry }): ReactElement => (
     <StudentRow
       student={item}
+      tripId={roster?.bus.trip?.id}
       calendar={calendar}
       {...childStatus(item, roster?.bus.trip ?? null, calendar)}
     />
@@ -57,7 +58,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
         renderItem={renderStudent}
         refresh={refresh}
         initialNumToRender={20}
-        ListHeaderComponent={roster && <TripSummary roster={roster} calendar={calendar} />}
+        ListHeaderComponent={roster && <RosterHeader roster={roster} calendar={calendar} />}
         ListEmptyComponent={
           roster ? (
             <EmptyState icon="child" title={words.empty} message={words.emptyHelp} />

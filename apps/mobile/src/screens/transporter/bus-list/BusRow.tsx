@@ -6,8 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import type { Calendar } from '../shared/calendar';
-import { ConcernBadges } from '../shared/ConcernBadges';
-import { dotted, tripLine } from '../shared/status-words';
+import { concernStatus, dotted, tripLine } from '../shared/status-words';
 
 const words = strings.transporter.busList;
 const { busName } = strings.common;
@@ -48,7 +47,12 @@ export const BusRow = memo(function BusRow({ bus, calendar }: BusRowProps): Reac
       </View>
       <View style={styles.badges}>
         <Badge label={dotted(what, count)} tone={running ? 'brand' : 'neutral'} />
-        <ConcernBadges bus={bus} calendar={calendar} />
+        {bus.concerns.map((concern) => (
+          <Badge
+            key={concern.tripId + concern.kind}
+            {...concernStatus(concern, bus.trip, calendar)}
+          />
+        ))}
         {overCapacity && <Badge icon="warning" tone="warning" label={words.overCapacity} />}
       </View>
     </Card>

@@ -57,6 +57,10 @@ export function concernStatus(concern: Concern, shown: ShownTrip, calendar: Cale
   };
 }
 
+function notDropped(time: string): Status {
+  return { label: child.notDropped(time), tone: 'danger', icon: 'warning' };
+}
+
 function markStatus(
   { onTrip, boardedAt, droppedAt }: RosterEntry,
   trip: NonNullable<ShownTrip>,
@@ -72,7 +76,7 @@ function markStatus(
   if (trip.direction === 'to_school')
     return { label: child.boarded(time), tone: 'done', icon: 'done' };
   return trip.state === 'completed'
-    ? { label: child.notDropped(time), tone: 'danger', icon: 'warning' }
+    ? notDropped(time)
     : { label: child.boarded(time), tone: 'info', icon: 'bus' };
 }
 
@@ -82,9 +86,17 @@ function faded(status: Status, isToday: boolean): Status {
 }
 
 export function childStatus(entry: RosterEntry, trip: ShownTrip, calendar: Calendar): Status {
+  if (!entry.onTrip && !entry.onList)
+    return { label: child.notOnList, tone: 'neutral', icon: 'unmarked' };
   if (!trip) return { label: noTrip(calendar), tone: 'neutral', icon: 'clock' };
   const status = faded(markStatus(entry, trip, calendar), trip.date === calendar.today);
   return { ...status, label: dotted(status.label, directions[trip.direction]) };
+}
+
+/** A boarding with no drop, on a trip other than the one that the child's status is about. */
+export function undroppedStatus(boardedAt: string, calendar: Calendar): Status {
+  const status = notDropped(timeOf(boardedAt, calendar));
+  return { ...status, label: dotted(status.label, directions.from_school) };
 }
 
 /** The last thing recorded of a child, which may be days old or on another bus. */

@@ -1,3 +1,4 @@
+import { LATE_REFUSALS } from '@school-transport/rules';
 import type {
   Direction,
   MarkKind,
@@ -102,6 +103,9 @@ export const marks = pgTable(
   ],
 );
 
+/** SQL for a row of `actions` that came after its trip was closed. */
+export const IS_LATE_ACTION = `reason in ('${LATE_REFUSALS.join("', '")}')`;
+
 /** Every action that did not become a row of `marks`: undos, duplicates and refusals. */
 export const actions = pgTable(
   'actions',
@@ -120,5 +124,8 @@ export const actions = pgTable(
     tappedAt: instant().notNull(),
     receivedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.tripId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.id] }),
+    index('actions_late').on(table.receivedAt).where(sql.raw(IS_LATE_ACTION)),
+  ],
 );

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
-import { ConcernBadges } from '../shared/ConcernBadges';
 import { dotted, tripLine } from '../shared/status-words';
+import { Concerns } from './Concerns';
 
 const words = strings.transporter.busDetail;
 
@@ -22,16 +22,14 @@ function factsOf({ trip, lastHeardAt }: Roster['bus'], calendar: Calendar): stri
   ].filter((fact) => typeof fact === 'string');
 }
 
-interface TripSummaryProps {
+interface RosterHeaderProps {
   roster: Roster;
   calendar: Calendar;
 }
 
-/** What heads the roster. Only a trip that is running now gets the hero card. */
-export function TripSummary({
-  roster: { bus, students },
-  calendar,
-}: TripSummaryProps): ReactElement {
+/** Only a trip that is running now gets the hero card. */
+export function RosterHeader({ roster, calendar }: RosterHeaderProps): ReactElement {
+  const { bus, students } = roster;
   const { what, count, running } = tripLine(bus, calendar);
   const day = otherDay(bus.trip?.date ?? calendar.fetchedOn, calendar);
   const Surface = running ? HeroCard : Card;
@@ -39,7 +37,7 @@ export function TripSummary({
   const quiet = running ? 'onHeroQuiet' : 'quiet';
   return (
     <View style={styles.summary}>
-      <ConcernBadges bus={bus} calendar={calendar} />
+      <Concerns roster={roster} calendar={calendar} />
       <Surface style={styles.card}>
         <Text variant="label" ink={day ? 'warning' : quiet}>
           {day ? words.earlierDay(day) : words.today}

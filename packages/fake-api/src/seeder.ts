@@ -1,10 +1,9 @@
-import { HOUR_MS, writeQr } from '@school-transport/rules';
+import { ENROLMENT_LIFE_MS, writeQr } from '@school-transport/rules';
 import type { Student, TokenPair } from '@school-transport/types';
 import { issueTokens, newSession } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
 import type { FakeBus, FakeSchool, FakeState, FakeTransporter } from './state';
 
-const ENROLMENT_LIFE_MS = 72 * HOUR_MS;
 const CHILDREN_PER_STOP = 4;
 
 export interface BusPlan extends Partial<Pick<FakeBus, 'number' | 'routeName' | 'capacity'>> {

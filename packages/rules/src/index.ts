@@ -1,6 +1,7 @@
 export * from './concerns';
 export * from './counts';
 export * from './lifecycle';
+export * from './lifetimes';
 export * from './lockout';
 export * from './marking';
 export * from './names';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { byBusNumber, byStopThenName, searchKey } from './names';
+import { byBusNumber, byStopThenName, searchKey, searchWords } from './names';
 
 it.each([
   ['  Zoë  MÜLLER ', 'zoe muller'],
@@ -9,6 +9,11 @@ it.each([
   ['आरव शर्मा', 'आरव शर्मा'],
 ])('searches %s as %s', (name, key) => {
   expect(searchKey(name)).toBe(key);
+});
+
+it('splits a search at spaces and commas', () => {
+  expect(searchWords(' Peña,  Zoë pena')).toEqual(['pena', 'zoe']);
+  expect(searchWords(', ,')).toEqual([]);
 });
 
 it('sorts bus numbers as people count', () => {

@@ -25,6 +25,11 @@ export function searchKey(name: string): string {
     .trim();
 }
 
+/** The words of a search. A name matches if its key holds them all, in any order. */
+export function searchWords(typed: string): string[] {
+  return [...new Set(searchKey(typed).match(/[^ ,]+/g))];
+}
+
 const collator = new Intl.Collator('en', { numeric: true });
 
 /** Bus 2 comes before Bus 10. */

@@ -76,6 +76,7 @@ export const rosterSchema = z.object({
 export type Roster = z.infer<typeof rosterSchema>;
 
 export const CHILD_SEARCH_MIN_LENGTH = 2;
+export const MOST_CHILDREN_FOUND = 50;
 
 export const childSearchSchema = z.object({
   q: text(100).min(CHILD_SEARCH_MIN_LENGTH, `Type at least ${CHILD_SEARCH_MIN_LENGTH} characters.`),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daySchema, idSchema, text } from './fields';
 
 export const SEARCH_MIN_LENGTH = 3;
+export const MOST_SCHOOLS_FOUND = 20;
 
 export const schoolSchema = z.object({
   id: idSchema,

@@ -1,7 +1,6 @@
-import { searchKey } from '@school-transport/rules';
+import { searchWords } from '@school-transport/rules';
 
 /** One LIKE pattern for each word typed. A search key that is like all of them is a match. */
 export function wordPatterns(typed: string): string[] {
-  const words = new Set(searchKey(typed).match(/[^ ,]+/g));
-  return [...words].map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return searchWords(typed).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }

@@ -1,4 +1,10 @@
-import { admitGuess, MINUTE_MS, readQr, writeQr } from '@school-transport/rules';
+import {
+  ACCESS_TOKEN_LIFE_MS,
+  admitGuess,
+  CHALLENGE_LIFE_MS,
+  readQr,
+  writeQr,
+} from '@school-transport/rules';
 import {
   challengeAnswerSchema,
   credentialsSchema,
@@ -11,9 +17,6 @@ import {
 import type { Call, Route } from '../access';
 import { refuse, valid } from '../refusal';
 import type { FakeState, FakeTransporter, TransporterSession } from '../state';
-
-const ACCESS_LIFE_MS = 15 * MINUTE_MS;
-const CHALLENGE_LIFE_MS = 5 * MINUTE_MS;
 
 /** Checks a password or a code under the lock. Only a wrong one counts toward it. */
 export function guess(
@@ -44,7 +47,7 @@ export function newSession(
 export function issueTokens(state: FakeState, session: TransporterSession): TokenPair {
   const accessToken = `access-${state.newId()}`;
   state.signedIn.set(session.refreshToken, session);
-  state.bearers.set(accessToken, { session, expiresAt: state.now() + ACCESS_LIFE_MS });
+  state.bearers.set(accessToken, { session, expiresAt: state.now() + ACCESS_TOKEN_LIFE_MS });
   return { accessToken, refreshToken: session.refreshToken };
 }
 

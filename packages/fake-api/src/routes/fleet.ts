@@ -1,6 +1,7 @@
 import { byBusNumber, toInstant, writeQr } from '@school-transport/rules';
 import {
   childSearchSchema,
+  MOST_CHILDREN_FOUND,
   type BusOverview,
   type DriverCode,
   type FoundChild,
@@ -11,8 +12,6 @@ import { refuse, valid } from '../refusal';
 import { matches } from '../search';
 import type { FakeBus, FakeState } from '../state';
 import { busView, clockedSchool, overview, rosterView } from '../views';
-
-const MOST_CHILDREN_FOUND = 50;
 
 export function replaceCode(state: FakeState, bus: FakeBus): DriverCode {
   const qr = writeQr({ t: 'driver', b: bus.id, k: state.newId() });

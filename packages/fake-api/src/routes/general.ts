@@ -1,10 +1,13 @@
-import { feedbackSchema, schoolSearchSchema, type School } from '@school-transport/types';
+import {
+  feedbackSchema,
+  MOST_SCHOOLS_FOUND,
+  schoolSearchSchema,
+  type School,
+} from '@school-transport/types';
 import { anySession, linkedSchool, type Call, type Route } from '../access';
 import { valid } from '../refusal';
 import { matches } from '../search';
 import { schoolView } from '../views';
-
-const MOST_SCHOOLS_FOUND = 20;
 
 function searchSchools({ state, input }: Call): School[] {
   const { q } = valid(schoolSearchSchema, input);

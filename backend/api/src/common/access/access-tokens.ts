@@ -1,10 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import { ACCESS_TOKEN_LIFE_MS } from '@school-transport/rules';
 import type { KeyObject } from 'node:crypto';
 import { Clock } from '../clock';
 import { Secrets } from '../secrets';
-
-export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 /** A transporter's short-lived token. It only names a session; the row decides what it may do. */
 @Injectable()
@@ -21,7 +20,7 @@ export class AccessTokens {
 
   issue(sessionId: string): string {
     const iat = this.seconds();
-    return this.jwt.sign({ sid: sessionId, iat, exp: iat + ACCESS_TOKEN_SECONDS });
+    return this.jwt.sign({ sid: sessionId, iat, exp: iat + ACCESS_TOKEN_LIFE_MS / 1000 });
   }
 
   /** The session that a genuine, unexpired token names. */

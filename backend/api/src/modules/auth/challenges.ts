@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { MINUTE_MS } from '@school-transport/rules';
+import { CHALLENGE_LIFE_MS } from '@school-transport/rules';
 import { and, eq, gt } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
 import { challenges, transporters } from '../../infra/database/schema';
 import type { Entrant } from './sessions';
-
-export const CHALLENGE_LIFE_MS = 5 * MINUTE_MS;
 
 /** Sign-ins that have passed the first factor and wait for a code. */
 @Injectable()

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { HOUR_MS, readQr, writeQr } from '@school-transport/rules';
+import { ENROLMENT_LIFE_MS, readQr, writeQr } from '@school-transport/rules';
 import { and, eq, gt } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
@@ -8,8 +8,6 @@ import { asId } from '../../common/validation';
 import type { Queries } from '../../infra/database/database';
 import { enrolments } from '../../infra/database/schema';
 import { holdAccount, type StoredAccount } from './accounts';
-
-export const ENROLMENT_LIFE_MS = 72 * HOUR_MS;
 
 export interface IssuedEnrolment {
   qr: string;

@@ -12,7 +12,7 @@ import { sessions, transporters } from '../../infra/database/schema';
 import type { StoredAccount } from './accounts';
 
 /** A session ends when it has not been refreshed for this long. */
-export const SESSION_IDLE_MS = 30 * DAY_MS;
+const SESSION_IDLE_MS = 30 * DAY_MS;
 
 /** Who has passed a step of signing in, and whether that step was an enrolment QR. */
 export interface Entrant {

@@ -1,10 +1,8 @@
-import type { FoundChild, FoundChildren } from '@school-transport/types';
+import { MOST_CHILDREN_FOUND, type FoundChild, type FoundChildren } from '@school-transport/types';
 import { wordPatterns } from '../../common/word-patterns';
 import { clocked, schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { isoText, statement } from '../../infra/database/statement';
-
-export const MOST_CHILDREN_FOUND = 50;
 
 // Within a trip a drop follows its boarding, whatever the phones' clocks said.
 const LAST_EVENT = `

@@ -3,6 +3,7 @@ import {
   busListSchema,
   childSearchSchema,
   foundChildrenSchema,
+  MOST_CHILDREN_FOUND,
   rosterSchema,
   type BusOverview,
   type ChildSearch,
@@ -11,7 +12,6 @@ import {
 } from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
-import { MOST_CHILDREN_FOUND } from './child-search';
 import { FleetService } from './fleet.service';
 
 @Controller()

@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import {
+  MOST_SCHOOLS_FOUND,
   schoolListSchema,
   schoolSearchSchema,
   type School,
@@ -7,7 +8,7 @@ import {
 } from '@school-transport/types';
 import { Endpoint } from '../../common/access/endpoint';
 import { Database } from '../../infra/database/database';
-import { MOST_SCHOOLS_FOUND, searchSchools } from './schools.repository';
+import { searchSchools } from './schools.repository';
 
 @Controller('schools')
 export class SchoolsController {

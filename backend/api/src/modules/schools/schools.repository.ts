@@ -1,10 +1,8 @@
-import type { School } from '@school-transport/types';
+import { MOST_SCHOOLS_FOUND, type School } from '@school-transport/types';
 import { desc, inArray, sql } from 'drizzle-orm';
 import { wordPatterns } from '../../common/word-patterns';
 import type { Queries } from '../../infra/database/database';
 import { schools } from '../../infra/database/schema';
-
-export const MOST_SCHOOLS_FOUND = 20;
 
 const shown = { id: schools.id, name: schools.name, code: schools.code, city: schools.city };
 const byName = sql`${schools.searchKey} collate "C"`;

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { feedback } from '../../src/infra/database/schema';
+import { MESSAGES_AN_HOUR } from '../../src/modules/feedback/feedback-limit';
 import { MONDAY_MORNING, useApi } from '../support';
 import { refusal } from './support';
 
@@ -37,6 +38,28 @@ describe('feedback', () => {
     expect(await storedFor(own.id)).toMatchObject([
       { role: 'driver', busId: bus.id, transporterId: null, text, category: null },
     ]);
+  });
+
+  it('is refused past the hourly limit of a bus, however many phones send it at once', async () => {
+    const school = await api.seed.school();
+    const bus = await api.seed.bus(school.id);
+    const phones = [await api.seed.driver(bus.id), await api.seed.driver(bus.id)];
+    const replies = await Promise.all(
+      Array.from({ length: MESSAGES_AN_HOUR + 1 }, (_, index) =>
+        api.post('/feedback', { text }, phones[index % 2]!.token),
+      ),
+    );
+
+    expect(replies.filter(({ status }) => status !== 204)).toMatchObject([
+      {
+        status: 429,
+        headers: { 'retry-after': expect.any(String) },
+        body: { error: { message: expect.stringContaining('60 messages') } },
+      },
+    ]);
+    expect(await storedFor(school.id)).toHaveLength(MESSAGES_AN_HOUR);
+    const colleague = await api.seed.transporter([school.id]);
+    await api.post('/feedback', { text }, colleague.token).expect(204);
   });
 
   it.each([

@@ -19,8 +19,12 @@ export function networkOf(context: ExecutionContext): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-export function tooManyFailures(context: ExecutionContext, count: RateLimiterRes): ApiError {
+export function tooMany(
+  context: ExecutionContext,
+  count: RateLimiterRes,
+  message?: string,
+): ApiError {
   const reply = context.switchToHttp().getResponse<FastifyReply>();
   void reply.header('retry-after', Math.ceil(count.msBeforeNext / 1000));
-  return new ApiError('too_many_requests');
+  return new ApiError('too_many_requests', message);
 }

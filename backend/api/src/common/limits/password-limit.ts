@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { CallHandler, ExecutionContext, NestInterceptor } from '@nestjs/common';
-import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import type { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { defer, lastValueFrom, type Observable } from 'rxjs';
 import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
-import { failureCounts } from '../../infra/database/schema';
-import { isFailure, networkOf, tooManyFailures, WINDOW_SECONDS } from './failures';
+import { isFailure, networkOf, tooMany, WINDOW_SECONDS } from './failures';
+import { sharedCount } from './shared-count';
 import { Turns } from './turns';
 
 /** A failure is known only afterwards, so this is how far a burst can run past the limit. */
@@ -21,22 +20,15 @@ export class PasswordLimit implements NestInterceptor {
   private readonly turns = new Turns(CHECKS_AT_ONCE);
   private readonly failures: RateLimiterPostgres;
 
-  constructor({ failureLimit }: Settings, { pool }: Database) {
-    this.failures = new RateLimiterPostgres({
-      storeClient: pool,
-      storeType: 'pool',
-      tableName: getTableName(failureCounts),
-      tableCreated: true,
-      points: failureLimit,
-      duration: WINDOW_SECONDS,
-    });
+  constructor({ failureLimit }: Settings, database: Database) {
+    this.failures = sharedCount(database, { points: failureLimit, duration: WINDOW_SECONDS });
   }
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const network = networkOf(context);
     const attempt = async (): Promise<unknown> => {
       const count = await this.failures.get(network);
-      if (count?.remainingPoints === 0) throw tooManyFailures(context, count);
+      if (count?.remainingPoints === 0) throw tooMany(context, count);
       try {
         return await lastValueFrom(next.handle());
       } catch (error) {

@@ -3,7 +3,7 @@ import type { CallHandler, ExecutionContext, NestInterceptor } from '@nestjs/com
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { catchError, type Observable } from 'rxjs';
 import { Settings } from '../../config/settings';
-import { isFailure, networkOf, tooManyFailures, WINDOW_SECONDS } from './failures';
+import { isFailure, networkOf, tooMany, WINDOW_SECONDS } from './failures';
 
 /** A whole depot may scan yesterday's codes several times each, and should be told why they fail. */
 const TIMES_THE_PASSWORD_LIMIT = 20;
@@ -27,7 +27,7 @@ export class SecretLimit implements NestInterceptor {
       catchError(async (error: unknown) => {
         if (!isFailure(error)) throw error;
         const count = await this.failures.penalty(network);
-        throw count.consumedPoints > this.failures.points ? tooManyFailures(context, count) : error;
+        throw count.consumedPoints > this.failures.points ? tooMany(context, count) : error;
       }),
     );
   }

@@ -14,7 +14,7 @@ export const LATEST_STEP = migrations.length;
 /** Drizzle's own record, which `serve` reads. */
 const HISTORY = 'drizzle.__drizzle_migrations';
 
-/** What these hold matters for a minute at most. */
+/** What these hold matters for an hour at most. */
 export const NOT_BACKED_UP: string[] = [failureCounts, socketIoAttachments].map(getTableName);
 
 export const quoted = pg.escapeIdentifier;

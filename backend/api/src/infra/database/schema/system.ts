@@ -14,7 +14,7 @@ export const storeInfo = pgTable('store_info', {
   secretFingerprint: text().notNull(),
 });
 
-/** Failed sign-ins by address, in the shape that rate-limiter-flexible reads and writes. */
+/** Failed sign-ins by address and feedback by sender, as rate-limiter-flexible keeps them. */
 export const failureCounts = pgTable('failure_counts', {
   key: text().primaryKey(),
   points: integer().notNull().default(0),

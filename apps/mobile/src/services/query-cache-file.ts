@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { queryKeys } from '@school-transport/api-client';
 import { DAY_MS } from '@school-transport/rules';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
@@ -8,17 +9,18 @@ const KEY = 'transporter.cache';
 export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 /** Android cannot read back an entry of more than 2 MB, and a full roster is about 20 KB. */
-const MOST_QUERIES = 70;
+const MOST_ROSTERS = 60;
 
 /** Writing a large fleet holds up the screen, so it is not done for every live update. */
 const WRITE_EVERY_MS = 5000;
 
-/** The newest replies. A failure is left out, since the next launch tries for itself. */
+/** Only the newest rosters are kept. A failure is left out, since the next launch tries for itself. */
 function serialize(client: PersistedClient): string {
+  let rosters = 0;
   const queries = client.clientState.queries
     .filter(({ state }) => client.timestamp - state.dataUpdatedAt < CACHE_LIFETIME_MS)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MOST_QUERIES)
+    .filter(({ queryKey }) => queryKey[0] !== queryKeys.rosters[0] || ++rosters <= MOST_ROSTERS)
     .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }

@@ -17,7 +17,8 @@ export const queryClient = createQueryClient();
 // What the server has refused to show again must not come back as "offline" data later.
 queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || event.action.type !== 'error') return;
-  if (!hasCode(event.action.error, 'other_school')) return;
+  const { error } = event.action;
+  if (!hasCode(error, 'other_school') && !hasCode(error, 'other_bus')) return;
   event.query.setState({ data: undefined });
   queryClient.removeQueries({ queryKey: queryKeys.rosters, type: 'inactive' });
 });

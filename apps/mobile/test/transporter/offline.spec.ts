@@ -114,6 +114,21 @@ it('forgets a school once the server says it is no longer theirs', async () => {
   expect(screen.queryByText('Bus 7')).toBeNull();
 });
 
+it('forgets a roster that the server has refused, though the connection then drops', async () => {
+  const { fake, user, bus } = await withCache();
+  user.schools = [];
+  await hint(bus);
+  await see('You do not have access to this bus.');
+
+  fake.faults.until('offline');
+  await pass(STORED_WITHIN_MS);
+  await hint(bus);
+  await see('You are offline');
+  await pass(STORED_WITHIN_MS);
+  expect(screen.queryByText('Child 1')).toBeNull();
+  expect(device.disk.contents()).not.toContain('Child 1');
+});
+
 it('starts normally when the cache cannot be read', async () => {
   const { fake } = await withCache();
   killApp();

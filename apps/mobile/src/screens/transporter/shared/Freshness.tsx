@@ -1,5 +1,6 @@
 import type { ApiQuery } from '@school-transport/api-client';
 import { Icon, radii, space, Text, themedStyles, useAnnouncement } from '@school-transport/ui';
+import { useIsFetching } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import type { ReactElement } from 'react';
@@ -22,7 +23,8 @@ export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement
   const now = useNow();
   const offline = isOffline(query);
   useAnnouncement(offline ? words.offlineTitle : undefined);
-  const catchingUp = query.isFetching && isOld(query);
+  // Reading `query.isFetching` would render the query's whole screen at the start of every fetch.
+  const catchingUp = useIsFetching() > 0 && isOld(query);
   const slowToCatchUp = useDebounced(catchingUp, QUICK_REPLY_MS) && catchingUp;
   if (shownData(query) === undefined || !(offline || slowToCatchUp)) return null;
 

@@ -1,0 +1,46 @@
+import { isOverCapacity } from '@school-transport/rules';
+import type { BusOverview } from '@school-transport/types';
+import { IconTile, space, Text, useLargeText } from '@school-transport/ui';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { strings } from '../../../strings';
+
+const words = strings.transporter.busList;
+const { busName } = strings.common;
+
+type Shown = 'number' | 'routeName' | 'studentCount' | 'capacity' | 'hasDriverCode';
+type BusHeadingProps = Pick<BusOverview, Shown> & { flagged: boolean };
+
+/** It takes plain values, so that a driver's mark renders only the badges beneath it. */
+export const BusHeading = memo(function BusHeading({
+  flagged,
+  ...bus
+}: BusHeadingProps): ReactElement {
+  const largeText = useLargeText();
+  return (
+    <View style={!largeText && styles.top}>
+      {!largeText && <IconTile name="bus" tone={flagged ? 'warning' : 'brand'} />}
+      <View style={!largeText && styles.names}>
+        <Text variant="title">{busName(bus.number)}</Text>
+        <Text variant="caption" ink="quiet">
+          {bus.routeName}
+        </Text>
+      </View>
+      <View style={!largeText && styles.seats}>
+        <Text
+          variant="heading"
+          ink={isOverCapacity(bus) ? 'warning' : 'text'}
+        >{`${bus.studentCount}/${bus.capacity}`}</Text>
+        <Text variant="caption" ink="quiet">
+          {bus.hasDriverCode ? words.qrActive : words.qrNone}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+  seats: { alignItems: 'flex-end' },
+});

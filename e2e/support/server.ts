@@ -24,8 +24,8 @@ export class BuiltServer implements ServerAddress {
   ) {}
 
   /** On the embedded database, unless `settings` has a DATABASE_URL. */
-  static async launch(settings: NodeJS.ProcessEnv = {}): Promise<BuiltServer> {
-    const server = new BuiltServer(await makeScratch('server'), settings);
+  static async launch(settings: NodeJS.ProcessEnv = {}, dataFolder?: string): Promise<BuiltServer> {
+    const server = new BuiltServer(dataFolder ?? (await makeScratch('server')), settings);
     await server.start();
     return server;
   }

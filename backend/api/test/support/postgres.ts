@@ -49,11 +49,13 @@ export interface Postgres {
   remove(): Promise<void>;
 }
 
-/** A server of its own in a temporary folder. Only a `durable` one syncs its commits. */
-export async function startPostgres({ durable = false } = {}): Promise<Postgres> {
+/** A server of its own, by default in a temporary folder. Only a `durable` one syncs its commits. */
+export async function startPostgres({
+  durable = false,
+  folder = mkdtempSync(join(tmpdir(), 'school-transport-pg-')),
+} = {}): Promise<Postgres> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed.');
-  const folder = mkdtempSync(join(tmpdir(), 'school-transport-pg-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const run = async (program: string, ...args: string[]) => {
@@ -65,7 +67,12 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
   const start = () => run('pg_ctl', 'start', '-w', '-l', 'log', '-o', flags);
   const stop = (mode = 'fast') => run('pg_ctl', 'stop', '-w', '-m', mode);
 
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  if (existsSync(join(folder, 'data'))) {
+    // An interrupted run leaves its server running.
+    await stop().catch(() => undefined);
+  } else {
+    await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  }
   await start();
   return {
     url: (database = 'postgres') => `postgres://postgres@127.0.0.1:${port}/${database}`,

@@ -1,44 +1,22 @@
-import { HINT_EVENT, HINT_SOCKET_PATH, type BusHint } from '@school-transport/types';
+import type { BusHint } from '@school-transport/types';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { io } from 'socket.io-client';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { sessions, transporters, transporterSchools } from '../src/infra/database/schema';
-import { Hints } from '../src/modules/hints/hints';
 import { busWithPhone, OFFICE_KEY, onPostgres, useApi, type TestApi } from './support';
+import { announceFrom, eventually, linkIsUp, listenTo } from './support/hints';
 
 const api = useApi();
-const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 30_000 });
 
 /** Where the sockets connect: on PostgreSQL, not the instance that takes the changes. */
 let far: TestApi;
 
-async function listen(token: unknown) {
-  const options = { path: HINT_SOCKET_PATH, transports: ['websocket'], reconnection: false };
-  const socket = io(far.url, { ...options, forceNew: true, auth: { token } });
-  onTestFinished(() => void socket.disconnect());
-  const heard: BusHint[] = [];
-  socket.on(HINT_EVENT, (hint) => heard.push(hint));
-  await new Promise<void>((resolve, reject) =>
-    socket.on('connect', resolve).on('connect_error', reject),
-  );
-  return { socket, heard };
-}
-
-const announce = (schoolId: string, busId: string) =>
-  api.app.get(Hints).busesChanged(schoolId, [busId]);
-
-async function linkIsUp(listeners: number) {
-  const listening = `select from pg_stat_activity
-    where datname = current_database() and query like 'LISTEN%' and state = 'idle'`;
-  await eventually(async () =>
-    expect((await api.database.pool.query(listening)).rowCount).toBe(listeners),
-  );
-}
+const listen = (token: unknown) => listenTo(far, token);
+const announce = (schoolId: string, busId: string) => announceFrom(api, schoolId, busId);
 
 beforeAll(async () => {
   far = onPostgres ? await api.anotherInstance() : api;
-  if (onPostgres) await linkIsUp(2);
+  if (onPostgres) await linkIsUp(api, 2);
 });
 afterAll(() => far.close());
 
@@ -132,21 +110,6 @@ describe('the hint socket', () => {
       expect(heard).toEqual([]);
     }
   });
-
-  it.runIf(onPostgres)(
-    'makes clients reconnect after the link between instances broke',
-    async () => {
-      const { school, bus, phone } = await busWithPhone(api);
-      const before = await listen(phone.token);
-      await api.database.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and query like 'LISTEN%'`);
-      await eventually(() => expect(before.socket.connected).toBe(false));
-      await linkIsUp(2);
-      const { heard } = await listen(phone.token);
-      announce(school.id, bus.id);
-      await eventually(() => expect(heard).toHaveLength(1));
-    },
-  );
 
   it('does not hold up a shutdown', async () => {
     const { socket } = await listen((await busWithPhone(api)).phone.token);

@@ -1,11 +1,9 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { localSecretPath } from '../../src/config/local-secrets';
-import { loadSettings } from '../../src/config/settings';
 import { writeArchive } from '../../src/infra/backup/archive';
 import { schools } from '../../src/infra/database/schema';
-import { freshSettings, onPostgres, scratchFolder, SERVER_SECRET } from '../support';
+import { freshSettings, onPostgres, scratchFolder } from '../support';
 import { backUp, newFile, restoreTo, serve, withBytes, withText } from './support';
 
 const GOOD = join(import.meta.dirname, 'format-1.backup');
@@ -74,20 +72,6 @@ describe('restore', () => {
     await expect(restoreTo(settings, GOOD, OTHER_SECRET)).rejects.toThrow(/is not the one/);
     expect(readdirSync(settings.dataDir)).toEqual([]);
   });
-
-  it.skipIf(onPostgres)(
-    'takes a folder that was started once with a secret of its own',
-    async () => {
-      const data = scratchFolder();
-      const load = () => loadSettings({ data, port: 0 }, { LOG_LEVEL: 'error' });
-      await (await serve(load())).close();
-      const secretFile = localSecretPath(data, 'SERVER_SECRET');
-      await expect(restoreTo({ dataDir: data }, GOOD, '')).rejects.toThrow(secretFile);
-      writeFileSync(secretFile, `${SERVER_SECRET}\n`);
-      await restoreTo({ dataDir: data }, GOOD, '');
-      expect(await (await serve(load())).database.db.$count(schools)).toBe(1);
-    },
-  );
 });
 
 describe('backup', () => {

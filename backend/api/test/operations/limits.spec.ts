@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { CHECKS_AT_ONCE } from '../../src/common/limits/password-limit';
 import { loadSettings } from '../../src/config/settings';
 import { failureCounts } from '../../src/infra/database/schema';
 import { DriverCodesService } from '../../src/modules/driver-codes/driver-codes.service';
 import { atOnce, member, signIn, statuses } from '../accounts/support';
-import { onPostgres, scratchFolder, type TestApi } from '../support';
+import { scratchFolder, type TestApi } from '../support';
 import { ownApi } from './support';
 
 const guess = (api: TestApi, forwardedFor = '') =>
@@ -67,14 +67,6 @@ describe('wrong passwords from one address', () => {
     const answers = statuses(await atOnce(60, () => guess(api)));
     expect(answers[401]).toBeLessThan(3 + CHECKS_AT_ONCE);
     expect(answers[401]! + answers[429]!).toBe(60);
-  });
-
-  it.runIf(onPostgres)('count on every instance', async () => {
-    const api = await ownApi({ failureLimit: 1 });
-    const other = await api.anotherInstance();
-    onTestFinished(() => other.close());
-    await guess(api).expect(401);
-    await guess(other).expect(429);
   });
 });
 

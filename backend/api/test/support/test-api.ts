@@ -1,6 +1,6 @@
 import { API_PREFIX } from '@school-transport/types';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import type { Settings } from '../../src/config/settings';
 import { Database } from '../../src/infra/database/database';
 import { startServer, type RunningServer } from '../../src/server';
@@ -78,4 +78,11 @@ export function useApi(overrides: Partial<Settings> = {}): TestApi {
   beforeEach(() => api.clock.set(MONDAY_MORNING));
   afterAll(() => api.close());
   return api;
+}
+
+/** A server that is closed when the running test ends. */
+export function startOwn(settings: Settings): Promise<TestApi> {
+  const api = new TestApi();
+  onTestFinished(() => api.close());
+  return api.start(settings);
 }

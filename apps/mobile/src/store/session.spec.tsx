@@ -98,7 +98,6 @@ describe('a driver', () => {
     items.forEach((value, key) => holding.test(value) && items.set(key, '{"half'));
 
   test.each([
-    ['a secret that throws on reading', () => device.keychain.fail('read')],
     ['a missing secret', () => device.keychain.items.clear()],
     ['a spoilt secret', () => spoil(device.keychain.items, /./)],
     ['a spoilt board', () => spoil(device.disk.items, /Child 1/)],
@@ -108,6 +107,32 @@ describe('a driver', () => {
     await relaunch();
     await see('Scan your bus');
     expect(device.disk.contents()).not.toContain('Child 1');
+  });
+
+  describe.each([
+    ['the secret', () => device.keychain.fail('read'), '3 Scan your bus'],
+    ['the saved role', () => device.disk.fail('read', /^session/), '2 Your role'],
+    ['the board', () => device.disk.fail('read', /board/), '3 Scan your bus'],
+  ])('when reading %s throws', (_, failReads, step) => {
+    beforeEach(async () => {
+      killApp();
+      failReads();
+      await relaunch();
+      await screen.findByRole('heading', { name: step });
+    });
+
+    test('a launch that can read again is back on the board, offline', async () => {
+      [device.disk, device.keychain].forEach((storage) => storage.mend());
+      world.fake.faults.until('timeout');
+      await relaunch();
+      await seeTripBoard();
+    });
+
+    test('the secret and roster go once another role is chosen', async () => {
+      if (step !== '2 Your role') await tap('Change role');
+      await tap('Transporter');
+      await expectNothingKept();
+    });
   });
 });
 

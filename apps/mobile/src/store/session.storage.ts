@@ -35,24 +35,38 @@ export const NO_SESSION: Session = {
   driverToken: null,
 };
 
-async function readAs<T>(schema: z.ZodType<T>, stored: Promise<string | null>): Promise<T | null> {
+function parseAs<T>(schema: z.ZodType<T>, stored: string | null): T | null {
   try {
-    return schema.parse(JSON.parse((await stored) ?? ''));
+    return schema.parse(JSON.parse(stored ?? ''));
   } catch {
     return null;
   }
 }
 
-/** Never fails: whatever cannot be read, the user is asked for again. */
-export async function readSession(): Promise<Session> {
-  const record = await readAs(recordSchema, AsyncStorage.getItem(CHOICES_KEY));
-  // The iOS keychain outlives a reinstall, so a secret counts only if this install stored it.
-  if (!record?.hasSecret) await secrets.remove(SECRET_KEY).catch(() => undefined);
-  if (!record) return NO_SESSION;
+export interface Restored {
+  session: Session;
+  /** False if storage would not answer, as a locked keychain does: it may still hold a session. */
+  certain: boolean;
+}
 
-  const { hasSecret, ...choices } = record;
-  const secret = hasSecret ? await readAs(secretSchema, secrets.read(SECRET_KEY)) : null;
-  return secret ? { ...choices, ...secret } : { ...NO_SESSION, ...choices, accountId: null };
+/** Never fails: whatever cannot be read, the user is asked for again. */
+export async function readSession(): Promise<Restored> {
+  let session = NO_SESSION;
+  try {
+    const record = parseAs(recordSchema, await AsyncStorage.getItem(CHOICES_KEY));
+    const { hasSecret, ...choices } = record ?? { hasSecret: false };
+    session = { ...NO_SESSION, ...choices, accountId: null };
+    if (hasSecret) {
+      const secret = parseAs(secretSchema, await secrets.read(SECRET_KEY));
+      if (secret) session = { ...session, ...choices, ...secret };
+    } else {
+      // The iOS keychain outlives a reinstall, so a secret counts only if this install stored it.
+      await secrets.remove(SECRET_KEY).catch(() => undefined);
+    }
+    return { session, certain: true };
+  } catch {
+    return { session, certain: false };
+  }
 }
 
 async function write({ tokens, driverToken, ...choices }: Session): Promise<void> {

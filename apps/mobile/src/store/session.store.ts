@@ -15,11 +15,24 @@ export type { Role, Session } from './session.storage';
 
 /** Picks up where the user was. It reads only the phone, so it never waits for the network. */
 export async function restoreSession(): Promise<void> {
-  const [session] = await Promise.all([readSession(), register.load()]);
+  const [{ session, certain }] = await Promise.all([readSession(), register.load()]);
   const line = lineToCachedBus(session.driverToken);
   useSession.setState(line ? session : { ...session, driverToken: null });
-  if (line) register.resume(line);
-  else if (!register.state.getState().newerFormat) await wipeRoster();
+  if (line) return register.resume(line);
+  if (register.state.getState().newerFormat) return;
+  if (certain && !session.driverToken) await wipeRoster();
+  else wipeRosterOnMovingOn();
+}
+
+/**
+ * A read that failed may work at the next launch, and a driver on the road may have no code to scan.
+ * So the roster stays as long as the stored secret does: until the session next changes.
+ */
+function wipeRosterOnMovingOn(): void {
+  const stop = useSession.subscribe(({ driverToken }) => {
+    stop();
+    if (!driverToken) void wipeRoster();
+  });
 }
 
 function lineToCachedBus(token: string | null): BusLine | null {

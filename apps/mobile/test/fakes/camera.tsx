@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 
 type Permission = 'undetermined' | 'granted' | 'denied';
 
+const CACHE = 'file:///cache/';
+
 /** The camera, its permission prompt, and the photo library. */
 export class FakeCamera {
   permission: Permission = 'undetermined';
@@ -13,6 +15,8 @@ export class FakeCamera {
   prompts = 0;
   /** The codes in the photo that the user picks, or null if they cancel. */
   photo: string[] | Error | null = null;
+  photoUri = `${CACHE}ImagePicker/photo.png`;
+  deletedFiles: string[] = [];
   /** The props of the viewfinder, while one is mounted. */
   view: CameraViewProps | null = null;
 
@@ -22,7 +26,7 @@ export class FakeCamera {
   }
 
   reset() {
-    const { module, pickerModule, ...fresh } = new FakeCamera();
+    const { module, pickerModule, filesModule, ...fresh } = new FakeCamera();
     Object.assign(this, fresh);
   }
 
@@ -53,9 +57,11 @@ export class FakeCamera {
   readonly pickerModule = {
     launchImageLibraryAsync: async () =>
       this.photo
-        ? { canceled: false, assets: [{ uri: 'file:///photo.png' }] }
+        ? { canceled: false, assets: [{ uri: this.photoUri }] }
         : { canceled: true, assets: null },
   };
+
+  readonly filesModule = { Paths: { cache: { uri: CACHE } }, File: fileOf(this) };
 }
 
 function viewfinderOf(camera: FakeCamera) {
@@ -65,5 +71,11 @@ function viewfinderOf(camera: FakeCamera) {
       return () => void (camera.view = null);
     });
     return null;
+  };
+}
+
+function fileOf(camera: FakeCamera) {
+  return function File(uri: string) {
+    return { delete: () => camera.deletedFiles.push(uri) };
   };
 }

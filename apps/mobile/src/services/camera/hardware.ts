@@ -1,4 +1,5 @@
 import { scanFromURLAsync } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
 export const hasTorch: boolean = true;
@@ -11,6 +12,19 @@ export async function findObstacle(): Promise<Obstacle | null> {
   return null;
 }
 
+/** The picker's copy would keep a code in the app after Exit. Outside the cache, it is no copy. */
+function deleteCopy(uri: string): void {
+  try {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  } catch {
+    // Left for the system to clear: it is no reason to refuse a good code.
+  }
+}
+
 export async function decodePhoto({ uri }: ImagePickerAsset): Promise<string[]> {
-  return (await scanFromURLAsync(uri, ['qr'])).map(({ data }) => data);
+  try {
+    return (await scanFromURLAsync(uri, ['qr'])).map(({ data }) => data);
+  } finally {
+    deleteCopy(uri);
+  }
 }

@@ -99,6 +99,17 @@ describe('with no school chosen', () => {
     await seeTripBoard();
   });
 
+  test("the picker's copy of a photo is deleted, and an original never", async () => {
+    const copy = device.camera.photoUri;
+    device.camera.photo = [];
+    await tap('Scan from a photo');
+    await see(/^No QR code was found/);
+    Object.assign(device.camera, { photo: [world.code], photoUri: 'content://media/1' });
+    await tap('Scan from a photo');
+    await seeTripBoard();
+    expect(device.camera.deletedFiles).toEqual([copy]);
+  });
+
   test.each([
     [[], /^No QR code was found/],
     [new Error('Not an image'), /^That photo could not be read/],

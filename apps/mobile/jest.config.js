@@ -8,24 +8,24 @@ const UNCOMPILED_LIBRARIES = [
   'standard-navigation',
 ];
 
-function project(platform) {
+/** The queue touches no React Native, so it is tested once, without loading any. */
+const register = { displayName: 'register', roots: ['<rootDir>/test/register'] };
+
+function phone(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages/ui'],
     testMatch: ['**/apps/mobile/**/*.spec.ts?(x)', '**/packages/ui/src/**/*.spec.tsx'],
+    testPathIgnorePatterns: register.roots,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_LIBRARIES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      '/node_modules/.+/lib/commonjs/',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
 
-module.exports = {
-  projects: [project('ios'), project('android')],
-  testTimeout: 120_000,
-  // The tests kill the app without warning, so it has no chance to stop its timers.
-  forceExit: true,
-};
+module.exports = { projects: [register, phone('ios'), phone('android')], testTimeout: 120_000 };

@@ -6,6 +6,9 @@ import { endRun, lifeOfThisRun } from './device';
 import { mockStorage } from './fakes/mock-storage';
 import { shareLibraries } from './shared-libraries';
 
+// Here, where no test's timeout runs: with a cold cache, compiling them can take minutes.
+shareLibraries();
+
 type HintListener = Parameters<typeof apiClient.listenForHints>[0];
 
 /** The app's open hint sockets. Call `onHint` or `onGap` on them to play the server. */
@@ -41,7 +44,6 @@ export function killApp() {
 export function startApp(server: Connection) {
   killApp();
   const alive = lifeOfThisRun();
-  shareLibraries();
   mockStorage(alive);
   jest.doMock('@school-transport/api-client', () => clientOver(server, alive));
   jest.doMock('../src/services/server-address', () => ({ serverAddress: 'https://server.test' }));

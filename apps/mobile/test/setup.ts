@@ -2,9 +2,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { device as mockDevice, resetDevice } from './device';
 import { mockStorage } from './fakes/mock-storage';
+import './timers';
 
 jest.mock('expo-camera', () => mockDevice.camera.module);
 jest.mock('expo-image-picker', () => mockDevice.camera.pickerModule);
+jest.mock('expo-file-system', () => mockDevice.camera.filesModule);
 jest.mock('@react-native-community/netinfo', () => mockDevice.netInfo.module);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockDevice.appState }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -16,6 +18,5 @@ jest.mock(
 );
 mockStorage(async () => {});
 
-require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(resetDevice);

@@ -34,11 +34,7 @@ const SHARED = [
 /** React Native loads each export on first use, which inside a launch would make a second copy. */
 const LAZY_EXPORTS = ['AppState', 'Dimensions', 'Platform', 'StyleSheet'];
 
-let shared = false;
-
 export function shareLibraries() {
-  if (shared) return;
-  shared = true;
   const reactNative = require('react-native');
   for (const name of LAZY_EXPORTS) {
     Object.defineProperty(reactNative, name, { value: reactNative[name] });

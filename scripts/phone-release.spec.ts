@@ -14,9 +14,14 @@ const SETTINGS = { APP_NAME: 'Oak Buses', APP_ID: 'org.oak.buses', APP_BUILD_NUM
 
 let project;
 let android;
+let libraries;
 
 const read = (file) => readFile(join(project, file), 'utf8');
 const permissionsOf = ({ manifest }) => manifest['uses-permission']?.map(({ $ }) => $) ?? [];
+const componentsOf = ({ manifest }) =>
+  ['service', 'receiver', 'provider', 'meta-data']
+    .flatMap((kind) => manifest.application?.[0]?.[kind] ?? [])
+    .map(({ $ }) => $);
 
 beforeAll(async () => {
   project = await makeScratch('prebuild');
@@ -28,17 +33,17 @@ beforeAll(async () => {
   android = await readAndroidManifestAsync(
     join(project, 'android/app/src/main/AndroidManifest.xml'),
   );
+  const libraryManifests = await glob(
+    '{,apps/mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
+    { cwd: ROOT, absolute: true },
+  );
+  libraries = await Promise.all(libraryManifests.map(readAndroidManifestAsync));
 });
 
 afterAll(() => removeFolder(project));
 
 describe('the Android release', () => {
   it('asks only for camera, internet and vibration, whatever its libraries ask for', async () => {
-    const libraryManifests = await glob(
-      '{,apps/mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
-      { cwd: ROOT, absolute: true },
-    );
-    const libraries = await Promise.all(libraryManifests.map(readAndroidManifestAsync));
     const asked = [android, ...libraries].flatMap(permissionsOf);
     const merged = new Set(asked.map((permission) => permission['android:name']));
     for (const permission of permissionsOf(android)) {
@@ -52,6 +57,21 @@ describe('the Android release', () => {
       'android.permission.INTERNET',
       'android.permission.VIBRATE',
     ]);
+  });
+
+  it("removes ML Kit's uploader, and whatever of Google's its libraries declare", () => {
+    const nameOf = (component) => component['android:name'];
+    const removed = componentsOf(android).filter((each) => each['tools:node'] === 'remove');
+    const declared = libraries.flatMap(componentsOf).map(nameOf);
+    const uploader = [
+      'backends.TransportBackendDiscovery',
+      'scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',
+      'scheduling.jobscheduling.JobInfoSchedulerService',
+    ].map((name) => `com.google.android.datatransport.runtime.${name}`);
+
+    expect(new Set(removed.map(nameOf))).toEqual(
+      new Set([...uploader, ...declared.filter((name) => name.startsWith('com.google.'))]),
+    );
   });
 
   it('has backup off, and rules for a phone-to-phone transfer', () => {

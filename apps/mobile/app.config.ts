@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { z } from 'zod';
 import { version } from './package.json';
 
@@ -18,6 +19,39 @@ const UNUSED_PERMISSIONS = [
   'USE_FINGERPRINT',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+const UPLOADER = 'com.google.android.datatransport.runtime';
+
+/** What libraries would add to the Android manifest that leads to contact with Google. */
+const GOOGLE_COMPONENTS = {
+  service: [
+    // ML Kit reads QR codes for expo-camera. With no backend to find, its usage reports are dropped.
+    `${UPLOADER}.backends.TransportBackendDiscovery`,
+    `${UPLOADER}.scheduling.jobscheduling.JobInfoSchedulerService`,
+    // Has Play services download a photo picker. Without one, the system's file picker opens.
+    'com.google.android.gms.metadata.ModuleDependencies',
+  ],
+  receiver: [`${UPLOADER}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`],
+  // Has Play services download a scanner screen that the app never opens.
+  'meta-data': ['com.google.mlkit.vision.DEPENDENCIES'],
+};
+
+const withoutGoogleComponents: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    const manifest = AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    for (const kind of ['service', 'receiver', 'meta-data'] as const) {
+      const names = GOOGLE_COMPONENTS[kind];
+      const others = (application[kind] ?? []).filter(
+        ({ $ }) => !names.includes($['android:name']),
+      );
+      const removals = names.map((name) => ({
+        $: { 'android:name': name, 'tools:node': 'remove' },
+      }));
+      application[kind] = [...others, ...removals];
+    }
+    return mod;
+  });
 
 const settingsSchema = z.object({
   APP_NAME: z.string().trim().min(1).default('School Transport'),
@@ -78,4 +112,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutGoogleComponents(config);

@@ -1,5 +1,6 @@
 import { expect, officeOf, seedSchool, test, type Phone } from './support';
 import { field, pickSchool, seeWelcome, step } from './support/entry';
+import { TripBoard } from './support/trip-board';
 
 const SEARCH = 'School name or code';
 
@@ -119,6 +120,22 @@ test.for([{}, { small: true, dark: true }])(
     await expectBothCardsInView(phone);
   },
 );
+
+test('at 200% text both role cards are in view', async ({ openPhone }) => {
+  const phone = await openPhone({ small: true, largeText: true });
+  await seeWelcome(phone);
+  await expectBothCardsInView(phone);
+});
+
+test('both role cards are in view under "Access revoked"', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const phone = await openPhone({ small: true });
+  await TripBoard.open(phone, await school.driverCode('7'));
+  await school.transporter.api.fleet.regenerateCode((await school.bus('7')).id);
+  await phone.see('Access revoked');
+  await seeWelcome(phone);
+  await expectBothCardsInView(phone);
+});
 
 test('a search made offline says so, and works once the connection is back', async ({
   server,

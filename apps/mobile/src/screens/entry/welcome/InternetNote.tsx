@@ -1,4 +1,4 @@
-import { Icon, space, Text } from '@school-transport/ui';
+import { Icon, space, Text, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnected } from '../../../hooks/use-connected';
@@ -11,10 +11,11 @@ const LOOKS = {
 
 export function InternetNote(): ReactElement {
   const { icon, ink, note } = LOOKS[useConnected() ? 'online' : 'offline'];
+  const variant = useLargeText() ? 'compact' : 'caption';
   return (
     <View aria-live="polite" style={styles.note}>
       <Icon name={icon} ink={ink} size={18} />
-      <Text variant="caption" ink={ink} style={styles.words}>
+      <Text variant={variant} ink={ink} style={styles.words}>
         {note}
       </Text>
     </View>

@@ -27,7 +27,7 @@ export function RoleCards({ onChoose }: { onChoose: (role: Role) => void }): Rea
           )}
           <View>
             <Text variant="heading">{strings.entry.roles[role].name}</Text>
-            <Text variant="caption" ink="quiet">
+            <Text variant={stacked ? 'compact' : 'caption'} ink="quiet">
               {strings.entry.roles[role].does}
             </Text>
           </View>

@@ -1,25 +1,32 @@
 import { HeroCard, SchoolRunScene, space, Text } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 
-/** Takes whatever height the two steps leave over. */
-export function WelcomeHero(): ReactElement {
+/** Any lower, and the picture is too small to make out. */
+const LEAST_SCENE_HEIGHT = 48;
+
+/** Takes whatever height the two steps leave over. `brief`: only the name is sure of room. */
+export function WelcomeHero({ brief }: { brief: boolean }): ReactElement {
+  const [room, setRoom] = useState(0);
+  const hasScene = room >= LEAST_SCENE_HEIGHT;
   return (
     <HeroCard style={styles.hero}>
-      <View style={styles.words}>
-        <Text variant="display" ink="onHero" role="heading">
+      <View style={[styles.words, !hasScene && { top: room / 2 }]}>
+        <Text variant={brief ? 'title' : 'display'} ink="onHero" role="heading">
           {strings.common.appName}
         </Text>
-        <Text ink="onHeroQuiet">{strings.entry.welcome.tagline}</Text>
+        {!brief && <Text ink="onHeroQuiet">{strings.entry.welcome.tagline}</Text>}
       </View>
-      <SchoolRunScene style={styles.scene} />
+      <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+        {hasScene && <SchoolRunScene style={StyleSheet.absoluteFill} />}
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, maxHeight: 440, padding: 0, overflow: 'hidden' },
-  words: { paddingTop: space.lg, paddingHorizontal: space.lg },
-  scene: { flexGrow: 1, minHeight: 56 },
+  words: { paddingVertical: space.md, paddingHorizontal: space.lg },
+  room: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import type { School } from '@school-transport/types';
-import { Notice, Screen, space, StepMarker } from '@school-transport/ui';
+import { Notice, Screen, space, StepMarker, useLargeText } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -18,8 +18,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const school = useSession((session) => session.school);
   const notice = useSession((session) => session.notice);
   const [typed, setTyped] = useState('');
-  // The matches take the place of what is above them, so that the role cards stay in view.
-  const searching = !school && typed !== '';
+  const largeText = useLargeText();
+  // The hero gives way to whatever else needs the room, so that the role cards stay in view.
+  const crowded = (!school && typed !== '') || (largeText && notice !== null);
 
   function choose(found: School): void {
     Keyboard.dismiss();
@@ -43,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
           />
         )}
-        {!searching && <WelcomeHero />}
+        {!crowded && <WelcomeHero brief={largeText || notice !== null} />}
         <View style={styles.step}>
           <StepMarker step={1} label={steps.school} done={school !== null} />
           {school ? (

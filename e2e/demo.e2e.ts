@@ -1,8 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { TOTP } from 'otpauth';
-import { DEMO_READY, printed, startCli } from '../scripts/lib/built-cli';
+import { startCli } from '../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, signIn, test as browserTest } from './support';
+import { readTour } from './support/demo';
 import { Driver } from './support/driver';
 
 const test = browserTest.extend({
@@ -23,11 +24,7 @@ const test = browserTest.extend({
     await use(async (env = {}) => {
       await stop();
       program = startCli(['demo', '--port', '0'], { cwd: folder, env });
-      const { 0: url, input: output } = await printed(program, DEMO_READY);
-      const value = (label) => new RegExp(`${label}: +(.+)`).exec(output)![1];
-      const credentials = { email: value('Email'), password: value('Password') };
-      const { api } = await signIn(url, credentials);
-      return { url, output, api, ...credentials, qr: value('As text'), picture: value('Picture') };
+      return readTour(program);
     });
     await stop();
   },

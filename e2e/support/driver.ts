@@ -25,8 +25,7 @@ export class Driver {
   }
 
   async mark(children: Pick<Student, 'id'>[], kind: MarkKind = 'boarded'): Promise<ActionReply> {
-    const tripId = await this.tripId();
-    const at = new Date().toISOString();
+    const { tripId, at } = await this.present();
     return this.line.sendActions(
       tripId,
       children.map(({ id }) => ({ id: randomUUID(), type: 'mark', studentId: id, kind, at })),
@@ -34,12 +33,12 @@ export class Driver {
   }
 
   async end(busChecked = true): Promise<Board> {
-    return this.line.endTrip(await this.tripId(), busChecked);
+    return this.line.endTrip((await this.present()).tripId, busChecked);
   }
 
-  private async tripId(): Promise<string> {
-    const { trip } = await this.board();
+  private async present(): Promise<{ tripId: string; at: string }> {
+    const { trip, serverTime } = await this.board();
     if (!trip) throw new Error('This bus has no trip yet.');
-    return trip.id;
+    return { tripId: trip.id, at: serverTime };
   }
 }

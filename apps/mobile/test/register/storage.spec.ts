@@ -38,6 +38,47 @@ it('says so when a tap cannot be written, and counts nothing', async () => {
   expect(await phone.mark(children[0])).toEqual({ outcome: 'queued' });
 });
 
+it('never sends a tap that it said was not stored, though iOS keeps such a value', async () => {
+  const { phone, record, children } = await runningTrip();
+  const { items } = phone.storage;
+  jest.spyOn(items, 'set').mockImplementationOnce((key, value) => {
+    Map.prototype.set.call(items, key, value);
+    throw new Error('Failed to write manifest file.');
+  });
+  expect(await phone.mark(children[0])).toEqual({ outcome: 'not_stored' });
+  await phone.relaunch();
+  expect([phone.view.counts.boarded, record.log]).toEqual([0, []]);
+});
+
+it('does not send a refused tap behind later ones when its refusal could not be written', async () => {
+  const { phone, record, children } = await queuedOffline(1);
+  phone.faults.liftAll();
+  phone.faults.once(403, 'sendActions');
+  phone.storage.fail('write');
+  phone.register.sync();
+  await pass();
+  phone.storage.mend();
+  await phone.mark(children[0]);
+  await phone.undo(children[0]);
+  await phone.relaunch();
+  expect(phone.view).toMatchObject({ counts: { boarded: 0 }, refusals: [{ status: 'refused' }] });
+  expectAgreement(phone, record);
+});
+
+it('does not bring back a discarded tap behind later ones', async () => {
+  const { phone, bus, record, children } = await queuedOffline(1);
+  await phone.register.close();
+  phone.faults.liftAll();
+  phone.storage.fail('write', /entry/);
+  await phone.scan(bus);
+  await phone.register.discardLeftOver();
+  phone.storage.mend();
+  await phone.mark(children[1]);
+  await phone.relaunch();
+  expect(record.marks).toMatchObject([{ studentId: children[1].id }]);
+  expectAgreement(phone, record);
+});
+
 it('keeps counting an acknowledged tap while its snapshot cannot be stored', async () => {
   const { phone, children } = await runningTrip();
   phone.storage.fail('write', /board/);

@@ -19,6 +19,8 @@ const ENTRY_PREFIX = 'register/entry/';
 
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
 
+const keyOf = ({ action }: Entry): string => ENTRY_PREFIX + action.id;
+
 export class NewerFormatError extends Error {}
 
 /** The value in a stored envelope, or null if it is missing or damaged. */
@@ -46,6 +48,9 @@ export interface Stored {
  * neither a damaged value nor a write made after a failed read can take other taps with it.
  */
 export class Disk {
+  /** Changes to stored entries that have not been written yet, by key. Null removes one. */
+  private readonly overdue = new Map<string, Entry | null>();
+
   constructor(private readonly store: KeyValueStore) {}
 
   async read(): Promise<Stored> {
@@ -69,23 +74,49 @@ export class Disk {
   }
 
   removeBoard(): Promise<void> {
-    return this.removeKeys([BOARD_KEY]);
+    return this.store.multiRemove([BOARD_KEY]);
   }
 
   putClockOffset(offset: number): Promise<void> {
     return this.write([[CLOCK_KEY, offset]]);
   }
 
-  putEntries(entries: readonly Entry[]): Promise<void> {
-    return this.write(entries.map((entry) => [ENTRY_PREFIX + entry.action.id, entry]));
+  /** Rejects unless the tap is stored, and with it every change made to the queue before it. */
+  async addEntry(entry: Entry): Promise<void> {
+    await this.catchUp();
+    try {
+      await this.write([[keyOf(entry), entry]]);
+    } catch (error) {
+      // iOS holds on to a value that it failed to write, and would store it with the next one.
+      await this.removeEntries([entry]);
+      throw error;
+    }
+  }
+
+  updateEntries(entries: readonly Entry[]): Promise<void> {
+    return this.change(entries.map((entry) => [keyOf(entry), entry]));
   }
 
   removeEntries(entries: readonly Entry[]): Promise<void> {
-    return this.removeKeys(entries.map((entry) => ENTRY_PREFIX + entry.action.id));
+    return this.removeKeys(entries.map(keyOf));
   }
 
-  async removeKeys(keys: string[]): Promise<void> {
-    if (keys.length > 0) await this.store.multiRemove(keys);
+  removeKeys(keys: string[]): Promise<void> {
+    return this.change(keys.map((key) => [key, null]));
+  }
+
+  /** Never fails: what the store refuses now is tried again with the queue's next write. */
+  private async change(changes: [string, Entry | null][]): Promise<void> {
+    for (const [key, entry] of changes) this.overdue.set(key, entry);
+    await this.catchUp().catch(() => undefined);
+  }
+
+  private async catchUp(): Promise<void> {
+    const changes = [...this.overdue];
+    const removed = changes.flatMap(([key, entry]) => (entry ? [] : key));
+    if (removed.length > 0) await this.store.multiRemove(removed);
+    await this.write(changes.filter(([, entry]) => entry));
+    this.overdue.clear();
   }
 
   private async write(pairs: [string, unknown][]): Promise<void> {

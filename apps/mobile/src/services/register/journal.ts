@@ -28,8 +28,8 @@ export const LINK_UP: Link = { sendFailing: false, offline: false, boardRefusal:
 /**
  * Keeps the snapshot and the queue, in memory and on disk. Changes are made inside `inTurn`.
  *
- * Only `append` must reach the disk. If any later write for an entry fails, the entry is sent once
- * more after a relaunch and the server repeats its first answer, so those failures are let pass.
+ * Only `append` must reach the disk. If a later write for an entry fails, a relaunch finds the entry
+ * as it was and may send it once more, but never after a newer tap that took it for settled.
  */
 export class Journal {
   readonly state = createStore<RegisterState>(() => ({
@@ -69,7 +69,7 @@ export class Journal {
   /** Rejects, changing nothing, if the tap cannot be written. */
   async append(tap: Omit<Entry, 'seq'>): Promise<void> {
     const entry = { ...tap, seq: (this.all.at(-1)?.seq ?? 0) + 1 };
-    await this.disk.putEntries([entry]);
+    await this.disk.addEntry(entry);
     this.all.push(entry);
     this.publish();
   }
@@ -84,7 +84,7 @@ export class Journal {
     if (amended.size === 0) return;
     this.all = this.all.map((entry) => amended.get(entry) ?? entry);
     this.publish();
-    await this.disk.putEntries([...amended.values()]).catch(() => undefined);
+    await this.disk.updateEntries([...amended.values()]);
   }
 
   async remove(entries: readonly Entry[]): Promise<void> {
@@ -92,7 +92,7 @@ export class Journal {
     const gone = new Set(entries);
     this.all = this.all.filter((entry) => !gone.has(entry));
     this.publish();
-    await this.disk.removeEntries(entries).catch(() => undefined);
+    await this.disk.removeEntries(entries);
   }
 
   /** Forgets every bus's entries that were queued before `cutoff`. */
@@ -101,7 +101,7 @@ export class Journal {
   }
 
   async removeUnreadable(): Promise<void> {
-    await this.disk.removeKeys(this.unreadableKeys.splice(0)).catch(() => undefined);
+    await this.disk.removeKeys(this.unreadableKeys.splice(0));
     this.state.setState({ unreadable: 0 });
   }
 

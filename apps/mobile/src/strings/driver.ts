@@ -91,7 +91,7 @@ export const driver = {
       `This phone holds ${taps(count)} and keeps trying. You can go on marking.`,
     held: 'Not saved for 30 minutes',
     tapToSend: 'Tap to send',
-    heldHelp: 'They still count on this phone, and are sent with their true times.',
+    heldHelp: 'The school does not have them yet. They are sent with their true times.',
     send: 'Send now',
     leftOver: (count: number): string => `${taps(count)} not sent`,
     leftOverDetail: 'Send or discard',
@@ -101,8 +101,9 @@ export const driver = {
     refusedFor: (child: string, others: number): string =>
       others > 0 ? `Refused: ${child} +${others}` : `Refused: ${child}`,
     refusedHelp: 'They were not recorded and are not in the count.',
-    refusal: (child: string, what: string, time: string, reason: string): string =>
-      `${child} (${what}, ${time}): ${reason}`,
+    tap: (child: string, what: string, time: string, remark: string | null): string =>
+      `${child} (${what}, ${time})${remark ? `: ${remark}` : ''}`,
+    tripIsOver: 'That trip is over',
     unknownChild: 'A child no longer on this list',
     notStored: 'Not recorded. Try again',
     notStoredTitle: 'This phone could not store a tap',
@@ -142,6 +143,7 @@ export const driver = {
     flaggedWithoutCheck: 'Your transporter is told if this is not ticked.',
     unsent: (count: number): string => `${taps(count)} must be sent before the trip can end.`,
     offline: 'Offline. Marks from another phone may be missing, and ending needs a connection.',
+    details: 'Details',
     confirm: 'Confirm and end',
     noMarks: 'Nobody is marked. If the trip was started by mistake, cancel it instead.',
   },

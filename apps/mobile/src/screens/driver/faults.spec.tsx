@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@school-transport/rules';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { device } from '../../../test/device';
 import { hintListeners } from '../../../test/launch';
 import {
@@ -89,7 +89,7 @@ describe('taps that did not get through', () => {
     expect(bus.trips[0]!.marks).toEqual([]);
 
     await tap(/Show details/);
-    expect(screen.getAllByText('Child 2')).toHaveLength(2);
+    await see('Child 2 (Boarding, 07:30)');
     await tap('Close');
     await tap(/Tap to send/);
 
@@ -110,6 +110,26 @@ describe('taps that did not get through', () => {
     await see('Child 1 (Boarding, 07:30): The trip has ended');
     await confirm('Dismiss');
     expect(screen.queryByText(/refused/i)).toBeNull();
+  });
+
+  it('are named when they belong to a trip that has since ended', async () => {
+    const { attendant, reconnect } = await queueOffline(1);
+    await pass(31 * MINUTE_MS);
+    await attendant.end();
+    reconnect();
+    await attendant.start('from_school');
+    await tap(/Show details/);
+    await see('Child 1 (Boarding, 07:30): That trip is over');
+  });
+
+  it('are pointed out by the End trip summary, which covers the strip', async () => {
+    const { fake, reconnect } = await queueOffline(1);
+    reconnect();
+    fake.faults.once(403, 'sendActions');
+    await tap('End trip');
+    await waitFor(() => expect(screen.getAllByText('Refused: Child 1')).toHaveLength(2));
+    await tap('Details');
+    await see(/^Child 1 \(Boarding, 07:30\): You do not have access/);
   });
 
   it('are shown when the phone cannot write them, until that child is marked', async () => {

@@ -29,6 +29,8 @@ export interface BoardView {
   leftOver: number;
   /** While this is above zero, the board's trip can be neither ended nor cancelled. */
   unsentOnTrip: number;
+  /** The `notSaved` actions themselves. */
+  notSavedTaps: Entry[];
   /** Refused actions that the driver has not dismissed. */
   refusals: Entry[];
 }
@@ -42,16 +44,23 @@ export function replay(board: Board, entries: readonly Entry[], extra: Action[] 
   return settle(ledger, [...queued, ...extra], Infinity);
 }
 
+/** Whether the child has since come to be as a refused tap would have left them. */
+function isMadeGood({ action, studentId }: Entry, standing: Standing): boolean {
+  const marks = standing.get(studentId);
+  return action.type === 'mark' ? marks?.[action.kind] !== undefined : marks === undefined;
+}
+
 /** `entries` are those of the board's bus, in order. */
 export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
   const standing = standingMarks(replay(board, entries).marks);
   const { waiting, notSaved } = splitUnsent(entries);
   const onTrip = (entry: Entry): boolean => entry.tripId === board.trip?.id;
+  const refusals = entries.filter(({ status }) => status === 'refused');
 
-  // Later assignments win: a child's last tap decides, unless any of theirs is unsent.
+  // Later assignments win.
   const deliveries = new Map<string, ChildState['delivery']>();
-  for (const { studentId, status } of entries.filter(onTrip)) {
-    deliveries.set(studentId, status === 'refused' ? 'refused' : 'saved');
+  for (const entry of refusals.filter(onTrip)) {
+    if (!isMadeGood(entry, standing)) deliveries.set(entry.studentId, 'refused');
   }
   for (const { studentId } of waiting.filter(onTrip)) deliveries.set(studentId, 'waiting');
   for (const { studentId } of notSaved.filter(onTrip)) deliveries.set(studentId, 'not_saved');
@@ -70,6 +79,7 @@ export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
     notSaved: notSaved.length,
     leftOver: notSaved.filter(({ status }) => status === 'left').length,
     unsentOnTrip: [...waiting, ...notSaved].filter(onTrip).length,
-    refusals: entries.filter(({ status }) => status === 'refused'),
+    notSavedTaps: notSaved,
+    refusals,
   };
 }

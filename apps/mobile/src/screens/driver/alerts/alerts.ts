@@ -53,27 +53,32 @@ function failedWrites({ notStored }: Facts): Alert | null {
   };
 }
 
-function refusedTaps({ board, view, now }: Facts): Alert | null {
+function childOf({ studentId }: Entry, { board }: Facts): string {
+  return board.students.find(({ id }) => id === studentId)?.name ?? words.unknownChild;
+}
+
+function reasonOf({ reason, message }: Entry): string {
+  return reason ? strings.driver.refusals[reason] : (message ?? strings.common.unexpected);
+}
+
+function lineOf(entry: Entry, facts: Facts, remark: string | null): string {
+  const { action } = entry;
+  const what = action.type === 'undo' ? strings.driver.row.undo : strings.driver.steps[action.kind];
+  const time = when(action.at, facts.now, facts.board.school.utcOffsetMinutes);
+  return words.tap(childOf(entry, facts), what, time, remark);
+}
+
+function refusedTaps(facts: Facts): Alert | null {
+  const { view } = facts;
   const last = view.refusals.at(-1);
   if (!last) return null;
-  const childOf = ({ studentId }: Entry): string =>
-    board.students.find(({ id }) => id === studentId)?.name ?? words.unknownChild;
-  const reasonOf = ({ reason, message }: Entry): string =>
-    reason ? strings.driver.refusals[reason] : (message ?? strings.common.unexpected);
-  const lineOf = (entry: Entry): string => {
-    const { action } = entry;
-    const what =
-      action.type === 'undo' ? strings.driver.row.undo : strings.driver.steps[action.kind];
-    const time = when(action.at, now, board.school.utcOffsetMinutes);
-    return words.refusal(childOf(entry), what, time, reasonOf(entry));
-  };
   return {
     ...DANGER,
-    title: words.refusedFor(childOf(last), view.refusals.length - 1),
+    title: words.refusedFor(childOf(last, facts), view.refusals.length - 1),
     detail: reasonOf(last),
     heading: words.refused(view.refusals.length),
     help: words.refusedHelp,
-    lines: view.refusals.map(lineOf),
+    lines: view.refusals.map((entry) => lineOf(entry, facts, reasonOf(entry))),
     remedies: ['dismissRefusals'],
   };
 }
@@ -88,11 +93,13 @@ function unreadableTaps({ unreadable }: Facts): Alert | null {
   };
 }
 
-function notSavedTaps({ board, view, offline, sendFailing }: Facts): Alert | null {
+function notSavedTaps(facts: Facts): Alert | null {
+  const { board, view, offline, sendFailing } = facts;
   if (view.notSaved === 0) return null;
-  const lines = board.students
-    .filter(({ id }) => view.children.get(id)?.delivery === 'not_saved')
-    .map(({ name }) => name);
+  const runningId = board.trip?.state === 'in_progress' && board.trip.id;
+  const lines = view.notSavedTaps.map((entry) =>
+    lineOf(entry, facts, entry.tripId === runningId ? null : words.tripIsOver),
+  );
   const shared = { tone: 'danger', icon: 'warning', lines } as const;
   if (view.leftOver > 0) {
     return {

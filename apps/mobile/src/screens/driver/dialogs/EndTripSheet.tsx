@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { register } from '../../../store/register.store';
 import { strings } from '../../../strings';
-import { REMEDIES } from '../alerts/use-alerts';
+import { REMEDIES, useAlerts } from '../alerts/use-alerts';
 import { DoubleTapGuard } from '../DoubleTapGuard';
 import { TripSummary } from '../TripSummary';
 import { useBoard } from '../use-board';
@@ -63,12 +63,18 @@ function Caveat({ unsent }: { unsent: number }): ReactElement | null {
   const show = useShowDialog();
   const offline = useBoard((state) => state.offline);
   const cancellable = useBoard(canCancelTrip);
+  const fault = useAlerts().find(({ tone }) => tone === 'danger');
   if (unsent > 0) {
     return (
       <Notice tone="warning" icon="pending" message={words.unsent(unsent)} action={REMEDIES.send} />
     );
   }
   if (offline) return <Notice tone="warning" icon="offline" message={words.offline} />;
+  if (fault) {
+    const details = { label: words.details, onPress: () => show('alerts') };
+    const { title, detail, help } = fault;
+    return <Notice tone="danger" title={title} message={detail ?? help} action={details} />;
+  }
   if (!cancellable) return null;
   const cancel = { label: strings.driver.cancel.cancel, onPress: () => show('cancel') };
   return <Notice message={words.noMarks} action={cancel} />;

@@ -19,9 +19,11 @@ it('a password stays hidden until it is revealed', () => {
 });
 
 it('a notice is announced on iOS, which has no live regions', () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
   render(<Notice message="Not saved" />);
-  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Not saved']] : []);
+  expect(announce.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['Not saved', { queue: true }]] : [],
+  );
 });
 
 it('a screen scrolls to a field that the keyboard would cover on iOS', () => {

@@ -56,7 +56,9 @@ describe('to school', () => {
     await tapRows(1);
     const spoken = '1 of 6 on board, 5 still to board';
     expect(screen.getByRole('status', { name: spoken })).toHaveProp('aria-live', 'polite');
-    const announced = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+    const announced = jest
+      .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .mock.calls.flat();
     expect(announced.includes(spoken)).toBe(Platform.OS === 'ios');
   });
 

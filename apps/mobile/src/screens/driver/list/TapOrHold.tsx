@@ -7,6 +7,9 @@ const HOLD_MS = 500;
 /** How far a finger may wander during a long press on a moving bus. The default is 10. */
 const DRIFT = 32;
 
+/** VoiceOver taps the row itself, and would read this out as an action called "activate". */
+const ACTIVATE = Platform.OS === 'ios' ? [] : [{ name: 'activate' }];
+
 interface TapOrHoldProps extends PressableProps {
   motion: ListMotion;
   onTap: () => void;
@@ -56,7 +59,7 @@ export function TapOrHold({
         onPress={() => guard.release(onTap)}
         onLongPress={() => guard.hold(onHold)}
         accessibilityActions={[
-          { name: 'activate' },
+          ...ACTIVATE,
           ...(holdLabel ? [{ name: 'undo', label: holdLabel }] : []),
         ]}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -140,3 +140,26 @@ test('a double tap on End trip only opens the summary', async ({ server, openPho
   await page.getByRole('checkbox', { name: 'the bus is empty' }).tap();
   expect((await attendant.board()).trip?.state).toBe('in_progress');
 });
+
+test('a double tap that closes the menu does not mark the row behind it', async ({
+  server,
+  openPhone,
+}) => {
+  const { board, children, attendant } = await runningTrip(server, await openPhone());
+  const { page } = board.phone;
+  const { x, y } = await centreOf(board.row(children[0]!));
+  await board.phone.tap('Menu');
+  await board.phone.see('Exit driver mode');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+
+  await page.touchscreen.tap(x, y);
+  await board.phone.seeNo('Exit driver mode');
+  await page.clock.runFor(250);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+
+  await board.tap([children[1]!]);
+  await board.seeCount('1/20 on board');
+  expect((await attendant.board()).marks).toMatchObject([{ studentId: children[1]!.id }]);
+});

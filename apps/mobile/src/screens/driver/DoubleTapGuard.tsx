@@ -2,7 +2,7 @@ import { space } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** True for as long as the second half of the double tap that brought this up could still land. */
 export function useJustAppeared(): boolean {

@@ -4,6 +4,7 @@ import { Button, Segments, Sheet, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
+import { shieldRows } from './list/RowShield';
 import { NameList } from './NameList';
 import { useBoard, type OpenRegister } from './use-board';
 
@@ -29,14 +30,15 @@ export function StepSwitch({ step, onChange }: StepSwitchProps): ReactElement {
   const [checking, setChecking] = useState(false);
   const anyLeft = useBoard((state) => leftAtSchool(state).length > 0);
 
-  function settle(next: MarkKind): void {
+  function answer(next: MarkKind): void {
+    shieldRows();
     setChecking(false);
     onChange(next);
   }
 
   function choose(next: MarkKind): void {
     if (step === 'boarded' && next === 'dropped' && anyLeft) setChecking(true);
-    else settle(next);
+    else onChange(next);
   }
 
   return (
@@ -47,7 +49,7 @@ export function StepSwitch({ step, onChange }: StepSwitchProps): ReactElement {
         value={step}
         onChange={choose}
       />
-      {checking && <DropOffCheck onAnswer={settle} />}
+      {checking && <DropOffCheck onAnswer={answer} />}
     </View>
   );
 }

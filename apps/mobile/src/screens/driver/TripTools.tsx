@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { useShowDialog } from './dialogs/dialog-context';
+import { shieldRows } from './list/RowShield';
 
 const words = strings.driver.list;
 
@@ -29,6 +30,12 @@ export function TripTools({
 }: TripToolsProps): ReactElement {
   const show = useShowDialog();
   const largeText = useLargeText();
+
+  function closeSearch(): void {
+    shieldRows();
+    onSearch(null);
+  }
+
   if (search !== null) {
     return (
       <View style={styles.tools}>
@@ -41,7 +48,7 @@ export function TripTools({
             onChangeText={onSearch}
           />
         </View>
-        <Button small variant="quiet" label={words.closeSearch} onPress={() => onSearch(null)} />
+        <Button small variant="quiet" label={words.closeSearch} onPress={closeSearch} />
       </View>
     );
   }

@@ -14,6 +14,7 @@ import { strings } from '../../../strings';
 import type { Stage } from '../stage';
 import { useBoard } from '../use-board';
 import { ChildRow } from './ChildRow';
+import { RowShield, shieldRows } from './RowShield';
 import { StopHeader } from './StopHeader';
 import { byStop, type StopSection } from './stops';
 import { ListMotion } from './touch-guard';
@@ -41,14 +42,22 @@ export const ChildList = memo(function ChildList({
   const [tidyings, setTidyings] = useState(0);
   const place = useRef<Place>({ stage, offset: 0 });
   const choice = { stage, search, remainingOnly };
+
+  function tidy(): void {
+    shieldRows();
+    setTidyings(tidyings + 1);
+  }
+
   return (
-    <Rows
-      key={JSON.stringify([choice, tidyings])}
-      {...choice}
-      direction={direction}
-      place={search === '' && !remainingOnly ? place : undefined}
-      onTidy={() => setTidyings(tidyings + 1)}
-    />
+    <RowShield>
+      <Rows
+        key={JSON.stringify([choice, tidyings])}
+        {...choice}
+        direction={direction}
+        place={search === '' && !remainingOnly ? place : undefined}
+        onTidy={tidy}
+      />
+    </RowShield>
   );
 });
 

@@ -3,8 +3,8 @@ import { watchForeground } from '../services/foreground';
 
 const TICK_MS = 15_000;
 
-/** The phone's time. The component renders again as it passes, and on return to the app. */
-export function useNow(): number {
+/** The time, by default the phone's. The component renders again as it passes, and on return to the app. */
+export function useNow(clock: { now(): number } = Date): number {
   const [, tick] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     const timer = setInterval(tick, TICK_MS);
@@ -14,5 +14,5 @@ export function useNow(): number {
       unwatch();
     };
   }, []);
-  return Date.now();
+  return clock.now();
 }

@@ -18,8 +18,11 @@ export function dayName(day: string): string {
   return wallClock(day, 0).format(DAY);
 }
 
-/** The time, with its day unless that is today. */
+/** The time, with its day unless that is `today`. */
+export function timeSeenOn(today: string, at: string, utcOffsetMinutes: number): string {
+  return (schoolDay(at, utcOffsetMinutes) === today ? timeOfDay : dayAndTime)(at, utcOffsetMinutes);
+}
+
 export function when(at: string, now: number, utcOffsetMinutes: number): string {
-  const today = schoolDay(at, utcOffsetMinutes) === schoolDay(now, utcOffsetMinutes);
-  return (today ? timeOfDay : dayAndTime)(at, utcOffsetMinutes);
+  return timeSeenOn(schoolDay(now, utcOffsetMinutes), at, utcOffsetMinutes);
 }

@@ -1,6 +1,7 @@
 import { isForgotten, toInstant } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useNow } from '../../hooks/use-now';
 import { keepInSync } from '../../services/bus-link';
 import { register, useRegister } from '../../store/register.store';
 import { useSession } from '../../store/session.store';
@@ -11,7 +12,6 @@ import { ForgottenTrip } from './ForgottenTrip';
 import { RunningTrip } from './RunningTrip';
 import { todayOn } from './today';
 import { isOpen, useBoard } from './use-board';
-import { useNow } from './use-now';
 
 export function TripBoardScreen(): ReactElement {
   const driverToken = useSession((session) => session.driverToken);
@@ -25,7 +25,7 @@ export function TripBoardScreen(): ReactElement {
 }
 
 function TripBoard(): ReactElement {
-  const now = useNow();
+  const now = useNow(register);
   const today = useBoard(({ board }) => todayOn(board, now));
   const [stillRunningAt, setStillRunningAt] = useState<string>();
   const [hadOpenTrip, setHadOpenTrip] = useState(false);

@@ -1,8 +1,8 @@
 import type { Offer } from '@school-transport/ui';
+import { useNow } from '../../../hooks/use-now';
 import { register } from '../../../store/register.store';
 import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
-import { useNow } from '../use-now';
 import { alertsOf, type Alert, type Remedy } from './alerts';
 import { useFeedback } from './tap-feedback';
 
@@ -21,6 +21,6 @@ export const REMEDIES: Record<Remedy, Offer> = {
 /** All that is wrong just now, the most urgent first. */
 export function useAlerts(): Alert[] {
   const notStored = useFeedback((feedback) => feedback.notStored);
-  const now = useNow();
+  const now = useNow(register);
   return useBoard((state) => alertsOf({ ...state, notStored, now }));
 }

@@ -9,7 +9,7 @@ import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOffline, shownData } from '../shared/query-state';
-import { LinkedSchools } from './LinkedSchools';
+import { SchoolsSection } from './SchoolsSection';
 import { SecuritySettings } from './SecuritySettings';
 
 const words = strings.transporter.account;
@@ -37,7 +37,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           <Card flush>
             <ListRow icon="account" title={account.email} subtitle={words.role} />
           </Card>
-          <LinkedSchools schools={account.schools} />
+          <SchoolsSection schools={account.schools} />
           <SecuritySettings account={account} readOnly={isOffline(query)} />
         </>
       ) : (

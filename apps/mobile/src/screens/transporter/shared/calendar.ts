@@ -1,5 +1,5 @@
 import { schoolDay } from '@school-transport/rules';
-import { dayAndTime, dayName, timeOfDay } from '../../../services/school-time';
+import { dayName, timeSeenOn } from '../../../services/school-time';
 
 /** The school's days, as they stand for one reply. */
 export interface Calendar {
@@ -24,7 +24,5 @@ export function otherDay(day: string, { today }: Calendar): string | undefined {
 
 /** The school's time of day, with the day unless that is today. */
 export function timeOf(at: string, { utcOffsetMinutes, today }: Calendar): string {
-  return schoolDay(at, utcOffsetMinutes) === today
-    ? timeOfDay(at, utcOffsetMinutes)
-    : dayAndTime(at, utcOffsetMinutes);
+  return timeSeenOn(today, at, utcOffsetMinutes);
 }

@@ -8,7 +8,7 @@ import { Section } from './Section';
 
 const words = strings.transporter.account;
 
-export function LinkedSchools({ schools }: { schools: School[] }): ReactElement {
+export function SchoolsSection({ schools }: { schools: School[] }): ReactElement {
   const activeId = useSession((session) => session.school?.id);
   return (
     <Section title={words.schools}>

@@ -1,6 +1,9 @@
-import { expect, seedSchool, test, type Phone, type PhoneOptions } from './support';
-import { signIn } from './support/entry';
+import { DAY_MS } from '@school-transport/rules';
+import { TOTP } from 'otpauth';
+import { expect, officeOf, seedSchool, test, type Phone, type PhoneOptions } from './support';
+import { pickSchool, signIn } from './support/entry';
 import { fill, openBus } from './support/fleet';
+import { rosterRows } from './support/roster';
 
 const PHONES: Record<string, PhoneOptions> = {
   light: {},
@@ -18,6 +21,16 @@ function textOffScreen(phone: Phone) {
       })
       .map((text) => text.textContent),
   );
+}
+
+/** Waits for a screen's text, saves its picture, and checks that it fits and passes axe. */
+function checker(phone: Phone, look: string) {
+  return async (screen: string, text: string | RegExp) => {
+    await phone.see(text);
+    await phone.screenshot(`transporter/${look.replace(/\W+/g, '-')}/${screen}`);
+    expect.soft(await phone.accessibilityFaults(), screen).toEqual([]);
+    expect.soft(await textOffScreen(phone), screen).toEqual([]);
+  };
 }
 
 for (const [look, options] of Object.entries(PHONES)) {
@@ -44,12 +57,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await afternoon.mark(riders.slice(0, 1), 'dropped');
 
     const phone = await openPhone(options);
-    async function check(screen: string, text: string | RegExp) {
-      await phone.see(text);
-      await phone.screenshot(`transporter/${look.replace(/\W+/g, '-')}/${screen}`);
-      expect.soft(await phone.accessibilityFaults(), screen).toEqual([]);
-      expect.soft(await textOffScreen(phone), screen).toEqual([]);
-    }
+    const check = checker(phone, look);
 
     await signIn(phone, school);
     await check('bus-list', '18/40');
@@ -87,5 +95,53 @@ for (const [look, options] of Object.entries(PHONES)) {
 
     await phone.setOffline(true);
     await check('offline', 'You are offline');
+  });
+
+  test(`so do their rarer states: ${look}`, async ({ server, openPhone }) => {
+    const school = await seedSchool(server, { buses: [] });
+    const { email } = school.transporter;
+    const phone = await openPhone(options);
+    const check = checker(phone, look);
+    let failBusList!: () => void;
+    const failure = new Promise<void>((resolve) => (failBusList = resolve));
+    await phone.context.route('**/buses', (route) => failure.then(() => route.abort()));
+    await phone.showCamera((await officeOf(server).invite({ email, schools: [school.code] })).qr);
+    await pickSchool(phone, school);
+    await phone.tap('Transporter');
+    await phone.tap('Scan school QR');
+
+    await check('loading', 'Set a password');
+    failBusList();
+    await check('not-loaded', 'You are offline');
+    await phone.context.unroute('**/buses');
+    await phone.relaunch();
+    await check('no-buses', 'No buses for this school yet.');
+
+    const rows = rosterRows([{ number: '7', students: 3 }]);
+    await officeOf(server).importRoster(school.code, { rows });
+    const driver = await school.drive('7');
+    await driver.start('from_school');
+    await driver.mark((await school.children('7')).slice(0, 2));
+    await driver.end();
+    await driver.start('to_school');
+    await check('password-prompt', 'Ended with a child not dropped');
+    await openBus(phone, '7');
+    await check('earlier-trip', 'no drop recorded');
+    await phone.tap(/^Back$/);
+
+    const { account } = school.transporter.api;
+    const { secret } = await account.setUpTwoFactor();
+    await account.confirmTwoFactor({ code: new TOTP({ secret }).generate() });
+    await phone.tap('Account');
+    await phone.page.getByRole('switch', { checked: true }).tap();
+    await check('two-factor-off', 'Your password alone');
+    await phone.tap(/^Back$/);
+    await phone.tap(/^Back$/);
+
+    await phone.tap('Dismiss');
+    await phone.setOffline(true);
+    await phone.see('You are offline');
+    await phone.context.clock.setSystemTime(Date.now() + DAY_MS);
+    await check('earlier-day', /\w+ \d+ \w+ · To school/);
   });
 }

@@ -54,7 +54,7 @@ export class OfficeClient {
     { from, to }: Api.RegisterRange,
   ): Promise<AsyncIterable<Api.RegisterRow[]>> {
     const route = `GET ${schoolPath(code)}/register?${query({ from, to })}`;
-    return readRegister(await this.server.open(route));
+    return readRegister((await this.server.open(route)).body);
   }
 
   invite(invite: Api.Invite): Promise<Api.Invitation> {

@@ -1,6 +1,8 @@
 import { API_PREFIX, errorReplySchema, rosterProblemSchema } from '@school-transport/types';
 import type { RosterProblem } from '@school-transport/types';
+import { json } from 'node:stream/consumers';
 import { z } from 'zod';
+import { sendRequest, type Answer } from './send-request';
 
 export interface OfficeAddress {
   /** The server's origin. */
@@ -23,11 +25,6 @@ const refusalSchema = z.object({
   error: errorReplySchema.shape.error.extend({ problems: z.array(rosterProblemSchema).optional() }),
 });
 
-function reasonOf(error: unknown): string {
-  const { cause, code, message } = error as NodeJS.ErrnoException;
-  return cause ? reasonOf(cause) : (code ?? message);
-}
-
 /** Requests to /api/v1/office. Anything but a reply of ours is an error that names the cause. */
 export class OfficeConnection {
   private readonly origin: string;
@@ -41,31 +38,26 @@ export class OfficeConnection {
   }
 
   /** `route` is a method and a path, such as "GET /schools". */
-  async open(route: string, body?: object): Promise<Response> {
+  async open(route: string, body?: object): Promise<Answer> {
     const [method, path] = route.split(' ');
-    const response = await fetch(`${this.origin}${API_PREFIX}/office${path}`, {
-      method,
-      redirect: 'manual',
-      headers: {
-        authorization: `Bearer ${this.address.key}`,
-        ...(body && { 'content-type': 'application/json' }),
+    const url = new URL(`${this.origin}${API_PREFIX}/office${path}`);
+    const answer = await sendRequest(url, { method, token: this.address.key, json: body }).catch(
+      ({ code, message }: NodeJS.ErrnoException) => {
+        throw new Error(
+          `No answer from ${this.origin} (${code ?? message}). Start the server with "school-transport serve", or set OFFICE_URL.`,
+        );
       },
-      body: body && JSON.stringify(body),
-    }).catch((error: unknown) => {
-      throw new Error(
-        `No answer from ${this.origin} (${reasonOf(error)}). Start the server with "school-transport serve", or set OFFICE_URL.`,
-      );
-    });
-    if (response.ok) return response;
-    const { error } = await this.read(refusalSchema, response);
+    );
+    if (answer.status === 200) return answer;
+    const { error } = await this.read(refusalSchema, answer);
     throw new OfficeRefusal(error.code, error.message, error.problems);
   }
 
-  private async read<Reply>(schema: z.ZodType<Reply>, response: Response): Promise<Reply> {
-    const reply = schema.safeParse(await response.json().catch(() => undefined));
+  private async read<Reply>(schema: z.ZodType<Reply>, { status, body }: Answer): Promise<Reply> {
+    const reply = schema.safeParse(await json(body).catch(() => undefined));
     if (reply.success) return reply.data;
     throw new Error(
-      `The answer from ${this.origin} (HTTP ${response.status}) is not a whole one from this product's server. Check OFFICE_URL.`,
+      `The answer from ${this.origin} (HTTP ${status}) is not a whole one from this product's server. Check OFFICE_URL.`,
     );
   }
 }

@@ -1,10 +1,11 @@
 import type { RegisterEnd, RegisterRow } from '@school-transport/types';
+import type { Readable } from 'node:stream';
 
 const CUT_SHORT = 'The export was cut short, so it is not complete. Run it again.';
 
-async function* linesOf(response: Response): AsyncGenerator<string[]> {
+async function* linesOf(body: Readable): AsyncGenerator<string[]> {
   let rest = '';
-  for await (const text of response.body?.pipeThrough(new TextDecoderStream()) ?? []) {
+  for await (const text of body.setEncoding('utf8')) {
     const lines = (rest + text).split('\n');
     rest = lines.pop() ?? '';
     yield lines;
@@ -12,11 +13,11 @@ async function* linesOf(response: Response): AsyncGenerator<string[]> {
 }
 
 /** The register's rows as they arrive. It throws unless the server's last line vouches for them. */
-export async function* readRegister(response: Response): AsyncGenerator<RegisterRow[]> {
+export async function* readRegister(body: Readable): AsyncGenerator<RegisterRow[]> {
   let received = 0;
   let end: RegisterEnd | undefined;
   try {
-    for await (const lines of linesOf(response)) {
+    for await (const lines of linesOf(body)) {
       const rows: RegisterRow[] = [];
       for (const line of lines) {
         const item = JSON.parse(line) as RegisterRow | RegisterEnd;

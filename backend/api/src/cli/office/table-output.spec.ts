@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { Readable } from 'node:stream';
 import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { saved } from '../../../test/office/roster-files';
 import { readRegister } from './register-reader';
@@ -15,7 +17,7 @@ async function written(names: string[], json = false) {
 
 describe('a table', () => {
   it('is UTF-8 as Excel knows it, for its owner only', async () => {
-    expect(await written(['Zoë, "Z"', 'a;=1'])).toBe('\ufeffname\r\n"Zoë, ""Z"""\r\n"a;=1"\r\n');
+    expect(await written(['Zoë, "Z"', 'a;b'])).toBe('\ufeffname\r\n"Zoë, ""Z"""\r\n"a;b"\r\n');
     const out = saved('');
     await writeTable(['name'], [], { out });
     expect(statSync(out).mode & 0o077).toBe(0);
@@ -29,6 +31,16 @@ describe('a table', () => {
       expect(fromSpreadsheetCell(cell)).toBe(name);
     },
   );
+
+  it('starts no formula where Excel splits on semicolons, and reads back as it was', async () => {
+    const pieces = fc.constantFrom(';', '=1', '-', "'", '"', ' ', ',', 'é');
+    const names = fc.sample(fc.string({ unit: pieces, minLength: 1 }), { seed: 1, numRuns: 2000 });
+    const text = await written(['a;=1+1;b', ...names]);
+    expect(text).toContain(`"a;'=1+1;b"`);
+    expect(text.split(/;|\r\n/).filter((cell) => /^["\s]*[=-]/.test(cell))).toEqual([]);
+    const cells = parse(text, { bom: true, from: 3 }).flat();
+    expect(cells.map(fromSpreadsheetCell)).toEqual(names);
+  });
 
   it('escapes control characters in JSON', async () => {
     const name = 'a\u001b\u009b\u202eb';
@@ -54,7 +66,7 @@ describe('a register that is cut short', () => {
     ['by a page that is not ours', '<html>\n'],
   ])('%s leaves the earlier file as it was', async (_, body) => {
     const out = saved('last week');
-    const writing = writeTable(['name'], readRegister(new Response(body)), { out });
+    const writing = writeTable(['name'], readRegister(Readable.from(body)), { out });
     await expect(writing).rejects.toThrow('cut short');
     expect(readFileSync(out, 'utf8')).toBe('last week');
     expect(readdirSync(dirname(out)).join()).not.toContain('partial');
@@ -62,7 +74,7 @@ describe('a register that is cut short', () => {
 
   it('says so below what was already printed', async () => {
     const print = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
-    const failure = await writeTable(['name'], readRegister(new Response(row)), {}).catch(String);
+    const failure = await writeTable(['name'], readRegister(Readable.from(row)), {}).catch(String);
     const printed = print.mock.calls.map(([text]) => text).join('');
     print.mockRestore();
     expect(failure).toContain('cut short');

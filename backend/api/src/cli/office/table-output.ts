@@ -1,5 +1,4 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
 import { savePrivately } from './files';
 import { toSpreadsheetCell } from './spreadsheet-cell';
 import { printable, printableJson } from './terminal';
@@ -8,10 +7,13 @@ type Row<Column extends string> = Partial<Record<Column, unknown>>;
 type Batches<Item> = AsyncIterable<Item[]> | Iterable<Item[]>;
 
 const BYTE_ORDER_MARK = '\ufeff';
+/** Nearly every cell: nothing in it needs hiding, guarding or quoting. */
+const PLAIN = /^(\w[\w :./-]*)?$/;
 
-function csvLines(rows: (readonly string[])[]): string {
-  // Excel splits on semicolons in much of the world, which must not start a cell of its own.
-  return stringify(rows, { record_delimiter: 'windows', quoted_match: ';' });
+function csvCell(text: string): string {
+  if (PLAIN.test(text)) return text;
+  const cell = toSpreadsheetCell(printable(text));
+  return /[",;]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
 }
 
 /** With a byte order mark and CRLF, which is how Excel knows UTF-8. */
@@ -19,10 +21,10 @@ async function* asCsv<Column extends string>(
   columns: readonly Column[],
   batches: Batches<Row<Column>>,
 ): AsyncGenerator<string> {
-  const cellsOf = (row: Row<Column>): string[] =>
-    columns.map((column) => toSpreadsheetCell(printable(String(row[column] ?? ''))));
-  yield BYTE_ORDER_MARK + csvLines([columns]);
-  for await (const rows of batches) yield csvLines(rows.map(cellsOf));
+  const lineOf = (row: Row<Column>): string =>
+    `${columns.map((column) => csvCell(String(row[column] ?? ''))).join()}\r\n`;
+  yield `${BYTE_ORDER_MARK}${columns.join()}\r\n`;
+  for await (const rows of batches) yield rows.map(lineOf).join('');
 }
 
 async function* asJson(batches: Batches<unknown>): AsyncGenerator<string> {

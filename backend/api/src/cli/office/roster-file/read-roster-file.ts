@@ -12,7 +12,7 @@ import { fromSpreadsheetCell } from '../spreadsheet-cell';
 import { resolveColumns, type Columns } from './columns';
 import { findHeader } from './header';
 import { fieldNamedBy, headerScore, headingKey, parseColumnMap, type ColumnMap } from './headings';
-import { checkSize, tooManyRows, type Table, type TableRow } from './table';
+import { checkSize, DELIMITERS, tooManyRows, type Table, type TableRow } from './table';
 
 export interface ReadOptions {
   /** FIELD=HEADER pairs. */
@@ -41,6 +41,7 @@ export interface RosterFile {
 
 const ZIP = Buffer.from('504b0304', 'hex');
 const OLD_OR_LOCKED_WORKBOOK = Buffer.from('d0cf11e0', 'hex');
+const ANY_DELIMITER = new RegExp(`[${DELIMITERS.join('')}]`);
 const NAMES_SHOWN = 5;
 const HEADER_SCORE = 2;
 const SECOND_HEADER_SCORE = 4;
@@ -69,6 +70,23 @@ function fieldsOf(cells: readonly string[], columns: Columns): Record<RosterFiel
   return fields;
 }
 
+/** Why a row's cells are not under their headings. Read as it is, it would lose or spoil a child. */
+function misfit(cells: string[], header: TableRow, source: Table['source']): string | undefined {
+  const width = header.cells.length;
+  if ('encoding' in source && cells.slice(width).some((cell) => cell.trim())) {
+    return `This has ${cells.length} cells under a header of ${width}. Put quotation marks around a value that holds the separator.`;
+  }
+  const [first, second] = cells.filter(Boolean);
+  if (
+    first &&
+    !second &&
+    first.split(ANY_DELIMITER).length >= header.cells.filter(Boolean).length
+  ) {
+    return 'This whole row is in one cell. Split it into columns, as the header is.';
+  }
+  return undefined;
+}
+
 function readBody(
   { rows: body, source }: Table,
   header: TableRow,
@@ -80,20 +98,17 @@ function readBody(
   const keyOf = (cells: string[]): string =>
     headingKey(Object.values(fieldsOf(cells, columns)).join());
   const headerKey = keyOf(header.cells);
-  const width = header.cells.length;
   for (const { line, cells } of body) {
     const fields = fieldsOf(cells, columns);
     const mayBeHeader = !/\d/.test(fields.student_id) && !/^\d/.test(fields.capacity);
     if (mayBeHeader && keyOf(cells) === headerKey) continue;
-    if (mayBeHeader && cells.some(fieldNamedBy) && headerScore(cells, map) >= SECOND_HEADER_SCORE) {
-      const message = `This is a second header, with other columns than line ${header.line}.`;
-      problems.push({ line, column: null, message });
-    } else if ('encoding' in source && cells.slice(width).some((cell) => cell.trim())) {
-      const message = `This has ${cells.length} cells under a header of ${width}. Put quotation marks around a value that holds the separator.`;
-      problems.push({ line, column: null, message });
-    } else {
-      rows.push({ line, ...fields });
-    }
+    const isOtherHeader =
+      mayBeHeader && cells.some(fieldNamedBy) && headerScore(cells, map) >= SECOND_HEADER_SCORE;
+    const message = isOtherHeader
+      ? `This is a second header, with other columns than line ${header.line}.`
+      : misfit(cells, header, source);
+    if (message) problems.push({ line, column: null, message });
+    else rows.push({ line, ...fields });
   }
   return { rows, problems };
 }

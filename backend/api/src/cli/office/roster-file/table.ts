@@ -12,6 +12,8 @@ export interface Table {
   source: { encoding: string } | { sheet: string };
 }
 
+export const DELIMITERS = [',', ';', '\t', '|'];
+
 /** How many rows may come before the roster's first: titles, notes and the header. */
 export const HEADER_SEARCH_ROWS = 50;
 

@@ -65,6 +65,16 @@ describe('the encoding', () => {
     },
   );
 
+  it.each([
+    ['cp1252', ['José Muñoz', 'Iñaki Peña', 'Lucía Núñez', 'Pablo Ruiz']],
+    ['cp1254', ['Ayşe Yılmaz', 'İbrahim Doğan', 'Çağla Şahin', 'Barış Öztürk']],
+    ['cp1251', ['Иван Петров', 'Мария Иванова', 'Ольга Смирнова', 'Анна Попова']],
+  ])('is told for names in %s', async (encoding, names) => {
+    const rows = names.map((name, id) => `${id},${name},3,4,The Road,30,Gate,1`);
+    const { children } = await understand(iconv.encode([HEADER, ...rows].join('\n'), encoding));
+    expect(children.map(({ name }) => name)).toEqual(names);
+  });
+
   it('can be chosen', async () => {
     const bytes = iconv.encode(CLEAN, 'cp850');
     expect(await understand(bytes, { encoding: 'cp850' })).toMatchObject(ROSTER);
@@ -87,6 +97,15 @@ describe('a faulty text file', () => {
   it('names a row with a separator outside quotes', async () => {
     expect((await understand(CLEAN.replaceAll('"', ''))).problems).toEqual([
       { line: 4, column: null, message: expect.stringContaining('9 cells under a header of 8') },
+    ]);
+  });
+
+  it.each([
+    ['has another separator', '0099;Ida Fox;3-B;4;The Road;30;Gate;1'],
+    ['is quoted whole', '"0099,Ida Fox,3-B,4,The Road,30,Gate,1"'],
+  ])('names a row that %s, and does not take it for a child with no bus', async (_, row) => {
+    expect((await understand(`${CLEAN}${row}\nPrinted on Monday, by Pat`)).problems).toEqual([
+      { line: 9, column: null, message: expect.stringContaining('in one cell') },
     ]);
   });
 

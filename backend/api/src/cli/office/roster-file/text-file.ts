@@ -4,16 +4,16 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { findHeader } from './header';
 import type { ColumnMap } from './headings';
-import { HEADER_SEARCH_ROWS, type Table, type TableRow } from './table';
+import { DELIMITERS, HEADER_SEARCH_ROWS, type Table, type TableRow } from './table';
 
 /**
- * What spreadsheets save text in. Other Latin code pages are left to --encoding: a list of names is
- * too little to tell them from Windows-1252, and a wrong guess between them is easy to overlook.
+ * What spreadsheets save text in. Windows-1250 is left to --encoding: offered it, the library takes
+ * every Spanish roster for it, and "Muńoz" is easy to overlook.
  */
-const ENCODINGS = 'utf-8 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949 gb18030'.split(
-  ' ',
-);
-const DELIMITERS = [',', ';', '\t', '|'];
+const ENCODINGS = [
+  ...['utf-8', 'utf-16-le', 'utf-16-be'],
+  ...['cp1252', 'mac-roman', 'cp1251', 'cp1254', 'cp932', 'cp949', 'gb18030'],
+];
 const OVERLONG_LINE = /^[^\n]{100001}/m;
 const FEWEST_COLUMNS = 5;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;

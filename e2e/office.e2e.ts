@@ -1,5 +1,8 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { once } from 'node:events';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { dirname, join } from 'node:path';
 import { describe } from 'vitest';
 import { delimited, HEADER, ROWS, saved } from '../backend/api/test/office/roster-files';
 import { startCli } from '../scripts/lib/built-cli';
@@ -70,7 +73,10 @@ describe('the built office command', () => {
       expect(stderr).toMatch(cause);
       expect(stderr).not.toContain('\u001b');
     }
-    expect((await office({ ...server, officeKey: 'wrong' }, 'feedback')).stderr).toContain('key');
+    const long = saved(ROSTER + ROSTER.split('\n')[1]!.concat('\n').repeat(40_000));
+    for (const command of ['feedback', `import ${long} --school ${code}`]) {
+      expect((await office({ ...server, officeKey: 'wrong' }, command)).stderr).toContain('key');
+    }
   });
 
   test('invites by a code in JSON or in a picture, and withdraws access', async ({ server }) => {
@@ -102,6 +108,21 @@ describe('the built office command', () => {
       expect.stringMatching(/,to_school,7,Route 7,S1,'=Ann,1A,Oak Lane,boarded,\d{4}-/),
       expect.stringContaining(',not_marked,,,'),
     ]);
+  });
+
+  test('leaves no part of an export behind when it is interrupted', async ({ onTestFinished }) => {
+    const stalled = createServer((_, reply) => reply.write('{"name":"Ana"}\n'));
+    await once(stalled.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void stalled.close());
+    const url = `http://127.0.0.1:${(stalled.address() as AddressInfo).port}`;
+    const out = saved('last week');
+    const drafts = async () => (await readdir(dirname(out))).filter((name) => /partial/.test(name));
+    const days = '--from 2027-01-04 --to 2027-01-08';
+    const command = office({ url, officeKey: 'key' }, `export --school A ${days} --out ${out}`);
+    await expect.poll(drafts, { timeout: 60_000 }).toHaveLength(1);
+    command.kill('SIGINT');
+    expect(await command).toMatchObject({ exitCode: 1 });
+    expect([await drafts(), await readFile(out, 'utf8')]).toEqual([[], 'last week']);
   });
 
   test('shows feedback without letting it control the terminal', async ({ server }) => {

@@ -17,10 +17,20 @@ export function readLocalSecret(dataDir: string, name: SecretName): string | und
   return existsSync(path) ? /\S.*/.exec(readFileSync(path, 'utf8'))?.[0].trim() : undefined;
 }
 
+export function hasEmbeddedDatabase(dataDir: string): boolean {
+  return existsSync(join(dataDir, 'database'));
+}
+
 /** Reads the secret, making it first if this data folder has none. */
 export function ensureLocalSecret(dataDir: string, name: SecretName): string {
   const kept = readLocalSecret(dataDir, name);
   if (kept !== undefined) return kept;
+  // A new one could only be wrong, and would later be taken for the one that the backups need.
+  if (name === 'SERVER_SECRET' && hasEmbeddedDatabase(dataDir)) {
+    throw new Error(
+      `The database in ${dataDir} needs the SERVER_SECRET that it was made with. Set that, or put it in ${localSecretPath(dataDir, name)}.`,
+    );
+  }
   const made = randomBytes(32).toString('base64url');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   // Appended, and the first line counts: a file left empty by a crash is mended, and two servers

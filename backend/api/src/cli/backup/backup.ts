@@ -1,5 +1,6 @@
 import { existsSync, statSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
+import { hasEmbeddedDatabase } from '../../config/local-secrets';
 import { loadPlace, type Place, type SettingOptions } from '../../config/settings';
 import { readLines, takeHeader } from '../../infra/backup/archive';
 import { dump } from '../../infra/backup/dump';
@@ -29,7 +30,7 @@ export async function backup(
   env: NodeJS.ProcessEnv,
 ): Promise<number> {
   const place = loadPlace(options, env);
-  if (!place.databaseUrl && !existsSync(join(place.dataDir, 'database'))) {
+  if (!place.databaseUrl && !hasEmbeddedDatabase(place.dataDir)) {
     throw new Error(
       `There is no database in ${place.dataDir}. Name the server's folder with --data, or set DATABASE_URL.`,
     );

@@ -5,6 +5,11 @@ import { counted } from '../office/terminal';
 
 const DATA_OPTION = ['--data <dir>', 'folder of the embedded database', DEFAULT_DATA_DIR] as const;
 
+/** DATABASE_URL comes before --data, and may be left over in a shell, so each command says which. */
+function databaseOf({ data }: SettingOptions): string {
+  return process.env.DATABASE_URL ? 'the database at DATABASE_URL' : `the database in ${data}`;
+}
+
 export function registerBackup(program: Command): void {
   program
     .command('backup <file>')
@@ -12,10 +17,8 @@ export function registerBackup(program: Command): void {
     .option(...DATA_OPTION)
     .action(async (file: string, options: SettingOptions) => {
       const { backup } = await import('./backup');
-      // Unlike death by a signal, an exit removes the unfinished file and the copy.
-      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
       const rows = await backup(file, options, process.env);
-      console.log(`Saved ${counted(rows, 'row')} to ${file}.`);
+      console.log(`Saved ${counted(rows, 'row')} of ${databaseOf(options)} to ${file}.`);
       console.log('Restoring needs SERVER_SECRET, which is not in the file. Keep a copy of it.');
     });
 
@@ -26,7 +29,9 @@ export function registerBackup(program: Command): void {
     .action(async (file: string, options: SettingOptions) => {
       const { restore } = await import('./restore');
       const { rows, createdAt } = await restore(file, options, process.env);
-      console.log(`Restored ${counted(rows, 'row')}, as they were at ${createdAt}.`);
+      console.log(
+        `Restored ${counted(rows, 'row')} to ${databaseOf(options)}, as they were at ${createdAt}.`,
+      );
       console.log('Start the server with the same SERVER_SECRET.');
     });
 }

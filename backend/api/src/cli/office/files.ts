@@ -1,9 +1,9 @@
 import { createReadStream } from 'node:fs';
-import { lstat, rename, rm, writeFile } from 'node:fs/promises';
+import { lstat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { getSystemErrorMap } from 'node:util';
-
-const OWNER_ONLY = 0o600;
+import { writeWhole } from '../../infra/whole-file';
 
 /** Words a refusal by the file system, and leaves any other error as it is. */
 function explain(error: unknown, failure: string): unknown {
@@ -22,16 +22,13 @@ export async function readAtMost(path: string, bytes: number): Promise<Buffer> {
 /** The file appears only once it is whole, and only its owner can read it. */
 export async function savePrivately(
   path: string,
-  content: Buffer | AsyncIterable<string>,
+  content: Buffer[] | AsyncIterable<string>,
 ): Promise<void> {
   const existing = await lstat(path).catch(() => undefined);
   if (existing && !existing.isFile()) throw new Error(`Cannot write ${path}: not a plain file.`);
-  const partial = `${path}.${process.pid}.partial`;
   try {
-    await writeFile(partial, content, { flag: 'wx', mode: OWNER_ONLY });
-    await rename(partial, path);
+    await writeWhole(path, (draft) => pipeline(content, draft));
   } catch (error) {
-    await rm(partial, { force: true });
     throw explain(error, `Cannot write ${path}`);
   }
 }

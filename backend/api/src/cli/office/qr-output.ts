@@ -6,5 +6,5 @@ export function terminalQr(text: string): Promise<string> {
 }
 
 export async function saveQr(text: string, pngPath: string): Promise<void> {
-  await savePrivately(pngPath, await QRCode.toBuffer(text, { scale: 10 }));
+  await savePrivately(pngPath, [await QRCode.toBuffer(text, { scale: 10 })]);
 }

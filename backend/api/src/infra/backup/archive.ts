@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rename } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
-import { syncPath } from '../sync-path';
-import { removingAfter } from '../temporary';
+import { writeWhole } from '../whole-file';
 
 /**
  * A backup is gzipped lines of JSON: a header; for each table a heading and then batches, each an
@@ -46,20 +42,13 @@ export class NewerBackup extends Error {
   }
 }
 
-/** The file appears whole, for its owner alone, or not at all. */
-export async function writeArchive(file: string, lines: AsyncIterable<string>): Promise<void> {
-  const draft = `${file}.${randomUUID().slice(0, 8)}.partial`;
-  await removingAfter(draft, async () => {
-    await pipeline(
-      async function* () {
-        for await (const line of lines) yield `${line}\n`;
-      },
-      createGzip({ level: 3, chunkSize: 256 * 1024 }),
-      createWriteStream(draft, { flags: 'wx', mode: 0o600, flush: true }),
-    );
-    await rename(draft, file);
-    syncPath(dirname(file));
-  });
+export function writeArchive(file: string, lines: AsyncIterable<string>): Promise<void> {
+  async function* text(): AsyncGenerator<string> {
+    for await (const line of lines) yield `${line}\n`;
+  }
+  return writeWhole(file, (draft) =>
+    pipeline(text, createGzip({ level: 3, chunkSize: 256 * 1024 }), draft),
+  );
 }
 
 /** The checksum is checked only once the last line has been read. */

@@ -30,7 +30,7 @@ async function refuseUnlessEmpty(tx: Queries, step: number): Promise<void> {
   for (const { name } of backedUpAt(step).filter((table) => !NOT_DATA.includes(table.name))) {
     if ((await tx.runOnce(`select from ${quoted(name)} limit 1`)).length === 0) continue;
     throw new Error(
-      'This database already has data. Restore into a new --data folder or an empty database.',
+      'This database already has data. Set DATABASE_URL to an empty one, or unset it and name a new --data folder.',
     );
   }
   if ((await tx.runOnce(RUNNING_SERVERS)).length > 0) {

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
@@ -25,6 +25,12 @@ describe('loadSettings', () => {
   it('mends a secret file that a crash left empty', () => {
     writeFileSync(localSecretPath(data, 'SERVER_SECRET'), '');
     expect(loadSettings({ data }, {}).serverSecret).toBe(readLocalSecret(data, 'SERVER_SECRET'));
+  });
+
+  it('makes no SERVER_SECRET for a database that was made with another', () => {
+    mkdirSync(join(data, 'database'));
+    expect(() => loadSettings({ data }, {})).toThrow('needs the SERVER_SECRET that it was made');
+    expect(readdirSync(data)).toEqual(['database']);
   });
 
   it('does not store secrets that come from the environment', () => {

@@ -117,7 +117,7 @@ export const transporter = {
   password: {
     change: 'Change password',
     set: 'Set a password',
-    prompt: 'You signed in with a school QR, which works once. Set a password for next time.',
+    prompt: 'A school QR works once. Next time you will need a password.',
     current: 'Current password',
     next: 'New password',
     confirm: 'Confirm new password',

@@ -4,6 +4,7 @@ import { strings } from '../../../strings';
 export const oneTimeCodeField = {
   name: 'code',
   label: strings.transporter.twoFactor.code,
+  hint: strings.entry.signIn.codeHint,
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
   enterKeyHint: 'done',

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '@school-transport/api-client';
 import { Notice } from '@school-transport/ui';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { strings } from '../../../strings';
 
 const words = strings.transporter.password;
 
 /** After enrolment by QR, a password is the only way to sign in again. */
-export function PasswordPrompt(): ReactElement | null {
+export const PasswordPrompt = memo(function PasswordPrompt(): ReactElement | null {
   const navigation = useNavigation();
   const { data: account } = useAccount();
   const [dismissed, setDismissed] = useState(false);
@@ -20,4 +20,4 @@ export function PasswordPrompt(): ReactElement | null {
       dismiss={{ label: strings.common.dismiss, onPress: () => setDismissed(true) }}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { space, useTheme, type Offer } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 
 interface CardListProps<Item> extends FlatListProps<Item> {
@@ -31,9 +31,9 @@ export function CardList<Item extends { id: string }>({
   );
 }
 
-function Gap(): ReactElement {
+const Gap = memo(function Gap(): ReactElement {
   return <View style={styles.gap} />;
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginBottom: space.sm },

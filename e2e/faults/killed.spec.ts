@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
+import { globSync } from 'tinyglobby';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readLocalSecret } from '../../backend/api/src/config/local-secrets';
 import { printed, SERVE_READY, startCli } from '../../scripts/lib/built-cli';
@@ -65,10 +64,11 @@ describe('kill -9 during the very first start', () => {
 
   it('leaves a folder that the next start can use', async () => {
     const data = await ownFolder();
-    const stages = ['server-secret', 'database.new/base', 'database/postmaster.pid'];
+    const stages = ['server-secret', 'database.new/*/base/*', 'database/postmaster.pid'];
     for (const stage of stages) {
       const program = serve(data);
-      await expect.poll(() => existsSync(join(data, stage)), { interval: 2 }).toBe(true);
+      const reached = () => globSync(stage, { cwd: data, onlyFiles: false });
+      await expect.poll(reached, { interval: 2 }).not.toEqual([]);
       // Somewhere different each run: in the last stage, before, during or after the migration.
       await pause(Math.random() * 300);
       await kill(program);

@@ -1,7 +1,7 @@
 import { log, logFault } from '../../common/log';
 import { loadSettings, type SettingOptions } from '../../config/settings';
-import { keepHeapSmall } from '../../infra/heap';
-import { startServer, type RunningServer } from '../../server';
+import { keepHeapSmall, makeRoomForEmbeddedDatabase } from '../../infra/heap';
+import type { RunningServer } from '../../server';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 const LOG_FLUSH_MS = 2000;
@@ -30,8 +30,12 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
 }
 
 export async function serve(options: SettingOptions): Promise<void> {
+  const settings = loadSettings(options, process.env);
   keepHeapSmall();
-  const server = await startServer(loadSettings(options, process.env));
+  if (!settings.databaseUrl) makeRoomForEmbeddedDatabase();
+  // Loading the server is what grows the heap, so it comes after the limits.
+  const { startServer } = await import('../../server');
+  const server = await startServer(settings);
   const stopped = runUntilStopped(server);
   console.log(`Listening on ${server.url}`);
   await stopped;

@@ -22,7 +22,7 @@ function phone(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_LIBRARIES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
-      '/node_modules/.+/lib/commonjs/',
+      '/node_modules/.+/lib/commonjs/.+[.]js$',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { device } from '../device';
 import { launchApp } from '../launch';
@@ -91,7 +91,7 @@ it('prompts for a password after enrolment by QR, and asks for no current one', 
   await savePassword(null, 'my-first-one-1');
   await see('Bus 7');
   expect(user.password).toBe('my-first-one-1');
-  expect(screen.queryByText('Set a password')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Set a password')).toBeNull());
 });
 
 it('turns two-factor on only after a right code, and off with the password and a code', async () => {

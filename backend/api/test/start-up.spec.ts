@@ -20,6 +20,12 @@ describe('starting the server', () => {
     await expect(api.restart()).rejects.toThrow('written by a newer release');
   });
 
+  it('names what keeps it from migrating', async () => {
+    const api = await startOwn(await freshSettings());
+    await api.database.runOnce('delete from drizzle.__drizzle_migrations');
+    await expect(api.restart()).rejects.toThrow(/^Cannot set up the database: .* already exists/);
+  });
+
   it('serves the web build beside the API', async () => {
     const webDir = scratchFolder();
     mkdirSync(join(webDir, 'assets'));

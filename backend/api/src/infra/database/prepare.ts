@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { MIGRATIONS_DIR } from '../../config/paths';
 import { Queries, type Database } from './database';
+import { rootCause } from './failures';
 import { storeInfo } from './schema';
 
 /** Raise it with any migration that an earlier release could not work with. */
@@ -31,6 +32,15 @@ function refuseForeignData(stored: StoreInfo, secretFingerprint: string): void {
   }
 }
 
+/** Drizzle's own message has the statement and not what was wrong. */
+function explainMigration(cause: unknown): never {
+  const { message } = rootCause(cause) as Error;
+  throw new Error(
+    `Cannot set up the database: ${message}. It must be this product's alone, and owned by its user.`,
+    { cause },
+  );
+}
+
 /** Checks that the data is ours to read and brings it up to date, one instance at a time. */
 export async function prepareDatabase(
   database: Database,
@@ -42,7 +52,7 @@ export async function prepareDatabase(
     const locked = new Queries(client);
     const stored = await readStoreInfo(locked);
     if (stored) refuseForeignData(stored, secretFingerprint);
-    await migrate(locked.db, { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(locked.db, { migrationsFolder: MIGRATIONS_DIR }).catch(explainMigration);
     const formatVersion = FORMAT_VERSION;
     if (stored) await locked.db.update(storeInfo).set({ formatVersion });
     else await locked.db.insert(storeInfo).values({ formatVersion, secretFingerprint });

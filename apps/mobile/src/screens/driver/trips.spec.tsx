@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { device } from '../../../test/device';
 import {
   choose,
   confirm,
@@ -11,7 +12,7 @@ import {
   seeCount,
   tapRows,
 } from '../../../test/trip-board';
-import { see, tap } from '../../../test/user';
+import { scan, see, tap } from '../../../test/user';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -196,6 +197,23 @@ describe('a forgotten trip', () => {
     await confirm('Confirm and end');
     await see('No trip running');
     expect(bus.trips[0]!.marks).toMatchObject([{ kind: 'boarded' }]);
+  });
+
+  it('is asked about after a sleep that began before the board opened', async () => {
+    const { fake, qr } = await openBoard({ trip: 'to_school' });
+    await tap('Menu');
+    await tap(/Exit driver mode/);
+    const answer = fake.faults.once('held', 'openSession');
+    await tap('Driver');
+    await scan(qr);
+    await act(async () => device.appState.moveTo('background'));
+    answer();
+    await seeCount('0/6');
+
+    fake.faults.until('offline');
+    jest.setSystemTime(Date.now() + 7 * HOUR_MS);
+    await act(async () => device.appState.moveTo('active'));
+    expect(screen.getByText('End the earlier trip')).toBeVisible();
   });
 
   it('goes on after "Still running", and is asked about again three hours later', async () => {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@school-transport/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { device } from '../../test/device';
 import { killApp, launchApp, startApp } from '../../test/launch';
-import { enterAsDriver, see, seeTripBoard, seeWelcome, signIn, tap } from '../../test/user';
+import { enterAsDriver, scan, see, seeTripBoard, seeWelcome, signIn, tap } from '../../test/user';
 import { twoSchools } from '../../test/world';
 
 let world: ReturnType<typeof twoSchools>;
@@ -107,6 +107,21 @@ describe('a driver', () => {
     await relaunch();
     await see('Scan your bus');
     expect(device.disk.contents()).not.toContain('Child 1');
+  });
+
+  test("a kill just after scanning another bus never pairs it with the first one's secret", async () => {
+    const second = world.fake.seed.bus(world.hillside, { number: '8', routeName: 'Second Route' });
+    device.keychain.fail('read');
+    await relaunch();
+    device.keychain.mend();
+    const wake = device.keychain.hold();
+    await scan(world.fake.seed.driverCode(second));
+    await waitFor(() => expect(world.callsTo('openSession')).toHaveLength(2));
+    await act(async () => {});
+    killApp();
+    wake();
+    expect(device.keychain.items.size).toBe(1);
+    expect(device.disk.contents()).not.toContain('Second Route');
   });
 
   describe.each([

@@ -83,6 +83,8 @@ export async function signOut(): Promise<void> {
 /** Rejects if the board cannot be stored, since taps could then not be stored either. */
 export async function enterDriverMode({ token, board }: DriverSession): Promise<void> {
   const line = api.driver.forBus(token, board.bus.id);
+  // An earlier bus's secret goes first, so that no relaunch can pair it with this bus's board.
+  await changeSession({ driverToken: null });
   try {
     await register.open(line, board);
   } catch (error) {

@@ -8,4 +8,10 @@ config.resolver.assetExts.push('wasm');
 // The address is compiled into cached modules, so a release would otherwise keep the previous one.
 config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
+// A module is run when it is first used. With `getComponent` in the routes, a launch runs only the
+// code of the screen that opens.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -10,7 +10,7 @@ export type DriverParams = {
 /** What a driver reaches after a scan. The first screen is the one that opens. */
 export const driverRoutes = (
   <Stack.Group>
-    <Stack.Screen name="TripBoard" component={TripBoardScreen} />
-    <Stack.Screen name="Feedback" component={FeedbackScreen} />
+    <Stack.Screen name="TripBoard" getComponent={() => TripBoardScreen} />
+    <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
   </Stack.Group>
 );

@@ -28,23 +28,33 @@ const savesRole = (role: Session['role']) => ({ focus: () => chooseRole(role) })
 
 export const entryRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Welcome" component={WelcomeScreen} listeners={savesRole(null)} />
+    <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} listeners={savesRole(null)} />
     <Stack.Screen
       name="SchoolPicker"
-      component={SchoolPickerScreen}
+      getComponent={() => SchoolPickerScreen}
       listeners={savesRole('transporter')}
     />
-    <Stack.Screen name="SignIn" component={SignInScreen} listeners={savesRole('transporter')} />
-    <Stack.Screen name="SchoolScanner" component={SchoolScannerScreen} />
-    <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
-    <Stack.Screen name="BusScanner" component={BusScannerScreen} listeners={savesRole('driver')} />
+    <Stack.Screen
+      name="SignIn"
+      getComponent={() => SignInScreen}
+      listeners={savesRole('transporter')}
+    />
+    <Stack.Screen name="SchoolScanner" getComponent={() => SchoolScannerScreen} />
+    <Stack.Screen name="TwoFactor" getComponent={() => TwoFactorScreen} />
+    <Stack.Screen
+      name="BusScanner"
+      getComponent={() => BusScannerScreen}
+      listeners={savesRole('driver')}
+    />
   </Stack.Group>
 );
 
-export const linkingRoutes = <Stack.Screen name="LinkSchool" component={LinkSchoolScreen} />;
+export const linkingRoutes = (
+  <Stack.Screen name="LinkSchool" getComponent={() => LinkSchoolScreen} />
+);
 
 export const switchSchoolRoute = (
-  <Stack.Screen name="SwitchSchool" component={SwitchSchoolScreen} />
+  <Stack.Screen name="SwitchSchool" getComponent={() => SwitchSchoolScreen} />
 );
 
 /** A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. */

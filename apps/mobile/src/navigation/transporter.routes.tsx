@@ -25,14 +25,14 @@ export type TransporterParams = {
 /** What a signed-in transporter reaches. The first screen is the one that opens. */
 export const transporterRoutes = (
   <Stack.Group>
-    <Stack.Screen name="BusList" component={BusListScreen} />
-    <Stack.Screen name="BusDetail" component={BusDetailScreen} />
-    <Stack.Screen name="DriverQr" component={DriverQrScreen} />
-    <Stack.Screen name="FindChild" component={FindChildScreen} />
-    <Stack.Screen name="Account" component={AccountScreen} />
-    <Stack.Screen name="Password" component={PasswordScreen} />
-    <Stack.Screen name="TwoFactorOn" component={TwoFactorOnScreen} />
-    <Stack.Screen name="TwoFactorOff" component={TwoFactorOffScreen} />
-    <Stack.Screen name="Feedback" component={FeedbackScreen} />
+    <Stack.Screen name="BusList" getComponent={() => BusListScreen} />
+    <Stack.Screen name="BusDetail" getComponent={() => BusDetailScreen} />
+    <Stack.Screen name="DriverQr" getComponent={() => DriverQrScreen} />
+    <Stack.Screen name="FindChild" getComponent={() => FindChildScreen} />
+    <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+    <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
+    <Stack.Screen name="TwoFactorOn" getComponent={() => TwoFactorOnScreen} />
+    <Stack.Screen name="TwoFactorOff" getComponent={() => TwoFactorOffScreen} />
+    <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
   </Stack.Group>
 );

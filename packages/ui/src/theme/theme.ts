@@ -15,13 +15,13 @@ export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK : LIGHT;
 }
 
-/** Builds a style sheet once for each theme, and returns a hook that picks the current one. */
+/** Returns a hook for the current theme's style sheet, which is built when it is first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(palettes.light));
-  const dark = StyleSheet.create(build(palettes.dark));
+  const sheets: { light?: Styles; dark?: Styles } = {};
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const { dark, colors } = useTheme();
+    return (sheets[dark ? 'dark' : 'light'] ??= StyleSheet.create(build(colors)));
   };
 }

@@ -19,9 +19,13 @@ export function isOpen(state: RegisterState): state is OpenRegister {
  * until the screen goes.
  */
 export function useBoard<T>(select: (state: OpenRegister) => T): T {
-  const last = useRef<T>(undefined);
+  const last = useRef<{ selected?: T; kept?: T }>({});
   return useRegister((state) => {
-    if (isOpen(state)) last.current = replaceEqualDeep(last.current, select(state));
-    return last.current as T;
+    const selected = isOpen(state) ? select(state) : last.current.selected;
+    // A part of the snapshot, such as the roster, is compared once and not again at every tap.
+    if (selected !== last.current.selected) {
+      last.current = { selected, kept: replaceEqualDeep(last.current.kept, selected) };
+    }
+    return last.current.kept as T;
   });
 }

@@ -144,7 +144,8 @@ export class Register {
     const result = await this.journal
       .inTurn(() => this.enqueue(tap, tripId, tappedAt))
       .catch((): TapResult => ({ outcome: 'not_stored' }));
-    if (result.outcome === 'queued') this.sync();
+    // The marked row is drawn when this task ends, so the request is built in the next.
+    if (result.outcome === 'queued') setTimeout(() => this.sync());
     return result;
   }
 

@@ -14,6 +14,7 @@ import { strings } from '../../../strings';
 import type { Stage } from '../stage';
 import { useBoard } from '../use-board';
 import { ChildRow } from './ChildRow';
+import { ContainedCell, containment } from './containment';
 import { RowShield, shieldRows } from './RowShield';
 import { StopHeader } from './StopHeader';
 import { byStop, type StopSection } from './stops';
@@ -95,6 +96,7 @@ function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement 
       sections={sections}
       renderItem={renderRow}
       renderSectionHeader={renderHeader}
+      CellRendererComponent={ContainedCell}
       stickySectionHeadersEnabled
       initialNumToRender={kept.returning ? rows.length + 2 * sections.length : FIRST_DRAWN}
       windowSize={SCREENS_KEPT}
@@ -123,7 +125,7 @@ function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement 
         ) : null
       }
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, rows.length > 0 && containment.cells]}
     />
   );
 }

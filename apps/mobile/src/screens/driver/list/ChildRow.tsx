@@ -118,7 +118,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     marginHorizontal: space.sm,
-    marginBottom: space.xs,
+    marginVertical: space.xs / 2,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.card,

@@ -30,16 +30,15 @@ test('a drag scrolls the rows under their stop, past a counter that stays', asyn
   await board.seeCount('0/20');
 });
 
-// On a busy machine the fling can die before the touch lands, and then the touch is a real tap.
-test('a touch that stops a fling marks nobody', { retry: 2 }, async ({ server, openPhone }) => {
+test('a touch that stops a fling marks nobody', async ({ server, openPhone }) => {
   const trip = await runningTrip(server, await openPhone(), 100);
   const { board, children, finger, scrolled, attendant } = trip;
   const spot = await centreOf(board.row(children[3]!));
 
+  // Left alone, the same throw carries the list far beyond the finger.
   await finger.fling(spot);
-  await expect.poll(scrolled, { interval: 5 }).toBeGreaterThan(200);
-  await finger.down(spot);
-  await finger.up();
+  await expect.poll(scrolled).toBeGreaterThan(400);
+  await finger.flingAndCatch(spot);
 
   // A later tap is queued behind any that the touch made, so once it is saved there were none.
   await board.phone.tap('Search by name');

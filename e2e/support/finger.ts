@@ -11,6 +11,22 @@ export async function centreOf(target: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+interface Touch {
+  type: 'touchStart' | 'touchMove' | 'touchEnd';
+  touchPoints: Point[];
+}
+
+const THROW = [30, 60, 90, 120, 150];
+
+/** A finger that comes down, passes each of these heights above that point, and lifts. */
+function stroke({ x, y }: Point, rises: number[]): Touch[] {
+  return [
+    { type: 'touchStart', touchPoints: [{ x, y }] },
+    ...rises.map((rise): Touch => ({ type: 'touchMove', touchPoints: [{ x, y: y - rise }] })),
+    { type: 'touchEnd', touchPoints: [] },
+  ];
+}
+
 /** Raw touches, from which Chromium makes its own scrolls, flings and clicks. */
 export class Finger {
   private at: Point = { x: 0, y: 0 };
@@ -38,17 +54,19 @@ export class Finger {
     await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  /** Throws the content upwards. The events carry their own times, so a busy machine throws as hard. */
-  async fling(from: Point): Promise<void> {
-    const steps = [0, 30, 60, 90, 120, 150];
+  /** Throws the content upwards. */
+  fling(from: Point): Promise<void> {
+    return this.play(stroke(from, THROW));
+  }
+
+  /** Throws the content upwards, and touches it to stop it. */
+  flingAndCatch(from: Point): Promise<void> {
+    return this.play([...stroke(from, THROW), ...stroke(from, [])]);
+  }
+
+  /** The events go together and carry their own times, so a busy machine changes no speed or gap. */
+  private async play(events: Touch[]): Promise<void> {
     const began = Date.now() / 1000;
-    const events = [
-      ...steps.map((rise, step) => ({
-        type: step === 0 ? ('touchStart' as const) : ('touchMove' as const),
-        touchPoints: [{ x: from.x, y: from.y - rise }],
-      })),
-      { type: 'touchEnd' as const, touchPoints: [] },
-    ];
     await Promise.all(
       events.map((event, step) =>
         this.devTools.send('Input.dispatchTouchEvent', {

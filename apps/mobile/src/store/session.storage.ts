@@ -20,6 +20,8 @@ const recordSchema = choicesSchema.extend({ hasSecret: z.boolean() });
 const secretSchema = z.object({
   tokens: tokenPairSchema.nullable(),
   driverToken: z.string().nullable(),
+  /** The bus that the driver's token opens. */
+  driverBusId: z.string().nullable(),
 });
 
 export type Session = z.infer<typeof choicesSchema> & z.infer<typeof secretSchema>;
@@ -33,6 +35,7 @@ export const NO_SESSION: Session = {
   notice: null,
   tokens: null,
   driverToken: null,
+  driverBusId: null,
 };
 
 function parseAs<T>(schema: z.ZodType<T>, stored: string | null): T | null {
@@ -69,10 +72,10 @@ export async function readSession(): Promise<Restored> {
   }
 }
 
-async function write({ tokens, driverToken, ...choices }: Session): Promise<void> {
+async function write({ tokens, driverToken, driverBusId, ...choices }: Session): Promise<void> {
   const hasSecret = tokens !== null || driverToken !== null;
   const storing = hasSecret
-    ? secrets.write(SECRET_KEY, JSON.stringify({ tokens, driverToken }))
+    ? secrets.write(SECRET_KEY, JSON.stringify({ tokens, driverToken, driverBusId }))
     : secrets.remove(SECRET_KEY);
   const [{ status }] = await Promise.allSettled([storing]);
   const record = { ...choices, hasSecret: hasSecret && status === 'fulfilled' };

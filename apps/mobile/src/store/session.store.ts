@@ -16,7 +16,7 @@ export type { Role, Session } from './session.storage';
 /** Picks up where the user was. It reads only the phone, so it never waits for the network. */
 export async function restoreSession(): Promise<void> {
   const [{ session, certain }] = await Promise.all([readSession(), register.load()]);
-  const line = lineToCachedBus(session.driverToken);
+  const line = lineToCachedBus(session);
   useSession.setState(line ? session : { ...session, driverToken: null });
   if (line) return register.resume(line);
   if (register.state.getState().newerFormat) return;
@@ -35,9 +35,11 @@ function wipeRosterOnMovingOn(): void {
   });
 }
 
-function lineToCachedBus(token: string | null): BusLine | null {
+/** Another browser tab may have cached another bus, whose queue this token would only get refused. */
+function lineToCachedBus({ driverToken, driverBusId }: Session): BusLine | null {
   const { board } = register.state.getState();
-  return token && board ? api.driver.forBus(token, board.bus.id) : null;
+  if (!driverToken || board?.bus.id !== driverBusId) return null;
+  return api.driver.forBus(driverToken, driverBusId);
 }
 
 /** If the disk refuses, the next launch finds a roster with no session and wipes it then. */
@@ -83,8 +85,6 @@ export async function signOut(): Promise<void> {
 /** Rejects if the board cannot be stored, since taps could then not be stored either. */
 export async function enterDriverMode({ token, board }: DriverSession): Promise<void> {
   const line = api.driver.forBus(token, board.bus.id);
-  // An earlier bus's secret goes first, so that no relaunch can pair it with this bus's board.
-  await changeSession({ driverToken: null });
   try {
     await register.open(line, board);
   } catch (error) {
@@ -92,7 +92,13 @@ export async function enterDriverMode({ token, board }: DriverSession): Promise<
     throw error;
   }
   const school = schoolSchema.parse(board.school);
-  await changeSession({ role: 'driver', driverToken: token, school, notice: null });
+  await changeSession({
+    role: 'driver',
+    driverToken: token,
+    driverBusId: board.bus.id,
+    school,
+    notice: null,
+  });
 }
 
 function hangUp(line: BusLine | null): void {
@@ -110,7 +116,7 @@ async function leaveBus(notice: Session['notice']): Promise<void> {
 
 /** Works offline: the server is told if it can be reached. */
 export async function exitDriverMode(): Promise<void> {
-  const line = lineToCachedBus(useSession.getState().driverToken);
+  const line = lineToCachedBus(useSession.getState());
   // The register stops first, so that it cannot take the session's end for a revocation.
   const left = leaveBus(null);
   hangUp(line);

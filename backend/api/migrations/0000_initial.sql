@@ -208,7 +208,7 @@ CREATE UNIQUE INDEX "students_external_id" ON "students" USING btree ("school_id
 CREATE INDEX "students_on_bus" ON "students" USING btree ("bus_id") WHERE "students"."active";--> statement-breakpoint
 CREATE INDEX "actions_late" ON "actions" USING btree ("received_at") WHERE reason in ('trip_ended', 'trip_cancelled');--> statement-breakpoint
 CREATE UNIQUE INDEX "marks_one_standing" ON "marks" USING btree ("trip_id","student_id","kind") WHERE not "marks"."undone";--> statement-breakpoint
-CREATE INDEX "marks_latest_of_child" ON "marks" USING btree ("student_id","marked_at");--> statement-breakpoint
+CREATE INDEX "marks_latest_of_child" ON "marks" USING btree (date_trunc('week', marked_at at time zone 'UTC'),"student_id","marked_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_per_run" ON "trips" USING btree ("bus_id","date","direction") WHERE "trips"."state" <> 'void';--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_open" ON "trips" USING btree ("bus_id") WHERE "trips"."state" = 'in_progress';--> statement-breakpoint
 CREATE INDEX "trips_by_date" ON "trips" USING btree ("bus_id","date");--> statement-breakpoint

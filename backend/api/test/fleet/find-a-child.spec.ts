@@ -72,18 +72,18 @@ describe('Find a child', () => {
     const monday = await runTrip(api, bus.id, 'to_school');
     await monday.mark(child);
     await monday.end();
-    api.clock.advance(DAY_MS);
+    api.clock.advance(22 * DAY_MS);
     const newBus = await api.seed.bus(school.id, 0, { number: '8' });
     await editChild(api, child, { busId: newBus.id });
-    const tuesday = await runTrip(api, newBus.id, 'from_school');
-    await tuesday.undo(await tuesday.mark(child));
-    await tuesday.mark(child, 'dropped');
+    const weeksLater = await runTrip(api, newBus.id, 'from_school');
+    await weeksLater.undo(await weeksLater.mark(child));
+    await weeksLater.mark(child, 'dropped');
 
     expect(await found()).toMatchObject({
       bus: { number: '8' },
       lastEvent: { kind: 'boarded', at: MONDAY_MORNING, direction: 'to_school', busNumber: '7' },
     });
-    await tuesday.mark(child);
+    await weeksLater.mark(child);
     expect((await found()).lastEvent).toMatchObject({ direction: 'from_school', busNumber: '8' });
   });
 

@@ -2,7 +2,18 @@ import { MOST_CHILDREN_FOUND, type FoundChild, type FoundChildren } from '@schoo
 import { wordPatterns } from '../../common/word-patterns';
 import { clocked, schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
+import { MARK_WEEK } from '../../infra/database/schema/trips';
 import { isoText, statement } from '../../infra/database/statement';
+
+// The index is by week, so this steps back a week at a time and stops at the first with a mark.
+const LAST_TRIP = `
+  select trip_id from generate_series(
+      (select max(${MARK_WEEK}) from marks), (select min(${MARK_WEEK}) from marks), '-1 week'
+    ) with ordinality weeks(week, back),
+    lateral (
+      select trip_id from marks where ${MARK_WEEK} = week and student_id = c.id and not undone
+      order by marked_at desc limit 1) latest
+  order by back limit 1`;
 
 // Within a trip a drop follows its boarding, whatever the phones' clocks said.
 const LAST_EVENT = `
@@ -10,9 +21,7 @@ const LAST_EVENT = `
     'direction', t.direction, 'busNumber', t.bus_number)
   from marks m
   join trips t on t.id = m.trip_id
-  where m.student_id = c.id and not m.undone and m.trip_id = (
-    select trip_id from marks where student_id = c.id and not undone
-    order by marked_at desc limit 1)
+  where m.student_id = c.id and not m.undone and m.trip_id = (${LAST_TRIP})
   order by m.kind = 'dropped' desc limit 1`;
 
 // A child whom the office takes off the roster mid-trip may still be on the bus.

@@ -76,6 +76,9 @@ export const tripRiders = pgTable(
   (table) => [primaryKey({ columns: [table.tripId, table.studentId] })],
 );
 
+/** SQL for the week of a row of `marks`. */
+export const MARK_WEEK = `date_trunc('week', marked_at at time zone 'UTC')`;
+
 /** A mark action that was applied. Its id is the action's, so the row is also its outcome. */
 export const marks = pgTable(
   'marks',
@@ -99,7 +102,8 @@ export const marks = pgTable(
     uniqueIndex('marks_one_standing')
       .on(table.tripId, table.studentId, table.kind)
       .where(sql`not ${table.undone}`),
-    index('marks_latest_of_child').on(table.studentId, table.markedAt),
+    // The week comes first so that new marks share a few pages, however long the history.
+    index('marks_latest_of_child').on(sql.raw(MARK_WEEK), table.studentId, table.markedAt),
   ],
 );
 

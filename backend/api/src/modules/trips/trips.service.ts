@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { beginTrip, finishTrip, voidTrip, type TripRuling } from '@school-transport/rules';
 import type { Board, Direction, Trip } from '@school-transport/types';
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { schoolClock } from '../../common/school-clock';
@@ -36,7 +36,8 @@ export class TripsService {
     return this.enact(at, async (_tx, { trips, school, busId, sessionId }) => {
       const now = this.clock.now();
       const date = schoolClock(school.timezone, now).today;
-      const wanted = { id: randomUUID(), busId, date, direction, sessionId };
+      // Ids that rise with time keep a day's marks together in the indexes, apart from the history.
+      const wanted = { id: timeOrderedId(), busId, date, direction, sessionId };
       return { known: trips, ruling: beginTrip(trips, wanted, now) };
     });
   }

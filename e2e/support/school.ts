@@ -35,7 +35,10 @@ export function officeOf({ url, officeKey }: ServerAddress): OfficeClient {
   return new OfficeClient({ url, key: officeKey });
 }
 
-export async function enrolTransporter(server: ServerAddress, schoolCode: string): Promise<Transporter> {
+export async function enrolTransporter(
+  server: ServerAddress,
+  schoolCode: string,
+): Promise<Transporter> {
   const email = `manager-${uniqueTag().toLowerCase()}@school.test`;
   const { qr } = await officeOf(server).invite({ email, schools: [schoolCode] });
   const session = await signIn(server.url, { qr });

@@ -1,18 +1,18 @@
 import { Command } from 'commander';
-import { registerBackup } from './backup/register';
-import { registerDemo } from './demo/register';
-import { registerOffice } from './office/register';
-import { registerServe } from './serve/register';
+import { defineBackupCommands } from './backup/define-commands';
+import { defineDemoCommand } from './demo/define-commands';
+import { defineOfficeCommands } from './office/define-commands';
+import { defineServeCommand } from './serve/define-commands';
 
 const program = new Command('school-transport').description(
   'A register of who boards and leaves each school bus.',
 );
 
 // Each command imports its code only when it runs, so that none pays for the server's start-up.
-registerServe(program);
-registerDemo(program);
-registerBackup(program);
-registerOffice(program);
+defineServeCommand(program);
+defineDemoCommand(program);
+defineBackupCommands(program);
+defineOfficeCommands(program);
 
 try {
   await program.parseAsync();

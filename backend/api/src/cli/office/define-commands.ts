@@ -80,7 +80,7 @@ function addTransporterCommands(office: Command): void {
   add(transporter, 'disable <email>', 'end all access', 'disable').option(...regenerate);
 }
 
-export function registerOffice(program: Command): void {
+export function defineOfficeCommands(program: Command): void {
   const office = program
     .command('office')
     .description('the transport office: calls the server at OFFICE_URL with OFFICE_KEY')

@@ -10,7 +10,7 @@ function databaseOf({ data }: SettingOptions): string {
   return process.env.DATABASE_URL ? 'the database at DATABASE_URL' : `the database in ${data}`;
 }
 
-export function registerBackup(program: Command): void {
+export function defineBackupCommands(program: Command): void {
   program
     .command('backup <file>')
     .description('write the whole database to a file; the server may keep running')

@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
 import type { SettingOptions } from '../../config/settings';
 
-export function registerServe(program: Command): void {
+export function defineServeCommand(program: Command): void {
   program
     .command('serve')
     .description('run the server and its web app; DATABASE_URL selects a PostgreSQL server')

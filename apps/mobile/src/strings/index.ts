@@ -1,3 +1,4 @@
+import { account } from './account';
 import { common } from './common';
 import { driver } from './driver';
 import { entry } from './entry';
@@ -5,4 +6,4 @@ import { feedback } from './feedback';
 import { transporter } from './transporter';
 
 /** Every sentence that the app shows or reads aloud. */
-export const strings = { common, entry, driver, transporter, feedback };
+export const strings = { common, entry, driver, transporter, account, feedback };

@@ -12,7 +12,7 @@ import { isOffline, shownData } from '../shared/query-state';
 import { SchoolsSection } from './SchoolsSection';
 import { SecuritySettings } from './SecuritySettings';
 
-const words = strings.transporter.account;
+const words = strings.account;
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const query = useAccount();

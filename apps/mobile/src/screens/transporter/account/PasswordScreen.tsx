@@ -11,7 +11,7 @@ import { useBack } from '../../../hooks/use-back';
 import { strings } from '../../../strings';
 import { useFinish } from './use-finish';
 
-const words = strings.transporter.password;
+const words = strings.account.password;
 
 const formSchema = passwordChangeSchema
   .extend({ confirm: z.string() })

@@ -6,7 +6,7 @@ import { strings } from '../../../strings';
 import { dotted } from '../shared/status-words';
 import { Section } from './Section';
 
-const words = strings.transporter.account;
+const words = strings.account;
 
 export function SchoolsSection({ schools }: { schools: School[] }): ReactElement {
   const activeId = useSession((session) => session.school?.id);

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { strings } from '../../../strings';
 import { Section } from './Section';
 
-const { account: words, password, twoFactor } = strings.transporter;
+const words = strings.account;
+const { password, twoFactor } = words;
 
 interface SecuritySettingsProps {
   account: Account;

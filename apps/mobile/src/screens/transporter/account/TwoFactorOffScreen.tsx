@@ -10,7 +10,7 @@ import { strings } from '../../../strings';
 import { oneTimeCodeField } from './one-time-code';
 import { useFinish } from './use-finish';
 
-const words = strings.transporter.twoFactor;
+const words = strings.account.twoFactor;
 
 export function TwoFactorOffScreen(): ReactElement {
   const { mutateAsync } = useDisableTwoFactor();

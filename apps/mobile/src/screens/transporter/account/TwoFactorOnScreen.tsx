@@ -13,7 +13,7 @@ import { QrPicture } from '../shared/QrPicture';
 import { oneTimeCodeField } from './one-time-code';
 import { useFinish } from './use-finish';
 
-const words = strings.transporter.twoFactor;
+const words = strings.account.twoFactor;
 
 const QR_SIZE = 200;
 

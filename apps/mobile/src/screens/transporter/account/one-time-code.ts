@@ -3,7 +3,7 @@ import { strings } from '../../../strings';
 /** The field for an authenticator's code. It has no length limit, so "123 456" can be pasted. */
 export const oneTimeCodeField = {
   name: 'code',
-  label: strings.transporter.twoFactor.code,
+  label: strings.account.twoFactor.code,
   hint: strings.entry.signIn.codeHint,
   inputMode: 'numeric',
   autoComplete: 'one-time-code',

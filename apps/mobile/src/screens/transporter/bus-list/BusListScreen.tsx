@@ -16,7 +16,7 @@ import { useRefresh } from '../shared/use-refresh';
 import { BusRow } from './BusRow';
 import { PasswordPrompt } from './PasswordPrompt';
 
-const { busList: words, account, findChild } = strings.transporter;
+const { busList: words, findChild } = strings.transporter;
 
 export function BusListScreen(): ReactElement | null {
   const school = useSession((session) => session.school);
@@ -67,7 +67,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
           />
           <IconButton
             icon="account"
-            label={account.title}
+            label={strings.account.title}
             onPress={() => navigation.navigate('Account')}
           />
         </>

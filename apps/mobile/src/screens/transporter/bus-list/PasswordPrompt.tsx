@@ -4,7 +4,7 @@ import { Notice } from '@school-transport/ui';
 import { memo, useState, type ReactElement } from 'react';
 import { strings } from '../../../strings';
 
-const words = strings.transporter.password;
+const words = strings.account.password;
 
 /** After enrolment by QR, a password is the only way to sign in again. */
 export const PasswordPrompt = memo(function PasswordPrompt(): ReactElement | null {

@@ -16,7 +16,7 @@ import { Connections } from './http/connections';
 import { allowLargeBodies } from './http/large-bodies';
 import { logRequests } from './http/request-log';
 import { serveWebApp } from './http/web-app';
-import { openDatabase } from './infra/database/open';
+import { openForServing } from './infra/database/open';
 import { OpenApiController } from './modules/openapi/openapi.controller';
 
 export interface RunningServer {
@@ -60,7 +60,7 @@ async function listen(app: NestFastifyApplication, { host, port }: Settings): Pr
 export async function startServer(settings: Settings, clock = new Clock()): Promise<RunningServer> {
   log.level = settings.logLevel;
   const secrets = new Secrets(settings.serverSecret);
-  const database = await openDatabase(settings, secrets.fingerprint);
+  const database = await openForServing(settings, secrets.fingerprint);
   const connections = new Connections();
   let app: NestFastifyApplication | undefined;
   const close = async (): Promise<void> => {

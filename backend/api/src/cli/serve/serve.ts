@@ -5,10 +5,18 @@ import type { RunningServer } from '../../server';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 const LOG_FLUSH_MS = 2000;
+/** Requests get 15 seconds, and the database the rest. */
+const STOP_DEADLINE_MS = 20_000;
 
 /** In place of Node's own report, which prints an error's message and every field. */
 function crash(error: unknown): never {
   logFault(error);
+  process.exit(1);
+}
+
+/** Nothing is lost by it: a mark is on disk before it is acknowledged. */
+function giveUpStopping(): never {
+  log.error('the database did not close in time');
   process.exit(1);
 }
 
@@ -23,7 +31,9 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
     for (const signal of STOP_SIGNALS) process.on(signal, stop);
   });
   log.info('stopping');
+  const deadline = setTimeout(giveUpStopping, STOP_DEADLINE_MS);
   await server.close();
+  clearTimeout(deadline);
   log.info('stopped');
   // Lines that nothing is reading would keep the process alive.
   setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { CallHandler, ExecutionContext, NestInterceptor } from '@nestjs/common';
+import AsyncLock from 'async-lock';
 import type { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { defer, lastValueFrom, type Observable } from 'rxjs';
 import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
 import { isFailure, networkOf, tooMany, WINDOW_SECONDS } from './failures';
 import { sharedCount } from './shared-count';
-import { Turns } from './turns';
 
 /** A failure is known only afterwards, so this is how far a burst can run past the limit. */
 export const CHECKS_AT_ONCE = 8;
@@ -17,7 +17,9 @@ export const CHECKS_AT_ONCE = 8;
  */
 @Injectable()
 export class PasswordLimit implements NestInterceptor {
-  private readonly turns = new Turns(CHECKS_AT_ONCE);
+  /** Each address has so many lanes, and attempts take them in turn. */
+  private readonly lanes = new AsyncLock({ maxPending: Infinity });
+  private arrivals = 0;
   private readonly failures: RateLimiterPostgres;
 
   constructor({ failureLimit }: Settings, database: Database) {
@@ -36,6 +38,7 @@ export class PasswordLimit implements NestInterceptor {
         throw error;
       }
     };
-    return defer(() => this.turns.take(network, attempt));
+    const lane = `${network} ${this.arrivals++ % CHECKS_AT_ONCE}`;
+    return defer(() => this.lanes.acquire(lane, attempt));
   }
 }

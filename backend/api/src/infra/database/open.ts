@@ -1,24 +1,14 @@
 import type { Place } from '../../config/settings';
-import { Database } from './database';
-import { rootCause } from './failures';
-import { createPool } from './pool';
+import type { Database } from './database';
+import { checkServer, connectPatiently, connectWithDeadlines } from './postgres';
 import { prepareDatabase } from './prepare';
-
-async function connectToServer(databaseUrl: string): Promise<Database> {
-  const database = new Database(createPool({ connectionString: databaseUrl }));
-  try {
-    await database.pool.query('select 1');
-    return database;
-  } catch (error) {
-    await database.close();
-    const { message, code } = rootCause(error) as NodeJS.ErrnoException;
-    throw new Error(`Cannot connect to the database at DATABASE_URL: ${message || code}`);
-  }
-}
 
 /** Connects without looking at what the database holds. */
 export async function connectDatabase({ databaseUrl, dataDir }: Place): Promise<Database> {
-  if (databaseUrl) return connectToServer(databaseUrl);
+  if (databaseUrl) {
+    await checkServer(databaseUrl);
+    return connectPatiently(databaseUrl);
+  }
   const { openEmbedded } = await import('./embedded/open-embedded');
   return openEmbedded(dataDir);
 }
@@ -33,4 +23,12 @@ export async function openDatabase(place: Place, secretFingerprint: string): Pro
     await database.close();
     throw error;
   }
+}
+
+/** The same, and then nothing waits without a deadline. The embedded database has no rivals. */
+export async function openForServing(place: Place, secretFingerprint: string): Promise<Database> {
+  const database = await openDatabase(place, secretFingerprint);
+  if (!place.databaseUrl) return database;
+  await database.close();
+  return connectWithDeadlines(place.databaseUrl);
 }

@@ -8,7 +8,10 @@ const LOCK = statement<{ schoolId: string }>(`
 
 const RAISE = statement('update buses set version = version + 1 where id = any($1::uuid[])');
 
-/** Until the transaction ends, nothing else changes these buses' boards or codes. */
+/**
+ * Until the transaction ends, nothing else changes these buses' boards or codes. It waits with its
+ * connection, so call it inside `database.holding`: of the school, or of the only bus.
+ */
 export function lockBuses(tx: Queries, busIds: string[]): Promise<{ schoolId: string }[]> {
   return tx.run(LOCK, [busIds]);
 }

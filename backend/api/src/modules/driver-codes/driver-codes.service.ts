@@ -54,7 +54,7 @@ export class DriverCodesService {
     busId: string,
     choose: (tx: Queries, active: StoredCode | undefined) => Promise<StoredCode>,
   ): Promise<DriverCode> {
-    const { schoolId, code, isNew } = await this.database.transaction(async (tx) => {
+    const { schoolId, code, isNew } = await this.database.holding('bus', busId, async (tx) => {
       const [bus] = await lockBuses(tx, [busId]);
       if (!bus) throw new ApiError('other_bus');
       const active = await findActiveCode(tx, busId);

@@ -7,8 +7,8 @@ import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
+import { isLockTimeout } from '../../infra/database/failures';
 import { grouped } from '../../infra/database/grouped';
-import { lockBuses } from '../boards/bus-version';
 import { Hints } from '../hints/hints';
 import { toEntry, type LedgerEntry } from './ledger-entry';
 import { readLedgers, type LedgerRequest, type StoredLedger } from './ledger-reader';
@@ -45,7 +45,7 @@ export class ActionsService {
     const tokenHash = this.secrets.hash(token);
     const batch = { tokenHash, busId, tripId: asId(tripId), actions, receivedAt: this.clock.now() };
     let verdict = this.judge(batch, await this.read(batch));
-    if (verdict.entry && !(await this.write(verdict.entry))) verdict = await this.retry(batch);
+    if (verdict.entry && !(await this.store(verdict.entry))) verdict = await this.retry(batch);
 
     const { ledger, reply, entry } = verdict;
     if (entry) this.hints.busesChanged(ledger.schoolId, [ledger.busId]);
@@ -53,10 +53,17 @@ export class ActionsService {
     return reply;
   }
 
+  /** A lock that stopped the group is one bus's, so each of its batches is then tried alone. */
+  private store(entry: LedgerEntry): Promise<boolean> {
+    return this.write(entry).catch((error: unknown) => {
+      if (isLockTimeout(error)) return false;
+      throw error;
+    });
+  }
+
   /** The batch lost a race for its bus. Holding the bus's lock, it cannot lose again. */
   private retry(batch: Batch): Promise<Verdict> {
-    return this.database.transaction(async (tx) => {
-      await lockBuses(tx, [batch.busId]);
+    return this.database.holding('bus', batch.busId, async (tx) => {
       const [ledger] = await readLedgers(tx, [batch]);
       const verdict = this.judge(batch, ledger);
       const [stored] = verdict.entry ? await writeEntries(tx, [verdict.entry]) : [true];

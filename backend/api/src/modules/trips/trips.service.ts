@@ -9,7 +9,7 @@ import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
 import type { Outline } from '../boards/boards.repository';
 import { BoardsService } from '../boards/boards.service';
-import { lockBuses, raiseVersions } from '../boards/bus-version';
+import { raiseVersions } from '../boards/bus-version';
 import { Hints } from '../hints/hints';
 import { addRiders } from './riders';
 import { findTrip, hasStandingMarks, saveTrip } from './trips.repository';
@@ -66,8 +66,7 @@ export class TripsService {
 
   /** Decides and stores with the bus locked, so that no mark or other phone comes between. */
   private async enact({ token, busId }: AtBus, decide: Decide): Promise<Board> {
-    const { board, changed } = await this.database.transaction(async (tx) => {
-      await lockBuses(tx, [busId]);
+    const { board, changed } = await this.database.holding('bus', busId, async (tx) => {
       const outline = await this.boards.outline(tx, token, busId);
       const { known, ruling } = await decide(tx, outline);
       if ('refused' in ruling) throw new ApiError(ruling.refused);

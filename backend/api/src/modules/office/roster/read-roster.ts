@@ -2,8 +2,6 @@ import type { Queries } from '../../../infra/database/database';
 import { statement } from '../../../infra/database/statement';
 import type { StoredRoster } from '../rules';
 
-const LOCK = statement('select from schools where id = $1 for no key update');
-
 const BUSES = statement<StoredRoster['buses'][number]>(`
   select id, active, number, route_name as "routeName", capacity from buses where school_id = $1`);
 
@@ -12,10 +10,6 @@ const CHILDREN = statement<StoredRoster['children'][number]>(`
     b.number as bus, s.stop_name as "stopName", s.stop_order as "stopOrder"
   from students s join buses b on b.id = s.bus_id
   where s.school_id = $1`);
-
-export async function lockRoster(tx: Queries, schoolId: string): Promise<void> {
-  await tx.run(LOCK, [schoolId]);
-}
 
 export async function readRoster(tx: Queries, schoolId: string): Promise<StoredRoster> {
   return { buses: await tx.run(BUSES, [schoolId]), children: await tx.run(CHILDREN, [schoolId]) };

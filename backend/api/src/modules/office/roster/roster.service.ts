@@ -13,7 +13,7 @@ import { Hints } from '../../hints/hints';
 import { batches } from '../batches';
 import { listRoster, planRoster, reportImport, RosterChecker } from '../rules';
 import type { CheckedRoster, RosterPlan } from '../rules';
-import { lockRoster, readRoster } from './read-roster';
+import { readRoster } from './read-roster';
 import { writePlan } from './write-plan';
 
 const ROWS_PER_TURN = 1000;
@@ -50,8 +50,7 @@ export class RosterService {
   async replace(schoolId: string, request: RosterImport): Promise<ImportReport> {
     const { rows, dryRun = false, allowRemovals } = request;
     const roster = await check(rows);
-    const { plan, busIds } = await this.database.transaction(async (tx) => {
-      await lockRoster(tx, schoolId);
+    const { plan, busIds } = await this.database.holding('school', schoolId, async (tx) => {
       const stored = await readRoster(tx, schoolId);
       const plan = planRoster(stored, roster);
       if (dryRun) return { plan, busIds: [] };

@@ -48,7 +48,7 @@ export class OfficeSchoolsService {
 
   async edit(wanted: string, edit: SchoolEdit): Promise<OfficeSchool> {
     const school = { ...(await this.byCode(wanted)), ...edit };
-    const busIds = await this.database.transaction(async (tx) => {
+    const busIds = await this.database.holding('school', school.id, async (tx) => {
       await tx.db.update(schools).set(withSearchKey(school)).where(eq(id, school.id));
       // Every board names its school and tells its time.
       const fleet = await tx.db.select().from(buses).where(eq(buses.schoolId, school.id));

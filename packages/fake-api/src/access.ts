@@ -27,7 +27,10 @@ export function anySession({ state, token = '' }: Call): Session {
   if (!bearer || state.now() >= bearer.expiresAt) return refuse('no_session');
   const { session } = bearer;
   if (session.role === 'transporter') {
-    return state.signedIn.has(session.refreshToken) ? session : refuse('no_session');
+    if (!state.signedIn.has(session.refreshToken)) refuse('no_session');
+    const { enrolments } = state;
+    if (enrolments.get(session.user)?.session === session) enrolments.delete(session.user);
+    return session;
   }
   if (session.code !== session.bus.code) refuse('access_revoked');
   return session.closed ? refuse('no_session') : session;

@@ -1,6 +1,6 @@
 import { ENROLMENT_LIFE_MS, writeQr } from '@school-transport/rules';
 import type { Student, TokenPair } from '@school-transport/types';
-import { issueTokens, newSession } from './routes/auth';
+import { issueTokens, newSession, passEnrolment } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
 import type { FakeBus, FakeSchool, FakeState, FakeTransporter } from './state';
 
@@ -62,6 +62,7 @@ export class Seeder {
       schools,
       twoFactor: plan.twoFactor ? 'on' : 'off',
       codes: new Set(),
+      usedCodes: new Set(),
     };
     this.state.transporters.set(user.email, user);
     return user;
@@ -74,7 +75,8 @@ export class Seeder {
 
   enrolmentQr(user: FakeTransporter): string {
     const qr = writeQr({ t: 'enrol', s: user.schools[0]?.id ?? '', k: this.state.newId() });
-    this.state.enrolments.set(qr, { user, expiresAt: this.state.now() + ENROLMENT_LIFE_MS });
+    passEnrolment(this.state, user, undefined);
+    this.state.enrolments.set(user, { user, qr, expiresAt: this.state.now() + ENROLMENT_LIFE_MS });
     return qr;
   }
 

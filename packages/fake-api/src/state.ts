@@ -5,6 +5,7 @@ import type {
   DriverCode,
   Feedback,
   Mark,
+  PasswordChange,
   School,
   Student,
   Trip,
@@ -38,8 +39,9 @@ export interface FakeTransporter {
   password: string | null;
   schools: FakeSchool[];
   twoFactor: 'off' | 'unconfirmed' | 'on';
-  /** The one-time codes that would be accepted now. */
+  /** The one-time codes that are right now, and those of them that have been used. */
   codes: Set<string>;
+  usedCodes: Set<string>;
 }
 
 export interface TransporterSession {
@@ -47,6 +49,23 @@ export interface TransporterSession {
   user: FakeTransporter;
   canSetPassword: boolean;
   refreshToken: string;
+  lastPasswordChange?: PasswordChange;
+}
+
+export interface FakeEnrolment {
+  user: FakeTransporter;
+  qr: string;
+  expiresAt: number;
+  scanned?: true;
+  /** The session that it last opened, whose first request spends it. */
+  session?: TransporterSession;
+}
+
+export interface FakeChallenge {
+  session: TransporterSession;
+  expiresAt: number;
+  /** The QR that began it, if one did. */
+  enrolment?: FakeEnrolment;
 }
 
 export interface DriverSession {
@@ -68,13 +87,20 @@ export class FakeState {
   readonly transporters = new Map<string, FakeTransporter>();
   /** By email, known or not. */
   readonly failures = new Map<string, number[]>();
-  /** By QR text. */
-  readonly enrolments = new Map<string, { user: FakeTransporter; expiresAt: number }>();
-  readonly challenges = new Map<string, { session: TransporterSession; expiresAt: number }>();
+  readonly enrolments = new Map<FakeTransporter, FakeEnrolment>();
+  readonly challenges = new Map<string, FakeChallenge>();
+  /** By the answer's id and its challenge. */
+  readonly answered = new Map<string, FakeChallenge>();
+  /** What ends a session, by its end key. */
+  readonly endKeys = new Map<string, () => void>();
   /** By refresh token. */
   readonly signedIn = new Map<string, TransporterSession>();
   readonly bearers = new Map<string, { session: Session; expiresAt: number }>();
-  readonly feedback: (Feedback & { role: Session['role']; busId: string | null })[] = [];
+  readonly feedback: (Feedback & {
+    role: Session['role'];
+    sender: string;
+    busId: string | null;
+  })[] = [];
   private serial = 0;
 
   constructor(readonly now: () => number) {}
@@ -82,6 +108,12 @@ export class FakeState {
   /** Counted, so that a seeded simulation repeats exactly. */
   nextSerial(): number {
     return ++this.serial;
+  }
+
+  newEndKey(end: () => void): string {
+    const endKey = `end-${this.endKeys.size + 1}`;
+    this.endKeys.set(endKey, end);
+    return endKey;
   }
 
   newId(): string {

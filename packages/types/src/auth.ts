@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, qrTextSchema, rawText, text } from './fields';
+import { emailSchema, idSchema, qrTextSchema, rawText, text } from './fields';
 import { schoolSchema } from './school';
 
 /** A password being checked. What a new one must look like is a rule, not a schema. */
@@ -16,13 +16,28 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export const enrolmentSchema = z.object({ qr: qrTextSchema });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
-export const challengeAnswerSchema = z.object({ challenge: opaqueToken, code: oneTimeCodeSchema });
+export const challengeAnswerSchema = z.object({
+  challenge: opaqueToken,
+  code: oneTimeCodeSchema,
+  /** Random. An answer that is sent again with the same id gets the same session. */
+  id: idSchema.optional(),
+});
 export type ChallengeAnswer = z.infer<typeof challengeAnswerSchema>;
 
 export const refreshRequestSchema = z.object({ refreshToken: opaqueToken });
 export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
-export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const endRequestSchema = z.object({ endKey: opaqueToken });
+export type EndRequest = z.infer<typeof endRequestSchema>;
+
+/** Can end its session and do nothing else, so a phone may keep it after deleting the tokens. */
+export const endKeySchema = z.string().optional();
+
+export const tokenPairSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  endKey: endKeySchema,
+});
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 
 export const signInReplySchema = z.union([tokenPairSchema, z.object({ challenge: z.string() })]);
@@ -35,6 +50,8 @@ export const accountSchema = z.object({
   schools: z.array(schoolSchema),
   /** This session began with an enrolment QR and may set a password without the current one. */
   canSetPassword: z.boolean(),
+  /** The account has no password, so only this session or a new QR leads into it. */
+  needsPassword: z.boolean(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

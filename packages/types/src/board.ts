@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { endKeySchema } from './auth';
 import { busSchema, studentSchema } from './bus';
 import { idSchema, instantSchema, qrTextSchema, text } from './fields';
 import { clockedSchoolSchema } from './school';
@@ -27,5 +28,9 @@ export type Board = z.infer<typeof boardSchema>;
 export const driverScanSchema = z.object({ qr: qrTextSchema, deviceId: text(200) });
 export type DriverScan = z.infer<typeof driverScanSchema>;
 
-export const driverSessionSchema = z.object({ token: z.string(), board: boardSchema });
+export const driverSessionSchema = z.object({
+  token: z.string(),
+  endKey: endKeySchema,
+  board: boardSchema,
+});
 export type DriverSession = z.infer<typeof driverSessionSchema>;

@@ -39,6 +39,7 @@ export const API_ERRORS = {
   trip_closed: [409, 'This trip is already closed.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
+  password_needed: [409, 'Set a password before turning on two-factor.'],
   too_many_removals: [409, 'This roster would remove over a fifth of the school.'],
 
   too_large: [413, 'The request is too large.'],
@@ -49,6 +50,14 @@ export const API_ERRORS = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof API_ERRORS;
+
+/** The message of the wrong password or code that locks the account. */
+export const NOW_LOCKED = API_ERRORS.account_locked[1];
+/** Messages of `wrong_code`: for a right code used twice, and for a wrong one during set-up. */
+export const CODE_JUST_USED =
+  'That code has just been used. Wait for your authenticator app to show the next one.';
+export const CODE_OF_OTHER_KEY =
+  'That code is not right. Check that your authenticator app has the key shown here.';
 
 export const errorReplySchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),

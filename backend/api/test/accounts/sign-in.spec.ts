@@ -22,6 +22,7 @@ describe('signing in with a password', () => {
       email,
       twoFactorEnabled: false,
       canSetPassword: false,
+      needsPassword: false,
       schools: [{ id: school.id, name: school.name, code: school.code, city: school.city }],
     });
   });
@@ -60,10 +61,12 @@ describe('an enrolment QR', () => {
     expect(account.body).toMatchObject({ email: user.email, canSetPassword: true });
   });
 
-  it('works once, even when it is scanned ten times at once', async () => {
+  it('lets one phone in, even when ten scan it and use their sessions at once', async () => {
     const qr = await (await member(api)).invite();
+    const getIn = async () => api.get('/account', (await enrol(qr)).body.accessToken);
 
-    expect(statuses(await atOnce(10, () => enrol(qr)))).toEqual({ 200: 1, 401: 9 });
+    expect(statuses(await atOnce(10, getIn))).toEqual({ 200: 1, 401: 9 });
+    await enrol(qr).expect(refusal('enrolment_invalid'));
   });
 
   it('expires after 72 hours', async () => {

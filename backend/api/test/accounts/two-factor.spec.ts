@@ -50,6 +50,17 @@ describe('turning two-factor on', () => {
     await answer(api, await user.challenge(), user.code()).expect(200);
   });
 
+  it('offers one secret until the password changes, since an ended session may know it', async () => {
+    const { token } = await member(api);
+    const offered = async () => (await setUp(token).expect(200)).body.secret;
+    const [first, ...others] = await atOnce(3, offered);
+    expect([...others, await offered()]).toEqual([first, first, first]);
+
+    await api.post('/account/password', { current: PASSWORD, next: 'green 43' }, token).expect(204);
+    await confirm(token, codeFor(api, first)).expect(refusal('two_factor_not_set_up'));
+    expect(await offered()).not.toBe(first);
+  });
+
   it('uses up the code that confirmed it', async () => {
     const user = await guardedMember(api);
     api.clock.advance(-3 * STEP_MS);

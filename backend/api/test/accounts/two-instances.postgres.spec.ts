@@ -42,7 +42,10 @@ describe('two instances on one database', () => {
 
   it('take an enrolment QR once between them', async () => {
     const qr = await (await member(one)).invite();
-    const replies = await atOnce(8, (index) => either(index).post('/auth/enrol', { qr }));
+    const replies = await atOnce(8, async (index) => {
+      const { body } = await either(index).post('/auth/enrol', { qr });
+      return either(index + 1).get('/account', body.accessToken);
+    });
 
     expect(statuses(replies)).toEqual({ 200: 1, 401: 7 });
   });

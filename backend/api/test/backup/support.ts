@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
-import { guardedMember, signIn } from '../accounts/support';
+import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
 
 export const AWKWARD_NAME = 'Zoë "Z" O\'Neil\\, {null}\n\u2028李 🚌';
@@ -44,6 +44,10 @@ export async function useEverything(api: TestApi) {
   const { school, token } = user;
   await user.challenge();
   await user.invite();
+  const newcomer = await member(api);
+  const change = { current: PASSWORD, next: 'green bus 43' };
+  await api.post('/account/password', change, newcomer.token).expect(204);
+  await api.post('/auth/enrol', { qr: await newcomer.invite() }).expect(200);
   await signIn(api, user.email, 'wrong password 1').expect(401);
   await api.seed.transporter([], { disabledAt: api.clock.instant() });
 

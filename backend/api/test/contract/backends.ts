@@ -33,8 +33,8 @@ export interface Backend {
   addSchool(school: Omit<School, 'id'>): Promise<string>;
   /** Four children to a stop, all in class 4B. */
   addBus(schoolId: string, plan: BusPlan): Promise<SeededBus>;
-  /** With `PASSWORD`. */
-  addTransporter(email: string, schoolIds: string[]): Promise<void>;
+  /** With `PASSWORD`, or with none if it is new. */
+  addTransporter(email: string, schoolIds: string[], isNew?: boolean): Promise<void>;
   unlink(email: string, schoolId: string): Promise<void>;
   enrolmentQr(email: string, school: School): Promise<string>;
   driverCode(busId: string): Promise<string>;
@@ -57,8 +57,8 @@ export function fakeBackend(clock: TestClock): Backend {
       const { id, number, students } = seed.bus(school(schoolId), { ...plan, students: children });
       return { id, number, childIds: students.map((child) => child.id) };
     },
-    async addTransporter(email, schoolIds) {
-      seed.transporter(schoolIds.map(school), { email, password: PASSWORD });
+    async addTransporter(email, schoolIds, isNew) {
+      seed.transporter(schoolIds.map(school), { email, password: isNew ? null : PASSWORD });
     },
     async unlink(email, schoolId) {
       user(email).schools = user(email).schools.filter(({ id }) => id !== schoolId);
@@ -89,9 +89,12 @@ export function realBackend(api: TestApi): Backend {
       const { id, number, students } = await api.seed.bus(schoolId, names, plan);
       return { id, number, childIds: students.map((child) => child.id) };
     },
-    async addTransporter(email, schoolIds) {
+    async addTransporter(email, schoolIds, isNew) {
       passwordHash ??= await hashPassword(PASSWORD);
-      const { id } = await api.seed.transporter(schoolIds, { email, passwordHash });
+      const { id } = await api.seed.transporter(schoolIds, {
+        email,
+        passwordHash: isNew ? null : passwordHash,
+      });
       transporterIds.set(email, id);
     },
     async unlink(email, schoolId) {

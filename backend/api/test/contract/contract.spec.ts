@@ -3,6 +3,8 @@ import { MONDAY_MORNING, onPostgres, TestClock, useApi } from '../support';
 import { accountContract } from './account.contract';
 import { fakeBackend, realBackend, type Backend } from './backends';
 import { driverAccessContract } from './driver-access.contract';
+import { enrolmentContract } from './enrolment.contract';
+import { feedbackContract } from './feedback.contract';
 import { fleetContract } from './fleet.contract';
 import { lookupContract } from './lookup.contract';
 import { markingContract } from './marking.contract';
@@ -17,9 +19,11 @@ function keepsTheContract(backend: Backend) {
   describe('trips', () => tripsContract(world));
   describe('marking', () => markingContract(world));
   describe('sign-in', () => signInContract(world));
+  describe('an enrolment QR', () => enrolmentContract(world));
   describe('account', () => accountContract(world));
   describe('fleet', () => fleetContract(world));
-  describe('search and feedback', () => lookupContract(world));
+  describe('search', () => lookupContract(world));
+  describe('feedback', () => feedbackContract(world));
 }
 
 describe('the server', () => keepsTheContract(realBackend(useApi())));

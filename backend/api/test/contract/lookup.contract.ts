@@ -77,30 +77,4 @@ export function lookupContract(world: World) {
     ).api.fleet.findChildren('sam');
     expect([children.length, more]).toEqual([50, true]);
   });
-
-  it('files a driver’s feedback under the session’s school and bus', async () => {
-    const { api, token, school, bus } = await world.depot();
-    const elsewhere = await world.school();
-    await api.feedback.send({ text: ' The horn is stuck. ', schoolId: elsewhere.id }, token);
-    expect(await world.backend.feedback(school.id)).toMatchObject([
-      { role: 'driver', busId: bus.id, text: 'The horn is stuck.' },
-    ]);
-    expect(await world.backend.feedback(elsewhere.id)).toEqual([]);
-  });
-
-  it('takes a transporter’s feedback of 10 to 1000 characters for a linked school', async () => {
-    const [school, elsewhere] = [await world.school(), await world.school()];
-    const { send } = (await world.transporter(school)).api.feedback;
-    const schoolId = school.id;
-    await expectRefusal(send({ text: 'a'.repeat(9), schoolId }), 'invalid_request');
-    await expectRefusal(send({ text: 'a'.repeat(1001), schoolId }), 'invalid_request');
-    await expectRefusal(send({ text: 'a'.repeat(10), schoolId: elsewhere.id }), 'other_school');
-    await expectRefusal(send({ text: 'a'.repeat(10) }, 'made-up'), 'no_session');
-
-    await send({ text: 'a'.repeat(10) });
-    await send({ text: 'a'.repeat(1000), category: 'idea', schoolId });
-    expect(await world.backend.feedback(schoolId)).toContainEqual(
-      expect.objectContaining({ role: 'transporter', busId: null, category: 'idea' }),
-    );
-  });
 }

@@ -51,11 +51,12 @@ export class World {
     return this.backend.addBus(school.id, { number, routeName: 'Lake Road', capacity, names });
   }
 
-  async account(schools: School[]): Promise<string> {
+  async account(schools: School[], { isNew = false } = {}): Promise<string> {
     const email = `${unique()}@school.test`;
     await this.backend.addTransporter(
       email,
       schools.map(({ id }) => id),
+      isNew,
     );
     return email;
   }
@@ -87,8 +88,8 @@ export class World {
   async driver(bus: SeededBus) {
     const { api } = this.phone();
     const qr = await this.backend.driverCode(bus.id);
-    const { token, board } = await api.driver.openSession({ qr, deviceId: unique() });
-    return { api, qr, token, board, line: api.driver.forBus(token, bus.id) };
+    const { token, endKey, board } = await api.driver.openSession({ qr, deviceId: unique() });
+    return { api, qr, token, endKey, board, line: api.driver.forBus(token, bus.id) };
   }
 
   /** A new school with a bus of three children, and its driver. */

@@ -35,16 +35,17 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const place = { name: 'Hill School', city: 'Leeds', timezone: 'Europe/London' };
   const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
   const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
-  const message = { text: 'The stop order is wrong.', category: 'Idea' };
+  const message = { id: randomUUID(), text: 'The stop order is wrong.', category: 'Idea' };
   return {
     'GET /health': ['anyone'],
     'GET /openapi.json': ['anyone'],
     'GET /schools': ['anyone', { q: 'school' }],
     'POST /auth/sign-in': ['anyone', { email, password: PASSWORD }],
     'POST /auth/enrol': ['anyone', { qr: world.invitation }],
-    'POST /auth/two-factor': ['anyone', { challenge: 'unknown', code }],
+    'POST /auth/two-factor': ['anyone', { challenge: 'unknown', code, id: randomUUID() }],
     'POST /auth/refresh': ['anyone', { refreshToken: 'unknown' }],
     'POST /auth/sign-out': ['anyone', { refreshToken: 'unknown' }],
+    'POST /auth/end-session': ['anyone', { endKey: 'unknown' }],
     'POST /driver/sessions': ['anyone', { qr: world.qr, deviceId: 'phone' }],
 
     'GET /account': ['transporter'],

@@ -30,7 +30,10 @@ function useAccountChange<Input>(
 }
 
 export function useChangePassword(): ApiMutation<PasswordChange> {
-  return useAccountChange(useApi().account.changePassword, { canSetPassword: false });
+  return useAccountChange(useApi().account.changePassword, {
+    canSetPassword: false,
+    needsPassword: false,
+  });
 }
 
 export function useSetUpTwoFactor(): ApiMutation<void, TwoFactorSetup> {

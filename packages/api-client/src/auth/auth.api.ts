@@ -16,6 +16,8 @@ export interface AuthApi {
   answerChallenge(answer: ChallengeAnswer): Promise<TokenPair>;
   refresh(refreshToken: string): Promise<TokenPair>;
   signOut(refreshToken: string): Promise<void>;
+  /** Ends a transporter's or a driver's session, without its tokens. */
+  endSession(endKey: string): Promise<void>;
 }
 
 export function authCalls(anyone: Channel): AuthApi {
@@ -25,5 +27,6 @@ export function authCalls(anyone: Channel): AuthApi {
     answerChallenge: (answer) => anyone.post('/auth/two-factor', tokenPairSchema, answer),
     refresh: (refreshToken) => anyone.post('/auth/refresh', tokenPairSchema, { refreshToken }),
     signOut: (refreshToken) => anyone.tell('post', '/auth/sign-out', { refreshToken }),
+    endSession: (endKey) => anyone.tell('post', '/auth/end-session', { endKey }),
   };
 }

@@ -19,6 +19,11 @@ export class ApiFailure extends Error {
     this.status = reply.status;
     this.code = reply.code;
   }
+
+  /** The request may have taken effect: only its reply is known to be missing. */
+  get leavesDoubt(): boolean {
+    return this.kind === 'unreachable' && this.status !== 429;
+  }
 }
 
 const SESSION_OVER: readonly string[] = ['no_session', 'access_revoked'] satisfies ErrorCode[];

@@ -1,16 +1,18 @@
 import { passwordFault } from '@school-transport/rules';
 import {
+  CODE_OF_OTHER_KEY,
   passwordChangeSchema,
   twoFactorConfirmSchema,
   twoFactorDisableSchema,
   type Account,
+  type PasswordChange,
   type TwoFactorSetup,
 } from '@school-transport/types';
 import { transporterSession, type Call, type Route } from '../access';
+import { guess, proveCode, spendCode } from '../guesses';
 import { Refusal, refuse, valid } from '../refusal';
-import type { FakeState, FakeTransporter } from '../state';
+import type { FakeState, FakeTransporter, TransporterSession } from '../state';
 import { schoolView } from '../views';
-import { guess, spendCode } from './auth';
 
 /** Never used to work a code out: valid codes come from `seed.oneTimeCode`. */
 const SHOWN_SECRET = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
@@ -19,25 +21,38 @@ function account(call: Call): Account {
   const { user, canSetPassword } = transporterSession(call);
   const schools = user.schools.map(schoolView).sort((a, b) => a.name.localeCompare(b.name));
   const twoFactorEnabled = user.twoFactor === 'on';
-  return { id: user.id, email: user.email, twoFactorEnabled, schools, canSetPassword };
+  const { id, email, password } = user;
+  return { id, email, twoFactorEnabled, schools, canSetPassword, needsPassword: password === null };
 }
 
-function provePassword(state: FakeState, user: FakeTransporter, typed: string | undefined): void {
-  if (typed === undefined) throw new Refusal('wrong_password', 'Enter your current password.');
-  guess(state, user.email, () => typed === user.password, 'wrong_password');
+/** Refuses a change unless it proves the password, needs none, or repeats this session's last. */
+function judge(
+  state: FakeState,
+  { user, canSetPassword, lastPasswordChange: last }: TransporterSession,
+  { current, next }: PasswordChange,
+): 'allowed' | 'already made' {
+  if (canSetPassword) return 'allowed';
+  if (current === undefined && !last) {
+    throw new Refusal('wrong_password', 'Enter your current password.');
+  }
+  const repeat = last?.next === next && last.current === current;
+  guess(state, user.email, () => repeat || current === user.password, 'wrong_password');
+  return repeat ? 'already made' : 'allowed';
 }
 
 function changePassword(call: Call): void {
   const { state } = call;
   const session = transporterSession(call);
   const { user } = session;
-  const { current, next } = valid(passwordChangeSchema, call.input);
-  const fault = passwordFault(next, current);
+  const change = valid(passwordChangeSchema, call.input);
+  const fault = passwordFault(change.next, change.current);
   if (fault) refuse(fault);
-  if (!session.canSetPassword) provePassword(state, user, current);
-  if (next === user.password) refuse('same_password');
-  user.password = next;
+  if (judge(state, session, change) === 'already made') return;
+  if (change.next === user.password) refuse('same_password');
+  user.password = change.next;
+  if (user.twoFactor === 'unconfirmed') user.twoFactor = 'off';
   session.canSetPassword = false;
+  session.lastPasswordChange = change;
   for (const other of state.signedIn.values()) {
     if (other.user === user && other !== session) state.signedIn.delete(other.refreshToken);
   }
@@ -46,9 +61,14 @@ function changePassword(call: Call): void {
   }
 }
 
+function checkCanTurnOn({ twoFactor, password }: FakeTransporter): void {
+  if (twoFactor === 'on') refuse('two_factor_already_on');
+  if (password === null) refuse('password_needed');
+}
+
 function setUpTwoFactor(call: Call): TwoFactorSetup {
   const { user } = transporterSession(call);
-  if (user.twoFactor === 'on') refuse('two_factor_already_on');
+  checkCanTurnOn(user);
   user.twoFactor = 'unconfirmed';
   const uri = `otpauth://totp/${encodeURIComponent(user.email)}?secret=${SHOWN_SECRET}`;
   return { secret: SHOWN_SECRET, uri };
@@ -57,9 +77,10 @@ function setUpTwoFactor(call: Call): TwoFactorSetup {
 function confirmTwoFactor(call: Call): void {
   const { user } = transporterSession(call);
   const { code } = valid(twoFactorConfirmSchema, call.input);
-  if (user.twoFactor === 'on') refuse('two_factor_already_on');
+  checkCanTurnOn(user);
   if (user.twoFactor === 'off') refuse('two_factor_not_set_up');
-  spendCode(call.state, user, code);
+  if (!user.codes.has(code)) throw new Refusal('wrong_code', CODE_OF_OTHER_KEY);
+  spendCode(user, code);
   user.twoFactor = 'on';
 }
 
@@ -67,8 +88,8 @@ function disableTwoFactor(call: Call): void {
   const { user } = transporterSession(call);
   const { password, code } = valid(twoFactorDisableSchema, call.input);
   if (user.twoFactor !== 'on') refuse('two_factor_not_set_up');
-  provePassword(call.state, user, password);
-  spendCode(call.state, user, code);
+  guess(call.state, user.email, () => password === user.password, 'wrong_password');
+  proveCode(call.state, user, code);
   user.twoFactor = 'off';
 }
 

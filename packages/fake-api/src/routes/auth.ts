@@ -1,40 +1,23 @@
-import {
-  ACCESS_TOKEN_LIFE_MS,
-  admitGuess,
-  CHALLENGE_LIFE_MS,
-  readQr,
-  writeQr,
-} from '@school-transport/rules';
+import { ACCESS_TOKEN_LIFE_MS, CHALLENGE_LIFE_MS, readQr, writeQr } from '@school-transport/rules';
 import {
   challengeAnswerSchema,
   credentialsSchema,
+  endRequestSchema,
   enrolmentSchema,
   refreshRequestSchema,
-  type ErrorCode,
   type SignInReply,
   type TokenPair,
 } from '@school-transport/types';
 import type { Call, Route } from '../access';
+import { guess, proveCode } from '../guesses';
 import { refuse, valid } from '../refusal';
-import type { FakeState, FakeTransporter, TransporterSession } from '../state';
-
-/** Checks a password or a code under the lock. Only a wrong one counts toward it. */
-export function guess(
-  state: FakeState,
-  email: string,
-  isRight: () => boolean,
-  whenWrong: ErrorCode,
-): void {
-  const counted = admitGuess(state.failures.get(email) ?? [], state.now());
-  if (!counted) refuse('account_locked');
-  if (isRight()) return;
-  state.failures.set(email, counted);
-  refuse(whenWrong);
-}
-
-export function spendCode(state: FakeState, user: FakeTransporter, code: string): void {
-  guess(state, user.email, () => user.codes.delete(code), 'wrong_code');
-}
+import type {
+  FakeChallenge,
+  FakeEnrolment,
+  FakeState,
+  FakeTransporter,
+  TransporterSession,
+} from '../state';
 
 export function newSession(
   state: FakeState,
@@ -46,20 +29,40 @@ export function newSession(
 
 export function issueTokens(state: FakeState, session: TransporterSession): TokenPair {
   const accessToken = `access-${state.newId()}`;
-  state.signedIn.set(session.refreshToken, session);
+  const { refreshToken } = session;
+  state.signedIn.set(refreshToken, session);
   state.bearers.set(accessToken, { session, expiresAt: state.now() + ACCESS_TOKEN_LIFE_MS });
-  return { accessToken, refreshToken: session.refreshToken };
+  const endKey = state.newEndKey(() => state.signedIn.delete(refreshToken));
+  return { accessToken, refreshToken, endKey };
+}
+
+/** Makes this the one session that the user's QR opens, ending an earlier one that was never used. */
+export function passEnrolment(
+  state: FakeState,
+  user: FakeTransporter,
+  session: TransporterSession | undefined,
+): void {
+  const enrolment = state.enrolments.get(user);
+  if (enrolment?.session) state.signedIn.delete(enrolment.session.refreshToken);
+  if (enrolment) enrolment.session = session;
 }
 
 function admit(state: FakeState, session: TransporterSession): TokenPair {
   state.failures.delete(session.user.email);
+  if (session.canSetPassword) passEnrolment(state, session.user, session);
   return issueTokens(state, session);
 }
 
-function afterFirstFactor(state: FakeState, session: TransporterSession): SignInReply {
-  if (session.user.twoFactor !== 'on') return admit(state, session);
+function afterFirstFactor(
+  state: FakeState,
+  user: FakeTransporter,
+  enrolment?: FakeEnrolment,
+): SignInReply {
+  const session = newSession(state, user, enrolment !== undefined);
+  if (user.twoFactor !== 'on') return admit(state, session);
   const challenge = `challenge-${state.newId()}`;
-  state.challenges.set(challenge, { session, expiresAt: state.now() + CHALLENGE_LIFE_MS });
+  const expiresAt = state.now() + CHALLENGE_LIFE_MS;
+  state.challenges.set(challenge, { session, expiresAt, enrolment });
   return { challenge };
 }
 
@@ -67,26 +70,39 @@ function signIn({ state, input }: Call): SignInReply {
   const { email, password } = valid(credentialsSchema, input);
   const user = state.transporters.get(email);
   guess(state, email, () => user?.password === password, 'wrong_credentials');
-  return afterFirstFactor(state, newSession(state, user ?? refuse('wrong_credentials'), false));
+  return afterFirstFactor(state, user ?? refuse('wrong_credentials'));
 }
 
 function enrol({ state, input }: Call): SignInReply {
   const payload = readQr(valid(enrolmentSchema, input).qr);
   if (payload?.t !== 'enrol') return refuse('not_an_enrolment_code');
-  const qr = writeQr(payload);
-  const enrolment = state.enrolments.get(qr);
+  const enrolment = [...state.enrolments.values()].find(({ qr }) => qr === writeQr(payload));
   if (!enrolment || state.now() >= enrolment.expiresAt) return refuse('enrolment_invalid');
-  state.enrolments.delete(qr);
-  return afterFirstFactor(state, newSession(state, enrolment.user, true));
+  if (!enrolment.scanned) state.failures.delete(enrolment.user.email);
+  enrolment.scanned = true;
+  return afterFirstFactor(state, enrolment.user, enrolment);
+}
+
+function stands(state: FakeState, { session, expiresAt, enrolment }: FakeChallenge): boolean {
+  return (
+    state.now() < expiresAt && (!enrolment || state.enrolments.get(session.user) === enrolment)
+  );
 }
 
 function answerChallenge({ state, input }: Call): TokenPair {
-  const { challenge, code } = valid(challengeAnswerSchema, input);
+  const { challenge, code, id } = valid(challengeAnswerSchema, input);
+  const earlier = state.answered.get(`${id} ${challenge}`);
+  if (earlier && stands(state, earlier) && state.signedIn.has(earlier.session.refreshToken)) {
+    return issueTokens(state, earlier.session);
+  }
   const pending = state.challenges.get(challenge);
-  if (!pending || state.now() >= pending.expiresAt) return refuse('challenge_expired');
-  spendCode(state, pending.session.user, code);
+  if (!pending || !stands(state, pending)) return refuse('challenge_expired');
+  const { session } = pending;
+  proveCode(state, session.user, code);
   state.challenges.delete(challenge);
-  return admit(state, pending.session);
+  const expiresAt = state.now() + CHALLENGE_LIFE_MS;
+  if (id) state.answered.set(`${id} ${challenge}`, { session, expiresAt });
+  return admit(state, session);
 }
 
 function refresh({ state, input }: Call): TokenPair {
@@ -98,10 +114,15 @@ function signOut({ state, input }: Call): void {
   state.signedIn.delete(valid(refreshRequestSchema, input).refreshToken);
 }
 
+function endSession({ state, input }: Call): void {
+  state.endKeys.get(valid(endRequestSchema, input).endKey)?.();
+}
+
 export const authRoutes = {
   signIn: ['POST /auth/sign-in', signIn],
   enrol: ['POST /auth/enrol', enrol],
   answerChallenge: ['POST /auth/two-factor', answerChallenge],
   refresh: ['POST /auth/refresh', refresh],
   signOut: ['POST /auth/sign-out', signOut],
+  endSession: ['POST /auth/end-session', endSession],
 } satisfies Record<string, Route>;

@@ -31,10 +31,11 @@ function openSession({ state, input }: Call): DriverSession {
   if (bus?.code?.qr !== writeQr(payload)) return refuse('bus_code_invalid');
   const id = state.newId();
   const token = `driver-${id}`;
-  const session = { role: 'driver', id, bus, code: bus.code, closed: false } as const;
+  const session = { role: 'driver' as const, id, bus, code: bus.code, closed: false };
+  const endKey = state.newEndKey(() => (session.closed = true));
   state.bearers.set(token, { session, expiresAt: Infinity });
   bus.lastHeardAt = toInstant(state.now());
-  return { token, board: boardView(bus, state.now()) };
+  return { token, endKey, board: boardView(bus, state.now()) };
 }
 
 function namedTrip(call: Call): { bus: FakeBus; record: FakeTrip } {

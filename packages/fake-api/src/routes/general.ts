@@ -5,7 +5,7 @@ import {
   type School,
 } from '@school-transport/types';
 import { anySession, linkedSchool, type Call, type Route } from '../access';
-import { valid } from '../refusal';
+import { refuse, valid } from '../refusal';
 import { matches } from '../search';
 import { schoolView } from '../views';
 
@@ -24,7 +24,13 @@ function sendFeedback(call: Call): void {
   const message = valid(feedbackSchema, call.input);
   const bus = session.role === 'driver' ? session.bus : null;
   const schoolId = bus?.school.id ?? (message.schoolId && linkedSchool(call, message.schoolId).id);
-  call.state.feedback.push({ ...message, role: session.role, schoolId, busId: bus?.id ?? null });
+  const { id, text, category } = message;
+  const sender = session.role === 'driver' ? session.bus.id : session.user.id;
+  const { feedback } = call.state;
+  const earlier = id && feedback.find((sent) => sent.id === id);
+  if (earlier && earlier.sender !== sender) refuse('conflict');
+  if (earlier) Object.assign(earlier, { text, category });
+  else feedback.push({ ...message, role: session.role, sender, schoolId, busId: bus?.id ?? null });
 }
 
 export const generalRoutes = {

@@ -7,12 +7,17 @@ import { asId } from '../validation';
 import { AccessTokens } from './access-tokens';
 import type { TransporterCaller } from './caller';
 
-const LIVE_SESSIONS = statement<TransporterCaller>(`
+type LiveSession = TransporterCaller & { holdsQr: boolean };
+
+const LIVE_SESSIONS = statement<LiveSession>(`
   select 'transporter' as role, s.id as "sessionId", t.id as "transporterId",
-    array(select school_id from transporter_schools where transporter_id = t.id) as "schoolIds"
+    array(select school_id from transporter_schools where transporter_id = t.id) as "schoolIds",
+    exists(select from enrolments where transporter_id = t.id and session_id = s.id) as "holdsQr"
   from sessions s
   join transporters t on t.id = s.transporter_id
   where s.id = any($1::uuid[]) and s.expires_at > $2 and t.disabled_at is null`);
+
+const SPEND_QR = statement('delete from enrolments where transporter_id = $1 and session_id = $2');
 
 const BUS_IN_SCHOOLS = statement('select from buses where id = $1 and school_id = any($2::uuid[])');
 
@@ -26,11 +31,17 @@ export class TransporterAccess {
 
   async identify(token: string): Promise<TransporterCaller | undefined> {
     const sessionId = this.tokens.sessionOf(token);
-    return sessionId ? (await this.live([sessionId]))[0] : undefined;
+    if (!sessionId) return undefined;
+    const [session] = await this.live([sessionId]);
+    if (!session?.holdsQr) return session;
+    // This first request shows that somebody got in with the enrolment QR. The session is read
+    // again, because another scan may have replaced it just before.
+    await this.database.run(SPEND_QR, [session.transporterId, sessionId]);
+    return (await this.live([sessionId]))[0];
   }
 
   /** Those of the sessions that still stand, with their schools as linked now. */
-  live(sessionIds: string[]): Promise<TransporterCaller[]> {
+  live(sessionIds: string[]): Promise<LiveSession[]> {
     return this.database.run(LIVE_SESSIONS, [sessionIds, this.clock.instant()]);
   }
 

@@ -10,73 +10,97 @@ import type { TransporterCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
 import { Database } from '../../infra/database/database';
 import { AccountLock } from '../auth/account-lock';
-import { holdAccount, updateAccount, type StoredAccount } from '../auth/accounts';
-import { Challenges } from '../auth/challenges';
+import { holdAccount, updateAccount } from '../auth/accounts.repository';
+import { deleteChallenges } from '../auth/challenges.repository';
 import { hashPassword, passwordMatches } from '../auth/password-hash';
 import { SecondFactor } from '../auth/second-factor';
-import { Sessions } from '../auth/sessions';
+import { removeSecondFactor } from '../auth/second-factor.repository';
+import { findHolder, recordPasswordChange, type SessionHolder } from '../auth/sessions.repository';
 import { schoolsByIds } from '../schools/schools.repository';
+
+/** Both passwords together, so that recognising a repeat is no second guess at the new one. */
+function asText({ current, next }: PasswordChange): string {
+  return JSON.stringify([current, next]);
+}
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly database: Database,
-    private readonly sessions: Sessions,
-    private readonly challenges: Challenges,
     private readonly secondFactor: SecondFactor,
     private readonly lock: AccountLock,
   ) {}
 
-  async read({ sessionId, schoolIds }: TransporterCaller): Promise<Account> {
-    const { account, canSetPassword } = await this.sessions.holderOf(sessionId);
+  async read(caller: TransporterCaller): Promise<Account> {
+    const { account, canSetPassword } = await this.holderOf(caller);
     const { id, email, twoFactorEnabled } = account;
-    const schools = await schoolsByIds(this.database, schoolIds);
-    return { id, email, twoFactorEnabled, schools, canSetPassword };
+    const schools = await schoolsByIds(this.database, caller.schoolIds);
+    const needsPassword = account.passwordHash === null;
+    return { id, email, twoFactorEnabled, schools, canSetPassword, needsPassword };
   }
 
-  async changePassword({ sessionId }: TransporterCaller, change: PasswordChange): Promise<void> {
+  async changePassword(caller: TransporterCaller, change: PasswordChange): Promise<void> {
     const fault = passwordFault(change.next, change.current);
     if (fault) throw new ApiError(fault);
-    const { account, canSetPassword } = await this.sessions.holderOf(sessionId);
-    if (!canSetPassword) await this.provePassword(account, change.current);
-    const [unchanged, passwordHash] = await Promise.all([
+    const holder = await this.holderOf(caller);
+    if ((await this.judge(holder, change)) === 'already made') return;
+    const { account } = holder;
+    const [unchanged, passwordHash, changeHash] = await Promise.all([
       passwordMatches(account.passwordHash, change.next),
       hashPassword(change.next),
+      hashPassword(asText(change)),
     ]);
     await this.database.transaction(async (tx) => {
       const held = await holdAccount(tx, account.id);
       if (held?.passwordHash !== account.passwordHash) throw new ApiError('wrong_password');
       // Said only now, or parallel requests of an enrolled session could guess the old password.
       if (unchanged) throw new ApiError('same_password');
-      await updateAccount(tx, account.id, { passwordHash });
-      await this.sessions.afterPasswordChange(tx, account.id, sessionId);
-      await this.challenges.withdrawAll(tx, account.id);
+      // The sessions that end here may have seen a two-factor secret that is still unconfirmed.
+      const totpSecret = held.twoFactorEnabled ? undefined : null;
+      await updateAccount(tx, account.id, { passwordHash, totpSecret });
+      await recordPasswordChange(tx, caller, changeHash);
+      await deleteChallenges(tx, account.id);
     });
   }
 
-  async setUpTwoFactor({ sessionId }: TransporterCaller): Promise<TwoFactorSetup> {
-    const { account } = await this.sessions.holderOf(sessionId);
-    return this.secondFactor.offer(account);
+  setUpTwoFactor({ transporterId }: TransporterCaller): Promise<TwoFactorSetup> {
+    return this.secondFactor.offer(transporterId);
   }
 
-  async confirmTwoFactor({ sessionId }: TransporterCaller, code: string): Promise<void> {
-    const { account } = await this.sessions.holderOf(sessionId);
-    if (account.twoFactorEnabled) throw new ApiError('two_factor_already_on');
-    await this.secondFactor.prove(account, code);
+  async confirmTwoFactor(caller: TransporterCaller, code: string): Promise<void> {
+    await this.secondFactor.confirm((await this.holderOf(caller)).account, code);
   }
 
-  async disableTwoFactor({ sessionId }: TransporterCaller, proof: TwoFactorDisable): Promise<void> {
-    const { account } = await this.sessions.holderOf(sessionId);
+  async disableTwoFactor(caller: TransporterCaller, proof: TwoFactorDisable): Promise<void> {
+    const { account } = await this.holderOf(caller);
     if (!account.twoFactorEnabled) throw new ApiError('two_factor_not_set_up');
-    await this.provePassword(account, proof.password);
+    await this.lock.guess(account.email, 'wrong_password', () =>
+      passwordMatches(account.passwordHash, proof.password),
+    );
     await this.secondFactor.prove(account, proof.code);
-    await this.database.transaction((tx) => this.secondFactor.remove(tx, account.id));
+    await this.database.transaction((tx) => removeSecondFactor(tx, account.id));
   }
 
-  private async provePassword(account: StoredAccount, typed: string | undefined): Promise<void> {
-    if (typed === undefined) throw new ApiError('wrong_password', 'Enter your current password.');
-    await this.lock.guess(account.email, 'wrong_password', () =>
-      passwordMatches(account.passwordHash, typed),
-    );
+  /** Refuses a change unless it proves the password, needs none, or repeats this session's last. */
+  private async judge(
+    { account, canSetPassword, lastPasswordChange }: SessionHolder,
+    change: PasswordChange,
+  ): Promise<'allowed' | 'already made'> {
+    if (canSetPassword) return 'allowed';
+    const { current } = change;
+    if (current === undefined && lastPasswordChange === null) {
+      throw new ApiError('wrong_password', 'Enter your current password.');
+    }
+    return this.lock.guess(account.email, 'wrong_password', async () => {
+      if (current && (await passwordMatches(account.passwordHash, current))) return 'allowed';
+      if (lastPasswordChange === null) return false;
+      return (await passwordMatches(lastPasswordChange, asText(change))) && 'already made';
+    });
+  }
+
+  private async holderOf({ sessionId }: TransporterCaller): Promise<SessionHolder> {
+    const holder = await findHolder(this.database, sessionId);
+    if (!holder) throw new ApiError('no_session');
+    return holder;
   }
 }

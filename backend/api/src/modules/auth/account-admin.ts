@@ -1,21 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import type { Queries } from '../../infra/database/database';
 import { AccountLock } from './account-lock';
-import { holdAccount } from './accounts';
-import { Challenges } from './challenges';
-import { Enrolments, type IssuedEnrolment } from './enrolments';
-import { SecondFactor } from './second-factor';
-import { Sessions } from './sessions';
+import { holdAccount } from './accounts.repository';
+import { deleteChallenges } from './challenges.repository';
+import { deleteEnrolment } from './enrolments.repository';
+import { EnrolmentsService, type IssuedEnrolment } from './enrolments.service';
+import { removeSecondFactor } from './second-factor.repository';
+import { deleteSessions } from './sessions.repository';
 
 /** What the transport office may do to the way an account signs in. */
 @Injectable()
 export class AccountAdmin {
   constructor(
     private readonly lock: AccountLock,
-    private readonly enrolments: Enrolments,
-    private readonly challenges: Challenges,
-    private readonly secondFactor: SecondFactor,
-    private readonly sessions: Sessions,
+    private readonly enrolments: EnrolmentsService,
   ) {}
 
   /** Replaces the account's earlier enrolment QR, if it has one. */
@@ -32,14 +30,14 @@ export class AccountAdmin {
   }
 
   resetTwoFactor(tx: Queries, transporterId: string): Promise<void> {
-    return this.secondFactor.remove(tx, transporterId);
+    return removeSecondFactor(tx, transporterId);
   }
 
   /** Ends every session, and every sign-in that has been started or invited. */
   async endAccess(tx: Queries, transporterId: string): Promise<void> {
     await holdAccount(tx, transporterId);
-    await this.sessions.closeAll(tx, transporterId);
-    await this.challenges.withdrawAll(tx, transporterId);
-    await this.enrolments.withdraw(tx, transporterId);
+    await deleteSessions(tx, 'transporterId', transporterId);
+    await deleteChallenges(tx, transporterId);
+    await deleteEnrolment(tx, transporterId);
   }
 }

@@ -1,15 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { admitGuess, toInstant } from '@school-transport/rules';
-import type { ErrorCode } from '@school-transport/types';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { admitGuess, isLocked, toInstant } from '@school-transport/rules';
+import { NOW_LOCKED, type ErrorCode } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database, type Queries } from '../../infra/database/database';
-import { guesses } from '../../infra/database/schema';
+import {
+  deleteGuess,
+  deleteGuesses,
+  guessTimes,
+  holdGuesses,
+  insertGuess,
+  markGuessWrong,
+  type Guess,
+} from './guesses.repository';
 
-type Guess = typeof guesses.$inferSelect;
 type Admission = 'admitted' | 'locked' | 'wait';
 
 /** Ten seconds in all. A guess that is undecided for longer belongs to a server that died. */
@@ -36,33 +42,28 @@ export class AccountLock {
     whenWrong: ErrorCode,
     check: () => Promise<Proof | undefined | false>,
   ): Promise<Proof> {
-    const thisGuess = eq(guesses.id, await this.takeTurn(email));
-    const { db } = this.database;
+    const id = await this.takeTurn(email);
     const proof = await check();
     if (!proof) {
-      await db.update(guesses).set({ wrong: true }).where(thisGuess);
-      throw new ApiError(whenWrong);
+      const locked = await this.database.transaction((tx) => this.countWrong(tx, email, id));
+      throw new ApiError(whenWrong, locked ? NOW_LOCKED : undefined);
     }
-    await db.delete(guesses).where(thisGuess);
+    await deleteGuess(this.database, id);
     return proof;
   }
 
-  /** After a complete sign-in. Guesses that are still being checked go on counting. */
-  async forgive(tx: Queries, email: string): Promise<void> {
-    await tx.db.delete(guesses).where(and(eq(guesses.email, email), eq(guesses.wrong, true)));
+  /** Guesses that are still being checked go on counting. */
+  forgive(tx: Queries, email: string): Promise<void> {
+    return deleteGuesses(tx, email, { wrong: true });
   }
 
-  async unlock(email: string): Promise<void> {
-    await this.database.db.delete(guesses).where(eq(guesses.email, email));
+  unlock(email: string): Promise<void> {
+    return deleteGuesses(this.database, email);
   }
 
   async lockedAmong(emails: string[]): Promise<Set<string>> {
-    const made = await this.database.db
-      .select({ email: guesses.email, times: sql<string[]>`json_agg(${guesses.at})` })
-      .from(guesses)
-      .where(inArray(guesses.email, emails))
-      .groupBy(guesses.email);
-    const locked = made.filter(({ times }) => !admitGuess(times.map(Date.parse), this.clock.now()));
+    const made = await guessTimes(this.database, emails);
+    const locked = made.filter(({ times }) => isLocked(times.map(Date.parse), this.clock.now()));
     return new Set(locked.map(({ email }) => email));
   }
 
@@ -78,18 +79,22 @@ export class AccountLock {
     throw new ApiError('account_locked');
   }
 
-  private async admit({ db }: Queries, email: string, id: string): Promise<Admission> {
-    // An email may have no row to lock.
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('guesses'), hashtext(${email}))`);
-    const ofEmail = eq(guesses.email, email);
-    const made = await db.select().from(guesses).where(ofEmail);
+  private async admit(tx: Queries, email: string, id: string): Promise<Admission> {
+    const made = await holdGuesses(tx, email);
     const now = this.clock.now();
     const counted = admitGuess(timesOf(made), now);
     if (!counted) return made.every(({ wrong }) => wrong) ? 'locked' : 'wait';
     if (counted.length <= made.length) {
-      await db.delete(guesses).where(and(ofEmail, lt(guesses.at, toInstant(Math.min(...counted)))));
+      await deleteGuesses(tx, email, { before: toInstant(Math.min(...counted)) });
     }
-    await db.insert(guesses).values({ id, email, at: toInstant(now) });
+    await insertGuess(tx, { id, email, at: toInstant(now) });
     return 'admitted';
+  }
+
+  /** True if this is the guess that locks the account. */
+  private async countWrong(tx: Queries, email: string, id: string): Promise<boolean> {
+    const failures = (await holdGuesses(tx, email)).filter((made) => made.wrong || made.id === id);
+    await markGuessWrong(tx, id);
+    return isLocked(timesOf(failures), this.clock.now());
   }
 }

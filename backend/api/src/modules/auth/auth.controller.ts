@@ -2,12 +2,14 @@ import { Body, Controller, Post, UseInterceptors } from '@nestjs/common';
 import {
   challengeAnswerSchema,
   credentialsSchema,
+  endRequestSchema,
   enrolmentSchema,
   refreshRequestSchema,
   signInReplySchema,
   tokenPairSchema,
   type ChallengeAnswer,
   type Credentials,
+  type EndRequest,
   type Enrolment,
   type RefreshRequest,
   type SignInReply,
@@ -16,14 +18,14 @@ import {
 import { Endpoint } from '../../common/access/endpoint';
 import { PasswordLimit } from '../../common/limits/password-limit';
 import { SecretLimit } from '../../common/limits/secret-limit';
-import { Sessions } from './sessions';
+import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
 
 @Controller('auth')
 export class AuthController {
   constructor(
     private readonly signIns: SignInService,
-    private readonly sessions: Sessions,
+    private readonly sessions: SessionsService,
   ) {}
 
   @Post('sign-in')
@@ -42,7 +44,7 @@ export class AuthController {
   @UseInterceptors(SecretLimit)
   @Endpoint({
     access: 'anyone',
-    summary: 'Sign in with an enrolment QR, which works once',
+    summary: 'Sign in with an enrolment QR, which is spent once its session is used',
     body: enrolmentSchema,
     reply: signInReplySchema,
   })
@@ -78,5 +80,15 @@ export class AuthController {
   @Endpoint({ access: 'anyone', summary: 'End a session', body: refreshRequestSchema })
   signOut(@Body() { refreshToken }: RefreshRequest): Promise<void> {
     return this.sessions.close(refreshToken);
+  }
+
+  @Post('end-session')
+  @Endpoint({
+    access: 'anyone',
+    summary: "End a transporter's or a driver's session whose tokens are no longer at hand",
+    body: endRequestSchema,
+  })
+  endSession(@Body() { endKey }: EndRequest): Promise<void> {
+    return this.sessions.closeByKey(endKey);
   }
 }

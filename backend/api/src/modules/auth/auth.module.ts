@@ -2,18 +2,17 @@ import { Module } from '@nestjs/common';
 import { AccountAdmin } from './account-admin';
 import { AccountLock } from './account-lock';
 import { AuthController } from './auth.controller';
-import { Challenges } from './challenges';
-import { Enrolments } from './enrolments';
+import { EnrolmentsService } from './enrolments.service';
 import { ExpirySweep } from './expiry-sweep';
 import { SecondFactor } from './second-factor';
-import { Sessions } from './sessions';
+import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
 
-const shared = [AccountAdmin, AccountLock, Challenges, SecondFactor, Sessions];
+const shared = [AccountAdmin, AccountLock, SecondFactor];
 
 @Module({
   controllers: [AuthController],
-  providers: [...shared, Enrolments, ExpirySweep, SignInService],
+  providers: [...shared, EnrolmentsService, ExpirySweep, SessionsService, SignInService],
   exports: shared,
 })
 export class AuthModule {}

@@ -1,10 +1,9 @@
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { HOUR_MS, LOCK_WINDOW_MS } from '@school-transport/rules';
-import { lte } from 'drizzle-orm';
 import { Clock } from '../../common/clock';
 import { logFault } from '../../common/log';
 import { Database } from '../../infra/database/database';
-import { challenges, enrolments, guesses, sessions } from '../../infra/database/schema';
+import { deleteExpired } from './expired.repository';
 
 /** A guess can help to start a lock for one window, and that lock lasts for another. */
 const GUESS_MATTERS_MS = 2 * LOCK_WINDOW_MS;
@@ -29,11 +28,8 @@ export class ExpirySweep implements OnApplicationBootstrap, OnModuleDestroy {
     clearInterval(this.timer);
   }
 
-  async sweep(): Promise<void> {
-    const { db } = this.database;
-    for (const table of [sessions, challenges, enrolments]) {
-      await db.delete(table).where(lte(table.expiresAt, this.clock.instant()));
-    }
-    await db.delete(guesses).where(lte(guesses.at, this.clock.instant(-GUESS_MATTERS_MS)));
+  sweep(): Promise<void> {
+    const guessesUpTo = this.clock.instant(-GUESS_MATTERS_MS);
+    return deleteExpired(this.database, { now: this.clock.instant(), guessesUpTo });
   }
 }

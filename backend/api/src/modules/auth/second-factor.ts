@@ -1,22 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import type { TwoFactorSetup } from '@school-transport/types';
-import { and, arrayContains, eq, not, sql, type SQL } from 'drizzle-orm';
+import { CODE_JUST_USED, CODE_OF_OTHER_KEY, type TwoFactorSetup } from '@school-transport/types';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
-import { Database, type Queries } from '../../infra/database/database';
-import { transporters } from '../../infra/database/schema';
+import { Database } from '../../infra/database/database';
 import { AccountLock } from './account-lock';
-import { updateAccount, type StoredAccount } from './accounts';
-import { Challenges } from './challenges';
-import { newTotpSecret, OVERLAPPING_STEPS, stepOfCode, totpUri } from './totp';
+import { holdAccount, updateAccount, type StoredAccount } from './accounts.repository';
+import { spendStep } from './second-factor.repository';
+import { newTotpSecret, stepOfCode, totpUri } from './totp';
 
-function isUnused(step: number): SQL {
-  return not(arrayContains(transporters.totpUsedSteps, [step]));
-}
-
-function withUsed(step: number): SQL {
-  return sql`(${step}::integer || ${transporters.totpUsedSteps})[1:${OVERLAPPING_STEPS}]`;
+/** Turning it off takes the password, so an account without one could never do that. */
+function checkCanTurnOn({ twoFactorEnabled, passwordHash }: StoredAccount): void {
+  if (twoFactorEnabled) throw new ApiError('two_factor_already_on');
+  if (passwordHash === null) throw new ApiError('password_needed');
 }
 
 /** An account's authenticator app. */
@@ -25,40 +21,45 @@ export class SecondFactor {
   constructor(
     private readonly database: Database,
     private readonly lock: AccountLock,
-    private readonly challenges: Challenges,
     private readonly secrets: Secrets,
     private readonly clock: Clock,
   ) {}
 
-  /** Stores a new secret, which is asked for at sign-in only once a code has been proved. */
-  async offer({ id, email }: StoredAccount): Promise<TwoFactorSetup> {
-    const secret = newTotpSecret();
-    const { rowCount } = await this.database.db
-      .update(transporters)
-      .set({ totpSecret: this.secrets.encrypt(secret), totpUsedSteps: [] })
-      .where(and(eq(transporters.id, id), not(transporters.twoFactorEnabled)));
-    if (rowCount === 0) throw new ApiError('two_factor_already_on');
-    return { secret, uri: totpUri(secret, email) };
-  }
-
-  /** Uses a code up. The first code proved against a secret is what turns two-factor on. */
-  async prove({ id, email, totpSecret }: StoredAccount, code: string): Promise<void> {
-    if (totpSecret === null) throw new ApiError('two_factor_not_set_up');
-    await this.lock.guess(email, 'wrong_code', async () => {
-      const step = stepOfCode(this.secrets.decrypt(totpSecret), code, this.clock.now());
-      if (step === null) return false;
-      const { rowCount } = await this.database.db
-        .update(transporters)
-        .set({ totpUsedSteps: withUsed(step), twoFactorEnabled: true })
-        .where(
-          and(eq(transporters.id, id), eq(transporters.totpSecret, totpSecret), isUnused(step)),
-        );
-      return rowCount === 1;
+  /** The secret stays the same until it is confirmed, since the app may hold it already. */
+  offer(transporterId: string): Promise<TwoFactorSetup> {
+    return this.database.transaction(async (tx) => {
+      const account = await holdAccount(tx, transporterId);
+      if (!account) throw new ApiError('no_session');
+      checkCanTurnOn(account);
+      const totpSecret = account.totpSecret ?? this.secrets.encrypt(newTotpSecret());
+      await updateAccount(tx, transporterId, { totpSecret, totpUsedSteps: [] });
+      const secret = this.secrets.decrypt(totpSecret);
+      return { secret, uri: totpUri(secret, account.email) };
     });
   }
 
-  async remove(tx: Queries, transporterId: string): Promise<void> {
-    await updateAccount(tx, transporterId, { twoFactorEnabled: false, totpSecret: null });
-    await this.challenges.withdrawAll(tx, transporterId);
+  /** Turns two-factor on. The caller was shown the secret, so a wrong code is no guess at it. */
+  async confirm(account: StoredAccount, code: string): Promise<void> {
+    checkCanTurnOn(account);
+    const outcome = await this.spend(account, code);
+    if (!outcome) throw new ApiError('wrong_code', CODE_OF_OTHER_KEY);
+    if (outcome === 'used') throw new ApiError('wrong_code', CODE_JUST_USED);
+  }
+
+  /** Uses a code up. One that is right but already used does not count toward the lock. */
+  async prove(account: StoredAccount, code: string): Promise<void> {
+    const check = (): Promise<'spent' | 'used' | false> => this.spend(account, code);
+    const outcome = await this.lock.guess(account.email, 'wrong_code', check);
+    if (outcome === 'used') throw new ApiError('wrong_code', CODE_JUST_USED);
+  }
+
+  private async spend(
+    { id, totpSecret }: StoredAccount,
+    code: string,
+  ): Promise<'spent' | 'used' | false> {
+    if (totpSecret === null) throw new ApiError('two_factor_not_set_up');
+    const step = stepOfCode(this.secrets.decrypt(totpSecret), code, this.clock.now());
+    if (step === null) return false;
+    return (await spendStep(this.database, { id, totpSecret }, step)) ? 'spent' : 'used';
   }
 }

@@ -1,16 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { readQr } from '@school-transport/rules';
 import type { DriverScan, DriverSession } from '@school-transport/types';
-import { eq } from 'drizzle-orm';
 import { newDriverToken } from '../../common/access/driver-token';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
-import { driverSessions } from '../../infra/database/schema';
 import { BoardsService } from '../boards/boards.service';
 import { DriverCodesService } from '../driver-codes/driver-codes.service';
+import { endDriverSession, insertDriverSession } from './driver-sessions.repository';
 
 @Injectable()
 export class DriverSessionsService {
@@ -31,19 +30,13 @@ export class DriverSessionsService {
     if (!codeId) throw new ApiError('bus_code_invalid');
 
     const token = newDriverToken();
-    await this.database.db.insert(driverSessions).values({
-      codeId,
-      deviceId,
-      tokenHash: this.secrets.hash(token),
-      startedAt: this.clock.instant(),
-    });
-    return { token, board: await this.boards.read(token, busId) };
+    const tokenHash = this.secrets.hash(token);
+    const startedAt = this.clock.instant();
+    await insertDriverSession(this.database, { codeId, deviceId, tokenHash, startedAt });
+    return { token, endKey: tokenHash, board: await this.boards.read(token, busId) };
   }
 
-  async close(sessionId: string): Promise<void> {
-    await this.database.db
-      .update(driverSessions)
-      .set({ endedAt: this.clock.instant() })
-      .where(eq(driverSessions.id, sessionId));
+  close(sessionId: string): Promise<void> {
+    return endDriverSession(this.database, 'id', sessionId, this.clock.instant());
   }
 }

@@ -2,9 +2,10 @@ import { Injectable } from '@nestjs/common';
 import type { Feedback } from '@school-transport/types';
 import type { DriverCaller, TransporterCaller } from '../../common/access/caller';
 import { TransporterAccess } from '../../common/access/transporter-access';
+import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
-import { feedback } from '../../infra/database/schema';
+import { putFeedback } from './feedback.repository';
 
 export type Sender = TransporterCaller | DriverCaller;
 
@@ -16,14 +17,14 @@ export class FeedbackService {
     private readonly clock: Clock,
   ) {}
 
-  async store(sender: Sender, { text, category, schoolId }: Feedback): Promise<void> {
+  async store(sender: Sender, { id, text, category, schoolId }: Feedback): Promise<void> {
     if (sender.role === 'transporter') await this.transporters.checkScope(sender, { schoolId });
     const origin =
       sender.role === 'driver'
         ? { schoolId: sender.schoolId, busId: sender.busId }
         : { schoolId, transporterId: sender.transporterId };
-    await this.database.db
-      .insert(feedback)
-      .values({ role: sender.role, ...origin, text, category, createdAt: this.clock.instant() });
+    const createdAt = this.clock.instant();
+    const message = { id, role: sender.role, ...origin, text, category, createdAt };
+    if (!(await putFeedback(this.database, message))) throw new ApiError('conflict');
   }
 }

@@ -41,19 +41,24 @@ export const sessions = pgTable(
     refreshHash: text().notNull().unique(),
     /** It began with an enrolment QR and may set a password once without the current one. */
     canSetPassword: boolean().notNull().default(false),
+    /** Its latest password change, hashed like a password, so that a repeat is recognised. */
+    lastPasswordChange: text(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
   (table) => [index('sessions_of_transporter').on(table.transporterId)],
 );
 
-/** An enrolment QR that has not been used yet. */
+/** An enrolment QR that nobody has got in with yet. */
 export const enrolments = pgTable('enrolments', {
   transporterId: transporterId().primaryKey(),
   /** The school named in the QR code. */
   schoolId: schoolId(),
   codeHash: text().notNull().unique(),
   expiresAt: instant().notNull(),
+  scanned: boolean().notNull().default(false),
+  /** The session that it last opened, which has made no request yet and may have ended. */
+  sessionId: uuid(),
 });
 
 /** A sign-in that waits for its second factor. */

@@ -1,0 +1,84 @@
+import { Injectable } from '@nestjs/common';
+import { ENROLMENT_LIFE_MS, readQr, writeQr } from '@school-transport/rules';
+import { ApiError } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { randomSecret, Secrets } from '../../common/secrets';
+import { asId } from '../../common/validation';
+import type { Queries } from '../../infra/database/database';
+import { AccountLock } from './account-lock';
+import { holdAccount, type StoredAccount } from './accounts.repository';
+import { deleteChallenges } from './challenges.repository';
+import {
+  findEnrolment,
+  holdEnrolment,
+  putEnrolment,
+  updateEnrolment,
+} from './enrolments.repository';
+import { deleteSessions } from './sessions.repository';
+
+export interface IssuedEnrolment {
+  qr: string;
+  expiresAt: string;
+}
+
+/**
+ * The QR codes that stand in, once, for an account's password. A code is spent by the first request
+ * of the session that it opened (see `TransporterAccess`), since only that shows somebody got in.
+ */
+@Injectable()
+export class EnrolmentsService {
+  constructor(
+    private readonly lock: AccountLock,
+    private readonly secrets: Secrets,
+    private readonly clock: Clock,
+  ) {}
+
+  /** A mislaid code is withdrawn by issuing another, along with any sign-in begun with it. */
+  async issue(tx: Queries, transporterId: string, schoolId: string): Promise<IssuedEnrolment> {
+    const code = randomSecret();
+    const expiresAt = this.clock.instant(ENROLMENT_LIFE_MS);
+    await holdAccount(tx, transporterId);
+    await this.passTo(tx, transporterId, null);
+    await deleteChallenges(tx, transporterId, { canSetPassword: true });
+    await putEnrolment(tx, {
+      transporterId,
+      schoolId,
+      codeHash: this.secrets.hash(code),
+      expiresAt,
+      scanned: false,
+      sessionId: null,
+    });
+    return { qr: writeQr({ t: 'enrol', s: schoolId, k: code }), expiresAt };
+  }
+
+  /** Gives the code's account, held. */
+  async scan(tx: Queries, qr: string): Promise<StoredAccount> {
+    const payload = readQr(qr);
+    if (payload?.t !== 'enrol') throw new ApiError('not_an_enrolment_code');
+    const codeHash = this.secrets.hash(payload.k);
+    const found = await findEnrolment(tx, codeHash, this.clock.instant());
+    const genuine = found?.schoolId === asId(payload.s);
+    const account = genuine && (await holdAccount(tx, found.transporterId));
+    const held = account ? await holdEnrolment(tx, account.id) : undefined;
+    if (!account || held?.codeHash !== codeHash) throw new ApiError('enrolment_invalid');
+    // A forgotten password has often locked the account. Lifting the lock at every scan would
+    // give the code's holder endless guesses at the second factor.
+    if (!held.scanned) {
+      await this.lock.forgive(tx, account.email);
+      await updateEnrolment(tx, account.id, { scanned: true });
+    }
+    return account;
+  }
+
+  /**
+   * Makes this the one session that the account's code opens, ending an earlier one that was never
+   * used. False if the code has been spent.
+   */
+  async passTo(tx: Queries, transporterId: string, sessionId: string | null): Promise<boolean> {
+    const held = await holdEnrolment(tx, transporterId);
+    if (!held) return false;
+    if (held.sessionId) await deleteSessions(tx, 'id', held.sessionId);
+    await updateEnrolment(tx, transporterId, { sessionId });
+    return true;
+  }
+}

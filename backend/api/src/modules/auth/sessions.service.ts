@@ -1,0 +1,77 @@
+import { Injectable } from '@nestjs/common';
+import { CHALLENGE_LIFE_MS, DAY_MS } from '@school-transport/rules';
+import type { TokenPair } from '@school-transport/types';
+import { randomUUID } from 'node:crypto';
+import { AccessTokens } from '../../common/access/access-tokens';
+import { ApiError } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { randomSecret, Secrets } from '../../common/secrets';
+import { Database, type Queries } from '../../infra/database/database';
+import { endDriverSession } from '../driver-sessions/driver-sessions.repository';
+import { deleteSessions, extendSession, insertSession, type Entrant } from './sessions.repository';
+
+/** A session ends when it has not been refreshed for this long. */
+const SESSION_IDLE_MS = 30 * DAY_MS;
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly tokens: AccessTokens,
+    private readonly secrets: Secrets,
+    private readonly clock: Clock,
+  ) {}
+
+  async open(
+    tx: Queries,
+    { account, canSetPassword }: Entrant,
+    refreshToken = randomSecret(),
+  ): Promise<{ id: string; tokens: TokenPair }> {
+    const id = randomUUID();
+    await insertSession(tx, {
+      id,
+      transporterId: account.id,
+      refreshHash: this.secrets.hash(refreshToken),
+      canSetPassword,
+      createdAt: this.clock.instant(),
+      expiresAt: this.clock.instant(SESSION_IDLE_MS),
+    });
+    return { id, tokens: this.tokensOf(id, refreshToken) };
+  }
+
+  /** The refresh token stays the same, so a reply that is lost costs the phone nothing. */
+  async refresh(refreshToken: string): Promise<TokenPair> {
+    const tokens = await this.extend(refreshToken);
+    if (!tokens) throw new ApiError('no_session');
+    return tokens;
+  }
+
+  /** The session that has this refresh token, if it was opened within a challenge's lifetime. */
+  justOpened(refreshToken: string): Promise<TokenPair | undefined> {
+    return this.extend(refreshToken, this.clock.instant(-CHALLENGE_LIFE_MS));
+  }
+
+  close(refreshToken: string): Promise<void> {
+    return deleteSessions(this.database, 'refreshHash', this.secrets.hash(refreshToken));
+  }
+
+  /** An end key is the stored hash of a session's token, so it finds the session and opens nothing. */
+  async closeByKey(endKey: string): Promise<void> {
+    await deleteSessions(this.database, 'refreshHash', endKey);
+    await endDriverSession(this.database, 'tokenHash', endKey, this.clock.instant());
+  }
+
+  private async extend(refreshToken: string, openedAfter?: string): Promise<TokenPair | undefined> {
+    const id = await extendSession(this.database, this.secrets.hash(refreshToken), {
+      now: this.clock.instant(),
+      until: this.clock.instant(SESSION_IDLE_MS),
+      openedAfter,
+    });
+    return id === undefined ? undefined : this.tokensOf(id, refreshToken);
+  }
+
+  private tokensOf(sessionId: string, refreshToken: string): TokenPair {
+    const accessToken = this.tokens.issue(sessionId);
+    return { accessToken, refreshToken, endKey: this.secrets.hash(refreshToken) };
+  }
+}

@@ -1,0 +1,28 @@
+import { admitGuess, isLocked } from '@school-transport/rules';
+import { CODE_JUST_USED, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
+import { Refusal, refuse } from './refusal';
+import type { FakeState, FakeTransporter } from './state';
+
+/** Checks a password or a code under the lock. Only a wrong one counts toward it. */
+export function guess(
+  state: FakeState,
+  email: string,
+  isRight: () => boolean,
+  whenWrong: ErrorCode,
+): void {
+  const counted = admitGuess(state.failures.get(email) ?? [], state.now());
+  if (!counted) refuse('account_locked');
+  if (isRight()) return;
+  state.failures.set(email, counted);
+  throw new Refusal(whenWrong, isLocked(counted, state.now()) ? NOW_LOCKED : undefined);
+}
+
+export function spendCode({ usedCodes }: FakeTransporter, code: string): void {
+  if (usedCodes.has(code)) throw new Refusal('wrong_code', CODE_JUST_USED);
+  usedCodes.add(code);
+}
+
+export function proveCode(state: FakeState, user: FakeTransporter, code: string): void {
+  guess(state, user.email, () => user.codes.has(code), 'wrong_code');
+  spendCode(user, code);
+}

@@ -11,11 +11,11 @@ const UNCOMPILED_LIBRARIES = [
 /** The queue touches no React Native, so it is tested once, without loading any. */
 const register = { displayName: 'register', roots: ['<rootDir>/test/register'] };
 
-function phone(platform) {
+function phone(platform, tests) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages/ui'],
-    testMatch: ['**/apps/mobile/**/*.spec.ts?(x)', '**/packages/ui/src/**/*.spec.tsx'],
+    testMatch: [`**/apps/mobile/**/${tests}.ts?(x)`, `**/packages/ui/src/**/${tests}.tsx`],
     testPathIgnorePatterns: register.roots,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^axios$': require.resolve('axios') },
@@ -28,4 +28,8 @@ function phone(platform) {
   };
 }
 
-module.exports = { projects: [register, phone('ios'), phone('android')], testTimeout: 120_000 };
+/** Every test runs as on iOS, and `*.phones.spec` as on Android too. */
+module.exports = {
+  projects: [register, phone('ios', '*.spec'), phone('android', '*.phones.spec')],
+  testTimeout: 120_000,
+};

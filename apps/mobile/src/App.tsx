@@ -1,5 +1,5 @@
 import { ApiContext } from '@school-transport/api-client';
-import { ToastProvider } from '@school-transport/ui';
+import { TapGuard, ToastProvider } from '@school-transport/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -24,7 +24,9 @@ export function App(): ReactElement | null {
             <QueryClientProvider client={queryClient}>
               <ToastProvider>
                 <UsableBuild>
-                  <Navigation />
+                  <TapGuard>
+                    <Navigation />
+                  </TapGuard>
                 </UsableBuild>
               </ToastProvider>
             </QueryClientProvider>

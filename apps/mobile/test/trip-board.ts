@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { hintListeners, killApp, launchApp } from './launch';
-import { enterAsDriver, tap } from './user';
+import { enterAsDriver } from './user';
 
 export const MORNING = '2027-03-02T07:30:00Z';
 
@@ -127,9 +127,3 @@ export const seeCount = (count: string) =>
   );
 
 export const strip = () => within(screen.getByTestId('status-strip'));
-
-/** Taps a button that has just come up, once it can no longer be half of a double tap. */
-export async function confirm(name: string) {
-  await pass(1000);
-  await tap(name);
-}

@@ -1,5 +1,5 @@
 const SCOPE = '@school-transport/';
-const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
+export const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
 
 /**
  * What each part's source may import. `workspace` lists our own packages; `libraries`, where
@@ -23,6 +23,12 @@ const PARTS = [
   { folder: 'apps/mobile', workspace: ['types', 'rules', 'ui', 'api-client'] },
 ];
 
+const APP = PARTS.at(-1);
+const NAVIGATION = {
+  regex: '^\\..*/navigation(/|$)',
+  message: 'navigation/ imports the screens. They take their route types from routes.ts.',
+};
+
 function patternsFor({ folder, workspace, libraries }) {
   const ours = workspace.map((name) => SCOPE + name);
   const message = `${folder} may import: ${[...ours, ...(libraries ?? ['libraries'])].join(', ')}.`;
@@ -35,8 +41,17 @@ function patternsFor({ folder, workspace, libraries }) {
   ];
 }
 
-export const importDirections = PARTS.map((part) => ({
-  files: [`${part.folder}/src/**`],
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: patternsFor(part) }] },
-}));
+const forbid = (patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+export const importDirections = [
+  ...PARTS.map((part) => ({
+    files: [`${part.folder}/src/**`],
+    ignores: TESTS,
+    rules: forbid(patternsFor(part)),
+  })),
+  {
+    files: [`${APP.folder}/src/**`],
+    ignores: [...TESTS, `${APP.folder}/src/App.tsx`],
+    rules: forbid([...patternsFor(APP), NAVIGATION]),
+  },
+];

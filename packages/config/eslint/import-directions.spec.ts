@@ -13,6 +13,8 @@ it.each([
   ['backend/api/src/a.ts', '@school-transport/api-client'],
   ['apps/mobile/src/a.ts', '@school-transport/fake-api'],
   ['apps/mobile/src/a.ts', '../../../packages/fake-api/src/index'],
+  ['apps/mobile/src/screens/a.ts', '../navigation/stack'],
+  ['apps/mobile/src/screens/a.ts', '@school-transport/fake-api'],
 ])('%s may not import %s', (file, source) => {
   expect(complaints(file, source)).toMatchObject([{ ruleId: 'no-restricted-imports' }]);
 });
@@ -20,6 +22,7 @@ it.each([
 it.each([
   ['packages/rules/src/a.ts', 'dayjs/plugin/utc.js'],
   ['backend/api/src/a.ts', '@school-transport/rules'],
+  ['apps/mobile/src/screens/a.ts', '@react-navigation/native'],
   ['apps/mobile/src/a.spec.ts', '@school-transport/fake-api'],
 ])('%s may import %s', (file, source) => {
   expect(complaints(file, source)).toEqual([]);

@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importDirections } from './import-directions.js';
+import { phoneCode } from './phone-code.js';
 
 export default [
   { ignores: ['**/dist/', '**/.build/', '**/.expo/', 'apps/mobile/{android,ios}/', 'data/'] },
@@ -42,5 +43,13 @@ export default [
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    // All that a tsconfig covers, since the rule needs types.
+    files: ['{apps,backend,packages}/*/src/**/*.{ts,tsx}', '{scripts,bench,e2e/support}/**/*.ts'],
+    ignores: ['**/*.spec.{ts,tsx}', '**/*.e2e.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
   ...importDirections,
+  ...phoneCode,
 ];

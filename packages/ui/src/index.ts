@@ -1,3 +1,4 @@
+export { Announced } from './components/Announced';
 export { Badge, type BadgeProps } from './components/Badge';
 export { Button, type Offer } from './components/Button';
 export { Card, HeroCard } from './components/Card';
@@ -14,12 +15,12 @@ export { Segments } from './components/Segments';
 export { Sheet } from './components/Sheet';
 export { SkeletonList } from './components/SkeletonList';
 export { StepMarker } from './components/StepMarker';
+export { TapGuard } from './components/TapGuard';
 export { Text } from './components/Text';
 export { TextField, type TextFieldProps } from './components/TextField';
 export { ToastProvider, useToast } from './components/Toast';
 export { ToggleRow } from './components/ToggleRow';
 export { Touchable } from './components/Touchable';
-export { useAnnouncement } from './components/use-announcement';
 export type { IconName } from './icons/glyphs';
 export { Icon } from './icons/Icon';
 export { IconTile } from './icons/IconTile';

@@ -1,5 +1,5 @@
 import { findFocusedRoute, type LinkingOptions } from '@react-navigation/native';
-import type { RouteParams } from './stack';
+import type { RouteParams } from '../routes';
 
 /**
  * Gives each screen a history entry, so that the browser's Back works as a phone's does. An address

@@ -11,18 +11,6 @@ import { WelcomeScreen } from '../screens/entry/welcome/WelcomeScreen';
 import { chooseRole, stageOf, type Session } from '../store/session.store';
 import { Stack } from './stack';
 
-export type EntryParams = {
-  Welcome: undefined;
-  SchoolPicker: undefined;
-  /** `reason` is why the two-factor step sent the user back. */
-  SignIn: { reason?: string } | undefined;
-  SchoolScanner: undefined;
-  TwoFactor: { challenge: string };
-  BusScanner: undefined;
-  LinkSchool: undefined;
-  SwitchSchool: undefined;
-};
-
 /** The saved role follows the screen, so every kind of Back and Forward keeps it true. */
 const savesRole = (role: Session['role']) => ({ focus: () => chooseRole(role) });
 

@@ -9,19 +9,6 @@ import { DriverQrScreen } from '../screens/transporter/driver-qr/DriverQrScreen'
 import { FindChildScreen } from '../screens/transporter/find-child/FindChildScreen';
 import { Stack } from './stack';
 
-export type TransporterParams = {
-  BusList: undefined;
-  BusDetail: { busId: string; busNumber: string };
-  DriverQr: { busId: string; busNumber: string; schoolName: string; utcOffsetMinutes: number };
-  FindChild: undefined;
-  SwitchSchool: undefined;
-  Account: undefined;
-  Password: undefined;
-  TwoFactorOn: undefined;
-  TwoFactorOff: undefined;
-  Feedback: undefined;
-};
-
 /** What a signed-in transporter reaches. The first screen is the one that opens. */
 export const transporterRoutes = (
   <Stack.Group>

@@ -4,6 +4,7 @@ import type { IconName } from '../icons/glyphs';
 import { IconTile } from '../icons/IconTile';
 import { space } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
+import { Announced } from './Announced';
 import { Button, type Offer } from './Button';
 import { Text } from './Text';
 
@@ -28,7 +29,7 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       <IconTile name={icon} tone={tone} size={72} />
-      <View role="status" aria-live="polite" style={styles.words}>
+      <Announced role="status" message={title} style={styles.words}>
         <Text variant="heading" centered>
           {title}
         </Text>
@@ -37,7 +38,7 @@ export function EmptyState({
             {message}
           </Text>
         ) : null}
-      </View>
+      </Announced>
       {action && <Button {...action} variant="secondary" style={styles.action} />}
       {children}
     </View>

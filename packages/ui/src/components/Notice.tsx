@@ -6,10 +6,10 @@ import { radii, sizes, space } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/theme';
 import { useLargeText } from '../theme/type-scale';
+import { Announced } from './Announced';
 import { Button, type Offer } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from './use-announcement';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -44,11 +44,10 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors.tones[tone].fill;
   const largeText = useLargeText();
-  useAnnouncement(title ?? message);
   return (
-    <View
+    <Announced
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      message={title ? `${title}. ${message}` : message}
       testID={testID}
       style={[styles.notice, { backgroundColor }, style]}
     >
@@ -69,7 +68,7 @@ export function Notice({
         {action && <Button {...action} variant="secondary" small style={styles.action} />}
       </View>
       {dismiss && <IconButton {...dismiss} icon="close" ink={tone} />}
-    </View>
+    </Announced>
   );
 }
 

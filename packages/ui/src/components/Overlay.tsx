@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../theme/theme';
 import { KeyboardSpace } from './KeyboardSpace';
+import { swallowSecondTap, TapGuard } from './TapGuard';
+import { TopLayer } from './TopLayer';
 
 interface OverlayProps {
   label: string;
@@ -10,31 +12,29 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/**
- * The dimmed layer under a sheet or dialog. The modal itself is not animated, since iOS will not
- * present one while another is still leaving.
- */
+/** The dimmed layer under a sheet or dialog. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  // What opens or closes it need not be a button: a child's row, say, or the backdrop.
+  useLayoutEffect(() => {
+    swallowSecondTap();
+    return swallowSecondTap;
+  }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <KeyboardSpace style={[styles.backdrop, style]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardSpace>
-    </Modal>
+    <TopLayer label={label} onClose={onClose}>
+      <TapGuard onAccessibilityEscape={onClose}>
+        <KeyboardSpace style={[styles.backdrop, style]}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardSpace>
+      </TapGuard>
+    </TopLayer>
   );
 }
 

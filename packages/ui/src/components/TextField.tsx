@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/metrics';
+import { Announced } from './Announced';
 import { IconButton } from './IconButton';
 import { InputBox, type InputProps } from './InputBox';
 import { Text } from './Text';
-import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends InputProps {
   hint?: string;
@@ -15,7 +15,6 @@ export interface TextFieldProps extends InputProps {
 
 export function TextField({ hint, error, reveal, ...input }: TextFieldProps): ReactElement {
   const [shown, setShown] = useState(false);
-  useAnnouncement(error);
   const secret = reveal && {
     secureTextEntry: !shown,
     autoCapitalize: 'none' as const,
@@ -36,9 +35,11 @@ export function TextField({ hint, error, reveal, ...input }: TextFieldProps): Re
       </Text>
       <InputBox invalid={Boolean(error)} accessibilityHint={error ?? hint} {...secret} {...input} />
       {error ? (
-        <Text variant="label" ink="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
+        <Announced message={error}>
+          <Text variant="label" ink="danger" role="alert">
+            {error}
+          </Text>
+        </Announced>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" ink="quiet">

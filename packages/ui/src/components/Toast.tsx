@@ -7,13 +7,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadow, sizes, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
+import { Announced } from './Announced';
 import { Rise } from './Rise';
 import { Text } from './Text';
-import { useAnnouncement } from './use-announcement';
 
 const SHOWN_FOR_MS = 4000;
 const FOOTER_CLEARANCE = sizes.control + space.xxl;
@@ -35,7 +34,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   // An object, so that showing the same message again restarts its time.
   const [toast, setToast] = useState<{ message: string }>();
   const show = useCallback((message: string) => setToast({ message }), []);
-  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => setToast(undefined), SHOWN_FOR_MS);
@@ -44,7 +42,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={show}>
       {children}
-      <View aria-live="polite" style={[styles.place, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+      <Announced
+        message={toast?.message}
+        style={[styles.place, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+      >
         {toast && (
           <Rise role="status" style={styles.toast}>
             <Text variant="strong" centered style={styles.message}>
@@ -52,7 +53,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             </Text>
           </Rise>
         )}
-      </View>
+      </Announced>
     </ToastContext>
   );
 }

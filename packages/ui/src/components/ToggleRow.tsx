@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { ListRow, type ListRowProps } from './ListRow';
+import { swallowSecondTap } from './TapGuard';
 
 interface ToggleRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   value: boolean;
@@ -20,7 +21,10 @@ export function ToggleRow({ value, onChange, disabled, ...row }: ToggleRowProps)
         <Switch
           accessibilityLabel={row.title}
           value={value}
-          onValueChange={onChange}
+          onValueChange={(next) => {
+            swallowSecondTap();
+            onChange(next);
+          }}
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.switchOn }}
           thumbColor={colors.hero.text}

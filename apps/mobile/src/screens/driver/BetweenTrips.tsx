@@ -9,7 +9,6 @@ import { strings } from '../../strings';
 import type { Status } from './alerts/alerts';
 import { StatusStrip } from './alerts/StatusStrip';
 import { Dock } from './Dock';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { ChildList } from './list/ChildList';
 import { timeOfDay } from '../../services/school-time';
 import type { Today } from './today';
@@ -33,14 +32,8 @@ function idleStatus(trip: Trip | null, { board, view }: OpenRegister): Status {
   return { tone: 'done', icon: 'done', title: hints.busChecked(time) };
 }
 
-interface BetweenTripsProps {
-  today: Today;
-  /** It takes the place of a trip that was on the screen. */
-  afterTrip: boolean;
-}
-
 /** The bus's list, or the record of today's last trip, above the way to start the next. */
-export function BetweenTrips({ today, afterTrip }: BetweenTripsProps): ReactElement {
+export function BetweenTrips({ today }: { today: Today }): ReactElement {
   const { trip } = today;
   const stage = trip ? 'ended' : 'no_trip';
   const idle = useBoard((state) => idleStatus(trip, state));
@@ -50,9 +43,7 @@ export function BetweenTrips({ today, afterTrip }: BetweenTripsProps): ReactElem
       <ChildList stage={stage} direction={trip?.direction ?? today.usualDirection} />
       <Dock>
         <StatusStrip idle={idle} />
-        <DoubleTapGuard active={afterTrip}>
-          <StartTrip {...today} />
-        </DoubleTapGuard>
+        <StartTrip {...today} />
       </Dock>
     </>
   );

@@ -4,7 +4,6 @@ import { Button, Segments, Sheet, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
-import { shieldRows } from './list/RowShield';
 import { NameList } from './NameList';
 import { useBoard, type OpenRegister } from './use-board';
 
@@ -31,7 +30,6 @@ export function StepSwitch({ step, onChange }: StepSwitchProps): ReactElement {
   const anyLeft = useBoard((state) => leftAtSchool(state).length > 0);
 
   function answer(next: MarkKind): void {
-    shieldRows();
     setChecking(false);
     onChange(next);
   }

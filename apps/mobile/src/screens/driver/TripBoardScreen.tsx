@@ -28,14 +28,11 @@ function TripBoard(): ReactElement {
   const now = useNow(register);
   const today = useBoard(({ board }) => todayOn(board, now));
   const [stillRunningAt, setStillRunningAt] = useState<string>();
-  const [hadOpenTrip, setHadOpenTrip] = useState(false);
-  if (!hadOpenTrip && today.trip?.state === 'in_progress') setHadOpenTrip(true);
   useTapFeedback(today.trip?.id);
 
   function content(): ReactElement {
     const { trip } = today;
-    if (trip?.state !== 'in_progress')
-      return <BetweenTrips key={trip?.id} today={today} afterTrip={hadOpenTrip} />;
+    if (trip?.state !== 'in_progress') return <BetweenTrips key={trip?.id} today={today} />;
     // "Still running" holds for as long as a new trip would, and is then asked again.
     const vouchedFor = stillRunningAt && !isForgotten({ ...trip, startedAt: stillRunningAt }, now);
     if (vouchedFor || !isForgotten(trip, now)) return <RunningTrip key={trip.id} trip={trip} />;

@@ -1,5 +1,6 @@
 import type { Trip } from '@school-transport/types';
 import {
+  Announced,
   HeroCard,
   IconButton,
   radii,
@@ -7,7 +8,6 @@ import {
   space,
   Text,
   themedStyles,
-  useAnnouncement,
   useLargeText,
 } from '@school-transport/ui';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -84,12 +84,11 @@ function Count({ trip, stage, slim }: TripHeroProps): ReactElement {
   );
   const unsent = useBoard(unsentWords);
   const spoken = `${spokenCount}, ${caption}`;
-  useAnnouncement(spoken);
   return (
-    <View
+    <Announced
       accessible
       role="status"
-      aria-live="polite"
+      message={spoken}
       aria-label={[spoken, ...unsent].join(', ')}
       testID="trip-count"
     >
@@ -113,7 +112,7 @@ function Count({ trip, stage, slim }: TripHeroProps): ReactElement {
           )}
         </View>
       )}
-    </View>
+    </Announced>
   );
 }
 

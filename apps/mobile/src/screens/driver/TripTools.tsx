@@ -10,7 +10,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { useShowDialog } from './dialogs/dialog-context';
-import { shieldRows } from './list/RowShield';
 
 const words = strings.driver.list;
 
@@ -31,11 +30,6 @@ export function TripTools({
   const show = useShowDialog();
   const largeText = useLargeText();
 
-  function closeSearch(): void {
-    shieldRows();
-    onSearch(null);
-  }
-
   if (search !== null) {
     return (
       <View style={styles.tools}>
@@ -48,7 +42,7 @@ export function TripTools({
             onChangeText={onSearch}
           />
         </View>
-        <Button small variant="quiet" label={words.closeSearch} onPress={closeSearch} />
+        <Button small variant="quiet" label={words.closeSearch} onPress={() => onSearch(null)} />
       </View>
     );
   }

@@ -3,7 +3,6 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { device } from '../../../test/device';
 import { hintListeners } from '../../../test/launch';
 import {
-  confirm,
   hint,
   MORNING,
   openBoard,
@@ -108,7 +107,7 @@ describe('taps that did not get through', () => {
     expect(row(1)).toHaveAccessibleName(/Not marked, Refused$/);
     await tap(/Refused: Child 1/);
     await see('Child 1 (Boarding, 07:30): The trip has ended');
-    await confirm('Dismiss');
+    await tap('Dismiss');
     expect(screen.queryByText(/refused/i)).toBeNull();
   });
 
@@ -154,7 +153,7 @@ describe('taps that did not get through', () => {
 
     await seeCount('1/6 · 1 waiting');
     await tap(/1 tap could not be read/);
-    await confirm('Dismiss');
+    await tap('Dismiss');
     expect(screen.queryByText(/could not be read/)).toBeNull();
   });
 });
@@ -184,7 +183,7 @@ describe('Exit', () => {
     await enterAsDriver(qr);
     await see(/before the last scan/);
     expect(recorded()).toEqual([]);
-    await confirm(answer);
+    await tap(answer);
 
     await seeCount(`${marks.length}/6 on board`);
     expect(recorded()).toEqual(marks);

@@ -4,7 +4,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { device } from '../../../test/device';
 import {
   choose,
-  confirm,
   openBoard,
   pass,
   row,
@@ -67,9 +66,8 @@ describe('End trip', () => {
     expect(screen.getByLabelText('Still on the bus')).toHaveTextContent(/^Child 2/);
 
     expect(screen.getByRole('checkbox', { name: /bus is empty/ })).not.toBeChecked();
-    await pass(1000);
     await choose('checkbox', /bus is empty/);
-    await confirm('Confirm and end');
+    await tap('Confirm and end');
     await see('1 child not marked as dropped');
     expect(row(2)).toHaveAccessibleName(/Not dropped$/);
     expect(bus.trips[0]!.trip).toMatchObject({
@@ -95,7 +93,7 @@ describe('End trip', () => {
     const { fake, bus } = await openBoard({ trip: 'to_school' });
     fake.faults.until(500, 'endTrip');
     await tap('End trip');
-    await confirm('Confirm and end');
+    await tap('Confirm and end');
     await screen.findByText(/Try again\.$/);
     expect(bus.trips[0]!.trip.state).toBe('in_progress');
   });
@@ -123,7 +121,6 @@ describe('an ended trip', () => {
     await tapRows(2);
     await see('The trip has ended');
 
-    await pass(1000);
     await choose('radio', 'From school');
     await tap('Start trip');
     await seeCount('0/0');
@@ -151,9 +148,9 @@ describe('Cancel trip', () => {
     const { bus } = await openBoard({ trip: 'to_school' });
     await tap('Menu');
     await tap('Cancel trip');
-    await confirm('Cancel trip');
+    await tap('Cancel trip');
     await see('No trip running');
-    await confirm('Start trip');
+    await tap('Start trip');
     await seeCount('0/6');
     expect(bus.trips.map(({ trip }) => trip.state)).toEqual(['void', 'in_progress']);
 
@@ -161,24 +158,6 @@ describe('Cancel trip', () => {
     await tap('Menu');
     expect(screen.queryByText('Cancel trip')).toBeNull();
   });
-});
-
-it('takes the second half of a double tap for neither Cancel, End nor Start', async () => {
-  const { bus } = await openBoard({ trip: 'from_school' });
-  const states = () => bus.trips.map(({ trip }) => trip.state);
-  await tap('Menu');
-  await tap('Cancel trip');
-  await tap('Cancel trip');
-  await tap('Keep trip');
-  await tap('End trip');
-  await tap('Confirm and end');
-  await pass(1000);
-  expect(states()).toEqual(['in_progress']);
-
-  await tap('Confirm and end');
-  await tap('Start trip');
-  await pass(1000);
-  expect(states()).toEqual(['completed']);
 });
 
 describe('a forgotten trip', () => {
@@ -194,7 +173,7 @@ describe('a forgotten trip', () => {
 
     reconnect();
     await tap('End the earlier trip');
-    await confirm('Confirm and end');
+    await tap('Confirm and end');
     await see('No trip running');
     expect(bus.trips[0]!.marks).toMatchObject([{ kind: 'boarded' }]);
   });

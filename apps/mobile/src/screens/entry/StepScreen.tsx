@@ -13,7 +13,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBack } from '../../hooks/use-back';
-import type { RouteParams } from '../../navigation/stack';
+import type { RouteParams } from '../../routes';
 import { useSession, type Role } from '../../store/session.store';
 import { strings } from '../../strings';
 

@@ -7,7 +7,7 @@ import { FormTextField } from '../../forms/FormTextField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useServerForm } from '../../forms/use-server-form';
 import { useBack } from '../../hooks/use-back';
-import type { ScreenProps } from '../../navigation/stack';
+import type { ScreenProps } from '../../routes';
 import { useSession } from '../../store/session.store';
 import { strings } from '../../strings';
 import { CategoryChips } from './CategoryChips';

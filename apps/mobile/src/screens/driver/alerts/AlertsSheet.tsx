@@ -2,7 +2,6 @@ import { Button, Notice, Sheet, space, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import type { Alert } from './alerts';
 import { REMEDIES, useAlerts } from './use-alerts';
 
@@ -35,15 +34,13 @@ function AlertDetails({ tone, icon, title, heading, help, lines, remedies }: Ale
           {line}
         </Text>
       ))}
-      <DoubleTapGuard>
-        {remedies.map((remedy) => (
-          <Button
-            key={remedy}
-            variant={remedy === 'send' ? 'primary' : 'secondary'}
-            {...REMEDIES[remedy]}
-          />
-        ))}
-      </DoubleTapGuard>
+      {remedies.map((remedy) => (
+        <Button
+          key={remedy}
+          variant={remedy === 'send' ? 'primary' : 'secondary'}
+          {...REMEDIES[remedy]}
+        />
+      ))}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import {
+  Announced,
   Icon,
   IconButton,
   radii,
   space,
   Text,
   Touchable,
-  useAnnouncement,
   useLargeText,
   useTheme,
 } from '@school-transport/ui';
@@ -30,12 +30,11 @@ export function StatusStrip({ idle }: { idle: Status }): ReactElement {
   const alert = flash ? undefined : alerts[0];
   const news = flash ?? alert;
   const status = news ?? idle;
-  useAnnouncement(news && [news.title, news.detail].filter(Boolean).join(', '));
 
   const showDetails = (): void => show('alerts');
   return (
-    <View
-      aria-live="polite"
+    <Announced
+      message={news && [news.title, news.detail].filter(Boolean).join(', ')}
       testID="status-strip"
       style={[styles.strip, { height, backgroundColor: tones[status.tone].fill }]}
     >
@@ -59,7 +58,7 @@ export function StatusStrip({ idle }: { idle: Status }): ReactElement {
           onPress={showDetails}
         />
       )}
-    </View>
+    </Announced>
   );
 }
 

@@ -2,7 +2,6 @@ import type { Trip } from '@school-transport/types';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { register } from '../../../store/register.store';
 import { AlertsSheet } from '../alerts/AlertsSheet';
-import { shieldRows } from '../list/RowShield';
 import { BoardMenu } from './BoardMenu';
 import { CancelTripDialog } from './CancelTripDialog';
 import { DialogContext, type Dialog } from './dialog-context';
@@ -21,10 +20,7 @@ interface BoardDialogsProps {
 
 export function BoardDialogs({ trip, children }: BoardDialogsProps): ReactElement {
   const [dialog, show] = useState(openingDialog);
-  const close = useCallback(() => {
-    shieldRows();
-    show(null);
-  }, []);
+  const close = useCallback(() => show(null), []);
   const openTrip = trip?.state === 'in_progress' ? trip : null;
 
   // A question about one trip must not stay up for the next, whichever phone closed it.

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { register } from '../../../store/register.store';
 import { strings } from '../../../strings';
-import { useJustAppeared } from '../DoubleTapGuard';
 import { closingFailure } from './closing';
 
 const words = strings.driver.cancel;
@@ -16,14 +15,13 @@ interface CancelTripDialogProps {
 
 export function CancelTripDialog({ trip, onClose }: CancelTripDialogProps): ReactElement {
   const cancel = useMutation({ mutationFn: () => register.cancelTrip(trip.id) });
-  const busy = useJustAppeared() || cancel.isPending;
   return (
     <ConfirmDialog
       visible
       danger
       title={words.title}
       message={words.message}
-      confirm={{ label: words.cancel, busy, onPress: () => cancel.mutate() }}
+      confirm={{ label: words.cancel, busy: cancel.isPending, onPress: () => cancel.mutate() }}
       cancel={{ label: words.keep, onPress: onClose }}
     >
       {cancel.error && <Notice tone="danger" message={closingFailure(cancel.error)} />}

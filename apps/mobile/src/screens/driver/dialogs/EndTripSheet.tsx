@@ -6,7 +6,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { register } from '../../../store/register.store';
 import { strings } from '../../../strings';
 import { REMEDIES, useAlerts } from '../alerts/use-alerts';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { TripSummary } from '../TripSummary';
 import { useBoard } from '../use-board';
 import { canCancelTrip, closingFailure } from './closing';
@@ -29,7 +28,7 @@ export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement
   useEffect(() => register.sync(), []);
 
   const footer = (
-    <DoubleTapGuard>
+    <>
       {end.error && <Notice tone="danger" message={closingFailure(end.error)} />}
       <CheckRow label={words.busIsEmpty} checked={busChecked} onChange={setBusChecked} />
       <Text variant="caption" ink="quiet" centered>
@@ -42,7 +41,7 @@ export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement
         busy={end.isPending}
         onPress={() => end.mutate()}
       />
-    </DoubleTapGuard>
+    </>
   );
   return (
     <Sheet

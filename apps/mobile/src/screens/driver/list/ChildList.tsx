@@ -15,7 +15,6 @@ import type { Stage } from '../stage';
 import { useBoard } from '../use-board';
 import { ChildRow } from './ChildRow';
 import { ContainedCell, containment } from './containment';
-import { RowShield, shieldRows } from './RowShield';
 import { StopHeader } from './StopHeader';
 import { byStop, type StopSection } from './stops';
 import { ListMotion } from './touch-guard';
@@ -44,21 +43,14 @@ export const ChildList = memo(function ChildList({
   const place = useRef<Place>({ stage, offset: 0 });
   const choice = { stage, search, remainingOnly };
 
-  function tidy(): void {
-    shieldRows();
-    setTidyings(tidyings + 1);
-  }
-
   return (
-    <RowShield>
-      <Rows
-        key={JSON.stringify([choice, tidyings])}
-        {...choice}
-        direction={direction}
-        place={search === '' && !remainingOnly ? place : undefined}
-        onTidy={tidy}
-      />
-    </RowShield>
+    <Rows
+      key={JSON.stringify([choice, tidyings])}
+      {...choice}
+      direction={direction}
+      place={search === '' && !remainingOnly ? place : undefined}
+      onTidy={() => setTidyings(tidyings + 1)}
+    />
   );
 });
 
@@ -70,7 +62,8 @@ interface RowsProps extends RowChoice {
 
 function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement {
   const { stage, search } = choice;
-  const [motion] = useState(() => new ListMotion());
+  const [scrollEnabled, allowScrolling] = useState(true);
+  const [motion] = useState(() => new ListMotion(allowScrolling));
   const { rows, lingering } = useSteadyRows(choice);
   const list = useRef<SectionList<Student, StopSection>>(null);
   const kept = useKeptPlace(place, stage, (y) =>
@@ -102,6 +95,7 @@ function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement 
       windowSize={SCREENS_KEPT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      scrollEnabled={scrollEnabled}
       scrollEventThrottle={16}
       onTouchMove={motion.pushed}
       onScrollBeginDrag={motion.pushed}

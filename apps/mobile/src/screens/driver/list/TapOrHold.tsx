@@ -15,7 +15,7 @@ interface TapOrHoldProps extends PressableProps {
   onTap: () => void;
   /** Must keep its identity between renders. */
   onHold: () => void;
-  /** Offers the hold to screen readers as an action of this name. */
+  /** Given while a hold would do something, and offered to screen readers under this name. */
   holdLabel?: string;
 }
 
@@ -33,6 +33,9 @@ export function TapOrHold({
   ...rest
 }: TapOrHoldProps): ReactElement {
   const [guard] = useState(() => new TouchGuard(motion));
+  // Android's list takes any touch that drifts 8 dp, which cancels the hold. Only a row that can be
+  // held pins the list, so that on the others a short drag is still a scroll and never a tap.
+  const pins = Platform.OS === 'android' && holdLabel !== undefined;
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
@@ -40,9 +43,14 @@ export function TapOrHold({
         .minDuration(HOLD_MS)
         .maxDistance(DRIFT)
         .withTestId(`hold-${testID}`)
-        .onBegin(guard.begin)
-        .onStart(() => guard.hold(onHold)),
-    [guard, onHold, testID],
+        .onBegin(() => {
+          guard.begin();
+          if (pins) motion.pinSoon();
+          else motion.unpin();
+        })
+        .onStart(() => guard.hold(onHold))
+        .onFinalize(motion.unpin),
+    [guard, motion, pins, onHold, testID],
   );
   const inBrowser = Platform.OS === 'web' && {
     // As on a phone, a tap leaves the focus where it is: in the search field, say.

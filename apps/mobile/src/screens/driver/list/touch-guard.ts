@@ -1,10 +1,32 @@
 /** Scroll events further apart than this are not one movement. */
 const STILL_AFTER_MS = 120;
+/** A finger that has not begun to scroll by now has come down to hold. */
+const RESTING_MS = 150;
 
 /** Knows whether the list is moving from a finger's push, rather than standing still. */
 export class ListMotion {
   private pushedAt = -Infinity;
   private movedAt = -Infinity;
+  private pinning?: ReturnType<typeof setTimeout>;
+  private pinned = false;
+
+  constructor(private readonly allowScrolling: (allowed: boolean) => void) {}
+
+  /** Once the finger has rested, its drift no longer scrolls the list, until `unpin`. */
+  pinSoon(): void {
+    this.unpin();
+    if (this.moving) return;
+    this.pinning = setTimeout(() => {
+      this.pinned = true;
+      this.allowScrolling(false);
+    }, RESTING_MS);
+  }
+
+  readonly unpin = (): void => {
+    clearTimeout(this.pinning);
+    if (this.pinned) this.allowScrolling(true);
+    this.pinned = false;
+  };
 
   readonly pushed = (): void => {
     this.pushedAt = performance.now();

@@ -1,7 +1,7 @@
 import type { DriverSession } from '@school-transport/types';
 import { ConfirmDialog } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { api } from '../../../services/api';
 import { deviceId } from '../../../services/device-id';
 import { declineBus, enterDriverMode, useSession } from '../../../store/session.store';

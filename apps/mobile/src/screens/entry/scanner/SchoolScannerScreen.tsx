@@ -1,6 +1,6 @@
 import { useEnrol } from '@school-transport/api-client';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { keepTokens } from '../../../store/session.store';
 import { Scanner } from './Scanner';
 

@@ -1,4 +1,13 @@
-import { Icon, radii, sizes, space, Text, themedStyles, Touchable } from '@school-transport/ui';
+import {
+  Announced,
+  Icon,
+  radii,
+  sizes,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+} from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CameraFeed, type CameraFeedProps } from '../../../services/camera/CameraFeed';
@@ -24,9 +33,11 @@ export function Viewfinder({ on, caption, ...feed }: ViewfinderProps): ReactElem
         <AimFrame label={words.viewfinder} />
       </View>
       <View style={styles.bar}>
-        <Text variant="compact" ink="onCamera" aria-live="polite" style={styles.caption}>
-          {on ? caption : words.starting}
-        </Text>
+        <Announced message={on ? caption : undefined} style={styles.caption}>
+          <Text variant="compact" ink="onCamera">
+            {on ? caption : words.starting}
+          </Text>
+        </Announced>
         {on && hasTorch && (
           <Touchable
             aria-label={torch ? words.torchOff : words.torchOn}

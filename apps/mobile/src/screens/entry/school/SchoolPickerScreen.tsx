@@ -1,6 +1,6 @@
 import type { School } from '@school-transport/types';
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { chooseSchool } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { StepScreen } from '../StepScreen';

@@ -1,7 +1,7 @@
 import { Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
 import { LinkedSchools } from './LinkedSchools';
 

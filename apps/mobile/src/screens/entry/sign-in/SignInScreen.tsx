@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { SlowNote } from '../SlowNote';

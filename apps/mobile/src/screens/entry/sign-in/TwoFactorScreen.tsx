@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { SlowNote } from '../SlowNote';

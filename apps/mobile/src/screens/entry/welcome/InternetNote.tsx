@@ -1,6 +1,6 @@
-import { Icon, space, Text, useLargeText } from '@school-transport/ui';
+import { Announced, Icon, space, Text, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useConnected } from '../../../hooks/use-connected';
 import { strings } from '../../../strings';
 
@@ -10,15 +10,16 @@ const LOOKS = {
 } as const;
 
 export function InternetNote(): ReactElement {
-  const { icon, ink, note } = LOOKS[useConnected() ? 'online' : 'offline'];
+  const connected = useConnected();
+  const { icon, ink, note } = LOOKS[connected ? 'online' : 'offline'];
   const variant = useLargeText() ? 'compact' : 'caption';
   return (
-    <View aria-live="polite" style={styles.note}>
+    <Announced message={connected ? undefined : note} style={styles.note}>
       <Icon name={icon} ink={ink} size={18} />
       <Text variant={variant} ink={ink} style={styles.words}>
         {note}
       </Text>
-    </View>
+    </Announced>
   );
 }
 

@@ -2,7 +2,7 @@ import type { School } from '@school-transport/types';
 import { Notice, Screen, space, StepMarker, useLargeText } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { chooseSchool, dismissNotice, useSession, type Role } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { SchoolSearch } from '../school/SchoolSearch';

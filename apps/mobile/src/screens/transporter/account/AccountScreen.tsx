@@ -2,7 +2,7 @@ import { queryKeys, useAccount } from '@school-transport/api-client';
 import { Button, Card, ListRow, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { signOut } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useLive } from '../live/use-live';

@@ -3,7 +3,7 @@ import type { RosterEntry } from '@school-transport/types';
 import { EmptyState, IconButton, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
 import { useLive } from '../live/use-live';
 import { CardList } from '../shared/CardList';

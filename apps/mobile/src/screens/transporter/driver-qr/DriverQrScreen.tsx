@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { useBack } from '../../../hooks/use-back';
-import type { ScreenProps } from '../../../navigation/stack';
+import type { ScreenProps } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
 import { shareImage } from '../../../services/share-image';
 import { strings } from '../../../strings';

@@ -1,10 +1,9 @@
 import type { ApiQuery } from '@school-transport/api-client';
-import { Icon, radii, space, Text, themedStyles, useAnnouncement } from '@school-transport/ui';
+import { Announced, Icon, radii, space, Text, themedStyles } from '@school-transport/ui';
 import { useIsFetching } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { useNow } from '../../../hooks/use-now';
 import { strings } from '../../../strings';
@@ -22,7 +21,6 @@ export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement
   const styles = useStyles();
   const now = useNow();
   const offline = isOffline(query);
-  useAnnouncement(offline ? words.offlineTitle : undefined);
   // Reading `query.isFetching` would render the query's whole screen at the start of every fetch.
   const catchingUp = useIsFetching() > 0 && isOld(query);
   const slowToCatchUp = useDebounced(catchingUp, QUICK_REPLY_MS) && catchingUp;
@@ -30,12 +28,12 @@ export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement
 
   const age = dayjs(Math.min(query.dataUpdatedAt, now)).from(now);
   return (
-    <View role="status" aria-live="polite" style={styles.bar}>
+    <Announced role="status" message={offline ? words.offlineTitle : undefined} style={styles.bar}>
       <Icon name={offline ? 'offline' : 'clock'} ink="warning" size={20} />
       <Text variant="compact" ink="warning" style={styles.words}>
         {offline ? words.offline(age) : words.updating(age)}
       </Text>
-    </View>
+    </Announced>
   );
 }
 

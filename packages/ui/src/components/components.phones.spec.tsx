@@ -18,12 +18,11 @@ it('a password stays hidden until it is revealed', () => {
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
 
-it('a notice is announced on iOS, which has no live regions', () => {
+it('a notice is announced once, not also through a live region', () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
   render(<Notice message="Not saved" />);
-  expect(announce.mock.calls).toEqual(
-    Platform.OS === 'ios' ? [['Not saved', { queue: true }]] : [],
-  );
+  expect(announce.mock.calls).toEqual([['Not saved', { queue: true }]]);
+  expect(JSON.stringify(screen.toJSON())).not.toMatch(/polite/);
 });
 
 it('a screen scrolls to a field that the keyboard would cover on iOS', () => {

@@ -1,0 +1,36 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Every screen, and what it is opened with. */
+export type RouteParams = {
+  Welcome: undefined;
+  SchoolPicker: undefined;
+  /** `reason` is why the two-factor step sent the user back. */
+  SignIn: { reason?: string } | undefined;
+  SchoolScanner: undefined;
+  TwoFactor: { challenge: string };
+  BusScanner: undefined;
+  LinkSchool: undefined;
+
+  BusList: undefined;
+  BusDetail: { busId: string; busNumber: string };
+  DriverQr: { busId: string; busNumber: string; schoolName: string; utcOffsetMinutes: number };
+  FindChild: undefined;
+  SwitchSchool: undefined;
+  Account: undefined;
+  Password: undefined;
+  TwoFactorOn: undefined;
+  TwoFactorOff: undefined;
+  Feedback: undefined;
+
+  TripBoard: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how `useNavigation` learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}

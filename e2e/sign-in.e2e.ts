@@ -52,7 +52,7 @@ test('a school QR signs in once, and is refused the second time', async ({ serve
     return phone;
   }
 
-  await seeBusList(await scanIt());
+  await step(await scanIt(), '4 Set a password').waitFor();
   const second = await scanIt();
   await second.see('This school code is invalid or has expired.');
   expect(await second.accessibilityFaults()).toEqual([]);
@@ -71,7 +71,7 @@ test('five wrong passwords lock the account, even to the right one', async ({
     const answered = phone.page.waitForResponse('**/auth/sign-in');
     await submitPassword(phone, { email, password: `wrong-${attempt}` });
     await answered;
-    await phone.see(attempt < 5 ? 'Wrong email or password.' : /Wrong email|Account locked/);
+    await phone.see(attempt < 5 ? 'Wrong email or password.' : 'Account locked');
   }
 
   await submitPassword(phone, school.transporter);

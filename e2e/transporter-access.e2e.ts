@@ -110,7 +110,13 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Transporter');
     await phone.tap('Scan school QR');
 
-    await check('loading', 'Set a password');
+    await check('password-step', 'A school QR works once');
+    await phone.tap('Sign out');
+    await check('sign-out-warning', 'you will need your password');
+    await phone.tap('Stay signed in');
+    await phone.tap('Keep my current password');
+    await phone.page.getByLabel('Loading', { exact: true }).waitFor();
+    await check('loading', school.name);
     failBusList();
     await check('not-loaded', 'You are offline');
     await phone.context.unroute('**/buses');
@@ -124,7 +130,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await driver.mark((await school.children('7')).slice(0, 2));
     await driver.end();
     await driver.start('to_school');
-    await check('password-prompt', 'Ended with a child not dropped');
+    await check('flagged', 'Ended with a child not dropped');
     await openBus(phone, '7');
     await check('earlier-trip', 'no drop recorded');
     await phone.tap(/^Back$/);
@@ -138,7 +144,6 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap(/^Back$/);
     await phone.tap(/^Back$/);
 
-    await phone.tap('Dismiss');
     await phone.setOffline(true);
     await phone.see('You are offline');
     await phone.context.clock.setSystemTime(Date.now() + DAY_MS);

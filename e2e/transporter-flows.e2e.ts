@@ -90,7 +90,6 @@ test('a newcomer enrols by QR, sets a password, changes it and signs in', async 
   await phone.tap('Transporter');
   await phone.tap('Scan school QR');
 
-  await phone.tap('Set a password');
   await fill(phone, { 'New password': 'first one 1', 'Confirm new password': 'first one 1' });
   await phone.tap('Save password');
   await phone.tap('Account');

@@ -3,11 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Every screen, and what it is opened with. */
 export type RouteParams = {
   Welcome: undefined;
-  SchoolPicker: undefined;
+  /** `typed` is the search that was begun on Welcome. */
+  SchoolPicker: { typed: string } | undefined;
   /** `reason` is why the two-factor step sent the user back. */
   SignIn: { reason?: string } | undefined;
   SchoolScanner: undefined;
-  TwoFactor: { challenge: string };
+  TwoFactor: { challenge: string; afterQr?: boolean };
   BusScanner: undefined;
   LinkSchool: undefined;
 

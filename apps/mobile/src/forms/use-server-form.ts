@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiFailure } from '@school-transport/api-client';
-import { useRef } from 'react';
+import { useToast } from '@school-transport/ui';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -19,6 +20,8 @@ interface ServerFormOptions<Values extends FieldValues> {
   send: (values: Values) => Promise<unknown>;
   /** The field beside which a refusal belongs. Any other is given as `refusal`. */
   blame?: Partial<Record<ErrorCode, Path<Values>>>;
+  /** Added to a failure after which the change may have been made all the same. */
+  doubt?: string;
 }
 
 export interface Submission {
@@ -27,19 +30,39 @@ export interface Submission {
   refusal: string | undefined;
 }
 
+export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Values>, Submission {
+  /** A try got no answer, and the server has given no verdict since. */
+  inDoubt: boolean;
+}
+
 /** A form that is checked on the phone, sent once, and left as typed if the server says no. */
 export function useServerForm<Values extends FieldValues>({
   schema,
   defaultValues,
   send,
   blame,
-}: ServerFormOptions<Values>): UseFormReturn<Values> & Submission {
+  doubt,
+}: ServerFormOptions<Values>): ServerForm<Values> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const sending = useRef(false);
+  const [inDoubt, setInDoubt] = useState(false);
+  const toast = useToast();
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
 
   function showRefusal(error: unknown): void {
-    const field = error instanceof ApiFailure ? blame?.[error.code as ErrorCode] : undefined;
-    form.setError(field ?? 'root', { message: failureMessage(error) }, { shouldFocus: true });
+    const failure = error instanceof ApiFailure ? error : undefined;
+    const unsure = failure?.leavesDoubt ? doubt : undefined;
+    // The user left before the answer, perhaps believing that the change was made.
+    if (!shown.current) return doubt ? toast(unsure ?? failureMessage(error)) : undefined;
+    if (unsure) setInDoubt(true);
+    else if (failure?.kind === 'refused') setInDoubt(false);
+    const field = blame?.[failure?.code as ErrorCode];
+    const message = unsure ? `${failureMessage(error)} ${unsure}` : failureMessage(error);
+    form.setError(field ?? 'root', { message }, { shouldFocus: true });
     if (!field) Keyboard.dismiss();
   }
 
@@ -56,6 +79,7 @@ export function useServerForm<Values extends FieldValues>({
     ...form,
     submit: () => void submitOnce(),
     busy: isSubmitting,
+    inDoubt,
     refusal: errors.root?.message,
   };
 }

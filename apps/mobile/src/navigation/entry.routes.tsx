@@ -1,13 +1,14 @@
 import type { InitialState } from '@react-navigation/native';
+import { LinkSchoolScreen } from '../screens/entry/LinkSchoolScreen';
 import { BusScannerScreen } from '../screens/entry/scanner/BusScannerScreen';
 import { SchoolScannerScreen } from '../screens/entry/scanner/SchoolScannerScreen';
-import { LinkSchoolScreen } from '../screens/entry/school/LinkSchoolScreen';
 import { SwitchSchoolScreen } from '../screens/entry/school/SwitchSchoolScreen';
 import { SchoolPickerScreen } from '../screens/entry/school/SchoolPickerScreen';
 import { SignInScreen } from '../screens/entry/sign-in/SignInScreen';
 import { TwoFactorScreen } from '../screens/entry/sign-in/TwoFactorScreen';
 import { stepAfterRole } from '../screens/entry/step-after-role';
 import { WelcomeScreen } from '../screens/entry/welcome/WelcomeScreen';
+import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
 import { chooseRole, stageOf, type Session } from '../store/session.store';
 import { Stack } from './stack';
 
@@ -38,7 +39,10 @@ export const entryRoutes = (
 );
 
 export const linkingRoutes = (
-  <Stack.Screen name="LinkSchool" getComponent={() => LinkSchoolScreen} />
+  <Stack.Group>
+    <Stack.Screen name="LinkSchool" getComponent={() => LinkSchoolScreen} />
+    <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
+  </Stack.Group>
 );
 
 export const switchSchoolRoute = (

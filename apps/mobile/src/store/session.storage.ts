@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { schoolSchema, tokenPairSchema } from '@school-transport/types';
+import { endKeySchema, schoolSchema, tokenPairSchema } from '@school-transport/types';
 import { z } from 'zod';
 import { secrets } from '../services/secrets';
 
@@ -22,6 +22,7 @@ const secretSchema = z.object({
   driverToken: z.string().nullable(),
   /** The bus that the driver's token opens. */
   driverBusId: z.string().nullable(),
+  driverEndKey: endKeySchema,
 });
 
 export type Session = z.infer<typeof choicesSchema> & z.infer<typeof secretSchema>;
@@ -36,6 +37,7 @@ export const NO_SESSION: Session = {
   tokens: null,
   driverToken: null,
   driverBusId: null,
+  driverEndKey: undefined,
 };
 
 function parseAs<T>(schema: z.ZodType<T>, stored: string | null): T | null {
@@ -72,13 +74,16 @@ export async function readSession(): Promise<Restored> {
   }
 }
 
-async function write({ tokens, driverToken, driverBusId, ...choices }: Session): Promise<void> {
-  const hasSecret = tokens !== null || driverToken !== null;
+async function write(session: Session): Promise<void> {
+  const hasSecret = session.tokens !== null || session.driverToken !== null;
   const storing = hasSecret
-    ? secrets.write(SECRET_KEY, JSON.stringify({ tokens, driverToken, driverBusId }))
+    ? secrets.write(SECRET_KEY, JSON.stringify(secretSchema.parse(session)))
     : secrets.remove(SECRET_KEY);
   const [{ status }] = await Promise.allSettled([storing]);
-  const record = { ...choices, hasSecret: hasSecret && status === 'fulfilled' };
+  const record = {
+    ...choicesSchema.parse(session),
+    hasSecret: hasSecret && status === 'fulfilled',
+  };
   await AsyncStorage.setItem(CHOICES_KEY, JSON.stringify(record));
 }
 

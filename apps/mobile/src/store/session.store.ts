@@ -6,6 +6,7 @@ import {
   type TokenPair,
 } from '@school-transport/types';
 import { api } from '../services/api';
+import { reportEndedSessions, seeEnded } from '../services/ended-sessions';
 import { register } from './register.store';
 import { changeSession, endSession, useSession } from './session.state';
 import { readSession, type Session } from './session.storage';
@@ -15,6 +16,7 @@ export type { Role, Session } from './session.storage';
 
 /** Picks up where the user was. It reads only the phone, so it never waits for the network. */
 export async function restoreSession(): Promise<void> {
+  void reportEndedSessions();
   const [{ session, certain }] = await Promise.all([readSession(), register.load()]);
   const line = lineToCachedBus(session);
   useSession.setState(line ? session : { ...session, driverToken: null });
@@ -59,8 +61,8 @@ export function dismissNotice(): void {
   void changeSession({ notice: null });
 }
 
-function retire({ refreshToken }: TokenPair): void {
-  api.auth.signOut(refreshToken).catch(() => undefined);
+function retire({ refreshToken, endKey }: TokenPair): void {
+  void seeEnded(api.auth.signOut(refreshToken), endKey);
 }
 
 /** Completes a sign-in, unless the user changed role or got in another way while it was slow. */
@@ -75,7 +77,7 @@ export function openSchool(accountId: string, school: School): void {
   void changeSession({ accountId, school });
 }
 
-/** Works offline: the server is told if it can be reached. */
+/** Works offline: the server is told when it can be reached. */
 export async function signOut(): Promise<void> {
   const { tokens } = useSession.getState();
   if (tokens) retire(tokens);
@@ -83,12 +85,12 @@ export async function signOut(): Promise<void> {
 }
 
 /** Rejects if the board cannot be stored, since taps could then not be stored either. */
-export async function enterDriverMode({ token, board }: DriverSession): Promise<void> {
+export async function enterDriverMode({ token, endKey, board }: DriverSession): Promise<void> {
   const line = api.driver.forBus(token, board.bus.id);
   try {
     await register.open(line, board);
   } catch (error) {
-    hangUp(line);
+    hangUp(line, endKey);
     throw error;
   }
   const school = schoolSchema.parse(board.school);
@@ -96,30 +98,32 @@ export async function enterDriverMode({ token, board }: DriverSession): Promise<
     role: 'driver',
     driverToken: token,
     driverBusId: board.bus.id,
+    driverEndKey: endKey,
     school,
     notice: null,
   });
 }
 
-function hangUp(line: BusLine | null): void {
-  line?.closeSession().catch(() => undefined);
+function hangUp(line: BusLine | null, endKey: string | undefined): void {
+  if (line) void seeEnded(line.closeSession(), endKey);
 }
 
 /** Ends a session that a scan opened and the driver did not take up. */
-export function declineBus({ token, board }: DriverSession): void {
-  hangUp(api.driver.forBus(token, board.bus.id));
+export function declineBus({ token, endKey, board }: DriverSession): void {
+  hangUp(api.driver.forBus(token, board.bus.id), endKey);
 }
 
 async function leaveBus(notice: Session['notice']): Promise<void> {
   await Promise.all([endSession(notice), wipeRoster()]);
 }
 
-/** Works offline: the server is told if it can be reached. */
+/** Works offline: the server is told when it can be reached. */
 export async function exitDriverMode(): Promise<void> {
-  const line = lineToCachedBus(useSession.getState());
+  const session = useSession.getState();
+  const line = lineToCachedBus(session);
   // The register stops first, so that it cannot take the session's end for a revocation.
   const left = leaveBus(null);
-  hangUp(line);
+  hangUp(line, session.driverEndKey);
   await left;
 }
 

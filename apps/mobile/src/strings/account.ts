@@ -8,7 +8,9 @@ export const account = {
   password: {
     change: 'Change password',
     set: 'Set a password',
-    prompt: 'A school QR works once. Next time you will need a password.',
+    nextTime: (email: string): string =>
+      `A school QR works once. Next time, sign in with ${email} and a password.`,
+    keep: 'Keep my current password',
     current: 'Current password',
     next: 'New password',
     confirm: 'Confirm new password',
@@ -16,11 +18,13 @@ export const account = {
     otherDevices: 'Your other devices will be signed out.',
     save: 'Save password',
     saved: 'Password saved.',
+    maybeSaved: 'The new password may have been saved already.',
   },
   twoFactor: {
     title: 'Two-factor authentication',
     on: 'On',
     off: 'Off',
+    needsPassword: 'Set a password first',
     turnOnTitle: 'Turn on two-factor',
     add: 'Add this to your authenticator app',
     picture: 'Two-factor setup QR code',
@@ -29,10 +33,26 @@ export const account = {
     code: '6-digit code',
     turnOn: 'Turn on',
     turnedOn: 'Two-factor is on.',
+    maybeOn: 'Two-factor may be on already, so keep the key in your app.',
     turnOffTitle: 'Turn off two-factor',
     turnOffHelp: 'Your password alone will then be enough to sign in.',
     password: 'Password',
     turnOff: 'Turn off',
     turnedOff: 'Two-factor is off.',
+    maybeOff: 'Two-factor may be off already.',
+  },
+  signOut: {
+    noPassword: {
+      title: 'Sign out without a password?',
+      message:
+        'Your school QR is used up. To get back in, you will need a new one from your transport office.',
+    },
+    unsure: {
+      title: 'Sign out?',
+      message:
+        'To get back in, you will need your password or a new school QR from your transport office.',
+    },
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
   },
 } as const;

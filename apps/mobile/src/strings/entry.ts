@@ -53,6 +53,7 @@ export const entry = {
     code: '6-digit code',
     codeHint: 'Your authenticator app shows it.',
     verify: 'Verify',
+    scanAgain: 'That took too long. Scan your school QR again.',
   },
 
   scanner: {

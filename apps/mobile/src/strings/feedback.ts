@@ -9,9 +9,11 @@ export const feedback = {
     `${min} to ${max} characters. ${typed} so far.`,
   send: 'Send',
   sent: 'Feedback sent. Thank you.',
+  maybeSent: 'Your message may have arrived already; it will not arrive twice.',
   discard: {
     title: 'Discard this message?',
-    message: 'It has not been sent.',
+    unsent: 'It has not been sent.',
+    maybeSent: 'It may or may not have reached your transport office.',
     confirm: 'Discard',
     cancel: 'Keep writing',
   },

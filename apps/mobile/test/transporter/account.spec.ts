@@ -1,8 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { device } from '../device';
-import { launchApp } from '../launch';
-import { pickSchool, scan, see, tap, type } from '../user';
+import { see, tap, type } from '../user';
 import { pass, requests, setScene } from './scene';
 
 async function onAccount() {
@@ -16,8 +15,8 @@ async function onAccount() {
 const twoFactorSwitch = () => screen.UNSAFE_getByType(Switch);
 const flip = (on: boolean) => act(async () => fireEvent(twoFactorSwitch(), 'valueChange', on));
 
-async function savePassword(current: string | null, next: string, confirm = next) {
-  if (current !== null) await type('Current password', current);
+async function savePassword(current: string, next: string, confirm = next) {
+  await type('Current password', current);
   await type('New password', next);
   await type('Confirm new password', confirm);
   await tap('Save password');
@@ -57,11 +56,34 @@ describe('changing the password', () => {
     await type('Current password', user.password);
     fake.faults.once('offline', 'changePassword');
     await tap('Save password');
-    await see('No connection. Check your internet and try again.');
+    await see(/^No connection/);
 
     await tap('Save password');
     await see('Password saved.');
     expect(user.password).toBe('another-one-2');
+  });
+
+  it('says that a change with no reply may stand, holds it as typed, and settles it', async () => {
+    const { fake, user } = await onAccount();
+    await tap(/Change password/);
+    fake.faults.once('lost_reply', 'changePassword');
+    await savePassword(user.password, 'another-one-2');
+    await see(/^No connection.* The new password may have been saved already\.$/);
+    expect(screen.getByLabelText('New password')).toHaveProp('readOnly', true);
+
+    await tap('Save password');
+    await see('Password saved.');
+    expect(user.password).toBe('another-one-2');
+  });
+
+  it('tells a user who has left the form that the change was refused', async () => {
+    const { fake } = await onAccount();
+    await tap(/Change password/);
+    const release = fake.faults.until('held', 'changePassword');
+    await savePassword('wrong-password-1', 'another-one-2');
+    await tap('Back');
+    await act(async () => release());
+    await see('That password is not right.');
   });
 
   it('sends once, however often Return is pressed', async () => {
@@ -76,22 +98,6 @@ describe('changing the password', () => {
     await see('Password saved.');
     expect(requests(fake, 'changePassword')).toHaveLength(1);
   });
-});
-
-it('prompts for a password after enrolment by QR, and asks for no current one', async () => {
-  const { fake, school, user } = setScene();
-  await launchApp(fake);
-  await pickSchool(school.name);
-  await tap('Transporter');
-  await tap('Scan school QR');
-  await scan(fake.seed.enrolmentQr(user));
-
-  await tap('Set a password');
-  expect(screen.queryByLabelText('Current password')).toBeNull();
-  await savePassword(null, 'my-first-one-1');
-  await see('Bus 7');
-  expect(user.password).toBe('my-first-one-1');
-  await waitFor(() => expect(screen.queryByText('Set a password')).toBeNull());
 });
 
 it('turns two-factor on only after a right code, and off with the password and a code', async () => {
@@ -120,4 +126,28 @@ it('turns two-factor on only after a right code, and off with the password and a
   await tap('Turn off');
   await see('Off');
   expect(user.twoFactor).toBe('off');
+});
+
+it('finds out that two-factor was turned on once the connection is back', async () => {
+  const { fake, user } = await onAccount();
+  await flip(true);
+  await type('6-digit code', fake.seed.oneTimeCode(user));
+  fake.faults.until('lost_reply');
+  await tap('Turn on');
+  await see(/Two-factor may be on already/);
+
+  await act(async () => device.netInfo.report(false));
+  fake.faults.liftAll();
+  await act(async () => device.netInfo.report(true));
+  await see('Two-factor is on.');
+  await see('On');
+});
+
+it('asks for a password before two-factor, in a session that never set one', async () => {
+  const { user } = await onAccount();
+  user.password = null;
+  await tap('Back');
+  await tap('Account');
+  await see('Set a password first');
+  expect(twoFactorSwitch().props.disabled).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp } from '../launch';
-import { enterAsDriver, see, tap, type } from '../user';
+import { enterAsDriver, see, signIn, tap, type } from '../user';
 import { requests, setScene } from './scene';
 
 const MESSAGE = 'The stop order is wrong.';
@@ -19,7 +19,7 @@ it('sends a transporter’s message with its category and school, and keeps it t
   fireEvent.press(screen.getByRole('checkbox', { name: 'Problem' }));
   fake.faults.once(500, 'sendFeedback');
   await tap('Send');
-  await see('Something went wrong on the server. Try again.');
+  await see(/^Something went wrong on the server/);
 
   await tap('Send');
   await see('Feedback sent. Thank you.');
@@ -55,10 +55,51 @@ it.each([
 it('asks before an unsent message is lost', async () => {
   await writing(MESSAGE);
   await tap('Back');
+  await see('It has not been sent.');
   await tap('Keep writing');
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue(MESSAGE);
 
   await tap('Back');
   await tap('Discard');
   await see('Linked schools');
+});
+
+it.each(['held', 'lost_reply'] as const)(
+  'does not call a message unsent when its reply is %s',
+  async (fault) => {
+    const { fake } = await writing(MESSAGE);
+    fake.faults.once(fault, 'sendFeedback');
+    await tap('Send');
+    await tap('Back');
+    await see('It may or may not have reached your transport office.');
+  },
+);
+
+it('stores one message, as last worded, when it is sent again after a lost reply', async () => {
+  const { fake } = await writing(MESSAGE);
+  fake.faults.once('lost_reply', 'sendFeedback');
+  await tap('Send');
+  await type('Your message', `${MESSAGE} On Bus 7.`);
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  expect(fake.state.feedback).toMatchObject([{ text: `${MESSAGE} On Bus 7.` }]);
+});
+
+it('takes a message from a transporter who has just been unlinked from the school', async () => {
+  const { fake, user } = await writing(MESSAGE);
+  user.schools = [];
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  expect(fake.state.feedback).toMatchObject([{ text: MESSAGE, schoolId: undefined }]);
+});
+
+it('takes a message from a transporter who signs in and has no school', async () => {
+  const { fake, school } = setScene();
+  await launchApp(fake);
+  await signIn(fake.seed.transporter([]), school);
+  await tap('Feedback');
+  await type('Your message', MESSAGE);
+  await tap('Send');
+  await see(/^No schools linked/);
+  expect(fake.state.feedback).toMatchObject([{ text: MESSAGE }]);
 });

@@ -5,8 +5,14 @@ import { strings } from '../../strings';
 
 const words = strings.feedback.discard;
 
+interface DiscardGuardProps {
+  unsent: boolean;
+  /** It is on its way, or a try got no answer. */
+  maybeSent: boolean;
+}
+
 /** Asks before the screen is left, by any route, with a message unsent. */
-export function DiscardGuard({ unsent }: { unsent: boolean }): ReactElement {
+export function DiscardGuard({ unsent, maybeSent }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
@@ -21,7 +27,7 @@ export function DiscardGuard({ unsent }: { unsent: boolean }): ReactElement {
       visible={leaving !== undefined}
       danger
       title={words.title}
-      message={words.message}
+      message={maybeSent ? words.maybeSent : words.unsent}
       confirm={{ label: words.confirm, onPress: discard }}
       cancel={{ label: words.cancel, onPress: () => setLeaving(undefined) }}
     />

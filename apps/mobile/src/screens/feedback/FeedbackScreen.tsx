@@ -1,13 +1,14 @@
 import { useSendFeedback } from '@school-transport/api-client';
 import { FEEDBACK_LENGTH, feedbackSchema } from '@school-transport/types';
 import { Screen, Text, useToast } from '@school-transport/ui';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { FormTextField } from '../../forms/FormTextField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useServerForm } from '../../forms/use-server-form';
 import { useBack } from '../../hooks/use-back';
 import type { ScreenProps } from '../../routes';
+import { newId } from '../../services/ids';
 import { useSession } from '../../store/session.store';
 import { strings } from '../../strings';
 import { CategoryChips } from './CategoryChips';
@@ -21,10 +22,12 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
   const schoolId = useSession((session) => (driverToken ? undefined : session.school?.id));
   const { mutateAsync, isSuccess: sent } = useSendFeedback(driverToken);
   const toast = useToast();
+  const [id] = useState(() => newId());
   const form = useServerForm({
     schema: feedbackSchema,
     defaultValues: { text: '', category: null },
-    send: (message) => mutateAsync({ ...message, schoolId }).then(() => toast(words.sent)),
+    send: (message) => mutateAsync({ ...message, id, schoolId }).then(() => toast(words.sent)),
+    doubt: words.maybeSent,
   });
   const typed = useWatch({ control: form.control, name: 'text' }).trim().length;
 
@@ -54,7 +57,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
       <Text variant="caption" ink="quiet">
         {words.notForEmergencies}
       </Text>
-      <DiscardGuard unsent={typed > 0 && !sent} />
+      <DiscardGuard unsent={typed > 0 && !sent} maybeSent={form.busy || form.inDoubt} />
     </Screen>
   );
 }

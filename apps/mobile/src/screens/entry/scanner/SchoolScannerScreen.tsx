@@ -10,7 +10,7 @@ export function SchoolScannerScreen({ navigation }: ScreenProps<'SchoolScanner'>
   async function redeem(qr: string): Promise<void> {
     const reply = await enrol.mutateAsync({ qr });
     if (!('challenge' in reply)) await keepTokens(reply);
-    else if (navigation.isFocused()) navigation.replace('TwoFactor', reply);
+    else if (navigation.isFocused()) navigation.replace('TwoFactor', { ...reply, afterQr: true });
   }
 
   return <Scanner kind="enrol" redeem={redeem} />;

@@ -7,8 +7,11 @@ import { StepScreen } from '../StepScreen';
 import { SchoolSearch } from './SchoolSearch';
 
 /** For a transporter who skipped the first step. It gives way to Sign-in, so Back is Welcome. */
-export function SchoolPickerScreen({ navigation }: ScreenProps<'SchoolPicker'>): ReactElement {
-  const [typed, setTyped] = useState('');
+export function SchoolPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'SchoolPicker'>): ReactElement {
+  const [typed, setTyped] = useState(route.params?.typed ?? '');
 
   function choose(school: School): void {
     chooseSchool(school);

@@ -1,10 +1,11 @@
 import { hasCode, useAnswerChallenge } from '@school-transport/api-client';
 import { challengeAnswerSchema } from '@school-transport/types';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
 import type { ScreenProps } from '../../../routes';
+import { newId } from '../../../services/ids';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { SlowNote } from '../SlowNote';
@@ -13,16 +14,19 @@ import { StepScreen } from '../StepScreen';
 const words = strings.entry.signIn;
 
 export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>): ReactElement {
+  const { challenge, afterQr } = route.params;
+  const [id] = useState(() => newId());
   const answer = useAnswerChallenge();
   const form = useServerForm({
     schema: challengeAnswerSchema,
-    defaultValues: { challenge: route.params.challenge, code: '' },
+    defaultValues: { challenge, id, code: '' },
     blame: { wrong_code: 'code' },
     send: (values) => answer.mutateAsync(values, { onError: startAgainIfExpired }).then(keepTokens),
   });
 
   function startAgainIfExpired(error: Error): void {
-    if (hasCode(error, 'challenge_expired')) navigation.popTo('SignIn', { reason: error.message });
+    if (!hasCode(error, 'challenge_expired')) return;
+    navigation.popTo('SignIn', { reason: afterQr ? words.scanAgain : error.message });
   }
 
   return (

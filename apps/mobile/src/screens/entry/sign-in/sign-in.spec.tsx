@@ -2,15 +2,7 @@ import { MINUTE_MS } from '@school-transport/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { device } from '../../../../test/device';
 import { launchApp } from '../../../../test/launch';
-import {
-  pickSchool,
-  scan,
-  see,
-  seeWelcome,
-  submitPassword,
-  tap,
-  type,
-} from '../../../../test/user';
+import { pickSchool, see, submitPassword, tap, type } from '../../../../test/user';
 import { twoSchools } from '../../../../test/world';
 
 let world: ReturnType<typeof twoSchools>;
@@ -107,48 +99,13 @@ describe('with two-factor', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
   });
 
-  test('a school QR replaces the password, not the code', async () => {
-    await tap('Scan school QR');
-    await scan(world.fake.seed.enrolmentQr(user));
-    await see('Two-factor code');
-    expect(device.camera.view).toBeNull();
+  test('a code whose reply was lost is sent again, and opens the same session', async () => {
+    await submitPassword(user);
+    world.fake.faults.once('lost_reply', 'answerChallenge');
     await answer(world.fake.seed.oneTimeCode(user));
-    await seeBusList();
-  });
-});
-
-describe('by school QR', () => {
-  beforeEach(() => tap('Scan school QR'));
-
-  test('an expired code, a bus code and a stranger are each named; a good one signs in', async () => {
-    const expired = world.fake.seed.enrolmentQr(world.user);
-    world.advanceServer(73 * 60 * MINUTE_MS);
-    await scan(expired);
-    await see(/^This school code is invalid or has expired/);
-    await scan(world.code);
-    await see('This is a bus code');
-    await scan('hello');
-    await see('This is not a school sign-in code.');
-    await scan(world.fake.seed.enrolmentQr(world.user));
-    await seeBusList();
-    expect(world.callsTo('enrol')).toHaveLength(2);
-  });
-
-  test('a reply that arrives after Change role signs nobody in', async () => {
-    const deliver = world.fake.faults.once('held', 'enrol');
-    await scan(world.fake.seed.enrolmentQr(world.user));
-    await tap('Change role');
-    await act(async () => deliver());
-    await waitFor(() => expect(world.callsTo('signOut')).toHaveLength(1));
-    await seeWelcome();
-  });
-
-  test('the one-time code is not wasted if the connection drops just after it', async () => {
-    const reconnect = world.fake.faults.until('offline', 'account');
-    await scan(world.fake.seed.enrolmentQr(world.user));
     await see(/^No connection/);
-    reconnect();
-    await launchApp(world.fake);
+    await tap('Verify');
     await seeBusList();
+    expect(world.fake.state.signedIn.size).toBe(1);
   });
 });

@@ -137,3 +137,12 @@ test('the picker gives way to Sign-in, so Back from there is Welcome', async () 
   await seeWelcome();
   await see('Hillside School');
 });
+
+test('what was typed on Welcome is carried to the picker, with its matches', async () => {
+  await type(SEARCH, 'hill');
+  await tap('Transporter');
+  await see('Change role');
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('hill');
+  await tap(/Hillside School/);
+  await screen.findByRole('heading', { name: '3 Sign in' });
+});

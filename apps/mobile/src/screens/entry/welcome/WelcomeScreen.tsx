@@ -31,7 +31,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   function go(role: Role): void {
     Keyboard.dismiss();
     // A second finger on the other card must not stack both flows.
-    if (navigation.isFocused()) navigation.navigate(stepAfterRole(role, school));
+    if (!navigation.isFocused()) return;
+    const step = stepAfterRole(role, school);
+    if (step === 'SchoolPicker') navigation.navigate(step, { typed });
+    else navigation.navigate(step);
   }
 
   return (

@@ -1,9 +1,8 @@
 import { queryKeys, useAccount } from '@school-transport/api-client';
-import { Button, Card, ListRow, Screen } from '@school-transport/ui';
+import { Card, ListRow, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { signOut } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';
@@ -11,6 +10,7 @@ import { NotLoaded } from '../shared/NotLoaded';
 import { isOffline, shownData } from '../shared/query-state';
 import { SchoolsSection } from './SchoolsSection';
 import { SecuritySettings } from './SecuritySettings';
+import { SignOutButton } from './SignOutButton';
 
 const words = strings.account;
 
@@ -23,14 +23,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       title={words.title}
       back={useBack()}
       pinned={<Freshness query={query} />}
-      footer={
-        <Button
-          variant="secondary"
-          icon="exit"
-          label={strings.common.signOut}
-          onPress={() => void signOut()}
-        />
-      }
+      footer={<SignOutButton />}
     >
       {account ? (
         <>

@@ -15,14 +15,16 @@ interface SecuritySettingsProps {
 
 export function SecuritySettings({ account, readOnly }: SecuritySettingsProps): ReactElement {
   const navigation = useNavigation();
+  const { twoFactorEnabled, needsPassword } = account;
+  const state = twoFactorEnabled ? twoFactor.on : twoFactor.off;
   return (
     <Section title={words.security}>
       <ToggleRow
         icon="shield"
         title={twoFactor.title}
-        subtitle={account.twoFactorEnabled ? twoFactor.on : twoFactor.off}
-        value={account.twoFactorEnabled}
-        disabled={readOnly}
+        subtitle={needsPassword ? twoFactor.needsPassword : state}
+        value={twoFactorEnabled}
+        disabled={readOnly || needsPassword}
         onChange={(on) => navigation.navigate(on ? 'TwoFactorOn' : 'TwoFactorOff')}
       />
       <ListRow

@@ -1,4 +1,4 @@
-import { useDisableTwoFactor } from '@school-transport/api-client';
+import { useAccount, useDisableTwoFactor } from '@school-transport/api-client';
 import { twoFactorDisableSchema } from '@school-transport/types';
 import { Screen, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
@@ -14,18 +14,21 @@ const words = strings.account.twoFactor;
 
 export function TwoFactorOffScreen(): ReactElement {
   const { mutateAsync } = useDisableTwoFactor();
-  const finish = useFinish(words.turnedOff);
+  const back = useBack();
+  const isOff = useAccount().data?.twoFactorEnabled === false;
+  const finish = useFinish(words.turnedOff, back.onPress, isOff);
   const form = useServerForm({
     schema: twoFactorDisableSchema,
     defaultValues: { password: '', code: '' },
     send: (proof) => mutateAsync(proof).then(finish),
     blame: { wrong_password: 'password', wrong_code: 'code' },
+    doubt: words.maybeOff,
   });
 
   return (
     <Screen
       title={words.turnOffTitle}
-      back={useBack()}
+      back={back}
       footer={<SubmitFooter form={form} label={words.turnOff} />}
     >
       <Text ink="quiet">{words.turnOffHelp}</Text>

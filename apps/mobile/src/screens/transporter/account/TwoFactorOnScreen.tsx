@@ -1,4 +1,4 @@
-import { useConfirmTwoFactor, useSetUpTwoFactor } from '@school-transport/api-client';
+import { useAccount, useConfirmTwoFactor, useSetUpTwoFactor } from '@school-transport/api-client';
 import { twoFactorConfirmSchema } from '@school-transport/types';
 import { Card, Screen, StepMarker, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
@@ -25,18 +25,21 @@ export function TwoFactorOnScreen(): ReactElement {
   const { mutate: setUp, data: setup, error } = useSetUpTwoFactor();
   useEffect(() => setUp(), [setUp]);
   const { mutateAsync } = useConfirmTwoFactor();
-  const finish = useFinish(words.turnedOn);
+  const back = useBack();
+  const isOn = useAccount().data?.twoFactorEnabled === true;
+  const finish = useFinish(words.turnedOn, back.onPress, isOn);
   const form = useServerForm({
     schema: twoFactorConfirmSchema,
     defaultValues: { code: '' },
     send: (answer) => mutateAsync(answer).then(finish),
     blame: { wrong_code: 'code' },
+    doubt: words.maybeOn,
   });
 
   return (
     <Screen
       title={words.turnOnTitle}
-      back={useBack()}
+      back={back}
       footer={setup && <SubmitFooter form={form} label={words.turnOn} />}
     >
       {setup ? (

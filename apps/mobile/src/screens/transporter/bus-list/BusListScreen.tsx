@@ -14,7 +14,6 @@ import { isOffline, isOld, shownData } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { BusRow } from './BusRow';
-import { PasswordPrompt } from './PasswordPrompt';
 
 const { busList: words, findChild } = strings.transporter;
 
@@ -103,7 +102,6 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
         data={filtered ? flagged : buses}
         renderItem={renderBus}
         refresh={refresh}
-        ListHeaderComponent={PasswordPrompt}
         ListEmptyComponent={whyEmpty()}
       />
     </Screen>

@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ApiFailure } from '@school-transport/api-client';
+import { api } from './api';
+import { watchConnection } from './connectivity';
+import { watchForeground } from './foreground';
+
+/** One storage key each, so that two browser tabs cannot overwrite each other's. */
+const PREFIX = 'ended-session.';
+const RETRY_MS = 30_000;
+
+/** The end keys of sessions that are over on this phone and may still stand on the server. */
+const unreported = new Set<string>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Any verdict will do: a session that the server refuses is over too. */
+async function isHeard(call: Promise<void>): Promise<boolean> {
+  const failure = await call.catch((error: unknown) => error);
+  return !(failure instanceof ApiFailure && failure.kind === 'unreachable');
+}
+
+async function settle(endKey: string, heard: boolean): Promise<void> {
+  if (heard) return AsyncStorage.removeItem(PREFIX + endKey).catch(() => undefined);
+  unreported.add(endKey);
+  timer ??= setTimeout(reportAgain, RETRY_MS);
+}
+
+function reportAgain(): void {
+  clearTimeout(timer);
+  timer = undefined;
+  for (const endKey of unreported) {
+    unreported.delete(endKey);
+    void isHeard(api.auth.endSession(endKey)).then((heard) => settle(endKey, heard));
+  }
+}
+
+/**
+ * Follows up `call`, which ends a session on the server, until the server has heard. The tokens can
+ * be deleted at once, because later tries need only the end key. With no key there is only one try.
+ */
+export async function seeEnded(call: Promise<void>, endKey?: string): Promise<void> {
+  const stored = endKey && AsyncStorage.setItem(PREFIX + endKey, '1').catch(() => undefined);
+  const [heard] = await Promise.all([isHeard(call), stored]);
+  if (endKey) await settle(endKey, heard);
+}
+
+/** Takes up what earlier runs left unreported, and tries at every sign of a connection. */
+export async function reportEndedSessions(): Promise<void> {
+  watchConnection((connected) => connected && reportAgain());
+  watchForeground((inFront) => inFront && reportAgain());
+  for (const key of await AsyncStorage.getAllKeys().catch(() => [])) {
+    if (key.startsWith(PREFIX)) unreported.add(key.slice(PREFIX.length));
+  }
+  reportAgain();
+}

@@ -50,7 +50,7 @@ export function driverSession(call: Call): DriverSession {
 export function driverOfBus(call: Call): DriverSession {
   const session = driverSession(call);
   if (call.ids[0] !== session.bus.id) refuse('other_bus');
-  session.bus.lastHeardAt = toInstant(call.state.now());
+  session.bus.lastHeardAt = session.lastHeardAt = toInstant(call.state.now());
   return session;
 }
 

@@ -5,9 +5,11 @@ import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
+import { tripRoutes } from './routes/trips';
 
 const ROUTES = {
   ...driverRoutes,
+  ...tripRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...fleetRoutes,

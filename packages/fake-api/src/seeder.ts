@@ -1,14 +1,15 @@
 import { ENROLMENT_LIFE_MS, writeQr } from '@school-transport/rules';
 import type { Student, TokenPair } from '@school-transport/types';
+import { addListedRiders } from './riders';
 import { issueTokens, newSession, passEnrolment } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
-import type { FakeBus, FakeSchool, FakeState, FakeTransporter } from './state';
+import type { FakeBus, FakeSchool, FakeState, FakeStudent, FakeTransporter } from './state';
 
 const CHILDREN_PER_STOP = 4;
 
 export interface BusPlan extends Partial<Pick<FakeBus, 'number' | 'routeName' | 'capacity'>> {
   /** How many ("Child 1" and "Child 2" of "Stop 1", and so on), or each one's particulars. */
-  students?: number | Partial<Omit<Student, 'id'>>[];
+  students?: number | Partial<Omit<FakeStudent, 'id'>>[];
 }
 
 export interface TransporterPlan extends Partial<Pick<FakeTransporter, 'email' | 'password'>> {
@@ -44,6 +45,7 @@ export class Seeder {
       ...plan,
       school,
       students: children.map((particulars, index) => ({ ...this.child(index), ...particulars })),
+      former: [],
       trips: [],
       code: null,
       version: 1,
@@ -101,8 +103,9 @@ export class Seeder {
     const moved = from.students.filter(({ id }) => id === child.id);
     from.students = from.students.filter(({ id }) => id !== child.id);
     to.students = [...to.students, ...moved];
-    const running = to.trips.find(({ trip }) => trip.state === 'in_progress');
-    if (running) running.riders = [...new Set([...running.riders, ...moved])];
+    const { version } = from;
+    from.former.push(...moved.map((child) => ({ child, version, until: this.state.now() })));
+    addListedRiders(to);
     from.version++;
     to.version++;
   }

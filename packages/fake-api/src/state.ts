@@ -2,9 +2,10 @@ import type {
   Action,
   ActionResult,
   Bus,
+  ChildRecord,
+  Direction,
   DriverCode,
   Feedback,
-  Mark,
   PasswordChange,
   School,
   Student,
@@ -19,14 +20,26 @@ export interface FakeTrip {
   trip: Trip;
   /** Everyone who was on the bus's list while the trip was open. */
   riders: Student[];
-  marks: Mark[];
+  /** Marks and explanations. */
+  marks: ChildRecord[];
+  /** The ids of the other Starts that joined it, and whether each found it completed. */
+  joins: Map<string, { isLate: boolean }>;
+  driverName?: string;
+  busCheckedBy?: string;
   /** Each action received, once, in order of arrival. */
   log: { action: Action; result: ActionResult; receivedAt: number }[];
 }
 
+export interface FakeStudent extends Student {
+  /** For a child who rides this bus one way only. */
+  only?: Direction;
+}
+
 export interface FakeBus extends Bus {
   school: FakeSchool;
-  students: Student[];
+  students: FakeStudent[];
+  /** Children who have left the list, with the last version and moment that had them. */
+  former: { child: FakeStudent; version: number; until: number }[];
   trips: FakeTrip[];
   code: DriverCode | null;
   version: number;
@@ -75,6 +88,8 @@ export interface DriverSession {
   /** The session lasts while this is the bus's code. */
   code: DriverCode;
   closed: boolean;
+  deviceId: string;
+  lastHeardAt: string;
 }
 
 export type Session = TransporterSession | DriverSession;

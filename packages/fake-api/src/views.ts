@@ -2,17 +2,17 @@ import {
   byStopThenName,
   concernsOf,
   currentTrip,
-  directionsRun,
-  gaps,
+  childState,
+  childStates,
+  claimOf,
+  isExplanation,
   LATE_REFUSALS,
   schoolDay,
-  standingMarks,
   tally,
   toInstant,
   WATCHED_FOR_MS,
 } from '@school-transport/rules';
 import type {
-  Board,
   Bus,
   BusOverview,
   ClockedSchool,
@@ -48,25 +48,6 @@ function shownTrip(bus: FakeBus, today: string): FakeTrip | undefined {
   return bus.trips.find(({ trip }) => trip === shown);
 }
 
-export function boardView(bus: FakeBus, now: number): Board {
-  const school = clockedSchool(bus.school, now);
-  const shown = shownTrip(bus, school.today);
-  const morningMarks = bus.trips
-    .filter(({ trip }) => trip.date === school.today && trip.direction === 'to_school')
-    .flatMap(({ marks }) => marks);
-  return {
-    bus: busView(bus),
-    school,
-    students: [...(shown?.riders ?? bus.students)].sort(byStopThenName),
-    trip: shown?.trip ?? null,
-    marks: shown?.marks ?? [],
-    rodeInIds: [...standingMarks(morningMarks).keys()],
-    directionsRun: directionsRun(tripsOf(bus), school.today),
-    version: bus.version,
-    serverTime: toInstant(now),
-  };
-}
-
 function lateActions({ log }: FakeTrip): FakeTrip['log'] {
   return log.filter(({ result }) => result.reason && LATE_REFUSALS.includes(result.reason));
 }
@@ -82,7 +63,7 @@ function recentTrips({ trips }: FakeBus, now: number): FakeTrip[] {
 }
 
 function counted({ trip, riders, marks }: FakeTrip): Trip & Tally {
-  return { ...trip, ...tally(riders, standingMarks(marks)) };
+  return { ...trip, ...tally(childStates(trip, riders, marks).values()) };
 }
 
 export function overview(bus: FakeBus, now: number): BusOverview {
@@ -105,9 +86,13 @@ export function overview(bus: FakeBus, now: number): BusOverview {
 function refusedFor(studentId: string, { trip, log }: FakeTrip): RefusedAction[] {
   const childOf = new Map<string, string | undefined>();
   return log.flatMap(({ action, result: { id, reason } }) => {
-    childOf.set(id, action.type === 'mark' ? action.studentId : childOf.get(action.markId));
+    childOf.set(
+      id,
+      action.type === 'undo' ? childOf.get(action.markId) : claimOf(action).studentId,
+    );
     if (!reason || childOf.get(id) !== studentId) return [];
-    const what = action.type === 'mark' ? action.kind : 'undo';
+    const what = action.type === 'undo' ? 'undo' : claimOf(action).kind;
+    if (isExplanation(what)) return [];
     return [
       { id, tripId: trip.id, direction: trip.direction, action: what, reason, at: action.at },
     ];
@@ -115,26 +100,24 @@ function refusedFor(studentId: string, { trip, log }: FakeTrip): RefusedAction[]
 }
 
 function undroppedOn(studentId: string, { trip, marks }: FakeTrip): RosterEntry['undropped'] {
-  const standing = standingMarks(marks);
-  const boarded = standing.get(studentId)?.boarded;
-  const { stillOnBus } = gaps(trip.direction, [{ id: studentId }], standing);
-  const left = trip.state === 'completed' && stillOnBus.length > 0;
-  return left && boarded ? [{ tripId: trip.id, boardedAt: boarded.markedAt }] : [];
+  const ofChild = marks.filter((mark) => mark.studentId === studentId);
+  const { status, boardedAt } = childState(trip, ofChild);
+  return status === 'not_dropped' && boardedAt ? [{ tripId: trip.id, boardedAt }] : [];
 }
 
 export function rosterView(bus: FakeBus, now: number): Roster {
   const school = clockedSchool(bus.school, now);
   const shown = shownTrip(bus, school.today);
   const riders = shown?.riders ?? bus.students;
-  const standing = standingMarks(shown?.marks ?? []);
+  const states = shown && childStates(shown.trip, riders, shown.marks);
   const recent = recentTrips(bus, now);
   const everyone = new Set([...bus.students, ...recent.flatMap((record) => record.riders)]);
   const students = [...everyone]
     .sort(byStopThenName)
     .map((child) => ({
       ...child,
-      boardedAt: standing.get(child.id)?.boarded?.markedAt ?? null,
-      droppedAt: standing.get(child.id)?.dropped?.markedAt ?? null,
+      boardedAt: states?.get(child.id)?.boardedAt ?? null,
+      droppedAt: states?.get(child.id)?.droppedAt ?? null,
       onTrip: riders.includes(child),
       onList: bus.students.includes(child),
       undropped: recent.flatMap((record) => undroppedOn(child.id, record)),

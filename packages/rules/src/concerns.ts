@@ -6,6 +6,7 @@ import type {
   Tally,
   Trip,
 } from '@school-transport/types';
+import { gapCounts } from './counts';
 import { isForgotten } from './lifecycle';
 import { DAY_MS, MINUTE_MS } from './time';
 
@@ -30,7 +31,7 @@ export function concernsOf(trip: TripFacts, lastHeardAt: string | null, now: num
   const ended = trip.state === 'completed';
   const heard = Math.max(Date.parse(trip.startedAt), lastHeardAt ? Date.parse(lastHeardAt) : 0);
   const checks: [ConcernKind, boolean][] = [
-    ['child_not_dropped', ended && trip.direction === 'from_school' && trip.dropped < trip.boarded],
+    ['child_not_dropped', ended && gapCounts(trip.direction, trip).stillOnBus > 0],
     ['no_bus_check', ended && trip.busCheckedAt === null],
     ['late_action', trip.hasLateAction],
     ['open_too_long', isForgotten(trip, now)],

@@ -1,21 +1,25 @@
-import type { Direction, Mark, MarkKind, Tally } from '@school-transport/types';
+import type { ChildState, Direction, Tally } from '@school-transport/types';
+import { PLACE_OF, type Place } from './child-state';
 
-/** Each marked child's standing marks, by student id. */
-export type Standing = ReadonlyMap<string, Partial<Record<MarkKind, Mark>>>;
+type Stated = Pick<ChildState, 'status'>;
 
-export function standingMarks(marks: Iterable<Mark>): Standing {
-  const standing = new Map<string, Partial<Record<MarkKind, Mark>>>();
-  for (const mark of marks) {
-    if (mark.undone) continue;
-    standing.set(mark.studentId, { ...standing.get(mark.studentId), [mark.kind]: mark });
-  }
-  return standing;
-}
-
-export function tally(riders: readonly { id: string }[], standing: Standing): Tally {
-  const count = (kind: MarkKind): number =>
-    riders.filter(({ id }) => standing.get(id)?.[kind]).length;
-  return { total: riders.length, boarded: count('boarded'), dropped: count('dropped') };
+export function tally(states: Iterable<Stated>): Tally {
+  const at: Record<Place, number> = {
+    to_board: 0,
+    not_riding: 0,
+    aboard: 0,
+    left_early: 0,
+    dropped: 0,
+  };
+  for (const { status } of states) at[PLACE_OF[status]]++;
+  const boarded = at.aboard + at.left_early + at.dropped;
+  return {
+    total: at.to_board + at.not_riding + boarded,
+    boarded,
+    dropped: at.dropped,
+    notRiding: at.not_riding,
+    leftEarly: at.left_early,
+  };
 }
 
 /** The large counter: on board of all to school, dropped of boarded from school. */
@@ -25,22 +29,35 @@ export function counter(direction: Direction, counts: Tally): { done: number; of
     : { done: counts.dropped, of: counts.boarded };
 }
 
-export interface Gaps<Rider> {
-  /** Boarded and not dropped. Drops are recorded only from school, so this is empty to school. */
-  stillOnBus: Rider[];
-  neverMarked: Rider[];
+export interface Gaps<Of> {
+  /** Boarded, and neither dropped nor explained. Drops are recorded only from school. */
+  stillOnBus: Of;
+  neverMarked: Of;
+}
+
+/** How many are not accounted for. */
+export function gapCounts(direction: Direction, counts: Tally): Gaps<number> {
+  const { total, boarded, dropped, notRiding, leftEarly } = counts;
+  return {
+    stillOnBus: direction === 'from_school' ? boarded - dropped - leftEarly : 0,
+    neverMarked: total - boarded - notRiding,
+  };
 }
 
 /** Who is not accounted for. */
 export function gaps<Rider extends { id: string }>(
   direction: Direction,
   riders: readonly Rider[],
-  standing: Standing,
-): Gaps<Rider> {
-  const aboard = ({ id }: Rider): boolean => standing.has(id) && !standing.get(id)?.dropped;
+  states: ReadonlyMap<string, Stated>,
+): Gaps<Rider[]> {
+  const at = (place: Place): Rider[] =>
+    riders.filter(({ id }) => {
+      const state = states.get(id);
+      return state && PLACE_OF[state.status] === place;
+    });
   return {
-    stillOnBus: direction === 'from_school' ? riders.filter(aboard) : [],
-    neverMarked: riders.filter(({ id }) => !standing.has(id)),
+    stillOnBus: direction === 'from_school' ? at('aboard') : [],
+    neverMarked: at('to_board'),
   };
 }
 

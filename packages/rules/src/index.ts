@@ -1,3 +1,5 @@
+export * from './board';
+export * from './child-state';
 export * from './concerns';
 export * from './counts';
 export * from './lifecycle';
@@ -7,5 +9,7 @@ export * from './marking';
 export * from './names';
 export * from './password';
 export * from './qr';
+export * from './records';
+export * from './refusals';
 export * from './school-day';
 export * from './time';

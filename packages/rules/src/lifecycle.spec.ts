@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { concernsOf } from './concerns';
-import { beginTrip, currentTrip, finishTrip, voidTrip } from './lifecycle';
+import {
+  cancelTrip,
+  currentTrip,
+  endTrip,
+  resumeTrip,
+  startBlockedBy,
+  startTrip,
+} from './lifecycle';
 import { HOUR_MS, MINUTE_MS, toInstant } from './time';
 
 const NOW = Date.parse('2027-03-01T08:00:00Z');
@@ -19,77 +25,117 @@ const trip = (fields = {}) => ({
   startedAt: ago(HOUR_MS),
   endedAt: null,
   busCheckedAt: null,
+  resumedAt: null,
   ...fields,
 });
 
 describe('starting', () => {
   it.each([
-    ['no trip', [], 'new'],
-    ['a running trip', [trip()], 'old'],
-    ['a trip exactly 3 hours old', [trip({ startedAt: ago(3 * HOUR_MS) })], 'old'],
+    ['no trip', [], undefined],
+    ['a trip exactly 3 hours old', [trip({ startedAt: ago(3 * HOUR_MS) })], undefined],
     ['a forgotten trip', [trip({ startedAt: ago(3 * HOUR_MS + 1) })], 'earlier_trip_open'],
     ['the other direction running', [trip({ direction: 'from_school' })], 'other_trip_running'],
-    ['the same run completed', [trip({ state: 'completed' })], 'trip_already_run'],
-    ["yesterday's run", [trip({ state: 'completed', date: '2027-02-28' })], 'new'],
+  ])('is blocked or not by %s', (_, trips, expected) => {
+    expect(startBlockedBy(trips, 'to_school', NOW)).toBe(expected);
+  });
+
+  const yesterday = { date: '2027-02-28' };
+  it.each([
+    ['no trip', [], 'new'],
+    ['a running trip', [trip()], 'old'],
+    ['the same run completed', [trip({ state: 'completed' })], 'old'],
+    ['a trip begun just before midnight', [trip(yesterday)], 'old'],
+    ["yesterday's, left open", [trip({ ...yesterday, startedAt: ago(24 * HOUR_MS) })], 'new'],
+    ["yesterday's, completed", [trip({ ...yesterday, state: 'completed' })], 'new'],
+    ['the other direction running', [trip({ direction: 'from_school' })], 'new'],
     ['the same run cancelled', [trip({ state: 'void' })], 'new'],
-  ])('with %s', (_, trips, expected) => {
-    const ruling = beginTrip(trips, wanted, NOW);
-    expect(ruling.refused ?? ruling.trip.id).toBe(expected);
+  ])('finds its trip beside %s', (_, trips, expected) => {
+    expect(startTrip(trips, wanted, NOW).id).toBe(expected);
+  });
+
+  it('keeps the earlier of two starts', () => {
+    const running = trip();
+    expect(startTrip([running], wanted, NOW)).toBe(running);
+    expect(startTrip([running], wanted, NOW - 2 * HOUR_MS).startedAt).toBe(ago(2 * HOUR_MS));
   });
 });
 
 describe('closing', () => {
-  it('stores the end and the empty-bus check with their time', () => {
-    expect(finishTrip(trip(), true, NOW).trip).toMatchObject({
-      state: 'completed',
-      endedAt: ago(0),
-      busCheckedAt: ago(0),
-    });
+  it('stores the end and the empty-bus check with their time, never before the start', () => {
+    const times = (at) => ({ state: 'completed', endedAt: at, busCheckedAt: at });
+    expect(endTrip(trip(), true, NOW).trip).toMatchObject(times(ago(0)));
+    expect(endTrip(trip(), true, NOW - 2 * HOUR_MS).trip).toMatchObject(times(ago(HOUR_MS)));
   });
 
   it('lets a second End add the check, and change nothing else', () => {
-    const ended = finishTrip(trip(), false, NOW).trip;
-    expect(finishTrip(ended, false, NOW + 1).trip).toBe(ended);
-    const checked = finishTrip(ended, true, NOW + 1).trip;
+    const ended = endTrip(trip(), false, NOW).trip;
+    expect(endTrip(ended, false, NOW + 1).trip).toBe(ended);
+    const checked = endTrip(ended, true, NOW + 1).trip;
     expect(checked).toEqual({ ...ended, busCheckedAt: ago(-1) });
-    expect(finishTrip(checked, false, NOW + 2).trip).toBe(checked);
+    expect(endTrip(checked, false, NOW + 2).trip).toBe(checked);
   });
 
-  it('cancels only a running trip with no standing marks', () => {
-    const cancelled = voidTrip(trip(), false, NOW).trip;
-    expect(cancelled.state).toBe('void');
-    expect(voidTrip(trip(), true, NOW)).toEqual({ refused: 'trip_has_marks' });
-    expect(voidTrip(trip({ state: 'completed' }), false, NOW)).toEqual({ refused: 'trip_closed' });
-    expect(finishTrip(cancelled, true, NOW)).toEqual({ refused: 'trip_closed' });
+  it.each([
+    [{ kind: 'boarded', undone: true }, 'void'],
+    [{ kind: 'absent', correctionId: 'c' }, 'void'],
+    [{ kind: 'absent' }, 'trip_has_marks'],
+    [{ kind: 'boarded' }, 'trip_has_marks'],
+    [{ kind: 'boarded', correctionId: 'c' }, 'trip_has_marks'],
+  ])('cancelling with %o gives %s', (record, expected) => {
+    const ruling = cancelTrip(trip(), [record], NOW);
+    expect(ruling.refused ?? ruling.trip.state).toBe(expected);
+  });
+
+  it('neither cancels an ended trip, nor ends or resumes a cancelled one', () => {
+    const closed = { refused: 'trip_closed' };
+    expect(cancelTrip(trip({ state: 'completed' }), [], NOW)).toEqual(closed);
+    expect(endTrip(trip({ state: 'void' }), true, NOW)).toEqual(closed);
+    expect(resumeTrip(trip({ state: 'void' }), [], NOW)).toEqual(closed);
   });
 });
 
-it("shows the open trip, else today's latest that was not cancelled", () => {
-  const open = trip({ date: '2027-02-28' });
+describe('resuming', () => {
+  const ended = endTrip(trip(), true, NOW).trip;
+  const after = (minutes) => NOW + minutes * MINUTE_MS;
+
+  it('reopens the trip within 30 minutes, and asks for the check again', () => {
+    const resumedAt = toInstant(after(30));
+    expect(resumeTrip(ended, [], after(30)).trip).toEqual(trip({ resumedAt }));
+    expect(resumeTrip(ended, [], after(30) + 1)).toEqual({ refused: 'too_late_to_resume' });
+  });
+
+  it('is refused once another trip has started, but not by one started after the tap', () => {
+    const later = trip({ direction: 'from_school', startedAt: toInstant(after(5)) });
+    expect(resumeTrip(ended, [later], after(6))).toEqual({ refused: 'later_trip_started' });
+    expect(resumeTrip(ended, [later], after(4)).trip.state).toBe('in_progress');
+    expect(resumeTrip(ended, [{ ...later, state: 'void' }], after(6)).trip.endedAt).toBeNull();
+  });
+
+  it('is not undone by a repeat of the End, nor repeated after a later End', () => {
+    const resumed = resumeTrip(ended, [], after(1)).trip;
+    expect(endTrip(resumed, true, NOW).trip).toBe(resumed);
+    const again = endTrip(resumed, true, after(2)).trip;
+    expect(resumeTrip(again, [], after(1)).trip).toBe(again);
+  });
+
+  it("voids its phone's check even when another phone has ended the trip since", () => {
+    const endedLater = endTrip(trip(), false, after(10)).trip;
+    const checkedEarly = endTrip(endedLater, true, NOW).trip;
+    expect(resumeTrip(checkedEarly, [], after(2)).trip).toMatchObject({
+      state: 'completed',
+      busCheckedAt: null,
+    });
+  });
+});
+
+it("shows the latest open trip, else today's latest that was not cancelled", () => {
+  const open = trip({ date: '2027-02-28', startedAt: ago(24 * HOUR_MS) });
+  const running = trip();
   const early = trip({ state: 'completed', startedAt: ago(2 * HOUR_MS) });
   const late = trip({ state: 'completed' });
   const cancelled = trip({ state: 'void', startedAt: ago(0) });
   expect(currentTrip([late, open], '2027-03-01')).toBe(open);
+  expect(currentTrip([running, open], '2027-03-01')).toBe(running);
   expect(currentTrip([late, cancelled, early], '2027-03-01')).toBe(late);
   expect(currentTrip([late], '2027-03-02')).toBeNull();
-});
-
-describe('concerns', () => {
-  const ended = { state: 'completed', busCheckedAt: ago(0) };
-  it.each([
-    ['a running trip heard from lately', {}, 9, []],
-    ['a silent phone', {}, 10, ['phone_silent']],
-    ['a trip just started by a phone last heard long ago', { startedAt: ago(0) }, 600, []],
-    ['a forgotten trip', { startedAt: ago(4 * HOUR_MS) }, 0, ['open_too_long']],
-    ['an ended morning trip', ended, 600, []],
-    ['a child not dropped', { ...ended, direction: 'from_school' }, 0, ['child_not_dropped']],
-    ['everyone dropped', { ...ended, direction: 'from_school', dropped: 2 }, 0, []],
-    ['no empty-bus check', { state: 'completed' }, 0, ['no_bus_check']],
-    ['a cancelled trip', { state: 'void' }, 600, []],
-    ['a late action', { state: 'void', hasLateAction: true }, 0, ['late_action']],
-  ])('for %s', (_, fields, silentMinutes, kinds) => {
-    const facts = trip({ total: 3, boarded: 2, dropped: 0, hasLateAction: false, ...fields });
-    const concerns = concernsOf(facts, ago(silentMinutes * MINUTE_MS), NOW);
-    expect(concerns.map(({ kind }) => kind)).toEqual(kinds);
-  });
 });

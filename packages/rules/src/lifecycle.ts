@@ -1,26 +1,45 @@
-import type { Direction, ErrorCode, Trip } from '@school-transport/types';
-import { HOUR_MS, toInstant } from './time';
+import type { ChildRecord, Direction, ErrorCode, Trip } from '@school-transport/types';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
 
 export const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
+export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
+export const OLDEST_START_MS = 90 * DAY_MS;
+/** Starts and Resumes that a bus may send in 24 hours. A week with no signal needs about 20. */
+export const MAX_DAILY_STARTS = 100;
 
 /** The trip as it should now be stored (the same object if nothing changes), or why not. */
 export type TripRuling = { trip: Trip } | { refused: ErrorCode };
 
+export type WantedTrip = Pick<Trip, 'id' | 'busId' | 'date' | 'direction' | 'sessionId'>;
+
+type Timed = Pick<Trip, 'state' | 'startedAt'>;
+
+export function byStart(a: Timed, b: Timed): number {
+  return Date.parse(a.startedAt) - Date.parse(b.startedAt);
+}
+
 /** An open trip so old that it must not pass for the current one. */
-export function isForgotten(trip: Pick<Trip, 'state' | 'startedAt'>, now: number): boolean {
+export function isForgotten(trip: Timed, now: number): boolean {
   return trip.state === 'in_progress' && now - Date.parse(trip.startedAt) > FORGOTTEN_AFTER_MS;
 }
 
-/** The trip that a bus shows: the open one, else today's latest that was not cancelled. */
-export function currentTrip<T extends Pick<Trip, 'state' | 'date' | 'startedAt'>>(
+/** The open trips and today's completed ones, oldest first. */
+export function tripsInView<T extends Timed & Pick<Trip, 'date'>>(
+  trips: readonly T[],
+  today: string,
+): T[] {
+  return trips
+    .filter(({ state, date }) => state === 'in_progress' || (state !== 'void' && date === today))
+    .sort(byStart);
+}
+
+/** The trip that a bus shows: the latest open one, else today's latest that was not cancelled. */
+export function currentTrip<T extends Timed & Pick<Trip, 'date'>>(
   trips: readonly T[],
   today: string,
 ): T | null {
-  const open = trips.find((trip) => trip.state === 'in_progress');
-  const ended = trips
-    .filter((trip) => trip.state === 'completed' && trip.date === today)
-    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
-  return open ?? ended.at(-1) ?? null;
+  const inView = tripsInView(trips, today);
+  return inView.filter(({ state }) => state === 'in_progress').at(-1) ?? inView.at(-1) ?? null;
 }
 
 export function directionsRun(trips: readonly Trip[], today: string): Direction[] {
@@ -29,39 +48,88 @@ export function directionsRun(trips: readonly Trip[], today: string): Direction[
     .map((trip) => trip.direction);
 }
 
-/** Joins the running trip or makes a new one. `trips` holds the bus's open trip and today's. */
-export function beginTrip(
+/**
+ * What must be ended before a driver may tap Start. It is not asked of a Start that was tapped
+ * earlier and only now arrives: that trip has run, and is stored beside the open one.
+ */
+export function startBlockedBy(
   trips: readonly Trip[],
-  wanted: Pick<Trip, 'id' | 'busId' | 'date' | 'direction' | 'sessionId'>,
+  direction: Direction,
   now: number,
-): TripRuling {
-  const open = trips.find((trip) => trip.state === 'in_progress');
-  if (open) {
-    if (isForgotten(open, now)) return { refused: 'earlier_trip_open' };
-    return open.direction === wanted.direction ? { trip: open } : { refused: 'other_trip_running' };
-  }
-  if (directionsRun(trips, wanted.date).includes(wanted.direction)) {
-    return { refused: 'trip_already_run' };
-  }
-  const startedAt = toInstant(now);
-  return {
-    trip: { ...wanted, state: 'in_progress', startedAt, endedAt: null, busCheckedAt: null },
-  };
+): ErrorCode | undefined {
+  const open = trips.filter(({ state }) => state === 'in_progress');
+  if (open.some((trip) => isForgotten(trip, now))) return 'earlier_trip_open';
+  return open.some((trip) => trip.direction !== direction) ? 'other_trip_running' : undefined;
 }
 
-/** Ending twice is harmless. A second phone's empty-bus check is kept if the first made none. */
-export function finishTrip(trip: Trip, busChecked: boolean, now: number): TripRuling {
+/**
+ * The trip that a Start belongs to: the bus's trip for that run, with the earlier start, or a new
+ * one. If it is completed, the Start cannot stand, and the marks behind it are kept as late ones.
+ * `trips` holds the bus's open trips and those of the Start's date.
+ */
+export function startTrip(trips: readonly Trip[], wanted: WantedTrip, at: number): Trip {
+  const sameWay = trips.filter(
+    ({ direction, state }) => direction === wanted.direction && state !== 'void',
+  );
+  const acrossMidnight = ({ state, startedAt }: Trip): boolean =>
+    state === 'in_progress' && Math.abs(at - Date.parse(startedAt)) <= FORGOTTEN_AFTER_MS;
+  const run = sameWay.find(({ date }) => date === wanted.date) ?? sameWay.find(acrossMidnight);
+  const startedAt = toInstant(at);
+  if (run) return at < Date.parse(run.startedAt) ? { ...run, startedAt } : run;
+  const unset = { endedAt: null, busCheckedAt: null, resumedAt: null };
+  return { ...wanted, state: 'in_progress', startedAt, ...unset };
+}
+
+function notBeforeStart({ startedAt }: Trip, at: number): string {
+  return toInstant(Math.max(at, Date.parse(startedAt)));
+}
+
+/**
+ * Ending twice is harmless, and a second phone's empty-bus check is kept if the first made none.
+ * An End from before the last Resume has already been undone.
+ */
+export function endTrip(trip: Trip, busChecked: boolean, at: number): TripRuling {
   if (trip.state === 'void') return { refused: 'trip_closed' };
-  const busCheckedAt = trip.busCheckedAt ?? (busChecked ? toInstant(now) : null);
+  const tappedAt = notBeforeStart(trip, at);
+  if (trip.resumedAt && tappedAt < trip.resumedAt) return { trip };
+  const busCheckedAt = trip.busCheckedAt ?? (busChecked ? tappedAt : null);
   if (trip.state === 'completed' && busCheckedAt === trip.busCheckedAt) return { trip };
-  const endedAt = trip.endedAt ?? toInstant(now);
-  return { trip: { ...trip, state: 'completed', endedAt, busCheckedAt } };
+  return { trip: { ...trip, state: 'completed', endedAt: trip.endedAt ?? tappedAt, busCheckedAt } };
 }
 
-/** A running trip with no standing marks can be cancelled, which frees its date and direction. */
-export function voidTrip(trip: Trip, hasStandingMarks: boolean, now: number): TripRuling {
+/**
+ * A running trip on which nobody has boarded, and of which a driver has said nothing, can be
+ * cancelled. That frees its date and direction.
+ */
+export function cancelTrip(trip: Trip, records: readonly ChildRecord[], at: number): TripRuling {
   if (trip.state === 'void') return { trip };
   if (trip.state === 'completed') return { refused: 'trip_closed' };
-  if (hasStandingMarks) return { refused: 'trip_has_marks' };
-  return { trip: { ...trip, state: 'void', endedAt: toInstant(now) } };
+  const stands = ({ undone, kind, correctionId }: ChildRecord): boolean =>
+    !undone && (kind === 'boarded' || !correctionId);
+  if (records.some(stands)) return { refused: 'trip_has_marks' };
+  return { trip: { ...trip, state: 'void', endedAt: notBeforeStart(trip, at) } };
+}
+
+/**
+ * Undoes an End, and with it the empty-bus check. A Resume from before the trip's End leaves it
+ * ended, and still voids any check made before it. `trips` holds the bus's later trips.
+ */
+export function resumeTrip(trip: Trip, trips: readonly Trip[], at: number): TripRuling {
+  if (trip.state === 'void') return { refused: 'trip_closed' };
+  const resumedAt = notBeforeStart(trip, at);
+  if (!trip.endedAt) return { trip };
+  if (resumedAt < trip.endedAt) {
+    const isVoided = trip.busCheckedAt !== null && trip.busCheckedAt <= resumedAt;
+    return { trip: isVoided ? { ...trip, resumedAt, busCheckedAt: null } : trip };
+  }
+  const startedSince = ({ state, startedAt }: Trip): boolean =>
+    state !== 'void' && startedAt > trip.startedAt && startedAt <= resumedAt;
+  if (trips.some(startedSince)) return { refused: 'later_trip_started' };
+  if (at - Date.parse(trip.endedAt) > RESUME_WINDOW_MS) return { refused: 'too_late_to_resume' };
+  return { trip: { ...trip, state: 'in_progress', endedAt: null, busCheckedAt: null, resumedAt } };
+}
+
+/** The time to record for a tap: its own, but never one that has not yet come. */
+export function tapTime(at: string | undefined, now: number): number {
+  return at === undefined ? now : Math.min(Date.parse(at), now);
 }

@@ -20,7 +20,7 @@ function ledger(trip = {}, rest = {}) {
       ...trip,
     },
     riderIds: ['ada', 'bo'],
-    marks: [],
+    records: [],
     results: [],
     ...rest,
   };
@@ -56,7 +56,7 @@ describe('marking', () => {
     [5, 5],
     [25, 10],
   ])('records a tap at minute %i, received at 10, as minute %i', (tapped, recorded) => {
-    const [made] = settle(ledger(), [mark('1', 'ada', 'boarded', tapped)], minute(10)).marks;
+    const [made] = settle(ledger(), [mark('1', 'ada', 'boarded', tapped)], minute(10)).records;
     expect(made).toMatchObject({
       markedAt: toInstant(minute(recorded)),
       tappedAt: toInstant(minute(tapped)),
@@ -65,9 +65,9 @@ describe('marking', () => {
 
   it('gives a repeat its first outcome, even after an undo and the end of the trip', () => {
     const actions = [mark('1', 'ada', 'dropped'), mark('2', 'ada'), undo('3', '2')];
-    const { results, marks } = settle(ledger(), actions, minute(5));
-    const again = settle(ledger({ state: 'completed' }, { results, marks }), actions, minute(50));
-    expect(again).toEqual({ results, marks, decisions: [] });
+    const { results, records } = settle(ledger(), actions, minute(5));
+    const again = settle(ledger({ state: 'completed' }, { results, records }), actions, minute(50));
+    expect(again).toEqual({ results, records, decisions: [], guests: [] });
   });
 });
 
@@ -84,9 +84,9 @@ describe('undo', () => {
 
   it('lets the child be marked again, and a second undo leaves that mark alone', () => {
     const actions = [mark('1', 'ada'), undo('2', '1'), mark('3', 'ada'), undo('4', '1')];
-    const { results, marks } = settle(ledger(), actions, minute(5));
+    const { results, records } = settle(ledger(), actions, minute(5));
     expect(results.map((r) => r.outcome)).toEqual(['applied', 'applied', 'applied', 'duplicate']);
-    expect(marks.filter((m) => !m.undone).map((m) => m.id)).toEqual(['3']);
+    expect(records.filter((m) => !m.undone).map((m) => m.id)).toEqual(['3']);
   });
 
   it('keeps a boarding while its drop stands', () => {
@@ -115,7 +115,7 @@ describe('any sequence of actions', () => {
   it('leaves at most one standing mark of a kind, and no drop without its boarding', () => {
     fc.assert(
       fc.property(actions, (all) => {
-        const standing = settle(ledger(), all, minute(30)).marks.filter((m) => !m.undone);
+        const standing = settle(ledger(), all, minute(30)).records.filter((m) => !m.undone);
         const keys = standing.map((m) => m.kind + m.studentId);
         expect(new Set(keys).size).toBe(keys.length);
         for (const { studentId } of standing) expect(keys).toContain(`boarded${studentId}`);
@@ -127,10 +127,10 @@ describe('any sequence of actions', () => {
   it('ends the same when part of it was settled before', () => {
     fc.assert(
       fc.property(actions, fc.nat(40), (all, cut) => {
-        const { results, marks } = settle(ledger(), all.slice(0, cut), minute(30));
-        const resent = settle(ledger({}, { results, marks }), all, minute(30));
+        const { results, records } = settle(ledger(), all.slice(0, cut), minute(30));
+        const resent = settle(ledger({}, { results, records }), all, minute(30));
         const whole = settle(ledger(), all, minute(30));
-        expect([resent.results, resent.marks]).toEqual([whole.results, whole.marks]);
+        expect([resent.results, resent.records]).toEqual([whole.results, whole.records]);
       }),
       { seed: 2 },
     );

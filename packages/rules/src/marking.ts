@@ -1,24 +1,30 @@
 import type {
   Action,
   ActionResult,
-  Mark,
-  MarkAction,
-  MarkKind,
+  ChildRecord,
+  GuestAction,
+  RecordKind,
   Refusal,
+  Student,
   Trip,
   UndoAction,
 } from '@school-transport/types';
+import { fitsDirection, PART_OF, type Standing } from './records';
+import { refusalFields } from './refusals';
 import { MINUTE_MS, toInstant } from './time';
 
 export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
+
+/** A full bus, marked twice over on three phones with every tap undone, stays under half of it. */
+export const MAX_TRIP_ACTIONS = 3000;
 
 /** What the marking rules need to know of one trip. */
 export interface Ledger {
   trip: Pick<Trip, 'id' | 'direction' | 'state' | 'startedAt'>;
   riderIds: Iterable<string>;
-  /** At least the marks of every child that the actions touch, undone ones included. */
-  marks: Iterable<Mark>;
-  /** Earlier outcomes: at least those of the actions' own ids and of the marks they undo. */
+  /** At least the records of every child that the actions touch, undone ones included. */
+  records: Iterable<ChildRecord>;
+  /** Earlier outcomes: at least those of the actions' own ids and of the records they undo. */
   results: Iterable<ActionResult>;
 }
 
@@ -26,91 +32,133 @@ export interface Ledger {
 export interface Decision {
   action: Action;
   result: ActionResult;
-  /** The mark as this action made or changed it; present exactly when it was applied. */
-  mark?: Mark;
+  /** The records as this action made or changed them; there are some exactly when it was applied. */
+  records: ChildRecord[];
 }
 
 export interface Settlement {
   /** One result for each action given, in order. A repeat gets its first result. */
   results: ActionResult[];
   decisions: Decision[];
-  /** The ledger's marks afterwards. An untouched mark is the same object as before. */
-  marks: Mark[];
+  /** The ledger's records afterwards. An untouched one is the same object as before. */
+  records: ChildRecord[];
+  /** The riders that the actions added. */
+  guests: Student[];
 }
 
-type Verdict = Mark | 'duplicate' | Refusal;
+type Verdict = ChildRecord[] | 'duplicate' | Refusal;
 
-class MarkBook {
-  readonly marks = new Map<string, Mark>();
+/** Whom an action names, and what it says of them. */
+export function claimOf(action: Exclude<Action, UndoAction>): {
+  studentId: string;
+  kind: RecordKind;
+} {
+  if (action.type === 'guest') return { studentId: action.id, kind: 'boarded' };
+  const kind = action.type === 'mark' ? action.kind : action.explanation;
+  return { studentId: action.studentId, kind };
+}
+
+export function guestOf({ id, name }: Pick<GuestAction, 'id' | 'name'>): Student {
+  return { id, name, classSection: '', stopName: '', stopOrder: 0, guest: true };
+}
+
+/** Why a record of this kind does not fit what already stands for the child. */
+function misfit(kind: RecordKind, { boarding, leaving }: Standing): Refusal | undefined {
+  if (PART_OF[kind] === 'excuse') return boarding && 'already_boarded';
+  if (PART_OF[kind] === 'boarding') return undefined;
+  if (!boarding) return 'not_boarded';
+  if (!leaving || leaving.kind === kind) return undefined;
+  if (leaving.kind === 'dropped') return 'already_dropped';
+  return kind === 'dropped' ? 'already_left' : undefined;
+}
+
+class RecordBook {
+  readonly records = new Map<string, ChildRecord>();
   readonly results = new Map<string, ActionResult>();
-  private readonly standing = new Set<string>();
+  readonly guests: Student[] = [];
+  private readonly standing = new Map<string, Standing>();
   private readonly riders: Set<string>;
   private readonly trip: Ledger['trip'];
 
   constructor(ledger: Ledger) {
     this.trip = ledger.trip;
     this.riders = new Set(ledger.riderIds);
-    for (const result of ledger.results) this.results.set(result.id, result);
-    for (const mark of ledger.marks) {
-      this.marks.set(mark.id, mark);
-      this.results.set(mark.id, { id: mark.id, outcome: 'applied' });
-      if (!mark.undone) this.standing.add(mark.kind + mark.studentId);
+    for (const record of ledger.records) {
+      this.results.set(record.id, { id: record.id, outcome: 'applied' });
+      this.keep(record);
     }
+    for (const result of ledger.results) this.results.set(result.id, result);
   }
 
   decide(action: Action, receivedAt: number): Decision {
     const { id } = action;
     const verdict = this.judge(action, receivedAt);
-    if (verdict === 'duplicate') return { action, result: { id, outcome: 'duplicate' } };
-    if (typeof verdict === 'string') {
-      return { action, result: { id, outcome: 'refused', reason: verdict } };
-    }
-    return { action, result: { id, outcome: 'applied' }, mark: verdict };
+    if (Array.isArray(verdict))
+      return { action, result: { id, outcome: 'applied' }, records: verdict };
+    const result: ActionResult =
+      verdict === 'duplicate'
+        ? { id, outcome: 'duplicate' }
+        : { id, outcome: 'refused', ...refusalFields(verdict) };
+    return { action, result, records: [] };
   }
 
-  record({ result, mark }: Decision): void {
+  enter({ action, result, records }: Decision): void {
     this.results.set(result.id, result);
-    if (!mark) return;
-    this.marks.set(mark.id, mark);
-    if (mark.undone) this.standing.delete(mark.kind + mark.studentId);
-    else this.standing.add(mark.kind + mark.studentId);
+    for (const record of records) this.keep(record);
+    if (action.type !== 'guest' || result.outcome !== 'applied') return;
+    this.riders.add(action.id);
+    this.guests.push(guestOf(action));
+  }
+
+  private keep(record: ChildRecord): void {
+    this.records.set(record.id, record);
+    const standing = this.standing.get(record.studentId) ?? {};
+    const part = PART_OF[record.kind];
+    if (!record.undone) standing[part] = record;
+    else if (standing[part]?.id === record.id) standing[part] = undefined;
+    this.standing.set(record.studentId, standing);
   }
 
   private judge(action: Action, receivedAt: number): Verdict {
     if (this.trip.state === 'completed') return 'trip_ended';
     if (this.trip.state === 'void') return 'trip_cancelled';
-    return action.type === 'mark' ? this.judgeMark(action, receivedAt) : this.judgeUndo(action);
+    return action.type === 'undo' ? this.judgeUndo(action) : this.judgeClaim(action, receivedAt);
   }
 
-  private judgeMark({ id, studentId, kind, at }: MarkAction, receivedAt: number): Verdict {
-    if (!this.riders.has(studentId)) return 'not_on_this_bus';
-    if (kind === 'dropped') {
-      if (this.trip.direction === 'to_school') return 'no_drops_to_school';
-      if (!this.stands('boarded', studentId)) return 'not_boarded';
+  private judgeClaim(action: Exclude<Action, UndoAction>, receivedAt: number): Verdict {
+    const { studentId, kind } = claimOf(action);
+    const isRider = this.riders.has(studentId);
+    if (action.type === 'guest' && isRider) return 'duplicate';
+    if (action.type !== 'guest' && !isRider) return 'not_on_this_bus';
+    if (!fitsDirection(kind, this.trip.direction)) {
+      return kind === 'dropped' ? 'no_drops_to_school' : 'not_to_school';
     }
-    if (this.stands(kind, studentId)) return 'duplicate';
-    const recorded = Math.max(
-      Date.parse(this.trip.startedAt),
-      Math.min(Date.parse(at), receivedAt),
-    );
+    const standing = this.standing.get(studentId) ?? {};
+    const refusal = misfit(kind, standing);
+    if (refusal) return refusal;
+    const replaced = standing[PART_OF[kind]];
+    if (replaced?.kind === kind) return 'duplicate';
+
+    const { id, at: tappedAt } = action;
+    const { id: tripId, startedAt } = this.trip;
+    const recorded = Math.max(Date.parse(startedAt), Math.min(Date.parse(tappedAt), receivedAt));
     const markedAt = toInstant(recorded);
-    return { id, tripId: this.trip.id, studentId, kind, markedAt, tappedAt: at, undone: false };
+    const made = { id, tripId, studentId, kind, markedAt, tappedAt, undone: false };
+    return replaced ? [{ ...replaced, undone: true }, made] : [made];
   }
 
   private judgeUndo({ markId, at }: UndoAction): Verdict {
-    const mark = this.marks.get(markId);
-    if (!mark) {
+    const record = this.records.get(markId);
+    if (!record) {
       const wasDuplicate = this.results.get(markId)?.outcome === 'duplicate';
       return wasDuplicate ? 'marked_on_another_phone' : 'unknown_mark';
     }
-    if (mark.undone) return 'duplicate';
-    if (Date.parse(at) - Date.parse(mark.tappedAt) > UNDO_WINDOW_MS) return 'undo_too_late';
-    if (mark.kind === 'boarded' && this.stands('dropped', mark.studentId)) return 'drop_stands';
-    return { ...mark, undone: true };
-  }
-
-  private stands(kind: MarkKind, studentId: string): boolean {
-    return this.standing.has(kind + studentId);
+    if (record.undone) return 'duplicate';
+    if (record.correctionId) return 'set_by_transporter';
+    if (Date.parse(at) - Date.parse(record.tappedAt) > UNDO_WINDOW_MS) return 'undo_too_late';
+    const leaving = record.kind === 'boarded' && this.standing.get(record.studentId)?.leaving;
+    if (leaving) return leaving.kind === 'dropped' ? 'drop_stands' : 'explanation_stands';
+    return [{ ...record, undone: true }];
   }
 }
 
@@ -119,15 +167,32 @@ class MarkBook {
  * its queue all go through here, so they cannot disagree.
  */
 export function settle(ledger: Ledger, actions: readonly Action[], receivedAt: number): Settlement {
-  const book = new MarkBook(ledger);
+  const book = new RecordBook(ledger);
   const decisions: Decision[] = [];
   const results = actions.map((action) => {
     const first = book.results.get(action.id);
     if (first) return first;
     const decision = book.decide(action, receivedAt);
-    book.record(decision);
+    book.enter(decision);
     decisions.push(decision);
     return decision.result;
   });
-  return { results, decisions, marks: [...book.marks.values()] };
+  return { results, decisions, records: [...book.records.values()], guests: book.guests };
+}
+
+/** The records that some decisions made or changed, each as it finally stands. */
+export function changedRecords(decisions: readonly Decision[]): ChildRecord[] {
+  const changed = decisions.flatMap(({ records }) => records);
+  return [...new Map(changed.map((record) => [record.id, record])).values()];
+}
+
+/**
+ * Whether a trip that has had `earlier` actions must refuse these. Marks that apply are always
+ * taken: without undos and guests there are at most two for each rider.
+ */
+export function isOverActionLimit(earlier: number, decisions: readonly Decision[]): boolean {
+  return (
+    earlier + decisions.length > MAX_TRIP_ACTIONS &&
+    decisions.some(({ action, result }) => action.type !== 'mark' || result.outcome !== 'applied')
+  );
 }

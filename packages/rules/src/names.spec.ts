@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
-import { byBusNumber, byStopThenName, searchKey, searchWords } from './names';
+import { byBusNumber, byStopThenName, nameSearch, searchKey, searchWords } from './names';
 
 it.each([
   ['  Zoë  MÜLLER ', 'zoe muller'],
   ['Søren Łukasz Weiß', 'soren lukasz weiss'],
   ['İpek Işık', 'ipek isik'],
-  ['O’Brien', "o'brien"],
+  ['O’Brien', 'obrien'],
   ['आरव शर्मा', 'आरव शर्मा'],
 ])('searches %s as %s', (name, key) => {
   expect(searchKey(name)).toBe(key);
@@ -29,4 +29,20 @@ it('keeps each stop together, in stop order, with names in alphabetical order', 
     { id: '4', stopOrder: 10, stopName: 'Bridge', name: 'Ada' },
   ];
   expect(ordered.toReversed().sort(byStopThenName)).toEqual(ordered);
+});
+
+it.each([
+  ['Eli Novak', 'novak eli', true],
+  ['Seán O’Brien', 'obrien', true],
+  ['Sean OBrien', "o'brien", true],
+  ["St. Mary's School", 'st marys', true],
+  ['St Marys School', "st.mary's", true],
+  ['Anne-Marie Roy', 'anne marie', true],
+  ['Anne Marie Roy', 'anne-marie', true],
+  ['李明', '李', true],
+  ['Eli Novak', 'novak elu', false],
+  ['Eli Novak', '%', false],
+  ['Eli Novak', ' . ', false],
+])('searching %s for %s gives %s', (name, typed, found) => {
+  expect(nameSearch(typed)(name)).toBe(found);
 });

@@ -10,12 +10,13 @@ const PLAIN: Record<string, string> = {
   ł: 'l',
   ı: 'i',
   ς: 'σ',
-  '’': "'",
 };
 const ACCENTED = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
-/** The form in which names are searched: without case, accents or repeated spaces. */
-export function searchKey(name: string): string {
+/** Apostrophes, dots and hyphens, which people type or leave out as they please. */
+const PUNCTUATION = /['‘’ʼ`.\u2010-\u2014-]/g;
+
+function folded(name: string): string {
   return name
     .normalize('NFKD')
     .toLowerCase()
@@ -25,9 +26,29 @@ export function searchKey(name: string): string {
     .trim();
 }
 
+/** The form in which names are searched: without case, accents, punctuation or repeated spaces. */
+export function searchKey(name: string): string {
+  return folded(name).replace(PUNCTUATION, '');
+}
+
 /** The words of a search. A name matches if its key holds them all, in any order. */
 export function searchWords(typed: string): string[] {
-  return [...new Set(searchKey(typed).match(/[^ ,]+/g))];
+  return [
+    ...new Set(
+      folded(typed)
+        .replace(PUNCTUATION, ' ')
+        .match(/[^ ,]+/g),
+    ),
+  ];
+}
+
+/** A test of names against what was typed. A search with no words finds nothing. */
+export function nameSearch(typed: string): (name: string) => boolean {
+  const words = searchWords(typed);
+  return (name) => {
+    const key = searchKey(name);
+    return words.length > 0 && words.every((word) => key.includes(word));
+  };
 }
 
 const collator = new Intl.Collator('en', { numeric: true });
@@ -37,12 +58,16 @@ export function byBusNumber(a: { number: string }, b: { number: string }): numbe
   return collator.compare(a.number, b.number);
 }
 
-/** The one order of a bus's children. It depends on no mark, so rows never move. */
+export function byName(a: Pick<Student, 'id' | 'name'>, b: Pick<Student, 'id' | 'name'>): number {
+  return collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
+}
+
+/** The order of a bus's children, with guests last. It depends on no mark, so rows never move. */
 export function byStopThenName(a: Student, b: Student): number {
   return (
+    Number(a.guest ?? false) - Number(b.guest ?? false) ||
     a.stopOrder - b.stopOrder ||
     collator.compare(a.stopName, b.stopName) ||
-    collator.compare(a.name, b.name) ||
-    collator.compare(a.id, b.id)
+    byName(a, b)
   );
 }

@@ -1,28 +1,45 @@
 import { z } from 'zod';
+import { studentSchema } from './bus';
 import { idSchema, instantInputSchema } from './fields';
-import { markKindSchema } from './trip';
+import { explanationSchema, markKindSchema, sortedRecordsSchema } from './record';
+import { typedNameSchema } from './trip';
 
 export const MAX_BATCH_ACTIONS = 500;
 
-export const markActionSchema = z.object({
+const tap = z.object({
   id: idSchema,
+  at: instantInputSchema,
+  driverName: typedNameSchema.optional(),
+});
+
+export const markActionSchema = tap.extend({
   type: z.literal('mark'),
   studentId: idSchema,
   kind: markKindSchema,
-  at: instantInputSchema,
 });
 export type MarkAction = z.infer<typeof markActionSchema>;
 
-export const undoActionSchema = z.object({
-  id: idSchema,
-  type: z.literal('undo'),
-  markId: idSchema,
-  at: instantInputSchema,
+export const explainActionSchema = tap.extend({
+  type: z.literal('explain'),
+  studentId: idSchema,
+  explanation: explanationSchema,
 });
+export type ExplainAction = z.infer<typeof explainActionSchema>;
+
+/** Adds a rider who has boarded. The action's id is both their student id and their mark's. */
+export const guestActionSchema = tap.extend({ type: z.literal('guest'), name: typedNameSchema });
+export type GuestAction = z.infer<typeof guestActionSchema>;
+
+export const undoActionSchema = tap.extend({ type: z.literal('undo'), markId: idSchema });
 export type UndoAction = z.infer<typeof undoActionSchema>;
 
-/** One tap. Its id is made on the phone, and a mark's id is its action's id. */
-export const actionSchema = z.discriminatedUnion('type', [markActionSchema, undoActionSchema]);
+/** One tap. Its id is made on the phone, and a record's id is its action's id. */
+export const actionSchema = z.discriminatedUnion('type', [
+  markActionSchema,
+  explainActionSchema,
+  guestActionSchema,
+  undoActionSchema,
+]);
 export type Action = z.infer<typeof actionSchema>;
 
 export const actionBatchSchema = z.object({
@@ -34,7 +51,8 @@ export const actionBatchSchema = z.object({
 });
 export type ActionBatch = z.infer<typeof actionBatchSchema>;
 
-export const refusalSchema = z.enum([
+/** The values of a `reason` field. Apps in use reject any other, so this list never grows. */
+export const reasonSchema = z.enum([
   'trip_ended',
   'trip_cancelled',
   'not_on_this_bus',
@@ -45,6 +63,20 @@ export const refusalSchema = z.enum([
   'undo_too_late',
   'drop_stands',
 ]);
+export type Reason = z.infer<typeof reasonSchema>;
+
+/** Refusals that are sent as a `detail`, beside the nearest `reason`. */
+export const detailSchema = z.enum([
+  'not_to_school',
+  'already_boarded',
+  'already_dropped',
+  'already_left',
+  'explanation_stands',
+  'set_by_transporter',
+]);
+export type Detail = z.infer<typeof detailSchema>;
+
+export const refusalSchema = z.enum([...reasonSchema.options, ...detailSchema.options]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
 export const outcomeSchema = z.enum(['applied', 'duplicate', 'refused']);
@@ -53,13 +85,20 @@ export type Outcome = z.infer<typeof outcomeSchema>;
 export const actionResultSchema = z.object({
   id: idSchema,
   outcome: outcomeSchema,
-  reason: refusalSchema.optional(),
+  reason: reasonSchema.optional(),
+  detail: detailSchema.optional(),
 });
 export type ActionResult = z.infer<typeof actionResultSchema>;
+
+/** The records that a batch made or changed, and the guests that it added. */
+export const boardChangesSchema = sortedRecordsSchema.extend({ guests: z.array(studentSchema) });
+export type BoardChanges = z.infer<typeof boardChangesSchema>;
 
 export const actionReplySchema = z.object({
   results: z.array(actionResultSchema),
   /** A board of this version or later holds every result above. */
   version: z.int(),
+  /** What turns the board of the version before into this one. Absent if all were repeats. */
+  changes: boardChangesSchema.optional(),
 });
 export type ActionReply = z.infer<typeof actionReplySchema>;

@@ -2,28 +2,63 @@ import { z } from 'zod';
 import { endKeySchema } from './auth';
 import { busSchema, studentSchema } from './bus';
 import { idSchema, instantSchema, qrTextSchema, text } from './fields';
-import { clockedSchoolSchema } from './school';
-import { directionSchema, markSchema, tripSchema } from './trip';
+import { sortedRecordsSchema } from './record';
+import { clockedSchoolSchema, schoolClockSchema } from './school';
+import { directionSchema, tripSchema } from './trip';
+
+/** The part of a board that moves on while its version stays. */
+const boardPulseSchema = z.object({
+  /** Rises with every change to the bus's board. */
+  version: z.int(),
+  serverTime: instantSchema,
+  /** When each other phone that is signed in to this bus was last heard from, if in the last day. */
+  otherPhonesHeardAt: z.array(instantSchema),
+});
 
 /** One consistent snapshot of a bus, as its driver sees it. */
 export const boardSchema = z.object({
   bus: busSchema,
   school: clockedSchoolSchema,
-  /** The trip's riders when there is a trip, else the bus's list. By stop order, then name. */
-  students: z.array(studentSchema),
-  /** The open trip, else today's latest that was not cancelled, else null. */
+  /** The latest open trip, else today's latest that was not cancelled, else null. */
   trip: tripSchema.nullable(),
-  /** All of that trip's marks, undone ones included. */
-  marks: z.array(markSchema),
-  /** The children with a standing boarding on today's To school trip. */
+  /** That trip's riders, or with no trip everyone on either list. By stop order, then name. */
+  students: z.array(studentSchema),
+  /** All of that trip's records, undone ones included. */
+  ...sortedRecordsSchema.shape,
+  /** Who would ride a trip that started now. */
+  lists: z.record(directionSchema, z.array(studentSchema)),
+  /** The open trips and today's completed ones, oldest first. */
+  trips: z.array(tripSchema),
+  /** For each Start that joined one of `trips`, the id that it gave and the trip's. */
+  tripAliases: z.record(idSchema, idSchema),
+  /** The children who boarded this bus to school today, and those of its list who rode another. */
   rodeInIds: z.array(idSchema),
   /** The directions whose trip is already completed today. */
   directionsRun: z.array(directionSchema),
-  /** Rises with every change to the bus's board. */
-  version: z.int(),
-  serverTime: instantSchema,
+  ...boardPulseSchema.shape,
 });
 export type Board = z.infer<typeof boardSchema>;
+
+/** `since` is the version of the board that the phone has. */
+export const boardQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,15}$/, '"since" is the version of a board.')
+    .transform(Number)
+    .optional(),
+});
+export type BoardQuery = z.infer<typeof boardQuerySchema>;
+
+/** The bus is still at the version asked about. A board from another day is stale all the same. */
+export const unchangedBoardSchema = z.object({
+  unchanged: z.literal(true),
+  ...schoolClockSchema.omit({ timezone: true }).shape,
+  ...boardPulseSchema.shape,
+});
+export type UnchangedBoard = z.infer<typeof unchangedBoardSchema>;
+
+export const boardReplySchema = z.union([unchangedBoardSchema, boardSchema]);
+export type BoardReply = z.infer<typeof boardReplySchema>;
 
 export const driverScanSchema = z.object({ qr: qrTextSchema, deviceId: text(200) });
 export type DriverScan = z.infer<typeof driverScanSchema>;

@@ -17,6 +17,12 @@ export const studentSchema = z.object({
   classSection: z.string(),
   stopName: z.string(),
   stopOrder: z.int(),
+  /** The roster's note for the driver. */
+  note: z.string().optional(),
+  /** The school's own id. A board gives it only for children who share a name and a class. */
+  externalId: z.string().optional(),
+  /** Named by the driver, for one trip. A guest has no class and no stop. */
+  guest: z.boolean().optional(),
 });
 export type Student = z.infer<typeof studentSchema>;
 

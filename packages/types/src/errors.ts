@@ -8,6 +8,7 @@ export const API_ERRORS = {
   not_an_enrolment_code: [400, 'This is not a school sign-in code.'],
   weak_password: [400, 'Use 8 to 64 characters, with at least one letter and one digit.'],
   same_password: [400, 'The new password must differ from the current one.'],
+  start_too_old: [400, 'This trip was started over 90 days ago, so it cannot be stored.'],
   invalid_roster: [400, 'The roster has faults, so nothing was imported.'],
 
   no_session: [401, 'Your session has ended. Sign in again.'],
@@ -37,6 +38,10 @@ export const API_ERRORS = {
   trip_already_run: [409, 'This trip has already been run today.'],
   trip_has_marks: [409, 'Children are marked on this trip, so it cannot be cancelled.'],
   trip_closed: [409, 'This trip is already closed.'],
+  too_late_to_resume: [409, 'A trip can be resumed only within 30 minutes of its end.'],
+  later_trip_started: [409, 'Another trip has started since, so this one cannot be resumed.'],
+  too_many_actions: [409, 'This trip has had far more taps than any real trip, and takes no more.'],
+  too_many_trips: [409, 'This bus has started or resumed too many trips in the last 24 hours.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password before turning on two-factor.'],

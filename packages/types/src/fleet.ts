@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import { refusalSchema } from './action';
+import { reasonSchema } from './action';
 import { busSchema, studentSchema } from './bus';
 import { daySchema, idSchema, instantSchema, text } from './fields';
+import { markKindSchema, tallySchema } from './record';
 import { clockedSchoolSchema } from './school';
-import { directionSchema, markKindSchema, tripSchema } from './trip';
-
-export const tallySchema = z.object({ total: z.int(), boarded: z.int(), dropped: z.int() });
-export type Tally = z.infer<typeof tallySchema>;
+import { directionSchema, tripSchema } from './trip';
 
 export const concernKindSchema = z.enum([
   'child_not_dropped',
@@ -46,7 +44,7 @@ export const refusedActionSchema = z.object({
   tripId: idSchema,
   direction: directionSchema,
   action: z.enum([...markKindSchema.options, 'undo']),
-  reason: refusalSchema,
+  reason: reasonSchema,
   at: instantSchema,
 });
 export type RefusedAction = z.infer<typeof refusedActionSchema>;

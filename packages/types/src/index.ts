@@ -8,6 +8,7 @@ export * from './fields';
 export * from './fleet';
 export * from './office';
 export * from './office-roster';
+export * from './record';
 export * from './school';
 export * from './transport';
 export * from './trip';

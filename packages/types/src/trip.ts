@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema } from './fields';
+import { daySchema, idSchema, instantInputSchema, instantSchema, text } from './fields';
+
+export const MAX_NAME_LENGTH = 100;
+
+/** A guest's name or a driver's, as the driver typed it. */
+export const typedNameSchema = text(MAX_NAME_LENGTH, 'Type a name.');
 
 export const directionSchema = z.enum(['to_school', 'from_school']);
 export type Direction = z.infer<typeof directionSchema>;
@@ -20,27 +25,32 @@ export const tripSchema = z.object({
   sessionId: idSchema,
   /** When the driver confirmed that the bus is empty. */
   busCheckedAt: instantSchema.nullable(),
+  /** When an End was last undone. */
+  resumedAt: instantSchema.nullable(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
-export const markKindSchema = z.enum(['boarded', 'dropped']);
-export type MarkKind = z.infer<typeof markKindSchema>;
+/** The time of the tap. A request that gives it tells of something that has already happened. */
+const tappedAt = instantInputSchema.optional();
 
-export const markSchema = z.object({
-  id: idSchema,
-  tripId: idSchema,
-  studentId: idSchema,
-  kind: markKindSchema,
-  /** The recorded time: the tap's, kept between the trip's start and the moment of receipt. */
-  markedAt: instantSchema,
-  /** The tap's time as the phone gave it. The undo window runs from here. */
-  tappedAt: instantSchema,
-  undone: z.boolean(),
+export const startTripSchema = z.object({
+  direction: directionSchema,
+  /** The new trip's id. If the Start joins a trip, every route takes this id for that trip. */
+  id: idSchema.optional(),
+  at: tappedAt,
+  /** The version of the board whose list the phone shows. Children moved since then still ride. */
+  listVersion: z.int().nonnegative().optional(),
+  driverName: typedNameSchema.optional(),
 });
-export type Mark = z.infer<typeof markSchema>;
-
-export const startTripSchema = z.object({ direction: directionSchema });
 export type StartTrip = z.infer<typeof startTripSchema>;
 
-export const endTripSchema = z.object({ busChecked: z.boolean() });
+export const endTripSchema = z.object({
+  busChecked: z.boolean(),
+  at: tappedAt,
+  driverName: typedNameSchema.optional(),
+});
 export type EndTrip = z.infer<typeof endTripSchema>;
+
+/** The body of Cancel and Resume, which may be left out. */
+export const tripMomentSchema = z.object({ at: tappedAt }).default({});
+export type TripMoment = z.infer<typeof tripMomentSchema>;

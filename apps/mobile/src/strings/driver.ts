@@ -16,6 +16,12 @@ const refusals: Record<Refusal, string> = {
   marked_on_another_phone: 'Marked on another phone',
   undo_too_late: 'Too late to undo (10 min)',
   drop_stands: 'Undo the drop-off first',
+  not_to_school: 'Not possible on the way to school',
+  already_boarded: 'Already marked as boarded',
+  already_dropped: 'Already marked as dropped',
+  already_left: 'No longer on this bus',
+  explanation_stands: 'Undo the explanation first',
+  set_by_transporter: 'Set by the transporter',
 };
 
 export const driver = {

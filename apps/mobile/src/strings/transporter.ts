@@ -1,4 +1,4 @@
-import type { ConcernKind, RefusedAction, Refusal } from '@school-transport/types';
+import type { ConcernKind, RefusedAction, Reason } from '@school-transport/types';
 import { common } from './common';
 
 const concerns: Record<ConcernKind, string> = {
@@ -15,7 +15,7 @@ const refusedActions: Record<RefusedAction['action'], string> = {
   undo: 'Undo',
 };
 
-const refusalReasons: Record<Refusal, string> = {
+const refusalReasons: Record<Reason, string> = {
   trip_ended: 'it arrived after the trip had ended',
   trip_cancelled: 'the trip had been cancelled',
   not_on_this_bus: 'the child was not on this trip’s list',

@@ -1,6 +1,6 @@
 import { createApi } from '@school-transport/api-client';
 import { createFakeApi } from '@school-transport/fake-api';
-import { standingMarks } from '@school-transport/rules';
+import { childStates } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { Register } from '../../src/services/register';
 import { FakeStorage, asyncStorageModule } from '../fakes/storage';
@@ -115,7 +115,9 @@ export async function runningTrip({ direction = 'to_school', now = MORNING, stud
 
 /** The phone shows exactly the server's standing marks, and has nothing left to send. */
 export function expectAgreement(phone: Handset, record) {
-  expect(phone.view.standing).toEqual(standingMarks(record.marks));
+  expect(Object.fromEntries(phone.view.children)).toMatchObject(
+    Object.fromEntries(childStates(record.trip, record.riders, record.marks)),
+  );
   expect(phone.view).toMatchObject({ waiting: 0, notSaved: 0 });
 }
 

@@ -19,15 +19,9 @@ export function setApiHeaders(fastify: FastifyInstance): void {
   });
 }
 
-/**
- * Compresses what transporters and the office read, which grows with the fleet. A driver's replies
- * are small and many, and compressing one costs as much as making it.
- */
+/** Boards and lists are compressed. A mark's reply is under the threshold, and costs nothing. */
 export async function compressLists(fastify: FastifyInstance): Promise<void> {
   fastify.addHook('onRoute', (route) => {
-    const access = route.config?.endpoint?.access;
-    const isList = route.method === 'GET' && (access === 'transporter' || access === 'office');
-    if (!isList) route.compress = false;
     // A small compressed body could unpack to far more than the limit.
     route.decompress = false;
   });

@@ -6,7 +6,7 @@ import { TOTP } from 'otpauth';
 import * as tables from '../../src/infra/database/schema';
 import { AccountAdmin } from '../../src/modules/auth/account-admin';
 import { hashPassword } from '../../src/modules/auth/password-hash';
-import { publishRosterChange } from '../../src/modules/trips/riders';
+import { keepFormerRides, publishRosterChange } from '../../src/modules/trips/riders';
 import type { TestApi, TestClock } from '../support';
 
 export const PASSWORD = 'right-password-1';
@@ -112,8 +112,14 @@ export function realBackend(api: TestApi): Backend {
     },
     driverCode: async (busId) => (await api.seed.driverCode(busId)).qr,
     async moveChild(childId, from, to) {
-      await api.database.db.update(students).set({ busId: to }).where(eq(students.id, childId));
-      await api.database.transaction((tx) => publishRosterChange(tx, [from, to]));
+      await api.database.transaction(async (tx) => {
+        await keepFormerRides(tx, [childId], api.clock.instant());
+        await tx.db
+          .update(students)
+          .set({ busId: to, pmBusId: to })
+          .where(eq(students.id, childId));
+        await publishRosterChange(tx, [from, to]);
+      });
     },
     oneTimeCode: (_email, secret) => new TOTP({ secret }).generate({ timestamp: api.clock.now() }),
     feedback: (schoolId) =>

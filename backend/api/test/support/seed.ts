@@ -52,7 +52,9 @@ export class Seed {
       : Array.from({ length: children }, (_, index) => `Child ${index + 1}`);
     const rows = names.map((name, index) => {
       const stopOrder = Math.floor(index / 4) + 1;
-      const place = { schoolId: bus.schoolId, busId: bus.id, stopName: `Stop ${stopOrder}` };
+      const stopName = `Stop ${stopOrder}`;
+      const home = { pmBusId: bus.id, pmStopName: stopName, pmStopOrder: stopOrder };
+      const place = { schoolId: bus.schoolId, busId: bus.id, stopName, ...home };
       const child = { name, searchKey: searchKey(name), externalId: unique(), classSection: '4B' };
       return { ...place, ...child, stopOrder };
     });

@@ -1,4 +1,4 @@
-import { byBusNumber, toInstant, writeQr } from '@school-transport/rules';
+import { byBusNumber, nameSearch, sortRecords, toInstant, writeQr } from '@school-transport/rules';
 import {
   childSearchSchema,
   MOST_CHILDREN_FOUND,
@@ -9,7 +9,6 @@ import {
 } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
 import { refuse, valid } from '../refusal';
-import { matches } from '../search';
 import type { FakeBus, FakeState } from '../state';
 import { busView, clockedSchool, overview, rosterView } from '../views';
 
@@ -33,8 +32,8 @@ function buses(call: Call): BusOverview[] {
 function lastEvent(fleet: FakeBus[], studentId: string): FoundChild['lastEvent'] {
   const events = fleet.flatMap(({ number: busNumber, trips }) =>
     trips.flatMap(({ trip: { direction }, marks }) =>
-      marks
-        .filter((mark) => mark.studentId === studentId && !mark.undone)
+      sortRecords(marks)
+        .marks.filter((mark) => mark.studentId === studentId && !mark.undone)
         .map(({ kind, markedAt: at }) => ({ kind, at, direction, busNumber })),
     ),
   );
@@ -47,7 +46,7 @@ function findChildren(call: Call): FoundChildren {
   const fleet = [...call.state.buses.values()].filter((bus) => schools.includes(bus.school));
   const found = fleet
     .flatMap((bus) => bus.students.map((child) => ({ bus, child })))
-    .filter(({ child }) => matches(child.name, q))
+    .filter(({ child }) => nameSearch(q)(child.name))
     .sort((a, b) => a.child.name.localeCompare(b.child.name));
   const children = found.slice(0, MOST_CHILDREN_FOUND).map(({ bus, child }) => ({
     ...child,

@@ -1,3 +1,4 @@
+import { nameSearch } from '@school-transport/rules';
 import {
   feedbackSchema,
   MOST_SCHOOLS_FOUND,
@@ -6,14 +7,13 @@ import {
 } from '@school-transport/types';
 import { anySession, linkedSchool, type Call, type Route } from '../access';
 import { refuse, valid } from '../refusal';
-import { matches } from '../search';
 import { schoolView } from '../views';
 
 function searchSchools({ state, input }: Call): School[] {
   const { q } = valid(schoolSearchSchema, input);
   const typedInFull = ({ code }: School): number => Number(code.toLowerCase() === q.toLowerCase());
   return [...state.schools.values()]
-    .filter(({ name, code }) => matches(`${name} ${code}`, q))
+    .filter(({ name, code }) => nameSearch(q)(`${name} ${code}`))
     .sort((a, b) => typedInFull(b) - typedInFull(a) || a.name.localeCompare(b.name))
     .slice(0, MOST_SCHOOLS_FOUND)
     .map(schoolView);

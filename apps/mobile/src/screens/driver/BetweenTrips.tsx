@@ -25,7 +25,7 @@ const DIRECTIONS = [
 
 function idleStatus(trip: Trip | null, { board, view }: OpenRegister): Status {
   if (!trip) return { tone: 'neutral', icon: 'info', title: hints.start };
-  const notDropped = gaps(trip.direction, board.students, view.standing).stillOnBus.length;
+  const notDropped = gaps(trip.direction, board.students, view.children).stillOnBus.length;
   if (notDropped > 0) return { tone: 'danger', icon: 'error', title: hints.notDropped(notDropped) };
   if (!trip.busCheckedAt) return { tone: 'warning', icon: 'warning', title: hints.busNotChecked };
   const time = timeOfDay(trip.busCheckedAt, board.school.utcOffsetMinutes);

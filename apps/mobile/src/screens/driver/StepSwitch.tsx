@@ -16,7 +16,7 @@ const STEPS = [
 
 function leftAtSchool({ board, view }: OpenRegister): Student[] {
   const rodeIn = new Set(board.rodeInIds);
-  const { neverMarked } = gaps('from_school', board.students, view.standing);
+  const { neverMarked } = gaps('from_school', board.students, view.children);
   return neverMarked.filter(({ id }) => rodeIn.has(id));
 }
 

@@ -11,7 +11,7 @@ const words = strings.driver.end;
 /** Who is not accounted for, as the board stands at this moment. */
 export function TripSummary({ direction }: { direction: Direction }): ReactElement {
   const { stillOnBus, neverMarked } = useBoard(({ board, view }) =>
-    gaps(direction, board.students, view.standing),
+    gaps(direction, board.students, view.children),
   );
   if (stillOnBus.length + neverMarked.length === 0) {
     return <Notice tone="done" message={words.allMarked} />;

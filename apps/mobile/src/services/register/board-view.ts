@@ -1,24 +1,30 @@
 import {
+  allRecords,
+  childStates,
+  recordsByChild,
   settle,
-  standingMarks,
+  standingOf,
   tally,
   type Settlement,
-  type Standing,
 } from '@school-transport/rules';
-import type { Action, Board, Tally } from '@school-transport/types';
+import type {
+  Action,
+  Board,
+  ChildRecord,
+  ChildState as State,
+  Tally,
+} from '@school-transport/types';
 import { needsReplay, splitUnsent, type Entry } from './queue';
 
 /** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
-export interface ChildState {
-  boardedAt: string | null;
-  droppedAt: string | null;
+export interface ChildState extends State {
   /** How this phone's taps for the child stand; `saved` also when it has made none. */
   delivery: 'saved' | 'waiting' | 'not_saved' | 'refused';
 }
 
 /** The server's snapshot with this phone's queue replayed on top. */
 export interface BoardView {
-  standing: Standing;
+  records: ChildRecord[];
   children: ReadonlyMap<string, ChildState>;
   counts: Tally;
   /** Unsent actions for this bus, on any of its trips, that go by themselves. */
@@ -37,22 +43,31 @@ export interface BoardView {
 
 /** Runs the queue, and then `extra`, through the same rules as the server will. */
 export function replay(board: Board, entries: readonly Entry[], extra: Action[] = []): Settlement {
-  const { trip, students, marks } = board;
-  if (!trip) return { results: [], decisions: [], marks: [] };
+  const { trip, students } = board;
+  if (!trip) return { results: [], decisions: [], records: [], guests: [] };
   const queued = entries.filter((entry) => needsReplay(entry, board)).map(({ action }) => action);
-  const ledger = { trip, riderIds: students.map(({ id }) => id), marks, results: [] };
+  const ledger = {
+    trip,
+    riderIds: students.map(({ id }) => id),
+    records: allRecords(board),
+    results: [],
+  };
   return settle(ledger, [...queued, ...extra], Infinity);
 }
 
 /** Whether the child has since come to be as a refused tap would have left them. */
-function isMadeGood({ action, studentId }: Entry, standing: Standing): boolean {
-  const marks = standing.get(studentId);
-  return action.type === 'mark' ? marks?.[action.kind] !== undefined : marks === undefined;
+function isMadeGood({ action }: Entry, ofChild: ChildRecord[] = []): boolean {
+  const standing = Object.values(standingOf(ofChild));
+  if (action.type !== 'mark') return standing.length === 0;
+  return standing.some(({ kind }) => kind === action.kind);
 }
 
 /** `entries` are those of the board's bus, in order. */
 export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
-  const standing = standingMarks(replay(board, entries).marks);
+  const { records } = replay(board, entries);
+  const run = board.trip ?? { direction: 'to_school', state: 'void' };
+  const states = childStates(run, board.students, records);
+  const byChild = recordsByChild(records);
   const { waiting, notSaved } = splitUnsent(entries);
   const onTrip = (entry: Entry): boolean => entry.tripId === board.trip?.id;
   const refusals = entries.filter(({ status }) => status === 'refused');
@@ -60,21 +75,18 @@ export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
   // Later assignments win.
   const deliveries = new Map<string, ChildState['delivery']>();
   for (const entry of refusals.filter(onTrip)) {
-    if (!isMadeGood(entry, standing)) deliveries.set(entry.studentId, 'refused');
+    if (!isMadeGood(entry, byChild.get(entry.studentId)))
+      deliveries.set(entry.studentId, 'refused');
   }
   for (const { studentId } of waiting.filter(onTrip)) deliveries.set(studentId, 'waiting');
   for (const { studentId } of notSaved.filter(onTrip)) deliveries.set(studentId, 'not_saved');
 
-  const stateOf = (id: string): ChildState => ({
-    boardedAt: standing.get(id)?.boarded?.markedAt ?? null,
-    droppedAt: standing.get(id)?.dropped?.markedAt ?? null,
-    delivery: deliveries.get(id) ?? 'saved',
-  });
-
   return {
-    standing,
-    children: new Map(board.students.map(({ id }) => [id, stateOf(id)])),
-    counts: tally(board.students, standing),
+    records,
+    children: new Map(
+      [...states].map(([id, state]) => [id, { ...state, delivery: deliveries.get(id) ?? 'saved' }]),
+    ),
+    counts: tally(states.values()),
     waiting: waiting.length,
     notSaved: notSaved.length,
     leftOver: notSaved.filter(({ status }) => status === 'left').length,

@@ -1,10 +1,9 @@
-import { standingMarks } from '@school-transport/rules';
 import type { Action, Board, MarkKind, Refusal } from '@school-transport/types';
 import { replay } from './board-view';
 import type { Entry } from './queue';
 
 export interface Tap {
-  type: Action['type'];
+  type: 'mark' | 'undo';
   studentId: string;
   kind: MarkKind;
 }
@@ -30,8 +29,8 @@ export function judgeTap(
   const { studentId, kind } = tap;
   let action: Action = { ...stamp, type: 'mark', studentId, kind };
   if (tap.type === 'undo') {
-    const { marks, results } = replay(board, entries);
-    const mark = standingMarks(marks).get(studentId)?.[kind];
+    const { records, results } = replay(board, entries);
+    const mark = records.find((it) => it.studentId === studentId && it.kind === kind && !it.undone);
     if (!mark) return { outcome: 'no_effect' };
     const own = ownMarks(board, entries, tap).at(-1);
     const outcome = results.find(({ id }) => id === own?.action.id)?.outcome;

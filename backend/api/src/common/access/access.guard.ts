@@ -4,7 +4,6 @@ import { validate } from '../validation';
 import { bearerOf, type ApiRequest, type Caller } from './caller';
 import { Callers } from './callers';
 import { DriverAccess } from './driver-access';
-import { isDriverToken } from './driver-token';
 import type { Access, EndpointSpec } from './endpoint';
 import { TransporterAccess } from './transporter-access';
 
@@ -33,14 +32,6 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<ApiRequest>();
     const spec = request.routeOptions.config.endpoint;
     if (!spec) throw new ApiError('wrong_role');
-    if (spec.checksOwnSession && isDriverToken(bearerOf(request))) {
-      try {
-        parseInput(request, spec);
-        return true;
-      } catch {
-        // Bad input takes the usual way, so that a refused caller hears of that first.
-      }
-    }
     request.caller = await this.admit(request, spec.access);
     parseInput(request, spec);
     return true;

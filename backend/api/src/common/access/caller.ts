@@ -14,6 +14,11 @@ export interface DriverCaller {
   sessionId: string;
   busId: string;
   schoolId: string;
+  timezone: string;
+  /** The bus's, when the session was checked. Regenerating its code raises it. */
+  version: number;
+  scannedAt: string;
+  otherPhonesHeardAt: string[];
 }
 
 export type Caller = TransporterCaller | DriverCaller | { role: 'office' };
@@ -29,9 +34,4 @@ export function bearerOf(request: ApiRequest): string {
 /** Who the guard let in. */
 export const Who = createParamDecorator(
   (_: unknown, context) => context.switchToHttp().getRequest<ApiRequest>().caller,
-);
-
-/** The request's token, for a route that checks its own session. */
-export const Bearer = createParamDecorator((_: unknown, context) =>
-  bearerOf(context.switchToHttp().getRequest()),
 );

@@ -25,11 +25,6 @@ export interface EndpointSpec {
   reply?: z.ZodType | `${string}/${string}`;
   /** In bytes, where the usual limit is too small. The caller is then checked before it is read. */
   bodyLimit?: number;
-  /**
-   * The handler reads the driver's session in the same statement as its data, and passes it to
-   * `DriverAccess.admit`. The guard then checks only requests that cannot reach the handler.
-   */
-  checksOwnSession?: true;
 }
 
 declare module 'fastify' {

@@ -6,7 +6,7 @@ import { rootCause } from './failures';
 import { storeInfo } from './schema';
 
 /** Raise it with any migration that an earlier release could not work with. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MIGRATION_LOCK = 7_402_113;
 

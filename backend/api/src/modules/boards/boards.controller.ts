@@ -1,6 +1,11 @@
-import { Controller, Get, Param } from '@nestjs/common';
-import { boardSchema, type Board } from '@school-transport/types';
-import { Bearer } from '../../common/access/caller';
+import { Controller, Get, Query } from '@nestjs/common';
+import {
+  boardQuerySchema,
+  boardReplySchema,
+  type BoardQuery,
+  type BoardReply,
+} from '@school-transport/types';
+import { Who, type DriverCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { BoardsService } from './boards.service';
 
@@ -11,11 +16,11 @@ export class BoardsController {
   @Get()
   @Endpoint({
     access: 'driver',
-    checksOwnSession: true,
-    summary: "Read the bus's board",
-    reply: boardSchema,
+    summary: "Read the bus's board, or learn that it is still at the version given",
+    query: boardQuerySchema,
+    reply: boardReplySchema,
   })
-  read(@Bearer() token: string, @Param('busId') busId: string): Promise<Board> {
-    return this.boards.read(token, busId);
+  async read(@Who() driver: DriverCaller, @Query() { since }: BoardQuery): Promise<BoardReply> {
+    return since === driver.version ? this.boards.unchanged(driver) : this.boards.read(driver);
   }
 }

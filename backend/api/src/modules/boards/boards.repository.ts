@@ -1,82 +1,72 @@
-import type { Bus, Mark, Student, Trip } from '@school-transport/types';
-import { driverSessionSql, type DriverSessionRow } from '../../common/access/driver-access';
+import type { BoardSources } from '@school-transport/rules';
 import { schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
-import { byPosition, type Positioned } from '../../infra/database/grouped';
 import { statement } from '../../infra/database/statement';
-import { MARK_JSON, TRIP_JSON } from './json-shapes';
+import { RECORD_JSON, RIDES, TRIP_JSON } from './json-shapes';
 
-/** A driver's session, and enough of its bus for the rules to choose the trip. */
-export interface Outline extends DriverSessionRow {
-  bus: Bus;
+export type StoredBoard = Omit<BoardSources, 'school' | 'serverTime' | 'otherPhonesHeardAt'> & {
   school: StoredSchool;
-  /** The open trip, and those whose date is today in any timezone. */
-  trips: Trip[];
-}
+};
 
-export interface Contents {
-  version: number;
-  students: Student[];
-  marks: Mark[];
-  rodeInIds: string[];
-}
+/** Far more than a bus ever has. Any older ones come into view as these are ended. */
+const MOST_OPEN_TRIPS = 5;
 
-const OUTLINES = statement<Outline & Positioned>(`
-  select r.position::int - 1 as position, d.*,
+const studentsOf = (rows: string): string => `array_to_json(array(
+  select json_strip_nulls(json_build_object(
+    'id', student_id, 'name', name, 'classSection', class_section, 'stopName', stop_name,
+    'stopOrder', stop_order, 'guest', guest, 'note', driver_note, 'externalId', external_id))
+  from (${rows}) r))`;
+
+const list = (direction: string): string =>
+  studentsOf(`
+    select *, null::boolean as guest from ${RIDES} rides
+    where bus_id = b.id and direction = '${direction}'`);
+
+const RIDERS = studentsOf(`
+  select student_id, name, class_section, stop_name, stop_order, nullif(guest, false) as guest, s.*
+  from trip_riders r
+  left join lateral (
+    select driver_note, external_id from students where id = r.student_id and not r.guest limit 1
+  ) s on true
+  where trip_id = t.id`);
+
+const TRIPS = `array_to_json(array(
+  select json_build_object('trip', ${TRIP_JSON}, 'riders', ${RIDERS},
+    'records', array(
+      select ${RECORD_JSON} from marks m where trip_id = t.id
+      order by received_at, tapped_at, kind),
+    'aliases', array(
+      select id from trip_openings where trip_id = t.id and id <> t.id and kind <> 'resume'))
+  from (
+    (select * from trips where bus_id = b.id and state = 'in_progress'
+      order by started_at desc limit ${MOST_OPEN_TRIPS})
+    union all
+    select * from trips where bus_id = b.id and state = 'completed' and date = $2
+  ) t))`;
+
+const RODE_IN_ELSEWHERE = `array_to_json(array(
+  select s.id from students s
+  where s.pm_bus_id = b.id and s.active and s.bus_id <> b.id and exists (
+    select from marks where student_id = s.id and kind = 'boarded' and not undone and trip_id = (
+      select id from trips
+      where bus_id = s.bus_id and date = $2 and direction = 'to_school' and state <> 'void'))))`;
+
+const BOARD = statement<StoredBoard>(`
+  select b.version,
     json_build_object(
       'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity) as bus,
-    ${schoolJson('s')} as school,
-    array_to_json(array(
-      select ${TRIP_JSON} from (
-        select * from trips where bus_id = b.id and state = 'in_progress'
-        union all
-        select * from trips
-        where bus_id = b.id and state = 'completed' and date between $2::date - 1 and $2::date + 1
-      ) t order by t.started_at)) as trips
-  from unnest($1::text[]) with ordinality as r(hash, position)
-  cross join lateral (${driverSessionSql('r.hash')} limit 1) d
-  cross join lateral (select * from buses where id = d."busId" limit 1) b
-  cross join lateral (select * from schools where id = d."schoolId" limit 1) s`);
+    (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
+    json_build_object(
+      'to_school', ${list('to_school')}, 'from_school', ${list('from_school')}) as lists,
+    ${TRIPS} as trips, ${RODE_IN_ELSEWHERE} as "rodeInElsewhere"
+  from buses b where b.id = $1`);
 
-const studentJson = (id: string): string => `json_build_object(
-  'id', ${id}, 'name', name, 'classSection', class_section,
-  'stopName', stop_name, 'stopOrder', stop_order)`;
-
-// With no trip to show there was no morning trip either, so nobody rode in.
-const BUS_LIST = statement<Contents>(`
-  select version, '[]'::json as marks, '[]'::json as "rodeInIds",
-    array_to_json(array(
-      select ${studentJson('id')} from students where bus_id = $1 and active)) as students
-  from buses where id = $1`);
-
-const TRIP_CONTENTS = statement<Contents>(`
-  select version,
-    array_to_json(array(
-      select ${studentJson('student_id')} from trip_riders where trip_id = $2)) as students,
-    array_to_json(array(
-      select ${MARK_JSON} from marks m where trip_id = $2
-      order by received_at, tapped_at, kind)) as marks,
-    array_to_json(array(
-      select student_id from marks
-      where trip_id = $3 and kind = 'boarded' and not undone)) as "rodeInIds"
-  from buses where id = $1`);
-
-/** One round trip for any number of tokens. An unknown one gets undefined. */
-export async function readOutlines(
-  queries: Queries,
-  tokenHashes: string[],
-  utcDay: string,
-): Promise<(Outline | undefined)[]> {
-  return byPosition(await queries.run(OUTLINES, [tokenHashes, utcDay]));
-}
-
-export async function readContents(
+/** One statement, and so one snapshot. */
+export async function readBoard(
   queries: Queries,
   busId: string,
-  trips: { shownId?: string; morningId?: string },
-): Promise<Contents> {
-  const [contents] = await (trips.shownId
-    ? queries.run(TRIP_CONTENTS, [busId, trips.shownId, trips.morningId])
-    : queries.run(BUS_LIST, [busId]));
-  return contents as Contents;
+  today: string,
+): Promise<StoredBoard> {
+  const [board] = await queries.run(BOARD, [busId, today]);
+  return board as StoredBoard;
 }

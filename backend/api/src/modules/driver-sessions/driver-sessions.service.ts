@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { readQr } from '@school-transport/rules';
 import type { DriverScan, DriverSession } from '@school-transport/types';
+import { DriverAccess } from '../../common/access/driver-access';
 import { newDriverToken } from '../../common/access/driver-token';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
@@ -16,6 +17,7 @@ export class DriverSessionsService {
   constructor(
     private readonly database: Database,
     private readonly codes: DriverCodesService,
+    private readonly drivers: DriverAccess,
     private readonly boards: BoardsService,
     private readonly secrets: Secrets,
     private readonly clock: Clock,
@@ -33,7 +35,8 @@ export class DriverSessionsService {
     const tokenHash = this.secrets.hash(token);
     const startedAt = this.clock.instant();
     await insertDriverSession(this.database, { codeId, deviceId, tokenHash, startedAt });
-    return { token, endKey: tokenHash, board: await this.boards.read(token, busId) };
+    const board = await this.boards.read(await this.drivers.identify(token));
+    return { token, endKey: tokenHash, board };
   }
 
   close(sessionId: string): Promise<void> {

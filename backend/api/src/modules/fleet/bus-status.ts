@@ -49,6 +49,7 @@ const ONE_BUS = selection('(select school_id from buses where id = $1)', 'id');
 const RECENT_TRIPS = statement<TripFacts>(`
   select t.id, t.bus_id as "busId", t.date, t.direction, t.state, t.started_at as "startedAt",
     t.ended_at as "endedAt", t.session_id as "sessionId", t.bus_checked_at as "busCheckedAt",
+    t.resumed_at as "resumedAt", 0 as "notRiding", 0 as "leftEarly",
     (select count(*) from trip_riders where trip_id = t.id) as total, m.boarded, m.dropped,
     exists (select from actions where trip_id = t.id and ${IS_LATE_ACTION} offset 0)
       as "hasLateAction"

@@ -1,30 +1,48 @@
 import { Injectable } from '@nestjs/common';
-import { settle, toInstant } from '@school-transport/rules';
+import { changesOf, isOverActionLimit, settle, toInstant } from '@school-transport/rules';
 import type { Action, ActionReply } from '@school-transport/types';
+import type { DriverCaller } from '../../common/access/caller';
 import { DriverAccess } from '../../common/access/driver-access';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
-import { Secrets } from '../../common/secrets';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
 import { isLockTimeout } from '../../infra/database/failures';
 import { grouped } from '../../infra/database/grouped';
 import { Hints } from '../hints/hints';
-import { toEntry, type LedgerEntry } from './ledger-entry';
-import { readLedgers, type LedgerRequest, type StoredLedger } from './ledger-reader';
-import { writeEntries } from './ledger-writer';
-import type { AtBus } from './trips.service';
+import { toEntry, toLedger } from './ledger-entry';
+import {
+  readLedgers,
+  writeEntries,
+  type LedgerEntry,
+  type LedgerRequest,
+  type StoredLedger,
+} from './ledger.repository';
 
 interface Batch extends LedgerRequest {
-  busId: string;
+  sessionId: string;
   receivedAt: number;
 }
 
 interface Verdict {
-  ledger: StoredLedger;
   reply: ActionReply;
   /** Absent when every action is a repeat. */
   entry?: LedgerEntry;
+}
+
+function judge(batch: Batch, ledger: StoredLedger | undefined): Verdict {
+  if (!ledger) throw new ApiError('unknown_trip');
+  const { busId, sessionId, actions, receivedAt } = batch;
+  const settlement = settle(toLedger(ledger), actions, receivedAt);
+  const { results, decisions } = settlement;
+  if (decisions.length === 0) return { reply: { results, version: ledger.version } };
+  if (isOverActionLimit(ledger.records.length + ledger.logged, decisions)) {
+    throw new ApiError('too_many_actions');
+  }
+  return {
+    entry: toEntry(ledger, settlement, { busId, sessionId, receivedAt: toInstant(receivedAt) }),
+    reply: { results, version: ledger.version + 1, changes: changesOf(settlement) },
+  };
 }
 
 /** Takes a phone's taps: one read, the rule, and one write guarded by the bus's version. */
@@ -36,21 +54,25 @@ export class ActionsService {
   constructor(
     private readonly database: Database,
     private readonly drivers: DriverAccess,
-    private readonly secrets: Secrets,
     private readonly clock: Clock,
     private readonly hints: Hints,
   ) {}
 
-  async receive({ token, busId }: AtBus, tripId: string, actions: Action[]): Promise<ActionReply> {
-    const tokenHash = this.secrets.hash(token);
-    const batch = { tokenHash, busId, tripId: asId(tripId), actions, receivedAt: this.clock.now() };
-    let verdict = this.judge(batch, await this.read(batch));
-    if (verdict.entry && !(await this.store(verdict.entry))) verdict = await this.retry(batch);
-
-    const { ledger, reply, entry } = verdict;
-    if (entry) this.hints.busesChanged(ledger.schoolId, [ledger.busId]);
-    else await this.drivers.noteHeard(ledger);
+  async receive(driver: DriverCaller, tripId: string, actions: Action[]): Promise<ActionReply> {
+    const { busId, sessionId, schoolId } = driver;
+    const batch = { busId, sessionId, tripId: asId(tripId), actions, receivedAt: this.clock.now() };
+    const { reply, entry } =
+      (await this.tryUnlocked(driver, batch)) ?? (await this.underLock(driver, batch));
+    if (entry) this.hints.busesChanged(schoolId, [busId]);
     return reply;
+  }
+
+  /** Gives up if the bus changes at any time between the session's check and the write. */
+  private async tryUnlocked(driver: DriverCaller, batch: Batch): Promise<Verdict | undefined> {
+    const ledger = await this.read(batch);
+    if (ledger && ledger.version !== driver.version) return undefined;
+    const verdict = judge(batch, ledger);
+    return !verdict.entry || (await this.store(verdict.entry)) ? verdict : undefined;
   }
 
   /** A lock that stopped the group is one bus's, so each of its batches is then tried alone. */
@@ -61,25 +83,14 @@ export class ActionsService {
     });
   }
 
-  /** The batch lost a race for its bus. Holding the bus's lock, it cannot lose again. */
-  private retry(batch: Batch): Promise<Verdict> {
+  private underLock(driver: DriverCaller, batch: Batch): Promise<Verdict> {
     return this.database.holding('bus', batch.busId, async (tx) => {
+      await this.drivers.confirm(tx, driver);
       const [ledger] = await readLedgers(tx, [batch]);
-      const verdict = this.judge(batch, ledger);
+      const verdict = judge(batch, ledger);
       const [stored] = verdict.entry ? await writeEntries(tx, [verdict.entry]) : [true];
       if (!stored) throw new Error('A locked bus changed.');
       return verdict;
     });
-  }
-
-  private judge({ busId, actions, receivedAt }: Batch, read: StoredLedger | undefined): Verdict {
-    const ledger = this.drivers.admit(read, busId);
-    const { trip, riderIds, marks, earlier, version } = ledger;
-    if (!trip) throw new ApiError('unknown_trip');
-    const known = { trip, riderIds, marks, results: earlier.map(({ result }) => result) };
-    const { results, decisions } = settle(known, actions, receivedAt);
-    if (decisions.length === 0) return { ledger, reply: { results, version } };
-    const entry = toEntry(ledger, trip.id, decisions, toInstant(receivedAt));
-    return { ledger, entry, reply: { results, version: version + 1 } };
   }
 }

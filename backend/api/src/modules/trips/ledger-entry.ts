@@ -1,37 +1,60 @@
-import type { Decision } from '@school-transport/rules';
-import type { actions, marks } from '../../infra/database/schema';
-import type { StoredLedger } from './ledger-reader';
+import {
+  changedRecords,
+  claimOf,
+  refusalFields,
+  refusalOf,
+  type Decision,
+  type Ledger,
+  type Settlement,
+} from '@school-transport/rules';
+import type { Action } from '@school-transport/types';
+import type { LedgerEntry, StoredLedger } from './ledger.repository';
 
-/** The rows that one batch adds, which are right only while its bus is still at `version`. */
-export interface LedgerEntry {
-  busId: string;
-  version: number;
-  receivedAt: string;
-  /** New marks, and stored ones that are now undone. */
-  marks: Omit<typeof marks.$inferInsert, 'receivedAt'>[];
-  actions: Omit<typeof actions.$inferInsert, 'receivedAt'>[];
+type LoggedAction = LedgerEntry['actions'][number];
+
+export function toLedger({ trip, riderIds, records, earlier }: StoredLedger): Ledger {
+  const results = earlier.map(({ id, outcome, reason }) => ({
+    id,
+    outcome,
+    ...(reason && refusalFields(reason)),
+  }));
+  return { trip, riderIds, records, results };
+}
+
+function whatWasTapped(action: Action): Pick<LoggedAction, 'action' | 'markId' | 'guestName'> {
+  if (action.type === 'undo') return { action: 'undo', markId: action.markId };
+  if (action.type === 'guest') return { action: 'guest', guestName: action.name };
+  return { action: claimOf(action).kind };
+}
+
+/** Every action that made no record of its own. */
+function toLog({ records, earlier }: StoredLedger, decisions: Decision[]): LoggedAction[] {
+  const childOf = new Map([...records, ...earlier].map(({ id, studentId }) => [id, studentId]));
+  return decisions.flatMap(({ action, result }) => {
+    const { id, at: tappedAt, driverName: markedBy } = action;
+    const isUndo = action.type === 'undo';
+    const studentId = isUndo ? (childOf.get(action.markId) ?? null) : claimOf(action).studentId;
+    childOf.set(id, studentId);
+    if (result.outcome === 'applied' && !isUndo) return [];
+    const judged = { outcome: result.outcome, reason: refusalOf(result) };
+    return { id, studentId, tappedAt, markedBy, ...judged, ...whatWasTapped(action) };
+  });
 }
 
 export function toEntry(
-  { busId, version, marks, earlier }: StoredLedger,
-  tripId: string,
-  decisions: Decision[],
-  receivedAt: string,
+  ledger: StoredLedger,
+  { decisions, guests }: Settlement,
+  sender: Pick<LedgerEntry, 'busId' | 'sessionId' | 'receivedAt'>,
 ): LedgerEntry {
-  const childOf = new Map([
-    ...marks.map(({ id, studentId }) => [id, studentId] as const),
-    ...earlier.map(({ result, studentId }) => [result.id, studentId] as const),
-  ]);
-  const changed = new Map<string, LedgerEntry['marks'][number]>();
-  const logged: LedgerEntry['actions'] = [];
-  for (const { action, result, mark } of decisions) {
-    const isMark = action.type === 'mark';
-    const studentId = isMark ? action.studentId : (childOf.get(action.markId) ?? null);
-    childOf.set(action.id, studentId);
-    if (mark) changed.set(mark.id, mark);
-    if (mark && isMark) continue;
-    const what = isMark ? { action: action.kind } : { action: action.type, markId: action.markId };
-    logged.push({ ...result, ...what, tripId, studentId, tappedAt: action.at });
-  }
-  return { busId, version, receivedAt, marks: [...changed.values()], actions: logged };
+  const nameOf = new Map(decisions.map(({ action }) => [action.id, action.driverName]));
+  const latestName = [...nameOf.values()].findLast(Boolean);
+  return {
+    ...sender,
+    version: ledger.version,
+    tripId: ledger.trip.id,
+    driverName: latestName === ledger.driverName ? undefined : latestName,
+    guests,
+    marks: changedRecords(decisions).map((mark) => ({ ...mark, markedBy: nameOf.get(mark.id) })),
+    actions: toLog(ledger, decisions),
+  };
 }

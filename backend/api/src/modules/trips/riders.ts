@@ -1,18 +1,61 @@
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 import { lockBuses, raiseVersions } from '../boards/bus-version';
+import { RIDES } from '../boards/json-shapes';
 
-const ADD_RIDERS = statement(`
-  insert into trip_riders (trip_id, student_id, name, class_section, stop_name, stop_order)
-  select t.id, s.id, s.name, s.class_section, s.stop_name, s.stop_order
+const INSERT_RIDERS = `
+  insert into trip_riders (trip_id, student_id, name, class_section, stop_name, stop_order)`;
+
+const ADD_LISTED = statement(`${INSERT_RIDERS}
+  select t.id, r.student_id, r.name, r.class_section, r.stop_name, r.stop_order
   from trips t
-  join students s on s.bus_id = t.bus_id and s.active
+  cross join lateral (
+    select * from ${RIDES} rides where bus_id = t.bus_id and direction = t.direction offset 0) r
   where t.bus_id = any($1::uuid[]) and t.state = 'in_progress'
   on conflict do nothing`);
 
-/** Puts each bus's listed children on its open trip. Those already on it stay as they were. */
+const ADD_FORMERLY_LISTED = statement(`${INSERT_RIDERS}
+  select t.id, s.id, s.name, s.class_section, f.stop_name, f.stop_order
+  from trips t
+  join former_rides f using (bus_id, direction)
+  join students s on s.id = f.student_id
+  where t.id = $1 and (f.until > $2 or (f.version >= $3 and f.until >= $4))
+  on conflict do nothing`);
+
+const KEEP_FORMER_RIDES = statement(`
+  insert into former_rides (bus_id, direction, student_id, stop_name, stop_order, version, until)
+  select bus_id, direction, student_id, stop_name, stop_order,
+    (select version from buses where id = bus_id), $2
+  from ${RIDES} rides where student_id = any($1::uuid[])
+  on conflict (bus_id, direction, student_id) do update
+  set (stop_name, stop_order, version, until) =
+    (excluded.stop_name, excluded.stop_order, excluded.version, excluded.until)`);
+
+/** Puts each bus's listed children on its open trips. Those already on one stay as they were. */
 export async function addRiders(tx: Queries, busIds: string[]): Promise<void> {
-  await tx.run(ADD_RIDERS, [busIds]);
+  await tx.run(ADD_LISTED, [busIds]);
+}
+
+/** How old the list was from which a driver started a trip. */
+export interface ListAge {
+  tappedAt: string;
+  listVersion?: number;
+  /** A phone's list is never older than its scan, so nobody who left before that is shown to it. */
+  scannedAt: string;
+}
+
+/** Adds the children who were on the list at Start, or on the phone's older copy of it. */
+export async function addFormerRiders(tx: Queries, tripId: string, age: ListAge): Promise<void> {
+  await tx.run(ADD_FORMERLY_LISTED, [tripId, age.tappedAt, age.listVersion, age.scannedAt]);
+}
+
+/** Call it with their buses locked, before the children are changed or removed. */
+export async function keepFormerRides(
+  tx: Queries,
+  studentIds: string[],
+  now: string,
+): Promise<void> {
+  await tx.run(KEEP_FORMER_RIDES, [studentIds, now]);
 }
 
 /**

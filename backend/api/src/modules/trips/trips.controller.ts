@@ -5,13 +5,15 @@ import {
   boardSchema,
   endTripSchema,
   startTripSchema,
+  tripMomentSchema,
   type ActionBatch,
   type ActionReply,
   type Board,
   type EndTrip,
   type StartTrip,
+  type TripMoment,
 } from '@school-transport/types';
-import { Bearer } from '../../common/access/caller';
+import { Who, type DriverCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { ActionsService } from './actions.service';
 import { TripsService } from './trips.service';
@@ -26,57 +28,67 @@ export class TripsController {
   @Post()
   @Endpoint({
     access: 'driver',
-    summary: 'Start a trip, or join the running one',
+    summary: "Start a trip, or join the bus's trip for that date and direction",
     body: startTripSchema,
     reply: boardSchema,
   })
-  start(
-    @Bearer() token: string,
-    @Param('busId') busId: string,
-    @Body() { direction }: StartTrip,
-  ): Promise<Board> {
-    return this.trips.start({ token, busId }, direction);
+  start(@Who() driver: DriverCaller, @Body() request: StartTrip): Promise<Board> {
+    return this.trips.start(driver, request);
   }
 
   @Post(':tripId/actions')
   @Endpoint({
     access: 'driver',
-    checksOwnSession: true,
-    summary: 'Send marks and undos, in order; a repeat gets its first outcome',
+    summary:
+      'Send marks, explanations, guests and undos, in order; a repeat gets its first outcome',
     body: actionBatchSchema,
     reply: actionReplySchema,
   })
   act(
-    @Bearer() token: string,
-    @Param('busId') busId: string,
+    @Who() driver: DriverCaller,
     @Param('tripId') tripId: string,
     @Body() { actions }: ActionBatch,
   ): Promise<ActionReply> {
-    return this.actions.receive({ token, busId }, tripId, actions);
+    return this.actions.receive(driver, tripId, actions);
   }
 
   @Post(':tripId/end')
   @Endpoint({ access: 'driver', summary: 'End a trip', body: endTripSchema, reply: boardSchema })
   end(
-    @Bearer() token: string,
-    @Param('busId') busId: string,
+    @Who() driver: DriverCaller,
     @Param('tripId') tripId: string,
-    @Body() { busChecked }: EndTrip,
+    @Body() request: EndTrip,
   ): Promise<Board> {
-    return this.trips.end({ token, busId }, tripId, busChecked);
+    return this.trips.end(driver, tripId, request);
   }
 
   @Post(':tripId/cancel')
   @Endpoint({
     access: 'driver',
     summary: 'Cancel a trip that has no standing marks',
+    body: tripMomentSchema,
     reply: boardSchema,
   })
   cancel(
-    @Bearer() token: string,
-    @Param('busId') busId: string,
+    @Who() driver: DriverCaller,
     @Param('tripId') tripId: string,
+    @Body() request: TripMoment,
   ): Promise<Board> {
-    return this.trips.cancel({ token, busId }, tripId);
+    return this.trips.cancel(driver, tripId, request);
+  }
+
+  @Post(':tripId/resume')
+  @Endpoint({
+    access: 'driver',
+    summary: "Undo a trip's End, within 30 minutes and before another starts",
+    body: tripMomentSchema,
+    reply: boardSchema,
+  })
+  resume(
+    @Who() driver: DriverCaller,
+    @Param('tripId') tripId: string,
+    @Body() request: TripMoment,
+  ): Promise<Board> {
+    return this.trips.resume(driver, tripId, request);
   }
 }

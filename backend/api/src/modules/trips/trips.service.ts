@@ -1,84 +1,178 @@
 import { Injectable } from '@nestjs/common';
-import { beginTrip, finishTrip, voidTrip, type TripRuling } from '@school-transport/rules';
-import type { Board, Direction, Trip } from '@school-transport/types';
+import {
+  cancelTrip,
+  DAY_MS,
+  endTrip,
+  MAX_DAILY_STARTS,
+  OLDEST_START_MS,
+  resumeTrip,
+  startBlockedBy,
+  startTrip,
+  tapTime,
+  toInstant,
+  type TripRuling,
+} from '@school-transport/rules';
+import type { Board, EndTrip, StartTrip, Trip, TripMoment } from '@school-transport/types';
 import { v7 as timeOrderedId } from 'uuid';
+import type { DriverCaller } from '../../common/access/caller';
+import { DriverAccess } from '../../common/access/driver-access';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { schoolClock } from '../../common/school-clock';
 import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
-import type { Outline } from '../boards/boards.repository';
 import { BoardsService } from '../boards/boards.service';
 import { raiseVersions } from '../boards/bus-version';
 import { Hints } from '../hints/hints';
-import { addRiders } from './riders';
-import { findTrip, hasStandingMarks, saveTrip } from './trips.repository';
+import { addFormerRiders, addRiders } from './riders';
+import {
+  countOpenings,
+  findTrip,
+  insertOpening,
+  insertTrip,
+  nameDriver,
+  recordsOfTrip,
+  tripsAround,
+  updateTrip,
+  wasLateStart,
+  type Opening,
+} from './trips.repository';
 
-/** A driver's token, and the bus that the request names. */
-export interface AtBus {
-  token: string;
-  busId: string;
+interface Effect {
+  changed: boolean;
+  /** The Start is stored, so that the marks behind it are kept, but its run is over. */
+  isLate?: boolean;
 }
 
-/** The stored trips that a rule was given, and what it made of them. */
-type Decide = (tx: Queries, outline: Outline) => Promise<{ known: Trip[]; ruling: TripRuling }>;
+/** Stores what a rule made of a trip. */
+async function applyRuling(
+  tx: Queries,
+  was: Trip,
+  ruling: TripRuling,
+  driverName?: string,
+): Promise<Effect> {
+  if ('refused' in ruling) throw new ApiError(ruling.refused);
+  const changed = ruling.trip !== was;
+  if (changed) await updateTrip(tx, was, ruling.trip, driverName);
+  return { changed };
+}
+
+async function namedTrip(tx: Queries, { busId }: DriverCaller, tripId: string): Promise<Trip> {
+  const id = asId(tripId);
+  const trip = id && (await findTrip(tx, busId, id));
+  if (!trip) throw new ApiError('unknown_trip');
+  return trip;
+}
 
 @Injectable()
 export class TripsService {
   constructor(
     private readonly database: Database,
+    private readonly drivers: DriverAccess,
     private readonly boards: BoardsService,
     private readonly clock: Clock,
     private readonly hints: Hints,
   ) {}
 
-  start(at: AtBus, direction: Direction): Promise<Board> {
-    return this.enact(at, async (_tx, { trips, school, busId, sessionId }) => {
-      const now = this.clock.now();
-      const date = schoolClock(school.timezone, now).today;
-      // Ids that rise with time keep a day's marks together in the indexes, apart from the history.
-      const wanted = { id: timeOrderedId(), busId, date, direction, sessionId };
-      return { known: trips, ruling: beginTrip(trips, wanted, now) };
+  start(driver: DriverCaller, request: StartTrip): Promise<Board> {
+    const { busId } = driver;
+    return this.withBusLocked(driver, async (tx) => {
+      const { id } = request;
+      const isRepeat = id && (await findTrip(tx, busId, id));
+      if (isRepeat) return { changed: false, isLate: await wasLateStart(tx, busId, id) };
+      return this.storeStart(tx, driver, request);
     });
   }
 
-  end(at: AtBus, tripId: string, busChecked: boolean): Promise<Board> {
-    return this.enact(at, async (tx, { busId }) => {
-      const trip = await this.namedTrip(tx, busId, tripId);
-      return { known: [trip], ruling: finishTrip(trip, busChecked, this.clock.now()) };
+  end(driver: DriverCaller, tripId: string, request: EndTrip): Promise<Board> {
+    const { busChecked, at, driverName } = request;
+    return this.withBusLocked(driver, async (tx) => {
+      const trip = await namedTrip(tx, driver, tripId);
+      if (driverName) await nameDriver(tx, trip.id, driver, driverName);
+      return applyRuling(tx, trip, endTrip(trip, busChecked, this.timeOf(at)), driverName);
     });
   }
 
-  cancel(at: AtBus, tripId: string): Promise<Board> {
-    return this.enact(at, async (tx, { busId }) => {
-      const trip = await this.namedTrip(tx, busId, tripId);
-      const marked = await hasStandingMarks(tx, trip.id);
-      return { known: [trip], ruling: voidTrip(trip, marked, this.clock.now()) };
+  cancel(driver: DriverCaller, tripId: string, { at }: TripMoment): Promise<Board> {
+    return this.withBusLocked(driver, async (tx) => {
+      const trip = await namedTrip(tx, driver, tripId);
+      const records = await recordsOfTrip(tx, trip.id);
+      return applyRuling(tx, trip, cancelTrip(trip, records, this.timeOf(at)));
     });
   }
 
-  private async namedTrip(tx: Queries, busId: string, tripId: string): Promise<Trip> {
-    const id = asId(tripId);
-    const trip = id && (await findTrip(tx, busId, id));
-    if (!trip) throw new ApiError('unknown_trip');
-    return trip;
-  }
-
-  /** Decides and stores with the bus locked, so that no mark or other phone comes between. */
-  private async enact({ token, busId }: AtBus, decide: Decide): Promise<Board> {
-    const { board, changed } = await this.database.holding('bus', busId, async (tx) => {
-      const outline = await this.boards.outline(tx, token, busId);
-      const { known, ruling } = await decide(tx, outline);
-      if ('refused' in ruling) throw new ApiError(ruling.refused);
-      const changed = !known.includes(ruling.trip);
-      if (changed) {
-        await saveTrip(tx, ruling.trip, outline.bus);
-        if (ruling.trip.state === 'in_progress') await addRiders(tx, [busId]);
-        await raiseVersions(tx, [busId]);
+  resume(driver: DriverCaller, tripId: string, { at }: TripMoment): Promise<Board> {
+    return this.withBusLocked(driver, async (tx) => {
+      const trip = await namedTrip(tx, driver, tripId);
+      const others = await tripsAround(tx, driver.busId, trip.date);
+      const tapped = this.timeOf(at);
+      const effect = await applyRuling(tx, trip, resumeTrip(trip, others, tapped));
+      if (effect.changed) {
+        const opening = { id: timeOrderedId(), tripId: trip.id, tappedAt: toInstant(tapped) };
+        await this.recordOpening(tx, driver, { ...opening, kind: 'resume' });
+        await addRiders(tx, [driver.busId]);
       }
-      return { board: await this.boards.readWithin(tx, token, busId), changed };
+      return effect;
     });
-    if (changed) this.hints.busesChanged(board.school.id, [board.bus.id]);
-    return board;
+  }
+
+  private async storeStart(tx: Queries, driver: DriverCaller, start: StartTrip): Promise<Effect> {
+    const { busId, sessionId, timezone, scannedAt } = driver;
+    // Ids that rise with time keep a day's marks together in the indexes, apart from the history.
+    const { id = timeOrderedId(), direction, listVersion, driverName } = start;
+    const at = this.timeOf(start.at);
+    if (this.clock.now() - at > OLDEST_START_MS) throw new ApiError('start_too_old');
+    const date = schoolClock(timezone, at).today;
+    const known = await tripsAround(tx, busId, date);
+    const blocked = !start.at && startBlockedBy(known, direction, at);
+    if (blocked) throw new ApiError(blocked);
+
+    const trip = startTrip(known, { id, busId, date, direction, sessionId }, at);
+    const joined = known.find((stored) => stored.id === trip.id);
+    const isLate = trip.state === 'completed';
+    if (joined === trip && !start.id && !start.at) return { changed: false, isLate };
+    if (joined) await updateTrip(tx, joined, trip);
+    else if (!(await insertTrip(tx, trip, timezone))) throw new ApiError('conflict');
+
+    const tappedAt = toInstant(at);
+    const kind = isLate ? 'late_start' : 'start';
+    await this.recordOpening(tx, driver, { id, tripId: trip.id, kind, tappedAt });
+    if (!isLate) {
+      await addRiders(tx, [busId]);
+      await addFormerRiders(tx, trip.id, { tappedAt, listVersion, scannedAt });
+      if (driverName) await nameDriver(tx, trip.id, driver, driverName);
+    }
+    return { changed: true, isLate };
+  }
+
+  private async recordOpening(
+    tx: Queries,
+    { busId, sessionId }: DriverCaller,
+    opening: Omit<Opening, 'busId' | 'sessionId' | 'receivedAt'>,
+  ): Promise<void> {
+    const today = await countOpenings(tx, busId, this.clock.instant(-DAY_MS));
+    if (today >= MAX_DAILY_STARTS) throw new ApiError('too_many_trips');
+    await insertOpening(tx, { ...opening, busId, sessionId, receivedAt: this.clock.instant() });
+  }
+
+  private timeOf(at: string | undefined): number {
+    return tapTime(at, this.clock.now());
+  }
+
+  /** No mark or other phone comes between `change`'s reading and its writing. */
+  private async withBusLocked(
+    driver: DriverCaller,
+    change: (tx: Queries) => Promise<Effect>,
+  ): Promise<Board> {
+    const { busId, schoolId } = driver;
+    const { changed, isLate } = await this.database.holding('bus', busId, async (tx) => {
+      await this.drivers.confirm(tx, driver);
+      const effect = await change(tx);
+      if (effect.changed) await raiseVersions(tx, [busId]);
+      return effect;
+    });
+    if (changed) this.hints.busesChanged(schoolId, [busId]);
+    if (isLate) throw new ApiError('trip_already_run');
+    return this.boards.read(driver);
   }
 }

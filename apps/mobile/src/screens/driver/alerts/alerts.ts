@@ -63,7 +63,7 @@ function reasonOf({ reason, message }: Entry): string {
 
 function lineOf(entry: Entry, facts: Facts, remark: string | null): string {
   const { action } = entry;
-  const what = action.type === 'undo' ? strings.driver.row.undo : strings.driver.steps[action.kind];
+  const what = action.type === 'mark' ? strings.driver.steps[action.kind] : strings.driver.row.undo;
   const time = when(action.at, facts.now, facts.board.school.utcOffsetMinutes);
   return words.tap(childOf(entry, facts), what, time, remark);
 }

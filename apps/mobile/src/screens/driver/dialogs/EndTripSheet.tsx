@@ -23,7 +23,7 @@ export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement
   const end = useMutation({ mutationFn: () => register.endTrip(trip.id, busChecked) });
   const unsent = useBoard(({ view }) => view.unsentOnTrip);
   const childOnBus = useBoard(
-    ({ board, view }) => gaps(trip.direction, board.students, view.standing).stillOnBus.length > 0,
+    ({ board, view }) => gaps(trip.direction, board.students, view.children).stillOnBus.length > 0,
   );
   useEffect(() => register.sync(), []);
 

@@ -1,11 +1,11 @@
-import { voidTrip } from '@school-transport/rules';
+import { cancelTrip } from '@school-transport/rules';
 import { failureMessage } from '../../../services/failure-message';
 import { UnsentActionsError } from '../../../services/register';
 import { strings } from '../../../strings';
 import type { OpenRegister } from '../use-board';
 
 export function canCancelTrip({ board: { trip, serverTime }, view }: OpenRegister): boolean {
-  return trip !== null && 'trip' in voidTrip(trip, view.standing.size > 0, Date.parse(serverTime));
+  return trip !== null && 'trip' in cancelTrip(trip, view.records, Date.parse(serverTime));
 }
 
 export function countUnsent({ view }: OpenRegister): number {

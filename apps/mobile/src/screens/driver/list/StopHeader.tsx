@@ -23,7 +23,11 @@ export const StopHeader = memo(function StopHeader({
   const { count, complete } = useBoard(({ board, view }) => {
     const riders = board.students.filter((student) => isSameStop(student, stop));
     if (stage === 'no_trip') return { count: strings.driver.hero.children(riders.length) };
-    const { done, of } = progress(stage, direction, tally(riders, view.standing));
+    const { done, of } = progress(
+      stage,
+      direction,
+      tally(riders.flatMap(({ id }) => view.children.get(id) ?? [])),
+    );
     return { count: strings.driver.list.stopCount(done, of), complete: of > 0 && done === of };
   });
   return (

@@ -1,4 +1,4 @@
-import { searchKey } from '@school-transport/rules';
+import { nameSearch } from '@school-transport/rules';
 import type { Student } from '@school-transport/types';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ChildState } from '../../../services/register';
@@ -31,8 +31,8 @@ interface SteadyRows {
 export function useSteadyRows({ stage, search, remainingOnly }: RowChoice): SteadyRows {
   const students = useBoard(({ board }) => board.students);
   const matching = useMemo(() => {
-    const wanted = searchKey(search);
-    return wanted ? students.filter(({ name }) => searchKey(name).includes(wanted)) : students;
+    const matches = nameSearch(search);
+    return search.trim() ? students.filter(({ name }) => matches(name)) : students;
   }, [students, search]);
   const wantedIds = useBoard(({ view }) =>
     matching

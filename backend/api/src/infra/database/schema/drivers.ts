@@ -37,6 +37,11 @@ export const driverSessions = pgTable(
     deviceId: text().notNull(),
     startedAt: instant().notNull(),
     endedAt: instant(),
+    lastHeardAt: instant(),
   },
-  (table) => [index('driver_sessions_of_code').on(table.codeId)],
+  (table) => [
+    index('driver_sessions_open')
+      .on(table.codeId)
+      .where(sql`${table.endedAt} is null`),
+  ],
 );

@@ -53,13 +53,17 @@ export const students = pgTable(
       .references(() => schools.id),
     /** The office's own id for the child: the roster's `student_id`. */
     externalId: text().notNull(),
-    busId: uuid()
-      .notNull()
-      .references(() => buses.id),
     name: text().notNull(),
     classSection: text().notNull(),
+    /** The ride to school. With no bus there is none, and the stop means nothing. */
+    busId: uuid().references(() => buses.id),
     stopName: text().notNull(),
     stopOrder: integer().notNull(),
+    /** The ride from school, in the same way. It is written out also where it is the same. */
+    pmBusId: uuid().references(() => buses.id),
+    pmStopName: text().notNull(),
+    pmStopOrder: integer().notNull(),
+    driverNote: text(),
     /** False once the child has left the roster. Their history stays. */
     active: boolean().notNull().default(true),
     searchKey: text().notNull(),
@@ -68,6 +72,9 @@ export const students = pgTable(
     uniqueIndex('students_external_id').on(table.schoolId, table.externalId),
     index('students_on_bus')
       .on(table.busId)
+      .where(sql`${table.active}`),
+    index('students_on_pm_bus')
+      .on(table.pmBusId)
       .where(sql`${table.active}`),
   ],
 );

@@ -1,14 +1,8 @@
 import { LATE_REFUSALS } from '@school-transport/rules';
-import type {
-  Direction,
-  MarkKind,
-  Outcome,
-  Refusal,
-  RefusedAction,
-  TripState,
-} from '@school-transport/types';
+import type { Direction, Outcome, RecordKind, Refusal, TripState } from '@school-transport/types';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   foreignKey,
@@ -37,18 +31,24 @@ export const trips = pgTable(
     startedAt: instant().notNull(),
     endedAt: instant(),
     busCheckedAt: instant(),
+    resumedAt: instant(),
+    /** The latest name that a phone gave on this trip, and the one given with the bus check. */
+    driverName: text(),
+    busCheckedBy: text(),
     sessionId: uuid()
       .notNull()
       .references(() => driverSessions.id),
-    /** The bus as it was at Start. */
+    /** The bus, and the school's timezone, as they were at Start. */
     busNumber: text().notNull(),
     routeName: text().notNull(),
+    timezone: text().notNull(),
   },
   (table) => [
     uniqueIndex('trips_one_per_run')
       .on(table.busId, table.date, table.direction)
       .where(sql`${table.state} <> 'void'`),
-    uniqueIndex('trips_one_open')
+    // A trip that arrives late may be open beside a later one.
+    index('trips_open')
       .on(table.busId)
       .where(sql`${table.state} = 'in_progress'`),
     index('trips_by_date').on(table.busId, table.date),
@@ -58,6 +58,48 @@ export const trips = pgTable(
   ],
 );
 
+/** Each Start and Resume. A Start's id names its trip, also where it joined another phone's. */
+export const tripOpenings = pgTable(
+  'trip_openings',
+  {
+    busId: uuid().notNull(),
+    id: uuid().notNull(),
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    /** A `late_start` found its run already completed. */
+    kind: text().$type<'start' | 'late_start' | 'resume'>().notNull(),
+    sessionId: uuid().notNull(),
+    tappedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.busId, table.id] }),
+    index('trip_openings_of_trip').on(table.tripId),
+    index('trip_openings_by_receipt').on(table.busId, table.receivedAt),
+  ],
+);
+
+/** A child's place on a bus's list before the office last changed it, for phones that missed that. */
+export const formerRides = pgTable(
+  'former_rides',
+  {
+    busId: uuid()
+      .notNull()
+      .references(() => buses.id),
+    direction: text().$type<Direction>().notNull(),
+    studentId: uuid()
+      .notNull()
+      .references(() => students.id, { onDelete: 'cascade' }),
+    stopName: text().notNull(),
+    stopOrder: integer().notNull(),
+    /** The last version of the bus's board, and the last moment, at which it was listed. */
+    version: bigint({ mode: 'number' }).notNull(),
+    until: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.busId, table.direction, table.studentId] })],
+);
+
 /** The children of a trip, as they were listed when they joined it. */
 export const tripRiders = pgTable(
   'trip_riders',
@@ -65,9 +107,9 @@ export const tripRiders = pgTable(
     tripId: uuid()
       .notNull()
       .references(() => trips.id),
-    studentId: uuid()
-      .notNull()
-      .references(() => students.id),
+    /** A guest's was chosen by a phone, so never look a guest up in `students`. */
+    studentId: uuid().notNull(),
+    guest: boolean().notNull().default(false),
     name: text().notNull(),
     classSection: text().notNull(),
     stopName: text().notNull(),
@@ -79,18 +121,24 @@ export const tripRiders = pgTable(
 /** SQL for the week of a row of `marks`. */
 export const MARK_WEEK = `date_trunc('week', marked_at at time zone 'UTC')`;
 
-/** A mark action that was applied. Its id is the action's, so the row is also its outcome. */
+/** A mark or an explanation. Its id is its action's, so the row is also that action's outcome. */
 export const marks = pgTable(
   'marks',
   {
     tripId: uuid().notNull(),
     id: uuid().notNull(),
     studentId: uuid().notNull(),
-    kind: text().$type<MarkKind>().notNull(),
+    kind: text().$type<RecordKind>().notNull(),
     markedAt: instant().notNull(),
     tappedAt: instant().notNull(),
     receivedAt: instant().notNull(),
     undone: boolean().notNull().default(false),
+    /** The driver session that sent it, and the driver's name if one was given. */
+    sessionId: uuid(),
+    markedBy: text(),
+    correctionId: uuid(),
+    setAsideBy: uuid(),
+    untimed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.id] }),
@@ -118,11 +166,13 @@ export const actions = pgTable(
       .notNull()
       .references(() => trips.id),
     id: uuid().notNull(),
-    action: text().$type<RefusedAction['action']>().notNull(),
+    action: text().$type<RecordKind | 'guest' | 'undo'>().notNull(),
     /** As the phone named the child, so it may be nobody. For an undo, its mark's child if known. */
     studentId: uuid(),
     /** The mark that an undo names. */
     markId: uuid(),
+    guestName: text(),
+    markedBy: text(),
     outcome: text().$type<Outcome>().notNull(),
     reason: text().$type<Refusal>(),
     tappedAt: instant().notNull(),

@@ -22,8 +22,9 @@ const INSERT_BUSES = statement(`
 
 const INSERT_CHILDREN = statement(`
   insert into students
-    (school_id, id, active, external_id, bus_id, name, search_key, class_section, stop_name, stop_order)
-  select $1, * from ${GIVEN_CHILDREN}`);
+    (school_id, id, active, external_id, bus_id, name, search_key, class_section, stop_name, stop_order,
+      pm_bus_id, pm_stop_name, pm_stop_order)
+  select $1, *, "busId", "stopName", "stopOrder" from ${GIVEN_CHILDREN}`);
 
 const UPDATE_BUSES = statement(`
   update buses b set (active, number, route_name, capacity) =
@@ -32,8 +33,10 @@ const UPDATE_BUSES = statement(`
 
 const UPDATE_CHILDREN = statement(`
   update students s
-  set (active, external_id, bus_id, name, search_key, class_section, stop_name, stop_order) =
-    (given.active, "studentId", "busId", given.name, "searchKey", "classSection", "stopName", "stopOrder")
+  set (active, external_id, bus_id, name, search_key, class_section, stop_name, stop_order,
+      pm_bus_id, pm_stop_name, pm_stop_order) =
+    (given.active, "studentId", "busId", given.name, "searchKey", "classSection", "stopName", "stopOrder",
+      "busId", "stopName", "stopOrder")
   from ${GIVEN_CHILDREN} where s.id = given.id and s.school_id = $1`);
 
 /** The records as they are to be stored: those never seen before, and those that exist. */

@@ -1,0 +1,20 @@
+import type { Direction, Student } from '@school-transport/types';
+import type { FakeBus, FakeStudent, FakeTrip } from './state';
+
+export function riding(children: FakeStudent[], direction: Direction): Student[] {
+  return children.filter(({ only = direction }) => only === direction);
+}
+
+export function addRiders(stored: FakeTrip, children: FakeStudent[]): void {
+  const known = new Set(stored.riders.map(({ id }) => id));
+  for (const child of riding(children, stored.trip.direction)) {
+    if (!known.has(child.id)) stored.riders = [...stored.riders, child];
+    known.add(child.id);
+  }
+}
+
+export function addListedRiders(bus: FakeBus): void {
+  for (const stored of bus.trips) {
+    if (stored.trip.state === 'in_progress') addRiders(stored, bus.students);
+  }
+}

@@ -1,0 +1,139 @@
+import {
+  cancelTrip,
+  changesOf,
+  endTrip,
+  isOverActionLimit,
+  OLDEST_START_MS,
+  resumeTrip,
+  schoolDay,
+  settle,
+  startBlockedBy,
+  startTrip,
+  tapTime,
+  type TripRuling,
+} from '@school-transport/rules';
+import {
+  actionBatchSchema,
+  endTripSchema,
+  startTripSchema,
+  tripMomentSchema,
+  type ActionReply,
+  type Board,
+  type StartTrip,
+} from '@school-transport/types';
+import { driverOfBus, type Call, type Route } from '../access';
+import { boardView } from '../board-view';
+import { refuse, valid } from '../refusal';
+import { addListedRiders, addRiders } from '../riders';
+import type { DriverSession, FakeBus, FakeState, FakeTrip } from '../state';
+import { tripsOf } from '../views';
+
+function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
+  return trips.find(({ trip, joins }) => trip.id === id || joins.has(id));
+}
+
+function namedTrip(call: Call): { bus: FakeBus; stored: FakeTrip } {
+  const { bus } = driverOfBus(call);
+  return { bus, stored: findTrip(bus, call.ids[1]) ?? refuse('unknown_trip') };
+}
+
+/** Answers whether the Start found its run already completed. */
+function storeStart(state: FakeState, session: DriverSession, request: StartTrip): boolean {
+  const { bus, id: sessionId } = session;
+  const { id = state.newId(), direction, listVersion = Infinity, driverName } = request;
+  const at = tapTime(request.at, state.now());
+  if (state.now() - at > OLDEST_START_MS) refuse('start_too_old');
+  const blocked = !request.at && startBlockedBy(tripsOf(bus), direction, at);
+  if (blocked) refuse(blocked);
+
+  const date = schoolDay(at, bus.school.utcOffsetMinutes);
+  const trip = startTrip(tripsOf(bus), { id, busId: bus.id, date, direction, sessionId }, at);
+  const joined = findTrip(bus, trip.id);
+  const isLate = trip.state === 'completed';
+  if (joined?.trip === trip && !request.id && !request.at) return isLate;
+  const stored: FakeTrip = joined ?? { trip, riders: [], marks: [], log: [], joins: new Map() };
+  stored.trip = trip;
+  if (joined) joined.joins.set(id, { isLate });
+  else bus.trips.push(stored);
+  bus.version++;
+  if (isLate) return true;
+
+  const missed = bus.former.filter(({ version, until }) => until > at || version >= listVersion);
+  addRiders(stored, [...bus.students, ...missed.map(({ child }) => child)]);
+  stored.driverName = driverName ?? stored.driverName;
+  return false;
+}
+
+function start(call: Call): Board {
+  const session = driverOfBus(call);
+  const request = valid(startTripSchema, call.input);
+  const repeated = findTrip(session.bus, request.id);
+  const isLate = repeated
+    ? repeated.joins.get(request.id ?? '')?.isLate
+    : storeStart(call.state, session, request);
+  return isLate ? refuse('trip_already_run') : boardView(call.state, session);
+}
+
+function sendActions(call: Call): ActionReply {
+  const { bus, stored } = namedTrip(call);
+  const { actions } = valid(actionBatchSchema, call.input);
+  const { trip, riders, marks, log } = stored;
+  const ledger = {
+    trip,
+    riderIds: riders.map(({ id }) => id),
+    records: marks,
+    results: log.map(({ result }) => result),
+  };
+  const receivedAt = call.state.now();
+  const settlement = settle(ledger, actions, receivedAt);
+  const { results, decisions, records, guests } = settlement;
+  if (decisions.length === 0) return { results, version: bus.version };
+  if (isOverActionLimit(log.length, decisions)) refuse('too_many_actions');
+  stored.marks = records;
+  stored.riders = [...riders, ...guests];
+  for (const { action, result } of decisions) {
+    log.push({ action, result, receivedAt });
+    stored.driverName = action.driverName ?? stored.driverName;
+  }
+  return { results, version: ++bus.version, changes: changesOf(settlement) };
+}
+
+function applyRuling(call: Call, ruling: TripRuling, driverName?: string): Board {
+  if ('refused' in ruling) return refuse(ruling.refused);
+  const { bus, stored } = namedTrip(call);
+  const { trip } = ruling;
+  if (trip !== stored.trip) bus.version++;
+  if (trip.busCheckedAt !== stored.trip.busCheckedAt) stored.busCheckedBy = driverName;
+  stored.trip = trip;
+  stored.driverName = driverName ?? stored.driverName;
+  addListedRiders(bus);
+  return boardView(call.state, driverOfBus(call));
+}
+
+function end(call: Call): Board {
+  const { trip } = namedTrip(call).stored;
+  const { busChecked, at, driverName } = valid(endTripSchema, call.input);
+  return applyRuling(call, endTrip(trip, busChecked, tapTime(at, call.state.now())), driverName);
+}
+
+function momentOf({ input, state }: Call): number {
+  return tapTime(valid(tripMomentSchema, input).at, state.now());
+}
+
+function cancel(call: Call): Board {
+  const { trip, marks } = namedTrip(call).stored;
+  return applyRuling(call, cancelTrip(trip, marks, momentOf(call)));
+}
+
+function resume(call: Call): Board {
+  const { bus, stored } = namedTrip(call);
+  return applyRuling(call, resumeTrip(stored.trip, tripsOf(bus), momentOf(call)));
+}
+
+export const tripRoutes = {
+  startTrip: ['POST /buses/:id/trips', start],
+  sendActions: ['POST /buses/:id/trips/:id/actions', sendActions],
+  endTrip: ['POST /buses/:id/trips/:id/end', end],
+  cancelTrip: ['POST /buses/:id/trips/:id/cancel', cancel],
+  resumeTrip: ['POST /buses/:id/trips/:id/resume', resume],
+} satisfies Record<string, Route>;

@@ -1,0 +1,99 @@
+import type {
+  ChildRecord,
+  ChildState,
+  ChildStatus,
+  Direction,
+  Explanation,
+  Student,
+  Trip,
+} from '@school-transport/types';
+import {
+  decidingRecord,
+  fitsDirection,
+  isExplanation,
+  kindsOfPart,
+  recordsByChild,
+  standingOf,
+  type RidePart,
+} from './records';
+
+type Run = Pick<Trip, 'direction' | 'state'>;
+
+/** Where a status leaves a child, for counts and lists. To school, `aboard` is the end of it. */
+export type Place = 'to_board' | 'not_riding' | 'aboard' | 'left_early' | 'dropped';
+
+export const PLACE_OF = {
+  not_marked: 'to_board',
+  absent: 'not_riding',
+  collected: 'not_riding',
+  staying: 'not_riding',
+  other_bus: 'not_riding',
+  on_bus: 'aboard',
+  boarded: 'aboard',
+  not_dropped: 'aboard',
+  transferred: 'left_early',
+  returned: 'left_early',
+  dropped: 'dropped',
+} as const satisfies Record<ChildStatus, Place>;
+
+export function hasBoarded(status: ChildStatus): boolean {
+  return PLACE_OF[status] !== 'to_board' && PLACE_OF[status] !== 'not_riding';
+}
+
+function statusOf({ direction, state }: Run, deciding: ChildRecord | undefined): ChildStatus {
+  if (!deciding) return 'not_marked';
+  if (deciding.kind !== 'boarded') return deciding.kind;
+  if (state === 'in_progress') return 'on_bus';
+  return direction === 'to_school' ? 'boarded' : 'not_dropped';
+}
+
+function timeOf(record: ChildRecord | undefined): string | null {
+  return record && !record.untimed ? record.markedAt : null;
+}
+
+/** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
+export function childState(trip: Run, ofChild: readonly ChildRecord[] = []): ChildState {
+  const standing = standingOf(ofChild);
+  const deciding = decidingRecord(standing);
+  const status = statusOf(trip, deciding);
+  return {
+    status,
+    boardedAt: timeOf(standing.boarding),
+    droppedAt: status === 'dropped' ? timeOf(deciding) : null,
+    explainedAt: isExplanation(status) ? timeOf(deciding) : null,
+    corrected:
+      Boolean(deciding?.correctionId ?? standing.boarding?.correctionId) ||
+      ofChild.some(({ setAsideBy }) => setAsideBy),
+  };
+}
+
+/** By student id, in the riders' order. A guest whose boarding was undone is no longer a rider. */
+export function childStates(
+  trip: Run,
+  riders: readonly Pick<Student, 'id' | 'guest'>[],
+  records: Iterable<ChildRecord>,
+): Map<string, ChildState> {
+  const byChild = recordsByChild(records);
+  const states = new Map<string, ChildState>();
+  for (const { id, guest } of riders) {
+    const state = childState(trip, byChild.get(id));
+    if (!guest || state.status !== 'not_marked') states.set(id, state);
+  }
+  return states;
+}
+
+const EXPLAINABLE: Record<Place, RidePart | null> = {
+  to_board: 'excuse',
+  not_riding: 'excuse',
+  aboard: 'leaving',
+  left_early: 'leaving',
+  dropped: null,
+};
+
+/** What a driver may say of a child now. */
+export function explanationsFor(direction: Direction, status: ChildStatus): Explanation[] {
+  const part = EXPLAINABLE[PLACE_OF[status]];
+  return (part ? kindsOfPart(part) : [])
+    .filter(isExplanation)
+    .filter((kind) => kind !== status && fitsDirection(kind, direction));
+}

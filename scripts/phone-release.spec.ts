@@ -112,9 +112,24 @@ describe('the Android release', () => {
 
 // Expo does not generate the iOS project on Windows.
 describe.skipIf(process.platform === 'win32')('the iOS release', () => {
-  it('asks only for the camera', async () => {
+  it('gives reasons for the camera and for reading and saving a picture, and no others', async () => {
     const info = await read('ios/OakBuses/Info.plist');
-    expect(info.match(/\w+UsageDescription/g)).toEqual(['NSCameraUsageDescription']);
+    const reasons = info.match(/\w+UsageDescription(?=<\/key>\s*<string>[^<]*QR code)/g);
+    expect(reasons).toEqual(info.match(/\w+UsageDescription/g));
+    expect(reasons.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  it('has the scene life cycle that Xcode 27 requires', async () => {
+    expect(await read('ios/OakBuses/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*<string>EXExpoAppSceneDelegate</,
+    );
+    const delegate = await read('ios/OakBuses/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
   });
 
   it('leaves plain HTTP forbidden', async () => {

@@ -8,6 +8,8 @@ const INDIGO = '#3730A3';
 const GROUND = { light: '#F4F6FB', dark: '#0B1120' };
 
 const CAMERA_REASON = 'The camera reads the QR codes of buses and schools.';
+const PHOTOS_REASON = 'A QR code can be read from a picture that you choose.';
+const SAVING_REASON = 'A bus’s QR code can be saved to your photos.';
 
 /** What libraries would add to the Android manifest and the app has no use for. */
 const UNUSED_PERMISSIONS = [
@@ -77,6 +79,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: settings.APP_ID,
     buildNumber: String(settings.APP_BUILD_NUMBER),
+    // Save Image, in the share sheet, writes to the library on the app's behalf.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVING_REASON },
   },
   android: {
     package: settings.APP_ID,
@@ -91,12 +95,15 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
     ],
-    // The system's photo picker needs no permission.
-    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    // The system's photo picker asks for no permission, but the App Store refuses a build that
+    // links the photo library and gives no reason.
+    ['expo-image-picker', { photosPermission: PHOTOS_REASON, microphonePermission: false }],
     // Its backup rules stay on: they keep stored data out of a phone-to-phone transfer, which
     // Android 12 and later make even when backup is off.
     ['expo-secure-store', { faceIDPermission: false }],

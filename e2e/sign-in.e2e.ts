@@ -1,16 +1,14 @@
-import { expect, officeOf, seedSchool, test, type Phone } from './support';
-import { field, pickSchool, seeWelcome, signIn, step, submitPassword } from './support/entry';
-
-const seeBusList = (phone: Phone) => phone.page.getByTestId('bus-row').first().waitFor();
-
-/** Replaces stored tokens with ones that the server will refuse, as if they had expired. */
-function expire(phone: Phone, ...names: ('accessToken' | 'refreshToken')[]) {
-  return phone.page.evaluate((stale) => {
-    const secret = JSON.parse(localStorage.getItem('session.secret')!);
-    for (const name of stale) secret.tokens[name] = 'expired';
-    localStorage.setItem('session.secret', JSON.stringify(secret));
-  }, names);
-}
+import { expect, officeOf, seedSchool, test } from './support';
+import {
+  expireTokens,
+  field,
+  pickSchool,
+  seeBusList,
+  seeWelcome,
+  signIn,
+  step,
+  submitPassword,
+} from './support/entry';
 
 test('check 2: a transporter signs in, and Bus List shows 3 rows with their counts', async ({
   server,
@@ -132,14 +130,14 @@ test('an expired token is refreshed silently; a refused refresh leads to Welcome
     if (name && response.ok()) answered.push(name);
   });
 
-  await expire(phone, 'accessToken');
+  await expireTokens(phone, 'accessToken');
   await phone.relaunch();
   await expect
     .poll(() => answered.slice(answered.indexOf('refresh')).slice(0, 2))
     .toEqual(['refresh', 'buses']);
   await seeBusList(phone);
 
-  await expire(phone, 'accessToken', 'refreshToken');
+  await expireTokens(phone, 'accessToken', 'refreshToken');
   await phone.relaunch();
   await seeWelcome(phone);
   await phone.see('Your session has ended. Sign in again.');

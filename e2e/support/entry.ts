@@ -1,6 +1,8 @@
 import type { Credentials, School } from '@school-transport/types';
+import { TOTP } from 'otpauth';
 import type { Locator } from 'playwright-core';
 import type { Phone } from './phone';
+import type { Session } from './transporter';
 
 export function field(phone: Phone, label: string): Locator {
   return phone.page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -13,6 +15,10 @@ export function step(phone: Phone, name: string): Locator {
 
 export function seeWelcome(phone: Phone): Promise<void> {
   return step(phone, '2 Your role').waitFor();
+}
+
+export function seeBusList(phone: Phone): Promise<void> {
+  return phone.page.getByTestId('bus-row').first().waitFor();
 }
 
 /** On Welcome or in the School Picker. */
@@ -38,4 +44,30 @@ export async function signIn(
   await pickSchool(phone, school);
   await phone.tap('Transporter');
   await submitPassword(phone, school.transporter);
+}
+
+/** Gives the authenticator's secret. */
+export async function turnTwoFactorOn({ api }: Session): Promise<string> {
+  const { secret } = await api.account.setUpTwoFactor();
+  await api.account.confirmTwoFactor({ code: new TOTP({ secret }).generate() });
+  return secret;
+}
+
+/** Types the next step's code, since this step's may have been used to turn two-factor on. */
+export async function enterCode(phone: Phone, secret: string): Promise<void> {
+  const input = field(phone, '6-digit code');
+  await input.waitFor();
+  await input.fill(new TOTP({ secret }).generate({ timestamp: Date.now() + 30_000 }));
+}
+
+/** Replaces stored tokens with ones that the server will refuse, as if they had expired. */
+export function expireTokens(
+  phone: Phone,
+  ...names: ('accessToken' | 'refreshToken')[]
+): Promise<void> {
+  return phone.page.evaluate((stale) => {
+    const secret = JSON.parse(localStorage.getItem('session.secret')!);
+    for (const name of stale) secret.tokens[name] = 'expired';
+    localStorage.setItem('session.secret', JSON.stringify(secret));
+  }, names);
 }

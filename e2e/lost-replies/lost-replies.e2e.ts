@@ -1,0 +1,38 @@
+import { API_PREFIX } from '@school-transport/types';
+import { expect, seedSchool, test, type Phone } from '../support';
+import { accountRows } from './account.rows';
+import type { Row } from './row';
+import { sessionRows } from './session.rows';
+
+const ROWS: Row[] = [...sessionRows, ...accountRows];
+
+/** Lets the route's next request reach the server, then cuts the connection. Gives the status. */
+async function loseReply(phone: Phone, route: string, act: () => Promise<unknown>) {
+  const [method, path] = route.split(' ');
+  const address = new RegExp(`${API_PREFIX}${path!.replace(/\{\w+\}/g, '[^/]+')}$`);
+  let taken = false;
+  let report!: (status: number) => void;
+  const lost = new Promise<number>((resolve) => (report = resolve));
+  await phone.context.route(address, async (call) => {
+    if (taken || call.request().method() !== method) return call.fallback();
+    taken = true;
+    const reply = await call.fetch();
+    await call.abort('connectionreset');
+    report(reply.status());
+  });
+  await act();
+  return lost;
+}
+
+for (const { route, outcome, play } of ROWS) {
+  test(`when the reply to ${route} is lost, ${outcome}`, async ({ server, openPhone }) => {
+    const [school, phone] = await Promise.all([seedSchool(server), openPhone()]);
+    const statuses: number[] = [];
+    async function losingReply(act: () => Promise<unknown>) {
+      statuses.push(await loseReply(phone, route, act));
+    }
+
+    await play({ server, school, phone, losingReply });
+    expect(statuses).toEqual([expect.toBeOneOf([200, 204])]);
+  });
+}

@@ -29,7 +29,7 @@ export const accountRows: Row[] = [
       await phone.tap('Change password');
       await fill(phone, { 'Current password': school.transporter.password, ...NEW_PASSWORD });
       await losingReply(() => phone.tap('Save password'));
-      await phone.see('The new password may have been saved already.');
+      await phone.see('The password may be saved already.');
       await phone.tap('Save password');
       await phone.see('Password saved.');
       await signInByApi(server.url, { email: school.transporter.email, password: NEXT });
@@ -103,7 +103,7 @@ export const accountRows: Row[] = [
       await phone.tap('Feedback');
       await fill(phone, { 'Your message': text });
       await losingReply(() => phone.tap('Send'));
-      await phone.see('Your message may have arrived already');
+      await phone.see('The message may be sent already.');
       await phone.tap(/^Back$/);
       await phone.see('It may or may not have reached your transport office.');
       await phone.tap('Keep writing');

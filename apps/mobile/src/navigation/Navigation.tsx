@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useTheme } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { stageOf, useSession, type Stage } from '../store/session.store';
+import { areaOf, useSession, type Area } from '../store/session.store';
 import { strings } from '../strings';
 import { browserHistory } from './browser-history';
 import { driverRoutes } from './driver.routes';
@@ -10,8 +10,8 @@ import { entryRoutes, linkingRoutes, resumedEntry, switchSchoolRoute } from './e
 import { Stack } from './stack';
 import { transporterRoutes } from './transporter.routes';
 
-/** A screen exists only in its own stage, so Back can never return to one that has ended. */
-const ROUTES: Record<Stage, ReactElement> = {
+/** A screen exists only in its own area, so Back can never return to one that has ended. */
+const ROUTES: Record<Area, ReactElement> = {
   entry: entryRoutes,
   linking: linkingRoutes,
   transporter: (
@@ -24,7 +24,7 @@ const ROUTES: Record<Stage, ReactElement> = {
 };
 
 export function Navigation(): ReactElement {
-  const stage = useSession(stageOf);
+  const area = useSession(areaOf);
   const [initialState] = useState(() => resumedEntry(useSession.getState()));
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;
@@ -37,7 +37,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => strings.common.appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        {ROUTES[stage]}
+        {ROUTES[area]}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -9,7 +9,7 @@ import { TwoFactorScreen } from '../screens/entry/sign-in/TwoFactorScreen';
 import { stepAfterRole } from '../screens/entry/step-after-role';
 import { WelcomeScreen } from '../screens/entry/welcome/WelcomeScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
-import { chooseRole, stageOf, type Session } from '../store/session.store';
+import { areaOf, chooseRole, type Session } from '../store/session.store';
 import { Stack } from './stack';
 
 /** The saved role follows the screen, so every kind of Back and Forward keeps it true. */
@@ -51,6 +51,6 @@ export const switchSchoolRoute = (
 
 /** A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. */
 export function resumedEntry(session: Session): InitialState | undefined {
-  if (stageOf(session) !== 'entry' || !session.role) return undefined;
+  if (areaOf(session) !== 'entry' || !session.role) return undefined;
   return { routes: [{ name: 'Welcome' }, { name: stepAfterRole(session.role, session.school) }] };
 }

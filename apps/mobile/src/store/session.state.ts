@@ -14,10 +14,10 @@ export function endSession(notice: Session['notice'] = null): Promise<void> {
   return changeSession({ ...NO_SESSION, school: useSession.getState().school, notice });
 }
 
-/** Which set of screens a session reaches. `linking`: signed in, with no school of their own yet. */
-export type Stage = 'entry' | 'linking' | 'transporter' | 'driver';
+/** Which set of screens a session reaches. `linking`: signed in, and not yet at a Bus List. */
+export type Area = 'entry' | 'linking' | 'transporter' | 'driver';
 
-export function stageOf({ driverToken, tokens, accountId }: Session): Stage {
+export function areaOf({ driverToken, tokens, accountId }: Session): Area {
   if (driverToken) return 'driver';
   if (!tokens) return 'entry';
   return accountId ? 'transporter' : 'linking';

@@ -11,7 +11,7 @@ import { register } from './register.store';
 import { changeSession, endSession, useSession } from './session.state';
 import { readSession, type Session } from './session.storage';
 
-export { stageOf, useSession, type Stage } from './session.state';
+export { areaOf, useSession, type Area } from './session.state';
 export type { Role, Session } from './session.storage';
 
 /** Picks up where the user was. It reads only the phone, so it never waits for the network. */

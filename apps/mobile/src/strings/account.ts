@@ -18,7 +18,7 @@ export const account = {
     otherDevices: 'Your other devices will be signed out.',
     save: 'Save password',
     saved: 'Password saved.',
-    maybeSaved: 'The new password may have been saved already.',
+    maybeSaved: 'The password may be saved already.',
   },
   twoFactor: {
     title: 'Two-factor authentication',
@@ -33,7 +33,7 @@ export const account = {
     code: '6-digit code',
     turnOn: 'Turn on',
     turnedOn: 'Two-factor is on.',
-    maybeOn: 'Two-factor may be on already, so keep the key in your app.',
+    maybeOn: 'Two-factor may be on already, so keep the key.',
     turnOffTitle: 'Turn off two-factor',
     turnOffHelp: 'Your password alone will then be enough to sign in.',
     password: 'Password',

@@ -9,7 +9,7 @@ export const feedback = {
     `${min} to ${max} characters. ${typed} so far.`,
   send: 'Send',
   sent: 'Feedback sent. Thank you.',
-  maybeSent: 'Your message may have arrived already; it will not arrive twice.',
+  maybeSent: 'The message may be sent already.',
   discard: {
     title: 'Discard this message?',
     unsent: 'It has not been sent.',

@@ -68,7 +68,7 @@ describe('changing the password', () => {
     await tap(/Change password/);
     fake.faults.once('lost_reply', 'changePassword');
     await savePassword(user.password, 'another-one-2');
-    await see(/^No connection.* The new password may have been saved already\.$/);
+    await see(/^No connection.* The password may be saved already\.$/);
     expect(screen.getByLabelText('New password')).toHaveProp('readOnly', true);
 
     await tap('Save password');

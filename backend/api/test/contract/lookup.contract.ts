@@ -15,6 +15,18 @@ export function lookupContract(world: World) {
     await expectRefusal(search(' ec '), 'invalid_request');
   });
 
+  it.each(["St. Mary's", 'St. Mary’s', 'St Marys'])(
+    'finds %s however its dot and apostrophe are typed',
+    async (name) => {
+      const tag = unique();
+      const school = await world.school({ name: `${name} ${tag}` });
+      await world.school({ name: `St. Mark's ${tag}` });
+      for (const typed of ['st marys', "st. mary's", 'St.Mary’s']) {
+        expect(await search(`${typed} ${tag}`)).toEqual([school]);
+      }
+    },
+  );
+
   it('gives at most 20 schools, and first the one whose code was typed', async () => {
     const tag = unique();
     for (let count = 0; count < 21; count++) await world.school({ name: `${tag} ${count}` });

@@ -30,7 +30,9 @@ export function PasswordStep({ account, onDone }: PasswordStepProps): ReactEleme
       }
     >
       <StepMarker step={4} label={words.set} />
-      <Text ink="quiet">{words.nextTime(account.email)}</Text>
+      <Text variant="compact" ink="quiet">
+        {words.nextTime(account.email)}
+      </Text>
       <PasswordFields form={form} />
       {canKeep && <Button variant="secondary" label={words.keep} onPress={onDone} />}
       <SignOutButton quiet />

@@ -1,8 +1,16 @@
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { startCli } from '../../scripts/lib/built-cli';
+import { printed, SERVE_READY, startCli } from '../../scripts/lib/built-cli';
 import { CHILDREN, standingMarks, startMarking } from './support/load';
-import { DATABASES, ownDatabase, ownFolder, ownServer, SECRETS } from './support/servers';
+import {
+  DATABASES,
+  ownDatabase,
+  ownDataFolder,
+  ownFolder,
+  ownServer,
+  SECRETS,
+  serve,
+} from './support/servers';
 
 async function run(args: string[], DATABASE_URL: string | undefined) {
   const { exitCode, stderr } = await startCli(args, { env: { ...SECRETS, DATABASE_URL } });
@@ -15,18 +23,18 @@ describe('a backup taken under marking load', () => {
   it.each(moves)('on %s holds one moment, and restores to %s', async (from, to) => {
     const file = join(await ownFolder(), 'night.backup');
     const [fromUrl, toUrl] = await Promise.all([ownDatabase(from), ownDatabase(to)]);
-    const [source, target] = await Promise.all([ownServer(fromUrl), ownServer(toUrl)]);
-    await target.stop();
+    const source = await ownServer(fromUrl);
     const load = await startMarking(source);
     await load.progress(CHILDREN);
     const before = load.phones.map(({ acknowledged }) => acknowledged.length);
     await run(['backup', file, '--data', source.dataFolder], fromUrl);
     await load.finish();
 
-    await run(['restore', file, '--data', target.dataFolder], toUrl);
-    await target.start();
+    const data = await ownDataFolder();
+    await run(['restore', file, '--data', data], toUrl);
+    const [url] = await printed(serve(data, { ...SECRETS, DATABASE_URL: toUrl }), SERVE_READY);
     for (const [n, phone] of load.phones.entries()) {
-      const board = await phone.board(target.url);
+      const board = await phone.board(url);
       const turns = standingMarks(board).map((id) => phone.acknowledged.indexOf(id) + 1);
       const [first, last] = [Math.min(...turns), Math.max(...turns)];
       expect([turns.length, last - first + 1]).toEqual([CHILDREN, CHILDREN]);

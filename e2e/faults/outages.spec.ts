@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { readServerUrl } from '../../backend/api/src/config/server-url';
 import { printed, SERVE_READY, startCli } from '../../scripts/lib/built-cli';
 import { startMarking } from './support/load';
-import { hasPostgres, ownFolder, ownPostgres, ownServer, SECRETS } from './support/servers';
+import { hasPostgres, ownDataFolder, ownPostgres, ownServer, SECRETS } from './support/servers';
 
 const health = async ({ url }: { url: string }) => (await fetch(`${url}/api/v1/health`)).status;
 
@@ -40,8 +40,8 @@ describe.runIf(hasPostgres)('a restart of PostgreSQL under marking load', () => 
 
 describe('a server whose log is not being read', () => {
   it('keeps answering, and still stops cleanly', async () => {
-    const env = { DATABASE_URL: '', LOG_LEVEL: 'debug' };
-    const args = ['serve', '--port', '0', '--data', await ownFolder()];
+    const env = { ...SECRETS, DATABASE_URL: '', LOG_LEVEL: 'debug' };
+    const args = ['serve', '--port', '0', '--data', await ownDataFolder()];
     const program = startCli(args, { env, buffer: false, forceKillAfterDelay: 60_000 });
     onTestFinished(() => void program.kill('SIGKILL'));
     const [url] = await printed(program, SERVE_READY);
@@ -72,7 +72,7 @@ describe('a server that cannot start', () => {
     expect(await refusal(['--port', '0', '--data', server.dataFolder])).toContain(
       `Another school-transport is using ${server.dataFolder}`,
     );
-    expect(await refusal(['--port', port, '--data', await ownFolder()])).toContain(
+    expect(await refusal(['--port', port, '--data', await ownDataFolder()])).toContain(
       `Port ${port} is in use`,
     );
     expect(readServerUrl(server.dataFolder)).toBe(server.url);

@@ -17,12 +17,15 @@ import { allowLargeBodies } from './http/large-bodies';
 import { logRequests } from './http/request-log';
 import { serveWebApp } from './http/web-app';
 import { openForServing } from './infra/database/open';
+import { hasSchool } from './infra/database/prepare';
 import { OpenApiController } from './modules/openapi/openapi.controller';
 
 export interface RunningServer {
   /** The origin, without a trailing slash. */
   url: string;
   app: NestFastifyApplication;
+  /** The database had no school. */
+  startedEmpty: boolean;
   /** Finishes the requests under way, then closes the database. */
   close(): Promise<void>;
 }
@@ -72,9 +75,10 @@ export async function startServer(settings: Settings, clock = new Clock()): Prom
     app = await createApp({ settings, database, secrets, clock });
     await app.init();
     connections.watch(app.getHttpServer());
+    const startedEmpty = !(await hasSchool(database));
     const url = await listen(app, settings);
     if (!settings.databaseUrl) recordServerUrl(settings.dataDir, url);
-    return { url, app, close };
+    return { url, app, startedEmpty, close };
   } catch (error) {
     await close();
     throw error;

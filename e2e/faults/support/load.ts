@@ -1,14 +1,15 @@
 import { ApiFailure, createApi } from '@school-transport/api-client';
 import type { Action, ActionReply, Board } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, on } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 import type { Driver } from '../../support/driver';
 import { seedSchool } from '../../support/school';
 import type { ServerAddress } from '../../support/server';
 
-const BUSES = 6;
 export const CHILDREN = 20;
+export const BUSES = Array.from({ length: 6 }, (_, n) => ({ number: `${n}`, students: CHILDREN }));
 const BETWEEN_TAPS_MS = 5;
 const BEFORE_RETRY_MS = 100;
 const NO_TRANSPORTER = { read: () => null, save() {}, onSessionEnded() {} };
@@ -80,11 +81,10 @@ export function standingMarks({ marks }: Board): string[] {
 
 /** Several buses marking without a break, through the given instances in turn. */
 export async function startMarking(...servers: [ServerAddress, ...ServerAddress[]]) {
-  const buses = Array.from({ length: BUSES }, (_, n) => ({ number: `${n}`, students: CHILDREN }));
-  const school = await seedSchool(servers[0], { buses });
+  const school = await seedSchool(servers[0], { buses: BUSES });
   const urls = servers.map(({ url }) => url);
   const phones = await Promise.all(
-    buses.map(async ({ number }) => {
+    BUSES.map(async ({ number }) => {
       const driver = await school.drive(number);
       return new BusyPhone(driver, await driver.start('to_school'), urls);
     }),
@@ -92,9 +92,14 @@ export async function startMarking(...servers: [ServerAddress, ...ServerAddress[
 
   let marking = true;
   const abandon = new AbortController();
+  const events = new EventEmitter();
   const running = Promise.all(
     phones.map(async (phone) => {
-      while (marking) await phone.markNext(abandon.signal).then(() => pause(BETWEEN_TAPS_MS));
+      while (marking) {
+        await phone.markNext(abandon.signal);
+        events.emit('mark');
+        await pause(BETWEEN_TAPS_MS);
+      }
     }),
   );
   running.catch(() => undefined);
@@ -107,6 +112,13 @@ export async function startMarking(...servers: [ServerAddress, ...ServerAddress[
     school,
     phones,
     retried: () => phones.flatMap((phone) => phone.retried),
+    /** Resolves the moment that so many more marks are acknowledged, whichever phones sent them. */
+    async acknowledgements(more: number): Promise<void> {
+      const counting = async () => {
+        for await (const _ of on(events, 'mark')) if (--more === 0) return;
+      };
+      await Promise.race([running, counting()]);
+    },
     /** Waits until every phone has had so many more marks acknowledged. */
     async progress(more = 10): Promise<void> {
       const goals = phones.map(({ acknowledged }) => acknowledged.length + more);

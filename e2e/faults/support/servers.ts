@@ -1,21 +1,29 @@
-import { onTestFinished } from 'vitest';
+import type { ResultPromise } from 'execa';
+import { cpSync } from 'node:fs';
+import { inject, onTestFinished } from 'vitest';
 import { findPostgres, startPostgres } from '../../../backend/api/test/support/postgres';
+import { OFFICE_KEY, SERVER_SECRET } from '../../../backend/api/test/support/templates';
+import { startCli } from '../../../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../../../scripts/lib/scratch';
 import { BuiltServer } from '../../support/server';
 
 export const hasPostgres = findPostgres() !== undefined;
 export const DATABASES = hasPostgres ? ['embedded', 'PostgreSQL'] : ['embedded'];
 
-export const SECRETS = {
-  SERVER_SECRET: 'a server secret that only the tests use',
-  OFFICE_KEY: 'an-office-key-that-only-the-tests-use',
-};
+export const SECRETS = { SERVER_SECRET, OFFICE_KEY };
 
 // Whatever is made here is removed when the test ends.
 
 export async function ownFolder(): Promise<string> {
   const folder = await makeScratch('faults');
   onTestFinished(() => removeFolder(folder));
+  return folder;
+}
+
+/** A folder with an empty embedded database, copied since making one takes seconds. */
+export async function ownDataFolder(): Promise<string> {
+  const folder = await ownFolder();
+  cpSync(inject('template').dataDir!, folder, { recursive: true });
   return folder;
 }
 
@@ -31,7 +39,23 @@ export async function ownDatabase(kind: string): Promise<string | undefined> {
 }
 
 export async function ownServer(DATABASE_URL?: string): Promise<BuiltServer> {
-  const server = await BuiltServer.launch({ DATABASE_URL, SERVER_SECRET: SECRETS.SERVER_SECRET });
+  const server = await BuiltServer.launch(
+    { DATABASE_URL, SERVER_SECRET },
+    DATABASE_URL ? undefined : await ownDataFolder(),
+  );
   onTestFinished(() => server.dispose());
   return server;
+}
+
+export async function kill(program: ResultPromise): Promise<void> {
+  program.kill('SIGKILL');
+  await program;
+}
+
+/** `serve` with no setting but those given, for tests that watch it start or stop. */
+export function serve(data: string, settings: NodeJS.ProcessEnv = {}, port = '0'): ResultPromise {
+  const env = { DATABASE_URL: '', SERVER_SECRET: '', OFFICE_KEY: '', ...settings };
+  const program = startCli(['serve', '--port', port, '--data', data], { env });
+  onTestFinished(() => kill(program));
+  return program;
 }

@@ -10,6 +10,7 @@ import { TransporterAccess } from './access/transporter-access';
 import { Clock } from './clock';
 import { ErrorFilter } from './error.filter';
 import { Secrets } from './secrets';
+import { Vacancy } from './vacancy';
 
 /** What is made before Nest starts, and outlives it. */
 export interface Foundation {
@@ -31,6 +32,7 @@ export class CommonModule {
       Callers,
       DriverAccess,
       TransporterAccess,
+      Vacancy,
     ];
     return {
       module: CommonModule,

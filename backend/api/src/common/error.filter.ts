@@ -1,14 +1,19 @@
 import { Catch, HttpException, type ArgumentsHost } from '@nestjs/common';
 import type { ErrorCode, ErrorReply } from '@school-transport/types';
 import type { FastifyReply } from 'fastify';
-import { isBadValue, isUnavailable, isUniqueViolation } from '../infra/database/failures';
+import { isBadValue, isUniqueViolation } from '../infra/database/failures';
+import { outageOf, type Outage } from '../infra/database/outages';
+import { bearerOf, type ApiRequest } from './access/caller';
 import { ApiError } from './api-error';
 import { logFault } from './log';
+import { Vacancy } from './vacancy';
 
 declare module 'fastify' {
   interface FastifyReply {
     /** The code that the request was refused with, for its line in the log. */
     refusal?: ErrorCode;
+    /** Why it was refused as unavailable. */
+    outage?: Outage;
   }
 }
 
@@ -25,7 +30,7 @@ export function toApiError(error: unknown, requestId?: string): ApiError {
   if (status === 413) return new ApiError('too_large');
   if (status < 500 || isBadValue(error)) return new ApiError('invalid_request');
   if (isUniqueViolation(error)) return new ApiError('conflict');
-  if (isUnavailable(error)) return new ApiError('unavailable');
+  if (outageOf(error)) return new ApiError('unavailable');
   logFault(error, requestId);
   return new ApiError('internal');
 }
@@ -37,14 +42,23 @@ export function errorBody({ code, message, details }: ApiError): ErrorReply {
 export function sendError(reply: FastifyReply, error: unknown): void {
   const refusal = toApiError(error, reply.request.id);
   reply.refusal = refusal.code;
+  reply.outage = outageOf(error);
   // A streamed reply that fails half way must not look complete.
   if (reply.raw.headersSent) reply.raw.destroy();
   else void reply.status(refusal.status).type('application/json').send(errorBody(refusal));
 }
 
+function showsToken(request: ApiRequest): boolean {
+  return bearerOf(request) !== '' || Object.hasOwn(Object(request.body), 'refreshToken');
+}
+
 @Catch()
 export class ErrorFilter {
-  catch(error: unknown, host: ArgumentsHost): void {
-    sendError(host.switchToHttp().getResponse(), error);
+  constructor(private readonly vacancy: Vacancy) {}
+
+  async catch(error: unknown, host: ArgumentsHost): Promise<void> {
+    const http = host.switchToHttp();
+    const answer = showsToken(http.getRequest()) ? await this.vacancy.excuse(error) : error;
+    sendError(http.getResponse(), answer);
   }
 }

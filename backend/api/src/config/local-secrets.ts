@@ -21,6 +21,16 @@ export function hasEmbeddedDatabase(dataDir: string): boolean {
   return existsSync(join(dataDir, 'database'));
 }
 
+/** Makes the secret, unless this data folder has one. */
+export function makeLocalSecret(dataDir: string, name: SecretName): string {
+  const made = randomBytes(32).toString('base64url');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // Appended, and the first line counts: a file left empty by a crash is mended, and two servers
+  // that start together agree.
+  appendFileSync(localSecretPath(dataDir, name), `${made}\n`, { mode: 0o600, flush: true });
+  return readLocalSecret(dataDir, name) ?? made;
+}
+
 /** Reads the secret, making it first if this data folder has none. */
 export function ensureLocalSecret(dataDir: string, name: SecretName): string {
   const kept = readLocalSecret(dataDir, name);
@@ -31,10 +41,5 @@ export function ensureLocalSecret(dataDir: string, name: SecretName): string {
       `The database in ${dataDir} needs the SERVER_SECRET that it was made with. Set that, or put it in ${localSecretPath(dataDir, name)}.`,
     );
   }
-  const made = randomBytes(32).toString('base64url');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // Appended, and the first line counts: a file left empty by a crash is mended, and two servers
-  // that start together agree.
-  appendFileSync(localSecretPath(dataDir, name), `${made}\n`, { mode: 0o600, flush: true });
-  return readLocalSecret(dataDir, name) ?? made;
+  return makeLocalSecret(dataDir, name);
 }

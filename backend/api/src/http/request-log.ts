@@ -33,6 +33,7 @@ function logRequest(request: FastifyRequest, reply: FastifyReply): void {
     busId: asId((request.params as { busId?: string } | null)?.busId) ?? undefined,
     status: reply.statusCode,
     refusal: reply.refusal,
+    cause: reply.outage,
     ms: Math.round(reply.elapsedTime),
     address: isIP(request.ip) ? request.ip : undefined,
   };
@@ -41,6 +42,7 @@ function logRequest(request: FastifyRequest, reply: FastifyReply): void {
 
 export function logRequests(fastify: FastifyInstance): void {
   fastify.decorateReply('refusal');
+  fastify.decorateReply('outage');
   fastify.addHook('onResponse', (request, reply, done) => {
     logRequest(request, reply);
     done();

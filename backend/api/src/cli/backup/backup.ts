@@ -1,26 +1,33 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { hasEmbeddedDatabase } from '../../config/local-secrets';
 import { loadPlace, type Place, type SettingOptions } from '../../config/settings';
-import { readLines, takeHeader } from '../../infra/backup/archive';
 import { dump } from '../../infra/backup/dump';
+import { schoolsAtStake } from '../../infra/backup/earlier-backup';
+import type { Database } from '../../infra/database/database';
 import { withLiveCopy } from '../../infra/database/embedded/live-copy';
 import { connectDatabase } from '../../infra/database/open';
+import { readStoreInfo } from '../../infra/database/prepare';
 
-/** An earlier backup may be replaced, and nothing else. */
-async function checkDestination(file: string): Promise<void> {
-  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
-  const found = statSync(file, { throwIfNoEntry: false });
-  if (!found || (found.isFile() && found.size === 0)) return;
-  const lines = readLines(file);
-  const isBackup = found.isFile() && (await takeHeader(lines).catch(() => false));
-  await lines.return();
-  if (!isBackup) throw new Error(`${file} exists and is not a backup. Choose another name.`);
-}
+const CHECK_PLACE = 'Check --data and DATABASE_URL';
 
-async function dumpFrom(place: Place, file: string): Promise<number> {
-  const database = await connectDatabase(place);
-  return dump(database, file).finally(() => database.close());
+/** A school is never deleted and its id is random, so the schools tell one database from another. */
+async function refuseWrongDatabase(
+  database: Database,
+  file: string,
+  atStake: string[],
+): Promise<void> {
+  const isOurs = await readStoreInfo(database);
+  const schools = isOurs ? await database.runOnce<{ id: string }>('select id from schools') : [];
+  if (schools.length === 0) {
+    throw new Error(`This database has no school, so there is nothing to back up. ${CHECK_PLACE}.`);
+  }
+  const ids = new Set(schools.map(({ id }) => id));
+  if (atStake.every((id) => ids.has(id))) return;
+  throw new Error(
+    `${file} is a backup of schools that this database does not have, so it was kept. ` +
+      `${CHECK_PLACE}, or choose another name.`,
+  );
 }
 
 /** Gives the number of rows saved. */
@@ -35,7 +42,18 @@ export async function backup(
       `There is no database in ${place.dataDir}. Name the server's folder with --data, or set DATABASE_URL.`,
     );
   }
-  await checkDestination(file);
-  if (place.databaseUrl) return dumpFrom(place, file);
-  return withLiveCopy(place.dataDir, (dataDir) => dumpFrom({ dataDir }, file));
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
+  const atStake = await schoolsAtStake(file);
+
+  async function dumpFrom(source: Place): Promise<number> {
+    const database = await connectDatabase(source);
+    try {
+      await refuseWrongDatabase(database, file, atStake);
+      return await dump(database, file);
+    } finally {
+      await database.close();
+    }
+  }
+  if (place.databaseUrl) return dumpFrom(place);
+  return withLiveCopy(place.dataDir, (dataDir) => dumpFrom({ dataDir }));
 }

@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
 import type { SettingOptions } from '../../config/settings';
-import { counted } from '../office/terminal';
+import { counted, printLines } from '../office/terminal';
+import { reissueReport } from './restore-report';
 
 const DATA_OPTION = ['--data <dir>', 'folder of the embedded database', DEFAULT_DATA_DIR] as const;
 
@@ -19,7 +20,9 @@ export function defineBackupCommands(program: Command): void {
       const { backup } = await import('./backup');
       const rows = await backup(file, options, process.env);
       console.log(`Saved ${counted(rows, 'row')} of ${databaseOf(options)} to ${file}.`);
-      console.log('Restoring needs SERVER_SECRET, which is not in the file. Keep a copy of it.');
+      console.log(
+        'SERVER_SECRET is not in the file. Keep a copy of it, or a restore will void every code.',
+      );
     });
 
   program
@@ -28,10 +31,11 @@ export function defineBackupCommands(program: Command): void {
     .option(...DATA_OPTION)
     .action(async (file: string, options: SettingOptions) => {
       const { restore } = await import('./restore');
-      const { rows, createdAt } = await restore(file, options, process.env);
+      const { rows, createdAt, forgotten } = await restore(file, options, process.env);
       console.log(
         `Restored ${counted(rows, 'row')} to ${databaseOf(options)}, as they were at ${createdAt}.`,
       );
-      console.log('Start the server with the same SERVER_SECRET.');
+      if (forgotten) printLines(reissueReport(forgotten));
+      else console.log('Start the server with the same SERVER_SECRET.');
     });
 }

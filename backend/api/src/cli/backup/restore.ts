@@ -1,25 +1,28 @@
 import { statSync } from 'node:fs';
 import { Secrets } from '../../common/secrets';
-import { localSecretPath, readLocalSecret } from '../../config/local-secrets';
+import { localSecretPath, makeLocalSecret, readLocalSecret } from '../../config/local-secrets';
 import { loadPlace, type Place, type SettingOptions } from '../../config/settings';
 import { NewerBackup, readLines, takeHeader, type Header } from '../../infra/backup/archive';
-import { load } from '../../infra/backup/load';
+import { load, type Loaded } from '../../infra/backup/load';
 import { LATEST_STEP } from '../../infra/backup/schema-steps';
 import { connectDatabase } from '../../infra/database/open';
+import { NO_SECRET_YET } from '../../infra/database/prepare';
 
-/** Unlike `serve`, this never makes a secret: a new one could only be wrong. */
-function checkSecret(
+/** Whether the backup's secret is at hand. Another one is refused, since it may be only a slip. */
+function findSecret(
   header: Header,
   { databaseUrl, dataDir }: Place,
   env: NodeJS.ProcessEnv,
-): void {
+): boolean {
   const secret = env.SERVER_SECRET || (!databaseUrl && readLocalSecret(dataDir, 'SERVER_SECRET'));
-  if (secret && new Secrets(secret).fingerprint === header.secretFingerprint) return;
-  const fault = secret ? 'is not the one this backup was made with' : 'is needed to restore';
+  if (!secret || header.secretFingerprint === NO_SECRET_YET) return false;
+  if (new Secrets(secret).fingerprint === header.secretFingerprint) return true;
   const orCopy = `, or unset it and copy that file to ${localSecretPath(dataDir, 'SERVER_SECRET')}`;
   throw new Error(
-    `SERVER_SECRET ${fault}. The old server has it in its environment, or in the file ` +
-      `server-secret in its data folder. Set SERVER_SECRET to that value${databaseUrl ? '' : orCopy}.`,
+    'SERVER_SECRET is not the one this backup was made with. The old server has it in its ' +
+      'environment, or in the file server-secret in its data folder. Set SERVER_SECRET to that ' +
+      `value${databaseUrl ? '' : orCopy}. If it is lost, restore with SERVER_SECRET unset` +
+      `${databaseUrl ? '' : ', into a new --data folder'}: that brings back the rosters and the register.`,
   );
 }
 
@@ -27,17 +30,20 @@ export async function restore(
   file: string,
   options: SettingOptions,
   env: NodeJS.ProcessEnv,
-): Promise<{ rows: number; createdAt: string }> {
+): Promise<Loaded & { createdAt: string }> {
   const place = loadPlace(options, env);
   if (!statSync(file, { throwIfNoEntry: false })) throw new Error(`There is no file ${file}.`);
   const lines = readLines(file);
   try {
     const header = await takeHeader(lines);
     if (header.schema > LATEST_STEP) throw new NewerBackup();
-    checkSecret(header, place, env);
+    const hasSecret = findSecret(header, place, env);
     const database = await connectDatabase(place);
-    const rows = await load(database, header, lines).finally(() => database.close());
-    return { rows, createdAt: header.createdAt };
+    const loaded = await load(database, header, lines, { hasSecret }).finally(() =>
+      database.close(),
+    );
+    if (!hasSecret && !place.databaseUrl) makeLocalSecret(place.dataDir, 'SERVER_SECRET');
+    return { ...loaded, createdAt: header.createdAt };
   } finally {
     await lines.return();
   }

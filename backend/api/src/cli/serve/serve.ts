@@ -1,5 +1,5 @@
 import { log, logFault } from '../../common/log';
-import { loadSettings, type SettingOptions } from '../../config/settings';
+import { loadSettings, type SettingOptions, type Settings } from '../../config/settings';
 import { keepHeapSmall, makeRoomForEmbeddedDatabase } from '../../infra/heap';
 import type { RunningServer } from '../../server';
 
@@ -39,6 +39,18 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
   setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();
 }
 
+/** The usual sign of a forgotten DATABASE_URL or a mistyped --data. */
+function newDatabaseWarning({ databaseUrl, dataDir }: Settings): string {
+  const where = databaseUrl ? 'the one at DATABASE_URL' : dataDir;
+  const suspect = databaseUrl ? 'DATABASE_URL' : '--data, and DATABASE_URL, which is not set';
+  return [
+    `WARNING: this database is new, and has no school: ${where}.`,
+    `If you expected your data, stop this server and check ${suspect}.`,
+    'Otherwise begin with `school-transport office school add`. Until then, signed-in phones are',
+    'told that the server is unavailable, and keep their sessions and taps.',
+  ].join('\n');
+}
+
 export async function serve(options: SettingOptions): Promise<void> {
   const settings = loadSettings(options, process.env);
   keepHeapSmall();
@@ -47,6 +59,7 @@ export async function serve(options: SettingOptions): Promise<void> {
   const { startServer } = await import('../../server');
   const server = await startServer(settings);
   const stopped = runUntilStopped(server);
+  if (server.startedEmpty) console.error(newDatabaseWarning(settings));
   console.log(`Listening on ${server.url}`);
   await stopped;
 }

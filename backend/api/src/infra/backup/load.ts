@@ -1,8 +1,10 @@
 import { getTableName } from 'drizzle-orm';
 import type { Database, Queries } from '../database/database';
-import { FORMAT_VERSION, MIGRATION_LOCK } from '../database/prepare';
+import { MIGRATION_LOCK } from '../database/migration-lock';
+import { FORMAT_VERSION } from '../database/prepare';
 import { guesses, storeInfo } from '../database/schema';
 import type { Header } from './archive';
+import { forgetSecrets, type Forgotten } from './forget-secrets';
 import { loadRows } from './load-rows';
 import {
   backedUpAt,
@@ -38,15 +40,22 @@ async function refuseUnlessEmpty(tx: Queries, step: number): Promise<void> {
   }
 }
 
+export interface Loaded {
+  rows: number;
+  /** Only after a restore without the secret. */
+  forgotten?: Forgotten;
+}
+
 /**
  * Rebuilds the schema as the backup had it, fills it and then migrates, so a later release needs no
- * code for older backups. It is all one transaction. Gives the number of rows.
+ * code for older backups. It is all one transaction.
  */
 export function load(
   database: Database,
   header: Header,
   lines: AsyncIterable<string>,
-): Promise<number> {
+  { hasSecret }: { hasSecret: boolean },
+): Promise<Loaded> {
   return database.transaction(async (tx) => {
     await tx.runOnce('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     const step = await stepOf(tx);
@@ -57,6 +66,6 @@ export function load(
     await migrateBetween(tx, header.schema, LATEST_STEP);
     await tx.db.update(storeInfo).set({ formatVersion: FORMAT_VERSION });
     await tx.runOnce(LIFT_VERSIONS, [Date.now()]);
-    return rows;
+    return hasSecret ? { rows } : { rows, forgotten: await forgetSecrets(tx) };
   });
 }

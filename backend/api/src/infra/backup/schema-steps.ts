@@ -15,7 +15,7 @@ export const LATEST_STEP = migrations.length;
 const HISTORY = 'drizzle.__drizzle_migrations';
 
 /** What these hold matters for an hour at most. */
-export const NOT_BACKED_UP: string[] = [failureCounts, socketIoAttachments].map(getTableName);
+const NOT_BACKED_UP: string[] = [failureCounts, socketIoAttachments].map(getTableName);
 
 export const quoted = pg.escapeIdentifier;
 

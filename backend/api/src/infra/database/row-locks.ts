@@ -1,7 +1,7 @@
 import AsyncLock from 'async-lock';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Database, Queries } from './database';
-import { RowHeld } from './failures';
+import { OutageError } from './outages';
 import { statement, type Statement } from './statement';
 
 /** Short enough that a phone hears "unavailable" before its own 15-second timeout. */
@@ -37,7 +37,7 @@ export class RowLocks {
           return held.length > 0 ? undefined : { result: await work(tx) };
         });
         if (done) return done.result;
-        if (performance.now() > deadline) throw new RowHeld();
+        if (performance.now() > deadline) throw new OutageError('lock_held');
         // Uneven, so that a school's buses do not all try at the same moment.
         await pause(ms * (0.5 + Math.random() / 2));
       }

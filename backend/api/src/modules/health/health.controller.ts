@@ -1,22 +1,20 @@
 import { Controller, Get } from '@nestjs/common';
 import { z } from 'zod';
 import { Endpoint } from '../../common/access/endpoint';
-import { ApiError } from '../../common/api-error';
-import { Database } from '../../infra/database/database';
-import { statement } from '../../infra/database/statement';
+import { OutageError, outageOf } from '../../infra/database/outages';
+import { HealthService } from './health.service';
 
-const PING = statement('select 1');
 const healthSchema = z.object({ status: z.literal('ok') });
 
 @Controller('health')
 export class HealthController {
-  constructor(private readonly database: Database) {}
+  constructor(private readonly health: HealthService) {}
 
   @Get()
-  @Endpoint({ access: 'anyone', summary: 'Check that the database answers', reply: healthSchema })
+  @Endpoint({ access: 'anyone', summary: 'Check that marks can be stored', reply: healthSchema })
   async check(): Promise<z.infer<typeof healthSchema>> {
-    await this.database.run(PING).catch(() => {
-      throw new ApiError('unavailable');
+    await this.health.check().catch((error: unknown) => {
+      throw new OutageError(outageOf(error) ?? 'unreachable');
     });
     return { status: 'ok' };
   }

@@ -7,9 +7,10 @@ import { Callers } from '../../common/access/callers';
 import { ApiError } from '../../common/api-error';
 import { toApiError } from '../../common/error.filter';
 import { logFault } from '../../common/log';
+import { Vacancy } from '../../common/vacancy';
 import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
-import { isUnavailable } from '../../infra/database/failures';
+import { outageOf } from '../../infra/database/outages';
 import { Audience } from './audience';
 import { Hints } from './hints';
 import { InstanceLink } from './instance-link';
@@ -37,6 +38,7 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
     private readonly callers: Callers,
     private readonly hints: Hints,
     private readonly audience: Audience,
+    private readonly vacancy: Vacancy,
   ) {}
 
   onModuleInit(): void {
@@ -48,8 +50,8 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
     this.io.use((socket, next) =>
       this.admit(socket).then(
         () => next(),
-        (error: unknown) => {
-          const { code, message } = toApiError(error);
+        async (error: unknown) => {
+          const { code, message } = toApiError(await this.vacancy.excuse(error));
           next(Object.assign(new Error(message), { data: { code } }));
         },
       ),
@@ -83,7 +85,7 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
   /** A hint that fails is only late: screens also poll. */
   private deliver(hints: BusHint[]): void {
     this.audience.deliver(hints).catch((error: unknown) => {
-      if (this.open && !isUnavailable(error)) logFault(error);
+      if (this.open && !outageOf(error)) logFault(error);
     });
   }
 

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { logFault } from '../../../common/log';
 
 const EVERY_MS = 60_000;
 
@@ -28,6 +29,6 @@ export async function tidy(pool: pg.Pool): Promise<void> {
 /** Tidies every minute until the returned function is called. A failed round waits for the next. */
 export function keepTidy(pool: pg.Pool, isPaused: () => boolean): () => void {
   const round = async (): Promise<void> => (isPaused() ? undefined : tidy(pool));
-  const timer = setInterval(() => round().catch(() => undefined), EVERY_MS).unref();
+  const timer = setInterval(() => round().catch(logFault), EVERY_MS).unref();
   return () => clearInterval(timer);
 }

@@ -23,7 +23,10 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['e2e/faults/*.spec.ts'],
-          globalSetup: ['e2e/faults/support/build.ts'],
+          globalSetup: [
+            'e2e/faults/support/build.ts',
+            'backend/api/test/support/embedded.setup.ts',
+          ],
           testTimeout: 180_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 60_000 } },

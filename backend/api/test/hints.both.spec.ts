@@ -15,6 +15,8 @@ const listen = (token: unknown) => listenTo(far, token);
 const announce = (schoolId: string, busId: string) => announceFrom(api, schoolId, busId);
 
 beforeAll(async () => {
+  // With no school, a token would be told that the server is unavailable.
+  await api.seed.school();
   far = onPostgres ? await api.anotherInstance() : api;
   if (onPostgres) await linkIsUp(api, 2);
 });

@@ -38,7 +38,7 @@ export function withText(file: string, change: (text: string) => string): string
   return withBytes(file, (bytes) => gzipSync(change(gunzipSync(bytes).toString())));
 }
 
-/** Uses the product until every column of every table holds a value somewhere. */
+/** Uses the product widely enough that a column of every type holds a value. */
 export async function useEverything(api: TestApi) {
   const user = await guardedMember(api);
   const { school, token } = user;

@@ -2,6 +2,7 @@ const UNCOMPILED_LIBRARIES = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@shopify/flash-list',
   'expo',
   '@expo',
   'phosphor-react-native',

@@ -28,6 +28,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
@@ -35,10 +36,14 @@ import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { SortAscendingIcon } from 'phosphor-react-native/src/icons/SortAscending';
 import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { SteeringWheelIcon } from 'phosphor-react-native/src/icons/SteeringWheel';
 import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
+import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { WifiHighIcon } from 'phosphor-react-native/src/icons/WifiHigh';
@@ -53,7 +58,9 @@ declare module 'react-native-svg' {
 }
 
 export const glyphs = {
+  absent: UserMinusIcon,
   account: UserCircleIcon,
+  adult: UsersIcon,
   back: ArrowLeftIcon,
   bus: BusIcon,
   cameraOff: CameraSlashIcon,
@@ -73,11 +80,13 @@ export const glyphs = {
   feedback: ChatCircleTextIcon,
   filter: FunnelIcon,
   forward: CaretRightIcon,
+  guest: UserPlusIcon,
   hide: EyeSlashIcon,
   info: InfoIcon,
   internet: WifiHighIcon,
   key: KeyIcon,
   menu: DotsThreeVerticalIcon,
+  note: NoteIcon,
   offline: WifiSlashIcon,
   pending: CloudArrowUpIcon,
   photo: ImageIcon,
@@ -90,6 +99,7 @@ export const glyphs = {
   share: ShareNetworkIcon,
   shield: ShieldCheckIcon,
   show: EyeIcon,
+  sort: SortAscendingIcon,
   start: PlayIcon,
   stop: MapPinIcon,
   switch: ArrowsLeftRightIcon,
@@ -111,6 +121,7 @@ export const STROKE_ONLY: ReadonlySet<IconName> = new Set([
   'menu',
   'refresh',
   'search',
+  'sort',
   'switch',
   'undo',
 ]);

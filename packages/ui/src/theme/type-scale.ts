@@ -11,6 +11,8 @@ export interface Face {
 
 export const faces = {
   count: { font: 'Quicksand_700Bold', size: 52, line: 60, maxScale: 1.15 },
+  /** For two counts that share the width of one. */
+  figure: { font: 'Quicksand_700Bold', size: 34, line: 38, maxScale: 1.05 },
   display: { font: 'Quicksand_700Bold', size: 28, line: 34, maxScale: 1.3 },
   title: { font: 'Quicksand_700Bold', size: 20, line: 26, maxScale: 1.4 },
   heading: { font: 'Quicksand_700Bold', size: 17, line: 22, maxScale: 1.8 },
@@ -23,6 +25,8 @@ export const faces = {
   label: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 2 },
   /** For bars that never scroll away, and so must leave room for the content. */
   compact: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 1.4 },
+  /** The word under a tool's icon. */
+  tool: { font: 'Nunito_700Bold', size: 13, line: 17, maxScale: 1.25 },
 } satisfies Record<string, Face>;
 
 export type TextVariant = keyof typeof faces;

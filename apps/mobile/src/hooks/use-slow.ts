@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const SLOW_AFTER_MS = 4000;
+export const SLOW_AFTER_MS = 4000;
 
 /** True once a wait has lasted long enough to need explaining. */
 export function useSlow(waiting: boolean): boolean {

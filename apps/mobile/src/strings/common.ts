@@ -12,6 +12,7 @@ export const common = {
   reveal: { show: 'Show password', hide: 'Hide password' },
   slow: 'The connection is slow. Still trying…',
   noConnection: 'No connection. Check your internet and try again.',
+  serverDown: 'The server is not working just now. Try again in a moment.',
   unexpected: 'Something went wrong. Try again.',
   crashed: {
     title: 'This screen stopped working',

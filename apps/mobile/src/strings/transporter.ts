@@ -30,11 +30,13 @@ const refusalReasons: Record<Reason, string> = {
 export const transporter = {
   concerns,
   freshness: {
-    offline: (age: string): string => `You are offline. Last updated ${age}.`,
-    updating: (age: string): string => `Updating. Last updated ${age}.`,
+    notLive: (reason: string, age: string): string => `${reason}. Last updated ${age}.`,
+    offline: 'You are offline',
+    serverTrouble: 'The server has a problem',
+    hanging: 'No answer from the server yet',
+    updating: 'Updating',
     refresh: 'Refresh',
     loading: 'Loading',
-    offlineTitle: 'You are offline',
     failedTitle: 'This cannot be shown',
   },
   trip: {
@@ -91,8 +93,12 @@ export const transporter = {
     generate: 'Generate',
     share: 'Share',
     shareFailed: 'The picture could not be shared. Try again, or let the driver scan this screen.',
+    notConfirmed: 'Nothing was shared, because the server could not confirm that this code works.',
+    replaced: 'That code had just been replaced, so it was not shared. This is the new one.',
     regenerate: 'Regenerate QR',
-    regenerateTitle: 'Regenerate the QR code?',
+    regenerateTitle: (bus: string, school: string): string =>
+      `Regenerate the QR code for ${bus}, ${school}?`,
+    maybeRegenerated: 'The code may have been replaced, and the driver signed out',
     regenerateWarning: 'The current driver will be signed out of this bus.',
     regenerateConfirm: 'Regenerate',
   },

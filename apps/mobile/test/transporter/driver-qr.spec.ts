@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { captureRef } from 'react-native-view-shot';
 import { device } from '../device';
 import { see, tap } from '../user';
-import { hint, pass, requests, setScene } from './scene';
+import { hint, pass, press, requests, setScene } from './scene';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/cache/code.png') }));
@@ -45,8 +45,9 @@ it('never stores the code on the phone', async () => {
 });
 
 it('regenerates only after the confirmation', async () => {
-  const { fake, bus, qr } = await showingCode();
+  const { fake, school, bus, qr } = await showingCode();
   await tap('Regenerate QR');
+  await see(`Regenerate the QR code for Bus 7, ${school.name}?`);
   await see('The current driver will be signed out of this bus.');
   await tap('Cancel');
   expect(requests(fake, 'regenerateCode')).toEqual([]);
@@ -57,14 +58,50 @@ it('regenerates only after the confirmation', async () => {
   expect(drawnText()).toBe(bus.code!.qr);
 });
 
-it('stops showing a revoked code when the reply to Regenerate is lost', async () => {
+it('finds the new code when the reply to Regenerate is lost', async () => {
   const { fake, bus, qr } = await showingCode();
   fake.faults.once('lost_reply', 'regenerateCode');
   await tap('Regenerate QR');
   await tap('Regenerate');
-  await see('No connection. Check your internet and try again.');
   await waitFor(() => expect(drawnText()).not.toBe(qr));
   expect(drawnText()).toBe(bus.code!.qr);
+  expect(screen.queryByText(/No connection|signed out/)).toBeNull();
+});
+
+it('says that the driver may be signed out while it cannot find out, and replaces one code', async () => {
+  const { fake, bus, qr } = await showingCode();
+  const answer = fake.faults.once('held', 'driverCode');
+  fake.faults.once('lost_reply', 'regenerateCode');
+  const reconnect = fake.faults.until('offline');
+  await tap('Regenerate QR');
+  await tap('Regenerate');
+  answer();
+  await see('The code may have been replaced, and the driver signed out');
+  const second = bus.code!.qr;
+  expect(second).not.toBe(qr);
+
+  reconnect();
+  await press(screen.getAllByText('Try again').at(-1)!);
+  await waitFor(() => expect(drawnText()).toBe(second));
+
+  await tap('Regenerate QR');
+  await tap('Regenerate');
+  await waitFor(() => expect(drawnText()).not.toBe(second));
+  expect(requests(fake, 'regenerateCode')).toHaveLength(2);
+});
+
+it('shares no code that the server has not just confirmed', async () => {
+  const { fake, bus } = await showingCode();
+  const next = fake.seed.regenerateCode(bus);
+  await tap('Share');
+  await see(/That code had just been replaced/);
+  expect(drawnText()).toBe(next);
+
+  fake.faults.until('offline');
+  await tap('Share');
+  await see(/Nothing was shared/);
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 it('follows a colleague’s Regenerate', async () => {

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { act, screen } from '@testing-library/react-native';
 import { device } from '../device';
 import { killApp, launchApp } from '../launch';
-import { see, submitPassword, tap } from '../user';
+import { see, submitPassword, tap, type } from '../user';
 import { drive, hint, pass, row, setScene } from './scene';
 
 const STORED_WITHIN_MS = 6000;
@@ -50,6 +50,31 @@ it('marks stored data as old while a slow request is still under way', async () 
   await see('Updating. Last updated 5 minutes ago.');
   await pass(15_000);
   expect(await see(/You are offline/)).toBeVisible();
+});
+
+it('stops looking live within 15 seconds when calls hang and no hint comes', async () => {
+  const { fake } = await withCache();
+  const recover = fake.faults.until('timeout');
+  await pass(14_500);
+  expect(screen.getByText(/^No answer from the server yet\. Last updated/)).toBeVisible();
+
+  recover();
+  await pass(30_000);
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+it('does not blame the connection for the server’s failure', async () => {
+  const { fake, bus } = await withCache();
+  fake.faults.until(500);
+  await hint(bus);
+  await see('The server has a problem. Last updated a few seconds ago.');
+  expect(screen.getByText('Child 1')).toBeVisible();
+
+  await tap('Back');
+  await tap('Find a child');
+  await type('Child’s name', 'child');
+  await see('The server has a problem');
+  expect(screen.queryByText(/offline/)).toBeNull();
 });
 
 it('never lets an earlier day pass for today', async () => {

@@ -7,7 +7,7 @@ import {
   type RouteName,
 } from '@school-transport/fake-api';
 import type { Direction, MarkKind, Student } from '@school-transport/types';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { hintListeners, launchApp } from '../launch';
 import { see, signIn } from '../user';
 
@@ -32,6 +32,9 @@ export function setScene() {
 }
 
 export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const press = (element: Parameters<typeof fireEvent.press>[0]) =>
+  act(async () => fireEvent.press(element));
 
 /** Plays the server's "this bus changed". */
 export function hint(bus: FakeBus) {

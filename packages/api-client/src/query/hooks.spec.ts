@@ -117,14 +117,14 @@ it('shows two-factor as on after confirming, even if the account cannot be read 
 
 describe('regenerating a driver code', () => {
   async function codeOnScreen() {
-    const { api, fake, bus } = signedInPhone();
+    const { api, fake, bus, callsTo } = signedInPhone();
     const old = fake.seed.driverCode(bus);
     const screen = await renderHook(api, () => ({
       qr: useDriverCode(bus.id).data?.qr,
       regenerate: useRegenerateCode(bus.id),
     }));
     await screen.until(({ qr }) => qr === old);
-    return { ...screen, fake, bus, old };
+    return { ...screen, fake, bus, old, callsTo };
   }
 
   it('shows the new one, whatever a slower read says', async () => {
@@ -140,10 +140,13 @@ describe('regenerating a driver code', () => {
   });
 
   it('takes the revoked one off the screen when the reply is lost', async () => {
-    const { fake, latest, until } = await codeOnScreen();
-    fake.faults.once('lost_reply');
+    const { fake, callsTo, latest, until } = await codeOnScreen();
+    const answer = fake.faults.once('held', 'driverCode');
+    fake.faults.once('lost_reply', 'regenerateCode');
     fake.faults.until('offline');
     latest().regenerate.mutate();
+    await vi.waitFor(() => expect(callsTo('driverCode')).toBe(2));
+    answer();
     await until(({ regenerate }) => regenerate.isError);
     expect(latest().qr).toBeUndefined();
   });

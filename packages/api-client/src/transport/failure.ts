@@ -24,6 +24,11 @@ export class ApiFailure extends Error {
   get leavesDoubt(): boolean {
     return this.kind === 'unreachable' && this.status !== 429;
   }
+
+  /** The server, or a proxy in front of it, was reached and could not do the work. */
+  get isServerTrouble(): boolean {
+    return this.status !== undefined && (this.status >= 500 || this.status === 429);
+  }
 }
 
 const SESSION_OVER: readonly string[] = ['no_session', 'access_revoked'] satisfies ErrorCode[];

@@ -7,7 +7,7 @@ import { strings } from '../../../strings';
 import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isOffline, shownData } from '../shared/query-state';
+import { isOutOfReach, shownData } from '../shared/query-state';
 import { SchoolsSection } from './SchoolsSection';
 import { SecuritySettings } from './SecuritySettings';
 import { SignOutButton } from './SignOutButton';
@@ -31,7 +31,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             <ListRow icon="account" title={account.email} subtitle={words.role} />
           </Card>
           <SchoolsSection schools={account.schools} />
-          <SecuritySettings account={account} readOnly={isOffline(query)} />
+          <SecuritySettings account={account} readOnly={isOutOfReach(query)} />
         </>
       ) : (
         <NotLoaded error={query.error} onRetry={query.refetch} />

@@ -9,8 +9,8 @@ import { useLive } from '../live/use-live';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isOffline, shownData } from '../shared/query-state';
-import { childStatus } from '../shared/status-words';
+import { isOutOfReach, shownData } from '../shared/query-state';
+import { childStatus, dotted } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { CodeButtons } from './CodeButtons';
@@ -47,11 +47,11 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
     <Screen
       scroll={false}
       title={busName(busNumber)}
-      subtitle={roster?.bus.routeName}
+      subtitle={roster && dotted(roster.school.name, roster.bus.routeName)}
       back={useBack()}
       actions={<IconButton {...refresh} ink="quiet" />}
       pinned={<Freshness query={query} />}
-      footer={roster && <CodeButtons roster={roster} readOnly={isOffline(query)} />}
+      footer={roster && <CodeButtons roster={roster} readOnly={isOutOfReach(query)} />}
     >
       <CardList
         data={roster?.students}

@@ -13,20 +13,16 @@ interface CodeButtonsProps {
 
 export function CodeButtons({ roster: { bus, school }, readOnly }: CodeButtonsProps): ReactElement {
   const navigation = useNavigation();
-  const showCode = (): void =>
-    navigation.navigate('DriverQr', {
-      busId: bus.id,
-      busNumber: bus.number,
-      schoolName: school.name,
-      utcOffsetMinutes: school.utcOffsetMinutes,
-    });
+  const named = {
+    busId: bus.id,
+    busNumber: bus.number,
+    schoolName: school.name,
+    utcOffsetMinutes: school.utcOffsetMinutes,
+  };
+  const showCode = (): void => navigation.navigate('DriverQr', named);
   return (
     <ButtonPair>
-      <RegenerateButton
-        busId={bus.id}
-        disabled={readOnly || !bus.hasDriverCode}
-        onDone={showCode}
-      />
+      <RegenerateButton bus={named} disabled={readOnly || !bus.hasDriverCode} onDone={showCode} />
       <Button
         label={strings.transporter.driverQr.title}
         disabled={readOnly}

@@ -10,7 +10,7 @@ import { useLive } from '../live/use-live';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isOffline, isOld, shownData } from '../shared/query-state';
+import { isCurrent, shownData } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { BusRow } from './BusRow';
@@ -45,7 +45,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
     if (buses.length === 0)
       return <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />;
     const showAll = { label: words.showAll, onPress: () => setFiltered(false) };
-    return isOffline(query) || isOld(query) ? (
+    return !isCurrent(query) ? (
       <EmptyState icon="clock" tone="neutral" title={words.noneWhenUpdated} action={showAll} />
     ) : (
       <EmptyState icon="done" tone="done" title={words.allWell} action={showAll} />

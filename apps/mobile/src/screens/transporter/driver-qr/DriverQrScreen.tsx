@@ -1,20 +1,19 @@
 import { queryKeys, useDriverCode, useGenerateCode } from '@school-transport/api-client';
 import { Button, EmptyState, Notice, Screen, Text } from '@school-transport/ui';
-import { useMutation } from '@tanstack/react-query';
-import { useRef, type ReactElement } from 'react';
-import type { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
-import { shareImage } from '../../../services/share-image';
 import { strings } from '../../../strings';
 import { useLive } from '../live/use-live';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isOffline, shownData } from '../shared/query-state';
+import { isOutOfReach, shownData } from '../shared/query-state';
+import { dotted } from '../shared/status-words';
 import { CodeCard } from './CodeCard';
 import { RegenerateButton } from './RegenerateButton';
+import { useShare } from './use-share';
 
 const words = strings.transporter.driverQr;
 const { busName } = strings.common;
@@ -28,10 +27,8 @@ export function DriverQrScreen({ route }: ScreenProps<'DriverQr'>): ReactElement
   });
   const code = shownData(query);
   const generate = useGenerateCode(busId);
-  const card = useRef<View>(null);
-  const share = useMutation({
-    mutationFn: () => shareImage(card, words.picture(busName(labels.busNumber))),
-  });
+  const { card, share, busy, setback } = useShare(query, words.picture(busName(labels.busNumber)));
+  const unconfirmed = !code || isOutOfReach(query);
 
   const footer =
     code === null ? (
@@ -41,21 +38,21 @@ export function DriverQrScreen({ route }: ScreenProps<'DriverQr'>): ReactElement
           icon="qr"
           label={words.generate}
           busy={generate.isPending}
-          disabled={isOffline(query)}
+          disabled={isOutOfReach(query)}
           onPress={() => generate.mutate()}
         />
       </>
     ) : (
       <>
-        {share.isError && <Notice tone="danger" message={words.shareFailed} />}
+        {setback && <Notice tone="danger" message={setback} />}
         <ButtonPair>
-          <RegenerateButton busId={busId} disabled={!code || isOffline(query)} />
+          <RegenerateButton bus={route.params} disabled={unconfirmed} />
           <Button
             icon="share"
             label={words.share}
-            busy={share.isPending}
-            disabled={!code}
-            onPress={() => share.mutate()}
+            busy={busy}
+            disabled={unconfirmed}
+            onPress={share}
             style={inPair}
           />
         </ButtonPair>
@@ -65,7 +62,7 @@ export function DriverQrScreen({ route }: ScreenProps<'DriverQr'>): ReactElement
   return (
     <Screen
       title={words.title}
-      subtitle={code ? undefined : busName(labels.busNumber)}
+      subtitle={code ? undefined : dotted(busName(labels.busNumber), labels.schoolName)}
       back={useBack()}
       pinned={<Freshness query={query} />}
       footer={footer}

@@ -1,35 +1,26 @@
 import { useRegenerateCode } from '@school-transport/api-client';
 import { Button, ConfirmDialog, Notice } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
+import type { RouteParams } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings';
 import { inPair } from '../shared/ButtonPair';
 
 const words = strings.transporter.driverQr;
+const { busName, cancel, close, tryAgain } = strings.common;
 
 interface RegenerateButtonProps {
-  busId: string;
+  bus: RouteParams['DriverQr'];
   disabled: boolean;
   onDone?: () => void;
 }
 
-export function RegenerateButton({ busId, disabled, onDone }: RegenerateButtonProps): ReactElement {
-  const regenerate = useRegenerateCode(busId);
+export function RegenerateButton({ bus, disabled, onDone }: RegenerateButtonProps): ReactElement {
   const [asking, setAsking] = useState(false);
-
-  function ask(): void {
-    regenerate.reset();
-    setAsking(true);
-  }
 
   function finish(): void {
     setAsking(false);
     onDone?.();
-  }
-
-  // A request that has left cannot be called back, so its outcome must be seen.
-  function cancel(): void {
-    if (!regenerate.isPending) setAsking(false);
   }
 
   return (
@@ -38,23 +29,48 @@ export function RegenerateButton({ busId, disabled, onDone }: RegenerateButtonPr
         variant="secondary"
         label={words.regenerate}
         disabled={disabled}
-        onPress={ask}
+        onPress={() => setAsking(true)}
         style={inPair}
       />
-      <ConfirmDialog
-        visible={asking}
-        danger
-        title={words.regenerateTitle}
-        message={words.regenerateWarning}
-        confirm={{
-          label: words.regenerateConfirm,
-          busy: regenerate.isPending,
-          onPress: () => regenerate.mutate(undefined, { onSuccess: finish }),
-        }}
-        cancel={{ label: strings.common.cancel, onPress: cancel }}
-      >
-        {regenerate.error && <Notice tone="danger" message={failureMessage(regenerate.error)} />}
-      </ConfirmDialog>
+      {asking && <RegenerateDialog bus={bus} onDone={finish} onCancel={() => setAsking(false)} />}
     </>
+  );
+}
+
+interface RegenerateDialogProps {
+  bus: RouteParams['DriverQr'];
+  onDone: () => void;
+  onCancel: () => void;
+}
+
+function RegenerateDialog({ bus, onDone, onCancel }: RegenerateDialogProps): ReactElement {
+  const { mutate, isPending, error, inDoubt } = useRegenerateCode(bus.busId);
+
+  // A request that has left cannot be called back, so its outcome must be seen.
+  function leave(): void {
+    if (!isPending) onCancel();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      danger
+      title={words.regenerateTitle(busName(bus.busNumber), bus.schoolName)}
+      message={words.regenerateWarning}
+      confirm={{
+        label: inDoubt ? tryAgain : words.regenerateConfirm,
+        busy: isPending,
+        onPress: () => mutate(undefined, { onSuccess: onDone }),
+      }}
+      cancel={{ label: inDoubt ? close : cancel, onPress: leave }}
+    >
+      {error && (
+        <Notice
+          tone="danger"
+          title={inDoubt ? words.maybeRegenerated : undefined}
+          message={failureMessage(error)}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -5,8 +5,11 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { coalesce, type Coalesced } from './coalesce';
 import { watchFleet } from './fleet-hints';
 
-/** Covers for a lost hint, and brings what no hint announces, such as a phone falling silent. */
-const POLL_MS = 30_000;
+/**
+ * Covers for a lost hint, and brings what no hint announces, such as a phone falling silent. It is
+ * also how a screen learns that its connection has stalled without closing.
+ */
+const POLL_MS = 10_000;
 const DEFAULT_REST_MS = 1500;
 
 interface Liveness {

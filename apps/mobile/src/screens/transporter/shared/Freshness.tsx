@@ -6,8 +6,10 @@ import relativeTime from 'dayjs/plugin/relativeTime';
 import type { ReactElement } from 'react';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { useNow } from '../../../hooks/use-now';
+import { SLOW_AFTER_MS, useSlow } from '../../../hooks/use-slow';
 import { strings } from '../../../strings';
-import { isOffline, isOld, shownData } from './query-state';
+import { outageIcon, outageTitle } from './outage';
+import { isOutOfReach, isOld, shownData } from './query-state';
 
 dayjs.extend(relativeTime);
 
@@ -16,22 +18,33 @@ const words = strings.transporter.freshness;
 /** A bar that came and went within this time would only jolt the list. */
 const QUICK_REPLY_MS = 400;
 
-/** Marks data that is not live, with its age: offline, or stored and still being refreshed. */
-export function Freshness({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
+interface FreshnessProps {
+  query: ApiQuery<unknown>;
+  /** A second query on the same screen. The bar speaks for the worse of the two. */
+  also?: ApiQuery<unknown>;
+}
+
+/** Marks data that is not live, with the reason and its age. */
+export function Freshness({ query, also = query }: FreshnessProps): ReactElement | null {
   const styles = useStyles();
   const now = useNow();
-  const offline = isOffline(query);
+  const shown = [query, also].filter((each) => shownData(each) !== undefined);
+  const updatedAt = Math.min(now, ...shown.map((each) => each.dataUpdatedAt));
+  const failure = shown.find(isOutOfReach)?.error;
   // Reading `query.isFetching` would render the query's whole screen at the start of every fetch.
-  const catchingUp = useIsFetching() > 0 && isOld(query);
+  const fetching = useIsFetching() > 0;
+  const hanging = useSlow(fetching) && now - updatedAt >= SLOW_AFTER_MS;
+  const catchingUp = fetching && shown.some(isOld);
   const slowToCatchUp = useDebounced(catchingUp, QUICK_REPLY_MS) && catchingUp;
-  if (shownData(query) === undefined || !(offline || slowToCatchUp)) return null;
 
-  const age = dayjs(Math.min(query.dataUpdatedAt, now)).from(now);
+  const waiting = hanging ? words.hanging : slowToCatchUp && words.updating;
+  const reason = failure ? outageTitle(failure) : waiting;
+  if (!reason) return null;
   return (
-    <Announced role="status" message={offline ? words.offlineTitle : undefined} style={styles.bar}>
-      <Icon name={offline ? 'offline' : 'clock'} ink="warning" size={20} />
+    <Announced role="status" message={failure ? reason : undefined} style={styles.bar}>
+      <Icon name={failure ? outageIcon(failure) : 'clock'} ink="warning" size={20} />
       <Text variant="compact" ink="warning" style={styles.words}>
-        {offline ? words.offline(age) : words.updating(age)}
+        {words.notLive(reason, dayjs(updatedAt).from(now))}
       </Text>
     </Announced>
   );

@@ -1,9 +1,12 @@
 import { hasCode, type ApiFailure } from '@school-transport/api-client';
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, SkeletonList } from '@school-transport/ui';
+import { EmptyState, Notice, SkeletonList, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSlow } from '../../../hooks/use-slow';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings';
+import { outageIcon, outageTitle } from './outage';
 
 const words = strings.transporter.freshness;
 
@@ -15,8 +18,15 @@ interface NotLoadedProps {
 /** Takes the place of a reply that has not come: a skeleton, or why not and what to do. */
 export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
   const navigation = useNavigation();
-  if (!error) return <SkeletonList label={words.loading} />;
-  const offline = error.kind === 'unreachable';
+  const slow = useSlow(!error);
+  if (!error)
+    return (
+      <View style={styles.waiting}>
+        {slow && <Notice tone="warning" icon="clock" message={strings.common.slow} />}
+        <SkeletonList label={words.loading} />
+      </View>
+    );
+  const outOfReach = error.kind === 'unreachable';
   const action = hasCode(error, 'other_school')
     ? {
         label: strings.transporter.busList.switchSchool,
@@ -25,11 +35,13 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
     : { label: strings.common.tryAgain, onPress: () => onRetry() };
   return (
     <EmptyState
-      icon={offline ? 'offline' : 'error'}
-      tone={offline ? 'warning' : 'danger'}
-      title={offline ? words.offlineTitle : words.failedTitle}
+      icon={outOfReach ? outageIcon(error) : 'error'}
+      tone={outOfReach ? 'warning' : 'danger'}
+      title={outOfReach ? outageTitle(error) : words.failedTitle}
       message={failureMessage(error)}
       action={action}
     />
   );
 }
+
+const styles = StyleSheet.create({ waiting: { gap: space.sm } });

@@ -1,7 +1,8 @@
 import type { ApiQuery } from '@school-transport/api-client';
 import { MINUTE_MS } from '@school-transport/rules';
 
-export function isOffline(query: ApiQuery<unknown>): boolean {
+/** The last call got no verdict: the phone is offline, or the server is in trouble. */
+export function isOutOfReach(query: ApiQuery<unknown>): boolean {
   return query.error?.kind === 'unreachable';
 }
 
@@ -10,7 +11,12 @@ export function isOld(query: ApiQuery<unknown>): boolean {
   return Date.now() - query.dataUpdatedAt > MINUTE_MS;
 }
 
+/** Only then may a screen say that all is well. */
+export function isCurrent(query: ApiQuery<unknown>): boolean {
+  return !query.error && !isOld(query);
+}
+
 /** The last reply stays while the server is out of reach, but not once it has refused. */
 export function shownData<Data>(query: ApiQuery<Data>): Data | undefined {
-  return query.error && !isOffline(query) ? undefined : query.data;
+  return query.error && !isOutOfReach(query) ? undefined : query.data;
 }

@@ -1,10 +1,11 @@
 import { API_PREFIX } from '@school-transport/types';
 import { expect, seedSchool, test, type Phone } from '../support';
 import { accountRows } from './account.rows';
+import { fleetRows } from './fleet.rows';
 import type { Row } from './row';
 import { sessionRows } from './session.rows';
 
-const ROWS: Row[] = [...sessionRows, ...accountRows];
+const ROWS: Row[] = [...sessionRows, ...accountRows, ...fleetRows];
 
 /** Lets the route's next request reach the server, then cuts the connection. Gives the status. */
 async function loseReply(phone: Phone, route: string, act: () => Promise<unknown>) {

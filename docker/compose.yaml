@@ -10,6 +10,8 @@ services:
       dockerfile: docker/Dockerfile
     init: true
     restart: unless-stopped
+    # The server takes up to 20 seconds to stop, and Docker would kill it after 10.
+    stop_grace_period: 30s
     environment:
       DATABASE_URL: postgres://transport:${POSTGRES_PASSWORD:?}@database/transport
       SERVER_SECRET: ${SERVER_SECRET:?}

@@ -6,7 +6,7 @@ import type { RunningServer } from '../../server';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 const LOG_FLUSH_MS = 2000;
 /** Requests get 15 seconds, and the database the rest. */
-const STOP_DEADLINE_MS = 20_000;
+export const STOP_DEADLINE_MS = 20_000;
 
 /** In place of Node's own report, which prints an error's message and every field. */
 function crash(error: unknown): never {

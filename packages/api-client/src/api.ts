@@ -3,6 +3,7 @@ import { authCalls, type AuthApi } from './auth/auth.api';
 import { driverCalls, type DriverApi } from './driver/driver.api';
 import { feedbackCalls, type FeedbackApi } from './feedback/feedback.api';
 import { fleetCalls, type FleetApi } from './fleet/fleet.api';
+import { todayCalls, type TodayApi } from './fleet/today.api';
 import { schoolCalls, type SchoolsApi } from './schools/schools.api';
 import { Channel, createHttp, type Endpoint } from './transport/channel';
 import { TransporterSession, type CredentialStore } from './transport/transporter-session';
@@ -16,6 +17,7 @@ export interface Api {
   auth: AuthApi;
   account: AccountApi;
   fleet: FleetApi;
+  today: TodayApi;
   driver: DriverApi;
   feedback: FeedbackApi;
 }
@@ -31,6 +33,7 @@ export function createApi({ credentials, ...endpoint }: ApiOptions): Api {
     auth,
     account: accountCalls(transporter),
     fleet: fleetCalls(transporter),
+    today: todayCalls(transporter),
     driver: driverCalls(anyone),
     feedback: feedbackCalls(anyone, transporter),
   };

@@ -5,6 +5,7 @@ export type { BusLine } from './driver/driver.api';
 export * from './driver-codes/driver-codes.hooks';
 export * from './feedback/feedback.hooks';
 export * from './fleet/fleet.hooks';
+export * from './fleet/today.hooks';
 export * from './hints/hint-socket';
 export * from './query/api-context';
 export * from './query/keys';

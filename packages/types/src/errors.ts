@@ -9,6 +9,7 @@ export const API_ERRORS = {
   weak_password: [400, 'Use 8 to 64 characters, with at least one letter and one digit.'],
   same_password: [400, 'The new password must differ from the current one.'],
   start_too_old: [400, 'This trip was started over 90 days ago, so it cannot be stored.'],
+  finding_does_not_fit: [400, 'That cannot be said of this flag or this ride.'],
   invalid_roster: [400, 'The roster has faults, so nothing was imported.'],
 
   no_session: [401, 'Your session has ended. Sign in again.'],
@@ -30,6 +31,7 @@ export const API_ERRORS = {
 
   not_found: [404, 'Nothing was found at this address.'],
   unknown_trip: [404, 'This bus has no such trip.'],
+  unknown_child: [404, 'This school has no such child.'],
   no_driver_code: [404, 'This bus has no driver code yet.'],
 
   conflict: [409, 'This conflicts with what is already stored.'],
@@ -42,6 +44,9 @@ export const API_ERRORS = {
   later_trip_started: [409, 'Another trip has started since, so this one cannot be resumed.'],
   too_many_actions: [409, 'This trip has had far more taps than any real trip, and takes no more.'],
   too_many_trips: [409, 'This bus has started or resumed too many trips in the last 24 hours.'],
+  flag_changed: [409, 'This has been resolved or has changed since you opened it. Look again.'],
+  record_changed: [409, 'This record has changed since you opened it. Look again.'],
+  too_old_to_correct: [409, 'Only the last 30 days can be corrected.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password before turning on two-factor.'],

@@ -1,5 +1,7 @@
 const busLists = ['bus-list'] as const;
 const rosters = ['roster'] as const;
+const schoolDays = ['school-day'] as const;
+const childSearches = ['child-search'] as const;
 
 /** A key carries its school, bus or search text, so no reply can land under another's name. */
 export const queryKeys = {
@@ -10,5 +12,13 @@ export const queryKeys = {
   roster: (busId: string) => [...rosters, busId] as const,
   driverCode: (busId: string) => ['driver-code', busId] as const,
   schoolSearch: (q: string) => ['school-search', q] as const,
-  childSearch: (q: string) => ['child-search', q] as const,
+  childSearches,
+  childSearch: (q: string) => [...childSearches, q] as const,
+  schoolDays,
+  /** Covers a school's Today, the names behind it and its children's histories. */
+  schoolDay: (schoolId: string) => [...schoolDays, schoolId] as const,
+  today: (schoolId: string) => [...schoolDays, schoolId, 'today'] as const,
+  groupNames: (schoolId: string, group: string) => [...schoolDays, schoolId, group] as const,
+  history: (schoolId: string, childId: string) => [...schoolDays, schoolId, childId] as const,
+  flagCounts: ['flag-counts'] as const,
 };

@@ -10,14 +10,14 @@ const UNCOMPILED_LIBRARIES = [
 ];
 
 /** The queue touches no React Native, so it is tested once, without loading any. */
-const register = { displayName: 'register', roots: ['<rootDir>/test/register'] };
+const tripQueue = { displayName: 'queue', roots: ['<rootDir>/test/trip-queue'] };
 
 function phone(platform, tests) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages/ui'],
     testMatch: [`**/apps/mobile/**/${tests}.ts?(x)`, `**/packages/ui/src/**/${tests}.tsx`],
-    testPathIgnorePatterns: register.roots,
+    testPathIgnorePatterns: tripQueue.roots,
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [
@@ -31,6 +31,6 @@ function phone(platform, tests) {
 
 /** Every test runs as on iOS, and `*.phones.spec` as on Android too. */
 module.exports = {
-  projects: [register, phone('ios', '*.spec'), phone('android', '*.phones.spec')],
+  projects: [tripQueue, phone('ios', '*.spec'), phone('android', '*.phones.spec')],
   testTimeout: 120_000,
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Api, BusLine } from '@school-transport/api-client';
+import type { Api, BusClient } from '@school-transport/api-client';
 import type { ActionReply, Board, Direction, MarkKind, Student } from '@school-transport/types';
 
 /** A driver without a screen, for setting a scene or playing the other phone. */
@@ -8,7 +8,7 @@ export class Driver {
     readonly token: string,
     readonly busId: string,
     /** The app's own calls, for anything not covered here. */
-    readonly line: BusLine,
+    readonly line: BusClient,
   ) {}
 
   static async scan(api: Api, qr: string): Promise<Driver> {

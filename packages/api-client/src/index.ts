@@ -1,7 +1,7 @@
 export * from './account/account.hooks';
 export { createApi, type Api, type ApiOptions } from './api';
 export * from './auth/auth.hooks';
-export type { BusLine } from './driver/driver.api';
+export type { BusClient } from './driver/driver.api';
 export * from './driver-codes/driver-codes.hooks';
 export * from './feedback/feedback.hooks';
 export * from './fleet/fleet.hooks';

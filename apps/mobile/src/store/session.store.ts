@@ -1,4 +1,4 @@
-import type { BusLine } from '@school-transport/api-client';
+import type { BusClient } from '@school-transport/api-client';
 import {
   schoolSchema,
   type DriverSession,
@@ -7,7 +7,7 @@ import {
 } from '@school-transport/types';
 import { api } from '../services/api';
 import { reportEndedSessions, seeEnded } from '../services/ended-sessions';
-import { register } from './register.store';
+import { tripQueue } from './trip-queue.store';
 import { changeSession, endSession, useSession } from './session.state';
 import { readSession, type Session } from './session.storage';
 
@@ -17,11 +17,11 @@ export type { Role, Session } from './session.storage';
 /** Picks up where the user was. It reads only the phone, so it never waits for the network. */
 export async function restoreSession(): Promise<void> {
   void reportEndedSessions();
-  const [{ session, certain }] = await Promise.all([readSession(), register.load()]);
+  const [{ session, certain }] = await Promise.all([readSession(), tripQueue.load()]);
   const line = lineToCachedBus(session);
   useSession.setState(line ? session : { ...session, driverToken: null });
-  if (line) return register.resume(line);
-  if (register.state.getState().newerFormat) return;
+  if (line) return tripQueue.resume(line);
+  if (tripQueue.state.getState().newerFormat) return;
   if (certain && !session.driverToken) await wipeRoster();
   else wipeRosterOnMovingOn();
 }
@@ -38,15 +38,15 @@ function wipeRosterOnMovingOn(): void {
 }
 
 /** Another browser tab may have cached another bus, whose queue this token would only get refused. */
-function lineToCachedBus({ driverToken, driverBusId }: Session): BusLine | null {
-  const { board } = register.state.getState();
+function lineToCachedBus({ driverToken, driverBusId }: Session): BusClient | null {
+  const { board } = tripQueue.state.getState();
   if (!driverToken || board?.bus.id !== driverBusId) return null;
   return api.driver.forBus(driverToken, driverBusId);
 }
 
 /** If the disk refuses, the next launch finds a roster with no session and wipes it then. */
 function wipeRoster(): Promise<void> {
-  return register.close().catch(() => undefined);
+  return tripQueue.close().catch(() => undefined);
 }
 
 export function chooseRole(role: Session['role']): void {
@@ -88,7 +88,7 @@ export async function signOut(): Promise<void> {
 export async function enterDriverMode({ token, endKey, board }: DriverSession): Promise<void> {
   const line = api.driver.forBus(token, board.bus.id);
   try {
-    await register.open(line, board);
+    await tripQueue.open(line, board);
   } catch (error) {
     hangUp(line, endKey);
     throw error;
@@ -104,7 +104,7 @@ export async function enterDriverMode({ token, endKey, board }: DriverSession): 
   });
 }
 
-function hangUp(line: BusLine | null, endKey: string | undefined): void {
+function hangUp(line: BusClient | null, endKey: string | undefined): void {
   if (line) void seeEnded(line.closeSession(), endKey);
 }
 
@@ -121,10 +121,10 @@ async function leaveBus(notice: Session['notice']): Promise<void> {
 export async function exitDriverMode(): Promise<void> {
   const session = useSession.getState();
   const line = lineToCachedBus(session);
-  // The register stops first, so that it cannot take the session's end for a revocation.
+  // The queue stops first, so that it cannot take the session's end for a revocation.
   const left = leaveBus(null);
   hangUp(line, session.driverEndKey);
   await left;
 }
 
-register.onRevoked(() => void leaveBus('revoked'));
+tripQueue.onRevoked(() => void leaveBus('revoked'));

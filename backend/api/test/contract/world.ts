@@ -1,4 +1,4 @@
-import type { BusLine } from '@school-transport/api-client';
+import type { BusClient } from '@school-transport/api-client';
 import { MINUTE_MS } from '@school-transport/rules';
 import {
   API_ERRORS,
@@ -100,7 +100,7 @@ export class World {
     return { school, bus, asha, ben, chen, ...(await this.driver(bus)) };
   }
 
-  async start(line: BusLine, direction: Direction) {
+  async start(line: BusClient, direction: Direction) {
     const trip = (await line.startTrip(direction)).trip!;
     /** Each action's reason if it was refused, else its outcome. */
     const send = async (...actions: Action[]) => {

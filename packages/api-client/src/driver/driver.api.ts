@@ -1,42 +1,53 @@
 import {
   actionReplySchema,
+  boardReplySchema,
   boardSchema,
   driverSessionSchema,
   type Action,
   type ActionReply,
   type Board,
+  type BoardReply,
   type Direction,
   type DriverScan,
   type DriverSession,
+  type EndTrip,
+  type StartTrip,
 } from '@school-transport/types';
 import type { Channel } from '../transport/channel';
 import { path } from '../transport/path';
 
 /** One driver session's calls. It never refreshes, and a 401 is only thrown. */
-export interface BusLine {
+export interface BusClient {
   board(): Promise<Board>;
-  startTrip(direction: Direction): Promise<Board>;
+  /** A few bytes if the bus is still at that version, else the board. */
+  boardSince(version: number): Promise<BoardReply>;
+  startTrip(direction: Direction, tap?: Omit<StartTrip, 'direction'>): Promise<Board>;
   sendActions(tripId: string, actions: readonly Action[]): Promise<ActionReply>;
-  endTrip(tripId: string, busChecked: boolean): Promise<Board>;
-  cancelTrip(tripId: string): Promise<Board>;
+  endTrip(tripId: string, busChecked: boolean, tap?: Omit<EndTrip, 'busChecked'>): Promise<Board>;
+  cancelTrip(tripId: string, at?: string): Promise<Board>;
+  resumeTrip(tripId: string, at?: string): Promise<Board>;
   closeSession(): Promise<void>;
 }
 
 export interface DriverApi {
   openSession(scan: DriverScan): Promise<DriverSession>;
-  forBus(token: string, busId: string): BusLine;
+  forBus(token: string, busId: string): BusClient;
 }
 
-function busLine(driver: Channel, busId: string): BusLine {
+function busClient(driver: Channel, busId: string): BusClient {
   const trip = (tripId: string): string => path`/buses/${busId}/trips/${tripId}`;
+  const board = path`/buses/${busId}/board`;
   return {
-    board: () => driver.get(path`/buses/${busId}/board`, boardSchema),
-    startTrip: (direction) => driver.post(path`/buses/${busId}/trips`, boardSchema, { direction }),
+    board: () => driver.get(board, boardSchema),
+    boardSince: (version) => driver.get(board, boardReplySchema, { since: String(version) }),
+    startTrip: (direction, tap) =>
+      driver.post(path`/buses/${busId}/trips`, boardSchema, { direction, ...tap }),
     sendActions: (tripId, actions) =>
       driver.post(`${trip(tripId)}/actions`, actionReplySchema, { actions }),
-    endTrip: (tripId, busChecked) =>
-      driver.post(`${trip(tripId)}/end`, boardSchema, { busChecked }),
-    cancelTrip: (tripId) => driver.post(`${trip(tripId)}/cancel`, boardSchema),
+    endTrip: (tripId, busChecked, tap) =>
+      driver.post(`${trip(tripId)}/end`, boardSchema, { busChecked, ...tap }),
+    cancelTrip: (tripId, at) => driver.post(`${trip(tripId)}/cancel`, boardSchema, { at }),
+    resumeTrip: (tripId, at) => driver.post(`${trip(tripId)}/resume`, boardSchema, { at }),
     closeSession: () => driver.tell('delete', '/driver/session'),
   };
 }
@@ -44,6 +55,6 @@ function busLine(driver: Channel, busId: string): BusLine {
 export function driverCalls(anyone: Channel): DriverApi {
   return {
     openSession: (scan) => anyone.post('/driver/sessions', driverSessionSchema, scan),
-    forBus: (token, busId) => busLine(anyone.withToken(token), busId),
+    forBus: (token, busId) => busClient(anyone.withToken(token), busId),
   };
 }

@@ -4,7 +4,7 @@ import { Button, Notice, Segments } from '@school-transport/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '../../services/failure-message';
-import { register } from '../../store/register.store';
+import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
 import type { Status } from './alerts/alerts';
 import { StatusStrip } from './alerts/StatusStrip';
@@ -13,7 +13,7 @@ import { ChildList } from './list/ChildList';
 import { timeOfDay } from '../../services/school-time';
 import type { Today } from './today';
 import { TripHero } from './TripHero';
-import { useBoard, type OpenRegister } from './use-board';
+import { useBoard, type OpenBoard } from './use-board';
 
 const directions = strings.common.direction;
 const { hints, start: words } = strings.driver;
@@ -23,7 +23,7 @@ const DIRECTIONS = [
   { value: 'from_school', label: directions.from_school, icon: 'dropOff' },
 ] as const;
 
-function idleStatus(trip: Trip | null, { board, view }: OpenRegister): Status {
+function idleStatus(trip: Trip | null, { board, view }: OpenBoard): Status {
   if (!trip) return { tone: 'neutral', icon: 'info', title: hints.start };
   const notDropped = gaps(trip.direction, board.students, view.children).stillOnBus.length;
   if (notDropped > 0) return { tone: 'danger', icon: 'error', title: hints.notDropped(notDropped) };
@@ -51,7 +51,7 @@ export function BetweenTrips({ today }: { today: Today }): ReactElement {
 
 function StartTrip({ directionsRun, usualDirection }: Today): ReactElement {
   const [chosen, setChosen] = useState<Direction>();
-  const start = useMutation({ mutationFn: (wanted: Direction) => register.startTrip(wanted) });
+  const start = useMutation({ mutationFn: (wanted: Direction) => tripQueue.startTrip(wanted) });
   const direction = chosen ?? usualDirection;
   const run = directionsRun.includes(direction);
   if (directionSchema.options.every((option) => directionsRun.includes(option))) {

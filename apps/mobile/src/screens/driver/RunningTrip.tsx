@@ -1,7 +1,7 @@
 import type { MarkKind, Trip } from '@school-transport/types';
 import { useKeepAwake } from 'expo-keep-awake';
 import { memo, useState, type ReactElement } from 'react';
-import { register } from '../../store/register.store';
+import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
 import { StatusStrip } from './alerts/StatusStrip';
 import { Dock } from './Dock';
@@ -14,7 +14,7 @@ const { hints } = strings.driver;
 
 /** Only the driver changes it from then on: a drop on another phone must not change what a tap does. */
 function openingStep(): MarkKind {
-  return register.state.getState().view?.counts.dropped ? 'dropped' : 'boarded';
+  return tripQueue.state.getState().view?.counts.dropped ? 'dropped' : 'boarded';
 }
 
 export const RunningTrip = memo(function RunningTrip({ trip }: { trip: Trip }): ReactElement {

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { NameList } from './NameList';
-import { useBoard, type OpenRegister } from './use-board';
+import { useBoard, type OpenBoard } from './use-board';
 
 const { steps, dropOffCheck: words } = strings.driver;
 
@@ -14,7 +14,7 @@ const STEPS = [
   { value: 'dropped', label: steps.dropped, icon: 'dropOff' },
 ] as const;
 
-function leftAtSchool({ board, view }: OpenRegister): Student[] {
+function leftAtSchool({ board, view }: OpenBoard): Student[] {
   const rodeIn = new Set(board.rodeInIds);
   const { neverMarked } = gaps('from_school', board.students, view.children);
   return neverMarked.filter(({ id }) => rodeIn.has(id));

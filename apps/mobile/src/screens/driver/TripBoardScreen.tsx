@@ -2,8 +2,8 @@ import { isForgotten, toInstant } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useNow } from '../../hooks/use-now';
-import { keepInSync } from '../../services/bus-link';
-import { register, useRegister } from '../../store/register.store';
+import { keepInSync } from '../../services/keep-in-sync';
+import { tripQueue, useTripQueue } from '../../store/trip-queue.store';
 import { useSession } from '../../store/session.store';
 import { useTapFeedback } from './alerts/use-tap-feedback';
 import { BetweenTrips } from './BetweenTrips';
@@ -15,8 +15,8 @@ import { isOpen, useBoard } from './use-board';
 
 export function TripBoardScreen(): ReactElement {
   const driverToken = useSession((session) => session.driverToken);
-  const open = useRegister(isOpen);
-  useEffect(() => (driverToken ? keepInSync(register, driverToken) : undefined), [driverToken]);
+  const open = useTripQueue(isOpen);
+  useEffect(() => (driverToken ? keepInSync(tripQueue, driverToken) : undefined), [driverToken]);
   return (
     <Screen scroll={false} testID="trip-board">
       {open && <TripBoard />}
@@ -25,7 +25,7 @@ export function TripBoardScreen(): ReactElement {
 }
 
 function TripBoard(): ReactElement {
-  const now = useNow(register);
+  const now = useNow(tripQueue);
   const today = useBoard(({ board }) => todayOn(board, now));
   const [stillRunningAt, setStillRunningAt] = useState<string>();
   useTapFeedback(today.trip?.id);
@@ -36,7 +36,7 @@ function TripBoard(): ReactElement {
     // "Still running" holds for as long as a new trip would, and is then asked again.
     const vouchedFor = stillRunningAt && !isForgotten({ ...trip, startedAt: stillRunningAt }, now);
     if (vouchedFor || !isForgotten(trip, now)) return <RunningTrip key={trip.id} trip={trip} />;
-    const vouch = (): void => setStillRunningAt(toInstant(register.now()));
+    const vouch = (): void => setStillRunningAt(toInstant(tripQueue.now()));
     return <ForgottenTrip trip={trip} onStillRunning={vouch} />;
   }
 

@@ -3,7 +3,7 @@ import type { Trip } from '@school-transport/types';
 import { strings } from '../../strings';
 import { timeOfDay } from '../../services/school-time';
 import type { Stage } from './stage';
-import type { OpenRegister } from './use-board';
+import type { OpenBoard } from './use-board';
 
 const words = strings.driver.hero;
 
@@ -17,7 +17,7 @@ export interface HeroWords {
   share: number;
 }
 
-function captionOf(trip: Trip, stage: Stage, { board, view }: OpenRegister): string {
+function captionOf(trip: Trip, stage: Stage, { board, view }: OpenBoard): string {
   const { total, boarded, dropped } = view.counts;
   if (trip.endedAt) return words.endedAt(timeOfDay(trip.endedAt, board.school.utcOffsetMinutes));
   if (stage === 'dropped') return words.stillOnBus(boarded - dropped);
@@ -30,7 +30,7 @@ function unitOf({ direction, state }: Trip): string {
   return state === 'in_progress' ? words.onBoard : words.boarded;
 }
 
-export function heroWords(trip: Trip | null, stage: Stage, state: OpenRegister): HeroWords {
+export function heroWords(trip: Trip | null, stage: Stage, state: OpenBoard): HeroWords {
   const { counts } = state.view;
   if (!trip) {
     return {
@@ -52,7 +52,7 @@ export function heroWords(trip: Trip | null, stage: Stage, state: OpenRegister):
   };
 }
 
-export function unsentWords({ view }: OpenRegister): string[] {
+export function unsentWords({ view }: OpenBoard): string[] {
   return [
     ...(view.notSaved > 0 ? [words.notSaved(view.notSaved)] : []),
     ...(view.waiting > 0 ? [words.waiting(view.waiting)] : []),

@@ -1,26 +1,26 @@
 import type { Board } from '@school-transport/types';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
-import type { BoardView, RegisterState } from '../../services/register';
-import { useRegister } from '../../store/register.store';
+import type { BoardView, TripQueueState } from '../../services/trip-queue';
+import { useTripQueue } from '../../store/trip-queue.store';
 
-export interface OpenRegister extends RegisterState {
+export interface OpenBoard extends TripQueueState {
   board: Board;
   view: BoardView;
 }
 
-export function isOpen(state: RegisterState): state is OpenRegister {
+export function isOpen(state: TripQueueState): state is OpenBoard {
   return state.board !== null && state.view !== null;
 }
 
 /**
- * Selects plain data from the open register, and renders again only when its content changes: every
+ * Selects plain data from the open queue, and renders again only when its content changes: every
  * snapshot is made of new objects. Once the roster is wiped it keeps its last answer, for the moment
  * until the screen goes.
  */
-export function useBoard<T>(select: (state: OpenRegister) => T): T {
+export function useBoard<T>(select: (state: OpenBoard) => T): T {
   const last = useRef<{ selected?: T; kept?: T }>({});
-  return useRegister((state) => {
+  return useTripQueue((state) => {
     const selected = isOpen(state) ? select(state) : last.current.selected;
     // A part of the snapshot, such as the roster, is compared once and not again at every tap.
     if (selected !== last.current.selected) {

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@school-transport/rules';
 import type { IconName, Tone } from '@school-transport/ui';
-import type { Entry } from '../../../services/register';
+import type { Entry } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import { when } from '../../../services/school-time';
-import type { OpenRegister } from '../use-board';
+import type { OpenBoard } from '../use-board';
 import type { Child } from './tap-feedback';
 
 const words = strings.driver.alerts;
@@ -29,7 +29,7 @@ export interface Alert extends Status {
   remedies: Remedy[];
 }
 
-interface Facts extends OpenRegister {
+interface Facts extends OpenBoard {
   notStored: Child[];
   now: number;
 }
@@ -101,10 +101,10 @@ function notSavedTaps(facts: Facts): Alert | null {
     lineOf(entry, facts, entry.tripId === runningId ? null : words.tripIsOver),
   );
   const shared = { tone: 'danger', icon: 'warning', lines } as const;
-  if (view.leftOver > 0) {
+  if (view.beforeScan > 0) {
     return {
       ...shared,
-      title: words.leftOver(view.leftOver),
+      title: words.leftOver(view.beforeScan),
       detail: words.leftOverDetail,
       help: words.leftOverHelp,
       remedies: ['send', 'discard'],

@@ -1,8 +1,8 @@
 import type { Student } from '@school-transport/types';
 import { create } from 'zustand';
-import type { TapResult } from '../../../services/register';
+import type { TapResult } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { isMarking, type Stage } from '../stage';
 import type { Status } from './alerts';
@@ -51,7 +51,7 @@ function refuseOutsideTrip(child: Child, stage: Stage): void {
 
 export async function tapChild(child: Child, stage: Stage): Promise<void> {
   if (!isMarking(stage)) return refuseOutsideTrip(child, stage);
-  const result = await register.mark(child.id, stage);
+  const result = await tripQueue.mark(child.id, stage);
   report(child, result);
   if (result.outcome === 'queued') vibrate('marked');
   if (result.outcome === 'no_effect') {
@@ -61,7 +61,7 @@ export async function tapChild(child: Child, stage: Stage): Promise<void> {
 
 export async function holdChild(child: Child, stage: Stage): Promise<void> {
   if (!isMarking(stage)) return refuseOutsideTrip(child, stage);
-  const result = await register.undo(child.id, stage);
+  const result = await tripQueue.undo(child.id, stage);
   report(child, result);
   // A slow tap ends up here, and the driver must not go on believing that it marked the child.
   if (result.outcome === 'no_effect') refuse(child, hints.nothingToUndo);

@@ -1,6 +1,6 @@
 import type { Offer } from '@school-transport/ui';
 import { useNow } from '../../../hooks/use-now';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
 import { alertsOf, type Alert, type Remedy } from './alerts';
@@ -10,17 +10,17 @@ const { dismiss, tryAgain } = strings.common;
 const { send, discard } = strings.driver.alerts;
 
 export const REMEDIES: Record<Remedy, Offer> = {
-  retry: { label: tryAgain, onPress: () => register.sync() },
-  send: { label: send, onPress: () => void register.sendNotSaved() },
-  discard: { label: discard, onPress: () => void register.discardLeftOver() },
-  dismissRefusals: { label: dismiss, onPress: () => void register.dismissRefusals() },
-  dismissUnreadable: { label: dismiss, onPress: () => void register.dismissUnreadable() },
+  retry: { label: tryAgain, onPress: () => tripQueue.sync() },
+  send: { label: send, onPress: () => void tripQueue.sendNotSaved() },
+  discard: { label: discard, onPress: () => void tripQueue.discardBeforeScan() },
+  dismissRefusals: { label: dismiss, onPress: () => void tripQueue.dismissRefusals() },
+  dismissUnreadable: { label: dismiss, onPress: () => void tripQueue.dismissUnreadable() },
   dismissNotStored: { label: dismiss, onPress: () => useFeedback.setState({ notStored: [] }) },
 };
 
 /** All that is wrong just now, the most urgent first. */
 export function useAlerts(): Alert[] {
   const notStored = useFeedback((feedback) => feedback.notStored);
-  const now = useNow(register);
+  const now = useNow(tripQueue);
   return useBoard((state) => alertsOf({ ...state, notStored, now }));
 }

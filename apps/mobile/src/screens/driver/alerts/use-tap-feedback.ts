@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { notifier } from '../../../services/notifier';
 import { vibrate } from '../../../services/vibration';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { flash, NO_FEEDBACK, useFeedback } from './tap-feedback';
 
 const FLASH_MS = 6000;
@@ -20,7 +20,7 @@ function fadeFlashes(): () => void {
 
 /** The server refuses a tap well after the finger has left, when the driver may be looking away. */
 function vibrateOnLateRefusals(): () => void {
-  return register.state.subscribe(({ view }, before) => {
+  return tripQueue.state.subscribe(({ view }, before) => {
     if (!view || !before.view || view.refusals.length <= before.view.refusals.length) return;
     vibrate('refused');
     flash(null);

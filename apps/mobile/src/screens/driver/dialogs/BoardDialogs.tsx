@@ -1,6 +1,6 @@
 import type { Trip } from '@school-transport/types';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { AlertsSheet } from '../alerts/AlertsSheet';
 import { BoardMenu } from './BoardMenu';
 import { CancelTripDialog } from './CancelTripDialog';
@@ -10,7 +10,7 @@ import { ExitDialog } from './ExitDialog';
 
 /** Taps from before the scan are offered as the board opens. No other dialog opens by itself. */
 function openingDialog(): Dialog | null {
-  return register.state.getState().view?.leftOver ? 'alerts' : null;
+  return tripQueue.state.getState().view?.beforeScan ? 'alerts' : null;
 }
 
 interface BoardDialogsProps {

@@ -2,7 +2,7 @@ import type { Trip } from '@school-transport/types';
 import { ConfirmDialog, Notice } from '@school-transport/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { closingFailure } from './closing';
 
@@ -14,7 +14,7 @@ interface CancelTripDialogProps {
 }
 
 export function CancelTripDialog({ trip, onClose }: CancelTripDialogProps): ReactElement {
-  const cancel = useMutation({ mutationFn: () => register.cancelTrip(trip.id) });
+  const cancel = useMutation({ mutationFn: () => tripQueue.cancelTrip(trip.id) });
   return (
     <ConfirmDialog
       visible

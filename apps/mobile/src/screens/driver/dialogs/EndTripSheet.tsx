@@ -3,7 +3,7 @@ import type { Trip } from '@school-transport/types';
 import { Button, CheckRow, Notice, Sheet, Text } from '@school-transport/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { register } from '../../../store/register.store';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { REMEDIES, useAlerts } from '../alerts/use-alerts';
 import { TripSummary } from '../TripSummary';
@@ -20,12 +20,12 @@ interface EndTripSheetProps {
 
 export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement {
   const [busChecked, setBusChecked] = useState(false);
-  const end = useMutation({ mutationFn: () => register.endTrip(trip.id, busChecked) });
+  const end = useMutation({ mutationFn: () => tripQueue.endTrip(trip.id, busChecked) });
   const unsent = useBoard(({ view }) => view.unsentOnTrip);
   const childOnBus = useBoard(
     ({ board, view }) => gaps(trip.direction, board.students, view.children).stillOnBus.length > 0,
   );
-  useEffect(() => register.sync(), []);
+  useEffect(() => tripQueue.sync(), []);
 
   const footer = (
     <>

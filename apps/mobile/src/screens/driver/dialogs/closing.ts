@@ -1,14 +1,14 @@
 import { cancelTrip } from '@school-transport/rules';
 import { failureMessage } from '../../../services/failure-message';
-import { UnsentActionsError } from '../../../services/register';
+import { UnsentActionsError } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
-import type { OpenRegister } from '../use-board';
+import type { OpenBoard } from '../use-board';
 
-export function canCancelTrip({ board: { trip, serverTime }, view }: OpenRegister): boolean {
+export function canCancelTrip({ board: { trip, serverTime }, view }: OpenBoard): boolean {
   return trip !== null && 'trip' in cancelTrip(trip, view.records, Date.parse(serverTime));
 }
 
-export function countUnsent({ view }: OpenRegister): number {
+export function countUnsent({ view }: OpenBoard): number {
   return view.waiting + view.notSaved;
 }
 

@@ -28,7 +28,7 @@ interface ChildRowProps extends Pick<Student, 'id' | 'name' | 'classSection'> {
   motion: ListMotion;
 }
 
-/** It follows its own child in the register, so a tap renders no other row. */
+/** It follows its own child in the queue, so a tap renders no other row. */
 export const ChildRow = memo(function ChildRow({
   id,
   name,

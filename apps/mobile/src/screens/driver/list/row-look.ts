@@ -1,6 +1,6 @@
 import type { Direction } from '@school-transport/types';
 import type { IconName, Tone } from '@school-transport/ui';
-import type { ChildState } from '../../../services/register';
+import type { ChildState } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import type { Stage } from '../stage';
 

@@ -1,7 +1,7 @@
 import { nameSearch } from '@school-transport/rules';
 import type { Student } from '@school-transport/types';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { ChildState } from '../../../services/register';
+import type { ChildState } from '../../../services/trip-queue';
 import { notifier } from '../../../services/notifier';
 import { strings } from '../../../strings';
 import { isMarking, type Stage } from '../stage';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@school-transport/rules';
-import { UnsentActionsError } from '../../src/services/register';
-import { POLL_MS } from '../../src/services/register/sender';
+import { UnsentActionsError } from '../../src/services/trip-queue';
+import { POLL_MS } from '../../src/services/trip-queue/sender';
 import { MORNING, expectAgreement, outcomes, pass, runningTrip } from './handset';
 
 it.each(['offline', 'lost_reply', 'timeout', 500, 429, 'html'])(
@@ -65,7 +65,7 @@ it('does not make a tap wait for a slow board, nor let that board take the tap b
   expect(outcomes(record)).toEqual(['applied']);
 
   const counts = new Set();
-  phone.register.state.subscribe(({ view }) => counts.add(view.counts.boarded));
+  phone.tripQueue.state.subscribe(({ view }) => counts.add(view.counts.boarded));
   release();
   await pass();
   expect([...counts]).toEqual([1]);
@@ -75,7 +75,7 @@ it('does not let an older snapshot replace a newer one', async () => {
   const { phone, record } = await runningTrip();
   const release = phone.faults.once('held', 'board');
   await pass(POLL_MS);
-  await phone.register.endTrip(record.trip.id, true);
+  await phone.tripQueue.endTrip(record.trip.id, true);
   release();
   await pass();
   expect(phone.state.board.trip.state).toBe('completed');
@@ -94,7 +94,7 @@ it('shows a 403 as a refusal of that batch, and goes on', async () => {
 
   await phone.relaunch();
   expect(phone.view.children.get(children[0].id).delivery).toBe('refused');
-  await phone.register.dismissRefusals();
+  await phone.tripQueue.dismissRefusals();
   expect(phone.view.refusals).toEqual([]);
 });
 
@@ -111,11 +111,11 @@ it('sends the queue before ending, and will not end without it', async () => {
   const { phone, record, children } = await runningTrip();
   const lift = phone.faults.until('offline', 'sendActions');
   await phone.mark(children[0]);
-  await expect(phone.register.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
-  await expect(phone.register.cancelTrip(record.trip.id)).rejects.toThrow(UnsentActionsError);
+  await expect(phone.tripQueue.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
+  await expect(phone.tripQueue.cancelTrip(record.trip.id)).rejects.toThrow(UnsentActionsError);
 
   lift();
-  await phone.register.endTrip(record.trip.id, true);
+  await phone.tripQueue.endTrip(record.trip.id, true);
   expect([outcomes(record), record.trip.state]).toEqual([['applied'], 'completed']);
 });
 
@@ -144,9 +144,9 @@ describe('a long time offline', () => {
     expect(phone.view).toMatchObject({ counts: { boarded: 2, dropped: 1 }, notSaved: 2 });
     expect(phone.view.children.get(children[0].id).delivery).toBe('not_saved');
     expect(record.marks).toMatchObject([{ studentId: children[1].id }]);
-    await expect(phone.register.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
+    await expect(phone.tripQueue.endTrip(record.trip.id, true)).rejects.toThrow(UnsentActionsError);
 
-    await phone.register.sendNotSaved();
+    await phone.tripQueue.sendNotSaved();
     await pass();
     const minutes = record.marks.map((mark) => (Date.parse(mark.markedAt) - MORNING) / MINUTE_MS);
     expect(minutes).toEqual([31, 0, 31]);

@@ -1,5 +1,5 @@
 export type { BoardView, ChildState } from './board-view';
-export type { RegisterState } from './journal';
+export type { TripQueueState } from './journal';
 export type { Entry } from './queue';
-export { Register, UnsentActionsError } from './register';
+export { TripQueue, UnsentActionsError } from './trip-queue';
 export type { TapResult } from './taps';

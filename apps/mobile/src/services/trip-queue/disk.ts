@@ -2,7 +2,7 @@ import { boardSchema, type Board } from '@school-transport/types';
 import { z } from 'zod';
 import { entrySchema, type Entry } from './queue';
 
-/** The part of AsyncStorage that the register uses. */
+/** The part of AsyncStorage that the queue uses. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
@@ -44,7 +44,7 @@ export interface Stored {
 }
 
 /**
- * The register's stored form. Each tap has a key of its own, so a tap costs one small write, and
+ * The queue's stored form. Each tap has a key of its own, so a tap costs one small write, and
  * neither a damaged value nor a write made after a failed read can take other taps with it.
  */
 export class Disk {

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@school-transport/rules';
-import { POLL_MS } from '../../src/services/register/sender';
+import { POLL_MS } from '../../src/services/trip-queue/sender';
 import { expectAgreement, outcomes, pass, runningTrip } from './handset';
 
 const ANOTHER_PHONE = { outcome: 'refused', reason: 'marked_on_another_phone' };
@@ -35,8 +35,8 @@ describe('two phones', () => {
     const { phone, other, bus, record, children } = await runningTrip();
     other.faults.until('offline');
     await other.mark(children[0]);
-    await phone.register.endTrip(record.trip.id, true);
-    await phone.register.startTrip('from_school');
+    await phone.tripQueue.endTrip(record.trip.id, true);
+    await phone.tripQueue.startTrip('from_school');
     await other.reconnect();
     expect(outcomes(record)).toEqual(['trip_ended']);
     expect(other.view.refusals).toMatchObject([{ studentId: children[0].id }]);
@@ -78,15 +78,15 @@ describe('revocation with a queue', () => {
     const { fake, phone, bus, record } = await revoked();
     phone.requests.length = 0;
     await phone.scan(fake.seed.bus(bus.school, { number: '8' }));
-    await phone.register.sendNotSaved();
+    await phone.tripQueue.sendNotSaved();
     await pass(POLL_MS);
     expect(phone.view).toMatchObject({ waiting: 0, notSaved: 0 });
 
-    await phone.register.close();
+    await phone.tripQueue.close();
     await phone.scan(bus);
-    expect(phone.view.leftOver).toBe(1);
+    expect(phone.view.beforeScan).toBe(1);
     expect(phone.requests.map(({ route }) => route)).not.toContain('sendActions');
-    await phone.register.sendNotSaved();
+    await phone.tripQueue.sendNotSaved();
     await pass();
     expect(outcomes(record)).toEqual(['applied']);
     expectAgreement(phone, record);
@@ -95,7 +95,7 @@ describe('revocation with a queue', () => {
   it('lets the driver decline the offer', async () => {
     const { phone, bus, record } = await revoked();
     await phone.scan(bus);
-    await phone.register.discardLeftOver();
+    await phone.tripQueue.discardBeforeScan();
     await pass();
     expect(record.log).toEqual([]);
     expectAgreement(phone, record);
@@ -108,7 +108,7 @@ describe('revocation with a queue', () => {
     const { phone, bus } = await revoked();
     jest.setSystemTime(Date.now() + age);
     await phone.scan(bus);
-    expect(phone.view.leftOver).toBe(offered);
+    expect(phone.view.beforeScan).toBe(offered);
   });
 });
 
@@ -116,7 +116,7 @@ it('does not store a roster that arrives after the exit', async () => {
   const { phone } = await runningTrip();
   const release = phone.faults.once('held', 'board');
   await pass(POLL_MS);
-  await phone.register.close();
+  await phone.tripQueue.close();
   release();
   await pass();
   expect([phone.state.board, phone.storage.contents()]).toEqual([null, '']);

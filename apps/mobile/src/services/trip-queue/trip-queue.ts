@@ -1,4 +1,4 @@
-import type { BusLine } from '@school-transport/api-client';
+import type { BusClient } from '@school-transport/api-client';
 import { toInstant } from '@school-transport/rules';
 import type { Board, Direction, MarkKind } from '@school-transport/types';
 import { Disk, type KeyValueStore } from './disk';
@@ -17,8 +17,8 @@ export interface Phone {
 /** The trip was not closed, because this phone still holds actions for it. */
 export class UnsentActionsError extends Error {}
 
-/** The driver's side of the register: one bus's stored board, and the taps on their way out. */
-export class Register {
+/** The driver's side of the queue: one bus's stored board, and the taps on their way out. */
+export class TripQueue {
   readonly state: Journal['state'];
   private readonly journal: Journal;
   private readonly clock: ServerClock;
@@ -42,7 +42,7 @@ export class Register {
   }
 
   /** Begins after a scan. Rejects if the board cannot be stored. */
-  async open(line: BusLine, board: Board): Promise<void> {
+  async open(line: BusClient, board: Board): Promise<void> {
     this.sender?.stop();
     await this.journal.inTurn(async () => {
       this.clock.observe(board.serverTime, 0);
@@ -55,7 +55,7 @@ export class Register {
   }
 
   /** Goes on with the stored board and queue, without waiting for the network. */
-  resume(line: BusLine): void {
+  resume(line: BusClient): void {
     this.sender?.stop();
     this.state.setState(LINK_UP);
     this.sender = new Sender(line, this.journal, this.clock, () =>
@@ -112,7 +112,7 @@ export class Register {
   }
 
   /** Declines the actions from before the last scan. */
-  async discardLeftOver(): Promise<void> {
+  async discardBeforeScan(): Promise<void> {
     await this.removeAll('left');
     this.sync();
   }
@@ -176,7 +176,10 @@ export class Register {
     );
   }
 
-  private async closeTrip(tripId: string, call: (line: BusLine) => Promise<Board>): Promise<void> {
+  private async closeTrip(
+    tripId: string,
+    call: (line: BusClient) => Promise<Board>,
+  ): Promise<void> {
     await this.sender?.send();
     if (this.journal.entries.some((entry) => entry.tripId === tripId && isUnsent(entry))) {
       throw new UnsentActionsError();
@@ -184,7 +187,7 @@ export class Register {
     await this.changeTrip(call);
   }
 
-  private async changeTrip(call: (line: BusLine) => Promise<Board>): Promise<void> {
+  private async changeTrip(call: (line: BusClient) => Promise<Board>): Promise<void> {
     try {
       await this.sender?.request(call);
     } catch (error) {

@@ -55,7 +55,7 @@ it('does not send a refused tap behind later ones when its refusal could not be 
   phone.faults.liftAll();
   phone.faults.once(403, 'sendActions');
   phone.storage.fail('write');
-  phone.register.sync();
+  phone.tripQueue.sync();
   await pass();
   phone.storage.mend();
   await phone.mark(children[0]);
@@ -67,11 +67,11 @@ it('does not send a refused tap behind later ones when its refusal could not be 
 
 it('does not bring back a discarded tap behind later ones', async () => {
   const { phone, bus, record, children } = await queuedOffline(1);
-  await phone.register.close();
+  await phone.tripQueue.close();
   phone.faults.liftAll();
   phone.storage.fail('write', /entry/);
   await phone.scan(bus);
-  await phone.register.discardLeftOver();
+  await phone.tripQueue.discardBeforeScan();
   phone.storage.mend();
   await phone.mark(children[1]);
   await phone.relaunch();
@@ -114,7 +114,7 @@ it.each([
   phone.storage.mend();
   phone.faults.liftAll();
   await phone.scan(bus);
-  await phone.register.sendNotSaved();
+  await phone.tripQueue.sendNotSaved();
   await pass();
   expect(outcomes(record)).toEqual(['applied', 'applied']);
 });
@@ -124,7 +124,7 @@ it('reports a damaged tap and keeps the others', async () => {
   phone.storage.items.set(`register/entry/${phone.lastId}`, 'garbage');
   await phone.relaunch();
   expect(phone.state).toMatchObject({ unreadable: 1, view: { waiting: 1 } });
-  await phone.register.dismissUnreadable();
+  await phone.tripQueue.dismissUnreadable();
   await phone.relaunch();
   expect(phone.state).toMatchObject({ unreadable: 0, view: { waiting: 1 } });
 });
@@ -136,7 +136,7 @@ it('refuses what a newer app stored, and leaves it untouched', async () => {
   await phone.relaunch();
   expect(phone.state).toMatchObject({ newerFormat: true, board: null });
   expect(await phone.mark(children[2])).toEqual({ outcome: 'not_stored' });
-  await expect(phone.register.close()).rejects.toThrow();
+  await expect(phone.tripQueue.close()).rejects.toThrow();
   expect(phone.storage.contents()).toBe(stored);
 });
 

@@ -13,7 +13,7 @@ export interface Link {
   boardRefusal: string | null;
 }
 
-export interface RegisterState extends Link {
+export interface TripQueueState extends Link {
   /** The last snapshot from the server. Rows and counts come from `view`, never from its marks. */
   board: Board | null;
   view: BoardView | null;
@@ -32,7 +32,7 @@ export const LINK_UP: Link = { sendFailing: false, offline: false, boardRefusal:
  * as it was and may send it once more, but never after a newer tap that took it for settled.
  */
 export class Journal {
-  readonly state = createStore<RegisterState>(() => ({
+  readonly state = createStore<TripQueueState>(() => ({
     board: null,
     view: null,
     ...LINK_UP,

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@school-transport/rules';
 import fc from 'fast-check';
-import { POLL_MS } from '../../src/services/register/sender';
+import { POLL_MS } from '../../src/services/trip-queue/sender';
 import { expectAgreement, pass, runningTrip } from './handset';
 
 const step = (weight, name, fields = {}) => ({
@@ -74,9 +74,9 @@ export class Simulation {
       relaunch: () => phone.relaunch(),
       setClock: () => (phone.clockError = ms),
       failWrites: () => phone.storage.fail('write', keys),
-      sendNotSaved: () => phone.register.sendNotSaved(),
+      sendNotSaved: () => phone.tripQueue.sendNotSaved(),
       regenerate: () => fake.seed.regenerateCode(bus),
-      endTrip: () => void phone.register.endTrip(record.trip.id, true).catch(() => {}),
+      endTrip: () => void phone.tripQueue.endTrip(record.trip.id, true).catch(() => {}),
     };
     await steps[name]();
     await pass(1);
@@ -94,7 +94,7 @@ export class Simulation {
     await pass(POLL_MS);
     for (const phone of this.phones) {
       await this.mend(phone);
-      await phone.register.sendNotSaved();
+      await phone.tripQueue.sendNotSaved();
     }
     await pass(POLL_MS);
     this.phones.forEach((phone) => this.watch(phone));

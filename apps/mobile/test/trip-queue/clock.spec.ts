@@ -39,32 +39,32 @@ describe.each([15, -15])('a phone whose clock is off by %i minutes', (error) => 
 
   it('is put right by the server when it was changed in the background', async () => {
     const { phone } = await runningTrip();
-    phone.register.setForeground(false);
+    phone.tripQueue.setForeground(false);
     phone.clockError = error * MINUTE_MS;
-    phone.register.setForeground(true);
+    phone.tripQueue.setForeground(true);
     await pass();
-    expect(phone.register.now()).toBe(MORNING);
+    expect(phone.tripQueue.now()).toBe(MORNING);
   });
 });
 
 it('does not mistake sleep for a change of the clock', async () => {
   const { phone } = await runningTrip();
   phone.faults.until('offline');
-  phone.register.setForeground(false);
+  phone.tripQueue.setForeground(false);
   jest.setSystemTime(MORNING + 15 * MINUTE_MS);
   phone.slept = 15 * MINUTE_MS;
-  phone.register.setForeground(true);
-  expect(phone.register.now()).toBe(MORNING + 15 * MINUTE_MS);
+  phone.tripQueue.setForeground(true);
+  expect(phone.tripQueue.now()).toBe(MORNING + 15 * MINUTE_MS);
 });
 
 it('is not set back by a slow reply', async () => {
   const { phone } = await runningTrip();
   const release = phone.faults.once('held', 'board');
-  phone.register.sync();
+  phone.tripQueue.sync();
   await pass(12_000);
   release();
   await pass();
-  expect(phone.register.now()).toBe(Date.now());
+  expect(phone.tripQueue.now()).toBe(Date.now());
 });
 
 it('still marks after restarting offline with its clock reset to 1970', async () => {

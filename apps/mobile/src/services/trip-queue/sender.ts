@@ -1,4 +1,4 @@
-import { ApiFailure, type BusLine } from '@school-transport/api-client';
+import { ApiFailure, type BusClient } from '@school-transport/api-client';
 import type { Board } from '@school-transport/types';
 import type { Journal, Link } from './journal';
 import { oneAtATime } from './one-at-a-time';
@@ -23,7 +23,7 @@ export class Sender {
   private stopped = false;
 
   constructor(
-    private readonly line: BusLine,
+    private readonly line: BusClient,
     private readonly journal: Journal,
     private readonly clock: ServerClock,
     private readonly onRevoked: () => void,
@@ -41,7 +41,7 @@ export class Sender {
   }
 
   /** Makes a request that answers with a board, and takes that board. */
-  async request(call: (line: BusLine) => Promise<Board>): Promise<void> {
+  async request(call: (line: BusClient) => Promise<Board>): Promise<void> {
     const board = await this.clock.setBy(() => this.call(call));
     await this.change(() => this.journal.take(board));
   }
@@ -106,7 +106,7 @@ export class Sender {
     this.timer = setTimeout(() => void this.sync(), delay);
   }
 
-  private async call<T>(call: (line: BusLine) => Promise<T>): Promise<T> {
+  private async call<T>(call: (line: BusClient) => Promise<T>): Promise<T> {
     try {
       return await call(this.line);
     } catch (error) {

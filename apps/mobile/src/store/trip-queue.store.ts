@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 import { newId } from '../services/ids';
-import { Register, type RegisterState } from '../services/register';
+import { TripQueue, type TripQueueState } from '../services/trip-queue';
 
-export const register = new Register({
+export const tripQueue = new TripQueue({
   storage: AsyncStorage,
   clocks: { wall: () => Date.now(), steady: () => performance.now() },
   newId,
 });
 
-export function useRegister<T>(select: (state: RegisterState) => T): T {
-  return useStore(register.state, select);
+export function useTripQueue<T>(select: (state: TripQueueState) => T): T {
+  return useStore(tripQueue.state, select);
 }

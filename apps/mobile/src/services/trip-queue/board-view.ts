@@ -32,7 +32,7 @@ export interface BoardView {
   /** Unsent actions that need `sendNotSaved`. */
   notSaved: number;
   /** Those of `notSaved` that date from before the last scan. */
-  leftOver: number;
+  beforeScan: number;
   /** While this is above zero, the board's trip can be neither ended nor cancelled. */
   unsentOnTrip: number;
   /** The `notSaved` actions themselves. */
@@ -89,7 +89,7 @@ export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
     counts: tally(states.values()),
     waiting: waiting.length,
     notSaved: notSaved.length,
-    leftOver: notSaved.filter(({ status }) => status === 'left').length,
+    beforeScan: notSaved.filter(({ status }) => status === 'left').length,
     unsentOnTrip: [...waiting, ...notSaved].filter(onTrip).length,
     notSavedTaps: notSaved,
     refusals,

@@ -2,7 +2,7 @@ import { createApi } from '@school-transport/api-client';
 import { createFakeApi } from '@school-transport/fake-api';
 import { childStates } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
-import { Register } from '../../src/services/register';
+import { TripQueue } from '../../src/services/trip-queue';
 import { FakeStorage, asyncStorageModule } from '../fakes/storage';
 
 export const MORNING = Date.parse('2027-03-01T07:00:00Z');
@@ -10,12 +10,12 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 const never = () => new Promise<never>(() => {});
 
-/** One phone running the app's real register against the fake, on Jest's fake timers. */
+/** One phone running the app's real queue against the fake, on Jest's fake timers. */
 export class Handset {
   readonly storage = new FakeStorage();
   readonly faults;
   readonly requests;
-  register: Register;
+  tripQueue: TripQueue;
   revoked = false;
   /** The id of the latest tap. */
   lastId = '';
@@ -33,7 +33,7 @@ export class Handset {
   }
 
   get state() {
-    return this.register.state.getState();
+    return this.tripQueue.state.getState();
   }
 
   get view() {
@@ -45,7 +45,7 @@ export class Handset {
     const { token, board } = await this.api().driver.openSession({ qr, deviceId: 'handset' });
     this.session = { token, busId: bus.id };
     this.revoked = false;
-    await this.register.open(this.line(), board);
+    await this.tripQueue.open(this.line(), board);
     await pass();
   }
 
@@ -53,40 +53,40 @@ export class Handset {
   async relaunch() {
     this.run.killed = true;
     this.boot();
-    await this.register.load();
-    if (this.state.board) this.register.resume(this.line());
+    await this.tripQueue.load();
+    if (this.state.board) this.tripQueue.resume(this.line());
     await pass();
   }
 
   async mark(child, kind = 'boarded') {
-    const result = await this.register.mark(child.id, kind);
+    const result = await this.tripQueue.mark(child.id, kind);
     await pass();
     return result;
   }
 
   async undo(child, kind = 'boarded') {
-    const result = await this.register.undo(child.id, kind);
+    const result = await this.tripQueue.undo(child.id, kind);
     await pass();
     return result;
   }
 
   async reconnect() {
     this.faults.liftAll();
-    this.register.sync();
+    this.tripQueue.sync();
     await pass();
   }
 
   private boot() {
     const run = (this.run = { killed: false });
     const storage = this.storage.connect(async () => (run.killed ? never() : undefined));
-    this.register = new Register({
+    this.tripQueue = new TripQueue({
       storage: asyncStorageModule(storage).default,
       clocks: { wall: () => Date.now() + this.clockError, steady: () => Date.now() - this.slept },
       newId: () => (this.lastId = randomUUID()),
     });
-    this.register.onRevoked(() => {
+    this.tripQueue.onRevoked(() => {
       this.revoked = true;
-      this.register.close().catch(() => {});
+      this.tripQueue.close().catch(() => {});
     });
   }
 
@@ -108,7 +108,7 @@ export async function runningTrip({ direction = 'to_school', now = MORNING, stud
   const bus = fake.seed.bus(fake.seed.school(), { students, capacity: 100 });
   const [phone, other] = [new Handset(fake), new Handset(fake)];
   await phone.scan(bus);
-  await phone.register.startTrip(direction);
+  await phone.tripQueue.startTrip(direction);
   await other.scan(bus);
   return { fake, bus, record: bus.trips[0], children: [...bus.students], phone, other };
 }

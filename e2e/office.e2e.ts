@@ -61,7 +61,7 @@ describe('the built office command', () => {
     const faulty = saved(ROSTER.replace('Max Tan', 'Max\u001b[2J').replace('0036', '0031'));
     const causes = {
       [`import ${faulty} --school ${code}`]: /line 5, column name.*\n.*line 7, column student_id/,
-      [`import ${saved(ROSTER)} --school ${code}`]: /20 of its children.*--allow-removals/,
+      [`import ${saved(ROSTER)} --school ${code}`]: /20 of its children[^]*--allow-removals/,
       [`import ${faulty}.gone --school ${code}`]: /Cannot read .*no such file/,
       [`export --school ${code} --from today --to today`]: /YYYY-MM-DD/,
       'roster --school NOPE': /No school has the code NOPE/,

@@ -51,6 +51,7 @@ export const API_ERRORS = {
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password before turning on two-factor.'],
   too_many_removals: [409, 'This roster would remove over a fifth of the school.'],
+  ids_reused: [409, 'Some student ids now name other children, so nothing was imported.'],
 
   too_large: [413, 'The request is too large.'],
   account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],

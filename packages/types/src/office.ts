@@ -74,6 +74,22 @@ export const withdrawalSchema = officeTransporterSchema.extend({
 });
 export type Withdrawal = z.infer<typeof withdrawalSchema>;
 
+/** The Driver QR code of each of a school's buses. */
+export const schoolDriverCodesSchema = z.object({
+  school: officeSchoolSchema,
+  buses: z.array(
+    z.object({
+      number: z.string(),
+      routeName: z.string(),
+      qr: z.string(),
+      issuedAt: instantSchema,
+      /** The bus had no code until this request. */
+      generated: z.boolean(),
+    }),
+  ),
+});
+export type SchoolDriverCodes = z.infer<typeof schoolDriverCodesSchema>;
+
 export const schoolFilterSchema = z.object({ school: schoolCodeSchema.optional() });
 export type SchoolFilter = z.infer<typeof schoolFilterSchema>;
 

@@ -55,6 +55,21 @@ describe('an import during a trip', () => {
     );
   });
 
+  it("lists each direction's own children, and tells both buses of a change of bus home", async () => {
+    const rest = [child(2, { pm_bus: 'none' }), ...onBus8, child(9, { bus: 9 })];
+    const school = await schoolWith(api, [child(1, { pm_bus: 8 }), ...rest]);
+    const [seven, eight, nine] = await Promise.all(['7', '8', '9'].map(school.phoneOn));
+    expect(namesOn(await seven!.start('to_school'))).toEqual(['Child 1', 'Child 2']);
+    expect(namesOn(await nine!.start('from_school'))).toEqual(['Child 9']);
+    const hinted = vi.spyOn(api.app.get(Hints), 'busesChanged');
+
+    const { children } = await school.load([child(1, { pm_bus: 9 }), ...rest]);
+
+    expect(children.moved).toMatchObject([{ changes: [{ field: 'pm_bus', from: '8', to: '9' }] }]);
+    expect(hinted.mock.lastCall?.[1]).toEqual(expect.arrayContaining([eight!.busId, nine!.busId]));
+    expect(namesOn(await nine!.board())).toEqual(['Child 1', 'Child 9']);
+  });
+
   it('misses no trip that starts at the same moment', async () => {
     const numbers = Array.from({ length: 12 }, (_, index) => `${index + 1}`);
     const rows = (each: number, zeros = '') =>

@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { importFile } from '../../src/cli/office/import-file';
 import { OfficeClient } from '../../src/cli/office/office-client';
@@ -94,9 +95,70 @@ describe('an import', () => {
     expect((await phone.board()).students).toEqual(students);
   });
 
+  it('stops when ids name other children, and lists the pairs', async () => {
+    const school = await schoolWith(api, [child(1, { name: 'Lena Hart' })]);
+    const file = saved('Roll No,Name,Bus\n1,Omar Aziz,7\n2,Lena Hart,7');
+    const load = (options = {}) =>
+      importFile(school.office, file, { school: school.code, ...options });
+    await expect(load()).rejects.toMatchObject({
+      code: 'ids_reused',
+      message: expect.stringMatching(/1 was Lena Hart, and is now Omar Aziz[^]*--allow-renames/),
+      details: { renameCount: 1 },
+    });
+    await expect(load({ allowRemovals: true })).rejects.toMatchObject({ code: 'ids_reused' });
+    expect(await load({ dryRun: true })).toMatchObject({ needsAllowRenames: true });
+    expect(await school.roster()).toMatchObject([{ name: 'Lena Hart' }]);
+    await load({ allowRenames: true });
+    expect(await school.roster()).toHaveLength(2);
+  });
+
+  it("asks a capacity of new buses only, and reads a file in the school's encoding", async () => {
+    const school = await schoolWith(api, children(1), 'Europe/Warsaw');
+    const file = saved(iconv.encode('ID;Name;Bus\n1;Child 1;7\n2;Michał Wiśniewski;8', 'cp1250'));
+    const load = (capacity?: number) =>
+      importFile(school.office, file, { school: school.code, capacity });
+    await expect(load()).rejects.toThrow(/imported.\n[^\n]*Bus 8 is new[^\n]*\n.*--capacity 40/);
+    await expect(load(101)).rejects.toThrow('from 1 to 100');
+    await load(25);
+    expect(await school.roster()).toMatchObject([
+      { capacity: 40 },
+      { name: 'Michał Wiśniewski', capacity: 25 },
+    ]);
+  });
+
+  it('refuses a file in which nobody has a bus', async () => {
+    const school = await schoolWith(api, []);
+    const file = saved('ID,Name,Bus\nBus 4,,\n1,Ana,\n2,Ben,');
+    await expect(importFile(school.office, file, { school: school.code })).rejects.toThrow(
+      'No child in this file has a bus',
+    );
+  });
+
+  it('stores both rides and the note, and lists them as they were given', async () => {
+    const rows = [
+      child(1, { driver_note: 'Must be met' }),
+      child(2, { pm_bus: '8', pm_stop: 'Gran', pm_stop_order: 4 }),
+      child(3, { pm_bus: 'none' }),
+      child(4, {
+        bus: '',
+        stop: '',
+        stop_order: '',
+        pm_bus: '8',
+        pm_stop: 'Club',
+        pm_stop_order: 2,
+      }),
+    ];
+    const school = await schoolWith(api, rows);
+    expect(await school.roster()).toEqual(rows);
+    expect(await school.load(rows)).toMatchObject({
+      children: { unchanged: 4 },
+      rides: { sameBothWays: 1, otherBusHome: 1, otherStopHome: 0, toSchoolOnly: 1, homeOnly: 1 },
+    });
+  });
+
   it('lets a renamed child be found', async () => {
     const school = await schoolWith(api, children(1));
-    await school.load([child(1, { name: 'Émile Roux' })]);
+    await school.load([child(1, { name: 'Émile Roux' })], { allowRenames: true });
     const { body } = await api.get('/children?q=emile', school.transporter.token).expect(200);
     expect(body.children).toMatchObject([{ name: 'Émile Roux' }]);
   });
@@ -117,6 +179,7 @@ describe('an import', () => {
       children(1500, (id) => ({
         bus,
         student_id: `${id + turn * 500}`,
+        name: `Child ${id + turn * 500}`,
         stop_order: id,
         stop: `S${id}`,
       })),

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { afterAll, expect } from 'vitest';
 import {
   readRosterFile,
   type ReadOptions,
 } from '../../src/cli/office/roster-file/read-roster-file';
-import { checkRoster } from '../../src/modules/office/rules';
+import { checkRoster, type ListedChild } from '../../src/modules/office/rules';
 
 export const HEADER = 'student_id,name,class,bus,route,capacity,stop,stop_order'.split(',');
 
@@ -49,9 +49,26 @@ export function saved(content: string | Uint8Array) {
   return path;
 }
 
-/** A file as the import would understand it. */
+/** A file as the import would understand it. New buses have 40 seats. */
 export async function understand(content: string | Uint8Array, options?: ReadOptions) {
   const file = await readRosterFile(saved(content), options);
-  const roster = checkRoster(file.rows);
+  const roster = checkRoster(file.rows, { ofNewBuses: 40 });
   return { ...file, ...roster, problems: [...file.problems, ...roster.problems] };
+}
+
+/** Each child as "Ana: 4 Gate, 15B Abbey": the ride to school, and the ride home if it differs. */
+export function ridesOf({ children }: { children: ListedChild[] }) {
+  return children.map(({ name, bus, stopName, pmBus, pmStopName }) => {
+    const rides = [`${bus} ${stopName}`, `${pmBus} ${pmStopName}`].map(
+      (ride) => ride.trim() || '-',
+    );
+    return `${name}: ${[...new Set(rides)].join(', ')}`;
+  });
+}
+
+/** The rides in a file that has no faults. */
+export async function ridesIn(content: string | Uint8Array, options?: ReadOptions) {
+  const roster = await understand(content, options);
+  expect(roster.problems).toEqual([]);
+  return ridesOf(roster);
 }

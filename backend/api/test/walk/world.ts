@@ -72,6 +72,8 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'GET /office/feedback': ['office', { school: world.school.code, limit: '10' }],
     'GET /office/schools': ['office'],
     'POST /office/schools': ['office', { code: randomUUID().slice(0, 8), ...place }],
+    'GET /office/schools/:code': ['office'],
+    'POST /office/schools/:code/driver-codes': ['office'],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],

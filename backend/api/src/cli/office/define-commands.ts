@@ -45,9 +45,12 @@ function addRecordCommands(office: Command): void {
     .requiredOption(...school)
     .option('--dry-run', 'only report what would change')
     .option('--allow-removals', 'allow over a fifth of the children to be removed')
-    .option('--map <field=header>', 'read a field from this column (repeatable)', collect)
+    .option('--allow-renames', 'say that ids with very different names are the same children')
+    .option('--capacity <seats>', 'the capacity of new buses that the file gives none for', Number)
+    .option('--map <field=header>', 'read a field from this heading or column number', collect)
+    .option('--fill-down <fields>', 'where an empty cell means the one above: bus, stop or none')
     .option('--encoding <name>', "a text file's encoding, such as windows-1252")
-    .option('--sheet <name>', "the workbook's sheet to read");
+    .option('--sheet <name>', 'read only this sheet of a workbook (repeatable)', collect);
   add(office, 'roster', "print the roster as CSV, in the import's own columns", 'printRoster')
     .requiredOption(...school)
     .option(...out);
@@ -56,6 +59,9 @@ function addRecordCommands(office: Command): void {
     .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
     .requiredOption('--to <date>', 'the last day')
     .option(...out);
+  add(office, 'codes', "save a printable page of every bus's Driver QR code", 'saveDriverCodes')
+    .requiredOption(...school)
+    .requiredOption('--out <file>', 'the HTML file to write, which only you can read');
   add(office, 'feedback', 'read feedback from the app, newest first', 'readFeedback')
     .option('--school <code>', 'from this school only')
     .option('--limit <number>', 'how many to show (default: 100)');

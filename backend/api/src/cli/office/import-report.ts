@@ -1,33 +1,54 @@
 import {
-  API_ERRORS,
   ROSTER_FIELDS,
   type ImportReport,
+  type Rename,
   type RosterChange,
-  type RosterProblem,
+  type SkippedRow,
 } from '@school-transport/types';
+import { nameOfPlace } from '../../modules/office/rules/findings';
 import type { Reading } from './roster-file/read-roster-file';
 import { counted } from './terminal';
 
 const LISTED = 20;
 
-function describeReading({ source, columns, ignored, accentedNames }: Reading): string[] {
-  const absent = ROSTER_FIELDS.filter((field) => !columns[field]);
-  const isText = 'encoding' in source;
-  const advice = isText ? ' (if these look wrong, use --encoding)' : '';
+const SKIPPED: Record<SkippedRow['reason'], string> = {
+  no_bus: 'Skipped, having no bus',
+  not_riding: 'Skipped as not riding',
+  inactive: 'Skipped as inactive',
+  total: 'Skipped as totals',
+};
+
+const RIDES: Record<keyof ImportReport['rides'], string> = {
+  sameBothWays: 'the same both ways',
+  otherBusHome: 'home on another bus',
+  otherStopHome: 'home to another stop',
+  toSchoolOnly: 'only to school',
+  homeOnly: 'only home',
+};
+
+function describeSource(source: Reading['source']): string {
+  if ('encoding' in source) return `Read as ${source.encoding}.`;
+  const { sheets, unread } = source;
+  const rest = unread.length > 0 ? ` Not read: "${unread.join('", "')}".` : '';
+  return `Read the sheet${sheets.length > 1 ? 's' : ''} "${sheets.join('", "')}".${rest}`;
+}
+
+export function describeReading({ source, columns, ignored, accentedNames }: Reading): string[] {
+  const absent = ROSTER_FIELDS.filter((field) => !columns[field] && field !== 'bus');
+  const advice = 'encoding' in source ? ' (if these look wrong, use --encoding)' : '';
+  const read = Object.entries(columns).filter(([field, heading]) => heading && heading !== field);
   return [
-    isText ? `Read as ${source.encoding}.` : `Read the sheet "${source.sheet}".`,
+    describeSource(source),
     accentedNames.length > 0 && `Names as read: ${accentedNames.join(', ')}${advice}.`,
+    read.length > 0 &&
+      `Columns: ${read.map(([field, from]) => `${field} is "${from}"`).join(', ')}.`,
     ignored.length > 0 && `Columns ignored and not sent: ${ignored.join(', ')}.`,
     absent.length > 0 && `No column for: ${absent.join(', ')}.`,
   ].filter((line) => line !== false);
 }
 
-export function describeProblems(reading: Reading, problems: readonly RosterProblem[]): string[] {
-  const faults = problems.map(({ line, column, message }) => {
-    const place = column ? `, column ${reading.columns[column] || column}` : '';
-    return `  line ${line}${place}: ${message}`;
-  });
-  return [...describeReading(reading), API_ERRORS.invalid_roster[1], ...faults];
+export function describeRename({ studentId, from, to }: Rename): string {
+  return `${studentId} was ${from}, and is now ${to}`;
 }
 
 function section<Item>(title: string, items: Item[], describe: (item: Item) => string): string[] {
@@ -58,7 +79,21 @@ function describeChanges({ children, buses, skipped }: ImportReport): string[] {
     ...section('Moved', children.moved, (child) => `${who(child)}: ${what(child.changes)}`),
     ...section('Changed', children.changed, (child) => `${who(child)}: ${what(child.changes)}`),
     ...section('Removed', children.removed, (child) => `${who(child)}, Bus ${child.bus}`),
-    ...section('Skipped, having no bus', skipped, (row) => `line ${row.line}: ${who(row)}`),
+    ...Object.entries(SKIPPED).flatMap(([reason, title]) =>
+      section(
+        title,
+        skipped.filter((row) => row.reason === reason),
+        (row) => [nameOfPlace(row), who(row)].filter(Boolean).join(': '),
+      ),
+    ),
+  ];
+}
+
+function describeRides({ rides, children }: ImportReport): string[] {
+  if (rides.sameBothWays === children.total) return [];
+  const kinds = Object.keys(RIDES) as (keyof typeof RIDES)[];
+  return [
+    `Rides: ${kinds.map((kind) => counted(rides[kind], RIDES[kind], RIDES[kind])).join(', ')}.`,
   ];
 }
 
@@ -74,10 +109,14 @@ function summary({ dryRun, children, buses, skipped }: ImportReport): string {
 }
 
 export function describeImport(reading: Reading, report: ImportReport): string[] {
-  const isHeldBack = report.dryRun && report.needsAllowRemovals;
+  const { dryRun, needsAllowRemovals, renames } = report;
+  const isHeldBack = dryRun && needsAllowRemovals;
+  const renamed = 'Ids that seem to name other children, which needs --allow-renames';
   return [
     ...describeReading(reading),
     ...describeChanges(report),
+    ...describeRides(report),
+    ...section(renamed, dryRun ? renames : [], describeRename),
     ...report.warnings.map((warning) => `Warning: ${warning}`),
     ...(isHeldBack ? ['Removing over a fifth of the school needs --allow-removals.'] : []),
     summary(report),

@@ -5,6 +5,7 @@ import {
   officeSchoolSchema,
   officeTransporterSchema,
   rosterRowsSchema,
+  schoolDriverCodesSchema,
   withdrawalSchema,
 } from '@school-transport/types';
 import type * as Api from '@school-transport/types';
@@ -38,6 +39,14 @@ export class OfficeClient {
 
   schools(): Promise<Api.OfficeSchool[]> {
     return this.server.call(officeSchoolSchema.array(), 'GET /schools');
+  }
+
+  school(code: string): Promise<Api.OfficeSchool> {
+    return this.server.call(officeSchoolSchema, `GET ${schoolPath(code)}`);
+  }
+
+  driverCodes(code: string): Promise<Api.SchoolDriverCodes> {
+    return this.server.call(schoolDriverCodesSchema, `POST ${schoolPath(code)}/driver-codes`);
   }
 
   importRoster(code: string, roster: Api.RosterImport): Promise<Api.ImportReport> {

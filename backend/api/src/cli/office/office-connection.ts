@@ -1,5 +1,5 @@
-import { API_PREFIX, errorReplySchema, rosterProblemSchema } from '@school-transport/types';
-import type { RosterProblem } from '@school-transport/types';
+import { API_PREFIX, errorReplySchema, importRefusalSchema } from '@school-transport/types';
+import type { ImportRefusal } from '@school-transport/types';
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { sendRequest, type Answer } from './send-request';
@@ -15,14 +15,14 @@ export class OfficeRefusal extends Error {
   constructor(
     readonly code: string,
     message: string,
-    readonly problems?: RosterProblem[],
+    readonly details: ImportRefusal = {},
   ) {
     super(message);
   }
 }
 
 const refusalSchema = z.object({
-  error: errorReplySchema.shape.error.extend({ problems: z.array(rosterProblemSchema).optional() }),
+  error: errorReplySchema.shape.error.extend(importRefusalSchema.shape),
 });
 
 /** Requests to /api/v1/office. Anything but a reply of ours is an error that names the cause. */
@@ -49,8 +49,8 @@ export class OfficeConnection {
       },
     );
     if (answer.status === 200) return answer;
-    const { error } = await this.read(refusalSchema, answer);
-    throw new OfficeRefusal(error.code, error.message, error.problems);
+    const { code, message, ...details } = (await this.read(refusalSchema, answer)).error;
+    throw new OfficeRefusal(code, message, details);
   }
 
   private async read<Reply>(schema: z.ZodType<Reply>, { status, body }: Answer): Promise<Reply> {

@@ -1,3 +1,4 @@
+import { stringify } from 'csv-stringify/sync';
 import { pipeline } from 'node:stream/promises';
 import { savePrivately } from './files';
 import { toSpreadsheetCell } from './spreadsheet-cell';
@@ -6,14 +7,14 @@ import { printable, printableJson } from './terminal';
 type Row<Column extends string> = Partial<Record<Column, unknown>>;
 type Batches<Item> = AsyncIterable<Item[]> | Iterable<Item[]>;
 
-const BYTE_ORDER_MARK = '\ufeff';
-/** Nearly every cell: nothing in it needs hiding, guarding or quoting. */
+/** A semicolon is quoted too, since Excel splits on it in much of the world. */
+const CSV = { record_delimiter: '\r\n', quoted_match: ';' };
+/** Nearly every cell: nothing in it needs hiding or guarding. */
 const PLAIN = /^(\w[\w :./-]*)?$/;
 
-function csvCell(text: string): string {
-  if (PLAIN.test(text)) return text;
-  const cell = toSpreadsheetCell(printable(text));
-  return /[",;]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
+function asText(value: unknown): string {
+  const text = String(value ?? '');
+  return PLAIN.test(text) ? text : toSpreadsheetCell(printable(text));
 }
 
 /** With a byte order mark and CRLF, which is how Excel knows UTF-8. */
@@ -21,10 +22,9 @@ async function* asCsv<Column extends string>(
   columns: readonly Column[],
   batches: Batches<Row<Column>>,
 ): AsyncGenerator<string> {
-  const lineOf = (row: Row<Column>): string =>
-    `${columns.map((column) => csvCell(String(row[column] ?? ''))).join()}\r\n`;
-  yield `${BYTE_ORDER_MARK}${columns.join()}\r\n`;
-  for await (const rows of batches) yield rows.map(lineOf).join('');
+  const cellsOf = (row: Row<Column>): string[] => columns.map((column) => asText(row[column]));
+  yield stringify([[...columns]], { ...CSV, bom: true });
+  for await (const rows of batches) yield stringify(rows.map(cellsOf), CSV);
 }
 
 async function* asJson(batches: Batches<unknown>): AsyncGenerator<string> {

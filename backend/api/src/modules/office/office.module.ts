@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
+import { OfficeCodesController } from './codes/office-codes.controller';
+import { OfficeCodesService } from './codes/office-codes.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
 import { RegisterController } from './register/register.controller';
@@ -17,6 +19,7 @@ import { TransportersService } from './transporters/transporters.service';
   controllers: [
     OfficeSchoolsController,
     RosterController,
+    OfficeCodesController,
     TransportersController,
     RegisterController,
     OfficeFeedbackController,
@@ -24,6 +27,7 @@ import { TransportersService } from './transporters/transporters.service';
   providers: [
     OfficeSchoolsService,
     RosterService,
+    OfficeCodesService,
     TransportersService,
     RegisterService,
     OfficeFeedbackService,

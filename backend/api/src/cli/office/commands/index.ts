@@ -1,4 +1,6 @@
+export * from './codes';
 export * from './feedback';
 export * from './records';
+export * from './roster';
 export * from './schools';
 export * from './transporters';

@@ -8,6 +8,11 @@ export interface OfficeOptions {
   json?: boolean;
 }
 
+export interface TableOptions extends OfficeOptions {
+  school: string;
+  out?: string;
+}
+
 const USUAL_URL = 'http://127.0.0.1:3000';
 
 export function connect({ data }: OfficeOptions, env = process.env): OfficeClient {

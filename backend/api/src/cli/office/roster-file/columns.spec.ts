@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { delimited, HEADER, ROSTER, ROWS, understand } from '../../../../test/office/roster-files';
+import {
+  delimited,
+  HEADER,
+  ridesIn,
+  ROSTER,
+  ROWS,
+  understand,
+} from '../../../../test/office/roster-files';
 
 const under = (header: string[], rows = ROWS) => delimited([header, ...rows]);
 const withExtra = (heading: string) =>
@@ -35,28 +42,121 @@ describe('headings', () => {
   });
 
   it('name two columns that could be one field', async () => {
-    await expect(understand(withExtra('Roll No'))).rejects.toThrow(
-      '"student_id" (column 1) and "Roll No" (column 9) could each be student_id',
+    await expect(understand(withExtra('Admission No'))).rejects.toThrow(
+      '"student_id" (column 1) and "Admission No" (column 9) could each be student_id',
+    );
+  });
+
+  it('name two lists side by side, and offer no choice that would lose one', async () => {
+    const failure = await understand('ID,Name,Bus,,ID,Name,Bus\n1,Ana,4,,2,Ben,5').catch(String);
+    expect(failure).toContain('side by side');
+    expect(failure).not.toContain('--map');
+  });
+
+  it('name a missing id column', async () => {
+    await expect(understand('Transport,Student,Roll Group\nBus 4,Ana,7A')).rejects.toThrow(
+      /has: Transport, Student, Roll Group.\n  No column for student_id[^\n]*$/,
     );
   });
 
   it('do not guess whether Name beside Surname is the whole name', async () => {
     const file = under(HEADER.toSpliced(2, 0, 'Surname'), SPLIT);
-    await expect(understand(file)).rejects.toThrow('--map first_name=HEADER');
-    expect(await understand(file, { map: ['first_name=name'] })).toMatchObject(ROSTER);
+    await expect(understand(file)).rejects.toThrow('--map first_name=2');
+    expect(await understand(file, { map: ['first_name=2'] })).toMatchObject(ROSTER);
   });
 
   it('name every missing column at once', async () => {
-    await expect(understand(under(HEADER.with(0, 'Ref').with(3, 'Van')))).rejects.toThrow(
-      /No column for student_id.*\n.*No column for bus/,
-    );
+    await expect(
+      understand(under(HEADER.with(0, 'Ref').with(3, 'Van').with(4, 'Way'))),
+    ).rejects.toThrow(/No column for student_id.*\n.*No column for bus/);
+  });
+});
+
+describe("a school system's export", () => {
+  it.each([
+    [
+      'OneRoster',
+      'sourcedId,status,enabledUser,role,givenName,familyName,identifier,grades,metadata.bus,metadata.stop',
+      '31,active,false,student,Ana,Cruz,X9,3,4,Gate',
+    ],
+    [
+      'School Data Sync',
+      'SIS ID,School SIS ID,First Name,Last Name,Username,Student Number,Grade,Status,Bus,Stop',
+      '9001,77,Ana,Cruz,acruz,31,3,Active,4,Gate',
+    ],
+    [
+      'PowerSchool',
+      'ID,Student_Number,LastFirst,First_Name,Last_Name,Grade_Level,Home_Room,Enroll_Status,Bus_Route,Bus_Stop',
+      '9001,31,"Cruz, Ana",Ana,Cruz,3,Mr Low,0,4,Gate',
+    ],
+    [
+      'PowerSchool, by table',
+      '[Students]Student_Number,[Students]First_Name,[Students]Last_Name,Students.Grade_Level,[Transportation]BusNumber,Bus_Stop',
+      '31,Ana,Cruz,3,4,Gate',
+    ],
+    [
+      'Infinite Campus',
+      'student.personID,student.studentNumber,student.lastName,student.firstName,student.grade,transportation.inBus,transportation.inBusStop,transportation.outBus,transportation.outBusStop',
+      '9001,31,Cruz,Ana,3,4,Gate,4,Gate',
+    ],
+    [
+      'SIMS',
+      'Adno,UPN,Legal Surname,Preferred Surname,Forename,Year,Reg,Mode of travel,Route,Stop',
+      '31,A123,Cruz,Cross,Ana,Year 3,3,Dedicated School Bus,4,Gate',
+    ],
+    [
+      'an Indian ERP',
+      'S.No.,Roll No,Admission(Num),Name(student),Class_Sec,Father Name,Route No,Route Title,Vehicle_Num,Pickup Point,Drop Point',
+      '1,17,31,Ana Cruz,3,Rui Cruz,R9,North,4,Gate,Gate',
+    ],
+  ])('is read as it stands: %s', async (_, header, row) => {
+    const child = { studentId: '31', name: 'Ana Cruz', classSection: '3', stopName: 'Gate' };
+    expect(await understand(`${header}\n${row}`)).toMatchObject({
+      problems: [],
+      children: [{ ...child, bus: '4', pmBus: '4', pmStopName: 'Gate' }],
+    });
+  });
+
+  it('has its bus named by the route, or by a column headed Transport', async () => {
+    const byNumber = await understand('ID,Name,Route Name,Route No\n1,Ana,North,R9');
+    expect(byNumber.buses).toMatchObject([{ number: 'R9', routeName: 'North' }]);
+    expect(await ridesIn('ID,Name,Transport\n1,Ana,Bus 4')).toEqual(['Ana: 4']);
+  });
+});
+
+describe("the driver's note", () => {
+  const noteUnder = async (heading: string, map?: string[]) =>
+    (await understand(withExtra(heading), { map })).children[0]?.driverNote;
+
+  it.each(['Notes', 'Note', 'Medical note', 'Remarks', 'Comments', 'Driver', 'Alert'])(
+    'is never guessed to be under %s',
+    async (heading) => expect(await noteUnder(heading)).toBe(''),
+  );
+
+  it('is read from its own heading, or a chosen one', async () => {
+    expect(await noteUnder('Driver Note')).toBe('extra-0');
+    expect(await noteUnder('Remarks', ['driver_note=Remarks'])).toBe('extra-0');
   });
 });
 
 describe('--map', () => {
+  it.each(['5', '#5', 'column 5'])('names a column by its position: %s', async (position) => {
+    const file = 'ID,Name,Bus,Stop,Stop\n1,Ana,4,Old,New';
+    await expect(understand(file)).rejects.toThrow('--map stop=4, and add --map pm_stop=5');
+    expect(await ridesIn(file, { map: [`stop=${position}`] })).toEqual(['Ana: 4 New']);
+  });
+
+  it('reads by position a file with unknown headings, or none', async () => {
+    const map = ['student_id=1', 'name=2', 'bus=3'];
+    const rows = '1;Ana;4\n2;Ben;5';
+    for (const file of [rows, `Liste\nKennung;Kind;Linie\n${rows}`]) {
+      expect(await ridesIn(file, { map })).toEqual(['Ana: 4', 'Ben: 5']);
+    }
+  });
+
   it('settles an ambiguous column', async () => {
-    const read = await understand(withExtra('Roll No'), { map: ['student_id=STUDENT ID'] });
-    expect(read).toMatchObject({ ...ROSTER, reading: { ignored: ['Roll No'] } });
+    const read = await understand(withExtra('Adm No'), { map: ['student_id=STUDENT ID'] });
+    expect(read).toMatchObject({ ...ROSTER, reading: { ignored: ['Adm No'] } });
   });
 
   it('reads headings in any language', async () => {

@@ -1,70 +1,143 @@
-import type { RosterField } from '@school-transport/types';
-import { FILE_FIELDS, fieldNamedBy, headingKey, type ColumnMap, type FileField } from './headings';
-import type { TableRow } from './table';
+import { placesChosen, type ColumnMap } from './column-map';
+import { FILE_FIELDS, headingKey, meaningOf, type FileField } from './headings';
 
 /** For each field, the places in a row of the cells that make it up. */
-export type Columns = Record<RosterField, number[]>;
+export type Columns = Record<FileField, number[]>;
 
-const REQUIRED = ['student_id', 'name', 'bus', 'capacity', 'stop'] as const;
 const NAME_PARTS = ['first_name', 'middle_name', 'last_name'] as const;
 
-type Candidates = Record<FileField, number[]>;
+/** What a column means when its heading is repeated for the ride home. */
+const FOR_RIDE_HOME: Partial<Record<FileField, FileField>> = {
+  bus: 'pm_bus',
+  stop: 'pm_stop',
+  stop_order: 'pm_stop_order',
+  pickup_time: 'pm_time',
+  route: 'pm_route',
+};
 
-function candidatesIn(headings: readonly string[], map: ColumnMap): Candidates {
-  const chosen = new Set([...map.values()].map(headingKey));
-  const placesOf = (field: FileField): number[] => {
-    const wanted = map.get(field);
-    const fits = (heading: string): boolean =>
-      wanted === undefined
-        ? !chosen.has(headingKey(heading)) && fieldNamedBy(heading) === field
-        : wanted !== '' && headingKey(heading) === headingKey(wanted);
-    return headings.flatMap((heading, place) => (heading && fits(heading) ? [place] : []));
-  };
-  const found = Object.fromEntries(FILE_FIELDS.map((field) => [field, placesOf(field)]));
-  // Choosing the whole name, or any of its parts, settles which of the two is meant.
+function candidatesIn(headings: readonly string[], map: ColumnMap): Columns {
+  const found = Object.fromEntries(
+    FILE_FIELDS.map((field) => [field, placesChosen(map.get(field) ?? '', headings)]),
+  ) as Columns;
+  const chosen = new Set(Object.values(found).flat());
+  const ranks = new Map<FileField, number>();
+  const seen = new Set<string>();
+  headings.forEach((heading, place) => {
+    const key = headingKey(heading);
+    const isRepeat = seen.has(key);
+    seen.add(key);
+    const meaning = chosen.has(place) ? undefined : meaningOf(heading);
+    if (!meaning) return;
+    // "AM Route, Stop, PM Route, Stop"
+    const isHomeward = [...found.pm_bus, ...found.pm_route].some((other) => other < place);
+    const field = (isRepeat && isHomeward && FOR_RIDE_HOME[meaning.field]) || meaning.field;
+    const best = ranks.get(field) ?? Infinity;
+    if (map.has(field) || meaning.rank > best) return;
+    found[field] = meaning.rank < best ? [place] : [...found[field], place];
+    ranks.set(field, meaning.rank);
+  });
+  // Choosing the whole name, or having both of its parts, settles which of the two is meant.
   if (map.get('name')) for (const part of NAME_PARTS) found[part] = [];
-  else if (NAME_PARTS.some((part) => map.get(part))) found.name = [];
-  return found as Candidates;
+  else if (found.first_name.length > 0 && found.last_name.length > 0) found.name = [];
+  return found;
 }
 
-function columnsOf(found: Candidates): Columns {
-  const { first_name, middle_name, last_name, section, ...whole } = found;
-  const isSplit = first_name.length > 0 && last_name.length > 0;
+function firstOf(...choices: number[][]): number[] {
+  return choices.find((places) => places.length > 0) ?? [];
+}
+
+/** With no column for the bus, the route names it. */
+function busColumns(found: Columns, headings: readonly string[], map: ColumnMap): Partial<Columns> {
+  const route = firstOf(found.route, found.route_number, found.am_route);
+  let { bus, am_bus, pm_bus } = found;
+  const isMorning = ['am_bus', 'am_route'].includes(
+    meaningOf(headings[bus[0] ?? -1] ?? '')?.field ?? '',
+  );
+  if (isMorning || bus.length + am_bus.length === 0) pm_bus = firstOf(pm_bus, found.pm_route);
+  if (bus.length + am_bus.length === 0) {
+    [bus, am_bus] = [firstOf(found.route_number, found.route), found.am_route];
+  }
+  if (isMorning && am_bus.length === 0) [bus, am_bus] = [[], bus];
+  // Beside nothing for the afternoon, a "Pickup Bus" is the only one that there is.
+  if (bus.length + pm_bus.length === 0 && !map.get('am_bus')) [bus, am_bus] = [am_bus, []];
+  return { bus, am_bus, pm_bus, route };
+}
+
+function columnsOf(found: Columns, headings: readonly string[], map: ColumnMap): Columns {
+  const isSplit = found.first_name.length > 0 && found.last_name.length > 0;
+  const hasStatus = [found.status, found.active, found.inactive, found.enroll_status].flat();
   return {
-    ...whole,
-    name: isSplit ? [...first_name, ...middle_name, ...last_name] : whole.name,
-    class: [...whole.class, ...section],
+    ...found,
+    ...busColumns(found, headings, map),
+    ...{ first_name: [], middle_name: [], last_name: [], section: [] },
+    ...{ route_number: [], am_route: [], pm_route: [] },
+    name: isSplit ? NAME_PARTS.flatMap((part) => found[part]) : found.name,
+    class: [...found.class, ...found.section],
+    // A child who has come back keeps their old date.
+    exit_date: hasStatus.length > 0 && !map.get('exit_date') ? [] : found.exit_date,
   };
 }
 
-function faultsIn(found: Candidates, headings: readonly string[], map: ColumnMap): string[] {
+function faultsIn(found: Columns, headings: readonly string[], map: ColumnMap): string[] {
   const named = (places: number[]): string =>
     places.map((place) => `"${headings[place]}" (column ${place + 1})`).join(' and ');
+  if (found.student_id.length > 1 && [found.name, found.last_name].some((at) => at.length > 1)) {
+    return ['That is two lists side by side. Put one under the other.'];
+  }
   const faults = FILE_FIELDS.flatMap((field) => {
-    const places = found[field];
-    if (places.length === 0 && map.get(field)) return `No column is headed "${map.get(field)}".`;
-    if (places.length < 2) return [];
-    return `${named(places)} could each be ${field}. Rename one, or choose with --map ${field}=HEADER.`;
+    const [first, second] = found[field];
+    if (first === undefined)
+      return map.get(field) ? `No column is headed "${map.get(field)}".` : [];
+    if (second === undefined) return [];
+    const homeward = FOR_RIDE_HOME[field];
+    const also = homeward
+      ? `, and add --map ${homeward}=${second + 1} if column ${second + 1} is for the ride home`
+      : '';
+    return `${named(found[field])} could each be ${field}. Choose by position, as in --map ${field}=${first + 1}${also}.`;
   });
-  const parts = [...found.first_name, ...found.last_name];
-  if (found.name.length > 0 && parts.length > 0) {
+  const [[whole], [first], [last]] = [found.name, found.first_name, found.last_name];
+  const part = first ?? last;
+  if (whole !== undefined && part !== undefined) {
+    const other = first === undefined ? 'first_name' : 'last_name';
     faults.push(
-      `The name could be ${named(found.name)}, or be made with ${named(parts)}. Choose with --map name=HEADER or --map first_name=HEADER.`,
+      `The name could be ${named([whole])}, or be made with ${named([part])}. Choose with --map name=${whole + 1} or --map ${other}=${whole + 1}.`,
     );
   }
-  const columns = columnsOf(found);
-  const missing = REQUIRED.filter((field) => columns[field].length === 0 && !map.get(field));
-  return [
-    ...faults,
-    ...missing.map((field) => `No column for ${field}. Add one, or use --map ${field}=HEADER.`),
-  ];
+  const [routeHome] = found.pm_route;
+  const { pm_bus } = columnsOf(found, headings, map);
+  if (routeHome !== undefined && pm_bus.length === 0) {
+    faults.push(
+      `${named([routeHome])} gives a ride home, but no column gives its bus. If it holds bus numbers, use --map pm_bus=${routeHome + 1}. If every child rides home on their morning bus, use --map pm_route=`,
+    );
+  }
+  return faults;
 }
 
-/** Which column holds what. Anything uncertain is an error, never a guess. */
-export function resolveColumns({ line, cells }: TableRow, map: ColumnMap): Columns {
-  const found = candidatesIn(cells, map);
-  const faults = faultsIn(found, cells, map);
-  if (faults.length === 0) return columnsOf(found);
-  const header = `The header on line ${line} has: ${cells.filter(Boolean).join(', ')}.`;
-  throw new Error([header, ...faults].join('\n  '));
+export interface Resolved {
+  columns: Columns;
+  /** Why the columns cannot be used. Anything uncertain is a fault, never a guess. */
+  faults: string[];
+}
+
+/** Which column holds what. `hasBus` says that the rows' bus is known without one. */
+export function resolveColumns(
+  headings: readonly string[],
+  map: ColumnMap,
+  hasBus = false,
+): Resolved {
+  const found = candidatesIn(headings, map);
+  const columns = columnsOf(found, headings, map);
+  const lacksBus = !hasBus && columns.bus.length + columns.am_bus.length === 0;
+  // A column headed "Transport" says how each child travels, unless it is all that names the bus.
+  if (lacksBus && /^transport(ation)?$/.test(headingKey(headings[found.mode[0] ?? -1] ?? ''))) {
+    [columns.bus, columns.mode] = [columns.mode, []];
+  }
+  const missing = (['student_id', 'name', 'bus'] as const).filter(
+    (field) => columns[field].length === 0 && !map.get(field) && (field !== 'bus' || lacksBus),
+  );
+  const advise = (field: string): string =>
+    field === 'student_id'
+      ? 'No column for student_id: an id that stays with each child, such as an admission number. Add one, or use --map student_id=HEADER.'
+      : `No column for ${field}. Add one, or use --map ${field}=HEADER.`;
+  return { columns, faults: [...faultsIn(found, headings, map), ...missing.map(advise)] };
 }

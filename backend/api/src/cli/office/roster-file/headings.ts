@@ -1,73 +1,145 @@
 import { searchKey } from '@school-transport/rules';
-import { ROSTER_FIELDS } from '@school-transport/types';
+import { ALL_ROSTER_FIELDS } from '@school-transport/types';
+import { AFTERNOON_WORDS, MORNING_WORDS } from '../../../modules/office/rules/words';
 
-/** The roster's fields, and the parts in which a file may give the name and the class. */
+/** The roster's fields, then the other columns that a file may give them in. */
 export const FILE_FIELDS = [
-  ...ROSTER_FIELDS,
-  'first_name',
-  'middle_name',
-  'last_name',
-  'section',
+  ...ALL_ROSTER_FIELDS,
+  ...(['first_name', 'middle_name', 'last_name', 'section'] as const),
+  ...(['route_number', 'am_route', 'pm_route'] as const),
+  ...(['active', 'inactive', 'enroll_status', 'exit_date'] as const),
+  ...(['mode', 'walks_to_school', 'walks_home'] as const),
 ] as const;
 export type FileField = (typeof FILE_FIELDS)[number];
 
 const CHILD = '(student|pupil|child|learner)s?';
 const NUMBER = '(no|nr|num|number|id|code)';
+const BUS = `(school)?bus${NUMBER}?`;
+const VEHICLE = `(school)?(bus|vehicle|coach)(${NUMBER}|name)?`;
+const ROUTE = '(bus|travel|transport|transportation)?route';
+const ROUTE_NAME = `${ROUTE}(name|title|description)?`;
+const STOP = '(bus)?(stop|stoppage)(name|description|location)?';
+const STOP_CODE = '(bus)?stop(code|id)';
+const SPOT = '(point|location|place)(name)?';
+const ORDER = '(stop)?(order|sequence|seq)(no)?|(bus)?stop(no|nr|num|number|position)';
+const TIME = '(bus|stop)?(time|timing)';
+const PICKUP = '(am|morning)?(pick(up)?|boarding)';
+const DROP = '(pm|afternoon|evening)?(drop(off|ping)?|alighting|setdown)';
 
-/** Matched against a heading's letters and digits alone, in lower case. */
-const SYNONYMS: Record<FileField, string> = {
-  student_id: `id|upn|id(no|number)|(${CHILD}|${CHILD}id|admission|admn?|enroll?ment|registration|reg|roll|scholar)${NUMBER}`,
-  name: `${CHILD}|(${CHILD})?(full)?name|nameof(the)?${CHILD}`,
-  first_name: `(${CHILD})?(legal)?(first|fore|given)names?|first`,
-  middle_name: `(${CHILD})?middlenames?`,
-  last_name: `(${CHILD})?(legal)?(last|sur|family)name|last`,
-  class:
-    '(class|grade|std|standard)((and)?(section|sec|division|div)|name|level)?|form|homeroom|year|(form|tutor|reg|year)group',
-  section: 'section|sec|division|div',
-  bus: `(school)?(bus|vehicle|coach)(${NUMBER}|name)?`,
-  route: `(bus)?route(${NUMBER}|name)?`,
-  capacity: '(bus|seat|seating|max)?capacity|(bus|total|noof|numberof)?seats',
-  stop: '(bus)?stop(name)?|pickup(stop|point|location)?|boardingpoint',
-  stop_order: '(stop|pickup)?(order|sequence|seq)|stop(no|nr|num|number|position)',
+const oneWay = (words: string) => (thing: string) =>
+  `(${words}){1,2}(${thing})|(${thing})(${words})`;
+const am = oneWay(MORNING_WORDS);
+const pm = oneWay(AFTERNOON_WORDS);
+const namePart = (part: string): string[] =>
+  ['', 'legal', '(preferred|chosen)'].map((kind) => `(${CHILD})?${kind}(${part})`);
+
+/**
+ * Matched against a heading's letters and digits alone, in lower case. Of two columns for one
+ * field, the one that matches an earlier pattern is read: an admission number outlasts a roll number.
+ */
+const SYNONYMS: Record<FileField, string[]> = {
+  student_id: [
+    `(${CHILD}|${CHILD}id|admission|admn?|enroll?ment|registration|reg|scholar)${NUMBER}`,
+    `ad(no|num)|admissions${NUMBER}|(gr|generalregister)no|local(student)?id`,
+    'id|id(no|number)',
+    'upn|uniquepupilnumber',
+    '(user|student)?(sourced|sis)id',
+    'identifier|personid|state(student)?(id|number)',
+    `roll${NUMBER}`,
+  ],
+  name: [
+    `(${CHILD})?(full)?name|nameof(the)?${CHILD}|name${CHILD}`,
+    `${CHILD}|lastfirst|(last(name)?|surname)(first|fore)name|(legal|display)(full)?name`,
+  ],
+  first_name: namePart('(first|fore|given)names?|first'),
+  middle_name: namePart('middlenames?'),
+  last_name: namePart('(last|sur|family)name|last'),
+  class: [
+    'class((and)?(section|sec|division|div)|name)?|form|(form|tutor|reg|roll|registration)group|reg',
+    '(grade|std|standard)((and)?(section|sec|division|div)|name|level)?|classlevel|grades',
+    'homeroom|batch(name)?',
+    '(nc)?year(group|level)?',
+  ],
+  section: ['(section|sec|division|div)(name)?'],
+  bus: [BUS, VEHICLE],
+  am_bus: [am(BUS), am(VEHICLE)],
+  pm_bus: [pm(BUS), pm(VEHICLE)],
+  route: [`${ROUTE}(name|title)`, ROUTE_NAME],
+  route_number: [ROUTE + NUMBER],
+  am_route: [am(ROUTE + NUMBER), am(ROUTE_NAME)],
+  pm_route: [pm(ROUTE + NUMBER), pm(ROUTE_NAME)],
+  capacity: [
+    '(bus|vehicle|seat|seating|max)?capacity|(bus|total|noof|numberof)?seats',
+    'max(imum)?(seats|allowed|riders)',
+  ],
+  stop: [
+    `${STOP}|${am(STOP)}|${PICKUP}(${STOP}|${SPOT})|(am|morning)${SPOT}`,
+    `${PICKUP}|pickup(and)?drop(off)?(${SPOT}|${STOP})`,
+    `${PICKUP}address`,
+    `${STOP_CODE}|${am(STOP_CODE)}`,
+  ],
+  pm_stop: [
+    `${pm(STOP)}|${DROP}(${STOP}|${SPOT})|(pm|afternoon)${SPOT}`,
+    DROP,
+    `${DROP}address`,
+    pm(STOP_CODE),
+  ],
+  stop_order: [`${ORDER}|${am(ORDER)}`],
+  pm_stop_order: [pm(ORDER)],
+  pickup_time: [`${PICKUP}${TIME}`, am(TIME), TIME],
+  pm_time: [`${DROP}${TIME}`, pm(TIME)],
+  run: ['(bus)?(run|tier)(no|number)?|trip(no|number)'],
+  direction: [
+    '(trip|travel)?direction|am(or)?pm|(fromto|tofrom)(school)?|bussession|triptype|pickup(or)?drop(off)?',
+  ],
+  // Only its own heading, so that medical notes never reach a driver by a guess.
+  driver_note: ['drivernote'],
+  status: [
+    `(${CHILD}|enroll?ment)status|active(or)?inactive`,
+    '(current)?status',
+    'transportstatus',
+  ],
+  active: [`(is)?(active|enrolled)(${CHILD}|today)?`],
+  inactive: ['(is)?(inactive|withdrawn|left)'],
+  enroll_status: ['enrollstatus'],
+  exit_date: ['(exit|leaving|withdrawal)date|dateof(exit|leaving|withdrawal)'],
+  mode: [
+    'modeof(transport|transportation|travel)|(transport|transportation|travel)mode',
+    'transport(ation)?',
+  ],
+  walks_to_school: ['walkstoschool'],
+  walks_home: ['walkshome(fromschool)?'],
 };
 
-const PATTERNS = FILE_FIELDS.map((field) => [field, new RegExp(`^(${SYNONYMS[field]})$`)] as const);
+export interface Meaning {
+  field: FileField;
+  /** Lower is better. */
+  rank: number;
+}
+
+const PATTERNS = FILE_FIELDS.flatMap((field) =>
+  SYNONYMS[field].map((source, rank) => ({ field, rank, pattern: new RegExp(`^(${source})$`) })),
+);
+const ANY_HEADING = new RegExp(`^(${Object.values(SYNONYMS).flat().join('|')})$`);
 const MAX_HEADING_LENGTH = 200;
+/** As report writers name a column: "student.lastName", "[Students]Last_Name", "metadata.bus". */
+const TABLE_NAME = /^(\[\w+\]|(students?|transportation|metadata(\.\w+)?)\.)(?=\w{3})/i;
+/** Such as "(optional)" or "(Y/N)". */
+const HINT = /\s*\((optional|required|mandatory|y(es)?\/no?|hh:mm)\)\s*$/i;
 
 /** Equal for headings that differ only in case, accents, spacing or punctuation. */
 export function headingKey(heading: string): string {
-  return searchKey(heading.slice(0, MAX_HEADING_LENGTH))
-    .replaceAll('#', 'no')
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+  return searchKey(heading.slice(0, MAX_HEADING_LENGTH).replaceAll('#', 'no')).replace(
+    /[^\p{L}\p{M}\p{N}]/gu,
+    '',
+  );
 }
 
-export function fieldNamedBy(heading: string): FileField | undefined {
-  const key = headingKey(heading);
-  return PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
-}
-
-/** The heading that the user chose for a field. An empty one leaves the field out. */
-export type ColumnMap = ReadonlyMap<FileField, string>;
-
-export function parseColumnMap(pairs: readonly string[]): ColumnMap {
-  const map = new Map<FileField, string>();
-  for (const pair of pairs) {
-    const [name = '', ...heading] = pair.split('=');
-    const field = FILE_FIELDS.find((known) => headingKey(known) === headingKey(name));
-    if (!field || heading.length === 0) {
-      throw new Error(`--map ${pair} is not FIELD=HEADER. The fields: ${FILE_FIELDS.join(', ')}.`);
-    }
-    if (map.has(field)) throw new Error(`--map names ${field} twice.`);
-    map.set(field, heading.join('=').trim());
+export function meaningOf(heading: string): Meaning | undefined {
+  const bare = heading.slice(0, MAX_HEADING_LENGTH).replace(HINT, '');
+  for (const spelling of new Set([bare, bare.replace(TABLE_NAME, '')])) {
+    const key = headingKey(spelling);
+    if (ANY_HEADING.test(key)) return PATTERNS.find(({ pattern }) => pattern.test(key));
   }
-  return map;
-}
-
-/** How many different fields these cells would name, were they the header. */
-export function headerScore(cells: readonly string[], map: ColumnMap): number {
-  const chosen = new Map([...map].map(([field, heading]) => [headingKey(heading), field]));
-  const fields = cells
-    .filter(Boolean)
-    .map((cell) => chosen.get(headingKey(cell)) ?? fieldNamedBy(cell));
-  return new Set(fields.filter(Boolean)).size;
+  return undefined;
 }

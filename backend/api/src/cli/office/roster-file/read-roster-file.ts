@@ -1,29 +1,34 @@
 import {
+  ALL_ROSTER_FIELDS,
+  MAX_LISTED_FAULTS,
   MAX_ROSTER_FILE_BYTES,
   MAX_ROSTER_ROWS,
-  ROSTER_FIELDS,
   type RosterField,
   type RosterProblem,
   type RosterRow,
 } from '@school-transport/types';
-import { tidy } from '../../../modules/office/rules/cells';
 import { readAtMost } from '../files';
-import { fromSpreadsheetCell } from '../spreadsheet-cell';
-import { resolveColumns, type Columns } from './columns';
-import { findHeader } from './header';
-import { fieldNamedBy, headerScore, headingKey, parseColumnMap, type ColumnMap } from './headings';
-import { checkSize, DELIMITERS, tooManyRows, type Table, type TableRow } from './table';
+import { parseColumnMap, type ColumnMap } from './column-map';
+import { fillDown, parseFillDown, refuseGroups } from './fill-down';
+import { readRows, textOf } from './sheet-rows';
+import { rosterSheets, type RosterSheet } from './sheets';
+import { checkSize, tooManyRows, type Table } from './table';
 
 export interface ReadOptions {
   /** FIELD=HEADER pairs. */
   map?: string[];
   encoding?: string;
-  sheet?: string;
+  sheet?: string[];
+  /** The columns in which an empty cell means the one above. */
+  fillDown?: string;
+  /** The school's, which tells the encodings that its office could be using. */
+  timezone?: string;
 }
 
 /** How a file was understood, for the office to check. */
 export interface Reading {
-  source: Table['source'];
+  /** `sheet` is the first of `sheets`. */
+  source: { encoding: string } | { sheet: string; sheets: string[]; unread: string[] };
   /** The heading that each field was read from; empty if the file has none for it. */
   columns: Record<RosterField, string>;
   /** Nothing under these headings is kept. */
@@ -35,16 +40,14 @@ export interface Reading {
 export interface RosterFile {
   reading: Reading;
   rows: RosterRow[];
-  /** Faults in the file's layout. Those in its values are for the roster's rules to find. */
+  /** The first faults in the file's layout. Those in its values are for the roster's rules to find. */
   problems: RosterProblem[];
+  problemCount: number;
 }
 
 const ZIP = Buffer.from('504b0304', 'hex');
 const OLD_OR_LOCKED_WORKBOOK = Buffer.from('d0cf11e0', 'hex');
-const ANY_DELIMITER = new RegExp(`[${DELIMITERS.join('')}]`);
 const NAMES_SHOWN = 5;
-const HEADER_SCORE = 2;
-const SECOND_HEADER_SCORE = 4;
 
 async function readTable(path: string, map: ColumnMap, options: ReadOptions): Promise<Table> {
   const bytes = await readAtMost(path, MAX_ROSTER_FILE_BYTES + 1);
@@ -55,62 +58,8 @@ async function readTable(path: string, map: ColumnMap, options: ReadOptions): Pr
   }
   // Each reader's library takes a while to load, so only the one needed is.
   return start.equals(ZIP)
-    ? (await import('./workbook')).readWorkbook(bytes, map, options.sheet)
-    : (await import('./text-file')).readTextFile(bytes, map, options.encoding);
-}
-
-function fieldsOf(cells: readonly string[], columns: Columns): Record<RosterField, string> {
-  const fields = {} as Record<RosterField, string>;
-  for (const field of ROSTER_FIELDS) {
-    fields[field] = columns[field]
-      .map((place) => fromSpreadsheetCell(tidy(cells[place] ?? '')))
-      .filter(Boolean)
-      .join(field === 'class' ? '-' : ' ');
-  }
-  return fields;
-}
-
-/** Why a row's cells are not under their headings. Read as it is, it would lose or spoil a child. */
-function misfit(cells: string[], header: TableRow, source: Table['source']): string | undefined {
-  const width = header.cells.length;
-  if ('encoding' in source && cells.slice(width).some((cell) => cell.trim())) {
-    return `This has ${cells.length} cells under a header of ${width}. Put quotation marks around a value that holds the separator.`;
-  }
-  const [first, second] = cells.filter(Boolean);
-  if (
-    first &&
-    !second &&
-    first.split(ANY_DELIMITER).length >= header.cells.filter(Boolean).length
-  ) {
-    return 'This whole row is in one cell. Split it into columns, as the header is.';
-  }
-  return undefined;
-}
-
-function readBody(
-  { rows: body, source }: Table,
-  header: TableRow,
-  columns: Columns,
-  map: ColumnMap,
-): Pick<RosterFile, 'rows' | 'problems'> {
-  const rows: RosterRow[] = [];
-  const problems: RosterProblem[] = [];
-  const keyOf = (cells: string[]): string =>
-    headingKey(Object.values(fieldsOf(cells, columns)).join());
-  const headerKey = keyOf(header.cells);
-  for (const { line, cells } of body) {
-    const fields = fieldsOf(cells, columns);
-    const mayBeHeader = !/\d/.test(fields.student_id) && !/^\d/.test(fields.capacity);
-    if (mayBeHeader && keyOf(cells) === headerKey) continue;
-    const isOtherHeader =
-      mayBeHeader && cells.some(fieldNamedBy) && headerScore(cells, map) >= SECOND_HEADER_SCORE;
-    const message = isOtherHeader
-      ? `This is a second header, with other columns than line ${header.line}.`
-      : misfit(cells, header, source);
-    if (message) problems.push({ line, column: null, message });
-    else rows.push({ line, ...fields });
-  }
-  return { rows, problems };
+    ? (await import('./workbook')).readWorkbook(bytes, options.sheet)
+    : (await import('./text-file')).readTextFile(bytes, map, options);
 }
 
 function accentedNamesIn(rows: readonly RosterRow[]): string[] {
@@ -118,30 +67,51 @@ function accentedNamesIn(rows: readonly RosterRow[]): string[] {
   return [...new Set(names.filter((name) => /[^ -~]/.test(name)))].slice(0, NAMES_SHOWN);
 }
 
+function ignoredOn({ header, columns }: RosterSheet): string[] {
+  const used = new Set(Object.values(columns).flat());
+  return header.cells.filter((heading, place) => heading && !used.has(place));
+}
+
+function readingOf(table: Table, sheets: readonly RosterSheet[], rows: RosterRow[]): Reading {
+  const headingOf = (field: RosterField): string => {
+    const sheet = sheets.find(({ columns }) => columns[field].length > 0);
+    if (!sheet) return '';
+    return (
+      textOf(sheet.header.cells, sheet.columns, field) || `${(sheet.columns[field][0] ?? 0) + 1}`
+    );
+  };
+  const names = sheets.map(({ name = '' }) => name);
+  const [sheet = ''] = names;
+  return {
+    source:
+      'encoding' in table
+        ? { encoding: table.encoding }
+        : { sheet, sheets: names, unread: table.names.filter((name) => !names.includes(name)) },
+    columns: Object.fromEntries(
+      ALL_ROSTER_FIELDS.map((field) => [field, headingOf(field)]),
+    ) as Reading['columns'],
+    ignored: [...new Set(sheets.flatMap(ignoredOn))],
+    accentedNames: accentedNamesIn(rows),
+  };
+}
+
 /** Reads a CSV, TSV or XLSX file into the roster's own columns, leaving all others behind. */
 export async function readRosterFile(path: string, options: ReadOptions = {}): Promise<RosterFile> {
   const map = parseColumnMap(options.map ?? []);
+  const filled = options.fillDown === undefined ? undefined : parseFillDown(options.fillDown);
   const table = await readTable(path, map, options);
-  const { index, score } = findHeader(table.rows, map);
-  const top = table.rows[index];
-  if (!top) throw new Error('The file is empty.');
-  if (score < HEADER_SCORE) {
-    throw new Error(
-      `No header row was found. Head the columns ${ROSTER_FIELDS.join(', ')}, or name your own with --map FIELD=HEADER.`,
-    );
-  }
-  const body = table.rows.slice(index + 1);
-  if (body.length > MAX_ROSTER_ROWS) throw tooManyRows();
+  const sheets = rosterSheets(table.sheets, map, options.sheet !== undefined);
+  if (sheets.reduce((sum, { body }) => sum + body.length, 0) > MAX_ROSTER_ROWS) throw tooManyRows();
 
-  const header = { line: top.line, cells: Array.from(top.cells, (cell = '') => tidy(cell)) };
-  const columns = resolveColumns(header, map);
-  const used = new Set(Object.values(columns).flat());
-  const { rows, problems } = readBody({ ...table, rows: body }, header, columns, map);
-  const reading = {
-    source: table.source,
-    columns: fieldsOf(header.cells, columns),
-    ignored: header.cells.filter((heading, place) => heading && !used.has(place)),
-    accentedNames: accentedNamesIn(rows),
-  };
-  return { reading, rows, problems };
+  const problems: RosterProblem[] = [];
+  let problemCount = 0;
+  const rows = sheets.flatMap((sheet) => {
+    const rows = readRows(sheet, map, (problem) => {
+      if (++problemCount <= MAX_LISTED_FAULTS) problems.push(problem);
+    });
+    if (filled) fillDown(rows, filled);
+    else if (problemCount === 0) refuseGroups(rows);
+    return rows;
+  });
+  return { reading: readingOf(table, sheets, rows), rows, problems, problemCount };
 }

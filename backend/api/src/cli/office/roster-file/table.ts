@@ -6,11 +6,14 @@ export interface TableRow {
   cells: string[];
 }
 
-/** A file's rows that are not blank, and how they were read. */
-export interface Table {
+/** The rows that are not blank. A text file is one sheet, with no name. */
+export interface Sheet {
+  name?: string;
   rows: TableRow[];
-  source: { encoding: string } | { sheet: string };
 }
+
+/** `names` are all of a workbook's sheets, hidden ones too. */
+export type Table = { sheets: Sheet[] } & ({ encoding: string } | { names: string[] });
 
 export const DELIMITERS = [',', ';', '\t', '|'];
 

@@ -66,13 +66,26 @@ describe('the encoding', () => {
   );
 
   it.each([
-    ['cp1252', ['José Muñoz', 'Iñaki Peña', 'Lucía Núñez', 'Pablo Ruiz']],
-    ['cp1254', ['Ayşe Yılmaz', 'İbrahim Doğan', 'Çağla Şahin', 'Barış Öztürk']],
-    ['cp1251', ['Иван Петров', 'Мария Иванова', 'Ольга Смирнова', 'Анна Попова']],
-  ])('is told for names in %s', async (encoding, names) => {
-    const rows = names.map((name, id) => `${id},${name},3,4,The Road,30,Gate,1`);
-    const { children } = await understand(iconv.encode([HEADER, ...rows].join('\n'), encoding));
-    expect(children.map(({ name }) => name)).toEqual(names);
+    ['cp1252', 'Europe/Madrid', 'José Muñoz,Iñaki Peña,Lucía Núñez,Pablo Ruiz'],
+    ['cp1250', 'Europe/Warsaw', 'Michał Bąk,Łucja Wrona,Rafał Śliwa,Zofia Król'],
+    ['cp1250', 'Europe/Prague', 'Jiří Dvořák,Eliška Černá,Matěj Kříž,Anna Malá'],
+    ['cp1257', 'Europe/Vilnius', 'Eglė Žukaitė,Rūta Petrė,Lukas Šimkus,Ugnė Bartė'],
+    ['cp1254', 'Europe/Istanbul', 'Ayşe Yılmaz,Ömer Kaya,Elif Çelik,Barış Öztürk'],
+    ['cp1254', 'Europe/Berlin', 'Ayşe Yılmaz,İbrahim Doğan,Çağla Şahin,Barış Öztürk'],
+    ['cp1251', 'Europe/Warsaw', 'Иван Петров,Мария Иванова,Ольга Смирнова,Анна Попова'],
+    ['cp1253', 'UTC', 'Μαρία Παππά,Νίκος Γεωργίου,Ελένη Νικολάου,Άννα Οικονόμου'],
+    ['cp1255', 'UTC', 'נועה כהן,דוד לוי,יוסף מזרחי,תמר פרץ'],
+    ['cp1256', 'UTC', 'محمد منصور,سارة النجار,عمر خالد,فاطمة علي'],
+    ['cp874', 'UTC', 'สมชาย ใจดี,มานี ศรีสุข,สุดา ทองคำ,อนันต์ บุญมา'],
+    ['cp950', 'UTC', '陳怡君,林志明,黃雅婷,張家豪'],
+    ['gbk', 'UTC', '陈秀英,林小明,黄子涵,张浩然'],
+    ['cp932', 'UTC', '佐藤さくら,鈴木太郎,高橋陽菜,田中ひなた'],
+    ['cp949', 'UTC', '김민준,이서연,박지우,최하준'],
+  ])('is told for names in %s at a school in %s', async (encoding, timezone, names) => {
+    const rows = names.split(',').map((name, id) => `${id},${name},3,4,The Road,30,Gate,1`);
+    const bytes = iconv.encode([HEADER, ...rows].join('\n'), encoding);
+    const { children, problems } = await understand(bytes, { timezone });
+    expect([children.map(({ name }) => name).join(), problems]).toEqual([names, []]);
   });
 
   it('can be chosen', async () => {

@@ -2,26 +2,25 @@ import { MAX_ROSTER_FILE_BYTES, MAX_ROSTER_ROWS } from '@school-transport/types'
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
+import type { ColumnMap } from './column-map';
+import { encodingsIn } from './encodings';
 import { findHeader } from './header';
-import type { ColumnMap } from './headings';
 import { DELIMITERS, HEADER_SEARCH_ROWS, type Table, type TableRow } from './table';
 
-/**
- * What spreadsheets save text in. Windows-1250 is left to --encoding: offered it, the library takes
- * every Spanish roster for it, and "Muńoz" is easy to overlook.
- */
-const ENCODINGS = [
-  ...['utf-8', 'utf-16-le', 'utf-16-be'],
-  ...['cp1252', 'mac-roman', 'cp1251', 'cp1254', 'cp932', 'cp949', 'gb18030'],
-];
 const OVERLONG_LINE = /^[^\n]{100001}/m;
 const FEWEST_COLUMNS = 5;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;
 
-function decode(bytes: Buffer, chosen?: string): { text: string; encoding: string } {
+interface TextOptions {
+  encoding?: string;
+  timezone?: string;
+}
+
+function decode(bytes: Buffer, options: TextOptions): { text: string; encoding: string } {
+  const { all: includeEncodings, local: noMatchEncoding } = encodingsIn(options.timezone);
   const encoding =
-    chosen ??
-    chardet.detect(bytes, { maxBytes: MAX_ROSTER_FILE_BYTES, includeEncodings: ENCODINGS })
+    options.encoding ??
+    chardet.detect(bytes, { maxBytes: MAX_ROSTER_FILE_BYTES, includeEncodings, noMatchEncoding })
       .encoding;
   if (!encoding) throw new Error('This is not a CSV, TSV or XLSX file.');
   if (!iconv.encodingExists(encoding)) {
@@ -40,13 +39,17 @@ function findDelimiter(text: string, map: ColumnMap): string {
     const rows = lines
       .slice(0, HEADER_SEARCH_ROWS)
       .map((line) => ({ line: 0, cells: line.split(delimiter) }));
-    return findHeader(rows, map).score;
+    const header = findHeader(rows, map);
+    // Of two that name as many fields, the one that makes more columns.
+    return header ? header.score + 1 - 1 / header.row.cells.length : 0;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
 function strayQuote(line: number): Error {
-  return new Error(`Line ${line} has a quotation mark (") that is not closed. Remove or close it.`);
+  return new Error(
+    `Line ${line} has a quotation mark (") that is not closed. Close it, or if it is a ditto mark, write the value itself.`,
+  );
 }
 
 function toRow(cells: string[], lastLine: number, delimiter: string): TableRow {
@@ -84,15 +87,15 @@ function parseRows(text: string, delimiter: string, fromLine: number, most: numb
   return rows;
 }
 
-export function readTextFile(bytes: Buffer, map: ColumnMap, chosenEncoding?: string): Table {
-  const { text: decoded, encoding } = decode(bytes, chosenEncoding);
+export function readTextFile(bytes: Buffer, map: ColumnMap, options: TextOptions): Table {
+  const { text: decoded, encoding } = decode(bytes, options);
   const text = decoded.replace(/\r\n?/g, '\n');
   if (OVERLONG_LINE.test(text)) throw new Error('A line is over 100,000 characters, the limit.');
   const delimiter = findDelimiter(text, map);
   // The parser is slow on every row that is not as wide as its first, so it starts at the header.
   const top = parseRows(text, delimiter, 1, HEADER_SEARCH_ROWS);
-  const headerLine = top[findHeader(top, map).index]?.line ?? 1;
+  const headerLine = findHeader(top, map)?.row.line ?? 1;
   // One row more than is allowed, to tell that there are too many.
   const rows = parseRows(text, delimiter, headerLine, 1 + MAX_ROSTER_ROWS + 1);
-  return { rows, source: { encoding } };
+  return { sheets: [{ rows }], encoding };
 }

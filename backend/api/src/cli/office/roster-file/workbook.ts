@@ -1,11 +1,7 @@
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
-import { findHeader } from './header';
-import type { ColumnMap } from './headings';
 import { checkSize, type Table, type TableRow } from './table';
 
-/** A sheet whose header names this many fields could be the roster, or a part of it. */
-const ROSTER_SHEET_SCORE = 4;
 /** Excel keeps 15 digits of a number and silently zeroes the rest. */
 const EXACT_BELOW = 1e15;
 
@@ -28,12 +24,17 @@ function open(bytes: Buffer): WorkBook {
   }
 }
 
+function dateFormatFor(days: number): string {
+  if (days < 1) return 'h:mm';
+  return Number.isInteger(days) ? 'd-mmm-yyyy' : 'd-mmm-yyyy h:mm';
+}
+
 /** A cell as the office sees it. What a spreadsheet has spoilt is spelt so that the rules see it. */
 function textOf({ t: type, v: value, w: shown, z: format, f: formula }: CellObject): string {
   if (type === 'e' || (type === 'z' && formula)) return shown ?? '#N/A';
   if (type === 'z') return '';
   if (typeof value !== 'number') return shown ?? String(value ?? '');
-  if (format && SSF.is_date(format)) return SSF.format('d-mmm-yyyy', value + Number(value < 1));
+  if (format && SSF.is_date(format)) return SSF.format(dateFormatFor(value), value);
   if (value >= EXACT_BELOW) return value.toExponential(5);
   const isFormatted = format !== undefined && format !== 'General' && format !== '@';
   return isFormatted && shown && Number.isInteger(value) ? shown : String(value);
@@ -54,25 +55,15 @@ function rowsOf(sheet: WorkSheet): TableRow[] {
   );
 }
 
-export function readWorkbook(bytes: Buffer, map: ColumnMap, chosenSheet?: string): Table {
+/** The sheets that were chosen, or else those that are not hidden. */
+export function readWorkbook(bytes: Buffer, chosen?: readonly string[]): Table {
   const { SheetNames: names, Sheets: sheets, Workbook: properties } = open(bytes);
-  const quoted = (list: string[]): string => list.map((name) => `"${name}"`).join(', ');
-  const considered = names.filter((name, index) =>
-    chosenSheet ? name === chosenSheet : !properties?.Sheets?.[index]?.Hidden,
-  );
-  const ranked = considered
-    .map((sheet) => {
-      const rows = rowsOf(sheets[sheet] ?? {});
-      return { sheet, rows, score: findHeader(rows, map).score };
-    })
-    .sort((a, b) => b.score - a.score);
-  const rivals = ranked.filter(({ score }) => score >= ROSTER_SHEET_SCORE);
-  if (rivals.length > 1) {
-    throw new Error(
-      `The sheets ${quoted(rivals.map(({ sheet }) => sheet))} could each be the roster. Put the whole school on one, or choose with --sheet NAME.`,
-    );
+  const unknown = chosen?.find((name) => !names.includes(name));
+  if (unknown !== undefined) {
+    throw new Error(`There is no sheet "${unknown}". The workbook has "${names.join('", "')}".`);
   }
-  const [best] = ranked;
-  if (!best) throw new Error(`Choose one of the workbook's sheets with --sheet: ${quoted(names)}.`);
-  return { rows: best.rows, source: { sheet: best.sheet } };
+  const wanted = names.filter((name, index) =>
+    chosen ? chosen.includes(name) : !properties?.Sheets?.[index]?.Hidden,
+  );
+  return { sheets: wanted.map((name) => ({ name, rows: rowsOf(sheets[name] ?? {}) })), names };
 }

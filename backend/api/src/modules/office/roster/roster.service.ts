@@ -1,32 +1,29 @@
 import { Injectable } from '@nestjs/common';
 import {
   API_ERRORS,
+  MAX_LISTED_FAULTS,
   type ImportReport,
   type RosterImport,
-  type RosterRow,
   type RosterRows,
 } from '@school-transport/types';
 import { setImmediate as otherRequests } from 'node:timers/promises';
 import { ApiError } from '../../../common/api-error';
+import { Clock } from '../../../common/clock';
 import { Database } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
 import { batches } from '../batches';
 import { listRoster, planRoster, reportImport, RosterChecker } from '../rules';
 import type { CheckedRoster, RosterPlan } from '../rules';
-import { readRoster } from './read-roster';
+import { readBuses, readRoster } from './roster.repository';
 import { writePlan } from './write-plan';
 
 const ROWS_PER_TURN = 1000;
 
-async function check(rows: RosterRow[]): Promise<CheckedRoster> {
-  const checker = new RosterChecker();
-  for (const batch of batches(rows, ROWS_PER_TURN)) {
-    for (const row of batch) checker.read(row);
-    await otherRequests();
-  }
-  const roster = checker.finish();
-  if (roster.problems.length === 0) return roster;
-  throw new ApiError('invalid_roster', undefined, { problems: roster.problems });
+function idsReused({ renames }: RosterPlan): ApiError {
+  return new ApiError('ids_reused', undefined, {
+    renames: renames.slice(0, MAX_LISTED_FAULTS),
+    renameCount: renames.length,
+  });
 }
 
 function tooManyRemovals({ children }: RosterPlan): ApiError {
@@ -40,6 +37,7 @@ function tooManyRemovals({ children }: RosterPlan): ApiError {
 export class RosterService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly hints: Hints,
   ) {}
 
@@ -48,16 +46,31 @@ export class RosterService {
   }
 
   async replace(schoolId: string, request: RosterImport): Promise<ImportReport> {
-    const { rows, dryRun = false, allowRemovals } = request;
-    const roster = await check(rows);
+    const { dryRun = false, allowRemovals, allowRenames } = request;
+    const roster = await this.check(schoolId, request);
     const { plan, busIds } = await this.database.holding('school', schoolId, async (tx) => {
       const stored = await readRoster(tx, schoolId);
       const plan = planRoster(stored, roster);
       if (dryRun) return { plan, busIds: [] };
+      if (plan.renames.length > 0 && !allowRenames) throw idsReused(plan);
       if (plan.needsAllowRemovals && !allowRemovals) throw tooManyRemovals(plan);
-      return { plan, busIds: await writePlan(tx, schoolId, stored, plan) };
+      const now = this.clock.instant();
+      return { plan, busIds: await writePlan(tx, { schoolId, now }, stored, plan) };
     });
     this.hints.busesChanged(schoolId, busIds);
     return reportImport(roster, plan, dryRun);
+  }
+
+  private async check(schoolId: string, { rows, capacity }: RosterImport): Promise<CheckedRoster> {
+    const checker = new RosterChecker();
+    for (const batch of batches(rows, ROWS_PER_TURN)) {
+      for (const row of batch) checker.read(row);
+      await otherRequests();
+    }
+    const known = await readBuses(this.database, schoolId);
+    const roster = checker.finish({ known, ofNewBuses: capacity });
+    const { problems, problemCount } = roster;
+    if (problemCount === 0) return roster;
+    throw new ApiError('invalid_roster', undefined, { problems, problemCount });
   }
 }

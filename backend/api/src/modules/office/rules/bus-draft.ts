@@ -1,5 +1,6 @@
-import type { RosterField, RosterProblem } from '@school-transport/types';
-import type { CleanRow } from './cells';
+import type { Direction, RosterField } from '@school-transport/types';
+import { agree, disagreement, someOf, type Findings, type Given, type Place } from './findings';
+import { orderStops, type Seat } from './stops';
 
 export interface ListedBus {
   number: string;
@@ -7,100 +8,74 @@ export interface ListedBus {
   capacity: number;
 }
 
-export interface Stop {
-  stopName: string;
-  stopOrder: number;
-}
+/** A cell at fault is null, so that it is reported only once. */
+export type BusCells = Record<'route' | 'run' | 'capacity', string | null>;
 
-/** A fact about a bus, and the line that first gave it. */
-interface Given {
-  value: string;
-  line: number;
-}
+/** The way home may have a route and a run of its own, on rows of its own. */
+type Fact = 'capacity' | `${'route' | 'run'} ${Direction}`;
 
 /** Gathers what a bus's rows say of it. A fact may be given once or often, but never differently. */
 export class BusDraft {
-  private readonly spellings = new Set<string>();
-  private readonly stops = new Map<string, { stop: Stop; order?: Given }>();
-  private route?: Given;
-  private capacity?: Given;
-  private mentionsCapacity = false;
-  private childCount = 0;
+  readonly seats: Record<Direction, Seat[]> = { to_school: [], from_school: [] };
+  mentionsCapacity = false;
+  private otherSpellings?: Set<string>;
+  private readonly facts: Partial<Record<Fact, Given>> = {};
 
   constructor(
     readonly number: string,
-    private readonly firstLine: number,
-    private readonly problems: RosterProblem[],
+    /** The cell that first named it. */
+    readonly place: Place,
+    readonly column: RosterField,
+    private readonly findings: Findings,
   ) {}
 
-  read(row: CleanRow): void {
-    if (row.bus) this.spellings.add(row.bus);
-    this.route = this.agree(this.route, row, 'route', 'routes');
-    this.capacity = this.agree(this.capacity, row, 'capacity', 'capacities');
-    this.mentionsCapacity ||= row.capacity !== '';
+  get studentCount(): number {
+    return Math.max(this.seats.to_school.length, this.seats.from_school.length);
   }
 
-  /** Puts a child at a stop. The stop's order is final once the bus is finished. */
-  seat(row: CleanRow, stopName: string): Stop {
-    const key = stopName.toLowerCase();
-    const entry = this.stops.get(key) ?? { stop: { stopName, stopOrder: 0 } };
-    entry.order = this.agree(entry.order, row, 'stop_order', `places for the stop ${stopName}`);
-    this.stops.set(key, entry);
-    this.childCount += 1;
-    return entry.stop;
+  spelt(number: string): void {
+    if (number !== this.number) (this.otherSpellings ??= new Set()).add(number);
   }
 
-  finish(warnings: string[]): ListedBus {
-    const { number, childCount } = this;
-    const capacity = Number(this.capacity?.value);
-    if (!this.mentionsCapacity) {
-      const message = `Bus ${number} has no capacity on any of its rows.`;
-      this.problems.push({ line: this.firstLine, column: 'capacity', message });
+  read(cells: BusCells, direction: Direction, place: Place): void {
+    const { number, findings } = this;
+    for (const column of ['route', 'run'] as const) {
+      const clash = this.learn(`${column} ${direction}`, cells[column], place);
+      if (!clash) continue;
+      const message = `Bus ${number} has two ${column}s: ${clash}. If it makes two runs, give each run its own bus number, such as ${number}A and ${number}B. If not, make them the same.`;
+      findings.fault(place, column, message, 'two_runs');
+      break;
     }
-    if (childCount > capacity) {
-      const seats = capacity === 1 ? '1 seat' : `${capacity} seats`;
-      warnings.push(`Bus ${number} is over capacity: ${childCount} children for ${seats}.`);
-    }
-    if (this.spellings.size > 1) {
-      warnings.push(`"${[...this.spellings].join('" and "')}" were read as one bus, ${number}.`);
-    }
-    this.orderStops(warnings);
-    return { number, routeName: this.route?.value ?? '', capacity };
+    const clash = this.learn('capacity', cells.capacity, place);
+    if (clash) findings.fault(place, 'capacity', `Bus ${number} has two capacities: ${clash}.`);
+    this.mentionsCapacity ||= cells.capacity !== '';
   }
 
-  /** Stops without an order follow the others, as they first appear. */
-  private orderStops(warnings: string[]): void {
-    const entries = [...this.stops.values()];
-    const unordered = entries.filter(({ order }) => !order).map(({ stop }) => stop);
-    let last = 0;
-    for (const { stop, order } of entries) {
-      stop.stopOrder = Number(order?.value ?? 0);
-      last = Math.max(last, stop.stopOrder);
+  /** `otherwise` is the capacity for a bus whose rows give none. */
+  finish(otherwise?: number): ListedBus {
+    const { number, studentCount, facts, findings, seats } = this;
+    const capacity = Number(facts.capacity?.value ?? otherwise);
+    if (!this.mentionsCapacity && !otherwise) {
+      const message = `Bus ${number} is new, and has no capacity on any of its rows.`;
+      findings.fault(this.place, 'capacity', message, 'no_capacity');
     }
-    for (const stop of unordered) stop.stopOrder = ++last;
-    if (unordered.length > 0 && unordered.length < entries.length) {
-      const names = unordered.map(({ stopName }) => stopName).join(', ');
-      warnings.push(`Bus ${this.number}: put last for want of a stop order: ${names}.`);
+    if (studentCount > capacity) {
+      const room = capacity === 1 ? '1 seat' : `${capacity} seats`;
+      findings.warn(`Bus ${number} is over capacity: ${studentCount} children for ${room}.`);
     }
+    if (this.otherSpellings) {
+      const spellings = [number, ...this.otherSpellings].map((text) => `"${text}"`);
+      findings.warn(`${someOf(spellings, ' and ')} were read as one bus, ${number}.`);
+    }
+    orderStops(seats.from_school, findings, orderStops(seats.to_school, findings));
+    const route = facts['route to_school'] ?? facts['route from_school'];
+    return { number, routeName: route?.value ?? '', capacity };
   }
 
-  private agree(
-    first: Given | undefined,
-    row: CleanRow,
-    column: RosterField,
-    plural: string,
-  ): Given | undefined {
-    const value = row[column];
-    if (!value) return first;
-    if (!first) return { value, line: row.line };
-    if (!sameFact(first.value, value)) {
-      const message = `Bus ${this.number} has two ${plural}: ${value} here and ${first.value} on line ${first.line}.`;
-      this.problems.push({ line: row.line, column, message });
-    }
-    return first;
+  /** Answers with the disagreement, if there is one. */
+  private learn(fact: Fact, value: string | null, place: Place): string | undefined {
+    if (!value) return undefined;
+    const first = (this.facts[fact] ??= { value, place });
+    return agree(first.value, value) ? undefined : disagreement(value, first);
   }
-}
-
-function sameFact(a: string, b: string): boolean {
-  return a === b || a.toLowerCase() === b.toLowerCase() || Number(a) === Number(b);
 }

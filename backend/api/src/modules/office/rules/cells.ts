@@ -1,36 +1,23 @@
-import {
-  MAX_CAPACITY,
-  ROSTER_FIELDS,
-  type RosterField,
-  type RosterProblem,
-  type RosterRow,
-} from '@school-transport/types';
+import { ALL_ROSTER_FIELDS, type RosterField, type RosterRow } from '@school-transport/types';
+import { AS_MORNING, NO_BUS, NOTHING, OTHER_TRANSPORT } from './words';
 
-/** A row in its one clean spelling. A cell at fault is null, so that it is reported only once. */
-export type CleanRow = Record<RosterField, string | null> & { line: number };
+/** A row in its one clean spelling. */
+export type CleanRow = Record<RosterField, string>;
 
-const MAX_LENGTH = 200;
-const MAX_STOP_ORDER = 9999;
+export const MAX_CELL_LENGTH = 200;
+/** The clean spelling of every bus cell that says the child has no ride. */
+export const NO_RIDE = 'none';
 
 const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
 /** Soft hyphens, zero-width spaces and direction marks. Joiners stay: some scripts need them. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const UNREADABLE = /[\p{Cc}\p{Cs}]/u;
-const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
-const NOTHING = /^([-–—]+|n\/a|none|null)$/i;
 /** The app supplies the word "Bus". */
 const BUS_WORD = /^(bus( ?no\.?| number)?([ -]|(?=[\d#]))|# ?(?=\d))(?=.)/i;
-const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
-const FULL_DATE = new RegExp(`^\\d\\d?-${MONTH}-\\d{4}$`);
-const SHORT_DATE = new RegExp(
-  `^(\\d\\d?[- ]${MONTH}(-\\d\\d)?|${MONTH}-\\d\\d|\\d\\d?[/.]\\d\\d?[/.]\\d{4}|\\d{4}-\\d\\d-\\d\\d.*|\\d\\d?:\\d\\d.*)$`,
-);
-const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
-const AS_TEXT = 'Format the column as text and enter it again.';
+export const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 
 /** Text without the differences that nobody can see. */
 export function tidy(text: string): string {
-  if (text.length <= MAX_LENGTH && PLAIN.test(text)) return text;
+  if (text.length <= MAX_CELL_LENGTH && PLAIN.test(text)) return text;
   return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
@@ -44,7 +31,7 @@ function unguarded(text: string): string {
   return /^'(\d.*)$/.exec(text)?.[1] ?? /^="(\w[^"]*)"$/.exec(text)?.[1] ?? text;
 }
 
-function optional(text: string): string {
+export function optional(text: string): string {
   return NOTHING.test(text) ? '' : text;
 }
 
@@ -60,7 +47,8 @@ function count(text: string): string {
 }
 
 function busNumber(text: string): string {
-  const number = whole(optional(text.replace(BUS_WORD, '')));
+  if (NOTHING.test(text) || NO_BUS.test(text) || OTHER_TRANSPORT.test(text)) return NO_RIDE;
+  const number = whole(unguarded(narrow(text)).replace(BUS_WORD, ''));
   return /^\d+[a-z]$/.test(number) ? number.toUpperCase() : number;
 }
 
@@ -75,45 +63,30 @@ export function busKey(number: string): string {
 const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
   student_id: (text) => whole(unguarded(narrow(text))),
   class: unguarded,
-  bus: (text) => busNumber(unguarded(narrow(text))),
+  bus: busNumber,
+  am_bus: busNumber,
+  pm_bus: busNumber,
   capacity: count,
   stop_order: count,
+  pm_stop: (text) => (AS_MORNING.test(text) ? '' : optional(text)),
+  pm_stop_order: count,
+  driver_note: optional,
+  run: optional,
 };
 
 /** Repeats until nothing changes, so that a stored value is read again as itself. */
 function respell(field: RosterField, text: string): string {
-  const next = text.length > MAX_LENGTH ? text : (SPELLINGS[field]?.(text) ?? text);
+  const next = text.length > MAX_CELL_LENGTH ? text : (SPELLINGS[field]?.(text) ?? text);
   return next === text ? text : respell(field, tidy(next));
 }
 
-function rangeFault(text: string, min: number, max: number): string | null {
-  const fits = /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
-  return fits ? null : `"${text}" is not a whole number from ${min} to ${max}.`;
-}
+const BLANK = Object.fromEntries(ALL_ROSTER_FIELDS.map((field) => [field, ''])) as CleanRow;
 
-function faultIn(field: RosterField, text: string): string | null {
-  if (text.length > MAX_LENGTH) return `This is longer than ${MAX_LENGTH} characters.`;
-  if (text.includes('\ufffd'))
-    return 'A letter here was lost, by being read in the wrong encoding.';
-  if (UNREADABLE.test(text)) return 'This holds a control character.';
-  if (FORMULA_ERROR.test(text)) return `"${text}" is a spreadsheet error, not a value.`;
-  if (field === 'capacity') return rangeFault(text, 1, MAX_CAPACITY);
-  if (field === 'stop_order') return rangeFault(text, 0, MAX_STOP_ORDER);
-  if (FULL_DATE.test(text) || ((field === 'class' || field === 'bus') && SHORT_DATE.test(text))) {
-    return `A spreadsheet has turned this into a date or time, "${text}". ${AS_TEXT}`;
+export function cleanRow(row: RosterRow): CleanRow {
+  const clean = { ...BLANK };
+  for (const field of ALL_ROSTER_FIELDS) {
+    const text = String(row[field] ?? '');
+    if (text) clean[field] = respell(field, tidy(text));
   }
-  if (ROUNDED.test(text)) return `A spreadsheet has rounded this to "${text}". ${AS_TEXT}`;
-  return null;
-}
-
-export function cleanRow(row: RosterRow, line: number): [CleanRow, RosterProblem[]] {
-  const problems: RosterProblem[] = [];
-  const clean = { line } as CleanRow;
-  for (const column of ROSTER_FIELDS) {
-    const text = respell(column, tidy(String(row[column] ?? '')));
-    const message = text && faultIn(column, text);
-    if (message) problems.push({ line, column, message });
-    clean[column] = message ? null : text;
-  }
-  return [clean, problems];
+  return clean;
 }

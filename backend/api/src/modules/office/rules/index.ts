@@ -1,6 +1,7 @@
 export type { ListedBus } from './bus-draft';
 export { busKey, tidy } from './cells';
 export * from './check';
+export type { ListedChild } from './child-draft';
 export * from './list';
 export * from './plan';
 export * from './report';

@@ -66,7 +66,20 @@ describe('the plan', () => {
     const unit = fc.constantFrom(...`07a=-'"# .\u00a0\u0301\u200b`, 'Bus ', '.0', 'none', '="');
     const text = fc.string({ unit, minLength: 1, maxLength: 5 });
     const cells = { student_id: text, name: text, class: text, bus: text, stop: text };
-    const rows = fc.array(fc.record({ ...cells, capacity: fc.constant(9) }), { maxLength: 3 });
+    const odd = fc.record({ ...cells, driver_note: text, capacity: fc.constant(9) });
+    const [bus, stop] = [
+      fc.constantFrom('', 'none', 1, 2),
+      fc.constantFrom('', '-', 'A', 'a', 'B'),
+    ];
+    const order = fc.constantFrom('', '', '', 0, 2);
+    const time = fc.constantFrom('', '7:10', '7:20');
+    const rides = fc.record({
+      ...{ student_id: fc.nat(9), name: fc.constant('Ana'), capacity: fc.constant(9) },
+      ...{ bus, stop, stop_order: order, pickup_time: time },
+      ...{ pm_bus: bus, pm_stop: stop, pm_stop_order: order, pm_time: time },
+      direction: fc.constantFrom('', '', 'AM', 'PM'),
+    });
+    const rows = fc.oneof(fc.array(odd, { maxLength: 3 }), fc.array(rides, { maxLength: 5 }));
     const throughCsv = (row: RosterRow) =>
       Object.fromEntries(
         Object.entries(row).map(([key, cell]) => [
@@ -82,5 +95,56 @@ describe('the plan', () => {
       expect(planRoster(store(given), again)).toMatchObject({ buses: same, children: same });
     });
     fc.assert(reimports, { seed: 5, numRuns: 3000 });
+  });
+});
+
+describe('an id with another name', () => {
+  const named = (names: string[]) => names.map((name, id) => child(id + 1, { name }));
+  const suspects = (before: string[], after: string[]) =>
+    report(named(before), named(after)).renames.map(({ studentId }) => studentId);
+
+  it.each([
+    ['Jhon Smith', 'John Smith'],
+    ['Kavia Ramann', 'Kavya Raman'],
+    ['ZOE OBRIEN', 'Zoë O’Brien'],
+    ['Lena Hart', 'Lena Fox'],
+    ['Hart, Lena', 'Lena Hart-Fox'],
+    ['Hart, Lena', 'Fox, Lena'],
+    ['Hart Lena', 'Lena Hart'],
+    ['Sam Lee', 'Samuel J. Lee'],
+    ['Mary Ann Cox', 'Maryann Cox'],
+    ['Micha³ Bak', 'Michał Bak'],
+  ])('is the same child from %s to %s', (from, to) => {
+    const stored = store(named(['Anyone']));
+    stored.children[0]!.name = from;
+    expect(planRoster(stored, checkRoster(named([to]))).renames).toEqual([]);
+  });
+
+  it.each([
+    ['Lena Hart', 'Omar Aziz'],
+    ['Lena Hart', 'Peter Hart'],
+    ['Hart, Lena', 'Hart, Peter'],
+    ['Tom Hart', 'Tim Hart'],
+    ['Lena Hart', 'Lina Fox'],
+    ['王小明', '王小红'],
+  ])('is another child from %s to %s', (from, to) => {
+    expect(suspects([from], [to])).toEqual(['1']);
+  });
+
+  it('is another child when the name has passed to or from another id, however alike', () => {
+    expect(suspects(['Sam Lee', 'Sam Fox'], ['Sam Fox', 'Sam Lee'])).toEqual(['1', '2']);
+    expect(suspects(['Sam Lee'], ['Sam Fox', 'Sam Lee'])).toEqual(['1']);
+    expect(suspects(['Sam Lee', 'Sam Fox'], ['Sam Fox'])).toEqual(['1']);
+  });
+
+  it('is another child when much of the school has a new surname at once', () => {
+    const family = (names: string) => names.split(' ').map((name) => `Nguyen ${name}`);
+    expect(suspects(family('An Binh Chi Dung'), family('Hoa Khoa Linh Minh'))).toHaveLength(4);
+  });
+
+  it('is another child when it was a leaver’s', () => {
+    const stored = store(named(['Lena Hart']));
+    stored.children[0]!.active = false;
+    expect(planRoster(stored, checkRoster(named(['Omar Aziz']))).renames).toHaveLength(1);
   });
 });

@@ -1,7 +1,8 @@
-import type { RosterChange, RosterField } from '@school-transport/types';
+import type { Rename, RosterChange, RosterField } from '@school-transport/types';
 import type { ListedBus } from './bus-draft';
 import { busKey } from './cells';
-import type { ListedChild } from './check';
+import type { ListedChild } from './child-draft';
+import { suspectRenames } from './renames';
 
 /** What has left the roster stays stored, inactive, and is the same record if it returns. */
 export type Stored<Listed> = Listed & { id: string; active: boolean };
@@ -23,6 +24,8 @@ export interface RosterPlan {
   children: Difference<ListedChild>;
   /** Over a fifth of the school's children would leave. */
   needsAllowRemovals: boolean;
+  /** Ids that seem to have passed to other children. */
+  renames: Rename[];
 }
 
 /** How one kind of record is recognised and compared. */
@@ -41,6 +44,8 @@ const BUSES: Kind<ListedBus> = {
   ],
 };
 
+const sameBus = (a: string, b: string): boolean => busKey(a) === busKey(b);
+
 const CHILDREN: Kind<ListedChild> = {
   keys: [
     ({ studentId }) => studentId,
@@ -51,9 +56,13 @@ const CHILDREN: Kind<ListedChild> = {
     ['student_id', 'studentId'],
     ['name', 'name'],
     ['class', 'classSection'],
-    ['bus', 'bus', (a, b) => busKey(a) === busKey(b)],
+    ['bus', 'bus', sameBus],
     ['stop', 'stopName'],
     ['stop_order', 'stopOrder'],
+    ['pm_bus', 'pmBus', sameBus],
+    ['pm_stop', 'pmStopName'],
+    ['pm_stop_order', 'pmStopOrder'],
+    ['driver_note', 'driverNote'],
   ],
 };
 
@@ -106,6 +115,20 @@ function differ<Listed>(
   return difference;
 }
 
+/** A child who has left counts too, since a newcomer given their id would be given their marks. */
+function renamesIn({ added, changed, removed }: Difference<ListedChild>, size: number): Rename[] {
+  const renamed = [...changed, ...added].flatMap(({ was, now }) =>
+    was && was.name !== now.name
+      ? [{ studentId: now.studentId, from: was.name, to: now.name }]
+      : [],
+  );
+  return suspectRenames(renamed, {
+    arriving: added.filter(({ was }) => !was).map(({ now }) => now.name),
+    leaving: removed.map(({ name }) => name),
+    schoolSize: size,
+  });
+}
+
 /** What must change for the stored roster to become the listed one. */
 export function planRoster(
   stored: StoredRoster,
@@ -117,5 +140,6 @@ export function planRoster(
     buses: differ(BUSES, stored.buses, listed.buses),
     children,
     needsAllowRemovals: children.removed.length * 5 > before,
+    renames: renamesIn(children, before),
   };
 }

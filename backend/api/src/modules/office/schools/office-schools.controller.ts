@@ -25,6 +25,12 @@ export class OfficeSchoolsController {
     return this.schools.list();
   }
 
+  @Get(':code')
+  @Endpoint({ access: 'office', summary: 'Read a school', reply: officeSchoolSchema })
+  read(@Param('code') code: string): Promise<OfficeSchool> {
+    return this.schools.byCode(code);
+  }
+
   @Patch(':code')
   @Endpoint({
     access: 'office',

@@ -1,19 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { searchKey } from '@school-transport/rules';
 import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/types';
-import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
-import { buses, schools } from '../../../infra/database/schema';
 import { Hints } from '../../hints/hints';
 import { publishRosterChange } from '../../trips/riders';
-
-const { id, code, name, city, timezone } = schools;
-const SCHOOL = { id, code, name, city, timezone };
-
-function withSearchKey(school: NewSchool): typeof schools.$inferInsert {
-  return { ...school, searchKey: searchKey(`${school.name} ${school.code}`) };
-}
+import * as stored from './office-schools.repository';
 
 @Injectable()
 export class OfficeSchoolsService {
@@ -23,25 +14,18 @@ export class OfficeSchoolsService {
   ) {}
 
   async add(school: NewSchool): Promise<OfficeSchool> {
-    const [added] = await this.database.db
-      .insert(schools)
-      .values(withSearchKey(school))
-      .onConflictDoNothing()
-      .returning(SCHOOL);
+    const added = await stored.insertSchool(this.database, school);
     if (added) return added;
     const holder = await this.byCode(school.code);
     throw new ApiError('conflict', `The code ${holder.code} already belongs to ${holder.name}.`);
   }
 
   list(): Promise<OfficeSchool[]> {
-    return this.database.db.select(SCHOOL).from(schools).orderBy(code);
+    return stored.listSchools(this.database);
   }
 
   async byCode(wanted: string): Promise<OfficeSchool> {
-    const [school] = await this.database.db
-      .select(SCHOOL)
-      .from(schools)
-      .where(sql`lower(${code}) = lower(${wanted.trim()})`);
+    const school = await stored.findSchool(this.database, wanted.trim());
     if (school) return school;
     throw new ApiError('not_found', `No school has the code ${wanted.slice(0, 40)}.`);
   }
@@ -49,10 +33,9 @@ export class OfficeSchoolsService {
   async edit(wanted: string, edit: SchoolEdit): Promise<OfficeSchool> {
     const school = { ...(await this.byCode(wanted)), ...edit };
     const busIds = await this.database.holding('school', school.id, async (tx) => {
-      await tx.db.update(schools).set(withSearchKey(school)).where(eq(id, school.id));
+      await stored.updateSchool(tx, school);
       // Every board names its school and tells its time.
-      const fleet = await tx.db.select().from(buses).where(eq(buses.schoolId, school.id));
-      const ids = fleet.map((bus) => bus.id);
+      const ids = await stored.busIdsOf(tx, school.id);
       await publishRosterChange(tx, ids);
       return ids;
     });

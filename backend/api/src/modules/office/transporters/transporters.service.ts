@@ -7,7 +7,7 @@ import { Database, type Queries } from '../../../infra/database/database';
 import { AccountAdmin } from '../../auth/account-admin';
 import { DriverCodesService } from '../../driver-codes/driver-codes.service';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
-import * as sql from './transporters.queries';
+import * as sql from './transporters.repository';
 
 function unknown(email: string): ApiError {
   return new ApiError('not_found', `No transporter has the email ${email}.`);

@@ -1,0 +1,61 @@
+import type { SchoolDriverCodes } from '@school-transport/types';
+import escape from 'escape-html';
+import QRCode from 'qrcode';
+
+/** Six codes fit a sheet of A4 or Letter. */
+const STYLE = `
+  @page { margin: 10mm; }
+  body { max-width: 190mm; margin: 0 auto; background: #fff; color: #000; font: 10pt/1.3 system-ui, sans-serif; }
+  header { margin: 6mm 0; }
+  @media print { header { display: none; } }
+  main { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); }
+  section { box-sizing: border-box; min-height: 84mm; padding: 3mm 5mm; border: 0.2mm dashed #666;
+    text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
+  h1 { margin: 0; font-size: 16pt; }
+  h2 { margin: 0; font-size: 22pt; line-height: 1.15; }
+  p { margin: 0; }
+  svg { display: block; width: 50mm; max-width: 100%; margin: 0 auto; }
+  small { display: block; font-size: 8pt; }`;
+
+async function card(
+  { name, timezone }: SchoolDriverCodes['school'],
+  { number, routeName, qr, issuedAt }: SchoolDriverCodes['buses'][number],
+): Promise<string> {
+  const issued = new Date(issuedAt).toLocaleString('en-GB', {
+    timeZone: timezone,
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
+  return `<section>
+<h2>Bus <bdi>${escape(number)}</bdi></h2>
+<p>${[routeName, name]
+    .filter(Boolean)
+    .map((text) => `<bdi>${escape(text)}</bdi>`)
+    .join(' · ')}</p>
+${await QRCode.toString(qr, { type: 'svg' })}
+<p>In the app, tap <b>Driver</b> and scan this code.</p>
+<small>For this bus's driver only. Issued ${issued}.</small>
+</section>`;
+}
+
+/** A web page that needs nothing else, with a card to cut out for each bus. */
+export async function codesPage({ school, buses }: SchoolDriverCodes): Promise<string> {
+  const title = `Driver QR codes: ${escape(school.name)}`;
+  const cards = await Promise.all(buses.map((bus) => card(school, bus)));
+  return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${title}</title>
+<style>${STYLE}</style>
+<header>
+<h1>${title}</h1>
+<p>Print this page and cut along the lines. Whoever holds a code can see and mark that bus's children.</p>
+</header>
+<main>
+${cards.join('\n')}
+</main>
+</html>
+`;
+}

@@ -1,0 +1,35 @@
+import {
+  API_ERRORS,
+  OPTIONAL_ROSTER_FIELDS,
+  ROSTER_FIELDS,
+  type RosterRow,
+} from '@school-transport/types';
+import { importFile, type ImportOptions } from '../import-file';
+import { describeImport } from '../import-report';
+import { OfficeRefusal } from '../office-connection';
+import { writeTable } from '../table-output';
+import { connect, show, type OfficeOptions, type TableOptions } from './shared';
+
+export async function importRoster(
+  path: string,
+  options: OfficeOptions & ImportOptions,
+): Promise<void> {
+  try {
+    const report = await importFile(connect(options), path, options);
+    show(options, report, describeImport(report.file, report));
+  } catch (error) {
+    if (error instanceof OfficeRefusal) {
+      const { code, details } = error;
+      const message = details.problems ? API_ERRORS.invalid_roster[1] : error.message;
+      show(options, { error: { code, message, ...details } }, []);
+    }
+    throw error;
+  }
+}
+
+export async function printRoster(options: TableOptions): Promise<void> {
+  const { rows } = await connect(options).roster(options.school);
+  const needsMore = (row: RosterRow): boolean => OPTIONAL_ROSTER_FIELDS.some((field) => row[field]);
+  const columns = [...ROSTER_FIELDS, ...(rows.some(needsMore) ? OPTIONAL_ROSTER_FIELDS : [])];
+  await writeTable(columns, [rows], options);
+}

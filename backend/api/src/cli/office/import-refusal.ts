@@ -1,0 +1,66 @@
+import { API_ERRORS, type ImportRefusal, type RosterProblem } from '@school-transport/types';
+import { nameOfPlace } from '../../modules/office/rules/findings';
+import { describeReading, describeRename } from './import-report';
+import { OfficeRefusal } from './office-connection';
+import type { Reading } from './roster-file/read-roster-file';
+
+/** The way on that an option gives, by the cause of a fault. */
+const ADVICE: Record<NonNullable<RosterProblem['cause']>, string> = {
+  no_capacity:
+    'To give every new bus the same number of seats, add --capacity 40, or another number.',
+  wrong_encoding:
+    'Save the original again as CSV UTF-8 or as a workbook, or name its encoding, as in --encoding windows-1250.',
+  unknown_direction: 'If that column is not about mornings and afternoons, add --map direction=',
+  two_runs: 'If each bus makes one run each way, --map route= --map run= leaves those columns out.',
+};
+
+function andMore(listed: readonly unknown[], count = 0): string[] {
+  return count > listed.length
+    ? [`  and ${(count - listed.length).toLocaleString('en')} more`]
+    : [];
+}
+
+function describeProblems(
+  { problems = [], problemCount }: ImportRefusal,
+  reading: Reading,
+): string[] {
+  const faults = problems.map(({ column, message, ...place }) => {
+    const heading = column ? `, column ${reading.columns[column] || column}` : '';
+    return `  ${nameOfPlace(place)}${heading}: ${message}`;
+  });
+  const causes = new Set(problems.flatMap(({ cause }) => cause ?? []));
+  return [
+    ...describeReading(reading),
+    API_ERRORS.invalid_roster[1],
+    ...faults,
+    ...andMore(problems, problemCount),
+    ...[...causes].map((cause) => ADVICE[cause]),
+  ];
+}
+
+function describeRenames({ renames = [], renameCount }: ImportRefusal): string[] {
+  return [
+    API_ERRORS.ids_reused[1],
+    ...renames.map((rename) => `  ${describeRename(rename)}`),
+    ...andMore(renames, renameCount),
+    "An id must stay with one child for good, or one child's marks show under another's name.",
+    "Check that this is this school's file. If the ids were renumbered, give each child their old id and each newcomer an unused one.",
+    'If these are the same children under new names, add --allow-renames.',
+  ];
+}
+
+/** The server's refusal in the file's own headings, with the ways on that the command offers. */
+export function explainRefusal(refusal: OfficeRefusal, reading: Reading): OfficeRefusal {
+  const { code, message, details } = refusal;
+  const told = (lines: string[]): OfficeRefusal =>
+    new OfficeRefusal(code, lines.join('\n'), details);
+  if (code === 'invalid_roster') return told(describeProblems(details, reading));
+  if (code === 'ids_reused') return told(describeRenames(details));
+  if (code !== 'too_many_removals') return refusal;
+  return told([
+    ...describeReading(reading),
+    message,
+    "The file must hold all of the school's riders, under the same ids as before. See who is missing with --dry-run.",
+    'Only if they no longer ride, add --allow-removals.',
+  ]);
+}

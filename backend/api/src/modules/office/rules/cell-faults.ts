@@ -1,0 +1,110 @@
+import { MAX_CAPACITY, type RosterField, type RosterProblem } from '@school-transport/types';
+import { MAX_CELL_LENGTH, ROUNDED } from './cells';
+import { AS_MORNING, directionOf, DITTO_MARK, DITTO_WORD, SOME_BUS } from './words';
+
+type Fault = [message: string, cause?: RosterProblem['cause']];
+type Rule = (text: string) => Fault | false;
+
+const MAX_STOP_ORDER = 9999;
+const MAX_NOTE_LENGTH = 120;
+
+const UNREADABLE = /[\p{Cc}\p{Cs}]/u;
+const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
+const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const FULL_DATE = new RegExp(`^\\d\\d?-${MONTH}-\\d{4}( \\d\\d?:\\d\\d)?$`);
+const SHORT_DATE = new RegExp(
+  `^(\\d\\d?[- ]${MONTH}(-\\d\\d)?|${MONTH}-\\d\\d|\\d\\d?[/.]\\d\\d?[/.]\\d{4}|\\d{4}-\\d\\d-\\d\\d.*|\\d\\d?:\\d\\d.*)$`,
+);
+const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
+/** What no name has inside a word: a sign, or after small Latin letters an accented capital or another alphabet. */
+const GARBLED =
+  /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|[a-z]{2}[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
+const AS_TEXT = 'Format the column as text and enter it again.';
+
+const asDate = (text: string): Fault => [
+  `A spreadsheet has turned this into a date or time, "${text}". ${AS_TEXT}`,
+];
+
+function between(min: number, max: number): Rule {
+  return (text) =>
+    !(/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) && [
+      `"${text}" is not a whole number from ${min} to ${max}.`,
+    ];
+}
+
+function lostTo(marks: RegExp): Rule {
+  return (text) =>
+    marks.test(text) && [
+      `"${text}" has question marks where letters were lost. Save the original again as CSV UTF-8 or as a workbook, or type the letters in.`,
+    ];
+}
+
+const spoilt: Rule = (text) => {
+  if (FULL_DATE.test(text)) return asDate(text);
+  return ROUNDED.test(text) && [`A spreadsheet has rounded this to "${text}". ${AS_TEXT}`];
+};
+const date: Rule = (text) => SHORT_DATE.test(text) && asDate(text);
+const time: Rule = (text) => TIME.test(text) && asDate(text);
+const ditto: Rule = (text) =>
+  (DITTO_MARK.test(text) || DITTO_WORD.test(text)) && [
+    `"${text}" repeats another cell. Write the value itself.`,
+  ];
+const unnamedBus: Rule = (text) =>
+  SOME_BUS.test(text) && [`"${text}" does not say which bus. Write the bus's number.`];
+const garbled: Rule = (text) =>
+  GARBLED.test(text) && [
+    `"${text}" has a wrong letter, as if read in the wrong encoding.`,
+    'wrong_encoding',
+  ];
+
+const lostLetters = lostTo(/\?[?\p{L}]/u);
+const BUS = [spoilt, date, lostLetters, unnamedBus];
+const ORDER = [between(0, MAX_STOP_ORDER)];
+
+/** Fields that are not stored, and can do no harm, have no entry. */
+const RULES: Partial<Record<RosterField, Rule[]>> = {
+  student_id: [spoilt, time, ditto],
+  name: [spoilt, time, (text) => DITTO_MARK.test(text) && ditto(text), lostTo(/\?/), garbled],
+  class: [spoilt, date, ditto, lostLetters],
+  bus: [...BUS, ditto],
+  am_bus: [...BUS, ditto],
+  pm_bus: [...BUS, (text) => !AS_MORNING.test(text) && ditto(text)],
+  route: [spoilt, ditto, lostLetters],
+  capacity: [between(1, MAX_CAPACITY)],
+  stop: [spoilt, ditto, lostLetters],
+  pm_stop: [spoilt, ditto, lostLetters],
+  stop_order: ORDER,
+  pm_stop_order: ORDER,
+  run: [],
+  driver_note: [
+    ditto,
+    (text) =>
+      [...text].length > MAX_NOTE_LENGTH && [
+        `A note for the driver is at most ${MAX_NOTE_LENGTH} characters. Shorten this one.`,
+      ],
+  ],
+  direction: [
+    (text) =>
+      !directionOf(text) && [
+        `"${text}" is not a direction. Write AM, PM or both.`,
+        'unknown_direction',
+      ],
+  ],
+};
+
+/** What is wrong with a clean cell that is not empty. */
+export function faultIn(field: RosterField, text: string): Fault | false {
+  const rules = RULES[field];
+  if (!rules) return false;
+  if (text.length > MAX_CELL_LENGTH) return [`This is longer than ${MAX_CELL_LENGTH} characters.`];
+  if (text.includes('\ufffd')) {
+    return ['A letter here was lost, by being read in the wrong encoding.', 'wrong_encoding'];
+  }
+  if (UNREADABLE.test(text)) return ['This holds a control character.'];
+  if (FORMULA_ERROR.test(text)) return [`"${text}" is a spreadsheet error, not a value.`];
+  for (const rule of rules) {
+    const fault = rule(text);
+    if (fault) return fault;
+  }
+  return false;
+}

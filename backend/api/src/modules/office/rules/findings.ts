@@ -1,0 +1,69 @@
+import {
+  MAX_LISTED_FAULTS,
+  type RosterField,
+  type RosterPlace,
+  type RosterProblem,
+} from '@school-transport/types';
+
+/** Where a row is in the office's file, and its `turn` among the rows that were sent. */
+export interface Place extends RosterPlace {
+  turn: number;
+}
+
+export function nameOfPlace({ line, sheet }: RosterPlace): string {
+  return sheet ? `line ${line} of "${sheet}"` : `line ${line}`;
+}
+
+/** The first few of a list that a faulty roster could make very long. */
+export function someOf(items: Iterable<string>, separator = ', '): string {
+  const all = [...items];
+  return all.slice(0, 5).join(separator) + (all.length > 5 ? ` and ${all.length - 5} more` : '');
+}
+
+/** A fact, and the row that first gave it. */
+export interface Given {
+  value: string;
+  place: Place;
+}
+
+/** Whether two cells say one thing. */
+export function agree(a: string, b: string): boolean {
+  return a === b || a.toLowerCase() === b.toLowerCase() || Number(a) === Number(b);
+}
+
+export function disagreement(value: string, first: Given): string {
+  return `${value} here and ${first.value} on ${nameOfPlace(first.place)}`;
+}
+
+/** A roster's faults and warnings. It keeps the first of each, and counts the rest. */
+export class Findings {
+  problemCount = 0;
+  private readonly found: { turn: number; problem: RosterProblem }[] = [];
+  private readonly warned: string[] = [];
+  private warningCount = 0;
+
+  fault(place: Place, column: RosterField, message: string, cause?: RosterProblem['cause']): void {
+    const { turn, ...where } = place;
+    this.problemCount += 1;
+    this.found.push({ turn, problem: { ...where, column, message, cause } });
+    if (this.found.length > 2 * MAX_LISTED_FAULTS) this.keepFirst();
+  }
+
+  warn(message: string): void {
+    if (++this.warningCount <= MAX_LISTED_FAULTS) this.warned.push(message);
+  }
+
+  problems(): RosterProblem[] {
+    this.keepFirst();
+    return this.found.map(({ problem }) => problem);
+  }
+
+  warnings(): string[] {
+    const more = this.warningCount - this.warned.length;
+    return more > 0 ? [...this.warned, `There are ${more} more warnings.`] : this.warned;
+  }
+
+  private keepFirst(): void {
+    this.found.sort((a, b) => a.turn - b.turn).splice(MAX_LISTED_FAULTS);
+  }
+}

@@ -1,0 +1,53 @@
+import type { Direction, RosterField } from '@school-transport/types';
+import { NO_RIDE, optional, type CleanRow } from './cells';
+import { AS_MORNING, OTHER_TRANSPORT } from './words';
+
+/** What a row says of one ride: its bus, and the columns that it is read from. */
+export interface Leg {
+  direction: Direction;
+  bus: string;
+  busColumn: RosterField;
+  /** Empty when the row names none for this direction. */
+  stop: string;
+  orderColumn: RosterField;
+  time: string;
+}
+
+function morningOf(row: CleanRow): Leg {
+  const busColumn = row.am_bus ? 'am_bus' : 'bus';
+  return {
+    direction: 'to_school',
+    bus: row[busColumn],
+    busColumn,
+    stop: row.stop,
+    orderColumn: 'stop_order',
+    time: row.pickup_time,
+  };
+}
+
+function busHome(row: CleanRow, morning: Leg): string {
+  if (AS_MORNING.test(row.pm_bus)) return morning.bus;
+  return row.pm_bus || (OTHER_TRANSPORT.test(row.pm_stop) ? NO_RIDE : row.bus);
+}
+
+function isRide({ bus }: Leg): boolean {
+  return bus !== '' && bus !== NO_RIDE;
+}
+
+/** The rides that a row gives. On a row with no morning ride, the plain columns are the afternoon's. */
+export function legsOf(row: CleanRow, covers: Direction | 'both'): Leg[] {
+  const morning = morningOf(row);
+  const legs = covers !== 'from_school' && isRide(morning) ? [morning] : [];
+  if (covers === 'to_school') return legs;
+  const isAlone = legs.length === 0;
+  const ownsPlainStop = isAlone && !row.pm_stop;
+  const afternoon: Leg = {
+    direction: 'from_school',
+    bus: busHome(row, morning),
+    busColumn: row.pm_bus ? 'pm_bus' : 'bus',
+    stop: ownsPlainStop ? optional(row.stop) : row.pm_stop,
+    orderColumn: ownsPlainStop && !row.pm_stop_order ? 'stop_order' : 'pm_stop_order',
+    time: row.pm_time || (covers === 'from_school' ? row.pickup_time : ''),
+  };
+  return isRide(afternoon) ? [...legs, afternoon] : legs;
+}

@@ -1,0 +1,67 @@
+import { searchKey } from '@school-transport/rules';
+import type { Rename } from '@school-transport/types';
+import { distance } from 'fastest-levenshtein';
+
+const MAX_WORDS = 8;
+/** More new surnames than this at once, in over a fifth of the school, are not weddings. */
+const FEW_SURNAMES = 3;
+
+/** A name's words, the given name first: "Vale, Nora" is nora, vale. */
+function wordsOf(name: string): string[] {
+  const ordered = name.split(',').reverse().join(' ').replaceAll('.', ' ').replaceAll('-', ' ');
+  return (
+    searchKey(ordered)
+      .match(/[\p{L}\p{M}\p{N}]+/gu)
+      ?.slice(0, MAX_WORDS) ?? []
+  );
+}
+
+function keyOf(name: string): string {
+  return wordsOf(name).sort().join(' ');
+}
+
+/** One word mended or shortened: "Jhon" and "John", "Sam" and "Samuel". */
+function isRespelling(a: string, b: string): boolean {
+  if (a.startsWith(b) || b.startsWith(a)) return true;
+  const longer = Math.max(a.length, b.length);
+  const isShuffled = (): boolean => [...a].sort().join() === [...b].sort().join();
+  const edits = distance(a, b);
+  if (longer < 4 || edits > 2) return false;
+  return edits === 1 || longer >= 7 || (a[0] === b[0] && isShuffled());
+}
+
+function likeness(from: string, to: string): 'same' | 'new_surname' | 'other' {
+  const [before, after] = [wordsOf(from), wordsOf(to)];
+  if (before.join('') === after.join('')) return 'same';
+  const [fewer, more] = before.length <= after.length ? [before, [...after]] : [after, [...before]];
+  const isMatched = (word: string): boolean => {
+    const exact = more.indexOf(word);
+    const index = exact >= 0 ? exact : more.findIndex((other) => isRespelling(word, other));
+    return index >= 0 && more.splice(index, 1).length > 0;
+  };
+  if (fewer.every(isMatched)) return 'same';
+  return before[0] === after[0] ? 'new_surname' : 'other';
+}
+
+/**
+ * Of the ids whose names changed, those that seem to name another child. Besides a name that is
+ * unlike the old one, a name that has passed from one id to another tells of renumbering, however
+ * alike the two children's names are.
+ */
+export function suspectRenames(
+  changed: readonly Rename[],
+  others: { arriving: readonly string[]; leaving: readonly string[]; schoolSize: number },
+): Rename[] {
+  const renamed = changed.filter(({ from, to }) => keyOf(from) !== keyOf(to));
+  if (renamed.length === 0) return [];
+  const taken = new Set([...renamed.map(({ to }) => to), ...others.arriving].map(keyOf));
+  const released = new Set([...renamed.map(({ from }) => from), ...others.leaving].map(keyOf));
+  const verdicts = renamed.map(({ from, to }) =>
+    taken.has(keyOf(from)) || released.has(keyOf(to)) ? 'other' : likeness(from, to),
+  );
+  const surnames = verdicts.filter((verdict) => verdict === 'new_surname').length;
+  const areTooMany = surnames > FEW_SURNAMES && surnames * 5 > others.schoolSize;
+  return renamed.filter((_, index) =>
+    areTooMany ? verdicts[index] !== 'same' : verdicts[index] === 'other',
+  );
+}

@@ -1,0 +1,78 @@
+import type { RosterField } from '@school-transport/types';
+import { agree, disagreement, someOf, type Findings, type Given, type Place } from './findings';
+
+/** A child's place on one run of a bus. `stopName` and `stopOrder` are final once it is ordered. */
+export interface Seat {
+  readonly bus: string;
+  readonly place: Place;
+  readonly orderColumn: RosterField;
+  readonly minutes?: number;
+  givenOrder: string;
+  stopName: string;
+  stopOrder: number;
+}
+
+interface Stop {
+  name: string;
+  seats: Seat[];
+  given?: Given;
+  order?: number;
+  minutes: number;
+}
+
+/** A run's stops, by what is equal for every way of writing one. */
+export type Stops = ReadonlyMap<string, Stop>;
+
+const UNTIMED = Number.MAX_SAFE_INTEGER;
+
+function gather(seats: readonly Seat[], findings: Findings): Map<string, Stop> {
+  const stops = new Map<string, Stop>();
+  for (const seat of seats) {
+    const { bus, place, stopName: name, givenOrder: value } = seat;
+    // Stops with no name can be told apart only by their order.
+    const key = name ? name.toLowerCase() : `\n${value && Number(value)}`;
+    const stop = stops.get(key) ?? { name, seats: [], minutes: UNTIMED };
+    stops.set(key, stop);
+    stop.seats.push(seat);
+    if (name) stop.minutes = Math.min(stop.minutes, seat.minutes ?? UNTIMED);
+    if (!value) continue;
+    stop.given ??= { value, place };
+    stop.order = Number(stop.given.value);
+    if (agree(stop.given.value, value)) continue;
+    const message = `Bus ${bus} has two places for the stop ${name}: ${disagreement(value, stop.given)}. If it stops there twice, name the two stops differently.`;
+    findings.fault(place, seat.orderColumn, message);
+  }
+  return stops;
+}
+
+/**
+ * Gives each seat its stop's spelling and order. Stops without an order follow the others, by their
+ * times and then as they first appear. Unless it has times of its own, the way home takes the
+ * `morning`'s order for the stops that they share.
+ */
+export function orderStops(seats: readonly Seat[], findings: Findings, morning?: Stops): Stops {
+  const stops = gather(seats, findings);
+  const all = [...stops.values()];
+  const isTimed = all.every(({ order, minutes }) => order !== undefined || minutes !== UNTIMED);
+  let last = 0;
+  for (const [key, stop] of stops) {
+    const earlier = morning?.get(key);
+    stop.name = earlier?.name ?? stop.name;
+    if (!isTimed) stop.order ??= earlier?.order;
+    last = Math.max(last, stop.order ?? 0);
+  }
+  const open = all.filter(({ order }) => order === undefined).sort((a, b) => a.minutes - b.minutes);
+  for (const stop of open) stop.order = ++last;
+  for (const stop of all) {
+    for (const seat of stop.seats) [seat.stopName, seat.stopOrder] = [stop.name, stop.order ?? 0];
+  }
+  const strays = open.filter(({ minutes }) => open.length < all.length || minutes === UNTIMED);
+  const names = strays.map(({ name }) => name).filter(Boolean);
+  if (names.length > 0 && strays.length < all.length) {
+    const run = morning ? ' on the way home' : '';
+    findings.warn(
+      `Bus ${seats[0]?.bus}: put last${run} for want of a stop order: ${someOf(names)}.`,
+    );
+  }
+  return stops;
+}

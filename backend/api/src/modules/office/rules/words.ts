@@ -1,0 +1,80 @@
+import type { Direction } from '@school-transport/types';
+
+/** The words that offices write in a cell in place of a value. */
+
+function wholeCell(...patterns: string[]): RegExp {
+  return new RegExp(`^(?:${patterns.join('|')})\\.?$`, 'iu');
+}
+
+const ADULT = '(?:parents?|parent.s|guardian|self|own|private|personal|pvt\\.?)';
+const LIFT = '(?:pick(?:ed)?[ -]?up|drop(?:ped)?(?:[ -]?off)?|transport(?:ation)?)';
+
+export const NOTHING = wholeCell('[-–—_.]+', 'n[/.]? ?a', 'none', 'null', 'nil', 'not applicable');
+
+/** How a child gets to school without a bus. */
+export const OTHER_TRANSPORT = wholeCell(
+  '(?:by |on )?(?:walk(?:s|ers?|ing)?|foot|car|bike|(?:bi)?cycles?|taxi)(?: (?:home|riders?|line|pool|share|to school))?',
+  `(?:(?:${ADULT}|car)[ /-]?)?${LIFT}(?:[ /&-]+${LIFT})?(?: by ${ADULT})?`,
+  `(?:by )?${ADULT}(?: (?:arrangements?|conveyance|vehicle|car|van|drives?|driven))?`,
+  '(?:no|non|not|does ?n.?o?t)[ -]?(?:a |using |avail(?:ing|ed)? |take )?(?:bus|rider?|riding|transport(?:ation)?|required|eligible)(?: (?:rider|service|needed|required))?',
+  'car ?pool|car/van|drives|public (?:transport|bus)|(?:day|after) ?care|after[ -]?school(?: (?:care|club))?',
+  'hostel(?:l?er)?|boarder|collected|opt(?:ed)?[ -]?out|ineligible',
+);
+
+/** In a bus's cell, these name no bus either. */
+export const NO_BUS = wholeCell('0+', 'no', 'false', '\\?+', 'tb[acd]', '(?:un|not )assigned');
+
+/** In a bus's cell, these say that the child rides but not on what. */
+export const SOME_BUS = wholeCell('yes', 'true', '(?:school )?bus(?: rider)?');
+
+export const AS_MORNING = wholeCell('same(?: (?:bus|stop))?(?: as (?:a\\.?m|morning|pick ?up))?');
+
+/** "Do" is also a name, so it counts only where it cannot be one. */
+export const DITTO_MARK = wholeCell(
+  '[-–— ]*(?:["“”„″〃]+|[\'’`]{2}|,,|ditto|idem|(?:same )?as above)[-–— ]*',
+  '[-–—]+ ?do ?[-–—]*',
+  '-\\|\\|-|-//-',
+);
+export const DITTO_WORD = wholeCell('do', 'same');
+
+const SUM = '(?:(?:sub|grand)[ -]?)?totals?|(?:head ?)?count|sum';
+const COUNTED =
+  '(?:(?:no\\.?|number) of |of |for |on )?(?:students|pupils|children|riders|strength|seats|bus(?:es)?|route)';
+
+/** A whole cell that labels a sum or a page: "Total", "Bus 7 Total", "Total students: 41". */
+export const TOTAL_LABEL = wholeCell(
+  `(?:(?:bus|route|${COUNTED}) ?\\S{0,8} |\\d\\S{0,7} )?(?:${SUM})(?: ${COUNTED}){0,2}[ :=-]*(?:\\d\\w*)?[ :=]*\\d*`,
+  `(?:no\\.?|number) of ${COUNTED}[ :=-]*\\d*`,
+  '\\d+ (?:students|pupils|children|riders)',
+  'page \\d+(?: ?(?:of|/) ?\\d+)?',
+);
+
+/** Enough to know a total by, in the bus's cell of a row with no child. */
+export const TOTAL_WORD = new RegExp(`\\b(?:${SUM}|gesamt|summe|totale|totaal)\\b`, 'i');
+
+export const INACTIVE = wholeCell(
+  'i|w|in[ -]?active|not (?:active|enrolled)|de-?activated|to ?be ?deleted|deleted|archived',
+  'withdr[ae]wn?|withdrawal|left(?: school)?|leaver|exited|former|ex[ -]student|off[ -]roll',
+  'transferred(?: out)?|graduated?|alumn(?:i|us)|passed out|struck off|tc(?: issued)?',
+  'discontinued|cancell?ed|dropped out|drop ?out|no[ -]show|unenrolled',
+);
+
+export const MORNING_WORDS = 'am|morning|in|inbound|to(?:school)?|pick(?:up)?|onward';
+export const AFTERNOON_WORDS =
+  'pm|afternoon|evening|out|outbound|(?:to)?home|from(?:school)?|return|drop(?:off)?|dismissal';
+
+const oneWay = (words: string): RegExp => wholeCell(`(?:only)?(?:${words})(?:only|trip|run)?`);
+const MORNING = oneWay(`${MORNING_WORDS}|a|t`);
+const AFTERNOON = oneWay(`${AFTERNOON_WORDS}|f`);
+const BOTH = wholeCell(
+  'b|both(?:ways?|sides?)?|(?:two|2)ways?|roundtrip',
+  `(?:${MORNING_WORDS})(?:and)?(?:${AFTERNOON_WORDS})`,
+);
+
+export function directionOf(text: string): Direction | 'both' | undefined {
+  const word = text.replace(/[^\p{L}\p{N}]/gu, '');
+  if (word === '') return 'both';
+  if (MORNING.test(word)) return 'to_school';
+  if (AFTERNOON.test(word)) return 'from_school';
+  return BOTH.test(word) ? 'both' : undefined;
+}

@@ -3,6 +3,7 @@ import {
   boardSchema,
   type Action,
   type Direction,
+  type Explanation,
   type MarkKind,
 } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
@@ -42,7 +43,7 @@ export class Phone {
     return board;
   }
 
-  onTrip(step: 'actions' | 'end' | 'cancel', body?: object) {
+  onTrip(step: 'actions' | 'end' | 'cancel' | 'resume', body?: object) {
     return this.api.post(`/buses/${this.busId}/trips/${this.tripId}/${step}`, body, this.token);
   }
 
@@ -61,6 +62,11 @@ export class Phone {
 
   mark({ id: studentId }: { id: string }, kind: MarkKind = 'boarded'): Action {
     return { id: randomUUID(), type: 'mark', studentId, kind, at: this.api.clock.instant() };
+  }
+
+  explain({ id: studentId }: { id: string }, explanation: Explanation): Action {
+    const at = this.api.clock.instant();
+    return { id: randomUUID(), type: 'explain', studentId, explanation, at };
   }
 
   undo({ id: markId }: { id: string }): Action {

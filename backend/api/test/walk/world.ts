@@ -32,6 +32,10 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const studentId = world.bus.students[0]!.id;
   const mark = { id: randomUUID(), type: 'mark', studentId, kind: 'boarded', at };
   const undo = { id: randomUUID(), type: 'undo', markId: mark.id, at };
+  const driverName = 'Sam Reed';
+  const explain = { id: randomUUID(), type: 'explain', studentId, explanation: 'absent', at };
+  const guest = { id: randomUUID(), type: 'guest', name: 'Ola Berg', at, driverName };
+  const start = { id: randomUUID(), at, listVersion: 1, driverName };
   const place = { name: 'Hill School', city: 'Leeds', timezone: 'Europe/London' };
   const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
   const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
@@ -60,11 +64,12 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /buses/:busId/driver-code': ['transporter'],
     'POST /buses/:busId/driver-code/regenerate': ['transporter'],
 
-    'GET /buses/:busId/board': ['driver'],
-    'POST /buses/:busId/trips': ['driver', { direction: 'to_school' }],
-    'POST /buses/:busId/trips/:tripId/actions': ['driver', { actions: [mark, undo] }],
-    'POST /buses/:busId/trips/:tripId/end': ['driver', { busChecked: true }],
-    'POST /buses/:busId/trips/:tripId/cancel': ['driver'],
+    'GET /buses/:busId/board': ['driver', { since: '1' }],
+    'POST /buses/:busId/trips': ['driver', { direction: 'to_school', ...start }],
+    'POST /buses/:busId/trips/:tripId/actions': ['driver', { actions: [mark, undo, explain, guest] }],
+    'POST /buses/:busId/trips/:tripId/end': ['driver', { busChecked: true, at, driverName }],
+    'POST /buses/:busId/trips/:tripId/cancel': ['driver', { at }],
+    'POST /buses/:busId/trips/:tripId/resume': ['driver', { at }],
     'DELETE /driver/session': ['driver'],
 
     'POST /feedback': ['either', { ...message, schoolId: world.school.id }],

@@ -147,25 +147,25 @@ describe('a flood of actions', () => {
       expect(reply.body.error.code).toBe('too_many_actions');
     }
     expect(await logOf(phone.tripId)).toHaveLength(MAX_TRIP_ACTIONS);
-    expect(await phone.outcomes(first[0]!, phone.mark(ann))).toEqual(['not_on_this_bus', 'applied']);
+    expect(await phone.outcomes(first[0]!, phone.mark(ann))).toEqual([
+      'not_on_this_bus',
+      'applied',
+    ]);
   });
 });
 
 describe('a batch', () => {
-  it.each([1, 100, 500])(
-    'of %i takes a session check, one read and one write',
-    async (size) => {
-      const { phone, bus } = await running('to_school', 100);
-      const batch = Array.from({ length: size }, (_, index) =>
-        phone.mark(bus.students[index % 100]!),
-      );
-      const query = vi.spyOn(pg.Client.prototype, 'query');
-      await phone.send(...batch);
-      // Hints and the embedded database's upkeep run beside the request, and are not prepared.
-      expect(query.mock.calls.filter(([sent]) => sent.name)).toHaveLength(3);
-      expect((await phone.board()).marks).toHaveLength(Math.min(size, 100));
-    },
-  );
+  it.each([1, 100, 500])('of %i takes a session check, one read and one write', async (size) => {
+    const { phone, bus } = await running('to_school', 100);
+    const batch = Array.from({ length: size }, (_, index) =>
+      phone.mark(bus.students[index % 100]!),
+    );
+    const query = vi.spyOn(pg.Client.prototype, 'query');
+    await phone.send(...batch);
+    // Hints and the embedded database's upkeep run beside the request, and are not prepared.
+    expect(query.mock.calls.filter(([sent]) => sent.name)).toHaveLength(3);
+    expect((await phone.board()).marks).toHaveLength(Math.min(size, 100));
+  });
 
   it('is refused whole when it is too long or holds a malformed action', async () => {
     const { phone, ann } = await running();

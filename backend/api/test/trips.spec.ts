@@ -123,7 +123,7 @@ describe('a trip', () => {
     await phone.start();
   });
 
-  it("shows a phone that claims an old list nobody who left before its scan", async () => {
+  it('shows a phone that claims an old list nobody who left before its scan', async () => {
     const { bus, ann } = await busWithPhone(api);
     await api.database.transaction((tx) => keepFormerRides(tx, [ann.id], api.clock.instant()));
     await change(ann, { active: false });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
@@ -5,6 +6,8 @@ import { onTestFinished } from 'vitest';
 import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
+import { students } from '../../src/infra/database/schema';
+import { keepFormerRides } from '../../src/modules/trips/riders';
 import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
 
@@ -61,8 +64,14 @@ export async function useEverything(api: TestApi) {
   await phone.start();
   const mistake = phone.mark(ben!);
   await phone.send(phone.mark(ann!), mistake, phone.undo(mistake), phone.mark(ben!, 'dropped'));
+  const named = { at: api.clock.instant(), driverName: 'Sam Reed' };
   await phone.end();
+  await phone.send({ id: randomUUID(), type: 'guest', name: 'Ola Berg', ...named });
+  await phone.onTrip('resume').expect(200);
+  await phone.onTrip('end', { busChecked: true, ...named }).expect(200);
   await phone.start('from_school');
+  await api.database.transaction((tx) => keepFormerRides(tx, [ben!.id], named.at));
+  await api.database.db.update(students).set({ driverNote: 'Must be met by an adult' });
 
   const feedback = { text: 'The stop order is wrong.', category: 'Idea', schoolId: school.id };
   for (const sender of [token, phone.token])

@@ -34,7 +34,7 @@ describe.each([
     const settings = await freshSettings({ blank: true });
     await lay(settings);
     const api = await serve(settings);
-    const { version, serverTime, ...board } = day.board;
+    const { version, serverTime, rodeInIds, ...board } = day.board;
     api.clock.set(serverTime);
 
     const { today } = board.school;
@@ -51,6 +51,7 @@ describe.each([
     phone.tripId = board.trip.id;
     const now = await phone.board();
     expect(now).toMatchObject(board);
+    expect(now.rodeInIds.toSorted()).toEqual(rodeInIds.toSorted());
     expect(now.version).toBeGreaterThanOrEqual(version);
     expect(now.lists).toEqual({ to_school: board.students, from_school: board.students });
     expect((await phone.send(...day.sent)).results).toEqual(day.results);

@@ -10,7 +10,7 @@ type Judge = (request: RawRequest, route: Route) => boolean;
 
 const always: Judge = () => true;
 const breaksBodySchema: Judge = ({ body }, { endpoint }) =>
-  !body || !endpoint!.body!.safeParse(JSON.parse(String(body))).success;
+  !endpoint!.body!.safeParse(body ? JSON.parse(String(body)) : undefined).success;
 /** Most text is a fair thing to search for. */
 const holdsNul: Judge = ({ query }) => JSON.stringify(query).includes('%00');
 

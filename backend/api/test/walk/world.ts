@@ -66,7 +66,10 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
 
     'GET /buses/:busId/board': ['driver', { since: '1' }],
     'POST /buses/:busId/trips': ['driver', { direction: 'to_school', ...start }],
-    'POST /buses/:busId/trips/:tripId/actions': ['driver', { actions: [mark, undo, explain, guest] }],
+    'POST /buses/:busId/trips/:tripId/actions': [
+      'driver',
+      { actions: [mark, undo, explain, guest] },
+    ],
     'POST /buses/:busId/trips/:tripId/end': ['driver', { busChecked: true, at, driverName }],
     'POST /buses/:busId/trips/:tripId/cancel': ['driver', { at }],
     'POST /buses/:busId/trips/:tripId/resume': ['driver', { at }],

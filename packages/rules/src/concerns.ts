@@ -1,13 +1,7 @@
-import type {
-  Concern,
-  ConcernKind,
-  Refusal,
-  RosterEntry,
-  Tally,
-  Trip,
-} from '@school-transport/types';
+import type { Concern, ConcernKind, RosterEntry, Tally, Trip } from '@school-transport/types';
 import { gapCounts } from './counts';
 import { isForgotten } from './lifecycle';
+import { LATE_REFUSALS } from './refusals';
 import { DAY_MS, MINUTE_MS } from './time';
 
 export const SILENT_AFTER_MS = 10 * MINUTE_MS;
@@ -17,9 +11,6 @@ export const SILENT_AFTER_MS = 10 * MINUTE_MS;
  * midnight", or an evening's concern would be gone before anyone was at a desk.
  */
 export const WATCHED_FOR_MS = DAY_MS;
-
-/** The refusals of an action that came after its trip was closed. */
-export const LATE_REFUSALS: readonly Refusal[] = ['trip_ended', 'trip_cancelled'];
 
 export interface TripFacts extends Trip, Tally {
   /** An action was refused because the trip had been ended or cancelled. */

@@ -12,4 +12,5 @@ export * from './qr';
 export * from './records';
 export * from './refusals';
 export * from './school-day';
+export type { Review, Watch } from './school/facts';
 export * from './time';

@@ -9,6 +9,12 @@ const NEAREST_REASON: Record<Detail, Reason> = {
   set_by_transporter: 'marked_on_another_phone',
 };
 
+/** The refusals of an action that came after its trip was closed. */
+export const LATE_REFUSALS: readonly Refusal[] = ['trip_ended', 'trip_cancelled'];
+
+/** The refusals of an action that says a child left the bus in another way than the record does. */
+export const DISPUTES: readonly Refusal[] = ['already_dropped', 'already_left'];
+
 function isDetail(refusal: Refusal): refusal is Detail {
   return refusal in NEAREST_REASON;
 }

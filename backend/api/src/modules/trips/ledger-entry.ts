@@ -28,15 +28,16 @@ function whatWasTapped(action: Action): Pick<LoggedAction, 'action' | 'markId' |
 }
 
 /** Every action that made no record of its own. */
-function toLog({ records, earlier }: StoredLedger, decisions: Decision[]): LoggedAction[] {
+function toLog({ records, earlier, logged }: StoredLedger, decisions: Decision[]): LoggedAction[] {
   const childOf = new Map([...records, ...earlier].map(({ id, studentId }) => [id, studentId]));
+  let place = logged;
   return decisions.flatMap(({ action, result }) => {
     const { id, at: tappedAt, driverName: markedBy } = action;
     const isUndo = action.type === 'undo';
     const studentId = isUndo ? (childOf.get(action.markId) ?? null) : claimOf(action).studentId;
     childOf.set(id, studentId);
     if (result.outcome === 'applied' && !isUndo) return [];
-    const judged = { outcome: result.outcome, reason: refusalOf(result) };
+    const judged = { outcome: result.outcome, reason: refusalOf(result), place: place++ };
     return { id, studentId, tappedAt, markedBy, ...judged, ...whatWasTapped(action) };
   });
 }
@@ -52,6 +53,8 @@ export function toEntry(
     ...sender,
     version: ledger.version,
     tripId: ledger.trip.id,
+    date: ledger.trip.date,
+    late: ledger.trip.state !== 'in_progress',
     driverName: latestName === ledger.driverName ? undefined : latestName,
     guests,
     marks: changedRecords(decisions).map((mark) => ({ ...mark, markedBy: nameOf.get(mark.id) })),

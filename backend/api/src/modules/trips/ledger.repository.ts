@@ -31,6 +31,9 @@ export interface LedgerEntry {
   busId: string;
   version: number;
   tripId: string;
+  date: string;
+  /** The trip is closed, so these actions raise a flag. */
+  late: boolean;
   sessionId: string;
   receivedAt: string;
   /** Given only when it is not the trip's already. */
@@ -66,19 +69,21 @@ const WRITE = statement<{ busId: string }>(`
   with entries as (
     select e.* from json_to_recordset($1) as e(
       "busId" uuid, version bigint, "tripId" uuid, "sessionId" uuid, "receivedAt" timestamptz,
-      "driverName" text, guests json, marks json, actions json)
+      "driverName" text, date date, late boolean, guests json, marks json, actions json)
     cross join lateral (
       select from buses where id = e."busId" and version = e.version
       for no key update skip locked) unchanged
   ), raised as (
     update buses set version = version + 1, last_heard_at = $2
     where id = any(array(select "busId" from entries))
-  ), named as (
-    update trips set driver_name = (select "driverName" from entries where "tripId" = trips.id)
-    where id = any(array(select "tripId" from entries where "driverName" is not null))
+  ), noted as (
+    update trips set watch = 'all', driver_name =
+      coalesce((select "driverName" from entries where "tripId" = trips.id), driver_name)
+    where id = any(array(select "tripId" from entries where "driverName" is not null or late))
   ), added as (
-    insert into trip_riders (trip_id, student_id, name, guest, class_section, stop_name, stop_order)
-    select e."tripId", g.*, true, '', '', 0
+    insert into trip_riders
+      (trip_id, date, student_id, name, guest, class_section, stop_name, stop_order)
+    select e."tripId", e.date, g.*, true, '', '', 0
     from entries e, json_to_recordset(e.guests) as g(id uuid, name text)
   ), marked as (
     insert into marks (id, student_id, kind, marked_at, tapped_at, undone, marked_by,
@@ -91,10 +96,10 @@ const WRITE = statement<{ busId: string }>(`
     on conflict (trip_id, id) do update set undone = excluded.undone
   ), logged as (
     insert into actions (id, action, student_id, mark_id, guest_name, marked_by, outcome, reason,
-      tapped_at, trip_id, received_at)
+      tapped_at, place, trip_id, received_at)
     select a.*, e."tripId", e."receivedAt" from entries e, json_to_recordset(e.actions) as a(
       id uuid, action text, "studentId" uuid, "markId" uuid, "guestName" text, "markedBy" text,
-      outcome text, reason text, "tappedAt" timestamptz)
+      outcome text, reason text, "tappedAt" timestamptz, place int)
   )
   select "busId" from entries`);
 

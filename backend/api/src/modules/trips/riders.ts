@@ -4,10 +4,10 @@ import { lockBuses, raiseVersions } from '../boards/bus-version';
 import { RIDES } from '../boards/json-shapes';
 
 const INSERT_RIDERS = `
-  insert into trip_riders (trip_id, student_id, name, class_section, stop_name, stop_order)`;
+  insert into trip_riders (trip_id, date, student_id, name, class_section, stop_name, stop_order)`;
 
 const ADD_LISTED = statement(`${INSERT_RIDERS}
-  select t.id, r.student_id, r.name, r.class_section, r.stop_name, r.stop_order
+  select t.id, t.date, r.student_id, r.name, r.class_section, r.stop_name, r.stop_order
   from trips t
   cross join lateral (
     select * from ${RIDES} rides where bus_id = t.bus_id and direction = t.direction offset 0) r
@@ -15,7 +15,7 @@ const ADD_LISTED = statement(`${INSERT_RIDERS}
   on conflict do nothing`);
 
 const ADD_FORMERLY_LISTED = statement(`${INSERT_RIDERS}
-  select t.id, s.id, s.name, s.class_section, f.stop_name, f.stop_order
+  select t.id, t.date, s.id, s.name, s.class_section, f.stop_name, f.stop_order
   from trips t
   join former_rides f using (bus_id, direction)
   join students s on s.id = f.student_id

@@ -77,7 +77,7 @@ export async function updateTrip(
   };
   await db
     .update(trips)
-    .set({ state, startedAt, endedAt, busCheckedAt, resumedAt, ...checker })
+    .set({ state, startedAt, endedAt, busCheckedAt, resumedAt, ...checker, watch: 'all' })
     .where(eq(trips.id, was.id));
 }
 

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './corrections';
 export * from './drivers';
 export * from './feedback';
 export * from './schools';

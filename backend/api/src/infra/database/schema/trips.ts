@@ -1,4 +1,4 @@
-import { LATE_REFUSALS } from '@school-transport/rules';
+import { DISPUTES, LATE_REFUSALS, type Review, type Watch } from '@school-transport/rules';
 import type { Direction, Outcome, RecordKind, Refusal, TripState } from '@school-transport/types';
 import { sql } from 'drizzle-orm';
 import {
@@ -42,6 +42,13 @@ export const trips = pgTable(
     busNumber: text().notNull(),
     routeName: text().notNull(),
     timezone: text().notNull(),
+    /**
+     * What must be read to list its flags; null once it is known to have none. Whatever changes a
+     * closed trip puts it back to `all`.
+     */
+    watch: text().$type<Watch>().default('all'),
+    /** It had ended before flags were kept until resolved, and raises none for how it ended. */
+    predatesFlags: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex('trips_one_per_run')
@@ -52,9 +59,9 @@ export const trips = pgTable(
       .on(table.busId)
       .where(sql`${table.state} = 'in_progress'`),
     index('trips_by_date').on(table.busId, table.date),
-    index('trips_by_end')
-      .on(table.busId, table.endedAt)
-      .where(sql`${table.endedAt} is not null`),
+    index('trips_watched')
+      .on(table.busId, table.watch, table.date)
+      .where(sql`${table.watch} is not null`),
   ],
 );
 
@@ -100,6 +107,9 @@ export const formerRides = pgTable(
   (table) => [primaryKey({ columns: [table.busId, table.direction, table.studentId] })],
 );
 
+/** SQL for the student that a row of `trip_riders` is. It is null for a guest with no match. */
+export const RIDER_CHILD = '(case when guest then matched_to else student_id end)';
+
 /** The children of a trip, as they were listed when they joined it. */
 export const tripRiders = pgTable(
   'trip_riders',
@@ -110,12 +120,23 @@ export const tripRiders = pgTable(
     /** A guest's was chosen by a phone, so never look a guest up in `students`. */
     studentId: uuid().notNull(),
     guest: boolean().notNull().default(false),
+    /** The student whom a transporter says that a guest is. */
+    matchedTo: uuid(),
+    /** The trip's. */
+    date: date().notNull(),
     name: text().notNull(),
     classSection: text().notNull(),
     stopName: text().notNull(),
     stopOrder: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.tripId, table.studentId] })],
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.studentId] }),
+    // The date comes first so that a day's riders share a few pages, however long the history.
+    index('trip_riders_by_day').on(table.date, sql.raw(RIDER_CHILD)),
+    index('trip_riders_guests')
+      .on(table.tripId)
+      .where(sql`${table.guest}`),
+  ],
 );
 
 /** SQL for the week of a row of `marks`. */
@@ -150,13 +171,15 @@ export const marks = pgTable(
     uniqueIndex('marks_one_standing')
       .on(table.tripId, table.studentId, table.kind)
       .where(sql`not ${table.undone}`),
-    // The week comes first so that new marks share a few pages, however long the history.
-    index('marks_latest_of_child').on(sql.raw(MARK_WEEK), table.studentId, table.markedAt),
   ],
 );
 
 /** SQL for a row of `actions` that came after its trip was closed. */
 export const IS_LATE_ACTION = `reason in ('${LATE_REFUSALS.join("', '")}')`;
+
+/** SQL for a row of `actions` that waits for a transporter: a late one, or a dispute. */
+export const AWAITS_REVIEW = `(review = 'disputed'
+  or (review is null and reason in ('${[...LATE_REFUSALS, ...DISPUTES].join("', '")}')))`;
 
 /** Every action that did not become a row of `marks`: undos, duplicates and refusals. */
 export const actions = pgTable(
@@ -175,11 +198,14 @@ export const actions = pgTable(
     markedBy: text(),
     outcome: text().$type<Outcome>().notNull(),
     reason: text().$type<Refusal>(),
+    review: text().$type<Review>(),
+    /** Its place among the trip's rows here, in the order of the phones' queues. */
+    place: integer().notNull().default(0),
     tappedAt: instant().notNull(),
     receivedAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.id] }),
-    index('actions_late').on(table.receivedAt).where(sql.raw(IS_LATE_ACTION)),
+    index('actions_awaiting_review').on(table.tripId).where(sql.raw(AWAITS_REVIEW)),
   ],
 );

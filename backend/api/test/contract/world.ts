@@ -1,10 +1,11 @@
 import type { BusClient } from '@school-transport/api-client';
-import { MINUTE_MS } from '@school-transport/rules';
+import { MINUTE_MS, refusalOf } from '@school-transport/rules';
 import {
   API_ERRORS,
   type Action,
   type Direction,
   type ErrorCode,
+  type Explanation,
   type MarkKind,
   type School,
   type TokenPair,
@@ -106,7 +107,7 @@ export class World {
     const send = async (...actions: Action[]) => {
       const { results } = await line.sendActions(trip.id, actions);
       expect(results.map(({ id }) => id)).toEqual(actions.map(({ id }) => id));
-      return results.map(({ outcome, reason }) => (outcome === 'refused' ? reason : outcome));
+      return results.map((result) => refusalOf(result) ?? result.outcome);
     };
     return { trip, send };
   }
@@ -118,6 +119,14 @@ export class World {
 
   mark(studentId: string, kind: MarkKind = 'boarded', at = this.at()): Action {
     return { id: randomUUID(), type: 'mark', studentId, kind, at };
+  }
+
+  explain(studentId: string, explanation: Explanation, at = this.at()): Action {
+    return { id: randomUUID(), type: 'explain', studentId, explanation, at };
+  }
+
+  guest(name: string, at = this.at()): Action {
+    return { id: randomUUID(), type: 'guest', name, at };
   }
 
   undo(mark: { id: string }, at = this.at()): Action {

@@ -1,6 +1,8 @@
+import { explanationSchema } from '@school-transport/types';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { settle } from './marking';
+import { PART_OF } from './records';
 import { MINUTE_MS, toInstant } from './time';
 
 const START = Date.parse('2027-03-01T07:00:00Z');
@@ -107,18 +109,28 @@ describe('any sequence of actions', () => {
   const actions = fc.array(
     fc.oneof(
       fc.tuple(id, child, fc.constantFrom('boarded', 'dropped'), fc.nat(20)).map((a) => mark(...a)),
+      fc.record({
+        id,
+        type: fc.constant('explain'),
+        studentId: child,
+        explanation: fc.constantFrom(...explanationSchema.options),
+        at: fc.constant(toInstant(START)),
+      }),
+      id.map((id) => ({ id, type: 'guest', name: 'Ola', at: toInstant(START) })),
       fc.tuple(id, id, fc.nat(20)).map((a) => undo(...a)),
     ),
     { maxLength: 40, size: 'max' },
   );
 
-  it('leaves at most one standing mark of a kind, and no drop without its boarding', () => {
+  it('leaves at most one standing record of each part, and no leaving without a boarding', () => {
     fc.assert(
       fc.property(actions, (all) => {
         const standing = settle(ledger(), all, minute(30)).records.filter((m) => !m.undone);
-        const keys = standing.map((m) => m.kind + m.studentId);
+        const keys = standing.map((m) => PART_OF[m.kind] + m.studentId);
         expect(new Set(keys).size).toBe(keys.length);
-        for (const { studentId } of standing) expect(keys).toContain(`boarded${studentId}`);
+        for (const { studentId } of standing.filter((m) => PART_OF[m.kind] === 'leaving')) {
+          expect(keys).toContain(`boarding${studentId}`);
+        }
       }),
       { seed: 1 },
     );

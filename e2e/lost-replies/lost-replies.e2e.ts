@@ -37,3 +37,14 @@ for (const { route, outcome, play } of ROWS) {
     expect(statuses).toEqual([expect.toBeOneOf([200, 204])]);
   });
 }
+
+test('every changing call that a phone can make has a row', async ({ server }) => {
+  const { paths } = await (await fetch(`${server.url}${API_PREFIX}/openapi.json`)).json();
+  const changing = Object.entries<object>(paths)
+    .flatMap(([path, calls]) =>
+      Object.keys(calls).map((method) => `${method.toUpperCase()} ${path.replace(API_PREFIX, '')}`),
+    )
+    .filter((route) => !/^GET | \/office\//.test(route));
+
+  expect(new Set(ROWS.map(({ route }) => route))).toEqual(new Set(changing));
+});

@@ -141,7 +141,7 @@ test('the picker gives way to Sign-in, so Back from there is Welcome', async () 
 test('what was typed on Welcome is carried to the picker, with its matches', async () => {
   await type(SEARCH, 'hill');
   await tap('Transporter');
-  await see('Change role');
+  await screen.findByRole('button', { name: 'Change role' });
   expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('hill');
   await tap(/Hillside School/);
   await screen.findByRole('heading', { name: '3 Sign in' });

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { backendProjects } from './backend/api/test/support/projects.ts';
+import { backendProjects, SHARED_LIBRARIES } from './backend/api/test/support/projects.ts';
 
 export default defineConfig({
   test: {
@@ -7,6 +7,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
+          ...SHARED_LIBRARIES,
           include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
         },
       },
@@ -14,7 +15,7 @@ export default defineConfig({
       {
         test: {
           name: 'scripts',
-          include: ['{scripts,bench}/**/*.spec.ts'],
+          include: ['{scripts,bench,e2e/support}/**/*.spec.ts'],
           testTimeout: 60_000,
           hookTimeout: 180_000,
         },
@@ -36,6 +37,8 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['e2e/**/*.e2e.ts'],
+          // A worker keeps its modules and its browsers from one file to the next.
+          isolate: false,
           globalSetup: ['e2e/support/global-setup.ts'],
           testTimeout: 180_000,
           hookTimeout: 120_000,

@@ -5,6 +5,7 @@ import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, signIn, test as browserTest } from './support';
 import { readTour } from './support/demo';
 import { Driver } from './support/driver';
+import { SCHOOL_ZONE } from './support/morning';
 
 const test = browserTest.extend({
   // eslint-disable-next-line no-empty-pattern
@@ -23,7 +24,10 @@ const test = browserTest.extend({
     };
     await use(async (env = {}) => {
       await stop();
-      program = startCli(['demo', '--port', '0'], { cwd: folder, env });
+      program = startCli(['demo', '--port', '0'], {
+        cwd: folder,
+        env: { TZ: SCHOOL_ZONE, ...env },
+      });
       return readTour(program);
     });
     await stop();

@@ -5,6 +5,7 @@ import { ROOT } from '../scripts/lib/paths';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, test } from './support';
 import { pickSchool } from './support/entry';
+import { SCHOOL_ZONE } from './support/morning';
 import { TripBoard } from './support/trip-board';
 
 const guide = await readFile(join(ROOT, 'docs/office.md'), 'utf8');
@@ -16,7 +17,11 @@ test('the office guide leads from an empty folder to a marked child', async ({
   openPhone,
   onTestFinished,
 }) => {
-  const [serve, ...commands] = block('sh').trim().split('\n').map(argumentsOf);
+  const [serve, ...commands] = block('sh')
+    .replace(/(?<=--timezone )\S+/, SCHOOL_ZONE)
+    .trim()
+    .split('\n')
+    .map(argumentsOf);
   expect(commands.length).toBeLessThan(5);
   const cwd = await makeScratch('guide');
   const env = { OFFICE_URL: '', OFFICE_KEY: '', SERVER_SECRET: '', DATABASE_URL: '' };

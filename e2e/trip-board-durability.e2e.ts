@@ -6,6 +6,7 @@ import { onTestFinished } from 'vitest';
 import { BUILT_CLI } from '../scripts/lib/paths';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, seedSchool, test } from './support';
+import { SCHOOL_ZONE } from './support/morning';
 import type { ServerAddress } from './support/server';
 import { signIn } from './support/transporter';
 import { TripBoard } from './support/trip-board';
@@ -41,12 +42,6 @@ K-04,Tom Weller,2A,3,Hill Line,30,Summit,1
 `;
 const [SIOBHAN, AN, MING] = ["O'Brien, Siobhán", 'Nguyễn Văn An', '李明'].map((name) => ({ name }));
 
-/** A timezone in which it is now about noon, so that both trips fall on one day. */
-function timezoneAtNoon() {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
-}
-
 async function office({ url, officeKey }: ServerAddress, ...args: string[]) {
   const env = { OFFICE_URL: url, OFFICE_KEY: officeKey };
   return (await execaNode(BUILT_CLI, ['office', ...args], { env, nodeOptions: [], ipc: false }))
@@ -59,7 +54,7 @@ async function setUpSchool(server: ServerAddress) {
   onTestFinished(() => removeFolder(folder));
   const file = join(folder, 'roster.csv');
   await writeFile(file, ROSTER);
-  const school = ['--name', 'Quayside Primary', '--city', 'Cork', '--timezone', timezoneAtNoon()];
+  const school = ['--name', 'Quayside Primary', '--city', 'Cork', '--timezone', SCHOOL_ZONE];
   await office(server, 'school', 'add', '--code', 'QUAY', ...school);
   await office(server, 'import', file, '--school', 'QUAY');
   const invite = ['transporter', 'invite', 'desk@quayside.test', '--school', 'QUAY', '--json'];

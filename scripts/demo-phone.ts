@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { ensureBuilt } from './build/parts';
 import { DEMO_READY, printed, startCli } from './lib/built-cli';
-import { appTool } from './lib/tools';
+import { runMetro } from './lib/metro';
 
 const { loopback } = new Command('npm run demo:phone --')
   .option('--loopback', 'listen on this computer only, for a simulator')
@@ -19,12 +19,7 @@ const isRunning = await printed(demo, DEMO_READY).catch(() => false);
 if (!isRunning) process.exit(1);
 
 console.log('\nThe next QR code is not a bus code. It opens the app in Expo Go.\n');
-const metro = await appTool('expo', ['start', '--go', loopback ? '--localhost' : '--lan'], {
-  // A release's address, from the environment or a .env file, must not lead the demo to real data.
-  env: { EXPO_PUBLIC_SERVER_URL: undefined, EXPO_NO_DOTENV: '1' },
-  stdio: 'inherit',
-  reject: false,
-});
+const status = await runMetro({ lan: !loopback });
 demo.kill();
 await demo;
-process.exitCode = metro.exitCode;
+process.exitCode = status;

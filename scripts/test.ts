@@ -1,8 +1,7 @@
 import { Argument, Command } from 'commander';
 import { findPostgres } from '../backend/api/test/support/postgres';
 import { findChromium, NO_CHROMIUM } from '../e2e/support/chromium';
-import { ensureBuilt } from './build/parts';
-import { runSuite, SUITE_NAMES, type SuiteName } from './test/suites';
+import { runSuites, SUITE_NAMES, type SuiteName } from './test/suites';
 import { sum, summaryLine, type Totals } from './test/totals';
 
 /** The tests among `suites` that this machine cannot run, each with its reason. */
@@ -22,8 +21,7 @@ async function runTests(suites: SuiteName[]): Promise<void> {
     console.log('Nothing was run, because with CI=true a missing program is a failure.');
     totals.push({ passed: 0, failed: gaps.length, skipped: 0 });
   } else {
-    await ensureBuilt();
-    for (const suite of suites) totals.push(await runSuite(suite));
+    totals.push(...(await runSuites(suites)));
   }
 
   const total = sum(totals);

@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 /** What axe rates serious or critical on the page, one line for each element. */
 export async function seriousFaults(page: Page): Promise<string[]> {
   // Evaluated, since the content policy would refuse a script tag.
-  await page.evaluate(axe.source);
+  if (await page.evaluate(`typeof axe === 'undefined'`)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ resultTypes: ['violations'], preload: false })`,
   );

@@ -18,6 +18,22 @@ const NO_BACKGROUND_NETWORKING = [
   '--no-first-run',
 ];
 
+/** This list replaces Playwright's own, so it repeats those of its entries that matter here. */
+const UNUSED_FEATURES = [
+  // The address bar's pop-ups are web pages, which each new window would load.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const NO_CHROMIUM = 'Chromium was not found; install it or set CHROMIUM_PATH';
 
 export function findChromium(): string | undefined {
@@ -34,6 +50,11 @@ export function launchChromium(flags: string[] = []): Promise<Browser> {
   if (!executablePath) throw new Error(NO_CHROMIUM);
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', ...NO_BACKGROUND_NETWORKING, ...flags],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${UNUSED_FEATURES.join()}`,
+      ...NO_BACKGROUND_NETWORKING,
+      ...flags,
+    ],
   });
 }

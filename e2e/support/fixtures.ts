@@ -1,9 +1,11 @@
 import { expect, inject, test as plainTest } from 'vitest';
 import { findChromium, NO_CHROMIUM } from './chromium';
+import { HandsetRack } from './handset';
 import { Phone, type PhoneOptions } from './phone';
 import { BuiltServer, type ServerAddress } from './server';
 
 interface Fixtures {
+  handsets: HandsetRack;
   /** Shared by all tests, each of which seeds a school of its own. */
   server: ServerAddress;
   /** This test's alone, to stop and restart. */
@@ -15,6 +17,16 @@ interface Fixtures {
 export const test = plainTest.extend<Fixtures>({
   server: inject('sharedServer'),
 
+  handsets: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
+      const rack = new HandsetRack();
+      await use(rack);
+      await rack.close();
+    },
+    { scope: 'worker' },
+  ],
+
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from the pattern.
   ownServer: async ({}, use) => {
     const server = await BuiltServer.launch();
@@ -22,11 +34,11 @@ export const test = plainTest.extend<Fixtures>({
     await server.dispose();
   },
 
-  openPhone: async ({ server, skip, task }, use) => {
+  openPhone: async ({ server, handsets, skip, task }, use) => {
     skip(!findChromium(), NO_CHROMIUM);
     const phones: Phone[] = [];
     await use(async (options = {}) => {
-      const phone = await Phone.open((options.server ?? server).url, options);
+      const phone = await Phone.open((options.server ?? server).url, options, handsets.lend);
       phones.push(phone);
       return phone;
     });

@@ -2,10 +2,9 @@ import { join } from 'node:path';
 import { API_PREFIX } from '@school-transport/types';
 import type { Browser, BrowserContext, Locator, Page, Route } from 'playwright-core';
 import { ROOT } from '../../scripts/lib/paths';
-import { makeScratch, removeFolder } from '../../scripts/lib/scratch';
 import { seriousFaults } from './accessibility';
-import { cameraFlags, writeFilm, type Scene } from './camera';
-import { launchChromium } from './chromium';
+import { writeFilm, type Scene } from './camera';
+import { newHandset, type HandsetSource } from './handset';
 import { watchForFaults } from './page-faults';
 
 export type CameraPermission = 'granted' | 'denied';
@@ -47,7 +46,7 @@ function newContext(browser: Browser, options: PhoneOptions): Promise<BrowserCon
   });
 }
 
-/** The web build on a touch screen. Each phone is a browser of its own, with its own camera. */
+/** The web build on a touch screen. Each open phone has a browser and a camera to itself. */
 export class Phone {
   /** The running app. `relaunch` replaces it, so do not keep it across one. */
   page!: Page;
@@ -63,19 +62,18 @@ export class Phone {
     readonly close: () => Promise<void>,
   ) {}
 
-  static async open(address: string, options: PhoneOptions = {}): Promise<Phone> {
-    const folder = await makeScratch('phone');
-    const film = join(folder, 'camera.y4m');
-    await writeFilm(film, null);
-    const rootFontSize = `--blink-settings=defaultFontSize=${options.largeText ? 32 : 16}`;
-    const browser = await launchChromium([...cameraFlags(film), rootFontSize]);
+  static async open(
+    address: string,
+    options: PhoneOptions = {},
+    source: HandsetSource = newHandset,
+  ): Promise<Phone> {
+    const { browser, film, release } = await source(options.largeText ?? false);
     const context = await newContext(browser, options);
     context.setDefaultTimeout(WAIT_MS);
 
     const faults = await watchForFaults(context, address);
     const phone = new Phone(address, options, film, context, faults, async () => {
-      await browser.close();
-      await removeFolder(folder);
+      await context.close().finally(release);
     });
     await phone.setCameraPermission(options.camera ?? 'granted');
     await phone.launch();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { BusOverview, OfficeSchool, Student } from '@school-transport/types';
 import { OfficeClient } from '../../backend/api/src/cli/office/office-client';
 import { Driver } from './driver';
+import { SCHOOL_ZONE } from './morning';
 import { rosterRows, type BusPlan } from './roster';
 import type { ServerAddress } from './server';
 import { signIn, type Transporter } from './transporter';
@@ -10,6 +11,7 @@ export interface SchoolPlan {
   /** By default a name that no other school on the server has. */
   name?: string;
   city?: string;
+  /** By default one in which it is now about nine in the morning. */
   timezone?: string;
   /** By default Bus 7, with 20 children. */
   buses?: BusPlan[];
@@ -52,7 +54,7 @@ export async function seedSchool(
   plan: SchoolPlan = {},
 ): Promise<SeededSchool> {
   const code = uniqueTag();
-  const { name = `Hillview ${code}`, city = 'Leeds', timezone = 'Europe/London' } = plan;
+  const { name = `Hillview ${code}`, city = 'Leeds', timezone = SCHOOL_ZONE } = plan;
   const rows = rosterRows(plan.buses ?? [{ number: '7', students: 20 }]);
   const office = officeOf(server);
   const school = await office.addSchool({ code, name, city, timezone });

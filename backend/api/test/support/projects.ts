@@ -3,12 +3,15 @@ import { findPostgres } from './postgres.ts';
 
 const TESTS = 'backend/api/test';
 
+export const SHARED_LIBRARIES = { isolate: false, setupFiles: ['scripts/test/fresh-modules.ts'] };
+
 function apiProject(database: 'embedded' | 'postgres', files: { include: string; but?: string }) {
   return {
     test: {
       name: `api-${database}`,
       include: [`${TESTS}/**/${files.include}.ts`],
       exclude: files.but ? [`${TESTS}/**/${files.but}.ts`] : [],
+      ...SHARED_LIBRARIES,
       globalSetup: [`${TESTS}/support/${database}.setup.ts`],
       testTimeout: 60_000,
       hookTimeout: 120_000,
@@ -29,7 +32,12 @@ function hasPostgres(): boolean {
  * `*.both.spec.ts` runs on each database, and `*.embedded` and `*.postgres` only on the one named.
  */
 export function backendProjects(): TestProjectInlineConfiguration[] {
-  const unit = { name: 'api-unit', include: ['backend/api/src/**/*.spec.ts'], testTimeout: 30_000 };
+  const unit = {
+    name: 'api-unit',
+    ...SHARED_LIBRARIES,
+    include: ['backend/api/src/**/*.spec.ts'],
+    testTimeout: 30_000,
+  };
   if (!hasPostgres()) {
     return [{ test: unit }, apiProject('embedded', { include: '*.spec', but: '*.postgres.spec' })];
   }

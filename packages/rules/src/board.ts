@@ -53,7 +53,7 @@ function ridersOf({ trip, riders, records }: Omit<TripContents, 'aliases'>): Stu
   return riders.filter(({ id }) => states.has(id));
 }
 
-function eitherList({ to_school, from_school }: Board['lists']): Student[] {
+export function eitherList({ to_school, from_school }: Board['lists']): Student[] {
   return [...new Map([...from_school, ...to_school].map((child) => [child.id, child])).values()];
 }
 

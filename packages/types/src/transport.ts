@@ -10,4 +10,6 @@ export const HINT_EVENT = 'bus-changed';
 export interface BusHint {
   schoolId: string;
   busIds: string[];
+  /** For a driver, if known: a phone that has this version of the board need not fetch it. */
+  version?: number;
 }

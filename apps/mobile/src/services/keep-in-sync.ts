@@ -1,8 +1,32 @@
 import { listenForHints } from '@school-transport/api-client';
-import type { TripQueue } from './trip-queue';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { watchConnection } from './connectivity';
 import { isInFront, watchForeground } from './foreground';
 import { serverAddress } from './server-address';
+import type { TripQueue } from './trip-queue';
+
+const AWAKE_TAG = 'unsent-taps';
+
+/** A locked phone stops the app's timers, so the screen stays on while taps are on their way. */
+function stayAwakeWhileSending({ state }: TripQueue): () => void {
+  let awake = false;
+  // In a browser, a lock that is let go before it has been granted would be held for good.
+  let lastChange = Promise.resolve();
+  const setAwake = (wanted: boolean): void => {
+    if (wanted === awake) return;
+    awake = wanted;
+    const change = wanted ? activateKeepAwakeAsync : deactivateKeepAwake;
+    lastChange = lastChange.then(() => change(AWAKE_TAG)).catch(() => undefined);
+  };
+  const follow = (): void => {
+    const { board, view } = state.getState();
+    // A running trip's screen stays on anyway. A browser lets the lock go when its tab is hidden.
+    setAwake(!!view?.waiting && board?.trip?.state !== 'in_progress' && isInFront());
+  };
+  follow();
+  const stops = [state.subscribe(follow), watchForeground(follow), () => setAwake(false)];
+  return () => stops.forEach((stop) => stop());
+}
 
 /** Syncs the queue at every sign that it may be behind, until the returned function is called. */
 export function keepInSync(tripQueue: TripQueue, driverToken: string): () => void {
@@ -12,10 +36,11 @@ export function keepInSync(tripQueue: TripQueue, driverToken: string): () => voi
     // Losing the network prompts a try as well: only a failed request makes the board say "offline".
     watchConnection(sync),
     watchForeground((inFront) => tripQueue.setForeground(inFront)),
+    stayAwakeWhileSending(tripQueue),
     listenForHints({
       baseUrl: serverAddress ?? '',
       token: () => driverToken,
-      onHint: sync,
+      onHint: ({ version }) => tripQueue.sync(version),
       onGap: sync,
     }),
   ];

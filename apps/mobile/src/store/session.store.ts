@@ -18,9 +18,9 @@ export type { Role, Session } from './session.storage';
 export async function restoreSession(): Promise<void> {
   void reportEndedSessions();
   const [{ session, certain }] = await Promise.all([readSession(), tripQueue.load()]);
-  const line = lineToCachedBus(session);
-  useSession.setState(line ? session : { ...session, driverToken: null });
-  if (line) return tripQueue.resume(line);
+  const client = clientOfCachedBus(session);
+  useSession.setState(client ? session : { ...session, driverToken: null });
+  if (client) return tripQueue.connect(client);
   if (tripQueue.state.getState().newerFormat) return;
   if (certain && !session.driverToken) await wipeRoster();
   else wipeRosterOnMovingOn();
@@ -38,7 +38,7 @@ function wipeRosterOnMovingOn(): void {
 }
 
 /** Another browser tab may have cached another bus, whose queue this token would only get refused. */
-function lineToCachedBus({ driverToken, driverBusId }: Session): BusClient | null {
+function clientOfCachedBus({ driverToken, driverBusId }: Session): BusClient | null {
   const { board } = tripQueue.state.getState();
   if (!driverToken || board?.bus.id !== driverBusId) return null;
   return api.driver.forBus(driverToken, driverBusId);
@@ -86,11 +86,11 @@ export async function signOut(): Promise<void> {
 
 /** Rejects if the board cannot be stored, since taps could then not be stored either. */
 export async function enterDriverMode({ token, endKey, board }: DriverSession): Promise<void> {
-  const line = api.driver.forBus(token, board.bus.id);
+  const client = api.driver.forBus(token, board.bus.id);
   try {
-    await tripQueue.open(line, board);
+    await tripQueue.open(client, board);
   } catch (error) {
-    hangUp(line, endKey);
+    hangUp(client, endKey);
     throw error;
   }
   const school = schoolSchema.parse(board.school);
@@ -104,8 +104,8 @@ export async function enterDriverMode({ token, endKey, board }: DriverSession): 
   });
 }
 
-function hangUp(line: BusClient | null, endKey: string | undefined): void {
-  if (line) void seeEnded(line.closeSession(), endKey);
+function hangUp(client: BusClient | null, endKey: string | undefined): void {
+  if (client) void seeEnded(client.closeSession(), endKey);
 }
 
 /** Ends a session that a scan opened and the driver did not take up. */
@@ -120,10 +120,10 @@ async function leaveBus(notice: Session['notice']): Promise<void> {
 /** Works offline: the server is told when it can be reached. */
 export async function exitDriverMode(): Promise<void> {
   const session = useSession.getState();
-  const line = lineToCachedBus(session);
+  const client = clientOfCachedBus(session);
   // The queue stops first, so that it cannot take the session's end for a revocation.
   const left = leaveBus(null);
-  hangUp(line, session.driverEndKey);
+  hangUp(client, session.driverEndKey);
   await left;
 }
 

@@ -89,41 +89,6 @@ export const driver = {
     notDropped: (count: number): string => `${children(count)} not marked as dropped`,
   },
 
-  alerts: {
-    title: 'Needs your attention',
-    open: (count: number): string => `Show details (${count})`,
-    checkConnection: 'Not saved – check connection',
-    keepMarking: (count: number): string =>
-      `This phone holds ${taps(count)} and keeps trying. You can go on marking.`,
-    held: 'Not saved for 30 minutes',
-    tapToSend: 'Tap to send',
-    heldHelp: 'The school does not have them yet. They are sent with their true times.',
-    send: 'Send now',
-    leftOver: (count: number): string => `${taps(count)} not sent`,
-    leftOverDetail: 'Send or discard',
-    leftOverHelp: 'Made on this phone before the last scan. Sending keeps their true times.',
-    discard: 'Discard',
-    refused: (count: number): string => `${taps(count)} refused`,
-    refusedFor: (child: string, others: number): string =>
-      others > 0 ? `Refused: ${child} +${others}` : `Refused: ${child}`,
-    refusedHelp: 'They were not recorded and are not in the count.',
-    tap: (child: string, what: string, time: string, remark: string | null): string =>
-      `${child} (${what}, ${time})${remark ? `: ${remark}` : ''}`,
-    tripIsOver: 'That trip is over',
-    unknownChild: 'A child no longer on this list',
-    notStored: 'Not recorded. Try again',
-    notStoredTitle: 'This phone could not store a tap',
-    notStoredHelp: 'Nothing changed for these children. Free some space, then try again.',
-    unreadable: (count: number): string => `${taps(count)} could not be read`,
-    unreadableHelp: 'They were damaged on this phone. Check the list against who is on the bus.',
-    boardRefused: 'The list cannot be updated',
-    offline: 'Offline',
-    connecting: 'Connecting…',
-    listAsOf: (when: string): string => `List as of ${when}`,
-    offlineHelp: (when: string): string =>
-      `Changes made elsewhere since ${when} are missing. Starting or ending a trip needs a connection.`,
-  },
-
   start: {
     direction: 'Direction',
     start: 'Start trip',

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { alerts } from './alerts';
 import { common } from './common';
 import { driver } from './driver';
 import { entry } from './entry';
@@ -6,4 +7,4 @@ import { feedback } from './feedback';
 import { transporter } from './transporter';
 
 /** Every sentence that the app shows or reads aloud. */
-export const strings = { common, entry, driver, transporter, account, feedback };
+export const strings = { common, entry, driver, alerts, transporter, account, feedback };

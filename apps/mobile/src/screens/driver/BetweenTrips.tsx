@@ -51,7 +51,7 @@ export function BetweenTrips({ today }: { today: Today }): ReactElement {
 
 function StartTrip({ directionsRun, usualDirection }: Today): ReactElement {
   const [chosen, setChosen] = useState<Direction>();
-  const start = useMutation({ mutationFn: (wanted: Direction) => tripQueue.startTrip(wanted) });
+  const start = useMutation({ mutationFn: (wanted: Direction) => tripQueue.start(wanted) });
   const direction = chosen ?? usualDirection;
   const run = directionsRun.includes(direction);
   if (directionSchema.options.every((option) => directionsRun.includes(option))) {

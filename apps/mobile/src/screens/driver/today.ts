@@ -1,5 +1,6 @@
 import { currentTrip, defaultDirection, schoolDay } from '@school-transport/rules';
-import type { Board, Direction, Trip } from '@school-transport/types';
+import type { Direction, Trip } from '@school-transport/types';
+import type { ShownBoard } from '../../services/trip-queue';
 
 export interface Today {
   trip: Trip | null;
@@ -8,7 +9,7 @@ export interface Today {
 }
 
 /** What of a snapshot still holds now. One cached yesterday must not pass for today's. */
-export function todayOn(board: Board, now: number): Today {
+export function todayOn(board: ShownBoard, now: number): Today {
   const offset = board.school.utcOffsetMinutes;
   const takenAt = Date.parse(board.serverTime);
   // `now` is read only now and then, so a fresh snapshot can be ahead of it.
@@ -16,7 +17,7 @@ export function todayOn(board: Board, now: number): Today {
   const today = schoolDay(latest, offset);
   return {
     trip: currentTrip(board.trip ? [board.trip] : [], today),
-    directionsRun: schoolDay(takenAt, offset) === today ? board.directionsRun : [],
+    directionsRun: board.school.today === today ? board.directionsRun : [],
     usualDirection: defaultDirection(latest, offset),
   };
 }

@@ -1,11 +1,10 @@
-import type { Board } from '@school-transport/types';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
-import type { BoardView, TripQueueState } from '../../services/trip-queue';
+import type { BoardView, ShownBoard, TripQueueState } from '../../services/trip-queue';
 import { useTripQueue } from '../../store/trip-queue.store';
 
 export interface OpenBoard extends TripQueueState {
-  board: Board;
+  board: ShownBoard;
   view: BoardView;
 }
 

@@ -1,20 +1,19 @@
 import {
-  allRecords,
+  cancelTrip,
+  childState,
   childStates,
-  recordsByChild,
-  settle,
+  claimOf,
+  directionsRun,
+  eitherList,
   standingOf,
   tally,
-  type Settlement,
+  tripsInView,
 } from '@school-transport/rules';
-import type {
-  Action,
-  Board,
-  ChildRecord,
-  ChildState as State,
-  Tally,
-} from '@school-transport/types';
-import { needsReplay, splitUnsent, type Entry } from './queue';
+import type { Board, ChildState as State, Tally } from '@school-transport/types';
+import { shallow } from 'zustand/vanilla/shallow';
+import { isAboutChild, type ChildEntry, type Entry } from './entry';
+import { splitUnsent } from './queue';
+import type { Replay, Run } from './replay';
 
 /** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
 export interface ChildState extends State {
@@ -22,76 +21,136 @@ export interface ChildState extends State {
   delivery: 'saved' | 'waiting' | 'not_saved' | 'refused';
 }
 
-/** The server's snapshot with this phone's queue replayed on top. */
+/** The bus as of today, with this phone's Starts, Ends and guests. A mark does not change it. */
+export type ShownBoard = Omit<Board, 'marks' | 'explanations' | 'tripAliases' | 'version'>;
+
+/** The children of the shown trip, and how this phone's taps stand. */
 export interface BoardView {
-  records: ChildRecord[];
   children: ReadonlyMap<string, ChildState>;
   counts: Tally;
+  canCancel: boolean;
   /** Unsent actions for this bus, on any of its trips, that go by themselves. */
   waiting: number;
   /** Unsent actions that need `sendNotSaved`. */
   notSaved: number;
   /** Those of `notSaved` that date from before the last scan. */
   beforeScan: number;
-  /** While this is above zero, the board's trip can be neither ended nor cancelled. */
-  unsentOnTrip: number;
   /** The `notSaved` actions themselves. */
   notSavedTaps: Entry[];
   /** Refused actions that the driver has not dismissed. */
   refusals: Entry[];
 }
 
-/** Runs the queue, and then `extra`, through the same rules as the server will. */
-export function replay(board: Board, entries: readonly Entry[], extra: Action[] = []): Settlement {
-  const { trip, students } = board;
-  if (!trip) return { results: [], decisions: [], records: [], guests: [] };
-  const queued = entries.filter((entry) => needsReplay(entry, board)).map(({ action }) => action);
-  const ledger = {
-    trip,
-    riderIds: students.map(({ id }) => id),
-    records: allRecords(board),
-    results: [],
-  };
-  return settle(ledger, [...queued, ...extra], Infinity);
+interface Shown {
+  board: ShownBoard;
+  view: BoardView;
+}
+
+/** The earlier value if it has the same parts, so that whatever shows it need not draw again. */
+function keep<T>(earlier: T | null | undefined, value: T): T {
+  return earlier && shallow(earlier, value) ? earlier : value;
+}
+
+function keepParts<T extends object>(earlier: T | null | undefined, value: T): T {
+  const parts = Object.entries(value).map(([key, part]) => [
+    key,
+    keep<unknown>(earlier?.[key as keyof T], part),
+  ]);
+  return keep(earlier, Object.fromEntries(parts) as T);
 }
 
 /** Whether the child has since come to be as a refused tap would have left them. */
-function isMadeGood({ action }: Entry, ofChild: ChildRecord[] = []): boolean {
-  const standing = Object.values(standingOf(ofChild));
-  if (action.type !== 'mark') return standing.length === 0;
-  return standing.some(({ kind }) => kind === action.kind);
+function isMadeGood({ action, studentId }: ChildEntry, { records }: Run): boolean {
+  const standing = Object.values(standingOf(records.get(studentId) ?? []));
+  if (action.type === 'undo') return standing.length === 0;
+  return standing.some(({ kind }) => kind === claimOf(action).kind);
 }
 
-/** `entries` are those of the board's bus, in order. */
-export function viewOf(board: Board, entries: readonly Entry[]): BoardView {
-  const { records } = replay(board, entries);
-  const run = board.trip ?? { direction: 'to_school', state: 'void' };
-  const states = childStates(run, board.students, records);
-  const byChild = recordsByChild(records);
+function statesOf(run: Run | undefined, lists: Board['lists']): Map<string, State> {
+  if (run?.riders) return childStates(run.trip, run.riders, [...run.records.values()].flat());
+  const unmarked = childState({ direction: 'to_school', state: 'void' });
+  return new Map(eitherList(lists).map(({ id }) => [id, unmarked]));
+}
+
+function viewOf(
+  replay: Replay,
+  run: Run | undefined,
+  entries: readonly Entry[],
+  earlier: BoardView | null,
+): BoardView {
   const { waiting, notSaved } = splitUnsent(entries);
-  const onTrip = (entry: Entry): boolean => entry.tripId === board.trip?.id;
   const refusals = entries.filter(({ status }) => status === 'refused');
 
   // Later assignments win.
   const deliveries = new Map<string, ChildState['delivery']>();
-  for (const entry of refusals.filter(onTrip)) {
-    if (!isMadeGood(entry, byChild.get(entry.studentId)))
-      deliveries.set(entry.studentId, 'refused');
+  if (run) {
+    const onTrip = (some: Entry[]): ChildEntry[] =>
+      some.filter(isAboutChild).filter(({ tripId }) => replay.runOf(tripId) === run);
+    for (const entry of onTrip(refusals)) {
+      if (!isMadeGood(entry, run)) deliveries.set(entry.studentId, 'refused');
+    }
+    for (const { studentId } of onTrip(waiting)) deliveries.set(studentId, 'waiting');
+    for (const { studentId } of onTrip(notSaved)) deliveries.set(studentId, 'not_saved');
   }
-  for (const { studentId } of waiting.filter(onTrip)) deliveries.set(studentId, 'waiting');
-  for (const { studentId } of notSaved.filter(onTrip)) deliveries.set(studentId, 'not_saved');
 
+  const children = new Map<string, ChildState>();
+  for (const [id, state] of statesOf(run, replay.snapshot.lists)) {
+    const child = { ...state, delivery: deliveries.get(id) ?? 'saved' };
+    const before = earlier?.children.get(id);
+    const keys = Object.keys(child) as (keyof ChildState)[];
+    children.set(id, before && keys.every((key) => before[key] === child[key]) ? before : child);
+  }
   return {
-    records,
-    children: new Map(
-      [...states].map(([id, state]) => [id, { ...state, delivery: deliveries.get(id) ?? 'saved' }]),
-    ),
-    counts: tally(states.values()),
+    children,
+    counts: tally(children.values()),
+    canCancel: !!run && 'trip' in cancelTrip(run.trip, [...run.records.values()].flat(), 0),
     waiting: waiting.length,
     notSaved: notSaved.length,
-    beforeScan: notSaved.filter(({ status }) => status === 'left').length,
-    unsentOnTrip: [...waiting, ...notSaved].filter(onTrip).length,
+    beforeScan: notSaved.filter(({ status }) => status === 'before_scan').length,
     notSavedTaps: notSaved,
     refusals,
   };
+}
+
+/** The snapshot's word on who rode in today, with this phone's own marks once that trip is over. */
+function rodeIn(replay: Replay, today: string): string[] {
+  const { school, rodeInIds } = replay.snapshot;
+  const ids = new Set(school.today === today ? rodeInIds : []);
+  const morning = replay.trips.find(
+    ({ date, direction, state }) =>
+      date === today && direction === 'to_school' && state === 'completed',
+  );
+  for (const [id, records] of (morning && replay.runOf(morning.id)?.records) ?? []) {
+    if (standingOf(records).boarding) ids.add(id);
+    else if (records.some(({ kind }) => kind === 'boarded')) ids.delete(id);
+  }
+  return [...ids];
+}
+
+/** `entries` are those of the snapshot's bus, in order. What has not changed stays the same object. */
+export function show(
+  replay: Replay,
+  entries: readonly Entry[],
+  today: string,
+  earlier: { board: ShownBoard | null; view: BoardView | null },
+): Shown {
+  const { bus, school, lists, serverTime, otherPhonesHeardAt } = replay.snapshot;
+  const run = replay.shownOn(today);
+  const view = viewOf(replay, run, entries, earlier.view);
+  const ran = school.today === today ? replay.snapshot.directionsRun : [];
+  const trips = tripsInView(replay.trips, today);
+  const reopened = new Set(trips.map(({ direction }) => direction));
+  const board = {
+    bus,
+    school: { ...school, today },
+    trip: run?.trip ?? null,
+    students: run?.riders?.filter(({ id }) => view.children.has(id)) ?? eitherList(lists),
+    lists,
+    trips,
+    rodeInIds: rodeIn(replay, today),
+    directionsRun: [...ran.filter((way) => !reopened.has(way)), ...directionsRun(trips, today)],
+    serverTime,
+    otherPhonesHeardAt,
+  };
+  return { board: keepParts(earlier.board, board), view: keepParts(earlier.view, view) };
 }

@@ -1,6 +1,7 @@
-import { boardSchema, type Board } from '@school-transport/types';
+import { boardSchema, typedNameSchema, type Board } from '@school-transport/types';
 import { z } from 'zod';
-import { entrySchema, type Entry } from './queue';
+import { entrySchema, type Entry } from './entry';
+import { boardFromFormat1, entryFromFormat1 } from './format-1';
 
 /** The part of AsyncStorage that the queue uses. */
 export interface KeyValueStore {
@@ -11,10 +12,12 @@ export interface KeyValueStore {
 }
 
 /** Raise this, and add a tested migration, whenever a stored shape changes. */
-export const STORED_FORMAT = 1;
+export const STORED_FORMAT = 2;
 
+// Every format uses the same keys, so that an older app sees what it must not touch.
 const BOARD_KEY = 'register/board';
 const CLOCK_KEY = 'register/clock-offset';
+const NAME_KEY = 'register/driver-name';
 const ENTRY_PREFIX = 'register/entry/';
 
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
@@ -24,11 +27,15 @@ const keyOf = ({ action }: Entry): string => ENTRY_PREFIX + action.id;
 export class NewerFormatError extends Error {}
 
 /** The value in a stored envelope, or null if it is missing or damaged. */
-function unwrap<T>(json: string | null, schema: z.ZodType<T>): T | null {
+function unwrap<T>(
+  json: string | null,
+  schema: z.ZodType<T>,
+  fromFormat1 = (value: unknown) => value,
+): T | null {
   try {
     const { format, value } = envelopeSchema.parse(JSON.parse(json ?? ''));
     if (format > STORED_FORMAT) throw new NewerFormatError();
-    return schema.parse(value);
+    return schema.parse(format === 1 ? fromFormat1(value) : value);
   } catch (error) {
     if (error instanceof NewerFormatError) throw error;
     return null;
@@ -38,6 +45,7 @@ function unwrap<T>(json: string | null, schema: z.ZodType<T>): T | null {
 export interface Stored {
   board: Board | null;
   clockOffset: number;
+  driverName: string | null;
   /** In queue order. */
   entries: Entry[];
   unreadableKeys: string[];
@@ -55,15 +63,21 @@ export class Disk {
 
   async read(): Promise<Stored> {
     const keys = (await this.store.getAllKeys()).filter((key) => key.startsWith(ENTRY_PREFIX));
-    const [board, clockOffset, entries] = await Promise.all([
+    const [board, clockOffset, driverName, entries] = await Promise.all([
       // The board can be fetched again. A tap cannot, so failing to read one fails the whole read.
       this.store.getItem(BOARD_KEY).catch(() => null),
       this.store.getItem(CLOCK_KEY),
-      Promise.all(keys.map(async (key) => unwrap(await this.store.getItem(key), entrySchema))),
+      this.store.getItem(NAME_KEY),
+      Promise.all(
+        keys.map(async (key) =>
+          unwrap(await this.store.getItem(key), entrySchema, entryFromFormat1),
+        ),
+      ),
     ]);
     return {
-      board: unwrap(board, boardSchema),
+      board: unwrap(board, boardSchema, boardFromFormat1),
       clockOffset: unwrap(clockOffset, z.number()) ?? 0,
+      driverName: unwrap(driverName, typedNameSchema),
       entries: entries.filter((entry) => entry !== null).sort((a, b) => a.seq - b.seq),
       unreadableKeys: keys.filter((_, index) => entries[index] === null),
     };
@@ -73,22 +87,26 @@ export class Disk {
     return this.write([[BOARD_KEY, board]]);
   }
 
-  removeBoard(): Promise<void> {
-    return this.store.multiRemove([BOARD_KEY]);
+  putDriverName(name: string | null): Promise<void> {
+    return this.write([[NAME_KEY, name]]);
+  }
+
+  removeNames(): Promise<void> {
+    return this.store.multiRemove([BOARD_KEY, NAME_KEY]);
   }
 
   putClockOffset(offset: number): Promise<void> {
     return this.write([[CLOCK_KEY, offset]]);
   }
 
-  /** Rejects unless the tap is stored, and with it every change made to the queue before it. */
-  async addEntry(entry: Entry): Promise<void> {
+  /** Rejects unless the taps are stored, and with them every change made to the queue before. */
+  async addEntries(entries: readonly Entry[]): Promise<void> {
     await this.catchUp();
     try {
-      await this.write([[keyOf(entry), entry]]);
+      await this.write(entries.map((entry) => [keyOf(entry), entry]));
     } catch (error) {
       // iOS holds on to a value that it failed to write, and would store it with the next one.
-      await this.removeEntries([entry]);
+      await this.removeEntries(entries);
       throw error;
     }
   }

@@ -1,5 +1,5 @@
-export type { BoardView, ChildState } from './board-view';
+export type { BoardView, ChildState, ShownBoard } from './board-view';
+export type { Entry } from './entry';
 export type { TripQueueState } from './journal';
-export type { Entry } from './queue';
-export { TripQueue, UnsentActionsError } from './trip-queue';
-export type { TapResult } from './taps';
+export type { TapResult, TripResult } from './taps';
+export { TripQueue } from './trip-queue';

@@ -1,38 +1,56 @@
 import type { BusClient } from '@school-transport/api-client';
-import { toInstant } from '@school-transport/rules';
-import type { Board, Direction, MarkKind } from '@school-transport/types';
+import { claimOf, toInstant } from '@school-transport/rules';
+import {
+  typedNameSchema,
+  type Board,
+  type Direction,
+  type Explanation,
+  type MarkKind,
+  type RecordKind,
+} from '@school-transport/types';
 import { Disk, type KeyValueStore } from './disk';
+import { isAboutChild, isUnsent, isUnsentStart, type Entry } from './entry';
 import { Journal, LINK_UP } from './journal';
-import { KEEP_FOR_MS, isUnsent, splitUnsent } from './queue';
+import { pastKeeping, splitUnsent } from './queue';
 import { Sender } from './sender';
 import { ServerClock, type PhoneClocks } from './server-clock';
-import { judgeTap, ownMarks, type Tap, type TapResult } from './taps';
+import {
+  judgeChildTap,
+  judgeTripTap,
+  ownClaims,
+  type ChildTap,
+  type Scene,
+  type TapResult,
+  type TripResult,
+  type TripTap,
+  type Verdict,
+} from './taps';
+import { timeOrderedId } from './time-ordered-id';
 
 export interface Phone {
   storage: KeyValueStore;
   clocks: PhoneClocks;
-  newId(): string;
+  newId: () => string;
 }
 
-/** The trip was not closed, because this phone still holds actions for it. */
-export class UnsentActionsError extends Error {}
-
-/** The driver's side of the queue: one bus's stored board, and the taps on their way out. */
+/**
+ * One bus's stored board, and the driver's taps on their way out. A tap is judged and stored on the
+ * phone: it never rejects, and never waits for the network.
+ */
 export class TripQueue {
   readonly state: Journal['state'];
+  private readonly disk: Disk;
   private readonly journal: Journal;
   private readonly clock: ServerClock;
   private readonly revocationListeners = new Set<() => void>();
   private sender: Sender | null = null;
 
   constructor(private readonly phone: Phone) {
-    const disk = new Disk(phone.storage);
+    this.disk = new Disk(phone.storage);
     this.clock = new ServerClock(phone.clocks, (offset) => {
-      this.journal.inTurn(() => disk.putClockOffset(offset)).catch(() => undefined);
+      this.journal.inTurn(() => this.disk.putClockOffset(offset)).catch(() => undefined);
     });
-    this.journal = new Journal(disk, ({ clockOffset, board }) =>
-      this.clock.restore(clockOffset, board?.serverTime),
-    );
+    this.journal = new Journal(this.disk, this.clock);
     this.state = this.journal.state;
   }
 
@@ -42,33 +60,37 @@ export class TripQueue {
   }
 
   /** Begins after a scan. Rejects if the board cannot be stored. */
-  async open(line: BusClient, board: Board): Promise<void> {
+  async open(client: BusClient, board: Board): Promise<void> {
+    const { journal } = this;
     this.sender?.stop();
-    await this.journal.inTurn(async () => {
+    await journal.inTurn(async () => {
       this.clock.observe(board.serverTime, 0);
+      await journal.startWith(board);
       // Only here is the time surely right; a wrong clock must not be able to expire a tap.
-      await this.journal.removeBefore(this.now() - KEEP_FOR_MS);
-      await this.journal.startWith(board);
-      await this.journal.amend((entry) => (isUnsent(entry) ? { status: 'left' } : undefined));
+      const old = pastKeeping(journal.all, this.now()).filter(({ status }) => status !== 'expired');
+      await journal.amend(old.filter(isUnsent), { status: 'expired' });
+      await journal.remove(old.filter((entry) => !isUnsent(entry)));
+      await journal.amend(journal.entries.filter(isUnsent), { status: 'before_scan' });
     });
-    this.resume(line);
+    this.connect(client);
   }
 
   /** Goes on with the stored board and queue, without waiting for the network. */
-  resume(line: BusClient): void {
+  connect(client: BusClient): void {
+    const { journal, clock, phone } = this;
     this.sender?.stop();
-    this.state.setState(LINK_UP);
-    this.sender = new Sender(line, this.journal, this.clock, () =>
+    journal.report(LINK_UP);
+    this.sender = new Sender(client, { journal, clock, newId: phone.newId }, () =>
       this.revocationListeners.forEach((listener) => listener()),
     );
     this.sync();
   }
 
-  /** Wipes the roster. Unsent actions stay, to be offered when this bus is scanned again. */
+  /** Wipes the roster and the driver's name. Unsent actions stay, for this bus's next scan. */
   async close(): Promise<void> {
     this.sender?.stop();
     this.sender = null;
-    await this.journal.inTurn(() => this.journal.wipeBoard());
+    await this.journal.inTurn(() => this.journal.wipeNames());
   }
 
   onRevoked(listener: () => void): () => void {
@@ -81,119 +103,143 @@ export class TripQueue {
     return this.clock.now();
   }
 
-  /** Sends and fetches now: for a hint, a regained connection or the driver's own retry. */
-  sync(): void {
-    void this.sender?.sync();
+  /** Sends and fetches now. A hint may name the bus's `version`, which is often this phone's own. */
+  sync(version?: number): void {
+    this.sender?.sync(version);
   }
 
   setForeground(foreground: boolean): void {
     this.clock.setAwake(foreground);
-    if (foreground) this.sync();
+    if (!foreground) return;
+    this.journal.keepDay();
+    this.sync();
+  }
+
+  /** It goes with every later tap. Text that is no name, such as a blank, forgets it. */
+  setDriverName(text: string): Promise<void> {
+    const driverName = typedNameSchema.safeParse(text).data ?? null;
+    return this.journal
+      .inTurn(() => {
+        this.journal.report({ driverName });
+        return this.disk.putDriverName(driverName);
+      })
+      .catch(() => undefined);
   }
 
   mark(studentId: string, kind: MarkKind): Promise<TapResult> {
-    return this.tap({ type: 'mark', studentId, kind });
+    return this.tapChild({ type: 'mark', studentId, kind });
   }
 
-  undo(studentId: string, kind: MarkKind): Promise<TapResult> {
-    return this.tap({ type: 'undo', studentId, kind });
+  explain(studentId: string, explanation: Explanation): Promise<TapResult> {
+    return this.tapChild({ type: 'explain', studentId, explanation });
+  }
+
+  /** A name that the server would not take is not stored, since it would spoil its whole batch. */
+  async addGuest(text: string): Promise<TapResult> {
+    const name = typedNameSchema.safeParse(text).data;
+    return name ? this.tapChild({ type: 'guest', name }) : { outcome: 'not_stored' };
+  }
+
+  /** Takes back the child's record of that kind, or else the one that decides their state. */
+  undo(studentId: string, kind?: RecordKind): Promise<TapResult> {
+    return this.tapChild({ type: 'undo', studentId, kind });
+  }
+
+  start(direction: Direction): Promise<TripResult> {
+    return this.tapTrip({ type: 'start', direction });
+  }
+
+  /** On a trip that has ended with no empty-bus check, it adds one. */
+  end(busChecked: boolean): Promise<TripResult> {
+    return this.tapTrip({ type: 'end', busChecked });
+  }
+
+  cancel(): Promise<TripResult> {
+    return this.tapTrip({ type: 'cancel' });
+  }
+
+  resume(): Promise<TripResult> {
+    return this.tapTrip({ type: 'resume' });
   }
 
   /** Puts the "Not saved" actions back in the queue, with their true times. */
   async sendNotSaved(): Promise<void> {
-    await this.journal.inTurn(() => {
-      const notSaved = new Set(splitUnsent(this.journal.entries).notSaved);
-      const queuedAt = this.now();
-      return this.journal.amend((entry) =>
-        notSaved.has(entry) ? { status: 'waiting', queuedAt } : undefined,
-      );
+    const { journal } = this;
+    await journal.inTurn(() => journal.release(splitUnsent(journal.entries).notSaved));
+    this.sync();
+  }
+
+  /** Declines the actions from before the last scan, but for a Start that later taps need. */
+  async discardBeforeScan(): Promise<void> {
+    const { journal } = this;
+    await journal.inTurn(async () => {
+      const unsent = journal.entries.filter(isUnsent);
+      const declined = unsent.filter(({ status }) => status === 'before_scan');
+      const isNeeded = (start: Entry): boolean =>
+        isUnsentStart(start) &&
+        unsent.some(({ tripId, status }) => tripId === start.tripId && status !== 'before_scan');
+      await journal.remove(declined.filter((entry) => !isNeeded(entry)));
+      await journal.release(declined.filter(isNeeded));
     });
     this.sync();
   }
 
-  /** Declines the actions from before the last scan. */
-  async discardBeforeScan(): Promise<void> {
-    await this.removeAll('left');
-    this.sync();
-  }
-
-  dismissRefusals(): Promise<void> {
-    return this.removeAll('refused');
+  /** Forgets refused or expired taps that the driver has been shown. */
+  dismiss(entries: readonly Entry[]): Promise<void> {
+    return this.journal.inTurn(() => this.journal.remove(entries.filter((it) => !isUnsent(it))));
   }
 
   dismissUnreadable(): Promise<void> {
     return this.journal.inTurn(() => this.journal.removeUnreadable());
   }
 
-  startTrip(direction: Direction): Promise<void> {
-    return this.changeTrip((line) => line.startTrip(direction));
+  private tapChild(tap: ChildTap): Promise<TapResult> {
+    return this.enqueue(this.phone.newId(), (scene) => judgeChildTap(scene, tap));
   }
 
-  endTrip(tripId: string, busChecked: boolean): Promise<void> {
-    return this.closeTrip(tripId, (line) => line.endTrip(tripId, busChecked));
+  private tapTrip(tap: TripTap): Promise<TripResult> {
+    const id = timeOrderedId(this.now(), this.phone.newId());
+    return this.enqueue(id, (scene) => judgeTripTap(scene, tap));
   }
 
-  cancelTrip(tripId: string): Promise<void> {
-    return this.closeTrip(tripId, (line) => line.cancelTrip(tripId));
-  }
-
-  private async tap(tap: Tap): Promise<TapResult> {
+  private async enqueue<Reason>(
+    id: string,
+    judge: (scene: Scene) => Verdict<Reason>,
+  ): Promise<TapResult<Reason>> {
+    const { journal } = this;
     // A tap belongs to the trip and the moment under the finger, however long its turn takes.
-    const tripId = this.journal.board?.trip?.id;
-    const tappedAt = this.now();
-    const result = await this.journal
-      .inTurn(() => this.enqueue(tap, tripId, tappedAt))
-      .catch((): TapResult => ({ outcome: 'not_stored' }));
+    const tripId = this.state.getState().board?.trip?.id;
+    const at = toInstant(this.now());
+    const result = await journal
+      .inTurn(async (): Promise<TapResult<Reason>> => {
+        journal.keepDay();
+        const { replay, entries } = journal;
+        const { board, driverName } = this.state.getState();
+        if (!replay || !board) return { outcome: 'not_stored' };
+        const shown = board.trip ? replay.runOf(board.trip.id) : undefined;
+        const run = !tripId || replay.runOf(tripId) === shown ? shown : undefined;
+        const stamp = { id, at, ...(driverName && { driverName }) };
+        const scene = { replay, board, entries, run, stamp };
+        const verdict = judge(scene);
+        if ('outcome' in verdict) return verdict;
+        await this.clearWayFor(await journal.append(verdict), scene);
+        return { outcome: 'queued' };
+      })
+      .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));
     // The marked row is drawn when this task ends, so the request is built in the next.
-    if (result.outcome === 'queued') setTimeout(() => this.sync());
+    if (result.outcome === 'queued') setTimeout(() => this.sync(0));
     return result;
   }
 
-  private async enqueue(tap: Tap, tripId: string | undefined, at: number): Promise<TapResult> {
-    const { board, entries } = this.journal;
-    if (!board?.trip || board.trip.id !== (tripId ?? board.trip.id)) {
-      return { outcome: 'refused', reason: 'trip_ended' };
-    }
-    const judged = judgeTap(board, entries, tap, { id: this.phone.newId(), at: toInstant(at) });
-    if (!('action' in judged)) return judged;
-    await this.journal.append({
-      busId: board.bus.id,
-      tripId: board.trip.id,
-      studentId: tap.studentId,
-      action: judged.action,
-      queuedAt: at,
-      status: 'waiting',
-    });
-    // The child is now this phone's to undo, whoever marked them before.
-    const outdated = ownMarks(board, entries, tap).filter(({ status }) => status === 'duplicate');
-    await this.journal.remove(outdated);
-    return { outcome: 'queued' };
-  }
-
-  private removeAll(status: 'left' | 'refused'): Promise<void> {
-    return this.journal.inTurn(() =>
-      this.journal.remove(this.journal.entries.filter((entry) => entry.status === status)),
-    );
-  }
-
-  private async closeTrip(
-    tripId: string,
-    call: (line: BusClient) => Promise<Board>,
-  ): Promise<void> {
-    await this.sender?.send();
-    if (this.journal.entries.some((entry) => entry.tripId === tripId && isUnsent(entry))) {
-      throw new UnsentActionsError();
-    }
-    await this.changeTrip(call);
-  }
-
-  private async changeTrip(call: (line: BusClient) => Promise<Board>): Promise<void> {
-    try {
-      await this.sender?.request(call);
-    } catch (error) {
-      // Another phone may have got there first, or only the reply may be lost.
-      this.sync();
-      throw error;
+  private async clearWayFor(entry: Entry, scene: Scene): Promise<void> {
+    const { journal } = this;
+    if (!isAboutChild(entry)) {
+      const { notSaved } = splitUnsent(journal.entries);
+      if (notSaved.includes(entry)) await journal.release(notSaved);
+    } else if (entry.action.type !== 'undo') {
+      // The child is now this phone's to undo, whoever marked them before.
+      const earlier = ownClaims(scene, claimOf(entry.action));
+      await journal.remove(earlier.filter(({ status }) => status === 'duplicate'));
     }
   }
 }

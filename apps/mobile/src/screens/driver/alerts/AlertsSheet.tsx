@@ -1,45 +1,88 @@
-import { Button, Notice, Sheet, space, Text } from '@school-transport/ui';
-import { useEffect, type ReactElement } from 'react';
+import { Button, ConfirmDialog, Notice, Sheet, space, Text } from '@school-transport/ui';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
+import { useBoard } from '../use-board';
 import type { Alert } from './alerts';
+import { lineOf } from './tap-words';
 import { REMEDIES, useAlerts } from './use-alerts';
+
+const words = strings.alerts;
 
 export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const alerts = useAlerts();
+  const beforeScan = useBoard(({ view }) => view.beforeScan);
+  const [discarding, setDiscarding] = useState(false);
   const allClear = alerts.length === 0;
   useEffect(() => {
     if (allClear) onClose();
   }, [allClear, onClose]);
+
+  function discard(): void {
+    setDiscarding(false);
+    void tripQueue.discardBeforeScan();
+  }
+
+  if (discarding && beforeScan > 0) {
+    return (
+      <ConfirmDialog
+        visible
+        danger
+        title={words.discardTitle(beforeScan)}
+        message={words.discardHelp}
+        confirm={{ label: words.discardConfirm, onPress: discard }}
+        cancel={{ label: words.keep, onPress: () => setDiscarding(false) }}
+      />
+    );
+  }
   return (
-    <Sheet
-      visible
-      title={strings.driver.alerts.title}
-      closeLabel={strings.common.close}
-      onClose={onClose}
-    >
+    <Sheet visible title={words.title} closeLabel={strings.common.close} onClose={onClose}>
       {alerts.map((alert) => (
-        <AlertDetails key={alert.help} {...alert} />
+        <AlertDetails
+          key={alert.heading ?? alert.help}
+          alert={alert}
+          onDiscard={() => setDiscarding(true)}
+        />
       ))}
     </Sheet>
   );
 }
 
-function AlertDetails({ tone, icon, title, heading, help, lines, remedies }: Alert): ReactElement {
+interface AlertDetailsProps {
+  alert: Alert;
+  onDiscard: () => void;
+}
+
+/** The buttons come before the list, which may be longer than the screen. */
+function AlertDetails({ alert, onDiscard }: AlertDetailsProps): ReactElement {
+  const { tone, icon, title, heading, help, lines = [], taps = [], remedies, riddance } = alert;
+  const board = useBoard((state) => state.board);
+  const now = tripQueue.now();
   return (
     <View style={styles.alert}>
       <Notice tone={tone} icon={icon} title={heading ?? title} message={help} />
-      {lines?.map((line, index) => (
-        <Text key={index} variant="strong" style={styles.line}>
-          {line}
-        </Text>
-      ))}
       {remedies.map((remedy) => (
         <Button
           key={remedy}
           variant={remedy === 'send' ? 'primary' : 'secondary'}
           {...REMEDIES[remedy]}
         />
+      ))}
+      {riddance === 'discard' && (
+        <Button variant="secondary" label={words.discard} onPress={onDiscard} />
+      )}
+      {riddance === 'dismiss' && (
+        <Button
+          variant="secondary"
+          label={strings.common.dismiss}
+          onPress={() => void tripQueue.dismiss(taps)}
+        />
+      )}
+      {[...lines, ...taps.map((entry) => lineOf(entry, board, now))].map((line, index) => (
+        <Text key={index} variant="strong" style={styles.line}>
+          {line}
+        </Text>
       ))}
     </View>
   );

@@ -54,7 +54,7 @@ export function StatusStrip({ idle }: { idle: Status }): ReactElement {
         <IconButton
           icon="forward"
           ink={status.tone}
-          label={strings.driver.alerts.open(alerts.length)}
+          label={strings.alerts.open(alerts.length)}
           onPress={showDetails}
         />
       )}

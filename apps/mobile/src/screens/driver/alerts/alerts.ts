@@ -4,9 +4,9 @@ import type { Entry } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import { when } from '../../../services/school-time';
 import type { OpenBoard } from '../use-board';
-import type { Child } from './tap-feedback';
+import { reasonOf, subjectOf } from './tap-words';
 
-const words = strings.driver.alerts;
+const words = strings.alerts;
 
 /** What fits in the status strip. */
 export interface Status {
@@ -16,8 +16,7 @@ export interface Status {
   detail?: string;
 }
 
-export type Remedy =
-  'retry' | 'send' | 'discard' | 'dismissRefusals' | 'dismissUnreadable' | 'dismissNotStored';
+export type Remedy = 'retry' | 'send' | 'dismissUnreadable' | 'dismissNotStored';
 
 export interface Alert extends Status {
   /** What a tap on the strip does, in place of opening the details. */
@@ -26,11 +25,15 @@ export interface Alert extends Status {
   heading?: string;
   help: string;
   lines?: string[];
+  /** Put into words only when the details are open, since there may be hundreds. */
+  taps?: Entry[];
   remedies: Remedy[];
+  /** How the driver may be rid of `taps`. */
+  riddance?: 'dismiss' | 'discard';
 }
 
 interface Facts extends OpenBoard {
-  notStored: Child[];
+  notStored: { name: string }[];
   now: number;
 }
 
@@ -53,33 +56,59 @@ function failedWrites({ notStored }: Facts): Alert | null {
   };
 }
 
-function childOf({ studentId }: Entry, { board }: Facts): string {
-  return board.students.find(({ id }) => id === studentId)?.name ?? words.unknownChild;
+function isFromEarlierTrip({ tripId, action }: Entry, { board: { trip } }: Facts): boolean {
+  return trip !== null && tripId !== trip.id && action.at <= trip.startedAt;
 }
 
-function reasonOf({ reason, message }: Entry): string {
-  return reason ? strings.driver.refusals[reason] : (message ?? strings.common.unexpected);
-}
-
-function lineOf(entry: Entry, facts: Facts, remark: string | null): string {
-  const { action } = entry;
-  const what = action.type === 'mark' ? strings.driver.steps[action.kind] : strings.driver.row.undo;
-  const time = when(action.at, facts.now, facts.board.school.utcOffsetMinutes);
-  return words.tap(childOf(entry, facts), what, time, remark);
+function refusalDetails(taps: Entry[]): Pick<Alert, 'help' | 'taps' | 'remedies' | 'riddance'> {
+  const isLate = taps.every(
+    ({ reason, code }) =>
+      reason === 'trip_ended' || reason === 'trip_cancelled' || code === 'trip_already_run',
+  );
+  const help = isLate ? words.lateHelp : words.refusedHelp;
+  return { help, taps, remedies: [], riddance: 'dismiss' };
 }
 
 function refusedTaps(facts: Facts): Alert | null {
-  const { view } = facts;
-  const last = view.refusals.at(-1);
+  const taps = facts.view.refusals.filter((entry) => !isFromEarlierTrip(entry, facts));
+  const last = taps.at(-1);
   if (!last) return null;
+  const shared = { ...DANGER, ...refusalDetails(taps) };
+  if (taps.some(({ code }) => code === 'trip_already_run')) {
+    return { ...shared, title: words.alreadyRun, detail: words.alreadyRunDetail };
+  }
+  return {
+    ...shared,
+    title: words.refusedFor(subjectOf(last, facts.board), taps.length - 1),
+    detail: reasonOf(last),
+    heading: words.refused(taps.length),
+  };
+}
+
+/** Its reason, such as "The trip has ended", would be read as news of the trip on the board. */
+function refusedEarlier(facts: Facts): Alert | null {
+  const taps = facts.view.refusals.filter((entry) => isFromEarlierTrip(entry, facts));
+  if (taps.length === 0) return null;
+  return {
+    tone: 'warning',
+    icon: 'warning',
+    title: words.refused(taps.length),
+    detail: words.earlierTrip,
+    heading: words.refusedEarlier(taps.length),
+    ...refusalDetails(taps),
+  };
+}
+
+function expiredTaps({ expired }: Facts): Alert | null {
+  if (expired.length === 0) return null;
   return {
     ...DANGER,
-    title: words.refusedFor(childOf(last, facts), view.refusals.length - 1),
-    detail: reasonOf(last),
-    heading: words.refused(view.refusals.length),
-    help: words.refusedHelp,
-    lines: view.refusals.map((entry) => lineOf(entry, facts, reasonOf(entry))),
-    remedies: ['dismissRefusals'],
+    title: words.expired(expired.length),
+    detail: words.expiredDetail,
+    help: words.expiredHelp,
+    taps: expired,
+    remedies: [],
+    riddance: 'dismiss',
   };
 }
 
@@ -93,21 +122,17 @@ function unreadableTaps({ unreadable }: Facts): Alert | null {
   };
 }
 
-function notSavedTaps(facts: Facts): Alert | null {
-  const { board, view, offline, sendFailing } = facts;
+function notSavedTaps({ view, offline, sendFailing }: Facts): Alert | null {
   if (view.notSaved === 0) return null;
-  const runningId = board.trip?.state === 'in_progress' && board.trip.id;
-  const lines = view.notSavedTaps.map((entry) =>
-    lineOf(entry, facts, entry.tripId === runningId ? null : words.tripIsOver),
-  );
-  const shared = { tone: 'danger', icon: 'warning', lines } as const;
+  const shared = { tone: 'danger', icon: 'warning', taps: view.notSavedTaps } as const;
   if (view.beforeScan > 0) {
     return {
       ...shared,
-      title: words.leftOver(view.beforeScan),
-      detail: words.leftOverDetail,
-      help: words.leftOverHelp,
-      remedies: ['send', 'discard'],
+      title: words.beforeScan(view.beforeScan),
+      detail: words.beforeScanDetail,
+      help: words.beforeScanHelp,
+      remedies: ['send'],
+      riddance: 'discard',
     };
   }
   return {
@@ -126,16 +151,35 @@ function refusedBoard({ boardRefusal }: Facts): Alert | null {
   return { ...DANGER, ...message, title: words.boardRefused, remedies: ['retry'] };
 }
 
-function lostConnection({ board, view, offline, sendFailing, now }: Facts): Alert | null {
-  const shared = { tone: 'warning', icon: 'offline', oneTap: 'retry' } as const;
-  if (sendFailing && view.waiting > 0) {
-    const help = words.keepMarking(view.waiting);
-    return { ...shared, title: words.checkConnection, help, remedies: ['retry'] };
+const NO_SIGNAL = { tone: 'warning', icon: 'offline', oneTap: 'retry' } as const;
+
+function listTime({ board, now }: Facts): string {
+  return when(board.serverTime, now, board.school.utcOffsetMinutes);
+}
+
+function waitingTaps(facts: Facts): Alert | null {
+  const { board, view, sendFailing } = facts;
+  if (view.waiting === 0) return null;
+  const title = sendFailing ? words.checkConnection : words.sending(view.waiting);
+  // Once the trip is over the driver would put the phone away, and a locked phone sends nothing.
+  if (board.trip?.state !== 'in_progress') {
+    const help = words.keepOpenHelp(view.waiting);
+    const icon = sendFailing ? 'offline' : 'pending';
+    return { ...NO_SIGNAL, icon, title, detail: words.keepOpen, help, remedies: ['retry'] };
   }
+  if (!sendFailing) return null;
+  const detail = words.listAsOf(listTime(facts));
+  const help = words.keepMarking(view.waiting);
+  return { ...NO_SIGNAL, title, detail, help, remedies: ['retry'] };
+}
+
+function staleList(facts: Facts): Alert | null {
+  const { board, view, offline, sendFailing, now } = facts;
+  if (sendFailing && view.waiting > 0) return null;
   if (!offline && now - Date.parse(board.serverTime) < STALE_AFTER_MS) return null;
-  const since = when(board.serverTime, now, board.school.utcOffsetMinutes);
+  const since = listTime(facts);
   return {
-    ...shared,
+    ...NO_SIGNAL,
     title: offline ? words.offline : words.connecting,
     detail: words.listAsOf(since),
     help: words.offlineHelp(since),
@@ -143,13 +187,17 @@ function lostConnection({ board, view, offline, sendFailing, now }: Facts): Aler
   };
 }
 
+/** What may yet be lost comes before what is settled. */
 const MOST_URGENT_FIRST = [
   failedWrites,
+  notSavedTaps,
+  waitingTaps,
   refusedTaps,
   unreadableTaps,
-  notSavedTaps,
+  expiredTaps,
   refusedBoard,
-  lostConnection,
+  staleList,
+  refusedEarlier,
 ];
 
 export function alertsOf(facts: Facts): Alert[] {

@@ -7,13 +7,10 @@ import { alertsOf, type Alert, type Remedy } from './alerts';
 import { useFeedback } from './tap-feedback';
 
 const { dismiss, tryAgain } = strings.common;
-const { send, discard } = strings.driver.alerts;
 
 export const REMEDIES: Record<Remedy, Offer> = {
   retry: { label: tryAgain, onPress: () => tripQueue.sync() },
-  send: { label: send, onPress: () => void tripQueue.sendNotSaved() },
-  discard: { label: discard, onPress: () => void tripQueue.discardBeforeScan() },
-  dismissRefusals: { label: dismiss, onPress: () => void tripQueue.dismissRefusals() },
+  send: { label: strings.alerts.send, onPress: () => void tripQueue.sendNotSaved() },
   dismissUnreadable: { label: dismiss, onPress: () => void tripQueue.dismissUnreadable() },
   dismissNotStored: { label: dismiss, onPress: () => useFeedback.setState({ notStored: [] }) },
 };

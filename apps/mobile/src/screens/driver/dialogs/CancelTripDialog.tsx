@@ -13,8 +13,8 @@ interface CancelTripDialogProps {
   onClose: () => void;
 }
 
-export function CancelTripDialog({ trip, onClose }: CancelTripDialogProps): ReactElement {
-  const cancel = useMutation({ mutationFn: () => tripQueue.cancelTrip(trip.id) });
+export function CancelTripDialog({ onClose }: CancelTripDialogProps): ReactElement {
+  const cancel = useMutation({ mutationFn: () => tripQueue.cancel() });
   return (
     <ConfirmDialog
       visible

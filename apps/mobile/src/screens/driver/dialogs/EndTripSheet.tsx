@@ -20,8 +20,8 @@ interface EndTripSheetProps {
 
 export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement {
   const [busChecked, setBusChecked] = useState(false);
-  const end = useMutation({ mutationFn: () => tripQueue.endTrip(trip.id, busChecked) });
-  const unsent = useBoard(({ view }) => view.unsentOnTrip);
+  const end = useMutation({ mutationFn: () => tripQueue.end(busChecked) });
+  const unsent = useBoard(({ view }) => view.notSaved);
   const childOnBus = useBoard(
     ({ board, view }) => gaps(trip.direction, board.students, view.children).stillOnBus.length > 0,
   );
@@ -37,7 +37,6 @@ export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement
       <Button
         label={words.confirm}
         variant={childOnBus ? 'danger' : 'primary'}
-        disabled={unsent > 0}
         busy={end.isPending}
         onPress={() => end.mutate()}
       />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../routes';
 import { chooseSchool, dismissNotice, useSession, type Role } from '../../../store/session.store';
+import { useTripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { SchoolSearch } from '../school/SchoolSearch';
 import { stepAfterRole } from '../step-after-role';
@@ -17,6 +18,7 @@ const { steps, welcome } = strings.entry;
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const school = useSession((session) => session.school);
   const notice = useSession((session) => session.notice);
+  const unsent = useTripQueue((queue) => (notice === 'revoked' ? queue.unsent : 0));
   const [typed, setTyped] = useState('');
   const largeText = useLargeText();
   // The hero gives way to whatever else needs the room, so that the role cards stay in view.
@@ -44,6 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Notice
             tone={notice === 'revoked' ? 'danger' : 'info'}
             {...welcome.notices[notice]}
+            {...(unsent > 0 && { message: strings.alerts.revokedWith(unsent) })}
             dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
           />
         )}

@@ -1,0 +1,186 @@
+import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
+import { boardAfter, boardAsOf, refusalOf } from '@school-transport/rules';
+import type { Board } from '@school-transport/types';
+import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
+import type { Journal } from './journal';
+import { lostSince, tripsMissing } from './recovery';
+import { withChildren } from './replay';
+import type { ServerClock } from './server-clock';
+
+export interface Parts {
+  journal: Journal;
+  clock: ServerClock;
+  newId(): string;
+}
+
+export function isFailure(error: unknown, kind: ApiFailure['kind']): error is ApiFailure {
+  return error instanceof ApiFailure && error.kind === kind;
+}
+
+function requestFor(client: BusClient, { tripId, action }: TripEntry): Promise<Board> {
+  const { id, at, driverName } = action;
+  switch (action.type) {
+    case 'start': {
+      const { direction, listVersion } = action;
+      return client.startTrip(direction, { id, at, listVersion, driverName });
+    }
+    case 'end':
+      return client.endTrip(tripId, action.busChecked, { at, driverName });
+    case 'cancel':
+      return client.cancelTrip(tripId, at);
+    case 'resume':
+      return client.resumeTrip(tripId, at);
+  }
+}
+
+/** A child whom the office has moved stays on the list from which an unsent Start was tapped. */
+function keepingLists(earlier: Board, board: Board, entries: readonly Entry[]): Board {
+  const lists = { ...board.lists };
+  for (const { action, tripId } of entries.filter(isUnsentStart)) {
+    if (action.type !== 'start') continue;
+    const { direction } = action;
+    const had = tripId === earlier.trip?.id ? earlier.students : earlier.lists[direction];
+    const listed = had.filter(({ guest }) => !guest);
+    lists[direction] = withChildren(lists[direction], listed);
+  }
+  return { ...board, lists };
+}
+
+/**
+ * One session's requests, each with what its reply does to the journal. A method rejects if the
+ * server gave no verdict, and is then safe to call again.
+ */
+export class Exchange {
+  /** The highest version that the bus is known to have reached. Infinity if it changed unseen. */
+  heardOf = 0;
+  /** A reply that comes after the session has ended must not touch the next one's journal. */
+  ended = false;
+
+  constructor(
+    private readonly client: BusClient,
+    private readonly parts: Parts,
+  ) {}
+
+  get isBehind(): boolean {
+    return this.heardOf > this.version;
+  }
+
+  change<T>(change: (snapshot: Board) => Promise<T>): Promise<T | undefined> {
+    const { journal } = this.parts;
+    return journal.inTurn(() =>
+      this.ended || !journal.snapshot ? undefined : change(journal.snapshot),
+    );
+  }
+
+  async send(request: TripEntry | ChildEntry[]): Promise<void> {
+    try {
+      await (Array.isArray(request) ? this.sendBatch(request) : this.sendTripAction(request));
+    } catch (error) {
+      if (!isFailure(error, 'refused')) throw error;
+      await this.takeRefusal(Array.isArray(request) ? request : [request], error);
+    }
+  }
+
+  async readBoard(): Promise<void> {
+    const asked = this.version;
+    await this.adopt(await this.parts.clock.setBy(() => this.client.board()), asked);
+  }
+
+  /** Costs a few bytes if nothing has changed. */
+  async poll(): Promise<void> {
+    const { journal, clock } = this.parts;
+    const asked = this.version;
+    const reply = await clock.setBy(() => this.client.boardSince(asked));
+    if (!('unchanged' in reply)) return this.adopt(reply, asked);
+    const isNewDay = await this.change(async (snapshot) => {
+      // An own tap may have moved the snapshot on since the question was asked.
+      const board = boardAsOf(snapshot, { ...reply, version: snapshot.version });
+      if (board) await journal.take(board);
+      return !board;
+    });
+    if (isNewDay) await this.readBoard();
+  }
+
+  private get version(): number {
+    return this.parts.journal.snapshot?.version ?? 0;
+  }
+
+  private async sendBatch(batch: ChildEntry[]): Promise<void> {
+    const { journal } = this.parts;
+    const asked = this.version;
+    const tripId = batch[0]?.tripId ?? '';
+    const actions = batch.map(({ action }) => action);
+    const reply = await this.client.sendActions(tripId, actions);
+    const { results, version } = reply;
+    if (actions.some(({ id }, index) => results[index]?.id !== id)) {
+      throw new Error('The reply is not for this batch.');
+    }
+    // The batch stays unsent until the server's loss is made good, and then gets the same answers.
+    if (version < asked) return this.readBoard();
+    const answers = new Map(
+      results.map((it) => [it.id, { status: it.outcome, reason: refusalOf(it), version }]),
+    );
+    this.heardOf = Math.max(this.heardOf, version);
+    await this.change(async (snapshot) => {
+      await journal.replace(batch, (entry) => ({ ...entry, ...answers.get(entry.action.id) }));
+      await journal.take(boardAfter(snapshot, tripId, reply) ?? snapshot);
+    });
+  }
+
+  private async sendTripAction(entry: TripEntry): Promise<void> {
+    const { journal, clock } = this.parts;
+    const asked = this.version;
+    const board = await clock.setBy(() => requestFor(this.client, entry));
+    const { version } = board;
+    await this.adopt(board, asked, () => journal.amend([entry], { status: 'applied', version }));
+  }
+
+  private async takeRefusal(entries: Entry[], error: ApiFailure): Promise<void> {
+    const { journal } = this.parts;
+    if (hasCode(error, 'unknown_trip')) {
+      await this.readBoard().catch((failure: unknown) => {
+        if (!isFailure(failure, 'refused')) throw failure;
+      });
+      const [{ action, tripId } = { action: undefined, tripId: '' }] = entries;
+      const isMended = journal.entries.some((entry) =>
+        entry.action.id === action?.id
+          ? entry.tripId !== tripId
+          : entry.tripId === tripId && isUnsentStart(entry),
+      );
+      if (isMended) return;
+    }
+    const { code, message } = error;
+    this.heardOf = Infinity;
+    await this.change(() => journal.amend(entries, { status: 'refused', code, message }));
+  }
+
+  /**
+   * Takes a whole board unless the one in hand is newer. One that is older than what was in hand
+   * when it was asked for comes from a server whose data has been put back.
+   */
+  private async adopt(board: Board, asked: number, first?: () => Promise<void>): Promise<void> {
+    const { journal, newId } = this.parts;
+    const wentBack = board.version < asked;
+    const lostTripIds = await this.lostTrips(board);
+    await this.change(async (snapshot) => {
+      if (wentBack) await journal.release(journal.entries.filter(isAccepted));
+      await first?.();
+      if (board.version < snapshot.version && !wentBack) return journal.take(snapshot);
+      await journal.prepend(lostSince(snapshot, board, lostTripIds, newId));
+      await journal.take(keepingLists(snapshot, board, journal.entries));
+    });
+  }
+
+  /** A board leaves out a trip that is closed as well as one that is lost. An empty batch tells. */
+  private async lostTrips(board: Board): Promise<Set<string>> {
+    const { snapshot, entries } = this.parts.journal;
+    const lost = new Set<string>();
+    for (const { id } of snapshot ? tripsMissing(snapshot, board, entries) : []) {
+      await this.client.sendActions(id, []).catch((error: unknown) => {
+        if (hasCode(error, 'unknown_trip')) lost.add(id);
+        else if (!isFailure(error, 'refused')) throw error;
+      });
+    }
+    return lost;
+  }
+}

@@ -95,6 +95,22 @@ describe('the built office command', () => {
     expect(listed.stdout).toMatch(new RegExp(`${who} +disabled`, 'i'));
   });
 
+  test('erases and purges only with --yes', async ({ server }) => {
+    const { code } = await seedSchool(server, { buses: [{ number: '7', students: ['Ann'] }] });
+    const commands = {
+      [`erase --school ${code} --student S1`]: 'S1 Ann, and their place on 0 trips',
+      [`purge --school ${code} --before 2026-01-05`]: '0 trips before 2026-01-05',
+    };
+    for (const [command, item] of Object.entries(commands)) {
+      expect(await office(server, command)).toMatchObject({
+        exitCode: 1,
+        stdout: expect.stringContaining(`would delete, for good:\n  ${item}`),
+        stderr: expect.stringContaining('add --yes'),
+      });
+      expect((await office(server, `${command} --yes`)).stdout).toContain(`Deleted:\n  ${item}`);
+    }
+  });
+
   test('exports the register', async ({ server }) => {
     const school = await seedSchool(server, {
       buses: [{ number: '7', students: ['=Ann', 'Ben'] }],

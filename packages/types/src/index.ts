@@ -9,6 +9,7 @@ export * from './fields';
 export * from './flag';
 export * from './fleet';
 export * from './office';
+export * from './office-deletion';
 export * from './office-roster';
 export * from './record';
 export * from './ride';

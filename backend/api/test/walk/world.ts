@@ -82,6 +82,8 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /office/schools': ['office', { code: randomUUID().slice(0, 8), ...place }],
     'GET /office/schools/:code': ['office'],
     'POST /office/schools/:code/driver-codes': ['office'],
+    'POST /office/schools/:code/erase': ['office', { studentId: 'A1', confirm: true }],
+    'POST /office/schools/:code/purge': ['office', { before: '2026-01-05', confirm: true }],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],

@@ -67,6 +67,19 @@ function addRecordCommands(office: Command): void {
     .option('--limit <number>', 'how many to show (default: 100)');
 }
 
+function addDeletionCommands(office: Command): void {
+  const school = ['--school <code>', "the school's code"] as const;
+  const yes = ['--yes', 'delete; without it, only say what would be deleted'] as const;
+  add(office, 'erase', 'delete everything that is stored of one child', 'erase')
+    .requiredOption(...school)
+    .requiredOption('--student <id>', "the child's student_id")
+    .option(...yes);
+  add(office, 'purge', 'delete the trips before a date', 'purge')
+    .requiredOption(...school)
+    .requiredOption('--before <date>', 'the first day to keep, as YYYY-MM-DD')
+    .option(...yes);
+}
+
 function addTransporterCommands(office: Command): void {
   const transporter = office.command('transporter').description("manage transporters' accounts");
   const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
@@ -95,5 +108,6 @@ export function defineOfficeCommands(program: Command): void {
     .option('--data <dir>', "a local server's folder, for its address and key", DEFAULT_DATA_DIR);
   addSchoolCommands(office);
   addRecordCommands(office);
+  addDeletionCommands(office);
   addTransporterCommands(office);
 }

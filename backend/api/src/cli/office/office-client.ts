@@ -1,9 +1,11 @@
 import {
+  erasureSchema,
   importReportSchema,
   invitationSchema,
   officeFeedbackSchema,
   officeSchoolSchema,
   officeTransporterSchema,
+  purgeReportSchema,
   rosterRowsSchema,
   schoolDriverCodesSchema,
   withdrawalSchema,
@@ -64,6 +66,14 @@ export class OfficeClient {
   ): Promise<AsyncIterable<Api.RegisterRow[]>> {
     const route = `GET ${schoolPath(code)}/register?${query({ from, to })}`;
     return readRegister((await this.server.open(route)).body);
+  }
+
+  erase(code: string, erase: Api.Erase): Promise<Api.Erasure> {
+    return this.server.call(erasureSchema, `POST ${schoolPath(code)}/erase`, erase);
+  }
+
+  purge(code: string, purge: Api.Purge): Promise<Api.PurgeReport> {
+    return this.server.call(purgeReportSchema, `POST ${schoolPath(code)}/purge`, purge);
   }
 
   invite(invite: Api.Invite): Promise<Api.Invitation> {

@@ -3,6 +3,10 @@ import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
 import { OfficeCodesController } from './codes/office-codes.controller';
 import { OfficeCodesService } from './codes/office-codes.service';
+import { BoardChanges } from './deletion/board-changes';
+import { DeletionController } from './deletion/deletion.controller';
+import { EraseService } from './deletion/erase.service';
+import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
 import { RegisterController } from './register/register.controller';
@@ -20,6 +24,7 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeSchoolsController,
     RosterController,
     OfficeCodesController,
+    DeletionController,
     TransportersController,
     RegisterController,
     OfficeFeedbackController,
@@ -28,6 +33,9 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeSchoolsService,
     RosterService,
     OfficeCodesService,
+    BoardChanges,
+    EraseService,
+    PurgeService,
     TransportersService,
     RegisterService,
     OfficeFeedbackService,

@@ -1,4 +1,5 @@
 export * from './codes';
+export * from './deletion';
 export * from './feedback';
 export * from './records';
 export * from './roster';

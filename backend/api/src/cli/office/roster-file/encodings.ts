@@ -1,6 +1,6 @@
 /** What spreadsheets save text in, besides the Latin code pages of `REGIONS`. */
 const EVERYWHERE = [
-  ...['utf-8', 'utf-16-le', 'utf-16-be'],
+  ...['ascii', 'utf-8', 'utf-16-le', 'utf-16-be'],
   ...['cp1251', 'cp1253', 'cp1255', 'cp1256', 'cp874'],
   ...['cp932', 'cp949', 'gb18030', 'big5hkscs'],
 ];

@@ -88,7 +88,7 @@ function checkWhole(rosters: readonly RosterSheet[], unread: readonly Attempt[])
         ? `Give it the same header row as ${quoted(rosters.slice(0, 1))}.`
         : fault;
     throw new Error(
-      `The sheet "${sheet.name}" seems to list more children, from line ${stray.line}, and cannot be read.\n  ${advice}\n  Only if it lists no riders, leave it out with ${options(rosters)}.`,
+      `The sheet "${sheet.name}" seems to list more children, from line ${stray.line}, and cannot be read.\n  ${advice}\n  If it lists no riders, hide it.`,
     );
   }
   const layoutOf = ({ columns }: RosterSheet): string =>

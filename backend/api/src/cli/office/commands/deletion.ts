@@ -1,0 +1,57 @@
+import type { PurgeReport } from '@school-transport/types';
+import { counted } from '../terminal';
+import { connect, show, type OfficeOptions } from './shared';
+
+interface DeletionOptions extends OfficeOptions {
+  school: string;
+  yes?: boolean;
+}
+
+type Deletion = Pick<PurgeReport, 'deleted' | 'records' | 'corrections' | 'mentions'>;
+
+/** Says what was deleted, or else what would be, and fails for want of --yes. */
+function report(options: OfficeOptions, reply: Deletion, items: string[], notes: string[]): void {
+  const { deleted, records, corrections, mentions } = reply;
+  const lines = [
+    ...items,
+    counted(records, 'mark or other tap', 'marks and other taps'),
+    counted(corrections, 'correction'),
+    `${counted(mentions, 'mention')} by name, in notes, feedback and guests' names`,
+  ];
+  show(options, reply, [
+    deleted ? 'Deleted:' : 'This would delete, for good:',
+    ...lines.map((line) => `  ${line}`),
+    ...notes,
+    ...(deleted ? ['Backups and exports that were made earlier still hold it.'] : []),
+  ]);
+  if (!deleted) throw new Error('Nothing was deleted. To delete it, add --yes.');
+}
+
+export async function erase(options: DeletionOptions & { student: string }): Promise<void> {
+  const { school, student: studentId, yes: confirm } = options;
+  const erasure = await connect(options).erase(school, { studentId, confirm });
+  const { child, trips } = erasure;
+  report(
+    options,
+    erasure,
+    [`${child.studentId} ${child.name}, and their place on ${counted(trips, 'trip')}`],
+    child.onRoster
+      ? ['Take them out of your roster file too, or the next import adds them again.']
+      : [],
+  );
+}
+
+export async function purge(options: DeletionOptions & { before: string }): Promise<void> {
+  const { school, before, yes: confirm } = options;
+  const purged = await connect(options).purge(school, { before, confirm });
+  const { trips, formerChildren, runningTrips } = purged;
+  report(
+    options,
+    purged,
+    [
+      `${counted(trips, 'trip')} before ${before}, and any flags on them`,
+      `${counted(formerChildren, 'child', 'children')} no longer on the roster or any later trip`,
+    ],
+    runningTrips > 0 ? [`Kept, since still running: ${counted(runningTrips, 'trip')}.`] : [],
+  );
+}

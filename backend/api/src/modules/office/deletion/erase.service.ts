@@ -1,0 +1,118 @@
+import { Injectable } from '@nestjs/common';
+import type { Erase, Erasure } from '@school-transport/types';
+import { ApiError } from '../../../common/api-error';
+import { Database, type Queries } from '../../../infra/database/database';
+import { busIdsOf } from '../schools/office-schools.repository';
+import { BoardChanges } from './board-changes';
+import * as stored from './erase.repository';
+import type { StoredChild, Trace } from './erase.repository';
+import { nameRemover, wordsIn } from './mentions';
+import { freeTexts, reword, type Rewording } from './mentions.repository';
+
+/** Everything that is stored of a child, besides their row of the roster. */
+interface Survey {
+  /** By bus: the child's own places on its trips, and the guests whose names have theirs in them. */
+  traces: Map<string, Trace[]>;
+  texts: Rewording[];
+  withoutName: (text: string) => string;
+}
+
+async function refuseIfRunning(
+  queries: Queries,
+  busIds: string[],
+  childId: string,
+  traces?: readonly Trace[],
+): Promise<void> {
+  const bus = await stored.runningBus(queries, busIds, childId, traces);
+  if (bus === undefined) return;
+  throw new ApiError(
+    'conflict',
+    `This child is on a trip that Bus ${bus} is running. Erase them once it has ended.`,
+  );
+}
+
+/**
+ * Erases a bus at a time, so that no step keeps marks waiting. The child's own row goes last, so an
+ * erasure that was cut short is finished by asking again.
+ */
+@Injectable()
+export class EraseService {
+  constructor(
+    private readonly database: Database,
+    private readonly boards: BoardChanges,
+  ) {}
+
+  async erase(schoolId: string, { studentId, confirm = false }: Erase): Promise<Erasure> {
+    const { database } = this;
+    const child = await stored.findChild(database, schoolId, studentId);
+    if (!child)
+      throw new ApiError('not_found', `This school has no child with the id ${studentId}.`);
+    const { traces, texts } = await this.survey(schoolId, child);
+    const all = [...traces.values()].flat();
+    await refuseIfRunning(database, [...traces.keys()], child.id, all);
+    const own = all.filter(({ isChild }) => isChild);
+    const riders = [...new Map(own.map((trace) => [trace.tripId + trace.riderId, trace])).values()];
+    const erasure = {
+      deleted: confirm,
+      child: { studentId, name: child.name, onRoster: child.active },
+      trips: new Set(own.map(({ tripId }) => tripId)).size,
+      records: await stored.countRecords(database, riders),
+      corrections: await stored.countCorrections(database, schoolId, child.id),
+      mentions: texts.length + all.length - own.length,
+    };
+    if (confirm) await this.delete(schoolId, child);
+    return erasure;
+  }
+
+  private async survey(schoolId: string, child: StoredChild): Promise<Survey> {
+    const found: [string, Trace[]][] = [];
+    for (const busId of await busIdsOf(this.database, schoolId)) {
+      found.push([busId, await stored.tracesOn(this.database, busId, child.id)]);
+    }
+    const own = found.flatMap(([, traces]) => traces.filter(({ riderId }) => riderId === child.id));
+    const names = [...new Set([child.name, ...own.flatMap(({ name }) => name ?? [])])];
+    const withoutName = nameRemover(names);
+    // In a note on this child and others, even a first name is surely theirs.
+    const withoutAnyPart = nameRemover([...names, ...names.flatMap(wordsIn)]);
+    const isNamed = ({ isChild, name }: Trace): boolean =>
+      isChild || (name !== null && withoutName(name) !== name);
+    const texts = (await freeTexts(this.database, schoolId))
+      .filter(({ about }) => about.length === 0 || about.some((id) => id !== child.id))
+      .map((text) => {
+        const remove = text.about.includes(child.id) ? withoutAnyPart : withoutName;
+        return { ...text, reworded: remove(text.text) };
+      })
+      .filter(({ text, reworded }) => text !== reworded);
+    const traces = found
+      .map(([busId, traces]): [string, Trace[]] => [busId, traces.filter(isNamed)])
+      .filter(([, traces]) => traces.length > 0);
+    return { traces: new Map(traces), texts, withoutName };
+  }
+
+  private async delete(schoolId: string, child: StoredChild): Promise<void> {
+    await this.boards.change(schoolId, child.busIds, async (tx) => {
+      await refuseIfRunning(tx, child.busIds, child.id);
+      await stored.withdrawChild(tx, child.id);
+    });
+    // Only now that no trip can gain the child is a survey sure to be whole.
+    const { traces, texts, withoutName } = await this.survey(schoolId, child);
+    const showing = texts.flatMap(({ busIds }) => busIds);
+    await this.boards.change(schoolId, showing, (tx) => reword(tx, schoolId, texts));
+    for (const [busId, found] of traces) {
+      await this.boards.change(schoolId, [busId], async (tx) => {
+        await refuseIfRunning(tx, [busId], child.id, found);
+        await stored.deleteFromTrips(
+          tx,
+          found.filter(({ isChild }) => isChild),
+        );
+        for (const guest of found.filter(({ isChild }) => !isChild)) {
+          await stored.renameGuest(tx, guest, withoutName(guest.name ?? ''));
+        }
+      });
+    }
+    await this.boards.change(schoolId, child.busIds, async (tx) => {
+      if (await stored.deleteChild(tx, schoolId, child.id)) return;
+      throw new ApiError('conflict', 'The roster changed meanwhile. Erase the child again.');
+    });
+  }
+}

@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import type { Purge, PurgeReport } from '@school-transport/types';
+import { Database } from '../../../infra/database/database';
+import { batches } from '../batches';
+import { busIdsOf } from '../schools/office-schools.repository';
+import { BoardChanges } from './board-changes';
+import { nameRemover } from './mentions';
+import { freeTexts, reword, type Rewording } from './mentions.repository';
+import * as stored from './purge.repository';
+
+const TRIPS_PER_STEP = 25;
+const CHILDREN_PER_STEP = 50;
+
+interface Survey {
+  report: Omit<PurgeReport, 'deleted'>;
+  /** The buses with trips to delete. */
+  busIds: string[];
+  childIds: string[];
+  texts: Rewording[];
+}
+
+/** Deletes in small steps, so that none keeps marks waiting. Asking again finishes one cut short. */
+@Injectable()
+export class PurgeService {
+  constructor(
+    private readonly database: Database,
+    private readonly boards: BoardChanges,
+  ) {}
+
+  async purge(schoolId: string, { before, confirm = false }: Purge): Promise<PurgeReport> {
+    const survey = await this.survey(schoolId, before);
+    if (confirm) await this.delete(schoolId, before, survey);
+    return { deleted: confirm, ...survey.report };
+  }
+
+  private async survey(schoolId: string, before: string): Promise<Survey> {
+    const { database } = this;
+    const former = await stored.formerChildren(database, schoolId);
+    const corrections = await stored.correctionsOf(database, schoolId, before);
+    const unrecorded = new Set(former.map(({ id }) => id));
+    for (const id of corrections.stillRecorded) unrecorded.delete(id);
+    const sums = { trips: 0, records: 0, runningTrips: 0 };
+    const busIds: string[] = [];
+    for (const busId of await busIdsOf(database, schoolId)) {
+      for (const history of await stored.historyOf(database, busId, before, [...unrecorded])) {
+        sums.trips += history.trips;
+        sums.records += history.records;
+        sums.runningTrips += history.runningTrips;
+        for (const id of history.stillRecorded) unrecorded.delete(id);
+        if (history.trips > 0) busIds.push(busId);
+      }
+    }
+    const leaving = former.filter(({ id }) => unrecorded.has(id));
+    const withoutNames = nameRemover(leaving.map(({ name }) => name));
+    const texts = (await freeTexts(database, schoolId, before))
+      .filter(({ id }) => !unrecorded.has(id))
+      .map((text) => ({ ...text, reworded: withoutNames(text.text) }))
+      .filter(({ text, reworded }) => text !== reworded);
+    const rest = { corrections: corrections.count, mentions: texts.length };
+    const report = { ...sums, ...rest, formerChildren: leaving.length };
+    return { report, busIds, childIds: [...unrecorded], texts };
+  }
+
+  private async delete(schoolId: string, before: string, survey: Survey): Promise<void> {
+    const { boards } = this;
+    for (const busId of survey.busIds) {
+      let deleted: number;
+      do {
+        deleted = await boards.change(schoolId, [busId], (tx) =>
+          stored.deleteOldTrips(tx, busId, before, TRIPS_PER_STEP),
+        );
+      } while (deleted === TRIPS_PER_STEP);
+    }
+    const showing = survey.texts.flatMap(({ busIds }) => busIds);
+    await boards.change(schoolId, showing, async (tx) => {
+      await stored.deleteTriplessCorrections(tx, schoolId, before);
+      await reword(tx, schoolId, survey.texts);
+    });
+    for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {
+      await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
+    }
+  }
+}

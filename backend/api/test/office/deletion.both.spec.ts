@@ -1,0 +1,199 @@
+import { DAY_MS } from '@school-transport/rules';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { corrections } from '../../src/infra/database/schema';
+import { backUp, newFile } from '../backup/support';
+import { MONDAY_MORNING, useApi, type Phone } from '../support';
+import { child, namesOn, schoolWith } from './support';
+
+const api = useApi();
+const [MONDAY, TUESDAY] = ['2026-03-02', '2026-03-03'];
+beforeEach(() => api.clock.set(MONDAY_MORNING));
+
+type School = Awaited<ReturnType<typeof schoolWith>>;
+
+/** The tables that hold this text anywhere, and the export and a new backup if they do. */
+async function holdersOf(text: string, school: School) {
+  const tables = await api.database.runOnce<{ name: string }>(
+    `select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+  );
+  const contents: Record<string, unknown> = {};
+  for (const { name } of tables) contents[name] = await api.database.runOnce(`table "${name}"`);
+  contents.export = await registerOf(school);
+  const file = newFile();
+  await backUp(api.settings, file);
+  contents.backup = gunzipSync(readFileSync(file)).toString();
+  const holds = (name: string) => new RegExp(text, 'i').test(JSON.stringify(contents[name]));
+  return Object.keys(contents).filter(holds);
+}
+
+async function registerOf({ office, code }: School) {
+  const rows = [];
+  for await (const batch of await office.register(code, { from: MONDAY, to: TUESDAY })) {
+    rows.push(...batch);
+  }
+  return rows;
+}
+
+function guest(name: string) {
+  return { id: randomUUID(), type: 'guest', name, at: api.clock.instant() } as const;
+}
+
+/** One request's lines: each a rider of the phone's trip, and the child that they are. */
+function correct(school: School, phone: Phone, note: string, lines: [string, string][]) {
+  const id = randomUUID();
+  const run = { busId: phone.busId, tripId: phone.tripId, date: MONDAY, busVersion: 1 };
+  const by = { schoolId: school.id, transporterId: school.transporter.id, at: api.clock.instant() };
+  return api.database.db.insert(corrections).values(
+    lines.map(([riderId, childId], line) => ({
+      ...{ id, line, riderId, childId, note, ...run, ...by, direction: 'to_school' as const },
+      finding: riderId === childId ? ('absent' as const) : ('matched' as const),
+    })),
+  );
+}
+
+/** A Monday on which a child's name gets everywhere that it can. */
+async function eventfulDay(first: string, last: string) {
+  const name = `${first} ${last}`;
+  const others = [child(2, { driver_note: `Sits with ${name}` }), child(3, { bus: 8 })];
+  const school = await schoolWith(api, [child(1, { name: `${first} Oldname${last}` }), ...others]);
+  const [seven, eight] = [await school.phoneOn('7'), await school.phoneOn('8')];
+  const { students } = await seven.start();
+  const [friend, own] = [students[0]!, students[1]!];
+  const mistake = seven.mark(own);
+  await seven.send(mistake, seven.undo(mistake), seven.mark(own), seven.mark(friend));
+  await seven.end();
+  await correct(school, seven, `${first} and a friend came late`, [
+    [own.id, own.id],
+    [friend.id, friend.id],
+  ]);
+  await school.load([child(1, { name }), ...others]);
+
+  await eight.start();
+  const matched = guest(first);
+  await eight.send(matched, guest(`${last}, ${first}`.toUpperCase()), eight.mark(own));
+  await eight.end();
+  await eight.send(guest(name));
+  await api.database.runOnce('update trip_riders set matched_to = $1 where student_id = $2', [
+    own.id,
+    matched.id,
+  ]);
+  await correct(school, eight, `This was ${name}`, [[matched.id, own.id]]);
+  const text = `Nobody met ${name} today.`;
+  await api.post('/feedback', { text }, eight.token).expect(204);
+  return { school, seven, eight, own, others };
+}
+
+describe('erasing a child', () => {
+  it('says what would go, and then leaves their name and id nowhere', async () => {
+    const { school, seven, own } = await eventfulDay('Xiomara', 'Quillon');
+    const erase = (confirm?: boolean) =>
+      school.office.erase(school.code, { studentId: '1', confirm });
+    const preview = await erase();
+    expect(preview).toMatchObject({ deleted: false, trips: 2, records: 5, corrections: 2 });
+    expect(await holdersOf('Quillon', school)).toEqual(
+      expect.arrayContaining([
+        ...['actions', 'corrections', 'feedback', 'students', 'trip_riders', 'export', 'backup'],
+      ]),
+    );
+    const before = await seven.board();
+
+    expect(await erase(true)).toEqual({ ...preview, deleted: true });
+
+    expect(await holdersOf(`Xiomara|Quillon|${own.id}`, school)).toEqual([]);
+    const board = await seven.board();
+    expect(board.version).toBeGreaterThan(before.version);
+    expect([namesOn(board), board.marks.length]).toEqual([['Child 2'], 1]);
+    expect((await registerOf(school)).map(({ name }) => name)).toEqual(
+      expect.arrayContaining(['Child 2', 'Child 3', '[erased]']),
+    );
+    await expect(erase(true)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('leaves a namesake, and the same id in another school', async () => {
+    const rows = [child(1, { name: 'Sam Lee' }), child(2, { name: 'Sam Lee' })];
+    const [school, other] = [await schoolWith(api, rows), await schoolWith(api, rows)];
+    const phone = await school.phoneOn('7');
+    await phone.send(...(await phone.start()).students.map((student) => phone.mark(student)));
+    await phone.end();
+    await school.office.erase(school.code, { studentId: '1', confirm: true });
+    expect(await registerOf(school)).toMatchObject([{ student_id: '2', status: 'boarded' }]);
+    expect([await school.roster(), await other.roster()]).toEqual([
+      rows.slice(1),
+      expect.arrayContaining(rows),
+    ]);
+  });
+
+  it.each(['7', '8'])(
+    'waits for a trip that has them, as a rider or a guest: Bus %s',
+    async (bus) => {
+      const school = await schoolWith(api, [child(1, { name: 'Ola Berg' }), child(2, { bus: 8 })]);
+      const phone = await school.phoneOn(bus);
+      await phone.start();
+      if (bus === '8') await phone.send(guest('Ola Berg'));
+      const [board, roster] = [await phone.board(), await school.roster()];
+      const erase = () => school.office.erase(school.code, { studentId: '1', confirm: true });
+      await expect(erase()).rejects.toThrow(`Bus ${bus} is running`);
+      expect([(await phone.board()).students, await school.roster()]).toEqual([
+        board.students,
+        roster,
+      ]);
+      await phone.end();
+      expect(await erase()).toMatchObject({ deleted: true });
+    },
+  );
+});
+
+describe('a purge', () => {
+  it('takes the trips before its date, and the children who were only on them', async () => {
+    const { school, seven, own, others } = await eventfulDay('Ysolde', 'Varnish');
+    const tripId = seven.tripId;
+    await school.load(others, { allowRemovals: true });
+    api.clock.advance(DAY_MS);
+    const { students } = await seven.start();
+    await seven.send(seven.mark(students[0]!));
+    await seven.end();
+    const purge = (before: string, confirm?: boolean) =>
+      school.office.purge(school.code, { before, confirm });
+    expect(await purge(MONDAY, true)).toMatchObject({ trips: 0, formerChildren: 0 });
+    const preview = await purge(TUESDAY);
+    expect(preview).toMatchObject({ deleted: false, trips: 2, corrections: 3, formerChildren: 1 });
+    expect(await holdersOf(tripId, school)).toContain('trips');
+
+    expect(await purge(TUESDAY, true)).toEqual({ ...preview, deleted: true });
+
+    expect(await holdersOf(`Ysolde|Varnish|${own.id}|${tripId}`, school)).toEqual([]);
+    expect(await registerOf(school)).toMatchObject([{ date: TUESDAY, status: 'boarded' }]);
+    expect(await school.roster()).toHaveLength(2);
+  });
+
+  it("leaves a running trip, its leavers and another school's trips, and marks go on", async () => {
+    const rows = [child(1), child(2, { bus: 8 })];
+    const [school, other] = [await schoolWith(api, rows), await schoolWith(api, rows)];
+    for (const phone of [await school.phoneOn('8'), await other.phoneOn('8')]) {
+      for (let day = 30; day > 0; day -= 1) {
+        api.clock.set(Date.parse(MONDAY_MORNING) - day * DAY_MS);
+        await phone.start();
+        await phone.end();
+      }
+    }
+    api.clock.set(MONDAY_MORNING);
+    const phone = await school.phoneOn('7');
+    const { students } = await phone.start();
+    await school.office.importRoster(school.code, { rows: rows.slice(1), allowRemovals: true });
+
+    const [purged, outcomes] = await Promise.all([
+      school.office.purge(school.code, { before: TUESDAY, confirm: true }),
+      phone.outcomes(phone.mark(students[0]!)),
+    ]);
+
+    expect([purged, outcomes]).toMatchObject([
+      { trips: 30, runningTrips: 1, formerChildren: 0 },
+      ['applied'],
+    ]);
+    const left = ({ office, code }: School) => office.purge(code, { before: TUESDAY });
+    expect([(await left(school)).trips, (await left(other)).trips]).toEqual([0, 30]);
+  });
+});

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { daySchema, text } from './fields';
+
+/** Without it, the reply only says what would be deleted. */
+const confirm = z.boolean().optional();
+
+export const eraseSchema = z.object({ studentId: text(200), confirm });
+export type Erase = z.infer<typeof eraseSchema>;
+
+export const purgeSchema = z.object({
+  before: daySchema.refine((day) => day >= '1970', 'This date is out of range.'),
+  confirm,
+});
+export type Purge = z.infer<typeof purgeSchema>;
+
+const deletionSchema = z.object({
+  deleted: z.boolean(),
+  trips: z.int(),
+  /** Marks, explanations, undos and refused taps. */
+  records: z.int(),
+  corrections: z.int(),
+  /** Notes, feedback and guests' names that stay, with a deleted child's name taken out. */
+  mentions: z.int(),
+});
+
+/** `trips` are those that the child is taken off. */
+export const erasureSchema = deletionSchema.extend({
+  child: z.object({ studentId: z.string(), name: z.string(), onRoster: z.boolean() }),
+});
+export type Erasure = z.infer<typeof erasureSchema>;
+
+export const purgeReportSchema = deletionSchema.extend({
+  /** Children who have left the roster and are on no later trip. */
+  formerChildren: z.int(),
+  /** From before the date, and kept. */
+  runningTrips: z.int(),
+});
+export type PurgeReport = z.infer<typeof purgeReportSchema>;

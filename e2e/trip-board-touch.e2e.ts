@@ -123,23 +123,6 @@ test('a keyboard marks with Enter and undoes with Delete', async ({ server, open
   await board.seeCount('0/20 on board');
 });
 
-test('a double tap on End trip only opens the summary', async ({ server, openPhone }) => {
-  const { board, attendant } = await runningTrip(server, await openPhone());
-  const { page } = board.phone;
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
-  const { x, y } = await centreOf(page.getByRole('button', { name: 'End trip' }));
-
-  await page.touchscreen.tap(x, y);
-  await board.phone.see('End this trip?');
-  await page.clock.runFor(250);
-  await page.touchscreen.tap(x, y);
-  await page.clock.resume();
-
-  await page.getByRole('checkbox', { name: 'the bus is empty' }).tap();
-  expect((await attendant.board()).trip?.state).toBe('in_progress');
-});
-
 test('a double tap that closes the menu does not mark the row behind it', async ({
   server,
   openPhone,

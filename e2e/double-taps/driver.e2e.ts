@@ -1,0 +1,109 @@
+import { HOUR_MS } from '@school-transport/rules';
+import { expect, seedSchool, test } from '../support';
+import { fill } from '../support/fleet';
+import { centreOf } from '../support/finger';
+import { TripBoard } from '../support/trip-board';
+import { walk } from './walk';
+
+test('a driver’s double tap is one tap, through a school day', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const [children, attendant] = [await school.children('7'), await school.drive('7')];
+  const phone = await openPhone();
+  const board = new TripBoard(phone);
+  await phone.showCamera(await school.driverCode('7'));
+  const write = () => fill(phone, { 'Your message': 'The list is in the wrong order.' });
+  const mark = (from: number, to: number) => () => board.tap(children.slice(from, to));
+
+  await walk(phone, [
+    [/^Driver/, 'No trip running'],
+    ['Menu', 'Exit driver mode'],
+    ['Feedback', 'Your message'],
+    ['Back', 'Discard this message?', write],
+    ['Keep writing', 'Your message'],
+    ['Send', 'No trip running'],
+
+    ['Start trip', 'End trip'],
+    ['Menu', 'Cancel trip'],
+    ['Cancel trip', 'Cancel this trip?'],
+    ['Keep trip', 'End trip'],
+    ['End trip', 'End this trip?'],
+    ['Cancel trip', 'Cancel this trip?'],
+    ['Cancel trip', 'No trip running'],
+
+    ['Start trip', 'End trip'],
+    ['Search by name', 'Done', mark(0, 2)],
+    ['Done', 'End trip'],
+    ['End trip', 'End this trip?'],
+    ['Close', 'End trip'],
+    ['End trip', 'End this trip?'],
+    ['Confirm and end', 'Trip ended at'],
+
+    ['Start trip', 'End trip', () => board.choose('From school')],
+    ['Hide marked children', 'End trip', () => showRemaining().then(mark(0, 1))],
+    ['Menu', 'Exit driver mode'],
+    [/^Exit driver mode/, 'Know who is on every bus.'],
+  ]);
+
+  function showRemaining() {
+    return phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
+  }
+  const { trip, marks } = await attendant.board();
+  expect(trip).toMatchObject({ direction: 'from_school', state: 'in_progress' });
+  expect(marks).toMatchObject([{ studentId: children[0]!.id, kind: 'boarded' }]);
+});
+
+test('so it is in the sheets of a day that goes wrong', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const [children, attendant] = [await school.children('7'), await school.drive('7')];
+  await attendant.start('to_school');
+  await attendant.mark(children.slice(0, 2));
+  await attendant.end();
+  await attendant.start('from_school');
+  const phone = await openPhone();
+  const board = await TripBoard.open(phone, await school.driverCode('7'));
+
+  async function markOffline() {
+    await board.choose('Boarding');
+    await phone.setOffline(true);
+    await board.tap([children[0]!]);
+    await phone.see('1 waiting');
+  }
+  async function comeBackHoursLater() {
+    await phone.page.close();
+    await phone.context.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
+    await phone.relaunch();
+  }
+
+  await walk(phone, [
+    [() => phone.page.getByRole('radio', { name: 'Drop-off' }), 'Keep boarding'],
+    ['Keep boarding', 'End trip'],
+    ['Go to Drop-off', 'End trip', () => board.choose('Drop-off')],
+    ['Menu', 'Exit driver mode', markOffline],
+    [/^Exit driver mode/, 'Exit driver mode?'],
+    ['Stay', 'End trip'],
+    ['End the earlier trip', 'End this trip?', comeBackHoursLater],
+    ['Close', 'Still running'],
+    ['Still running', 'End trip'],
+    [/^Show details/, 'Send now'],
+    ['Send now', 'End trip'],
+    ['Menu', 'Exit driver mode', () => phone.page.keyboard.press('Escape')],
+    [/^Exit driver mode/, 'Exit driver mode?'],
+    ['Exit now', 'Know who is on every bus.'],
+  ]);
+});
+
+test('different children, tapped with no gap at all, are each marked', async ({
+  server,
+  openPhone,
+}) => {
+  const school = await seedSchool(server);
+  const children = (await school.children('7')).slice(0, 3);
+  const phone = await openPhone();
+  const board = await TripBoard.open(phone, await school.driverCode('7'));
+  await board.start('to_school');
+
+  for (const { x, y } of await Promise.all(children.map((child) => centreOf(board.row(child))))) {
+    await phone.page.touchscreen.tap(x, y);
+  }
+  await board.seeCount('3/20 on board');
+});

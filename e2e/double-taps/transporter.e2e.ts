@@ -1,0 +1,97 @@
+import { TOTP } from 'otpauth';
+import { officeOf, seedSchool, test } from '../support';
+import { enterCode, pickSchool, turnTwoFactorOn } from '../support/entry';
+import { fill } from '../support/fleet';
+import { walk } from './walk';
+
+const BUS_LIST = 'Find a child';
+const ACCOUNT = 'Linked schools';
+const WELCOME = 'Know who is on every bus.';
+const PASSWORD = 'a new password 7';
+
+test('a transporter’s double tap is one tap, among the buses', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const { email, password } = school.transporter;
+  const secret = await turnTwoFactorOn(school.transporter);
+  const phone = await openPhone();
+
+  await walk(phone, [
+    [/^Transporter/, 'Scan school QR', () => pickSchool(phone, school)],
+    ['Sign in', '6-digit code', () => fill(phone, { Email: email, Password: password })],
+    ['Verify', BUS_LIST, () => enterCode(phone, secret)],
+    ['Find a child', 'Search all your schools'],
+    ['Back', BUS_LIST],
+    [/^Bus 7 /, 'Students ('],
+    ['Driver QR', 'no driver code yet'],
+    ['Generate', 'Issued'],
+    ['Share', 'Issued'],
+    ['Regenerate QR', 'will be signed out'],
+    ['Cancel', 'Issued'],
+    ['Back', 'Students ('],
+    ['Regenerate QR', 'will be signed out'],
+    ['Regenerate', 'Issued'],
+  ]);
+});
+
+test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const email = `new-${school.transporter.email}`;
+  const phone = await openPhone();
+  await phone.showCamera((await officeOf(server).invite({ email, schools: [school.code] })).qr);
+
+  const choose = (next: string) =>
+    fill(phone, { 'New password': next, 'Confirm new password': next });
+  const change = () =>
+    fill(phone, { 'Current password': PASSWORD }).then(() => choose('another one 8'));
+  const write = () => fill(phone, { 'Your message': 'Bus 7 needs a second stop.' });
+  const twoFactor = () => phone.page.getByRole('switch');
+  let secret = '';
+  async function enterFirstCode() {
+    const key = await phone.text(/^[A-Z2-7 ]{32,}$/).innerText();
+    secret = key.replaceAll(' ', '');
+    await fill(phone, { '6-digit code': new TOTP({ secret }).generate() });
+  }
+  const prove = () => fill(phone, { Password: PASSWORD }).then(() => enterCode(phone, secret));
+
+  await walk(phone, [
+    [/^Transporter/, 'Scan school QR', () => pickSchool(phone, school)],
+    ['Scan school QR', 'Confirm new password'],
+    ['Sign out', 'Sign out without a password?'],
+    ['Stay signed in', 'Confirm new password'],
+    ['Save password', BUS_LIST, () => choose(PASSWORD)],
+    ['Account', ACCOUNT],
+    [twoFactor, 'Or enter this key'],
+    ['Turn on', ACCOUNT, enterFirstCode],
+    [twoFactor, 'Your password alone'],
+    ['Turn off', ACCOUNT, prove],
+    ['Change password', 'Current password'],
+    ['Save password', ACCOUNT, change],
+    ['Feedback', 'Your message'],
+    ['Back', 'Discard this message?', write],
+    ['Discard', ACCOUNT],
+    ['Feedback', 'Your message'],
+    ['Send', ACCOUNT, write],
+    ['Sign out', WELCOME],
+  ]);
+});
+
+test('so it is for those who turn back on the way in', async ({ server, openPhone }) => {
+  const [school, other] = [await seedSchool(server), await seedSchool(server)];
+  const email = `new-${school.transporter.email}`;
+  const { qr } = await officeOf(server).invite({ email, schools: [school.code] });
+  const otherBus = await other.driverCode('7');
+  const phone = await openPhone();
+
+  await walk(phone, [
+    [/^Driver/, 'Scan from a photo', () => pickSchool(phone, school)],
+    ['Scan from a photo', 'Scan your bus', async () => phone.page.on('filechooser', () => {})],
+    ['Change role', WELCOME],
+    [/^Transporter/, 'Scan school QR'],
+    ['Scan school QR', 'Confirm new password', () => phone.showCamera(qr)],
+    ['Sign out', 'Sign out without a password?'],
+    ['Sign out anyway', WELCOME],
+    [/^Driver/, 'from another school', () => phone.showCamera(otherBus)],
+    ['Scan another code', 'Scan your bus'],
+    ['Open this bus', 'No trip running', () => phone.relaunch()],
+  ]);
+});

@@ -82,7 +82,10 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /office/schools': ['office', { code: randomUUID().slice(0, 8), ...place }],
     'GET /office/schools/:code': ['office'],
     'POST /office/schools/:code/driver-codes': ['office'],
-    'POST /office/schools/:code/erase': ['office', { studentId: 'A1', confirm: true }],
+    'POST /office/schools/:code/erase': [
+      'office',
+      { studentId: world.bus.students[0]!.externalId, confirm: true },
+    ],
     'POST /office/schools/:code/purge': ['office', { before: '2026-01-05', confirm: true }],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],

@@ -11,6 +11,8 @@ const ADVICE: Record<NonNullable<RosterProblem['cause']>, string> = {
   wrong_encoding:
     'Save the original again as CSV UTF-8 or as a workbook, or name its encoding, as in --encoding windows-1250.',
   unknown_direction: 'If that column is not about mornings and afternoons, add --map direction=',
+  id_twice:
+    'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER.',
   two_runs: 'If each bus makes one run each way, --map route= --map run= leaves those columns out.',
 };
 

@@ -49,7 +49,10 @@ function groupsOf(rows: readonly RosterRow[], field: Fillable): Group[] {
   return groups;
 }
 
-/** The first child whose empty cell could mean "as above". In a list that names each row's, it cannot. */
+/**
+ * The first child whose empty cell could mean "as above". That is so where the list is sorted by
+ * the field and mostly leaves it out after naming it, and under a bus that is named only once.
+ */
 function firstInDoubt(rows: readonly RosterRow[], field: Fillable): RosterRow | undefined {
   const groups = groupsOf(rows, field);
   const timesNamed = new Map<string, number>();
@@ -64,11 +67,8 @@ function firstInDoubt(rows: readonly RosterRow[], field: Fillable): RosterRow | 
   if (field === 'stop') return isUsual && led.length > 1 ? blanks[0] : undefined;
   if (isUsual && blanks.length > 1) return blanks[0];
   const lone = led.filter(({ value }) => timesNamed.get(value) === 1);
-  const hasStop = (row: RosterRow): boolean => Boolean(row.stop);
-  return (
-    lone.flatMap((group) => group.blanks).find(hasStop) ??
-    (isSorted ? lone.find((group) => group.blanks.length > 1)?.blanks[0] : undefined)
-  );
+  const withStop = lone.flatMap((group) => group.blanks).find(({ stop }) => stop);
+  return withStop ?? lone.find((group) => isSorted && group.blanks.length > 1)?.blanks[0];
 }
 
 /** Stops where an empty cell could mean "as above" as well as "none". */

@@ -62,8 +62,8 @@ const SYNONYMS: Record<FileField, string[]> = {
   ],
   section: ['(section|sec|division|div)(name)?'],
   bus: [BUS, VEHICLE],
-  am_bus: [am(BUS), am(VEHICLE)],
-  pm_bus: [pm(BUS), pm(VEHICLE)],
+  am_bus: [am(BUS), am(VEHICLE), `arrival${BUS}`],
+  pm_bus: [pm(BUS), pm(VEHICLE), `(departure|goinghome)${BUS}`],
   route: [`${ROUTE}(name|title)`, ROUTE_NAME],
   route_number: [ROUTE + NUMBER],
   am_route: [am(ROUTE + NUMBER), am(ROUTE_NAME)],
@@ -124,8 +124,8 @@ const ANY_HEADING = new RegExp(`^(${Object.values(SYNONYMS).flat().join('|')})$`
 const MAX_HEADING_LENGTH = 200;
 /** As report writers name a column: "student.lastName", "[Students]Last_Name", "metadata.bus". */
 const TABLE_NAME = /^(\[\w+\]|(students?|transportation|metadata(\.\w+)?)\.)(?=\w{3})/i;
-/** Such as "(optional)" or "(Y/N)". */
-const HINT = /\s*\((optional|required|mandatory|y(es)?\/no?|hh:mm)\)\s*$/i;
+/** Such as "(optional)", "(Y/N)" or "(if different)". */
+const HINT = /\s*\((optional|required|mandatory|y(es)?\/no?|hh:mm|if .*)\)\s*$|\W+if different$/i;
 
 /** Equal for headings that differ only in case, accents, spacing or punctuation. */
 export function headingKey(heading: string): string {

@@ -12,6 +12,7 @@ describe('a different ride home', () => {
     'Route,Stop,Afternoon Route,Drop-off Location',
     'bus,stop,Bus (PM),Stop (PM)',
     'Bus,Stop,Return Bus,Stop',
+    'Bus,Stop,Bus home (if different),PM stop if different',
   ])('is the same bus when empty, under %s', async (header) => {
     expect(await ridesIn(lines(`ID,Name,${header}`, ...rows))).toEqual([
       'Ana: 4 Gate',

@@ -63,18 +63,19 @@ function strayChild(sheet: Sheet, rosters: readonly RosterSheet[]): TableRow | u
   const shapeOf = (id: string): string => id.replace(/\d/g, '9').replace(/\p{L}/gu, 'a');
   const ids = new Set(rosters.flatMap(idsOn));
   const shapes = new Set([...ids].map(shapeOf));
-  const isNewId = (cell: string, place: number): boolean =>
-    place === rosters[0]?.columns.student_id[0]
-      ? /^\w[\w/-]*$/.test(cell) &&
-        /\d/.test(cell) &&
-        !ids.has(cell) &&
-        (shapes.has(shapeOf(cell)) || shapes.has(shapeOf(cell.slice(0, -1))))
-      : cell.length >= TELLING_ID_LENGTH && shapes.has(shapeOf(cell)) && !ids.has(cell);
+  const isNew = (cell = ''): boolean => /^[\w/-]*\d[\w/-]*$/.test(cell) && !ids.has(cell);
+  const isName = (cell = ''): boolean => /^\p{L}\D+$/u.test(cell);
+  const fitsUnder = (cells: string[], { header, columns }: RosterSheet): boolean => {
+    const [id = '', name] = [columns.student_id, columns.name].map(([at = 0]) => cells[at]?.trim());
+    const isAsWide = cells.length >= header.cells.filter(Boolean).length - 1;
+    return isNew(id) && isName(name) && (isAsWide || shapes.has(shapeOf(id)));
+  };
+  const isTelling = (cell: string): boolean =>
+    cell.length >= TELLING_ID_LENGTH && isNew(cell) && shapes.has(shapeOf(cell));
   return sheet.rows.find(
     ({ cells }) =>
-      cells.filter(Boolean).length >= 3 &&
-      cells.some((cell, place) => isNewId(cell.trim(), place)) &&
-      cells.some((cell) => /^\p{L}\D+$/u.test(cell)),
+      rosters.some((roster) => fitsUnder(cells, roster)) ||
+      (cells.filter(Boolean).length >= 3 && cells.some(isTelling) && cells.some(isName)),
   );
 }
 

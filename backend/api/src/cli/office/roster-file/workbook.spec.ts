@@ -135,6 +135,7 @@ describe('several sheets', () => {
   it.each([
     ['no header', plain(...second), 'same header row as "One"'],
     ['no header and other columns', plain(...second.map((row) => row.toReversed())), 'same header'],
+    ['no header and other ids', plain(second[0]!.with(0, 'N-7')), 'same header'],
     ['an unknown heading', plain(HEADER.with(0, 'Ref'), ...second), 'No column for student_id'],
   ])('name one with children and %s', async (_, sheet, advice) => {
     const reading = understand(workbook({ One: sheetOf(first), Two: sheet }));

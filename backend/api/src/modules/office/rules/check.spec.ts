@@ -103,6 +103,10 @@ describe('a roster', () => {
     0,
     'TBD',
     'Day care',
+    'Parent Pick Up (PPU)',
+    'N/A - Walker',
+    'Not availing',
+    'Does not ride the bus',
   ])('skips a child whose bus is %j', (bus) => {
     expect(check({ bus })).toMatchObject({ buses: [], skipped: [{ reason: 'not_riding' }] });
   });
@@ -114,6 +118,7 @@ describe('a roster', () => {
     { student_id: 'Total', name: 12 },
     { student_id: 12, name: 'Total students' },
     { name: 'Count: 12', capacity: 80 },
+    { student_id: 'Total for Bus 7: 12' },
     { stop: 'Total', capacity: 80 },
     { bus: 'Page 1 of 2' },
   ])('makes no bus or child of the total %j', (cells) => {
@@ -124,6 +129,11 @@ describe('a roster', () => {
       skipped: [{ reason: 'total' }],
     });
   });
+
+  it.each(['Car Street', 'Riverside Walk', 'Walker Road', 'School Van', 'Car 2', 'No. 5', 'A'])(
+    'takes %s for a bus',
+    (bus) => expect(check({ bus, student_id: 'SUM-01' }).children).toHaveLength(1),
+  );
 
   it('skips an inactive row, even beside the same child active', () => {
     const roster = check({ status: 'Withdrawn', bus: 9 }, { student_id: 's0', status: 'Active' });

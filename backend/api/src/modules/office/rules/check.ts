@@ -134,7 +134,7 @@ export class RosterChecker {
     if (isOtherWay && agree(first.name, row.name)) return this.complete(first, row, place);
     if (rides || first.rides) {
       const message = `The student id ${id} is used twice: here and on ${nameOfPlace(first.place)}.`;
-      this.findings.fault(place, 'student_id', message);
+      this.findings.fault(place, 'student_id', message, covers === 'both' ? 'id_twice' : undefined);
     }
     return this.draft(row, place, covers);
   }

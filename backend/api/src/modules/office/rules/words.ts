@@ -6,23 +6,28 @@ function wholeCell(...patterns: string[]): RegExp {
   return new RegExp(`^(?:${patterns.join('|')})\\.?$`, 'iu');
 }
 
-const ADULT = '(?:parents?|parent.s|guardian|self|own|private|personal|pvt\\.?)';
-const LIFT = '(?:pick(?:ed)?[ -]?up|drop(?:ped)?(?:[ -]?off)?|transport(?:ation)?)';
-
 export const NOTHING = wholeCell('[-–—_.]+', 'n[/.]? ?a', 'none', 'null', 'nil', 'not applicable');
 
-/** How a child gets to school without a bus. */
+const NOT_A_BUS = [
+  'walk(?:s|ers?|ing)?|foot|cars?|carpool|bike|(?:bi)?cycles?|taxi|train|drives?|driven',
+  "parent(?:'?s|al)?|guardians?|self|own|private|personal|pvt|public|ppu|collected",
+  'pick(?:ed)?(?:up)?|drop(?:ped)?(?:off)?|(?:day|after)?care|after|hostel(?:l?er)?|boarder|scholar',
+  "no|non|not|doesn'?t|opt(?:ed)?[ -]?out|ineligible",
+].join('|');
+const BESIDE = [
+  'by|on|to|from|and|or|does|a|an|the|up|off|only|am|pm|day|school|home|student|n/a|none',
+  'bus|van|vehicle|rid(?:e|es|ers?|ing)|transport(?:ation)?|conveyance|service|line|pool|share|club',
+  'arrangements?|us(?:e|ing)|take|avail(?:ing|ed)?|opted|required|needed|eligible|assigned',
+].join('|');
+const GAP = '[ /&,()-]+';
+
+/** A cell that only says how a child does without a bus: "Car rider", but not "Car Street". */
 export const OTHER_TRANSPORT = wholeCell(
-  '(?:by |on )?(?:walk(?:s|ers?|ing)?|foot|car|bike|(?:bi)?cycles?|taxi)(?: (?:home|riders?|line|pool|share|to school))?',
-  `(?:(?:${ADULT}|car)[ /-]?)?${LIFT}(?:[ /&-]+${LIFT})?(?: by ${ADULT})?`,
-  `(?:by )?${ADULT}(?: (?:arrangements?|conveyance|vehicle|car|van|drives?|driven))?`,
-  '(?:no|non|not|does ?n.?o?t)[ -]?(?:a |using |avail(?:ing|ed)? |take )?(?:bus|rider?|riding|transport(?:ation)?|required|eligible)(?: (?:rider|service|needed|required))?',
-  'car ?pool|car/van|drives|public (?:transport|bus)|(?:day|after) ?care|after[ -]?school(?: (?:care|club))?',
-  'hostel(?:l?er)?|boarder|collected|opt(?:ed)?[ -]?out|ineligible',
+  `(?:(?:${BESIDE})${GAP})*(?:${NOT_A_BUS})(?:${GAP}(?:${NOT_A_BUS}|${BESIDE}))*\\)?`,
 );
 
 /** In a bus's cell, these name no bus either. */
-export const NO_BUS = wholeCell('0+', 'no', 'false', '\\?+', 'tb[acd]', '(?:un|not )assigned');
+export const NO_BUS = wholeCell('0+', 'false', '\\?+', 'tb[acd]', 'unassigned');
 
 /** In a bus's cell, these say that the child rides but not on what. */
 export const SOME_BUS = wholeCell('yes', 'true', '(?:school )?bus(?: rider)?');
@@ -43,7 +48,7 @@ const COUNTED =
 
 /** A whole cell that labels a sum or a page: "Total", "Bus 7 Total", "Total students: 41". */
 export const TOTAL_LABEL = wholeCell(
-  `(?:(?:bus|route|${COUNTED}) ?\\S{0,8} |\\d\\S{0,7} )?(?:${SUM})(?: ${COUNTED}){0,2}[ :=-]*(?:\\d\\w*)?[ :=]*\\d*`,
+  `(?:(?:bus|route|${COUNTED}) ?\\S{0,8} |\\d\\S{0,7} )?(?:${SUM})(?: ${COUNTED}){0,2}(?:(?: -|[ :=])+\\d\\w*){0,2}[ :=-]*`,
   `(?:no\\.?|number) of ${COUNTED}[ :=-]*\\d*`,
   '\\d+ (?:students|pupils|children|riders)',
   'page \\d+(?: ?(?:of|/) ?\\d+)?',
@@ -56,10 +61,11 @@ export const INACTIVE = wholeCell(
   'i|w|in[ -]?active|not (?:active|enrolled)|de-?activated|to ?be ?deleted|deleted|archived',
   'withdr[ae]wn?|withdrawal|left(?: school)?|leaver|exited|former|ex[ -]student|off[ -]roll',
   'transferred(?: out)?|graduated?|alumn(?:i|us)|passed out|struck off|tc(?: issued)?',
+  '(?:inactive|withdrawn|left|graduated) ?[-(:,].*',
   'discontinued|cancell?ed|dropped out|drop ?out|no[ -]show|unenrolled',
 );
 
-export const MORNING_WORDS = 'am|morning|in|inbound|to(?:school)?|pick(?:up)?|onward';
+export const MORNING_WORDS = 'am|morning|in|inbound|to(?:school)?|pick(?:up)?|onward|outward';
 export const AFTERNOON_WORDS =
   'pm|afternoon|evening|out|outbound|(?:to)?home|from(?:school)?|return|drop(?:off)?|dismissal';
 

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BusProgress, ChildGroup, Flag, PastRide } from '@school-transport/types';
 
 /** Every screen, and what it is opened with. */
 export type RouteParams = {
@@ -16,6 +17,13 @@ export type RouteParams = {
   BusDetail: { busId: string; busNumber: string };
   DriverQr: { busId: string; busNumber: string; schoolName: string; utcOffsetMinutes: number };
   FindChild: undefined;
+  TodayBuses: { schoolId: string; progress: keyof BusProgress };
+  TodayChildren: { schoolId: string; group: ChildGroup };
+  /** `childId` may be a guest's. */
+  Child: { schoolId: string; childId: string; name: string };
+  Resolve: { flag: Flag; utcOffsetMinutes: number };
+  Correct: { schoolId: string; childId: string; name: string; ride: PastRide };
+  MatchGuest: { schoolId: string; busId: string; tripId: string; guestId: string; name: string };
   SwitchSchool: undefined;
   Account: undefined;
   Password: undefined;

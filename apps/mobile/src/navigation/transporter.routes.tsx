@@ -5,8 +5,14 @@ import { TwoFactorOffScreen } from '../screens/transporter/account/TwoFactorOffS
 import { TwoFactorOnScreen } from '../screens/transporter/account/TwoFactorOnScreen';
 import { BusDetailScreen } from '../screens/transporter/bus-detail/BusDetailScreen';
 import { BusListScreen } from '../screens/transporter/bus-list/BusListScreen';
+import { ChildScreen } from '../screens/transporter/child/ChildScreen';
+import { CorrectScreen } from '../screens/transporter/correcting/CorrectScreen';
+import { MatchGuestScreen } from '../screens/transporter/correcting/MatchGuestScreen';
+import { ResolveScreen } from '../screens/transporter/correcting/ResolveScreen';
 import { DriverQrScreen } from '../screens/transporter/driver-qr/DriverQrScreen';
 import { FindChildScreen } from '../screens/transporter/find-child/FindChildScreen';
+import { TodayBusesScreen } from '../screens/transporter/today/TodayBusesScreen';
+import { TodayChildrenScreen } from '../screens/transporter/today/TodayChildrenScreen';
 import { Stack } from './stack';
 
 /** What a signed-in transporter reaches. The first screen is the one that opens. */
@@ -16,6 +22,12 @@ export const transporterRoutes = (
     <Stack.Screen name="BusDetail" getComponent={() => BusDetailScreen} />
     <Stack.Screen name="DriverQr" getComponent={() => DriverQrScreen} />
     <Stack.Screen name="FindChild" getComponent={() => FindChildScreen} />
+    <Stack.Screen name="TodayBuses" getComponent={() => TodayBusesScreen} />
+    <Stack.Screen name="TodayChildren" getComponent={() => TodayChildrenScreen} />
+    <Stack.Screen name="Child" getComponent={() => ChildScreen} />
+    <Stack.Screen name="Resolve" getComponent={() => ResolveScreen} />
+    <Stack.Screen name="Correct" getComponent={() => CorrectScreen} />
+    <Stack.Screen name="MatchGuest" getComponent={() => MatchGuestScreen} />
     <Stack.Screen name="Account" getComponent={() => AccountScreen} />
     <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
     <Stack.Screen name="TwoFactorOn" getComponent={() => TwoFactorOnScreen} />

@@ -8,20 +8,46 @@ const KEY = 'transporter.cache';
 
 export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
-/** Android cannot read back an entry of more than 2 MB, and a full roster is about 20 KB. */
-const MOST_ROSTERS = 60;
+/** Raise it when a stored reply gains a field or changes its meaning, since none is checked again. */
+const FORMAT = 2;
+
+/** Android cannot read back an entry of more than 2 MB, and a character can take several bytes. */
+const MOST_CHARACTERS = 1_400_000;
 
 /** Writing a large fleet holds up the screen, so it is not done for every live update. */
 const WRITE_EVERY_MS = 5000;
 
-/** Only the newest rosters are kept. A failure is left out, since the next launch tries for itself. */
+/** A stored cache under any other name is dropped unread. */
+export function cacheName(accountId: string): string {
+  return `${FORMAT}:${accountId}`;
+}
+
+type Stored = PersistedClient['clientState']['queries'][number];
+
+function isRoster({ queryKey }: Stored): number {
+  return Number(queryKey[0] === queryKeys.rosters[0]);
+}
+
+/**
+ * Keeps what fits: the lists, then the newest rosters. A failure is left out, since the next launch
+ * tries for itself.
+ */
 function serialize(client: PersistedClient): string {
-  let rosters = 0;
+  let room = MOST_CHARACTERS;
+  const fits = (query: Stored): boolean => {
+    const { length } = JSON.stringify(query);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  };
   const queries = client.clientState.queries
     .filter(({ state }) => client.timestamp - state.dataUpdatedAt < CACHE_LIFETIME_MS)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey }) => queryKey[0] !== queryKeys.rosters[0] || ++rosters <= MOST_ROSTERS)
-    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+    .sort((a, b) => isRoster(a) - isRoster(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query): Stored => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null },
+    }))
+    .filter(fits);
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 

@@ -7,7 +7,7 @@ import {
 import { useSession } from '../store/session.state';
 import { watchConnection } from './connectivity';
 import { watchForeground } from './foreground';
-import { CACHE_LIFETIME_MS, openCacheFile, wipeCacheFile } from './query-cache-file';
+import { CACHE_LIFETIME_MS, cacheName, openCacheFile, wipeCacheFile } from './query-cache-file';
 
 focusManager.setEventListener(watchForeground);
 onlineManager.setEventListener(watchConnection);
@@ -20,7 +20,9 @@ queryClient.getQueryCache().subscribe((event) => {
   const { error } = event.action;
   if (!hasCode(error, 'other_school') && !hasCode(error, 'other_bus')) return;
   event.query.setState({ data: undefined });
-  queryClient.removeQueries({ queryKey: queryKeys.rosters, type: 'inactive' });
+  for (const queryKey of [queryKeys.rosters, queryKeys.schoolDays, queryKeys.busLists]) {
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+  }
 });
 
 let stopPersisting: (() => void) | undefined;
@@ -35,7 +37,7 @@ function persistFor(accountId: string | null): void {
   const unsubscribe = persistQueryClientSubscribe({
     queryClient,
     persister,
-    buster: accountId,
+    buster: cacheName(accountId),
     dehydrateOptions: { shouldDehydrateQuery: isPersistable, shouldDehydrateMutation: () => false },
   });
   stopPersisting = () => {
@@ -44,13 +46,13 @@ function persistFor(accountId: string | null): void {
   };
 }
 
-/** A cache that is another account's, too old or unreadable is removed, and costs only a fetch. */
+/** A cache that is another account's or format's, too old or unreadable is removed, and costs only a fetch. */
 async function restoreFor(accountId: string): Promise<void> {
   const { persister } = openCacheFile();
   await persistQueryClientRestore({
     queryClient,
     persister,
-    buster: accountId,
+    buster: cacheName(accountId),
     maxAge: CACHE_LIFETIME_MS,
   }).catch(() => undefined);
 }

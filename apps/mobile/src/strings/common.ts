@@ -4,6 +4,8 @@ export const common = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  discard: 'Discard',
+  keepWriting: 'Keep writing',
   dismiss: 'Dismiss',
   signOut: 'Sign out',
   tryAgain: 'Try again',

@@ -14,7 +14,5 @@ export const feedback = {
     title: 'Discard this message?',
     unsent: 'It has not been sent.',
     maybeSent: 'It may or may not have reached your transport office.',
-    confirm: 'Discard',
-    cancel: 'Keep writing',
   },
 } as const;

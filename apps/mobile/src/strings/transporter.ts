@@ -1,34 +1,12 @@
-import type { ConcernKind, RefusedAction, Reason } from '@school-transport/types';
-import { common } from './common';
-
-const concerns: Record<ConcernKind, string> = {
-  child_not_dropped: 'Ended with a child not dropped',
-  no_bus_check: 'Ended without the empty-bus check',
-  late_action: 'A tap arrived after the end',
-  open_too_long: 'Open for over 3 hours',
-  phone_silent: 'Phone silent for 10 minutes or more',
-};
-
-const refusedActions: Record<RefusedAction['action'], string> = {
-  boarded: 'Boarding',
-  dropped: 'Drop',
-  undo: 'Undo',
-};
-
-const refusalReasons: Record<Reason, string> = {
-  trip_ended: 'it arrived after the trip had ended',
-  trip_cancelled: 'the trip had been cancelled',
-  not_on_this_bus: 'the child was not on this trip’s list',
-  no_drops_to_school: 'drops are not recorded on the way to school',
-  not_boarded: 'the child was not marked as boarded',
-  unknown_mark: 'there was no such mark',
-  marked_on_another_phone: 'the child was marked on another phone',
-  undo_too_late: 'it was more than 10 minutes after the mark',
-  drop_stands: 'the child was already marked as dropped',
-};
+import { correcting, flags } from './flags';
+import { rides } from './rides';
+import { today } from './today';
 
 export const transporter = {
-  concerns,
+  today,
+  flags,
+  correcting,
+  rides,
   freshness: {
     notLive: (reason: string, age: string): string => `${reason}. Last updated ${age}.`,
     offline: 'You are offline',
@@ -49,7 +27,9 @@ export const transporter = {
   },
   busList: {
     switchSchool: 'Switch school',
+    switchToFlags: (flags: string): string => `Switch school: ${flags} at your other schools`,
     needsAttention: (count: number): string => `Needs attention (${count})`,
+    moreFlags: (count: number): string => `${count} more`,
     overCapacity: 'Over capacity',
     qrActive: 'QR active',
     qrNone: 'No QR',
@@ -65,22 +45,20 @@ export const transporter = {
     started: (time: string): string => `Started ${time}`,
     ended: (time: string): string => `Ended ${time}`,
     boardedOf: (boarded: number, total: number): string => `${boarded} of ${total} boarded`,
-    busChecked: (time: string): string => `Driver confirmed the bus empty at ${time}`,
+    busChecked: (time: string, name: string | null): string =>
+      `${name ?? 'Driver'} confirmed the bus empty at ${time}`,
+    notRiding: (count: number): string => `${count} explained as not riding`,
+    leftEarly: (count: number): string => `${count} moved or brought back`,
+    newerInList: 'The Bus List has later news of this bus',
+    olderBelow: (news: string): string =>
+      `${news}. The trips and names below are from before that.`,
+    notOnTrip: 'Added after this trip',
+    notOnList: 'No longer on this bus’s list',
     lastHeard: (time: string): string => `Driver’s phone last heard from: ${time}`,
     neverHeard: 'No driver’s phone has been heard from',
     students: (count: number): string => `Students (${count})`,
     empty: 'No students on this bus yet.',
     emptyHelp: 'Your transport office assigns students to buses.',
-  },
-  child: {
-    notOnTrip: 'Added after this trip',
-    notOnList: 'No longer on this bus’s list',
-    notMarked: 'Not marked',
-    boarded: (time: string): string => `Boarded ${time}`,
-    dropped: (time: string): string => `Dropped ${time}`,
-    notDropped: (time: string): string => `Boarded ${time}, no drop recorded`,
-    refused: ({ action, reason, direction }: RefusedAction, time: string): string =>
-      `${refusedActions[action]} tapped at ${time} (${common.direction[direction]}) was refused: ${refusalReasons[reason]}.`,
   },
   driverQr: {
     title: 'Driver QR',
@@ -106,7 +84,7 @@ export const transporter = {
     title: 'Find a child',
     field: 'Child’s name',
     prompt: 'Search all your schools',
-    promptHelp: (letters: number): string => `Type at least ${letters} letters of a name.`,
+    promptHelp: 'Type any part of a name.',
     none: 'No child with that name',
     noneHelp: 'Check the spelling, or try part of the name.',
     more: 'More children match. Type more of the name.',

@@ -9,20 +9,23 @@ interface CheckRowProps {
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
+  /** One of a group, of which only one can be chosen. */
+  radio?: boolean;
 }
 
-export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElement {
+export function CheckRow({ label, checked, onChange, radio }: CheckRowProps): ReactElement {
   const styles = useStyles();
   const ink = checked ? 'done' : 'text';
+  const [on, off] = radio ? (['done', 'unmarked'] as const) : (['checkboxOn', 'checkbox'] as const);
   return (
     <Touchable
-      role="checkbox"
+      role={radio ? 'radio' : 'checkbox'}
       aria-checked={checked}
       aria-label={label}
       onPress={() => onChange(!checked)}
       style={[styles.row, checked && styles.checked]}
     >
-      <Icon name={checked ? 'checkboxOn' : 'checkbox'} solid={checked} ink={ink} size={28} />
+      <Icon name={checked ? on : off} solid={checked} ink={ink} size={28} />
       <Text variant="strong" ink={ink} style={styles.label}>
         {label}
       </Text>

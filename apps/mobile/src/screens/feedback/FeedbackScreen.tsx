@@ -3,6 +3,7 @@ import { FEEDBACK_LENGTH, feedbackSchema } from '@school-transport/types';
 import { Screen, Text, useToast } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { DiscardGuard } from '../../forms/DiscardGuard';
 import { FormTextField } from '../../forms/FormTextField';
 import { SubmitFooter } from '../../forms/SubmitFooter';
 import { useServerForm } from '../../forms/use-server-form';
@@ -12,7 +13,6 @@ import { newId } from '../../services/ids';
 import { useSession } from '../../store/session.store';
 import { strings } from '../../strings';
 import { CategoryChips } from './CategoryChips';
-import { DiscardGuard } from './DiscardGuard';
 
 const words = strings.feedback;
 
@@ -57,7 +57,11 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
       <Text variant="caption" ink="quiet">
         {words.notForEmergencies}
       </Text>
-      <DiscardGuard unsent={typed > 0 && !sent} maybeSent={form.busy || form.inDoubt} />
+      <DiscardGuard
+        unsent={typed > 0 && !sent}
+        title={words.discard.title}
+        message={form.busy || form.inDoubt ? words.discard.maybeSent : words.discard.unsent}
+      />
     </Screen>
   );
 }

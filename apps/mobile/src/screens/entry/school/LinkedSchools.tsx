@@ -3,6 +3,7 @@ import { EmptyState, Notice, SkeletonList } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { openSchool, useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
+import { useLiveFlagCounts } from '../../transporter/flags/use-live-flag-counts';
 import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 import { SchoolList } from './SchoolList';
@@ -13,6 +14,7 @@ const words = strings.entry.school;
 export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactElement {
   const { data: account, error, isFetching, refetch } = useAccount();
   const chosen = useSession((session) => session.school);
+  const flagCounts = useLiveFlagCounts();
   const retry = (): void => void refetch();
 
   if (!account) {
@@ -38,6 +40,7 @@ export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactEle
       )}
       <SchoolList
         schools={schools}
+        flagCounts={flagCounts}
         activeId={chosen?.id}
         onChoose={(school) => {
           openSchool(id, school);

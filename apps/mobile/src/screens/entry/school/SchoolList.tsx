@@ -1,13 +1,15 @@
-import type { School } from '@school-transport/types';
+import type { FlagCounts, School } from '@school-transport/types';
 import { Badge, Card, ListRow, sizes } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
+import { SchoolFlags } from '../../transporter/flags/SchoolFlags';
 
 interface SchoolListProps {
   schools: School[];
   onChoose: (school: School) => void;
   activeId?: string;
+  flagCounts?: FlagCounts;
   /** Shows a few rows and scrolls the rest, to leave room for what follows. */
   compact?: boolean;
 }
@@ -16,6 +18,7 @@ export function SchoolList({
   schools,
   onChoose,
   activeId,
+  flagCounts,
   compact,
 }: SchoolListProps): ReactElement {
   const rows = schools.map((school, index) => (
@@ -30,6 +33,7 @@ export function SchoolList({
       {school.id === activeId && (
         <Badge tone="done" icon="done" label={strings.entry.school.active} />
       )}
+      <SchoolFlags counts={flagCounts?.find(({ schoolId }) => schoolId === school.id)} />
     </ListRow>
   ));
   return (

@@ -1,64 +1,75 @@
-import { queryKeys, useBusRoster } from '@school-transport/api-client';
-import type { RosterEntry } from '@school-transport/types';
-import { EmptyState, IconButton, Screen } from '@school-transport/ui';
+import type { Correction, RosterEntry } from '@school-transport/types';
+import { EmptyState, IconButton, Screen, space } from '@school-transport/ui';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
-import { useLive } from '../live/use-live';
+import { CorrectionCard } from '../flags/CorrectionLines';
+import type { Calendar } from '../shared/calendar';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
+import { Heading } from '../shared/Heading';
+import { newerInList } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
-import { childStatus, dotted } from '../shared/status-words';
+import { dotted } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { CodeButtons } from './CodeButtons';
-import { StudentRow } from './StudentRow';
+import { entryStatuses } from './entry-statuses';
 import { RosterHeader } from './RosterHeader';
+import { StudentRow } from './StudentRow';
+import { useLiveRoster } from './use-live-roster';
 
-const words = strings.transporter.busDetail;
-const { busName } = strings.common;
-
-/** One roster is cheap to fetch, and a driver's tap should show at once. */
-const REST_MS = 100;
+const { busDetail: words, flags } = strings.transporter;
 
 export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactElement {
   const { busId, busNumber } = route.params;
-  const query = useBusRoster(busId);
-  useLive(queryKeys.roster(busId), {
-    affectedBy: (hint) => hint.busIds.includes(busId),
-    restMs: REST_MS,
-  });
+  const client = useQueryClient();
+  const query = useLiveRoster(busId);
   const refresh = useRefresh(query);
   const roster = shownData(query);
+  const readOnly = isOutOfReach(query);
   const calendar = useCalendar(roster?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
-
-  const renderStudent = ({ item }: { item: RosterEntry }): ReactElement => (
-    <StudentRow
-      student={item}
-      tripId={roster?.bus.trip?.id}
-      calendar={calendar}
-      {...childStatus(item, roster?.bus.trip ?? null, calendar)}
-    />
-  );
 
   return (
     <Screen
       scroll={false}
-      title={busName(busNumber)}
+      title={strings.common.busName(busNumber)}
       subtitle={roster && dotted(roster.school.name, roster.bus.routeName)}
       back={useBack()}
       actions={<IconButton {...refresh} ink="quiet" />}
       pinned={<Freshness query={query} />}
-      footer={roster && <CodeButtons roster={roster} readOnly={isOutOfReach(query)} />}
+      footer={roster && <CodeButtons roster={roster} readOnly={readOnly} />}
     >
-      <CardList
+      <CardList<RosterEntry>
         data={roster?.students}
-        renderItem={renderStudent}
+        renderItem={
+          roster &&
+          (({ item }) => (
+            <StudentRow
+              student={item}
+              statuses={entryStatuses(item, roster, calendar)}
+              schoolId={roster.school.id}
+              calendar={calendar}
+            />
+          ))
+        }
         refresh={refresh}
         initialNumToRender={20}
-        ListHeaderComponent={roster && <RosterHeader roster={roster} calendar={calendar} />}
+        ListHeaderComponent={
+          roster && (
+            <RosterHeader
+              roster={roster}
+              newer={newerInList(client, roster, query.dataUpdatedAt)}
+              calendar={calendar}
+              readOnly={readOnly}
+            />
+          )
+        }
+        ListFooterComponent={<Corrections corrections={roster?.corrections} calendar={calendar} />}
         ListEmptyComponent={
           roster ? (
             <EmptyState icon="child" title={words.empty} message={words.emptyHelp} />
@@ -70,3 +81,22 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
     </Screen>
   );
 }
+
+interface CorrectionsProps {
+  corrections: Correction[] | undefined;
+  calendar: Calendar;
+}
+
+function Corrections({ corrections, calendar }: CorrectionsProps): ReactElement | null {
+  if (!corrections?.length) return null;
+  return (
+    <View style={styles.corrections}>
+      <Heading>{flags.lately}</Heading>
+      {corrections.map((correction) => (
+        <CorrectionCard key={correction.id} correction={correction} calendar={calendar} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ corrections: { gap: space.sm, marginTop: space.sm } });

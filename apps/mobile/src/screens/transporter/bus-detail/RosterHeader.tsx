@@ -1,70 +1,69 @@
-import type { Roster } from '@school-transport/types';
-import { Card, HeroCard, space, Text } from '@school-transport/ui';
+import type { BusOverview, Roster } from '@school-transport/types';
+import { Notice, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
+import { FlagCard } from '../flags/FlagCard';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
-import { dotted, tripLine } from '../shared/status-words';
-import { Concerns } from './Concerns';
+import { Captions } from '../shared/Captions';
+import { QUICK_REPLY_MS } from '../shared/Freshness';
+import { Heading } from '../shared/Heading';
+import { busStatus, dotted } from '../shared/status-words';
+import { TripCard } from './TripCard';
 
-const words = strings.transporter.busDetail;
-
-function factsOf({ trip, lastHeardAt }: Roster['bus'], calendar: Calendar): string[] {
-  const time = (at: string): string => timeOf(at, calendar);
-  const heard = lastHeardAt ? words.lastHeard(time(lastHeardAt)) : words.neverHeard;
-  if (!trip) return [heard];
-  const { direction, boarded, total, startedAt, endedAt, busCheckedAt } = trip;
-  return [
-    direction === 'from_school' && words.boardedOf(boarded, total),
-    dotted(words.started(time(startedAt)), endedAt ? words.ended(time(endedAt)) : undefined),
-    busCheckedAt && words.busChecked(time(busCheckedAt)),
-    heard,
-  ].filter((fact) => typeof fact === 'string');
-}
+const { busDetail: words, flags: flagWords } = strings.transporter;
 
 interface RosterHeaderProps {
   roster: Roster;
+  /** The bus as the Bus List has it, if that is newer than the roster. */
+  newer: BusOverview | undefined;
   calendar: Calendar;
+  readOnly: boolean;
 }
 
-/** Only a trip that is running now gets the hero card. */
-export function RosterHeader({ roster, calendar }: RosterHeaderProps): ReactElement {
-  const { bus, students } = roster;
-  const { what, count, running } = tripLine(bus, calendar);
-  const day = otherDay(bus.trip?.date ?? calendar.fetchedOn, calendar);
-  const Surface = running ? HeroCard : Card;
-  const ink = running ? 'onHero' : 'text';
-  const quiet = running ? 'onHeroQuiet' : 'quiet';
+function newsOf(bus: BusOverview, calendar: Calendar): string {
+  const { length } = bus.flags;
+  return dotted(busStatus(bus, calendar).label, length > 0 && flagWords.count(length));
+}
+
+/** The bus's flags, and its trips with the latest first. */
+export function RosterHeader({
+  roster,
+  newer,
+  calendar,
+  readOnly,
+}: RosterHeaderProps): ReactElement {
+  const { bus, trips, school, students } = roster;
+  const latest = newer ?? bus;
+  const news = newsOf(latest, calendar);
+  const behind = news !== newsOf(bus, calendar);
+  const staysBehind = useDebounced(behind, QUICK_REPLY_MS) && behind;
+  const day = otherDay(calendar.fetchedOn, calendar);
+  const heard = bus.lastHeardAt;
   return (
     <View style={styles.summary}>
-      <Concerns roster={roster} calendar={calendar} />
-      <Surface style={styles.card}>
-        <Text variant="label" ink={day ? 'warning' : quiet}>
-          {day ? words.earlierDay(day) : words.today}
-        </Text>
-        <Text variant="title" ink={ink}>
-          {what}
-        </Text>
-        {count && (
-          <Text variant="display" ink={ink}>
-            {count}
-          </Text>
-        )}
-        {factsOf(bus, calendar).map((fact) => (
-          <Text key={fact} variant="caption" ink={quiet}>
-            {fact}
-          </Text>
-        ))}
-      </Surface>
-      <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
-        {words.students(students.length)}
-      </Text>
+      {staysBehind && (
+        <Notice tone="warning" title={words.newerInList} message={words.olderBelow(news)} />
+      )}
+      {latest.flags.map((flag) => (
+        <FlagCard
+          key={flag.id}
+          flag={flag}
+          schoolId={school.id}
+          calendar={calendar}
+          readOnly={readOnly}
+        />
+      ))}
+      <Heading>{day ? words.earlierDay(day) : words.today}</Heading>
+      {trips.length === 0 && <TripCard trip={null} flags={bus.flags} calendar={calendar} />}
+      {[...trips].reverse().map((trip) => (
+        <TripCard key={trip.id} trip={trip} flags={bus.flags} calendar={calendar} />
+      ))}
+      <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
+      <Heading>{words.students(students.length)}</Heading>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: space.sm },
-  card: { gap: space.xs },
-  heading: { marginTop: space.sm },
-});
+const styles = StyleSheet.create({ summary: { gap: space.sm } });

@@ -1,50 +1,57 @@
+import { refusalOf } from '@school-transport/rules';
 import type { RosterEntry } from '@school-transport/types';
-import { Badge, Card, space, Text } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { timeOf, type Calendar } from '../shared/calendar';
-import { dotted, undroppedStatus, type Status } from '../shared/status-words';
+import { Captions } from '../shared/Captions';
+import { ChildCard } from '../shared/ChildCard';
+import { dotted, listingLines, type Status } from '../shared/status-words';
 
-/** The status comes as plain values, so that another child's mark does not render this row. */
-interface StudentRowProps extends Status {
+const words = strings.transporter.rides;
+
+interface StudentRowProps {
   student: RosterEntry;
-  /** The trip that the status is about. */
-  tripId: string | undefined;
+  statuses: Status[];
+  schoolId: string;
   calendar: Calendar;
 }
 
-export const StudentRow = memo(function StudentRow({
-  student,
-  tripId,
-  calendar,
-  ...status
-}: StudentRowProps): ReactElement {
-  return (
-    <Card accessible testID="student-row" style={styles.row}>
-      <Text variant="strong">{student.name}</Text>
-      <Text variant="caption" ink="quiet" style={styles.details}>
-        {dotted(student.classSection, student.stopName)}
-      </Text>
-      <Badge {...status} />
-      {student.undropped
-        .filter((ride) => ride.tripId !== tripId)
-        .map((ride) => (
-          <View key={ride.tripId} style={styles.note}>
-            <Badge {...undroppedStatus(ride.boardedAt, calendar)} />
-          </View>
-        ))}
-      {student.refused.map((refused) => (
-        <Text key={refused.id} variant="label" ink="danger" style={styles.note}>
-          {strings.transporter.child.refused(refused, timeOf(refused.at, calendar))}
-        </Text>
-      ))}
-    </Card>
-  );
-});
+/** Both rides are spelt out only for a child who does not ride the same way in both directions. */
+function detailsOf({
+  guest,
+  matchedTo,
+  classSection,
+  stopName,
+  listing,
+  onList,
+}: RosterEntry): string[] {
+  if (guest) return [dotted(words.guest, matchedTo && words.matchedTo(matchedTo.name))];
+  const lines = listingLines(listing);
+  return onList && lines.length === 1 ? [dotted(classSection, stopName)] : [classSection, ...lines];
+}
 
-const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: space.md },
-  details: { marginBottom: space.sm },
-  note: { marginTop: space.sm },
-});
+function Row({ student, statuses, schoolId, calendar }: StudentRowProps): ReactElement {
+  const refusals = student.refused.map((refused) => {
+    const when = `${timeOf(refused.at, calendar)} (${strings.common.direction[refused.direction]})`;
+    return words.refused(refused.action, when, refusalOf(refused) ?? refused.reason);
+  });
+  return (
+    <ChildCard
+      testID="student-row"
+      child={{ schoolId, childId: student.matchedTo?.id ?? student.id, name: student.name }}
+      details={detailsOf(student)}
+      statuses={statuses}
+    >
+      <Captions lines={refusals} />
+    </ChildCard>
+  );
+}
+
+/** The statuses are made afresh with each reply, and another child's mark must not render this row. */
+export const StudentRow = memo(
+  Row,
+  (a, b) =>
+    a.student === b.student &&
+    a.calendar === b.calendar &&
+    JSON.stringify(a.statuses) === JSON.stringify(b.statuses),
+);

@@ -1,19 +1,28 @@
-import { queryKeys, useBusList } from '@school-transport/api-client';
-import type { BusOverview, School } from '@school-transport/types';
-import { Button, EmptyState, FilterChip, IconButton, Screen } from '@school-transport/ui';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { queryKeys, useBusList } from '@school-transport/api-client';
+import type { School } from '@school-transport/types';
+import { Button, EmptyState, FilterChip, IconButton, Screen } from '@school-transport/ui';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
+import { CorrectionCard } from '../flags/CorrectionLines';
+import { FlagCard } from '../flags/FlagCard';
 import { useLive } from '../live/use-live';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
+import { Heading } from '../shared/Heading';
+import { withNewerRosters } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
-import { isCurrent, shownData } from '../shared/query-state';
+import { isCurrent, isOutOfReach, shownData } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
-import { BusRow } from './BusRow';
+import { TodayCard } from '../today/TodayCard';
+import { useLiveToday } from '../today/use-live-today';
+import { BusRow, FlaggedBusRow } from './BusRow';
+import { attentionItems, busItems, type ListItem } from './list-items';
+import { SwitchButton } from './SwitchButton';
 
 const { busList: words, findChild } = strings.transporter;
 
@@ -25,31 +34,53 @@ export function BusListScreen(): ReactElement | null {
 
 function SchoolBuses({ school }: { school: School }): ReactElement {
   const navigation = useNavigation();
+  const client = useQueryClient();
   const query = useBusList(school.id);
-  useLive(queryKeys.busList(school.id), {
-    affectedBy: (hint) => hint.schoolId === school.id,
-  });
-  const refresh = useRefresh(query);
+  useLive(queryKeys.busList(school.id), { affectedBy: (hint) => hint.schoolId === school.id });
+  const today = useLiveToday(school.id);
+  const refresh = useRefresh(query, today);
   const [filtered, setFiltered] = useState(false);
 
-  const buses = shownData(query);
-  const flagged = buses?.filter((bus) => bus.concerns.length > 0);
+  const listed = shownData(query);
+  const buses = listed && withNewerRosters(client, listed, query.dataUpdatedAt);
+  const flagged = buses?.filter((bus) => bus.flags.length > 0);
   const calendar = useCalendar(buses?.[0]?.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
-  const renderBus = useCallback(
-    ({ item }: { item: BusOverview }) => <BusRow bus={item} calendar={calendar} />,
-    [calendar],
-  );
+  const items =
+    flagged && filtered
+      ? attentionItems(flagged, shownData(today)?.corrections ?? [])
+      : busItems(buses ?? []);
 
-  function whyEmpty(): ReactElement {
-    if (!buses) return <NotLoaded error={query.error} onRetry={query.refetch} />;
-    if (buses.length === 0)
-      return <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />;
+  function allWell(): ReactElement {
     const showAll = { label: words.showAll, onPress: () => setFiltered(false) };
-    return !isCurrent(query) ? (
-      <EmptyState icon="clock" tone="neutral" title={words.noneWhenUpdated} action={showAll} />
-    ) : (
+    return isCurrent(query) ? (
       <EmptyState icon="done" tone="done" title={words.allWell} action={showAll} />
+    ) : (
+      <EmptyState icon="clock" tone="neutral" title={words.noneWhenUpdated} action={showAll} />
     );
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item.type) {
+      case 'bus':
+        return <BusRow bus={item.bus} calendar={calendar} />;
+      case 'flagged bus':
+        return <FlaggedBusRow bus={item.bus} calendar={calendar} />;
+      case 'flag':
+        return (
+          <FlagCard
+            flag={item.flag}
+            schoolId={school.id}
+            calendar={calendar}
+            readOnly={isOutOfReach(query)}
+          />
+        );
+      case 'heading':
+        return <Heading>{item.text}</Heading>;
+      case 'correction':
+        return <CorrectionCard correction={item.correction} calendar={calendar} />;
+      case 'all well':
+        return allWell();
+    }
   }
 
   return (
@@ -59,11 +90,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
       subtitle={school.city}
       actions={
         <>
-          <IconButton
-            icon="switch"
-            label={words.switchSchool}
-            onPress={() => navigation.navigate('SwitchSchool')}
-          />
+          <SwitchButton schoolId={school.id} />
           <IconButton
             icon="account"
             label={strings.account.title}
@@ -74,7 +101,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
       pinned={
         flagged && (
           <>
-            <Freshness query={query} />
+            <Freshness query={query} also={today} />
             <View style={styles.tools}>
               <FilterChip
                 label={words.needsAttention(flagged.length)}
@@ -98,11 +125,20 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
       }
     >
       <CardList
+        // Each of the two lists opens at its top.
+        key={String(filtered)}
         testID="bus-list"
-        data={filtered ? flagged : buses}
-        renderItem={renderBus}
+        data={items}
+        renderItem={renderItem}
         refresh={refresh}
-        ListEmptyComponent={whyEmpty()}
+        ListHeaderComponent={!filtered && items.length > 0 ? <TodayCard query={today} /> : null}
+        ListEmptyComponent={
+          buses ? (
+            <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />
+          ) : (
+            <NotLoaded error={query.error} onRetry={query.refetch} />
+          )
+        }
       />
     </Screen>
   );

@@ -1,11 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FoundChild } from '@school-transport/types';
-import { Badge, Card, ListRow, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
 import { calendarOf } from '../shared/calendar';
-import { dotted, lastEventStatus } from '../shared/status-words';
+import { Captions } from '../shared/Captions';
+import { ChildCard } from '../shared/ChildCard';
+import { dotted, listingLines, rideLine, rideStatus, type Status } from '../shared/status-words';
+
+const { findChild, flags, rides } = strings.transporter;
+
+const NOTHING: Status = { label: findChild.nothingRecorded, tone: 'neutral', icon: 'unmarked' };
 
 interface FoundChildRowProps {
   child: FoundChild;
@@ -13,22 +16,18 @@ interface FoundChildRowProps {
 }
 
 export function FoundChildRow({ child, now }: FoundChildRowProps): ReactElement {
-  const navigation = useNavigation();
-  const { bus, school } = child;
+  const { id, name, school, ride } = child;
   return (
-    <Card flush>
-      <ListRow
-        title={child.name}
-        subtitle={dotted(child.classSection, school.name)}
-        onPress={() => navigation.navigate('BusDetail', { busId: bus.id, busNumber: bus.number })}
-      >
-        <Text variant="label" style={styles.ride}>
-          {dotted(strings.common.busName(bus.number), child.stopName)}
-        </Text>
-        <Badge {...lastEventStatus(child, calendarOf(school.utcOffsetMinutes, now, now))} />
-      </ListRow>
-    </Card>
+    <ChildCard
+      testID="found-child"
+      child={{ schoolId: school.id, childId: id, name }}
+      details={[
+        dotted(child.classSection, school.name),
+        ...(child.onRoster ? listingLines(child.listing) : [rides.offRoster]),
+      ]}
+      statuses={[ride ? rideStatus(ride, calendarOf(school.utcOffsetMinutes, now, now)) : NOTHING]}
+    >
+      {ride && <Captions lines={[rideLine(ride), ride.flag && flags.kinds[ride.flag].title]} />}
+    </ChildCard>
   );
 }
-
-const styles = StyleSheet.create({ ride: { marginBottom: space.sm } });

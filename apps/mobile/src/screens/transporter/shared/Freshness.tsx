@@ -16,7 +16,7 @@ dayjs.extend(relativeTime);
 const words = strings.transporter.freshness;
 
 /** A bar that came and went within this time would only jolt the list. */
-const QUICK_REPLY_MS = 400;
+export const QUICK_REPLY_MS = 400;
 
 interface FreshnessProps {
   query: ApiQuery<unknown>;

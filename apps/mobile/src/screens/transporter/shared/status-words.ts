@@ -1,23 +1,50 @@
 import { counter } from '@school-transport/rules';
-import type { BusOverview, Concern, FoundChild, RosterEntry } from '@school-transport/types';
+import type {
+  BusOverview,
+  ChildState,
+  ChildStatus,
+  CountedTrip,
+  Flag,
+  Listing,
+  Ride,
+  Run,
+} from '@school-transport/types';
 import type { BadgeProps } from '@school-transport/ui';
 import { strings } from '../../../strings';
 import { otherDay, timeOf, type Calendar } from './calendar';
 
 // Nothing here claims more than was recorded, and whatever is not today's carries its day.
 
-const { child, concerns: concernWords, findChild, trip: tripWords } = strings.transporter;
+const { rides, trip: tripWords } = strings.transporter;
 const { busName, direction: directions } = strings.common;
 
-type ShownTrip = BusOverview['trip'];
 export type Status = Required<BadgeProps>;
 
-export function dotted(...parts: (string | undefined)[]): string {
+interface Look extends Omit<Status, 'label'> {
+  /** The time that is shown with it. */
+  at?: keyof ChildState & `${string}At`;
+}
+
+const LOOKS: Record<ChildStatus, Look> = {
+  not_marked: { tone: 'warning', icon: 'unmarked' },
+  on_bus: { tone: 'info', icon: 'bus', at: 'boardedAt' },
+  boarded: { tone: 'done', icon: 'done', at: 'boardedAt' },
+  not_dropped: { tone: 'danger', icon: 'warning', at: 'boardedAt' },
+  dropped: { tone: 'done', icon: 'dropOff', at: 'droppedAt' },
+  absent: { tone: 'neutral', icon: 'info', at: 'explainedAt' },
+  collected: { tone: 'neutral', icon: 'info', at: 'explainedAt' },
+  staying: { tone: 'neutral', icon: 'school', at: 'explainedAt' },
+  other_bus: { tone: 'neutral', icon: 'switch', at: 'explainedAt' },
+  transferred: { tone: 'warning', icon: 'switch', at: 'explainedAt' },
+  returned: { tone: 'warning', icon: 'school', at: 'explainedAt' },
+};
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function noTrip(calendar: Calendar): string {
-  const day = otherDay(calendar.fetchedOn, calendar);
+export function noTrip(calendar: Calendar, date = calendar.fetchedOn): string {
+  const day = otherDay(date, calendar);
   return day ? dotted(day, tripWords.noneRecorded) : tripWords.noneYet;
 }
 
@@ -30,11 +57,14 @@ export interface TripLine {
 }
 
 /** Children are "on board" only on a morning trip that is running now. */
-export function tripLine({ trip, concerns }: BusOverview, calendar: Calendar): TripLine {
+export function tripLine(trip: CountedTrip | null, flags: Flag[], calendar: Calendar): TripLine {
   if (!trip) return { what: noTrip(calendar), running: false };
   const day = otherDay(trip.date, calendar);
   const ended = trip.state === 'completed';
-  const running = !ended && !day && !concerns.some(({ kind }) => kind === 'open_too_long');
+  const forgotten = flags.some(
+    ({ kind, tripId }) => kind === 'open_too_long' && tripId === trip.id,
+  );
+  const running = !ended && !day && !forgotten;
   const { done, of } = counter(trip.direction, trip);
   const morningCount = running ? tripWords.onBoard : tripWords.boarded;
   const count = trip.direction === 'to_school' ? morningCount : tripWords.dropped;
@@ -46,67 +76,51 @@ export function tripLine({ trip, concerns }: BusOverview, calendar: Calendar): T
   };
 }
 
-/** A concern names its trip, unless that is the one shown beside it. */
-export function concernStatus(concern: Concern, shown: ShownTrip, calendar: Calendar): Status {
-  const { kind, tripId, direction, date } = concern;
-  const trip = tripId === shown?.id ? [] : [directions[direction], otherDay(date, calendar)];
-  return {
-    label: dotted(concernWords[kind], ...trip),
-    tone: kind === 'child_not_dropped' ? 'danger' : 'warning',
-    icon: 'warning',
-  };
+export function busStatus({ trip, flags }: BusOverview, calendar: Calendar): BadgeProps {
+  const { what, count, running } = tripLine(trip, flags, calendar);
+  return { label: dotted(what, count), tone: running ? 'brand' : 'neutral' };
 }
 
-function notDropped(time: string): Status {
-  return { label: child.notDropped(time), tone: 'danger', icon: 'warning' };
+export function runLine({ direction, date }: Run, calendar: Calendar): string {
+  return dotted(directions[direction], otherDay(date, calendar));
 }
 
-function markStatus(
-  { onTrip, boardedAt, droppedAt }: RosterEntry,
-  trip: NonNullable<ShownTrip>,
-  calendar: Calendar,
-): Status {
-  if (!boardedAt) {
-    const label = dotted(onTrip ? child.notMarked : child.notOnTrip, otherDay(trip.date, calendar));
-    return { label, tone: onTrip ? 'warning' : 'neutral', icon: 'unmarked' };
-  }
-  if (droppedAt)
-    return { label: child.dropped(timeOf(droppedAt, calendar)), tone: 'done', icon: 'dropOff' };
-  const time = timeOf(boardedAt, calendar);
-  if (trip.direction === 'to_school')
-    return { label: child.boarded(time), tone: 'done', icon: 'done' };
-  return trip.state === 'completed'
-    ? notDropped(time)
-    : { label: child.boarded(time), tone: 'info', icon: 'bus' };
+export function statusLine(status: ChildStatus, at: string | null, calendar: Calendar): string {
+  return rides.status(status, at ? timeOf(at, calendar) : undefined);
 }
 
-/** An earlier day's mark loses its green, which at a glance would say "safe today". */
-function faded(status: Status, isToday: boolean): Status {
-  return status.tone === 'done' && !isToday ? { ...status, tone: 'neutral' } : status;
+/** A ride that leaves a child unaccounted for is red, whatever its status. */
+export function rideStatus(ride: Ride, calendar: Calendar): Status {
+  const { status, date, corrected, resolved } = ride;
+  const { at: field, tone, icon } = LOOKS[status];
+  const at = field ? ride[field] : null;
+  const nothingYet = status === 'not_marked' && !ride.tripId;
+  const said = nothingYet
+    ? noTrip(calendar, date)
+    : dotted(statusLine(status, at, calendar), !at && otherDay(date, calendar));
+  const label = dotted(said, corrected && rides.corrected, resolved && rides.resolved);
+  if (ride.flag) return { label: rides.unaccounted(label), tone: 'danger', icon: 'warning' };
+  // An earlier day's mark loses its green, which at a glance would say "safe today".
+  const faded = resolved || nothingYet || (tone === 'done' && date !== calendar.today);
+  return { label, tone: faded ? 'neutral' : tone, icon };
 }
 
-export function childStatus(entry: RosterEntry, trip: ShownTrip, calendar: Calendar): Status {
-  if (!entry.onTrip && !entry.onList)
-    return { label: child.notOnList, tone: 'neutral', icon: 'unmarked' };
-  if (!trip) return { label: noTrip(calendar), tone: 'neutral', icon: 'clock' };
-  const status = faded(markStatus(entry, trip, calendar), trip.date === calendar.today);
-  return { ...status, label: dotted(status.label, directions[trip.direction]) };
+/** Which trip a ride's status is about. */
+export function rideLine({ busNumber, direction, tripState }: Ride): string {
+  return dotted(
+    busName(busNumber),
+    directions[direction],
+    tripState && rides.tripStates[tripState],
+  );
 }
 
-/** A boarding with no drop, on a trip other than the one that the child's status is about. */
-export function undroppedStatus(boardedAt: string, calendar: Calendar): Status {
-  const status = notDropped(timeOf(boardedAt, calendar));
-  return { ...status, label: dotted(status.label, directions.from_school) };
+export function listedRide(ride: Listing[keyof Listing]): string {
+  return ride ? dotted(busName(ride.busNumber), ride.stopName) : rides.noRide;
 }
 
-/** The last thing recorded of a child, which may be days old or on another bus. */
-export function lastEventStatus({ lastEvent, bus }: FoundChild, calendar: Calendar): Status {
-  if (!lastEvent) return { label: findChild.nothingRecorded, tone: 'neutral', icon: 'unmarked' };
-  const { kind, at, direction, busNumber } = lastEvent;
-  const otherBus = busNumber === bus.number ? undefined : busName(busNumber);
-  return {
-    label: dotted(child[kind](timeOf(at, calendar)), directions[direction], otherBus),
-    tone: 'neutral',
-    icon: kind === 'boarded' ? 'bus' : 'dropOff',
-  };
+/** One line if a child rides the same way in both directions, else one for each. */
+export function listingLines(listing: Listing): string[] {
+  const [to, from] = [listedRide(listing.to_school), listedRide(listing.from_school)];
+  if (to === from) return [to];
+  return [rides.listed(directions.to_school, to), rides.listed(directions.from_school, from)];
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { strings } from '../../../strings';
 
 /** A refresh that the user asked for. Only this one shows a spinner; live ones are silent. */
-export function useRefresh(query: ApiQuery<unknown>): Required<Offer> {
+export function useRefresh(...queries: ApiQuery<unknown>[]): Required<Offer> {
   const [busy, setBusy] = useState(false);
   return {
     label: strings.transporter.freshness.refresh,
@@ -12,7 +12,7 @@ export function useRefresh(query: ApiQuery<unknown>): Required<Offer> {
     busy,
     onPress: () => {
       setBusy(true);
-      void query.refetch().finally(() => setBusy(false));
+      void Promise.all(queries.map((query) => query.refetch())).finally(() => setBusy(false));
     },
   };
 }

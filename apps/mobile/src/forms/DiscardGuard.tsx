@@ -1,18 +1,18 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { ConfirmDialog } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
-import { strings } from '../../strings';
+import { strings } from '../strings';
 
-const words = strings.feedback.discard;
+const words = strings.common;
 
 interface DiscardGuardProps {
   unsent: boolean;
-  /** It is on its way, or a try got no answer. */
-  maybeSent: boolean;
+  title: string;
+  message: string;
 }
 
-/** Asks before the screen is left, by any route, with a message unsent. */
-export function DiscardGuard({ unsent, maybeSent }: DiscardGuardProps): ReactElement {
+/** Asks before the screen is left, by any route, with typed text unsent. */
+export function DiscardGuard({ unsent, title, message }: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
@@ -26,10 +26,10 @@ export function DiscardGuard({ unsent, maybeSent }: DiscardGuardProps): ReactEle
     <ConfirmDialog
       visible={leaving !== undefined}
       danger
-      title={words.title}
-      message={maybeSent ? words.maybeSent : words.unsent}
-      confirm={{ label: words.confirm, onPress: discard }}
-      cancel={{ label: words.cancel, onPress: () => setLeaving(undefined) }}
+      title={title}
+      message={message}
+      confirm={{ label: words.discard, onPress: discard }}
+      cancel={{ label: words.keepWriting, onPress: () => setLeaving(undefined) }}
     />
   );
 }

@@ -1,0 +1,92 @@
+import { HISTORY_DAYS, type ChildHistory } from '@school-transport/types';
+import { EmptyState, IconButton, Screen, space } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBack } from '../../../hooks/use-back';
+import type { ScreenProps } from '../../../routes';
+import { strings } from '../../../strings';
+import { FlagCard } from '../flags/FlagCard';
+import { otherDay } from '../shared/calendar';
+import { CardList } from '../shared/CardList';
+import { Freshness } from '../shared/Freshness';
+import { Heading } from '../shared/Heading';
+import { NotLoaded } from '../shared/NotLoaded';
+import { isOutOfReach, shownData } from '../shared/query-state';
+import { dotted } from '../shared/status-words';
+import { useCalendar } from '../shared/use-calendar';
+import { useRefresh } from '../shared/use-refresh';
+import { ListedRides } from './ListedRides';
+import { RideCard } from './RideCard';
+import { useLiveHistory } from './use-live-history';
+
+const { guest, history: words } = strings.transporter.rides;
+
+type Day = ChildHistory['days'][number] & { id: string };
+
+/** A child's open flags, their rides on the roster, and both trips of each of their last days. */
+export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
+  const { schoolId, childId, name } = route.params;
+  const query = useLiveHistory(schoolId, childId);
+  const refresh = useRefresh(query);
+  const history = shownData(query);
+  const calendar = useCalendar(history?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const shared = { schoolId, calendar, readOnly: isOutOfReach(query) };
+  const child = history?.child;
+
+  return (
+    <Screen
+      scroll={false}
+      title={child?.name ?? name}
+      subtitle={history && dotted(child?.guest ? guest : child?.classSection, history.school.name)}
+      back={useBack()}
+      actions={<IconButton {...refresh} ink="quiet" />}
+      pinned={<Freshness query={query} />}
+    >
+      <CardList<Day>
+        data={history?.days.map((day) => ({ ...day, id: day.date }))}
+        renderItem={
+          child &&
+          (({ item: { date, rides } }) => (
+            <View style={styles.stack}>
+              <Heading>{otherDay(date, calendar) ?? words.today}</Heading>
+              {rides.map((ride) => (
+                <RideCard
+                  key={`${ride.tripId ?? ride.busId} ${ride.direction} ${ride.riderId}`}
+                  ride={ride}
+                  child={child}
+                  {...shared}
+                />
+              ))}
+            </View>
+          ))
+        }
+        refresh={refresh}
+        initialNumToRender={4}
+        ListHeaderComponent={
+          history && (
+            <View style={styles.stack}>
+              {history.flags.map((flag) => (
+                <FlagCard key={flag.id} flag={flag} childId={history.child.id} {...shared} />
+              ))}
+              <ListedRides child={history.child} />
+            </View>
+          )
+        }
+        ListEmptyComponent={
+          history ? (
+            <EmptyState
+              icon="clock"
+              tone="neutral"
+              title={words.empty(HISTORY_DAYS)}
+              message={words.emptyHelp}
+            />
+          ) : (
+            <NotLoaded error={query.error} onRetry={query.refetch} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -1,0 +1,69 @@
+import { useCorrectRide } from '@school-transport/api-client';
+import { childStatusSchema, type PastRide } from '@school-transport/types';
+import { Badge, Card, Notice, Text } from '@school-transport/ui';
+import { useEffect, type ReactElement } from 'react';
+import type { ScreenProps } from '../../../routes';
+import { strings } from '../../../strings';
+import { useLiveHistory } from '../child/use-live-history';
+import { Captions } from '../shared/Captions';
+import { Freshness } from '../shared/Freshness';
+import { shownData } from '../shared/query-state';
+import { rideLine, rideStatus } from '../shared/status-words';
+import { useCalendar } from '../shared/use-calendar';
+import { FindingScreen } from './FindingScreen';
+import { useRequestIds } from './requests';
+import { useFindingForm } from './use-finding-form';
+
+const words = strings.transporter.correcting;
+
+/** A ride that had no trip when it was opened may have one by now. */
+function isSameRide(opened: PastRide, ride: PastRide): boolean {
+  const same = (['busId', 'date', 'direction', 'riderId'] as const).every(
+    (key) => ride[key] === opened[key],
+  );
+  return same && (opened.tripId === null || ride.tripId === opened.tripId);
+}
+
+export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
+  const { schoolId, childId, name, ride: opened } = route.params;
+  const query = useLiveHistory(schoolId, childId);
+  const rides = shownData(query)?.days.flatMap((day) => day.rides);
+  const ride = rides?.find((each) => isSameRide(opened, each)) ?? opened;
+  const { date, direction, tripId, riderId, status: was } = ride;
+  const calendar = useCalendar(ride.utcOffsetMinutes, query.dataUpdatedAt);
+  const { mutateAsync, isSuccess } = useCorrectRide(ride.busId);
+  const { withId, isAmong } = useRequestIds();
+
+  const form = useFindingForm(null, ({ finding, note }) => {
+    const status = childStatusSchema.parse(finding);
+    return mutateAsync(
+      withId({ date, direction, tripId, riderId, was, status, note: note || undefined }),
+    );
+  });
+
+  // A choice made against one status must not be saved against another.
+  const { setValue } = form;
+  useEffect(() => setValue('finding', null), [was, setValue]);
+
+  return (
+    <FindingScreen
+      title={words.correctTitle}
+      subtitle={name}
+      form={form}
+      findings={ride.choices}
+      saved={isSuccess || isAmong(ride.corrections)}
+      pinned={
+        <>
+          <Freshness query={query} />
+          {was !== opened.status && <Notice tone="warning" message={words.changed} />}
+        </>
+      }
+    >
+      <Card>
+        <Text variant="strong">{rideLine(ride)}</Text>
+        <Badge {...rideStatus(ride, calendar)} />
+        <Captions lines={[words.originalKept]} />
+      </Card>
+    </FindingScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { directionSchema, type Direction } from '@school-transport/types';
+import { Card, EmptyState, ListRow, Screen, Segments } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
+import { useBack } from '../../../hooks/use-back';
+import type { ScreenProps } from '../../../routes';
+import { strings } from '../../../strings';
+import { CardList } from '../shared/CardList';
+import { Freshness } from '../shared/Freshness';
+import { NotLoaded } from '../shared/NotLoaded';
+import { shownData } from '../shared/query-state';
+import { dotted } from '../shared/status-words';
+import { useCalendar } from '../shared/use-calendar';
+import { dayTitle } from './day-title';
+import { useLiveToday } from './use-live-today';
+
+const words = strings.transporter.today;
+const { busName, direction: directions } = strings.common;
+
+const OPTIONS = directionSchema.options.map((value) => ({ value, label: directions[value] }));
+
+export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'>): ReactElement {
+  const { schoolId, progress } = route.params;
+  const query = useLiveToday(schoolId);
+  const today = shownData(query);
+  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const [direction, setDirection] = useState<Direction>(today?.direction ?? 'to_school');
+  const { title, none } = words.progress[progress];
+  return (
+    <Screen
+      scroll={false}
+      title={title}
+      subtitle={today && dotted(dayTitle(calendar), today.school.name)}
+      back={useBack()}
+      pinned={
+        <>
+          <Freshness query={query} />
+          <Segments
+            label={words.direction}
+            options={OPTIONS}
+            value={direction}
+            onChange={setDirection}
+          />
+        </>
+      }
+    >
+      <CardList
+        data={today?.buses[direction][progress]}
+        renderItem={({ item: { id, number } }) => (
+          <Card flush>
+            <ListRow
+              icon="bus"
+              title={busName(number)}
+              onPress={() => navigation.navigate('BusDetail', { busId: id, busNumber: number })}
+            />
+          </Card>
+        )}
+        ListEmptyComponent={
+          today ? (
+            <EmptyState icon="bus" tone="neutral" title={none} />
+          ) : (
+            <NotLoaded error={query.error} onRetry={query.refetch} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ApiQuery } from '@school-transport/api-client';
+import type { ChildGroup, Today } from '@school-transport/types';
+import {
+  Card,
+  Icon,
+  Notice,
+  radii,
+  sizes,
+  SkeletonList,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useLargeText,
+  useTheme,
+  type Tone,
+} from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { failureMessage } from '../../../services/failure-message';
+import { strings } from '../../../strings';
+import { isCurrent, shownData } from '../shared/query-state';
+import { useCalendar } from '../shared/use-calendar';
+import { dayTitle } from './day-title';
+
+const words = strings.transporter.today;
+
+const GROUPS = ['rodeIn', 'onBus', 'dropped', 'explained'] as const;
+const PROGRESS = ['notStarted', 'running', 'ended'] as const;
+
+/** Did everyone get to school, and is every child home? Each number opens its names. */
+export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const largeText = useLargeText();
+  const today = shownData(query);
+  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  if (!today) {
+    if (!query.error) return <SkeletonList label={words.loading} rows={1} />;
+    const retry = { label: strings.common.tryAgain, onPress: () => void query.refetch() };
+    return (
+      <Notice
+        tone="warning"
+        title={words.notLoaded}
+        message={failureMessage(query.error)}
+        action={retry}
+      />
+    );
+  }
+
+  const { counts, direction } = today;
+  const schoolId = today.school.id;
+  const open = (group: ChildGroup): void =>
+    navigation.navigate('TodayChildren', { schoolId, group });
+  const calm = isCurrent(query) ? 'done' : 'neutral';
+  return (
+    <Card flush testID="today" style={styles.card}>
+      <View style={styles.top}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {dayTitle(calendar)}
+        </Text>
+        <Unaccounted
+          count={counts.unaccounted}
+          tone={counts.unaccounted > 0 ? 'danger' : calm}
+          onPress={() => open('unaccounted')}
+        />
+      </View>
+      <View style={styles.figures}>
+        {GROUPS.map((group) => (
+          <Figure
+            key={group}
+            count={counts[group]}
+            label={words.groups[group].label}
+            onPress={() => open(group)}
+          />
+        ))}
+      </View>
+      <View style={[styles.figures, styles.divided]}>
+        <View style={[styles.figure, largeText && styles.wide]}>
+          <Text variant="compact" ink="quiet" centered>
+            {words.buses[direction]}
+          </Text>
+        </View>
+        {PROGRESS.map((progress) => (
+          <Figure
+            key={progress}
+            count={today.buses[direction][progress].length}
+            label={words.progress[progress].label}
+            onPress={() => navigation.navigate('TodayBuses', { schoolId, progress })}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+interface CountProps {
+  count: number;
+  onPress: () => void;
+}
+
+function Unaccounted({ count, tone, onPress }: CountProps & { tone: Tone }): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors.tones[tone].fill;
+  const label = words.counted(count, words.groups.unaccounted.label);
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.pill, { backgroundColor }]}>
+      <Icon
+        name={count > 0 ? 'warning' : tone === 'done' ? 'done' : 'clock'}
+        ink={tone}
+        size={20}
+      />
+      <Text variant="button" ink={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Figure({ count, label, onPress }: CountProps & { label: string }): ReactElement {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  return (
+    <Touchable
+      aria-label={words.counted(count, label)}
+      onPress={onPress}
+      style={[styles.figure, largeText && styles.wide]}
+    >
+      <Text variant="title" ink="brand" centered>
+        {count}
+      </Text>
+      <Text variant="compact" ink="quiet" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { paddingTop: space.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+  pill: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radii.control,
+  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
+  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  figure: { width: '25%', minHeight: sizes.target, justifyContent: 'center' },
+  wide: { width: '50%' },
+}));

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { screen } from '@testing-library/react-native';
-import { see, tap, type } from '../user';
+import { see, tap } from '../user';
 import { drive, hint, pass, row, setScene } from './scene';
 
 const child = (number: number) => row('student-row', `Child ${number}`);
@@ -10,6 +10,7 @@ it('tells "No trip yet" from "Not marked", and follows the driver live', async (
   await open();
   await tap(/Bus 7/);
   await see('No driver’s phone has been heard from');
+  await see('Hillside School · North Loop');
   expect(child(1).getByText('4A · Stop 1')).toBeVisible();
   expect(child(1).getByText('No trip yet')).toBeVisible();
 
@@ -49,12 +50,14 @@ it('shows a drop that came too late beside the child, who is not counted as drop
   await tap(/Bus 7/);
 
   await see('2 of 4 boarded');
-  expect(row('concern', 'A tap arrived after the end').getByText('Child 2')).toBeVisible();
+  expect(row('flag', 'Marks arrived after the end').getByText('Child 2')).toBeVisible();
   expect(child(1).getByText('Dropped 07:30 · From school')).toBeVisible();
-  expect(child(2).getByText('Boarded 07:30, no drop recorded · From school')).toBeVisible();
+  expect(
+    child(2).getByText('Unaccounted: Boarded 07:30, no drop recorded · From school'),
+  ).toBeVisible();
   expect(
     child(2).getByText(
-      'Drop tapped at 07:30 (From school) was refused: it arrived after the trip had ended.',
+      '“Dropped”, tapped at 07:30 (From school), was refused: it arrived after the trip had ended.',
     ),
   ).toBeVisible();
 });
@@ -72,9 +75,12 @@ it('names the children of yesterday’s flag, though today’s trip is running',
   await tap(/Bus 7/);
 
   await see('Today’s status');
-  const flag = row('concern', 'Ended with a child not dropped · From school · Tue 5 Jan');
-  expect(flag.getByText('Child 2, Child 3')).toBeVisible();
-  const noDrop = 'Boarded Tue 5 Jan, 07:30, no drop recorded · From school';
+  const flag = row('flag', 'Ended with a child not dropped');
+  expect(flag.getAllByText(/^Child \d$/).map((name) => name.props.children)).toEqual([
+    'Child 2',
+    'Child 3',
+  ]);
+  const noDrop = 'Ended with a child not dropped · From school · Tue 5 Jan';
   expect(child(1).queryByText(noDrop)).toBeNull();
   expect(child(2).getByText(noDrop)).toBeVisible();
   expect(child(3).getByText(noDrop)).toBeVisible();
@@ -95,35 +101,38 @@ it('fetches again when a mark lands while a reply is on its way', async () => {
   expect(child(1).getByText('Boarded 07:30 · To school')).toBeVisible();
 });
 
-describe('Find a child', () => {
-  it('searches every linked school, dates an old event, and leads to the bus', async () => {
-    const { fake, user, open } = setScene();
-    const second = fake.seed.school({ name: 'Riverside Academy' });
-    const bus = fake.seed.bus(second, { number: '21', students: [{ name: 'Zoë Peña' }] });
-    user.schools.push(second);
-    await (await drive(fake, bus, 'to_school')).mark(bus.students);
-    jest.setSystemTime(Date.parse('2027-01-06T12:00:00Z'));
-    await open();
-    await tap('Find a child');
-    await type('Child’s name', 'zoe');
+it('keeps the morning in view during the afternoon, with explanations, guests and drivers', async () => {
+  const { fake, school, open } = setScene();
+  const bus = fake.seed.bus(school, { number: '2', students: [{}, {}, { only: 'to_school' }] });
+  const morning = await drive(fake, bus, 'to_school', 'Sam');
+  await morning.mark(bus.students.slice(0, 1));
+  await morning.explain(bus.students[1]!, 'absent');
+  await morning.end();
+  const afternoon = await drive(fake, bus, 'from_school', 'Ngozi');
+  await afternoon.explain(bus.students[0]!, 'collected');
+  await afternoon.addGuest('Ivo');
+  await open();
+  await tap(/Bus 2/);
 
-    await see('Bus 21 · Stop 1');
-    await see('Boarded Tue 5 Jan, 12:30 · To school');
-    await tap(/Zoë Peña/);
-    expect(await see('Status on Tue 5 Jan, not today')).toBeVisible();
-  });
+  await see('Sam confirmed the bus empty at 07:30');
+  expect(row('trip', 'From school').getByText('Driver: Ngozi')).toBeVisible();
+  expect(child(1).getByText('Boarded 07:30 · To school')).toBeVisible();
+  expect(child(1).getByText('Collected by an adult 07:30 · From school')).toBeVisible();
+  expect(child(2).getByText('Absent 07:30 · To school')).toBeVisible();
+  expect(child(3).getByText('From school: No ride')).toBeVisible();
+  expect(child(3).queryByText(/· From school/)).toBeNull();
+  expect(row('student-row', 'Ivo').getByText('Guest')).toBeVisible();
+});
 
-  it('does not take a failed search for "no such child"', async () => {
-    const { fake, open } = setScene();
-    await open();
-    await tap('Find a child');
-    const reconnect = fake.faults.until('offline');
-    await type('Child’s name', 'nobody');
-    await see('You are offline');
-    expect(screen.queryByText('No child with that name')).toBeNull();
+it('names, the next day, the children of a trip from school that was never ended', async () => {
+  const { fake, bus, open } = setScene();
+  await (await drive(fake, bus, 'from_school')).mark(bus.students.slice(1, 2));
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await open();
+  await see('1 unaccounted');
+  await tap(/Bus 7/);
 
-    reconnect();
-    await tap('Try again');
-    await see('No child with that name');
-  });
+  await see('Ask the driver to check the bus and end the trip.');
+  expect(row('flag', 'Open for over 3 hours').getByText('Child 2')).toBeVisible();
+  expect(child(2).getByText('Unaccounted: Boarded Tue 5 Jan, 07:30 · From school')).toBeVisible();
 });

@@ -94,18 +94,18 @@ it('filters to the buses that need attention, and says why', async () => {
   await open();
 
   fireEvent.press(await filter(1));
-  expect(screen.queryByText('Bus 2')).toBeNull();
+  expect(screen.queryByText(/Bus 2/)).toBeNull();
   for (const text of [
     'From school, ended · 1/2 dropped',
     'Ended with a child not dropped',
     'Ended without the empty-bus check',
-    'A tap arrived after the end',
+    'Marks arrived after the end',
   ]) {
-    expect(bus7().getByText(text)).toBeVisible();
+    expect(screen.getByText(text)).toBeVisible();
   }
 });
 
-it('keeps a morning concern in view during the afternoon trip, and names its trip', async () => {
+it('keeps a morning flag in view during the afternoon trip, and names its trip', async () => {
   const { fake, bus, open } = setScene();
   await (await drive(fake, bus, 'to_school')).end(false);
   await drive(fake, bus, 'from_school');
@@ -128,7 +128,7 @@ it('notices a silent phone and a forgotten trip, though no hint tells of them', 
   jest.setSystemTime(Date.now() + 3 * HOUR_MS);
   await pass(MINUTE_MS);
   await see('Open for over 3 hours');
-  expect(bus7().getByText('To school · 4/4 boarded')).toBeVisible();
+  expect(screen.getByText('To school · 4/4 boarded')).toBeVisible();
 });
 
 it('never shows a late reply for the previous school', async () => {

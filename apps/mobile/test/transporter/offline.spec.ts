@@ -11,12 +11,13 @@ const STORED_WITHIN_MS = 6000;
 async function withCache() {
   const scene = setScene();
   const { fake, bus, open } = scene;
-  await (await drive(fake, bus, 'to_school')).mark(bus.students.slice(0, 2));
+  const driver = await drive(fake, bus, 'to_school');
+  await driver.mark(bus.students.slice(0, 2));
   await open();
   await tap(/Bus 7/);
   await see('Child 1');
   await pass(STORED_WITHIN_MS);
-  return scene;
+  return { ...scene, driver };
 }
 
 async function relaunchAfter(ms: number, fake: Parameters<typeof launchApp>[0]) {
@@ -75,6 +76,50 @@ it('does not blame the connection for the server’s failure', async () => {
   await type('Child’s name', 'child');
   await see('The server has a problem');
   expect(screen.queryByText(/offline/)).toBeNull();
+});
+
+it('shows in the list what a bus’s detail learnt just before the signal went', async () => {
+  const { fake, bus, driver } = await withCache();
+  await driver.mark(bus.students.slice(2, 3));
+  await hint(bus);
+  await see('3/4 on board');
+  fake.faults.until('offline');
+  await tap('Back');
+  await see(/You are offline/);
+  expect(screen.getByText('To school · 3/4 on board')).toBeVisible();
+});
+
+it('says in a bus’s detail what the list learnt just before the signal went', async () => {
+  const { fake, bus, driver } = await withCache();
+  await tap('Back');
+  await driver.end(false);
+  await hint(bus);
+  await pass(2000);
+  fake.faults.until('offline');
+  await tap(/Bus 7/);
+  await see(
+    'To school, ended · 2/4 boarded · 1 flag. The trips and names below are from before that.',
+  );
+  expect(screen.getByText('Ended without the empty-bus check')).toBeVisible();
+});
+
+it('drops a cache that version 0.1.0 stored, whose replies lack what the screens now read', async () => {
+  const { fake, user } = await withCache();
+  killApp();
+  const added = ['flags', 'trips', 'rides', 'listing', 'corrections'];
+  const stored = JSON.parse(device.disk.items.get('transporter.cache')!);
+  const released = JSON.stringify({ ...stored, buster: user.id }, (key, value) =>
+    added.includes(key) ? undefined : value,
+  );
+  device.disk.items.set('transporter.cache', released);
+  const reconnect = fake.faults.until('offline');
+  await launchApp(fake);
+  await see('You are offline');
+  expect(screen.queryByText('Bus 7')).toBeNull();
+
+  reconnect();
+  await tap('Try again');
+  await see('To school · 2/4 on board');
 });
 
 it('never lets an earlier day pass for today', async () => {

@@ -6,7 +6,7 @@ import {
   type FakeBus,
   type RouteName,
 } from '@school-transport/fake-api';
-import type { Direction, MarkKind, Student } from '@school-transport/types';
+import type { Direction, Explanation, MarkKind, Student } from '@school-transport/types';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { hintListeners, launchApp } from '../launch';
 import { see, signIn } from '../user';
@@ -53,8 +53,25 @@ export function row(testID: string, text: string) {
   return within(card!);
 }
 
+/** Ticks a checkbox or a radio button. */
+export const choose = async (role: 'checkbox' | 'radio', name: string | RegExp) =>
+  press(await screen.findByRole(role, { name }));
+
+/** Another transporter of the school, at their own desk. */
+export function colleague(fake: FakeApi, school: FakeBus['school']) {
+  const user = fake.seed.transporter([school], { email: 'colleague@example.org' });
+  const tokens = fake.seed.session(user);
+  const credentials = { read: () => tokens, save() {}, onSessionEnded() {} };
+  return createApi({ baseUrl: '', adapter: fake.connect().adapter, credentials });
+}
+
 /** Starts a trip from a driver's phone of its own. */
-export async function drive(fake: FakeApi, bus: FakeBus, direction: Direction) {
+export async function drive(
+  fake: FakeApi,
+  bus: FakeBus,
+  direction: Direction,
+  driverName?: string,
+) {
   const credentials = { read: () => null, save() {}, onSessionEnded() {} };
   const { driver } = createApi({ baseUrl: '', adapter: fake.connect().adapter, credentials });
   const { token } = await driver.openSession({
@@ -62,15 +79,29 @@ export async function drive(fake: FakeApi, bus: FakeBus, direction: Direction) {
     deviceId: randomUUID(),
   });
   const line = driver.forBus(token, bus.id);
-  const tripId = (await line.startTrip(direction)).trip!.id;
+  const tripId = (await line.startTrip(direction, { driverName })).trip!.id;
+  const tap = () => ({ id: randomUUID(), at: new Date().toISOString(), driverName });
   return {
-    mark(children: Student[], kind: MarkKind = 'boarded') {
-      const at = new Date().toISOString();
-      return line.sendActions(
+    mark: (children: Student[], kind: MarkKind = 'boarded') =>
+      line.sendActions(
         tripId,
-        children.map(({ id }) => ({ id: randomUUID(), type: 'mark', studentId: id, kind, at })),
-      );
-    },
-    end: (busChecked = true) => line.endTrip(tripId, busChecked),
+        children.map(({ id }) => ({ ...tap(), type: 'mark', studentId: id, kind })),
+      ),
+    explain: ({ id }: Student, explanation: Explanation) =>
+      line.sendActions(tripId, [{ ...tap(), type: 'explain', studentId: id, explanation }]),
+    addGuest: (name: string) => line.sendActions(tripId, [{ ...tap(), type: 'guest', name }]),
+    end: (busChecked = true) => line.endTrip(tripId, busChecked, { driverName }),
+    board: () => line.board(),
   };
+}
+
+/** Sam has ended Bus 7's trip from school with Child 1 dropped, and Child 2 and Child 3 not. */
+export async function twoNotDropped() {
+  const scene = setScene();
+  const { fake, bus } = scene;
+  const driver = await drive(fake, bus, 'from_school', 'Sam');
+  await driver.mark(bus.students.slice(0, 3));
+  await driver.mark(bus.students.slice(0, 1), 'dropped');
+  await driver.end();
+  return { ...scene, driver };
 }

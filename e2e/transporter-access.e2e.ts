@@ -2,7 +2,7 @@ import { DAY_MS } from '@school-transport/rules';
 import { TOTP } from 'otpauth';
 import { expect, officeOf, seedSchool, test, type Phone, type PhoneOptions } from './support';
 import { pickSchool, signIn } from './support/entry';
-import { fill, openBus } from './support/fleet';
+import { choose, fill, leaveOneOnBus, openBus, tapOnFlag } from './support/fleet';
 import { rosterRows } from './support/roster';
 
 const PHONES: Record<string, PhoneOptions> = {
@@ -48,12 +48,16 @@ for (const [look, options] of Object.entries(PHONES)) {
       ],
     });
     const [morning, afternoon] = [await school.drive('2'), await school.drive('7')];
+    afternoon.name = 'Ngozi Adeyemi-Richardson';
     await morning.start('to_school');
     await morning.mark((await school.children('2')).slice(0, 12));
     const riders = (await school.children('7')).slice(0, 2);
     await afternoon.start('from_school');
     await afternoon.mark(riders);
     await afternoon.end();
+    await morning.addGuest('Mei');
+    const second = await seedSchool(server, { transporter: school.transporter });
+    await leaveOneOnBus(second);
     await afternoon.mark(riders.slice(0, 1), 'dropped');
 
     const phone = await openPhone(options);
@@ -61,8 +65,35 @@ for (const [look, options] of Object.entries(PHONES)) {
 
     await signIn(phone, school);
     await check('bus-list', '18/40');
+    await phone.tap('1 flag at your other schools');
+    await check('school-picker', '1 flag · 1 unaccounted');
+    await phone.tap(/^Back$/);
+    await phone.tap('13 on a bus');
+    await check('on-a-bus', 'trip not ended');
+    await phone.tap(/^Back$/);
+    await phone.tap('1 running');
+    await check('buses', 'Buses running');
+    await phone.tap(/^Back$/);
+
+    await choose(phone, 'checkbox', 'Needs attention');
+    await check('flags', 'have the bus searched');
+    await tapOnFlag(phone, 'have the bus searched', 'Resolve');
+    await choose(phone, 'checkbox', 'Maximiliana');
+    await check('resolve', 'Which children?');
+    await choose(phone, 'radio', 'Collected by an adult');
+    await fill(phone, { 'Note (optional)': 'Her father came to the gate before the bus left.' });
+    await check('resolve-note', 'Note (optional)');
+    await phone.tap('Save');
+    await choose(phone, 'checkbox', 'Needs attention');
+
     await openBus(phone, '2');
     await check('running-trip', 'Boarded');
+    await phone.tap('Match Mei');
+    await check('match-guest', 'Mei Ito');
+    await phone.tap('Mei Ito');
+    await check('match-guest-question', 'will count as this child’s');
+    await phone.tap('Cancel');
+    await phone.tap(/^Back$/);
     await phone.tap(/^Back$/);
     await openBus(phone, '7');
     await check('ended-trip', 'was refused');
@@ -77,7 +108,11 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Find a child');
     await fill(phone, { 'Child’s name': 'ma' });
     await check('find-a-child', 'Maximiliana');
-    await phone.tap(/^Back$/);
+    await phone.tap('Maximiliana');
+    await check('child', 'Her father came to the gate');
+    await phone.tap(/^Correct$/);
+    await check('correct', 'What happened?');
+    for (let screens = 3; screens > 0; screens--) await phone.tap(/^Back$/);
 
     await phone.tap('Account');
     await check('account', 'Linked schools');

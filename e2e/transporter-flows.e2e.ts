@@ -44,9 +44,9 @@ test('a child left undropped is flagged live, and found by name', async ({ serve
 
   await phone.tap('Find a child');
   await fill(phone, { 'Child’s name': 'zoe pena' });
-  await phone.see(/^Boarded \d\d:\d\d · From school$/);
+  await phone.see(/^Unaccounted: Boarded \d\d:\d\d, no drop recorded$/);
   await phone.tap('Zoë Peña');
-  await phone.see('no drop recorded');
+  await phone.see('Phone the driver and have the bus searched.');
   await phone.see('was refused: it arrived after the trip had ended.');
 });
 

@@ -1,3 +1,5 @@
+import type { Student } from '@school-transport/types';
+import type { Driver } from './driver';
 import { field } from './entry';
 import type { Phone } from './phone';
 import type { SeededSchool } from './school';
@@ -26,4 +28,31 @@ export async function openDriverQr(
   await phone.tap('Driver QR');
   await phone.see('Issued');
   return phone.page.screenshot();
+}
+
+/** Ticks a checkbox or a radio button. */
+export function choose(
+  phone: Phone,
+  role: 'checkbox' | 'radio',
+  name: string | RegExp,
+): Promise<void> {
+  return phone.page.getByRole(role, { name }).tap();
+}
+
+/** Taps a button on the flag that holds this text. */
+export function tapOnFlag(phone: Phone, text: string, button: string): Promise<void> {
+  const flag = phone.page.getByTestId('flag').filter({ hasText: text, visible: true });
+  return flag.getByRole('button', { name: button }).tap();
+}
+
+/** Ends Bus 7's trip from school with its first child on board. */
+export async function leaveOneOnBus(
+  school: SeededSchool,
+): Promise<{ driver: Driver; child: Student }> {
+  const driver = await school.drive('7');
+  const [child] = (await driver.start('from_school')).students;
+  if (!child) throw new Error('Bus 7 has no children.');
+  await driver.mark([child]);
+  await driver.end();
+  return { driver, child };
 }

@@ -26,6 +26,10 @@ const SCREENSHOTS = join(ROOT, 'e2e/output');
 
 const isAppFile = (url: URL): boolean => !url.pathname.startsWith(API_PREFIX);
 
+function fromWordStart(text: string): RegExp {
+  return new RegExp(`(?<![a-z])${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`, 'i');
+}
+
 async function fetchForBrowser(route: Route): Promise<void> {
   // A page that closes while a file is on its way is no fault.
   await route
@@ -115,8 +119,9 @@ export class Phone {
     return this.text(text).first().waitFor({ state: 'detached' });
   }
 
-  /** Taps the button with this accessible name. */
-  tap(name: string | RegExp): Promise<void> {
+  /** Taps the button whose accessible name has these words. "Account" is not in "0 unaccounted". */
+  tap(words: string | RegExp): Promise<void> {
+    const name = typeof words === 'string' ? fromWordStart(words) : words;
     return this.page.getByRole('button', { name }).tap();
   }
 

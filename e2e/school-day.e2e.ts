@@ -1,0 +1,148 @@
+import { parse } from 'csv-parse/sync';
+import { startCli } from '../scripts/lib/built-cli';
+import { expect, seedSchool, test, type Phone, type SeededSchool } from './support';
+import { signIn } from './support/entry';
+import { choose, fill, tapOnFlag } from './support/fleet';
+import type { ServerAddress } from './support/server';
+
+const BUSES = [
+  { number: '1', students: ['Ada Abbott', 'Ben Banda', 'Cleo Costa', 'Dev Dubois'] },
+  { number: '2', students: ['Eli Eze', 'Fay Fischer', 'Gus Gupta'] },
+  { number: '3', students: ['Hana Haddad', 'Ivo Ito'] },
+  { number: '4', students: ['Kit Khan', 'Lea Lopez'] },
+];
+
+const firstName = (name: string) => name.split(' ')[0]!;
+
+async function driverOf(school: SeededSchool, number: string, name: string) {
+  const driver = await school.drive(number);
+  driver.name = name;
+  const all = await school.children(number);
+  const called = (...names: string[]) => all.filter((each) => names.includes(firstName(each.name)));
+  return Object.assign(driver, { all, called });
+}
+
+/** What the transporter sees and does, each from the Bus List and back to it. */
+function deskOf(phone: Phone) {
+  const toggleFlags = () => choose(phone, 'checkbox', 'Needs attention');
+  async function onFlag(text: string, button: string, act: () => Promise<unknown>) {
+    await toggleFlags();
+    await tapOnFlag(phone, text, button);
+    await act();
+    await toggleFlags();
+  }
+  return {
+    async seesUnaccounted(...names: string[]) {
+      await phone.tap(new RegExp(`^${names.length} unaccounted$`));
+      await phone.see(`Unaccounted (${names.length})`);
+      const rows = phone.page.getByTestId('named-child');
+      await expect.poll(async () => (await rows.allInnerTexts()).map(firstName)).toEqual(names);
+      await phone.tap(/^Back$/);
+    },
+    sees: (figure: string) =>
+      phone.page.getByRole('button', { name: figure, exact: true }).waitFor(),
+    countsLateMarks: () =>
+      onFlag('Marks arrived after the end', 'Count late marks', () =>
+        phone.see('are on the record'),
+      ),
+    matches: (guest: string, child: string) =>
+      onFlag('A guest to match', `Match ${guest}`, async () => {
+        await phone.tap(child);
+        await phone.tap(/^Match$/);
+      }),
+    resolves: (flag: string, finding: string, { note = '', children = [] as string[] } = {}) =>
+      onFlag(flag, 'Resolve', async () => {
+        for (const name of children) await choose(phone, 'checkbox', name);
+        await choose(phone, 'radio', finding);
+        await fill(phone, { 'Note (optional)': note });
+        await phone.tap('Save');
+      }),
+  };
+}
+
+async function exported({ url, officeKey }: ServerAddress, school: SeededSchool) {
+  const { today } = (await school.transporter.api.today.read(school.id)).school;
+  const { stdout } = await startCli(
+    ['office', 'export', '--school', school.code, '--from', today, '--to', today],
+    {
+      env: { OFFICE_URL: url, OFFICE_KEY: officeKey },
+    },
+  );
+  return parse<Record<string, string>>(String(stdout), { columns: true, bom: true });
+}
+
+test(
+  'a school day goes wrong in seven ways, and ends with every child truly accounted for',
+  { timeout: 240_000 },
+  async ({ server, openPhone }) => {
+    const [school, phone] = await Promise.all([seedSchool(server, { buses: BUSES }), openPhone()]);
+    const one = await driverOf(school, '1', 'Sam');
+    const two = await driverOf(school, '2', 'Ngozi');
+    const three = await driverOf(school, '3', 'Ravi');
+    const four = await driverOf(school, '4', 'Tove');
+    // Tall, so that the whole list of flags is drawn.
+    await phone.page.setViewportSize({ width: 360, height: 1400 });
+    await signIn(phone, school);
+    const desk = deskOf(phone);
+
+    // Dev is absent.
+    for (const driver of [one, two, three, four]) await driver.start('to_school');
+    await one.mark(one.called('Ada', 'Ben', 'Cleo'));
+    await one.explain(one.called('Dev'), 'absent');
+    for (const driver of [two, three, four]) await driver.mark(driver.all);
+    await desk.sees('10 on a bus');
+    await desk.sees('1 explained');
+    await desk.seesUnaccounted();
+
+    // Bus 2 breaks down. Bus 3 takes two of its children as guests, and Gus's mother fetches him.
+    await two.explain(two.all, 'transferred');
+    for (const guest of ['Eli', 'Fay']) await three.addGuest(guest);
+    for (const driver of [one, two, three, four]) await driver.end();
+    await desk.seesUnaccounted('Eli', 'Fay', 'Gus');
+    await desk.matches('Eli', 'Eli Eze');
+    await desk.matches('Fay', 'Fay Fischer');
+    await desk.seesUnaccounted('Gus');
+    await desk.resolves('Moved to another bus, and not found', 'Handed over to an adult', {
+      note: 'His mother drove him in',
+    });
+    await desk.seesUnaccounted();
+
+    // Going home, Sam taps Dev by mistake, and finds nobody at Cleo's stop.
+    for (const driver of [one, two, three]) {
+      await driver.start('from_school');
+      await driver.mark(driver.all);
+    }
+    await one.mark(one.called('Ada', 'Ben'), 'dropped');
+    await one.explain(one.called('Cleo'), 'returned');
+    await desk.seesUnaccounted('Cleo');
+    await one.end();
+    await desk.seesUnaccounted('Cleo', 'Dev');
+
+    // Bus 2's trip is ended while a phone still holds two drops. Bus 4 has never started.
+    await two.mark(two.called('Eli'), 'dropped');
+    await two.end();
+    await two.mark(two.called('Fay', 'Gus'), 'dropped');
+    await three.mark(three.all, 'dropped');
+    await three.end();
+    await desk.seesUnaccounted('Cleo', 'Dev', 'Fay', 'Gus', 'Kit', 'Lea');
+    await desk.sees('1 not started');
+
+    await desk.countsLateMarks();
+    await desk.seesUnaccounted('Cleo', 'Dev', 'Kit', 'Lea');
+    await desk.resolves('Ended with a child not dropped', 'Absent', { note: 'Off sick all day' });
+    await desk.seesUnaccounted('Cleo', 'Kit', 'Lea');
+    await desk.resolves('Find out who has the child', 'Handed over to an adult', {
+      note: 'Her aunt',
+    });
+    await desk.seesUnaccounted('Kit', 'Lea');
+    await desk.resolves('has no ride home', 'Collected by an adult', { children: ['Kit', 'Lea'] });
+    await desk.resolves('whether the bus is running', 'The bus is not running');
+    await desk.seesUnaccounted();
+    await phone.see('Needs attention (0)');
+    await desk.sees('7 dropped');
+    await desk.sees('4 explained');
+
+    const rows = await exported(server, school);
+    console.log(rows.map((row) => Object.values(row).join('|')).join('\n'), Object.keys(rows[0]!));
+  },
+);

@@ -3,6 +3,7 @@ import { CommonModule, type Foundation } from './common/common.module';
 import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { BoardsModule } from './modules/boards/boards.module';
+import { CorrectionsModule } from './modules/corrections/corrections.module';
 import { DriverCodesModule } from './modules/driver-codes/driver-codes.module';
 import { DriverSessionsModule } from './modules/driver-sessions/driver-sessions.module';
 import { FeedbackModule } from './modules/feedback/feedback.module';
@@ -23,6 +24,7 @@ import { TripsModule } from './modules/trips/trips.module';
     DriverSessionsModule,
     FeedbackModule,
     FleetModule,
+    CorrectionsModule,
     HealthModule,
     HintsModule,
     OfficeModule,

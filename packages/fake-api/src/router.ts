@@ -5,6 +5,7 @@ import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
+import { todayRoutes } from './routes/today';
 import { tripRoutes } from './routes/trips';
 
 const ROUTES = {
@@ -13,6 +14,7 @@ const ROUTES = {
   ...authRoutes,
   ...accountRoutes,
   ...fleetRoutes,
+  ...todayRoutes,
   ...generalRoutes,
 } satisfies Record<string, Route>;
 

@@ -98,15 +98,20 @@ export class Seeder {
     return replaceCode(this.state, bus).qr;
   }
 
+  /** The child stays on a running trip of the bus. */
+  removeChild({ id }: Student, from: FakeBus): FakeStudent[] {
+    const removed = from.students.filter((child) => child.id === id);
+    from.students = from.students.filter((child) => child.id !== id);
+    const version = from.version++;
+    from.former.push(...removed.map((child) => ({ child, version, until: this.state.now() })));
+    return removed;
+  }
+
   /** The child stays on a running trip of the old bus, and joins one of the new. */
   moveChild(child: Student, from: FakeBus, to: FakeBus): void {
-    const moved = from.students.filter(({ id }) => id === child.id);
-    from.students = from.students.filter(({ id }) => id !== child.id);
+    const moved = this.removeChild(child, from);
     to.students = [...to.students, ...moved];
-    const { version } = from;
-    from.former.push(...moved.map((child) => ({ child, version, until: this.state.now() })));
     addListedRiders(to);
-    from.version++;
     to.version++;
   }
 

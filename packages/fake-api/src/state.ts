@@ -1,8 +1,8 @@
+import type { CorrectionLine, RecordFacts, Review } from '@school-transport/rules';
 import type {
   Action,
   ActionResult,
   Bus,
-  ChildRecord,
   Direction,
   DriverCode,
   Feedback,
@@ -21,13 +21,15 @@ export interface FakeTrip {
   /** Everyone who was on the bus's list while the trip was open. */
   riders: Student[];
   /** Marks and explanations. */
-  marks: ChildRecord[];
+  marks: RecordFacts[];
   /** The ids of the other Starts that joined it, and whether each found it completed. */
   joins: Map<string, { isLate: boolean }>;
   driverName?: string;
   busCheckedBy?: string;
   /** Each action received, once, in order of arrival. */
-  log: { action: Action; result: ActionResult; receivedAt: number }[];
+  log: { action: Action; result: ActionResult; receivedAt: number; review?: Review }[];
+  /** The student whom each matched guest is. */
+  matches?: Record<string, string | undefined>;
 }
 
 export interface FakeStudent extends Student {
@@ -116,6 +118,7 @@ export class FakeState {
     sender: string;
     busId: string | null;
   })[] = [];
+  readonly corrections: CorrectionLine[] = [];
   private serial = 0;
 
   constructor(readonly now: () => number) {}

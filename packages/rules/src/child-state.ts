@@ -40,11 +40,15 @@ export function hasBoarded(status: ChildStatus): boolean {
   return PLACE_OF[status] !== 'to_board' && PLACE_OF[status] !== 'not_riding';
 }
 
-function statusOf({ direction, state }: Run, deciding: ChildRecord | undefined): ChildStatus {
-  if (!deciding) return 'not_marked';
-  if (deciding.kind !== 'boarded') return deciding.kind;
+/** The status of a child who has boarded this trip, and of whom nothing later is recorded. */
+export function aboardStatus({ direction, state }: Run): ChildStatus {
   if (state === 'in_progress') return 'on_bus';
   return direction === 'to_school' ? 'boarded' : 'not_dropped';
+}
+
+function statusOf(trip: Run, deciding: ChildRecord | undefined): ChildStatus {
+  if (!deciding) return 'not_marked';
+  return deciding.kind === 'boarded' ? aboardStatus(trip) : deciding.kind;
 }
 
 function timeOf(record: ChildRecord | undefined): string | null {

@@ -1,7 +1,7 @@
 export * from './board';
 export * from './child-state';
-export * from './concerns';
 export * from './counts';
+export * from './group-by';
 export * from './lifecycle';
 export * from './lifetimes';
 export * from './lockout';
@@ -12,5 +12,5 @@ export * from './qr';
 export * from './records';
 export * from './refusals';
 export * from './school-day';
-export type { Review, Watch } from './school/facts';
+export * from './school';
 export * from './time';

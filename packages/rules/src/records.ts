@@ -7,6 +7,7 @@ import type {
   RecordKind,
   SortedRecords,
 } from '@school-transport/types';
+import { groupBy } from './group-by';
 
 /** A child has at most one standing record of each part of a ride. */
 export type RidePart = 'excuse' | 'boarding' | 'leaving';
@@ -53,13 +54,7 @@ export function decidingRecord({ excuse, boarding, leaving }: Standing): ChildRe
 export function recordsByChild<Item extends ChildRecord>(
   records: Iterable<Item>,
 ): Map<string, Item[]> {
-  const byChild = new Map<string, Item[]>();
-  for (const record of records) {
-    const ofChild = byChild.get(record.studentId);
-    if (ofChild) ofChild.push(record);
-    else byChild.set(record.studentId, [record]);
-  }
-  return byChild;
+  return groupBy(records, ({ studentId }) => studentId);
 }
 
 export function sortRecords(records: readonly ChildRecord[]): SortedRecords {

@@ -16,6 +16,10 @@ export function schoolDay(at: number | string, utcOffsetMinutes: number): string
   return wallClock(at, utcOffsetMinutes).format('YYYY-MM-DD');
 }
 
+export function addDays(day: string, days: number): string {
+  return dayjs.utc(day).add(days, 'day').format('YYYY-MM-DD');
+}
+
 export function defaultDirection(now: number, utcOffsetMinutes: number): Direction {
   return wallClock(now, utcOffsetMinutes).hour() < 12 ? 'to_school' : 'from_school';
 }

@@ -5,7 +5,7 @@ import { childStatusSchema } from './record';
 import { directionSchema } from './trip';
 
 export const MAX_NOTE_LENGTH = 500;
-export const MOST_CHILDREN_RESOLVED = 5000;
+export const MOST_CHILDREN_RESOLVED = 1000;
 
 export const noteSchema = rawText(MAX_NOTE_LENGTH).trim();
 

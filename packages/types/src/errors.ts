@@ -10,6 +10,7 @@ export const API_ERRORS = {
   same_password: [400, 'The new password must differ from the current one.'],
   start_too_old: [400, 'This trip was started over 90 days ago, so it cannot be stored.'],
   finding_does_not_fit: [400, 'That cannot be said of this flag or this ride.'],
+  no_child_chosen: [400, 'Choose at least one child.'],
   invalid_roster: [400, 'The roster has faults, so nothing was imported.'],
 
   no_session: [401, 'Your session has ended. Sign in again.'],

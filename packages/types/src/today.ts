@@ -6,7 +6,7 @@ import { rideSchema } from './ride';
 import { clockedSchoolSchema } from './school';
 import { directionSchema } from './trip';
 
-/** A child who rode in may also be in one of the others, and is in at most one. */
+/** Of today, a child is in at most one besides `rodeIn`. */
 export const childGroupSchema = z.enum(['rodeIn', 'onBus', 'dropped', 'explained', 'unaccounted']);
 export type ChildGroup = z.infer<typeof childGroupSchema>;
 

@@ -15,6 +15,7 @@ import { path } from '../transport/path';
 export interface FleetApi {
   buses(schoolId: string): Promise<BusOverview[]>;
   roster(busId: string): Promise<Roster>;
+  /** The name goes in the body, since proxies log addresses. */
   findChildren(q: string): Promise<FoundChildren>;
   /** Null while the bus has none. */
   driverCode(busId: string): Promise<DriverCode | null>;
@@ -28,7 +29,7 @@ export function fleetCalls(transporter: Channel): FleetApi {
   return {
     buses: (schoolId) => transporter.get(path`/schools/${schoolId}/buses`, busListSchema),
     roster: (busId) => transporter.get(path`/buses/${busId}/roster`, rosterSchema),
-    findChildren: (q) => transporter.get('/children', foundChildrenSchema, { q }),
+    findChildren: (q) => transporter.post('/children/search', foundChildrenSchema, { q }),
     driverCode: (busId) =>
       transporter.get(path`/buses/${busId}/driver-code`, driverCodeSchema).catch((error) => {
         if (hasCode(error, 'no_driver_code')) return null;

@@ -1,9 +1,4 @@
-import {
-  CHILD_SEARCH_MIN_LENGTH,
-  type BusOverview,
-  type FoundChildren,
-  type Roster,
-} from '@school-transport/types';
+import type { BusOverview, FoundChildren, Roster } from '@school-transport/types';
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../query/api-context';
 import { queryKeys } from '../query/keys';
@@ -27,14 +22,14 @@ export function useBusRoster(busId: string): ApiQuery<Roster> {
   });
 }
 
-/** Idle until enough is typed. */
+/** Idle until something is typed. */
 export function useChildSearch(typed: string): ApiQuery<FoundChildren> {
   const { fleet } = useApi();
   const q = typed.trim();
   return useQuery({
     queryKey: queryKeys.childSearch(q),
     queryFn: () => fleet.findChildren(q),
-    enabled: q.length >= CHILD_SEARCH_MIN_LENGTH,
+    enabled: q !== '',
     gcTime: 0,
   });
 }

@@ -1,16 +1,25 @@
-import { byBusNumber, nameSearch, sortRecords, toInstant, writeQr } from '@school-transport/rules';
+import {
+  busListOf,
+  foundChildOf,
+  nameSearch,
+  rosterOf,
+  searchKey,
+  tallyOfRiders,
+  toInstant,
+  writeQr,
+} from '@school-transport/rules';
 import {
   childSearchSchema,
   MOST_CHILDREN_FOUND,
   type BusOverview,
   type DriverCode,
-  type FoundChild,
   type FoundChildren,
+  type Roster,
 } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
 import { refuse, valid } from '../refusal';
+import { correctedLately, readingOf } from '../school-facts';
 import type { FakeBus, FakeState } from '../state';
-import { busView, clockedSchool, overview, rosterView } from '../views';
 
 export function replaceCode(state: FakeState, bus: FakeBus): DriverCode {
   const qr = writeQr({ t: 'driver', b: bus.id, k: state.newId() });
@@ -22,45 +31,36 @@ export function ensureCode(state: FakeState, bus: FakeBus): DriverCode {
 }
 
 function buses(call: Call): BusOverview[] {
-  const school = linkedSchool(call, call.ids[0]);
-  return [...call.state.buses.values()]
-    .filter((bus) => bus.school === school)
-    .sort(byBusNumber)
-    .map((bus) => overview(bus, call.state.now()));
+  return busListOf(readingOf(call.state, linkedSchool(call, call.ids[0])), tallyOfRiders);
 }
 
-function lastEvent(fleet: FakeBus[], studentId: string): FoundChild['lastEvent'] {
-  const events = fleet.flatMap(({ number: busNumber, trips }) =>
-    trips.flatMap(({ trip: { direction }, marks }) =>
-      sortRecords(marks)
-        .marks.filter((mark) => mark.studentId === studentId && !mark.undone)
-        .map(({ kind, markedAt: at }) => ({ kind, at, direction, busNumber })),
-    ),
-  );
-  return events.sort((a, b) => a.at.localeCompare(b.at)).at(-1) ?? null;
+function roster(call: Call): Roster {
+  const { id, school } = managedBus(call);
+  const reading = readingOf(call.state, school);
+  const lately = correctedLately(reading).filter(({ busId }) => busId === id);
+  return rosterOf(reading, id, lately);
 }
 
 function findChildren(call: Call): FoundChildren {
   const { schools } = transporterSession(call).user;
-  const { q } = valid(childSearchSchema, call.input);
-  const fleet = [...call.state.buses.values()].filter((bus) => schools.includes(bus.school));
-  const found = fleet
-    .flatMap((bus) => bus.students.map((child) => ({ bus, child })))
-    .filter(({ child }) => nameSearch(q)(child.name))
-    .sort((a, b) => a.child.name.localeCompare(b.child.name));
-  const children = found.slice(0, MOST_CHILDREN_FOUND).map(({ bus, child }) => ({
-    ...child,
-    school: clockedSchool(bus.school, call.state.now()),
-    bus: busView(bus),
-    lastEvent: lastEvent(fleet, child.id),
-  }));
+  const matches = nameSearch(valid(childSearchSchema, call.input).q);
+  const found = schools
+    .map((school) => readingOf(call.state, school))
+    .flatMap((reading) =>
+      reading.facts.children
+        .filter(({ name }) => matches(name))
+        .flatMap((child) => foundChildOf(reading, child) ?? []),
+    )
+    .sort((a, b) => searchKey(a.name).localeCompare(searchKey(b.name)));
+  const children = found.slice(0, MOST_CHILDREN_FOUND);
   return { children, more: found.length > children.length };
 }
 
 export const fleetRoutes = {
   buses: ['GET /schools/:id/buses', buses],
-  roster: ['GET /buses/:id/roster', (call) => rosterView(managedBus(call), call.state.now())],
-  findChildren: ['GET /children', findChildren],
+  roster: ['GET /buses/:id/roster', roster],
+  findChildren: ['POST /children/search', findChildren],
+  findChildrenByAddress: ['GET /children', findChildren],
   driverCode: [
     'GET /buses/:id/driver-code',
     (call) => managedBus(call).code ?? refuse('no_driver_code'),

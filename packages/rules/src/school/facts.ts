@@ -88,8 +88,8 @@ export interface TripFacts extends Trip {
   driverName: string | null;
   busCheckedBy: string | null;
   predatesFlags: boolean;
-  /** Of a running trip: somebody has been dropped, whether or not they are among `riders`. */
-  hasDrop: boolean;
+  /** Of a running trip: the time of its first drop, whether or not that child is among `riders`. */
+  firstDropAt: string | null;
   riders: RiderFacts[];
   records: RecordFacts[];
   /** At least those that await review, in the order in which they came. */

@@ -1,16 +1,10 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Param } from '@nestjs/common';
 import {
   busListSchema,
-  childSearchSchema,
-  foundChildrenSchema,
-  MOST_CHILDREN_FOUND,
   rosterSchema,
   type BusOverview,
-  type ChildSearch,
-  type FoundChildren,
   type Roster,
 } from '@school-transport/types';
-import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { FleetService } from './fleet.service';
 
@@ -21,7 +15,7 @@ export class FleetController {
   @Get('schools/:schoolId/buses')
   @Endpoint({
     access: 'transporter',
-    summary: "List a school's buses, each with its trip and what needs attention",
+    summary: "List a school's buses, each with its trip and its flags",
     reply: busListSchema,
   })
   buses(@Param('schoolId') schoolId: string): Promise<BusOverview[]> {
@@ -36,16 +30,5 @@ export class FleetController {
   })
   roster(@Param('busId') busId: string): Promise<Roster> {
     return this.fleet.roster(busId);
-  }
-
-  @Get('children')
-  @Endpoint({
-    access: 'transporter',
-    summary: `Find up to ${MOST_CHILDREN_FOUND} children of the linked schools by name`,
-    query: childSearchSchema,
-    reply: foundChildrenSchema,
-  })
-  children(@Who() caller: TransporterCaller, @Query() { q }: ChildSearch): Promise<FoundChildren> {
-    return this.fleet.children(caller.schoolIds, q);
   }
 }

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { byBusNumber, toInstant } from '@school-transport/rules';
-import type { BusOverview, FoundChildren, Roster } from '@school-transport/types';
-import { ApiError } from '../../common/api-error';
+import { busListOf, currentTrip, groupBy, rosterOf } from '@school-transport/rules';
+import type { BusOverview, Roster, Tally } from '@school-transport/types';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
-import { busesOfSchool, busWithId, isListed, overviewOf } from './bus-status';
-import { findChildren } from './child-search';
-import { rosterEntries } from './roster-entries';
+import { linesLately } from '../corrections/corrections.repository';
+import { readOutline, schoolOfBus } from './outline.repository';
+import { readBus, readNotable } from './scopes.repository';
+import { talliesOf } from './tallies.repository';
 
 /** Each answer is read from one snapshot, so its counts and its rows always agree. */
 @Injectable()
@@ -16,27 +16,23 @@ export class FleetService {
     private readonly clock: Clock,
   ) {}
 
-  async buses(schoolId: string): Promise<BusOverview[]> {
-    const now = this.clock.now();
-    const buses = await this.database.snapshot((tx) => busesOfSchool(tx, schoolId, now));
-    return buses
-      .filter(isListed)
-      .map((bus) => overviewOf(bus, now))
-      .sort(byBusNumber);
-  }
-
-  roster(busId: string): Promise<Roster> {
-    const now = this.clock.now();
+  buses(schoolId: string): Promise<BusOverview[]> {
     return this.database.snapshot(async (tx) => {
-      const [status] = await busWithId(tx, busId, now);
-      if (!status) throw new ApiError('other_bus');
-      const bus = overviewOf(status, now);
-      const students = await rosterEntries(tx, bus, status.trips);
-      return { bus, school: status.school, students, serverTime: toInstant(now) };
+      const outline = await readOutline(tx, schoolId, this.clock.now());
+      const shown = [...groupBy(outline.trips, ({ busId }) => busId).values()].flatMap(
+        (trips) => currentTrip(trips, outline.school.today)?.id ?? [],
+      );
+      const tallies = await talliesOf(tx, shown);
+      return busListOf(await readNotable(tx, outline), ({ id }) => tallies.get(id) as Tally);
     });
   }
 
-  children(schoolIds: string[], typed: string): Promise<FoundChildren> {
-    return findChildren(this.database, schoolIds, typed, this.clock.now());
+  roster(id: string): Promise<Roster> {
+    const now = this.clock.now();
+    return this.database.snapshot(async (tx) => {
+      const bus = await schoolOfBus(tx, id);
+      const reading = await readBus(tx, bus, now);
+      return rosterOf(reading, bus.busId, await linesLately(tx, bus, now));
+    });
   }
 }

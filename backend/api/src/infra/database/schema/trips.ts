@@ -139,9 +139,6 @@ export const tripRiders = pgTable(
   ],
 );
 
-/** SQL for the week of a row of `marks`. */
-export const MARK_WEEK = `date_trunc('week', marked_at at time zone 'UTC')`;
-
 /** A mark or an explanation. Its id is its action's, so the row is also that action's outcome. */
 export const marks = pgTable(
   'marks',
@@ -173,9 +170,6 @@ export const marks = pgTable(
       .where(sql`not ${table.undone}`),
   ],
 );
-
-/** SQL for a row of `actions` that came after its trip was closed. */
-export const IS_LATE_ACTION = `reason in ('${LATE_REFUSALS.join("', '")}')`;
 
 /** SQL for a row of `actions` that waits for a transporter: a late one, or a dispute. */
 export const AWAITS_REVIEW = `(review = 'disputed'

@@ -1,0 +1,109 @@
+import { addDays, type Reading } from '@school-transport/rules';
+import type { Queries } from '../../infra/database/database';
+import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
+import { statement } from '../../infra/database/statement';
+import { readChildren, type Wanted, type WantedDay } from './facts.repository';
+import { notableDays } from './notable.repository';
+import {
+  extendOutline,
+  readOutline,
+  watchedTrips,
+  type Outline,
+  type SchoolBus,
+} from './outline.repository';
+
+// Each function here reads the part of a school that one kind of question needs.
+
+const NAMED_BY_TRIPS = statement<WantedDay>(`
+  select distinct t.date, named.child as "childId" from json_to_recordset($1) as t (id uuid, date date)
+  cross join lateral (
+    select ${RIDER_CHILD} as child from trip_riders where trip_id = t.id
+    union all
+    select student_id from actions where trip_id = t.id and ${AWAITS_REVIEW}
+  ) named where child is not null`);
+
+const OF_BUS = statement<WantedDay>(`
+  select date, id as "childId" from unnest($3::date[]) as date, (
+    select id from students where bus_id = $2 and active
+    union
+    select id from students where pm_bus_id = $2 and active) listed
+  union
+  select date, child_id from corrections
+  where school_id = $1 and date = any($3::date[]) and bus_id = $2 and child_id is not null`);
+
+const CORRECTED_TODAY = statement<WantedDay>(`
+  select distinct date, child_id as "childId" from corrections
+  where school_id = $1 and date = $2 and child_id is not null`);
+
+const WAITING_ON = statement<{ id: string }>(`
+  select id from unnest($1::uuid[]) as t (id) where exists (
+    select from actions where trip_id = t.id and ${AWAITS_REVIEW} and student_id = any($2::uuid[])
+    offset 0)`);
+
+const ids = (items: { id: string }[]): string[] => items.map(({ id }) => id);
+
+function namedBy(tx: Queries, trips: { id: string; date: string }[]): Promise<WantedDay[]> {
+  return tx.run(NAMED_BY_TRIPS, [JSON.stringify(trips.map(({ id, date }) => ({ id, date })))]);
+}
+
+/** Enough for all of the school's flags and today's counts. */
+export async function readNotable(tx: Queries, outline: Outline): Promise<Reading> {
+  const days = await notableDays(tx, outline);
+  return readChildren(tx, outline, { days, tripIds: ids(watchedTrips(outline)) });
+}
+
+/** Every child of today, by name. Earlier days' flags are left out. */
+export async function readEveryoneToday(tx: Queries, outline: Outline): Promise<Reading> {
+  const { id, today } = outline.school;
+  const trips = outline.trips.filter(({ date }) => date === today);
+  const days = [...(await namedBy(tx, trips)), ...(await tx.run(CORRECTED_TODAY, [id, today]))];
+  return readChildren(tx, outline, { days, tripIds: ids(trips) });
+}
+
+/** What a correction names, besides what the bus has in view. */
+export interface Named {
+  tripId?: string | null;
+  childId?: string | null;
+  date?: string;
+}
+
+/** All of one bus's children and flags. */
+export async function readBus(
+  tx: Queries,
+  { schoolId, busId }: SchoolBus,
+  now: number,
+  { tripId, childId, date }: Named = {},
+): Promise<Reading> {
+  const outline = await readOutline(tx, schoolId, now, [busId]);
+  const { today } = outline.school;
+  await extendOutline(tx, outline, tripId ? [tripId] : []);
+  const watched = new Set(watchedTrips(outline));
+  const trips = outline.trips.filter(
+    (trip) => trip.busId === busId && (watched.has(trip) || trip.id === tripId),
+  );
+  const days = [
+    ...(await namedBy(tx, trips)),
+    ...(await tx.run(OF_BUS, [schoolId, busId, [addDays(today, -1), today]])),
+    ...(childId ? [{ childId, date: date ?? today }] : []),
+  ];
+  return readChildren(tx, outline, { days, tripIds: ids(trips), everyRefusal: true });
+}
+
+/** These children on these days, and on any other on which they may be flagged. */
+export async function readDaysOf(
+  tx: Queries,
+  outline: Outline,
+  { childIds, days, tripIds = [], everyRefusal }: Partial<Wanted> & { childIds: string[] },
+): Promise<Reading> {
+  const { today } = outline.school;
+  const watched = watchedTrips(outline);
+  const dates = new Set([addDays(today, -1), today, ...watched.map(({ date }) => date)]);
+  const inView = childIds.flatMap((childId) => [...dates].map((date) => ({ date, childId })));
+  const waiting = everyRefusal ? await tx.run(WAITING_ON, [ids(watched), childIds]) : [];
+  await extendOutline(tx, outline, tripIds);
+  return readChildren(tx, outline, {
+    days: [...inView, ...(days ?? [])],
+    tripIds: [...tripIds, ...ids(waiting)],
+    everyRefusal,
+  });
+}

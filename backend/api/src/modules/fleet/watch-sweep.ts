@@ -1,0 +1,58 @@
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { HOUR_MS, MINUTE_MS, watchesOf } from '@school-transport/rules';
+import { Clock } from '../../common/clock';
+import { logFault } from '../../common/log';
+import { Database, type Queries } from '../../infra/database/database';
+import { readOutline } from './outline.repository';
+import { readNotable } from './scopes.repository';
+import { changeWatches, watchedSchools, type WatchChange } from './watches.repository';
+
+/** Soon enough for a server that is restarted often, and late enough not to slow its start. */
+const FIRST_SWEEP_MS = 2 * MINUTE_MS;
+
+async function changesFor(tx: Queries, schoolId: string, now: number): Promise<WatchChange[]> {
+  const outline = await readOutline(tx, schoolId, now, []);
+  const watches = watchesOf(await readNotable(tx, outline));
+  return outline.trips.flatMap(({ id, busId }) => {
+    const watch = watches.get(id) ?? null;
+    const version = outline.versions.get(busId) as number;
+    return watch === outline.notes.get(id)?.watch ? [] : { id, busId, version, watch };
+  });
+}
+
+/**
+ * Every hour, stops watching the earlier days' trips that have no flag, so that listing flags does
+ * not grow with history. No flag waits for it.
+ */
+@Injectable()
+export class WatchSweep implements OnApplicationBootstrap, OnModuleDestroy {
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  onApplicationBootstrap(): void {
+    this.sweepIn(FIRST_SWEEP_MS);
+  }
+
+  onModuleDestroy(): void {
+    clearTimeout(this.timer);
+  }
+
+  async sweep(): Promise<void> {
+    const { database, clock } = this;
+    for (const schoolId of await watchedSchools(database)) {
+      const changes = await database.snapshot((tx) => changesFor(tx, schoolId, clock.now()));
+      await changeWatches(database, changes);
+    }
+  }
+
+  private sweepIn(ms: number): void {
+    this.timer = setTimeout(() => {
+      this.sweepIn(HOUR_MS);
+      this.sweep().catch(logFault);
+    }, ms).unref();
+  }
+}

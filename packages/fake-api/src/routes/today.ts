@@ -1,0 +1,91 @@
+import {
+  correctRide,
+  flagCountOf,
+  historyOf,
+  matchGuest,
+  namesOf,
+  resolveFlag,
+  todayOf,
+  type Amendment,
+  type CorrectionRule,
+  type Reading,
+} from '@school-transport/rules';
+import {
+  correctRideSchema,
+  groupQuerySchema,
+  matchGuestSchema,
+  resolveFlagSchema,
+  type ChildHistory,
+  type FlagCounts,
+  type GroupNames,
+  type Today,
+} from '@school-transport/types';
+import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
+import { refuse, valid } from '../refusal';
+import { correctedLately, readingOf } from '../school-facts';
+import type { FakeTrip } from '../state';
+
+function namedSchool(call: Call): Reading {
+  return readingOf(call.state, linkedSchool(call, call.ids[0]));
+}
+
+function today(call: Call): Today {
+  const reading = namedSchool(call);
+  return todayOf(reading, correctedLately(reading));
+}
+
+function names(call: Call): GroupNames {
+  return { children: namesOf(namedSchool(call), valid(groupQuerySchema, call.input).group) };
+}
+
+function history(call: Call): ChildHistory {
+  const reading = namedSchool(call);
+  const offset = (): number => reading.facts.school.utcOffsetMinutes;
+  return historyOf(reading, call.ids[1] ?? '', offset) ?? refuse('unknown_child');
+}
+
+function flagCounts(call: Call): FlagCounts {
+  const { schools } = transporterSession(call).user;
+  return schools.map((school) => flagCountOf(readingOf(call.state, school)));
+}
+
+function amend(stored: FakeTrip, { riders, records, reviews, match }: Amendment): void {
+  stored.riders = [...stored.riders, ...riders];
+  const changed = records.map(({ receivedAt, markedBy, ...record }) => record);
+  stored.marks = [...new Map([...stored.marks, ...changed].map((it) => [it.id, it])).values()];
+  const reviewOf = new Map(reviews.map(({ id, review }) => [id, review]));
+  for (const entry of stored.log) entry.review = reviewOf.get(entry.action.id) ?? entry.review;
+  if (match) stored.matches = { ...stored.matches, [match.guestId]: match.childId ?? undefined };
+}
+
+function correcting<Request extends { id: string; note?: string }>(
+  schema: Parameters<typeof valid<Request>>[0],
+  rule: CorrectionRule<Request>,
+): Route[1] {
+  return (call) => {
+    const { state } = call;
+    const bus = managedBus(call);
+    const request = valid(schema, call.input);
+    const reading = readingOf(state, bus.school);
+    const { id, note } = request;
+    if (reading.facts.corrections.some((line) => line.id === id)) return;
+    const by = transporterSession(call).user.email;
+    const author = { id, note, by, now: state.now(), newId: () => state.newId() };
+    const ruling = rule(reading, bus.id, request, author);
+    if ('refused' in ruling) return refuse(ruling.refused);
+    state.corrections.push(...ruling.lines);
+    const stored = bus.trips.find(({ trip }) => trip.id === ruling.tripId);
+    if (stored) amend(stored, ruling);
+    bus.version++;
+  };
+}
+
+export const todayRoutes = {
+  today: ['GET /schools/:id/today', today],
+  groupNames: ['GET /schools/:id/today/names', names],
+  history: ['GET /schools/:id/children/:id/history', history],
+  flagCounts: ['GET /flag-counts', flagCounts],
+  resolveFlag: ['POST /buses/:id/resolutions', correcting(resolveFlagSchema, resolveFlag)],
+  correctRide: ['POST /buses/:id/corrections', correcting(correctRideSchema, correctRide)],
+  matchGuest: ['POST /buses/:id/guest-matches', correcting(matchGuestSchema, matchGuest)],
+} satisfies Record<string, Route>;

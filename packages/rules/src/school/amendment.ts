@@ -1,0 +1,128 @@
+import type { ChildStatus, RecordKind, Student } from '@school-transport/types';
+import { hasBoarded } from '../child-state';
+import { PART_OF } from '../records';
+import { toInstant } from '../time';
+import { riderIdOf, type DayRide } from './child-days';
+import type { ChildFacts, CorrectionLine, RecordFacts, Review, TripFacts } from './facts';
+import { isDispute } from './gaps';
+
+/** Who makes a correction, when, and under which id. */
+export interface Author {
+  id: string;
+  note?: string;
+  by: string;
+  now: number;
+  newId: () => string;
+}
+
+/** A correction and its effect on one trip, to be stored together. */
+export interface Amendment {
+  tripId: string | null;
+  lines: CorrectionLine[];
+  /** Children who join the trip. */
+  riders: Student[];
+  /** New records, and stored ones that no longer stand. A counted one was received earlier. */
+  records: (RecordFacts & { receivedAt?: string })[];
+  reviews: { id: string; review: Review }[];
+  match?: { guestId: string; childId: string | null };
+}
+
+export function noAmendment(tripId: string | null): Amendment {
+  return { tripId, lines: [], riders: [], records: [], reviews: [] };
+}
+
+type Said = Pick<CorrectionLine, 'finding'> & Partial<CorrectionLine>;
+
+export function lineOf(
+  { id, note, by, now }: Author,
+  run: DayRide['run'],
+  said: Said,
+): CorrectionLine {
+  const { busId, busNumber, date, direction, tripId } = run;
+  const unsaid = {
+    riderId: null,
+    childId: null,
+    childName: null,
+    was: null,
+    flag: null,
+    closes: null,
+  };
+  const stamp = { id, note: note || null, by, at: toInstant(now) };
+  return { busId, busNumber, date, direction, tripId, ...stamp, ...unsaid, ...said };
+}
+
+export function lineFor(author: Author, ride: DayRide, said: Said): CorrectionLine {
+  const { run, child, state } = ride;
+  const whom = { riderId: riderIdOf(ride), childId: child.guest ? null : child.id };
+  return lineOf(author, run, { ...whom, childName: child.name, was: state.status, ...said });
+}
+
+export function riderOf(student: ChildFacts, { busId, direction }: TripFacts): Student {
+  const { id, name, classSection, seats } = student;
+  const seat = seats[direction]?.busId === busId ? seats[direction] : null;
+  return {
+    id,
+    name,
+    classSection,
+    stopName: seat?.stopName ?? '',
+    stopOrder: seat?.stopOrder ?? 0,
+  };
+}
+
+/** The records that give a status. */
+function kindsOf(status: ChildStatus): RecordKind[] {
+  if (status === 'not_marked') return [];
+  if (status === 'on_bus' || status === 'not_dropped' || status === 'boarded') return ['boarded'];
+  return hasBoarded(status) ? ['boarded', status] : [status];
+}
+
+/** Sets aside what no longer holds and adds what is missing, with no time. The rest is the driver's. */
+export function correctedRecords(
+  { id: correctionId, now, newId }: Pick<Author, 'id' | 'now' | 'newId'>,
+  trip: Pick<TripFacts, 'id' | 'startedAt' | 'endedAt'>,
+  ride: Pick<DayRide, 'standing'> & { riderId: string },
+  status: ChildStatus,
+): RecordFacts[] {
+  const wanted = kindsOf(status);
+  const standing = Object.values(ride.standing);
+  const setAside = standing
+    .filter(({ kind }) => !wanted.includes(kind))
+    .map((record) => ({ ...record, undone: true, setAsideBy: correctionId }));
+  const tappedAt = toInstant(now);
+  const made = wanted
+    .filter((kind) => !standing.some((record) => record.kind === kind))
+    .map((kind) => ({
+      id: newId(),
+      tripId: trip.id,
+      studentId: ride.riderId,
+      kind,
+      markedAt: PART_OF[kind] === 'leaving' ? (trip.endedAt ?? tappedAt) : trip.startedAt,
+      tappedAt,
+      undone: false,
+      correctionId,
+      untimed: true,
+    }));
+  return [...setAside, ...made];
+}
+
+/** A transporter's word on a child ends any dispute between phones about them. */
+export function endDisputes(amendment: Amendment, ride: DayRide): void {
+  for (const tap of ride.trip?.refusals ?? []) {
+    if (tap.studentId !== riderIdOf(ride) || !isDispute(tap)) continue;
+    amendment.reviews.push({ id: tap.id, review: 'not_counted' });
+  }
+}
+
+export function setStatus(
+  amendment: Amendment,
+  author: Author,
+  { ride, student }: { ride: DayRide; student: ChildFacts | undefined },
+  status: ChildStatus,
+): void {
+  const { trip, rider, standing } = ride;
+  if (!trip) return;
+  if (!rider && student) amendment.riders.push(riderOf(student, trip));
+  const riderId = riderIdOf(ride);
+  amendment.records.push(...correctedRecords(author, trip, { standing, riderId }, status));
+  endDisputes(amendment, ride);
+}

@@ -1,0 +1,163 @@
+import {
+  type ChildRef,
+  type ChildState,
+  type ChildStatus,
+  type Direction,
+  type FlagKind,
+  type Ride,
+  type Run,
+} from '@school-transport/types';
+import { childState, hasBoarded, PLACE_OF } from '../child-state';
+import { groupBy } from '../group-by';
+import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
+import type { ChildFacts, CorrectionLine, RiderFacts, SchoolFacts, TripFacts } from './facts';
+import { runOfTrip, type Runs } from './runs';
+
+/** Why a ride leaves its child unaccounted for. */
+export interface Gap {
+  kind: FlagKind;
+  since: number;
+  /** What a correction that closes it must name. */
+  subject: string;
+}
+
+/** One child on one run. */
+export interface DayRide {
+  run: Run;
+  trip?: TripFacts;
+  /** Absent where the child is only listed for the run. */
+  rider?: RiderFacts;
+  child: ChildRef;
+  state: ChildState;
+  standing: Standing;
+  /** Names the present state, so that closing a flag on it does not close the next. */
+  subject: string;
+  gap?: Gap;
+  resolved?: boolean;
+}
+
+/** Everything of one child on one day, whichever buses they rode. */
+export interface ChildDay {
+  date: string;
+  child: ChildRef;
+  /** Absent for a guest with no match. */
+  student?: ChildFacts;
+  rides: DayRide[];
+}
+
+const NOT_MARKED = childState({ direction: 'to_school', state: 'completed' });
+
+export function refOf({ id, name, classSection }: ChildRef): ChildRef {
+  return { id, name, classSection };
+}
+
+export function isStatus(finding: string): finding is ChildStatus {
+  return Object.hasOwn(PLACE_OF, finding);
+}
+
+export function isRecorded({ state }: DayRide): boolean {
+  return state.status !== 'not_marked';
+}
+
+export function ridesOf(day: ChildDay, direction: Direction): DayRide[] {
+  return day.rides.filter(({ run }) => run.direction === direction);
+}
+
+export function rodeIn(day: ChildDay): boolean {
+  return ridesOf(day, 'to_school').some(({ state }) => hasBoarded(state.status));
+}
+
+export function riderIdOf({ rider, child }: DayRide): string {
+  return rider?.id ?? child.id;
+}
+
+/** A run of which nothing is recorded for the child. */
+export function blankRide(
+  runs: Runs,
+  child: ChildRef,
+  wanted: Omit<Run, 'tripId' | 'busNumber'>,
+): DayRide {
+  const { busId, date, direction } = wanted;
+  const [run, trip] = [runs.runOf(busId, date, direction), runs.tripOf(busId, date, direction)];
+  return { run, trip, child, state: NOT_MARKED, standing: {}, subject: '' };
+}
+
+function rideWithNoTrip(line: CorrectionLine, child: ChildRef): DayRide {
+  const { busId, busNumber, date, direction, finding } = line;
+  return {
+    run: { busId, busNumber, date, direction, tripId: null },
+    child,
+    state: isStatus(finding) ? { ...NOT_MARKED, status: finding, corrected: true } : NOT_MARKED,
+    standing: {},
+    subject: `${line.id} ${child.id}`,
+  };
+}
+
+export function childDays({ trips, children, corrections }: SchoolFacts): ChildDay[] {
+  const students = new Map(children.map((child) => [child.id, child]));
+  const days = new Map<string, ChildDay>();
+  const dayOf = (date: string, key: string, child: ChildRef, student?: ChildFacts): ChildDay => {
+    let day = days.get(date + key);
+    if (!day) days.set(date + key, (day = { date, child, student, rides: [] }));
+    return day;
+  };
+
+  for (const trip of trips) {
+    if (trip.riders.length === 0) continue;
+    const run = runOfTrip(trip);
+    const records = recordsByChild(trip.records);
+    for (const rider of trip.riders) {
+      const ofRider = records.get(rider.id) ?? [];
+      const state = childState(trip, ofRider);
+      // Being listed on a cancelled trip is no ride, and nor is a guest's boarding that was undone.
+      const isOnlyListed = state.status === 'not_marked' && !state.corrected;
+      if (isOnlyListed && (rider.guest || trip.state === 'void')) continue;
+      // A guest's id was chosen by a phone, so it must not be taken for a student's.
+      const student = students.get(rider.guest ? (rider.matchedTo ?? '') : rider.id);
+      const child = student ? refOf(student) : { ...refOf(rider), guest: rider.guest };
+      const standing = standingOf(ofRider);
+      const subject = `${trip.id} ${decidingRecord(standing)?.id}`;
+      const { rides } = dayOf(trip.date, student?.id ?? trip.id + rider.id, child, student);
+      rides.push({ run, trip, rider, child, state, standing, subject });
+    }
+  }
+
+  const keyOf = (line: CorrectionLine): string =>
+    [line.busId, line.date, line.direction, line.childId].join();
+  const withNoTrip = corrections.filter(({ tripId }) => !tripId);
+  for (const lines of groupBy(withNoTrip, keyOf).values()) {
+    const line = (lines.filter(({ finding }) => isStatus(finding)).at(-1) ??
+      lines[0]) as CorrectionLine;
+    const student = students.get(line.childId ?? '');
+    if (!student) continue;
+    const day = dayOf(line.date, student.id, refOf(student), student);
+    day.rides.push(rideWithNoTrip(line, day.child));
+  }
+  return [...days.values()];
+}
+
+export function rideView(ride: DayRide): Ride {
+  return {
+    ...ride.run,
+    ...ride.state,
+    tripState: ride.trip?.state ?? null,
+    riderId: riderIdOf(ride),
+    ...(ride.rider?.guest && { guestName: ride.rider.name }),
+    flag: ride.gap?.kind ?? null,
+    resolved: ride.resolved ?? false,
+  };
+}
+
+/** The morning before the afternoon, then in the order of boarding. */
+export function byRideOrder(a: DayRide, b: DayRide): number {
+  const order = ({ run, standing, trip }: DayRide): string =>
+    [
+      run.date,
+      run.direction === 'to_school' ? 1 : 2,
+      standing.boarding?.markedAt ?? '0',
+      trip?.startedAt,
+      run.busNumber,
+    ].join();
+  const [first, second] = [order(a), order(b)];
+  return first < second ? -1 : Number(first > second);
+}

@@ -1,0 +1,46 @@
+import { PLACE_OF } from '../child-state';
+import { groupBy } from '../group-by';
+import { childDays } from './child-days';
+import type { SchoolFacts, Watch } from './facts';
+import { openFlags, type FlagSources, type OpenFlag } from './flags';
+import { findGaps } from './gaps';
+import { Runs } from './runs';
+
+/** What the facts mean. Every view that a transporter gets, and every correction, starts here. */
+export interface Reading extends FlagSources {
+  flags: OpenFlag[];
+}
+
+export function readSchool(facts: SchoolFacts): Reading {
+  const runs = new Runs(facts);
+  const closed = new Set(facts.corrections.map(({ closes }) => closes));
+  const days = childDays(facts);
+  for (const day of days) findGaps(day, runs, closed);
+  const sources = { facts, runs, days, closed };
+  return { ...sources, flags: openFlags(sources) };
+}
+
+/**
+ * What must still be read of each trip to list the school's flags. A trip that is left out has
+ * none, and gets none unless something of its day is changed.
+ */
+export function watchesOf({ facts, runs, days, flags }: Reading): Map<string, Watch> {
+  const watches = new Map<string, Watch>();
+  const open = groupBy(
+    facts.trips.filter(({ state }) => state === 'in_progress'),
+    ({ date }) => date,
+  );
+  for (const { flag } of flags) {
+    if (!flag.tripId || watches.get(flag.tripId) === 'all') continue;
+    watches.set(flag.tripId, flag.kind === 'no_bus_check' ? 'bus_check' : 'all');
+  }
+  for (const { id, state, date } of facts.trips) {
+    if (state === 'in_progress' || date >= runs.today) watches.set(id, 'all');
+  }
+  // Whether another bus has a child is not settled while one of that day's trips is open.
+  for (const { run, state } of days.flatMap(({ date, rides }) => (open.has(date) ? rides : []))) {
+    const dependsOnOthers = state.status === 'other_bus' || PLACE_OF[state.status] === 'left_early';
+    if (run.tripId && dependsOnOthers) watches.set(run.tripId, 'all');
+  }
+  return watches;
+}

@@ -1,0 +1,123 @@
+import type {
+  BusProgress,
+  ChildGroup,
+  Correction,
+  Direction,
+  FlagCounts,
+  NamedChild,
+  Today,
+} from '@school-transport/types';
+import { hasBoarded } from '../child-state';
+import { groupBy } from '../group-by';
+import { byBusNumber, byName } from '../names';
+import { defaultDirection } from '../school-day';
+import { DAY_MS, toInstant } from '../time';
+import { isRecorded, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
+import type { CorrectionLine } from './facts';
+import type { Reading } from './reading';
+import { hasRiders } from './runs';
+
+/** Corrections are shown to colleagues for this long, and so many at most. */
+export const CORRECTIONS_SHOWN_MS = 4 * DAY_MS;
+export const MOST_CORRECTIONS_SHOWN = 50;
+
+type Placing = Partial<Record<ChildGroup, DayRide>>;
+
+/** The ride that says where a child is, who is not unaccounted for: the day's later direction's. */
+function whereabouts(day: ChildDay): Placing {
+  const told = day.rides.filter((ride) => isRecorded(ride) || ride.resolved);
+  const rides = told.filter(({ run }) => run.direction === told.at(-1)?.run.direction).reverse();
+  const withStatus = (status: string): DayRide | undefined =>
+    rides.find((ride) => ride.state.status === status && !ride.resolved);
+  const [onBus, dropped] = [withStatus('on_bus'), withStatus('dropped')];
+  if (onBus) return { onBus };
+  if (dropped) return { dropped };
+  return withStatus('boarded') ? {} : { explained: rides[0] };
+}
+
+/** A child has ridden in once they boarded to school and are no longer on that bus. */
+function placingOf(day: ChildDay): Placing {
+  const boardings = ridesOf(day, 'to_school').filter(({ state }) => hasBoarded(state.status));
+  const rest = day.rides.some(({ gap }) => gap) ? {} : whereabouts(day);
+  return rest.onBus?.run.direction === 'to_school' ? rest : { ...rest, rodeIn: boardings.at(-1) };
+}
+
+function named(rides: DayRide[]): NamedChild[] {
+  return rides
+    .map((ride) => ({ ...ride.child, ride: rideView(ride) }))
+    .sort(
+      (a, b) =>
+        byBusNumber({ number: a.ride.busNumber }, { number: b.ride.busNumber }) || byName(a, b),
+    );
+}
+
+/** Each child once, with their most urgent flag. */
+export function unaccountedRides({ flags }: Reading): DayRide[] {
+  const rides = flags.flatMap(({ flag, rides }) =>
+    rides.filter(({ gap }) => gap?.kind === flag.kind),
+  );
+  const keyOf = ({ child, run }: DayRide): string => (child.guest ? run.tripId : '') + child.id;
+  return [...groupBy(rides, keyOf).values()].map(([first]) => first as DayRide);
+}
+
+export function flagCountOf(reading: Reading): FlagCounts[number] {
+  const unaccounted = unaccountedRides(reading).length;
+  return { schoolId: reading.facts.school.id, flags: reading.flags.length, unaccounted };
+}
+
+function todays({ days, runs }: Reading): ChildDay[] {
+  return days.filter(({ date }) => date === runs.today);
+}
+
+/** The facts must hold every child of today, unless the group is the unaccounted. */
+export function namesOf(reading: Reading, group: ChildGroup): NamedChild[] {
+  if (group === 'unaccounted') return named(unaccountedRides(reading));
+  return named(todays(reading).flatMap((day) => placingOf(day)[group] ?? []));
+}
+
+function progressOf({ facts, runs }: Reading, direction: Direction): BusProgress {
+  const progress: BusProgress = { notStarted: [], running: [], ended: [] };
+  for (const bus of [...facts.buses].sort(byBusNumber)) {
+    const trip = runs.tripOf(bus.id, runs.today, direction);
+    const ref = { id: bus.id, number: bus.number };
+    if (trip) progress[trip.endedAt ? 'ended' : 'running'].push(ref);
+    else if (hasRiders(bus, direction)) progress.notStarted.push(ref);
+  }
+  return progress;
+}
+
+/** Lines as the corrections that they are part of, newest first. */
+export function correctionViews(oldestFirst: readonly CorrectionLine[]): Correction[] {
+  return [...groupBy(oldestFirst, ({ id }) => id).values()].reverse().map((lines) => {
+    const { riderId, childId, childName, was, closes, ...shared } = lines[0] as CorrectionLine;
+    const children = lines.flatMap(({ riderId, childId, childName, was }) =>
+      riderId ? { id: childId ?? riderId, name: childName ?? '', was } : [],
+    );
+    return { ...shared, children: children.sort(byName) };
+  });
+}
+
+export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): Today {
+  const { school, now } = reading.facts;
+  const unaccounted = namesOf(reading, 'unaccounted');
+  const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, unaccounted: unaccounted.length };
+  for (const day of todays(reading)) {
+    for (const [group, ride] of Object.entries(placingOf(day))) {
+      if (ride) counts[group as ChildGroup] += day.student?.standsFor ?? 1;
+    }
+  }
+  const isHomeTime = reading.runs.hasTrips(school.today, 'from_school');
+  return {
+    school,
+    direction: isHomeTime ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
+    buses: {
+      to_school: progressOf(reading, 'to_school'),
+      from_school: progressOf(reading, 'from_school'),
+    },
+    counts,
+    unaccounted,
+    flags: reading.flags.map(({ flag }) => flag),
+    corrections: correctionViews(lately).slice(0, MOST_CORRECTIONS_SHOWN),
+    serverTime: toInstant(now),
+  };
+}

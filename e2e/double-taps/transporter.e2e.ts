@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
-import { officeOf, seedSchool, test } from '../support';
-import { enterCode, pickSchool, turnTwoFactorOn } from '../support/entry';
-import { fill } from '../support/fleet';
+import { expect, officeOf, seedSchool, test } from '../support';
+import { enterCode, pickSchool, signIn, turnTwoFactorOn } from '../support/entry';
+import { choose, fill, leaveOneOnBus } from '../support/fleet';
 import { walk } from './walk';
 
 const BUS_LIST = 'Find a child';
@@ -33,16 +33,58 @@ test('a transporter’s double tap is one tap, among the buses', async ({ server
   ]);
 });
 
+test('so it is while resolving flags and correcting records', async ({ server, openPhone }) => {
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone()]);
+  const { driver, child } = await leaveOneOnBus(school);
+  await signIn(phone, school);
+  await phone.see(BUS_LIST);
+  const named = new RegExp(`^${child.name}`);
+  const write = () => fill(phone, { 'Note (optional)': 'Phoned home' });
+  async function sendLateGuest() {
+    await driver.addGuest(child.name);
+    await phone.see('Marks arrived after the end');
+  }
+
+  await walk(phone, [
+    ['1 ended', 'Buses ended'],
+    ['Back', BUS_LIST],
+    ['1 unaccounted', 'Unaccounted (1)'],
+    [named, 'To and from school'],
+    ['Resolve', 'What happened?'],
+    ['Back', 'Discard this note?', write],
+    ['Keep writing', 'What happened?'],
+    ['Save', 'resolved', () => choose(phone, 'radio', 'Confirmed safe')],
+    ['Correct', 'What happened?'],
+    ['Save', 'set aside by a correction', () => choose(phone, 'radio', 'Absent')],
+    [/^Bus 7/, 'Students ('],
+    ['Count late marks', 'A guest to match', sendLateGuest],
+    [`Match ${child.name}`, 'Match a guest'],
+    [named, 'will count as this child’s'],
+    ['Match', 'Students ('],
+    ['Back', 'Rode as the guest'],
+    ['Take the match back', 'someone else?'],
+    ['Take it back', 'To and from school'],
+  ]);
+  const { corrections } = await school.transporter.api.today.read(school.id);
+  expect(corrections.map(({ finding }) => finding).reverse()).toEqual([
+    'confirmed_safe',
+    'absent',
+    'counted',
+    'matched',
+    'unmatched',
+  ]);
+});
+
 test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
   const school = await seedSchool(server);
   const email = `new-${school.transporter.email}`;
   const phone = await openPhone();
   await phone.showCamera((await officeOf(server).invite({ email, schools: [school.code] })).qr);
 
-  const choose = (next: string) =>
+  const setTo = (next: string) =>
     fill(phone, { 'New password': next, 'Confirm new password': next });
   const change = () =>
-    fill(phone, { 'Current password': PASSWORD }).then(() => choose('another one 8'));
+    fill(phone, { 'Current password': PASSWORD }).then(() => setTo('another one 8'));
   const write = () => fill(phone, { 'Your message': 'Bus 7 needs a second stop.' });
   const twoFactor = () => phone.page.getByRole('switch');
   let secret = '';
@@ -58,7 +100,7 @@ test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
     ['Scan school QR', 'Confirm new password'],
     ['Sign out', 'Sign out without a password?'],
     ['Stay signed in', 'Confirm new password'],
-    ['Save password', BUS_LIST, () => choose(PASSWORD)],
+    ['Save password', BUS_LIST, () => setTo(PASSWORD)],
     ['Account', ACCOUNT],
     [twoFactor, 'Or enter this key'],
     ['Turn on', ACCOUNT, enterFirstCode],

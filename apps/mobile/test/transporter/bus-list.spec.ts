@@ -85,7 +85,7 @@ it('fetches nothing behind another screen, and catches up on return', async () =
 
 it('filters to the buses that need attention, and says why', async () => {
   const { fake, school, bus, open } = setScene();
-  fake.seed.bus(school, { number: '2' });
+  await drive(fake, fake.seed.bus(school, { number: '2' }), 'from_school');
   const driver = await drive(fake, bus, 'from_school');
   await driver.mark(bus.students.slice(0, 2));
   await driver.mark(bus.students.slice(0, 1), 'dropped');

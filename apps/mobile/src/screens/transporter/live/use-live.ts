@@ -48,12 +48,20 @@ export function useLive(
 
   useEffect(() => {
     if (!inFront) return;
-    const current = coalesce(() => refresh(), restMs);
+    let poll: ReturnType<typeof setTimeout> | undefined;
+    const putOffPoll = (): void => {
+      clearTimeout(poll);
+      poll = setTimeout(current.request, POLL_MS);
+    };
+    const current = coalesce(() => {
+      putOffPoll();
+      return refresh();
+    }, restMs);
     refresher.current = current;
-    const poll = setInterval(current.request, POLL_MS);
+    putOffPoll();
     void catchUp();
     return () => {
-      clearInterval(poll);
+      clearTimeout(poll);
       current.stop();
     };
   }, [inFront, restMs]);

@@ -1,7 +1,5 @@
-import { MINUTE_MS, toInstant } from '@school-transport/rules';
-import { MORNING, expectAgreement, outcomes, pass, runningTrip } from './handset';
-
-const minute = (n) => toInstant(MORNING + n * MINUTE_MS);
+import { MINUTE_MS } from '@school-transport/rules';
+import { MORNING, expectAgreement, minute, outcomes, pass, runningTrip } from './handset';
 
 describe.each([15, -15])('a phone whose clock is off by %i minutes', (error) => {
   it('records true times, also after a relaunch with no network', async () => {

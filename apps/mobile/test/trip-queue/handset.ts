@@ -1,6 +1,6 @@
 import { createApi } from '@school-transport/api-client';
 import { createFakeApi } from '@school-transport/fake-api';
-import { childStates } from '@school-transport/rules';
+import { childStates, refusalOf } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { TripQueue } from '../../src/services/trip-queue';
 import { FakeStorage, asyncStorageModule } from '../fakes/storage';
@@ -16,6 +16,8 @@ export class Handset {
   readonly faults;
   readonly requests;
   tripQueue: TripQueue;
+  /** The bus code that it scanned. */
+  code;
   revoked = false;
   /** The id of the latest tap. */
   lastId = '';
@@ -23,6 +25,8 @@ export class Handset {
   clockError = 0;
   /** How long the steady clock has stood still. */
   slept = 0;
+  repliesDue = 0;
+  private readonly deviceId = randomUUID();
   private readonly adapter;
   private session: { token: string; busId: string };
   private run = { killed: false };
@@ -36,16 +40,21 @@ export class Handset {
     return this.tripQueue.state.getState();
   }
 
+  get board() {
+    return this.state.board!;
+  }
+
   get view() {
     return this.state.view!;
   }
 
   async scan(bus) {
     const qr = this.fake.seed.driverCode(bus);
-    const { token, board } = await this.api().driver.openSession({ qr, deviceId: 'handset' });
+    const { token, board } = await this.api().driver.openSession({ qr, deviceId: this.deviceId });
     this.session = { token, busId: bus.id };
+    this.code = bus.code;
     this.revoked = false;
-    await this.tripQueue.open(this.line(), board);
+    await this.tripQueue.open(this.client(), board);
     await pass();
   }
 
@@ -54,20 +63,23 @@ export class Handset {
     this.run.killed = true;
     this.boot();
     await this.tripQueue.load();
-    if (this.state.board) this.tripQueue.resume(this.line());
+    if (this.state.board) this.tripQueue.connect(this.client());
     await pass();
   }
 
-  async mark(child, kind = 'boarded') {
-    const result = await this.tripQueue.mark(child.id, kind);
+  /** Gives one of the queue's commands, and lets what follows at once happen. */
+  async tap(command: string, ...details) {
+    const result = await this.tripQueue[command](...details);
     await pass();
     return result;
   }
 
-  async undo(child, kind = 'boarded') {
-    const result = await this.tripQueue.undo(child.id, kind);
-    await pass();
-    return result;
+  mark(child, kind = 'boarded') {
+    return this.tap('mark', child.id, kind);
+  }
+
+  undo(child, kind?: string) {
+    return this.tap('undo', child.id, kind);
   }
 
   async reconnect() {
@@ -92,26 +104,50 @@ export class Handset {
 
   private api() {
     const { run } = this;
-    const adapter = (request) => (run.killed ? never() : this.adapter(request));
+    const adapter = (request) => {
+      if (run.killed) return never();
+      this.repliesDue++;
+      return this.adapter(request).finally(() => this.repliesDue--);
+    };
     return createApi({ baseUrl: 'http://fake', adapter, credentials: { read: () => null } });
   }
 
-  private line() {
+  private client() {
     return this.api().driver.forBus(this.session.token, this.session.busId);
   }
 }
 
-/** A bus of four with a running trip, and two phones that have scanned it. */
-export async function runningTrip({ direction = 'to_school', now = MORNING, students = 4 } = {}) {
+/** A bus of four with no trip, and two phones that have scanned it. */
+export async function atDepot({ now = MORNING, students = 4 } = {}) {
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
   const fake = createFakeApi();
   const bus = fake.seed.bus(fake.seed.school(), { students, capacity: 100 });
   const [phone, other] = [new Handset(fake), new Handset(fake)];
   await phone.scan(bus);
-  await phone.tripQueue.startTrip(direction);
   await other.scan(bus);
-  return { fake, bus, record: bus.trips[0], children: [...bus.students], phone, other };
+  return { fake, bus, children: [...bus.students], phone, other };
 }
+
+export async function runningTrip({ direction = 'to_school', ...plan } = {}) {
+  const world = await atDepot(plan);
+  await world.phone.tap('start', direction);
+  await world.other.reconnect();
+  return { ...world, record: world.bus.trips[0] };
+}
+
+/** Gives the function that puts the bus back as it is now. Our own restore lifts its version. */
+export function backUp(bus) {
+  const copy = (trips) =>
+    trips.map((it) => ({ ...it, log: [...it.log], joins: new Map(it.joins) }));
+  const { version, students } = bus;
+  const [trips, former] = [copy(bus.trips), [...bus.former]];
+  return (lifted = true) => {
+    const restored = { trips: copy(trips), students, former: [...former] };
+    Object.assign(bus, restored, { version: lifted ? bus.version + 1000 : version });
+  };
+}
+
+export const minute = (n) => new Date(MORNING + n * 60_000).toISOString();
 
 /** The phone shows exactly the server's standing marks, and has nothing left to send. */
 export function expectAgreement(phone: Handset, record) {
@@ -121,4 +157,5 @@ export function expectAgreement(phone: Handset, record) {
   expect(phone.view).toMatchObject({ waiting: 0, notSaved: 0 });
 }
 
-export const outcomes = (record) => record.log.map(({ result }) => result.reason ?? result.outcome);
+export const outcomes = (record) =>
+  record.log.map(({ result }) => refusalOf(result) ?? result.outcome);

@@ -35,8 +35,8 @@ describe('two phones', () => {
     const { phone, other, bus, record, children } = await runningTrip();
     other.faults.until('offline');
     await other.mark(children[0]);
-    await phone.tripQueue.endTrip(record.trip.id, true);
-    await phone.tripQueue.startTrip('from_school');
+    await phone.tap('end', true);
+    await phone.tap('start', 'from_school');
     await other.reconnect();
     expect(outcomes(record)).toEqual(['trip_ended']);
     expect(other.view.refusals).toMatchObject([{ studentId: children[0].id }]);
@@ -102,13 +102,17 @@ describe('revocation with a queue', () => {
   });
 
   it.each([
-    [7 * DAY_MS, 1],
-    [7 * DAY_MS + 1, 0],
-  ])('after %i ms offers %i', async (age, offered) => {
+    [7 * DAY_MS, 1, 0],
+    [7 * DAY_MS + 1, 0, 1],
+  ])('after %i ms offers %i and tells of %i too old', async (age, offered, expired) => {
     const { phone, bus } = await revoked();
     jest.setSystemTime(Date.now() + age);
     await phone.scan(bus);
     expect(phone.view.beforeScan).toBe(offered);
+    await phone.relaunch();
+    expect(phone.state.expired).toHaveLength(expired);
+    await phone.tripQueue.dismiss(phone.state.expired);
+    expect(phone.storage.contents().includes(phone.lastId)).toBe(offered === 1);
   });
 });
 

@@ -1,86 +1,91 @@
 import { MINUTE_MS } from '@school-transport/rules';
-import fc from 'fast-check';
 import { POLL_MS } from '../../src/services/trip-queue/sender';
-import { expectAgreement, pass, runningTrip } from './handset';
+import { Audit } from './audit';
+import { atDepot, backUp, pass } from './handset';
 
-const step = (weight, name, fields = {}) => ({
-  weight,
-  arbitrary: fc.record({ name: fc.constant(name), phone: fc.nat(1), ...fields }),
-});
-const child = fc.nat(2);
-const kind = fc.constantFrom('boarded', 'boarded', 'dropped');
-const fault = fc.oneof(
-  fc.constant('lost_reply'),
-  fc.constantFrom('offline', 'timeout', 'held', 'html', 403, 429, 500),
-);
-const route = fc.constantFrom(undefined, undefined, 'sendActions', 'board');
-
-export const schedules = fc.array(
-  fc.oneof(
-    step(24, 'mark', { child, kind }),
-    step(10, 'undo', { child, kind }),
-    step(8, 'slip', { child, kind }),
-    step(10, 'outage', { fault, route }),
-    step(6, 'reconnect'),
-    step(4, 'wait', { ms: fc.constantFrom(1500, 16_000, MINUTE_MS) }),
-    step(2, 'sleep', { ms: fc.constantFrom(11 * MINUTE_MS, 31 * MINUTE_MS) }),
-    step(4, 'relaunch'),
-    step(2, 'setClock', { ms: fc.constantFrom(-15 * MINUTE_MS, 0, 15 * MINUTE_MS) }),
-    step(2, 'failWrites', { keys: fc.constantFrom(/board/, /entry/) }),
-    step(2, 'sendNotSaved'),
-    step(1, 'regenerate'),
-    step(1, 'endTrip'),
-  ),
-  { minLength: 10, maxLength: 50, size: 'max' },
-);
-
-/** Two phones on one bus, and a record of every tap that either of them accepted. */
+/** Two phones on one bus, put through a schedule of taps and mishaps. */
 export class Simulation {
-  private readonly taps = [];
-  private readonly shownAsRefused = new Set();
   private readonly phones;
+  private readonly audit: Audit;
+  private readonly otherBus;
+  private restore;
 
   private constructor(private readonly world) {
-    this.phones = [world.phone, world.other];
+    const { fake, bus, phone, other } = world;
+    this.phones = [phone, other];
+    this.audit = new Audit(bus, this.phones);
+    this.otherBus = fake.seed.bus(bus.school, { number: '8' });
+    this.restore = backUp(bus);
   }
 
   static async run(schedule, prepare = (_world) => {}) {
-    const world = await runningTrip({ direction: 'from_school', students: 3 });
+    const world = await atDepot({ students: 3 });
     prepare(world);
     const simulation = new Simulation(world);
     for (const next of schedule) await simulation.take(next);
     await simulation.calm();
-    simulation.checkEnd();
+    simulation.audit.close();
   }
 
-  private async take({ name, phone: index, child, kind, fault, route, ms, keys }) {
-    const { fake, bus, record, children } = this.world;
-    const phone = this.phones[index];
-    const tap = async (type) => {
-      const { outcome } = await phone[type](children[child], kind);
-      if (outcome === 'queued') this.taps.push({ id: phone.lastId, lane: `${index}/${child}` });
+  private async take({ name, ...step }) {
+    const { fake, bus, children } = this.world;
+    const { audit } = this;
+    const phone = this.phones[step.phone];
+    const students = phone.state.board?.students ?? [];
+    const childId = (students[step.child % students.length] ?? children[0]).id;
+    const tap = async (command, ...details) => {
+      const { outcome } = await phone.tripQueue[command](...details);
+      if (outcome === 'queued') audit.noteTap(phone);
+      await pass();
     };
     const steps = {
-      mark: () => tap('mark'),
-      undo: () => tap('undo'),
-      slip: () => tap('mark').then(() => tap('undo')),
+      mark: () => tap('mark', childId, step.kind),
+      undo: () => tap('undo', childId),
+      slip: () => tap('mark', childId, step.kind).then(() => tap('undo', childId, step.kind)),
+      explain: () => tap('explain', childId, step.explanation),
+      addGuest: () => tap('addGuest', 'Guest'),
+      start: () => tap('start', step.direction),
+      end: () => tap('end', step.busChecked),
+      cancel: () => tap('cancel'),
+      resume: () => tap('resume'),
       outage: () => {
         phone.faults.liftAll();
-        phone.faults.until(fault, route);
+        phone.faults.until(step.fault, step.route);
       },
       reconnect: () => this.mend(phone),
-      wait: () => pass(ms),
-      sleep: () => jest.setSystemTime(Date.now() + ms),
+      wait: () => pass(step.ms),
+      sleep: () => jest.setSystemTime(Date.now() + step.ms),
       relaunch: () => phone.relaunch(),
-      setClock: () => (phone.clockError = ms),
-      failWrites: () => phone.storage.fail('write', keys),
+      setClock: () => (phone.clockError = step.ms),
+      failWrites: () => phone.storage.fail('write', step.keys),
       sendNotSaved: () => phone.tripQueue.sendNotSaved(),
-      regenerate: () => fake.seed.regenerateCode(bus),
-      endTrip: () => void phone.tripQueue.endTrip(record.trip.id, true).catch(() => {}),
+      regenerate: () => {
+        fake.seed.regenerateCode(bus);
+        audit.noteRevocation();
+      },
+      moveChild: () => {
+        const child = children[step.child % children.length];
+        const buses = bus.students.includes(child) ? [bus, this.otherBus] : [this.otherBus, bus];
+        fake.seed.moveChild(child, ...buses);
+      },
+      backUp: () => (this.restore = backUp(bus)),
+      restore: async () => {
+        // No reply outlives the server's stop.
+        while (this.phones.some(({ repliesDue }) => repliesDue > 0)) await this.dropReplies();
+        audit.noteRestore(() => this.restore(step.lifted));
+      },
     };
     await steps[name]();
     await pass(1);
-    this.phones.forEach((each) => this.watch(each));
+    audit.watch();
+  }
+
+  private async dropReplies() {
+    for (const phone of this.phones.filter(({ repliesDue }) => repliesDue > 0)) {
+      phone.faults.liftAll();
+      phone.faults.until('offline');
+    }
+    await pass(16_000);
   }
 
   private async mend(phone) {
@@ -89,47 +94,22 @@ export class Simulation {
     if (phone.revoked || !phone.state.board) await phone.scan(this.world.bus);
   }
 
+  /** Everything works again, for long enough that each phone reads the whole board. */
   private async calm() {
-    for (const phone of this.phones) phone.faults.liftAll();
-    await pass(POLL_MS);
     for (const phone of this.phones) {
-      await this.mend(phone);
-      await phone.tripQueue.sendNotSaved();
+      phone.faults.liftAll();
+      phone.storage.mend();
     }
     await pass(POLL_MS);
-    this.phones.forEach((phone) => this.watch(phone));
-  }
-
-  /** At every moment, a row that shows a mark and no warning has that mark on the server. */
-  private watch({ state: { view } }) {
-    if (!view) return;
-    for (const { action } of view.refusals) this.shownAsRefused.add(action.id);
-    const accepted = this.world.record.log
-      .filter(({ result }) => result.outcome !== 'refused')
-      .map(({ action }) => action.id);
-    for (const [studentId, marks] of view.standing) {
-      if (view.children.get(studentId).delivery !== 'saved') continue;
-      for (const { id } of Object.values(marks)) expect(accepted).toContain(id);
-    }
-  }
-
-  private checkEnd() {
-    const { record } = this.world;
-    const applied = record.log
-      .filter(({ result }) => result.outcome === 'applied')
-      .map(({ action: { id: _, ...tap } }) => JSON.stringify(tap));
-    if (new Set(applied).size < applied.length) throw new Error('A tap was applied twice.');
-
-    const lastInLane = new Map();
-    for (const { id, lane } of this.taps) {
-      const place = record.log.findIndex(({ action }) => action.id === id);
-      if (place === -1 || record.log[place].result.outcome === 'refused') {
-        if (!this.shownAsRefused.has(id)) throw new Error('A tap vanished.');
-      } else {
-        if (place < lastInLane.get(lane)) throw new Error("A child's taps arrived out of order.");
-        lastInLane.set(lane, place);
+    for (let round = 0; round < 2; round++) {
+      jest.setSystemTime(Date.now() + 16 * MINUTE_MS);
+      for (const phone of this.phones) {
+        await this.mend(phone);
+        await phone.tap('sendNotSaved');
+        this.audit.watch();
       }
     }
-    for (const phone of this.phones) expectAgreement(phone, record);
+    await pass(POLL_MS);
+    this.audit.watch();
   }
 }

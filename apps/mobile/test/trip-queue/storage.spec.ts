@@ -131,25 +131,11 @@ it('reports a damaged tap and keeps the others', async () => {
 
 it('refuses what a newer app stored, and leaves it untouched', async () => {
   const { phone, children } = await queuedOffline();
-  phone.storage.items.set('register/entry/x', '{"format":2,"value":{}}');
+  phone.storage.items.set('register/entry/x', '{"format":3,"value":{}}');
   const stored = phone.storage.contents();
   await phone.relaunch();
   expect(phone.state).toMatchObject({ newerFormat: true, board: null });
   expect(await phone.mark(children[2])).toEqual({ outcome: 'not_stored' });
   await expect(phone.tripQueue.close()).rejects.toThrow();
   expect(phone.storage.contents()).toBe(stored);
-});
-
-it('opens a queue stored in format 1', async () => {
-  const { phone, bus, record, children } = await runningTrip();
-  const id = '0b8f6f0e-3c1d-4a57-9d53-1f0f4c1b7a01';
-  phone.storage.items.set(
-    `register/entry/${id}`,
-    `{"format":1,"value":{"seq":1,"busId":"${bus.id}","tripId":"${record.trip.id}",
-      "studentId":"${children[0].id}","queuedAt":1803884400000,"status":"waiting","action":
-      {"id":"${id}","type":"mark","studentId":"${children[0].id}","kind":"boarded",
-       "at":"2027-03-01T07:00:00.000Z"}}}`,
-  );
-  await phone.relaunch();
-  expect(record.marks).toMatchObject([{ id, markedAt: '2027-03-01T07:00:00.000Z' }]);
 });

@@ -6,7 +6,7 @@ import {
   settle,
   type RidePart,
 } from '@school-transport/rules';
-import type { Action, Board, ChildRecord, Trip } from '@school-transport/types';
+import type { Action, ActionResult, Board, ChildRecord, Trip } from '@school-transport/types';
 import {
   isAboutChild,
   isAccepted,
@@ -44,7 +44,12 @@ function claimFor({ id, studentId, kind, tappedAt: at }: ChildRecord, board: Boa
   return guest ? [{ id, at, type: 'guest', name: guest.name }] : [];
 }
 
-/** The taps that turn the server's records of the shown trip back into the earlier snapshot's. */
+/** A transporter's word is not this phone's to repeat, unless it is what puts a child on the bus. */
+function isRepeatable({ kind, correctionId }: ChildRecord): boolean {
+  return kind === 'boarded' || !correctionId;
+}
+
+/** The taps that bring the server's records of the shown trip up to the earlier snapshot's. */
 function lostRecords(
   earlier: Board,
   trip: Trip,
@@ -52,40 +57,63 @@ function lostRecords(
   newId: () => string,
 ): Draft[] {
   const keptById = new Map(kept.map((record) => [record.id, record]));
-  // A transporter's word is not this phone's to repeat, unless it is all that puts a child on the bus.
-  const lost = allRecords(earlier)
-    .filter(({ id, undone }) => !keptById.has(id) || (undone && !keptById.get(id)?.undone))
-    .filter(({ kind, correctionId }) => kind === 'boarded' || !correctionId);
-  const ofPart = (part: RidePart): ChildRecord[] => lost.filter((it) => PART_OF[it.kind] === part);
-  const tapsFor = (record: ChildRecord): { studentId: string; action: Action }[] => {
+  const had = allRecords(earlier).filter(isRepeatable);
+  const inOrder = PARTS_IN_ORDER.flatMap((part) => {
+    const ofPart = had.filter(({ kind }) => PART_OF[kind] === part);
+    return [...ofPart.filter(({ undone }) => undone), ...ofPart.filter(({ undone }) => !undone)];
+  });
+  const revived = inOrder.filter(({ id, undone }) => undone && keptById.get(id)?.undone === false);
+  // Undone records go too, so that another phone with an older snapshot cannot revive them.
+  const missing = inOrder.filter(
+    ({ id, undone }) => !keptById.has(id) && !(undone && trip.endedAt),
+  );
+  const taps = [...revived.reverse(), ...missing].flatMap((record) => {
     const { id: markId, studentId, tappedAt: at, undone } = record;
-    // Undone records go too, so that another phone with an older snapshot cannot revive them.
+    const claim = keptById.has(markId) ? [] : claimFor(record, earlier);
     const undo: Action[] = undone ? [{ id: newId(), at, type: 'undo', markId }] : [];
-    return [...claimFor(record, earlier), ...undo].map((action) => ({ studentId, action }));
-  };
-  const isKept = ({ id }: ChildRecord): boolean => keptById.has(id);
-  const taps = [
-    ...[...PARTS_IN_ORDER].reverse().flatMap(ofPart).filter(isKept),
-    ...PARTS_IN_ORDER.flatMap((part) =>
-      ofPart(part)
-        .filter((record) => !isKept(record))
-        .sort((a, b) => Number(b.undone) - Number(a.undone)),
-    ),
-  ].flatMap(tapsFor);
+    return [...claim, ...undo].map((action) => ({ studentId, action, undone }));
+  });
 
+  const listed = earlier.students.flatMap(({ id, guest }) => (guest ? [] : id));
   const ledger = {
     trip: { ...trip, state: 'in_progress' as const },
-    riderIds: earlier.students.filter(({ guest }) => !guest).map(({ id }) => id),
+    riderIds: [...listed, ...kept.map(({ studentId }) => studentId)],
     records: kept,
     results: [],
   };
-  ledger.riderIds.push(...kept.map(({ studentId }) => studentId));
   const actions = taps.map(({ action }) => action);
-  const { decisions } = settle(ledger, actions, Infinity);
-  const applied = new Set(decisions.flatMap(({ action, records }) => (records[0] ? action : [])));
+  const { results } = settle(ledger, actions, Infinity);
+  // What clashes with a newer record is sent all the same, so that its refusal is seen.
+  const isWorthSending = (undone: boolean, result?: ActionResult): boolean =>
+    result?.outcome === 'applied' ||
+    (!undone && result?.outcome === 'refused' && result.detail !== 'already_boarded');
   return taps
-    .filter(({ action }) => applied.has(action))
-    .map((tap) => ({ tripId: trip.id, ...tap }));
+    .filter(({ undone }, index) => isWorthSending(undone, results[index]))
+    .map(({ studentId, action }) => ({ tripId: trip.id, studentId, action }));
+}
+
+/** The records to send again for the trip that the earlier snapshot showed. */
+function recordsToResend(
+  earlier: Board,
+  board: Board,
+  isLost: boolean,
+  newId: () => string,
+): Draft[] {
+  const { trip: was } = earlier;
+  if (!was) return [];
+  if (isLost) return lostRecords(earlier, { ...was, endedAt: null }, [], newId);
+  const now = findTrip(board, was.id);
+  if (now && now.id === board.trip?.id) {
+    // The office's erasing of a child also takes records away, and that must not be undone.
+    const riders = new Set(board.students.map(({ id }) => id));
+    return lostRecords(earlier, now, allRecords(board), newId).filter(
+      ({ studentId = '', action }) =>
+        !now.endedAt || riders.has(studentId) || action.type === 'guest',
+    );
+  }
+  // The board has moved on from a running trip, so nothing can be compared. A repeat is harmless.
+  const over = { ...(now ?? was), endedAt: board.serverTime };
+  return was.endedAt ? [] : lostRecords(earlier, over, [], newId);
 }
 
 /** The Ends, the second being another phone's bus check, that `now` lacks of `was`. */
@@ -109,25 +137,18 @@ export function lostSince(
   newId: () => string,
 ): Draft[] {
   return earlier.trips.flatMap((was) => {
-    const now = findTrip(board, was.id);
-    if (!now && !lostTripIds.has(was.id)) return [];
     const { id, startedAt, direction, resumedAt } = was;
-    const opening: TripAction[] = [];
-    if (!now) opening.push({ id, at: startedAt, type: 'start', direction });
+    const now = findTrip(board, id);
+    const isLost = lostTripIds.has(id);
+    const opening: TripAction[] = isLost ? [{ id, at: startedAt, type: 'start', direction }] : [];
     if (now?.endedAt && resumedAt && now.endedAt < resumedAt) {
       opening.push({ id: newId(), at: resumedAt, type: 'resume' });
     }
-    const isComparable = id === earlier.trip?.id && (!now || now.id === board.trip?.id);
-    const kept = now ? allRecords(board) : [];
-    const records = isComparable ? lostRecords(earlier, now ?? was, kept, newId) : [];
-    // The office's erasing of a child also takes records away, and that must not be undone.
-    const wasErased = ({ studentId }: Draft): boolean =>
-      !!now?.endedAt && !board.students.some((student) => student.id === studentId);
     const asDraft = (action: TripAction): Draft => ({ tripId: now?.id ?? id, action });
     return [
       ...opening.map(asDraft),
-      ...records.filter((draft) => !wasErased(draft)),
-      ...lostEnds(was, now, newId).map(asDraft),
+      ...(id === earlier.trip?.id ? recordsToResend(earlier, board, isLost, newId) : []),
+      ...(now || isLost ? lostEnds(was, now, newId).map(asDraft) : []),
     ];
   });
 }

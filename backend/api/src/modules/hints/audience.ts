@@ -4,6 +4,7 @@ import type { Socket } from 'socket.io';
 import type { DriverCaller, TransporterCaller } from '../../common/access/caller';
 import { DriverAccess } from '../../common/access/driver-access';
 import { TransporterAccess } from '../../common/access/transporter-access';
+import type { SchoolChanges } from './hints';
 
 export type Listener = DriverCaller | TransporterCaller;
 
@@ -30,28 +31,30 @@ export class Audience {
     );
   }
 
-  async deliver(hints: BusHint[]): Promise<void> {
+  async deliver(hints: SchoolChanges[]): Promise<void> {
     await Promise.all([this.tellDrivers(hints), this.tellTransporters(hints)]);
   }
 
   /** The hint goes before the check: it is how an idle board learns that it was revoked. */
-  private async tellDrivers(hints: BusHint[]): Promise<void> {
+  private async tellDrivers(hints: SchoolChanges[]): Promise<void> {
     const changed = new Set(hints.flatMap(({ busIds }) => busIds));
     const told = [...this.drivers].filter(([, { busId }]) => changed.has(busId));
     if (told.length === 0) return;
+    const versionOf = new Map(hints.flatMap(({ versions }) => Object.entries(versions)));
     for (const [socket, { schoolId, busId }] of told) {
-      socket.emit(HINT_EVENT, { schoolId, busIds: [busId] } satisfies BusHint);
+      const hint: BusHint = { schoolId, busIds: [busId], version: versionOf.get(busId) };
+      socket.emit(HINT_EVENT, hint);
     }
     const live = await this.driverAccess.live(told.map(([, { sessionId }]) => sessionId));
     for (const [socket, { sessionId }] of told) if (!live.has(sessionId)) socket.disconnect(true);
   }
 
-  private async tellTransporters(hints: BusHint[]): Promise<void> {
+  private async tellTransporters(hints: SchoolChanges[]): Promise<void> {
     const sockets = [...this.transporters];
     if (sockets.length === 0) return;
     const live = await this.transporterAccess.live(sockets.map(([, { sessionId }]) => sessionId));
     const schoolsOf = new Map(live.map(({ sessionId, schoolIds }) => [sessionId, schoolIds]));
-    const hintOf = new Map(hints.map((hint) => [hint.schoolId, hint]));
+    const hintOf = new Map(hints.map(({ schoolId, busIds }) => [schoolId, { schoolId, busIds }]));
     for (const [socket, { sessionId }] of sockets) {
       const schoolIds = schoolsOf.get(sessionId);
       if (!schoolIds) socket.disconnect(true);

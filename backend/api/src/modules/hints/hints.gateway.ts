@@ -1,6 +1,6 @@
 import { Injectable, type BeforeApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { HINT_SOCKET_PATH, type BusHint } from '@school-transport/types';
+import { HINT_SOCKET_PATH } from '@school-transport/types';
 import type { Subscription } from 'rxjs';
 import { Server, type Socket } from 'socket.io';
 import { Callers } from '../../common/access/callers';
@@ -12,7 +12,7 @@ import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
 import { outageOf } from '../../infra/database/outages';
 import { Audience } from './audience';
-import { Hints } from './hints';
+import { Hints, type SchoolChanges } from './hints';
 import { InstanceLink } from './instance-link';
 
 const RELAY_EVENT = 'hints';
@@ -57,7 +57,7 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
       ),
     );
     this.io.on('connection', (socket) => this.audience.add(socket, socket.data.listener));
-    this.io.on(RELAY_EVENT, (hints: BusHint[]) => this.deliver(hints));
+    this.io.on(RELAY_EVENT, (hints: SchoolChanges[]) => this.deliver(hints));
     this.io.attach(this.host.httpAdapter.getHttpServer());
     this.subscription = this.hints.coalesced.subscribe((hints) => {
       if (this.link) this.io.serverSideEmit(RELAY_EVENT, hints);
@@ -83,7 +83,7 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   /** A hint that fails is only late: screens also poll. */
-  private deliver(hints: BusHint[]): void {
+  private deliver(hints: SchoolChanges[]): void {
     this.audience.deliver(hints).catch((error: unknown) => {
       if (this.open && !outageOf(error)) logFault(error);
     });

@@ -63,7 +63,7 @@ export class ActionsService {
     const batch = { busId, sessionId, tripId: asId(tripId), actions, receivedAt: this.clock.now() };
     const { reply, entry } =
       (await this.tryUnlocked(driver, batch)) ?? (await this.underLock(driver, batch));
-    if (entry) this.hints.busesChanged(schoolId, [busId]);
+    if (entry) this.hints.busesChanged(schoolId, [busId], reply.version);
     return reply;
   }
 

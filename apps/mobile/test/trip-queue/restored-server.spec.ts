@@ -1,0 +1,75 @@
+import { MINUTE_MS } from '@school-transport/rules';
+import { POLL_MS } from '../../src/services/trip-queue/sender';
+import { atDepot, backUp, expectAgreement, minute, outcomes, pass, runningTrip } from './handset';
+
+const standing = ({ marks }) =>
+  marks
+    .filter(({ undone }) => !undone)
+    .map(({ id, kind, markedAt }) => [id, kind, markedAt])
+    .sort();
+
+describe.each([
+  ['with its versions lifted', true],
+  ['with its old versions', false],
+])('a server restored %s', (_, lifted) => {
+  it.each(['a poll', 'a tap'])(
+    'is sent the running trip again when %s finds it gone',
+    async (by) => {
+      const { phone, other, bus, children } = await atDepot();
+      const restore = backUp(bus);
+      await phone.tap('start', 'from_school');
+      await phone.mark(children[0]);
+      await phone.tap('addGuest', 'Ola');
+      await phone.tap('explain', children[1].id, 'collected');
+      await phone.mark(children[2]);
+      await other.reconnect();
+      await pass(MINUTE_MS);
+      await phone.undo(children[2]);
+      await phone.mark(children[0], 'dropped');
+      const [before] = bus.trips;
+
+      restore(lifted);
+      const counts = new Set();
+      phone.tripQueue.state.subscribe(({ view }) => counts.add(view.counts.boarded >= 2));
+      if (by === 'a tap') await phone.mark(children[3]).then(() => phone.undo(children[3]));
+      await pass(2 * POLL_MS);
+      expect(bus.trips).toMatchObject([{ trip: { id: before.trip.id, startedAt: minute(0) } }]);
+      expect(standing(bus.trips[0])).toEqual(standing(before));
+      expect([[...counts], phone.view.refusals]).toEqual([[true], []]);
+      for (const each of [phone, other]) expectAgreement(each, bus.trips[0]);
+    },
+  );
+
+  it('is sent the marks, undos and End that its backup of the trip lacks', async () => {
+    const { phone, bus, record, children } = await runningTrip();
+    await phone.mark(children[0]);
+    const restore = backUp(bus);
+    await phone.undo(children[0]);
+    await phone.mark(children[1]);
+    await phone.tap('end', true);
+
+    restore(lifted);
+    await pass(POLL_MS);
+    expect([bus.trips[0].trip, standing(bus.trips[0])]).toEqual([record.trip, standing(record)]);
+  });
+});
+
+it('does not revive a trip that another phone has cancelled', async () => {
+  const { phone, other, bus } = await runningTrip();
+  await other.tap('cancel');
+  await pass(POLL_MS);
+  expect([phone.board.trip, phone.view.refusals, bus.trips.length]).toEqual([null, [], 1]);
+  expect(phone.requests.filter(({ route }) => route === 'startTrip')).toHaveLength(1);
+});
+
+it('keeps as late marks those of a trip that another phone has ended since', async () => {
+  const { phone, other, bus, children } = await runningTrip();
+  const restore = backUp(bus);
+  await phone.mark(children[0]);
+  restore();
+  await other.tap('end', true);
+  await other.tap('start', 'from_school');
+  await phone.reconnect();
+  expect(outcomes(bus.trips[0])).toEqual(['trip_ended']);
+  expect(phone.view.refusals).toHaveLength(1);
+});

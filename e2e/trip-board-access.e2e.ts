@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@school-transport/rules';
-import { expect, seedSchool, test, type PhoneOptions } from './support';
+import { expect, seedSchool, test, type Phone, type PhoneOptions } from './support';
 import { TripBoard } from './support/trip-board';
 
 const NAMES = [
@@ -13,16 +13,30 @@ const NAMES = [
   'Zoe Novak',
 ];
 
+const NOTES = { 'Bea Ito': 'Must be met by an adult' };
+
 const PHONES: Record<string, PhoneOptions> = {
   light: {},
   dark: { dark: true, small: true },
   large: { small: true, largeText: true },
 };
 
+/** The words that reach past either side of the screen. */
+function spilling({ page }: Phone) {
+  return page.locator('[dir="auto"]').evaluateAll((texts) =>
+    texts
+      .filter((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        return left < 0 || right > innerWidth;
+      })
+      .map((text) => text.textContent),
+  );
+}
+
 for (const [look, options] of Object.entries(PHONES)) {
   test(`every driver state passes axe: ${look}`, async ({ server, openPhone }) => {
     const school = await seedSchool(server, {
-      buses: [{ number: '7', students: NAMES, stops: 3 }],
+      buses: [{ number: '7', students: NAMES, stops: 3, notes: NOTES }],
     });
     const children = await school.children('7');
     const attendant = await school.drive('7');
@@ -32,6 +46,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     async function check(state: string, sign: string) {
       await phone.see(sign);
       await phone.screenshot(`driver/${look}-${state}`);
+      expect.soft(await spilling(phone), state).toEqual([]);
       expect.soft(await phone.accessibilityFaults(), state).toEqual([]);
     }
 
@@ -49,13 +64,25 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Search by name');
     await phone.page.getByRole('textbox').fill('pena');
     await check('search', 'Chloé Peña');
+    await phone.page.getByRole('textbox').fill('Noor Eze');
+    await check('no-match', 'No child by that name');
+    await phone.tap('Add as a guest');
+    await check('guest', 'for this trip only');
+    await phone.tap('Add and board');
     await phone.tap('Done');
+    await board.explain(children[1]!, 'Absent');
+    await check('explained', '1 not riding');
 
     await phone.setOffline(true);
     await board.tap([children[0]!]);
     await check('offline', 'Not saved – check connection');
     await phone.tap('End trip');
-    await check('end-blocked', 'must be sent');
+    await check('end-offline', 'You can still end the trip');
+    await phone.tap('Add your name');
+    await check('driver-name', 'until you exit');
+    await phone.page.getByRole('textbox').fill('Samira Okonkwo-Fischer');
+    await phone.tap('Save');
+    await phone.see('Driver: Samira');
     await phone.tap('Close');
     await board.exit();
     await check('exit', 'kept for 7 days');
@@ -68,6 +95,12 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('details', '1 tap refused');
     await phone.tap('Dismiss');
     await check('ended', 'No empty-bus check');
+    await phone.tap('Check bus');
+    await check('late-check', 'You can still record yours');
+    await phone.tap('Not yet');
+    await phone.tap('Resume trip');
+    await check('resume', 'Resume this trip?');
+    await phone.tap('Leave it ended');
 
     await board.start('from_school');
     await board.tap(children.slice(0, 4));
@@ -76,12 +109,17 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('left-at-school', 'Rode in this morning');
     await phone.tap('Go to Drop-off');
     await board.tap([children[0]!]);
+    await board.row(children[2]!).press('Delete');
+    await check('choices', 'Brought back to school');
+    await phone.tap('Close');
+    await board.row(children[5]!).scrollIntoViewIfNeeded();
+    await check('did-not-board', 'Did not board');
     await phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
     await check('drop-off', '3 still on the bus');
     const room = (await board.list.boundingBox())!.height;
     expect(room, 'room for three rows').toBeGreaterThan(3 * 64);
     await phone.tap('End trip');
-    await check('summary', 'Still on the bus');
+    await check('summary', 'Tap a name');
     await phone.tap('Close');
 
     await phone.setOffline(true);

@@ -8,7 +8,7 @@ async function runningTrip(server: ServerAddress, phone: Phone, students = 20) {
   const attendant = await school.drive('7');
   const { students: children } = await attendant.start('to_school');
   const board = await TripBoard.open(phone, await school.driverCode('7'));
-  await board.row(children.at(-1)!).waitFor();
+  await board.row(children[19]!).waitFor();
   const scrolled = () => board.list.evaluate((list) => list.scrollTop);
   return { board, children, attendant, scrolled, finger: await Finger.on(phone.page) };
 }
@@ -18,7 +18,7 @@ test('a drag scrolls the rows under their stop, past a counter that stays', asyn
   openPhone,
 }) => {
   const { board, children, finger, scrolled } = await runningTrip(server, await openPhone());
-  const fixed = [board.phone.page.getByTestId('trip-count'), board.phone.text('Oak Lane')];
+  const fixed = [board.phone.page.getByTestId('trip-count'), board.phone.text('Oak Lane').last()];
   const before = await Promise.all(fixed.map(centreOf));
 
   await finger.down(await centreOf(board.row(children[3]!)));
@@ -101,18 +101,55 @@ for (const options of [{}, { small: true, largeText: true }]) {
   });
 }
 
+test('five children are in full view on the afternoon board, across two stops', async ({
+  server,
+  openPhone,
+}) => {
+  const school = await seedSchool(server);
+  const children = await school.children('7');
+  const board = await TripBoard.open(await openPhone(), await school.driverCode('7'));
+  await board.start('from_school');
+  await board.tap(children.slice(0, 3));
+  await board.phone.seeNo('Tap a child who boards');
+
+  const list = (await board.list.boundingBox())!;
+  const first = (await board.row(children[0]!).boundingBox())!;
+  const fifth = (await board.row(children[4]!).boundingBox())!;
+  expect(first.y).toBeGreaterThanOrEqual(list.y);
+  expect(fifth.y + fifth.height).toBeLessThanOrEqual(list.y + list.height);
+});
+
+test('a row that has been reused for another child marks and undoes that child', async ({
+  server,
+  openPhone,
+}) => {
+  const trip = await runningTrip(server, await openPhone(), 100);
+  const { board, children, finger, attendant } = trip;
+  await board.tap([children[0]!, children[98]!, children[99]!]);
+  await board.seeCount('3/100 on board');
+  expect(await board.list.getByRole('checkbox').count()).toBeLessThan(40);
+
+  await finger.down(await centreOf(board.row(children[98]!)));
+  await board.phone.see('Mark undone');
+  await finger.up();
+
+  await board.seeCount('2/100 on board');
+  const { marks } = await attendant.board();
+  expect(marks.filter(({ undone }) => undone)).toMatchObject([{ studentId: children[98]!.id }]);
+});
+
 test('the list returns to the driver’s stop after a search', async ({ server, openPhone }) => {
-  const { board, children, scrolled } = await runningTrip(server, await openPhone(), 100);
+  const { board, children } = await runningTrip(server, await openPhone(), 100);
   await board.tap([children[70]!]);
   await board.seeCount('1/100 on board');
-  const place = await scrolled();
+  const place = await board.row(children[70]!).boundingBox();
 
   await board.phone.tap('Search by name');
   await board.phone.page.getByRole('textbox').fill(children[2]!.name);
   await board.tap([children[2]!]);
   await board.phone.tap('Done');
 
-  await expect.poll(scrolled).toBe(place);
+  await expect.poll(() => board.row(children[70]!).boundingBox()).toEqual(place);
 });
 
 test('a keyboard marks with Enter and undoes with Delete', async ({ server, openPhone }) => {

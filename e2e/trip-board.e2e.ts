@@ -66,7 +66,9 @@ test('check 8: End trip lists the 2 unmarked children before it asks', async ({
 
   await phone.tap('Confirm and end');
   await phone.see('Trip ended at');
-  expect((await attendant.board()).trip).toMatchObject({ state: 'completed', busCheckedAt: null });
+  await expect
+    .poll(async () => (await attendant.board()).trip)
+    .toMatchObject({ state: 'completed', busCheckedAt: null });
 });
 
 test('check 10: a mark made in airplane mode is pending until the connection returns', async ({

@@ -8,6 +8,8 @@ export interface BusPlan {
   route?: string;
   /** The children are spread over this many stops, in order. */
   stops?: number;
+  /** Notes for the driver, by the child's name. */
+  notes?: Record<string, string>;
 }
 
 // No name is part of another, so a search by text finds one child.
@@ -29,7 +31,7 @@ function madeUpNames(skip: number, count: number): string[] {
 
 export function rosterRows(buses: BusPlan[]): RosterRow[] {
   const rows: RosterRow[] = [];
-  for (const { number, students, capacity = 40, route, stops = STOPS.length } of buses) {
+  for (const { number, students, capacity = 40, route, notes, stops = STOPS.length } of buses) {
     const names = typeof students === 'number' ? madeUpNames(rows.length, students) : students;
     for (const [index, name] of names.entries()) {
       const stop = Math.floor((index * stops) / names.length);
@@ -42,6 +44,7 @@ export function rosterRows(buses: BusPlan[]): RosterRow[] {
         capacity,
         stop: STOPS[stop] ?? `Stop ${stop + 1}`,
         stop_order: stop + 1,
+        driver_note: notes?.[name],
       });
     }
   }

@@ -5,6 +5,8 @@ import type { Phone } from './phone';
 type Child = Pick<Student, 'name'>;
 
 const DIRECTIONS = { to_school: 'To school', from_school: 'From school' };
+const DRAW_MS = 1000;
+const SEARCH_MS = 30_000;
 
 /** The Trip Board as a driver uses it. */
 export class TripBoard {
@@ -31,6 +33,36 @@ export class TripBoard {
     return this.list.getByLabel(`${name}, `);
   }
 
+  isAtEnd(): Promise<boolean> {
+    return this.list.evaluate(
+      (list) => list.scrollTop + list.clientHeight >= list.scrollHeight - 1,
+    );
+  }
+
+  /** A long list draws only the rows near the screen, so this scrolls until it has the child's. */
+  async reach(child: Child): Promise<Locator> {
+    const row = this.row(child);
+    const giveUpAt = Date.now() + SEARCH_MS;
+    const drawn = (): Promise<boolean> =>
+      row.waitFor({ state: 'attached', timeout: DRAW_MS }).then(
+        () => true,
+        () => Date.now() > giveUpAt,
+      );
+    while (!(await drawn())) {
+      const atEnd = await this.isAtEnd();
+      await this.list.evaluate((list, wrap) => {
+        list.scrollTop = wrap ? 0 : list.scrollTop + 3 * list.clientHeight;
+      }, atEnd);
+    }
+    return row;
+  }
+
+  /** Opens the child's choices, by the key that stands for a hold, and picks one. */
+  async explain(child: Child, choice: string): Promise<void> {
+    await (await this.reach(child)).press('Delete');
+    await this.phone.tap(new RegExp(`^${choice}$`));
+  }
+
   /** Waits until the child's row says this, to the eye and to a screen reader. */
   async seeState(child: Child, state: string): Promise<void> {
     await this.row(child).and(this.list.getByLabel(state)).getByText(state).waitFor();
@@ -55,7 +87,7 @@ export class TripBoard {
   }
 
   async tap(children: Child[]): Promise<void> {
-    for (const child of children) await this.row(child).tap();
+    for (const child of children) await (await this.reach(child)).tap();
   }
 
   /** From the End trip button, with the empty-bus box ticked. */

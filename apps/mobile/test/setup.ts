@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { device as mockDevice, resetDevice } from './device';
+import { listLayout as mockListLayout } from './fakes/list-layout';
 import { mockStorage } from './fakes/mock-storage';
 import './timers';
 
@@ -16,6 +17,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  ...mockListLayout,
+}));
 mockStorage(async () => {});
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -19,6 +19,7 @@ const SHARED = [
   '@school-transport/rules',
   '@school-transport/types',
   '@school-transport/ui',
+  '@shopify/flash-list',
   'axios',
   'expo-constants',
   'expo-haptics',

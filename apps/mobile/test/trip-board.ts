@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { hintListeners, killApp, launchApp } from './launch';
-import { enterAsDriver } from './user';
+import { enterAsDriver, tap } from './user';
 
 export const MORNING = '2027-03-02T07:30:00Z';
 
@@ -60,7 +60,7 @@ export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...p
   await screen.findByTestId('trip-count');
   await pass(0);
 
-  /** The standing marks of the latest trip, as the server has them. */
+  /** The standing records of the latest trip, as the server has them. */
   const recorded = () =>
     bus.trips
       .at(-1)!
@@ -112,6 +112,13 @@ export async function holdRow(child: number) {
     gesture,
     states.map((state) => ({ state })),
   );
+  await pass(0);
+}
+
+/** Holds a row that has nothing to undo, and picks one of its choices. */
+export async function explain(child: number, choice: string) {
+  await holdRow(child);
+  await tap(choice);
   await pass(0);
 }
 

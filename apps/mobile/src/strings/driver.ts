@@ -1,10 +1,24 @@
-import type { Direction, MarkKind, Refusal } from '@school-transport/types';
+import type { ChildStatus, Direction, MarkKind, Refusal } from '@school-transport/types';
 import { common } from './common';
 
 const children = (count: number): string => (count === 1 ? '1 child' : `${count} children`);
 const taps = (count: number): string => (count === 1 ? '1 tap' : `${count} taps`);
 
 const steps: Record<MarkKind, string> = { boarded: 'Boarding', dropped: 'Drop-off' };
+
+const status: Record<ChildStatus, string> = {
+  not_marked: 'Not marked',
+  on_bus: 'Boarded',
+  boarded: 'Boarded',
+  not_dropped: 'Not dropped',
+  dropped: 'Dropped',
+  absent: 'Absent',
+  collected: 'Collected by an adult',
+  staying: 'Staying at school',
+  other_bus: 'On another bus',
+  transferred: 'Moved to another bus',
+  returned: 'Brought back to school',
+};
 
 const refusals: Record<Refusal, string> = {
   trip_ended: 'The trip has ended',
@@ -24,9 +38,22 @@ const refusals: Record<Refusal, string> = {
   set_by_transporter: 'Set by the transporter',
 };
 
+const ASK_TRANSPORTER = 'Your transporter can correct it.';
+
+/** What to do next, where a refusal does not say. */
+const afterRefusal: Partial<Record<Refusal, string>> = {
+  trip_ended: ASK_TRANSPORTER,
+  undo_too_late: ASK_TRANSPORTER,
+  set_by_transporter: ASK_TRANSPORTER,
+  marked_on_another_phone: 'Undo it there, or ask your transporter to correct it.',
+};
+
 export const driver = {
   steps,
+  status,
   refusals,
+  afterRefusal,
+  notStored: 'This phone could not store that. Free some space, then try again.',
 
   hero: {
     children,
@@ -36,38 +63,45 @@ export const driver = {
     onBoard: 'on board',
     boarded: 'boarded',
     dropped: 'dropped',
+    outOf: (done: number, of: number): string => `${done} of ${of}`,
     toBoard: (count: number): string => `${count} still to board`,
-    allOnBoard: 'Everyone is on board',
-    boardedOf: (boarded: number, total: number): string => `${boarded} of ${total} boarded`,
+    toGo: (count: number): string => `${count} to go`,
+    notRiding: (count: number): string => `${count} not riding`,
+    leftEarly: (count: number): string => `${count} left the bus`,
     stillOnBus: (count: number): string => `${count} still on the bus`,
+    notMarked: (count: number): string => `${count} not marked`,
+    accountedFor: 'Everyone accounted for',
     endedAt: (time: string): string => `Trip ended at ${time}`,
     waiting: (count: number): string => `${count} waiting`,
     notSaved: (count: number): string => `${count} not saved`,
-    spoken: (done: number, of: number, unit: string): string => `${done} of ${of} ${unit}`,
   },
 
   row: {
-    notMarked: 'Not marked',
-    rodeIn: 'Not marked · rode in',
+    expected: 'Expected: came by bus today',
     notBoarded: 'Not boarded',
-    boarded: 'Boarded',
     onBus: 'On the bus',
-    dropped: 'Dropped',
-    notDropped: 'Not dropped',
+    removed: 'No longer on this list',
+    corrected: 'by transporter',
     waiting: 'Waiting',
     notSaved: 'Not saved',
     refused: 'Refused',
     undo: 'Undo',
+    explain: 'Say what happened',
   },
 
   list: {
     stepSwitch: 'Step',
+    searchTool: 'Search',
     search: 'Search by name',
     clearSearch: 'Clear search',
     closeSearch: 'Done',
+    alphabetical: 'A–Z',
     remaining: 'Remaining',
     hideMarked: 'Hide marked children',
-    stopCount: (done: number, of: number): string => `${done} of ${of}`,
+    tidy: 'Put the list back in order',
+    groups: { guests: 'Guests', all: 'Added since', aside: 'Did not board' },
+    stopCount: (done: number, of: number): string => (of === 0 ? 'Nobody' : `${done} of ${of}`),
+    boardedSince: (count: number): string => `${count} now on the bus`,
     noChildren: 'No children on this bus',
     noChildrenHelp: 'They appear here once the transport office assigns them.',
     noMatch: 'No child by that name',
@@ -78,15 +112,44 @@ export const driver = {
   hints: {
     boarded: 'Tap a child who boards',
     dropped: 'Tap a child who gets off',
-    undo: 'Press and hold to undo',
+    hold: 'Hold to undo or explain',
     start: 'Start the trip to mark children',
     startFirst: 'Start the trip first',
     alreadyMarked: 'Already marked',
-    nothingToUndo: 'Not marked. Tap to mark',
     undone: 'Mark undone',
+    dropOffBegun: 'Drop-off has begun',
+    tapToSwitch: 'Tap to switch',
+    switchStep: 'Switch step',
+    otherDay: (day: string): string => `This trip is from ${day}`,
+    otherDayHelp: 'Marks count for that day',
     busChecked: (time: string): string => `Bus checked empty at ${time}`,
     busNotChecked: 'No empty-bus check was recorded',
     notDropped: (count: number): string => `${children(count)} not marked as dropped`,
+  },
+
+  choices: {
+    open: 'More choices',
+    undo: (what: string): string => `Undo “${what}”`,
+  },
+
+  guest: {
+    tag: 'Guest',
+    title: 'Add a guest',
+    addTyped: 'Add as a guest',
+    label: 'Guest’s name',
+    hint: 'A child who is not on this list, for this trip only.',
+    namesake: (name: string): string =>
+      `${name} is already on this list. Go on only if this is another child.`,
+    submit: 'Add and board',
+    added: 'Boarded as a guest',
+  },
+
+  driverName: {
+    title: 'Your name',
+    none: 'Optional',
+    label: 'Name',
+    hint: 'It is recorded with your marks and your bus check, until you exit.',
+    submit: 'Save',
   },
 
   start: {
@@ -94,11 +157,15 @@ export const driver = {
     start: 'Start trip',
     alreadyRun: (direction: Direction): string => `${common.direction[direction]} is done`,
     bothRun: 'Both trips are done for today',
+    checkBus: 'Check bus',
+    resume: 'Resume trip',
   },
 
   dropOffCheck: {
     title: 'Not on the bus yet',
     names: 'Rode in this morning and not boarded',
+    settled: 'Everyone who rode in is accounted for.',
+    begun: 'This phone is still in Boarding, where a tap never marks a child as dropped.',
     keepBoarding: 'Keep boarding',
     goOn: 'Go to Drop-off',
   },
@@ -106,31 +173,51 @@ export const driver = {
   end: {
     end: 'End trip',
     title: 'End this trip?',
+    titleWhenEnded: 'Check the bus',
+    endedUnchecked: 'This trip was ended without the empty-bus check. You can still record yours.',
     stillOnBus: 'Still on the bus',
     neverMarked: 'Not marked',
-    allMarked: 'Every child is marked.',
+    tapAName: 'Tap a name to say what happened.',
+    askTransporter: 'Your transporter can correct these.',
+    boarded: (count: number): string => `${count} boarded`,
+    dropped: (count: number): string => `${count} dropped`,
     busIsEmpty: 'I walked to the back and the bus is empty',
+    addName: 'Add your name (optional)',
+    checkedBy: (name: string): string => `Driver: ${name}`,
     flaggedForChild: 'Your transporter is told if a child is not dropped.',
     flaggedWithoutCheck: 'Your transporter is told if this is not ticked.',
-    unsent: (count: number): string => `${taps(count)} must be sent before the trip can end.`,
-    offline: 'Offline. Marks from another phone may be missing, and ending needs a connection.',
+    offline: (when: string): string =>
+      `Offline. You can still end the trip, but another phone’s marks since ${when} are missing.`,
+    otherPhoneSilent:
+      'Another phone on this trip has been silent for over 2 minutes. Its marks may be missing.',
     details: 'Details',
     confirm: 'Confirm and end',
+    recordCheck: 'Record the check',
+    notYet: 'Not yet',
     noMarks: 'Nobody is marked. If the trip was started by mistake, cancel it instead.',
   },
 
   cancel: {
-    cancel: 'Cancel trip',
     title: 'Cancel this trip?',
     message: 'Nobody is marked, so you can start again in either direction.',
+    confirm: 'Cancel trip',
     keep: 'Keep trip',
-    unsent: 'This phone has taps to send first. Check your connection.',
+  },
+
+  resume: {
+    title: 'Resume this trip?',
+    message: 'Its marks are kept. You will need to check the bus again when you end it.',
+    confirm: 'Resume',
+    keep: 'Leave it ended',
   },
 
   forgotten: {
     title: 'Is this trip still running?',
+    titleWhenOld: 'End this trip before the next',
     started: (direction: Direction, when: string): string =>
       `${common.direction[direction]}, started ${when}, was never ended.`,
+    unsent: (count: number): string =>
+      `The school does not have ${taps(count)} from this phone yet. Ending the trip loses none.`,
     end: 'End the earlier trip',
     stillRunning: 'Still running',
   },
@@ -144,7 +231,9 @@ export const driver = {
 
   exit: {
     title: 'Exit driver mode?',
-    message: (count: number): string =>
+    running: (aboard: number): string =>
+      `The trip is still running${aboard > 0 ? `, with ${children(aboard)} on the bus` : ''}. Exiting does not end it.`,
+    unsent: (count: number): string =>
       `The school does not have ${taps(count)} from this phone. Unsent taps are kept for 7 days, and offered when you scan this bus again.`,
     allSent: 'Every tap has now been sent.',
     confirm: 'Exit now',

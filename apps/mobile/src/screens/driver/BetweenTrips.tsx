@@ -1,19 +1,20 @@
-import { gaps } from '@school-transport/rules';
+import { gapCounts, resumeTrip } from '@school-transport/rules';
 import { directionSchema, type Direction, type Trip } from '@school-transport/types';
-import { Button, Notice, Segments } from '@school-transport/ui';
-import { useMutation } from '@tanstack/react-query';
+import { Button, Notice, Segments, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
-import { failureMessage } from '../../services/failure-message';
+import { StyleSheet, View } from 'react-native';
+import { timeOfDay } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
-import type { Status } from './alerts/alerts';
-import { StatusStrip } from './alerts/StatusStrip';
+import { useShowDialog } from './dialogs/dialog-context';
 import { Dock } from './Dock';
+import { rememberStep } from './habits.store';
+import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
-import { timeOfDay } from '../../services/school-time';
-import type { Today } from './today';
-import { TripHero } from './TripHero';
+import { StatusStrip } from './StatusStrip';
+import type { Message } from './taps/feedback.store';
 import { useBoard, type OpenBoard } from './use-board';
+import { useTripCommand } from './use-trip-command';
 
 const directions = strings.common.direction;
 const { hints, start: words } = strings.driver;
@@ -23,43 +24,73 @@ const DIRECTIONS = [
   { value: 'from_school', label: directions.from_school, icon: 'dropOff' },
 ] as const;
 
-function idleStatus(trip: Trip | null, { board, view }: OpenBoard): Status {
+function idleMessage(trip: Trip | null, { board, view }: OpenBoard): Message {
   if (!trip) return { tone: 'neutral', icon: 'info', title: hints.start };
-  const notDropped = gaps(trip.direction, board.students, view.children).stillOnBus.length;
+  const notDropped = gapCounts(trip.direction, view.counts).stillOnBus;
   if (notDropped > 0) return { tone: 'danger', icon: 'error', title: hints.notDropped(notDropped) };
   if (!trip.busCheckedAt) return { tone: 'warning', icon: 'warning', title: hints.busNotChecked };
   const time = timeOfDay(trip.busCheckedAt, board.school.utcOffsetMinutes);
   return { tone: 'done', icon: 'done', title: hints.busChecked(time) };
 }
 
+interface BetweenTripsProps {
+  /** Today's latest, if there has been one. */
+  trip: Trip | null;
+  /** The direction for this time of day. */
+  usual: Direction;
+  now: number;
+}
+
 /** The bus's list, or the record of today's last trip, above the way to start the next. */
-export function BetweenTrips({ today }: { today: Today }): ReactElement {
-  const { trip } = today;
-  const stage = trip ? 'ended' : 'no_trip';
-  const idle = useBoard((state) => idleStatus(trip, state));
+export function BetweenTrips({ trip, usual, now }: BetweenTripsProps): ReactElement {
+  const step = trip ? 'ended' : 'no_trip';
+  const idle = useBoard((state) => idleMessage(trip, state));
   return (
     <>
-      <TripHero trip={trip} stage={stage} />
-      <ChildList stage={stage} direction={trip?.direction ?? today.usualDirection} />
+      <TripHero trip={trip} step={step} />
+      <ChildList step={step} direction={trip?.direction ?? usual} />
       <Dock>
         <StatusStrip idle={idle} />
-        <StartTrip {...today} />
+        {trip && <SecondThoughts trip={trip} now={now} />}
+        <StartTrip usual={usual} />
       </Dock>
     </>
   );
 }
 
-function StartTrip({ directionsRun, usualDirection }: Today): ReactElement {
+/** What can still be put right once a trip has ended. */
+function SecondThoughts({ trip, now }: { trip: Trip; now: number }): ReactElement | null {
+  const show = useShowDialog();
+  const resumable = useBoard(({ board }) => {
+    const at = Math.max(now, Date.parse(trip.endedAt ?? trip.startedAt));
+    return 'trip' in resumeTrip(trip, board.trips, at);
+  });
+  if (trip.busCheckedAt && !resumable) return null;
+  const look = { small: true, variant: 'secondary', style: styles.half } as const;
+  return (
+    <View style={styles.pair}>
+      {!trip.busCheckedAt && (
+        <Button {...look} label={words.checkBus} onPress={() => show({ name: 'end' })} />
+      )}
+      {resumable && (
+        <Button {...look} label={words.resume} onPress={() => show({ name: 'resume' })} />
+      )}
+    </View>
+  );
+}
+
+function StartTrip({ usual }: { usual: Direction }): ReactElement {
   const [chosen, setChosen] = useState<Direction>();
-  const start = useMutation({ mutationFn: (wanted: Direction) => tripQueue.start(wanted) });
-  const direction = chosen ?? usualDirection;
+  const directionsRun = useBoard(({ board }) => board.directionsRun);
+  const start = useTripCommand(() => rememberStep(null));
+  const direction = chosen ?? usual;
   const run = directionsRun.includes(direction);
   if (directionSchema.options.every((option) => directionsRun.includes(option))) {
     return <Notice tone="neutral" icon="end" message={words.bothRun} />;
   }
   return (
     <>
-      {start.error && <Notice tone="danger" message={failureMessage(start.error)} />}
+      {start.failure && <Notice tone="danger" message={start.failure} />}
       <Segments
         label={words.direction}
         options={DIRECTIONS}
@@ -70,9 +101,13 @@ function StartTrip({ directionsRun, usualDirection }: Today): ReactElement {
         icon={run ? 'check' : 'start'}
         label={run ? words.alreadyRun(direction) : words.start}
         disabled={run}
-        busy={start.isPending}
-        onPress={() => start.mutate(direction)}
+        onPress={() => start.run(tripQueue.start(direction))}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, paddingVertical: space.xs },
+});

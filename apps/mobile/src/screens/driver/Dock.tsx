@@ -8,5 +8,11 @@ export function Dock({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  dock: { gap: space.sm, padding: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+  dock: {
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.sm - 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 }));

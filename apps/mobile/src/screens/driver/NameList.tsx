@@ -1,28 +1,46 @@
 import type { Student } from '@school-transport/types';
-import { Badge, space, Text, themedStyles, type Tone } from '@school-transport/ui';
+import {
+  Badge,
+  Icon,
+  sizes,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  type Tone,
+} from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { joined, tagOf } from './child-words';
 
 interface NameListProps {
   title: string;
   tone: Tone;
   students: readonly Student[];
+  /** Makes each name a button. */
+  onChoose?: (student: Student) => void;
 }
 
 /** Children who are not accounted for, or nothing if there are none. */
-export function NameList({ title, tone, students }: NameListProps): ReactElement | null {
+export function NameList({ title, tone, students, onChoose }: NameListProps): ReactElement | null {
   const styles = useStyles();
   if (students.length === 0) return null;
   return (
     <View>
       <Badge label={`${title} (${students.length})`} tone={tone} icon="warning" />
       <View role="list" aria-label={title}>
-        {students.map(({ id, name, classSection, stopName }, index) => (
-          <View key={id} role="listitem" style={[styles.child, index > 0 && styles.divided]}>
-            <Text variant="strong">{name}</Text>
-            <Text variant="caption" ink="quiet">
-              {[classSection, stopName].filter(Boolean).join(' · ')}
-            </Text>
+        {students.map((student, index) => (
+          <View key={student.id} role="listitem" style={index > 0 && styles.divided}>
+            {onChoose ? (
+              <Touchable onPress={() => onChoose(student)} style={styles.child}>
+                <Name student={student} />
+                <Icon name="forward" ink="quiet" size={16} />
+              </Touchable>
+            ) : (
+              <View style={styles.child}>
+                <Name student={student} />
+              </View>
+            )}
           </View>
         ))}
       </View>
@@ -30,7 +48,25 @@ export function NameList({ title, tone, students }: NameListProps): ReactElement
   );
 }
 
+function Name({ student }: { student: Student }): ReactElement {
+  return (
+    <View style={useStyles().name}>
+      <Text variant="strong">{student.name}</Text>
+      <Text variant="caption" ink="quiet">
+        {joined(tagOf(student), student.stopName)}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
-  child: { paddingVertical: space.sm },
+  child: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  name: { flex: 1 },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

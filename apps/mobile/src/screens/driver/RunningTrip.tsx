@@ -1,51 +1,115 @@
 import type { MarkKind, Trip } from '@school-transport/types';
+import { space } from '@school-transport/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayName } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
-import { StatusStrip } from './alerts/StatusStrip';
 import { Dock } from './Dock';
+import { isLearnt, rememberStep, useAlphabetical, useHabits } from './habits.store';
+import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
+import { StatusStrip, useStripHeight } from './StatusStrip';
+import { runOf } from './step';
 import { StepSwitch } from './StepSwitch';
-import { TripHero } from './TripHero';
+import { offerDropOff, type Message } from './taps/feedback.store';
 import { TripTools } from './TripTools';
+import { useBoard } from './use-board';
 
 const { hints } = strings.driver;
 
 /** Only the driver changes it from then on: a drop on another phone must not change what a tap does. */
-function openingStep(): MarkKind {
-  return tripQueue.state.getState().view?.counts.dropped ? 'dropped' : 'boarded';
+function openingStep(trip: Trip): MarkKind {
+  const counts = tripQueue.state.getState().view?.counts;
+  const { chosen } = useHabits.getState();
+  if (!counts?.boarded) return 'boarded';
+  if (chosen?.run === runOf(trip)) return chosen.step;
+  return counts.dropped > 0 ? 'dropped' : 'boarded';
 }
 
-export const RunningTrip = memo(function RunningTrip({ trip }: { trip: Trip }): ReactElement {
+interface RunningTripProps {
+  trip: Trip;
+  otherDay: boolean;
+}
+
+export const RunningTrip = memo(function RunningTrip({
+  trip,
+  otherDay,
+}: RunningTripProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const [step, setStep] = useState(openingStep);
+  const [step, setStep] = useState(() => openingStep(trip));
   const [search, setSearch] = useState<string | null>(null);
   const [remainingOnly, setRemainingOnly] = useState(false);
+  const [alphabetical, setAlphabetical] = useAlphabetical(trip.direction, step);
+  const clearance = useStripHeight() + space.sm;
   const searching = search !== null;
+
+  function chooseStep(next: MarkKind): void {
+    setStep(next);
+    rememberStep({ run: runOf(trip), step: next });
+  }
+
   return (
     <>
-      <TripHero trip={trip} stage={step} slim={searching} />
-      {trip.direction === 'from_school' && !searching && (
-        <StepSwitch step={step} onChange={setStep} />
+      <TripHero trip={trip} step={step} slim={searching} otherDay={otherDay} />
+      {trip.direction === 'from_school' && (
+        <StepSwitch step={step} hidden={searching} onChange={chooseStep} />
       )}
-      <ChildList
-        stage={step}
-        direction={trip.direction}
-        search={search ?? ''}
-        remainingOnly={remainingOnly && !searching}
-      />
-      <Dock>
-        <StatusStrip
-          idle={{ tone: 'neutral', icon: 'info', title: hints[step], detail: hints.undo }}
+      <View style={styles.list}>
+        <ChildList
+          step={step}
+          direction={trip.direction}
+          search={search ?? ''}
+          remainingOnly={remainingOnly && !searching}
+          alphabetical={alphabetical}
+          clearance={clearance}
         />
+        <FloatingStrip {...{ trip, step, otherDay, searching }} />
+      </View>
+      <Dock>
         <TripTools
+          trip={trip}
           search={search}
           onSearch={setSearch}
+          alphabetical={alphabetical}
+          onAlphabetical={setAlphabetical}
           remainingOnly={remainingOnly}
           onRemainingOnly={setRemainingOnly}
         />
       </Dock>
     </>
   );
+});
+
+interface FloatingStripProps extends RunningTripProps {
+  step: MarkKind;
+  searching: boolean;
+}
+
+/** It lies over the list's foot: a banner that took room as it came and went would move the rows. */
+function FloatingStrip({ trip, step, otherDay, searching }: FloatingStripProps): ReactElement {
+  const learnt = useHabits((habits) => isLearnt(habits, step));
+  const behind = useBoard(({ view }) => step === 'boarded' && view.counts.dropped > 0);
+
+  function idle(): Message | undefined {
+    if (behind) {
+      const action = { label: hints.switchStep, onPress: offerDropOff };
+      const words = { title: hints.dropOffBegun, detail: hints.tapToSwitch };
+      return { tone: 'warning', icon: 'dropOff', ...words, action };
+    }
+    if (otherDay) {
+      const title = hints.otherDay(dayName(trip.date));
+      return { tone: 'warning', icon: 'clock', title, detail: hints.otherDayHelp };
+    }
+    if (learnt || searching) return undefined;
+    return { tone: 'neutral', icon: 'info', title: hints[step], detail: hints.hold };
+  }
+
+  return <StatusStrip idle={idle()} style={styles.strip} />;
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  strip: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xs },
 });

@@ -1,13 +1,14 @@
 import { gaps } from '@school-transport/rules';
 import type { MarkKind, Student } from '@school-transport/types';
-import { Button, Segments, Sheet, space } from '@school-transport/ui';
+import { Button, ConfirmDialog, Notice, Segments, Sheet, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { NameList } from './NameList';
+import { openChoices, useFeedback } from './taps/feedback.store';
 import { useBoard, type OpenBoard } from './use-board';
 
-const { steps, dropOffCheck: words } = strings.driver;
+const { steps, dropOffCheck: words, hints } = strings.driver;
 
 const STEPS = [
   { value: 'boarded', label: steps.boarded, icon: 'bus' },
@@ -22,15 +23,19 @@ function leftAtSchool({ board, view }: OpenBoard): Student[] {
 
 interface StepSwitchProps {
   step: MarkKind;
+  /** The switch gives its room to the keyboard. Its questions are still asked. */
+  hidden: boolean;
   onChange: (step: MarkKind) => void;
 }
 
-export function StepSwitch({ step, onChange }: StepSwitchProps): ReactElement {
+export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactElement {
   const [checking, setChecking] = useState(false);
+  const offering = useFeedback(({ offeringDropOff }) => offeringDropOff);
   const anyLeft = useBoard((state) => leftAtSchool(state).length > 0);
 
   function answer(next: MarkKind): void {
     setChecking(false);
+    useFeedback.setState({ offeringDropOff: false });
     onChange(next);
   }
 
@@ -40,20 +45,33 @@ export function StepSwitch({ step, onChange }: StepSwitchProps): ReactElement {
   }
 
   return (
-    <View style={styles.place}>
-      <Segments
-        label={strings.driver.list.stepSwitch}
-        options={STEPS}
-        value={step}
-        onChange={choose}
-      />
+    <View style={!hidden && styles.place}>
+      {!hidden && (
+        <Segments
+          label={strings.driver.list.stepSwitch}
+          options={STEPS}
+          value={step}
+          onChange={choose}
+        />
+      )}
       {checking && <DropOffCheck onAnswer={answer} />}
+      <ConfirmDialog
+        visible={offering}
+        title={hints.dropOffBegun}
+        message={words.begun}
+        confirm={{ label: words.goOn, onPress: () => answer('dropped') }}
+        cancel={{
+          label: words.keepBoarding,
+          onPress: () => useFeedback.setState({ offeringDropOff: false }),
+        }}
+      />
     </View>
   );
 }
 
 function DropOffCheck({ onAnswer }: { onAnswer: (step: MarkKind) => void }): ReactElement {
   const students = useBoard(leftAtSchool);
+  const settled = students.length === 0;
   const keepBoarding = (): void => onAnswer('boarded');
   return (
     <Sheet
@@ -63,16 +81,23 @@ function DropOffCheck({ onAnswer }: { onAnswer: (step: MarkKind) => void }): Rea
       onClose={keepBoarding}
       footer={
         <>
-          <Button label={words.keepBoarding} onPress={keepBoarding} />
-          <Button label={words.goOn} variant="secondary" onPress={() => onAnswer('dropped')} />
+          <Button
+            label={words.keepBoarding}
+            variant={settled ? 'secondary' : 'primary'}
+            onPress={keepBoarding}
+          />
+          <Button
+            label={words.goOn}
+            variant={settled ? 'primary' : 'secondary'}
+            onPress={() => onAnswer('dropped')}
+          />
         </>
       }
     >
-      <NameList title={words.names} tone="warning" students={students} />
+      {settled && <Notice tone="done" message={words.settled} />}
+      <NameList title={words.names} tone="warning" students={students} onChoose={openChoices} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  place: { paddingHorizontal: space.sm, paddingBottom: space.xs },
-});
+const styles = StyleSheet.create({ place: { paddingHorizontal: space.sm } });

@@ -1,44 +1,60 @@
-import { isForgotten, toInstant } from '@school-transport/rules';
+import { defaultDirection, isForgotten, schoolDay, toInstant } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useNow } from '../../hooks/use-now';
 import { keepInSync } from '../../services/keep-in-sync';
-import { tripQueue, useTripQueue } from '../../store/trip-queue.store';
 import { useSession } from '../../store/session.store';
-import { useTapFeedback } from './alerts/use-tap-feedback';
+import { tripQueue, useTripQueue } from '../../store/trip-queue.store';
 import { BetweenTrips } from './BetweenTrips';
 import { BoardDialogs } from './dialogs/BoardDialogs';
 import { ForgottenTrip } from './ForgottenTrip';
+import { loadHabits, useHabits } from './habits.store';
 import { RunningTrip } from './RunningTrip';
-import { todayOn } from './today';
+import { runOf } from './step';
+import { useTapFeedback } from './taps/use-tap-feedback';
 import { isOpen, useBoard } from './use-board';
 
 export function TripBoardScreen(): ReactElement {
   const driverToken = useSession((session) => session.driverToken);
   const open = useTripQueue(isOpen);
+  // Rows drawn before the step is known could take a tap for the wrong one.
+  const loaded = useHabits((habits) => habits.loaded);
+  useEffect(() => void loadHabits(), []);
   useEffect(() => (driverToken ? keepInSync(tripQueue, driverToken) : undefined), [driverToken]);
   return (
     <Screen scroll={false} testID="trip-board">
-      {open && <TripBoard />}
+      {open && loaded && <TripBoard />}
     </Screen>
   );
 }
 
 function TripBoard(): ReactElement {
   const now = useNow(tripQueue);
-  const today = useBoard(({ board }) => todayOn(board, now));
-  const [stillRunningAt, setStillRunningAt] = useState<string>();
-  useTapFeedback(today.trip?.id);
+  const trip = useBoard(({ board }) => board.trip);
+  const offset = useBoard(({ board }) => board.school.utcOffsetMinutes);
+  const [vouched, setVouched] = useState<{ run: string; at: string }>();
+  const run = trip ? runOf(trip) : undefined;
+  useTapFeedback(run);
+
+  // "Still running" holds for as long as a new trip would, and is then asked again.
+  const inDoubt =
+    trip !== null &&
+    isForgotten(vouched?.run === run && vouched ? { ...trip, startedAt: vouched.at } : trip, now);
 
   function content(): ReactElement {
-    const { trip } = today;
-    if (trip?.state !== 'in_progress') return <BetweenTrips key={trip?.id} today={today} />;
-    // "Still running" holds for as long as a new trip would, and is then asked again.
-    const vouchedFor = stillRunningAt && !isForgotten({ ...trip, startedAt: stillRunningAt }, now);
-    if (vouchedFor || !isForgotten(trip, now)) return <RunningTrip key={trip.id} trip={trip} />;
-    const vouch = (): void => setStillRunningAt(toInstant(tripQueue.now()));
-    return <ForgottenTrip trip={trip} onStillRunning={vouch} />;
+    if (trip?.state !== 'in_progress') {
+      return <BetweenTrips key={run} trip={trip} usual={defaultDirection(now, offset)} now={now} />;
+    }
+    if (inDoubt) {
+      const vouch = (): void => setVouched({ run: runOf(trip), at: toInstant(tripQueue.now()) });
+      return <ForgottenTrip trip={trip} now={now} onStillRunning={vouch} />;
+    }
+    return <RunningTrip key={run} trip={trip} otherDay={trip.date !== schoolDay(now, offset)} />;
   }
 
-  return <BoardDialogs trip={today.trip}>{content()}</BoardDialogs>;
+  return (
+    <BoardDialogs trip={trip} inDoubt={inDoubt}>
+      {content()}
+    </BoardDialogs>
+  );
 }

@@ -1,25 +1,48 @@
 import { gaps } from '@school-transport/rules';
 import type { Direction } from '@school-transport/types';
-import { Notice } from '@school-transport/ui';
+import { Notice, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../strings';
+import { joined } from './child-words';
 import { NameList } from './NameList';
+import { openChoices } from './taps/feedback.store';
 import { useBoard } from './use-board';
 
-const words = strings.driver.end;
+const { end: words, hero } = strings.driver;
+
+interface TripSummaryProps {
+  direction: Direction;
+  /** Its names can be marked or explained. Otherwise the transporter must put them right. */
+  editable: boolean;
+}
 
 /** Who is not accounted for, as the board stands at this moment. */
-export function TripSummary({ direction }: { direction: Direction }): ReactElement {
+export function TripSummary({ direction, editable }: TripSummaryProps): ReactElement {
   const { stillOnBus, neverMarked } = useBoard(({ board, view }) =>
     gaps(direction, board.students, view.children),
   );
+  const { boarded, dropped, leftEarly, notRiding } = useBoard(({ view }) => view.counts);
   if (stillOnBus.length + neverMarked.length === 0) {
-    return <Notice tone="done" message={words.allMarked} />;
+    const totals = joined(
+      direction === 'to_school' ? words.boarded(boarded) : words.dropped(dropped),
+      leftEarly > 0 && hero.leftEarly(leftEarly),
+      notRiding > 0 && hero.notRiding(notRiding),
+    );
+    return <Notice tone="done" title={hero.accountedFor} message={totals} />;
   }
+  const onChoose = editable ? openChoices : undefined;
   return (
     <>
-      <NameList title={words.stillOnBus} tone="danger" students={stillOnBus} />
-      <NameList title={words.neverMarked} tone="warning" students={neverMarked} />
+      <Text variant="caption" ink="quiet">
+        {editable ? words.tapAName : words.askTransporter}
+      </Text>
+      <NameList title={words.stillOnBus} tone="danger" students={stillOnBus} onChoose={onChoose} />
+      <NameList
+        title={words.neverMarked}
+        tone="warning"
+        students={neverMarked}
+        onChoose={onChoose}
+      />
     </>
   );
 }

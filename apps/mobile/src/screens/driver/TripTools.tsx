@@ -1,35 +1,38 @@
+import { gapCounts } from '@school-transport/rules';
+import type { Trip } from '@school-transport/types';
 import {
   Button,
-  FilterChip,
-  IconButton,
+  Icon,
+  radii,
   SearchField,
+  sizes,
   space,
-  useLargeText,
+  Text,
+  themedStyles,
+  Touchable,
+  type IconName,
 } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { strings } from '../../strings';
 import { useShowDialog } from './dialogs/dialog-context';
+import { useBoard } from './use-board';
 
 const words = strings.driver.list;
 
 interface TripToolsProps {
+  trip: Trip;
   /** Null while the search field is closed. */
   search: string | null;
   onSearch: (search: string | null) => void;
+  alphabetical: boolean;
+  onAlphabetical: (alphabetical: boolean) => void;
   remainingOnly: boolean;
   onRemainingOnly: (remainingOnly: boolean) => void;
 }
 
-export function TripTools({
-  search,
-  onSearch,
-  remainingOnly,
-  onRemainingOnly,
-}: TripToolsProps): ReactElement {
-  const show = useShowDialog();
-  const largeText = useLargeText();
-
+export function TripTools({ trip, search, onSearch, ...views }: TripToolsProps): ReactElement {
+  const styles = useStyles();
   if (search !== null) {
     return (
       <View style={styles.tools}>
@@ -48,20 +51,93 @@ export function TripTools({
   }
   return (
     <View style={styles.tools}>
-      <IconButton icon="search" label={words.search} onPress={() => onSearch('')} />
-      <FilterChip
-        icon={largeText ? undefined : 'filter'}
-        label={words.remaining}
-        selected={remainingOnly}
-        onChange={onRemainingOnly}
+      <Tool
+        icon="search"
+        word={words.searchTool}
+        label={words.search}
+        onPress={() => onSearch('')}
       />
-      <Button small label={strings.driver.end.end} onPress={() => show('end')} style={styles.end} />
+      <Tool
+        icon="sort"
+        word={words.alphabetical}
+        on={views.alphabetical}
+        onPress={() => views.onAlphabetical(!views.alphabetical)}
+      />
+      <Tool
+        icon="filter"
+        word={words.remaining}
+        on={views.remainingOnly}
+        onPress={() => views.onRemainingOnly(!views.remainingOnly)}
+      />
+      <EndButton trip={trip} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+interface ToolProps {
+  icon: IconName;
+  word: string;
+  label?: string;
+  /** Given for a tool that stays on or off. */
+  on?: boolean;
+  onPress: () => void;
+}
+
+function Tool({ icon, word, label = word, on, onPress }: ToolProps): ReactElement {
+  const styles = useStyles();
+  const ink = on ? 'onHero' : 'neutral';
+  return (
+    <Touchable
+      {...(on !== undefined && { role: 'checkbox', 'aria-checked': on })}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tool, on && styles.on]}
+    >
+      <Icon name={icon} ink={ink} size={20} />
+      <Text variant="tool" ink={ink} numberOfLines={1}>
+        {word}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** It stays quiet until everyone is accounted for. */
+function EndButton({ trip }: { trip: Trip }): ReactElement {
+  const show = useShowDialog();
+  const ready = useBoard(({ view }) => {
+    const { stillOnBus, neverMarked } = gapCounts(trip.direction, view.counts);
+    return stillOnBus + neverMarked === 0;
+  });
+  return (
+    <Button
+      small
+      variant={ready ? 'primary' : 'secondary'}
+      label={strings.driver.end.end}
+      onPress={() => show({ name: 'end' })}
+      style={useStyles().end}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tools: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   grow: { flex: 1 },
-  end: { flex: 1, marginLeft: space.xs, paddingHorizontal: space.xs },
-});
+  tool: {
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.control,
+  },
+  on: { backgroundColor: colors.hero.fill },
+  // Without padding both looks are as tall as the tools, so a change of look moves nothing.
+  end: {
+    flexGrow: 3,
+    flexShrink: 1,
+    marginLeft: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: 0,
+  },
+}));

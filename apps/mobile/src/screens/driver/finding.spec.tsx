@@ -70,6 +70,18 @@ describe('Remaining', () => {
   });
 });
 
+it('keeps a child who boarded when the office moves them to another bus', async () => {
+  const { fake, school, bus } = await openBoard({ trip: 'from_school', students: 2 });
+  await tapRows(1);
+
+  fake.seed.moveChild(bus.students[0]!, bus, fake.seed.bus(school, { number: '8', students: 0 }));
+  await hint();
+
+  await choose('radio', 'Drop-off');
+  await see('1 still on the bus · 1 not marked');
+  expect(row(1)).toHaveAccessibleName('Child 1, 4A, On the bus');
+});
+
 it('adds a child who joins mid-trip without moving the other rows', async () => {
   const { fake, school, bus } = await openBoard({ trip: 'to_school', students: 2 });
   const other = fake.seed.bus(school, { number: '8', students: [{ name: 'Abe' }] });

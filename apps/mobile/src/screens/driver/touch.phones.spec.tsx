@@ -14,11 +14,12 @@ const android = Platform.OS === 'android';
 
 it('vibrates once for a mark, twice for an undo and three times for a refusal', async () => {
   const motor = jest.spyOn(Vibration, 'vibrate').mockClear();
-  await openBoard({ trip: 'to_school' });
+  const { attendant } = await openBoard({ trip: 'to_school' });
   await tapRows(1);
   await holdRow(1);
-  await holdRow(1);
-  expect(strip().getByText('Not marked. Tap to mark')).toBeVisible();
+  await attendant.end();
+  await tapRows(1);
+  expect(strip().getByText('The trip has ended')).toBeVisible();
 
   const pulses = motor.mock.calls.map(([pattern]) => pattern.filter((_, at) => at % 2 === 1));
   expect(pulses.map(({ length }) => length)).toEqual(android ? [1, 2, 3] : []);

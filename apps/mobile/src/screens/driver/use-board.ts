@@ -28,3 +28,7 @@ export function useBoard<T>(select: (state: OpenBoard) => T): T {
     return last.current.kept as T;
   });
 }
+
+export function countUnsent({ view }: OpenBoard): number {
+  return view.waiting + view.notSaved;
+}

@@ -4,7 +4,7 @@ import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
 import { alertsOf, type Alert, type Remedy } from './alerts';
-import { useFeedback } from './tap-feedback';
+import { useFeedback } from '../taps/feedback.store';
 
 const { dismiss, tryAgain } = strings.common;
 

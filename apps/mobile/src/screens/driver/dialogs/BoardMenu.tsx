@@ -4,17 +4,27 @@ import type { ReactElement } from 'react';
 import { exitDriverMode } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
-import { canCancelTrip, countUnsent } from './closing';
 import { useShowDialog } from './dialog-context';
+import { exitWarnings } from './ExitDialog';
 
-const words = strings.driver.menu;
+const { menu: words, guest, driverName: nameWords, cancel } = strings.driver;
 
-export function BoardMenu({ onClose }: { onClose: () => void }): ReactElement {
+interface BoardMenuProps {
+  /** A trip is running, and children can be marked on it. */
+  marking: boolean;
+  onClose: () => void;
+}
+
+export function BoardMenu({ marking, onClose }: BoardMenuProps): ReactElement {
   const navigation = useNavigation();
   const show = useShowDialog();
-  const { bus, school } = useBoard(({ board }) => ({ bus: board.bus, school: board.school.name }));
-  const cancellable = useBoard(canCancelTrip);
-  const unsent = useBoard(countUnsent);
+  const { route, school, driverName, canCancel, asksFirst } = useBoard((state) => ({
+    route: state.board.bus.routeName,
+    school: state.board.school.name,
+    driverName: state.driverName,
+    canCancel: state.view.canCancel,
+    asksFirst: exitWarnings(state).length > 0,
+  }));
 
   function openFeedback(): void {
     onClose();
@@ -22,20 +32,30 @@ export function BoardMenu({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   function exit(): void {
-    show(unsent > 0 ? 'exit' : null);
-    if (unsent === 0) void exitDriverMode();
+    show(asksFirst ? { name: 'exit' } : null);
+    if (!asksFirst) void exitDriverMode();
   }
 
   return (
     <Sheet visible flush title={words.open} closeLabel={strings.common.close} onClose={onClose}>
-      <ListRow icon="bus" title={bus.routeName} subtitle={school} />
-      {cancellable && (
+      <ListRow icon="bus" title={route} subtitle={school} />
+      {marking && (
+        <ListRow divided icon="guest" title={guest.title} onPress={() => show({ name: 'guest' })} />
+      )}
+      <ListRow
+        divided
+        icon="account"
+        title={nameWords.title}
+        subtitle={driverName ?? nameWords.none}
+        onPress={() => show({ name: 'driverName' })}
+      />
+      {canCancel && (
         <ListRow
           divided
           icon="cancel"
           tone="warning"
-          title={strings.driver.cancel.cancel}
-          onPress={() => show('cancel')}
+          title={cancel.confirm}
+          onPress={() => show({ name: 'cancel' })}
         />
       )}
       <ListRow divided icon="feedback" title={words.feedback} onPress={openFeedback} />

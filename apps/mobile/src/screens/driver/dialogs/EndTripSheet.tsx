@@ -1,79 +1,91 @@
-import { gaps } from '@school-transport/rules';
+import { gapCounts } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
-import { Button, CheckRow, Notice, Sheet, Text } from '@school-transport/ui';
-import { useMutation } from '@tanstack/react-query';
+import { Button, CheckRow, Notice, Sheet, space, Text, useLargeText } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
-import { REMEDIES, useAlerts } from '../alerts/use-alerts';
 import { TripSummary } from '../TripSummary';
 import { useBoard } from '../use-board';
-import { canCancelTrip, closingFailure } from './closing';
-import { useShowDialog } from './dialog-context';
+import { useTripCommand } from '../use-trip-command';
+import { DriverNameSheet } from './DriverNameSheet';
+import { EndCaveats } from './EndCaveats';
 
 const words = strings.driver.end;
 
 interface EndTripSheetProps {
   trip: Trip;
+  /** Its names can still be marked or explained. */
+  editable: boolean;
   onClose: () => void;
 }
 
-export function EndTripSheet({ trip, onClose }: EndTripSheetProps): ReactElement {
+/** Ends a running trip. For one that has ended without the empty-bus check, it takes that check. */
+export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): ReactElement {
   const [busChecked, setBusChecked] = useState(false);
-  const end = useMutation({ mutationFn: () => tripQueue.end(busChecked) });
-  const unsent = useBoard(({ view }) => view.notSaved);
-  const childOnBus = useBoard(
-    ({ board, view }) => gaps(trip.direction, board.students, view.children).stillOnBus.length > 0,
+  const [naming, setNaming] = useState(false);
+  const end = useTripCommand(onClose);
+  const driverName = useBoard((state) => state.driverName);
+  const { stillOnBus, neverMarked } = useBoard(({ view }) =>
+    gapCounts(trip.direction, view.counts),
   );
+  const largeText = useLargeText();
+  const ended = trip.state !== 'in_progress';
   useEffect(() => tripQueue.sync(), []);
 
+  const variant = stillOnBus > 0 ? 'danger' : neverMarked > 0 ? 'secondary' : 'primary';
   const footer = (
     <>
-      {end.error && <Notice tone="danger" message={closingFailure(end.error)} />}
+      {end.failure && <Notice tone="danger" message={end.failure} />}
       <CheckRow label={words.busIsEmpty} checked={busChecked} onChange={setBusChecked} />
-      <Text variant="caption" ink="quiet" centered>
-        {childOnBus ? words.flaggedForChild : words.flaggedWithoutCheck}
-      </Text>
       <Button
-        label={words.confirm}
-        variant={childOnBus ? 'danger' : 'primary'}
-        busy={end.isPending}
-        onPress={() => end.mutate()}
+        small
+        variant="quiet"
+        icon="account"
+        label={driverName ? words.checkedBy(driverName) : words.addName}
+        onPress={() => setNaming(true)}
+        style={styles.name}
       />
+      <Text variant="caption" ink="quiet" centered>
+        {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
+      </Text>
+      {/* The way back lies where End trip was, so a second tap there ends nothing. */}
+      <View style={[styles.answers, !largeText && styles.sideBySide]}>
+        <Button
+          label={ended ? words.recordCheck : words.confirm}
+          variant={ended ? 'primary' : variant}
+          disabled={ended && !busChecked}
+          onPress={() => end.run(tripQueue.end(busChecked))}
+          style={styles.answer}
+        />
+        <Button label={words.notYet} variant="quiet" onPress={onClose} style={styles.answer} />
+      </View>
     </>
   );
   return (
-    <Sheet
-      visible
-      title={words.title}
-      closeLabel={strings.common.close}
-      onClose={onClose}
-      footer={footer}
-    >
-      <Caveat unsent={unsent} />
-      <TripSummary direction={trip.direction} />
-    </Sheet>
+    <>
+      <Sheet
+        visible
+        title={ended ? words.titleWhenEnded : words.title}
+        closeLabel={strings.common.close}
+        onClose={onClose}
+        footer={footer}
+      >
+        {ended ? (
+          <Notice tone="warning" message={words.endedUnchecked} />
+        ) : (
+          <EndCaveats trip={trip} />
+        )}
+        <TripSummary direction={trip.direction} editable={editable} />
+      </Sheet>
+      {naming && <DriverNameSheet onClose={() => setNaming(false)} />}
+    </>
   );
 }
 
-/** The one thing, if any, that the driver should know before trusting the summary. */
-function Caveat({ unsent }: { unsent: number }): ReactElement | null {
-  const show = useShowDialog();
-  const offline = useBoard((state) => state.offline);
-  const cancellable = useBoard(canCancelTrip);
-  const fault = useAlerts().find(({ tone }) => tone === 'danger');
-  if (unsent > 0) {
-    return (
-      <Notice tone="warning" icon="pending" message={words.unsent(unsent)} action={REMEDIES.send} />
-    );
-  }
-  if (offline) return <Notice tone="warning" icon="offline" message={words.offline} />;
-  if (fault) {
-    const details = { label: words.details, onPress: () => show('alerts') };
-    const { title, detail, help } = fault;
-    return <Notice tone="danger" title={title} message={detail ?? help} action={details} />;
-  }
-  if (!cancellable) return null;
-  const cancel = { label: strings.driver.cancel.cancel, onPress: () => show('cancel') };
-  return <Notice message={words.noMarks} action={cancel} />;
-}
+const styles = StyleSheet.create({
+  name: { marginVertical: -space.sm },
+  answers: { gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  answer: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+});

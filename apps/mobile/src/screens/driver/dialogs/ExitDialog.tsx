@@ -1,14 +1,25 @@
 import { ConfirmDialog } from '@school-transport/ui';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { exitDriverMode } from '../../../store/session.store';
 import { strings } from '../../../strings';
-import { useBoard } from '../use-board';
-import { countUnsent } from './closing';
+import { countDuties } from '../step';
+import { countUnsent, useBoard, type OpenBoard } from '../use-board';
 
 const words = strings.driver.exit;
 
+/** What the driver would leave behind. With none, Exit asks nothing. */
+export function exitWarnings(state: OpenBoard): string[] {
+  const { board, view } = state;
+  const unsent = countUnsent(state);
+  const aboard = countDuties('dropped', view.children.values()).due;
+  return [
+    ...(board.trip?.state === 'in_progress' ? [words.running(aboard)] : []),
+    ...(unsent > 0 ? [words.unsent(unsent)] : []),
+  ];
+}
+
 export function ExitDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const unsent = useBoard(countUnsent);
+  const warnings = useBoard(exitWarnings);
 
   function exit(): void {
     onClose();
@@ -18,9 +29,9 @@ export function ExitDialog({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <ConfirmDialog
       visible
-      danger={unsent > 0}
+      danger={warnings.length > 0}
       title={words.title}
-      message={unsent > 0 ? words.message(unsent) : words.allSent}
+      message={warnings.join('\n\n') || words.allSent}
       confirm={{ label: words.confirm, onPress: exit }}
       cancel={{ label: words.stay, onPress: onClose }}
     />

@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 
-export type Dialog = 'menu' | 'alerts' | 'end' | 'cancel' | 'exit';
+export type Dialog =
+  | { name: 'menu' | 'alerts' | 'end' | 'cancel' | 'resume' | 'exit' | 'driverName' }
+  | { name: 'guest'; typed?: string };
 
 /** Shows one dialog in place of any other, or none. */
 export type ShowDialog = (dialog: Dialog | null) => void;

@@ -1,5 +1,6 @@
-import type { Direction, Student } from '@school-transport/types';
-import { Button, EmptyState, space } from '@school-transport/ui';
+import type { Direction } from '@school-transport/types';
+import { Button, space } from '@school-transport/ui';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import {
   memo,
   useCallback,
@@ -9,45 +10,48 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import type { Stage } from '../stage';
-import { useBoard } from '../use-board';
+import type { Step } from '../step';
 import { ChildRow } from './ChildRow';
-import { ContainedCell, containment } from './containment';
-import { StopHeader } from './StopHeader';
-import { byStop, type StopSection } from './stops';
+import { GroupHeader } from './GroupHeader';
+import { linesOf, type Line } from './lines';
+import { NoRows } from './NoRows';
 import { ListMotion } from './touch-guard';
-import { useKeptPlace, type Place } from './use-kept-place';
+import { useKeptPlace, type KeptPlace } from './use-kept-place';
 import { useSteadyRows, type RowChoice } from './use-steady-rows';
 
 const words = strings.driver.list;
 
-/** A small bus is drawn at once. A full one follows, and is kept, so a fling meets no blank rows. */
-const FIRST_DRAWN = 32;
-const SCREENS_KEPT = 101;
+/** Rows are kept ready for twice this many points beyond the screen, so a fling meets no blank. */
+const DRAWN_AHEAD = 640;
+
+/** The list's own correction would scroll it, and rows only ever join at the end. */
+const NO_CORRECTION = { disabled: true };
 
 interface ChildListProps extends Partial<RowChoice> {
-  stage: Stage;
+  step: Step;
   direction: Direction;
+  /** Room under the last row, for whatever may lie over the list's foot. */
+  clearance?: number;
 }
 
 /** Only the driver's own choices lay the rows out afresh. */
 export const ChildList = memo(function ChildList({
-  stage,
+  step,
   direction,
   search = '',
   remainingOnly = false,
+  alphabetical = false,
+  clearance = 0,
 }: ChildListProps): ReactElement {
   const [tidyings, setTidyings] = useState(0);
-  const place = useRef<Place>({ stage, offset: 0 });
-  const choice = { stage, search, remainingOnly };
-
+  const place = useRef<KeptPlace>(null);
+  const choice = { step, search, remainingOnly, alphabetical };
   return (
     <Rows
       key={JSON.stringify([choice, tidyings])}
-      {...choice}
-      direction={direction}
+      {...{ ...choice, direction, clearance }}
       place={search === '' && !remainingOnly ? place : undefined}
       onTidy={() => setTidyings(tidyings + 1)}
     />
@@ -56,43 +60,57 @@ export const ChildList = memo(function ChildList({
 
 interface RowsProps extends RowChoice {
   direction: Direction;
-  place?: RefObject<Place>;
+  clearance: number;
+  place?: RefObject<KeptPlace | null>;
   onTidy: () => void;
 }
 
-function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement {
-  const { stage, search } = choice;
+const keyOf = ({ key }: Line): string => key;
+const typeOf = ({ type }: Line): string => type;
+
+function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): ReactElement {
+  const { step, search, remainingOnly, alphabetical } = choice;
   const [scrollEnabled, allowScrolling] = useState(true);
   const [motion] = useState(() => new ListMotion(allowScrolling));
-  const { rows, lingering } = useSteadyRows(choice);
-  const list = useRef<SectionList<Student, StopSection>>(null);
-  const kept = useKeptPlace(place, stage, (y) =>
-    list.current?.getScrollResponder()?.scrollTo({ y, animated: false }),
+  const { seats, untidy } = useSteadyRows(choice);
+  const lines = useMemo(() => linesOf(seats, alphabetical), [seats, alphabetical]);
+  const headers = useMemo(
+    () => lines.flatMap(({ type }, index) => (type === 'header' ? [index] : [])),
+    [lines],
   );
-  const sections = useMemo(() => byStop(rows), [rows]);
-  const renderRow = useCallback(
-    ({ item: { id, name, classSection } }: { item: Student }) => (
-      <ChildRow {...{ id, name, classSection, stage, direction, motion }} />
-    ),
-    [stage, direction, motion],
+  const list = useRef<FlashListRef<Line>>(null);
+  const { opening, remember } = useKeptPlace(place, `${step}/${alphabetical}`, list, lines);
+  const renderLine = useCallback(
+    ({ item, target }: ListRenderItemInfo<Line>) =>
+      item.type === 'child' ? (
+        <ChildRow
+          student={item.student}
+          underStop={item.underStop}
+          {...{ step, direction, motion }}
+        />
+      ) : (
+        <GroupHeader
+          group={item.group}
+          seatedIds={item.seatedIds}
+          copy={target === 'StickyHeader'}
+          {...{ step, direction }}
+        />
+      ),
+    [step, direction, motion],
   );
-  const renderHeader = useCallback(
-    ({ section: { stopName, stopOrder } }: { section: StopSection }) => (
-      <StopHeader {...{ stopName, stopOrder, stage, direction }} />
-    ),
-    [stage, direction],
-  );
+  if (lines.length === 0) return <NoRows search={search} />;
   return (
-    <SectionList
+    <FlashList
       ref={list}
       testID="child-list"
-      sections={sections}
-      renderItem={renderRow}
-      renderSectionHeader={renderHeader}
-      CellRendererComponent={ContainedCell}
-      stickySectionHeadersEnabled
-      initialNumToRender={kept.returning ? rows.length + 2 * sections.length : FIRST_DRAWN}
-      windowSize={SCREENS_KEPT}
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      stickyHeaderIndices={headers}
+      drawDistance={DRAWN_AHEAD}
+      maintainVisibleContentPosition={NO_CORRECTION}
+      {...opening}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       scrollEnabled={scrollEnabled}
@@ -100,41 +118,25 @@ function Rows({ direction, place, onTidy, ...choice }: RowsProps): ReactElement 
       onTouchMove={motion.pushed}
       onScrollBeginDrag={motion.pushed}
       onScrollEndDrag={motion.pushed}
-      onScroll={({ nativeEvent }) => {
+      onScroll={() => {
         motion.scrolled();
-        kept.remember(nativeEvent.contentOffset.y);
+        remember();
       }}
-      onContentSizeChange={kept.restore}
-      ListEmptyComponent={<NoRows searching={search !== ''} />}
       ListFooterComponent={
-        choice.remainingOnly && rows.length > 0 ? (
-          <Button
-            small
-            variant="quiet"
-            label={words.hideMarked}
-            disabled={!lingering}
-            onPress={onTidy}
-            style={styles.tidy}
-          />
-        ) : null
+        <View style={[styles.foot, { paddingBottom: clearance }]}>
+          {(remainingOnly || untidy) && (
+            <Button
+              small
+              variant="quiet"
+              label={remainingOnly ? words.hideMarked : words.tidy}
+              disabled={!untidy}
+              onPress={onTidy}
+            />
+          )}
+        </View>
       }
-      style={styles.list}
-      contentContainerStyle={[styles.content, rows.length > 0 && containment.cells]}
     />
   );
 }
 
-function NoRows({ searching }: { searching: boolean }): ReactElement {
-  const noChildren = useBoard(({ board }) => board.students.length === 0);
-  if (noChildren) {
-    return <EmptyState icon="child" title={words.noChildren} message={words.noChildrenHelp} />;
-  }
-  if (searching) return <EmptyState icon="search" title={words.noMatch} />;
-  return <EmptyState icon="done" tone="done" title={words.noneRemaining} />;
-}
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { flexGrow: 1, paddingBottom: space.xs },
-  tidy: { marginHorizontal: space.sm, marginTop: space.xs },
-});
+const styles = StyleSheet.create({ foot: { padding: space.xs } });

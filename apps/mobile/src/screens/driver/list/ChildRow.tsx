@@ -9,75 +9,93 @@ import {
   useLargeText,
   useTheme,
 } from '@school-transport/ui';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { strings } from '../../../strings';
-import { holdChild, tapChild } from '../alerts/tap-feedback';
 import { timeOfDay } from '../../../services/school-time';
-import { isMarking, type Stage } from '../stage';
+import { strings } from '../../../strings';
+import { joined, tagOf } from '../child-words';
+import { dutyAt, holdUndoes, isMarking, type Step } from '../step';
+import { holdChild, tapChild } from '../taps/row-taps';
 import { useBoard } from '../use-board';
-import { DELIVERY_LOOKS, rowLook, type RowLook } from './row-look';
+import { DELIVERY_LOOKS, REMOVED_LOOK, rowLook, type RowLook } from './row-look';
 import { TapOrHold } from './TapOrHold';
 import type { ListMotion } from './touch-guard';
 
 const words = strings.driver.row;
 
-interface ChildRowProps extends Pick<Student, 'id' | 'name' | 'classSection'> {
-  stage: Stage;
+interface ChildRowProps {
+  student: Student;
+  underStop: boolean;
+  step: Step;
   direction: Direction;
   motion: ListMotion;
 }
 
-/** It follows its own child in the queue, so a tap renders no other row. */
+/**
+ * It follows its own child on the board, so a tap renders no other row. The list reuses it for
+ * other children, so it keeps no state.
+ */
 export const ChildRow = memo(function ChildRow({
-  id,
-  name,
-  classSection,
-  stage,
+  student,
+  underStop,
+  step,
   direction,
   motion,
 }: ChildRowProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme().colors;
-  const { look, delivery, offset } = useBoard(({ board, view }) => {
-    const child = view.children.get(id);
-    const offset = board.school.utcOffsetMinutes;
-    if (!child || stage === 'no_trip') return { offset };
-    return {
-      offset,
-      look: rowLook(child, stage, direction, board.rodeInIds.includes(id)),
-      delivery: DELIVERY_LOOKS[child.delivery],
-    };
-  });
-  const hold = useCallback(() => void holdChild({ id, name }, stage), [id, name, stage]);
+  const { id, name, note, stopName } = student;
+  const { child, expected, offset } = useBoard(({ board, view }) => ({
+    child: view.children.get(id),
+    expected: direction === 'from_school' && board.rodeInIds.includes(id),
+    offset: board.school.utcOffsetMinutes,
+  }));
 
-  const done = look?.tone === 'done';
-  const ink = look?.tone ?? 'text';
-  const status = look && (look.at ? `${look.word} ${timeOfDay(look.at, offset)}` : look.word);
-  const spoken = [name, classSection, status, delivery?.word];
-  const tint = look?.tone && { backgroundColor: tones[look.tone].fill };
+  const onTrip = step !== 'no_trip';
+  const look = child ? rowLook(child.status, step, expected) : REMOVED_LOOK;
+  const tone = onTrip ? look.tone : undefined;
+  const at = look.time && child?.[look.time];
+  const status =
+    onTrip &&
+    joined(
+      at ? `${look.word} ${timeOfDay(at, offset)}` : look.word,
+      child?.corrected && words.corrected,
+      !underStop && !tone && stopName,
+    );
+  const delivery = onTrip ? child && DELIVERY_LOOKS[child.delivery] : undefined;
+  const toggle = child && isMarking(step) ? { step, status: child.status } : undefined;
+  const checked = toggle !== undefined && dutyAt(toggle.step, toggle.status) === 'done';
+  const undoes = toggle && holdUndoes(toggle.step, toggle.status);
+  const tag = tagOf(student);
+
   return (
     <TapOrHold
-      {...(isMarking(stage) ? { role: 'checkbox', 'aria-checked': done } : { role: 'button' })}
-      aria-label={spoken.filter(Boolean).join(', ')}
+      {...(isMarking(step) ? { role: 'checkbox', 'aria-checked': checked } : { role: 'button' })}
+      aria-label={[name, tag, status, delivery?.word, note].filter(Boolean).join(', ')}
       testID={`child-${id}`}
       motion={motion}
-      onTap={() => void tapChild({ id, name }, stage)}
-      onHold={hold}
-      holdLabel={done && isMarking(stage) ? words.undo : undefined}
-      style={({ pressed }) => [styles.row, tint, pressed && styles.pressed]}
+      onTap={() => void tapChild(student, step)}
+      onHold={() => void holdChild(student, step)}
+      holdLabel={toggle && (undoes ? words.undo : words.explain)}
+      tapIsHarmless={checked}
+      style={({ pressed }) => [styles.row, tone && styles[tone], pressed && styles.pressed]}
     >
-      <Icon name={look?.icon ?? 'child'} ink={look?.tone ?? 'quiet'} solid={done} size={32} />
+      <Icon
+        name={onTrip ? look.icon : 'child'}
+        ink={tone ?? 'quiet'}
+        solid={tone === 'done'}
+        size={32}
+      />
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="large" ink={ink} style={styles.grow}>
+          <Text variant="large" ink={tone ?? 'text'} style={styles.grow}>
             {name}
           </Text>
-          <Text variant="compact" ink={look?.tone ?? 'quiet'} style={styles.classSection}>
-            {classSection}
+          <Text variant="compact" ink={tone ?? 'quiet'} style={styles.tag}>
+            {tag}
           </Text>
         </View>
-        {look && <StatusLine look={look} status={status} delivery={delivery} />}
+        {status ? <StatusLine look={look} status={status} delivery={delivery} /> : null}
+        {note ? <RosterNote note={note} /> : null}
       </View>
     </TapOrHold>
   );
@@ -85,7 +103,7 @@ export const ChildRow = memo(function ChildRow({
 
 interface StatusLineProps {
   look: RowLook;
-  status?: string;
+  status: string;
   delivery?: RowLook;
 }
 
@@ -111,7 +129,16 @@ function StatusLine({ look, status, delivery }: StatusLineProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+/** Never cut short: it may say who must meet the child. */
+function RosterNote({ note }: { note: string }): ReactElement {
+  return (
+    <Text variant="compact" ink="warning" style={useStyles().note}>
+      {note}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles(({ tones, ...colors }) => ({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -126,16 +153,32 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  pressed: { borderColor: colors.tones.brand.text, backgroundColor: colors.tones.brand.fill },
+  neutral: { backgroundColor: tones.neutral.fill },
+  brand: { backgroundColor: tones.brand.fill },
+  done: { backgroundColor: tones.done.fill },
+  warning: { backgroundColor: tones.warning.fill },
+  danger: { backgroundColor: tones.danger.fill },
+  info: { backgroundColor: tones.info.fill },
+  pressed: { borderColor: tones.brand.text, backgroundColor: tones.brand.fill },
   body: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1, minWidth: 0 },
-  classSection: { maxWidth: '35%', textAlign: 'right' },
+  tag: { maxWidth: '40%', textAlign: 'right' },
   delivery: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radii.pill,
+  },
+  note: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 1,
+    borderRadius: space.sm,
+    overflow: 'hidden',
+    backgroundColor: tones.warning.fill,
   },
 }));

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TouchGuard, type ListMotion } from './touch-guard';
@@ -13,10 +13,11 @@ const ACTIVATE = Platform.OS === 'ios' ? [] : [{ name: 'activate' }];
 interface TapOrHoldProps extends PressableProps {
   motion: ListMotion;
   onTap: () => void;
-  /** Must keep its identity between renders. */
   onHold: () => void;
   /** Given while a hold would do something, and offered to screen readers under this name. */
   holdLabel?: string;
+  /** A tap would change nothing, so a short drag may safely be taken for one. */
+  tapIsHarmless: boolean;
 }
 
 /**
@@ -29,13 +30,19 @@ export function TapOrHold({
   onTap,
   onHold,
   holdLabel,
+  tapIsHarmless,
   testID,
   ...rest
 }: TapOrHoldProps): ReactElement {
   const [guard] = useState(() => new TouchGuard(motion));
-  // Android's list takes any touch that drifts 8 dp, which cancels the hold. Only a row that can be
-  // held pins the list, so that on the others a short drag is still a scroll and never a tap.
-  const pins = Platform.OS === 'android' && holdLabel !== undefined;
+  // Android's list takes any touch that drifts 8 dp, which cancels the hold. Only a row on which a
+  // tap is harmless pins the list, so that on the others a short drag is a scroll and never a mark.
+  const pins = Platform.OS === 'android' && tapIsHarmless;
+  // The gesture reads these when it fires, so that a mark does not have to build it again.
+  const latest = useRef({ pins, onHold });
+  useLayoutEffect(() => {
+    latest.current = { pins, onHold };
+  });
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
@@ -45,12 +52,12 @@ export function TapOrHold({
         .withTestId(`hold-${testID}`)
         .onBegin(() => {
           guard.begin();
-          if (pins) motion.pinSoon();
+          if (latest.current.pins) motion.pinSoon();
           else motion.unpin();
         })
-        .onStart(() => guard.hold(onHold))
+        .onStart(() => guard.hold(latest.current.onHold))
         .onFinalize(motion.unpin),
-    [guard, motion, pins, onHold, testID],
+    [guard, motion, testID],
   );
   const inBrowser = Platform.OS === 'web' && {
     // As on a phone, a tap leaves the focus where it is: in the search field, say.
@@ -68,10 +75,10 @@ export function TapOrHold({
         onLongPress={() => guard.hold(onHold)}
         accessibilityActions={[
           ...ACTIVATE,
-          ...(holdLabel ? [{ name: 'undo', label: holdLabel }] : []),
+          ...(holdLabel ? [{ name: 'hold', label: holdLabel }] : []),
         ]}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'undo' ? onHold() : onTap()
+          nativeEvent.actionName === 'hold' ? onHold() : onTap()
         }
         {...inBrowser}
         {...rest}

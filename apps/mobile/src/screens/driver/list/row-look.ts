@@ -1,36 +1,54 @@
-import type { Direction } from '@school-transport/types';
+import type { ChildStatus } from '@school-transport/types';
 import type { IconName, Tone } from '@school-transport/ui';
 import type { ChildState } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
-import type { Stage } from '../stage';
+import type { Step } from '../step';
 
-const words = strings.driver.row;
+const { row: words, status: statusWords } = strings.driver;
 
 export interface RowLook {
   icon: IconName;
   word: string;
-  /** Absent on a plain row. `done` is kept for a child who needs no further tap at this stage. */
+  /** Absent on a row that waits for a tap. */
   tone?: Tone;
-  at?: string;
+  /** The time that follows the word. */
+  time?: keyof Pick<ChildState, 'boardedAt' | 'droppedAt' | 'explainedAt'>;
 }
 
-export function rowLook(
-  { boardedAt, droppedAt }: Omit<ChildState, 'delivery'>,
-  stage: Exclude<Stage, 'no_trip'>,
-  direction: Direction,
-  rodeIn: boolean,
-): RowLook {
-  if (droppedAt) return { icon: 'done', word: words.dropped, tone: 'done', at: droppedAt };
-  if (!boardedAt) {
-    if (stage === 'dropped') return { icon: 'cancel', word: words.notBoarded, tone: 'neutral' };
-    const expected = rodeIn && direction === 'from_school';
-    return { icon: 'unmarked', word: expected ? words.rodeIn : words.notMarked };
-  }
-  if (stage === 'dropped') return { icon: 'unmarked', word: words.onBus };
-  if (stage === 'ended' && direction === 'from_school') {
-    return { icon: 'error', word: words.notDropped, tone: 'danger' };
-  }
-  return { icon: 'done', word: words.boarded, tone: 'done', at: boardedAt };
+const BOARDED = { icon: 'done', tone: 'done', time: 'boardedAt' } as const;
+
+export const STATUS_LOOKS: Record<ChildStatus, Omit<RowLook, 'word'>> = {
+  not_marked: { icon: 'unmarked' },
+  on_bus: BOARDED,
+  boarded: BOARDED,
+  not_dropped: { icon: 'error', tone: 'danger' },
+  dropped: { icon: 'done', tone: 'done', time: 'droppedAt' },
+  absent: { icon: 'absent', tone: 'info' },
+  collected: { icon: 'adult', tone: 'info' },
+  staying: { icon: 'school', tone: 'info' },
+  other_bus: { icon: 'bus', tone: 'info' },
+  transferred: { icon: 'switch', tone: 'info', time: 'explainedAt' },
+  returned: { icon: 'school', tone: 'info', time: 'explainedAt' },
+};
+
+/** In Drop-off the toggle is the drop, so a child on the bus is the one who waits for a tap. */
+const IN_DROP_OFF: Partial<Record<ChildStatus, RowLook>> = {
+  on_bus: { icon: 'unmarked', word: words.onBus },
+  not_marked: { icon: 'cancel', word: words.notBoarded, tone: 'neutral' },
+};
+
+const WHEN_EXPECTED: Partial<Record<ChildStatus, RowLook>> = {
+  not_marked: { icon: 'unmarked', word: words.expected },
+};
+
+/** For a row that stays in place although its child has left the list, as an undone guest does. */
+export const REMOVED_LOOK: RowLook = { icon: 'cancel', word: words.removed, tone: 'neutral' };
+
+/** `expected`: the child came in by bus this morning, and this trip would take them home. */
+export function rowLook(status: ChildStatus, step: Step, expected: boolean): RowLook {
+  const inDropOff = step === 'dropped' ? IN_DROP_OFF[status] : undefined;
+  const whenExpected = expected && step === 'boarded' ? WHEN_EXPECTED[status] : undefined;
+  return inDropOff ?? whenExpected ?? { ...STATUS_LOOKS[status], word: statusWords[status] };
 }
 
 export const DELIVERY_LOOKS = {

@@ -1,36 +1,38 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { Stage } from '../stage';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useState, type RefObject } from 'react';
+import type { Line } from './lines';
 
-/** How far down the whole list the driver had scrolled, and at which stage. */
-export interface Place {
-  stage: Stage;
-  offset: number;
+/** The line at the top of the whole list, how much of it was scrolled past, and in which layout. */
+export interface KeptPlace {
+  layout: string;
+  key: string;
+  past: number;
 }
 
-interface KeptPlace {
-  /** The list is coming back to a place, so it must draw its rows at once to have that place. */
-  returning: boolean;
-  remember(offset: number): void;
-  /** For when the rows have been laid out. It scrolls only the first time. */
-  restore(): void;
-}
+type Opening = Pick<FlashListProps<Line>, 'initialScrollIndex' | 'initialScrollIndexParams'>;
 
-/** Brings the driver back to their stop after a search or a filter. A new stage starts at the top. */
+/** Brings the driver back to their stop after a search or a filter. A new layout starts at the top. */
 export function useKeptPlace(
-  place: RefObject<Place> | undefined,
-  stage: Stage,
-  scrollTo: (offset: number) => void,
-): KeptPlace {
-  const [start] = useState(() => (place?.current.stage === stage ? place.current.offset : 0));
-  const restored = useRef(false);
+  place: RefObject<KeptPlace | null> | undefined,
+  layout: string,
+  list: RefObject<FlashListRef<Line> | null>,
+  lines: readonly Line[],
+): { opening: Opening; remember(): void } {
+  const [opening] = useState((): Opening => {
+    const kept = place?.current;
+    const index = lines.findIndex(({ key }) => key === kept?.key);
+    if (kept?.layout !== layout || index < 0) return {};
+    return { initialScrollIndex: index, initialScrollIndexParams: { viewOffset: kept.past } };
+  });
   return {
-    returning: start > 0,
-    remember(offset) {
-      if (place) place.current = { stage, offset };
-    },
-    restore() {
-      if (start > 0 && !restored.current) scrollTo(start);
-      restored.current = true;
+    opening,
+    remember() {
+      if (!place || !list.current) return;
+      const index = list.current.getFirstVisibleIndex();
+      const key = lines[index]?.key;
+      const top = list.current.getLayout(index)?.y ?? 0;
+      if (key)
+        place.current = { layout, key, past: list.current.getAbsoluteLastScrollOffset() - top };
     },
   };
 }

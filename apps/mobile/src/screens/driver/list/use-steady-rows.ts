@@ -1,66 +1,82 @@
 import { nameSearch } from '@school-transport/rules';
-import type { Student } from '@school-transport/types';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { ChildState } from '../../../services/trip-queue';
 import { notifier } from '../../../services/notifier';
 import { strings } from '../../../strings';
-import { isMarking, type Stage } from '../stage';
+import { dutyAt, isMarking, type Step } from '../step';
 import { useBoard } from '../use-board';
+import { inOrder, type Seat } from './lines';
 
 export interface RowChoice {
-  stage: Stage;
+  step: Step;
   search: string;
   remainingOnly: boolean;
-}
-
-function needsTap(child: ChildState | undefined, stage: Stage): boolean {
-  if (stage === 'boarded') return !child?.boardedAt;
-  return Boolean(child?.boardedAt) && !child?.droppedAt;
+  alphabetical: boolean;
 }
 
 interface SteadyRows {
-  rows: Student[];
-  /** Some rows are shown only because taking them away would move the others. */
-  lingering: boolean;
+  seats: Seat[];
+  /** Some rows are where they are only because moving them would move the others. */
+  untidy: boolean;
 }
+
+/** The rows as they would be laid out afresh. */
+function useWantedSeats({ step, search, remainingOnly, alphabetical }: RowChoice): Seat[] {
+  const students = useBoard(({ board }) => board.students);
+  // Ids only, and only those that a mark can move, so that an ordinary tap changes nothing here.
+  const outOfTheWay = useBoard(({ view }) => {
+    if (!isMarking(step) || (step === 'boarded' && !remainingOnly)) return [];
+    return [...view.children].flatMap(([id, { status }]) => {
+      const duty = dutyAt(step, status);
+      return (remainingOnly ? duty !== 'due' : duty === 'elsewhere') ? [id] : [];
+    });
+  });
+  return useMemo(() => {
+    const matches = nameSearch(search);
+    const away = new Set(outOfTheWay);
+    const seats = students
+      .filter(({ name }) => !search.trim() || matches(name))
+      .map((student) => ({ student, aside: away.has(student.id) }))
+      .filter(({ aside }) => !(aside && remainingOnly));
+    return inOrder(seats, alphabetical);
+  }, [students, outOfTheWay, search, remainingOnly, alphabetical]);
+}
+
+const idOf = ({ student }: Seat): string => student.id;
 
 /**
  * The rows to show. While children are being marked, no row moves for as long as the component
  * lives: one that stops matching stays, and one that starts to match joins at the end.
  */
-export function useSteadyRows({ stage, search, remainingOnly }: RowChoice): SteadyRows {
+export function useSteadyRows(choice: RowChoice): SteadyRows {
+  const marking = isMarking(choice.step);
+  const wanted = useWantedSeats(choice);
+  const [placed, setPlaced] = useState(wanted);
+  const placedIds = new Set(placed.map(idOf));
+  const joining = wanted.filter((seat) => !placedIds.has(idOf(seat)));
+  if (joining.length > 0) setPlaced([...placed, ...joining]);
+
   const students = useBoard(({ board }) => board.students);
-  const matching = useMemo(() => {
-    const matches = nameSearch(search);
-    return search.trim() ? students.filter(({ name }) => matches(name)) : students;
-  }, [students, search]);
-  const wantedIds = useBoard(({ view }) =>
-    matching
-      .filter(({ id }) => !remainingOnly || needsTap(view.children.get(id), stage))
-      .map(({ id }) => id),
-  );
+  const steady = useMemo(() => {
+    const latest = new Map(students.map((student) => [student.id, student]));
+    return placed.map((seat) => ({ ...seat, student: latest.get(idOf(seat)) ?? seat.student }));
+  }, [students, placed]);
 
-  const [order, setOrder] = useState(wantedIds);
-  const joining = wantedIds.filter((id) => !order.includes(id));
-  if (joining.length > 0) setOrder([...order, ...joining]);
+  const asideNow = new Map(wanted.map((seat) => [idOf(seat), seat.aside]));
+  const boardedLate = steady.filter((seat) => seat.aside && asideNow.get(idOf(seat)) === false);
+  const [firstCount] = useState(placed.length);
+  useNoticeOf(marking ? [...steady.slice(firstCount), ...boardedLate] : []);
 
-  const rows = useMemo(() => {
-    if (!isMarking(stage)) return matching;
-    const byId = new Map(students.map((student) => [student.id, student]));
-    return order.flatMap((id) => byId.get(id) ?? []);
-  }, [stage, matching, students, order]);
-  useNewcomerNotice(isMarking(stage) ? rows : []);
-  return { rows, lingering: rows.length > wantedIds.length };
+  if (!marking) return { seats: wanted, untidy: false };
+  return { seats: steady, untidy: steady.map(idOf).join() !== wanted.map(idOf).join() };
 }
 
-function useNewcomerNotice(rows: readonly Student[]): void {
-  const known = useRef(rows.length);
+/** Tells the driver, once each, of children who are at the end of the list and not at their stop. */
+function useNoticeOf(atTheEnd: readonly Seat[]): void {
+  const told = useRef(new Set<string>());
   useEffect(() => {
-    const title = rows
-      .slice(known.current)
-      .map(({ name }) => name)
-      .join(', ');
-    known.current = rows.length;
+    const news = atTheEnd.filter((seat) => !told.current.has(idOf(seat)));
+    news.forEach((seat) => told.current.add(idOf(seat)));
+    const title = news.map(({ student }) => student.name).join(', ');
     if (title) notifier.raise({ title, body: strings.driver.list.addedAtEnd });
-  }, [rows]);
+  });
 }

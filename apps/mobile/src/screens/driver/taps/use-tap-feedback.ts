@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { notifier } from '../../../services/notifier';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
-import { flash, NO_FEEDBACK, useFeedback } from './tap-feedback';
+import { flash, NO_FEEDBACK, useFeedback } from './feedback.store';
 
 const FLASH_MS = 6000;
 
@@ -35,12 +35,12 @@ function flashMessages(): () => void {
 }
 
 /** Runs the board's passing messages. They name children, so none outlives its trip or the screen. */
-export function useTapFeedback(tripId: string | undefined): void {
+export function useTapFeedback(run: string | undefined): void {
   useEffect(() => {
     const stops = [fadeFlashes(), vibrateOnLateRefusals(), flashMessages()];
     return () => {
       stops.forEach((stop) => stop());
       useFeedback.setState(NO_FEEDBACK);
     };
-  }, [tripId]);
+  }, [run]);
 }

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { markKindSchema, type Direction, type MarkKind } from '@school-transport/types';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+const KEY = 'board-habits';
+/** After so many marks at a step, its hint has been learnt. */
+const MARKS_TO_LEARN = 3;
+
+const habitsSchema = z.object({
+  /** The step that the driver last chose, and on which run. */
+  chosen: z.object({ run: z.string(), step: markKindSchema }).nullable(),
+  /** By direction and step. */
+  alphabetical: z.record(z.string(), z.boolean()),
+  marksMade: z.object({ boarded: z.int(), dropped: z.int() }),
+});
+type Habits = z.infer<typeof habitsSchema>;
+
+const FRESH: Habits = { chosen: null, alphabetical: {}, marksMade: { boarded: 0, dropped: 0 } };
+
+/** How this phone's driver likes the board. It names no child, and so outlasts Exit. */
+export const useHabits = create<Habits & { loaded: boolean }>(() => ({ ...FRESH, loaded: false }));
+
+export async function loadHabits(): Promise<void> {
+  if (useHabits.getState().loaded) return;
+  const stored = await AsyncStorage.getItem(KEY)
+    .then((text) => habitsSchema.parse(JSON.parse(text ?? '')))
+    .catch(() => FRESH);
+  useHabits.setState({ ...stored, loaded: true });
+}
+
+/** A habit that cannot be written still holds until the app is closed. */
+function keep(change: Partial<Habits>): void {
+  useHabits.setState(change);
+  AsyncStorage.setItem(KEY, JSON.stringify(useHabits.getState())).catch(() => undefined);
+}
+
+export function rememberStep(chosen: Habits['chosen']): void {
+  keep({ chosen });
+}
+
+export function useAlphabetical(
+  direction: Direction,
+  step: MarkKind,
+): [boolean, (alphabetical: boolean) => void] {
+  const key = `${direction}/${step}`;
+  return [
+    useHabits(({ alphabetical }) => alphabetical[key] ?? false),
+    (wanted) => keep({ alphabetical: { ...useHabits.getState().alphabetical, [key]: wanted } }),
+  ];
+}
+
+export function isLearnt({ marksMade }: Habits, step: MarkKind): boolean {
+  return marksMade[step] >= MARKS_TO_LEARN;
+}
+
+export function countMark(step: MarkKind): void {
+  const habits = useHabits.getState();
+  if (isLearnt(habits, step)) return;
+  keep({ marksMade: { ...habits.marksMade, [step]: habits.marksMade[step] + 1 } });
+}

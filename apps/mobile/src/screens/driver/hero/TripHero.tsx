@@ -1,0 +1,123 @@
+import type { Trip } from '@school-transport/types';
+import { Announced, Icon, radii, space, Text, themedStyles } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { dayName } from '../../../services/school-time';
+import { strings } from '../../../strings';
+import { joined } from '../child-words';
+import type { Step } from '../step';
+import { useBoard } from '../use-board';
+import { heroWords, unsentWords, type HeroWords } from './hero-words';
+import { HeroFrame, HeroTitle } from './HeroFrame';
+
+interface CountProps {
+  trip: Trip | null;
+  step: Step;
+  /** Only the count, to leave room above the keyboard. */
+  slim?: boolean;
+}
+
+interface TripHeroProps extends CountProps {
+  /** The trip began on another day than today, so its date stays in view. */
+  otherDay?: boolean;
+}
+
+/** Its height depends on no count or word, so the rows beneath it stay where they are. */
+export function TripHero({ otherDay, ...count }: TripHeroProps): ReactElement {
+  const { trip, slim } = count;
+  const route = useBoard(({ board }) => board.bus.routeName);
+  const subject = trip
+    ? joined(otherDay && dayName(trip.date), strings.common.direction[trip.direction])
+    : route;
+  return (
+    <HeroFrame>
+      {(!slim || otherDay) && <HeroTitle subject={subject} unexpected={otherDay} />}
+      <Count {...count} />
+    </HeroFrame>
+  );
+}
+
+function Count({ trip, step, slim }: CountProps): ReactElement {
+  const styles = useStyles();
+  const words = useBoard((state) => heroWords(trip, step, state));
+  const unsent = useBoard(unsentWords);
+  const { caption, allAccountedFor, spoken, share } = words;
+  return (
+    <Announced
+      accessible
+      role="status"
+      message={spoken}
+      aria-label={[spoken, ...unsent].join(', ')}
+      testID="trip-count"
+    >
+      <Figures {...words} unsent={unsent} />
+      {!slim && (
+        <View style={styles.check}>
+          {allAccountedFor && <Icon solid name="done" ink="onHero" size={18} />}
+          <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.shrink}>
+            {caption}
+          </Text>
+        </View>
+      )}
+      {!slim && trip && (
+        <View style={styles.track}>
+          <View testID="progress" style={[styles.bar, { width: `${share * 100}%` }]} />
+        </View>
+      )}
+    </Announced>
+  );
+}
+
+function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[] }): ReactElement {
+  const styles = useStyles();
+  const notes = unsent.length > 0 ? unsent.map((part) => ` · ${part}`) : [` ${unit}`];
+  if (boarded === undefined) {
+    return (
+      <View style={styles.figures}>
+        <Text variant="count" ink="onHero" numberOfLines={1} style={styles.digits}>
+          {count}
+        </Text>
+        <Text variant="compact" ink="onHeroQuiet" numberOfLines={2} style={styles.shrink}>
+          {notes.join('\n')}
+        </Text>
+      </View>
+    );
+  }
+  // The counter moves aside for the figure that is changing, which the eye then meets first.
+  return (
+    <View style={[styles.figures, styles.pair]}>
+      <View style={styles.counter}>
+        <Text variant="figure" ink="onHeroQuiet" numberOfLines={1}>
+          {count}
+        </Text>
+        <Text variant="tool" ink="onHeroQuiet" numberOfLines={1}>
+          {notes[0]}
+        </Text>
+      </View>
+      <View style={styles.digits}>
+        <Text variant="figure" ink="onHero" numberOfLines={1}>
+          {`${boarded} `}
+        </Text>
+        <Text variant="tool" ink="onHero" numberOfLines={1}>
+          {strings.driver.hero.boarded}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  figures: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  pair: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
+  counter: { flexShrink: 1, alignItems: 'flex-end' },
+  digits: { flexShrink: 0 },
+  shrink: { flexShrink: 1 },
+  check: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  track: {
+    height: 6,
+    marginTop: space.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.hero.well,
+  },
+  bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.hero.text },
+}));

@@ -1,0 +1,81 @@
+import type { Direction } from '@school-transport/types';
+import { Icon, space, Text, themedStyles, type IconName, type Tone } from '@school-transport/ui';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { strings } from '../../../strings';
+import { countDuties, isMarking, type Step } from '../step';
+import { useBoard, type OpenBoard } from '../use-board';
+import { isInGroup, type Group } from './lines';
+
+const { list: words, hero } = strings.driver;
+
+const ICONS: Record<Group['kind'], IconName> = {
+  stop: 'stop',
+  guests: 'guest',
+  all: 'child',
+  aside: 'cancel',
+};
+
+interface GroupHeaderProps {
+  group: Group;
+  /** The children whose rows follow it. */
+  seatedIds: readonly string[];
+  step: Step;
+  direction: Direction;
+  /** The copy that sticks to the top of the list, which screen readers skip. */
+  copy: boolean;
+}
+
+/** A stop's count covers all of its children, whichever of them the list is showing. */
+function countOf(
+  { group, seatedIds, step, direction }: GroupHeaderProps,
+  { board, view }: OpenBoard,
+): { count: string; tone?: Tone } {
+  const ids =
+    group.kind === 'aside'
+      ? seatedIds
+      : board.students.filter((student) => isInGroup(student, group)).map(({ id }) => id);
+  if (step === 'no_trip') return { count: hero.children(ids.length) };
+  const lastStep = direction === 'to_school' ? 'boarded' : 'dropped';
+  const { due, done } = countDuties(
+    isMarking(step) ? step : lastStep,
+    ids.flatMap((id) => view.children.get(id) ?? []),
+  );
+  if (group.kind === 'aside') {
+    return due > 0
+      ? { count: words.boardedSince(due), tone: 'warning' }
+      : { count: hero.children(ids.length) };
+  }
+  const count = words.stopCount(done, done + due);
+  return due === 0 ? { count, tone: 'done' } : { count };
+}
+
+export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { group, copy } = props;
+  const { count, tone } = useBoard((state) => countOf(props, state));
+  return (
+    <View accessible aria-hidden={copy} role="heading" aria-level={2} style={styles.header}>
+      <Icon name={tone === 'done' ? 'check' : ICONS[group.kind]} ink={tone ?? 'brand'} size={18} />
+      <Text variant="compact" numberOfLines={1} style={styles.name}>
+        {group.kind === 'stop' ? group.stopName : words.groups[group.kind]}
+      </Text>
+      <Text variant="compact" ink={tone ?? 'quiet'} numberOfLines={1}>
+        {count}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs + 1,
+    paddingBottom: space.xs,
+    backgroundColor: colors.ground,
+  },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,75 @@
+import { PLACE_OF, type Place } from '@school-transport/rules';
+import type { ChildStatus, MarkKind, RecordKind, Trip } from '@school-transport/types';
+
+/** What the list is for just now: the mark that a tap makes, or why it makes none. */
+export type Step = MarkKind | 'no_trip' | 'ended';
+
+export function isMarking(step: Step): step is MarkKind {
+  return step === 'boarded' || step === 'dropped';
+}
+
+/** A bus has one trip for each of these. Unlike its id, it holds when two phones' Starts merge. */
+export function runOf({ busId, date, direction }: Trip): string {
+  return `${busId}/${date}/${direction}`;
+}
+
+/**
+ * What a step asks of a child: `due` needs a tap, `done` has had it, `excused` needs none because
+ * of an explanation, and `elsewhere` is not this step's business.
+ */
+export type Duty = 'due' | 'done' | 'excused' | 'elsewhere';
+
+const DUTIES: Record<MarkKind, Record<Place, Duty>> = {
+  boarded: {
+    to_board: 'due',
+    not_riding: 'excused',
+    aboard: 'done',
+    left_early: 'done',
+    dropped: 'done',
+  },
+  dropped: {
+    to_board: 'elsewhere',
+    not_riding: 'elsewhere',
+    aboard: 'due',
+    left_early: 'excused',
+    dropped: 'done',
+  },
+};
+
+export function dutyAt(step: MarkKind, status: ChildStatus): Duty {
+  return DUTIES[step][PLACE_OF[status]];
+}
+
+export function countDuties(
+  step: MarkKind,
+  states: Iterable<{ status: ChildStatus }>,
+): Record<Duty, number> {
+  const counts = { due: 0, done: 0, excused: 0, elsewhere: 0 };
+  for (const { status } of states) counts[dutyAt(step, status)]++;
+  return counts;
+}
+
+/** A hold takes back only what was said at this step, so that Drop-off never undoes a boarding. */
+export function holdUndoes(step: MarkKind, status: ChildStatus): boolean {
+  if (PLACE_OF[status] === 'dropped') return step === 'dropped';
+  const duty = dutyAt(step, status);
+  return duty === 'done' || duty === 'excused';
+}
+
+/**
+ * The record that gives a child each status. An undo names it, so that it never takes back
+ * something that another phone has recorded since the driver looked.
+ */
+export const KIND_BEHIND: Record<ChildStatus, RecordKind | undefined> = {
+  not_marked: undefined,
+  on_bus: 'boarded',
+  boarded: 'boarded',
+  not_dropped: 'boarded',
+  dropped: 'dropped',
+  absent: 'absent',
+  collected: 'collected',
+  staying: 'staying',
+  other_bus: 'other_bus',
+  transferred: 'transferred',
+  returned: 'returned',
+};

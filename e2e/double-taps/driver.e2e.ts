@@ -35,17 +35,38 @@ test('a driver’s double tap is one tap, through a school day', async ({ server
     ['Done', 'End trip'],
     ['End trip', 'End this trip?'],
     ['Close', 'End trip'],
+    ['Menu', 'Add a guest'],
+    ['Add a guest', 'for this trip only'],
+    ['Add and board', '3/21', () => fill(phone, { 'Guest’s name': 'Ida Guest' })],
+    ['Menu', 'Your name'],
+    [/^Your name/, 'until you exit'],
+    ['Save', 'End trip'],
+    ['End trip', 'End this trip?'],
+    [new RegExp(`^${children[2]!.name}`), 'On another bus'],
+    ['Absent', 'Not marked (17)'],
+    ['Add your name (optional)', 'until you exit'],
+    ['Save', 'Driver: Sam', () => fill(phone, { Name: 'Sam' })],
+    ['Not yet', 'End trip'],
     ['End trip', 'End this trip?'],
     ['Confirm and end', 'Trip ended at'],
+    ['Resume trip', 'Resume this trip?'],
+    ['Leave it ended', 'Trip ended at'],
+    ['Resume trip', 'Resume this trip?'],
+    ['Resume', 'End trip'],
+    ['End trip', 'End this trip?'],
+    ['Confirm and end', 'Trip ended at'],
+    ['Check bus', 'Check the bus'],
+    ['Record the check', 'Bus checked empty', () => tick('the bus is empty')],
 
     ['Start trip', 'End trip', () => board.choose('From school')],
-    ['Hide marked children', 'End trip', () => showRemaining().then(mark(0, 1))],
+    ['Hide marked children', 'End trip', () => tick('Remaining').then(mark(0, 1))],
     ['Menu', 'Exit driver mode'],
-    [/^Exit driver mode/, 'Know who is on every bus.'],
+    [/^Exit driver mode/, 'Exit driver mode?'],
+    ['Exit now', 'Know who is on every bus.'],
   ]);
 
-  function showRemaining() {
-    return phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
+  function tick(name: string) {
+    return phone.page.getByRole('checkbox', { name }).tap();
   }
   const { trip, marks } = await attendant.board();
   expect(trip).toMatchObject({ direction: 'from_school', state: 'in_progress' });
@@ -78,6 +99,8 @@ test('so it is in the sheets of a day that goes wrong', async ({ server, openPho
     [() => phone.page.getByRole('radio', { name: 'Drop-off' }), 'Keep boarding'],
     ['Keep boarding', 'End trip'],
     ['Go to Drop-off', 'End trip', () => board.choose('Drop-off')],
+    ['More choices', 'Staying at school', () => board.tap([children[1]!])],
+    ['Close', 'End trip'],
     ['Menu', 'Exit driver mode', markOffline],
     [/^Exit driver mode/, 'Exit driver mode?'],
     ['Stay', 'End trip'],

@@ -108,10 +108,8 @@ export async function tapRows(...children: (number | string)[]) {
 export async function holdRow(child: number) {
   const gesture = getByGestureTestId(`hold-${row(child).props.testID}`);
   const states = [State.BEGAN, State.ACTIVE, State.END];
-  fireGestureHandler(
-    gesture,
-    states.map((state) => ({ state })),
-  );
+  const events = states.map((state) => ({ state }));
+  await act(async () => fireGestureHandler(gesture, events));
   await pass(0);
 }
 

@@ -23,6 +23,7 @@ export function useStripHeight(): number {
 interface StatusStripProps {
   /** What it says while there is no news. With neither, it is not drawn. */
   idle?: Message;
+  /** Applies only while there is something to say. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,7 +45,7 @@ export function StatusStrip({ idle, style }: StatusStripProps): ReactElement {
     <Announced
       message={spoken && [spoken.title, spoken.detail].filter(Boolean).join(', ')}
       testID="status-strip"
-      style={style}
+      style={message && style}
     >
       {message && <Strip message={message} onPress={oneTap ?? message.action?.onPress} />}
     </Announced>
@@ -88,7 +89,7 @@ function Strip({ message, onPress }: { message: Message; onPress?: () => void })
 }
 
 const styles = StyleSheet.create({
-  // Its border sets it apart from a row of the same tint beneath it.
+  // Its border sets it apart from a row of the same tint.
   strip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,6 +28,7 @@ describe('before a trip', () => {
     expect(useKeepAwake).not.toHaveBeenCalled();
 
     await tap('Start trip');
+    await pass(0);
     await seeCount('0/6');
     expect(bus.trips).toMatchObject([{ trip: { direction: 'to_school' }, marks: [] }]);
     expect(useKeepAwake).toHaveBeenCalled();
@@ -61,6 +62,7 @@ describe('an ended trip', () => {
 
     await choose('radio', 'From school');
     await tap('Start trip');
+    await pass(0);
     await seeCount('0/0');
     await attendant.end();
     await see('Both trips are done for today');
@@ -89,6 +91,7 @@ describe('Cancel trip', () => {
     await tap('Cancel trip');
     await see('No trip running');
     await tap('Start trip');
+    await pass(0);
     await seeCount('0/6');
     expect(bus.trips.map(({ trip }) => trip.state)).toEqual(['void', 'in_progress']);
 

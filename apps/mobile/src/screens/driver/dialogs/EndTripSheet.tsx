@@ -37,7 +37,6 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   const footer = (
     <>
       {end.failure && <Notice tone="danger" message={end.failure} />}
-      <CheckRow label={words.busIsEmpty} checked={busChecked} onChange={setBusChecked} />
       <Button
         small
         variant="quiet"
@@ -46,6 +45,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
         onPress={() => setNaming(true)}
         style={styles.name}
       />
+      <CheckRow label={words.busIsEmpty} checked={busChecked} onChange={setBusChecked} />
       <Text variant="caption" ink="quiet" centered>
         {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
       </Text>
@@ -84,7 +84,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  name: { marginVertical: -space.sm },
+  name: { marginTop: -space.sm, marginBottom: -space.xs },
   answers: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
   answer: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },

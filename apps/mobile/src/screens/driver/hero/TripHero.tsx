@@ -1,5 +1,5 @@
 import type { Trip } from '@school-transport/types';
-import { Announced, Icon, radii, space, Text, themedStyles } from '@school-transport/ui';
+import { Announced, Icon, radii, space, Text, themedStyles, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dayName } from '../../../services/school-time';
@@ -70,10 +70,12 @@ function Count({ trip, step, slim }: CountProps): ReactElement {
 
 function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[] }): ReactElement {
   const styles = useStyles();
+  // As tall as the large counter, so that the step switch stays under the finger.
+  const figures = [styles.figures, { minHeight: useLargeText() ? 69 : 60 }];
   const notes = unsent.length > 0 ? unsent.map((part) => ` · ${part}`) : [` ${unit}`];
   if (boarded === undefined) {
     return (
-      <View style={styles.figures}>
+      <View style={figures}>
         <Text variant="count" ink="onHero" numberOfLines={1} style={styles.digits}>
           {count}
         </Text>
@@ -85,7 +87,7 @@ function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[
   }
   // The counter moves aside for the figure that is changing, which the eye then meets first.
   return (
-    <View style={[styles.figures, styles.pair]}>
+    <View style={[figures, styles.pair]}>
       <View style={styles.counter}>
         <Text variant="figure" ink="onHeroQuiet" numberOfLines={1}>
           {count}
@@ -107,7 +109,7 @@ function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[
 }
 
 const useStyles = themedStyles((colors) => ({
-  figures: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   pair: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
   counter: { flexShrink: 1, alignItems: 'flex-end' },
   digits: { flexShrink: 0 },

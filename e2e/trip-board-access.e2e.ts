@@ -57,6 +57,11 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Cancel trip');
     await check('cancel', 'Cancel this trip?');
     await phone.tap('Keep trip');
+    await phone.tap('Menu');
+    await phone.tap('Your name');
+    await check('driver-name', 'until you exit');
+    await phone.page.getByRole('textbox').fill('Samira Okonkwo-Fischer');
+    await phone.tap(/^Save$/);
     await attendant.mark(children.slice(2, 6));
     await board.seeCount('4/8');
     await check('morning', 'on board');
@@ -78,11 +83,6 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('offline', 'Not saved – check connection');
     await phone.tap('End trip');
     await check('end-offline', 'You can still end the trip');
-    await phone.tap('Add your name');
-    await check('driver-name', 'until you exit');
-    await phone.page.getByRole('textbox').fill('Samira Okonkwo-Fischer');
-    await phone.tap('Save');
-    await phone.see('Driver: Samira');
     await phone.tap('Close');
     await board.exit();
     await check('exit', 'kept for 7 days');

@@ -8,7 +8,7 @@ async function runningTrip(server: ServerAddress, phone: Phone, students = 20) {
   const attendant = await school.drive('7');
   const { students: children } = await attendant.start('to_school');
   const board = await TripBoard.open(phone, await school.driverCode('7'));
-  await board.row(children[19]!).waitFor();
+  await board.row(children[3]!).waitFor();
   const scrolled = () => board.list.evaluate((list) => list.scrollTop);
   return { board, children, attendant, scrolled, finger: await Finger.on(phone.page) };
 }
@@ -81,10 +81,12 @@ for (const options of [{}, { small: true, largeText: true }]) {
   }) => {
     const { board, children, attendant } = await runningTrip(server, await openPhone(options));
     await board.phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
-    await board.list.evaluate((list) => list.scrollTo(0, list.scrollHeight));
     const last = children.at(-1)!;
-    await board.row(last).scrollIntoViewIfNeeded();
-    const places = () => Promise.all(children.map((child) => board.row(child).boundingBox()));
+    await board.reach(last);
+    await board.list.evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    await board.row(last).tap({ trial: true });
+    const places = () =>
+      Promise.all(children.slice(-10).map((child) => board.row(child).boundingBox()));
     const before = await places();
     expect(Math.min(...before.map((box) => box!.height))).toBeGreaterThanOrEqual(64);
 

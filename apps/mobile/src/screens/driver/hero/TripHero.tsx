@@ -1,5 +1,13 @@
 import type { Trip } from '@school-transport/types';
-import { Announced, Icon, radii, space, Text, themedStyles, useLargeText } from '@school-transport/ui';
+import {
+  Announced,
+  Icon,
+  radii,
+  space,
+  Text,
+  themedStyles,
+  useLargeText,
+} from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dayName } from '../../../services/school-time';

@@ -1,5 +1,5 @@
 import { Argument, Command } from 'commander';
-import { findPostgres } from '../backend/api/test/support/postgres';
+import { findPgBouncer, findPostgres } from '../backend/api/test/support/postgres';
 import { findChromium, NO_CHROMIUM } from '../e2e/support/chromium';
 import { runSuites, SUITE_NAMES, type SuiteName } from './test/suites';
 import { sum, summaryLine, type Totals } from './test/totals';
@@ -9,6 +9,9 @@ function outOfReach(suites: SuiteName[]): string[] {
   const gaps = [];
   if (suites.includes('node') && !findPostgres()) {
     gaps.push('the API tests on PostgreSQL: its initdb and pg_ctl were not found');
+  }
+  if (suites.includes('node') && !findPgBouncer()) {
+    gaps.push('the tests behind PgBouncer: it was not found');
   }
   if (suites.includes('browser') && !findChromium()) gaps.push(`the browser tests: ${NO_CHROMIUM}`);
   return gaps;

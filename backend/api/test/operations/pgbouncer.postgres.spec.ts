@@ -2,16 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import which from 'which';
 import { busWithPhone, freshSettings, startOwn } from '../support';
-import { freePort, unprivilegedUser } from '../support/postgres';
+import { findPgBouncer, freePort, unprivilegedUser } from '../support/postgres';
 
-const program = which.sync('pgbouncer', {
-  nothrow: true,
-  path: [process.env.PATH, '/usr/sbin'].join(delimiter),
-});
+const program = findPgBouncer();
 
 /** The same database's address, through a PgBouncer that lasts for this test. */
 async function throughPooler(databaseUrl: string, settings: string): Promise<string> {

@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
+import which from 'which';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
@@ -23,6 +24,11 @@ export function findPostgres(): string | undefined {
     ...fromPgConfig(),
     ...debian.sort((a, b) => Number(b) - Number(a)).map((it) => join(DEBIAN_FOLDER, it, 'bin')),
   ].find((folder) => ['initdb', 'pg_ctl'].every((name) => existsSync(join(folder, name))));
+}
+
+export function findPgBouncer(): string | null {
+  const path = [process.env.PATH, '/usr/sbin'].join(delimiter);
+  return which.sync('pgbouncer', { nothrow: true, path });
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -15,6 +15,7 @@ import {
   recordsByChild,
   standingOf,
   type RidePart,
+  type StatedRecord,
 } from './records';
 
 type Run = Pick<Trip, 'direction' | 'state'>;
@@ -46,17 +47,17 @@ export function aboardStatus({ direction, state }: Run): ChildStatus {
   return direction === 'to_school' ? 'boarded' : 'not_dropped';
 }
 
-function statusOf(trip: Run, deciding: ChildRecord | undefined): ChildStatus {
+function statusOf(trip: Run, deciding: StatedRecord | undefined): ChildStatus {
   if (!deciding) return 'not_marked';
   return deciding.kind === 'boarded' ? aboardStatus(trip) : deciding.kind;
 }
 
-function timeOf(record: ChildRecord | undefined): string | null {
+function timeOf(record: StatedRecord | undefined): string | null {
   return record && !record.untimed ? record.markedAt : null;
 }
 
 /** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
-export function childState(trip: Run, ofChild: readonly ChildRecord[] = []): ChildState {
+export function childState(trip: Run, ofChild: readonly StatedRecord[] = []): ChildState {
   const standing = standingOf(ofChild);
   const deciding = decidingRecord(standing);
   const status = statusOf(trip, deciding);

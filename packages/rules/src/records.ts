@@ -37,17 +37,24 @@ export function isExplanation(kind: string): kind is Explanation {
   return Object.hasOwn(PART_OF, kind) && kind !== 'boarded' && kind !== 'dropped';
 }
 
-/** One child's standing records. */
-export type Standing = Partial<Record<RidePart, ChildRecord>>;
+/** As much of a record as decides a child's state. */
+export type StatedRecord = Omit<ChildRecord, 'id' | 'tripId' | 'studentId' | 'tappedAt'>;
 
-export function standingOf(ofChild: Iterable<ChildRecord>): Standing {
-  const standing: Standing = {};
+/** One child's standing records. */
+export type Standing<Item = ChildRecord> = Partial<Record<RidePart, Item>>;
+
+export function standingOf<Item extends StatedRecord>(ofChild: Iterable<Item>): Standing<Item> {
+  const standing: Standing<Item> = {};
   for (const record of ofChild) if (!record.undone) standing[PART_OF[record.kind]] = record;
   return standing;
 }
 
 /** The record that decides a child's state, and that Undo takes back. A boarding beats an excuse. */
-export function decidingRecord({ excuse, boarding, leaving }: Standing): ChildRecord | undefined {
+export function decidingRecord<Item>({
+  excuse,
+  boarding,
+  leaving,
+}: Standing<Item>): Item | undefined {
   return leaving ?? boarding ?? excuse;
 }
 

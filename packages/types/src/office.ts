@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema, emailSchema, idSchema, instantSchema, text } from './fields';
+import { explanationSchema } from './record';
 import { schoolSchema } from './school';
 import { directionSchema, tripStateSchema } from './trip';
 
@@ -93,13 +94,21 @@ export type SchoolDriverCodes = z.infer<typeof schoolDriverCodesSchema>;
 export const schoolFilterSchema = z.object({ school: schoolCodeSchema.optional() });
 export type SchoolFilter = z.infer<typeof schoolFilterSchema>;
 
+/** With `student`, the roster's id of one child, the dates may be left out. */
 export const registerRangeSchema = z
-  .object({ from: daySchema, to: daySchema })
-  .refine(({ from }) => from >= '1970', { path: ['from'], error: 'This date is out of range.' })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'This is before the first date.' });
+  .object({ from: daySchema.optional(), to: daySchema.optional(), student: text(100).optional() })
+  .refine(({ from, to, student }) => student ?? (from && to), 'Give both dates, or one student.')
+  .refine(({ from }) => !from || from >= '1970', {
+    path: ['from'],
+    error: 'This date is out of range.',
+  })
+  .refine(({ from = '1970', to }) => !to || from <= to, {
+    path: ['to'],
+    error: 'This is before the first date.',
+  });
 export type RegisterRange = z.infer<typeof registerRangeSchema>;
 
-/** One child on one trip. Times are the school's, as YYYY-MM-DD HH:MM:SS, or empty. */
+/** One child on one run. Times are in `timezone`, as YYYY-MM-DD HH:MM:SS, or empty. */
 export const registerRowSchema = z.object({
   date: daySchema,
   direction: directionSchema,
@@ -115,11 +124,18 @@ export const registerRowSchema = z.object({
   late: z.string(),
   undone: z.string(),
   refused: z.string(),
-  trip_state: tripStateSchema,
+  /** Empty where a transporter recorded something of a run that had no trip. */
+  trip_state: z.enum([...tripStateSchema.options, '']),
   trip_started_at: z.string(),
   trip_ended_at: z.string(),
   bus_checked_at: z.string(),
   timezone: z.string(),
+  explanation: z.enum([...explanationSchema.options, '']),
+  guest: z.string(),
+  marked_by: z.string(),
+  bus_checked_by: z.string(),
+  correction: z.string(),
+  repeated_hour: z.string(),
 });
 export type RegisterRow = z.infer<typeof registerRowSchema>;
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { RECORDS } from '../../src/modules/office/register/register.queries';
+import { RECORDS } from '../../src/modules/office/register/register.repository';
 import { useApi } from '../support';
 import { child, children, schoolWith } from './support';
 

@@ -6,7 +6,6 @@ import {
   namesOf,
   resolveFlag,
   todayOf,
-  type Amendment,
   type CorrectionRule,
   type Reading,
 } from '@school-transport/rules';
@@ -21,9 +20,9 @@ import {
   type Today,
 } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
+import { amend } from '../amendments';
 import { refuse, valid } from '../refusal';
 import { correctedLately, readingOf } from '../school-facts';
-import type { FakeTrip } from '../state';
 
 function namedSchool(call: Call): Reading {
   return readingOf(call.state, linkedSchool(call, call.ids[0]));
@@ -47,15 +46,6 @@ function history(call: Call): ChildHistory {
 function flagCounts(call: Call): FlagCounts {
   const { schools } = transporterSession(call).user;
   return schools.map((school) => flagCountOf(readingOf(call.state, school)));
-}
-
-function amend(stored: FakeTrip, { riders, records, reviews, match }: Amendment): void {
-  stored.riders = [...stored.riders, ...riders];
-  const changed = records.map(({ receivedAt, markedBy, ...record }) => record);
-  stored.marks = [...new Map([...stored.marks, ...changed].map((it) => [it.id, it])).values()];
-  const reviewOf = new Map(reviews.map(({ id, review }) => [id, review]));
-  for (const entry of stored.log) entry.review = reviewOf.get(entry.action.id) ?? entry.review;
-  if (match) stored.matches = { ...stored.matches, [match.guestId]: match.childId ?? undefined };
 }
 
 function correcting<Request extends { id: string; note?: string }>(

@@ -22,6 +22,7 @@ import {
   type StartTrip,
 } from '@school-transport/types';
 import { driverOfBus, type Call, type Route } from '../access';
+import { carryOverExplanations } from '../amendments';
 import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
 import { addListedRiders, addRiders } from '../riders';
@@ -60,6 +61,7 @@ function storeStart(state: FakeState, session: DriverSession, request: StartTrip
 
   const missed = bus.former.filter(({ version, until }) => until > at || version >= listVersion);
   addRiders(stored, [...bus.students, ...missed.map(({ child }) => child)]);
+  if (!joined) carryOverExplanations(state, stored);
   stored.driverName = driverName ?? stored.driverName;
   return false;
 }

@@ -1,10 +1,11 @@
-import type { ChildStatus, RecordKind, Student } from '@school-transport/types';
+import type { ChildStatus, RecordKind, Student, Trip } from '@school-transport/types';
 import { hasBoarded } from '../child-state';
 import { PART_OF } from '../records';
 import { toInstant } from '../time';
 import { riderIdOf, type DayRide } from './child-days';
 import type { ChildFacts, CorrectionLine, RecordFacts, Review, TripFacts } from './facts';
 import { isDispute } from './gaps';
+import { statedWithNoTrip } from './no-trip';
 
 /** Who makes a correction, when, and under which id. */
 export interface Author {
@@ -77,7 +78,7 @@ function kindsOf(status: ChildStatus): RecordKind[] {
 }
 
 /** Sets aside what no longer holds and adds what is missing, with no time. The rest is the driver's. */
-export function correctedRecords(
+function correctedRecords(
   { id: correctionId, now, newId }: Pick<Author, 'id' | 'now' | 'newId'>,
   trip: Pick<TripFacts, 'id' | 'startedAt' | 'endedAt'>,
   ride: Pick<DayRide, 'standing'> & { riderId: string },
@@ -125,4 +126,22 @@ export function setStatus(
   const riderId = riderIdOf(ride);
   amendment.records.push(...correctedRecords(author, trip, { standing, riderId }, status));
   endDisputes(amendment, ride);
+}
+
+/**
+ * What transporters said before a trip started, such as "collected by an adult", goes on that trip
+ * so that its driver sees it. `lines` are those of its run and its riders; `childIds` tells whose
+ * now belong to the trip.
+ */
+export function carryOver(
+  trip: Trip,
+  lines: readonly CorrectionLine[],
+  stamp: Pick<Author, 'now' | 'newId'>,
+): { childIds: string[]; amendment: Amendment } {
+  const excused = statedWithNoTrip(lines).filter(({ status }) => !hasBoarded(status));
+  const records = excused.flatMap(({ line: { id, riderId }, status }) =>
+    correctedRecords({ ...stamp, id }, trip, { standing: {}, riderId: riderId ?? '' }, status),
+  );
+  const childIds = excused.flatMap(({ line }) => line.childId ?? []);
+  return { childIds, amendment: { ...noAmendment(trip.id), records } };
 }

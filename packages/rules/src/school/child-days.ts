@@ -1,16 +1,8 @@
-import {
-  type ChildRef,
-  type ChildState,
-  type ChildStatus,
-  type Direction,
-  type FlagKind,
-  type Ride,
-  type Run,
-} from '@school-transport/types';
-import { childState, hasBoarded, PLACE_OF } from '../child-state';
-import { groupBy } from '../group-by';
+import type { ChildRef, ChildState, Direction, FlagKind, Ride, Run } from '@school-transport/types';
+import { childState, hasBoarded } from '../child-state';
 import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
 import type { ChildFacts, CorrectionLine, RiderFacts, SchoolFacts, TripFacts } from './facts';
+import { isStatus, statedWithNoTrip, type Stated } from './no-trip';
 import { runOfTrip, type Runs } from './runs';
 
 /** Why a ride leaves its child unaccounted for. */
@@ -51,10 +43,6 @@ export function refOf({ id, name, classSection }: ChildRef): ChildRef {
   return { id, name, classSection };
 }
 
-export function isStatus(finding: string): finding is ChildStatus {
-  return Object.hasOwn(PLACE_OF, finding);
-}
-
 export function isRecorded({ state }: DayRide): boolean {
   return state.status !== 'not_marked';
 }
@@ -82,12 +70,12 @@ export function blankRide(
   return { run, trip, child, state: NOT_MARKED, standing: {}, subject: '' };
 }
 
-function rideWithNoTrip(line: CorrectionLine, child: ChildRef): DayRide {
-  const { busId, busNumber, date, direction, finding } = line;
+function rideWithNoTrip({ line, status }: Stated<CorrectionLine>, child: ChildRef): DayRide {
+  const { busId, busNumber, date, direction } = line;
   return {
     run: { busId, busNumber, date, direction, tripId: null },
     child,
-    state: isStatus(finding) ? { ...NOT_MARKED, status: finding, corrected: true } : NOT_MARKED,
+    state: { ...NOT_MARKED, status, corrected: isStatus(line.finding) },
     standing: {},
     subject: `${line.id} ${child.id}`,
   };
@@ -122,16 +110,11 @@ export function childDays({ trips, children, corrections }: SchoolFacts): ChildD
     }
   }
 
-  const keyOf = (line: CorrectionLine): string =>
-    [line.busId, line.date, line.direction, line.childId].join();
-  const withNoTrip = corrections.filter(({ tripId }) => !tripId);
-  for (const lines of groupBy(withNoTrip, keyOf).values()) {
-    const line = (lines.filter(({ finding }) => isStatus(finding)).at(-1) ??
-      lines[0]) as CorrectionLine;
-    const student = students.get(line.childId ?? '');
+  for (const stated of statedWithNoTrip(corrections)) {
+    const student = students.get(stated.line.childId ?? '');
     if (!student) continue;
-    const day = dayOf(line.date, student.id, refOf(student), student);
-    day.rides.push(rideWithNoTrip(line, day.child));
+    const day = dayOf(stated.line.date, student.id, refOf(student), student);
+    day.rides.push(rideWithNoTrip(stated, day.child));
   }
   return [...days.values()];
 }

@@ -14,12 +14,13 @@ import {
   type Amendment,
   type Author,
 } from './amendment';
-import { blankRide, isRecorded, isStatus, refOf, riderIdOf, type DayRide } from './child-days';
+import { blankRide, isRecorded, refOf, riderIdOf, type DayRide } from './child-days';
 import { firstDayKept } from './child-views';
 import type { ChildFacts } from './facts';
 import { statusesFor } from './findings';
 import { guestSubject, lateActions, type OpenFlag } from './flags';
 import { countLateActions } from './late-marks';
+import { isStatus } from './no-trip';
 import type { Reading } from './reading';
 
 type CorrectionRuling = Amendment | { refused: ErrorCode };

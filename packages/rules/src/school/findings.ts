@@ -8,7 +8,7 @@ import {
 } from '@school-transport/types';
 import { aboardStatus, PLACE_OF } from '../child-state';
 import { fitsDirection } from '../records';
-import { isStatus } from './child-days';
+import { isStatus } from './no-trip';
 
 type MaybeTrip = Pick<Trip, 'state'> | undefined;
 

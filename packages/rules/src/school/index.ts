@@ -1,11 +1,11 @@
-export { correctedRecords, type Amendment, type Author } from './amendment';
+export { carryOver, type Amendment, type Author } from './amendment';
 export { rosterOf } from './bus-detail';
 export { busListOf, tallyOfRiders } from './bus-list';
-export { isStatus } from './child-days';
 export { firstDayKept, foundChildOf, historyOf } from './child-views';
 export * from './corrections';
 export * from './facts';
 export { SILENT_AFTER_MS } from './flags';
+export * from './no-trip';
 export * from './reading';
 export { DIRECTIONS, Runs } from './runs';
 export * from './today';

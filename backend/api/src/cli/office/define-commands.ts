@@ -56,9 +56,13 @@ function addRecordCommands(office: Command): void {
     .option(...out);
   add(office, 'export', 'print the register as CSV: each child on each trip', 'exportRegister')
     .requiredOption(...school)
-    .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
-    .requiredOption('--to <date>', 'the last day')
+    .option('--from <date>', 'the first day, as YYYY-MM-DD')
+    .option('--to <date>', 'the last day')
+    .option('--student <id>', 'only this child; then the dates may be left out')
     .option(...out);
+  add(office, 'today', "who is unaccounted for, and the day's flags", 'printToday').requiredOption(
+    ...school,
+  );
   add(office, 'codes', "save a printable page of every bus's Driver QR code", 'saveDriverCodes')
     .requiredOption(...school)
     .requiredOption('--out <file>', 'the HTML file to write, which only you can read');

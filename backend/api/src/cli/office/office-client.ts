@@ -4,6 +4,7 @@ import {
   invitationSchema,
   officeFeedbackSchema,
   officeSchoolSchema,
+  officeTodaySchema,
   officeTransporterSchema,
   purgeReportSchema,
   rosterRowsSchema,
@@ -62,9 +63,9 @@ export class OfficeClient {
   /** The rows in batches. Reading them fails at the end if the register was cut short. */
   async register(
     code: string,
-    { from, to }: Api.RegisterRange,
+    { from, to, student }: Api.RegisterRange,
   ): Promise<AsyncIterable<Api.RegisterRow[]>> {
-    const route = `GET ${schoolPath(code)}/register?${query({ from, to })}`;
+    const route = `GET ${schoolPath(code)}/register?${query({ from, to, student })}`;
     return readRegister((await this.server.open(route)).body);
   }
 
@@ -74,6 +75,10 @@ export class OfficeClient {
 
   purge(code: string, purge: Api.Purge): Promise<Api.PurgeReport> {
     return this.server.call(purgeReportSchema, `POST ${schoolPath(code)}/purge`, purge);
+  }
+
+  today(code: string): Promise<Api.OfficeToday> {
+    return this.server.call(officeTodaySchema, `GET ${schoolPath(code)}/today`);
   }
 
   invite(invite: Api.Invite): Promise<Api.Invitation> {

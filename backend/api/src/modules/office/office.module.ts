@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
+import { FleetModule } from '../fleet/fleet.module';
 import { OfficeCodesController } from './codes/office-codes.controller';
 import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
@@ -15,11 +16,12 @@ import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
 import { OfficeSchoolsService } from './schools/office-schools.service';
+import { OfficeTodayController } from './today/office-today.controller';
 import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
 
 @Module({
-  imports: [AuthModule, DriverCodesModule],
+  imports: [AuthModule, DriverCodesModule, FleetModule],
   controllers: [
     OfficeSchoolsController,
     RosterController,
@@ -27,6 +29,7 @@ import { TransportersService } from './transporters/transporters.service';
     DeletionController,
     TransportersController,
     RegisterController,
+    OfficeTodayController,
     OfficeFeedbackController,
   ],
   providers: [

@@ -23,6 +23,7 @@ import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
 import { BoardsService } from '../boards/boards.service';
 import { raiseVersions } from '../boards/bus-version';
+import { carryOverExplanations } from '../corrections/carry-over.repository';
 import { Hints } from '../hints/hints';
 import { addFormerRiders, addRiders } from './riders';
 import {
@@ -140,6 +141,7 @@ export class TripsService {
     if (!isLate) {
       await addRiders(tx, [busId]);
       await addFormerRiders(tx, trip.id, { tappedAt, listVersion, scannedAt });
+      if (!joined) await carryOverExplanations(tx, trip, this.clock.now());
       if (driverName) await nameDriver(tx, trip.id, driver, driverName);
     }
     return { changed: true, isLate };

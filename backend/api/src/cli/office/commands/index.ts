@@ -4,4 +4,5 @@ export * from './feedback';
 export * from './records';
 export * from './roster';
 export * from './schools';
+export * from './today';
 export * from './transporters';

@@ -1,105 +1,171 @@
-import { byStopThenName, MINUTE_MS, toInstant } from '@school-transport/rules';
-import type { RegisterRow } from '@school-transport/types';
-import { utcOffsetMinutes } from '../../../common/school-clock';
+import {
+  byStopThenName,
+  childState,
+  DAY_MS,
+  groupBy,
+  isExplanation,
+  MINUTE_MS,
+  statedWithNoTrip,
+} from '@school-transport/rules';
+import {
+  registerRowSchema,
+  type ChildStatus,
+  type Direction,
+  type RegisterRow,
+} from '@school-transport/types';
+import { LocalTime } from './local-time';
+import { describeCorrection, describeMark, describeRefusal, listCell } from './register-cells';
 import type {
+  LineWithNoTrip,
   RecordedChild,
-  RecordedMark,
   RecordedRefusal,
   RecordedTrip,
-} from './register.queries';
+} from './register.repository';
 
 /** A mark that took longer than this to reach the server had waited on the phone. */
 const LATE_AFTER_MS = MINUTE_MS;
 
-type LocalTime = (at: number | null | undefined) => string;
+/** The `status` column tells only what was marked. `explanation` tells the rest. */
+const MARKED: Record<ChildStatus, 'not_marked' | 'boarded' | 'dropped'> = {
+  not_marked: 'not_marked',
+  absent: 'not_marked',
+  collected: 'not_marked',
+  staying: 'not_marked',
+  other_bus: 'not_marked',
+  on_bus: 'boarded',
+  boarded: 'boarded',
+  not_dropped: 'boarded',
+  transferred: 'boarded',
+  returned: 'boarded',
+  dropped: 'dropped',
+};
+
+function statusCell(direction: Direction, status: ChildStatus): RegisterRow['status'] {
+  const marked = MARKED[status];
+  return marked === 'boarded' && direction === 'from_school' ? 'not_dropped' : marked;
+}
 
 interface Entry {
-  child: Pick<RecordedChild, 'externalId' | 'name' | 'classSection' | 'stopName'>;
+  child: RecordedChild;
   isRider: boolean;
-  marks: RecordedMark[];
   refusals: RecordedRefusal[];
 }
 
-/** Every rider, then anyone else for whom a tap was refused. */
-function entriesOf({ riders, marks, refusals }: RecordedTrip): Entry[] {
-  const entries = new Map<string | null, Entry>();
+/** Every rider, then anyone else for whom a tap was refused. Ids that name nobody share one entry. */
+function entriesOf({ riders, refusals }: RecordedTrip): Entry[] {
+  const entries = new Map<string, Entry>();
   for (const child of riders.toSorted(byStopThenName)) {
-    entries.set(child.id, { child, isRider: true, marks: [], refusals: [] });
+    entries.set(child.id, { child, isRider: true, refusals: [] });
   }
-  for (const mark of marks.toSorted((a, b) => a.markedAt - b.markedAt)) {
-    entries.get(mark.studentId)?.marks.push(mark);
-  }
+  const guests = new Map(
+    refusals.flatMap((tap) => (tap.guestName ? [[tap.studentId, tap.guestName]] : [])),
+  );
   for (const refusal of refusals) {
-    const { studentId, externalId, name } = refusal;
-    const child = {
-      externalId: externalId ?? '',
-      name: name ?? '',
-      classSection: '',
-      stopName: '',
-    };
-    const entry = entries.get(studentId) ?? { child, isRider: false, marks: [], refusals: [] };
+    const { studentId = '', externalId } = refusal;
+    const name = refusal.name ?? guests.get(studentId) ?? '';
+    const id = name || entries.has(studentId) ? studentId : '';
+    const guest = guests.has(studentId);
+    const child = { id, externalId, name, guest, classSection: '', stopName: '', stopOrder: 0 };
+    const entry: Entry = entries.get(id) ?? { child, isRider: false, refusals: [] };
     entry.refusals.push(refusal);
-    entries.set(studentId, entry);
+    entries.set(id, entry);
   }
   return [...entries.values()];
 }
 
-/** It claims no more than was recorded. */
-function statusOf(
-  { direction }: RecordedTrip,
-  { isRider }: Entry,
-  standing: RecordedMark[],
-): RegisterRow['status'] {
-  if (!isRider) return 'not_on_trip';
-  if (standing.length === 0) return 'not_marked';
-  if (direction === 'to_school') return 'boarded';
-  return standing.some(({ kind }) => kind === 'dropped') ? 'dropped' : 'not_dropped';
+function repeatedHourCell(times: Record<string, string | null>, local: LocalTime): string {
+  return Object.entries(times)
+    .flatMap(([column, at]) => {
+      const offset = local.offsetIfRepeated(at);
+      return offset ? `${column} ${offset}` : [];
+    })
+    .join(' | ');
 }
 
-function notes<Item>(items: Item[], describe: (item: Item) => string): string {
-  return items.map(describe).join(' | ');
+/**
+ * The rows of a trip, or of one student on it. A cancelled trip carried nobody, so it lists only
+ * the children of whom something was tapped or recorded.
+ */
+export function registerRows(trip: RecordedTrip, studentId?: string): RegisterRow[] {
+  const { date, direction, bus, route, state, timezone, startedAt, endedAt, busCheckedAt } = trip;
+  const local = new LocalTime(timezone);
+  const [started, ended, checked] = [
+    local.of(startedAt),
+    local.of(endedAt),
+    local.of(busCheckedAt),
+  ];
+  const last = Date.parse(trip.marks.at(-1)?.markedAt ?? startedAt);
+  const isNearChange = local.changesNear(Date.parse(startedAt), last + DAY_MS);
+  const marksOf = groupBy(trip.marks, (mark) => mark.studentId);
+
+  return entriesOf(trip).flatMap(({ child, isRider, refusals }) => {
+    const marks = marksOf.get(child.id) ?? [];
+    if (studentId && studentId !== (child.guest ? child.matchedTo : child.id)) return [];
+    if (state === 'void' && marks.length + refusals.length === 0) return [];
+    const { status, boardedAt, droppedAt } = childState(trip, marks);
+    const standing = marks.filter(({ undone }) => !undone);
+    const late = standing.filter(
+      ({ untimed, receivedAt, markedAt }) =>
+        !untimed && Date.parse(receivedAt) - Date.parse(markedAt) > LATE_AFTER_MS,
+    );
+    const undone = marks.filter((mark) => mark.undone && !mark.setAsideBy);
+    const lines = trip.corrections.filter(({ riderId }) => !riderId || riderId === child.id);
+    const isOnTrip = isRider && !(child.guest && status === 'not_marked');
+    const times = { boarded_at: boardedAt, dropped_at: droppedAt, trip_started_at: startedAt };
+    return {
+      date,
+      direction,
+      bus,
+      route,
+      student_id: child.externalId ?? '',
+      name: child.matchedName ?? child.name,
+      class: child.classSection,
+      stop: child.stopName,
+      status: isOnTrip ? statusCell(direction, status) : 'not_on_trip',
+      boarded_at: local.of(boardedAt),
+      dropped_at: local.of(droppedAt),
+      late: listCell(late, (mark) => `${mark.kind}, received ${local.of(mark.receivedAt)}`),
+      undone: listCell(undone, (mark) => describeMark(mark, local)),
+      refused: listCell(refusals, (tap) => describeRefusal(tap, local)),
+      trip_state: state,
+      trip_started_at: started,
+      trip_ended_at: ended,
+      bus_checked_at: checked,
+      timezone,
+      explanation: isExplanation(status) ? status : '',
+      guest: child.guest ? (child.matchedName ? `yes, typed as ${child.name}` : 'yes') : '',
+      marked_by: [...new Set(standing.flatMap(({ markedBy }) => markedBy ?? []))].join(' | '),
+      bus_checked_by: trip.busCheckedBy ?? '',
+      correction: listCell(lines, (line) => describeCorrection(line, marks, local)),
+      repeated_hour: isNearChange
+        ? repeatedHourCell(
+            { ...times, trip_ended_at: endedAt, bus_checked_at: busCheckedAt },
+            local,
+          )
+        : '',
+    };
+  });
 }
 
-function localTimeIn(timezone: string): LocalTime {
-  return (at) => {
-    if (at == null) return '';
-    const wall = toInstant(at + utcOffsetMinutes(timezone, at) * MINUTE_MS);
-    return `${wall.slice(0, 10)} ${wall.slice(11, 19)}`;
-  };
-}
+const BLANK_ROW = Object.fromEntries(
+  registerRowSchema.keyof().options.map((column) => [column, '']),
+) as RegisterRow;
 
-/** A cancelled trip carried nobody, so it lists only the children for whom something was tapped. */
-export function registerRows(trip: RecordedTrip, timezone: string): RegisterRow[] {
-  const local = localTimeIn(timezone);
-  const [started, ended, checked] = [trip.startedAt, trip.endedAt, trip.busCheckedAt];
-  const times = { started: local(started), ended: local(ended), checked: local(checked) };
-  return entriesOf(trip)
-    .filter(({ marks, refusals }) => trip.state !== 'void' || marks.length + refusals.length > 0)
-    .map((entry) => {
-      const { child, marks, refusals } = entry;
-      const standing = marks.filter(({ undone }) => !undone);
-      const late = standing.filter((mark) => mark.receivedAt - mark.markedAt > LATE_AFTER_MS);
-      const undone = marks.filter((mark) => mark.undone);
-      return {
-        date: trip.date,
-        direction: trip.direction,
-        bus: trip.bus,
-        route: trip.route,
-        student_id: child.externalId,
-        name: child.name,
-        class: child.classSection,
-        stop: child.stopName,
-        status: statusOf(trip, entry, standing),
-        boarded_at: local(standing.find(({ kind }) => kind === 'boarded')?.markedAt),
-        dropped_at: local(standing.find(({ kind }) => kind === 'dropped')?.markedAt),
-        late: notes(late, (mark) => `${mark.kind}, received ${local(mark.receivedAt)}`),
-        undone: notes(undone, (mark) => `${mark.kind} ${local(mark.markedAt)}`),
-        refused: notes(refusals, (tap) => `${tap.action} ${local(tap.tappedAt)} (${tap.reason})`),
-        trip_state: trip.state,
-        trip_started_at: times.started,
-        trip_ended_at: times.ended,
-        bus_checked_at: times.checked,
-        timezone,
-      };
-    });
+/** A row for each child of whom a transporter recorded something on a run that had no trip. */
+export function rowsWithNoTrip(lines: LineWithNoTrip[], timezone: string): RegisterRow[] {
+  const local = new LocalTime(timezone);
+  return statedWithNoTrip(lines).map(({ line, status, lines }) => ({
+    ...BLANK_ROW,
+    date: line.date,
+    direction: line.direction,
+    bus: line.busNumber,
+    route: line.route,
+    student_id: line.externalId,
+    name: line.childName ?? '',
+    class: line.classSection,
+    status: statusCell(line.direction, status),
+    timezone,
+    explanation: isExplanation(status) ? status : '',
+    correction: listCell(lines, (each) => describeCorrection(each, [], local)),
+  }));
 }

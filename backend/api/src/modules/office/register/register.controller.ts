@@ -22,7 +22,7 @@ export class RegisterController {
     reply: JSON_LINES,
   })
   async read(@Param('code') code: string, @Query() range: RegisterRange): Promise<StreamableFile> {
-    const lines = this.register.lines(await this.schools.byCode(code), range);
+    const lines = await this.register.lines(await this.schools.byCode(code), range);
     return new StreamableFile(Readable.from(lines, { objectMode: false }), { type: JSON_LINES });
   }
 }

@@ -1,10 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import { byBusNumber } from '@school-transport/rules';
-import type { OfficeSchool, RegisterEnd, RegisterRange } from '@school-transport/types';
+import type {
+  OfficeSchool,
+  RegisterEnd,
+  RegisterRange,
+  RegisterRow,
+} from '@school-transport/types';
+import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
 import { batches } from '../batches';
-import { registerRows } from './register-rows';
-import { DAYS, RECORDS, TRIPS_OF_DAY, type RecordedTrip } from './register.queries';
+import { registerRows, rowsWithNoTrip } from './register-rows';
+import {
+  CHILD_TRIPS_OF_DAY,
+  DAYS,
+  LINES_WITH_NO_TRIP,
+  RECORDS,
+  STUDENT_ID,
+  TRIPS_OF_DAY,
+} from './register.repository';
 
 const TRIPS_PER_STATEMENT = 20;
 
@@ -12,33 +25,46 @@ function asLines(items: object[]): string {
   return items.map((item) => `${JSON.stringify(item)}\n`).join('');
 }
 
+async function* withEnd(all: AsyncIterable<RegisterRow[]>): AsyncGenerator<string> {
+  const end: RegisterEnd = { complete: true, rows: 0 };
+  for await (const rows of all) {
+    end.rows += rows.length;
+    if (rows.length > 0) yield asLines(rows);
+  }
+  yield asLines([end]);
+}
+
 @Injectable()
 export class RegisterService {
   constructor(private readonly database: Database) {}
 
   /** Reads only as fast as it is read from, and holds no connection between statements. */
-  async *lines({ id, timezone }: OfficeSchool, range: RegisterRange): AsyncGenerator<string> {
-    const end: RegisterEnd = { complete: true, rows: 0 };
-    for await (const trips of this.trips(id, range)) {
-      const rows = trips.flatMap((trip) => registerRows(trip, timezone));
-      end.rows += rows.length;
-      yield asLines(rows);
-    }
-    yield asLines([end]);
+  async lines(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<string>> {
+    if (range.student === undefined) return withEnd(this.rows(school, range));
+    const [student] = await this.database.run(STUDENT_ID, [school.id, range.student]);
+    if (!student) throw new ApiError('unknown_child');
+    return withEnd(this.rows(school, range, student.id));
   }
 
-  /** By day, the morning before the afternoon, then by bus. */
-  private async *trips(
-    schoolId: string,
-    { from, to }: RegisterRange,
-  ): AsyncGenerator<RecordedTrip[]> {
-    for (const { date } of await this.database.run(DAYS, [schoolId, from, to])) {
-      const trips = await this.database.run(TRIPS_OF_DAY, [schoolId, date]);
+  /** By day, the morning before the afternoon, then by bus. A day's runs with no trip come last. */
+  private async *rows(
+    { id: schoolId, timezone }: OfficeSchool,
+    { from = '-infinity', to = 'infinity' }: RegisterRange,
+    studentId?: string,
+  ): AsyncGenerator<RegisterRow[]> {
+    const { database } = this;
+    for (const { date } of await database.run(DAYS, [schoolId, from, to])) {
+      const trips = await (studentId
+        ? database.run(CHILD_TRIPS_OF_DAY, [schoolId, date, studentId])
+        : database.run(TRIPS_OF_DAY, [schoolId, date]));
       trips.sort((a, b) => b.direction.localeCompare(a.direction) || byBusNumber(a, b));
       const ids = trips.map(({ id }) => id);
       for (const batch of batches(ids, TRIPS_PER_STATEMENT)) {
-        yield await this.database.run(RECORDS, [schoolId, batch]);
+        const recorded = await database.run(RECORDS, [schoolId, batch]);
+        yield recorded.flatMap((trip) => registerRows(trip, studentId));
       }
+      const lines = await database.run(LINES_WITH_NO_TRIP, [schoolId, date, studentId]);
+      yield rowsWithNoTrip(lines, timezone);
     }
   }
 }

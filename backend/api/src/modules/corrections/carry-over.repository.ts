@@ -1,0 +1,29 @@
+import { carryOver, type CorrectionLine } from '@school-transport/rules';
+import type { Trip } from '@school-transport/types';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Queries } from '../../infra/database/database';
+import { statement } from '../../infra/database/statement';
+import { amendTrip } from './amendments.repository';
+import { linesSql } from './corrections.repository';
+
+const OF_RUN = `school_id = (select school_id from buses where id = $1)
+  and bus_id = $1 and date = $2 and direction = $3 and trip_id is null`;
+
+const WAITING = statement<CorrectionLine>(
+  linesSql(`
+    select * from corrections c where ${OF_RUN}
+      and exists (select from trip_riders where trip_id = $4 and student_id = c.child_id)`),
+);
+
+const MOVE = statement(`
+  update corrections set trip_id = $4 where ${OF_RUN} and child_id = any($5::uuid[])`);
+
+/** Call it once a new trip has its riders, with its bus locked. */
+export async function carryOverExplanations(tx: Queries, trip: Trip, now: number): Promise<void> {
+  const run = [trip.busId, trip.date, trip.direction, trip.id];
+  const lines = await tx.run(WAITING, run);
+  if (lines.length === 0) return;
+  const { childIds, amendment } = carryOver(trip, lines, { now, newId: () => timeOrderedId() });
+  await amendTrip(tx, amendment, now);
+  await tx.run(MOVE, [...run, childIds]);
+}

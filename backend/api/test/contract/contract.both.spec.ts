@@ -2,6 +2,7 @@ import { beforeEach, describe } from 'vitest';
 import { MONDAY_MORNING, onPostgres, TestClock, useApi } from '../support';
 import { accountContract } from './account.contract';
 import { fakeBackend, realBackend, type Backend } from './backends';
+import { correctionsContract } from './corrections.contract';
 import { driverAccessContract } from './driver-access.contract';
 import { enrolmentContract } from './enrolment.contract';
 import { feedbackContract } from './feedback.contract';
@@ -11,6 +12,7 @@ import { lookupContract } from './lookup.contract';
 import { markingContract } from './marking.contract';
 import { queuedTripsContract } from './queued-trips.contract';
 import { signInContract } from './sign-in.contract';
+import { todayContract } from './today.contract';
 import { tripsContract } from './trips.contract';
 import { World } from './world';
 
@@ -26,6 +28,8 @@ function keepsTheContract(backend: Backend) {
   describe('an enrolment QR', () => enrolmentContract(world));
   describe('account', () => accountContract(world));
   describe('fleet', () => fleetContract(world));
+  describe('Today', () => todayContract(world));
+  describe('resolving and correcting', () => correctionsContract(world));
   describe('search', () => lookupContract(world));
   describe('feedback', () => feedbackContract(world));
 }

@@ -13,8 +13,8 @@ async function oneBus(timezone?: string) {
   const school = await managedSchool(api, timezone);
   const bus = await api.seed.bus(school.id, 3);
   const row = async () => (await school.buses())[0]!;
-  const concerns = async () => (await row()).concerns.map(({ kind }) => kind);
-  return { school, bus, row, concerns };
+  const flags = async () => (await row()).flags.map(({ kind }) => kind);
+  return { school, bus, row, flags };
 }
 
 describe('the bus list', () => {
@@ -98,14 +98,14 @@ describe('the bus list', () => {
 
 describe('a bus needs attention', () => {
   it('when a trip from school ended with a child not dropped', async () => {
-    const { bus, concerns } = await oneBus();
+    const { bus, flags } = await oneBus();
     const trip = await runTrip(api, bus.id, 'from_school');
     await trip.mark(bus.students[0]);
     await trip.undo(await trip.mark(bus.students[0], 'dropped'));
-    expect(await concerns()).toEqual([]);
+    expect(await flags()).toEqual([]);
 
     await trip.end();
-    expect(await concerns()).toEqual(['child_not_dropped']);
+    expect(await flags()).toEqual(['child_not_dropped']);
   });
 
   it('when the empty-bus check was skipped, even once the next trip is running', async () => {
@@ -120,25 +120,25 @@ describe('a bus needs attention', () => {
   });
 
   it.each(['end', 'cancel'] as const)('when a mark came after the %s', async (close) => {
-    const { bus, concerns } = await oneBus();
+    const { bus, flags } = await oneBus();
     const trip = await runTrip(api, bus.id, 'from_school');
     await trip.mark(bus.students[0], 'dropped');
     await trip[close]();
-    expect(await concerns()).toEqual([]);
+    expect(await flags()).toEqual([]);
 
     await trip.mark(bus.students[0]);
-    expect(await concerns()).toEqual(['late_action']);
+    expect(await flags()).toEqual(['late_action']);
   });
 
   it('when its phone is silent for 10 minutes, and when a trip is left open', async () => {
-    const { bus, concerns } = await oneBus();
+    const { bus, flags } = await oneBus();
     const trip = await runTrip(api, bus.id, 'to_school');
     api.clock.advance(10 * MINUTE_MS);
-    expect(await concerns()).toEqual(['phone_silent']);
+    expect(await flags()).toEqual(['phone_silent']);
 
     api.clock.advance(3 * DAY_MS);
     await trip.mark(bus.students[0]);
-    expect(await concerns()).toEqual(['open_too_long']);
+    expect(await flags()).toEqual(['open_too_long']);
   });
 
   it('and never for the late action of a bus at another school', async () => {
@@ -147,7 +147,7 @@ describe('a bus needs attention', () => {
     await trip.end();
     await trip.mark(other.bus.students[0]);
 
-    expect(await other.concerns()).toEqual(['late_action']);
+    expect(await other.flags()).toEqual(['late_action']);
     expect(await school.buses()).toMatchObject([{ trip: null, concerns: [] }]);
   });
 });

@@ -20,6 +20,7 @@ describe('Find a child', () => {
     ['Peña, José', ['José Peña']],
     ['peñ', ['Ana Pena', 'José Peña']],
     ['小明', ['王小明']],
+    ['王', ['王小明']],
     ['jose rao', []],
     ['%%', []],
     ['a_', []],
@@ -47,15 +48,30 @@ describe('Find a child', () => {
     ]);
   });
 
-  it('finds a child who was taken off the roster for as long as their trip runs', async () => {
-    const { bus, child, found } = await childOnBus();
+  it('finds a child who was taken off the roster while they are on a bus or flagged', async () => {
+    const school = await managedSchool(api);
+    const bus = await api.seed.bus(school.id, ['Asha Home', 'Asha Left']);
     const trip = await runTrip(api, bus.id, 'from_school');
-    await trip.mark(child);
-    await editChild(api, child, { active: false });
-    expect((await found()).lastEvent).toMatchObject({ kind: 'boarded' });
+    for (const child of bus.students) {
+      await trip.mark(child);
+      await editChild(api, child, { active: false });
+    }
+    await trip.mark(bus.students[0], 'dropped');
+    const found = async () => (await school.find('asha')).children;
+    expect(await found()).toMatchObject([
+      { ride: { status: 'dropped' } },
+      { ride: { status: 'on_bus' } },
+    ]);
 
     await trip.end();
-    expect(await found()).toBeUndefined();
+    api.clock.advance(20 * DAY_MS);
+    expect(await found()).toMatchObject([
+      {
+        name: 'Asha Left',
+        onRoster: false,
+        ride: { status: 'not_dropped', flag: 'child_not_dropped' },
+      },
+    ]);
   });
 
   it('says when it has cut the list short', async () => {

@@ -2,11 +2,13 @@ import {
   busListSchema,
   foundChildrenSchema,
   rosterSchema,
+  todaySchema,
   type Action,
   type Direction,
   type MarkKind,
 } from '@school-transport/types';
 import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { students } from '../../src/infra/database/schema';
 import { Phone, type TestApi } from '../support';
 
@@ -20,6 +22,7 @@ export async function managedSchool(api: TestApi, timezone = 'Asia/Kolkata') {
     ...school,
     transporterId,
     buses: async () => busListSchema.parse(await read(`/schools/${school.id}/buses`)),
+    today: async () => todaySchema.parse(await read(`/schools/${school.id}/today`)),
     roster: async (busId: string) => rosterSchema.parse(await read(`/buses/${busId}/roster`)),
     find: async (q: string) =>
       foundChildrenSchema.parse(await read(`/children?q=${encodeURIComponent(q)}`)),
@@ -36,6 +39,8 @@ export async function runTrip(api: TestApi, busId: string, direction: Direction)
     token: phone.token,
     mark: (child: { id: string } | undefined, kind?: MarkKind, at = api.clock.instant()) =>
       tap({ ...phone.mark(child!, kind), at }),
+    guest: (name: string) =>
+      tap({ id: randomUUID(), type: 'guest', name, at: api.clock.instant() }),
     undo: (id: string) => tap(phone.undo({ id })),
     end: (busChecked?: boolean) => phone.end(busChecked),
     cancel: () => phone.onTrip('cancel').expect(200),
@@ -47,5 +52,6 @@ export async function editChild(
   child: { id: string } | undefined,
   change: { busId?: string; active?: boolean },
 ) {
-  await api.database.db.update(students).set(change).where(eq(students.id, child!.id));
+  const rides = { ...change, pmBusId: change.busId };
+  await api.database.db.update(students).set(rides).where(eq(students.id, child!.id));
 }

@@ -35,7 +35,8 @@ describe('the register', () => {
       ...{ name: 'Child 1', class: '3', stop: 'Gate', status: 'dropped', boarded_at: start },
       ...{ dropped_at: end, late: '', undone: '', refused: '', trip_state: 'completed' },
       ...{ trip_started_at: start, trip_ended_at: end, bus_checked_at: end },
-      timezone: 'Asia/Kolkata',
+      ...{ timezone: 'Asia/Kolkata', explanation: '', guest: '', marked_by: '' },
+      ...{ bus_checked_by: '', correction: '', repeated_hour: '' },
     });
     expect(rows.slice(1)).toMatchObject([
       { status: 'not_dropped', dropped_at: '', refused: `dropped ${end} (trip_ended)` },

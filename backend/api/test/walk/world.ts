@@ -13,7 +13,8 @@ export async function makeWorld(api: TestApi) {
   const bus = await api.seed.bus(user.school.id, [CHILD]);
   const trip = await runTrip(api, bus.id, 'to_school');
   const { qr } = await api.seed.driverCode(bus.id);
-  return { user, school: user.school, bus, trip, qr, invitation: await user.invite() };
+  const guestId = await trip.guest('Noor Aziz');
+  return { user, school: user.school, bus, trip, guestId, qr, invitation: await user.invite() };
 }
 
 export type World = Awaited<ReturnType<typeof makeWorld>>;
@@ -40,6 +41,13 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
   const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
   const message = { id: randomUUID(), text: 'The stop order is wrong.', category: 'Idea' };
+  const tripId = world.trip.id;
+  const correction = { id: randomUUID(), note: 'Her father rang.' };
+  const children = [{ id: studentId, status: 'not_dropped' }];
+  const resolution = { flagId: `child_not_dropped ${tripId}`, finding: 'dropped', children };
+  const ride = { date: '2026-03-02', direction: 'to_school', tripId, riderId: studentId };
+  const change = { was: 'not_marked', status: 'absent' };
+  const match = { tripId, guestId: world.guestId, childId: studentId };
   return {
     'GET /health': ['anyone'],
     'GET /openapi.json': ['anyone'],
@@ -58,6 +66,14 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /account/two-factor/confirm': ['transporter', { code }],
     'POST /account/two-factor/disable': ['transporter', { password: PASSWORD, code }],
     'GET /children': ['transporter', { q: 'zuleikha' }],
+    'POST /children/search': ['transporter', { q: 'zuleikha' }],
+    'GET /flag-counts': ['transporter'],
+    'GET /schools/:schoolId/today': ['transporter'],
+    'GET /schools/:schoolId/today/names': ['transporter', { group: 'onBus' }],
+    'GET /schools/:schoolId/children/:childId/history': ['transporter'],
+    'POST /buses/:busId/resolutions': ['transporter', { ...correction, ...resolution }],
+    'POST /buses/:busId/corrections': ['transporter', { ...correction, ...ride, ...change }],
+    'POST /buses/:busId/guest-matches': ['transporter', { ...correction, ...match }],
     'GET /schools/:schoolId/buses': ['transporter'],
     'GET /buses/:busId/roster': ['transporter'],
     'GET /buses/:busId/driver-code': ['transporter'],
@@ -91,6 +107,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'GET /office/schools/:code/roster': ['office'],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
     'GET /office/schools/:code/register': ['office', { from: '2026-03-01', to: '2026-03-31' }],
+    'GET /office/schools/:code/today': ['office'],
     'GET /office/transporters': ['office', { school: world.school.code }],
     'POST /office/transporters/invite': ['office', { email, schools }],
     'POST /office/transporters/unlink': ['office', { email, schools, regenerate: true }],
@@ -108,7 +125,13 @@ export function rightfulRequest(api: TestApi, world: World, { name, method, path
   const request: RawRequest = {
     method,
     path,
-    params: { schoolId: school.id, code: school.code, busId: bus.id, tripId: trip.id },
+    params: {
+      schoolId: school.id,
+      code: school.code,
+      busId: bus.id,
+      tripId: trip.id,
+      childId: bus.students[0]!.id,
+    },
     token: { ...tokens, office: OFFICE_KEY, anyone: undefined }[access],
     ...(method === 'GET'
       ? { query: input as Record<string, string> }

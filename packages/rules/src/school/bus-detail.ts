@@ -7,7 +7,7 @@ import {
   type Student,
 } from '@school-transport/types';
 import { groupBy } from '../group-by';
-import { currentTrip, tripsInView } from '../lifecycle';
+import { byStart, currentTrip, tripsInView } from '../lifecycle';
 import { byStopThenName } from '../names';
 import { isExplanation } from '../records';
 import { refusalFields } from '../refusals';
@@ -111,7 +111,7 @@ export function rosterOf(
   lately: readonly CorrectionLine[],
 ): Roster {
   const { facts, runs } = reading;
-  const trips = facts.trips.filter((trip) => trip.busId === busId);
+  const trips = facts.trips.filter((trip) => trip.busId === busId).sort(byStart);
   const [inView, shown] = [tripsInView(trips, runs.today), currentTrip(trips, runs.today)];
   const flags = reading.flags.map(({ flag }) => flag).filter((flag) => flag.busId === busId);
   const refused = refusedByChild(

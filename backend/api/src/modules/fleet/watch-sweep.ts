@@ -42,11 +42,14 @@ export class WatchSweep implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async sweep(): Promise<void> {
-    const { database, clock } = this;
-    for (const schoolId of await watchedSchools(database)) {
-      const changes = await database.snapshot((tx) => changesFor(tx, schoolId, clock.now()));
-      await changeWatches(database, changes);
-    }
+    for (const schoolId of await watchedSchools(this.database)) await this.sweepSchool(schoolId);
+  }
+
+  async sweepSchool(schoolId: string): Promise<void> {
+    const changes = await this.database.snapshot((tx) =>
+      changesFor(tx, schoolId, this.clock.now()),
+    );
+    await changeWatches(this.database, changes);
   }
 
   private sweepIn(ms: number): void {

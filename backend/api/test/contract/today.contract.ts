@@ -1,0 +1,213 @@
+import { childGroupSchema } from '@school-transport/types';
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { schoolDay } from './school-day';
+import { expectRefusal, type World } from './world';
+
+const HOUR = 60;
+const DAY = 24 * HOUR;
+
+export function todayContract(world: World) {
+  /** Everyone has ridden in, and it is 15:30. */
+  async function afternoon() {
+    const day = await schoolDay(world);
+    for (const bus of [day.one, day.two, day.three]) await bus.run('to_school');
+    world.wait(8 * HOUR);
+    return day;
+  }
+
+  it('counts buses and children, and names those behind each number', async () => {
+    const { api, school, one, two, id, today } = await afternoon();
+    const trip = await one.start('from_school');
+    await trip.board('Asha', 'Ben');
+    await trip.send(world.explain(id('Chen'), 'staying'));
+    await trip.drop('Asha');
+    await two.run('from_school', ['Dev']);
+
+    const { counts, buses, direction } = await today();
+    expect(counts).toEqual({ rodeIn: 6, onBus: 1, dropped: 2, explained: 1, unaccounted: 2 });
+    expect(direction).toBe('from_school');
+    expect(buses.from_school).toMatchObject({
+      notStarted: [{ number: '3' }],
+      running: [{ number: '1' }],
+      ended: [{ number: '2' }],
+    });
+    const names = [];
+    for (const group of childGroupSchema.options) {
+      const { children } = await api.today.names(school.id, group);
+      names.push(children.map(({ name }) => name).join());
+    }
+    expect(names).toEqual(['Asha,Ben,Chen,Dev,Eli,Fay', 'Ben', 'Asha,Dev', 'Chen', 'Eli,Fay']);
+  });
+
+  it('misses a child who rode in at their bus’s first drop, for 24 hours', async () => {
+    const { one, two, three, unaccounted } = await afternoon();
+    await two.run('from_school');
+    await three.run('from_school');
+    const trip = await one.start('from_school');
+    await trip.board('Asha', 'Ben');
+    expect(await unaccounted()).toEqual([]);
+    await trip.drop('Asha', 'Ben');
+    expect(await unaccounted()).toEqual(['Chen no_ride_home']);
+    await trip.end();
+    world.wait(DAY - 1);
+    expect(await unaccounted()).toEqual(['Chen no_ride_home']);
+    world.wait(1);
+    expect(await unaccounted()).toEqual([]);
+  });
+
+  it('flags a bus once half of the others have ended, and raises nothing on a day off', async () => {
+    const { one, flags } = await schoolDay(world);
+    world.wait(2 * DAY + 11 * HOUR);
+    expect(await flags()).toEqual([]);
+    const trip = await one.start('to_school');
+    expect(await flags()).toEqual([]);
+    await trip.end();
+    expect(await flags()).toEqual(['bus_not_started 2', 'bus_not_started 3']);
+  });
+
+  it('flags a bus at 18:00 if its riders rode in', async () => {
+    const { one, two, three, flags } = await schoolDay(world);
+    await one.run('to_school', ['Ben']);
+    for (const bus of [two, three]) await bus.run('to_school', []);
+    world.wait(10.5 * HOUR - 1);
+    expect(await flags()).toEqual([]);
+    world.wait(1);
+    expect(await flags()).toEqual(['no_ride_home 1 Ben', 'bus_not_started 1']);
+  });
+
+  it('follows a child to another bus, once its guest is matched', async () => {
+    const { api, one, two, three, id, unaccounted, flags, today } = await afternoon();
+    const [broken, other] = [await one.start('from_school'), await two.start('from_school')];
+    await three.run('from_school');
+    await broken.board('Asha', 'Ben');
+    await broken.send(
+      world.explain(id('Asha'), 'transferred'),
+      world.explain(id('Ben'), 'returned'),
+      world.explain(id('Chen'), 'other_bus'),
+    );
+    await broken.end();
+    expect(await unaccounted()).toEqual(['Ben brought_back']);
+
+    const guest = world.guest('asha r');
+    await other.board('Dev', 'Eli');
+    await other.send(guest, world.mark(guest.id, 'dropped'));
+    await other.drop('Dev', 'Eli');
+    await other.end();
+    expect(await flags()).toEqual([
+      'brought_back 1 Ben',
+      'moved_not_found 1 Asha',
+      'other_bus_not_found 1 Chen',
+      'guest_unmatched 2 asha r',
+    ]);
+    const match = (childId: string | null) =>
+      api.today.matchGuest(two.id, {
+        id: randomUUID(),
+        tripId: other.trip.id,
+        guestId: guest.id,
+        childId,
+      });
+    await expectRefusal(match((await world.depot()).asha), 'unknown_child');
+    await match(id('Asha'));
+    await expectRefusal(match(id('Chen')), 'record_changed');
+    expect(await flags()).toEqual(['brought_back 1 Ben', 'other_bus_not_found 1 Chen']);
+    expect((await today()).counts.dropped).toBe(4);
+    expect((await api.fleet.roster(two.id)).students.at(-1)).toMatchObject({
+      name: 'asha r',
+      matchedTo: { name: 'Asha' },
+      rides: [{ status: 'dropped' }],
+    });
+
+    await match(null);
+    world.wait(29 * DAY);
+    expect(await flags()).toEqual(['brought_back 1 Ben', 'moved_not_found 1 Asha']);
+  });
+
+  it('does not take a child moved from bus to bus as found on the first', async () => {
+    const { api, one, two, three, id, unaccounted } = await schoolDay(world);
+    await three.run('to_school');
+    const [first, second] = [await one.start('to_school'), await two.start('to_school')];
+    await first.send(world.mark(id('Asha')), world.explain(id('Asha'), 'transferred'));
+    world.wait(5);
+    const guest = world.guest('Asha');
+    await second.send(guest, world.explain(guest.id, 'transferred'));
+    const match = { tripId: second.trip.id, guestId: guest.id, childId: id('Asha') };
+    await api.today.matchGuest(two.id, { id: randomUUID(), ...match });
+    await first.end();
+    await second.end();
+    expect(await unaccounted()).toEqual(['Asha moved_not_found']);
+  });
+
+  it('names the children of a trip that is never ended, and misses them the next day', async () => {
+    const { api, one, flag, unaccounted, resolve } = await schoolDay(world);
+    const trip = await one.start('from_school');
+    await trip.board('Asha', 'Ben');
+    await trip.drop('Ben');
+    world.wait(4 * HOUR);
+    expect((await flag('open_too_long')).children).toMatchObject([{ name: 'Asha' }]);
+    world.wait(3 * DAY);
+    expect(await unaccounted()).toEqual(['Asha open_too_long']);
+    const [found] = (await api.fleet.findChildren('asha')).children;
+    expect(found?.ride).toMatchObject({ status: 'on_bus', flag: 'open_too_long' });
+
+    await resolve('open_too_long', 'confirmed_safe');
+    await trip.end();
+    expect(await unaccounted()).toEqual([]);
+  });
+
+  it('does not show a drop that another phone disputes as the end of the matter', async () => {
+    const { api, one, id, flag, unaccounted, resolve } = await schoolDay(world);
+    const trip = await one.start('from_school');
+    await trip.board('Asha');
+    await trip.drop('Asha');
+    await trip.send(world.explain(id('Asha'), 'returned'));
+    expect((await flag('phones_disagree')).children).toMatchObject([{ tapped: ['returned'] }]);
+    expect((await api.fleet.roster(one.id)).students[0]).toMatchObject({ droppedAt: null });
+
+    await resolve('phones_disagree', 'returned');
+    expect(await unaccounted()).toEqual(['Asha brought_back']);
+  });
+
+  it('counts the flags of each linked school, and shows no other school’s day', async () => {
+    const { school, one, id } = await schoolDay(world);
+    const quiet = await world.school();
+    const trip = await one.start('from_school');
+    await trip.board('Asha');
+    await trip.end(false);
+    const counts = await (await world.transporter(school, quiet)).api.today.flagCounts();
+    expect(counts).toHaveLength(2);
+    expect(counts).toContainEqual({ schoolId: school.id, flags: 4, unaccounted: 1 });
+    expect(counts).toContainEqual({ schoolId: quiet.id, flags: 0, unaccounted: 0 });
+
+    const { today } = (await world.transporter(quiet)).api;
+    await expectRefusal(today.read(school.id), 'other_school');
+    await expectRefusal(today.history(school.id, id('Asha')), 'other_school');
+    for (const childId of [id('Asha'), 'no-id']) {
+      await expectRefusal(today.history(quiet.id, childId), 'unknown_child');
+    }
+  });
+
+  it('keeps both of a day’s trips in Bus Detail, and 30 days of them in a history', async () => {
+    const { school, one, id } = await schoolDay(world);
+    for (const days of [1, 30]) {
+      await one.run('to_school');
+      world.wait(days * DAY);
+    }
+    await one.run('to_school', ['Asha']);
+    world.wait(8 * HOUR);
+    const trip = await one.start('from_school');
+    await trip.send({ ...world.explain(id('Asha'), 'collected'), driverName: 'Sam' });
+
+    const { api } = await world.transporter(school);
+    const { trips, students } = await api.fleet.roster(one.id);
+    expect(trips).toMatchObject([{ boarded: 1 }, { notRiding: 1, driverName: 'Sam' }]);
+    expect(students[0]).toMatchObject({
+      rides: [{ status: 'boarded' }, { status: 'collected' }],
+      listing: { to_school: { busNumber: '1' }, from_school: { stopName: 'Stop 1' } },
+    });
+    expect((await api.today.history(school.id, id('Asha'))).days).toMatchObject([
+      { date: '2026-04-02', rides: [{ status: 'boarded' }, { records: [{ by: 'Sam' }] }] },
+      { date: '2026-03-03', rides: [{ status: 'boarded' }] },
+    ]);
+  });
+}

@@ -75,7 +75,7 @@ export const rosterEntrySchema = studentSchema.extend({
   onTrip: z.boolean(),
   /** The child's boardings on the trips that `concerns` gives as `child_not_dropped`. */
   undropped: z.array(z.object({ tripId: idSchema, boardedAt: instantSchema })),
-  /** The latest refused marks and undos, on `trips` and on those that are flagged. */
+  /** The latest refused marks and undos, on `trips` and on those with late ones. */
   refused: z.array(refusedActionSchema),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;

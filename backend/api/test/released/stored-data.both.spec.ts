@@ -14,7 +14,7 @@ import day from './school-day.json';
 const BACKUP = join(import.meta.dirname, 'school-day.backup');
 
 /** The database as that release left it: its schema and its rows, with no later migration run. */
-async function leaveAsReleased(settings: Settings) {
+async function leaveAsReleased(settings: Settings, change = 'select') {
   const lines = readLines(BACKUP);
   const { schema } = await takeHeader(lines);
   const database = await connectDatabase(settings);
@@ -22,12 +22,13 @@ async function leaveAsReleased(settings: Settings) {
     await dropSchema(tx, 0);
     await migrateBetween(tx, 0, schema);
     await loadRows(tx, backedUpAt(schema), lines);
+    await tx.runOnce(change);
   });
   await database.close();
 }
 
 describe.each([
-  ['database', leaveAsReleased],
+  ['database', (settings: Settings) => leaveAsReleased(settings)],
   ['backup', (settings: Settings) => restoreTo(settings, BACKUP)],
 ])("release 0.1.0's %s", (_, lay) => {
   it('opens with its register, running trip, sessions and codes', async () => {
@@ -64,4 +65,22 @@ describe.each([
     expect(children).toMatchObject([{ name: 'Seán O’Brien' }]);
     expect((await api.get('/schools?q=st%20marys')).body).toMatchObject([{ code: 'MARY' }]);
   });
+});
+
+it.each([
+  [23, ['child_not_dropped', 'no_bus_check', 'late_action']],
+  [25, []],
+])('flags what ended %i hours before the upgrade as %j', async (hours, kinds) => {
+  const settings = await freshSettings({ blank: true });
+  const then = `now() - interval '${hours} hours'`;
+  await leaveAsReleased(
+    settings,
+    `update trips set ended_at = ${then} where ended_at is not null;
+     update actions set received_at = ${then}`,
+  );
+  const api = await serve(settings);
+  api.clock.set(day.board.serverTime);
+  const { flags } = (await api.get('/office/schools/MARY/today', OFFICE_KEY).expect(200)).body;
+  const raised: string[] = flags.map(({ kind }: { kind: string }) => kind);
+  expect(raised.filter((kind) => kind !== 'bus_not_started')).toEqual(kinds);
 });

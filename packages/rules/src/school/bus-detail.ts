@@ -74,9 +74,7 @@ interface Row {
 function rowsOf(reading: Reading, busId: string, shown: TripFacts | null): Row[] {
   const { facts, days, runs, flags } = reading;
   const rows = new Map<string, Row>();
-  const late = flags.flatMap(({ flag, trip }) =>
-    trip && flag.busId === busId && flag.kind === 'late_action' ? lateActions(trip) : [],
-  );
+  const late = facts.trips.filter((trip) => trip.busId === busId).flatMap(lateActions);
   const namedLate = new Set(late.map(({ studentId }) => studentId));
   for (const student of facts.children) {
     const { to_school, from_school } = student.seats;
@@ -114,8 +112,9 @@ export function rosterOf(
   const trips = facts.trips.filter((trip) => trip.busId === busId).sort(byStart);
   const [inView, shown] = [tripsInView(trips, runs.today), currentTrip(trips, runs.today)];
   const flags = reading.flags.map(({ flag }) => flag).filter((flag) => flag.busId === busId);
+  const late = trips.filter((trip) => lateActions(trip).length > 0);
   const refused = refusedByChild(
-    trips.filter((trip) => inView.includes(trip) || flags.some(({ tripId }) => tripId === trip.id)),
+    trips.filter((trip) => inView.includes(trip) || late.includes(trip)),
   );
   const students = rowsOf(reading, busId, shown).map(({ who, student, rides, onList }) => {
     const onShown = rides.find(({ trip, rider }) => rider && trip === shown);

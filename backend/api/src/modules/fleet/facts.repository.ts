@@ -23,7 +23,7 @@ export interface Wanted {
   days: WantedDay[];
   /** The trips whose guests and waiting refusals are needed, whomever they name. */
   tripIds: string[];
-  /** Also the refusals that wait for nobody, of the children in `days` and of guests. */
+  /** Also the refusals that wait for nobody, of those trips and of the children in `days`. */
   everyRefusal?: boolean;
 }
 
@@ -49,7 +49,7 @@ const RECORD = `json_strip_nulls(json_build_object(
   'correctionId', correction_id, 'setAsideBy', set_aside_by, 'untimed', nullif(untimed, false),
   'markedBy', marked_by))`;
 
-export const REFUSAL_JSON = `json_strip_nulls(json_build_object(
+const REFUSAL_JSON = `json_strip_nulls(json_build_object(
   'id', id, 'action', action, 'studentId', student_id, 'markId', mark_id, 'guestName', guest_name,
   'markedBy', marked_by, 'reason', reason, 'review', review,
   'tappedAt', ${isoText('tapped_at')}, 'receivedAt', ${isoText('received_at')}))`;
@@ -63,9 +63,9 @@ const CONTENTS = statement<OfTrip<{ records: RecordFacts[]; refusals: RefusalFac
     array_to_json(array(
       select ${REFUSAL_JSON} from actions
       where trip_id = t.id and outcome = 'refused'
-        and (${AWAITS_REVIEW} or ($2 and student_id = any(t.riders)))
+        and (${AWAITS_REVIEW} or ($2 and (t.examined or student_id = any(t.riders))))
       order by received_at, place, tapped_at)) as refusals
-  from json_to_recordset($1) as t (id uuid, riders uuid[])`);
+  from json_to_recordset($1) as t (id uuid, riders uuid[], examined boolean)`);
 
 const seat = (prefix: string): string => `case when ${prefix}bus_id is not null then
   json_build_object(
@@ -100,7 +100,11 @@ export async function readChildren(
   const examined = new Set(tripIds);
   const read = trips
     .filter(({ id, riders }) => riders.length > 0 || examined.has(id))
-    .map(({ id, riders }) => ({ id, riders: riders.map((rider) => rider.id) }));
+    .map(({ id, riders }) => ({
+      id,
+      riders: riders.map((rider) => rider.id),
+      examined: examined.has(id),
+    }));
   for (const { tripId, ...contents } of await tx.run(CONTENTS, [
     JSON.stringify(read),
     everyRefusal,

@@ -5,12 +5,18 @@ import { printed, SERVE_READY } from '../../scripts/lib/built-cli';
 import { startMarking } from './support/load';
 import { ownDataFolder, SECRETS, serve } from './support/servers';
 
-/** Runs in the server before anything else. Once the file FULL_DISK exists, no file takes a write. */
+/** Runs in the server before anything else. Once the file FULL_DISK exists, the log has no room. */
 const FILLING_DISK = `
   import fs from 'node:fs';
-  const { writeSync } = fs;
+  const { openSync, writeSync } = fs;
+  const paths = [];
+  fs.openSync = (path, ...rest) => {
+    const fd = openSync(path, ...rest);
+    paths[fd] = String(path);
+    return fd;
+  };
   fs.writeSync = (fd, ...rest) => {
-    if (!fs.existsSync(process.env.FULL_DISK) || !fs.fstatSync(fd).isFile()) return writeSync(fd, ...rest);
+    if (!paths[fd]?.includes('pg_wal') || !fs.existsSync(process.env.FULL_DISK)) return writeSync(fd, ...rest);
     throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
   };`;
 

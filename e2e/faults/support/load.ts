@@ -9,7 +9,10 @@ import { seedSchool } from '../../support/school';
 import type { ServerAddress } from '../../support/server';
 
 export const CHILDREN = 20;
-export const BUSES = Array.from({ length: 6 }, (_, n) => ({ number: `${n}`, students: CHILDREN }));
+export const BUSES = Array.from({ length: 6 }, (_, n) => ({
+  number: `${n + 1}`,
+  students: CHILDREN,
+}));
 const BETWEEN_TAPS_MS = 5;
 const BEFORE_RETRY_MS = 100;
 const NO_TRANSPORTER = { read: () => null, save() {}, onSessionEnded() {} };

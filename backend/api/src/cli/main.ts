@@ -4,6 +4,8 @@ import { defineDemoCommand } from './demo/define-commands';
 import { defineOfficeCommands } from './office/define-commands';
 import { defineServeCommand } from './serve/define-commands';
 
+const OUTPUT_FLUSH_MS = 2000;
+
 const program = new Command('school-transport').description(
   'A register of who boards and leaves each school bus.',
 );
@@ -19,4 +21,6 @@ try {
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
+  // An embedded database that failed to open leaves a timer, and a supervisor needs the exit.
+  setTimeout(() => process.exit(), OUTPUT_FLUSH_MS).unref();
 }

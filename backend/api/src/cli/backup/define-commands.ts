@@ -21,7 +21,7 @@ export function defineBackupCommands(program: Command): void {
       const rows = await backup(file, options, process.env);
       console.log(`Saved ${counted(rows, 'row')} of ${databaseOf(options)} to ${file}.`);
       console.log(
-        'SERVER_SECRET is not in the file. Keep a copy of it, or a restore will void every code.',
+        'SERVER_SECRET is not in the file. Keep a copy of it, or after a restore every driver needs a new code.',
       );
     });
 

@@ -18,7 +18,6 @@ function phone(platform, tests) {
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../../packages/ui'],
     testMatch: [`**/apps/mobile/**/${tests}.ts?(x)`, `**/packages/ui/src/**/${tests}.tsx`],
     testPathIgnorePatterns: tripQueue.roots,
-    resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_LIBRARIES.join('|')})`,

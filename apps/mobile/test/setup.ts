@@ -10,6 +10,7 @@ jest.mock('expo-image-picker', () => mockDevice.camera.pickerModule);
 jest.mock('expo-file-system', () => mockDevice.camera.filesModule);
 jest.mock('@react-native-community/netinfo', () => mockDevice.netInfo.module);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockDevice.appState }));
+jest.mock('react-native-reanimated', () => require('./fakes/reanimated'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
@@ -22,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...mockListLayout,
 }));
 mockStorage(async () => {});
+
+// React records a stack for each element that it makes, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 12;
 
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(resetDevice);

@@ -13,7 +13,6 @@ const SHARED = [
   'react-native-safe-area-context',
   'react-native-svg',
   'react-native-view-shot',
-  'react-native-worklets',
   '@react-navigation/native',
   '@react-navigation/native-stack',
   '@school-transport/rules',

@@ -71,78 +71,108 @@ async function exported({ url, officeKey }: ServerAddress, school: SeededSchool)
   return parse<Record<string, string>>(String(stdout), { columns: true, bom: true });
 }
 
-test(
-  'a school day goes wrong in seven ways, and ends with every child truly accounted for',
-  { timeout: 240_000 },
-  async ({ server, openPhone }) => {
-    const [school, phone] = await Promise.all([seedSchool(server, { buses: BUSES }), openPhone()]);
-    const one = await driverOf(school, '1', 'Sam');
-    const two = await driverOf(school, '2', 'Ngozi');
-    const three = await driverOf(school, '3', 'Ravi');
-    const four = await driverOf(school, '4', 'Tove');
-    // Tall, so that the whole list of flags is drawn.
-    await phone.page.setViewportSize({ width: 360, height: 1400 });
-    await signIn(phone, school);
-    const desk = deskOf(phone);
+test('a school day goes wrong in seven ways, and ends with every child truly accounted for', async ({
+  server,
+  openPhone,
+}) => {
+  const [school, phone] = await Promise.all([seedSchool(server, { buses: BUSES }), openPhone()]);
+  const one = await driverOf(school, '1', 'Sam');
+  const two = await driverOf(school, '2', 'Ngozi');
+  const three = await driverOf(school, '3', 'Ravi');
+  const four = await driverOf(school, '4', 'Tove');
+  // Tall, so that the whole list of flags is drawn.
+  await phone.page.setViewportSize({ width: 360, height: 1400 });
+  await signIn(phone, school);
+  const desk = deskOf(phone);
 
-    // Dev is absent.
-    for (const driver of [one, two, three, four]) await driver.start('to_school');
-    await one.mark(one.called('Ada', 'Ben', 'Cleo'));
-    await one.explain(one.called('Dev'), 'absent');
-    for (const driver of [two, three, four]) await driver.mark(driver.all);
-    await desk.sees('10 on a bus');
-    await desk.sees('1 explained');
-    await desk.seesUnaccounted();
+  // Dev is absent.
+  for (const driver of [one, two, three, four]) await driver.start('to_school');
+  await one.mark(one.called('Ada', 'Ben', 'Cleo'));
+  await one.explain(one.called('Dev'), 'absent');
+  for (const driver of [two, three, four]) await driver.mark(driver.all);
+  await desk.sees('10 on a bus');
+  await desk.sees('1 explained');
+  await desk.seesUnaccounted();
 
-    // Bus 2 breaks down. Bus 3 takes two of its children as guests, and Gus's mother fetches him.
-    await two.explain(two.all, 'transferred');
-    for (const guest of ['Eli', 'Fay']) await three.addGuest(guest);
-    for (const driver of [one, two, three, four]) await driver.end();
-    await desk.seesUnaccounted('Eli', 'Fay', 'Gus');
-    await desk.matches('Eli', 'Eli Eze');
-    await desk.matches('Fay', 'Fay Fischer');
-    await desk.seesUnaccounted('Gus');
-    await desk.resolves('Moved to another bus, and not found', 'Handed over to an adult', {
-      note: 'His mother drove him in',
-    });
-    await desk.seesUnaccounted();
+  // Bus 2 breaks down. Bus 3 takes two of its children as guests, and Gus's mother fetches him.
+  await two.explain(two.all, 'transferred');
+  for (const guest of ['Eli', 'Fay']) await three.addGuest(guest);
+  for (const driver of [one, two, three, four]) await driver.end();
+  await desk.seesUnaccounted('Eli', 'Fay', 'Gus');
+  await desk.matches('Eli', 'Eli Eze');
+  await desk.matches('Fay', 'Fay Fischer');
+  await desk.seesUnaccounted('Gus');
+  await desk.resolves('Moved to another bus, and not found', 'Handed over to an adult', {
+    note: 'His mother drove him in',
+  });
+  await desk.seesUnaccounted();
 
-    // Going home, Sam taps Dev by mistake, and finds nobody at Cleo's stop.
-    for (const driver of [one, two, three]) {
-      await driver.start('from_school');
-      await driver.mark(driver.all);
-    }
-    await one.mark(one.called('Ada', 'Ben'), 'dropped');
-    await one.explain(one.called('Cleo'), 'returned');
-    await desk.seesUnaccounted('Cleo');
-    await one.end();
-    await desk.seesUnaccounted('Cleo', 'Dev');
+  // Going home, Sam taps Dev by mistake, and finds nobody at Cleo's stop.
+  for (const driver of [one, two, three]) {
+    await driver.start('from_school');
+    await driver.mark(driver.all);
+  }
+  await one.mark(one.called('Ada', 'Ben'), 'dropped');
+  await one.explain(one.called('Cleo'), 'returned');
+  await desk.seesUnaccounted('Cleo');
+  await one.end();
+  await desk.seesUnaccounted('Cleo', 'Dev');
 
-    // Bus 2's trip is ended while a phone still holds two drops. Bus 4 has never started.
-    await two.mark(two.called('Eli'), 'dropped');
-    await two.end();
-    await two.mark(two.called('Fay', 'Gus'), 'dropped');
-    await three.mark(three.all, 'dropped');
-    await three.end();
-    await desk.seesUnaccounted('Cleo', 'Dev', 'Fay', 'Gus', 'Kit', 'Lea');
-    await desk.sees('1 not started');
+  // Bus 2's trip is ended while a phone still holds two drops. Bus 4 has never started.
+  await two.mark(two.called('Eli'), 'dropped');
+  await two.end();
+  await two.mark(two.called('Fay', 'Gus'), 'dropped');
+  await three.mark(three.all, 'dropped');
+  await three.end();
+  await desk.seesUnaccounted('Cleo', 'Dev', 'Fay', 'Gus', 'Kit', 'Lea');
+  await desk.sees('1 not started');
 
-    await desk.countsLateMarks();
-    await desk.seesUnaccounted('Cleo', 'Dev', 'Kit', 'Lea');
-    await desk.resolves('Ended with a child not dropped', 'Absent', { note: 'Off sick all day' });
-    await desk.seesUnaccounted('Cleo', 'Kit', 'Lea');
-    await desk.resolves('Find out who has the child', 'Handed over to an adult', {
-      note: 'Her aunt',
-    });
-    await desk.seesUnaccounted('Kit', 'Lea');
-    await desk.resolves('has no ride home', 'Collected by an adult', { children: ['Kit', 'Lea'] });
-    await desk.resolves('whether the bus is running', 'The bus is not running');
-    await desk.seesUnaccounted();
-    await phone.see('Needs attention (0)');
-    await desk.sees('7 dropped');
-    await desk.sees('4 explained');
+  await desk.countsLateMarks();
+  await desk.seesUnaccounted('Cleo', 'Dev', 'Kit', 'Lea');
+  await desk.resolves('Ended with a child not dropped', 'Absent', { note: 'Off sick all day' });
+  await desk.seesUnaccounted('Cleo', 'Kit', 'Lea');
+  await desk.resolves('Find out who has the child', 'Handed over to an adult', {
+    note: 'Her aunt',
+  });
+  await desk.seesUnaccounted('Kit', 'Lea');
+  await desk.resolves('has no ride home', 'Collected by an adult', { children: ['Kit', 'Lea'] });
+  await desk.resolves('whether the bus is running', 'The bus is not running');
+  await desk.seesUnaccounted();
+  await phone.see('Needs attention (0)');
+  await desk.sees('7 dropped');
+  await desk.sees('4 explained');
 
-    const rows = await exported(server, school);
-    console.log(rows.map((row) => Object.values(row).join('|')).join('\n'), Object.keys(rows[0]!));
-  },
-);
+  const rows = await exported(server, school);
+  const register = (direction: string) =>
+    rows
+      .filter((row) => row.direction === direction)
+      .map(({ bus, name, status, explanation }) =>
+        [bus, firstName(name!), status, explanation].join(' ').trim(),
+      );
+  expect(register('to_school').join(', ')).toBe(
+    '1 Ada boarded, 1 Ben boarded, 1 Cleo boarded, 1 Dev not_marked absent, ' +
+      '2 Eli boarded transferred, 2 Fay boarded transferred, 2 Gus boarded transferred, ' +
+      '3 Hana boarded, 3 Ivo boarded, 3 Eli boarded, 3 Fay boarded, 4 Kit boarded, 4 Lea boarded',
+  );
+  expect(register('from_school').join(', ')).toBe(
+    '1 Ada dropped, 1 Ben dropped, 1 Cleo not_dropped returned, 1 Dev not_marked absent, ' +
+      '2 Eli dropped, 2 Fay dropped, 2 Gus dropped, 3 Hana dropped, 3 Ivo dropped, ' +
+      '4 Kit not_marked collected, 4 Lea not_marked collected',
+  );
+
+  const rowOf = (direction: string, bus: string, name: string) =>
+    rows.find(
+      (row) => row.direction === direction && row.bus === bus && row.name!.startsWith(name),
+    )!;
+  expect(rowOf('to_school', '3', 'Eli')).toMatchObject({
+    student_id: 'S5',
+    guest: 'yes, typed as Eli',
+    marked_by: 'Ravi',
+  });
+  expect(rowOf('to_school', '2', 'Gus').correction).toMatch(/handed_over.*His mother drove him in/);
+  expect(rowOf('from_school', '1', 'Cleo').correction).toMatch(/handed_over.*Her aunt/);
+  const { correction } = rowOf('from_school', '1', 'Dev');
+  expect(correction).toContain(school.transporter.email);
+  expect(correction).toMatch(/not_dropped to absent.*sets aside boarded \d{4}.*Off sick all day/);
+  expect(rowOf('from_school', '2', 'Fay').refused).toMatch(/^dropped .*trip_ended, counted later/);
+});

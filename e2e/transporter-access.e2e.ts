@@ -45,6 +45,7 @@ for (const [look, options] of Object.entries(PHONES)) {
           students: ['Maximiliana Wolfeschlegelsteinhausen', 'محمد عبد الرحمن', 'Mei Ito'],
         },
         { number: '10', students: 6 },
+        { number: '11', students: 6 },
       ],
     });
     const [morning, afternoon] = [await school.drive('2'), await school.drive('7')];
@@ -71,8 +72,8 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('13 on a bus');
     await check('on-a-bus', 'trip not ended');
     await phone.tap(/^Back$/);
-    await phone.tap('1 running');
-    await check('buses', 'Buses running');
+    await phone.tap('1 ended');
+    await check('buses', 'Buses ended');
     await phone.tap(/^Back$/);
 
     await choose(phone, 'checkbox', 'Needs attention');

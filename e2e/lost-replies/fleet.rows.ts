@@ -1,6 +1,6 @@
 import { expect } from '../support';
 import { signIn } from '../support/entry';
-import { choose, leaveOneOnBus, openBus } from '../support/fleet';
+import { choose, fill, leaveOneOnBus, openBus } from '../support/fleet';
 import type { Row, Scene } from './row';
 
 async function findings({ school }: Scene) {
@@ -82,6 +82,20 @@ export const fleetRows: Row[] = [
       await losingReply(() => phone.tap(/^Match$/));
       await phone.see('Today’s status');
       expect(await findings(scene)).toEqual(['matched']);
+    },
+  },
+  {
+    route: 'POST /children/search',
+    outcome: 'the search is not taken to have found nobody',
+    async play({ school, phone, losingReply }) {
+      const { name } = (await school.children('7'))[0]!;
+      await signIn(phone, school);
+      await phone.tap('Find a child');
+      await losingReply(() => fill(phone, { 'Child’s name': name }));
+      await phone.seeNo('No child with that name');
+      // The screen's own poll may try again first.
+      await Promise.any([phone.tap('Try again'), phone.see(name)]);
+      await phone.see(name);
     },
   },
 ];

@@ -33,7 +33,6 @@ const PROGRESS = ['notStarted', 'running', 'ended'] as const;
 export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const largeText = useLargeText();
   const today = shownData(query);
   const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
   if (!today) {
@@ -76,12 +75,10 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
           />
         ))}
       </View>
-      <View style={[styles.figures, styles.divided]}>
-        <View style={[styles.figure, largeText && styles.wide]}>
-          <Text variant="compact" ink="quiet" centered>
-            {words.buses[direction]}
-          </Text>
-        </View>
+      <Text variant="compact" style={styles.buses}>
+        {words.buses[direction]}
+      </Text>
+      <View style={styles.figures}>
         {PROGRESS.map((progress) => (
           <Figure
             key={progress}
@@ -157,7 +154,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.control,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
-  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  figure: { width: '25%', minHeight: sizes.target, justifyContent: 'center' },
-  wide: { width: '50%' },
+  buses: {
+    paddingTop: space.xs,
+    paddingHorizontal: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  figure: { flexGrow: 1, flexBasis: '25%', minHeight: sizes.target },
+  wide: { flexBasis: '50%' },
 }));

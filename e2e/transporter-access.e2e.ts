@@ -98,6 +98,8 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap(/^Back$/);
     await openBus(phone, '7');
     await check('ended-trip', 'was refused');
+    await phone.text('was refused').scrollIntoViewIfNeeded();
+    await check('students', 'Resolved and corrected');
     await phone.tap('Driver QR');
     await check('driver-qr', 'Issued');
     await phone.tap('Regenerate QR');
@@ -111,6 +113,8 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('find-a-child', 'Maximiliana');
     await phone.tap('Maximiliana');
     await check('child', 'Her father came to the gate');
+    await phone.text('Her father came to the gate').scrollIntoViewIfNeeded();
+    await check('corrected-ride', 'set aside by a correction');
     await phone.tap(/^Correct$/);
     await check('correct', 'What happened?');
     for (let screens = 3; screens > 0; screens--) await phone.tap(/^Back$/);

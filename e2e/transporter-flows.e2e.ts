@@ -32,6 +32,7 @@ test('a child left undropped is flagged live, and found by name', async ({ serve
   await signIn(phone, school);
   await phone.see('Needs attention (0)');
 
+  await (await school.drive('2')).start('from_school');
   const driver = await school.drive('7');
   const zoe = (await school.children('7')).filter(({ name }) => name === 'Zoë Peña');
   await driver.start('from_school');

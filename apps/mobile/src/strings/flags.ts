@@ -83,6 +83,7 @@ export const flags = {
   since: (time: string): string => `since ${time}`,
   tapped: (taps: string): string => `A phone also sent: ${taps}`,
   showAll: (count: number): string => `Show all ${count} children`,
+  showAllFlags: (count: number): string => `Show all ${count} flags`,
   resolve: 'Resolve',
   countLate: 'Count late marks',
   counted: 'The late marks are on the record.',
@@ -116,7 +117,7 @@ export const correcting = {
   matchTitle: 'Match a guest',
   matchPrompt: (guest: string): string => `Which child is “${guest}”?`,
   matchQuestion: (guest: string, child: string, classSection: string): string =>
-    `Is “${guest}” ${child}, ${classSection}?`,
+    `Match “${guest}” to ${child}, ${classSection}?`,
   matchWarning: 'The guest’s ride will count as this child’s.',
   matchConfirm: 'Match',
   unmatch: 'Take the match back',

@@ -30,5 +30,5 @@ export const today = {
   notLoaded: 'Today’s numbers could not be loaded',
   atLastUpdate: 'That was at the last update.',
   notAmongThese: 'None of these has that name',
-  filter: 'Search these names',
+  filter: 'Search names',
 } as const;

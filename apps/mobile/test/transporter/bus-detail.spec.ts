@@ -136,3 +136,18 @@ it('names, the next day, the children of a trip from school that was never ended
   expect(row('flag', 'Open for over 3 hours').getByText('Child 2')).toBeVisible();
   expect(child(2).getByText('Unaccounted: Boarded Tue 5 Jan, 07:30 · From school')).toBeVisible();
 });
+
+it('still has a week’s unresolved flags, without burying today under them', async () => {
+  const { fake, bus, open } = setScene();
+  for (let day = 0; day < 5; day++) {
+    await (await drive(fake, bus, 'to_school')).end(false);
+    jest.setSystemTime(Date.now() + DAY_MS);
+  }
+  await open();
+  await see('2 more');
+  await tap(/Bus 7/);
+  await see('Today’s status');
+  expect(screen.getAllByTestId('flag')).toHaveLength(3);
+  await tap('Show all 5 flags');
+  expect(screen.getAllByTestId('flag')).toHaveLength(5);
+});

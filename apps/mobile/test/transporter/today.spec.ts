@@ -59,7 +59,7 @@ it('draws only a screenful of a long list, and searches within it', async () => 
   await see('On a bus now (100)');
   expect(names().length).toBeLessThan(30);
 
-  await type('Search these names', '97');
+  await type('Search names', '97');
   await see('Child 97');
   expect(names()).toEqual(['Child 97']);
 });

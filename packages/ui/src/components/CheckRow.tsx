@@ -46,5 +46,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   checked: { backgroundColor: colors.tones.done.fill, borderColor: colors.tones.done.text },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));

@@ -1,6 +1,6 @@
 import type { BusOverview, Roster } from '@school-transport/types';
-import { Notice, space } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import { Button, Notice, space } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
@@ -13,6 +13,9 @@ import { busStatus, dotted } from '../shared/status-words';
 import { TripCard } from './TripCard';
 
 const { busDetail: words, flags: flagWords } = strings.transporter;
+
+/** Flags last until they are resolved, and a pile of them would bury the trips and the names. */
+const FLAGS_AT_FIRST = 3;
 
 interface RosterHeaderProps {
   roster: Roster;
@@ -40,13 +43,15 @@ export function RosterHeader({
   const behind = news !== newsOf(bus, calendar);
   const staysBehind = useDebounced(behind, QUICK_REPLY_MS) && behind;
   const day = otherDay(calendar.fetchedOn, calendar);
+  const [all, setAll] = useState(false);
+  const flags = all ? latest.flags : latest.flags.slice(0, FLAGS_AT_FIRST);
   const heard = bus.lastHeardAt;
   return (
     <View style={styles.summary}>
       {staysBehind && (
         <Notice tone="warning" title={words.newerInList} message={words.olderBelow(news)} />
       )}
-      {latest.flags.map((flag) => (
+      {flags.map((flag) => (
         <FlagCard
           key={flag.id}
           flag={flag}
@@ -55,6 +60,14 @@ export function RosterHeader({
           readOnly={readOnly}
         />
       ))}
+      {flags.length < latest.flags.length && (
+        <Button
+          variant="secondary"
+          icon="warning"
+          label={flagWords.showAllFlags(latest.flags.length)}
+          onPress={() => setAll(true)}
+        />
+      )}
       <Heading>{day ? words.earlierDay(day) : words.today}</Heading>
       {trips.length === 0 && <TripCard trip={null} flags={bus.flags} calendar={calendar} />}
       {[...trips].reverse().map((trip) => (

@@ -9,6 +9,8 @@ import { ownDataFolder, SECRETS, serve } from './support/servers';
 const FILLING_DISK = `
   import fs from 'node:fs';
   const { openSync, writeSync } = fs;
+  // On a real disk, a start that fails this way can leave a timer running.
+  setInterval(() => {}, 1000);
   const paths = [];
   fs.openSync = (path, ...rest) => {
     const fd = openSync(path, ...rest);

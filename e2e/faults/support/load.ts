@@ -1,7 +1,7 @@
 import { ApiFailure, createApi } from '@school-transport/api-client';
 import type { Action, ActionReply, Board } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
-import { EventEmitter, on } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 import type { Driver } from '../../support/driver';
@@ -118,7 +118,7 @@ export async function startMarking(...servers: [ServerAddress, ...ServerAddress[
     /** Resolves the moment that so many more marks are acknowledged, whichever phones sent them. */
     async acknowledgements(more: number): Promise<void> {
       const counting = async () => {
-        for await (const _ of on(events, 'mark')) if (--more === 0) return;
+        while (more-- > 0) await once(events, 'mark');
       };
       await Promise.race([running, counting()]);
     },

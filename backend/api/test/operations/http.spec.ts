@@ -54,15 +54,14 @@ describe('the API', () => {
       .expect('x-content-type-options', 'nosniff');
   });
 
-  it("compresses a transporter's long lists, and leaves a driver's replies alone", async () => {
+  it("compresses a transporter's long lists and a driver's board", async () => {
     const { school, bus, phone } = await busWithPhone(api, 100);
     const { token } = await api.seed.transporter([school.id]);
     const roster = await api
       .get(`/buses/${bus.id}/roster`, token)
       .expect('content-encoding', 'gzip');
     expect(roster.body.students).toHaveLength(100);
-    const board = await api.get(`/buses/${bus.id}/board`, phone.token).expect(200);
-    expect(board.headers['content-encoding']).toBeUndefined();
+    await api.get(`/buses/${bus.id}/board`, phone.token).expect('content-encoding', 'gzip');
   });
 
   it('does not unpack a compressed body', async () => {

@@ -11,7 +11,7 @@ export function reissueReport({ driverCodes, invitations }: Forgotten): string[]
   return [
     'SERVER_SECRET was not given. The rosters and the register are whole, but you must issue again',
     'what depended on it:',
-    `- ${counted(driverCodes, 'driver code')} stopped working. Generate new ones, and have every driver scan again.`,
+    `- ${counted(driverCodes, 'driver code')} stopped working. Print new ones with \`office codes\`; every driver scans again.`,
     ...(invitations.length > 0 ? invite : []),
     '- Every other transporter signs in again, with the same password.',
     'If you do have the secret, set SERVER_SECRET and restore into another empty database instead.',

@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import type { Queries } from '../src/infra/database/database';
 import { driverCodes, trips } from '../src/infra/database/schema';
-import { lockBuses, raiseVersions } from '../src/modules/boards/bus-version';
-import { publishRosterChange } from '../src/modules/trips/riders';
+import { lockBuses, raiseVersions } from '../src/modules/boards/versions.repository';
+import { publishRosterChange } from '../src/modules/trips/riders.repository';
 import { busWithPhone, useApi } from './support';
 
 const api = useApi();

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buses, students, tripOpenings, trips } from '../src/infra/database/schema';
-import { keepFormerRides, publishRosterChange } from '../src/modules/trips/riders';
+import { keepFormerRides, publishRosterChange } from '../src/modules/trips/riders.repository';
 import { busWithPhone, Phone, useApi } from './support';
 
 // What the fake has no part in. The rest is in the contract suite.

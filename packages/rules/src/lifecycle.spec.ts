@@ -118,7 +118,7 @@ describe('resuming', () => {
     expect(resumeTrip(again, [], after(1)).trip).toBe(again);
   });
 
-  it("voids its phone's check even when another phone has ended the trip since", () => {
+  it("withdraws its phone's check even when another phone has ended the trip since", () => {
     const endedLater = endTrip(trip(), false, after(10)).trip;
     const checkedEarly = endTrip(endedLater, true, NOW).trip;
     expect(resumeTrip(checkedEarly, [], after(2)).trip).toMatchObject({

@@ -112,15 +112,15 @@ export function cancelTrip(trip: Trip, records: readonly ChildRecord[], at: numb
 
 /**
  * Undoes an End, and with it the empty-bus check. A Resume from before the trip's End leaves it
- * ended, and still voids any check made before it. `trips` holds the bus's later trips.
+ * ended, and still withdraws any check made before it. `trips` holds the bus's later trips.
  */
 export function resumeTrip(trip: Trip, trips: readonly Trip[], at: number): TripRuling {
   if (trip.state === 'void') return { refused: 'trip_closed' };
   const resumedAt = notBeforeStart(trip, at);
   if (!trip.endedAt) return { trip };
   if (resumedAt < trip.endedAt) {
-    const isVoided = trip.busCheckedAt !== null && trip.busCheckedAt <= resumedAt;
-    return { trip: isVoided ? { ...trip, resumedAt, busCheckedAt: null } : trip };
+    const isStale = trip.busCheckedAt !== null && trip.busCheckedAt <= resumedAt;
+    return { trip: isStale ? { ...trip, resumedAt, busCheckedAt: null } : trip };
   }
   const startedSince = ({ state, startedAt }: Trip): boolean =>
     state !== 'void' && startedAt > trip.startedAt && startedAt <= resumedAt;

@@ -7,7 +7,7 @@ import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
 import { students } from '../../src/infra/database/schema';
-import { keepFormerRides } from '../../src/modules/trips/riders';
+import { keepFormerRides } from '../../src/modules/trips/riders.repository';
 import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
 

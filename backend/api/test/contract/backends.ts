@@ -6,7 +6,7 @@ import { TOTP } from 'otpauth';
 import * as tables from '../../src/infra/database/schema';
 import { AccountAdmin } from '../../src/modules/auth/account-admin';
 import { hashPassword } from '../../src/modules/auth/password-hash';
-import { keepFormerRides, publishRosterChange } from '../../src/modules/trips/riders';
+import { keepFormerRides, publishRosterChange } from '../../src/modules/trips/riders.repository';
 import type { TestApi, TestClock } from '../support';
 
 export const PASSWORD = 'right-password-1';

@@ -6,7 +6,7 @@ import type { TransporterCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
-import { raiseVersions } from '../boards/bus-version';
+import { raiseVersions } from '../boards/versions.repository';
 import { schoolOfBus } from '../fleet/outline.repository';
 import { readBus, type Named } from '../fleet/scopes.repository';
 import { Hints } from '../hints/hints';

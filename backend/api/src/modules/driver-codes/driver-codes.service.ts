@@ -6,7 +6,7 @@ import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
-import { lockBuses, raiseVersions } from '../boards/bus-version';
+import { lockBuses, raiseVersions } from '../boards/versions.repository';
 import { Hints } from '../hints/hints';
 import { findActiveCode, insertCode, revokeCode, type StoredCode } from './driver-codes.repository';
 

@@ -22,10 +22,10 @@ import { schoolClock } from '../../common/school-clock';
 import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
 import { BoardsService } from '../boards/boards.service';
-import { raiseVersions } from '../boards/bus-version';
+import { raiseVersions } from '../boards/versions.repository';
 import { carryOverExplanations } from '../corrections/carry-over.repository';
 import { Hints } from '../hints/hints';
-import { addFormerRiders, addRiders } from './riders';
+import { addFormerRiders, addRiders } from './riders.repository';
 import {
   countOpenings,
   findTrip,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queries } from '../../../infra/database/database';
-import { lockBuses, raiseVersions } from '../../boards/bus-version';
+import { lockBuses, raiseVersions } from '../../boards/versions.repository';
 import { Hints } from '../../hints/hints';
 
 @Injectable()

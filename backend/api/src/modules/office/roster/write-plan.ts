@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../../infra/database/database';
-import { lockBuses } from '../../boards/bus-version';
-import { keepFormerRides, publishRosterChange } from '../../trips/riders';
+import { lockBuses } from '../../boards/versions.repository';
+import { keepFormerRides, publishRosterChange } from '../../trips/riders.repository';
 import { batches } from '../batches';
 import { busKey } from '../rules';
 import type { Difference, RosterPlan, Stored, StoredRoster } from '../rules';

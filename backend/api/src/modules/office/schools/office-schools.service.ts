@@ -3,7 +3,7 @@ import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/type
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
-import { publishRosterChange } from '../../trips/riders';
+import { publishRosterChange } from '../../trips/riders.repository';
 import * as stored from './office-schools.repository';
 
 @Injectable()

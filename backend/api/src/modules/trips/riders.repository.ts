@@ -1,6 +1,6 @@
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
-import { lockBuses, raiseVersions } from '../boards/bus-version';
+import { lockBuses, raiseVersions } from '../boards/versions.repository';
 import { RIDES } from '../boards/json-shapes';
 
 const INSERT_RIDERS = `

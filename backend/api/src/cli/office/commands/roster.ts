@@ -4,6 +4,8 @@ import {
   ROSTER_FIELDS,
   type RosterRow,
 } from '@school-transport/types';
+import { stat } from 'node:fs/promises';
+import { keepHeapLean } from '../../../infra/lean-heap';
 import { importFile, type ImportOptions } from '../import-file';
 import { describeImport } from '../import-report';
 import { OfficeRefusal } from '../office-connection';
@@ -14,6 +16,7 @@ export async function importRoster(
   path: string,
   options: OfficeOptions & ImportOptions,
 ): Promise<void> {
+  keepHeapLean((await stat(path).catch(() => undefined))?.size ?? 0);
   try {
     const report = await importFile(connect(options), path, options);
     show(options, report, describeImport(report.file, report));

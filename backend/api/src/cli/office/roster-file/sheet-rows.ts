@@ -93,7 +93,8 @@ export function readRows(
   for (const { line, cells } of body) {
     const cell = (field: FileField): string => textOf(cells, columns, field);
     const mayBeHeader = !/\d/.test(cell('student_id')) && !/^\d/.test(cell('capacity'));
-    const named = mayBeHeader ? fieldsNamedBy(cells, map).size : 0;
+    const hasNumber = (): boolean => cells.some((text) => /^\d+$/.test(text));
+    const named = mayBeHeader && !hasNumber() ? fieldsNamedBy(cells, map).size : 0;
     const isRepeat = mayBeHeader && fields.every((field) => isHeading(field, cell(field)));
     if (isRepeat && named <= namedByHeader) continue;
     readDittos(cells);

@@ -52,14 +52,14 @@ function strayQuote(line: number): Error {
   );
 }
 
-function toRow(cells: string[], lastLine: number, delimiter: string): TableRow {
+function firstLineOf(cells: string[], lastLine: number, delimiter: string): number {
   const tall = cells.filter((cell) => cell.includes('\n'));
   const line = lastLine - (tall.join('').split('\n').length - 1);
   // A stray quotation mark swallows the rows up to the next one, which would lose those children.
   const swallows = (cell: string): boolean =>
     cell.startsWith('"') || cell.split(delimiter).length >= Math.max(cells.length, FEWEST_COLUMNS);
   if (tall.some(swallows)) throw strayQuote(line);
-  return { line, cells };
+  return line;
 }
 
 function parseRows(text: string, delimiter: string, fromLine: number, most: number): TableRow[] {
@@ -77,7 +77,10 @@ function parseRows(text: string, delimiter: string, fromLine: number, most: numb
       to: most,
       on_record: (cells, info) => {
         linesRead = info.lines;
-        rows.push(toRow(cells, linesRead, delimiter));
+        const line = firstLineOf(cells, linesRead, delimiter);
+        // Under the header, empty cells at the end of a row would only take memory.
+        const width = rows.length === 0 ? cells.length : cells.findLastIndex(Boolean) + 1;
+        rows.push({ line, cells: cells.slice(0, width) });
         return null;
       },
     });

@@ -1,12 +1,14 @@
-import { Body, Controller, Get, Param, Put } from '@nestjs/common';
+import { Body, Controller, Get, Param, Put, StreamableFile } from '@nestjs/common';
 import {
   importReportSchema,
   MAX_ROSTER_FILE_BYTES,
   rosterImportSchema,
   rosterRowsSchema,
 } from '@school-transport/types';
-import type { ImportReport, RosterImport, RosterRows } from '@school-transport/types';
+import type { RosterImport, RosterRows } from '@school-transport/types';
+import { Readable } from 'node:stream';
 import { Endpoint } from '../../../common/access/endpoint';
+import { jsonPieces } from '../json-pieces';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
 import { RosterService } from './roster.service';
 
@@ -26,8 +28,13 @@ export class RosterController {
     // The largest file, and the field names that JSON repeats on every row.
     bodyLimit: 2 * MAX_ROSTER_FILE_BYTES,
   })
-  async replace(@Param('code') code: string, @Body() roster: RosterImport): Promise<ImportReport> {
-    return this.rosters.replace((await this.schools.byCode(code)).id, roster);
+  async replace(
+    @Param('code') code: string,
+    @Body() roster: RosterImport,
+  ): Promise<StreamableFile> {
+    const report = await this.rosters.replace((await this.schools.byCode(code)).id, roster);
+    const text = Readable.from(jsonPieces(report), { objectMode: false });
+    return new StreamableFile(text, { type: 'application/json; charset=utf-8' });
   }
 
   @Get()

@@ -5,6 +5,9 @@ import { batches } from '../batches';
 import type { ListedBus, ListedChild, Stored, StoredRoster } from '../rules';
 
 const ROWS_PER_STATEMENT = 1000;
+const CHILDREN_PER_PAGE = 5000;
+/** These repeat from child to child, so one copy of each value is kept. */
+const SHARED = ['classSection', 'driverNote', 'bus', 'stopName', 'pmBus', 'pmStopName'] as const;
 
 const BUSES = statement<Stored<ListedBus>>(`
   select id, active, number, route_name as "routeName", capacity from buses where school_id = $1`);
@@ -17,7 +20,8 @@ const CHILDREN = statement<Stored<ListedChild>>(`
   from students s
   left join buses am on am.id = s.bus_id
   left join buses pm on pm.id = s.pm_bus_id
-  where s.school_id = $1`);
+  where s.school_id = $1 and s.external_id > $2
+  order by s.external_id limit ${CHILDREN_PER_PAGE}`);
 
 const GIVEN_BUSES = `json_to_recordset($2)
   as given (id uuid, active boolean, number text, "routeName" text, capacity int)`;
@@ -46,7 +50,7 @@ const WRITE_BUSES = {
 const WRITE_CHILDREN = {
   insert: statement(`
     insert into students (school_id, id, ${CHILD_COLUMNS})
-    select $1, given.id, ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
+    select $1, gen_random_uuid(), ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
   update: statement(`
     update students s set (${CHILD_COLUMNS}) = (${CHILD_VALUES})
     from ${GIVEN_CHILDREN} where s.id = given.id and s.school_id = $1`),
@@ -54,13 +58,36 @@ const WRITE_CHILDREN = {
 
 type Write = 'insert' | 'update';
 
+/** A record to store. A new child needs no id. */
+export interface Entry<Listed> {
+  id: string | undefined;
+  active: boolean;
+  record: Listed;
+}
+
 /** Every bus that the school has or had. */
 export function readBuses(queries: Queries, schoolId: string): Promise<Stored<ListedBus>[]> {
   return queries.run(BUSES, [schoolId]);
 }
 
+async function readChildren(tx: Queries, schoolId: string): Promise<Stored<ListedChild>[]> {
+  const children: Stored<ListedChild>[] = [];
+  for (;;) {
+    const page = await tx.run(CHILDREN, [schoolId, children.at(-1)?.studentId ?? '']);
+    const copies = new Map<string, string>();
+    for (const child of page) {
+      for (const field of SHARED) {
+        child[field] = copies.get(child[field]) ?? child[field];
+        copies.set(child[field], child[field]);
+      }
+      children.push(child);
+    }
+    if (page.length < CHILDREN_PER_PAGE) return children;
+  }
+}
+
 export async function readRoster(tx: Queries, schoolId: string): Promise<StoredRoster> {
-  return { buses: await readBuses(tx, schoolId), children: await tx.run(CHILDREN, [schoolId]) };
+  return { buses: await readBuses(tx, schoolId), children: await readChildren(tx, schoolId) };
 }
 
 export class RosterWriter {
@@ -71,26 +98,28 @@ export class RosterWriter {
     private readonly busIdOf: (number: string) => string | null,
   ) {}
 
-  buses(write: Write, buses: readonly Stored<ListedBus>[]): Promise<void> {
-    return this.run(WRITE_BUSES[write], buses, (bus) => bus);
+  buses(write: Write, buses: readonly Entry<ListedBus>[]): Promise<void> {
+    return this.run(WRITE_BUSES[write], buses, () => ({}));
   }
 
-  children(write: Write, children: readonly Stored<ListedChild>[]): Promise<void> {
+  children(write: Write, children: readonly Entry<ListedChild>[]): Promise<void> {
     return this.run(WRITE_CHILDREN[write], children, (child) => ({
-      ...child,
       busId: this.busIdOf(child.bus),
       pmBusId: this.busIdOf(child.pmBus),
       searchKey: searchKey(child.name),
     }));
   }
 
-  private async run<Item>(
+  private async run<Listed>(
     sql: Statement<never>,
-    items: readonly Item[],
-    rowOf: (item: Item) => object,
+    entries: readonly Entry<Listed>[],
+    derived: (record: Listed) => object,
   ): Promise<void> {
-    for (const batch of batches(items, ROWS_PER_STATEMENT)) {
-      await this.tx.run(sql, [this.schoolId, JSON.stringify(batch.map(rowOf))]);
+    for (const batch of batches(entries, ROWS_PER_STATEMENT)) {
+      const rows = batch.map(({ id, active, record }) =>
+        Object.assign(derived(record), record, { id, active }),
+      );
+      await this.tx.run(sql, [this.schoolId, JSON.stringify(rows)]);
     }
   }
 }

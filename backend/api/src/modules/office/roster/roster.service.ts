@@ -11,7 +11,6 @@ import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Database } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
-import { batches } from '../batches';
 import { listRoster, planRoster, reportImport, RosterChecker } from '../rules';
 import type { CheckedRoster, RosterPlan } from '../rules';
 import { readBuses, readRoster } from './roster.repository';
@@ -63,8 +62,9 @@ export class RosterService {
 
   private async check(schoolId: string, { rows, capacity }: RosterImport): Promise<CheckedRoster> {
     const checker = new RosterChecker();
-    for (const batch of batches(rows, ROWS_PER_TURN)) {
-      for (const row of batch) checker.read(row);
+    // The rows are used up as they are read, since the request would hold them all to its end.
+    while (rows.length > 0) {
+      for (const row of rows.splice(0, ROWS_PER_TURN)) checker.read(row);
       await otherRequests();
     }
     const known = await readBuses(this.database, schoolId);

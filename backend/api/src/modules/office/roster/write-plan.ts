@@ -4,20 +4,20 @@ import { lockBuses } from '../../boards/versions.repository';
 import { keepFormerRides, publishRosterChange } from '../../trips/riders.repository';
 import { batches } from '../batches';
 import { busKey } from '../rules';
-import type { Difference, RosterPlan, Stored, StoredRoster } from '../rules';
-import { RosterWriter } from './roster.repository';
+import type { Difference, RosterPlan, StoredRoster } from '../rules';
+import { RosterWriter, type Entry } from './roster.repository';
 
 const CHILDREN_PER_STATEMENT = 5000;
 
-/** The records as they are to be stored: those never seen before, and those that exist. */
-function recordsOf<Listed>({ added, changed, removed }: Difference<Listed>): {
-  fresh: Stored<Listed>[];
-  known: Stored<Listed>[];
+/** What is to be stored: the records never seen before, and those that exist. */
+function entriesOf<Listed>({ added, changed, removed }: Difference<Listed>): {
+  fresh: Entry<Listed>[];
+  known: Entry<Listed>[];
 } {
-  const fresh: Stored<Listed>[] = [];
-  const known = removed.map((was) => ({ ...was, active: false }));
+  const fresh: Entry<Listed>[] = [];
+  const known: Entry<Listed>[] = removed.map((was) => ({ id: was.id, active: false, record: was }));
   for (const { now, was } of [...added, ...changed]) {
-    (was ? known : fresh).push({ ...now, id: was?.id ?? randomUUID(), active: true });
+    (was ? known : fresh).push({ id: was?.id, active: true, record: now });
   }
   return { fresh, known };
 }
@@ -29,14 +29,14 @@ export async function writePlan(
   stored: StoredRoster,
   plan: RosterPlan,
 ): Promise<string[]> {
-  const [buses, children] = [recordsOf(plan.buses), recordsOf(plan.children)];
-  const ids = new Map([...stored.buses, ...buses.fresh].map((bus) => [busKey(bus.number), bus.id]));
+  const [buses, children] = [entriesOf(plan.buses), entriesOf(plan.children)];
+  const ids = new Map(stored.buses.map((bus) => [busKey(bus.number), bus.id]));
+  for (const bus of buses.fresh) ids.set(busKey(bus.record.number), (bus.id = randomUUID()));
   const busIdOf = (number: string): string | null => ids.get(busKey(number)) ?? null;
   const former = [...plan.children.changed.map(({ was }) => was), ...plan.children.removed];
-  const numbers = new Set([...buses.fresh, ...buses.known].map(({ number }) => number));
-  for (const { bus, pmBus } of [...children.fresh, ...children.known, ...former]) {
-    numbers.add(bus).add(pmBus);
-  }
+  const listed = [...children.fresh, ...children.known].map(({ record }) => record);
+  const numbers = new Set([...buses.fresh, ...buses.known].map(({ record }) => record.number));
+  for (const { bus, pmBus } of [...listed, ...former]) numbers.add(bus).add(pmBus);
   const busIds = [...new Set([...numbers].flatMap((number) => busIdOf(number) ?? []))];
 
   const write = new RosterWriter(tx, schoolId, busIdOf);

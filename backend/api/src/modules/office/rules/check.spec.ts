@@ -53,6 +53,7 @@ describe('a roster', () => {
     { stop: '-do-' },
     { bus: '"' },
     { bus: 'Yes' },
+    { bus: 0 },
     { direction: 'north' },
     { driver_note: 'x'.repeat(121) },
   ])('refuses the cell %j, once', (cell) => {
@@ -108,7 +109,11 @@ describe('a roster', () => {
     'Not availing',
     'Does not ride the bus',
   ])('skips a child whose bus is %j', (bus) => {
-    expect(check({ bus })).toMatchObject({ buses: [], skipped: [{ reason: 'not_riding' }] });
+    expect(check({ bus, route: '' })).toMatchObject({
+      problems: [],
+      buses: [],
+      skipped: [{ reason: 'not_riding' }],
+    });
   });
 
   it.each<RosterRow>([

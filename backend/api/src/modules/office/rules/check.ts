@@ -38,6 +38,11 @@ function isTotal({ student_id: id, name, ...row }: CleanRow): boolean {
   return TOTAL_WORD.test(row.bus + row.am_bus) || labels.some((cell) => TOTAL_LABEL.test(cell));
 }
 
+function mayBeBusZero(given: RosterRow, { bus, stop, route, stop_order }: CleanRow): boolean {
+  if (bus !== NO_RIDE || !/^(bus ?)?0+$/i.test(String(given.bus).trim())) return false;
+  return /\p{L}/u.test(stop) && (/\p{L}/u.test(route) || Number(stop_order) > 0);
+}
+
 /** Takes a roster a row at a time, so that a server can do other work in between. */
 export class RosterChecker {
   private readonly findings = new Findings();
@@ -56,6 +61,10 @@ export class RosterChecker {
     if (passedOver) {
       if (isChild || passedOver === 'total') this.draft(row, place, 'both').reason = passedOver;
       return;
+    }
+    if (mayBeBusZero(given, row)) {
+      const message = `A bus of 0 means no ride, but this row has a place on a route. Write "none" if the child does not ride, or else give the bus another number.`;
+      this.findings.fault(place, 'bus', message);
     }
     const covers = directionOf(row.direction) ?? 'both';
     const legs = legsOf(row, covers);

@@ -3,5 +3,6 @@ export { busKey, tidy } from './cells';
 export * from './check';
 export type { ListedChild } from './child-draft';
 export * from './list';
-export * from './plan';
+export { planRoster } from './plan';
+export type { Difference, RosterPlan, Stored, StoredRoster } from './plan';
 export * from './report';

@@ -14,7 +14,7 @@ export interface StoredRoster {
 
 export interface Difference<Listed> {
   added: { now: Listed; was?: Stored<Listed> }[];
-  changed: { now: Listed; was: Stored<Listed>; changes: RosterChange[] }[];
+  changed: { now: Listed; was: Stored<Listed> }[];
   removed: Stored<Listed>[];
   unchanged: number;
 }
@@ -35,7 +35,7 @@ interface Kind<Listed> {
   fields: [RosterField, keyof Listed, same?: (a: string, b: string) => boolean][];
 }
 
-const BUSES: Kind<ListedBus> = {
+export const BUSES: Kind<ListedBus> = {
   keys: [({ number }) => busKey(number)],
   fields: [
     ['bus', 'number'],
@@ -46,7 +46,7 @@ const BUSES: Kind<ListedBus> = {
 
 const sameBus = (a: string, b: string): boolean => busKey(a) === busKey(b);
 
-const CHILDREN: Kind<ListedChild> = {
+export const CHILDREN: Kind<ListedChild> = {
   keys: [
     ({ studentId }) => studentId,
     // A spreadsheet drops an id's leading zeros. With the same name, that is still the same child.
@@ -84,7 +84,11 @@ function pair<Listed>(
   return { found, left };
 }
 
-function changesIn<Listed>({ fields }: Kind<Listed>, was: Listed, now: Listed): RosterChange[] {
+export function changesIn<Listed>(
+  { fields }: Kind<Listed>,
+  was: Listed,
+  now: Listed,
+): RosterChange[] {
   const changes: RosterChange[] = [];
   for (const [field, property, same] of fields) {
     if (was[property] === now[property]) continue;
@@ -108,8 +112,7 @@ function differ<Listed>(
       difference.added.push({ now, was });
       continue;
     }
-    const changes = changesIn(kind, was, now);
-    if (changes.length > 0) difference.changed.push({ now, was, changes });
+    if (changesIn(kind, was, now).length > 0) difference.changed.push({ now, was });
     else difference.unchanged += 1;
   }
   return difference;

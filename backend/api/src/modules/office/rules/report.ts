@@ -1,7 +1,7 @@
 import type { ImportReport, RosterChange } from '@school-transport/types';
 import type { CheckedRoster } from './check';
 import { ridesHomeAsTheyCame, type ListedChild } from './child-draft';
-import type { RosterPlan } from './plan';
+import { BUSES, changesIn, CHILDREN, type RosterPlan } from './plan';
 
 type Children = ImportReport['children'];
 
@@ -10,9 +10,11 @@ function named({ studentId, name, bus, pmBus }: ListedChild): Children['added'][
 }
 
 /** A ride home that only follows the morning's is no news. */
-function newsOf({ was, now, changes }: RosterPlan['children']['changed'][number]): RosterChange[] {
+function newsOf(was: ListedChild, now: ListedChild): RosterChange[] {
   const follows = ridesHomeAsTheyCame(was) && ridesHomeAsTheyCame(now);
-  return follows ? changes.filter(({ field }) => !field.startsWith('pm_')) : changes;
+  const changes = changesIn(CHILDREN, was, now);
+  // Unlike a list that was pushed to, the copy has no spare room, which adds up over a district.
+  return changes.filter(({ field }) => !(follows && field.startsWith('pm_'))).slice();
 }
 
 function kindOfRide(child: ListedChild): keyof ImportReport['rides'] {
@@ -27,10 +29,10 @@ export function reportImport(
   { buses, children, needsAllowRemovals, renames }: RosterPlan,
   dryRun: boolean,
 ): ImportReport {
-  const altered = children.changed.map((child) => ({
-    ...named(child.now),
-    changes: newsOf(child),
-  }));
+  const altered = children.changed.map(({ was, now }) => {
+    const { studentId, name, bus } = named(now);
+    return { studentId, name, bus, changes: newsOf(was, now) };
+  });
   const isMove = ({ changes }: Children['moved'][number]): boolean =>
     changes.some(({ field }) => field === 'bus' || field === 'pm_bus');
   const rides = {
@@ -58,7 +60,10 @@ export function reportImport(
     buses: {
       total: roster.buses.length,
       added: buses.added.map(({ now }) => now.number),
-      changed: buses.changed.map(({ now, changes }) => ({ bus: now.number, changes })),
+      changed: buses.changed.map(({ was, now }) => ({
+        bus: now.number,
+        changes: changesIn(BUSES, was, now),
+      })),
       removed: buses.removed.map(({ number }) => number),
     },
     skipped: roster.skipped,

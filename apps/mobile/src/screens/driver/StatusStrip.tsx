@@ -73,7 +73,9 @@ function Strip({ message, onPress }: { message: Message; onPress?: () => void })
     </>
   );
   return (
-    <View style={[styles.strip, { height, backgroundColor: fill, borderColor: text }]}>
+    <View
+      style={[styles.strip, { height, backgroundColor: fill, borderColor: onPress ? text : fill }]}
+    >
       {onPress ? (
         <Touchable onPress={onPress} style={styles.message}>
           {content}
@@ -89,7 +91,6 @@ function Strip({ message, onPress }: { message: Message; onPress?: () => void })
 }
 
 const styles = StyleSheet.create({
-  // Its border sets it apart from a row of the same tint.
   strip: {
     flexDirection: 'row',
     alignItems: 'center',

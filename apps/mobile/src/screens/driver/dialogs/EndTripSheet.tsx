@@ -1,8 +1,17 @@
 import { gapCounts } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
-import { Button, CheckRow, Notice, Sheet, space, Text, useLargeText } from '@school-transport/ui';
+import {
+  Button,
+  CheckRow,
+  Notice,
+  Sheet,
+  space,
+  Text,
+  themedStyles,
+  useLargeText,
+} from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { TripSummary } from '../TripSummary';
@@ -22,6 +31,7 @@ interface EndTripSheetProps {
 
 /** Ends a running trip. For one that has ended without the empty-bus check, it takes that check. */
 export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): ReactElement {
+  const styles = useStyles();
   const [busChecked, setBusChecked] = useState(false);
   const [naming, setNaming] = useState(false);
   const end = useTripCommand(onClose);
@@ -36,6 +46,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   const variant = stillOnBus > 0 ? 'danger' : neverMarked > 0 ? 'secondary' : 'primary';
   const footer = (
     <>
+      <View style={styles.rule} />
       {end.failure && <Notice tone="danger" message={end.failure} />}
       <Button
         small
@@ -83,9 +94,15 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  name: { marginTop: -space.sm, marginBottom: -space.xs },
+const useStyles = themedStyles((colors) => ({
+  rule: {
+    height: 1,
+    marginTop: -space.md,
+    marginHorizontal: -space.lg,
+    backgroundColor: colors.hairline,
+  },
+  name: { marginVertical: -space.xs },
   answers: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
   answer: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
-});
+}));

@@ -1,5 +1,5 @@
 import { Sheet } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import type { ServerForm } from '../../../forms/use-server-form';
@@ -14,6 +14,12 @@ interface NameSheetProps {
 
 /** Asks for one name, with its button above the keyboard. */
 export function NameSheet({ form, words, hint, onClose }: NameSheetProps): ReactElement {
+  const { setFocus } = form;
+  // Later than `autoFocus`, which loses to the closing sheet as it hands the focus back.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('name'));
+    return () => clearTimeout(timer);
+  }, [setFocus]);
   return (
     <Sheet
       visible
@@ -27,7 +33,6 @@ export function NameSheet({ form, words, hint, onClose }: NameSheetProps): React
         name="name"
         label={words.label}
         hint={hint}
-        autoFocus
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

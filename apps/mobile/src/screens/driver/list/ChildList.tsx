@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { strings } from '../../../strings';
 import type { Step } from '../step';
 import { ChildRow } from './ChildRow';
@@ -107,6 +107,7 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       renderItem={renderLine}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      CellRendererComponent={Cell}
       stickyHeaderIndices={headers}
       drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={NO_CORRECTION}
@@ -139,4 +140,12 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
   );
 }
 
-const styles = StyleSheet.create({ foot: { padding: space.xs } });
+function Cell({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[style, styles.cell]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  // A phone lays out and draws only the row that changed. A browser must be told that it may.
+  cell: Platform.OS === 'web' ? ({ contain: 'content' } as ViewStyle) : {},
+  foot: { padding: space.xs },
+});

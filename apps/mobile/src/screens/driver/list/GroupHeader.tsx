@@ -26,15 +26,12 @@ interface GroupHeaderProps {
   copy: boolean;
 }
 
-/** A stop's count covers all of its children, whichever of them the list is showing. */
+type Tallied = Pick<GroupHeaderProps, 'group' | 'step' | 'direction'> & { ids: readonly string[] };
+
 function countOf(
-  { group, seatedIds, step, direction }: GroupHeaderProps,
-  { board, view }: OpenBoard,
+  { group, ids, step, direction }: Tallied,
+  { view }: OpenBoard,
 ): { count: string; tone?: Tone } {
-  const ids =
-    group.kind === 'aside'
-      ? seatedIds
-      : board.students.filter((student) => isInGroup(student, group)).map(({ id }) => id);
   if (step === 'no_trip') return { count: hero.children(ids.length) };
   const lastStep = direction === 'to_school' ? 'boarded' : 'dropped';
   const { due, done } = countDuties(
@@ -50,22 +47,40 @@ function countOf(
   return due === 0 ? { count, tone: 'done' } : { count };
 }
 
-export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps): ReactElement {
+/** A stop's count covers all of its children, whichever of them the list is showing. */
+export const GroupHeader = memo(function GroupHeader({
+  seatedIds,
+  copy,
+  ...rest
+}: GroupHeaderProps): ReactElement {
   const styles = useStyles();
-  const { group, copy } = props;
-  const { count, tone } = useBoard((state) => countOf(props, state));
+  const { group } = rest;
+  const students = useBoard(({ board }) => board.students);
+  const ids =
+    group.kind === 'aside'
+      ? seatedIds
+      : students.filter((student) => isInGroup(student, group)).map(({ id }) => id);
+  const tallied = { ...rest, ids };
+  const tone = useBoard((state) => countOf(tallied, state).tone);
   return (
     <View accessible aria-hidden={copy} role="heading" aria-level={2} style={styles.header}>
       <Icon name={tone === 'done' ? 'check' : ICONS[group.kind]} ink={tone ?? 'brand'} size={18} />
       <Text variant="compact" numberOfLines={1} style={styles.name}>
         {group.kind === 'stop' ? group.stopName : words.groups[group.kind]}
       </Text>
-      <Text variant="compact" ink={tone ?? 'quiet'} numberOfLines={1}>
-        {count}
-      </Text>
+      <Count {...tallied} tone={tone} />
     </View>
   );
 });
+
+/** Apart from its header, so that a tap renders only this. */
+function Count({ tone, ...tallied }: Tallied & { tone?: Tone }): ReactElement {
+  return (
+    <Text variant="compact" ink={tone ?? 'quiet'} numberOfLines={1}>
+      {useBoard((state) => countOf(tallied, state).count)}
+    </Text>
+  );
+}
 
 const useStyles = themedStyles((colors) => ({
   header: {

@@ -1,11 +1,11 @@
 import { isExplanation } from '@school-transport/rules';
-import type { RecordKind, Refusal, Student } from '@school-transport/types';
+import type { ChildStatus, RecordKind, Refusal, Student } from '@school-transport/types';
 import type { TapResult } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { countMark } from '../habits.store';
-import { holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
+import { dutyAt, holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
 import { flash, offerDropOff, openChoices, useFeedback, type Child } from './feedback.store';
 
 const { hints, refusals, afterRefusal, choices } = strings.driver;
@@ -49,6 +49,15 @@ export async function undoChild(child: Child, kind: RecordKind | undefined): Pro
   return result;
 }
 
+function statusOf({ id }: Child): ChildStatus | undefined {
+  return tripQueue.state.getState().view?.children.get(id)?.status;
+}
+
+export function isMarked(child: Child, step: Step): boolean {
+  const status = statusOf(child);
+  return status !== undefined && isMarking(step) && dutyAt(step, status) === 'done';
+}
+
 function refuseOutsideTrip(child: Child, step: Step): void {
   refuse(child, step === 'ended' ? refusals.trip_ended : hints.startFirst);
 }
@@ -71,7 +80,7 @@ export async function tapChild(student: Student, step: Step): Promise<void> {
 /** Undoes what this step recorded. A row with nothing that can be undone opens its choices. */
 export async function holdChild(student: Student, step: Step): Promise<void> {
   if (!isMarking(step)) return refuseOutsideTrip(student, step);
-  const status = tripQueue.state.getState().view?.children.get(student.id)?.status;
+  const status = statusOf(student);
   if (!status) return refuse(student, refusals.not_on_this_bus);
   if (!holdUndoes(step, status)) return openChoices(student);
   const result = await undoChild(student, KIND_BEHIND[status]);

@@ -12,12 +12,7 @@ const status: Record<ChildStatus, string> = {
   boarded: 'Boarded',
   not_dropped: 'Not dropped',
   dropped: 'Dropped',
-  absent: 'Absent',
-  collected: 'Collected by an adult',
-  staying: 'Staying at school',
-  other_bus: 'On another bus',
-  transferred: 'Moved to another bus',
-  returned: 'Brought back to school',
+  ...common.explanation,
 };
 
 const refusals: Record<Refusal, string> = {

@@ -1,5 +1,5 @@
 import type { CorrectionKind, FlagKind } from '@school-transport/types';
-import { explanations } from './rides';
+import { common } from './common';
 
 const kinds: Record<FlagKind, { title: string; todo: string }> = {
   child_not_dropped: {
@@ -59,7 +59,7 @@ const findings: Record<CorrectionKind, string> = {
   boarded: 'Rode to school',
   not_dropped: 'Boarded, and no drop is known',
   dropped: 'Rode home and was dropped',
-  ...explanations,
+  ...common.explanation,
   confirmed_safe: 'Confirmed safe in another way',
   handed_over: 'Handed over to an adult',
   arrived: 'The other bus did take them',

@@ -1,13 +1,7 @@
-import type { ChildStatus, Explanation, Refusal, Tapped, TripState } from '@school-transport/types';
+import type { ChildStatus, Refusal, Tapped, TripState } from '@school-transport/types';
+import { common } from './common';
 
-export const explanations: Record<Explanation, string> = {
-  absent: 'Absent',
-  collected: 'Collected by an adult',
-  staying: 'Staying at school',
-  other_bus: 'On another bus',
-  transferred: 'Moved to another bus',
-  returned: 'Brought back to school',
-};
+const explanations = common.explanation;
 
 /** What was recorded, and what follows its time. */
 const statuses: Record<ChildStatus, [what: string, then?: string]> = {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ApiQuery } from '@school-transport/api-client';
-import type { ChildGroup, Today } from '@school-transport/types';
+import type { Today } from '@school-transport/types';
 import {
   Card,
   Icon,
@@ -16,8 +16,9 @@ import {
   useTheme,
   type Tone,
 } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { RouteParams } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings';
 import { isCurrent, shownData } from '../shared/query-state';
@@ -32,7 +33,6 @@ const PROGRESS = ['notStarted', 'running', 'ended'] as const;
 /** Did everyone get to school, and is every child home? Each number opens its names. */
 export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = shownData(query);
   const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
   if (!today) {
@@ -50,8 +50,6 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
 
   const { counts, direction } = today;
   const schoolId = today.school.id;
-  const open = (group: ChildGroup): void =>
-    navigation.navigate('TodayChildren', { schoolId, group });
   const calm = isCurrent(query) ? 'done' : 'neutral';
   return (
     <Card flush testID="today" style={styles.card}>
@@ -62,17 +60,12 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
         <Unaccounted
           count={counts.unaccounted}
           tone={counts.unaccounted > 0 ? 'danger' : calm}
-          onPress={() => open('unaccounted')}
+          schoolId={schoolId}
         />
       </View>
       <View style={styles.figures}>
         {GROUPS.map((group) => (
-          <Figure
-            key={group}
-            count={counts[group]}
-            label={words.groups[group].label}
-            onPress={() => open(group)}
-          />
+          <Figure key={group} count={counts[group]} schoolId={schoolId} group={group} />
         ))}
       </View>
       <Text variant="compact" style={styles.buses}>
@@ -83,8 +76,8 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
           <Figure
             key={progress}
             count={today.buses[direction][progress].length}
-            label={words.progress[progress].label}
-            onPress={() => navigation.navigate('TodayBuses', { schoolId, progress })}
+            schoolId={schoolId}
+            progress={progress}
           />
         ))}
       </View>
@@ -92,17 +85,29 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
   );
 }
 
-interface CountProps {
+// These two take plain values, so that a driver's mark renders only the number that it changes.
+
+interface UnaccountedProps {
   count: number;
-  onPress: () => void;
+  tone: Tone;
+  schoolId: string;
 }
 
-function Unaccounted({ count, tone, onPress }: CountProps & { tone: Tone }): ReactElement {
+const Unaccounted = memo(function Unaccounted({
+  count,
+  tone,
+  schoolId,
+}: UnaccountedProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const backgroundColor = useTheme().colors.tones[tone].fill;
   const label = words.counted(count, words.groups.unaccounted.label);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.pill, { backgroundColor }]}>
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('TodayChildren', { schoolId, group: 'unaccounted' })}
+      style={[styles.pill, { backgroundColor }]}
+    >
       <Icon
         name={count > 0 ? 'warning' : tone === 'done' ? 'done' : 'clock'}
         ink={tone}
@@ -113,15 +118,23 @@ function Unaccounted({ count, tone, onPress }: CountProps & { tone: Tone }): Rea
       </Text>
     </Touchable>
   );
-}
+});
 
-function Figure({ count, label, onPress }: CountProps & { label: string }): ReactElement {
+type FigureProps = { count: number } & RouteParams['TodayChildren' | 'TodayBuses'];
+
+const Figure = memo(function Figure({ count, ...of }: FigureProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const { label } = 'group' in of ? words.groups[of.group] : words.progress[of.progress];
+  const open = (): void =>
+    'group' in of
+      ? navigation.navigate('TodayChildren', of)
+      : navigation.navigate('TodayBuses', of);
   const largeText = useLargeText();
   return (
     <Touchable
       aria-label={words.counted(count, label)}
-      onPress={onPress}
+      onPress={open}
       style={[styles.figure, largeText && styles.wide]}
     >
       <Text variant="title" ink="brand" centered>
@@ -132,7 +145,7 @@ function Figure({ count, label, onPress }: CountProps & { label: string }): Reac
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingTop: space.sm },

@@ -1,12 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { execaNode } from 'execa';
 import { onTestFinished } from 'vitest';
-import { BUILT_CLI } from '../scripts/lib/paths';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, seedSchool, test } from './support';
 import { SCHOOL_ZONE } from './support/morning';
+import { office } from './support/office';
 import type { ServerAddress } from './support/server';
 import { signIn } from './support/transporter';
 import { TripBoard } from './support/trip-board';
@@ -20,6 +19,7 @@ test('a full queue survives a kill and a relaunch with the API unreachable', asy
   const phone = await openPhone();
   const board = await TripBoard.open(phone, await school.driverCode('7'));
   await board.start('to_school');
+  await phone.seeNo('waiting');
   await phone.setOffline(true);
   await board.tap(children.slice(0, 19));
   await board.seeCount('19/20 · 19 waiting');
@@ -41,12 +41,6 @@ K-03,李明,1A,12A,Harbour Line,30,Lighthouse,1
 K-04,Tom Weller,2A,3,Hill Line,30,Summit,1
 `;
 const [SIOBHAN, AN, MING] = ["O'Brien, Siobhán", 'Nguyễn Văn An', '李明'].map((name) => ({ name }));
-
-async function office({ url, officeKey }: ServerAddress, ...args: string[]) {
-  const env = { OFFICE_URL: url, OFFICE_KEY: officeKey };
-  return (await execaNode(BUILT_CLI, ['office', ...args], { env, nodeOptions: [], ipc: false }))
-    .stdout;
-}
 
 /** From an empty server to Bus 12A's code, with the built command and the transporter's calls. */
 async function setUpSchool(server: ServerAddress) {
@@ -86,6 +80,7 @@ test('a school’s own roster is imported, both trips are run, and a restart los
   await phone.tap('Go to Drop-off');
   await board.tap([AN!, SIOBHAN!]);
   await board.end();
+  await phone.seeNo('Keep the app open');
 
   await ownServer.restart();
 

@@ -4,8 +4,9 @@ import { accountRows } from './account.rows';
 import { fleetRows } from './fleet.rows';
 import type { Row } from './row';
 import { sessionRows } from './session.rows';
+import { tripRows } from './trip.rows';
 
-const ROWS: Row[] = [...sessionRows, ...accountRows, ...fleetRows];
+const ROWS: Row[] = [...sessionRows, ...tripRows, ...accountRows, ...fleetRows];
 
 /** Lets the route's next request reach the server, then cuts the connection. Gives the status. */
 async function loseReply(phone: Phone, route: string, act: () => Promise<unknown>) {

@@ -150,6 +150,18 @@ describe('two phones', () => {
     expect(phone.board).toMatchObject({ trip: bus.trips[0].trip, rodeInIds: [children[0].id] });
   });
 
+  it('keep a guest in view on a trip that the other’s mistaken Start had covered', async () => {
+    const { phone, other } = await atDepot();
+    await phone.tap('start', 'from_school');
+    sleep(MINUTE_MS);
+    await other.tap('start', 'to_school');
+    phone.faults.until('offline', 'sendActions');
+    await phone.tap('addGuest', 'Ola');
+    await phone.tap('cancel');
+    await phone.tap('start', 'from_school');
+    expect(phone.view.counts).toMatchObject({ total: 5, boarded: 1 });
+  });
+
   it('lose nothing to a Start whose run the other has completed', async () => {
     const { phone, other, bus, children } = await offlineAtDepot();
     await other.tap('start', 'to_school');

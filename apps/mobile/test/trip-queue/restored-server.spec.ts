@@ -54,6 +54,17 @@ describe.each([
   });
 });
 
+it('does not go on showing as saved a tap that only its reply had told of', async () => {
+  const { phone, other, bus, children } = await runningTrip();
+  const restore = backUp(bus);
+  await other.mark(children[1]);
+  phone.faults.until('offline', 'board');
+  await phone.mark(children[0]);
+  restore(false);
+  await phone.reconnect();
+  expect(bus.trips[0].marks).toMatchObject([{ studentId: children[0].id }]);
+});
+
 it('does not revive a trip that another phone has cancelled', async () => {
   const { phone, other, bus } = await runningTrip();
   await other.tap('cancel');

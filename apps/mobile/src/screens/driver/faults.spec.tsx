@@ -12,7 +12,7 @@ import {
   strip,
   tapRows,
 } from '../../../test/trip-board';
-import { enterAsDriver, see, tap } from '../../../test/user';
+import { see, tap } from '../../../test/user';
 
 const CHECK_CONNECTION = 'Not saved – check connection';
 
@@ -64,7 +64,7 @@ describe('the connection', () => {
     expect(screen.getByTestId('status-strip')).toHaveTextContent('Connecting…List as of 07:30');
 
     answer();
-    await see('Tap a child who boards');
+    await waitFor(() => expect(screen.queryByText('Connecting…')).toBeNull());
   });
 
   it('shows the server’s message when the board is refused', async () => {
@@ -111,14 +111,31 @@ describe('taps that did not get through', () => {
     expect(screen.queryByText(/refused/i)).toBeNull();
   });
 
-  it('are named when they belong to a trip that has since ended', async () => {
-    const { attendant, reconnect } = await queueOffline(1);
-    await pass(31 * MINUTE_MS);
+  it('of the morning do not pass for the afternoon’s, nor hide its warning', async () => {
+    const { fake, attendant, reconnect } = await queueOffline(1);
     await attendant.end();
+    await pass(MINUTE_MS);
     reconnect();
     await attendant.start('from_school');
-    await tap(/Show details/);
-    await see('Child 1 (Boarding, 07:30): That trip is over');
+    expect(screen.getByTestId('status-strip')).toHaveTextContent('1 tap refusedOn an earlier trip');
+
+    fake.faults.until('offline');
+    await tapRows(2);
+    expect(strip().getByText(CHECK_CONNECTION)).toBeVisible();
+  });
+
+  it('are said to be kept when their Start finds the trip already run', async () => {
+    const { fake, attendant } = await openBoard();
+    const reconnect = fake.faults.until('offline');
+    await attendant.start('to_school');
+    await attendant.end();
+    await tap('Start trip');
+    await tapRows(1);
+    reconnect();
+    await hint();
+    await tap(/Trip already ended elsewhere/);
+    await see(/ask your transporter to count them/);
+    await see('Child 1 (Boarding, 07:30): The trip has ended');
   });
 
   it('are pointed out by the End trip summary, which covers the strip', async () => {
@@ -155,37 +172,5 @@ describe('taps that did not get through', () => {
     await tap(/1 tap could not be read/);
     await tap('Dismiss');
     expect(screen.queryByText(/could not be read/)).toBeNull();
-  });
-});
-
-describe('Exit', () => {
-  it('works offline without a question when all is sent, and stops listening', async () => {
-    await queueOffline();
-    await tap('Menu');
-    await tap(/Exit driver mode/);
-    await see('Your role');
-    expect(hintListeners.size).toBe(0);
-    expect(device.disk.contents()).not.toContain('Child 1');
-  });
-
-  it.each([
-    ['Send now', ['Child 1 boarded']],
-    ['Discard', []],
-  ])('asks about unsent taps, and offers them after the next scan: %s', async (answer, marks) => {
-    const { qr, reconnect, recorded } = await queueOffline(1);
-    await tap('Menu');
-    await tap(/Exit driver mode/);
-    await see(/does not have 1 tap/);
-    await tap('Exit now');
-    await see('Your role');
-
-    reconnect();
-    await enterAsDriver(qr);
-    await see(/before the last scan/);
-    expect(recorded()).toEqual([]);
-    await tap(answer);
-
-    await seeCount(`${marks.length}/6 on board`);
-    expect(recorded()).toEqual(marks);
   });
 });

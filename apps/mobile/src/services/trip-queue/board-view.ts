@@ -67,7 +67,7 @@ function isMadeGood({ action, studentId }: ChildEntry, { records }: Run): boolea
 }
 
 function statesOf(run: Run | undefined, lists: Board['lists']): Map<string, State> {
-  if (run?.riders) return childStates(run.trip, run.riders, [...run.records.values()].flat());
+  if (run) return childStates(run.trip, run.riders, [...run.records.values()].flat());
   const unmarked = childState({ direction: 'to_school', state: 'void' });
   return new Map(eitherList(lists).map(({ id }) => [id, unmarked]));
 }
@@ -144,7 +144,7 @@ export function show(
     bus,
     school: { ...school, today },
     trip: run?.trip ?? null,
-    students: run?.riders?.filter(({ id }) => view.children.has(id)) ?? eitherList(lists),
+    students: run?.riders.filter(({ id }) => view.children.has(id)) ?? eitherList(lists),
     lists,
     trips,
     rodeInIds: rodeIn(replay, today),

@@ -46,6 +46,15 @@ function keepingLists(earlier: Board, board: Board, entries: readonly Entry[]): 
   return { ...board, lists };
 }
 
+/** Whether an entry that was sent to an unknown trip now follows a Start, or names another trip. */
+function hasFoundItsTrip({ action, tripId }: Entry, entries: readonly Entry[]): boolean {
+  return entries.some((entry) =>
+    entry.action.id === action.id
+      ? entry.tripId !== tripId
+      : entry.tripId === tripId && isUnsentStart(entry),
+  );
+}
+
 /**
  * One session's requests, each with what its reply does to the journal. A method rejects if the
  * server gave no verdict, and is then safe to call again.
@@ -82,16 +91,17 @@ export class Exchange {
   }
 
   async readBoard(): Promise<void> {
-    const asked = this.version;
-    await this.adopt(await this.parts.clock.setBy(() => this.client.board()), asked);
+    const { reached } = this;
+    await this.adopt(await this.parts.clock.setBy(() => this.client.board()), reached);
   }
 
   /** Costs a few bytes if nothing has changed. */
   async poll(): Promise<void> {
     const { journal, clock } = this.parts;
-    const asked = this.version;
-    const reply = await clock.setBy(() => this.client.boardSince(asked));
-    if (!('unchanged' in reply)) return this.adopt(reply, asked);
+    const { reached } = this;
+    const reply = await clock.setBy(() => this.client.boardSince(this.version));
+    if (!('unchanged' in reply)) return this.adopt(reply, reached);
+    if (reply.version < reached) return this.readBoard();
     const isNewDay = await this.change(async (snapshot) => {
       // An own tap may have moved the snapshot on since the question was asked.
       const board = boardAsOf(snapshot, { ...reply, version: snapshot.version });
@@ -105,9 +115,15 @@ export class Exchange {
     return this.parts.journal.snapshot?.version ?? 0;
   }
 
+  /** The highest version that a reply has given. A request made now cannot rightly get a lower. */
+  private get reached(): number {
+    const accepted = this.parts.journal.entries.filter(isAccepted);
+    return accepted.reduce((most, { version = 0 }) => Math.max(most, version), this.version);
+  }
+
   private async sendBatch(batch: ChildEntry[]): Promise<void> {
     const { journal } = this.parts;
-    const asked = this.version;
+    const { reached } = this;
     const tripId = batch[0]?.tripId ?? '';
     const actions = batch.map(({ action }) => action);
     const reply = await this.client.sendActions(tripId, actions);
@@ -116,7 +132,7 @@ export class Exchange {
       throw new Error('The reply is not for this batch.');
     }
     // The batch stays unsent until the server's loss is made good, and then gets the same answers.
-    if (version < asked) return this.readBoard();
+    if (version < reached) return this.readBoard();
     const answers = new Map(
       results.map((it) => [it.id, { status: it.outcome, reason: refusalOf(it), version }]),
     );
@@ -129,10 +145,10 @@ export class Exchange {
 
   private async sendTripAction(entry: TripEntry): Promise<void> {
     const { journal, clock } = this.parts;
-    const asked = this.version;
+    const { reached } = this;
     const board = await clock.setBy(() => requestFor(this.client, entry));
     const { version } = board;
-    await this.adopt(board, asked, () => journal.amend([entry], { status: 'applied', version }));
+    await this.adopt(board, reached, () => journal.amend([entry], { status: 'applied', version }));
   }
 
   private async takeRefusal(entries: Entry[], error: ApiFailure): Promise<void> {
@@ -141,13 +157,7 @@ export class Exchange {
       await this.readBoard().catch((failure: unknown) => {
         if (!isFailure(failure, 'refused')) throw failure;
       });
-      const [{ action, tripId } = { action: undefined, tripId: '' }] = entries;
-      const isMended = journal.entries.some((entry) =>
-        entry.action.id === action?.id
-          ? entry.tripId !== tripId
-          : entry.tripId === tripId && isUnsentStart(entry),
-      );
-      if (isMended) return;
+      if (entries.some((entry) => hasFoundItsTrip(entry, journal.entries))) return;
     }
     const { code, message } = error;
     this.heardOf = Infinity;
@@ -155,12 +165,12 @@ export class Exchange {
   }
 
   /**
-   * Takes a whole board unless the one in hand is newer. One that is older than what was in hand
-   * when it was asked for comes from a server whose data has been put back.
+   * Takes a whole board unless the one in hand is newer. One that is older than what had been
+   * reached when it was asked for comes from a server whose data has been put back.
    */
-  private async adopt(board: Board, asked: number, first?: () => Promise<void>): Promise<void> {
+  private async adopt(board: Board, reached: number, first?: () => Promise<void>): Promise<void> {
     const { journal, newId } = this.parts;
-    const wentBack = board.version < asked;
+    const wentBack = board.version < reached;
     const lostTripIds = await this.lostTrips(board);
     await this.change(async (snapshot) => {
       if (wentBack) await journal.release(journal.entries.filter(isAccepted));

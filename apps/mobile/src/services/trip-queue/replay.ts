@@ -29,7 +29,8 @@ export interface Run {
   /** The id that new taps name: that of an unsent Start, which they must follow, else the trip's. */
   sendAs: string;
   /** A snapshot has the riders and records of one trip. Its others cannot be shown. */
-  riders: Student[] | undefined;
+  isShowable: boolean;
+  riders: Student[];
   /** By student id. */
   records: Map<string, ChildRecord[]>;
 }
@@ -57,9 +58,9 @@ export class Replay {
     this.aliases = new Map(Object.entries(snapshot.tripAliases));
     for (const trip of snapshot.trips) {
       const isShown = trip.id === snapshot.trip?.id;
-      const riders = isShown ? snapshot.students : undefined;
+      const riders = isShown ? snapshot.students : [];
       const records = recordsByChild(isShown ? allRecords(snapshot) : []);
-      this.runs.set(trip.id, { trip, sendAs: trip.id, riders, records });
+      this.runs.set(trip.id, { trip, sendAs: trip.id, isShowable: isShown, riders, records });
     }
     for (const entry of entries) if (needsReplay(entry, snapshot)) this.apply(entry);
   }
@@ -70,7 +71,7 @@ export class Replay {
 
   /** The trips that the board can show. */
   get showable(): Trip[] {
-    return [...this.runs.values()].flatMap(({ trip, riders }) => (riders ? trip : []));
+    return [...this.runs.values()].flatMap(({ trip, isShowable }) => (isShowable ? trip : []));
   }
 
   dayOf(at: number): string {
@@ -87,8 +88,11 @@ export class Replay {
   }
 
   /** What the rules would make of an action about this child. It changes nothing. */
-  settle({ trip, riders, records }: Run, studentId: string, action: Action): Settlement {
-    const isRider = riders?.some(({ id }) => id === studentId) ?? action.type !== 'guest';
+  settle(run: Run, studentId: string, action: Action): Settlement {
+    const { trip, isShowable, riders, records } = run;
+    const isRider = isShowable
+      ? riders.some(({ id }) => id === studentId)
+      : action.type !== 'guest';
     const undone = action.type === 'undo' && this.results.get(action.markId);
     const ledger = {
       trip,
@@ -123,7 +127,7 @@ export class Replay {
     const { results, records, guests } = this.settle(run, studentId, action);
     for (const result of results) this.results.set(result.id, result);
     run.records.set(studentId, records);
-    if (run.riders && guests.length > 0) run.riders = withChildren(run.riders, guests);
+    if (guests.length > 0) run.riders = withChildren(run.riders, guests);
   }
 
   private start({ id, at, direction }: Extract<TripAction, { type: 'start' }>): void {
@@ -132,11 +136,11 @@ export class Replay {
     // Only the server knows the session's id, and nothing on the phone reads it.
     const wanted = { id, busId: bus.id, date: this.dayOf(tappedAt), direction, sessionId: id };
     const trip = startTrip(this.trips, wanted, tappedAt);
-    const joined = this.runs.get(trip.id);
-    const listed = lists[direction];
-    const riders =
-      trip.state === 'completed' ? joined?.riders : withChildren(joined?.riders ?? [], listed);
-    this.runs.set(trip.id, { trip, sendAs: id, riders, records: joined?.records ?? new Map() });
-    if (joined) this.aliases.set(id, trip.id);
+    const run = this.runs.get(trip.id) ?? { isShowable: true, riders: [], records: new Map() };
+    const listed = trip.endedAt
+      ? {}
+      : { isShowable: true, riders: withChildren(run.riders, lists[direction]) };
+    this.runs.set(trip.id, { ...run, trip, sendAs: id, ...listed });
+    this.aliases.set(id, trip.id);
   }
 }

@@ -72,7 +72,7 @@ export class Sender {
     if (exchange.ended) return;
     exchange.heardOf = 0;
     try {
-      const now = parts.clock.now();
+      const now = parts.clock.phone.wall();
       if (Math.abs(now - this.readWholeAt) < WHOLE_READ_EVERY_MS) await exchange.poll();
       else await exchange.readBoard().then(() => (this.readWholeAt = now));
       this.report({ offline: false, boardRefusal: null });

@@ -15,7 +15,7 @@ export class ServerClock {
   private last: { wall: number; steady: number };
 
   constructor(
-    private readonly phone: PhoneClocks,
+    readonly phone: PhoneClocks,
     private readonly onOffset: (offset: number) => void,
   ) {
     this.last = { wall: phone.wall(), steady: phone.steady() };

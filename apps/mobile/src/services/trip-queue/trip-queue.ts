@@ -227,7 +227,7 @@ export class TripQueue {
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));
     // The marked row is drawn when this task ends, so the request is built in the next.
-    if (result.outcome === 'queued') setTimeout(() => this.sync(0));
+    if (result.outcome === 'queued') setTimeout(() => this.sync(0), 0);
     return result;
   }
 

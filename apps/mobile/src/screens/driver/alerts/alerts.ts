@@ -187,13 +187,13 @@ function staleList(facts: Facts): Alert | null {
   };
 }
 
-/** What may yet be lost comes before what is settled. */
+/** Taps that the school does not have come before those that it has refused. */
 const MOST_URGENT_FIRST = [
   failedWrites,
+  unreadableTaps,
   notSavedTaps,
   waitingTaps,
   refusedTaps,
-  unreadableTaps,
   expiredTaps,
   refusedBoard,
   staleList,

@@ -14,7 +14,8 @@ import { CancelTripDialog, ResumeTripDialog } from './TripDialogs';
 
 /** Taps from before the scan are offered as the board opens. No other dialog opens by itself. */
 function openingDialog(): Dialog | null {
-  return tripQueue.state.getState().view?.beforeScan ? { name: 'alerts' } : null;
+  const { view, expired } = tripQueue.state.getState();
+  return view?.beforeScan || expired.length > 0 ? { name: 'alerts' } : null;
 }
 
 const running = (trip: Trip): boolean => trip.state === 'in_progress';

@@ -2,6 +2,7 @@ import {
   claimOf,
   CORRECTIONS_SHOWN_MS,
   DIRECTIONS,
+  groupBy,
   readSchool,
   refusalOf,
   toInstant,
@@ -10,6 +11,7 @@ import {
   type CorrectionLine,
   type Reading,
   type RefusalFacts,
+  type RoundFacts,
   type TripFacts,
 } from '@school-transport/rules';
 import { riding } from './riders';
@@ -68,6 +70,22 @@ function tripFacts(bus: FakeBus, stored: FakeTrip): TripFacts {
   };
 }
 
+function roundsOf(trips: TripFacts[]): RoundFacts[] {
+  const run = trips.filter(({ state }) => state !== 'void');
+  return [...groupBy(run, ({ date, direction }) => date + direction).values()].map((round) => {
+    const { date, direction } = round[0] as TripFacts;
+    return {
+      date,
+      direction,
+      trips: round.map(({ busId, startedAt, endedAt }) => [
+        busId,
+        Date.parse(startedAt),
+        endedAt ? Date.parse(endedAt) : null,
+      ]),
+    };
+  });
+}
+
 /** A child who rides two buses is on both lists, each time for one direction only. */
 function childFacts(fleet: FakeBus[]): ChildFacts[] {
   const children = new Map<string, ChildFacts>();
@@ -90,12 +108,14 @@ function childFacts(fleet: FakeBus[]): ChildFacts[] {
 /** Everything that the fake holds of a school, read by the rules that the server uses. */
 export function readingOf(state: FakeState, school: FakeSchool): Reading {
   const fleet = [...state.buses.values()].filter((bus) => bus.school === school);
+  const trips = fleet.flatMap((bus) => bus.trips.map((stored) => tripFacts(bus, stored)));
   const now = state.now();
   return readSchool({
     school: clockedSchool(school, now),
     now,
     buses: fleet.map(busFacts),
-    trips: fleet.flatMap((bus) => bus.trips.map((stored) => tripFacts(bus, stored))),
+    rounds: roundsOf(trips),
+    trips,
     children: childFacts(fleet),
     corrections: state.corrections.filter(({ busId }) => state.buses.get(busId)?.school === school),
   });

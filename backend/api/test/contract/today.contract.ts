@@ -66,6 +66,15 @@ export function todayContract(world: World) {
     expect(await flags()).toEqual(['bus_not_started 2', 'bus_not_started 3']);
   });
 
+  it('does not miss a child who is still on the bus to school', async () => {
+    const { one, two, today } = await schoolDay(world);
+    await (await one.start('to_school')).board('Asha');
+    await two.run('from_school');
+    expect((await today()).counts).toMatchObject({ onBus: 1, rodeIn: 0, unaccounted: 0 });
+    world.wait(4 * HOUR);
+    expect((await today()).counts).toMatchObject({ onBus: 0, rodeIn: 1, unaccounted: 1 });
+  });
+
   it('flags a bus at 18:00 if its riders rode in', async () => {
     const { one, two, three, flags } = await schoolDay(world);
     await one.run('to_school', ['Ben']);

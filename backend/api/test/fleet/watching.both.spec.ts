@@ -2,7 +2,7 @@ import { DAY_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { trips } from '../../src/infra/database/schema';
-import { readOutline } from '../../src/modules/fleet/outline.repository';
+import { addWatchedTrips, readOutline } from '../../src/modules/fleet/outline.repository';
 import { WatchSweep } from '../../src/modules/fleet/watch-sweep';
 import { changeWatches } from '../../src/modules/fleet/watches.repository';
 import { useApi } from '../support';
@@ -13,7 +13,11 @@ const api = useApi();
 async function oneBus() {
   const school = await managedSchool(api);
   const bus = await api.seed.bus(school.id, 1);
-  const outline = () => readOutline(api.database, school.id, api.clock.now());
+  const outline = async () => {
+    const read = await readOutline(api.database, school.id, api.clock.now());
+    await addWatchedTrips(api.database, read);
+    return read;
+  };
   const flags = async () => (await school.today()).flags.map(({ kind }) => kind);
   return { bus, child: bus.students[0], outline, flags };
 }

@@ -46,19 +46,44 @@ export const tallyOfRiders: TallyOf = (trip) =>
   tally(childStates(trip, trip.riders, trip.records).values());
 
 export function counted(trip: TripFacts, tallyOf: TallyOf): CountedTrip {
-  const { busNumber, predatesFlags, firstDropAt, riders, records, refusals, ...shown } = trip;
-  return { ...shown, ...tallyOf(trip) };
+  const { id, busId, date, direction, state, sessionId, driverName, busCheckedBy } = trip;
+  const { startedAt, endedAt, busCheckedAt, resumedAt } = trip;
+  return {
+    id,
+    busId,
+    date,
+    direction,
+    state,
+    sessionId,
+    driverName,
+    busCheckedBy,
+    startedAt,
+    endedAt,
+    busCheckedAt,
+    resumedAt,
+    ...tallyOf(trip),
+  };
 }
 
 export function overviewOf(
-  { school }: Reading['facts'],
-  { active, listed, ...bus }: BusFacts,
+  { school: { utcOffsetMinutes } }: Reading['facts'],
+  { id, number, routeName, capacity, hasDriverCode, lastHeardAt, listed }: BusFacts,
   trip: CountedTrip | null,
   flags: Flag[],
 ): BusOverview {
-  const studentCount = Math.max(listed.to_school, listed.from_school);
-  const { utcOffsetMinutes } = school;
-  return { ...bus, studentCount, utcOffsetMinutes, trip, flags, concerns: briefFlags(flags) };
+  return {
+    id,
+    number,
+    routeName,
+    capacity,
+    studentCount: Math.max(listed.to_school, listed.from_school),
+    hasDriverCode,
+    utcOffsetMinutes,
+    trip,
+    lastHeardAt,
+    flags,
+    concerns: briefFlags(flags),
+  };
 }
 
 /** A bus that has left the roster stays in view while it has a trip or a flag. */

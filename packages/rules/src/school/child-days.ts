@@ -1,5 +1,6 @@
 import type { ChildRef, ChildState, Direction, FlagKind, Ride, Run } from '@school-transport/types';
 import { childState, hasBoarded } from '../child-state';
+import { isForgotten } from '../lifecycle';
 import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
 import type { ChildFacts, CorrectionLine, RiderFacts, SchoolFacts, TripFacts } from './facts';
 import { isStatus, statedWithNoTrip, type Stated } from './no-trip';
@@ -51,8 +52,12 @@ export function ridesOf(day: ChildDay, direction: Direction): DayRide[] {
   return day.rides.filter(({ run }) => run.direction === direction);
 }
 
-export function rodeIn(day: ChildDay): boolean {
-  return ridesOf(day, 'to_school').some(({ state }) => hasBoarded(state.status));
+/** The last boarding to school, once the child is not known to be on that bus still. */
+export function rideIn(day: ChildDay, now: number): DayRide | undefined {
+  const boardings = ridesOf(day, 'to_school').filter(({ state }) => hasBoarded(state.status));
+  const isRiding = ({ state, trip }: DayRide): boolean =>
+    state.status === 'on_bus' && trip !== undefined && !isForgotten(trip, now);
+  return boardings.some(isRiding) ? undefined : boardings.at(-1);
 }
 
 export function riderIdOf({ rider, child }: DayRide): string {

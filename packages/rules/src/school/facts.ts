@@ -14,14 +14,16 @@ import type {
 } from '@school-transport/types';
 
 /**
- * What is stored of a school, as far as a question needs it. It holds every bus, and every trip of
- * today and yesterday. Any child may be left out of a day, but never in part: a child who is on
- * one of a day's trips here is on all that they rode that day.
+ * What is stored of a school, as far as a question needs it. Any child may be left out of a day,
+ * but never in part: a child who is on one of a day's trips here is on all that they rode that day.
  */
 export interface SchoolFacts {
   school: ClockedSchool;
   now: number;
   buses: BusFacts[];
+  /** Today's and yesterday's, whole. */
+  rounds: RoundFacts[];
+  /** At least those of `rounds` whose bus lists one of `children`. */
   trips: TripFacts[];
   /** Whomever the trips, their refusals and the corrections name, if the school has them. */
   children: ChildFacts[];
@@ -35,6 +37,13 @@ export interface BusFacts extends Bus {
   lastHeardAt: string | null;
   /** How many children the roster gives it. */
   listed: Record<Direction, number>;
+}
+
+/** One day's trips in one direction, but for the cancelled. Times are in milliseconds. */
+export interface RoundFacts {
+  date: string;
+  direction: Direction;
+  trips: [busId: string, startedAt: number, endedAt: number | null][];
 }
 
 export interface Seat {
@@ -88,7 +97,7 @@ export interface TripFacts extends Trip {
   driverName: string | null;
   busCheckedBy: string | null;
   predatesFlags: boolean;
-  /** Of a running trip: the time of its first drop, whether or not that child is among `riders`. */
+  /** Of a running trip that has `riders`: its first drop, whether or not of one of those. */
   firstDropAt: string | null;
   riders: RiderFacts[];
   records: RecordFacts[];

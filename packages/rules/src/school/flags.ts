@@ -166,7 +166,7 @@ function flagLateActions(list: FlagList, { facts, days }: FlagSources): void {
 function flagOverdueBuses(list: FlagList, { facts, runs, days, closed }: FlagSources): void {
   const awaited = new Set(
     days
-      .filter((day) => day.student?.onRoster && awaitsRideHome(day))
+      .filter((day) => day.student?.onRoster && awaitsRideHome(day, facts.now))
       .map(({ date, student }) => date + student?.seats.from_school?.busId),
   );
   for (const date of [runs.yesterday, runs.today]) {

@@ -5,8 +5,8 @@ import {
   blankRide,
   byRideOrder,
   isRecorded,
+  rideIn,
   ridesOf,
-  rodeIn,
   type ChildDay,
   type DayRide,
   type Gap,
@@ -77,8 +77,8 @@ const GAP_OF: Record<ChildStatus, Finder> = {
 };
 
 /** Rode in, and nothing at all is recorded of their way home. */
-export function awaitsRideHome(day: ChildDay): boolean {
-  return rodeIn(day) && !ridesOf(day, 'from_school').some(isRecorded);
+export function awaitsRideHome(day: ChildDay, now: number): boolean {
+  return rideIn(day, now) !== undefined && !ridesOf(day, 'from_school').some(isRecorded);
 }
 
 function homeSubject({ date, child }: ChildDay): string {
@@ -88,7 +88,7 @@ function homeSubject({ date, child }: ChildDay): string {
 /** The run home that has gone without the child: one that listed them at its start, or does now. */
 function missedRideHome(day: ChildDay, runs: Runs): [DayRide, Gap] | undefined {
   const { student, date, child } = day;
-  if (!student || date < runs.yesterday || !awaitsRideHome(day)) return undefined;
+  if (!student || date < runs.yesterday || !awaitsRideHome(day, runs.now)) return undefined;
   const rides = ridesOf(day, 'from_school').filter(
     ({ rider, trip }) =>
       !rider?.guest && trip === runs.tripOf(trip?.busId ?? '', date, 'from_school'),

@@ -1,8 +1,9 @@
 import type { Direction, Run } from '@school-transport/types';
+import { groupBy } from '../group-by';
 import { FORGOTTEN_AFTER_MS, isForgotten } from '../lifecycle';
 import { addDays } from '../school-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import type { BusFacts, SchoolFacts, TripFacts } from './facts';
+import type { BusFacts, RoundFacts, SchoolFacts, TripFacts } from './facts';
 
 export const DIRECTIONS: readonly Direction[] = ['to_school', 'from_school'];
 
@@ -19,37 +20,55 @@ export function forgottenAt({ startedAt }: TripFacts): number {
   return Date.parse(startedAt) + FORGOTTEN_AFTER_MS;
 }
 
-/** One day's trips in one direction. */
 interface Round {
-  byBus: Map<string, TripFacts>;
+  /** When each bus that has a trip ended it. */
+  ends: Map<string, number | null>;
   /** When half of the other buses had ended theirs, as a bus with no trip sees it. */
   halfEndedAt?: number;
-  /** When the last one ended, unless one is still running. */
+  /** When the last one ended, unless one is still running. One left open holds nothing up. */
   overAt?: number;
+}
+
+type Sources = Omit<SchoolFacts, 'children' | 'corrections'>;
+
+function roundOf({ direction, trips }: RoundFacts, { buses, now }: Sources): Round {
+  const ends = new Map(trips.map(([busId, , endedAt]) => [busId, endedAt]));
+  const times = [...ends.values()].filter((at) => at !== null).sort((a, b) => a - b);
+  const expected = buses.filter((bus) => hasRiders(bus, direction) || ends.has(bus.id));
+  const halfEndedAt = times[Math.max(1, Math.ceil((expected.length - 1) / 2)) - 1];
+  const overAt = Math.max(
+    ...trips.map(([, startedAt, endedAt]) => endedAt ?? startedAt + FORGOTTEN_AFTER_MS + 1),
+  );
+  return { ends, halfEndedAt, overAt: overAt <= now ? overAt : undefined };
 }
 
 /** Which buses have run, and which should have. */
 export class Runs {
+  readonly now: number;
   readonly today: string;
   readonly yesterday: string;
   readonly buses: ReadonlyMap<string, BusFacts>;
-  private readonly rounds = new Map<string, Round>();
+  private readonly rounds: ReadonlyMap<string, Round>;
+  private readonly tripsOfBus: ReadonlyMap<string, TripFacts[]>;
 
-  constructor(private readonly facts: Pick<SchoolFacts, 'school' | 'now' | 'buses' | 'trips'>) {
+  constructor(private readonly facts: Sources) {
+    this.now = facts.now;
     this.today = facts.school.today;
     this.yesterday = addDays(this.today, -1);
     this.buses = new Map(facts.buses.map((bus) => [bus.id, bus]));
-    for (const trip of facts.trips) {
-      if (trip.state === 'void') continue;
-      const round = this.round(trip.date, trip.direction) ?? { byBus: new Map() };
-      round.byBus.set(trip.busId, trip);
-      this.rounds.set(trip.date + trip.direction, round);
-    }
-    for (const round of this.rounds.values()) this.time(round);
+    this.rounds = new Map(facts.rounds.map((it) => [it.date + it.direction, roundOf(it, facts)]));
+    this.tripsOfBus = groupBy(facts.trips, ({ busId }) => busId);
   }
 
   tripOf(busId: string, date: string, direction: Direction): TripFacts | undefined {
-    return this.round(date, direction)?.byBus.get(busId);
+    return this.tripsOfBus
+      .get(busId)
+      ?.find((trip) => trip.date === date && trip.direction === direction && trip.state !== 'void');
+  }
+
+  /** When each bus that has a trip ended it; null while it runs. */
+  endsOf(date: string, direction: Direction): ReadonlyMap<string, number | null> {
+    return this.round(date, direction)?.ends ?? new Map();
   }
 
   runOf(busId: string, date: string, direction: Direction): Run {
@@ -62,7 +81,7 @@ export class Runs {
     return this.round(date, direction) !== undefined;
   }
 
-  /** When a direction's trips had all ended. One that was left open holds nothing up. */
+  /** When a direction's trips had all ended, today or yesterday. */
   overAt(date: string, direction: Direction): number | undefined {
     return this.round(date, direction)?.overAt;
   }
@@ -70,12 +89,12 @@ export class Runs {
   /** Whether a passing flag about this day, raised at this moment, still shows. */
   isFresh(date: string, since: number | undefined): since is number {
     if (since === undefined) return false;
-    return date >= this.yesterday && this.facts.now - since < PASSING_FLAG_MS;
+    return date >= this.yesterday && this.now - since < PASSING_FLAG_MS;
   }
 
   /** Open since an earlier day, so that nobody can be taken to be on it still. */
   isAbandoned(trip: TripFacts): boolean {
-    return trip.date < this.today && isForgotten(trip, this.facts.now);
+    return trip.date < this.today && isForgotten(trip, this.now);
   }
 
   /** Since when a bus has been "not started". `awaited`: one of its riders rode in. */
@@ -86,10 +105,10 @@ export class Runs {
     awaited: boolean,
   ): number | undefined {
     const round = this.round(date, direction);
-    if (!hasRiders(bus, direction) || round?.byBus.has(bus.id)) return undefined;
+    if (!hasRiders(bus, direction) || round?.ends.has(bus.id)) return undefined;
     const evening = awaited && direction === 'from_school' ? this.eveningOf(date) : Infinity;
     const since = Math.min(round?.halfEndedAt ?? Infinity, evening);
-    return since <= this.facts.now ? since : undefined;
+    return since <= this.now ? since : undefined;
   }
 
   /** Since when a child who rode in, and is to ride this bus home, is missed if not on it. */
@@ -109,20 +128,6 @@ export class Runs {
   private eveningOf(date: string): number {
     const midnight = Date.parse(date) - this.facts.school.utcOffsetMinutes * MINUTE_MS;
     return midnight + LATEST_START_HOME_MS;
-  }
-
-  private time(round: Round): void {
-    const { buses, now } = this.facts;
-    const trips = [...round.byBus.values()];
-    const [first] = trips as [TripFacts];
-    const ends = trips.flatMap(({ endedAt }) => (endedAt ? Date.parse(endedAt) : []));
-    ends.sort((a, b) => a - b);
-    const expected = buses.filter(
-      (bus) => hasRiders(bus, first.direction) || round.byBus.has(bus.id),
-    );
-    round.halfEndedAt = ends[Math.max(1, Math.ceil((expected.length - 1) / 2)) - 1];
-    const isOver = trips.every((trip) => trip.endedAt || isForgotten(trip, now));
-    if (isOver) round.overAt = ends.at(-1) ?? Date.parse(first.startedAt);
   }
 }
 

@@ -7,15 +7,14 @@ import type {
   NamedChild,
   Today,
 } from '@school-transport/types';
-import { hasBoarded } from '../child-state';
 import { groupBy } from '../group-by';
 import { byBusNumber, byName } from '../names';
 import { defaultDirection } from '../school-day';
 import { DAY_MS, toInstant } from '../time';
-import { isRecorded, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
-import type { CorrectionLine } from './facts';
+import { isRecorded, rideIn, rideView, type ChildDay, type DayRide } from './child-days';
+import type { BusFacts, CorrectionLine } from './facts';
 import type { Reading } from './reading';
-import { hasRiders } from './runs';
+import { hasRiders, type Runs } from './runs';
 
 /** Corrections are shown to colleagues for this long, and so many at most. */
 export const CORRECTIONS_SHOWN_MS = 4 * DAY_MS;
@@ -35,11 +34,9 @@ function whereabouts(day: ChildDay): Placing {
   return withStatus('boarded') ? {} : { explained: rides[0] };
 }
 
-/** A child has ridden in once they boarded to school and are no longer on that bus. */
-function placingOf(day: ChildDay): Placing {
-  const boardings = ridesOf(day, 'to_school').filter(({ state }) => hasBoarded(state.status));
-  const rest = day.rides.some(({ gap }) => gap) ? {} : whereabouts(day);
-  return rest.onBus?.run.direction === 'to_school' ? rest : { ...rest, rodeIn: boardings.at(-1) };
+function placingOf(day: ChildDay, now: number): Placing {
+  const isUnaccounted = day.rides.some(({ gap }) => gap);
+  return { ...(!isUnaccounted && whereabouts(day)), rodeIn: rideIn(day, now) };
 }
 
 function named(rides: DayRide[]): NamedChild[] {
@@ -72,15 +69,15 @@ function todays({ days, runs }: Reading): ChildDay[] {
 /** The facts must hold every child of today, unless the group is the unaccounted. */
 export function namesOf(reading: Reading, group: ChildGroup): NamedChild[] {
   if (group === 'unaccounted') return named(unaccountedRides(reading));
-  return named(todays(reading).flatMap((day) => placingOf(day)[group] ?? []));
+  return named(todays(reading).flatMap((day) => placingOf(day, reading.facts.now)[group] ?? []));
 }
 
-function progressOf({ facts, runs }: Reading, direction: Direction): BusProgress {
+function progressOf(buses: BusFacts[], runs: Runs, direction: Direction): BusProgress {
   const progress: BusProgress = { notStarted: [], running: [], ended: [] };
-  for (const bus of [...facts.buses].sort(byBusNumber)) {
-    const trip = runs.tripOf(bus.id, runs.today, direction);
+  const ends = runs.endsOf(runs.today, direction);
+  for (const bus of buses) {
     const ref = { id: bus.id, number: bus.number };
-    if (trip) progress[trip.endedAt ? 'ended' : 'running'].push(ref);
+    if (ends.has(bus.id)) progress[ends.get(bus.id) ? 'ended' : 'running'].push(ref);
     else if (hasRiders(bus, direction)) progress.notStarted.push(ref);
   }
   return progress;
@@ -102,17 +99,18 @@ export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): To
   const unaccounted = namesOf(reading, 'unaccounted');
   const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, unaccounted: unaccounted.length };
   for (const day of todays(reading)) {
-    for (const [group, ride] of Object.entries(placingOf(day))) {
+    for (const [group, ride] of Object.entries(placingOf(day, now))) {
       if (ride) counts[group as ChildGroup] += day.student?.standsFor ?? 1;
     }
   }
+  const buses = [...reading.facts.buses].sort(byBusNumber);
   const isHomeTime = reading.runs.hasTrips(school.today, 'from_school');
   return {
     school,
     direction: isHomeTime ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
     buses: {
-      to_school: progressOf(reading, 'to_school'),
-      from_school: progressOf(reading, 'from_school'),
+      to_school: progressOf(buses, reading.runs, 'to_school'),
+      from_school: progressOf(buses, reading.runs, 'from_school'),
     },
     counts,
     unaccounted,

@@ -2,15 +2,14 @@ import {
   readSchool,
   type ChildFacts,
   type Reading,
-  type RecordFacts,
-  type RefusalFacts,
   type RiderFacts,
+  type TripFacts,
 } from '@school-transport/rules';
 import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { isoText, statement } from '../../infra/database/statement';
 import { linesOfDays } from '../corrections/corrections.repository';
-import { extendOutline, type Outline } from './outline.repository';
+import { addOtherTrips, type Outline } from './outline.repository';
 
 /** One child's day, with all that they rode. */
 export interface WantedDay {
@@ -26,8 +25,6 @@ export interface Wanted {
   /** Also the refusals that wait for nobody, of those trips and of the children in `days`. */
   everyRefusal?: boolean;
 }
-
-type OfTrip<Item> = Item & { tripId: string };
 
 const RIDERS = statement<{ tripId: string; rider: RiderFacts }>(`
   with wanted as (
@@ -54,18 +51,24 @@ const REFUSAL_JSON = `json_strip_nulls(json_build_object(
   'markedBy', marked_by, 'reason', reason, 'review', review,
   'tappedAt', ${isoText('tapped_at')}, 'receivedAt', ${isoText('received_at')}))`;
 
-const CONTENTS = statement<OfTrip<{ records: RecordFacts[]; refusals: RefusalFacts[] }>>(`
+const CONTENTS = statement<
+  { tripId: string } & Pick<TripFacts, 'records' | 'refusals' | 'firstDropAt'>
+>(`
   select t.id as "tripId",
+    case when t.running then (
+      select min(marked_at) from marks where trip_id = t.id and kind = 'dropped' and not undone
+    ) end as "firstDropAt",
     array_to_json(array(
       select ${RECORD} from marks where trip_id = t.id and student_id = any(t.riders)
-        and cardinality(t.riders) > 0
       order by received_at, tapped_at, undone desc, kind)) as records,
     array_to_json(array(
       select ${REFUSAL_JSON} from actions
       where trip_id = t.id and outcome = 'refused'
         and (${AWAITS_REVIEW} or ($2 and (t.examined or student_id = any(t.riders))))
       order by received_at, place, tapped_at)) as refusals
-  from json_to_recordset($1) as t (id uuid, riders uuid[], examined boolean)`);
+  from json_to_recordset($1) as t (id uuid, riders uuid[], examined boolean, running boolean)
+  where $2 or cardinality(t.riders) > 0
+    or exists (select from actions where trip_id = t.id and ${AWAITS_REVIEW} offset 0)`);
 
 const seat = (prefix: string): string => `case when ${prefix}bus_id is not null then
   json_build_object(
@@ -86,24 +89,25 @@ export async function readChildren(
   outline: Outline,
   { days, tripIds, everyRefusal = false }: Wanted,
 ): Promise<Reading> {
-  const { school, now, buses, trips } = outline;
+  const { school, trips } = outline;
   const childIds = days.map(({ childId }) => childId);
   const riders = await tx.run(RIDERS, [days.map(({ date }) => date), childIds, tripIds]);
-  await extendOutline(
-    tx,
-    outline,
-    riders.map(({ tripId }) => tripId),
+  const children = await tx.run(CHILDREN, [school.id, [...new Set(childIds)]]);
+  const listing = children.flatMap(({ seats }) =>
+    Object.values(seats).flatMap((seat) => seat?.busId ?? []),
   );
+  await addOtherTrips(tx, outline, [...tripIds, ...riders.map(({ tripId }) => tripId)], listing);
   const tripWithId = new Map(trips.map((trip) => [trip.id, trip]));
   for (const { tripId, rider } of riders) tripWithId.get(tripId)?.riders.push(rider);
 
   const examined = new Set(tripIds);
   const read = trips
     .filter(({ id, riders }) => riders.length > 0 || examined.has(id))
-    .map(({ id, riders }) => ({
+    .map(({ id, riders, state, direction }) => ({
       id,
       riders: riders.map((rider) => rider.id),
       examined: examined.has(id),
+      running: state === 'in_progress' && direction === 'from_school',
     }));
   for (const { tripId, ...contents } of await tx.run(CONTENTS, [
     JSON.stringify(read),
@@ -112,7 +116,6 @@ export async function readChildren(
     Object.assign(tripWithId.get(tripId) ?? {}, contents);
   }
 
-  const children = await tx.run(CHILDREN, [school.id, [...new Set(childIds)]]);
   const weights = new Map(
     days.flatMap((day) => (day.standsFor ? [[day.childId, day.standsFor]] : [])),
   );
@@ -123,5 +126,5 @@ export async function readChildren(
     ...riders.filter(({ rider }) => rider.guest).map(({ rider }) => rider.id),
   ];
   const corrections = await linesOfDays(tx, school.id, [...dates], [...new Set(named)]);
-  return readSchool({ school, now, buses, trips, children, corrections });
+  return readSchool({ ...outline, children, corrections });
 }

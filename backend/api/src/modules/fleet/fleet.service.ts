@@ -19,11 +19,12 @@ export class FleetService {
   buses(schoolId: string): Promise<BusOverview[]> {
     return this.database.snapshot(async (tx) => {
       const outline = await readOutline(tx, schoolId, this.clock.now());
+      const reading = await readNotable(tx, outline);
       const shown = [...groupBy(outline.trips, ({ busId }) => busId).values()].flatMap(
         (trips) => currentTrip(trips, outline.school.today)?.id ?? [],
       );
       const tallies = await talliesOf(tx, shown);
-      return busListOf(await readNotable(tx, outline), ({ id }) => tallies.get(id) as Tally);
+      return busListOf(reading, ({ id }) => tallies.get(id) as Tally);
     });
   }
 

@@ -1,9 +1,9 @@
-import { isForgotten, Runs } from '@school-transport/rules';
+import { isForgotten, Runs, type TripFacts } from '@school-transport/rules';
 import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW } from '../../infra/database/schema/trips';
 import { statement } from '../../infra/database/statement';
 import type { WantedDay } from './facts.repository';
-import { watchedTrips, type Outline } from './outline.repository';
+import type { Outline } from './outline.repository';
 
 /**
  * A child's day as a number, with a few bits to count each of these things. Two ordinary children
@@ -12,6 +12,7 @@ import { watchedTrips, type Outline } from './outline.repository';
 const COUNTED = [
   'in',
   'ridingIn',
+  'leftOpenIn',
   'excusedIn',
   'boardedHome',
   'droppedHome',
@@ -23,18 +24,18 @@ const COUNTED = [
 ] as const;
 type Counted = (typeof COUNTED)[number];
 
-/** No child is on anything like 63 trips in a day. */
-const BITS = 6;
-const one = (thing: Counted): string => `${2n ** BigInt(COUNTED.indexOf(thing) * BITS)}::bigint`;
+/** No child is on 15 trips in a day. The sum must fit a double, which is the quickest to add. */
+const BITS = 4;
+const one = (thing: Counted): string => `${2 ** (COUNTED.indexOf(thing) * BITS)}::float8`;
 const count = (thing: Counted): string =>
-  `(shape >> ${COUNTED.indexOf(thing) * BITS} & ${2 ** BITS - 1})`;
+  `(shape::bigint >> ${COUNTED.indexOf(thing) * BITS} & ${2 ** BITS - 1})`;
 
 // `running` is false for a trip that is open too long, whose children must be named.
 const EVENTS = `
   select t.date, m.student_id as child, case
       when m.kind = 'boarded' then case
         when t.home then case when t.running then ${one('ridingHome')} else ${one('boardedHome')} end
-        when t.open then ${one('ridingIn')} else ${one('in')} end
+        when t.running then ${one('ridingIn')} when t.open then ${one('leftOpenIn')} else ${one('in')} end
       when m.kind = 'dropped' then
         case when t.running then ${one('droppedRiding')} else ${one('droppedHome')} end
       when m.kind in ('absent', 'collected', 'staying') then
@@ -45,7 +46,8 @@ const EVENTS = `
   union all
   select t.date, r.student_id, ${one('due')} from watched t
   cross join lateral (select student_id from trip_riders where trip_id = t.id offset 0) r
-  where t.due
+  where t.due or (t.home and t.open and exists (
+    select from marks where trip_id = t.id and kind = 'dropped' and not undone offset 0))
   union all
   select b.date, s.id, ${one('due')} from json_to_recordset($2) as b (id uuid, date date)
   cross join lateral (select id from students where pm_bus_id = b.id and active offset 0) s
@@ -63,41 +65,44 @@ const EVENTS = `
 // An earlier day's trips to school may be settled and unread, so there anyone may have ridden in.
 const IS_NOTABLE = `
   ${count('unusual')} > 0 or ${count('boardedHome')} > ${count('droppedHome')}
-  or (${count('due')} > 0 and (date < $5 or ${count('in')} + ${count('ridingIn')} > 0)
+  or (${count('due')} > 0 and (date < $5 or ${count('in')} + ${count('leftOpenIn')} > 0)
     and ${count('boardedHome')} + ${count('ridingHome')} + ${count('excusedHome')} = 0)`;
 
 const NOTABLE = statement<WantedDay>(`
   with watched as (
     select * from json_to_recordset($1)
       as t (id uuid, date date, home boolean, open boolean, running boolean, due boolean)
-  ), days as (
-    select date, child, shape, ${IS_NOTABLE} as notable from (
-      select date, child, sum(weight)::bigint as shape from (${EVENTS}) events group by date, child
-    ) shapes
+  ), shapes as (
+    select date, shape, array_agg(child) as children from (
+      select date, child, sum(weight) as shape from (${EVENTS}) events group by date, child
+    ) days group by date, shape
   )
-  select date, child as "childId", null as "standsFor" from days where notable
-  union all
-  select date, (array_agg(child))[1], count(*) from days where not notable and date = $5
-  group by date, shape`);
+  select date, unnest(case when notable then children else children[1:1] end) as "childId",
+    case when not notable then cardinality(children) end as "standsFor"
+  from (select *, ${IS_NOTABLE} as notable from shapes) judged where notable or date = $5`);
 
 /**
  * Every child of the school who may be flagged, and one of each kind of ordinary child today. It
  * may name too many, but never too few.
  */
-export function notableDays(tx: Queries, outline: Outline): Promise<WantedDay[]> {
+export function notableDays(
+  tx: Queries,
+  outline: Outline,
+  trips: TripFacts[],
+): Promise<WantedDay[]> {
   const { school, now, buses } = outline;
   const runs = new Runs(outline);
   const isDue = (busId: string, date: string): boolean =>
     runs.isFresh(date, runs.homeRunDueSince(busId, date));
-  const trips = watchedTrips(outline);
   const watched = trips.map((trip) => {
     const { id, busId, date, direction, state } = trip;
     const [home, open] = [direction === 'from_school', state === 'in_progress'];
+    // An open trip is also due once it has made a drop, which the outline does not tell.
     const due = home && state !== 'void' && isDue(busId, date);
     return { id, date, home, open, running: open && !isForgotten(trip, now), due };
   });
   const isWatched = new Set(trips);
-  const ranOn = new Set(outline.trips.map(({ date }) => date));
+  const ranOn = new Set([...outline.rounds, ...trips].map(({ date }) => date));
   const dueBuses = [runs.yesterday, runs.today].flatMap((date) =>
     buses.flatMap(({ id }) => {
       const trip = runs.tripOf(id, date, 'from_school');

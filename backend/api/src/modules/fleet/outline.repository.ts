@@ -1,6 +1,7 @@
 import {
   addDays,
   type BusFacts,
+  type RoundFacts,
   type SchoolFacts,
   type TripFacts,
   type Watch,
@@ -12,18 +13,21 @@ import { statement } from '../../infra/database/statement';
 /** Of one bus. Any earlier ones come into view as these are resolved. */
 const MOST_MISSING_CHECKS = 60;
 
-export type TripHead = Omit<TripFacts, 'riders' | 'records' | 'refusals'>;
-
 /** What is stored of a trip besides its facts. */
 export interface TripNotes {
   watch: Watch | null;
   timezone: string;
 }
 
-/** A school's buses and trips, with no children. */
-export interface Outline extends Pick<SchoolFacts, 'school' | 'now' | 'buses' | 'trips'> {
+/** A school's buses and its last two days, to which the trips that a question needs are added. */
+export interface Outline extends Omit<SchoolFacts, 'children' | 'corrections'> {
   notes: Map<string, TripNotes>;
   versions: Map<string, number>;
+}
+
+export interface SchoolBus {
+  schoolId: string;
+  busId: string;
 }
 
 const SCHOOL = statement<{ school: StoredSchool }>(`
@@ -45,43 +49,60 @@ const BUSES = statement<BusFacts & { version: number }>(`
       as listed
   from buses b where b.school_id = $1`);
 
-const HEAD = `
-  t.id, t.bus_id as "busId", t.date, t.direction, t.state, t.started_at as "startedAt",
-  t.ended_at as "endedAt", t.session_id as "sessionId", t.bus_checked_at as "busCheckedAt",
-  t.resumed_at as "resumedAt", t.bus_number as "busNumber", t.driver_name as "driverName",
-  t.bus_checked_by as "busCheckedBy", t.predates_flags as "predatesFlags", t.watch, t.timezone,
-  case when t.state = 'in_progress' and t.direction = 'from_school' then (
-    select min(marked_at) from marks where trip_id = t.id and kind = 'dropped' and not undone
-  ) end as "firstDropAt"`;
+const ms = (column: string): string => `(date_part('epoch', ${column}) * 1000)::bigint`;
+
+const ROUNDS = statement<RoundFacts>(`
+  select date, direction,
+    json_agg(json_build_array(bus_id, ${ms('started_at')}, ${ms('ended_at')})) as trips
+  from buses b cross join lateral (
+    select * from trips where bus_id = b.id and date >= $2 and state <> 'void' offset 0) t
+  where b.school_id = $1 group by date, direction`);
+
+type TripRow = Omit<TripFacts, 'firstDropAt' | 'riders' | 'records' | 'refusals'> & TripNotes;
+
+const tripsFrom = (from: string): string => `
+  select t.id, t.bus_id as "busId", t.date, t.direction, t.state, t.started_at as "startedAt",
+    t.ended_at as "endedAt", t.session_id as "sessionId", t.bus_checked_at as "busCheckedAt",
+    t.resumed_at as "resumedAt", t.bus_number as "busNumber", t.driver_name as "driverName",
+    t.bus_checked_by as "busCheckedBy", t.predates_flags as "predatesFlags", t.watch, t.timezone
+  from ${from}`;
 
 // Each arm has an index of its own, so a settled trip of an earlier day is never read.
-const TRIPS = statement<TripHead & TripNotes>(`
-  select ${HEAD} from unnest($1::uuid[]) as b (id)
-  cross join lateral (
+const WATCHED = statement<TripRow>(
+  tripsFrom(`unnest($1::uuid[]) as b (id) cross join lateral (
     select * from trips where bus_id = b.id and date >= $2
     union all
     select * from trips where bus_id = b.id and watch = 'all' and date < $2
     union all
     (select * from trips where bus_id = b.id and watch = 'bus_check' and date < $2
-      order by date desc limit ${MOST_MISSING_CHECKS})
-  ) t`);
+      order by date desc limit ${MOST_MISSING_CHECKS})) t`),
+);
 
-const TRIPS_WITH_IDS = statement<TripHead & TripNotes>(`
-  select ${HEAD} from unnest($1::uuid[]) as wanted (id)
-  cross join lateral (select * from trips where id = wanted.id offset 0) t`);
+const OTHERS = statement<TripRow>(
+  tripsFrom(`(
+    select t.* from unnest($1::uuid[]) as wanted (id)
+    cross join lateral (select * from trips where id = wanted.id offset 0) t
+    union all
+    select t.* from unnest($2::uuid[]) as b (id)
+    cross join lateral (select * from trips where bus_id = b.id and date >= $3 offset 0) t) t`),
+);
 
-function addTrips(outline: Outline, rows: (TripHead & TripNotes)[]): void {
-  for (const { watch, timezone, ...head } of rows) {
-    if (!outline.versions.has(head.busId)) continue;
-    outline.trips.push(Object.assign(head, { riders: [], records: [], refusals: [] }));
-    outline.notes.set(head.id, { watch, timezone });
+const WATCHED_DATES = statement<{ date: string }>(`
+  select distinct date from buses b cross join lateral (
+    select date from trips where bus_id = b.id and watch = 'all' and date < $2 offset 0) t
+  where b.school_id = $1`);
+
+function addTrips(outline: Outline, rows: TripRow[]): void {
+  for (const { watch, timezone, ...trip } of rows) {
+    if (!outline.versions.has(trip.busId) || outline.notes.has(trip.id)) continue;
+    outline.notes.set(trip.id, { watch, timezone });
+    outline.trips.push(
+      Object.assign(trip, { firstDropAt: null, riders: [], records: [], refusals: [] }),
+    );
   }
 }
 
-/**
- * Today's and yesterday's trips, and the earlier ones that may have a flag. If `counted` is given,
- * any other bus's `listed` tells only whether it has riders.
- */
+/** It has no trips yet. If `counted` is given, any other bus's `listed` is only 0 or 1. */
 export async function readOutline(
   tx: Queries,
   schoolId: string,
@@ -90,32 +111,43 @@ export async function readOutline(
 ): Promise<Outline> {
   const [found] = await tx.run(SCHOOL, [schoolId]);
   const school = clocked((found as { school: StoredSchool }).school, now);
-  const rows = await tx.run(BUSES, [schoolId, counted]);
-  const versions = new Map(rows.map(({ id, version }) => [id, version]));
-  const buses = rows.map(({ version, ...bus }) => bus);
-  const outline: Outline = { school, now, buses, versions, trips: [], notes: new Map() };
-  addTrips(outline, await tx.run(TRIPS, [[...versions.keys()], addDays(school.today, -1)]));
-  return outline;
+  const buses = await tx.run(BUSES, [schoolId, counted]);
+  const versions = new Map(buses.map(({ id, version }) => [id, version]));
+  const rounds = await tx.run(ROUNDS, [schoolId, addDays(school.today, -1)]);
+  return { school, now, buses, versions, rounds, trips: [], notes: new Map() };
 }
 
-/** Adds those of these trips that are the school's and that the outline lacks. */
-export async function extendOutline(
+/**
+ * Adds these buses' trips of today, and their earlier ones that may have a flag. It gives those
+ * whose children may be flagged.
+ */
+export async function addWatchedTrips(
   tx: Queries,
   outline: Outline,
-  tripIds: Iterable<string>,
-): Promise<void> {
-  const missing = [...new Set(tripIds)].filter((id) => !outline.notes.has(id));
-  if (missing.length > 0) addTrips(outline, await tx.run(TRIPS_WITH_IDS, [missing]));
-}
-
-/** The trips whose children may be flagged. */
-export function watchedTrips({ trips, notes, school }: Outline): TripFacts[] {
+  busIds = [...outline.versions.keys()],
+): Promise<TripFacts[]> {
+  const { trips, notes, school } = outline;
+  addTrips(outline, await tx.run(WATCHED, [busIds, school.today]));
   return trips.filter(({ id, date }) => date >= school.today || notes.get(id)?.watch === 'all');
 }
 
-export interface SchoolBus {
-  schoolId: string;
-  busId: string;
+/** Adds these trips, if they are the school's, and those of these buses since yesterday. */
+export async function addOtherTrips(
+  tx: Queries,
+  outline: Outline,
+  tripIds: string[],
+  busIds: string[] = [],
+): Promise<void> {
+  const missing = [...new Set(tripIds)].filter((id) => !outline.notes.has(id));
+  const since = addDays(outline.school.today, -1);
+  addTrips(outline, await tx.run(OTHERS, [missing, [...new Set(busIds)], since]));
+}
+
+/** The days on which a child of the school may be flagged. */
+export async function watchedDates(tx: Queries, { school }: Outline): Promise<string[]> {
+  const yesterday = addDays(school.today, -1);
+  const earlier = await tx.run(WATCHED_DATES, [school.id, yesterday]);
+  return [...earlier.map(({ date }) => date), yesterday, school.today];
 }
 
 /** For a bus that is known to exist. */

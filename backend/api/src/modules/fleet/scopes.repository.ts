@@ -5,9 +5,10 @@ import { statement } from '../../infra/database/statement';
 import { readChildren, type Wanted, type WantedDay } from './facts.repository';
 import { notableDays } from './notable.repository';
 import {
-  extendOutline,
+  addOtherTrips,
+  addWatchedTrips,
   readOutline,
-  watchedTrips,
+  watchedDates,
   type Outline,
   type SchoolBus,
 } from './outline.repository';
@@ -36,9 +37,7 @@ const CORRECTED_TODAY = statement<WantedDay>(`
   where school_id = $1 and date = $2 and child_id is not null`);
 
 const WAITING_ON = statement<{ id: string }>(`
-  select id from unnest($1::uuid[]) as t (id) where exists (
-    select from actions where trip_id = t.id and ${AWAITS_REVIEW} and student_id = any($2::uuid[])
-    offset 0)`);
+  select distinct trip_id as id from actions where ${AWAITS_REVIEW} and student_id = any($1::uuid[])`);
 
 const ids = (items: { id: string }[]): string[] => items.map(({ id }) => id);
 
@@ -48,14 +47,15 @@ function namedBy(tx: Queries, trips: { id: string; date: string }[]): Promise<Wa
 
 /** Enough for all of the school's flags and today's counts. */
 export async function readNotable(tx: Queries, outline: Outline): Promise<Reading> {
-  const days = await notableDays(tx, outline);
-  return readChildren(tx, outline, { days, tripIds: ids(watchedTrips(outline)) });
+  const trips = await addWatchedTrips(tx, outline);
+  const days = await notableDays(tx, outline, trips);
+  return readChildren(tx, outline, { days, tripIds: ids(trips) });
 }
 
 /** Every child of today, by name. Earlier days' flags are left out. */
 export async function readEveryoneToday(tx: Queries, outline: Outline): Promise<Reading> {
   const { id, today } = outline.school;
-  const trips = outline.trips.filter(({ date }) => date === today);
+  const trips = (await addWatchedTrips(tx, outline)).filter(({ date }) => date === today);
   const days = [...(await namedBy(tx, trips)), ...(await tx.run(CORRECTED_TODAY, [id, today]))];
   return readChildren(tx, outline, { days, tripIds: ids(trips) });
 }
@@ -76,10 +76,10 @@ export async function readBus(
 ): Promise<Reading> {
   const outline = await readOutline(tx, schoolId, now, [busId]);
   const { today } = outline.school;
-  await extendOutline(tx, outline, tripId ? [tripId] : []);
-  const watched = new Set(watchedTrips(outline));
+  const watched = await addWatchedTrips(tx, outline, [busId]);
+  await addOtherTrips(tx, outline, tripId ? [tripId] : [], [busId]);
   const trips = outline.trips.filter(
-    (trip) => trip.busId === busId && (watched.has(trip) || trip.id === tripId),
+    (trip) => watched.includes(trip) || (trip.id === tripId && trip.busId === busId),
   );
   const days = [
     ...(await namedBy(tx, trips)),
@@ -95,12 +95,9 @@ export async function readDaysOf(
   outline: Outline,
   { childIds, days, tripIds = [], everyRefusal }: Partial<Wanted> & { childIds: string[] },
 ): Promise<Reading> {
-  const { today } = outline.school;
-  const watched = watchedTrips(outline);
-  const dates = new Set([addDays(today, -1), today, ...watched.map(({ date }) => date)]);
-  const inView = childIds.flatMap((childId) => [...dates].map((date) => ({ date, childId })));
-  const waiting = everyRefusal ? await tx.run(WAITING_ON, [ids(watched), childIds]) : [];
-  await extendOutline(tx, outline, tripIds);
+  const dates = await watchedDates(tx, outline);
+  const inView = childIds.flatMap((childId) => dates.map((date) => ({ date, childId })));
+  const waiting = everyRefusal ? await tx.run(WAITING_ON, [childIds]) : [];
   return readChildren(tx, outline, {
     days: [...inView, ...(days ?? [])],
     tripIds: [...tripIds, ...ids(waiting)],

@@ -1,9 +1,7 @@
-import { parse } from 'csv-parse/sync';
-import { startCli } from '../scripts/lib/built-cli';
 import { expect, seedSchool, test, type Phone, type SeededSchool } from './support';
 import { signIn } from './support/entry';
 import { choose, fill, tapOnFlag } from './support/fleet';
-import type { ServerAddress } from './support/server';
+import { exported } from './support/register';
 
 const BUSES = [
   { number: '1', students: ['Ada Abbott', 'Ben Banda', 'Cleo Costa', 'Dev Dubois'] },
@@ -58,17 +56,6 @@ function deskOf(phone: Phone) {
         await phone.tap('Save');
       }),
   };
-}
-
-async function exported({ url, officeKey }: ServerAddress, school: SeededSchool) {
-  const { today } = (await school.transporter.api.today.read(school.id)).school;
-  const { stdout } = await startCli(
-    ['office', 'export', '--school', school.code, '--from', today, '--to', today],
-    {
-      env: { OFFICE_URL: url, OFFICE_KEY: officeKey },
-    },
-  );
-  return parse<Record<string, string>>(String(stdout), { columns: true, bom: true });
 }
 
 test('a school day goes wrong in seven ways, and ends with every child truly accounted for', async ({

@@ -43,9 +43,10 @@ async function callAtStops(driver: Driver, kind: MarkKind, times: string[]): Pro
 }
 
 /** Puts a child's row just under the stop's heading, which sticks to the top of the list. */
-function scrollTo(board: TripBoard, name: string): Promise<void> {
-  return board.row({ name }).evaluate((row) => {
-    row.style.scrollMarginTop = '33px';
+async function scrollTo(board: TripBoard, name: string): Promise<void> {
+  const drawn = await board.reach({ name });
+  await drawn.evaluate((row) => {
+    row.style.scrollMarginTop = '30px';
     row.scrollIntoView();
   });
 }

@@ -11,7 +11,8 @@ import {
 } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { joined, tagOf } from './child-words';
+import { tagOf } from './child-words';
+import { dotted } from '../../strings/dotted';
 
 interface NameListProps {
   title: string;
@@ -53,7 +54,7 @@ function Name({ student }: { student: Student }): ReactElement {
     <View style={useStyles().name}>
       <Text variant="strong">{student.name}</Text>
       <Text variant="caption" ink="quiet">
-        {joined(tagOf(student), student.stopName)}
+        {dotted(tagOf(student), student.stopName)}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import { gaps } from '@school-transport/rules';
 import type { MarkKind, Student } from '@school-transport/types';
 import { Button, ConfirmDialog, Notice, Segments, Sheet, space } from '@school-transport/ui';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { NameList } from './NameList';
@@ -21,6 +21,10 @@ function leftAtSchool({ board, view }: OpenBoard): Student[] {
   return neverMarked.filter(({ id }) => rodeIn.has(id));
 }
 
+function withdrawOffer(): void {
+  useFeedback.setState({ offeringDropOff: false });
+}
+
 interface StepSwitchProps {
   step: MarkKind;
   /** The switch gives its room to the keyboard. Its questions are still asked. */
@@ -32,10 +36,11 @@ export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactEl
   const [checking, setChecking] = useState(false);
   const offering = useFeedback(({ offeringDropOff }) => offeringDropOff);
   const anyLeft = useBoard((state) => leftAtSchool(state).length > 0);
+  useEffect(() => withdrawOffer, []);
 
   function answer(next: MarkKind): void {
     setChecking(false);
-    useFeedback.setState({ offeringDropOff: false });
+    withdrawOffer();
     onChange(next);
   }
 
@@ -62,7 +67,7 @@ export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactEl
         confirm={{ label: words.goOn, onPress: () => answer('dropped') }}
         cancel={{
           label: words.keepBoarding,
-          onPress: () => useFeedback.setState({ offeringDropOff: false }),
+          onPress: withdrawOffer,
         }}
       />
     </View>

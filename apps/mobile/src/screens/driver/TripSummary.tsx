@@ -3,7 +3,7 @@ import type { Direction } from '@school-transport/types';
 import { Notice, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../strings';
-import { joined } from './child-words';
+import { dotted } from '../../strings/dotted';
 import { NameList } from './NameList';
 import { openChoices } from './taps/feedback.store';
 import { useBoard } from './use-board';
@@ -23,7 +23,7 @@ export function TripSummary({ direction, editable }: TripSummaryProps): ReactEle
   );
   const { boarded, dropped, leftEarly, notRiding } = useBoard(({ view }) => view.counts);
   if (stillOnBus.length + neverMarked.length === 0) {
-    const totals = joined(
+    const totals = dotted(
       direction === 'to_school' ? words.boarded(boarded) : words.dropped(dropped),
       leftEarly > 0 && hero.leftEarly(leftEarly),
       notRiding > 0 && hero.notRiding(notRiding),

@@ -11,7 +11,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TapResult } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
-import { joined, tagOf } from '../child-words';
+import { dotted } from '../../../strings/dotted';
+import { tagOf } from '../child-words';
 import { STATUS_LOOKS } from '../list/row-look';
 import { dutyAt, KIND_BEHIND } from '../step';
 import { closeChoices, useFeedback } from '../taps/feedback.store';
@@ -68,7 +69,7 @@ function ChoicesSheet({ student, direction, refusal }: ChoicesSheetProps): React
     >
       <View style={styles.about}>
         <Text variant="label" ink="quiet">
-          {joined(statusWords[status], tagOf(student), student.stopName)}
+          {dotted(statusWords[status], tagOf(student), student.stopName)}
         </Text>
         {student.note ? <Notice tone="warning" icon="note" message={student.note} /> : null}
         {seen.failure && <Notice tone="danger" message={seen.failure} />}

@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dayName } from '../../../services/school-time';
 import { strings } from '../../../strings';
-import { joined } from '../child-words';
+import { dotted } from '../../../strings/dotted';
 import type { Step } from '../step';
 import { useBoard } from '../use-board';
 import { heroWords, unsentWords, type HeroWords } from './hero-words';
@@ -35,7 +35,7 @@ export function TripHero({ otherDay, ...count }: TripHeroProps): ReactElement {
   const { trip, slim } = count;
   const route = useBoard(({ board }) => board.bus.routeName);
   const subject = trip
-    ? joined(otherDay && dayName(trip.date), strings.common.direction[trip.direction])
+    ? dotted(otherDay && dayName(trip.date), strings.common.direction[trip.direction])
     : route;
   return (
     <HeroFrame>

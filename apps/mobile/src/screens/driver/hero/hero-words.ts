@@ -2,7 +2,7 @@ import { counter, gapCounts } from '@school-transport/rules';
 import type { Tally, Trip } from '@school-transport/types';
 import { timeOfDay } from '../../../services/school-time';
 import { strings } from '../../../strings';
-import { joined } from '../child-words';
+import { dotted } from '../../../strings/dotted';
 import type { Step } from '../step';
 import type { OpenBoard } from '../use-board';
 
@@ -30,9 +30,9 @@ function boardingCheck({ direction }: Trip, counts: Tally): Check {
   const share = total === 0 ? 0 : 1 - toGo / total;
   const gone = leftEarly > 0 && words.leftEarly(leftEarly);
   if (toGo === 0)
-    return { caption: joined(words.accountedFor, gone), allAccountedFor: true, share };
-  const explained = joined(gone, notRiding > 0 && words.notRiding(notRiding));
-  const caption = explained ? joined(explained, words.toGo(toGo)) : words.toBoard(toGo);
+    return { caption: dotted(words.accountedFor, gone), allAccountedFor: true, share };
+  const explained = dotted(gone, notRiding > 0 && words.notRiding(notRiding));
+  const caption = explained ? dotted(explained, words.toGo(toGo)) : words.toBoard(toGo);
   return { caption, allAccountedFor: false, share };
 }
 
@@ -42,7 +42,7 @@ function dropOffCheck({ direction }: Trip, counts: Tally): Check {
   const allAccountedFor = stillOnBus + neverMarked === 0;
   const caption = allAccountedFor
     ? words.accountedFor
-    : joined(words.stillOnBus(stillOnBus), neverMarked > 0 && words.notMarked(neverMarked));
+    : dotted(words.stillOnBus(stillOnBus), neverMarked > 0 && words.notMarked(neverMarked));
   return { caption, allAccountedFor, share };
 }
 

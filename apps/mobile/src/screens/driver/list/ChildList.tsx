@@ -26,9 +26,6 @@ const words = strings.driver.list;
 /** Rows are kept ready for twice this many points beyond the screen, so a fling meets no blank. */
 const DRAWN_AHEAD = 640;
 
-/** The list's own correction would scroll it, and rows only ever join at the end. */
-const NO_CORRECTION = { disabled: true };
-
 interface ChildListProps extends Partial<RowChoice> {
   step: Step;
   direction: Direction;
@@ -110,7 +107,6 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       CellRendererComponent={Cell}
       stickyHeaderIndices={headers}
       drawDistance={DRAWN_AHEAD}
-      maintainVisibleContentPosition={NO_CORRECTION}
       {...opening}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -4,7 +4,8 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { timeOfDay } from '../../../services/school-time';
 import { strings } from '../../../strings';
-import { joined, tagOf } from '../child-words';
+import { dotted } from '../../../strings/dotted';
+import { tagOf } from '../child-words';
 import { dutyAt, holdUndoes, isMarking, type Step } from '../step';
 import { holdChild, isMarked, tapChild } from '../taps/row-taps';
 import { useBoard } from '../use-board';
@@ -63,7 +64,7 @@ function RowFace({ student, underStop, step, direction, touch }: RowFaceProps): 
   const at = look.time && child?.[look.time];
   const status =
     onTrip &&
-    joined(
+    dotted(
       at ? `${look.word} ${timeOfDay(at, offset)}` : look.word,
       child?.corrected && words.corrected,
       !underStop && !tone && stopName,

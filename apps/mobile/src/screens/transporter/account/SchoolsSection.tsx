@@ -3,7 +3,7 @@ import { ListRow } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
-import { dotted } from '../shared/status-words';
+import { dotted } from '../../../strings/dotted';
 import { Section } from './Section';
 
 const words = strings.account;

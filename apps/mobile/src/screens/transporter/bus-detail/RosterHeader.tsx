@@ -4,12 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { QUICK_REPLY_MS } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
-import { busStatus, dotted } from '../shared/status-words';
+import { busStatus } from '../shared/status-words';
 import { TripCard } from './TripCard';
 
 const { busDetail: words, flags: flagWords } = strings.transporter;

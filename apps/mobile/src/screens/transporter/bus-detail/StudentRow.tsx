@@ -2,10 +2,11 @@ import { refusalOf } from '@school-transport/rules';
 import type { RosterEntry } from '@school-transport/types';
 import { memo, type ReactElement } from 'react';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { ChildCard } from '../shared/ChildCard';
-import { dotted, listingLines, type Status } from '../shared/status-words';
+import { listingLines, type Status } from '../shared/status-words';
 
 const words = strings.transporter.rides;
 

@@ -3,9 +3,10 @@ import { Card, HeroCard, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
-import { dotted, tripLine } from '../shared/status-words';
+import { tripLine } from '../shared/status-words';
 
 const { busDetail: words, rides } = strings.transporter;
 

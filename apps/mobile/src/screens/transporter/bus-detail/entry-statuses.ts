@@ -1,8 +1,9 @@
 import { directionSchema, type Roster, type RosterEntry } from '@school-transport/types';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { flagBadge } from '../flags/flag-words';
 import type { Calendar } from '../shared/calendar';
-import { dotted, noTrip, rideStatus, runLine, type Status } from '../shared/status-words';
+import { noTrip, rideStatus, runLine, type Status } from '../shared/status-words';
 
 const words = strings.transporter.busDetail;
 const { direction: directions } = strings.common;

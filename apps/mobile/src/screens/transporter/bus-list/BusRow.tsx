@@ -5,9 +5,10 @@ import { Badge, Card, ListRow, space } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { flagBeside } from '../flags/flag-words';
 import type { Calendar } from '../shared/calendar';
-import { busStatus, dotted } from '../shared/status-words';
+import { busStatus } from '../shared/status-words';
 import { BusHeading } from './BusHeading';
 
 const words = strings.transporter.busList;

@@ -4,12 +4,13 @@ import { Badge, Button, Card, radii, space, Text, themedStyles } from '@school-t
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { UnmatchButton } from '../correcting/UnmatchButton';
 import { CorrectionLines } from '../flags/CorrectionLines';
 import { ButtonPair } from '../shared/ButtonPair';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
-import { dotted, rideLine, rideStatus } from '../shared/status-words';
+import { rideLine, rideStatus } from '../shared/status-words';
 
 const { rides: words, flags } = strings.transporter;
 

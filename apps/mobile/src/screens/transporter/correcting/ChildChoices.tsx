@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { Heading } from '../shared/Heading';
-import { dotted } from '../shared/status-words';
 import type { FindingForm } from './use-finding-form';
 
 const { correcting: words, rides } = strings.transporter;

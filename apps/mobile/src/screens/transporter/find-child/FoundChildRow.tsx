@@ -1,10 +1,11 @@
 import type { FoundChild } from '@school-transport/types';
 import type { ReactElement } from 'react';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { calendarOf } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { ChildCard } from '../shared/ChildCard';
-import { dotted, listingLines, rideLine, rideStatus, type Status } from '../shared/status-words';
+import { listingLines, rideLine, rideStatus, type Status } from '../shared/status-words';
 
 const { findChild, flags, rides } = strings.transporter;
 

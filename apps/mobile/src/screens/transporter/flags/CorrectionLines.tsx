@@ -3,9 +3,10 @@ import { Card, space, Text } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
-import { dotted, runLine } from '../shared/status-words';
+import { runLine } from '../shared/status-words';
 
 const { flags: words, rides } = strings.transporter;
 

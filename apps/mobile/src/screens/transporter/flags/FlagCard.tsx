@@ -4,9 +4,10 @@ import { Button, Card, ListRow, space } from '@school-transport/ui';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import type { Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
-import { dotted, statusLine } from '../shared/status-words';
+import { statusLine } from '../shared/status-words';
 import { FlagActions, type FlagProps } from './FlagActions';
 import { FlagSummary } from './FlagSummary';
 

@@ -3,7 +3,7 @@ import { Badge, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { dotted } from '../shared/status-words';
+import { dotted } from '../../../strings/dotted';
 
 const { flags: words, today } = strings.transporter;
 

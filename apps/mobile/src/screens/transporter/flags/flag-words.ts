@@ -1,7 +1,8 @@
 import type { BusOverview, Flag, FlagKind } from '@school-transport/types';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import type { Calendar } from '../shared/calendar';
-import { dotted, runLine, type Status } from '../shared/status-words';
+import { runLine, type Status } from '../shared/status-words';
 
 const { kinds } = strings.transporter.flags;
 

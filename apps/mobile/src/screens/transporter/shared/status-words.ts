@@ -11,6 +11,7 @@ import type {
 } from '@school-transport/types';
 import type { BadgeProps } from '@school-transport/ui';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { otherDay, timeOf, type Calendar } from './calendar';
 
 // Nothing here claims more than was recorded, and whatever is not today's carries its day.
@@ -38,10 +39,6 @@ const LOOKS: Record<ChildStatus, Look> = {
   transferred: { tone: 'warning', icon: 'switch', at: 'explainedAt' },
   returned: { tone: 'warning', icon: 'school', at: 'explainedAt' },
 };
-
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function noTrip(calendar: Calendar, date = calendar.fetchedOn): string {
   const day = otherDay(date, calendar);

@@ -6,6 +6,7 @@ import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 're
 import { useBack } from '../../../hooks/use-back';
 import type { RouteParams, ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { useLive } from '../live/use-live';
 import type { Calendar } from '../shared/calendar';
 import { CardList } from '../shared/CardList';
@@ -13,7 +14,7 @@ import { ChildCard } from '../shared/ChildCard';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isCurrent, shownData } from '../shared/query-state';
-import { dotted, rideLine, rideStatus } from '../shared/status-words';
+import { rideLine, rideStatus } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
 import { dayTitle } from './day-title';
 import { useLiveToday } from './use-live-today';

@@ -7,10 +7,11 @@ const nothing = () => {};
 const covers = () => screen.queryAllByTestId('tap-cover', { includeHiddenElements: true });
 const pass = (ms: number) => act(() => void jest.advanceTimersByTime(ms));
 
-function touch(label: string, event = 'press') {
-  const nativeEvent = { pageX: 100, pageY: 500 };
-  screen.root.props.onStartShouldSetResponderCapture({ nativeEvent });
-  fireEvent(screen.getByLabelText(label), event);
+/** Aimed at the control whatever covers it, as a phone's touch is while JavaScript is busy. */
+function touch(label: string, event = 'press', pageY = 500) {
+  const nativeEvent = { pageX: 100, pageY };
+  const taken = screen.root.props.onStartShouldSetResponderCapture({ nativeEvent });
+  if (!taken) fireEvent(screen.getByLabelText(label), event);
 }
 
 beforeEach(() => void jest.useFakeTimers());
@@ -38,6 +39,38 @@ it.each([
 ])('%s takes every tap', (_, control) => {
   render(<TapGuard>{control}</TapGuard>);
   touch('It');
+  expect(covers()).toEqual([]);
+});
+
+it('stops a second tap that came before the cover was drawn, and no tap a row away', () => {
+  const [start, mark] = [jest.fn(), jest.fn()];
+  render(
+    <TapGuard>
+      <Button label="Start" onPress={start} />
+      <Pressable aria-label="Child" onPress={mark} />
+    </TapGuard>,
+  );
+  touch('Start');
+  pass(120);
+  touch('Start', 'press', 510);
+  touch('Child', 'press', 450);
+  expect(start).toHaveBeenCalledTimes(1);
+  expect(mark).toHaveBeenCalledTimes(1);
+});
+
+it('covers nothing when a sheet closes long after the last touch', () => {
+  const sheet = (visible: boolean) => (
+    <TapGuard>
+      <Sheet visible={visible} title="End" closeLabel="Close" onClose={nothing}>
+        <CheckRow label="Empty" checked={false} onChange={nothing} />
+      </Sheet>
+    </TapGuard>
+  );
+  render(sheet(true));
+  pass(2000);
+  touch('Empty');
+  pass(2000);
+  screen.rerender(sheet(false));
   expect(covers()).toEqual([]);
 });
 
@@ -70,7 +103,7 @@ it('a sheet is covered in its own window too, whatever opened it', () => {
 it('a dialog replaces a sheet with no view controller for iOS to refuse', () => {
   render(<SheetThenDialog />);
   touch('Row');
-  touch('Next');
+  touch('Next', 'press', 400);
   expect(screen.getByText('Sure?')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 

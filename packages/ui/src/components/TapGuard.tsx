@@ -5,13 +5,15 @@ import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 're
 const DOUBLE_TAP_MS = 600;
 /** How far from the first tap the second may land. Less than a row, so the next row stays live. */
 const REACH = 48;
+/** A change that comes later than this after a touch was not its doing: the Back key's, say. */
+const RECENT_MS = 1500;
 
 interface Spot {
   left: number;
   top: number;
 }
 
-let lastTouched: Spot | undefined;
+let lastTouch: { spot: Spot; at: number } | undefined;
 let covered: Spot | undefined;
 let uncovering: ReturnType<typeof setTimeout> | undefined;
 const watchers = new Set<() => void>();
@@ -26,9 +28,19 @@ function watch(watcher: () => void): () => void {
   return () => watchers.delete(watcher);
 }
 
-function noteTouch({ nativeEvent }: GestureResponderEvent): boolean {
-  lastTouched = { left: nativeEvent.pageX - REACH, top: nativeEvent.pageY - REACH };
+/**
+ * Takes a touch on the covered spot for itself, and notes any other. A phone picks a touch's target
+ * without waiting for JavaScript, so while the next screen is being drawn there is no cover to hit.
+ */
+function claimsTouch({ nativeEvent }: GestureResponderEvent): boolean {
+  const spot = { left: nativeEvent.pageX - REACH, top: nativeEvent.pageY - REACH };
+  if (covered && isWithinReach(spot, covered)) return true;
+  lastTouch = { spot, at: Date.now() };
   return false;
+}
+
+function isWithinReach(one: Spot, other: Spot): boolean {
+  return Math.abs(one.left - other.left) < REACH && Math.abs(one.top - other.top) < REACH;
 }
 
 /**
@@ -36,11 +48,11 @@ function noteTouch({ nativeEvent }: GestureResponderEvent): boolean {
  * whatever the first has brought there. The rest of the screen takes taps at once.
  */
 export function swallowSecondTap(): void {
-  if (!lastTouched) return;
-  cover(lastTouched);
+  if (!lastTouch || Date.now() - lastTouch.at > RECENT_MS) return;
+  cover(lastTouch.spot);
   clearTimeout(uncovering);
   uncovering = setTimeout(() => {
-    if (lastTouched === covered) lastTouched = undefined;
+    if (lastTouch?.spot === covered) lastTouch = undefined;
     cover(undefined);
   }, DOUBLE_TAP_MS);
 }
@@ -48,13 +60,14 @@ export function swallowSecondTap(): void {
 /** Fills a window: the app's own, or that of a sheet or dialog. */
 export function TapGuard({ children, ...rest }: Omit<ViewProps, 'style'>): ReactElement {
   return (
-    <View style={styles.window} onStartShouldSetResponderCapture={noteTouch} {...rest}>
+    <View style={styles.window} onStartShouldSetResponderCapture={claimsTouch} {...rest}>
       {children}
       <Cover />
     </View>
   );
 }
 
+/** Stops what takes touches by itself: a field, a switch, and in a browser any click. */
 function Cover(): ReactElement | null {
   const spot = useSyncExternalStore(watch, () => covered);
   if (!spot) return null;

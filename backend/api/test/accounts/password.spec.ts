@@ -26,6 +26,14 @@ describe('changing the password', () => {
     await signIn(api, email, NEXT).expect(200);
   });
 
+  it('takes a repeat as done even when it arrives along with the first try', async () => {
+    const { email, token } = await member(api);
+    const send = () => change(token, { current: PASSWORD, next: NEXT }).expect(204);
+    await Promise.all([send(), send(), send()]);
+
+    await signIn(api, email, NEXT).expect(200);
+  });
+
   it.each([
     [{ current: 'not it 1', next: NEXT }, 401, 'wrong_password'],
     [{ next: NEXT }, 401, 'wrong_password'],

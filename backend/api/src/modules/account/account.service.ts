@@ -23,6 +23,13 @@ function asText({ current, next }: PasswordChange): string {
   return JSON.stringify([current, next]);
 }
 
+async function repeatsLast(
+  { lastPasswordChange }: SessionHolder,
+  change: PasswordChange,
+): Promise<boolean> {
+  return lastPasswordChange !== null && passwordMatches(lastPasswordChange, asText(change));
+}
+
 @Injectable()
 export class AccountService {
   constructor(
@@ -50,9 +57,9 @@ export class AccountService {
       hashPassword(change.next),
       hashPassword(asText(change)),
     ]);
-    await this.database.transaction(async (tx) => {
+    const made = await this.database.transaction(async (tx) => {
       const held = await holdAccount(tx, account.id);
-      if (held?.passwordHash !== account.passwordHash) throw new ApiError('wrong_password');
+      if (held?.passwordHash !== account.passwordHash) return false;
       // Said only now, or parallel requests of an enrolled session could guess the old password.
       if (unchanged) throw new ApiError('same_password');
       // The sessions that end here may have seen a two-factor secret that is still unconfirmed.
@@ -60,7 +67,11 @@ export class AccountService {
       await updateAccount(tx, account.id, { passwordHash, totpSecret });
       await recordPasswordChange(tx, caller, changeHash);
       await deleteChallenges(tx, account.id);
+      return true;
     });
+    // Another change came first. It may be this very one, sent before and held up on the way.
+    if (made || (await repeatsLast(await this.holderOf(caller), change))) return;
+    throw new ApiError('wrong_password');
   }
 
   setUpTwoFactor({ transporterId }: TransporterCaller): Promise<TwoFactorSetup> {
@@ -83,9 +94,10 @@ export class AccountService {
 
   /** Refuses a change unless it proves the password, needs none, or repeats this session's last. */
   private async judge(
-    { account, canSetPassword, lastPasswordChange }: SessionHolder,
+    holder: SessionHolder,
     change: PasswordChange,
   ): Promise<'allowed' | 'already made'> {
+    const { account, canSetPassword, lastPasswordChange } = holder;
     if (canSetPassword) return 'allowed';
     const { current } = change;
     if (current === undefined && lastPasswordChange === null) {
@@ -93,8 +105,7 @@ export class AccountService {
     }
     return this.lock.guess(account.email, 'wrong_password', async () => {
       if (current && (await passwordMatches(account.passwordHash, current))) return 'allowed';
-      if (lastPasswordChange === null) return false;
-      return (await passwordMatches(lastPasswordChange, asText(change))) && 'already made';
+      return (await repeatsLast(holder, change)) && 'already made';
     });
   }
 

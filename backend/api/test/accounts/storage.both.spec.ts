@@ -20,14 +20,24 @@ const rowsOf = (tables: (typeof transporters | (typeof EXPIRING)[number])[]) =>
 describe('what is stored of a sign-in', () => {
   it('holds no secret in the clear, and the password as Argon2id', async () => {
     const user = await guardedMember(api);
-    const { refreshToken } = (await answer(api, await user.challenge(), user.code())).body;
+    const { refreshToken, endKey } = (await answer(api, await user.challenge(), user.code())).body;
     const pending = [await user.challenge(), readQr(await user.invite())!.k];
     const stored = JSON.stringify(await rowsOf([transporters, ...EXPIRING]));
 
     expect(stored).toContain('$argon2id$v=19$m=19456,t=2,p=1$');
-    for (const secret of [PASSWORD, user.secret, refreshToken, ...pending]) {
+    for (const secret of [PASSWORD, user.secret, refreshToken, endKey, ...pending]) {
       expect(stored).not.toContain(secret);
     }
+  });
+
+  it('is not enough to end a session', async () => {
+    const user = await member(api);
+    for (const { refreshHash } of await api.database.db.select().from(sessions)) {
+      for (const endKey of [refreshHash, `${refreshHash}.${refreshHash}`]) {
+        await api.post('/auth/end-session', { endKey }).expect(204);
+      }
+    }
+    await api.get('/account', api.seed.accessToken(user.sessionId)).expect(200);
   });
 
   it('is swept at start once it has expired', async () => {

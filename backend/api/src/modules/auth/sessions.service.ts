@@ -3,6 +3,7 @@ import { CHALLENGE_LIFE_MS, DAY_MS } from '@school-transport/rules';
 import type { TokenPair } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
 import { AccessTokens } from '../../common/access/access-tokens';
+import { endKeyOf, hashInEndKey } from '../../common/access/end-key';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
@@ -55,10 +56,11 @@ export class SessionsService {
     return deleteSessions(this.database, 'refreshHash', this.secrets.hash(refreshToken));
   }
 
-  /** An end key is the stored hash of a session's token, so it finds the session and opens nothing. */
   async closeByKey(endKey: string): Promise<void> {
-    await deleteSessions(this.database, 'refreshHash', endKey);
-    await endDriverSession(this.database, 'tokenHash', endKey, this.clock.instant());
+    const hash = hashInEndKey(this.secrets, endKey);
+    if (!hash) return;
+    await deleteSessions(this.database, 'refreshHash', hash);
+    await endDriverSession(this.database, 'tokenHash', hash, this.clock.instant());
   }
 
   private async extend(refreshToken: string, openedAfter?: string): Promise<TokenPair | undefined> {
@@ -72,6 +74,7 @@ export class SessionsService {
 
   private tokensOf(sessionId: string, refreshToken: string): TokenPair {
     const accessToken = this.tokens.issue(sessionId);
-    return { accessToken, refreshToken, endKey: this.secrets.hash(refreshToken) };
+    const endKey = endKeyOf(this.secrets, this.secrets.hash(refreshToken));
+    return { accessToken, refreshToken, endKey };
   }
 }

@@ -3,6 +3,7 @@ import { readQr } from '@school-transport/rules';
 import type { DriverScan, DriverSession } from '@school-transport/types';
 import { DriverAccess } from '../../common/access/driver-access';
 import { newDriverToken } from '../../common/access/driver-token';
+import { endKeyOf } from '../../common/access/end-key';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
@@ -36,7 +37,7 @@ export class DriverSessionsService {
     const startedAt = this.clock.instant();
     await insertDriverSession(this.database, { codeId, deviceId, tokenHash, startedAt });
     const board = await this.boards.read(await this.drivers.identify(token));
-    return { token, endKey: tokenHash, board };
+    return { token, endKey: endKeyOf(this.secrets, tokenHash), board };
   }
 
   close(sessionId: string): Promise<void> {

@@ -25,6 +25,7 @@ export const alerts = {
   tap: (subject: string, facts: string[], remark?: string): string =>
     `${subject} (${facts.join(', ')})${remark ? `: ${remark}` : ''}`,
   unknownChild: 'A child not on this list',
+  unknownStop: 'No longer listed',
 
   checkConnection: 'Not saved – check connection',
   keepMarking: (count: number): string =>
@@ -48,7 +49,7 @@ export const alerts = {
   discardConfirm: 'Discard for good',
   keep: 'Keep them',
   revokedWith: (count: number): string =>
-    `This phone holds ${taps(count)} not yet sent. Ask your transporter for the new bus code, and scan it within 7 days.`,
+    `Ask your transporter for the new bus code, to send ${taps(count)} kept here for 7 days.`,
 
   expired: (count: number): string => `${taps(count)} never sent`,
   expiredDetail: 'Over 7 days old',

@@ -17,8 +17,6 @@ export class Audit {
   /** Taps that a restore took from the server, and those of them that a phone must send again. */
   private readonly rolledBack = new Set();
   private owed = [];
-  /** Taps that were unsent when the roster was wiped: a moved child's name is gone with it. */
-  private readonly nameless = new Set();
 
   constructor(
     private readonly bus,
@@ -74,11 +72,8 @@ export class Audit {
     }
     for (const phone of this.phones) {
       const { board, view } = phone.state;
-      const { replay, all } = journalOf(phone);
-      if (!view) {
-        for (const { action } of all) this.nameless.add(action.id);
-        continue;
-      }
+      const { replay } = journalOf(phone);
+      if (!view) continue;
       for (const { action } of view.refusals) this.shownAsRefused.add(action.id);
       if (!board.trip) continue;
       const run = replay.runOf(board.trip.id);
@@ -98,7 +93,6 @@ export class Audit {
       const { studentId, action } = entry;
       if (!isBoarding(entry) || snapshot.marks.some(({ id }) => id === action.id)) continue;
       const isListed = phone.board.students.some(({ id }) => id === studentId);
-      if (!isListed && this.nameless.has(action.id)) continue;
       const { status } = phone.view.children.get(studentId) ?? {};
       check(isListed && hasBoarded(status), 'A boarded child is hidden.', entry);
     }

@@ -121,6 +121,21 @@ it('keeps a child on a trip that was started from a list older than their move',
   expect(outcomes(bus.trips[0])).toEqual(['applied']);
 });
 
+it('counts a boarded child whom a new scan no longer lists, and names them once it is sent', async () => {
+  const { fake, phone, bus, children } = await offlineAtDepot();
+  await phone.tap('start', 'to_school');
+  await phone.mark(children[0]);
+  await phone.tripQueue.close();
+  sleep(MINUTE_MS);
+  fake.seed.moveChild(children[0], bus, fake.seed.bus(bus.school, { number: '8' }));
+  phone.faults.liftAll();
+  await phone.scan(bus);
+  expect(phone.view.counts).toMatchObject({ total: 4, boarded: 1 });
+  await phone.tap('sendNotSaved');
+  expect(phone.board.students).toEqual(children);
+  expectAgreement(phone, bus.trips[0]);
+});
+
 describe('two phones', () => {
   it('that both start offline end with one trip, the earlier start and every mark', async () => {
     const { phone, other, bus, children } = await offlineAtDepot();

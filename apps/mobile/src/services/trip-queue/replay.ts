@@ -20,6 +20,7 @@ import type {
   Student,
   Trip,
 } from '@school-transport/types';
+import { alerts } from '../../strings/alerts';
 import { isAboutChild, type ChildEntry, type Entry, type TripAction } from './entry';
 import { needsReplay } from './queue';
 
@@ -39,6 +40,17 @@ export function withChildren(list: Student[], more: readonly Student[]): Student
   const listed = new Set(list.map(({ id }) => id));
   const added = more.filter(({ id }) => !listed.has(id));
   return added.length === 0 ? list : [...list, ...added].sort(byStopThenName);
+}
+
+/** A new scan has only today's list, so it lacks the name of a child who boarded and was moved since. */
+function unlisted(id: string): Student {
+  return {
+    id,
+    name: alerts.unknownChild,
+    classSection: '',
+    stopName: alerts.unknownStop,
+    stopOrder: 0,
+  };
 }
 
 /**
@@ -124,6 +136,10 @@ export class Replay {
   }
 
   private applyToChild(run: Run, { studentId, action }: ChildEntry): void {
+    const isBoarding = action.type === 'mark' && action.kind === 'boarded';
+    if (isBoarding && !run.trip.endedAt && !run.riders.some(({ id }) => id === studentId)) {
+      run.riders = [...run.riders, unlisted(studentId)];
+    }
     const { results, records, guests } = this.settle(run, studentId, action);
     for (const result of results) this.results.set(result.id, result);
     run.records.set(studentId, records);
@@ -137,9 +153,8 @@ export class Replay {
     const wanted = { id, busId: bus.id, date: this.dayOf(tappedAt), direction, sessionId: id };
     const trip = startTrip(this.trips, wanted, tappedAt);
     const run = this.runs.get(trip.id) ?? { isShowable: true, riders: [], records: new Map() };
-    const listed = trip.endedAt
-      ? {}
-      : { isShowable: true, riders: withChildren(run.riders, lists[direction]) };
+    const riders = withChildren(lists[direction], run.riders);
+    const listed = trip.endedAt ? {} : { isShowable: true, riders };
     this.runs.set(trip.id, { ...run, trip, sendAs: id, ...listed });
     this.aliases.set(id, trip.id);
   }

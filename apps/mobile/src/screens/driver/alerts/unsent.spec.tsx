@@ -113,8 +113,8 @@ it('"Access revoked" tells of the unsent taps, also after a relaunch', async () 
   fake.seed.regenerateCode(bus);
   reconnect();
   await hint();
-  await see(/holds 2 taps not yet sent/);
+  await see(/to send 2 taps kept here/);
   await relaunch();
   await see('Access revoked');
-  await see(/holds 2 taps not yet sent/);
+  await see(/to send 2 taps kept here/);
 });

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@school-transport/rules';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
@@ -41,17 +42,12 @@ function guest(name: string) {
   return { id: randomUUID(), type: 'guest', name, at: api.clock.instant() } as const;
 }
 
-/** One request's lines: each a rider of the phone's trip, and the child that they are. */
-function correct(school: School, phone: Phone, note: string, lines: [string, string][]) {
-  const id = randomUUID();
-  const run = { busId: phone.busId, tripId: phone.tripId, date: MONDAY, busVersion: 1 };
-  const by = { schoolId: school.id, transporterId: school.transporter.id, at: api.clock.instant() };
-  return api.database.db.insert(corrections).values(
-    lines.map(([riderId, childId], line) => ({
-      ...{ id, line, riderId, childId, note, ...run, ...by, direction: 'to_school' as const },
-      finding: riderId === childId ? ('absent' as const) : ('matched' as const),
-    })),
-  );
+async function asTransporter({ transporter }: School, phone: Phone, route: string, body: object) {
+  const request = { id: randomUUID(), tripId: phone.tripId, ...body };
+  const token = api.seed.accessToken(transporter.sessionId);
+  expect(
+    (await api.post(`/buses/${phone.busId}/${route}`, request, token)).body.error,
+  ).toBeUndefined();
 }
 
 /** A Monday on which a child's name gets everywhere that it can. */
@@ -65,10 +61,16 @@ async function eventfulDay(first: string, last: string) {
   const mistake = seven.mark(own);
   await seven.send(mistake, seven.undo(mistake), seven.mark(own), seven.mark(friend));
   await seven.end();
-  await correct(school, seven, `${first} and a friend came late`, [
-    [own.id, own.id],
-    [friend.id, friend.id],
-  ]);
+  const id = randomUUID();
+  await asTransporter(school, seven, 'corrections', {
+    ...{ id, date: MONDAY, direction: 'to_school', riderId: own.id },
+    ...{ was: 'boarded', status: 'absent', note: `${first} and a friend stayed at home` },
+  });
+  // As if a flag had been resolved for both of them at once.
+  const [line] = await api.database.db.select().from(corrections).where(eq(corrections.id, id));
+  await api.database.db
+    .insert(corrections)
+    .values({ ...line!, line: 9, riderId: friend.id, childId: friend.id });
   await school.load([child(1, { name }), ...others]);
 
   await eight.start();
@@ -76,11 +78,8 @@ async function eventfulDay(first: string, last: string) {
   await eight.send(matched, guest(`${last}, ${first}`.toUpperCase()), eight.mark(own));
   await eight.end();
   await eight.send(guest(name));
-  await api.database.runOnce('update trip_riders set matched_to = $1 where student_id = $2', [
-    own.id,
-    matched.id,
-  ]);
-  await correct(school, eight, `This was ${name}`, [[matched.id, own.id]]);
+  const match = { guestId: matched.id, childId: own.id, note: `This was ${name}` };
+  await asTransporter(school, eight, 'guest-matches', match);
   const text = `Nobody met ${name} today.`;
   await api.post('/feedback', { text }, eight.token).expect(204);
   return { school, seven, eight, own, others };
@@ -92,7 +91,7 @@ describe('erasing a child', () => {
     const erase = (confirm?: boolean) =>
       school.office.erase(school.code, { studentId: '1', confirm });
     const preview = await erase();
-    expect(preview).toMatchObject({ deleted: false, trips: 2, records: 5, corrections: 2 });
+    expect(preview).toMatchObject({ deleted: false, trips: 2, records: 6, corrections: 2 });
     expect(await holdersOf('Quillon', school)).toEqual(
       expect.arrayContaining([
         ...['actions', 'corrections', 'feedback', 'students', 'trip_riders', 'export', 'backup'],
@@ -103,6 +102,7 @@ describe('erasing a child', () => {
     expect(await erase(true)).toEqual({ ...preview, deleted: true });
 
     expect(await holdersOf(`Xiomara|Quillon|${own.id}`, school)).toEqual([]);
+    await api.get(`/schools/${school.id}/today`, school.transporter.token).expect(200);
     const board = await seven.board();
     expect(board.version).toBeGreaterThan(before.version);
     expect([namesOn(board), board.marks.length]).toEqual([['Child 2'], 1]);

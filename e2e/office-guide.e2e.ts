@@ -44,6 +44,10 @@ test('the office guide leads from an empty folder to a marked child', async ({
   const chooser = transporter.page.waitForEvent('filechooser');
   await transporter.tap('Scan from a photo');
   await (await chooser).setFiles(join(cwd, 'pat.png'));
+  for (const label of ['New password', 'Confirm new password']) {
+    await transporter.page.getByLabel(label, { exact: true }).fill('green bus 43');
+  }
+  await transporter.tap('Save password');
   await transporter.page.getByTestId('bus-row').tap();
   await transporter.tap('Driver QR');
   await transporter.tap(/^Generate/);

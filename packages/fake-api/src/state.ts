@@ -16,6 +16,14 @@ export interface FakeSchool extends School {
   utcOffsetMinutes: number;
 }
 
+interface LoggedAction {
+  action: Action;
+  result: ActionResult;
+  sessionId: string;
+  receivedAt: number;
+  review?: Review;
+}
+
 export interface FakeTrip {
   trip: Trip;
   /** Everyone who was on the bus's list while the trip was open. */
@@ -24,10 +32,12 @@ export interface FakeTrip {
   marks: RecordFacts[];
   /** The ids of the other Starts that joined it, and whether each found it completed. */
   joins: Map<string, { isLate: boolean }>;
+  /** When each Start that made or joined it was tapped. */
+  starts?: string[];
   driverName?: string;
   busCheckedBy?: string;
   /** Each action received, once, in order of arrival. */
-  log: { action: Action; result: ActionResult; receivedAt: number; review?: Review }[];
+  log: LoggedAction[];
   /** The student whom each matched guest is. */
   matches?: Record<string, string | undefined>;
 }

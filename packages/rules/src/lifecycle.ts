@@ -1,4 +1,5 @@
 import type { ChildRecord, Direction, ErrorCode, Trip } from '@school-transport/types';
+import { isExplanation } from './records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
 
 export const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
@@ -6,6 +7,9 @@ export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
 export const OLDEST_START_MS = 90 * DAY_MS;
 /** Starts and Resumes that a bus may send in 24 hours. A week with no signal needs about 20. */
 export const MAX_DAILY_STARTS = 100;
+
+/** For two phones' clocks, and a last tap on one while the other ends the trip. */
+const OVERLAP_MS = 2 * MINUTE_MS;
 
 /** The trip as it should now be stored (the same object if nothing changes), or why not. */
 export type TripRuling = { trip: Trip } | { refused: ErrorCode };
@@ -98,15 +102,52 @@ export function endTrip(trip: Trip, busChecked: boolean, at: number): TripRuling
 }
 
 /**
+ * Whether an End arrives after another phone has gone on marking. It would shut that phone out, and
+ * its check would vouch for a bus that had children on it later.
+ */
+export function isEndOvertaken(
+  trip: Trip,
+  { busChecked, at }: { busChecked: boolean; at: number },
+  otherPhonesRecords: readonly ChildRecord[],
+): boolean {
+  const ruling = endTrip(trip, busChecked, at);
+  const isLaterMark = ({ undone, kind, markedAt }: ChildRecord): boolean =>
+    !undone && !isExplanation(kind) && Date.parse(markedAt) - at > OVERLAP_MS;
+  return 'trip' in ruling && ruling.trip !== trip && otherPhonesRecords.some(isLaterMark);
+}
+
+/**
+ * A Cancel that arrives after another phone's later Start takes back only the Starts before it.
+ * Gives the trip as it goes on, if it does. `starts` holds the times of all that made or joined it.
+ */
+export function outlivingCancel(
+  trip: Trip,
+  records: readonly ChildRecord[],
+  starts: readonly string[],
+  at: number,
+): Trip | undefined {
+  const [startedAt] = starts.filter((start) => Date.parse(start) > at).sort();
+  if (!startedAt || trip.state === 'void') return undefined;
+  const ranBefore =
+    (trip.endedAt !== null && trip.endedAt < startedAt) ||
+    records.some((record) => bindsTrip(record) && record.markedAt < startedAt);
+  if (ranBefore) return undefined;
+  return startedAt === trip.startedAt ? trip : { ...trip, startedAt };
+}
+
+/** A transporter's explanation alone does not make it a trip that ran. */
+function bindsTrip({ undone, kind, correctionId }: ChildRecord): boolean {
+  return !undone && (kind === 'boarded' || !correctionId);
+}
+
+/**
  * A running trip on which nobody has boarded, and of which a driver has said nothing, can be
  * cancelled. That frees its date and direction.
  */
 export function cancelTrip(trip: Trip, records: readonly ChildRecord[], at: number): TripRuling {
   if (trip.state === 'void') return { trip };
   if (trip.state === 'completed') return { refused: 'trip_closed' };
-  const stands = ({ undone, kind, correctionId }: ChildRecord): boolean =>
-    !undone && (kind === 'boarded' || !correctionId);
-  if (records.some(stands)) return { refused: 'trip_has_marks' };
+  if (records.some(bindsTrip)) return { refused: 'trip_has_marks' };
   return { trip: { ...trip, state: 'void', endedAt: notBeforeStart(trip, at) } };
 }
 
@@ -125,7 +166,9 @@ export function resumeTrip(trip: Trip, trips: readonly Trip[], at: number): Trip
   const startedSince = ({ state, startedAt }: Trip): boolean =>
     state !== 'void' && startedAt > trip.startedAt && startedAt <= resumedAt;
   if (trips.some(startedSince)) return { refused: 'later_trip_started' };
-  if (at - Date.parse(trip.endedAt) > RESUME_WINDOW_MS) return { refused: 'too_late_to_resume' };
+  // A second phone's End may have added the check long after the first, and can be undone as well.
+  const lastEnd = Math.max(Date.parse(trip.endedAt), Date.parse(trip.busCheckedAt ?? trip.endedAt));
+  if (at - lastEnd > RESUME_WINDOW_MS) return { refused: 'too_late_to_resume' };
   return { trip: { ...trip, state: 'in_progress', endedAt: null, busCheckedAt: null, resumedAt } };
 }
 

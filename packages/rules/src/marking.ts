@@ -26,6 +26,8 @@ export interface Ledger {
   records: Iterable<ChildRecord>;
   /** Earlier outcomes: at least those of the actions' own ids and of the records they undo. */
   results: Iterable<ActionResult>;
+  /** The boardings that a phone other than the sender has also tapped, and been told `duplicate`. */
+  secondedIds?: Iterable<string>;
 }
 
 /** An action met for the first time. Its result must be stored together with its effect. */
@@ -78,11 +80,13 @@ class RecordBook {
   readonly guests: Student[] = [];
   private readonly standing = new Map<string, Standing>();
   private readonly riders: Set<string>;
+  private readonly seconded: Set<string>;
   private readonly trip: Ledger['trip'];
 
   constructor(ledger: Ledger) {
     this.trip = ledger.trip;
     this.riders = new Set(ledger.riderIds);
+    this.seconded = new Set(ledger.secondedIds);
     for (const record of ledger.records) {
       this.results.set(record.id, { id: record.id, outcome: 'applied' });
       this.keep(record);
@@ -155,6 +159,7 @@ class RecordBook {
     }
     if (record.undone) return 'duplicate';
     if (record.correctionId) return 'set_by_transporter';
+    if (this.seconded.has(markId)) return 'marked_on_another_phone';
     if (Date.parse(at) - Date.parse(record.tappedAt) > UNDO_WINDOW_MS) return 'undo_too_late';
     const leaving = record.kind === 'boarded' && this.standing.get(record.studentId)?.leaving;
     if (leaving) return leaving.kind === 'dropped' ? 'drop_stands' : 'explanation_stands';

@@ -41,6 +41,7 @@ export const API_ERRORS = {
   trip_already_run: [409, 'This trip has already been run today.'],
   trip_has_marks: [409, 'Children are marked on this trip, so it cannot be cancelled.'],
   trip_closed: [409, 'This trip is already closed.'],
+  trip_went_on: [409, 'Another phone went on with this trip afterwards, so it was left as it is.'],
   too_late_to_resume: [409, 'A trip can be resumed only within 30 minutes of its end.'],
   later_trip_started: [409, 'Another trip has started since, so this one cannot be resumed.'],
   too_many_actions: [409, 'This trip has had far more taps than any real trip, and takes no more.'],

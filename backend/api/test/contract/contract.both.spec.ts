@@ -14,6 +14,7 @@ import { queuedTripsContract } from './queued-trips.contract';
 import { signInContract } from './sign-in.contract';
 import { todayContract } from './today.contract';
 import { tripsContract } from './trips.contract';
+import { twoPhonesContract } from './two-phones.contract';
 import { World } from './world';
 
 function keepsTheContract(backend: Backend) {
@@ -23,6 +24,7 @@ function keepsTheContract(backend: Backend) {
   describe('trips', () => tripsContract(world));
   describe('marking', () => markingContract(world));
   describe('queued trips', () => queuedTripsContract(world));
+  describe('two phones that crossed', () => twoPhonesContract(world));
   describe('explanations and guests', () => explainingContract(world));
   describe('sign-in', () => signInContract(world));
   describe('an enrolment QR', () => enrolmentContract(world));

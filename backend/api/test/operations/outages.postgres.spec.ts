@@ -47,8 +47,10 @@ describe('the health check', () => {
     await api.get('/health').expect(200);
   });
 
-  it('fails on a database that has become read-only', async () => {
+  it('fails on a database that has become read-only, which still shows a board', async () => {
     const api = await ownApi({ logLevel: 'warn' });
+    const { phone } = await busWithPhone(api);
+    api.clock.advance(60_000);
     const causes = watchCauses();
     const { pool } = api.database;
     const clients = await Promise.all(
@@ -58,6 +60,7 @@ describe('the health check', () => {
     for (const client of clients) client.release();
     await api.get('/health').expect(503);
     await expect.poll(causes).toEqual(['read_only']);
+    expect((await phone.board()).students).not.toEqual([]);
   });
 });
 

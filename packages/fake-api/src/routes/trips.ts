@@ -2,14 +2,17 @@ import {
   cancelTrip,
   changesOf,
   endTrip,
+  isEndOvertaken,
   isOverActionLimit,
   OLDEST_START_MS,
+  outlivingCancel,
   resumeTrip,
   schoolDay,
   settle,
   startBlockedBy,
   startTrip,
   tapTime,
+  toInstant,
   type TripRuling,
 } from '@school-transport/rules';
 import {
@@ -33,9 +36,9 @@ function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
   return trips.find(({ trip, joins }) => trip.id === id || joins.has(id));
 }
 
-function namedTrip(call: Call): { bus: FakeBus; stored: FakeTrip } {
-  const { bus } = driverOfBus(call);
-  return { bus, stored: findTrip(bus, call.ids[1]) ?? refuse('unknown_trip') };
+function namedTrip(call: Call): { bus: FakeBus; sessionId: string; stored: FakeTrip } {
+  const { bus, id: sessionId } = driverOfBus(call);
+  return { bus, sessionId, stored: findTrip(bus, call.ids[1]) ?? refuse('unknown_trip') };
 }
 
 /** Answers whether the Start found its run already completed. */
@@ -54,6 +57,7 @@ function storeStart(state: FakeState, session: DriverSession, request: StartTrip
   if (joined?.trip === trip && !request.id && !request.at) return isLate;
   const stored: FakeTrip = joined ?? { trip, riders: [], marks: [], log: [], joins: new Map() };
   stored.trip = trip;
+  stored.starts = [...(stored.starts ?? []), toInstant(at)];
   if (joined) joined.joins.set(id, { isLate });
   else bus.trips.push(stored);
   bus.version++;
@@ -76,8 +80,19 @@ function start(call: Call): Board {
   return isLate ? refuse('trip_already_run') : boardView(call.state, session);
 }
 
+function secondedIds({ log }: FakeTrip, senderId: string): string[] {
+  const lastBoarding = new Map<string, string>();
+  return log.flatMap(({ action, result: { outcome }, sessionId }) => {
+    if (action.type === 'guest') lastBoarding.set(action.id, action.id);
+    if (action.type !== 'mark' || action.kind !== 'boarded') return [];
+    if (outcome === 'applied') lastBoarding.set(action.studentId, action.id);
+    const isSecond = outcome === 'duplicate' && sessionId !== senderId;
+    return isSecond ? (lastBoarding.get(action.studentId) ?? []) : [];
+  });
+}
+
 function sendActions(call: Call): ActionReply {
-  const { bus, stored } = namedTrip(call);
+  const { bus, sessionId, stored } = namedTrip(call);
   const { actions } = valid(actionBatchSchema, call.input);
   const { trip, riders, marks, log } = stored;
   const ledger = {
@@ -85,6 +100,7 @@ function sendActions(call: Call): ActionReply {
     riderIds: riders.map(({ id }) => id),
     records: marks,
     results: log.map(({ result }) => result),
+    secondedIds: secondedIds(stored, sessionId),
   };
   const receivedAt = call.state.now();
   const settlement = settle(ledger, actions, receivedAt);
@@ -94,7 +110,7 @@ function sendActions(call: Call): ActionReply {
   stored.marks = records;
   stored.riders = [...riders, ...guests];
   for (const { action, result } of decisions) {
-    log.push({ action, result, receivedAt });
+    log.push({ action, result, sessionId, receivedAt });
     stored.driverName = action.driverName ?? stored.driverName;
   }
   return { results, version: ++bus.version, changes: changesOf(settlement) };
@@ -113,9 +129,16 @@ function applyRuling(call: Call, ruling: TripRuling, driverName?: string): Board
 }
 
 function end(call: Call): Board {
-  const { trip } = namedTrip(call).stored;
-  const { busChecked, at, driverName } = valid(endTripSchema, call.input);
-  return applyRuling(call, endTrip(trip, busChecked, tapTime(at, call.state.now())), driverName);
+  const { sessionId, stored } = namedTrip(call);
+  const { trip, marks, log } = stored;
+  const { busChecked, driverName, ...request } = valid(endTripSchema, call.input);
+  const at = tapTime(request.at, call.state.now());
+  const others = marks.filter(
+    ({ id, correctionId }) =>
+      !correctionId && log.some((entry) => entry.action.id === id && entry.sessionId !== sessionId),
+  );
+  if (isEndOvertaken(trip, { busChecked, at }, others)) refuse('trip_went_on');
+  return applyRuling(call, endTrip(trip, busChecked, at), driverName);
 }
 
 function momentOf({ input, state }: Call): number {
@@ -123,8 +146,11 @@ function momentOf({ input, state }: Call): number {
 }
 
 function cancel(call: Call): Board {
-  const { trip, marks } = namedTrip(call).stored;
-  return applyRuling(call, cancelTrip(trip, marks, momentOf(call)));
+  const { trip, marks, starts = [] } = namedTrip(call).stored;
+  const goesOn = outlivingCancel(trip, marks, starts, momentOf(call));
+  if (!goesOn) return applyRuling(call, cancelTrip(trip, marks, momentOf(call)));
+  applyRuling(call, { trip: goesOn });
+  return refuse('trip_went_on');
 }
 
 function resume(call: Call): Board {

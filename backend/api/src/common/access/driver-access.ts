@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DAY_MS, HEARD_EVERY_MS } from '@school-transport/rules';
 import { Database, type Queries } from '../../infra/database/database';
 import { grouped } from '../../infra/database/grouped';
+import { outageOf } from '../../infra/database/outages';
 import { ApiError } from '../api-error';
 import { Clock } from '../clock';
 import { Secrets } from '../secrets';
@@ -28,7 +29,10 @@ export class DriverAccess {
   );
 
   private readonly noteHeard = grouped(async (sessionIds: string[]) => {
-    await noteHeard(this.database, sessionIds, this.clock.instant());
+    await noteHeard(this.database, sessionIds, this.clock.instant()).catch((error: unknown) => {
+      // A database that takes no writes can still show a driver the board.
+      if (!outageOf(error)) throw error;
+    });
     return [];
   });
 

@@ -20,7 +20,6 @@ import {
 } from './ledger.repository';
 
 interface Batch extends LedgerRequest {
-  sessionId: string;
   receivedAt: number;
 }
 

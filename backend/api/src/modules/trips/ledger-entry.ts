@@ -12,13 +12,13 @@ import type { LedgerEntry, StoredLedger } from './ledger.repository';
 
 type LoggedAction = LedgerEntry['actions'][number];
 
-export function toLedger({ trip, riderIds, records, earlier }: StoredLedger): Ledger {
+export function toLedger({ trip, riderIds, records, earlier, secondedIds }: StoredLedger): Ledger {
   const results = earlier.map(({ id, outcome, reason }) => ({
     id,
     outcome,
     ...(reason && refusalFields(reason)),
   }));
-  return { trip, riderIds, records, results };
+  return { trip, riderIds, records, results, secondedIds };
 }
 
 function whatWasTapped(action: Action): Pick<LoggedAction, 'action' | 'markId' | 'guestName'> {

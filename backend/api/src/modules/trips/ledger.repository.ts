@@ -9,6 +9,7 @@ import { namedTripSql } from './trips.repository';
 
 export interface LedgerRequest {
   busId: string;
+  sessionId: string;
   tripId: string | null;
   actions: Action[];
 }
@@ -22,6 +23,7 @@ export interface StoredLedger {
   /** All of the trip's, unless the batch holds only marks. */
   records: ChildRecord[];
   earlier: { id: string; outcome: Outcome; reason: Refusal | null; studentId: string | null }[];
+  secondedIds: string[];
   /** How many rows of `actions` the trip has. */
   logged: number;
 }
@@ -58,9 +60,16 @@ const LEDGERS = statement<StoredLedger & Positioned>(`
     array_to_json(array(
       select json_build_object(
         'id', id, 'outcome', outcome, 'reason', reason, 'studentId', student_id)
-      from actions where trip_id = t.id and id = any(r.ids))) as earlier
+      from actions where trip_id = t.id and id = any(r.ids))) as earlier,
+    array_to_json(array(
+      select id from marks m
+      where r.whole and trip_id = t.id and id = any(r.ids) and kind = 'boarded' and exists (
+        select from actions a
+        where a.trip_id = t.id and a.student_id = m.student_id and action = 'boarded'
+          and outcome = 'duplicate' and a.received_at >= m.received_at and a.session_id <> r.session)
+    )) as "secondedIds"
   from json_to_recordset($1)
-    as r(position int, bus uuid, trip uuid, students uuid[], ids uuid[], whole boolean)
+    as r(position int, bus uuid, session uuid, trip uuid, students uuid[], ids uuid[], whole boolean)
   cross join lateral (${namedTripSql('r.bus', 'r.trip')}) t`);
 
 // A bus that another transaction holds is skipped, so that it cannot hold up the other entries.
@@ -96,18 +105,23 @@ const WRITE = statement<{ busId: string }>(`
     on conflict (trip_id, id) do update set undone = excluded.undone
   ), logged as (
     insert into actions (id, action, student_id, mark_id, guest_name, marked_by, outcome, reason,
-      tapped_at, place, trip_id, received_at)
-    select a.*, e."tripId", e."receivedAt" from entries e, json_to_recordset(e.actions) as a(
+      tapped_at, place, trip_id, session_id, received_at)
+    select a.*, e."tripId", e."sessionId", e."receivedAt"
+    from entries e, json_to_recordset(e.actions) as a(
       id uuid, action text, "studentId" uuid, "markId" uuid, "guestName" text, "markedBy" text,
       outcome text, reason text, "tappedAt" timestamptz, place int)
   )
   select "busId" from entries`);
 
-function toParameter({ busId, tripId, actions }: LedgerRequest, position: number): object {
+function toParameter(
+  { busId, sessionId, tripId, actions }: LedgerRequest,
+  position: number,
+): object {
   const undone = actions.flatMap((action) => (action.type === 'undo' ? action.markId : []));
   return {
     position,
     bus: busId,
+    session: sessionId,
     trip: tripId,
     students: actions.flatMap((action) =>
       action.type === 'undo' ? [] : claimOf(action).studentId,

@@ -34,6 +34,12 @@ const TRIPS_AROUND = statement<{ trip: Trip }>(`
 const RECORDS = statement<{ record: ChildRecord }>(`
   select ${RECORD_JSON} as record from marks m where trip_id = $1`);
 
+const OTHER_PHONES_RECORDS = statement<{ record: ChildRecord }>(`
+  select ${RECORD_JSON} as record from marks m where trip_id = $1 and session_id <> $2`);
+
+const STARTS = statement<{ at: string }>(`
+  select tapped_at as at from trip_openings where trip_id = $1 and kind <> 'resume'`);
+
 export async function findTrip(tx: Queries, busId: string, id: string): Promise<Trip | undefined> {
   const [found] = await tx.run(NAMED_TRIP, [busId, id]);
   return found?.trip;
@@ -46,6 +52,19 @@ export async function tripsAround(tx: Queries, busId: string, date: string): Pro
 
 export async function recordsOfTrip(tx: Queries, tripId: string): Promise<ChildRecord[]> {
   return (await tx.run(RECORDS, [tripId])).map(({ record }) => record);
+}
+
+export async function otherPhonesRecords(
+  tx: Queries,
+  tripId: string,
+  sessionId: string,
+): Promise<ChildRecord[]> {
+  return (await tx.run(OTHER_PHONES_RECORDS, [tripId, sessionId])).map(({ record }) => record);
+}
+
+/** When each Start that made or joined the trip was tapped. */
+export async function startsOfTrip(tx: Queries, tripId: string): Promise<string[]> {
+  return (await tx.run(STARTS, [tripId])).map(({ at }) => at);
 }
 
 /** It also records the bus as it is now. False if another bus's trip has that id. */

@@ -3,8 +3,10 @@ import {
   cancelTrip,
   DAY_MS,
   endTrip,
+  isEndOvertaken,
   MAX_DAILY_STARTS,
   OLDEST_START_MS,
+  outlivingCancel,
   resumeTrip,
   startBlockedBy,
   startTrip,
@@ -12,7 +14,14 @@ import {
   toInstant,
   type TripRuling,
 } from '@school-transport/rules';
-import type { Board, EndTrip, StartTrip, Trip, TripMoment } from '@school-transport/types';
+import type {
+  Board,
+  EndTrip,
+  ErrorCode,
+  StartTrip,
+  Trip,
+  TripMoment,
+} from '@school-transport/types';
 import { v7 as timeOrderedId } from 'uuid';
 import type { DriverCaller } from '../../common/access/caller';
 import { DriverAccess } from '../../common/access/driver-access';
@@ -32,7 +41,9 @@ import {
   insertOpening,
   insertTrip,
   nameDriver,
+  otherPhonesRecords,
   recordsOfTrip,
+  startsOfTrip,
   tripsAround,
   updateTrip,
   wasLateStart,
@@ -41,8 +52,12 @@ import {
 
 interface Effect {
   changed: boolean;
-  /** The Start is stored, so that the marks behind it are kept, but its run is over. */
-  isLate?: boolean;
+  /** Told to the phone although something is stored, such as a Start whose run is over. */
+  refused?: ErrorCode;
+}
+
+function effectOfStart(changed: boolean, isLate: boolean): Effect {
+  return { changed, refused: isLate ? 'trip_already_run' : undefined };
 }
 
 /** Stores what a rule made of a trip. */
@@ -80,17 +95,22 @@ export class TripsService {
     return this.withBusLocked(driver, async (tx) => {
       const { id } = request;
       const isRepeat = id && (await findTrip(tx, busId, id));
-      if (isRepeat) return { changed: false, isLate: await wasLateStart(tx, busId, id) };
+      if (isRepeat) return effectOfStart(false, await wasLateStart(tx, busId, id));
       return this.storeStart(tx, driver, request);
     });
   }
 
   end(driver: DriverCaller, tripId: string, request: EndTrip): Promise<Board> {
-    const { busChecked, at, driverName } = request;
+    const { busChecked, driverName } = request;
     return this.withBusLocked(driver, async (tx) => {
       const trip = await namedTrip(tx, driver, tripId);
       if (driverName) await nameDriver(tx, trip.id, driver, driverName);
-      return applyRuling(tx, trip, endTrip(trip, busChecked, this.timeOf(at)), driverName);
+      const at = this.timeOf(request.at);
+      const others = await otherPhonesRecords(tx, trip.id, driver.sessionId);
+      if (isEndOvertaken(trip, { busChecked, at }, others)) {
+        return { changed: false, refused: 'trip_went_on' };
+      }
+      return applyRuling(tx, trip, endTrip(trip, busChecked, at), driverName);
     });
   }
 
@@ -98,7 +118,10 @@ export class TripsService {
     return this.withBusLocked(driver, async (tx) => {
       const trip = await namedTrip(tx, driver, tripId);
       const records = await recordsOfTrip(tx, trip.id);
-      return applyRuling(tx, trip, cancelTrip(trip, records, this.timeOf(at)));
+      const tapped = this.timeOf(at);
+      const goesOn = outlivingCancel(trip, records, await startsOfTrip(tx, trip.id), tapped);
+      if (!goesOn) return applyRuling(tx, trip, cancelTrip(trip, records, tapped));
+      return { ...(await applyRuling(tx, trip, { trip: goesOn })), refused: 'trip_went_on' };
     });
   }
 
@@ -131,7 +154,7 @@ export class TripsService {
     const trip = startTrip(known, { id, busId, date, direction, sessionId }, at);
     const joined = known.find((stored) => stored.id === trip.id);
     const isLate = trip.state === 'completed';
-    if (joined === trip && !start.id && !start.at) return { changed: false, isLate };
+    if (joined === trip && !start.id && !start.at) return effectOfStart(false, isLate);
     if (joined) await updateTrip(tx, joined, trip);
     else if (!(await insertTrip(tx, trip, timezone))) throw new ApiError('conflict');
 
@@ -144,7 +167,7 @@ export class TripsService {
       if (!joined) await carryOverExplanations(tx, trip, this.clock.now());
       if (driverName) await nameDriver(tx, trip.id, driver, driverName);
     }
-    return { changed: true, isLate };
+    return effectOfStart(true, isLate);
   }
 
   private async recordOpening(
@@ -167,14 +190,14 @@ export class TripsService {
     change: (tx: Queries) => Promise<Effect>,
   ): Promise<Board> {
     const { busId, schoolId } = driver;
-    const { changed, isLate } = await this.database.holding('bus', busId, async (tx) => {
+    const { changed, refused } = await this.database.holding('bus', busId, async (tx) => {
       await this.drivers.confirm(tx, driver);
       const effect = await change(tx);
       if (effect.changed) await raiseVersions(tx, [busId]);
       return effect;
     });
     if (changed) this.hints.busesChanged(schoolId, [busId]);
-    if (isLate) throw new ApiError('trip_already_run');
+    if (refused) throw new ApiError(refused);
     return this.boards.read(driver);
   }
 }

@@ -189,6 +189,8 @@ export const actions = pgTable(
     /** The mark that an undo names. */
     markId: uuid(),
     guestName: text(),
+    /** The driver session that sent it. */
+    sessionId: uuid(),
     markedBy: text(),
     outcome: text().$type<Outcome>().notNull(),
     reason: text().$type<Refusal>(),

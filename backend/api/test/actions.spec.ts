@@ -1,4 +1,4 @@
-import { MAX_TRIP_ACTIONS, MINUTE_MS } from '@school-transport/rules';
+import { DAY_MS, MAX_TRIP_ACTIONS, MINUTE_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
@@ -152,19 +152,37 @@ describe('a flood of actions', () => {
       'applied',
     ]);
   });
+
+  it.each([
+    ['guests', 2, 150, (at) => ({ id: randomUUID(), type: 'guest', name: 'Ola', at })],
+    ['refusals', 12, 500, (at) => ({ id: randomUUID(), type: 'undo', markId: randomUUID(), at })],
+  ])('of %s is refused across a bus’s trips too, for a day', async (_, batches, length, make) => {
+    const { phone, bus, ann } = await busWithPhone(api);
+    const send = async (daysAgo: number, actions: object[]) => {
+      const start = { direction: 'to_school', id: randomUUID() };
+      const at = api.clock.instant(-daysAgo * DAY_MS);
+      await api.post(`/buses/${bus.id}/trips`, { ...start, at }, phone.token).expect(200);
+      phone.tripId = start.id;
+      return (await phone.onTrip('actions', { actions })).status;
+    };
+    const flood = (length: number) => Array.from({ length }, () => make(api.clock.instant()));
+    for (let day = 1; day <= batches; day++) expect(await send(day, flood(length))).toBe(200);
+    expect(await send(0, flood(1))).toBe(409);
+    expect(await send(0, [phone.mark(ann)])).toBe(200);
+    api.clock.advance(DAY_MS);
+    expect(await send(0, flood(1))).toBe(200);
+  });
 });
 
 describe('a batch', () => {
   it.each([1, 100, 500])('of %i takes a session check, one read and one write', async (size) => {
-    const { phone, bus } = await running('to_school', 100);
-    const batch = Array.from({ length: size }, (_, index) =>
-      phone.mark(bus.students[index % 100]!),
-    );
+    const { phone, bus } = await running('to_school', size);
+    const batch = bus.students.map((child) => phone.mark(child));
     const query = vi.spyOn(pg.Client.prototype, 'query');
     await phone.send(...batch);
     // Hints and the embedded database's upkeep run beside the request, and are not prepared.
     expect(query.mock.calls.filter(([sent]) => sent.name)).toHaveLength(3);
-    expect((await phone.board()).marks).toHaveLength(Math.min(size, 100));
+    expect((await phone.board()).marks).toHaveLength(size);
   });
 
   it('is refused whole when it is too long or holds a malformed action', async () => {

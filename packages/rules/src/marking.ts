@@ -18,6 +18,9 @@ export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
 /** A full bus, marked twice over on three phones with every tap undone, stays under half of it. */
 export const MAX_TRIP_ACTIONS = 3000;
 
+/** A bus can open many trips, so it also has limits for 24 hours. Guests: four full busloads. */
+export const MAX_DAILY = { guests: 300, fruitless: 2 * MAX_TRIP_ACTIONS };
+
 /** What the marking rules need to know of one trip. */
 export interface Ledger {
   trip: Pick<Trip, 'id' | 'direction' | 'state' | 'startedAt'>;
@@ -191,13 +194,20 @@ export function changedRecords(decisions: readonly Decision[]): ChildRecord[] {
   return [...new Map(changed.map((record) => [record.id, record])).values()];
 }
 
-/**
- * Whether a trip that has had `earlier` actions must refuse these. Marks that apply are always
- * taken: without undos and guests there are at most two for each rider.
- */
-export function isOverActionLimit(earlier: number, decisions: readonly Decision[]): boolean {
-  return (
-    earlier + decisions.length > MAX_TRIP_ACTIONS &&
-    decisions.some(({ action, result }) => action.type !== 'mark' || result.outcome !== 'applied')
+/** Marks that apply are always taken: without undos and guests, a rider has at most two. */
+export function isLimited(decisions: readonly Decision[]): boolean {
+  return decisions.some(
+    ({ action, result }) => action.type !== 'mark' || result.outcome !== 'applied',
   );
+}
+
+/** Whether a trip that has had `earlier` actions must refuse these. */
+export function isOverActionLimit(earlier: number, decisions: readonly Decision[]): boolean {
+  return earlier + decisions.length > MAX_TRIP_ACTIONS && isLimited(decisions);
+}
+
+/** `sent` counts the bus's guests, and its taps that left no standing record, in 24 hours. */
+export function isOverDailyLimit(sent: typeof MAX_DAILY, { guests }: Settlement): boolean {
+  const hasTooManyGuests = guests.length > 0 && sent.guests + guests.length > MAX_DAILY.guests;
+  return hasTooManyGuests || sent.fruitless >= MAX_DAILY.fruitless;
 }

@@ -1,18 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { changesOf, isOverActionLimit, settle, toInstant } from '@school-transport/rules';
+import {
+  changesOf,
+  DAY_MS,
+  isLimited,
+  isOverActionLimit,
+  isOverDailyLimit,
+  settle,
+  toInstant,
+} from '@school-transport/rules';
 import type { Action, ActionReply } from '@school-transport/types';
 import type { DriverCaller } from '../../common/access/caller';
 import { DriverAccess } from '../../common/access/driver-access';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { asId } from '../../common/validation';
-import { Database } from '../../infra/database/database';
+import { Database, type Queries } from '../../infra/database/database';
 import { isLockTimeout } from '../../infra/database/failures';
 import { grouped } from '../../infra/database/grouped';
 import { Hints } from '../hints/hints';
 import { toEntry, toLedger } from './ledger-entry';
 import {
   readLedgers,
+  sentSince,
   writeEntries,
   type LedgerEntry,
   type LedgerRequest,
@@ -29,15 +38,24 @@ interface Verdict {
   entry?: LedgerEntry;
 }
 
-function judge(batch: Batch, ledger: StoredLedger | undefined): Verdict {
+async function judge(
+  queries: Queries,
+  batch: Batch,
+  ledger: StoredLedger | undefined,
+): Promise<Verdict> {
   if (!ledger) throw new ApiError('unknown_trip');
   const { busId, sessionId, actions, receivedAt } = batch;
   const settlement = settle(toLedger(ledger), actions, receivedAt);
   const { results, decisions } = settlement;
   if (decisions.length === 0) return { reply: { results, version: ledger.version } };
-  if (isOverActionLimit(ledger.records.length + ledger.logged, decisions)) {
-    throw new ApiError('too_many_actions');
-  }
+  const isFlood =
+    isOverActionLimit(ledger.records.length + ledger.logged, decisions) ||
+    (isLimited(decisions) &&
+      isOverDailyLimit(
+        await sentSince(queries, busId, toInstant(receivedAt - DAY_MS)),
+        settlement,
+      ));
+  if (isFlood) throw new ApiError('too_many_actions');
   return {
     entry: toEntry(ledger, settlement, { busId, sessionId, receivedAt: toInstant(receivedAt) }),
     reply: { results, version: ledger.version + 1, changes: changesOf(settlement) },
@@ -70,7 +88,7 @@ export class ActionsService {
   private async tryUnlocked(driver: DriverCaller, batch: Batch): Promise<Verdict | undefined> {
     const ledger = await this.read(batch);
     if (ledger && ledger.version !== driver.version) return undefined;
-    const verdict = judge(batch, ledger);
+    const verdict = await judge(this.database, batch, ledger);
     return !verdict.entry || (await this.store(verdict.entry)) ? verdict : undefined;
   }
 
@@ -86,7 +104,7 @@ export class ActionsService {
     return this.database.holding('bus', batch.busId, async (tx) => {
       await this.drivers.confirm(tx, driver);
       const [ledger] = await readLedgers(tx, [batch]);
-      const verdict = judge(batch, ledger);
+      const verdict = await judge(tx, batch, ledger);
       const [stored] = verdict.entry ? await writeEntries(tx, [verdict.entry]) : [true];
       if (!stored) throw new Error('A locked bus changed.');
       return verdict;

@@ -1,4 +1,4 @@
-import { claimOf } from '@school-transport/rules';
+import { claimOf, type MAX_DAILY } from '@school-transport/rules';
 import type { Action, ChildRecord, Outcome, Refusal, Trip } from '@school-transport/types';
 import type { Queries } from '../../infra/database/database';
 import { byPosition, type Positioned } from '../../infra/database/grouped';
@@ -112,6 +112,26 @@ const WRITE = statement<{ busId: string }>(`
       outcome text, reason text, "tappedAt" timestamptz, place int)
   )
   select "busId" from entries`);
+
+// A trip that is no longer watched costs a transporter's screens nothing.
+const SENT_SINCE = statement<typeof MAX_DAILY>(`
+  select coalesce(sum(m.guests), 0)::int as guests, coalesce(sum(m.undone + a.logged), 0)::int as fruitless
+  from trips t
+  cross join lateral (
+    select count(*) filter (where id = student_id) as guests, count(*) filter (where undone) as undone
+    from marks where trip_id = t.id and received_at > $2) m
+  cross join lateral (
+    select count(*) as logged from actions where trip_id = t.id and received_at > $2) a
+  where t.bus_id = $1 and t.watch = 'all'`);
+
+export async function sentSince(
+  queries: Queries,
+  busId: string,
+  since: string,
+): Promise<typeof MAX_DAILY> {
+  const [sent] = await queries.run(SENT_SINCE, [busId, since]);
+  return sent as typeof MAX_DAILY;
+}
 
 function toParameter(
   { busId, sessionId, tripId, actions }: LedgerRequest,

@@ -39,7 +39,7 @@ const SETTINGS = [
   'fsync=on',
   // fdatasync, the default method, never reaches the file system.
   'wal_sync_method=fsync',
-  'shared_buffers=32MB',
+  'shared_buffers=16MB',
   'wal_buffers=2MB',
   // ANALYZE holds up every request, and the default sample of a year's marks takes seconds.
   'default_statistics_target=10',

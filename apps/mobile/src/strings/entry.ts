@@ -37,7 +37,6 @@ export const entry = {
     linked: 'Your schools',
     loading: 'Loading your schools',
     active: 'Active',
-    offline: 'offline · showing your schools as last seen',
     noneLinked: 'No schools linked to this account. Contact your transport office.',
     notLinked: (school: string) =>
       `This account is not linked to ${school}. Choose one of your schools.`,

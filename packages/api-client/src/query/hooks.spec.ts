@@ -145,7 +145,7 @@ describe('regenerating a driver code', () => {
     fake.faults.once('lost_reply', 'regenerateCode');
     fake.faults.until('offline');
     latest().regenerate.mutate();
-    await vi.waitFor(() => expect(callsTo('driverCode')).toBe(2));
+    await until(() => callsTo('driverCode') === 2);
     answer();
     await until(({ regenerate }) => regenerate.isError);
     expect(latest().qr).toBeUndefined();

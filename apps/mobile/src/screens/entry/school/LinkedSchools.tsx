@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { openSchool, useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useLiveFlagCounts } from '../../transporter/flags/use-live-flag-counts';
+import { Freshness } from '../../transporter/shared/Freshness';
 import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 import { SchoolList } from './SchoolList';
@@ -12,7 +13,8 @@ const words = strings.entry.school;
 
 /** The signed-in transporter's own schools. Choosing one makes it the active school. */
 export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactElement {
-  const { data: account, error, isFetching, refetch } = useAccount();
+  const query = useAccount();
+  const { data: account, error, isFetching, refetch } = query;
   const chosen = useSession((session) => session.school);
   const flagCounts = useLiveFlagCounts();
   const retry = (): void => void refetch();
@@ -34,7 +36,7 @@ export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactEle
   }
   return (
     <>
-      {error && <Notice tone="warning" icon="offline" message={words.offline} />}
+      <Freshness query={query} />
       {chosen && !schools.some((school) => school.id === chosen.id) && (
         <Notice message={words.notLinked(chosen.name)} />
       )}

@@ -27,7 +27,7 @@ async function resolveEverything({ api: { today }, schoolId, newId }: School) {
 }
 
 // The fake gives the rules everything that it holds. The server gives them as little as it can,
-// counts in SQL, and stops reading the trips that its sweep has settled.
+// keeps briefs between requests, and stops reading the trips that its sweep has settled.
 it("the server's Today is the shared rule's, and can always be brought to zero", async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 50, maxLength: 50 }),

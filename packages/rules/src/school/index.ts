@@ -6,6 +6,7 @@ export * from './corrections';
 export * from './facts';
 export { SILENT_AFTER_MS } from './flags';
 export * from './no-trip';
+export * from './notable';
 export * from './reading';
 export { DIRECTIONS, Runs } from './runs';
 export * from './today';

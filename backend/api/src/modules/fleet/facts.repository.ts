@@ -4,19 +4,13 @@ import {
   type Reading,
   type RiderFacts,
   type TripFacts,
+  type WantedDay,
 } from '@school-transport/rules';
 import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { isoText, statement } from '../../infra/database/statement';
 import { linesOfDays } from '../corrections/corrections.repository';
 import { addOtherTrips, type Outline } from './outline.repository';
-
-/** One child's day, with all that they rode. */
-export interface WantedDay {
-  date: string;
-  childId: string;
-  standsFor?: number;
-}
 
 export interface Wanted {
   days: WantedDay[];
@@ -66,9 +60,7 @@ const CONTENTS = statement<
       where trip_id = t.id and outcome = 'refused'
         and (${AWAITS_REVIEW} or ($2 and (t.examined or student_id = any(t.riders))))
       order by received_at, place, tapped_at)) as refusals
-  from json_to_recordset($1) as t (id uuid, riders uuid[], examined boolean, running boolean)
-  where $2 or cardinality(t.riders) > 0
-    or exists (select from actions where trip_id = t.id and ${AWAITS_REVIEW} offset 0)`);
+  from json_to_recordset($1) as t (id uuid, riders uuid[], examined boolean, running boolean)`);
 
 const seat = (prefix: string): string => `case when ${prefix}bus_id is not null then
   json_build_object(

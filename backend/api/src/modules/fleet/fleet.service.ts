@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { busListOf, currentTrip, groupBy, rosterOf } from '@school-transport/rules';
+import { busListOf, rosterOf } from '@school-transport/rules';
 import type { BusOverview, Roster, Tally } from '@school-transport/types';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
 import { linesLately } from '../corrections/corrections.repository';
 import { readOutline, schoolOfBus } from './outline.repository';
-import { readBus, readNotable } from './scopes.repository';
-import { talliesOf } from './tallies.repository';
+import { SchoolReader } from './school-reader';
+import { readBus } from './scopes.repository';
 
 /** Each answer is read from one snapshot, so its counts and its rows always agree. */
 @Injectable()
@@ -14,17 +14,16 @@ export class FleetService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly schools: SchoolReader,
   ) {}
 
   buses(schoolId: string): Promise<BusOverview[]> {
     return this.database.snapshot(async (tx) => {
-      const outline = await readOutline(tx, schoolId, this.clock.now());
-      const reading = await readNotable(tx, outline);
-      const shown = [...groupBy(outline.trips, ({ busId }) => busId).values()].flatMap(
-        (trips) => currentTrip(trips, outline.school.today)?.id ?? [],
+      const reading = await this.schools.read(
+        tx,
+        await readOutline(tx, schoolId, this.clock.now()),
       );
-      const tallies = await talliesOf(tx, shown);
-      return busListOf(reading, ({ id }) => tallies.get(id) as Tally);
+      return busListOf(reading, (trip) => reading.briefs.get(trip)?.tally as Tally);
     });
   }
 

@@ -17,6 +17,8 @@ const MOST_MISSING_CHECKS = 60;
 export interface TripNotes {
   watch: Watch | null;
   timezone: string;
+  /** PostgreSQL's own, which is new after every update of the trip's row. */
+  rowVersion: string;
 }
 
 /** A school's buses and its last two days, to which the trips that a question needs are added. */
@@ -64,27 +66,28 @@ const tripsFrom = (from: string): string => `
   select t.id, t.bus_id as "busId", t.date, t.direction, t.state, t.started_at as "startedAt",
     t.ended_at as "endedAt", t.session_id as "sessionId", t.bus_checked_at as "busCheckedAt",
     t.resumed_at as "resumedAt", t.bus_number as "busNumber", t.driver_name as "driverName",
-    t.bus_checked_by as "busCheckedBy", t.predates_flags as "predatesFlags", t.watch, t.timezone
+    t.bus_checked_by as "busCheckedBy", t.predates_flags as "predatesFlags", t.watch, t.timezone,
+    t.xmin::text as "rowVersion"
   from ${from}`;
 
 // Each arm has an index of its own, so a settled trip of an earlier day is never read.
 const WATCHED = statement<TripRow>(
   tripsFrom(`unnest($1::uuid[]) as b (id) cross join lateral (
-    select * from trips where bus_id = b.id and date >= $2
+    select *, xmin from trips where bus_id = b.id and date >= $2
     union all
-    select * from trips where bus_id = b.id and watch = 'all' and date < $2
+    select *, xmin from trips where bus_id = b.id and watch = 'all' and date < $2
     union all
-    (select * from trips where bus_id = b.id and watch = 'bus_check' and date < $2
+    (select *, xmin from trips where bus_id = b.id and watch = 'bus_check' and date < $2
       order by date desc limit ${MOST_MISSING_CHECKS})) t`),
 );
 
 const OTHERS = statement<TripRow>(
   tripsFrom(`(
     select t.* from unnest($1::uuid[]) as wanted (id)
-    cross join lateral (select * from trips where id = wanted.id offset 0) t
+    cross join lateral (select *, xmin from trips where id = wanted.id offset 0) t
     union all
     select t.* from unnest($2::uuid[]) as b (id)
-    cross join lateral (select * from trips where bus_id = b.id and date >= $3 offset 0) t) t`),
+    cross join lateral (select *, xmin from trips where bus_id = b.id and date >= $3 offset 0) t) t`),
 );
 
 const WATCHED_DATES = statement<{ date: string }>(`
@@ -93,9 +96,9 @@ const WATCHED_DATES = statement<{ date: string }>(`
   where b.school_id = $1`);
 
 function addTrips(outline: Outline, rows: TripRow[]): void {
-  for (const { watch, timezone, ...trip } of rows) {
+  for (const { watch, timezone, rowVersion, ...trip } of rows) {
     if (!outline.versions.has(trip.busId) || outline.notes.has(trip.id)) continue;
-    outline.notes.set(trip.id, { watch, timezone });
+    outline.notes.set(trip.id, { watch, timezone, rowVersion });
     outline.trips.push(
       Object.assign(trip, { firstDropAt: null, riders: [], records: [], refusals: [] }),
     );

@@ -1,9 +1,9 @@
-import { addDays, type Reading } from '@school-transport/rules';
+import { addDays, type Reading, type WantedDay } from '@school-transport/rules';
 import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { statement } from '../../infra/database/statement';
-import { readChildren, type Wanted, type WantedDay } from './facts.repository';
-import { notableDays } from './notable.repository';
+import { correctedOn } from './briefs.repository';
+import { readChildren, type Wanted } from './facts.repository';
 import {
   addOtherTrips,
   addWatchedTrips,
@@ -32,10 +32,6 @@ const OF_BUS = statement<WantedDay>(`
   select date, child_id from corrections
   where school_id = $1 and date = any($3::date[]) and bus_id = $2 and child_id is not null`);
 
-const CORRECTED_TODAY = statement<WantedDay>(`
-  select distinct date, child_id as "childId" from corrections
-  where school_id = $1 and date = $2 and child_id is not null`);
-
 const WAITING_ON = statement<{ id: string }>(`
   select distinct trip_id as id from actions where ${AWAITS_REVIEW} and student_id = any($1::uuid[])`);
 
@@ -45,18 +41,11 @@ function namedBy(tx: Queries, trips: { id: string; date: string }[]): Promise<Wa
   return tx.run(NAMED_BY_TRIPS, [JSON.stringify(trips.map(({ id, date }) => ({ id, date })))]);
 }
 
-/** Enough for all of the school's flags and today's counts. */
-export async function readNotable(tx: Queries, outline: Outline): Promise<Reading> {
-  const trips = await addWatchedTrips(tx, outline);
-  const days = await notableDays(tx, outline, trips);
-  return readChildren(tx, outline, { days, tripIds: ids(trips) });
-}
-
 /** Every child of today, by name. Earlier days' flags are left out. */
 export async function readEveryoneToday(tx: Queries, outline: Outline): Promise<Reading> {
   const { id, today } = outline.school;
   const trips = (await addWatchedTrips(tx, outline)).filter(({ date }) => date === today);
-  const days = [...(await namedBy(tx, trips)), ...(await tx.run(CORRECTED_TODAY, [id, today]))];
+  const days = [...(await namedBy(tx, trips)), ...(await correctedOn(tx, id, [today]))];
   return readChildren(tx, outline, { days, tripIds: ids(trips) });
 }
 

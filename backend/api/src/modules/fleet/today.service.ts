@@ -5,13 +5,15 @@ import { Clock } from '../../common/clock';
 import { Database, type Queries } from '../../infra/database/database';
 import { linesLately } from '../corrections/corrections.repository';
 import { readOutline } from './outline.repository';
-import { readEveryoneToday, readNotable } from './scopes.repository';
+import { SchoolReader } from './school-reader';
+import { readEveryoneToday } from './scopes.repository';
 
 @Injectable()
 export class TodayService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly schools: SchoolReader,
   ) {}
 
   today(schoolId: string): Promise<Today> {
@@ -22,8 +24,11 @@ export class TodayService {
   }
 
   async names(schoolId: string, group: ChildGroup): Promise<GroupNames> {
-    const scope = group === 'unaccounted' ? readNotable : readEveryoneToday;
-    const reading = await this.database.snapshot((tx) => this.read(tx, schoolId, scope));
+    const reading = await this.database.snapshot(async (tx) =>
+      group === 'unaccounted'
+        ? this.read(tx, schoolId)
+        : readEveryoneToday(tx, await readOutline(tx, schoolId, this.clock.now(), [])),
+    );
     return { children: namesOf(reading, group) };
   }
 
@@ -38,7 +43,7 @@ export class TodayService {
     return this.database.snapshot((tx) => this.read(tx, schoolId));
   }
 
-  private async read(tx: Queries, schoolId: string, scope = readNotable): Promise<Reading> {
-    return scope(tx, await readOutline(tx, schoolId, this.clock.now(), []));
+  private async read(tx: Queries, schoolId: string): Promise<Reading> {
+    return this.schools.read(tx, await readOutline(tx, schoolId, this.clock.now(), []));
   }
 }

@@ -1,18 +1,17 @@
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
-import { HOUR_MS, MINUTE_MS, watchesOf } from '@school-transport/rules';
+import { HOUR_MS, MINUTE_MS, watchesOf, type Reading } from '@school-transport/rules';
 import { Clock } from '../../common/clock';
 import { logFault } from '../../common/log';
-import { Database, type Queries } from '../../infra/database/database';
-import { readOutline } from './outline.repository';
-import { readNotable } from './scopes.repository';
+import { Database } from '../../infra/database/database';
+import { readOutline, type Outline } from './outline.repository';
+import { SchoolReader } from './school-reader';
 import { changeWatches, watchedSchools, type WatchChange } from './watches.repository';
 
 /** Soon enough for a server that is restarted often, and late enough not to slow its start. */
 const FIRST_SWEEP_MS = 2 * MINUTE_MS;
 
-async function changesFor(tx: Queries, schoolId: string, now: number): Promise<WatchChange[]> {
-  const outline = await readOutline(tx, schoolId, now, []);
-  const watches = watchesOf(await readNotable(tx, outline));
+function changesFor(outline: Outline, reading: Reading): WatchChange[] {
+  const watches = watchesOf(reading);
   return outline.trips.flatMap(({ id, busId }) => {
     const watch = watches.get(id) ?? null;
     const version = outline.versions.get(busId) as number;
@@ -31,6 +30,7 @@ export class WatchSweep implements OnApplicationBootstrap, OnModuleDestroy {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly schools: SchoolReader,
   ) {}
 
   onApplicationBootstrap(): void {
@@ -46,9 +46,10 @@ export class WatchSweep implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async sweepSchool(schoolId: string): Promise<void> {
-    const changes = await this.database.snapshot((tx) =>
-      changesFor(tx, schoolId, this.clock.now()),
-    );
+    const changes = await this.database.snapshot(async (tx) => {
+      const outline = await readOutline(tx, schoolId, this.clock.now(), []);
+      return changesFor(outline, await this.schools.read(tx, outline));
+    });
     await changeWatches(this.database, changes);
   }
 

@@ -1,4 +1,6 @@
 import {
+  byBusNumber,
+  byName,
   byStopThenName,
   childState,
   DAY_MS,
@@ -151,10 +153,18 @@ const BLANK_ROW = Object.fromEntries(
   registerRowSchema.keyof().options.map((column) => [column, '']),
 ) as RegisterRow;
 
+function byBusThenName(a: LineWithNoTrip, b: LineWithNoTrip): number {
+  const child = (line: LineWithNoTrip) => ({ id: line.externalId, name: line.childName ?? '' });
+  return (
+    byBusNumber({ number: a.busNumber }, { number: b.busNumber }) || byName(child(a), child(b))
+  );
+}
+
 /** A row for each child of whom a transporter recorded something on a run that had no trip. */
 export function rowsWithNoTrip(lines: LineWithNoTrip[], timezone: string): RegisterRow[] {
   const local = new LocalTime(timezone);
-  return statedWithNoTrip(lines).map(({ line, status, lines }) => ({
+  const stated = statedWithNoTrip(lines).sort((a, b) => byBusThenName(a.line, b.line));
+  return stated.map(({ line, status, lines }) => ({
     ...BLANK_ROW,
     date: line.date,
     direction: line.direction,

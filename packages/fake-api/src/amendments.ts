@@ -1,4 +1,4 @@
-import { carryOver, type Amendment } from '@school-transport/rules';
+import { carryOver, staysOnCancelled, type Amendment } from '@school-transport/rules';
 import type { FakeState, FakeTrip } from './state';
 
 export function amend(stored: FakeTrip, { riders, records, reviews, match }: Amendment): void {
@@ -24,4 +24,13 @@ export function carryOverExplanations(state: FakeState, stored: FakeTrip): void 
   const { childIds, amendment } = carryOver(trip, lines, stamp);
   amend(stored, amendment);
   for (const line of lines) if (childIds.includes(line.childId ?? '')) line.tripId = trip.id;
+}
+
+export function takeBackExplanations(state: FakeState, stored: FakeTrip): void {
+  const staying = staysOnCancelled(stored.marks);
+  stored.marks = stored.marks.filter(({ studentId }) => staying.includes(studentId));
+  for (const line of state.corrections) {
+    const isFreed = line.riderId && !staying.includes(line.riderId);
+    if (line.tripId === stored.trip.id && isFreed) line.tripId = null;
+  }
 }

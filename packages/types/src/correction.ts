@@ -24,7 +24,10 @@ export const resolveFlagSchema = request.extend({
 });
 export type ResolveFlag = z.infer<typeof resolveFlagSchema>;
 
-/** All but `status` are copied from the ride that was on screen. */
+/**
+ * All but `status` are copied from the ride that was on screen. For a ride that is resolved, the
+ * status that it already has takes the resolution back.
+ */
 export const correctRideSchema = request.extend({
   date: daySchema,
   direction: directionSchema,
@@ -43,7 +46,12 @@ export const matchGuestSchema = request.extend({
 });
 export type MatchGuest = z.infer<typeof matchGuestSchema>;
 
-export const correctionKindSchema = z.enum([...findingSchema.options, 'matched', 'unmatched']);
+export const correctionKindSchema = z.enum([
+  ...findingSchema.options,
+  'matched',
+  'unmatched',
+  'reopened',
+]);
 export type CorrectionKind = z.infer<typeof correctionKindSchema>;
 
 /** Something that a transporter resolved or corrected. */

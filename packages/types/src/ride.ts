@@ -54,7 +54,7 @@ export const pastRideSchema = rideSchema.extend({
     z.object({ id: idSchema, tapped: tappedSchema, reason: refusalSchema, at: instantSchema }),
   ),
   corrections: z.array(correctionSchema),
-  /** The statuses that it can be corrected to. */
+  /** The statuses that it can be corrected to. Its own is among them if it can be reopened. */
   choices: z.array(childStatusSchema),
 });
 export type PastRide = z.infer<typeof pastRideSchema>;

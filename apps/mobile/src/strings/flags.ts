@@ -72,6 +72,7 @@ const findings: Record<CorrectionKind, string> = {
   running_late: 'The bus is running late',
   ran_unrecorded: 'The bus ran without the app',
   visitor: 'Not a child of this school',
+  reopened: 'Resolved by mistake: reopen the flag',
   matched: 'Guest matched to a child',
   unmatched: 'Guest’s match taken back',
 };

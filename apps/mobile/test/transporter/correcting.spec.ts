@@ -39,6 +39,25 @@ it('corrects a ride of last week, keeps the original, and corrects the correctio
   expect(ride().getByText('Note: Her twin rode')).toBeVisible();
 });
 
+it('reopens a flag that was closed for the wrong child', async () => {
+  const { fake, bus, open } = setScene();
+  const driver = await drive(fake, bus, 'from_school');
+  await driver.mark(bus.students.slice(0, 1));
+  await driver.end();
+  await open();
+  await tap('1 unaccounted');
+  await tap(/Child 1/);
+  await tap('Resolve');
+  await choose('radio', 'Confirmed safe in another way');
+  await tap('Save');
+  await see(/no drop recorded · resolved$/);
+
+  await tap('Correct');
+  await choose('radio', 'Resolved by mistake: reopen the flag');
+  await tap('Save');
+  await see('Phone the driver and have the bus searched.');
+});
+
 async function explainingOnRunningTrip() {
   const scene = setScene();
   const driver = await drive(scene.fake, scene.bus, 'to_school');

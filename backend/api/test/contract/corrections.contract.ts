@@ -96,6 +96,33 @@ export function correctionsContract(world: World) {
     await expectRefusal(api.today.correct(two.id, again), 'too_old_to_correct');
   });
 
+  it('reopens a flag that was closed by mistake, as does any later correction', async () => {
+    const { resolve, correct, lastRide, unaccounted } = await twoNotDropped();
+    await expectRefusal(correct('Asha', 'not_dropped'), 'finding_does_not_fit');
+    await resolve('child_not_dropped', 'confirmed_safe');
+    await correct('Asha', 'not_dropped');
+    expect(await unaccounted()).toEqual(['Asha child_not_dropped']);
+    expect((await lastRide('Asha')).corrections[0]).toMatchObject({ finding: 'reopened' });
+
+    await resolve('child_not_dropped', 'confirmed_safe');
+    await correct('Ben', 'dropped');
+    await correct('Ben', 'not_dropped');
+    expect(await unaccounted()).toEqual(['Ben child_not_dropped']);
+  });
+
+  it('shows the driver an explanation again after a trip is cancelled', async () => {
+    const { one, id, correct, history } = await schoolDay(world);
+    const { trip } = await one.start('from_school');
+    await correct('Ben', 'collected');
+    await one.line.cancelTrip(trip.id);
+    await one.start('from_school');
+
+    const { explanations } = await one.line.board();
+    expect(explanations).toMatchObject([{ studentId: id('Ben'), kind: 'collected' }]);
+    const [, ...home] = (await history('Ben')).days[0]!.rides;
+    expect(home).toMatchObject([{ tripState: 'in_progress', corrections: [{}] }]);
+  });
+
   it('explains a child to the driver, before or on a trip, but never over a boarding', async () => {
     const { api, one, history, lastRide, correct } = await schoolDay(world);
     const toCome = (await history('Asha')).days[0]!.rides[1]!;

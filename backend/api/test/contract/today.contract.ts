@@ -147,6 +147,34 @@ export function todayContract(world: World) {
     expect(await unaccounted()).toEqual(['Asha moved_not_found']);
   });
 
+  it('does not count a child as having ridden in while they are between buses', async () => {
+    const { one, two, id, today, resolve } = await schoolDay(world);
+    const [broken, other] = [await one.start('to_school'), await two.start('to_school')];
+    await broken.send(world.mark(id('Asha')), world.explain(id('Asha'), 'transferred'));
+    await broken.end();
+    expect((await today()).counts).toMatchObject({ rodeIn: 0, explained: 1 });
+    await other.end();
+    expect((await today()).counts).toMatchObject({ rodeIn: 0, unaccounted: 1 });
+    await resolve('moved_not_found', 'arrived');
+    expect((await today()).counts).toMatchObject({ rodeIn: 1, unaccounted: 0 });
+  });
+
+  it.each([
+    ['before', ['Asha brought_back']],
+    ['after', []],
+  ])('weighs another bus’s boarding from %s a child was brought back', async (when, missed) => {
+    const { api, one, two, id, unaccounted } = await schoolDay(world);
+    const [own, other] = [await one.start('from_school'), await two.start('from_school')];
+    await own.board('Asha');
+    world.wait(30);
+    await own.send(world.explain(id('Asha'), 'returned', world.at(-15)));
+    const guest = world.guest('Asha', world.at(when === 'before' ? -20 : -10));
+    await other.send(guest, world.mark(guest.id, 'dropped'));
+    const match = { tripId: other.trip.id, guestId: guest.id, childId: id('Asha') };
+    await api.today.matchGuest(two.id, { id: randomUUID(), ...match });
+    expect(await unaccounted()).toEqual(missed);
+  });
+
   it('names the children of a trip that is never ended, and misses them the next day', async () => {
     const { api, one, flag, unaccounted, resolve } = await schoolDay(world);
     const trip = await one.start('from_school');

@@ -25,7 +25,7 @@ import {
   type StartTrip,
 } from '@school-transport/types';
 import { driverOfBus, type Call, type Route } from '../access';
-import { carryOverExplanations } from '../amendments';
+import { carryOverExplanations, takeBackExplanations } from '../amendments';
 import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
 import { addListedRiders, addRiders } from '../riders';
@@ -146,11 +146,16 @@ function momentOf({ input, state }: Call): number {
 }
 
 function cancel(call: Call): Board {
-  const { trip, marks, starts = [] } = namedTrip(call).stored;
+  const { stored } = namedTrip(call);
+  const { trip, marks, starts = [] } = stored;
   const goesOn = outlivingCancel(trip, marks, starts, momentOf(call));
-  if (!goesOn) return applyRuling(call, cancelTrip(trip, marks, momentOf(call)));
-  applyRuling(call, { trip: goesOn });
-  return refuse('trip_went_on');
+  if (goesOn) {
+    applyRuling(call, { trip: goesOn });
+    return refuse('trip_went_on');
+  }
+  const ruling = cancelTrip(trip, marks, momentOf(call));
+  if ('trip' in ruling && ruling.trip !== trip) takeBackExplanations(call.state, stored);
+  return applyRuling(call, ruling);
 }
 
 function resume(call: Call): Board {

@@ -1,4 +1,4 @@
-import type { ChildStatus, RecordKind, Student, Trip } from '@school-transport/types';
+import type { ChildRecord, ChildStatus, RecordKind, Student, Trip } from '@school-transport/types';
 import { hasBoarded } from '../child-state';
 import { PART_OF } from '../records';
 import { toInstant } from '../time';
@@ -114,15 +114,24 @@ export function endDisputes(amendment: Amendment, ride: DayRide): void {
   }
 }
 
+/** What is said of a child on a trip needs them on it, to show in their history and the register. */
+export function joinTrip(
+  amendment: Amendment,
+  { trip, rider }: DayRide,
+  student?: ChildFacts,
+): void {
+  if (trip && !rider && student) amendment.riders.push(riderOf(student, trip));
+}
+
 export function setStatus(
   amendment: Amendment,
   author: Author,
   { ride, student }: { ride: DayRide; student: ChildFacts | undefined },
   status: ChildStatus,
 ): void {
-  const { trip, rider, standing } = ride;
+  const { trip, standing } = ride;
   if (!trip) return;
-  if (!rider && student) amendment.riders.push(riderOf(student, trip));
+  joinTrip(amendment, ride, student);
   const riderId = riderIdOf(ride);
   amendment.records.push(...correctedRecords(author, trip, { standing, riderId }, status));
   endDisputes(amendment, ride);
@@ -144,4 +153,13 @@ export function carryOver(
   );
   const childIds = excused.flatMap(({ line }) => line.childId ?? []);
   return { childIds, amendment: { ...noAmendment(trip.id), records } };
+}
+
+/**
+ * The children whose records stay on a trip that is cancelled: those whom its driver tapped. What
+ * transporters said of the others is about the run, and waits for its next trip.
+ */
+export function staysOnCancelled(records: readonly ChildRecord[]): string[] {
+  const staying = records.filter(({ untimed, kind }) => !untimed || PART_OF[kind] !== 'excuse');
+  return staying.map(({ studentId }) => studentId);
 }

@@ -19,7 +19,7 @@ import {
   type DayRide,
 } from './child-days';
 import type { ChildFacts, RecordFacts, TripFacts } from './facts';
-import { statusesFor } from './findings';
+import { choicesFor } from './findings';
 import { tappedOf } from './flags';
 import type { Reading } from './reading';
 import { DIRECTIONS } from './runs';
@@ -84,7 +84,7 @@ function recordView(record: RecordFacts): PastRide['records'][number] {
 export type OffsetOf = (trip: TripFacts) => number;
 
 function pastRide({ facts, runs }: Reading, ride: DayRide, offsetOf: OffsetOf): PastRide {
-  const { run, trip, rider, state } = ride;
+  const { run, trip } = ride;
   const riderId = riderIdOf(ride);
   const ofRider = <Item extends { studentId?: string }>(items: Item[] = []): Item[] =>
     items.filter(({ studentId }) => studentId === riderId).slice(-MOST_EVENTS_SHOWN);
@@ -108,9 +108,7 @@ function pastRide({ facts, runs }: Reading, ride: DayRide, offsetOf: OffsetOf): 
       at: tap.tappedAt,
     })),
     corrections: correctionViews(lines).slice(0, MOST_EVENTS_SHOWN),
-    choices: (isRecent ? statusesFor(run.direction, trip, rider?.guest) : []).filter(
-      (status) => status !== state.status,
-    ),
+    choices: isRecent ? choicesFor(ride) : [],
   };
 }
 

@@ -7,6 +7,7 @@ import type {
 } from '@school-transport/types';
 import {
   endDisputes,
+  joinTrip,
   lineFor,
   lineOf,
   noAmendment,
@@ -17,7 +18,7 @@ import {
 import { blankRide, isRecorded, refOf, riderIdOf, type DayRide } from './child-days';
 import { firstDayKept } from './child-views';
 import type { ChildFacts } from './facts';
-import { statusesFor } from './findings';
+import { choicesFor, statusesFor } from './findings';
 import { guestSubject, lateActions, type OpenFlag } from './flags';
 import { countLateActions } from './late-marks';
 import { isStatus } from './no-trip';
@@ -86,18 +87,17 @@ export function resolveFlag(
     return { refused: 'flag_changed' };
   const amendment = noAmendment(tripId);
   for (const ride of rides) {
+    const student = studentWithId(reading, ride.child.id);
     let closes = null;
     if (isStatus(finding)) {
       const possible = statusesFor(ride.run.direction, ride.trip, ride.rider?.guest);
       if (!possible.includes(finding)) return { refused: 'finding_does_not_fit' };
-      setStatus(
-        amendment,
-        author,
-        { ride, student: studentWithId(reading, ride.child.id) },
-        finding,
-      );
+      setStatus(amendment, author, { ride, student }, finding);
     } else if (kind === 'phones_disagree') endDisputes(amendment, ride);
-    else closes = kind === 'guest_unmatched' ? guestSubject(ride) : (ride.gap ?? ride).subject;
+    else {
+      closes = kind === 'guest_unmatched' ? guestSubject(ride) : (ride.gap ?? ride).subject;
+      joinTrip(amendment, ride, student);
+    }
     amendment.lines.push(lineFor(author, ride, { finding, flag: kind, closes }));
   }
   return amendment;
@@ -135,10 +135,10 @@ export function correctRide(
   const ride = namedRide(reading, busId, request);
   if (!ride || (date > today && !ride.trip)) return { refused: 'unknown_child' };
   if (ride.run.tripId !== tripId || ride.state.status !== was) return { refused: 'record_changed' };
-  if (status === was || !statusesFor(direction, ride.trip, ride.rider?.guest).includes(status)) {
-    return { refused: 'finding_does_not_fit' };
-  }
+  if (!choicesFor(ride).includes(status)) return { refused: 'finding_does_not_fit' };
   const amendment = noAmendment(tripId);
+  if (status === was)
+    return { ...amendment, lines: [lineFor(author, ride, { finding: 'reopened' })] };
   setStatus(amendment, author, { ride, student: studentWithId(reading, ride.child.id) }, status);
   amendment.lines.push(lineFor(author, ride, { finding: status, flag: ride.gap?.kind ?? null }));
   return amendment;

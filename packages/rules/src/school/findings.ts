@@ -8,6 +8,7 @@ import {
 } from '@school-transport/types';
 import { aboardStatus, PLACE_OF } from '../child-state';
 import { fitsDirection } from '../records';
+import type { DayRide } from './child-days';
 import { isStatus } from './no-trip';
 
 type MaybeTrip = Pick<Trip, 'state'> | undefined;
@@ -24,6 +25,12 @@ export function statusesFor(direction: Direction, trip: MaybeTrip, isGuest = fal
     if (PLACE_OF[status] === 'left_early' && !trip) return false;
     return fitsDirection(status, direction);
   });
+}
+
+/** What a ride can be corrected to. Its own status, offered once it is resolved, reopens it. */
+export function choicesFor({ run, trip, rider, state, resolved }: DayRide): ChildStatus[] {
+  const all = statusesFor(run.direction, trip, rider?.guest);
+  return [...(resolved ? [state.status] : []), ...all.filter((status) => status !== state.status)];
 }
 
 const STILL_ABOARD: Finding[] = [

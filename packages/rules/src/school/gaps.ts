@@ -59,10 +59,12 @@ const GAP_OF: Record<ChildStatus, Finder> = {
       ? gap('open_too_long', forgottenAt(ride.trip), ride)
       : undefined,
   not_dropped: (ride) => gap('child_not_dropped', ride.trip?.endedAt ?? 0, ride),
-  returned: (ride, day) =>
-    otherBoardings(ride, day).some((other) => byRideOrder(other, ride) > 0)
-      ? undefined
-      : gap('brought_back', ride.standing.leaving?.markedAt ?? 0, ride),
+  returned: (ride, day) => {
+    const since = ride.standing.leaving?.markedAt ?? '';
+    // A boarding from before they were brought back says nothing of who has them now.
+    const isLater = ({ standing }: DayRide): boolean => (standing.boarding?.markedAt ?? '') > since;
+    return otherBoardings(ride, day).some(isLater) ? undefined : gap('brought_back', since, ride);
+  },
   transferred: (ride, day, runs) => {
     const { date, direction } = ride.run;
     if (otherBoardings(ride, day).some((other) => isTakenOn(ride, other))) return undefined;

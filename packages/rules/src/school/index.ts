@@ -1,4 +1,4 @@
-export { carryOver, type Amendment, type Author } from './amendment';
+export { carryOver, staysOnCancelled, type Amendment, type Author } from './amendment';
 export { rosterOf } from './bus-detail';
 export { busListOf, tallyOfRiders } from './bus-list';
 export { firstDayKept, foundChildOf, historyOf } from './child-views';

@@ -1,9 +1,10 @@
 import { PLACE_OF } from '../child-state';
 import { groupBy } from '../group-by';
 import { childDays } from './child-days';
-import type { SchoolFacts, Watch } from './facts';
+import type { CorrectionLine, SchoolFacts, Watch } from './facts';
 import { openFlags, type FlagSources, type OpenFlag } from './flags';
 import { findGaps } from './gaps';
+import { isStatus } from './no-trip';
 import { Runs } from './runs';
 
 /** What the facts mean. Every view that a transporter gets, and every correction, starts here. */
@@ -11,9 +12,22 @@ export interface Reading extends FlagSources {
   flags: OpenFlag[];
 }
 
+/** What is closed. A later correction of a child's ride takes back what had closed its flag. */
+function closedBy(oldestFirst: readonly CorrectionLine[]): Set<string | null> {
+  const ofRide = new Map<string, (string | null)[]>();
+  const lasting = [];
+  for (const { busId, date, direction, riderId, finding, flag, closes } of oldestFirst) {
+    const ride = [busId, date, direction, riderId].join();
+    if (!riderId || flag === 'guest_unmatched') lasting.push(closes);
+    else if (finding === 'reopened' || isStatus(finding)) ofRide.delete(ride);
+    else ofRide.set(ride, [...(ofRide.get(ride) ?? []), closes]);
+  }
+  return new Set([...lasting, ...[...ofRide.values()].flat()]);
+}
+
 export function readSchool(facts: SchoolFacts): Reading {
   const runs = new Runs(facts);
-  const closed = new Set(facts.corrections.map(({ closes }) => closes));
+  const closed = closedBy(facts.corrections);
   const days = childDays(facts);
   for (const day of days) findGaps(day, runs, closed);
   const sources = { facts, runs, days, closed };

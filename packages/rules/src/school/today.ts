@@ -7,11 +7,12 @@ import type {
   NamedChild,
   Today,
 } from '@school-transport/types';
+import { PLACE_OF } from '../child-state';
 import { groupBy } from '../group-by';
 import { byBusNumber, byName } from '../names';
 import { defaultDirection } from '../school-day';
 import { DAY_MS, toInstant } from '../time';
-import { isRecorded, rideIn, rideView, type ChildDay, type DayRide } from './child-days';
+import { isRecorded, rideIn, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
 import type { BusFacts, CorrectionLine } from './facts';
 import type { Reading } from './reading';
 import { hasRiders, type Runs } from './runs';
@@ -34,9 +35,17 @@ function whereabouts(day: ChildDay): Placing {
   return withStatus('boarded') ? {} : { explained: rides[0] };
 }
 
+/** A child who was moved off a bus to school has not ridden in until another is known to have them. */
+function arrival(day: ChildDay, now: number): DayRide | undefined {
+  const last = rideIn(day, now);
+  if (last?.state.status !== 'transferred' || last.resolved) return last;
+  if (last.gap) return undefined;
+  return ridesOf(day, 'to_school').find(({ state }) => PLACE_OF[state.status] === 'aboard');
+}
+
 function placingOf(day: ChildDay, now: number): Placing {
   const isUnaccounted = day.rides.some(({ gap }) => gap);
-  return { ...(!isUnaccounted && whereabouts(day)), rodeIn: rideIn(day, now) };
+  return { ...(!isUnaccounted && whereabouts(day)), rodeIn: arrival(day, now) };
 }
 
 function named(rides: DayRide[]): NamedChild[] {

@@ -1,5 +1,5 @@
-import { carryOver, type CorrectionLine } from '@school-transport/rules';
-import type { Trip } from '@school-transport/types';
+import { carryOver, staysOnCancelled, type CorrectionLine } from '@school-transport/rules';
+import type { ChildRecord, Trip } from '@school-transport/types';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
@@ -17,6 +17,23 @@ const WAITING = statement<CorrectionLine>(
 
 const MOVE = statement(`
   update corrections set trip_id = $4 where ${OF_RUN} and child_id = any($5::uuid[])`);
+
+// These rows of `marks` only repeat their corrections, and the next trip gets its own.
+const TAKE_BACK = statement(`
+  with freed as (
+    update corrections set trip_id = null where trip_id = $1 and rider_id is not null
+      and rider_id <> all($2::uuid[])
+  )
+  delete from marks where trip_id = $1 and student_id <> all($2::uuid[])`);
+
+/** Call it as a trip is cancelled, with its bus locked. */
+export async function takeBackExplanations(
+  tx: Queries,
+  tripId: string,
+  records: readonly ChildRecord[],
+): Promise<void> {
+  await tx.run(TAKE_BACK, [tripId, staysOnCancelled(records)]);
+}
 
 /** Call it once a new trip has its riders, with its bus locked. */
 export async function carryOverExplanations(tx: Queries, trip: Trip, now: number): Promise<void> {

@@ -32,7 +32,7 @@ import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
 import { BoardsService } from '../boards/boards.service';
 import { raiseVersions } from '../boards/versions.repository';
-import { carryOverExplanations } from '../corrections/carry-over.repository';
+import { carryOverExplanations, takeBackExplanations } from '../corrections/carry-over.repository';
 import { Hints } from '../hints/hints';
 import { addFormerRiders, addRiders } from './riders.repository';
 import {
@@ -120,8 +120,11 @@ export class TripsService {
       const records = await recordsOfTrip(tx, trip.id);
       const tapped = this.timeOf(at);
       const goesOn = outlivingCancel(trip, records, await startsOfTrip(tx, trip.id), tapped);
-      if (!goesOn) return applyRuling(tx, trip, cancelTrip(trip, records, tapped));
-      return { ...(await applyRuling(tx, trip, { trip: goesOn })), refused: 'trip_went_on' };
+      if (goesOn)
+        return { ...(await applyRuling(tx, trip, { trip: goesOn })), refused: 'trip_went_on' };
+      const effect = await applyRuling(tx, trip, cancelTrip(trip, records, tapped));
+      if (effect.changed) await takeBackExplanations(tx, trip.id, records);
+      return effect;
     });
   }
 

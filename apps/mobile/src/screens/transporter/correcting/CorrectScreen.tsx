@@ -51,6 +51,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
       subtitle={name}
       form={form}
       findings={ride.choices}
+      reopening={was}
       saved={isSuccess || isAmong(ride.corrections)}
       pinned={
         <>

@@ -19,6 +19,8 @@ interface FindingScreenProps {
   form: FindingForm;
   /** With none, there is nothing left to save. */
   findings: Finding[];
+  /** The one among them that stands for taking a resolution back. */
+  reopening?: Finding;
   saved: boolean;
   pinned: ReactNode;
   /** What the finding is about. */
@@ -29,6 +31,7 @@ interface FindingScreenProps {
 export function FindingScreen({
   form,
   findings,
+  reopening,
   saved,
   children,
   ...screen
@@ -56,7 +59,7 @@ export function FindingScreen({
             <CheckRow
               key={finding}
               radio
-              label={flags.findings[finding]}
+              label={flags.findings[finding === reopening ? 'reopened' : finding]}
               checked={finding === field.value}
               onChange={() => field.onChange(finding)}
             />

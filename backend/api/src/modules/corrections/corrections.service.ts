@@ -50,6 +50,7 @@ export class CorrectionsService {
     const { schoolId, busId } = bus;
     const { id, note } = request;
     await this.database.holding('bus', busId, async (tx) => {
+      await tx.keepToIndexes();
       if (await isStored(tx, schoolId, id)) return;
       const now = this.clock.now();
       const author = { id, note, by: transporterId, now, newId: () => timeOrderedId() };

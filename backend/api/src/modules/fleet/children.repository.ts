@@ -65,6 +65,7 @@ export async function matchingChildren(
   typed: string,
   latest: string,
 ): Promise<Match[]> {
+  await tx.keepToIndexes();
   const patterns = wordPatterns(typed);
   return patterns.length > 0 ? tx.run(MATCHES, [schoolIds, patterns, latest]) : [];
 }

@@ -112,6 +112,7 @@ export async function readOutline(
   now: number,
   counted?: string[],
 ): Promise<Outline> {
+  await tx.keepToIndexes();
   const [found] = await tx.run(SCHOOL, [schoolId]);
   const school = clocked((found as { school: StoredSchool }).school, now);
   const buses = await tx.run(BUSES, [schoolId, counted]);

@@ -73,6 +73,7 @@ export class Audit {
     for (const phone of this.phones) {
       const { board, view } = phone.state;
       const { replay } = journalOf(phone);
+      check(!phone.isLooping, 'A phone never stops calling.', phone.requests.slice(-3));
       if (!view) continue;
       for (const { action } of view.refusals) this.shownAsRefused.add(action.id);
       if (!board.trip) continue;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@school-transport/rules';
+import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { POLL_MS } from '../../src/services/trip-queue/sender';
 import { atDepot, backUp, expectAgreement, minute, outcomes, pass, runningTrip } from './handset';
 
@@ -83,4 +83,19 @@ it('keeps as late marks those of a trip that another phone has ended since', asy
   await phone.reconnect();
   expect(outcomes(bus.trips[0])).toEqual(['trip_ended']);
   expect(phone.view.refusals).toHaveLength(1);
+});
+
+it('sends once the marks of a trip gone from the board, though its own Start is still unsent', async () => {
+  const { phone, other, bus, children } = await atDepot();
+  await other.tap('start', 'to_school');
+  await other.mark(children[0]);
+  phone.faults.until('lost_reply');
+  await phone.tap('start', 'to_school');
+  await phone.tripQueue.close();
+  phone.faults.liftAll();
+  await phone.scan(bus);
+  await other.tap('end', true);
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await phone.reconnect();
+  expect(phone.requests.filter(({ input }) => input?.actions?.length)).toHaveLength(1);
 });

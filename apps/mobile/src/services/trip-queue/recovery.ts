@@ -156,10 +156,12 @@ export function lostSince(
 /** The entries that the server accepted, and that a later snapshot shows it to have forgotten. */
 export function forgottenBy(snapshot: Board, entries: readonly Entry[]): Entry[] {
   const records = new Map(allRecords(snapshot).map((record) => [record.id, record]));
-  const restarted = new Set(entries.filter(isUnsentStart).map(({ tripId }) => tripId));
+  const starts = entries.filter(isUnsentStart);
   return entries.filter(isAccepted).filter((entry) => {
     const { tripId, version = 0 } = entry;
-    if (restarted.has(tripId) && !findTrip(snapshot, tripId)) return true;
+    // Only what is behind the Start: an entry ahead of it would be sent again for ever.
+    const isBehindStart = starts.some((start) => start.tripId === tripId && start.seq < entry.seq);
+    if (isBehindStart && !findTrip(snapshot, tripId)) return true;
     const isCheckable = tripId === snapshot.trip?.id && version < snapshot.version;
     if (!isCheckable || !isAboutChild(entry) || entry.status !== 'applied') return false;
     const { action } = entry;

@@ -23,6 +23,8 @@ export const rideSchema = runSchema.extend({
   flag: flagKindSchema.nullable(),
   /** A transporter has closed such a flag without changing the status. */
   resolved: z.boolean(),
+  /** A late tap about the child has not been weighed, so the status may not be the last word. */
+  lateTaps: z.boolean().optional(),
 });
 export type Ride = z.infer<typeof rideSchema>;
 

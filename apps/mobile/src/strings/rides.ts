@@ -63,6 +63,7 @@ export const rides = {
   unaccounted: (status: string): string => `Unaccounted: ${status}`,
   corrected: 'corrected',
   resolved: 'resolved',
+  lateTaps: 'a late mark is waiting',
   guest: 'Guest',
   asGuest: (name: string): string => `Rode as the guest “${name}”`,
   matchedTo: (name: string): string => `Matched to ${name}`,

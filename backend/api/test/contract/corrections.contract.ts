@@ -194,6 +194,17 @@ export function correctionsContract(world: World) {
     expect(await send(slip)).toEqual(['trip_ended']);
   });
 
+  it('says beside a drop that a late mark is waiting, until it has been weighed', async () => {
+    const { api, one, id, resolve } = await schoolDay(world);
+    const { send } = await one.run('from_school');
+    await send(world.explain(id('Ben'), 'returned'));
+    const found = async (name: string) => (await api.fleet.findChildren(name)).children[0]!.ride;
+    expect(await found('ben')).toMatchObject({ status: 'dropped', lateTaps: true });
+    expect(await found('asha')).not.toHaveProperty('lateTaps');
+    await resolve('late_action', 'not_counted');
+    expect(await found('ben')).not.toHaveProperty('lateTaps');
+  });
+
   it('flags a counted late mark that contradicts the record', async () => {
     const { id, send, resolve, unaccounted, flags } = await twoNotDropped();
     await resolve('child_not_dropped', 'dropped');

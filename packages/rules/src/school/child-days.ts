@@ -2,7 +2,15 @@ import type { ChildRef, ChildState, Direction, FlagKind, Ride, Run } from '@scho
 import { childState, hasBoarded } from '../child-state';
 import { isForgotten } from '../lifecycle';
 import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
-import type { ChildFacts, CorrectionLine, RiderFacts, SchoolFacts, TripFacts } from './facts';
+import { LATE_REFUSALS } from '../refusals';
+import type {
+  ChildFacts,
+  CorrectionLine,
+  RefusalFacts,
+  RiderFacts,
+  SchoolFacts,
+  TripFacts,
+} from './facts';
 import { isStatus, statedWithNoTrip, type Stated } from './no-trip';
 import { runOfTrip, type Runs } from './runs';
 
@@ -124,7 +132,14 @@ export function childDays({ trips, children, corrections }: SchoolFacts): ChildD
   return [...days.values()];
 }
 
+export function isLateAction({ reason, review }: RefusalFacts): boolean {
+  return !review && LATE_REFUSALS.includes(reason);
+}
+
 export function rideView(ride: DayRide): Ride {
+  const { trip, rider } = ride;
+  const lateTaps =
+    rider && trip?.refusals.some((tap) => tap.studentId === rider.id && isLateAction(tap));
   return {
     ...ride.run,
     ...ride.state,
@@ -133,6 +148,7 @@ export function rideView(ride: DayRide): Ride {
     ...(ride.rider?.guest && { guestName: ride.rider.name }),
     flag: ride.gap?.kind ?? null,
     resolved: ride.resolved ?? false,
+    ...(lateTaps && { lateTaps }),
   };
 }
 

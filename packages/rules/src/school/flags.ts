@@ -10,9 +10,8 @@ import { groupBy } from '../group-by';
 import { isForgotten } from '../lifecycle';
 import { byBusNumber, byName } from '../names';
 import { decidingRecord } from '../records';
-import { LATE_REFUSALS } from '../refusals';
 import { MINUTE_MS, toInstant } from '../time';
-import { isRecorded, refOf, type ChildDay, type DayRide } from './child-days';
+import { isLateAction, isRecorded, refOf, type ChildDay, type DayRide } from './child-days';
 import type { RefusalFacts, SchoolFacts, TripFacts } from './facts';
 import { findingsFor } from './findings';
 import { awaitsRideHome, disputesOf } from './gaps';
@@ -40,7 +39,7 @@ export interface FlagSources {
 }
 
 export function lateActions({ refusals }: TripFacts): RefusalFacts[] {
-  return refusals.filter(({ reason, review }) => !review && LATE_REFUSALS.includes(reason));
+  return refusals.filter(isLateAction);
 }
 
 export function tappedOf({ action }: RefusalFacts): Tapped {

@@ -133,7 +133,8 @@ function bitsByDay(runs: Runs, sources: NotableSources): Map<string, Map<string,
     const isDue = mayBeDue && (hasLeft || runs.isFresh(date, runs.homeRunDueSince(busId, date)));
     for (const [status, ids] of byStatus) {
       const due = isDue && status === 'not_marked' ? DUE_HOME : 0;
-      add(date, ids, bitsOf(direction, status, isForgotten(trip, runs.now)) | due);
+      const overnight = status === 'on_bus' && runs.isOvernight(trip) ? UNUSUAL : 0;
+      add(date, ids, bitsOf(direction, status, isForgotten(trip, runs.now)) | due | overnight);
     }
     add(date, namedIds, UNUSUAL);
     add(date, listedIds, isDue ? DUE_HOME : 0);
@@ -152,9 +153,10 @@ export function notableDays(runs: Runs, sources: NotableSources): WantedDay[] {
   for (const [date, day] of bitsByDay(runs, sources)) {
     const ordinary = new Map<number, Required<WantedDay>>();
     day.forEach((bits, childId) => {
-      // An earlier day's trips to school may be settled and unread, so anyone may have ridden in.
-      const mayHaveRiddenIn = date !== runs.today || bits & RODE_IN;
-      const mayBeMissed = bits & DUE_HOME && !(bits & RECORDED_HOME) && mayHaveRiddenIn;
+      // Either of yesterday's trips may be settled and unread, so there the other's sign is enough.
+      const signs = bits & (RODE_IN | DUE_HOME);
+      const isDue = date === runs.yesterday ? signs !== 0 : signs === (RODE_IN | DUE_HOME);
+      const mayBeMissed = isDue && !(bits & RECORDED_HOME);
       if (bits & UNUSUAL || mayBeMissed) wanted.push({ date, childId });
       else if (date === runs.today) {
         const alike = ordinary.get(bits);

@@ -1,4 +1,4 @@
-import type { Direction, Run } from '@school-transport/types';
+import type { Direction, Run, Trip } from '@school-transport/types';
 import { groupBy } from '../group-by';
 import { FORGOTTEN_AFTER_MS, isForgotten } from '../lifecycle';
 import { addDays } from '../school-day';
@@ -95,6 +95,11 @@ export class Runs {
   /** Open since an earlier day, so that nobody can be taken to be on it still. */
   isAbandoned(trip: TripFacts): boolean {
     return trip.date < this.today && isForgotten(trip, this.now);
+  }
+
+  /** Started before midnight, and still taken to be running. */
+  isOvernight(trip: Trip): boolean {
+    return trip.date < this.today && trip.state === 'in_progress' && !isForgotten(trip, this.now);
   }
 
   /** Since when a bus has been "not started". `awaited`: one of its riders rode in. */

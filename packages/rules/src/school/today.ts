@@ -15,7 +15,7 @@ import { DAY_MS, toInstant } from '../time';
 import { isRecorded, rideIn, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
 import type { BusFacts, CorrectionLine } from './facts';
 import type { Reading } from './reading';
-import { hasRiders, type Runs } from './runs';
+import { hasRiders } from './runs';
 
 /** Corrections are shown to colleagues for this long, and so many at most. */
 export const CORRECTIONS_SHOWN_MS = 4 * DAY_MS;
@@ -71,19 +71,32 @@ export function flagCountOf(reading: Reading): FlagCounts[number] {
   return { schoolId: reading.facts.school.id, flags: reading.flags.length, unaccounted };
 }
 
-function todays({ days, runs }: Reading): ChildDay[] {
-  return days.filter(({ date }) => date === runs.today);
+/** Today's children, each with how many they stand for, and any still riding from before midnight. */
+function placings({ days, runs }: Reading): { placing: Placing; count: number }[] {
+  return days.flatMap((day) => {
+    const placing = placingOf(day, runs.now);
+    if (day.date === runs.today) return { placing, count: day.student?.standsFor ?? 1 };
+    const { onBus } = placing;
+    return onBus?.trip && runs.isOvernight(onBus.trip) ? { placing: { onBus }, count: 1 } : [];
+  });
 }
 
 /** The facts must hold every child of today, unless the group is the unaccounted. */
 export function namesOf(reading: Reading, group: ChildGroup): NamedChild[] {
   if (group === 'unaccounted') return named(unaccountedRides(reading));
-  return named(todays(reading).flatMap((day) => placingOf(day, reading.facts.now)[group] ?? []));
+  return named(placings(reading).flatMap(({ placing }) => placing[group] ?? []));
 }
 
-function progressOf(buses: BusFacts[], runs: Runs, direction: Direction): BusProgress {
+function progressOf(
+  buses: BusFacts[],
+  { runs, facts }: Reading,
+  direction: Direction,
+): BusProgress {
   const progress: BusProgress = { notStarted: [], running: [], ended: [] };
-  const ends = runs.endsOf(runs.today, direction);
+  const ends = new Map(runs.endsOf(runs.today, direction));
+  for (const trip of facts.trips) {
+    if (trip.direction === direction && runs.isOvernight(trip)) ends.set(trip.busId, null);
+  }
   for (const bus of buses) {
     const ref = { id: bus.id, number: bus.number };
     if (ends.has(bus.id)) progress[ends.get(bus.id) ? 'ended' : 'running'].push(ref);
@@ -107,19 +120,20 @@ export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): To
   const { school, now } = reading.facts;
   const unaccounted = namesOf(reading, 'unaccounted');
   const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, unaccounted: unaccounted.length };
-  for (const day of todays(reading)) {
-    for (const [group, ride] of Object.entries(placingOf(day, now))) {
-      if (ride) counts[group as ChildGroup] += day.student?.standsFor ?? 1;
+  for (const { placing, count } of placings(reading)) {
+    for (const [group, ride] of Object.entries(placing)) {
+      if (ride) counts[group as ChildGroup] += count;
     }
   }
   const buses = [...reading.facts.buses].sort(byBusNumber);
-  const isHomeTime = reading.runs.hasTrips(school.today, 'from_school');
+  const home = progressOf(buses, reading, 'from_school');
+  const isHomeTime = home.running.length + home.ended.length > 0;
   return {
     school,
     direction: isHomeTime ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
     buses: {
-      to_school: progressOf(buses, reading.runs, 'to_school'),
-      from_school: progressOf(buses, reading.runs, 'from_school'),
+      to_school: progressOf(buses, reading, 'to_school'),
+      from_school: home,
     },
     counts,
     unaccounted,

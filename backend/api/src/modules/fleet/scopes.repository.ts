@@ -41,10 +41,12 @@ function namedBy(tx: Queries, trips: { id: string; date: string }[]): Promise<Wa
   return tx.run(NAMED_BY_TRIPS, [JSON.stringify(trips.map(({ id, date }) => ({ id, date })))]);
 }
 
-/** Every child of today, by name. Earlier days' flags are left out. */
+/** Every child of today and of an open trip, by name. Earlier days' flags are left out. */
 export async function readEveryoneToday(tx: Queries, outline: Outline): Promise<Reading> {
   const { id, today } = outline.school;
-  const trips = (await addWatchedTrips(tx, outline)).filter(({ date }) => date === today);
+  const trips = (await addWatchedTrips(tx, outline)).filter(
+    ({ date, state }) => date === today || state === 'in_progress',
+  );
   const days = [...(await namedBy(tx, trips)), ...(await correctedOn(tx, id, [today]))];
   return readChildren(tx, outline, { days, tripIds: ids(trips) });
 }

@@ -88,15 +88,21 @@ export function statusLine(status: ChildStatus, at: string | null, calendar: Cal
 
 /** A ride that leaves a child unaccounted for is red, whatever its status. */
 export function rideStatus(ride: Ride, calendar: Calendar): Status {
-  const { status, date, corrected, resolved } = ride;
+  const { status, date, corrected, resolved, lateTaps } = ride;
   const { at: field, tone, icon } = LOOKS[status];
   const at = field ? ride[field] : null;
   const nothingYet = status === 'not_marked' && !ride.tripId;
   const said = nothingYet
     ? noTrip(calendar, date)
     : dotted(statusLine(status, at, calendar), !at && otherDay(date, calendar));
-  const label = dotted(said, corrected && rides.corrected, resolved && rides.resolved);
+  const label = dotted(
+    said,
+    corrected && rides.corrected,
+    resolved && rides.resolved,
+    lateTaps && rides.lateTaps,
+  );
   if (ride.flag) return { label: rides.unaccounted(label), tone: 'danger', icon: 'warning' };
+  if (lateTaps) return { label, tone: 'warning', icon: 'warning' };
   // An earlier day's mark loses its green, which at a glance would say "safe today".
   const faded = resolved || nothingYet || (tone === 'done' && date !== calendar.today);
   return { label, tone: faded ? 'neutral' : tone, icon };

@@ -12,7 +12,7 @@ export const noteSchema = rawText(MAX_NOTE_LENGTH).trim();
 /** The client makes the id. A request whose id is already stored changes nothing. */
 const request = z.object({ id: idSchema, note: noteSchema.optional() });
 
-export const resolveFlagSchema = request.extend({
+export const resolutionSchema = request.extend({
   flagId: rawText(200),
   finding: findingSchema,
   /** For a flag that is resolved by child: whom, each with the status that the flag showed. */
@@ -22,7 +22,7 @@ export const resolveFlagSchema = request.extend({
     .pipe(z.array(z.object({ id: idSchema, status: childStatusSchema })))
     .optional(),
 });
-export type ResolveFlag = z.infer<typeof resolveFlagSchema>;
+export type Resolution = z.infer<typeof resolutionSchema>;
 
 /**
  * All but `status` are copied from the ride that was on screen. For a ride that is resolved, the

@@ -61,7 +61,7 @@ it('refuses a note that is too long, and asks before one is lost', async () => {
   await type(NOTE, 'x'.repeat(501));
   await tap('Save');
   await see('Use at most 500 characters.');
-  expect(requests(fake, 'resolveFlag')).toEqual([]);
+  expect(requests(fake, 'addResolution')).toEqual([]);
 
   await tap('Back');
   await see('Discard this note?');
@@ -73,7 +73,7 @@ it('finds out that a resolution was saved when its reply is lost', async () => {
   const { fake } = await resolving();
   await chooseBoth();
   await type(NOTE, 'Both home');
-  fake.faults.once('lost_reply', 'resolveFlag');
+  fake.faults.once('lost_reply', 'addResolution');
   await tap('Save');
   await see('No bus needs attention');
   expect(screen.getAllByTestId('correction')).toHaveLength(1);
@@ -82,7 +82,7 @@ it('finds out that a resolution was saved when its reply is lost', async () => {
 it('never takes a changed answer for saved because the first one was', async () => {
   const { fake } = await resolving();
   await chooseBoth();
-  fake.faults.once('lost_reply', 'resolveFlag');
+  fake.faults.once('lost_reply', 'addResolution');
   const reconnect = fake.faults.until('offline', 'roster');
   await tap('Save');
   await see(/It may have been saved already/);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { trips } from '../../src/infra/database/schema';
-import { addWatchedTrips, readOutline } from '../../src/modules/fleet/outline.repository';
+import { addWatchedTrips, readGroundwork } from '../../src/modules/fleet/groundwork.repository';
 import { WatchSweep } from '../../src/modules/fleet/watch-sweep';
 import { changeWatches } from '../../src/modules/fleet/watches.repository';
 import { useApi } from '../support';
@@ -13,18 +13,18 @@ const api = useApi();
 async function oneBus() {
   const school = await managedSchool(api);
   const bus = await api.seed.bus(school.id, 1);
-  const outline = async () => {
-    const read = await readOutline(api.database, school.id, api.clock.now());
+  const groundwork = async () => {
+    const read = await readGroundwork(api.database, school.id, api.clock.now());
     await addWatchedTrips(api.database, read);
     return read;
   };
   const flags = async () => (await school.today()).flags.map(({ kind }) => kind);
-  return { bus, child: bus.students[0], outline, flags };
+  return { bus, child: bus.students[0], groundwork, flags };
 }
 
 describe('earlier days’ trips', () => {
   it('are read for as long as they have a flag, and again when a late mark comes', async () => {
-    const { bus, child, outline, flags } = await oneBus();
+    const { bus, child, groundwork, flags } = await oneBus();
     const clean = await runTrip(api, bus.id, 'to_school');
     await clean.end();
     const flagged = await runTrip(api, bus.id, 'from_school');
@@ -36,7 +36,7 @@ describe('earlier days’ trips', () => {
     api.clock.advance(20 * DAY_MS);
     await api.app.get(WatchSweep).sweep();
 
-    const watches = [...(await outline()).notes].map(([id, { watch }]) => [id, watch]);
+    const watches = [...(await groundwork()).notes].map(([id, { watch }]) => [id, watch]);
     expect(Object.fromEntries(watches)).toEqual({
       [flagged.id]: 'all',
       [unchecked.id]: 'bus_check',
@@ -46,11 +46,11 @@ describe('earlier days’ trips', () => {
   });
 
   it('stay watched when a late mark comes between the sweep’s reading and its writing', async () => {
-    const { bus, child, outline, flags } = await oneBus();
+    const { bus, child, groundwork, flags } = await oneBus();
     const trip = await runTrip(api, bus.id, 'to_school');
     await trip.end();
     api.clock.advance(3 * DAY_MS);
-    const version = (await outline()).versions.get(bus.id)!;
+    const version = (await groundwork()).versions.get(bus.id)!;
     await trip.mark(child);
     await changeWatches(api.database, [{ id: trip.id, busId: bus.id, version, watch: null }]);
 

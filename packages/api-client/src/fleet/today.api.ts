@@ -9,7 +9,7 @@ import {
   type FlagCounts,
   type GroupNames,
   type MatchGuest,
-  type ResolveFlag,
+  type Resolution,
   type Today,
 } from '@school-transport/types';
 import type { Channel } from '../transport/channel';
@@ -22,7 +22,7 @@ export interface TodayApi {
   history(schoolId: string, childId: string): Promise<ChildHistory>;
   flagCounts(): Promise<FlagCounts>;
   /** These three are safe to send again with the same id. */
-  resolve(busId: string, request: ResolveFlag): Promise<void>;
+  resolve(busId: string, request: Resolution): Promise<void>;
   correct(busId: string, request: CorrectRide): Promise<void>;
   matchGuest(busId: string, request: MatchGuest): Promise<void>;
 }

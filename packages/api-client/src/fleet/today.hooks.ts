@@ -5,7 +5,7 @@ import type {
   FlagCounts,
   GroupNames,
   MatchGuest,
-  ResolveFlag,
+  Resolution,
   Today,
 } from '@school-transport/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -60,7 +60,7 @@ function useCorrection<Request>(send: (request: Request) => Promise<void>): ApiM
   });
 }
 
-export function useResolveFlag(busId: string): ApiMutation<ResolveFlag> {
+export function useResolution(busId: string): ApiMutation<Resolution> {
   const { today } = useApi();
   return useCorrection((request) => today.resolve(busId, request));
 }

@@ -3,7 +3,7 @@ import type {
   ErrorCode,
   Finding,
   MatchGuest,
-  ResolveFlag,
+  Resolution,
 } from '@school-transport/types';
 import {
   endDisputes,
@@ -66,10 +66,10 @@ function resolveWhole(
   return { ...amendment, lines: lines.length > 0 ? lines : whole };
 }
 
-export function resolveFlag(
+export function applyResolution(
   reading: Reading,
   busId: string,
-  { flagId, finding, children = [] }: ResolveFlag,
+  { flagId, finding, children = [] }: Resolution,
   author: Author,
 ): CorrectionRuling {
   const open = reading.flags.find(({ flag }) => flag.id === flagId && flag.busId === busId);

@@ -2,10 +2,10 @@ import { Body, Controller, Param, Post } from '@nestjs/common';
 import {
   correctRideSchema,
   matchGuestSchema,
-  resolveFlagSchema,
+  resolutionSchema,
   type CorrectRide,
   type MatchGuest,
-  type ResolveFlag,
+  type Resolution,
 } from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
@@ -19,12 +19,12 @@ export class CorrectionsController {
   @Endpoint({
     access: 'transporter',
     summary: 'Resolve a flag, as a whole or for some of its children, with what happened',
-    body: resolveFlagSchema,
+    body: resolutionSchema,
   })
   resolve(
     @Who() caller: TransporterCaller,
     @Param('busId') busId: string,
-    @Body() request: ResolveFlag,
+    @Body() request: Resolution,
   ): Promise<void> {
     return this.corrections.resolve({ caller, busId }, request);
   }

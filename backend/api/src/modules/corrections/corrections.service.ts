@@ -1,13 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { correctRide, matchGuest, resolveFlag, type CorrectionRule } from '@school-transport/rules';
-import type { CorrectRide, MatchGuest, ResolveFlag } from '@school-transport/types';
+import {
+  correctRide,
+  matchGuest,
+  applyResolution,
+  type CorrectionRule,
+} from '@school-transport/rules';
+import type { CorrectRide, MatchGuest, Resolution } from '@school-transport/types';
 import { v7 as timeOrderedId } from 'uuid';
 import type { TransporterCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
 import { raiseVersions } from '../boards/versions.repository';
-import { schoolOfBus } from '../fleet/outline.repository';
+import { schoolOfBus } from '../fleet/groundwork.repository';
 import { readBus, type Named } from '../fleet/scopes.repository';
 import { Hints } from '../hints/hints';
 import { addLines, amendTrip } from './amendments.repository';
@@ -26,8 +31,8 @@ export class CorrectionsService {
     private readonly hints: Hints,
   ) {}
 
-  resolve(sender: Sender, request: ResolveFlag): Promise<void> {
-    return this.store(sender, resolveFlag, request, {});
+  resolve(sender: Sender, request: Resolution): Promise<void> {
+    return this.store(sender, applyResolution, request, {});
   }
 
   correct(sender: Sender, request: CorrectRide): Promise<void> {

@@ -21,7 +21,7 @@ import { utcOffsetMinutes } from '../../common/school-clock';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
 import { guestWithId, matchingChildren } from './children.repository';
-import { readOutline } from './outline.repository';
+import { readGroundwork } from './groundwork.repository';
 import { readDaysOf } from './scopes.repository';
 
 @Injectable()
@@ -38,7 +38,7 @@ export class ChildrenService {
       const shown = matches.slice(0, MOST_CHILDREN_FOUND);
       const found = new Map<string, FoundChild | undefined>();
       for (const [schoolId, ofSchool] of groupBy(shown, (match) => match.schoolId)) {
-        const reading = await readDaysOf(tx, await readOutline(tx, schoolId, now, []), {
+        const reading = await readDaysOf(tx, await readGroundwork(tx, schoolId, now, []), {
           childIds: ofSchool.map(({ id }) => id),
           days: ofSchool.flatMap(({ id, dates }) => dates.map((date) => ({ date, childId: id }))),
         });
@@ -54,11 +54,11 @@ export class ChildrenService {
     const id = asId(named)?.toLowerCase();
     if (!id) throw new ApiError('unknown_child');
     return this.database.snapshot(async (tx) => {
-      const outline = await readOutline(tx, schoolId, this.clock.now(), []);
-      const first = firstDayKept(outline.school.today);
+      const groundwork = await readGroundwork(tx, schoolId, this.clock.now(), []);
+      const first = firstDayKept(groundwork.school.today);
       const guest = await guestWithId(tx, schoolId, id, first);
       const childId = guest?.matchedTo ?? id;
-      const reading = await readDaysOf(tx, outline, {
+      const reading = await readDaysOf(tx, groundwork, {
         childIds: [childId],
         days: Array.from({ length: HISTORY_DAYS }, (_, day) => ({
           childId,
@@ -68,7 +68,7 @@ export class ChildrenService {
         everyRefusal: true,
       });
       const offsetOf = ({ id, startedAt }: TripFacts): number =>
-        utcOffsetMinutes(outline.notes.get(id)?.timezone ?? 'UTC', Date.parse(startedAt));
+        utcOffsetMinutes(groundwork.notes.get(id)?.timezone ?? 'UTC', Date.parse(startedAt));
       const history = historyOf(reading, childId, offsetOf);
       if (!history) throw new ApiError('unknown_child');
       return history;

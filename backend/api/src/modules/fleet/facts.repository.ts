@@ -10,7 +10,7 @@ import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { isoText, statement } from '../../infra/database/statement';
 import { linesOfDays } from '../corrections/corrections.repository';
-import { addOtherTrips, type Outline } from './outline.repository';
+import { addOtherTrips, type Groundwork } from './groundwork.repository';
 
 export interface Wanted {
   days: WantedDay[];
@@ -75,20 +75,20 @@ const CHILDREN = statement<ChildFacts>(`
   cross join lateral (select * from students where id = wanted.id offset 0) s
   where s.school_id = $1`);
 
-/** Fills the outline's trips with what is wanted of them, and reads the result. */
+/** Fills the groundwork's trips with what is wanted of them, and reads the result. */
 export async function readChildren(
   tx: Queries,
-  outline: Outline,
+  groundwork: Groundwork,
   { days, tripIds, everyRefusal = false }: Wanted,
 ): Promise<Reading> {
-  const { school, trips } = outline;
+  const { school, trips } = groundwork;
   const childIds = days.map(({ childId }) => childId);
   const riders = await tx.run(RIDERS, [days.map(({ date }) => date), childIds, tripIds]);
   const children = await tx.run(CHILDREN, [school.id, [...new Set(childIds)]]);
   const listing = children.flatMap(({ seats }) =>
     Object.values(seats).flatMap((seat) => seat?.busId ?? []),
   );
-  await addOtherTrips(tx, outline, [...tripIds, ...riders.map(({ tripId }) => tripId)], listing);
+  await addOtherTrips(tx, groundwork, [...tripIds, ...riders.map(({ tripId }) => tripId)], listing);
   const tripWithId = new Map(trips.map((trip) => [trip.id, trip]));
   for (const { tripId, rider } of riders) tripWithId.get(tripId)?.riders.push(rider);
 
@@ -118,5 +118,5 @@ export async function readChildren(
     ...riders.filter(({ rider }) => rider.guest).map(({ rider }) => rider.id),
   ];
   const corrections = await linesOfDays(tx, school.id, [...dates], [...new Set(named)]);
-  return readSchool({ ...outline, children, corrections });
+  return readSchool({ ...groundwork, children, corrections });
 }

@@ -4,7 +4,7 @@ import type { BusOverview, Roster, Tally } from '@school-transport/types';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
 import { linesLately } from '../corrections/corrections.repository';
-import { readOutline, schoolOfBus } from './outline.repository';
+import { readGroundwork, schoolOfBus } from './groundwork.repository';
 import { SchoolReader } from './school-reader';
 import { readBus } from './scopes.repository';
 
@@ -21,7 +21,7 @@ export class FleetService {
     return this.database.snapshot(async (tx) => {
       const reading = await this.schools.read(
         tx,
-        await readOutline(tx, schoolId, this.clock.now()),
+        await readGroundwork(tx, schoolId, this.clock.now()),
       );
       return busListOf(reading, (trip) => reading.briefs.get(trip)?.tally as Tally);
     });

@@ -7,11 +7,11 @@ import { readChildren, type Wanted } from './facts.repository';
 import {
   addOtherTrips,
   addWatchedTrips,
-  readOutline,
+  readGroundwork,
   watchedDates,
-  type Outline,
+  type Groundwork,
   type SchoolBus,
-} from './outline.repository';
+} from './groundwork.repository';
 
 // Each function here reads the part of a school that one kind of question needs.
 
@@ -42,13 +42,13 @@ function namedBy(tx: Queries, trips: { id: string; date: string }[]): Promise<Wa
 }
 
 /** Every child of today and of an open trip, by name. Earlier days' flags are left out. */
-export async function readEveryoneToday(tx: Queries, outline: Outline): Promise<Reading> {
-  const { id, today } = outline.school;
-  const trips = (await addWatchedTrips(tx, outline)).filter(
+export async function readEveryoneToday(tx: Queries, groundwork: Groundwork): Promise<Reading> {
+  const { id, today } = groundwork.school;
+  const trips = (await addWatchedTrips(tx, groundwork)).filter(
     ({ date, state }) => date === today || state === 'in_progress',
   );
   const days = [...(await namedBy(tx, trips)), ...(await correctedOn(tx, id, [today]))];
-  return readChildren(tx, outline, { days, tripIds: ids(trips) });
+  return readChildren(tx, groundwork, { days, tripIds: ids(trips) });
 }
 
 /** What a correction names, besides what the bus has in view. */
@@ -65,11 +65,11 @@ export async function readBus(
   now: number,
   { tripId, childId, date }: Named = {},
 ): Promise<Reading> {
-  const outline = await readOutline(tx, schoolId, now, [busId]);
-  const { today } = outline.school;
-  const watched = await addWatchedTrips(tx, outline, [busId]);
-  await addOtherTrips(tx, outline, tripId ? [tripId] : [], [busId]);
-  const trips = outline.trips.filter(
+  const groundwork = await readGroundwork(tx, schoolId, now, [busId]);
+  const { today } = groundwork.school;
+  const watched = await addWatchedTrips(tx, groundwork, [busId]);
+  await addOtherTrips(tx, groundwork, tripId ? [tripId] : [], [busId]);
+  const trips = groundwork.trips.filter(
     (trip) => watched.includes(trip) || (trip.id === tripId && trip.busId === busId),
   );
   const days = [
@@ -77,19 +77,19 @@ export async function readBus(
     ...(await tx.run(OF_BUS, [schoolId, busId, [addDays(today, -1), today]])),
     ...(childId ? [{ childId, date: date ?? today }] : []),
   ];
-  return readChildren(tx, outline, { days, tripIds: ids(trips), everyRefusal: true });
+  return readChildren(tx, groundwork, { days, tripIds: ids(trips), everyRefusal: true });
 }
 
 /** These children on these days, and on any other on which they may be flagged. */
 export async function readDaysOf(
   tx: Queries,
-  outline: Outline,
+  groundwork: Groundwork,
   { childIds, days, tripIds = [], everyRefusal }: Partial<Wanted> & { childIds: string[] },
 ): Promise<Reading> {
-  const dates = await watchedDates(tx, outline);
+  const dates = await watchedDates(tx, groundwork);
   const inView = childIds.flatMap((childId) => dates.map((date) => ({ date, childId })));
   const waiting = everyRefusal ? await tx.run(WAITING_ON, [childIds]) : [];
-  return readChildren(tx, outline, {
+  return readChildren(tx, groundwork, {
     days: [...inView, ...(days ?? [])],
     tripIds: [...tripIds, ...ids(waiting)],
     everyRefusal,

@@ -4,7 +4,7 @@ import type { ChildGroup, FlagCounts, GroupNames, Today } from '@school-transpor
 import { Clock } from '../../common/clock';
 import { Database, type Queries } from '../../infra/database/database';
 import { linesLately } from '../corrections/corrections.repository';
-import { readOutline } from './outline.repository';
+import { readGroundwork } from './groundwork.repository';
 import { SchoolReader } from './school-reader';
 import { readEveryoneToday } from './scopes.repository';
 
@@ -27,7 +27,7 @@ export class TodayService {
     const reading = await this.database.snapshot(async (tx) =>
       group === 'unaccounted'
         ? this.read(tx, schoolId)
-        : readEveryoneToday(tx, await readOutline(tx, schoolId, this.clock.now(), [])),
+        : readEveryoneToday(tx, await readGroundwork(tx, schoolId, this.clock.now(), [])),
     );
     return { children: namesOf(reading, group) };
   }
@@ -44,6 +44,6 @@ export class TodayService {
   }
 
   private async read(tx: Queries, schoolId: string): Promise<Reading> {
-    return this.schools.read(tx, await readOutline(tx, schoolId, this.clock.now(), []));
+    return this.schools.read(tx, await readGroundwork(tx, schoolId, this.clock.now(), []));
   }
 }

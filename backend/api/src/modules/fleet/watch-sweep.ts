@@ -3,19 +3,19 @@ import { HOUR_MS, MINUTE_MS, watchesOf, type Reading } from '@school-transport/r
 import { Clock } from '../../common/clock';
 import { logFault } from '../../common/log';
 import { Database } from '../../infra/database/database';
-import { readOutline, type Outline } from './outline.repository';
+import { readGroundwork, type Groundwork } from './groundwork.repository';
 import { SchoolReader } from './school-reader';
 import { changeWatches, watchedSchools, type WatchChange } from './watches.repository';
 
 /** Soon enough for a server that is restarted often, and late enough not to slow its start. */
 const FIRST_SWEEP_MS = 2 * MINUTE_MS;
 
-function changesFor(outline: Outline, reading: Reading): WatchChange[] {
+function changesFor(groundwork: Groundwork, reading: Reading): WatchChange[] {
   const watches = watchesOf(reading);
-  return outline.trips.flatMap(({ id, busId }) => {
+  return groundwork.trips.flatMap(({ id, busId }) => {
     const watch = watches.get(id) ?? null;
-    const version = outline.versions.get(busId) as number;
-    return watch === outline.notes.get(id)?.watch ? [] : { id, busId, version, watch };
+    const version = groundwork.versions.get(busId) as number;
+    return watch === groundwork.notes.get(id)?.watch ? [] : { id, busId, version, watch };
   });
 }
 
@@ -47,8 +47,8 @@ export class WatchSweep implements OnApplicationBootstrap, OnModuleDestroy {
 
   async sweepSchool(schoolId: string): Promise<void> {
     const changes = await this.database.snapshot(async (tx) => {
-      const outline = await readOutline(tx, schoolId, this.clock.now(), []);
-      return changesFor(outline, await this.schools.read(tx, outline));
+      const groundwork = await readGroundwork(tx, schoolId, this.clock.now(), []);
+      return changesFor(groundwork, await this.schools.read(tx, groundwork));
     });
     await changeWatches(this.database, changes);
   }

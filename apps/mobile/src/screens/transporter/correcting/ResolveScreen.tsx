@@ -1,4 +1,4 @@
-import { useResolveFlag } from '@school-transport/api-client';
+import { useResolution } from '@school-transport/api-client';
 import type { Flag } from '@school-transport/types';
 import { Card, Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
@@ -30,7 +30,7 @@ export function ResolveScreen({ route }: ScreenProps<'Resolve'>): ReactElement {
   const roster = useFetchedSinceOpened(query);
   const flag = roster ? roster.bus.flags.find(({ id }) => id === opened.id) : opened;
   const calendar = useCalendar(utcOffsetMinutes, 0);
-  const { mutateAsync, isSuccess } = useResolveFlag(opened.busId);
+  const { mutateAsync, isSuccess } = useResolution(opened.busId);
   const { withId, isAmong } = useRequestIds();
 
   const form = useFindingForm(chosenAtFirst(opened), async ({ childIds, finding, note }) => {

@@ -1,5 +1,5 @@
 import { ApiFailure } from '@school-transport/api-client';
-import type { Correction, Finding, Flag, FlaggedChild, ResolveFlag } from '@school-transport/types';
+import type { Correction, Finding, Flag, FlaggedChild, Resolution } from '@school-transport/types';
 import { useState } from 'react';
 import { failureMessage } from '../../../services/failure-message';
 import { newId } from '../../../services/ids';
@@ -30,7 +30,7 @@ export function resolution(
   flag: Flag,
   finding: Finding,
   chosen: FlaggedChild[],
-): Omit<ResolveFlag, 'id'> {
+): Omit<Resolution, 'id'> {
   const children = flag.byChild ? chosen.map(({ id, status }) => ({ id, status })) : undefined;
   return { flagId: flag.id, finding, children };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useResolveFlag } from '@school-transport/api-client';
+import { useResolution } from '@school-transport/api-client';
 import type { Flag } from '@school-transport/types';
 import { Button, space, useToast } from '@school-transport/ui';
 import type { ReactElement } from 'react';
@@ -63,7 +63,7 @@ export function FlagActions({
 }
 
 function CountButton({ flag, readOnly }: Pick<FlagProps, 'flag' | 'readOnly'>): ReactElement {
-  const { mutateAsync, isPending } = useResolveFlag(flag.busId);
+  const { mutateAsync, isPending } = useResolution(flag.busId);
   const { withId } = useRequestIds();
   const toast = useToast();
 

@@ -22,7 +22,7 @@ export interface TripNotes {
 }
 
 /** A school's buses and its last two days, to which the trips that a question needs are added. */
-export interface Outline extends Omit<SchoolFacts, 'children' | 'corrections'> {
+export interface Groundwork extends Omit<SchoolFacts, 'children' | 'corrections'> {
   notes: Map<string, TripNotes>;
   versions: Map<string, number>;
 }
@@ -95,23 +95,23 @@ const WATCHED_DATES = statement<{ date: string }>(`
     select date from trips where bus_id = b.id and watch = 'all' and date < $2 offset 0) t
   where b.school_id = $1`);
 
-function addTrips(outline: Outline, rows: TripRow[]): void {
+function addTrips(groundwork: Groundwork, rows: TripRow[]): void {
   for (const { watch, timezone, rowVersion, ...trip } of rows) {
-    if (!outline.versions.has(trip.busId) || outline.notes.has(trip.id)) continue;
-    outline.notes.set(trip.id, { watch, timezone, rowVersion });
-    outline.trips.push(
+    if (!groundwork.versions.has(trip.busId) || groundwork.notes.has(trip.id)) continue;
+    groundwork.notes.set(trip.id, { watch, timezone, rowVersion });
+    groundwork.trips.push(
       Object.assign(trip, { firstDropAt: null, riders: [], records: [], refusals: [] }),
     );
   }
 }
 
 /** It has no trips yet. If `counted` is given, any other bus's `listed` is only 0 or 1. */
-export async function readOutline(
+export async function readGroundwork(
   tx: Queries,
   schoolId: string,
   now: number,
   counted?: string[],
-): Promise<Outline> {
+): Promise<Groundwork> {
   await tx.keepToIndexes();
   const [found] = await tx.run(SCHOOL, [schoolId]);
   const school = clocked((found as { school: StoredSchool }).school, now);
@@ -127,28 +127,28 @@ export async function readOutline(
  */
 export async function addWatchedTrips(
   tx: Queries,
-  outline: Outline,
-  busIds = [...outline.versions.keys()],
+  groundwork: Groundwork,
+  busIds = [...groundwork.versions.keys()],
 ): Promise<TripFacts[]> {
-  const { trips, notes, school } = outline;
-  addTrips(outline, await tx.run(WATCHED, [busIds, school.today]));
+  const { trips, notes, school } = groundwork;
+  addTrips(groundwork, await tx.run(WATCHED, [busIds, school.today]));
   return trips.filter(({ id, date }) => date >= school.today || notes.get(id)?.watch === 'all');
 }
 
 /** Adds these trips, if they are the school's, and those of these buses since yesterday. */
 export async function addOtherTrips(
   tx: Queries,
-  outline: Outline,
+  groundwork: Groundwork,
   tripIds: string[],
   busIds: string[] = [],
 ): Promise<void> {
-  const missing = [...new Set(tripIds)].filter((id) => !outline.notes.has(id));
-  const since = addDays(outline.school.today, -1);
-  addTrips(outline, await tx.run(OTHERS, [missing, [...new Set(busIds)], since]));
+  const missing = [...new Set(tripIds)].filter((id) => !groundwork.notes.has(id));
+  const since = addDays(groundwork.school.today, -1);
+  addTrips(groundwork, await tx.run(OTHERS, [missing, [...new Set(busIds)], since]));
 }
 
 /** The days on which a child of the school may be flagged. */
-export async function watchedDates(tx: Queries, { school }: Outline): Promise<string[]> {
+export async function watchedDates(tx: Queries, { school }: Groundwork): Promise<string[]> {
   const yesterday = addDays(school.today, -1);
   const earlier = await tx.run(WATCHED_DATES, [school.id, yesterday]);
   return [...earlier.map(({ date }) => date), yesterday, school.today];

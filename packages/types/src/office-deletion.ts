@@ -34,5 +34,7 @@ export const purgeReportSchema = deletionSchema.extend({
   formerChildren: z.int(),
   /** From before the date, and kept. */
   runningTrips: z.int(),
+  /** Only a part was deleted in the time that one request has. Send it again. */
+  unfinished: z.boolean(),
 });
 export type PurgeReport = z.infer<typeof purgeReportSchema>;

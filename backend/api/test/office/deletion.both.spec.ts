@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { corrections } from '../../src/infra/database/schema';
+import { BoardChanges } from '../../src/modules/office/deletion/board-changes';
 import { backUp, newFile } from '../backup/support';
-import { MONDAY_MORNING, useApi, type Phone } from '../support';
+import { MONDAY_MORNING, OFFICE_KEY, useApi, type Phone } from '../support';
 import { child, namesOn, schoolWith } from './support';
 
 const api = useApi();
@@ -112,6 +113,31 @@ describe('erasing a child', () => {
     await expect(erase(true)).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  it('takes a nickname out of a note on the guest that they were, and on others', async () => {
+    const school = await schoolWith(api, [
+      child(1, { name: 'Wilhelmina Roe' }),
+      child(2, { bus: 8 }),
+    ]);
+    const [own] = (await (await school.phoneOn('7')).board()).students;
+    const phone = await school.phoneOn('8');
+    const [friend] = (await phone.start()).students;
+    const billie = guest('Billie');
+    await phone.send(billie, phone.mark(friend!));
+    await phone.end();
+    const id = randomUUID();
+    await asTransporter(school, phone, 'corrections', {
+      ...{ id, date: MONDAY, direction: 'to_school', riderId: friend!.id },
+      ...{ was: 'boarded', status: 'absent', note: 'Billie, or Wilhelmina, and a friend' },
+    });
+    const [line] = await api.database.db.select().from(corrections).where(eq(corrections.id, id));
+    await api.database.db
+      .insert(corrections)
+      .values({ ...line!, line: 9, riderId: billie.id, childId: null });
+    await asTransporter(school, phone, 'guest-matches', { guestId: billie.id, childId: own!.id });
+    await school.office.erase(school.code, { studentId: '1', confirm: true });
+    expect(await holdersOf('Billie|Wilhelmina', school)).toEqual([]);
+  });
+
   it('leaves a namesake, and the same id in another school', async () => {
     const rows = [child(1, { name: 'Sam Lee' }), child(2, { name: 'Sam Lee' })];
     const [school, other] = [await schoolWith(api, rows), await schoolWith(api, rows)];
@@ -167,6 +193,29 @@ describe('a purge', () => {
     expect(await holdersOf(`Ysolde|Varnish|${own.id}|${tripId}`, school)).toEqual([]);
     expect(await registerOf(school)).toMatchObject([{ date: TUESDAY, status: 'boarded' }]);
     expect(await school.roster()).toHaveLength(2);
+  });
+
+  it('that is too long for one request is finished by the next, and counted whole', async () => {
+    const school = await schoolWith(api, [child(1), child(2, { bus: 8 }), child(3, { bus: 9 })]);
+    for (const phone of await Promise.all(['7', '8', '9'].map(school.phoneOn))) {
+      await phone.start();
+      await phone.end();
+    }
+    const purge = { before: TUESDAY, confirm: true };
+    const { change } = BoardChanges.prototype;
+    const slow = vi.spyOn(BoardChanges.prototype, 'change');
+    slow.mockImplementation(function (this: BoardChanges, ...step) {
+      api.clock.advance(60_000);
+      return change.apply(this, step);
+    });
+    const { body } = await api.post(`/office/schools/${school.code}/purge`, purge, OFFICE_KEY);
+    const rest = await school.office.purge(school.code, purge);
+    slow.mockRestore();
+    expect([body, rest]).toMatchObject([
+      { deleted: false, unfinished: true, trips: 3 },
+      { deleted: true, unfinished: false, trips: 2 },
+    ]);
+    expect(await registerOf(school)).toEqual([]);
   });
 
   it("leaves a running trip, its leavers and another school's trips, and marks go on", async () => {

@@ -73,8 +73,14 @@ export class OfficeClient {
     return this.server.call(erasureSchema, `POST ${schoolPath(code)}/erase`, erase);
   }
 
-  purge(code: string, purge: Api.Purge): Promise<Api.PurgeReport> {
-    return this.server.call(purgeReportSchema, `POST ${schoolPath(code)}/purge`, purge);
+  /** Asks until it is finished. The first reply counts all that there was. */
+  async purge(code: string, purge: Api.Purge): Promise<Api.PurgeReport> {
+    const ask = (): Promise<Api.PurgeReport> =>
+      this.server.call(purgeReportSchema, `POST ${schoolPath(code)}/purge`, purge);
+    const first = await ask();
+    let last = first;
+    while (last.unfinished) last = await ask();
+    return { ...first, deleted: last.deleted, unfinished: false };
   }
 
   today(code: string): Promise<Api.OfficeToday> {

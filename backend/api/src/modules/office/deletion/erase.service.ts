@@ -69,17 +69,21 @@ export class EraseService {
     for (const busId of await busIdsOf(this.database, schoolId)) {
       found.push([busId, await stored.tracesOn(this.database, busId, child.id)]);
     }
-    const own = found.flatMap(([, traces]) => traces.filter(({ riderId }) => riderId === child.id));
-    const names = [...new Set([child.name, ...own.flatMap(({ name }) => name ?? [])])];
+    const own = found.flatMap(([, traces]) => traces.filter(({ isChild }) => isChild));
+    const ids = new Set([child.id, ...own.map(({ riderId }) => riderId)]);
+    const namesIn = (traces: Trace[]): string[] => [
+      ...new Set([child.name, ...traces.flatMap(({ name }) => name ?? [])]),
+    ];
+    const names = namesIn(own.filter(({ riderId }) => riderId === child.id));
     const withoutName = nameRemover(names);
-    // In a note on this child and others, even a first name is surely theirs.
-    const withoutAnyPart = nameRemover([...names, ...names.flatMap(wordsIn)]);
+    // In a note on this child and others, even a first name, or a guest's nickname, is surely theirs.
+    const withoutAnyPart = nameRemover([...namesIn(own), ...names.flatMap(wordsIn)]);
     const isNamed = ({ isChild, name }: Trace): boolean =>
       isChild || (name !== null && withoutName(name) !== name);
     const texts = (await freeTexts(this.database, schoolId))
-      .filter(({ about }) => about.length === 0 || about.some((id) => id !== child.id))
+      .filter(({ about }) => about.length === 0 || about.some((id) => !ids.has(id)))
       .map((text) => {
-        const remove = text.about.includes(child.id) ? withoutAnyPart : withoutName;
+        const remove = text.about.some((id) => ids.has(id)) ? withoutAnyPart : withoutName;
         return { ...text, reworded: remove(text.text) };
       })
       .filter(({ text, reworded }) => text !== reworded);

@@ -7,7 +7,7 @@ export interface FreeText {
   /** Of the correction, the feedback or the child that it belongs to. */
   id: string;
   text: string;
-  /** The children whom it is filed under. */
+  /** The children or guests whom it is filed under, and an empty id for a whole bus. */
   about: string[];
   /** The buses whose boards show it. */
   busIds: string[];
@@ -16,7 +16,7 @@ export interface FreeText {
 /** A transporter's feedback may name no school, or another of theirs. */
 const TEXTS = statement<FreeText>(`
   select 'note' as kind, id, note as text, '{}'::text[] as "busIds",
-    array_remove(array_agg(coalesce(child_id, rider_id)::text), null) as about
+    array_agg(coalesce(child_id::text, rider_id::text, '')) as about
   from corrections where school_id = $1 and note is not null and date >= $2 group by id, note
   union all
   select 'feedback', id, text, '{}', '{}' from feedback

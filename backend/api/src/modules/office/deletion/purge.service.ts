@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Purge, PurgeReport } from '@school-transport/types';
+import { Clock } from '../../../common/clock';
 import { Database } from '../../../infra/database/database';
 import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
@@ -10,9 +11,11 @@ import * as stored from './purge.repository';
 
 const TRIPS_PER_STEP = 25;
 const CHILDREN_PER_STEP = 50;
+/** Well inside the minute that a proxy commonly waits for a reply. */
+const WORK_PER_REQUEST_MS = 20_000;
 
 interface Survey {
-  report: Omit<PurgeReport, 'deleted'>;
+  report: Omit<PurgeReport, 'deleted' | 'unfinished'>;
   /** The buses with trips to delete. */
   busIds: string[];
   childIds: string[];
@@ -25,12 +28,13 @@ export class PurgeService {
   constructor(
     private readonly database: Database,
     private readonly boards: BoardChanges,
+    private readonly clock: Clock,
   ) {}
 
   async purge(schoolId: string, { before, confirm = false }: Purge): Promise<PurgeReport> {
     const survey = await this.survey(schoolId, before);
-    if (confirm) await this.delete(schoolId, before, survey);
-    return { deleted: confirm, ...survey.report };
+    const deleted = confirm && (await this.delete(schoolId, before, survey));
+    return { deleted, unfinished: confirm && !deleted, ...survey.report };
   }
 
   private async survey(schoolId: string, before: string): Promise<Survey> {
@@ -61,11 +65,14 @@ export class PurgeService {
     return { report, busIds, childIds: [...unrecorded], texts };
   }
 
-  private async delete(schoolId: string, before: string, survey: Survey): Promise<void> {
-    const { boards } = this;
+  /** False if it ran out of time with trips left to delete. */
+  private async delete(schoolId: string, before: string, survey: Survey): Promise<boolean> {
+    const { boards, clock } = this;
+    const deadline = clock.now() + WORK_PER_REQUEST_MS;
     for (const busId of survey.busIds) {
       let deleted: number;
       do {
+        if (clock.now() > deadline) return false;
         deleted = await boards.change(schoolId, [busId], (tx) =>
           stored.deleteOldTrips(tx, busId, before, TRIPS_PER_STEP),
         );
@@ -79,5 +86,6 @@ export class PurgeService {
     for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {
       await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
     }
+    return true;
   }
 }

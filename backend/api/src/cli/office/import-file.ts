@@ -5,10 +5,11 @@ import {
   type RosterImport,
   type RosterProblem,
 } from '@school-transport/types';
+import { readUnderKnownIds } from './id-column';
 import { explainRefusal } from './import-refusal';
 import type { OfficeClient } from './office-client';
 import { OfficeRefusal } from './office-connection';
-import { readRosterFile, type ReadOptions, type RosterFile } from './roster-file/read-roster-file';
+import type { ReadOptions, RosterFile } from './roster-file/read-roster-file';
 
 export interface ImportOptions extends ReadOptions, Omit<RosterImport, 'rows'> {
   school: string;
@@ -47,7 +48,7 @@ export async function importFile(
 ): Promise<FileReport> {
   const { school, dryRun, allowRemovals, allowRenames, capacity } = options;
   const { timezone } = await office.school(school);
-  const file = await readRosterFile(path, { ...options, timezone });
+  const file = await readUnderKnownIds(office, school, path, { ...options, timezone });
   const { rows, reading } = file;
   const isFaulty = file.problemCount > 0;
   if (!isFaulty) refuseIfNobodyHasABus(file);

@@ -4,8 +4,10 @@ import { describeReading, describeRename } from './import-report';
 import { OfficeRefusal } from './office-connection';
 import type { Reading } from './roster-file/read-roster-file';
 
+type Cause = NonNullable<RosterProblem['cause']>;
+
 /** The way on that an option gives, by the cause of a fault. */
-const ADVICE: Record<NonNullable<RosterProblem['cause']>, string> = {
+const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
   no_capacity:
     'To give every new bus the same number of seats, add --capacity 40, or another number.',
   wrong_encoding:
@@ -13,8 +15,16 @@ const ADVICE: Record<NonNullable<RosterProblem['cause']>, string> = {
   unknown_direction: 'If that column is not about mornings and afternoons, add --map direction=',
   id_twice:
     'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER.',
-  two_runs: 'If each bus makes one run each way, --map route= --map run= leaves those columns out.',
 };
+
+function adviceOn(cause: Cause, { columns }: Reading): string {
+  if (cause !== 'two_runs') return ADVICE[cause];
+  // A route that names the bus cannot be left out.
+  const options = (['route', 'run'] as const)
+    .filter((field) => columns[field] && ![columns.bus, columns.am_bus].includes(columns[field]))
+    .map((field) => `--map ${field}=`);
+  return `If each bus makes one run each way, add ${options.join(' ')} to leave that out.`;
+}
 
 function andMore(listed: readonly unknown[], count = 0): string[] {
   return count > listed.length
@@ -36,7 +46,7 @@ function describeProblems(
     API_ERRORS.invalid_roster[1],
     ...faults,
     ...andMore(problems, problemCount),
-    ...[...causes].map((cause) => ADVICE[cause]),
+    ...[...causes].map((cause) => adviceOn(cause, reading)),
   ];
 }
 

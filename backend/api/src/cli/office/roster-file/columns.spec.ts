@@ -41,6 +41,21 @@ describe('headings', () => {
     expect(JSON.stringify(read)).not.toContain('extra-');
   });
 
+  it.each([
+    'Stop Location',
+    'Stop Description',
+    'Seq No',
+    'Direction',
+    'Trip Type',
+    'Preferred First Name',
+  ])('are not confused by one more, %s', async (heading) => {
+    expect(await understand(withExtra(heading))).toMatchObject(ROSTER);
+  });
+
+  it('take Pickup & Drop for a way to ride', async () => {
+    expect(await ridesIn('ID,Name,Bus,Transport\n1,Ana,4,Pickup & Drop')).toEqual(['Ana: 4']);
+  });
+
   it('name two columns that could be one field', async () => {
     await expect(understand(withExtra('Admission No'))).rejects.toThrow(
       '"student_id" (column 1) and "Admission No" (column 9) could each be student_id',
@@ -55,7 +70,7 @@ describe('headings', () => {
 
   it('name a missing id column', async () => {
     await expect(understand('Transport,Student,Roll Group\nBus 4,Ana,7A')).rejects.toThrow(
-      /has: Transport, Student, Roll Group.\n  No column for student_id[^\n]*$/,
+      /has: Transport, Student, Roll Group.\n {2}No column for student_id[^\n]*$/,
     );
   });
 

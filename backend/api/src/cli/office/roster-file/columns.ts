@@ -1,5 +1,7 @@
 import { placesChosen, type ColumnMap } from './column-map';
+import { meaningOfColumn } from './contents';
 import { FILE_FIELDS, headingKey, meaningOf, type FileField } from './headings';
+import type { TableRow } from './table';
 
 /** For each field, the places in a row of the cells that make it up. */
 export type Columns = Record<FileField, number[]>;
@@ -15,7 +17,11 @@ const FOR_RIDE_HOME: Partial<Record<FileField, FileField>> = {
   route: 'pm_route',
 };
 
-function candidatesIn(headings: readonly string[], map: ColumnMap): Columns {
+function candidatesIn(
+  headings: readonly string[],
+  body: readonly TableRow[],
+  map: ColumnMap,
+): Columns {
   const found = Object.fromEntries(
     FILE_FIELDS.map((field) => [field, placesChosen(map.get(field) ?? '', headings)]),
   ) as Columns;
@@ -26,10 +32,12 @@ function candidatesIn(headings: readonly string[], map: ColumnMap): Columns {
     const key = headingKey(heading);
     const isRepeat = seen.has(key);
     seen.add(key);
-    const meaning = chosen.has(place) ? undefined : meaningOf(heading);
+    const meaning = chosen.has(place) ? undefined : meaningOfColumn(heading, place, body);
     if (!meaning) return;
     // "AM Route, Stop, PM Route, Stop"
-    const isHomeward = [...found.pm_bus, ...found.pm_route].some((other) => other < place);
+    const isHomeward = [found.pm_bus, found.pm_route, found.pm_stop]
+      .flat()
+      .some((other) => other < place);
     const field = (isRepeat && isHomeward && FOR_RIDE_HOME[meaning.field]) || meaning.field;
     const best = ranks.get(field) ?? Infinity;
     if (map.has(field) || meaning.rank > best) return;
@@ -37,7 +45,11 @@ function candidatesIn(headings: readonly string[], map: ColumnMap): Columns {
     ranks.set(field, meaning.rank);
   });
   // Choosing the whole name, or having both of its parts, settles which of the two is meant.
-  if (map.get('name')) for (const part of NAME_PARTS) found[part] = [];
+  const isNickname = (place: number): boolean =>
+    !chosen.has(place) && /preferred|chosen/i.test(headings[place] ?? '');
+  const isWhole =
+    found.name.length > 0 && [...found.first_name, ...found.last_name].every(isNickname);
+  if (map.get('name') || isWhole) for (const part of NAME_PARTS) found[part] = [];
   else if (found.first_name.length > 0 && found.last_name.length > 0) found.name = [];
   return found;
 }
@@ -48,7 +60,9 @@ function firstOf(...choices: number[][]): number[] {
 
 /** With no column for the bus, the route names it. */
 function busColumns(found: Columns, headings: readonly string[], map: ColumnMap): Partial<Columns> {
-  const route = firstOf(found.route, found.route_number, found.am_route);
+  const route = map.has('route')
+    ? found.route
+    : firstOf(found.route, found.route_number, found.am_route);
   let { bus, am_bus, pm_bus } = found;
   const isMorning = ['am_bus', 'am_route'].includes(
     meaningOf(headings[bus[0] ?? -1] ?? '')?.field ?? '',
@@ -122,10 +136,11 @@ export interface Resolved {
 /** Which column holds what. `hasBus` says that the rows' bus is known without one. */
 export function resolveColumns(
   headings: readonly string[],
+  body: readonly TableRow[],
   map: ColumnMap,
   hasBus = false,
 ): Resolved {
-  const found = candidatesIn(headings, map);
+  const found = candidatesIn(headings, body, map);
   const columns = columnsOf(found, headings, map);
   const lacksBus = !hasBus && columns.bus.length + columns.am_bus.length === 0;
   // A column headed "Transport" says how each child travels, unless it is all that names the bus.

@@ -7,7 +7,7 @@ export const FILE_FIELDS = [
   ...ALL_ROSTER_FIELDS,
   ...(['first_name', 'middle_name', 'last_name', 'section'] as const),
   ...(['route_number', 'am_route', 'pm_route'] as const),
-  ...(['active', 'inactive', 'enroll_status', 'exit_date'] as const),
+  ...(['active', 'inactive', 'enroll_status', 'transport_status', 'exit_date'] as const),
   ...(['mode', 'walks_to_school', 'walks_home'] as const),
 ] as const;
 export type FileField = (typeof FILE_FIELDS)[number];
@@ -73,6 +73,7 @@ const SYNONYMS: Record<FileField, string[]> = {
     'max(imum)?(seats|allowed|riders)',
   ],
   stop: [
+    '(bus)?stop(name)?|pickup(stop|point|location)|boardingpoint',
     `${STOP}|${am(STOP)}|${PICKUP}(${STOP}|${SPOT})|(am|morning)${SPOT}`,
     `${PICKUP}|pickup(and)?drop(off)?(${SPOT}|${STOP})`,
     `${PICKUP}address`,
@@ -84,7 +85,7 @@ const SYNONYMS: Record<FileField, string[]> = {
     `${DROP}address`,
     pm(STOP_CODE),
   ],
-  stop_order: [`${ORDER}|${am(ORDER)}`],
+  stop_order: [`stop(order|sequence|seq)|pickup(order|sequence|seq)`, `${ORDER}|${am(ORDER)}`],
   pm_stop_order: [pm(ORDER)],
   pickup_time: [`${PICKUP}${TIME}`, am(TIME), TIME],
   pm_time: [`${DROP}${TIME}`, pm(TIME)],
@@ -94,11 +95,8 @@ const SYNONYMS: Record<FileField, string[]> = {
   ],
   // Only its own heading, so that medical notes never reach a driver by a guess.
   driver_note: ['drivernote'],
-  status: [
-    `(${CHILD}|enroll?ment)status|active(or)?inactive`,
-    '(current)?status',
-    'transportstatus',
-  ],
+  status: [`(${CHILD}|enroll?ment)status|active(or)?inactive`, '(current)?status'],
+  transport_status: ['(transport|transportation)status'],
   active: [`(is)?(active|enrolled)(${CHILD}|today)?`],
   inactive: ['(is)?(inactive|withdrawn|left)'],
   enroll_status: ['enrollstatus'],

@@ -47,6 +47,19 @@ describe('a different ride home', () => {
     expect(await ridesIn(file)).toEqual(['Ana: 5 Mill, 6 Club', 'Ben: 4 Gate']);
   });
 
+  it.each([
+    ['Daycare', '4 Gate, 4 Daycare'],
+    ['After School Club', '4 Gate, 4 After School Club'],
+    ["Parent's home", "4 Gate, 4 Parent's home"],
+    ['Parent pickup', '4 Gate, -'],
+    ['N', '4 Gate, -'],
+    ['Yes', '4 Gate'],
+    ['School', '4 Gate'],
+    ['3:30 PM', '4 Gate'],
+  ])('is read from a drop of %s as %s', async (drop, rides) => {
+    expect(await ridesIn(`ID,Name,Bus,Stop,Drop\n1,Ana,4,Gate,${drop}`)).toEqual([`Ana: ${rides}`]);
+  });
+
   it('is not ignored when only its route is given', async () => {
     const file = 'ID,Name,Bus,PM Route\n1,Ana,4,5';
     await expect(understand(file)).rejects.toThrow('--map pm_bus=4');
@@ -163,6 +176,8 @@ describe('a child who has left', () => {
     ['Active/Inactive', 'A', 'I'],
     ['Status', 'Paid', 'Withdrawn'],
     ['status', '', 'tobedeleted'],
+    ['Status', 'Active', 'Left on 3 May'],
+    ['Student Status,Transport Status', 'Active,Active', 'Active,Inactive'],
     ['Active', 'Y', 'N'],
     ['Is Active', '1', '0'],
     ['Inactive', 'FALSE', 'TRUE'],

@@ -20,12 +20,15 @@ const SECOND_HEADER_SCORE = 4;
 /** There "Do" is a name, and "same" is the morning's. */
 const NO_DITTO_WORDS: readonly FileField[] = ['name', 'pm_bus', 'pm_stop'];
 
+function textIn(cell = ''): string {
+  return fromSpreadsheetCell(tidy(cell));
+}
+
 export function textOf(cells: readonly string[], columns: Columns, field: FileField): string {
   const places = columns[field];
-  const textAt = (place = -1): string => fromSpreadsheetCell(tidy(cells[place] ?? ''));
-  if (places.length < 2) return places.length === 0 ? '' : textAt(places[0]);
+  if (places.length < 2) return places.length === 0 ? '' : textIn(cells[places[0] ?? -1]);
   return places
-    .map((place) => textAt(place))
+    .map((place) => textIn(cells[place]))
     .filter(Boolean)
     .join(field === 'class' ? '-' : ' ');
 }
@@ -36,7 +39,7 @@ function dittoReader(columns: Columns): (cells: string[]) => void {
   const watched = Object.entries(repeatable).flatMap(([field, places]) =>
     places.map((place) => ({ place, takesWords: !NO_DITTO_WORDS.includes(field as FileField) })),
   );
-  const above: string[] = [];
+  const above: (string | undefined)[] = [];
   return (cells) => {
     for (const { place, takesWords } of watched) {
       const text = cells[place]?.trim() ?? '';
@@ -44,7 +47,7 @@ function dittoReader(columns: Columns): (cells: string[]) => void {
       if (isDitto) cells[place] = above[place] ?? text;
       // Under an empty cell it could mean either, so it is left for the roster's rules to refuse.
       else if (text) above[place] = text;
-      else if (cells.filter(Boolean).length > 1) delete above[place];
+      else if (cells.filter(Boolean).length > 1) above[place] = undefined;
     }
   };
 }
@@ -68,12 +71,12 @@ function applyTravel(row: RosterRow, cell: (field: FileField) => string): string
   if (isYes(cell('walks_to_school'))) row.am_bus = NO_RIDE;
   if (isYes(cell('walks_home'))) row.pm_bus = NO_RIDE;
   const mode = cell('mode');
-  if (!words.OTHER_TRANSPORT.test(mode) && !/^no?$/i.test(mode)) return undefined;
+  const isOtherWay = words.OTHER_TRANSPORT.test(mode) && words.directionOf(mode) !== 'both';
+  if (!isOtherWay && !/^no?$/i.test(mode)) return undefined;
   const bus = String(row.bus || row.am_bus || '');
   if (!bus) row.am_bus = NO_RIDE;
-  if (!bus || [words.NOTHING, words.NO_BUS, words.OTHER_TRANSPORT].some((no) => no.test(bus))) {
-    return undefined;
-  }
+  const noBus = [words.NOTHING, words.NO_BUS, words.OTHER_TRANSPORT, /^0+$/];
+  if (!bus || noBus.some((no) => no.test(bus))) return undefined;
   return `This child has the bus ${bus}, but their way of travel is "${mode}". Correct one, or use --map mode= to go by the bus alone.`;
 }
 
@@ -93,8 +96,8 @@ export function readRows(
   for (const { line, cells } of body) {
     const cell = (field: FileField): string => textOf(cells, columns, field);
     const mayBeHeader = !/\d/.test(cell('student_id')) && !/^\d/.test(cell('capacity'));
-    const hasNumber = (): boolean => cells.some((text) => /^\d+$/.test(text));
-    const named = mayBeHeader && !hasNumber() ? fieldsNamedBy(cells, map).size : 0;
+    const isWords = mayBeHeader && !cells.some((text) => /^\d+$/.test(text));
+    const named = isWords ? fieldsNamedBy(cells, map).size : 0;
     const isRepeat = mayBeHeader && fields.every((field) => isHeading(field, cell(field)));
     if (isRepeat && named <= namedByHeader) continue;
     readDittos(cells);

@@ -3,7 +3,7 @@ import { tidy } from '../../../modules/office/rules/cells';
 import { directionOf } from '../../../modules/office/rules/words';
 import type { ColumnMap } from './column-map';
 import { resolveColumns, type Columns } from './columns';
-import { findHeader } from './header';
+import { fieldsNamedBy, findHeader } from './header';
 import { FILE_FIELDS } from './headings';
 import type { Sheet, TableRow } from './table';
 
@@ -29,6 +29,8 @@ interface Attempt {
 
 const NO_HEADER = `No header row was found. Head the columns ${ROSTER_FIELDS.join(', ')}, or name your own by heading or position, as in --map student_id=1 --map name=2 --map bus=3.`;
 const NAMED_FOR_A_BUS = /^(bus|route|coach|van)\b\D{0,6}\d\w{0,3}$/i;
+const NAMED_FOR_OTHERS =
+  /leaver|\bleft\b|withdraw|inactive|alumni|graduate|former|wait(ing|list|\b)|archive|^old\W*\d*$|last (year|term)|staff|teachers|drivers|example|sample|template/i;
 /** A cell this long that is shaped like an id is one, in whichever column it stands. */
 const TELLING_ID_LENGTH = 4;
 
@@ -43,13 +45,19 @@ function attempt(sheet: Sheet, map: ColumnMap): Attempt {
   if (!found) return { sheet, score: 0, fault: NO_HEADER };
   const { row, bodyStart, score } = found;
   const header = { line: row.line, cells: Array.from(row.cells, (cell = '') => tidy(cell)) };
-  const { columns, faults } = resolveColumns(header.cells, map, NAMED_FOR_A_BUS.test(name.trim()));
+  const body = rows.slice(bodyStart);
+  const { columns, faults } = resolveColumns(
+    header.cells,
+    body,
+    map,
+    NAMED_FOR_A_BUS.test(name.trim()),
+  );
   if (faults.length > 0) {
     const headings = `The header on line ${row.line} has: ${header.cells.filter(Boolean).join(', ')}.`;
     return { sheet, score, fault: [headings, ...faults].join('\n  ') };
   }
   const implied = columns.bus.length + columns.am_bus.length === 0 ? { bus: name.trim() } : {};
-  const roster = { name: sheet.name, header, body: rows.slice(bodyStart), columns, implied };
+  const roster = { name: sheet.name, header, body, columns, implied };
   return { sheet, score, roster };
 }
 
@@ -58,8 +66,17 @@ function idsOn({ body, columns }: RosterSheet): string[] {
   return body.map(({ cells }) => cells[place]?.trim() ?? '').filter((id) => /\d/.test(id));
 }
 
+/** It has headings of its own, such as Bus, Driver and Phone, and none is for a child. */
+function listsOtherThings({ rows }: Sheet): boolean {
+  const first = rows.find(({ cells }) => cells.filter(Boolean).length >= 3)?.cells ?? [];
+  const fields = fieldsNamedBy(first, new Map());
+  const isOfChildren = (['student_id', 'name', 'last_name'] as const).some((of) => fields.has(of));
+  return fields.size > 0 && !isOfChildren && !first.some((cell) => /\d/.test(cell));
+}
+
 /** The first row that could be a child whom the roster's sheets do not list. */
 function strayChild(sheet: Sheet, rosters: readonly RosterSheet[]): TableRow | undefined {
+  const places = listsOtherThings(sheet) ? [] : rosters;
   const shapeOf = (id: string): string => id.replace(/\d/g, '9').replace(/\p{L}/gu, 'a');
   const ids = new Set(rosters.flatMap(idsOn));
   const shapes = new Set([...ids].map(shapeOf));
@@ -74,7 +91,7 @@ function strayChild(sheet: Sheet, rosters: readonly RosterSheet[]): TableRow | u
     cell.length >= TELLING_ID_LENGTH && isNew(cell) && shapes.has(shapeOf(cell));
   return sheet.rows.find(
     ({ cells }) =>
-      rosters.some((roster) => fitsUnder(cells, roster)) ||
+      places.some((roster) => fitsUnder(cells, roster)) ||
       (cells.filter(Boolean).length >= 3 && cells.some(isTelling) && cells.some(isName)),
   );
 }
@@ -112,6 +129,16 @@ function implyDirections(rosters: readonly RosterSheet[]): void {
   }
 }
 
+/** "Leavers" or "Waiting list" has the roster's columns, but may hold nobody who rides. */
+function refuseOthers(rosters: readonly RosterSheet[]): void {
+  const others = rosters.filter(({ name = '' }) => NAMED_FOR_OTHERS.test(name));
+  const rest = rosters.filter((sheet) => !others.includes(sheet));
+  if (others.length === 0 || rest.length === 0) return;
+  throw new Error(
+    `By its name, ${quoted(others)} may not list today's riders. If it does, add ${options(rosters)}. If not, add ${options(rest)}.`,
+  );
+}
+
 function refuseCopies(rosters: readonly RosterSheet[]): void {
   const seen = new Set<string>();
   for (const sheet of rosters.filter(
@@ -147,7 +174,10 @@ export function rosterSheets(
   if (rosters.length > 1) {
     for (const sheet of rosters) sheet.label = sheet.name;
     implyDirections(rosters);
-    if (!areChosen) refuseCopies(rosters);
+    if (!areChosen) {
+      refuseCopies(rosters);
+      refuseOthers(rosters);
+    }
   }
   if (!areChosen) checkWhole(rosters, unread);
   return rosters;

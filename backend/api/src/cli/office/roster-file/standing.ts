@@ -45,6 +45,7 @@ const SAYS_LEFT = {
   active: (text) => NO.test(text) || INACTIVE.test(text),
   inactive: (text) => YES.test(text) || INACTIVE.test(text),
   enroll_status: (text) => LEFT_POWERSCHOOL.test(text) || INACTIVE.test(text),
+  transport_status: (text) => INACTIVE.test(text) || /^(n|no|false)$/i.test(text),
   exit_date: hasPassed,
 } satisfies Partial<Record<FileField, (text: string) => boolean>>;
 

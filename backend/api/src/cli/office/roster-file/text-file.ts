@@ -54,6 +54,7 @@ function strayQuote(line: number): Error {
 
 function firstLineOf(cells: string[], lastLine: number, delimiter: string): number {
   const tall = cells.filter((cell) => cell.includes('\n'));
+  if (tall.length === 0) return lastLine;
   const line = lastLine - (tall.join('').split('\n').length - 1);
   // A stray quotation mark swallows the rows up to the next one, which would lose those children.
   const swallows = (cell: string): boolean =>

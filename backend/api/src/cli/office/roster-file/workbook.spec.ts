@@ -105,6 +105,21 @@ describe('several sheets', () => {
   const [first, second] = [ROWS.slice(0, 4), ROWS.slice(4)];
   const plain = (...rows: unknown[][]) => utils.aoa_to_sheet(rows);
 
+  it('may list drivers or stops', async () => {
+    const Riders = plain(['ID', 'Name', 'Bus'], [1, 'Ana', 4]);
+    const Drivers = plain(['Bus', 'Driver', 'Phone'], [4, 'Dev Rao', '555 0101']);
+    const Stops = plain(['No', 'Stop', 'Fee'], [2, 'Gate', 500]);
+    expect(await ridesIn(workbook({ Riders, Drivers, Stops }))).toEqual(['Ana: 4']);
+    const More = plain(['Ref', 'Name', 'Bus'], [2, 'Ben', 5]);
+    await expect(understand(workbook({ Riders, More }))).rejects.toThrow('more children');
+  });
+
+  it.each(['Leavers', 'Waiting list', 'Example'])('ask about one named %s', async (name) => {
+    const file = workbook({ One: sheetOf(first), [name]: sheetOf(second) });
+    await expect(understand(file)).rejects.toThrow('If not, add --sheet "One".');
+    expect(await understand(file, { sheet: ['One', name] })).toMatchObject(ROSTER);
+  });
+
   it('are all read when each has a part of the roster, and faults name the sheet', async () => {
     const summary = plain(['Bus', 'Route', 'Children'], [4, 'Quay Road', 4]);
     const file = workbook({ Sum: summary, One: sheetOf(first), Two: sheetOf(second) });

@@ -61,14 +61,14 @@ export class RosterService {
   }
 
   private async check(schoolId: string, { rows, capacity }: RosterImport): Promise<CheckedRoster> {
-    const checker = new RosterChecker();
+    const known = await readBuses(this.database, schoolId);
+    const checker = new RosterChecker(rows, { known, ofNewBuses: capacity });
     // The rows are used up as they are read, since the request would hold them all to its end.
     while (rows.length > 0) {
       for (const row of rows.splice(0, ROWS_PER_TURN)) checker.read(row);
       await otherRequests();
     }
-    const known = await readBuses(this.database, schoolId);
-    const roster = checker.finish({ known, ofNewBuses: capacity });
+    const roster = checker.finish();
     const { problems, problemCount } = roster;
     if (problemCount === 0) return roster;
     throw new ApiError('invalid_roster', undefined, { problems, problemCount });

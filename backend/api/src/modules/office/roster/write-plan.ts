@@ -4,10 +4,16 @@ import { lockBuses } from '../../boards/versions.repository';
 import { keepFormerRides, publishRosterChange } from '../../trips/riders.repository';
 import { batches } from '../batches';
 import { busKey } from '../rules';
-import type { Difference, RosterPlan, StoredRoster } from '../rules';
+import type { Difference, ListedChild, RosterPlan, StoredRoster } from '../rules';
 import { RosterWriter, type Entry } from './roster.repository';
 
 const CHILDREN_PER_STATEMENT = 5000;
+
+const RIDE_FIELDS = ['bus', 'stopName', 'stopOrder', 'pmBus', 'pmStopName', 'pmStopOrder'] as const;
+
+function ridesAlike(a: ListedChild, b: ListedChild): boolean {
+  return RIDE_FIELDS.every((field) => a[field] === b[field]);
+}
 
 /** What is to be stored: the records never seen before, and those that exist. */
 function entriesOf<Listed>({ added, changed, removed }: Difference<Listed>): {
@@ -44,7 +50,8 @@ export async function writePlan(
   await write.children('insert', children.fresh);
   // A Start holds its bus and then needs its children, so taking them the other way could deadlock.
   await lockBuses(tx, busIds);
-  const formerIds = former.map(({ id }) => id);
+  const moved = plan.children.changed.filter(({ was, now }) => !ridesAlike(was, now));
+  const formerIds = [...moved.map(({ was }) => was), ...plan.children.removed].map(({ id }) => id);
   for (const batch of batches(formerIds, CHILDREN_PER_STATEMENT)) {
     await keepFormerRides(tx, batch, now);
   }

@@ -1,6 +1,6 @@
 import { MAX_CAPACITY, type RosterField, type RosterProblem } from '@school-transport/types';
 import { MAX_CELL_LENGTH, ROUNDED } from './cells';
-import { AS_MORNING, directionOf, DITTO_MARK, DITTO_WORD, SOME_BUS } from './words';
+import { AS_MORNING, directionOf, DITTO_MARK, DITTO_WORD } from './words';
 
 type Fault = [message: string, cause?: RosterProblem['cause']];
 type Rule = (text: string) => Fault | false;
@@ -18,7 +18,7 @@ const SHORT_DATE = new RegExp(
 const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
 /** What no name has inside a word: a sign, or after small Latin letters an accented capital or another alphabet. */
 const GARBLED =
-  /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|[a-z]{2}[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
+  /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|[a-z]{2}(?<!\bMac)[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
 const AS_TEXT = 'Format the column as text and enter it again.';
 
 const asDate = (text: string): Fault => [
@@ -49,8 +49,6 @@ const ditto: Rule = (text) =>
   (DITTO_MARK.test(text) || DITTO_WORD.test(text)) && [
     `"${text}" repeats another cell. Write the value itself.`,
   ];
-const unnamedBus: Rule = (text) =>
-  SOME_BUS.test(text) && [`"${text}" does not say which bus. Write the bus's number.`];
 const garbled: Rule = (text) =>
   GARBLED.test(text) && [
     `"${text}" has a wrong letter, as if read in the wrong encoding.`,
@@ -58,7 +56,7 @@ const garbled: Rule = (text) =>
   ];
 
 const lostLetters = lostTo(/\?[?\p{L}]/u);
-const BUS = [spoilt, date, lostLetters, unnamedBus];
+const BUS = [spoilt, date, lostLetters];
 const ORDER = [between(0, MAX_STOP_ORDER)];
 
 /** Fields that are not stored, and can do no harm, have no entry. */

@@ -1,5 +1,5 @@
 import { ALL_ROSTER_FIELDS, type RosterField, type RosterRow } from '@school-transport/types';
-import { AS_MORNING, NO_BUS, NOTHING, OTHER_TRANSPORT } from './words';
+import { AS_MORNING, MAYBE_BUS, NO_BUS, NO_OTHER_STOP, NOTHING, OTHER_TRANSPORT } from './words';
 
 /** A row in its one clean spelling. */
 export type CleanRow = Record<RosterField, string>;
@@ -35,6 +35,11 @@ export function optional(text: string): string {
   return NOTHING.test(text) ? '' : text;
 }
 
+/** Empty where the cell names no stop of its own. */
+export function stopHome(text: string): string {
+  return AS_MORNING.test(text) || NO_OTHER_STOP.test(text) ? '' : optional(text);
+}
+
 /** East Asian keyboards type "７" for "7". */
 function narrow(text: string): string {
   return text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
@@ -47,6 +52,7 @@ function count(text: string): string {
 }
 
 function busNumber(text: string): string {
+  if (MAYBE_BUS.test(text)) return text;
   if (NOTHING.test(text) || NO_BUS.test(text) || OTHER_TRANSPORT.test(text)) return NO_RIDE;
   const number = whole(unguarded(narrow(text)).replace(BUS_WORD, ''));
   return /^\d+[a-z]$/.test(number) ? number.toUpperCase() : number;
@@ -68,7 +74,7 @@ const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
   pm_bus: busNumber,
   capacity: count,
   stop_order: count,
-  pm_stop: (text) => (AS_MORNING.test(text) ? '' : optional(text)),
+  pm_stop: stopHome,
   pm_stop_order: count,
   driver_note: optional,
   run: optional,

@@ -10,6 +10,7 @@ import type { ListedBus } from './bus-draft';
 import { faultIn } from './cell-faults';
 import { cleanRow, NO_RIDE, type CleanRow } from './cells';
 import { childOf, defaultStopHome, seatOf, type ChildDraft, type ListedChild } from './child-draft';
+import { DoubtfulBuses } from './doubtful-buses';
 import { agree, Findings, nameOfPlace, type Place } from './findings';
 import { FleetDraft, type Capacities } from './fleet-draft';
 import { legsOf, type Leg } from './legs';
@@ -38,18 +39,23 @@ function isTotal({ student_id: id, name, ...row }: CleanRow): boolean {
   return TOTAL_WORD.test(row.bus + row.am_bus) || labels.some((cell) => TOTAL_LABEL.test(cell));
 }
 
-function mayBeBusZero(given: RosterRow, { bus, stop, route, stop_order }: CleanRow): boolean {
-  if (bus !== NO_RIDE || !/^(bus ?)?0+$/i.test(String(given.bus).trim())) return false;
-  return /\p{L}/u.test(stop) && (/\p{L}/u.test(route) || Number(stop_order) > 0);
-}
-
 /** Takes a roster a row at a time, so that a server can do other work in between. */
 export class RosterChecker {
   private readonly findings = new Findings();
   private readonly fleet = new FleetDraft(this.findings);
   private readonly drafts: ChildDraft[] = [];
   private readonly draftOfId = new Map<string, ChildDraft>();
+  private readonly doubtful: DoubtfulBuses;
   private turn = 0;
+
+  /** `rows` are those that will be read, and are not kept. */
+  constructor(
+    rows: readonly RosterRow[],
+    private readonly capacities: Capacities = {},
+  ) {
+    const current = capacities.known?.filter(({ active }) => active) ?? [];
+    this.doubtful = new DoubtfulBuses(rows, current, this.findings);
+  }
 
   read(given: RosterRow): void {
     const turn = ++this.turn;
@@ -62,14 +68,16 @@ export class RosterChecker {
       if (isChild || passedOver === 'total') this.draft(row, place, 'both').reason = passedOver;
       return;
     }
-    if (mayBeBusZero(given, row)) {
-      const message = `A bus of 0 means no ride, but this row has a place on a route. Write "none" if the child does not ride, or else give the bus another number.`;
-      this.findings.fault(place, 'bus', message);
-    }
+    const unnamed = this.doubtful.settle(row);
     const covers = directionOf(row.direction) ?? 'both';
     const legs = legsOf(row, covers);
     // Nothing of a child with no ride is stored, so a failed look-up there is no fault.
     const faulty = legs.length > 0 || covers !== 'both' ? this.checkCells(row, place) : [];
+    for (const column of unnamed) {
+      const message = `"${row[column]}" does not say which bus. Write the bus's number.`;
+      this.findings.fault(place, column, message);
+      faulty.push(column);
+    }
     const child = isChild ? this.claim(row, place, covers, legs.length > 0) : undefined;
     legs.forEach((leg, index) => {
       if (faulty.includes(leg.busColumn)) return;
@@ -87,10 +95,10 @@ export class RosterChecker {
     if (child) this.checkChild(child, row, place, legs);
   }
 
-  finish(capacities: Capacities = {}): CheckedRoster {
+  finish(): CheckedRoster {
     const { findings } = this;
     this.drafts.forEach(defaultStopHome);
-    const buses = this.fleet.finish(capacities);
+    const buses = this.fleet.finish(this.capacities);
     const children: ListedChild[] = [];
     const skipped: SkippedRow[] = [];
     for (const draft of this.drafts) {
@@ -177,8 +185,8 @@ export class RosterChecker {
   }
 }
 
-export function checkRoster(rows: Iterable<RosterRow>, capacities?: Capacities): CheckedRoster {
-  const checker = new RosterChecker();
+export function checkRoster(rows: readonly RosterRow[], capacities?: Capacities): CheckedRoster {
+  const checker = new RosterChecker(rows, capacities);
   for (const row of rows) checker.read(row);
-  return checker.finish(capacities);
+  return checker.finish();
 }

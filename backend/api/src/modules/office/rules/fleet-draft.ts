@@ -6,7 +6,7 @@ import { nameOfPlace, someOf, type Findings, type Place } from './findings';
 /** Where the capacity comes from for a bus whose rows give none. */
 export interface Capacities {
   /** The buses that the school has or had, which keep theirs. */
-  known?: readonly ListedBus[];
+  known?: readonly (ListedBus & { active?: boolean })[];
   ofNewBuses?: number;
 }
 

@@ -1,6 +1,6 @@
 import type { Direction, RosterField } from '@school-transport/types';
-import { NO_RIDE, optional, type CleanRow } from './cells';
-import { AS_MORNING, OTHER_TRANSPORT } from './words';
+import { NO_RIDE, stopHome, type CleanRow } from './cells';
+import { AS_MORNING, saysNoRide } from './words';
 
 /** What a row says of one ride: its bus, and the columns that it is read from. */
 export interface Leg {
@@ -27,7 +27,7 @@ function morningOf(row: CleanRow): Leg {
 
 function busHome(row: CleanRow, morning: Leg): string {
   if (AS_MORNING.test(row.pm_bus)) return morning.bus;
-  return row.pm_bus || (OTHER_TRANSPORT.test(row.pm_stop) ? NO_RIDE : row.bus);
+  return row.pm_bus || (saysNoRide(row.pm_stop) ? NO_RIDE : row.bus);
 }
 
 function isRide({ bus }: Leg): boolean {
@@ -45,7 +45,7 @@ export function legsOf(row: CleanRow, covers: Direction | 'both'): Leg[] {
     direction: 'from_school',
     bus: busHome(row, morning),
     busColumn: row.pm_bus ? 'pm_bus' : 'bus',
-    stop: ownsPlainStop ? optional(row.stop) : row.pm_stop,
+    stop: ownsPlainStop ? stopHome(row.stop) : row.pm_stop,
     orderColumn: ownsPlainStop && !row.pm_stop_order ? 'stop_order' : 'pm_stop_order',
     time: row.pm_time || (covers === 'from_school' ? row.pickup_time : ''),
   };

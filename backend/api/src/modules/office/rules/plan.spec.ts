@@ -68,8 +68,8 @@ describe('the plan', () => {
     const cells = { student_id: text, name: text, class: text, bus: text, stop: text };
     const odd = fc.record({ ...cells, driver_note: text, capacity: fc.constant(9) });
     const [bus, stop] = [
-      fc.constantFrom('', 'none', 1, 2),
-      fc.constantFrom('', '-', 'A', 'a', 'B'),
+      fc.constantFrom('', 'none', 0, 1, 2),
+      fc.constantFrom('', '-', 'A', 'a', 'B', 'School', 'Daycare'),
     ];
     const order = fc.constantFrom('', '', '', 0, 2);
     const time = fc.constantFrom('', '7:10', '7:20');
@@ -89,10 +89,11 @@ describe('the plan', () => {
       );
     const reimports = fc.property(rows, (given) => {
       fc.pre(checkRoster(given).problems.length === 0);
-      const again = checkRoster(listRoster(store(given)).map(throughCsv));
+      const stored = store(given);
+      const again = checkRoster(listRoster(stored).map(throughCsv), { known: stored.buses });
       const same = { added: [], changed: [], removed: [] };
       expect(again.problems).toEqual([]);
-      expect(planRoster(store(given), again)).toMatchObject({ buses: same, children: same });
+      expect(planRoster(stored, again)).toMatchObject({ buses: same, children: same });
     });
     fc.assert(reimports, { seed: 5, numRuns: 3000 });
   });

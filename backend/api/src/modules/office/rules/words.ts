@@ -27,7 +27,24 @@ export const OTHER_TRANSPORT = wholeCell(
 );
 
 /** In a bus's cell, these name no bus either. */
-export const NO_BUS = wholeCell('0+', 'false', '\\?+', 'tb[acd]', 'unassigned');
+export const NO_BUS = wholeCell('false', '\\?+', 'tb[acd]', 'unassigned');
+
+/** These may be what a school calls one of its buses. */
+export const MAYBE_BUS = wholeCell(
+  '0+|school bus',
+  '(?:taxi|hostel|day ?care|after[ -]?(?:school|care)(?: club)?)(?: bus| van)?',
+  '(?:pick[ -]?up|drop(?:[ -]?off)?) (?:bus|van)',
+);
+
+const PLACE = /care|after|hostel|club|train|(?:parent|guardian|own)\S* home/i;
+
+/** In the cell for a stop. "Parent pickup" does, but a bus can stop at "Daycare". */
+export function saysNoRide(stop: string): boolean {
+  return /^n$/i.test(stop) || (OTHER_TRANSPORT.test(stop) && !PLACE.test(stop));
+}
+
+/** As the stop home, these name none: "School" is where the morning's ride drops the child. */
+export const NO_OTHER_STOP = wholeCell('y|yes|school');
 
 /** In a bus's cell, these say that the child rides but not on what. */
 export const SOME_BUS = wholeCell('yes', 'true', '(?:school )?bus(?: rider)?');
@@ -61,8 +78,9 @@ export const INACTIVE = wholeCell(
   'i|w|in[ -]?active|not (?:active|enrolled)|de-?activated|to ?be ?deleted|deleted|archived',
   'withdr[ae]wn?|withdrawal|left(?: school)?|leaver|exited|former|ex[ -]student|off[ -]roll',
   'transferred(?: out)?|graduated?|alumn(?:i|us)|passed out|struck off|tc(?: issued)?',
-  '(?:inactive|withdrawn|left|graduated) ?[-(:,].*',
+  '(?:inactive|withdrawn|left|graduated)(?: ?[-(:,]| (?:on|in|from|\\d)).*',
   'discontinued|cancell?ed|dropped out|drop ?out|no[ -]show|unenrolled',
+  'stopped|terminated|expelled|deceased|moved away',
 );
 
 export const MORNING_WORDS = 'am|morning|in|inbound|to(?:school)?|pick(?:up)?|onward|outward';

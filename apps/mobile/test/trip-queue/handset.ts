@@ -87,6 +87,11 @@ export class Handset {
     return this.tap('undo', child.id, kind);
   }
 
+  /** The server no longer has this phone's session, as after a restore to before its scan. */
+  loseSession() {
+    return this.client().closeSession();
+  }
+
   async reconnect() {
     this.faults.liftAll();
     this.tripQueue.sync();

@@ -54,6 +54,39 @@ describe.each([
   });
 });
 
+it.each(['the Start', 'a Resume', 'the last tap'])(
+  'offers the trip at the next scan when a backup from before %s also lacks the session',
+  async (lacking) => {
+    const { phone, bus, children } = await atDepot();
+    const backups = { 'the Start': backUp(bus) };
+    await phone.tap('start', 'from_school');
+    await phone.mark(children[0]);
+    await phone.mark(children[1]);
+    await phone.tap('end', true);
+    backups['a Resume'] = backUp(bus);
+    await pass(MINUTE_MS);
+    await phone.tap('resume');
+    await phone.undo(children[1]);
+    await phone.tap('addGuest', 'Ola');
+    backups['the last tap'] = backUp(bus);
+    await phone.mark(children[0], 'dropped');
+    const [before] = bus.trips;
+
+    backups[lacking]();
+    await phone.loseSession();
+    await pass(POLL_MS);
+    expect([phone.revoked, phone.state.board]).toEqual([true, null]);
+    expect(phone.storage.contents()).not.toMatch(/Child|Stop/);
+    await phone.relaunch();
+    await phone.scan(bus);
+    expect(phone.view.counts).toMatchObject({ boarded: 2, dropped: 1 });
+    await phone.tap('sendNotSaved');
+    expect(bus.trips).toMatchObject([{ trip: { id: before.trip.id, state: 'in_progress' } }]);
+    expect([standing(bus.trips[0]), phone.view.refusals]).toEqual([standing(before), []]);
+    expectAgreement(phone, bus.trips[0]);
+  },
+);
+
 it('does not go on showing as saved a tap that only its reply had told of', async () => {
   const { phone, other, bus, children } = await runningTrip();
   const restore = backUp(bus);

@@ -141,7 +141,7 @@ export function lostSince(
     const now = findTrip(board, id);
     const isLost = lostTripIds.has(id);
     const opening: TripAction[] = isLost ? [{ id, at: startedAt, type: 'start', direction }] : [];
-    if (now?.endedAt && resumedAt && now.endedAt < resumedAt) {
+    if (resumedAt && (isLost || (now?.endedAt && now.endedAt < resumedAt))) {
       opening.push({ id: newId(), at: resumedAt, type: 'resume' });
     }
     const asDraft = (action: TripAction): Draft => ({ tripId: now?.id ?? id, action });
@@ -151,6 +151,12 @@ export function lostSince(
       ...(now || isLost ? lostEnds(was, now, newId).map(asDraft) : []),
     ];
   });
+}
+
+/** The shown trip as taps, for a server that may have none of it. What it has is only repeated. */
+export function wholeTrip(snapshot: Board, newId: () => string): Draft[] {
+  if (!snapshot.trip) return [];
+  return lostSince(snapshot, { ...snapshot, trips: [] }, new Set([snapshot.trip.id]), newId);
 }
 
 /** The entries that the server accepted, and that a later snapshot shows it to have forgotten. */

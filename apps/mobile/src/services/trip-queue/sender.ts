@@ -1,9 +1,10 @@
-import type { BusClient } from '@school-transport/api-client';
+import { hasCode, type BusClient } from '@school-transport/api-client';
 import { MINUTE_MS } from '@school-transport/rules';
 import { Exchange, isFailure, type Parts } from './exchange';
 import type { Link } from './journal';
 import { oneAtATime } from './one-at-a-time';
 import { nextRequest, overdue } from './queue';
+import { wholeTrip } from './recovery';
 
 /** The slow poll that covers for lost hints. It is also how the server knows the phone is there. */
 export const POLL_MS = 20_000;
@@ -99,7 +100,16 @@ export class Sender {
   private noticeRevocation(error: unknown): void {
     if (!isFailure(error, 'unauthorized') || this.exchange.ended) return;
     this.stop();
+    if (hasCode(error, 'no_session')) this.keepTripForNextScan();
     this.onRevoked();
+  }
+
+  /** A server that has no such session was restored to before the scan, and lost the trip too. */
+  private keepTripForNextScan(): void {
+    const { journal, newId } = this.parts;
+    journal
+      .inTurn(() => journal.prepend(journal.snapshot ? wholeTrip(journal.snapshot, newId) : []))
+      .catch(() => undefined);
   }
 
   private report(link: Partial<Link>): void {

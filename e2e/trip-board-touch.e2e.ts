@@ -74,6 +74,28 @@ for (const [name, drift] of [
   });
 }
 
+test('lifting the finger from a hold picks none of the choices that it opened', async ({
+  server,
+  openPhone,
+}) => {
+  const { board, children, finger, attendant } = await runningTrip(server, await openPhone());
+  const absent = board.phone.page.getByRole('button', { name: 'Absent' });
+  await board.row(children[0]!).press('Delete');
+  await absent.tap({ trial: true });
+  const spot = await centreOf(absent);
+  await board.phone.tap('Close');
+  await board.row(children[0]!).tap({ trial: true });
+
+  await finger.down(spot);
+  await absent.tap({ trial: true });
+  await finger.up();
+
+  await board.phone.tap('On another bus');
+  await board.phone.see('1 not riding');
+  await board.seeCount('0/20 on board');
+  expect((await attendant.board()).explanations).toMatchObject([{ kind: 'other_bus' }]);
+});
+
 for (const options of [{}, { small: true, largeText: true }]) {
   test(`no mark or message moves a row, on ${JSON.stringify(options)}`, async ({
     server,

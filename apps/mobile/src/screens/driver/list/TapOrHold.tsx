@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ListMotion, TouchGuard } from './touch-guard';
 
@@ -70,6 +70,9 @@ export function Tappable({ touch, holdLabel, ...rest }: TappableProps): ReactEle
   const inBrowser = Platform.OS === 'web' && {
     // As on a phone, a tap leaves the focus where it is: in the search field, say.
     onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
+    // A browser turns the lifting finger into a click, on whichever choice the hold has put there.
+    onTouchEnd: (event: GestureResponderEvent) =>
+      guard.isSpent && event.cancelable && event.preventDefault(),
     // There are no accessibility actions, so the Delete key stands for the hold.
     onKeyDown: ({ key }: { key: string }) => key === 'Delete' && onHold(),
   };

@@ -52,6 +52,10 @@ export class TouchGuard {
     this.spent = this.list.moving;
   };
 
+  get isSpent(): boolean {
+    return this.spent;
+  }
+
   hold(act: () => void): void {
     if (!this.spent && !this.list.moving) act();
     this.spent = true;

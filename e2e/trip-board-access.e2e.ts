@@ -82,7 +82,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await board.tap([children[0]!]);
     await check('offline', 'Not saved – check connection');
     await phone.tap('End trip');
-    await check('end-offline', 'You can still end the trip');
+    await check('end-offline', 'Any other phone’s marks');
     await phone.tap('Close');
     await board.exit();
     await check('exit', 'kept for 7 days');

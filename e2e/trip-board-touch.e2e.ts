@@ -87,7 +87,8 @@ test('lifting the finger from a hold picks none of the choices that it opened', 
   await board.row(children[0]!).tap({ trial: true });
 
   await finger.down(spot);
-  await absent.tap({ trial: true });
+  await absent.waitFor();
+  await expect.poll(() => board.phone.page.getByTestId('tap-cover').count()).toBe(0);
   await finger.up();
 
   await board.phone.tap('On another bus');

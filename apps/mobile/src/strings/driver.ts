@@ -182,7 +182,7 @@ export const driver = {
     flaggedForChild: 'Your transporter is told if a child is not dropped.',
     flaggedWithoutCheck: 'Your transporter is told if this is not ticked.',
     offline: (when: string): string =>
-      `Offline. You can still end the trip, but another phone’s marks since ${when} are missing.`,
+      `Offline. Any other phone’s marks since ${when} are missing.`,
     otherPhoneSilent:
       'Another phone on this trip has been silent for over 2 minutes. Its marks may be missing.',
     details: 'Details',

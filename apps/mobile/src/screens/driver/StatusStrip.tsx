@@ -32,7 +32,8 @@ export function StatusStrip({ idle, style }: StatusStripProps): ReactElement {
   const show = useShowDialog();
   const flash = useFeedback((feedback) => feedback.flash);
   const alerts = useAlerts();
-  const [alert] = alerts;
+  const isWarning = idle?.tone === 'warning' || idle?.tone === 'danger';
+  const alert = alerts.find(({ canWait }) => !(canWait && isWarning));
   const details = {
     label: strings.alerts.open(alerts.length),
     onPress: () => show({ name: 'alerts' }),

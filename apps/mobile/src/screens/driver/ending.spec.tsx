@@ -120,7 +120,7 @@ describe('with no signal', () => {
     await tap('Start trip');
     await tapRows(1);
     await tap('End trip');
-    await see(/^Offline\. You can still end the trip.*since 07:30/);
+    await see(/^Offline\. Any other phone’s marks since 07:30/);
     await choose('checkbox', /bus is empty/);
     await tap('Confirm and end');
     await see('Trip ended at 07:40');
@@ -137,6 +137,17 @@ describe('with no signal', () => {
     await seeCount('2/2 on board');
     expect(bus.trips.map(({ trip }) => trip.state)).toEqual(['void', 'in_progress']);
     expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 boarded']);
+  });
+
+  it('does not put held taps above the names on the End sheet, which sends them', async () => {
+    const { fake } = await openBoard({ trip: 'to_school' });
+    fake.faults.until('offline');
+    await tapRows(1);
+    await pass(31 * MINUTE_MS);
+    await tap('End trip');
+    expect(screen.queryByText('Details')).toBeNull();
+    await tap('Confirm and end');
+    await seeCount('1/6 · 2 waiting');
   });
 
   it('keeps its step when its Start turns out to join another phone’s trip', async () => {

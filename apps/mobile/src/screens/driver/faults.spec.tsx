@@ -118,6 +118,9 @@ describe('taps that did not get through', () => {
     reconnect();
     await attendant.start('from_school');
     expect(screen.getByTestId('status-strip')).toHaveTextContent('1 tap refusedOn an earlier trip');
+    await attendant.mark([1]);
+    await attendant.mark([1], 'dropped');
+    expect(strip().getByText('Drop-off has begun')).toBeVisible();
 
     fake.faults.until('offline');
     await tapRows(2);

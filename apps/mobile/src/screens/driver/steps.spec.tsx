@@ -94,6 +94,14 @@ describe('a phone in Boarding when another begins to drop', () => {
   });
 });
 
+it('does not call everyone accounted for in Boarding once another phone has begun drops', async () => {
+  const { attendant } = await openBoard({ trip: 'from_school', students: 2 });
+  await tapRows(1, 2);
+  await see('Everyone accounted for');
+  await attendant.mark([1], 'dropped');
+  await see('1 still on the bus');
+});
+
 it('puts those who did not board last in Drop-off, and points out one who then boards', async () => {
   const { attendant } = await openBoard({ trip: 'from_school', students: 4 });
   await explain(1, 'Absent');

@@ -21,7 +21,9 @@ export type Remedy = 'retry' | 'send' | 'dismissUnreadable' | 'dismissNotStored'
 export interface Alert extends Status {
   /** What a tap on the strip does, in place of opening the details. */
   oneTap?: Remedy;
-  /** The details: a title if the strip's will not do, an explanation, and whom it concerns. */
+  /** It is not about the trip on the board, so a warning that is takes its place in the strip. */
+  canWait?: boolean;
+  /** The details: a title if the strip's will not do, an explanation, and whom it is about. */
   heading?: string;
   help: string;
   lines?: string[];
@@ -94,6 +96,7 @@ function refusedEarlier(facts: Facts): Alert | null {
     icon: 'warning',
     title: words.refused(taps.length),
     detail: words.earlierTrip,
+    canWait: true,
     heading: words.refusedEarlier(taps.length),
     ...refusalDetails(taps),
   };
@@ -140,6 +143,7 @@ function notSavedTaps({ view, offline, sendFailing }: Facts): Alert | null {
     title: offline || sendFailing ? words.checkConnection : words.held,
     detail: words.tapToSend,
     oneTap: 'send',
+    heading: words.held,
     help: words.heldHelp,
     remedies: ['send'],
   };

@@ -16,7 +16,8 @@ const words = strings.driver.end;
 export function EndCaveats({ trip }: { trip: Trip }): ReactElement {
   const show = useShowDialog();
   const now = useNow(tripQueue);
-  const fault = useAlerts().find(({ tone }) => tone === 'danger');
+  // Ending the trip sends the taps that were only waiting for the driver's word.
+  const fault = useAlerts().find(({ tone, oneTap }) => tone === 'danger' && oneTap !== 'send');
   const { offlineSince, otherPhoneSilent, canCancel } = useBoard(({ board, view, offline }) => ({
     offlineSince: offline && when(board.serverTime, now, board.school.utcOffsetMinutes),
     otherPhoneSilent: isOtherPhoneSilent(trip, board.otherPhonesHeardAt, now),

@@ -58,12 +58,12 @@ function Count({ trip, step, slim }: CountProps): ReactElement {
       aria-label={[spoken, ...unsent].join(', ')}
       testID="trip-count"
     >
-      <Figures {...words} unsent={unsent} />
+      <Figures {...words} unsent={trip ? unsent : []} />
       {!slim && (
         <View style={styles.check}>
           {allAccountedFor && <Icon solid name="done" ink="onHero" size={18} />}
           <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.shrink}>
-            {caption}
+            {trip ? caption : dotted(caption, ...unsent)}
           </Text>
         </View>
       )}

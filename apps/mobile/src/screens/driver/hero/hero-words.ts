@@ -47,7 +47,10 @@ function dropOffCheck({ direction }: Trip, counts: Tally): Check {
 }
 
 function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
-  const boarding = step === 'boarded' || trip.direction === 'to_school';
+  // Once drops have begun, a full bus is no longer everyone accounted for, whatever the step.
+  const isPastBoarding =
+    view.counts.dropped > 0 && gapCounts(trip.direction, view.counts).neverMarked === 0;
+  const boarding = trip.direction === 'to_school' || (step === 'boarded' && !isPastBoarding);
   const check = (boarding ? boardingCheck : dropOffCheck)(trip, view.counts);
   if (!trip.endedAt) return check;
   const caption = words.endedAt(timeOfDay(trip.endedAt, board.school.utcOffsetMinutes));

@@ -157,6 +157,17 @@ export function correctionsContract(world: World) {
     expect(await flags()).toEqual(['no_ride_home 1 Ben']);
   });
 
+  it('finds a child days later with what was said of a run that had no trip', async () => {
+    const { api, one, history } = await schoolDay(world);
+    const ride = (await history('Asha')).days[0]!.rides[0]!;
+    const absent = { was: 'not_marked', status: 'absent' } as const;
+    await api.today.correct(one.id, { ...ride, id: randomUUID(), ...absent });
+    world.wait(3 * DAY);
+    expect((await api.fleet.findChildren('asha')).children).toMatchObject([
+      { ride: { status: 'absent', date: ride.date } },
+    ]);
+  });
+
   it('counts a late phone’s marks, explanations, guests and undos, at their true times', async () => {
     const { one, two, id, send, flag, flags, resolve, lastRide } = await twoNotDropped();
     const [guest, slip] = [world.guest('Zed', world.at(-25)), world.mark(id('Chen'))];

@@ -147,6 +147,17 @@ export function todayContract(world: World) {
     expect(await unaccounted()).toEqual(['Asha moved_not_found']);
   });
 
+  it('goes on missing a child who was not found when a late bus starts', async () => {
+    const { one, two, id, unaccounted } = await schoolDay(world);
+    const first = await one.start('to_school');
+    await first.send(world.mark(id('Asha')), world.explain(id('Asha'), 'transferred'));
+    await first.send(world.explain(id('Ben'), 'other_bus'));
+    await first.end();
+    world.wait(10);
+    await (await two.start('to_school')).send(world.explain(id('Dev'), 'other_bus'));
+    expect(await unaccounted()).toEqual(['Asha moved_not_found', 'Ben other_bus_not_found']);
+  });
+
   it('does not count a child as having ridden in while they are between buses', async () => {
     const { one, two, id, today, resolve } = await schoolDay(world);
     const [broken, other] = [await one.start('to_school'), await two.start('to_school')];

@@ -71,6 +71,20 @@ describe('the register of an imperfect day', () => {
     await expect(registerOf(school, { from: MONDAY.from })).rejects.toThrow('both dates');
   });
 
+  it('has the resolution for a child who was moved to a bus after its trip', async () => {
+    const { school, one, two, three, id, resolve } = await schoolDay(world);
+    for (const bus of [one, two, three]) await bus.run('to_school');
+    for (const bus of [one, two]) await bus.run('from_school');
+    await world.backend.moveChild(id('Fay'), three.id, two.id);
+    await resolve('no_ride_home', 'confirmed_safe', ['Fay'], 'With her aunt');
+
+    const rows = await registerOf(school);
+    expect(rows.filter(({ name }) => name === 'Fay')).toMatchObject([
+      { direction: 'to_school' },
+      { bus: '2', status: 'not_marked', correction: expect.stringContaining('With her aunt') },
+    ]);
+  });
+
   it('tells the two hours of the autumn change apart, in the timezone of the day', async () => {
     api.clock.set('2026-10-24T23:50:00Z');
     const school = await schoolWith(api, children(1), 'Europe/London');

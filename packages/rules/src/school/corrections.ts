@@ -129,7 +129,7 @@ export function correctRide(
   request: CorrectRide,
   author: Author,
 ): CorrectionRuling {
-  const { date, direction, tripId, was, status } = request;
+  const { date, tripId, was, status } = request;
   const { today } = reading.runs;
   if (date < firstDayKept(today)) return { refused: 'too_old_to_correct' };
   const ride = namedRide(reading, busId, request);

@@ -1,5 +1,6 @@
 import type { ChildStatus, FlagKind } from '@school-transport/types';
 import { hasBoarded, PLACE_OF } from '../child-state';
+import { decidingRecord } from '../records';
 import { DISPUTES } from '../refusals';
 import {
   blankRide,
@@ -45,6 +46,14 @@ function isTakenOn(ride: DayRide, other: DayRide): boolean {
   return !droppedAt || droppedAt >= (ride.state.boardedAt ?? '');
 }
 
+/** When no bus that could have taken the child was running any longer. */
+function overAt({ run, trip, standing }: DayRide, runs: Runs): number | undefined {
+  const said = decidingRecord(standing);
+  const saidAt =
+    trip && said ? Math.max(Date.parse(trip.startedAt), Date.parse(said.tappedAt)) : Infinity;
+  return runs.overAt(run.date, run.direction, saidAt);
+}
+
 const none: Finder = () => undefined;
 
 const GAP_OF: Record<ChildStatus, Finder> = {
@@ -68,11 +77,11 @@ const GAP_OF: Record<ChildStatus, Finder> = {
   transferred: (ride, day, runs) => {
     const { date, direction } = ride.run;
     if (otherBoardings(ride, day).some((other) => isTakenOn(ride, other))) return undefined;
-    const isOver = runs.overAt(date, direction) !== undefined || !runs.hasTrips(date, direction);
+    const isOver = overAt(ride, runs) !== undefined || !runs.hasTrips(date, direction);
     return isOver ? gap('moved_not_found', ride.standing.leaving?.markedAt ?? 0, ride) : undefined;
   },
   other_bus: (ride, day, runs) => {
-    const since = runs.overAt(day.date, ride.run.direction);
+    const since = overAt(ride, runs);
     const isMissing = runs.isFresh(day.date, since) && otherBoardings(ride, day).length === 0;
     return isMissing ? gap('other_bus_not_found', since, ride) : undefined;
   },

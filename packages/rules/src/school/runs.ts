@@ -25,21 +25,28 @@ interface Round {
   ends: Map<string, number | null>;
   /** When half of the other buses had ended theirs, as a bus with no trip sees it. */
   halfEndedAt?: number;
-  /** When the last one ended, unless one is still running. One left open holds nothing up. */
-  overAt?: number;
+  /** Each moment at which the last running trip ended, or will be too old to hold anything up. */
+  lulls: number[];
 }
 
 type Sources = Omit<SchoolFacts, 'children' | 'corrections'>;
 
-function roundOf({ direction, trips }: RoundFacts, { buses, now }: Sources): Round {
+function lullsOf(trips: RoundFacts['trips']): number[] {
+  const lulls: number[] = [];
+  for (const [, startedAt, endedAt] of [...trips].sort((a, b) => a[1] - b[1])) {
+    const isOverlapping = startedAt <= (lulls.at(-1) ?? -Infinity);
+    const before = isOverlapping ? (lulls.pop() as number) : 0;
+    lulls.push(Math.max(before, endedAt ?? startedAt + FORGOTTEN_AFTER_MS + 1));
+  }
+  return lulls;
+}
+
+function roundOf({ direction, trips }: RoundFacts, { buses }: Sources): Round {
   const ends = new Map(trips.map(([busId, , endedAt]) => [busId, endedAt]));
   const times = [...ends.values()].filter((at) => at !== null).sort((a, b) => a - b);
   const expected = buses.filter((bus) => hasRiders(bus, direction) || ends.has(bus.id));
   const halfEndedAt = times[Math.max(1, Math.ceil((expected.length - 1) / 2)) - 1];
-  const overAt = Math.max(
-    ...trips.map(([, startedAt, endedAt]) => endedAt ?? startedAt + FORGOTTEN_AFTER_MS + 1),
-  );
-  return { ends, halfEndedAt, overAt: overAt <= now ? overAt : undefined };
+  return { ends, halfEndedAt, lulls: lullsOf(trips) };
 }
 
 /** Which buses have run, and which should have. */
@@ -81,9 +88,14 @@ export class Runs {
     return this.round(date, direction) !== undefined;
   }
 
-  /** When a direction's trips had all ended, today or yesterday. */
-  overAt(date: string, direction: Direction): number | undefined {
-    return this.round(date, direction)?.overAt;
+  /**
+   * When a direction's trips, today's or yesterday's, had first all ended after something was said.
+   * A bus that starts later does not take that back.
+   */
+  overAt(date: string, direction: Direction, saidAt: number): number | undefined {
+    const lulls = this.round(date, direction)?.lulls ?? [];
+    const overAt = lulls.find((at) => at >= saidAt) ?? lulls.at(-1) ?? Infinity;
+    return overAt <= this.now ? overAt : undefined;
   }
 
   /** Whether a passing flag about this day, raised at this moment, still shows. */

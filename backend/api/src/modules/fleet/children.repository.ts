@@ -10,7 +10,7 @@ const DAYS_SEARCHED = 120;
 export interface Match {
   id: string;
   schoolId: string;
-  /** The latest days on which anything was recorded of them, and on which they boarded. */
+  /** The latest days on which they were marked and on which they boarded, and any corrected since. */
   dates: string[];
 }
 
@@ -34,7 +34,11 @@ const MATCHES = statement<Match>(`
     where b.school_id = any($1::uuid[])
   ), watched_days as materialized (select distinct date from watched)
   select c.id, c.school_id as "schoolId",
-    array_to_json(array((${latestDay('')}) union (${latestDay("and kind = 'boarded'")}))) as dates
+    array_to_json(array(
+      select marked.day where marked.day is not null
+      union (${latestDay("and kind = 'boarded'")})
+      union select date from corrections where school_id = c.school_id and child_id = c.id
+        and date > coalesce(marked.day, $3::date - ${DAYS_SEARCHED}))) as dates
   from (
     select * from students s
     where school_id = any($1::uuid[]) and search_key like all($2::text[]) and (active or exists (
@@ -45,6 +49,7 @@ const MATCHES = statement<Match>(`
     order by search_key collate "C", id
     limit ${MOST_CHILDREN_FOUND + 1}
   ) c
+  left join lateral (${latestDay('')}) marked (day) on true
   order by c.search_key collate "C", c.id`);
 
 const GUEST_RIDES = statement<{ tripId: string; matchedTo: string | null }>(`

@@ -62,6 +62,19 @@ it('shows a drop that came too late beside the child, who is not counted as drop
   ).toBeVisible();
 });
 
+it('does not show a plain drop while a late mark about the child is waiting', async () => {
+  const { fake, bus, open } = setScene();
+  const driver = await drive(fake, bus, 'from_school');
+  const first = bus.students.slice(0, 1);
+  await driver.mark(first);
+  await driver.mark(first, 'dropped');
+  await driver.end();
+  await driver.mark(first);
+  await open();
+  await tap(/Bus 7/);
+  await see('Dropped 07:30 · a late mark is waiting · From school');
+});
+
 it('names the children of yesterday’s flag, though today’s trip is running', async () => {
   const { fake, school, bus, open } = setScene();
   const yesterday = await drive(fake, bus, 'from_school');

@@ -86,6 +86,8 @@ export class Phone {
 
   /** Ends the app without warning and starts it again; only what it stored is left. */
   async relaunch(): Promise<void> {
+    // A page that is closing is out of airplane mode for its last moment, and could send.
+    await this.page.goto('about:blank');
     await this.page.close();
     await this.launch();
   }

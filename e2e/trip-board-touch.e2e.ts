@@ -177,6 +177,46 @@ test('the list returns to the driver’s stop after a search', async ({ server, 
   await expect.poll(() => board.row(children[70]!).boundingBox()).toEqual(place);
 });
 
+test('a tap marks once: as it lifts from a still list, and by its click after a push', async ({
+  server,
+  openPhone,
+}) => {
+  const { board, children, finger } = await runningTrip(server, await openPhone());
+  const { page } = board.phone;
+  const clicks = await page.evaluateHandle(() => {
+    const seen: Event[] = [];
+    addEventListener('click', (event) => seen.push(event), { capture: true });
+    return seen;
+  });
+  await page.clock.install();
+  await board.tap([children[0]!]);
+  await board.seeCount('1/20 on board');
+  expect(await clicks.evaluate(({ length }) => length)).toBe(0);
+
+  // The clock stands still, so that the push stays recent on a busy machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const touches = [{ identifier: 0 }];
+  await board.list.dispatchEvent('touchmove', { touches, changedTouches: touches });
+  await finger.down(await centreOf(board.row(children[1]!)));
+  await finger.up();
+  await board.seeCount('2/20');
+  expect(await clicks.evaluate(({ length }) => length)).toBe(1);
+});
+
+test('a finger that slides across a row marks nobody', async ({ server, openPhone }) => {
+  const { board, children, finger, attendant } = await runningTrip(server, await openPhone());
+  await board.phone.page.clock.install();
+  await board.phone.page.clock.pauseAt(Date.now() + 60_000);
+  await finger.down(await centreOf(board.row(children[1]!)));
+  for (let step = 0; step < 4; step++) await finger.moveBy(15, 0);
+  await finger.up();
+  await board.phone.page.clock.resume();
+
+  await board.row(children[0]!).press('Enter');
+  await board.seeCount('1/20 on board');
+  expect((await attendant.board()).marks).toMatchObject([{ studentId: children[0]!.id }]);
+});
+
 test('a keyboard marks with Enter and undoes with Delete', async ({ server, openPhone }) => {
   const { board, children } = await runningTrip(server, await openPhone());
   await board.row(children[0]!).press('Enter');

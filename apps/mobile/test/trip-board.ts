@@ -5,10 +5,14 @@ import type { Direction, MarkKind } from '@school-transport/types';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DRAWING_MS } from '../src/services/trip-queue';
 import { hintListeners, killApp, launchApp } from './launch';
 import { enterAsDriver, tap } from './user';
 
 export const MORNING = '2027-03-02T07:30:00Z';
+
+/** A tap is sent, and the details of its answer are drawn. */
+export const SHOWN_MS = 2 * DRAWING_MS + 1;
 
 interface Scene extends BusPlan {
   trip?: Direction;
@@ -85,7 +89,7 @@ export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms))
 /** Plays the server's "this bus changed". */
 export async function hint() {
   hintListeners.forEach((listener) => listener.onHint({ schoolId: '', busIds: [] }));
-  if (hintListeners.size > 0) await pass(0);
+  if (hintListeners.size > 0) await pass(SHOWN_MS);
 }
 
 export const row = (child: number | string) =>
@@ -100,7 +104,7 @@ export async function tapRows(...children: (number | string)[]) {
   for (const child of children) {
     fireEvent(row(child), 'pressIn');
     fireEvent.press(row(child));
-    await pass(0);
+    await pass(SHOWN_MS);
   }
 }
 
@@ -110,14 +114,14 @@ export async function holdRow(child: number) {
   const states = [State.BEGAN, State.ACTIVE, State.END];
   const events = states.map((state) => ({ state }));
   await act(async () => fireGestureHandler(gesture, events));
-  await pass(0);
+  await pass(SHOWN_MS);
 }
 
 /** Holds a row that has nothing to undo, and picks one of its choices. */
 export async function explain(child: number, choice: string) {
   await holdRow(child);
   await tap(choice);
-  await pass(0);
+  await pass(SHOWN_MS);
 }
 
 export async function choose(role: 'radio' | 'checkbox', name: string | RegExp) {

@@ -1,14 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { newId } from '../services/ids';
-import { TripQueue, type TripQueueState } from '../services/trip-queue';
+import { DRAWING_MS, TripQueue, type TripQueueState } from '../services/trip-queue';
 
 export const tripQueue = new TripQueue({
   storage: AsyncStorage,
   clocks: { wall: () => Date.now(), steady: () => performance.now() },
   newId,
+  drawingMs: DRAWING_MS,
 });
 
 export function useTripQueue<T>(select: (state: TripQueueState) => T): T {
   return useStore(tripQueue.state, select);
+}
+
+/** Hears of the queue's changes only once they have had time to be drawn. */
+const echo = createStore(tripQueue.state.getState);
+let echoing: ReturnType<typeof setTimeout> | undefined;
+
+tripQueue.state.subscribe(() => {
+  echoing ??= setTimeout(() => {
+    echoing = undefined;
+    echo.setState(tripQueue.state.getState());
+  }, DRAWING_MS);
+});
+
+const trailing = { ...tripQueue.state, subscribe: echo.subscribe };
+
+/** Reads the same state, but a change renders it after a tap's own frame, and not within it. */
+export function useTripQueueAfterFrame<T>(select: (state: TripQueueState) => T): T {
+  return useStore(trailing, select);
 }

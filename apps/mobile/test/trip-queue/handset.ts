@@ -105,6 +105,7 @@ export class Handset {
       storage: asyncStorageModule(storage).default,
       clocks: { wall: () => Date.now() + this.clockError, steady: () => Date.now() - this.slept },
       newId: () => (this.lastId = randomUUID()),
+      drawingMs: 0,
     });
     this.tripQueue.onRevoked(() => {
       this.revoked = true;

@@ -10,6 +10,7 @@ import {
   pass,
   row,
   seeCount,
+  SHOWN_MS,
   tapRows,
 } from '../../../test/trip-board';
 import { see, tap } from '../../../test/user';
@@ -42,7 +43,7 @@ describe('End trip', () => {
     expect(screen.getByRole('checkbox', { name: /bus is empty/ })).not.toBeChecked();
     await choose('checkbox', /bus is empty/);
     await tap('Confirm and end');
-    await pass(0);
+    await pass(SHOWN_MS);
     await see('1 child not marked as dropped');
     expect(row(2)).toHaveAccessibleName(/Not dropped$/);
     expect(bus.trips[0]!.trip).toMatchObject({
@@ -87,7 +88,7 @@ describe('when another phone ends the trip without the bus check', () => {
     await choose('checkbox', /bus is empty/);
     await attendant.end(false);
     await tap('Record the check');
-    await pass(0);
+    await pass(SHOWN_MS);
     expect(bus.trips[0]!.trip.busCheckedAt).not.toBeNull();
   });
 
@@ -98,7 +99,7 @@ describe('when another phone ends the trip without the bus check', () => {
     expect(button('Record the check')).toBeDisabled();
     await choose('checkbox', /bus is empty/);
     await tap('Record the check');
-    await pass(0);
+    await pass(SHOWN_MS);
     await see('Bus checked empty at 07:30');
     expect(bus.trips[0]!.trip.busCheckedAt).not.toBeNull();
   });

@@ -9,6 +9,7 @@ import {
   row,
   rowNames,
   seeCount,
+  SHOWN_MS,
   tapRows,
 } from '../../../test/trip-board';
 import { see, tap, type } from '../../../test/user';
@@ -108,7 +109,7 @@ it('marks and explains names on the End sheet, which keeps its tick', async () =
   await tap('Absent');
   await see('1 boarded · 1 not riding');
   await tap('Confirm and end');
-  await pass(0);
+  await pass(SHOWN_MS);
   expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 absent']);
   expect(bus.trips[0]!.trip.busCheckedAt).not.toBeNull();
 });

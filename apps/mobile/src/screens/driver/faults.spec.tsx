@@ -9,6 +9,7 @@ import {
   pass,
   row,
   seeCount,
+  SHOWN_MS,
   strip,
   tapRows,
 } from '../../../test/trip-board';
@@ -108,6 +109,7 @@ describe('taps that did not get through', () => {
     await tap(/Refused: Child 1/);
     await see('Child 1 (Boarding, 07:30): The trip has ended');
     await tap('Dismiss');
+    await pass(SHOWN_MS);
     expect(screen.queryByText(/refused/i)).toBeNull();
   });
 

@@ -9,6 +9,7 @@ import {
   row,
   rowNames,
   seeCount,
+  SHOWN_MS,
   tapRows,
 } from '../../../test/trip-board';
 import { scan, see, tap } from '../../../test/user';
@@ -28,7 +29,7 @@ describe('before a trip', () => {
     expect(useKeepAwake).not.toHaveBeenCalled();
 
     await tap('Start trip');
-    await pass(0);
+    await pass(SHOWN_MS);
     await seeCount('0/6');
     expect(bus.trips).toMatchObject([{ trip: { direction: 'to_school' }, marks: [] }]);
     expect(useKeepAwake).toHaveBeenCalled();
@@ -62,7 +63,7 @@ describe('an ended trip', () => {
 
     await choose('radio', 'From school');
     await tap('Start trip');
-    await pass(0);
+    await pass(SHOWN_MS);
     await seeCount('0/0');
     await attendant.end();
     await see('Both trips are done for today');
@@ -91,7 +92,7 @@ describe('Cancel trip', () => {
     await tap('Cancel trip');
     await see('No trip running');
     await tap('Start trip');
-    await pass(0);
+    await pass(SHOWN_MS);
     await seeCount('0/6');
     expect(bus.trips.map(({ trip }) => trip.state)).toEqual(['void', 'in_progress']);
 

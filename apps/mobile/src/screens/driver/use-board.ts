@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { BoardView, ShownBoard, TripQueueState } from '../../services/trip-queue';
-import { useTripQueue } from '../../store/trip-queue.store';
+import { useTripQueue, useTripQueueAfterFrame } from '../../store/trip-queue.store';
 
 export interface OpenBoard extends TripQueueState {
   board: ShownBoard;
@@ -17,16 +17,25 @@ export function isOpen(state: TripQueueState): state is OpenBoard {
  * snapshot is made of new objects. Once the roster is wiped it keeps its last answer, for the moment
  * until the screen goes.
  */
-export function useBoard<T>(select: (state: OpenBoard) => T): T {
+function useSteady<T>(select: (state: OpenBoard) => T): (state: TripQueueState) => T {
   const last = useRef<{ selected?: T; kept?: T }>({});
-  return useTripQueue((state) => {
+  return (state) => {
     const selected = isOpen(state) ? select(state) : last.current.selected;
     // A part of the snapshot, such as the roster, is compared once and not again at every tap.
     if (selected !== last.current.selected) {
       last.current = { selected, kept: replaceEqualDeep(last.current.kept, selected) };
     }
     return last.current.kept as T;
-  });
+  };
+}
+
+export function useBoard<T>(select: (state: OpenBoard) => T): T {
+  return useTripQueue(useSteady(select));
+}
+
+/** For the details of a tap, which must not hold up its row and the counter. */
+export function useBoardAfterFrame<T>(select: (state: OpenBoard) => T): T {
+  return useTripQueueAfterFrame(useSteady(select));
 }
 
 export function countUnsent({ view }: OpenBoard): number {

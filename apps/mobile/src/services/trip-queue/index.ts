@@ -2,4 +2,4 @@ export type { BoardView, ChildState, ShownBoard } from './board-view';
 export type { Entry } from './entry';
 export type { TripQueueState } from './journal';
 export type { TapResult, TripResult } from './taps';
-export { TripQueue } from './trip-queue';
+export { DRAWING_MS, TripQueue } from './trip-queue';

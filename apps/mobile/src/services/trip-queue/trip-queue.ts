@@ -27,10 +27,15 @@ import {
 } from './taps';
 import { timeOrderedId } from './time-ordered-id';
 
+/** A slow phone has shown a tap by now. */
+export const DRAWING_MS = 50;
+
 export interface Phone {
   storage: KeyValueStore;
   clocks: PhoneClocks;
   newId: () => string;
+  /** How long a tap's request is held back, so that building it does not delay the marked row. */
+  drawingMs: number;
 }
 
 /**
@@ -226,8 +231,7 @@ export class TripQueue {
         return { outcome: 'queued' };
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));
-    // The marked row is drawn when this task ends, so the request is built in the next.
-    if (result.outcome === 'queued') setTimeout(() => this.sync(0), 0);
+    if (result.outcome === 'queued') setTimeout(() => this.sync(0), this.phone.drawingMs);
     return result;
   }
 

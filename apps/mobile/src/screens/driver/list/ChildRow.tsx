@@ -86,7 +86,9 @@ function RowFace({ student, underStop, step, direction, touch }: RowFaceProps): 
       <RowIcon icon={onTrip ? look.icon : 'child'} tone={tone} />
       <View style={styles.body}>
         <NameLine name={name} tag={tag} />
-        {status ? <StatusLine look={look} status={status} delivery={delivery} /> : null}
+        {status ? (
+          <StatusLine childId={id} look={look} status={status} unsaved={!!delivery} />
+        ) : null}
         {note ? <RosterNote note={note} /> : null}
       </View>
     </Tappable>

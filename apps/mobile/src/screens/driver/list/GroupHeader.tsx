@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../strings';
 import { countDuties, isMarking, type Step } from '../step';
-import { useBoard, type OpenBoard } from '../use-board';
+import { useBoardAfterFrame, type OpenBoard } from '../use-board';
 import { isInGroup, type Group } from './lines';
 
 const { list: words, hero } = strings.driver;
@@ -55,13 +55,13 @@ export const GroupHeader = memo(function GroupHeader({
 }: GroupHeaderProps): ReactElement {
   const styles = useStyles();
   const { group } = rest;
-  const students = useBoard(({ board }) => board.students);
+  const students = useBoardAfterFrame(({ board }) => board.students);
   const ids =
     group.kind === 'aside'
       ? seatedIds
       : students.filter((student) => isInGroup(student, group)).map(({ id }) => id);
   const tallied = { ...rest, ids };
-  const tone = useBoard((state) => countOf(tallied, state).tone);
+  const tone = useBoardAfterFrame((state) => countOf(tallied, state).tone);
   return (
     <View accessible aria-hidden={copy} role="heading" aria-level={2} style={styles.header}>
       <Icon name={tone === 'done' ? 'check' : ICONS[group.kind]} ink={tone ?? 'brand'} size={18} />
@@ -77,7 +77,7 @@ export const GroupHeader = memo(function GroupHeader({
 function Count({ tone, ...tallied }: Tallied & { tone?: Tone }): ReactElement {
   return (
     <Text variant="compact" ink={tone ?? 'quiet'} numberOfLines={1}>
-      {useBoard((state) => countOf(tallied, state).count)}
+      {useBoardAfterFrame((state) => countOf(tallied, state).count)}
     </Text>
   );
 }

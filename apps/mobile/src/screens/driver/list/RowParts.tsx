@@ -9,7 +9,8 @@ import {
 } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { RowLook } from './row-look';
+import { useBoardAfterFrame } from '../use-board';
+import { DELIVERY_LOOKS, type RowLook } from './row-look';
 
 const ICON_SIZE = 32;
 
@@ -49,32 +50,42 @@ export const NameLine = memo(function NameLine({
 });
 
 interface StatusLineProps {
+  childId: string;
   look: RowLook;
   status: string;
-  delivery?: RowLook;
+  unsaved: boolean;
 }
 
 /** Always one line, so that marking a child never changes the height of a row. */
-export function StatusLine({ look, status, delivery }: StatusLineProps): ReactElement {
+export function StatusLine({ childId, look, status, unsaved }: StatusLineProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme().colors;
-  const crowded = useLargeText() && delivery;
+  const crowded = useLargeText() && unsaved;
   return (
     <View style={styles.line}>
       <Text variant="compact" ink={look.tone ?? 'quiet'} numberOfLines={1} style={styles.grow}>
         {crowded ? look.word : status}
       </Text>
-      {delivery?.tone && (
-        <View style={[styles.delivery, { backgroundColor: tones[delivery.tone].fill }]}>
-          <Icon name={delivery.icon} ink={delivery.tone} size={16} />
-          <Text variant="compact" ink={delivery.tone} numberOfLines={1}>
-            {delivery.word}
-          </Text>
-        </View>
-      )}
+      <Delivery childId={childId} />
     </View>
   );
 }
+
+/** The dearest part of a marked row to draw, so it follows a moment behind the rest. */
+const Delivery = memo(function Delivery({ childId }: { childId: string }): ReactElement | null {
+  const styles = useStyles();
+  const { tones } = useTheme().colors;
+  const delivery = useBoardAfterFrame(({ view }) => view.children.get(childId)?.delivery);
+  const look = delivery && DELIVERY_LOOKS[delivery];
+  if (!look) return null;
+  return (
+    <View style={[styles.delivery, { backgroundColor: tones[look.tone].fill }]}>
+      <Icon name={look.icon} ink={look.tone} size={16} />
+      <Text variant="compact" ink={look.tone} numberOfLines={1}>
+        {look.word}
+      </Text>
+    </View>
+  );
+});
 
 /** Never cut short: it may say who must meet the child. */
 export function RosterNote({ note }: { note: string }): ReactElement {

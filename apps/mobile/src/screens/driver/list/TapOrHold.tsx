@@ -64,6 +64,19 @@ interface TappableProps extends PressableProps {
   holdLabel?: string;
 }
 
+/**
+ * A browser follows a touch with a round of mouse events, and only then with the click that is its
+ * tap. Where there is no scroll for it to rule out, the lift is taken for the tap, as on a phone.
+ */
+function tapOnLift(event: GestureResponderEvent, { guard, motion, onTap }: RowTouch): void {
+  // A key's release comes as the browser's own event, which has no `nativeEvent`.
+  const lift = event.nativeEvent as unknown as TouchEvent | undefined;
+  if (lift?.type !== 'touchend' || lift.touches.length > 0 || !motion.settled) return;
+  event.preventDefault();
+  // A browser that will not give up its click is left to make the tap.
+  if (event.isDefaultPrevented()) guard.release(onTap);
+}
+
 /** React Native's own long press is wired too: only that stops it taking the release for a tap. */
 export function Tappable({ touch, holdLabel, ...rest }: TappableProps): ReactElement {
   const { testID, guard, onTap, onHold } = touch;
@@ -73,6 +86,7 @@ export function Tappable({ touch, holdLabel, ...rest }: TappableProps): ReactEle
     // A browser turns the lifting finger into a click, on whichever choice the hold has put there.
     onTouchEnd: (event: GestureResponderEvent) =>
       guard.isSpent && event.cancelable && event.preventDefault(),
+    onPressOut: (event: GestureResponderEvent) => tapOnLift(event, touch),
     // There are no accessibility actions, so the Delete key stands for the hold.
     onKeyDown: ({ key }: { key: string }) => key === 'Delete' && onHold(),
   };

@@ -2,6 +2,8 @@
 const STILL_AFTER_MS = 120;
 /** A finger that has not begun to scroll by now has come down to hold. */
 const RESTING_MS = 150;
+/** The hardest fling has run out by now. */
+const FLING_MS = 3000;
 
 /** Knows whether the list is moving from a finger's push, rather than standing still. */
 export class ListMotion {
@@ -39,6 +41,11 @@ export class ListMotion {
 
   get moving(): boolean {
     return performance.now() - this.movedAt < STILL_AFTER_MS;
+  }
+
+  /** The list is surely still, even if a busy app has yet to hear of its last movements. */
+  get settled(): boolean {
+    return performance.now() - this.pushedAt > FLING_MS;
   }
 }
 

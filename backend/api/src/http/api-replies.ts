@@ -19,9 +19,10 @@ export function setApiHeaders(fastify: FastifyInstance): void {
   });
 }
 
-/** Boards and lists are compressed. A mark's reply is under the threshold, and costs nothing. */
+/** Boards and lists are compressed. A mark's reply is small, and is spared even the negotiation. */
 export async function compressLists(fastify: FastifyInstance): Promise<void> {
   fastify.addHook('onRoute', (route) => {
+    if (route.url.endsWith('/actions')) route.compress = false;
     // A small compressed body could unpack to far more than the limit.
     route.decompress = false;
   });

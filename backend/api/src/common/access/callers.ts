@@ -17,7 +17,10 @@ export class Callers {
 
   /** Whose bearer token this is, as the database has it now. */
   async identify(token: string): Promise<Caller | undefined> {
-    if (this.secrets.same(token, this.settings.officeKey)) return { role: 'office' };
+    const { officeKey } = this.settings;
+    // Comparing takes two hashes, which every mark would otherwise pay for.
+    const couldBeKey = isDriverToken(token) === isDriverToken(officeKey);
+    if (couldBeKey && this.secrets.same(token, officeKey)) return { role: 'office' };
     return isDriverToken(token) ? this.drivers.identify(token) : this.transporters.identify(token);
   }
 }

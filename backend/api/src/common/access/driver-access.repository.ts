@@ -8,22 +8,25 @@ export interface SessionStanding {
   revoked: boolean;
 }
 
-type SessionRow = Omit<DriverCaller, 'role'> &
-  SessionStanding &
-  Positioned & { lastHeardAt: string | null };
+interface SessionRow extends SessionStanding, Positioned {
+  driver: DriverCaller;
+  lastHeardAt: string | null;
+}
 
 const STANDING = 's.ended_at is not null as ended, c.revoked_at is not null as revoked';
 
 // The limits keep each token a few index lookups, whatever the planner thinks of the tables.
 const SESSIONS = statement<SessionRow>(`
   select r.position::int - 1 as position, ${STANDING},
-    s.id as "sessionId", s.started_at as "scannedAt", s.last_heard_at as "lastHeardAt",
-    b.id as "busId", b.school_id as "schoolId", b.version,
-    (select timezone from schools where id = b.school_id) as timezone,
-    array_to_json(array(
-      select ${isoText('last_heard_at')} from driver_sessions
-      where code_id = c.id and ended_at is null and device_id <> s.device_id and last_heard_at > $2
-      order by last_heard_at desc limit 10)) as "otherPhonesHeardAt"
+    ${isoText('s.last_heard_at')} as "lastHeardAt",
+    json_build_object('role', 'driver', 'sessionId', s.id, 'scannedAt', ${isoText('s.started_at')},
+      'busId', b.id, 'schoolId', b.school_id, 'version', b.version,
+      'timezone', (select timezone from schools where id = b.school_id),
+      'otherPhonesHeardAt', array(
+        select ${isoText('last_heard_at')} from driver_sessions
+        where code_id = c.id and ended_at is null and device_id <> s.device_id
+          and last_heard_at > $2
+        order by last_heard_at desc limit 10)) as driver
   from unnest($1::text[]) with ordinality as r(hash, position)
   cross join lateral (select * from driver_sessions where token_hash = r.hash limit 1) s
   cross join lateral (select * from driver_codes where id = s.code_id limit 1) c

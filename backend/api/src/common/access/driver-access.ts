@@ -45,11 +45,11 @@ export class DriverAccess {
   async identify(token: string): Promise<DriverCaller> {
     const session = await this.read(this.secrets.hash(token));
     refuseUnlessStanding(session);
-    const { lastHeardAt, ended, revoked, position, ...driver } = session;
+    const { lastHeardAt, driver } = session;
     if (!lastHeardAt || this.clock.now() - Date.parse(lastHeardAt) >= HEARD_EVERY_MS) {
       await this.noteHeard(driver.sessionId);
     }
-    return { role: 'driver', ...driver };
+    return driver;
   }
 
   /** For a transaction that holds the bus: its code may have been regenerated during the wait. */

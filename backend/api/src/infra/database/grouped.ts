@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 /** Keeps one statement small enough that its callers are all answered promptly. */
 const MAX_GROUP = 64;
 
@@ -20,6 +22,8 @@ export function grouped<Input, Output>(
 
   async function drain(): Promise<void> {
     while (queue.length > 0) {
+      // Requests that have already reached the process are read first, and join this group.
+      await nextTurn();
       const group = queue.splice(0, MAX_GROUP);
       try {
         const outputs = await runAll(group.map(({ input }) => input));
@@ -36,7 +40,7 @@ export function grouped<Input, Output>(
       queue.push({ input, resolve, reject });
       if (running) return;
       running = true;
-      setImmediate(drain);
+      void drain();
     });
 }
 

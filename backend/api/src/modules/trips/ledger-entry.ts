@@ -45,19 +45,21 @@ function toLog({ records, earlier, logged }: StoredLedger, decisions: Decision[]
 export function toEntry(
   ledger: StoredLedger,
   { decisions, guests }: Settlement,
-  sender: Pick<LedgerEntry, 'busId' | 'sessionId' | 'receivedAt'>,
+  { busId, sessionId, receivedAt }: Pick<LedgerEntry, 'busId' | 'sessionId' | 'receivedAt'>,
 ): LedgerEntry {
   const nameOf = new Map(decisions.map(({ action }) => [action.id, action.driverName]));
   const latestName = [...nameOf.values()].findLast(Boolean);
   return {
-    ...sender,
+    busId,
+    sessionId,
+    receivedAt,
     version: ledger.version,
     tripId: ledger.trip.id,
     date: ledger.trip.date,
     late: ledger.trip.state !== 'in_progress',
     driverName: latestName === ledger.driverName ? undefined : latestName,
     guests,
-    marks: changedRecords(decisions).map((mark) => ({ ...mark, markedBy: nameOf.get(mark.id) })),
+    marks: changedRecords(decisions).map((mark) => ({ markedBy: nameOf.get(mark.id), ...mark })),
     actions: toLog(ledger, decisions),
   };
 }

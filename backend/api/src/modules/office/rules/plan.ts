@@ -36,7 +36,7 @@ interface Kind<Listed> {
 }
 
 export const BUSES: Kind<ListedBus> = {
-  keys: [({ number }) => busKey(number)],
+  keys: [({ number }: ListedBus): string => busKey(number)],
   fields: [
     ['bus', 'number'],
     ['route', 'routeName'],
@@ -48,9 +48,10 @@ const sameBus = (a: string, b: string): boolean => busKey(a) === busKey(b);
 
 export const CHILDREN: Kind<ListedChild> = {
   keys: [
-    ({ studentId }) => studentId,
+    ({ studentId }: ListedChild): string => studentId,
     // A spreadsheet drops an id's leading zeros. With the same name, that is still the same child.
-    ({ studentId, name }) => `${studentId.replace(/^0+/, '')}\n${name}`.toLowerCase(),
+    ({ studentId, name }: ListedChild): string =>
+      `${studentId.replace(/^0+/, '')}\n${name}`.toLowerCase(),
   ],
   fields: [
     ['student_id', 'studentId'],

@@ -125,7 +125,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.setOffline(true);
     await board.tap([children[2]!]);
     await board.seeCount('2/4 · 1 waiting');
-    await phone.page.close();
+    await phone.kill();
     await phone.context.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
     await phone.relaunch();
     await check('forgotten', 'End the earlier trip');

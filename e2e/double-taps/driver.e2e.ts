@@ -90,7 +90,7 @@ test('so it is in the sheets of a day that goes wrong', async ({ server, openPho
     await phone.see('1 waiting');
   }
   async function comeBackHoursLater() {
-    await phone.page.close();
+    await phone.kill();
     await phone.context.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
     await phone.relaunch();
   }

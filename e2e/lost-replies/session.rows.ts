@@ -139,7 +139,7 @@ export const sessionRows: Row[] = [
       await phone.setOffline(true);
       await board.exit();
       await seeWelcome(phone);
-      await phone.page.close();
+      await phone.kill();
       await phone.setOffline(false);
       await losingReply(() => phone.relaunch());
       await expectEnded();

@@ -54,6 +54,7 @@ function newContext(browser: Browser, options: PhoneOptions): Promise<BrowserCon
 export class Phone {
   /** The running app. `relaunch` replaces it, so do not keep it across one. */
   page!: Page;
+  offline = false;
 
   private constructor(
     private readonly address: string,
@@ -84,16 +85,22 @@ export class Phone {
     return phone;
   }
 
-  /** Ends the app without warning and starts it again; only what it stored is left. */
-  async relaunch(): Promise<void> {
+  /** Ends the app without warning; only what it stored is left. */
+  async kill(): Promise<void> {
+    if (this.page.isClosed()) return;
     // A page that is closing is out of airplane mode for its last moment, and could send.
     await this.page.goto('about:blank');
     await this.page.close();
+  }
+
+  async relaunch(): Promise<void> {
+    await this.kill();
     await this.launch();
   }
 
   /** Airplane mode. The app's own files still load, as they do from an installed app. */
   async setOffline(offline: boolean): Promise<void> {
+    this.offline = offline;
     if (offline) await this.context.route(isAppFile, fetchForBrowser);
     await this.context.setOffline(offline);
     if (!offline) await this.context.unroute(isAppFile, fetchForBrowser);

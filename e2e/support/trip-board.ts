@@ -82,7 +82,7 @@ export class TripBoard {
 
   async start(direction: Direction): Promise<void> {
     await this.choose(DIRECTIONS[direction]);
-    await this.phone.tap('Start trip');
+    await this.tapAndSend('Start trip', '/trips');
     await this.phone.see('End trip');
   }
 
@@ -94,12 +94,19 @@ export class TripBoard {
   async end(): Promise<void> {
     await this.phone.tap('End trip');
     await this.phone.page.getByRole('checkbox', { name: 'the bus is empty' }).tap();
-    await this.phone.tap('Confirm and end');
+    await this.tapAndSend('Confirm and end', '/end');
     await this.phone.see('Trip ended at');
   }
 
   async exit(): Promise<void> {
     await this.phone.tap('Menu');
     await this.phone.tap('Exit driver mode');
+  }
+
+  /** The board changes before the server has heard, so with a signal this waits for its answer. */
+  private async tapAndSend(button: string, routeEnding: string): Promise<void> {
+    const { page, offline } = this.phone;
+    const answered = offline || page.waitForResponse((reply) => reply.url().endsWith(routeEnding));
+    await Promise.all([answered, this.phone.tap(button)]);
   }
 }

@@ -104,7 +104,10 @@ export const formerRides = pgTable(
     version: bigint({ mode: 'number' }).notNull(),
     until: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.busId, table.direction, table.studentId] })],
+  (table) => [
+    primaryKey({ columns: [table.busId, table.direction, table.studentId] }),
+    index('former_rides_by_time').on(table.busId, table.until),
+  ],
 );
 
 /** SQL for the student that a row of `trip_riders` is. It is null for a guest with no match. */
@@ -168,6 +171,10 @@ export const marks = pgTable(
     uniqueIndex('marks_one_standing')
       .on(table.tripId, table.studentId, table.kind)
       .where(sql`not ${table.undone}`),
+    // With that one, it finds a child's records without reading the rest of the trip's.
+    index('marks_undone')
+      .on(table.tripId)
+      .where(sql`${table.undone}`),
   ],
 );
 
@@ -195,6 +202,8 @@ export const actions = pgTable(
     outcome: text().$type<Outcome>().notNull(),
     reason: text().$type<Refusal>(),
     review: text().$type<Review>(),
+    /** The resolution that left it uncounted, and whose reopening puts it up for review again. */
+    declinedBy: uuid(),
     /** Its place among the trip's rows here, in the order of the phones' queues. */
     place: integer().notNull().default(0),
     tappedAt: instant().notNull(),

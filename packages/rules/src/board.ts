@@ -18,6 +18,9 @@ import { MINUTE_MS } from './time';
 export const HEARD_EVERY_MS = 30_000;
 export const OTHER_PHONE_SILENT_MS = 2 * MINUTE_MS;
 
+/** A restore lifts a version by more than this, which is more than a bus makes in half a year. */
+const RESTORE_GAP = 30_000;
+
 export interface TripContents {
   trip: Trip;
   riders: Student[];
@@ -66,6 +69,7 @@ export function boardOf({ trips: contents, rodeInElsewhere, ...given }: BoardSou
   const inView = contents.filter(({ trip }) => trips.includes(trip));
   const trip = currentTrip(trips, today);
   const shown = inView.find((each) => each.trip === trip);
+  const others = inView.filter((each) => each !== shown);
   const rodeIn = inView
     .filter((each) => each.trip.date === today && each.trip.direction === 'to_school')
     .flatMap(({ records }) => records.filter(({ kind, undone }) => kind === 'boarded' && !undone))
@@ -80,12 +84,26 @@ export function boardOf({ trips: contents, rodeInElsewhere, ...given }: BoardSou
       from_school: forDriver(given.lists.from_school),
     },
     trips,
+    otherTrips: {
+      ...sortRecords(others.flatMap(({ records }) => records)),
+      guests: others.flatMap(ridersOf).filter(({ guest }) => guest),
+    },
     tripAliases: Object.fromEntries(
       inView.flatMap((each) => each.aliases.map((alias) => [alias, each.trip.id])),
     ),
     rodeInIds: [...new Set([...rodeIn, ...rodeInElsewhere])],
     directionsRun: directionsRun(trips, today),
   };
+}
+
+/** The records of all the board's trips. */
+export function boardRecords(board: Board): ChildRecord[] {
+  return [...allRecords(board), ...allRecords(board.otherTrips)];
+}
+
+/** Whether a bus's version shows that it was put back from a backup after it had been `seen`. */
+export function isRestoredSince(seen: number | undefined, version: number): boolean {
+  return seen !== undefined && (version < seen || version - seen > RESTORE_GAP);
 }
 
 export function changesOf({ decisions, guests }: Settlement): BoardChanges {

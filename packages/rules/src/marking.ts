@@ -127,6 +127,7 @@ class RecordBook {
   }
 
   private judge(action: Action, receivedAt: number): Verdict {
+    if (action.type === 'undo' && this.records.get(action.markId)?.undone) return 'duplicate';
     if (this.trip.state === 'completed') return 'trip_ended';
     if (this.trip.state === 'void') return 'trip_cancelled';
     return action.type === 'undo' ? this.judgeUndo(action) : this.judgeClaim(action, receivedAt);
@@ -160,7 +161,6 @@ class RecordBook {
       const wasDuplicate = this.results.get(markId)?.outcome === 'duplicate';
       return wasDuplicate ? 'marked_on_another_phone' : 'unknown_mark';
     }
-    if (record.undone) return 'duplicate';
     if (record.correctionId) return 'set_by_transporter';
     if (this.seconded.has(markId)) return 'marked_on_another_phone';
     if (Date.parse(at) - Date.parse(record.tappedAt) > UNDO_WINDOW_MS) return 'undo_too_late';

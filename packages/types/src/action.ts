@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { studentSchema } from './bus';
 import { idSchema, instantInputSchema } from './fields';
 import { explanationSchema, markKindSchema, sortedRecordsSchema } from './record';
-import { typedNameSchema } from './trip';
+import { tripWriteSchema, typedNameSchema } from './trip';
 
 export const MAX_BATCH_ACTIONS = 500;
 
@@ -42,7 +42,7 @@ export const actionSchema = z.discriminatedUnion('type', [
 ]);
 export type Action = z.infer<typeof actionSchema>;
 
-export const actionBatchSchema = z.object({
+export const actionBatchSchema = tripWriteSchema.extend({
   // The length is checked first, so an oversized batch is refused without reading its items.
   actions: z
     .array(z.unknown())

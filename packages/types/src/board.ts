@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boardChangesSchema } from './action';
 import { endKeySchema } from './auth';
 import { busSchema, studentSchema } from './bus';
 import { idSchema, instantSchema, qrTextSchema, text } from './fields';
@@ -29,6 +30,8 @@ export const boardSchema = z.object({
   lists: z.record(directionSchema, z.array(studentSchema)),
   /** The open trips and today's completed ones, oldest first. */
   trips: z.array(tripSchema),
+  /** The records and guests of the others of `trips`, for a phone to give a restored server. */
+  otherTrips: boardChangesSchema,
   /** For each Start that joined one of `trips`, the id that it gave and the trip's. */
   tripAliases: z.record(idSchema, idSchema),
   /** The children who boarded this bus to school today, and those of its list who rode another. */

@@ -44,6 +44,7 @@ export const API_ERRORS = {
   trip_went_on: [409, 'Another phone went on with this trip afterwards, so it was left as it is.'],
   too_late_to_resume: [409, 'A trip can be resumed only within 30 minutes of its end.'],
   later_trip_started: [409, 'Another trip has started since, so this one cannot be resumed.'],
+  server_restored: [409, 'The server has been restored from a backup. Read the board again.'],
   too_many_actions: [409, 'This bus has sent far more taps or guests than any real trip has.'],
   too_many_trips: [409, 'This bus has started or resumed too many trips in the last 24 hours.'],
   flag_changed: [409, 'This has been resolved or has changed since you opened it. Look again.'],

@@ -33,7 +33,14 @@ export type Trip = z.infer<typeof tripSchema>;
 /** The time of the tap. A request that gives it tells of something that has already happened. */
 const tappedAt = instantInputSchema.optional();
 
-export const startTripSchema = z.object({
+/** What every request that changes a trip may carry. */
+export const tripWriteSchema = z.object({
+  /** The highest version that the caller has had of the bus. A restore since then refuses it. */
+  seenVersion: z.int().nonnegative().optional(),
+});
+export type TripWrite = z.infer<typeof tripWriteSchema>;
+
+export const startTripSchema = tripWriteSchema.extend({
   direction: directionSchema,
   /** The new trip's id. If the Start joins a trip, every route takes this id for that trip. */
   id: idSchema.optional(),
@@ -44,7 +51,7 @@ export const startTripSchema = z.object({
 });
 export type StartTrip = z.infer<typeof startTripSchema>;
 
-export const endTripSchema = z.object({
+export const endTripSchema = tripWriteSchema.extend({
   busChecked: z.boolean(),
   at: tappedAt,
   driverName: typedNameSchema.optional(),
@@ -52,5 +59,5 @@ export const endTripSchema = z.object({
 export type EndTrip = z.infer<typeof endTripSchema>;
 
 /** The body of Cancel and Resume, which may be left out. */
-export const tripMomentSchema = z.object({ at: tappedAt }).default({});
+export const tripMomentSchema = tripWriteSchema.extend({ at: tappedAt }).default({});
 export type TripMoment = z.infer<typeof tripMomentSchema>;

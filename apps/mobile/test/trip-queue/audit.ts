@@ -39,7 +39,7 @@ export class Audit {
     this.owed = [];
   }
 
-  /** A phone owes the server its own standing records of the running trip that it shows. */
+  /** A phone owes the server its own standing marks of the running trips on its board. */
   noteRestore(restore) {
     this.watch();
     const pending = this.phones.flatMap((phone) => journalOf(phone).all.filter(isUnsent));
@@ -49,11 +49,11 @@ export class Audit {
     this.owed = sent.filter(({ action, phone: index }) => {
       const phone = this.phones[index];
       const { snapshot } = journalOf(phone);
-      const stands = ({ id, undone }) => id === action.id && !undone;
+      const isRunning = (tripId) => snapshot.trips.some((it) => it.id === tripId && !it.endedAt);
+      const stands = ({ id, undone, tripId }) => id === action.id && !undone && isRunning(tripId);
       return (
         phone.code === this.bus.code &&
-        snapshot?.trip?.state === 'in_progress' &&
-        snapshot.marks.some(stands)
+        snapshot?.marks.concat(snapshot.otherTrips.marks).some(stands)
       );
     });
     // One whose reply was lost may go too, if a snapshot has since shown it to be stored.

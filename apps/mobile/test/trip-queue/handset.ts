@@ -154,7 +154,7 @@ export function backUp(bus) {
   const [trips, former] = [copy(bus.trips), [...bus.former]];
   return (lifted = true) => {
     const restored = { trips: copy(trips), students, former: [...former] };
-    Object.assign(bus, restored, { version: lifted ? bus.version + 1000 : version });
+    Object.assign(bus, restored, { version: lifted ? bus.version + 1_000_000 : version });
   };
 }
 

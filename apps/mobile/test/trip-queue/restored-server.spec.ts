@@ -52,6 +52,20 @@ describe.each([
     await pass(POLL_MS);
     expect([bus.trips[0].trip, standing(bus.trips[0])]).toEqual([record.trip, standing(record)]);
   });
+
+  it.each([
+    ['a drop', (phone, child) => phone.mark(child, 'dropped')],
+    ['an End', (phone) => phone.tap('end', true)],
+  ])('is sent the boarding that it lost before %s that was waiting', async (_, tap) => {
+    const { phone, bus, children } = await runningTrip({ direction: 'from_school' });
+    const restore = backUp(bus);
+    await phone.mark(children[0]);
+    phone.faults.until('offline');
+    await tap(phone, children[0]);
+    restore(lifted);
+    await phone.reconnect();
+    expect([...new Set(outcomes(bus.trips[0])), phone.state.unsent]).toEqual(['applied', 0]);
+  });
 });
 
 it.each(['the Start', 'a Resume', 'the last tap'])(
@@ -96,6 +110,33 @@ it('does not go on showing as saved a tap that only its reply had told of', asyn
   restore(false);
   await phone.reconnect();
   expect(bus.trips[0].marks).toMatchObject([{ studentId: children[0].id }]);
+});
+
+it('does not bring back a guest whom the office has erased from an ended trip', async () => {
+  const { phone, bus, record } = await runningTrip();
+  await phone.tap('addGuest', 'Ola');
+  await phone.tap('end', true);
+  Object.assign(record, { marks: [], log: [], riders: bus.students });
+  bus.version++;
+  await pass(2 * POLL_MS);
+  expect([record.log, phone.storage.contents().includes('Ola')]).toEqual([[], false]);
+});
+
+it("sends yesterday's trips again to a server that is restored overnight", async () => {
+  const { phone, bus, children } = await atDepot();
+  const restore = backUp(bus);
+  for (const direction of ['to_school', 'from_school']) {
+    await phone.tap('start', direction);
+    await phone.mark(children[0]);
+    await pass(MINUTE_MS);
+    await phone.tap('end', true);
+  }
+  const whole = () => bus.trips.map((it) => [it.trip, standing(it)]);
+  const before = whole();
+  restore();
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await phone.relaunch();
+  expect(whole()).toEqual(before);
 });
 
 it('does not revive a trip that another phone has cancelled', async () => {

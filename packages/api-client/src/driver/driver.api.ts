@@ -22,10 +22,14 @@ export interface BusClient {
   /** A few bytes if the bus is still at that version, else the board. */
   boardSince(version: number): Promise<BoardReply>;
   startTrip(direction: Direction, tap?: Omit<StartTrip, 'direction'>): Promise<Board>;
-  sendActions(tripId: string, actions: readonly Action[]): Promise<ActionReply>;
+  sendActions(
+    tripId: string,
+    actions: readonly Action[],
+    seenVersion?: number,
+  ): Promise<ActionReply>;
   endTrip(tripId: string, busChecked: boolean, tap?: Omit<EndTrip, 'busChecked'>): Promise<Board>;
-  cancelTrip(tripId: string, at?: string): Promise<Board>;
-  resumeTrip(tripId: string, at?: string): Promise<Board>;
+  cancelTrip(tripId: string, at?: string, seenVersion?: number): Promise<Board>;
+  resumeTrip(tripId: string, at?: string, seenVersion?: number): Promise<Board>;
   closeSession(): Promise<void>;
 }
 
@@ -42,12 +46,14 @@ function busClient(driver: Channel, busId: string): BusClient {
     boardSince: (version) => driver.get(board, boardReplySchema, { since: String(version) }),
     startTrip: (direction, tap) =>
       driver.post(path`/buses/${busId}/trips`, boardSchema, { direction, ...tap }),
-    sendActions: (tripId, actions) =>
-      driver.post(`${trip(tripId)}/actions`, actionReplySchema, { actions }),
+    sendActions: (tripId, actions, seenVersion) =>
+      driver.post(`${trip(tripId)}/actions`, actionReplySchema, { actions, seenVersion }),
     endTrip: (tripId, busChecked, tap) =>
       driver.post(`${trip(tripId)}/end`, boardSchema, { busChecked, ...tap }),
-    cancelTrip: (tripId, at) => driver.post(`${trip(tripId)}/cancel`, boardSchema, { at }),
-    resumeTrip: (tripId, at) => driver.post(`${trip(tripId)}/resume`, boardSchema, { at }),
+    cancelTrip: (tripId, at, seenVersion) =>
+      driver.post(`${trip(tripId)}/cancel`, boardSchema, { at, seenVersion }),
+    resumeTrip: (tripId, at, seenVersion) =>
+      driver.post(`${trip(tripId)}/resume`, boardSchema, { at, seenVersion }),
     closeSession: () => driver.tell('delete', '/driver/session'),
   };
 }

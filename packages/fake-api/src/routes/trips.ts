@@ -4,6 +4,7 @@ import {
   endTrip,
   isEndOvertaken,
   isOverActionLimit,
+  isRestoredSince,
   OLDEST_START_MS,
   outlivingCancel,
   resumeTrip,
@@ -20,6 +21,7 @@ import {
   endTripSchema,
   startTripSchema,
   tripMomentSchema,
+  tripWriteSchema,
   type ActionReply,
   type Board,
   type StartTrip,
@@ -34,6 +36,14 @@ import { tripsOf } from '../views';
 
 function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
   return trips.find(({ trip, joins }) => trip.id === id || joins.has(id));
+}
+
+function unlessRestored<Reply>(handle: (call: Call) => Reply): (call: Call) => Reply {
+  return (call) => {
+    const { version } = driverOfBus(call).bus;
+    const { seenVersion } = valid(tripWriteSchema, call.input ?? {});
+    return isRestoredSince(seenVersion, version) ? refuse('server_restored') : handle(call);
+  };
 }
 
 function namedTrip(call: Call): { bus: FakeBus; sessionId: string; stored: FakeTrip } {
@@ -164,9 +174,9 @@ function resume(call: Call): Board {
 }
 
 export const tripRoutes = {
-  startTrip: ['POST /buses/:id/trips', start],
-  sendActions: ['POST /buses/:id/trips/:id/actions', sendActions],
-  endTrip: ['POST /buses/:id/trips/:id/end', end],
-  cancelTrip: ['POST /buses/:id/trips/:id/cancel', cancel],
-  resumeTrip: ['POST /buses/:id/trips/:id/resume', resume],
+  startTrip: ['POST /buses/:id/trips', unlessRestored(start)],
+  sendActions: ['POST /buses/:id/trips/:id/actions', unlessRestored(sendActions)],
+  endTrip: ['POST /buses/:id/trips/:id/end', unlessRestored(end)],
+  cancelTrip: ['POST /buses/:id/trips/:id/cancel', unlessRestored(cancel)],
+  resumeTrip: ['POST /buses/:id/trips/:id/resume', unlessRestored(resume)],
 } satisfies Record<string, Route>;

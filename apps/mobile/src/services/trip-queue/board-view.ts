@@ -22,7 +22,10 @@ export interface ChildState extends State {
 }
 
 /** The bus as of today, with this phone's Starts, Ends and guests. A mark does not change it. */
-export type ShownBoard = Omit<Board, 'marks' | 'explanations' | 'tripAliases' | 'version'>;
+export type ShownBoard = Omit<
+  Board,
+  'marks' | 'explanations' | 'otherTrips' | 'tripAliases' | 'version'
+>;
 
 /** The children of the shown trip, and how this phone's taps stand. */
 export interface BoardView {

@@ -1,5 +1,5 @@
 import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
-import { boardAfter, boardAsOf, refusalOf } from '@school-transport/rules';
+import { boardAfter, boardAsOf, isRestoredSince, refusalOf } from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
 import type { Journal } from './journal';
@@ -17,19 +17,23 @@ export function isFailure(error: unknown, kind: ApiFailure['kind']): error is Ap
   return error instanceof ApiFailure && error.kind === kind;
 }
 
-function requestFor(client: BusClient, { tripId, action }: TripEntry): Promise<Board> {
+function requestFor(
+  client: BusClient,
+  { tripId, action }: TripEntry,
+  seenVersion: number,
+): Promise<Board> {
   const { id, at, driverName } = action;
   switch (action.type) {
     case 'start': {
       const { direction, listVersion } = action;
-      return client.startTrip(direction, { id, at, listVersion, driverName });
+      return client.startTrip(direction, { id, at, listVersion, driverName, seenVersion });
     }
     case 'end':
-      return client.endTrip(tripId, action.busChecked, { at, driverName });
+      return client.endTrip(tripId, action.busChecked, { at, driverName, seenVersion });
     case 'cancel':
-      return client.cancelTrip(tripId, at);
+      return client.cancelTrip(tripId, at, seenVersion);
     case 'resume':
-      return client.resumeTrip(tripId, at);
+      return client.resumeTrip(tripId, at, seenVersion);
   }
 }
 
@@ -85,6 +89,8 @@ export class Exchange {
     try {
       await (Array.isArray(request) ? this.sendBatch(request) : this.sendTripAction(request));
     } catch (error) {
+      // The request stays unsent, and goes again behind whatever the server turns out to lack.
+      if (hasCode(error, 'server_restored')) return this.readBoard();
       if (!isFailure(error, 'refused')) throw error;
       await this.takeRefusal(Array.isArray(request) ? request : [request], error);
     }
@@ -123,16 +129,13 @@ export class Exchange {
 
   private async sendBatch(batch: ChildEntry[]): Promise<void> {
     const { journal } = this.parts;
-    const { reached } = this;
     const tripId = batch[0]?.tripId ?? '';
     const actions = batch.map(({ action }) => action);
-    const reply = await this.client.sendActions(tripId, actions);
+    const reply = await this.client.sendActions(tripId, actions, this.reached);
     const { results, version } = reply;
     if (actions.some(({ id }, index) => results[index]?.id !== id)) {
       throw new Error('The reply is not for this batch.');
     }
-    // The batch stays unsent until the server's loss is made good, and then gets the same answers.
-    if (version < reached) return this.readBoard();
     const answers = new Map(
       results.map((it) => [it.id, { status: it.outcome, reason: refusalOf(it), version }]),
     );
@@ -146,7 +149,7 @@ export class Exchange {
   private async sendTripAction(entry: TripEntry): Promise<void> {
     const { journal, clock } = this.parts;
     const { reached } = this;
-    const board = await clock.setBy(() => requestFor(this.client, entry));
+    const board = await clock.setBy(() => requestFor(this.client, entry, reached));
     const { version } = board;
     await this.adopt(board, reached, () => journal.amend([entry], { status: 'applied', version }));
   }
@@ -173,7 +176,9 @@ export class Exchange {
     const wentBack = board.version < reached;
     const lostTripIds = await this.lostTrips(board);
     await this.change(async (snapshot) => {
-      if (wentBack) await journal.release(journal.entries.filter(isAccepted));
+      if (isRestoredSince(reached, board.version)) {
+        await journal.release(journal.entries.filter(isAccepted));
+      }
       await first?.();
       if (board.version < snapshot.version && !wentBack) return journal.take(snapshot);
       await journal.prepend(lostSince(snapshot, board, lostTripIds, newId));

@@ -13,6 +13,7 @@ export function boardFromFormat1(stored: unknown): unknown {
     ...board,
     trip,
     trips: trip ? [trip] : [],
+    otherTrips: { marks: [], explanations: [], guests: [] },
     tripAliases: {},
     lists: { to_school: board.students, from_school: board.students },
     explanations: [],

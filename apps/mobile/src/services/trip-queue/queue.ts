@@ -1,4 +1,4 @@
-import { allRecords, DAY_MS, MINUTE_MS } from '@school-transport/rules';
+import { boardRecords, DAY_MS, MINUTE_MS } from '@school-transport/rules';
 import { MAX_BATCH_ACTIONS, type Board } from '@school-transport/types';
 import {
   isAboutChild,
@@ -80,7 +80,7 @@ export function needsReplay(entry: Entry, snapshot: Board): boolean {
  * duplicate stays for its trip, so that this phone cannot undo the other phone's mark by it.
  */
 export function absorbedBy(snapshot: Board, entries: readonly Entry[]): Entry[] {
-  const ids = new Set([...allRecords(snapshot), ...snapshot.trips].map(({ id }) => id));
+  const ids = new Set([...boardRecords(snapshot), ...snapshot.trips].map(({ id }) => id));
   return entries.filter((entry) => {
     if (ids.has(entry.action.id)) return true;
     if (!isAccepted(entry) || needsReplay(entry, snapshot)) return false;

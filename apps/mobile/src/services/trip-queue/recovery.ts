@@ -1,7 +1,9 @@
 import {
-  allRecords,
+  boardRecords,
+  eitherList,
   endTrip,
   isExplanation,
+  isRestoredSince,
   PART_OF,
   settle,
   type RidePart,
@@ -22,17 +24,31 @@ import {
  * and time.
  */
 
-const PARTS_IN_ORDER: RidePart[] = ['excuse', 'boarding', 'leaving'];
+/** An order in which each applies: no excuse while a boarding stands, and no leaving until one does. */
+const SENDING_ORDER: [part: RidePart, undone: boolean][] = [
+  ['excuse', true],
+  ['boarding', true],
+  ['excuse', false],
+  ['boarding', false],
+  ['leaving', true],
+  ['leaving', false],
+];
 
 function findTrip({ trips, tripAliases }: Board, id: string): Trip | undefined {
   return trips.find((trip) => trip.id === (tripAliases[id] ?? id));
 }
 
+function recordsOf(board: Board, tripId: string): ChildRecord[] {
+  return boardRecords(board).filter((record) => record.tripId === tripId);
+}
+
 /** The trips that matter to this phone and that the server has either closed or lost. */
 export function tripsMissing(earlier: Board, board: Board, entries: readonly Entry[]): Trip[] {
   const matters = ({ id, state, date }: Trip): boolean =>
-    entries.some(({ tripId }) => tripId === id) ||
-    (id === earlier.trip?.id && (state === 'in_progress' || date === board.school.today));
+    isRestoredSince(earlier.version, board.version) ||
+    state === 'in_progress' ||
+    date === board.school.today ||
+    entries.some(({ tripId }) => tripId === id);
   return earlier.trips.filter((trip) => !findTrip(board, trip.id) && matters(trip));
 }
 
@@ -40,7 +56,9 @@ export function tripsMissing(earlier: Board, board: Board, entries: readonly Ent
 function claimFor({ id, studentId, kind, tappedAt: at }: ChildRecord, board: Board): Action[] {
   if (isExplanation(kind)) return [{ id, at, type: 'explain', studentId, explanation: kind }];
   if (id !== studentId) return [{ id, at, type: 'mark', studentId, kind }];
-  const guest = board.students.find((student) => student.id === id);
+  const guest = [...board.students, ...board.otherTrips.guests].find(
+    (student) => student.id === id,
+  );
   return guest ? [{ id, at, type: 'guest', name: guest.name }] : [];
 }
 
@@ -49,7 +67,7 @@ function isRepeatable({ kind, correctionId }: ChildRecord): boolean {
   return kind === 'boarded' || !correctionId;
 }
 
-/** The taps that bring the server's records of the shown trip up to the earlier snapshot's. */
+/** The taps that bring the server's records of a trip up to the earlier snapshot's. */
 function lostRecords(
   earlier: Board,
   trip: Trip,
@@ -57,11 +75,10 @@ function lostRecords(
   newId: () => string,
 ): Draft[] {
   const keptById = new Map(kept.map((record) => [record.id, record]));
-  const had = allRecords(earlier).filter(isRepeatable);
-  const inOrder = PARTS_IN_ORDER.flatMap((part) => {
-    const ofPart = had.filter(({ kind }) => PART_OF[kind] === part);
-    return [...ofPart.filter(({ undone }) => undone), ...ofPart.filter(({ undone }) => !undone)];
-  });
+  const had = recordsOf(earlier, trip.id).filter(isRepeatable);
+  const inOrder = SENDING_ORDER.flatMap(([part, isUndone]) =>
+    had.filter(({ kind, undone }) => PART_OF[kind] === part && undone === isUndone),
+  );
   const revived = inOrder.filter(({ id, undone }) => undone && keptById.get(id)?.undone === false);
   // Undone records go too, so that another phone with an older snapshot cannot revive them.
   const missing = inOrder.filter(
@@ -74,10 +91,12 @@ function lostRecords(
     return [...claim, ...undo].map((action) => ({ studentId, action, undone }));
   });
 
-  const listed = earlier.students.flatMap(({ id, guest }) => (guest ? [] : id));
+  // A guest's student id is their boarding's, and that tap is what makes them a rider.
+  const recordIds = new Set(had.map(({ id }) => id));
+  const listed = had.filter(({ studentId }) => !recordIds.has(studentId));
   const ledger = {
     trip: { ...trip, state: 'in_progress' as const },
-    riderIds: [...listed, ...kept.map(({ studentId }) => studentId)],
+    riderIds: [...listed, ...kept].map(({ studentId }) => studentId),
     records: kept,
     results: [],
   };
@@ -92,28 +111,30 @@ function lostRecords(
     .map(({ studentId, action }) => ({ tripId: trip.id, studentId, action }));
 }
 
-/** The records to send again for the trip that the earlier snapshot showed. */
+/** The records to send again for one of the earlier snapshot's trips. */
 function recordsToResend(
   earlier: Board,
   board: Board,
+  was: Trip,
   isLost: boolean,
   newId: () => string,
 ): Draft[] {
-  const { trip: was } = earlier;
-  if (!was) return [];
   if (isLost) return lostRecords(earlier, { ...was, endedAt: null }, [], newId);
   const now = findTrip(board, was.id);
-  if (now && now.id === board.trip?.id) {
-    // The office's erasing of a child also takes records away, and that must not be undone.
-    const riders = new Set(board.students.map(({ id }) => id));
-    return lostRecords(earlier, now, allRecords(board), newId).filter(
-      ({ studentId = '', action }) =>
-        !now.endedAt || riders.has(studentId) || action.type === 'guest',
-    );
+  if (!now) {
+    // It has closed and left the board, so nothing can be compared. A repeat is harmless.
+    return was.endedAt
+      ? []
+      : lostRecords(earlier, { ...was, endedAt: board.serverTime }, [], newId);
   }
-  // The board has moved on from a running trip, so nothing can be compared. A repeat is harmless.
-  const over = { ...(now ?? was), endedAt: board.serverTime };
-  return was.endedAt ? [] : lostRecords(earlier, over, [], newId);
+  const lost = lostRecords(earlier, { ...now, id: was.id }, recordsOf(board, now.id), newId);
+  if (!now.endedAt || isRestoredSince(earlier.version, board.version)) return lost;
+  // The office's erasing of a child also takes records from an ended trip, and must not be undone.
+  if (was.endedAt) return [];
+  const riders = new Set([...board.students, ...eitherList(board.lists)].map(({ id }) => id));
+  return lost.filter(
+    ({ studentId = '', action }) => riders.has(studentId) || action.type === 'guest',
+  );
 }
 
 /** The Ends, the second being another phone's bus check, that `now` lacks of `was`. */
@@ -147,28 +168,28 @@ export function lostSince(
     const asDraft = (action: TripAction): Draft => ({ tripId: now?.id ?? id, action });
     return [
       ...opening.map(asDraft),
-      ...(id === earlier.trip?.id ? recordsToResend(earlier, board, isLost, newId) : []),
+      ...recordsToResend(earlier, board, was, isLost, newId),
       ...(now || isLost ? lostEnds(was, now, newId).map(asDraft) : []),
     ];
   });
 }
 
-/** The shown trip as taps, for a server that may have none of it. What it has is only repeated. */
-export function wholeTrip(snapshot: Board, newId: () => string): Draft[] {
-  if (!snapshot.trip) return [];
-  return lostSince(snapshot, { ...snapshot, trips: [] }, new Set([snapshot.trip.id]), newId);
+/** The board's trips as taps, for a server that may have none. What it has is only repeated. */
+export function everyTap(snapshot: Board, newId: () => string): Draft[] {
+  const tripIds = new Set(snapshot.trips.map(({ id }) => id));
+  return lostSince(snapshot, { ...snapshot, trips: [] }, tripIds, newId);
 }
 
 /** The entries that the server accepted, and that a later snapshot shows it to have forgotten. */
 export function forgottenBy(snapshot: Board, entries: readonly Entry[]): Entry[] {
-  const records = new Map(allRecords(snapshot).map((record) => [record.id, record]));
+  const records = new Map(boardRecords(snapshot).map((record) => [record.id, record]));
   const starts = entries.filter(isUnsentStart);
   return entries.filter(isAccepted).filter((entry) => {
     const { tripId, version = 0 } = entry;
     // Only what is behind the Start: an entry ahead of it would be sent again for ever.
     const isBehindStart = starts.some((start) => start.tripId === tripId && start.seq < entry.seq);
     if (isBehindStart && !findTrip(snapshot, tripId)) return true;
-    const isCheckable = tripId === snapshot.trip?.id && version < snapshot.version;
+    const isCheckable = findTrip(snapshot, tripId) && version < snapshot.version;
     if (!isCheckable || !isAboutChild(entry) || entry.status !== 'applied') return false;
     const { action } = entry;
     return action.type === 'undo' ? !records.get(action.markId)?.undone : !records.has(action.id);

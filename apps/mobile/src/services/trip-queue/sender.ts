@@ -4,7 +4,7 @@ import { Exchange, isFailure, type Parts } from './exchange';
 import type { Link } from './journal';
 import { oneAtATime } from './one-at-a-time';
 import { nextRequest, overdue } from './queue';
-import { wholeTrip } from './recovery';
+import { everyTap } from './recovery';
 
 /** The slow poll that covers for lost hints. It is also how the server knows the phone is there. */
 export const POLL_MS = 20_000;
@@ -100,15 +100,15 @@ export class Sender {
   private noticeRevocation(error: unknown): void {
     if (!isFailure(error, 'unauthorized') || this.exchange.ended) return;
     this.stop();
-    if (hasCode(error, 'no_session')) this.keepTripForNextScan();
+    if (hasCode(error, 'no_session')) this.keepTripsForNextScan();
     this.onRevoked();
   }
 
-  /** A server that has no such session was restored to before the scan, and lost the trip too. */
-  private keepTripForNextScan(): void {
+  /** A server that has no such session was restored to before the scan, and may lack the trips too. */
+  private keepTripsForNextScan(): void {
     const { journal, newId } = this.parts;
     journal
-      .inTurn(() => journal.prepend(journal.snapshot ? wholeTrip(journal.snapshot, newId) : []))
+      .inTurn(() => journal.prepend(journal.snapshot ? everyTap(journal.snapshot, newId) : []))
       .catch(() => undefined);
   }
 

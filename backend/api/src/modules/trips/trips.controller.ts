@@ -1,4 +1,5 @@
 import { Body, Controller, Param, Post } from '@nestjs/common';
+import { isRestoredSince } from '@school-transport/rules';
 import {
   actionBatchSchema,
   actionReplySchema,
@@ -12,11 +13,18 @@ import {
   type EndTrip,
   type StartTrip,
   type TripMoment,
+  type TripWrite,
 } from '@school-transport/types';
 import { Who, type DriverCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
+import { ApiError } from '../../common/api-error';
 import { ActionsService } from './actions.service';
 import { TripsService } from './trips.service';
+
+/** A tap builds on those before it, so the phone must first send again any that a restore took. */
+function refuseIfRestored({ version }: DriverCaller, { seenVersion }: TripWrite): void {
+  if (isRestoredSince(seenVersion, version)) throw new ApiError('server_restored');
+}
 
 @Controller('buses/:busId/trips')
 export class TripsController {
@@ -33,6 +41,7 @@ export class TripsController {
     reply: boardSchema,
   })
   start(@Who() driver: DriverCaller, @Body() request: StartTrip): Promise<Board> {
+    refuseIfRestored(driver, request);
     return this.trips.start(driver, request);
   }
 
@@ -47,9 +56,10 @@ export class TripsController {
   act(
     @Who() driver: DriverCaller,
     @Param('tripId') tripId: string,
-    @Body() { actions }: ActionBatch,
+    @Body() request: ActionBatch,
   ): Promise<ActionReply> {
-    return this.actions.receive(driver, tripId, actions);
+    refuseIfRestored(driver, request);
+    return this.actions.receive(driver, tripId, request.actions);
   }
 
   @Post(':tripId/end')
@@ -59,6 +69,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: EndTrip,
   ): Promise<Board> {
+    refuseIfRestored(driver, request);
     return this.trips.end(driver, tripId, request);
   }
 
@@ -74,6 +85,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
+    refuseIfRestored(driver, request);
     return this.trips.cancel(driver, tripId, request);
   }
 
@@ -89,6 +101,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
+    refuseIfRestored(driver, request);
     return this.trips.resume(driver, tripId, request);
   }
 }

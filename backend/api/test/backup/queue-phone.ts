@@ -1,0 +1,63 @@
+import { createApi, type BusClient } from '@school-transport/api-client';
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished } from 'vitest';
+import { TripQueue } from '../../../../apps/mobile/src/services/trip-queue';
+import type { TestApi } from '../support';
+
+export const SOON = { timeout: 30_000, interval: 10 };
+
+/** The app's own queue, on the server's clock, calling whichever address the server has now. */
+export class QueuePhone {
+  hasSignal = true;
+  readonly queue: TripQueue;
+
+  constructor(private readonly api: TestApi) {
+    const items = new Map<string, string>();
+    const now = () => api.clock.now();
+    this.queue = new TripQueue({
+      storage: {
+        getAllKeys: async () => [...items.keys()],
+        getItem: async (key) => items.get(key) ?? null,
+        multiSet: async (pairs) => pairs.forEach(([key, value]) => items.set(key, value)),
+        multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
+      },
+      clocks: { wall: now, steady: now },
+      newId: randomUUID,
+      drawingMs: 0,
+    });
+    this.queue.onRevoked(() => void this.queue.close());
+    onTestFinished(() => this.queue.close());
+  }
+
+  get state() {
+    return this.queue.state.getState();
+  }
+
+  async scan(qr: string) {
+    const { token, board } = await this.driverApi().openSession({ qr, deviceId: randomUUID() });
+    const client = () => this.driverApi().forBus(token, board.bus.id);
+    const calls = Object.keys(client()).map((name) => [
+      name,
+      async (...details: unknown[]) => client()[name](...details),
+    ]);
+    await this.queue.open(Object.fromEntries(calls) as BusClient, board);
+  }
+
+  /** With signal, it also waits for the server's answer to be on the stored board. */
+  async tap(command: string, ...details: unknown[]) {
+    expect(await this.queue[command](...details)).toEqual({ outcome: 'queued' });
+    if (!this.hasSignal) return;
+    await expect.poll(() => this.queue['journal'].all, SOON).toEqual([]);
+  }
+
+  reconnect() {
+    this.hasSignal = true;
+    this.queue.sync();
+  }
+
+  private driverApi() {
+    if (!this.hasSignal) throw new Error('No signal.');
+    const credentials = { read: () => null, save() {}, onSessionEnded() {} };
+    return createApi({ baseUrl: this.api.url, credentials }).driver;
+  }
+}

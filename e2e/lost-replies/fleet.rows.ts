@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '../support';
 import { signIn } from '../support/entry';
 import { choose, fill, leaveOneOnBus, openBus } from '../support/fleet';
@@ -48,6 +49,26 @@ export const fleetRows: Row[] = [
       await losingReply(() => phone.tap('Save'));
       await phone.see('1/1 dropped');
       expect(await findings(scene)).toEqual(['dropped']);
+    },
+  },
+  {
+    route: 'POST /buses/{busId}/reopenings',
+    outcome: 'the flag is found to be open again',
+    async play(scene) {
+      const { school, phone, losingReply } = scene;
+      const driver = await school.drive('7');
+      await driver.start('to_school');
+      await driver.end(false);
+      const { id: busId, flags } = await school.bus('7');
+      const mistake = { id: randomUUID(), flagId: flags[0]!.id, finding: 'bus_searched' as const };
+      await school.transporter.api.today.resolve(busId, mistake);
+      await signIn(phone, school);
+      await choose(phone, 'checkbox', 'Needs attention');
+      await phone.tap('Reopen');
+      await losingReply(() => phone.tap('Reopen the flag'));
+      await phone.see('walk to the back');
+      await phone.seeNo('will be taken back');
+      expect(await findings(scene)).toEqual(['reopened', 'bus_searched']);
     },
   },
   {

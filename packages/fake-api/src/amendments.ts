@@ -5,8 +5,10 @@ export function amend(stored: FakeTrip, { riders, records, reviews, match }: Ame
   stored.riders = [...stored.riders, ...riders];
   const changed = records.map(({ receivedAt, markedBy, ...record }) => record);
   stored.marks = [...new Map([...stored.marks, ...changed].map((it) => [it.id, it])).values()];
-  const reviewOf = new Map(reviews.map(({ id, review }) => [id, review]));
-  for (const entry of stored.log) entry.review = reviewOf.get(entry.action.id) ?? entry.review;
+  const reviewOf = new Map(
+    reviews.map(({ id, review, declinedBy }) => [id, { review, declinedBy }]),
+  );
+  for (const entry of stored.log) Object.assign(entry, reviewOf.get(entry.action.id));
   if (match) stored.matches = { ...stored.matches, [match.guestId]: match.childId ?? undefined };
 }
 

@@ -9,12 +9,14 @@ import {
   type BusFacts,
   type ChildFacts,
   type CorrectionLine,
+  type Delisting,
   type Reading,
   type RefusalFacts,
   type RoundFacts,
   type TripFacts,
 } from '@school-transport/rules';
 import { riding } from './riders';
+import { secondedIds } from './seconded';
 import type { FakeBus, FakeSchool, FakeState, FakeTrip } from './state';
 import { busView, clockedSchool } from './views';
 
@@ -27,9 +29,9 @@ function busFacts(bus: FakeBus): BusFacts {
   return { ...busView(bus), active: true, hasDriverCode: code !== null, lastHeardAt, listed };
 }
 
-function refusalsOf({ log }: FakeTrip): RefusalFacts[] {
+function refusalsOf(stored: FakeTrip): RefusalFacts[] {
   const childOf = new Map<string, string | undefined>();
-  return log.flatMap(({ action, result, receivedAt, review }) => {
+  return stored.log.flatMap(({ action, result, sessionId, receivedAt, review, declinedBy }) => {
     const { id, at: tappedAt, driverName: markedBy } = action;
     const studentId =
       action.type === 'undo' ? childOf.get(action.markId) : claimOf(action).studentId;
@@ -42,10 +44,15 @@ function refusalsOf({ log }: FakeTrip): RefusalFacts[] {
       markedBy,
       reason,
       review,
+      declinedBy,
+      sessionId,
       tappedAt,
       receivedAt: toInstant(receivedAt),
     };
-    if (action.type === 'undo') return { ...tap, action: 'undo', markId: action.markId };
+    if (action.type === 'undo') {
+      const seconded = secondedIds(stored, sessionId).includes(action.markId);
+      return { ...tap, action: 'undo', markId: action.markId, seconded };
+    }
     if (action.type === 'guest') return { ...tap, action: 'guest', guestName: action.name };
     return { ...tap, action: claimOf(action).kind };
   });
@@ -105,6 +112,12 @@ function childFacts(fleet: FakeBus[]): ChildFacts[] {
   return [...children.values()];
 }
 
+function delistingsOf({ id: busId, former }: FakeBus): Delisting[] {
+  const home = former.filter(({ child }) => child.only !== 'to_school');
+  const latest = new Map(home.map(({ child, until }) => [child.id, until]));
+  return [...latest].map(([childId, at]) => ({ childId, busId, at }));
+}
+
 /** Everything that the fake holds of a school, read by the rules that the server uses. */
 export function readingOf(state: FakeState, school: FakeSchool): Reading {
   const fleet = [...state.buses.values()].filter((bus) => bus.school === school);
@@ -115,6 +128,7 @@ export function readingOf(state: FakeState, school: FakeSchool): Reading {
     now,
     buses: fleet.map(busFacts),
     rounds: roundsOf(trips),
+    delistings: fleet.flatMap(delistingsOf),
     trips,
     children: childFacts(fleet),
     corrections: state.corrections.filter(({ busId }) => state.buses.get(busId)?.school === school),

@@ -22,6 +22,7 @@ interface LoggedAction {
   sessionId: string;
   receivedAt: number;
   review?: Review;
+  declinedBy?: string;
 }
 
 export interface FakeTrip {

@@ -31,6 +31,8 @@ export interface Ledger {
   results: Iterable<ActionResult>;
   /** The boardings that a phone other than the sender has also tapped, and been told `duplicate`. */
   secondedIds?: Iterable<string>;
+  /** Which phone sent each action, where they are not all from one. */
+  senders?: ReadonlyMap<string, string | undefined>;
 }
 
 /** An action met for the first time. Its result must be stored together with its effect. */
@@ -84,12 +86,16 @@ class RecordBook {
   private readonly standing = new Map<string, Standing>();
   private readonly riders: Set<string>;
   private readonly seconded: Set<string>;
+  /** The phones whose taps, among these actions, were duplicates of each boarding. */
+  private readonly seconders = new Map<string, Set<string | undefined>>();
+  private readonly senders: Ledger['senders'];
   private readonly trip: Ledger['trip'];
 
   constructor(ledger: Ledger) {
     this.trip = ledger.trip;
     this.riders = new Set(ledger.riderIds);
     this.seconded = new Set(ledger.secondedIds);
+    this.senders = ledger.senders;
     for (const record of ledger.records) {
       this.results.set(record.id, { id: record.id, outcome: 'applied' });
       this.keep(record);
@@ -112,9 +118,22 @@ class RecordBook {
   enter({ action, result, records }: Decision): void {
     this.results.set(result.id, result);
     for (const record of records) this.keep(record);
+    if (result.outcome === 'duplicate') this.second(action);
     if (action.type !== 'guest' || result.outcome !== 'applied') return;
     this.riders.add(action.id);
     this.guests.push(guestOf(action));
+  }
+
+  private second(action: Action): void {
+    if (action.type !== 'mark' || action.kind !== 'boarded') return;
+    const boardingId = this.standing.get(action.studentId)?.boarding?.id ?? '';
+    const phones = this.seconders.get(boardingId) ?? new Set();
+    this.seconders.set(boardingId, phones.add(this.senders?.get(action.id)));
+  }
+
+  private isSeconded({ id, markId }: UndoAction): boolean {
+    const phones = [...(this.seconders.get(markId) ?? [])];
+    return this.seconded.has(markId) || phones.some((phone) => phone !== this.senders?.get(id));
   }
 
   private keep(record: ChildRecord): void {
@@ -155,14 +174,15 @@ class RecordBook {
     return replaced ? [{ ...replaced, undone: true }, made] : [made];
   }
 
-  private judgeUndo({ markId, at }: UndoAction): Verdict {
+  private judgeUndo(undo: UndoAction): Verdict {
+    const { markId, at } = undo;
     const record = this.records.get(markId);
     if (!record) {
       const wasDuplicate = this.results.get(markId)?.outcome === 'duplicate';
       return wasDuplicate ? 'marked_on_another_phone' : 'unknown_mark';
     }
     if (record.correctionId) return 'set_by_transporter';
-    if (this.seconded.has(markId)) return 'marked_on_another_phone';
+    if (this.isSeconded(undo)) return 'marked_on_another_phone';
     if (Date.parse(at) - Date.parse(record.tappedAt) > UNDO_WINDOW_MS) return 'undo_too_late';
     const leaving = record.kind === 'boarded' && this.standing.get(record.studentId)?.leaving;
     if (leaving) return leaving.kind === 'dropped' ? 'drop_stands' : 'explanation_stands';

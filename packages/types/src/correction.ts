@@ -46,6 +46,13 @@ export const matchGuestSchema = request.extend({
 });
 export type MatchGuest = z.infer<typeof matchGuestSchema>;
 
+/** Takes back a resolution of a whole flag. Both ids are copied from the correction on screen. */
+export const reopeningSchema = request.extend({
+  resolutionId: idSchema,
+  tripId: idSchema.nullable(),
+});
+export type Reopening = z.infer<typeof reopeningSchema>;
+
 export const correctionKindSchema = z.enum([
   ...findingSchema.options,
   'matched',
@@ -64,6 +71,8 @@ export const correctionSchema = runSchema.extend({
   /** The flag that it resolved, if any. */
   flag: flagKindSchema.nullable(),
   note: z.string().nullable(),
+  /** It closed a whole flag, and can be taken back. */
+  reopenable: z.boolean().optional(),
   children: z.array(
     z.object({ id: idSchema, name: z.string(), was: childStatusSchema.nullable() }),
   ),

@@ -91,6 +91,7 @@ export const flags = {
   match: (name: string): string => `Match ${name}`,
   lately: 'Resolved and corrected',
   resolvedFlag: (title: string): string => `Resolved: ${title}`,
+  reopenedFlag: (title: string): string => `Reopened: ${title}`,
   byAt: (email: string, time: string): string => `By ${email}, ${time}`,
   was: (name: string, status: string): string => `${name} (was: ${status})`,
   note: (note: string): string => `Note: ${note}`,
@@ -115,6 +116,11 @@ export const correcting = {
   discardTitle: 'Discard this note?',
   perhapsSaved: 'It may or may not have been saved.',
   unsaved: 'Nothing has been saved.',
+  reopen: 'Reopen',
+  reopenQuestion: (bus: string): string => `Was this a mistake on ${bus}?`,
+  reopenWarning: (finding: string): string =>
+    `“${finding}” will be taken back in your name, and the flag returns if it still holds.`,
+  reopenConfirm: 'Reopen the flag',
   matchTitle: 'Match a guest',
   matchPrompt: (guest: string): string => `Which child is “${guest}”?`,
   matchQuestion: (guest: string, child: string, classSection: string): string =>

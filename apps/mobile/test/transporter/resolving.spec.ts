@@ -124,6 +124,26 @@ it('counts a phone’s late marks with one tap', async () => {
   ).toBeVisible();
 });
 
+it('reopens a bus check that a colleague resolved by mistake, though the first try fails', async () => {
+  const { fake, school, bus, open } = setScene();
+  await (await drive(fake, bus, 'to_school')).end(false);
+  const { today } = colleague(fake, school);
+  const { id: flagId } = (await today.read(school.id)).flags[0]!;
+  await today.resolve(bus.id, { id: randomUUID(), flagId, finding: 'bus_searched' });
+  await open();
+  await choose('checkbox', 'Needs attention (0)');
+  await tap('Reopen');
+  await see(/“The bus was searched and is empty” will be taken back/);
+  fake.faults.once('offline', 'addReopening');
+  await tap('Reopen the flag');
+  await see(/No connection/);
+  await tap('Reopen the flag');
+
+  await see('Have someone walk to the back of the bus now.');
+  await see('Reopened: Ended without the empty-bus check');
+  expect(screen.queryByRole('button', { name: /Reopen/ })).toBeNull();
+});
+
 it('changes nothing offline', async () => {
   const { fake, bus, open } = await twoNotDropped();
   await open();

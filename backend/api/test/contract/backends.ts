@@ -39,6 +39,7 @@ export interface Backend {
   enrolmentQr(email: string, school: School): Promise<string>;
   driverCode(busId: string): Promise<string>;
   moveChild(childId: string, fromBusId: string, toBusId: string): Promise<void>;
+  removeChild(childId: string, busId: string): Promise<void>;
   oneTimeCode(email: string, secret: string): string;
   feedback(schoolId: string): Promise<object[]>;
 }
@@ -72,6 +73,12 @@ export function fakeBackend(clock: TestClock): Backend {
         bus(to),
       );
     },
+    async removeChild(childId, from) {
+      seed.removeChild(
+        bus(from).students.find(({ id }) => id === childId)!,
+        bus(from),
+      );
+    },
     oneTimeCode: (email) => seed.oneTimeCode(user(email)),
     feedback: async (schoolId) => state.feedback.filter((sent) => sent.schoolId === schoolId),
   };
@@ -81,6 +88,12 @@ export function realBackend(api: TestApi): Backend {
   const { students, transporterSchools: links, feedback } = tables;
   const transporterIds = new Map<string, string>();
   let passwordHash: string | undefined;
+  const changeChild = (childId: string, change: object, busIds: string[]) =>
+    api.database.transaction(async (tx) => {
+      await keepFormerRides(tx, [childId], api.clock.instant());
+      await tx.db.update(students).set(change).where(eq(students.id, childId));
+      await publishRosterChange(tx, busIds);
+    });
   return {
     clock: api.clock,
     endpoint: () => ({ baseUrl: api.url }),
@@ -111,16 +124,8 @@ export function realBackend(api: TestApi): Backend {
       return qr;
     },
     driverCode: async (busId) => (await api.seed.driverCode(busId)).qr,
-    async moveChild(childId, from, to) {
-      await api.database.transaction(async (tx) => {
-        await keepFormerRides(tx, [childId], api.clock.instant());
-        await tx.db
-          .update(students)
-          .set({ busId: to, pmBusId: to })
-          .where(eq(students.id, childId));
-        await publishRosterChange(tx, [from, to]);
-      });
-    },
+    moveChild: (childId, from, to) => changeChild(childId, { busId: to, pmBusId: to }, [from, to]),
+    removeChild: (childId, from) => changeChild(childId, { active: false }, [from]),
     oneTimeCode: (_email, secret) => new TOTP({ secret }).generate({ timestamp: api.clock.now() }),
     feedback: (schoolId) =>
       api.database.db.select().from(feedback).where(eq(feedback.schoolId, schoolId)),

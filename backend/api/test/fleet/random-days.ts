@@ -18,7 +18,9 @@ const KINDS = {
   cancel: 1,
   resume: 1,
   wait: 3,
-  move: 1,
+  move: 2,
+  remove: 1,
+  reopen: 2,
   resolve: 3,
   correct: 3,
   match: 3,
@@ -101,8 +103,21 @@ export async function playableSchool(backend: Backend, prefix: string) {
       resume: () => line.resumeTrip(trip),
       wait: () => undefined,
       async move() {
-        if (child.busId !== bus.id) await backend.moveChild(child.id, child.busId, bus.id);
+        if (!child.busId || child.busId === bus.id) return;
+        await backend.moveChild(child.id, child.busId, bus.id);
         child.busId = bus.id;
+      },
+      async remove() {
+        if (child.busId) await backend.removeChild(child.id, child.busId);
+        child.busId = '';
+      },
+      async reopen() {
+        const { corrections } = await api.today.read(school.id);
+        const it = pick(
+          corrections.filter(({ reopenable }) => reopenable),
+          a,
+        );
+        if (it) await api.today.reopen(it.busId, { ...it, id: newId(), resolutionId: it.id });
       },
       async resolve() {
         const flag = pick((await api.today.read(school.id)).flags, a);
@@ -121,8 +136,8 @@ export async function playableSchool(backend: Backend, prefix: string) {
         const ride = pick(
           days.flatMap(({ rides }) => rides),
           a,
-        )!;
-        const status = pick(ride.choices, c);
+        );
+        const status = ride && pick(ride.choices, c);
         if (status)
           await api.today.correct(ride.busId, { ...ride, id: newId(), was: ride.status, status });
       },

@@ -85,6 +85,17 @@ describe('the register of an imperfect day', () => {
     ]);
   });
 
+  it('keeps a resolution that was taken back, and says so', async () => {
+    const { api: phone, school, one, resolve } = await schoolDay(world);
+    const { trip, end } = await one.start('to_school');
+    await end(false);
+    const { id: resolutionId } = await resolve('no_bus_check', 'bus_searched');
+    await phone.today.reopen(one.id, { id: randomUUID(), resolutionId, tripId: trip.id });
+    expect((await registerOf(school))[0]!.correction).toMatch(
+      /bus_searched, resolves no_bus_check \| .*: reopened, brings back no_bus_check$/,
+    );
+  });
+
   it('tells the two hours of the autumn change apart, in the timezone of the day', async () => {
     api.clock.set('2026-10-24T23:50:00Z');
     const school = await schoolWith(api, children(1), 'Europe/London');

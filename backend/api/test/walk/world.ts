@@ -45,6 +45,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const correction = { id: randomUUID(), note: 'Her father rang.' };
   const children = [{ id: studentId, status: 'not_dropped' }];
   const resolution = { flagId: `child_not_dropped ${tripId}`, finding: 'dropped', children };
+  const reopening = { resolutionId: randomUUID(), tripId };
   const ride = { date: '2026-03-02', direction: 'to_school', tripId, riderId: studentId };
   const change = { was: 'not_marked', status: 'absent' };
   const match = { tripId, guestId: world.guestId, childId: studentId };
@@ -72,6 +73,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'GET /schools/:schoolId/today/names': ['transporter', { group: 'onBus' }],
     'GET /schools/:schoolId/children/:childId/history': ['transporter'],
     'POST /buses/:busId/resolutions': ['transporter', { ...correction, ...resolution }],
+    'POST /buses/:busId/reopenings': ['transporter', { ...correction, ...reopening }],
     'POST /buses/:busId/corrections': ['transporter', { ...correction, ...ride, ...change }],
     'POST /buses/:busId/guest-matches': ['transporter', { ...correction, ...match }],
     'GET /schools/:schoolId/buses': ['transporter'],

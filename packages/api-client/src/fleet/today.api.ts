@@ -9,6 +9,7 @@ import {
   type FlagCounts,
   type GroupNames,
   type MatchGuest,
+  type Reopening,
   type Resolution,
   type Today,
 } from '@school-transport/types';
@@ -21,8 +22,9 @@ export interface TodayApi {
   /** `childId` may be a guest's. */
   history(schoolId: string, childId: string): Promise<ChildHistory>;
   flagCounts(): Promise<FlagCounts>;
-  /** These three are safe to send again with the same id. */
+  /** These four are safe to send again with the same id. */
   resolve(busId: string, request: Resolution): Promise<void>;
+  reopen(busId: string, request: Reopening): Promise<void>;
   correct(busId: string, request: CorrectRide): Promise<void>;
   matchGuest(busId: string, request: MatchGuest): Promise<void>;
 }
@@ -36,6 +38,7 @@ export function todayCalls(transporter: Channel): TodayApi {
       transporter.get(path`/schools/${schoolId}/children/${childId}/history`, childHistorySchema),
     flagCounts: () => transporter.get('/flag-counts', flagCountsSchema),
     resolve: (busId, body) => transporter.tell('post', path`/buses/${busId}/resolutions`, body),
+    reopen: (busId, body) => transporter.tell('post', path`/buses/${busId}/reopenings`, body),
     correct: (busId, body) => transporter.tell('post', path`/buses/${busId}/corrections`, body),
     matchGuest: (busId, body) =>
       transporter.tell('post', path`/buses/${busId}/guest-matches`, body),

@@ -5,6 +5,7 @@ import type {
   FlagCounts,
   GroupNames,
   MatchGuest,
+  Reopening,
   Resolution,
   Today,
 } from '@school-transport/types';
@@ -63,6 +64,11 @@ function useCorrection<Request>(send: (request: Request) => Promise<void>): ApiM
 export function useResolution(busId: string): ApiMutation<Resolution> {
   const { today } = useApi();
   return useCorrection((request) => today.resolve(busId, request));
+}
+
+export function useReopening(busId: string): ApiMutation<Reopening> {
+  const { today } = useApi();
+  return useCorrection((request) => today.reopen(busId, request));
 }
 
 export function useCorrectRide(busId: string): ApiMutation<CorrectRide> {

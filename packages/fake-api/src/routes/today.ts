@@ -5,6 +5,7 @@ import {
   matchGuest,
   namesOf,
   applyResolution,
+  reopenResolution,
   todayOf,
   type CorrectionRule,
   type Reading,
@@ -13,6 +14,7 @@ import {
   correctRideSchema,
   groupQuerySchema,
   matchGuestSchema,
+  reopeningSchema,
   resolutionSchema,
   type ChildHistory,
   type FlagCounts,
@@ -76,6 +78,7 @@ export const todayRoutes = {
   history: ['GET /schools/:id/children/:id/history', history],
   flagCounts: ['GET /flag-counts', flagCounts],
   addResolution: ['POST /buses/:id/resolutions', correcting(resolutionSchema, applyResolution)],
+  addReopening: ['POST /buses/:id/reopenings', correcting(reopeningSchema, reopenResolution)],
   correctRide: ['POST /buses/:id/corrections', correcting(correctRideSchema, correctRide)],
   matchGuest: ['POST /buses/:id/guest-matches', correcting(matchGuestSchema, matchGuest)],
 } satisfies Record<string, Route>;

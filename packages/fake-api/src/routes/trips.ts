@@ -31,6 +31,7 @@ import { carryOverExplanations, takeBackExplanations } from '../amendments';
 import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
 import { addListedRiders, addRiders } from '../riders';
+import { secondedIds } from '../seconded';
 import type { DriverSession, FakeBus, FakeState, FakeTrip } from '../state';
 import { tripsOf } from '../views';
 
@@ -88,17 +89,6 @@ function start(call: Call): Board {
     ? repeated.joins.get(request.id ?? '')?.isLate
     : storeStart(call.state, session, request);
   return isLate ? refuse('trip_already_run') : boardView(call.state, session);
-}
-
-function secondedIds({ log }: FakeTrip, senderId: string): string[] {
-  const lastBoarding = new Map<string, string>();
-  return log.flatMap(({ action, result: { outcome }, sessionId }) => {
-    if (action.type === 'guest') lastBoarding.set(action.id, action.id);
-    if (action.type !== 'mark' || action.kind !== 'boarded') return [];
-    if (outcome === 'applied') lastBoarding.set(action.studentId, action.id);
-    const isSecond = outcome === 'duplicate' && sessionId !== senderId;
-    return isSecond ? (lastBoarding.get(action.studentId) ?? []) : [];
-  });
 }
 
 function sendActions(call: Call): ActionReply {

@@ -3,7 +3,7 @@ import { hasBoarded } from '../child-state';
 import { PART_OF } from '../records';
 import { toInstant } from '../time';
 import { riderIdOf, type DayRide } from './child-days';
-import type { ChildFacts, CorrectionLine, RecordFacts, Review, TripFacts } from './facts';
+import type { ChildFacts, CorrectionLine, RecordFacts, RefusalFacts, TripFacts } from './facts';
 import { isDispute } from './gaps';
 import { statedWithNoTrip } from './no-trip';
 
@@ -24,7 +24,8 @@ export interface Amendment {
   riders: Student[];
   /** New records, and stored ones that no longer stand. A counted one was received earlier. */
   records: (RecordFacts & { receivedAt?: string })[];
-  reviews: { id: string; review: Review }[];
+  /** One with no review awaits it again. */
+  reviews: Pick<RefusalFacts, 'id' | 'review' | 'declinedBy'>[];
   match?: { guestId: string; childId: string | null };
 }
 

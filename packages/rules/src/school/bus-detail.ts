@@ -18,7 +18,7 @@ import type { BusFacts, ChildFacts, CorrectionLine, Seat, TripFacts } from './fa
 import { lateActions, tappedOf } from './flags';
 import type { Reading } from './reading';
 import type { Runs } from './runs';
-import { correctionViews, MOST_CORRECTIONS_SHOWN } from './today';
+import { correctionsShown } from './today';
 
 export function listingOf(runs: Runs, student: ChildFacts | undefined): Listing {
   const listed = (seat: Seat | null | undefined): Listing['to_school'] => {
@@ -143,7 +143,7 @@ export function rosterOf(
     school: facts.school,
     trips: inView.map((trip) => counted(trip, tallyOfRiders)),
     students,
-    corrections: correctionViews(lately).slice(0, MOST_CORRECTIONS_SHOWN),
+    corrections: correctionsShown(reading, lately),
     serverTime: toInstant(facts.now),
   };
 }

@@ -83,7 +83,12 @@ function recordView(record: RecordFacts): PastRide['records'][number] {
 
 export type OffsetOf = (trip: TripFacts) => number;
 
-function pastRide({ facts, runs }: Reading, ride: DayRide, offsetOf: OffsetOf): PastRide {
+function pastRide(
+  { facts }: Reading,
+  ride: DayRide,
+  offsetOf: OffsetOf,
+  firstDay: string,
+): PastRide {
   const { run, trip } = ride;
   const riderId = riderIdOf(ride);
   const ofRider = <Item extends { studentId?: string }>(items: Item[] = []): Item[] =>
@@ -95,7 +100,6 @@ function pastRide({ facts, runs }: Reading, ride: DayRide, offsetOf: OffsetOf): 
       line.date === run.date &&
       line.direction === run.direction,
   );
-  const isRecent = run.date >= firstDayKept(runs.today);
   return {
     ...rideView(ride),
     utcOffsetMinutes: trip ? offsetOf(trip) : facts.school.utcOffsetMinutes,
@@ -108,7 +112,7 @@ function pastRide({ facts, runs }: Reading, ride: DayRide, offsetOf: OffsetOf): 
       at: tap.tappedAt,
     })),
     corrections: correctionViews(lines).slice(0, MOST_EVENTS_SHOWN),
-    choices: isRecent ? choicesFor(ride) : [],
+    choices: run.date >= firstDay ? choicesFor(ride) : [],
   };
 }
 
@@ -140,10 +144,11 @@ export function historyOf(
   const child = student ? refOf(student) : rides[0]?.child;
   if (!child) return undefined;
 
+  const firstDay = firstDayKept(runs.today);
   const shown = [...rides, ...(student ? ridesToCome(reading, student, rides) : [])]
-    .filter(({ run, gap }) => gap ?? run.date >= firstDayKept(runs.today))
+    .filter(({ run, gap }) => gap ?? run.date >= firstDay)
     .sort(byRideOrder)
-    .map((ride) => pastRide(reading, ride, offsetOf));
+    .map((ride) => pastRide(reading, ride, offsetOf, firstDay));
   return {
     child: { ...child, onRoster: student?.onRoster ?? false, listing: listingOf(runs, student) },
     school: facts.school,

@@ -3,6 +3,7 @@ import type {
   ErrorCode,
   Finding,
   MatchGuest,
+  Reopening,
   Resolution,
 } from '@school-transport/types';
 import {
@@ -23,6 +24,7 @@ import { guestSubject, lateActions, type OpenFlag } from './flags';
 import { countLateActions } from './late-marks';
 import { isStatus } from './no-trip';
 import type { Reading } from './reading';
+import { reopenable } from './reopening';
 
 type CorrectionRuling = Amendment | { refused: ErrorCode };
 
@@ -52,7 +54,8 @@ function resolveWhole(
   const whole = [lineOf(author, flag, { ...said, closes: flag.id })];
   if (flag.kind !== 'late_action' || !trip) return { ...noAmendment(flag.tripId), lines: whole };
   if (finding !== 'counted') {
-    const reviews = lateActions(trip).map(({ id }) => ({ id, review: 'not_counted' as const }));
+    const declined = { review: 'not_counted' as const, declinedBy: author.id };
+    const reviews = lateActions(trip).map(({ id }) => ({ id, ...declined }));
     return { ...noAmendment(trip.id), lines: whole, reviews };
   }
 
@@ -101,6 +104,22 @@ export function applyResolution(
     amendment.lines.push(lineFor(author, ride, { finding, flag: kind, closes }));
   }
   return amendment;
+}
+
+export function reopenResolution(
+  { facts, runs }: Reading,
+  busId: string,
+  { resolutionId, tripId }: Reopening,
+  author: Author,
+): CorrectionRuling {
+  const line = reopenable(runs, facts.corrections).find(({ id }) => id === resolutionId);
+  if (line?.busId !== busId || line.tripId !== tripId) return { refused: 'flag_changed' };
+  const { flag, closes } = line;
+  const reviews = (facts.trips.find(({ id }) => id === tripId)?.refusals ?? [])
+    .filter(({ declinedBy }) => declinedBy === resolutionId)
+    .map(({ id }) => ({ id }));
+  const lines = [lineOf(author, line, { finding: 'reopened', flag, closes })];
+  return { ...noAmendment(tripId), lines, reviews };
 }
 
 function allRides({ days }: Reading): DayRide[] {

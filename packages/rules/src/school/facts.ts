@@ -21,9 +21,11 @@ export interface SchoolFacts {
   school: ClockedSchool;
   now: number;
   buses: BusFacts[];
-  /** Today's and yesterday's, whole. */
+  /** Today's and yesterday's, whole. A question about some children needs them if `turnsOnRounds`. */
   rounds: RoundFacts[];
-  /** At least those of `rounds` whose bus lists one of `children`. */
+  /** At least those made while a bus was overdue from school, today or yesterday. */
+  delistings: Delisting[];
+  /** At least those of `rounds` whose bus lists one of `children`, or has delisted one. */
   trips: TripFacts[];
   /** Whomever the trips, their refusals and the corrections name, if the school has them. */
   children: ChildFacts[];
@@ -44,6 +46,13 @@ export interface RoundFacts {
   date: string;
   direction: Direction;
   trips: [busId: string, startedAt: number, endedAt: number | null][];
+}
+
+/** When the office last took a child off a bus's list from school, in milliseconds. */
+export interface Delisting {
+  childId: string;
+  busId: string;
+  at: number;
 }
 
 export interface Seat {
@@ -85,6 +94,11 @@ export interface RefusalFacts {
   markedBy?: string;
   reason: Refusal;
   review?: Review;
+  declinedBy?: string;
+  /** The phone that sent it. */
+  sessionId?: string;
+  /** Of an undo: another phone's tap of that stored boarding has been taken as a duplicate. */
+  seconded?: boolean;
   tappedAt: string;
   receivedAt: string;
 }

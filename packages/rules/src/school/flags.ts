@@ -148,7 +148,9 @@ function flagLateActions(list: FlagList, { facts, days }: FlagSources): void {
   for (const trip of trips) {
     const late = lateActions(trip);
     const since = Date.parse((late[0] as RefusalFacts).receivedAt);
-    const { flag } = list.raise('late_action', runOfTrip(trip), since, trip, late.at(-1)?.id);
+    // Reopening an earlier resolution adds taps, and not at the end.
+    const instance = `${late.length} ${late.at(-1)?.id}`;
+    const { flag } = list.raise('late_action', runOfTrip(trip), since, trip, instance);
     flag.driverName = late.find(({ markedBy }) => markedBy)?.markedBy ?? flag.driverName;
     for (const [id, taps] of groupBy(late, ({ studentId = '' }) => studentId)) {
       if (flag.children.length === MOST_NAMED_LATE) break;

@@ -92,11 +92,22 @@ export function awaitsRideHome(day: ChildDay, now: number): boolean {
   return rideIn(day, now) !== undefined && !ridesOf(day, 'from_school').some(isRecorded);
 }
 
+/** Whether a gap in this day can turn on the school's rounds, and not only on the child's own trips. */
+export function turnsOnRounds(day: ChildDay, runs: Runs): boolean {
+  const isElsewhere = ({ state: { status } }: DayRide): boolean =>
+    status === 'transferred' || status === 'other_bus';
+  if (day.date < runs.yesterday) return false;
+  return day.rides.some(isElsewhere) || awaitsRideHome(day, runs.now);
+}
+
 function homeSubject({ date, child }: ChildDay): string {
   return `home ${date} ${child.id}`;
 }
 
-/** The run home that has gone without the child: one that listed them at its start, or does now. */
+/**
+ * The run home that has gone without the child: one that listed them while it was overdue or at its
+ * start, or does now. So a change of roster never takes the flag away.
+ */
 function missedRideHome(day: ChildDay, runs: Runs): [DayRide, Gap] | undefined {
   const { student, date, child } = day;
   if (!student || date < runs.yesterday || !awaitsRideHome(day, runs.now)) return undefined;
@@ -104,14 +115,17 @@ function missedRideHome(day: ChildDay, runs: Runs): [DayRide, Gap] | undefined {
     ({ rider, trip }) =>
       !rider?.guest && trip === runs.tripOf(trip?.busId ?? '', date, 'from_school'),
   );
-  const busId = student.onRoster && student.seats.from_school?.busId;
-  const listed = rides.filter(({ trip, run }) => trip || run.busId === busId);
-  if (busId && !listed.some(({ run }) => run.busId === busId)) {
-    listed.push(blankRide(runs, child, { busId, date, direction: 'from_school' }));
-  }
-  for (const ride of listed) {
-    const since = runs.homeRunDueSince(ride.run.busId, date);
+  const listing = rides.filter(({ trip }) => trip).map(({ run }) => run.busId);
+  if (student.onRoster && student.seats.from_school) listing.push(student.seats.from_school.busId);
+  const missed = [
+    ...listing.map((busId) => ({ busId, since: runs.homeRunDueSince(busId, date) })),
+    ...runs.strandedOn(date, child.id).filter(({ busId }) => !listing.includes(busId)),
+  ];
+  for (const { busId, since } of missed) {
     if (!runs.isFresh(date, since)) continue;
+    const ride =
+      rides.find(({ run }) => run.busId === busId) ??
+      blankRide(runs, child, { busId, date, direction: 'from_school' });
     return [ride, { kind: 'no_ride_home', since, subject: homeSubject(day) }];
   }
   return undefined;

@@ -5,6 +5,7 @@ export { firstDayKept, foundChildOf, historyOf } from './child-views';
 export * from './corrections';
 export * from './facts';
 export { SILENT_AFTER_MS } from './flags';
+export { turnsOnRounds } from './gaps';
 export * from './no-trip';
 export * from './notable';
 export * from './reading';

@@ -28,15 +28,18 @@ export function countLateActions(
   students: readonly ChildFacts[],
   correctionId: string,
 ): Amendment {
-  const late = new Map(lateActions(trip).map((tap) => [tap.id, tap]));
+  const taps = lateActions(trip);
+  const late = new Map(taps.map((tap) => [tap.id, tap]));
   const riderIds = new Set(trip.riders.map(({ id }) => id));
   const ledger = {
     trip: { ...trip, state: 'in_progress' as const },
     riderIds: [...riderIds, ...students.map(({ id }) => id)],
     records: trip.records.map(asTapped),
     results: [],
+    secondedIds: taps.flatMap(({ seconded, markId }) => (seconded && markId) || []),
+    senders: new Map(taps.map(({ id, sessionId }) => [id, sessionId])),
   };
-  const { results, records, guests } = settle(ledger, [...late.values()].map(actionOf), Infinity);
+  const { results, records, guests } = settle(ledger, taps.map(actionOf), Infinity);
 
   const stored = new Map(trip.records.map((record) => [record.id, record]));
   const amendment = noAmendment(trip.id);

@@ -114,7 +114,7 @@ export interface NotableSources {
   briefs: Map<Trip, TripBrief>;
   /** Whom corrections of those days name. */
   corrected: WantedDay[];
-  /** Whom the roster gives the buses that are overdue from school. */
+  /** Whom the roster gives the buses that are overdue from school, or gave them while they were. */
   stranded: WantedDay[];
 }
 

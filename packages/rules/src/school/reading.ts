@@ -15,10 +15,11 @@ export interface Reading extends FlagSources {
 /** What is closed. A later correction of a child's ride takes back what had closed its flag. */
 function closedBy(oldestFirst: readonly CorrectionLine[]): Set<string | null> {
   const ofRide = new Map<string, (string | null)[]>();
-  const lasting = [];
+  const lasting = new Set<string | null>();
   for (const { busId, date, direction, riderId, finding, flag, closes } of oldestFirst) {
     const ride = [busId, date, direction, riderId].join();
-    if (!riderId || flag === 'guest_unmatched') lasting.push(closes);
+    if (!riderId && finding === 'reopened') lasting.delete(closes);
+    else if (!riderId || flag === 'guest_unmatched') lasting.add(closes);
     else if (finding === 'reopened' || isStatus(finding)) ofRide.delete(ride);
     else ofRide.set(ride, [...(ofRide.get(ride) ?? []), closes]);
   }

@@ -20,7 +20,21 @@ export function forgottenAt({ startedAt }: TripFacts): number {
   return Date.parse(startedAt) + FORGOTTEN_AFTER_MS;
 }
 
+/** A bus's wait to start from school: from when it was overdue, until it started or until now. */
+export interface Delay {
+  busId: string;
+  date: string;
+  since: number;
+  until: number;
+}
+
+/** A child whom the office took off a bus's list while it was overdue from school. */
+export interface Stranded extends Delay {
+  childId: string;
+}
+
 interface Round {
+  starts: Map<string, number>;
   /** When each bus that has a trip ended it. */
   ends: Map<string, number | null>;
   /** When half of the other buses had ended theirs, as a bus with no trip sees it. */
@@ -46,7 +60,8 @@ function roundOf({ direction, trips }: RoundFacts, { buses }: Sources): Round {
   const times = [...ends.values()].filter((at) => at !== null).sort((a, b) => a - b);
   const expected = buses.filter((bus) => hasRiders(bus, direction) || ends.has(bus.id));
   const halfEndedAt = times[Math.max(1, Math.ceil((expected.length - 1) / 2)) - 1];
-  return { ends, halfEndedAt, lulls: lullsOf(trips) };
+  const starts = new Map(trips.map(([busId, startedAt]) => [busId, startedAt]));
+  return { starts, ends, halfEndedAt, lulls: lullsOf(trips) };
 }
 
 /** Which buses have run, and which should have. */
@@ -55,6 +70,8 @@ export class Runs {
   readonly today: string;
   readonly yesterday: string;
   readonly buses: ReadonlyMap<string, BusFacts>;
+  readonly stranded: Stranded[];
+  private readonly strandedDays: ReadonlyMap<string, Stranded[]>;
   private readonly rounds: ReadonlyMap<string, Round>;
   private readonly tripsOfBus: ReadonlyMap<string, TripFacts[]>;
 
@@ -65,6 +82,12 @@ export class Runs {
     this.buses = new Map(facts.buses.map((bus) => [bus.id, bus]));
     this.rounds = new Map(facts.rounds.map((it) => [it.date + it.direction, roundOf(it, facts)]));
     this.tripsOfBus = groupBy(facts.trips, ({ busId }) => busId);
+    this.stranded = facts.delistings.flatMap(({ childId, busId, at }) =>
+      this.delaysHome([busId])
+        .filter(({ since, until }) => since <= at && at <= until)
+        .map((delay) => ({ ...delay, childId })),
+    );
+    this.strandedDays = groupBy(this.stranded, ({ date, childId }) => date + childId);
   }
 
   tripOf(busId: string, date: string, direction: Direction): TripFacts | undefined {
@@ -121,11 +144,27 @@ export class Runs {
     direction: Direction,
     awaited: boolean,
   ): number | undefined {
-    const round = this.round(date, direction);
-    if (!hasRiders(bus, direction) || round?.ends.has(bus.id)) return undefined;
-    const evening = awaited && direction === 'from_school' ? this.eveningOf(date) : Infinity;
-    const since = Math.min(round?.halfEndedAt ?? Infinity, evening);
-    return since <= this.now ? since : undefined;
+    const isWaiting = hasRiders(bus, direction) && !this.round(date, direction)?.ends.has(bus.id);
+    return isWaiting ? this.dueAt(date, direction, awaited) : undefined;
+  }
+
+  /** The delays that a flag may still be about, whomever these buses list now. */
+  delaysHome(busIds = [...this.buses.keys()]): Delay[] {
+    const delays: Delay[] = [];
+    for (const date of [this.yesterday, this.today]) {
+      const since = this.dueAt(date, 'from_school', true);
+      if (!this.isFresh(date, since)) continue;
+      const starts = this.round(date, 'from_school')?.starts;
+      for (const busId of busIds) {
+        const until = starts?.get(busId) ?? this.now;
+        if (since <= until) delays.push({ busId, date, since, until });
+      }
+    }
+    return delays;
+  }
+
+  strandedOn(date: string, childId: string): Stranded[] {
+    return this.strandedDays.get(date + childId) ?? [];
   }
 
   /** Since when a child who rode in, and is to ride this bus home, is missed if not on it. */
@@ -136,6 +175,13 @@ export class Runs {
     if (trip) return this.isAbandoned(trip) ? forgottenAt(trip) : undefined;
     const bus = this.buses.get(busId);
     return bus && this.overdueSince(bus, date, 'from_school', true);
+  }
+
+  /** When a bus with no trip became overdue, if that moment has come. */
+  private dueAt(date: string, direction: Direction, awaited: boolean): number | undefined {
+    const evening = awaited && direction === 'from_school' ? this.eveningOf(date) : Infinity;
+    const since = Math.min(this.round(date, direction)?.halfEndedAt ?? Infinity, evening);
+    return since <= this.now ? since : undefined;
   }
 
   private round(date: string, direction: Direction): Round | undefined {

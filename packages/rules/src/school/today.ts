@@ -15,6 +15,7 @@ import { DAY_MS, toInstant } from '../time';
 import { isRecorded, rideIn, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
 import type { BusFacts, CorrectionLine } from './facts';
 import type { Reading } from './reading';
+import { reopenable } from './reopening';
 import { hasRiders } from './runs';
 
 /** Corrections are shown to colleagues for this long, and so many at most. */
@@ -116,6 +117,17 @@ export function correctionViews(oldestFirst: readonly CorrectionLine[]): Correct
   });
 }
 
+/** What colleagues are shown of the latest lines. */
+export function correctionsShown(
+  { runs }: Reading,
+  lately: readonly CorrectionLine[],
+): Correction[] {
+  const standing = new Set(reopenable(runs, lately).map(({ id }) => id));
+  return correctionViews(lately)
+    .slice(0, MOST_CORRECTIONS_SHOWN)
+    .map((view) => (standing.has(view.id) ? { ...view, reopenable: true } : view));
+}
+
 export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): Today {
   const { school, now } = reading.facts;
   const unaccounted = namesOf(reading, 'unaccounted');
@@ -138,7 +150,7 @@ export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): To
     counts,
     unaccounted,
     flags: reading.flags.map(({ flag }) => flag),
-    corrections: correctionViews(lately).slice(0, MOST_CORRECTIONS_SHOWN),
+    corrections: correctionsShown(reading, lately),
     serverTime: toInstant(now),
   };
 }

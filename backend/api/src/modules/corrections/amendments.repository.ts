@@ -32,7 +32,8 @@ const AMEND_TRIP = statement(`
     on conflict (trip_id, id) do update
     set undone = excluded.undone, set_aside_by = excluded.set_aside_by
   )
-  update actions a set review = r.review from json_to_recordset($4) as r (id uuid, review text)
+  update actions a set review = r.review, declined_by = r."declinedBy"
+  from json_to_recordset($4) as r (id uuid, review text, "declinedBy" uuid)
   where a.trip_id = $1 and a.id = r.id`);
 
 const MATCH = statement(`

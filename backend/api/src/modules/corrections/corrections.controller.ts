@@ -2,9 +2,11 @@ import { Body, Controller, Param, Post } from '@nestjs/common';
 import {
   correctRideSchema,
   matchGuestSchema,
+  reopeningSchema,
   resolutionSchema,
   type CorrectRide,
   type MatchGuest,
+  type Reopening,
   type Resolution,
 } from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
@@ -27,6 +29,20 @@ export class CorrectionsController {
     @Body() request: Resolution,
   ): Promise<void> {
     return this.corrections.resolve({ caller, busId }, request);
+  }
+
+  @Post('reopenings')
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Take back the resolution of a whole flag, keeping it on record',
+    body: reopeningSchema,
+  })
+  reopen(
+    @Who() caller: TransporterCaller,
+    @Param('busId') busId: string,
+    @Body() request: Reopening,
+  ): Promise<void> {
+    return this.corrections.reopen({ caller, busId }, request);
   }
 
   @Post('corrections')

@@ -3,9 +3,10 @@ import {
   correctRide,
   matchGuest,
   applyResolution,
+  reopenResolution,
   type CorrectionRule,
 } from '@school-transport/rules';
-import type { CorrectRide, MatchGuest, Resolution } from '@school-transport/types';
+import type { CorrectRide, MatchGuest, Reopening, Resolution } from '@school-transport/types';
 import { v7 as timeOrderedId } from 'uuid';
 import type { TransporterCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
@@ -33,6 +34,10 @@ export class CorrectionsService {
 
   resolve(sender: Sender, request: Resolution): Promise<void> {
     return this.store(sender, applyResolution, request, {});
+  }
+
+  reopen(sender: Sender, request: Reopening): Promise<void> {
+    return this.store(sender, reopenResolution, request, request);
   }
 
   correct(sender: Sender, request: CorrectRide): Promise<void> {

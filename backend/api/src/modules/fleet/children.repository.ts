@@ -26,13 +26,15 @@ const latestDay = (kinds: string): string => `
     offset 0)
   limit 1`;
 
-// A child who has left the roster may still be on a bus, or flagged.
+// A child who has left the roster may still be on a bus, or flagged: on a watched trip, or for a run
+// that has no trip, after riding in on the school's today or yesterday.
 const MATCHES = statement<Match>(`
   with watched as materialized (
     select t.id, t.date from buses b
     cross join lateral (select * from trips where bus_id = b.id and watch = 'all' offset 0) t
     where b.school_id = any($1::uuid[])
-  ), watched_days as materialized (select distinct date from watched)
+  ), watched_days as materialized (
+    select date from watched union select $3::date - back from generate_series(0, 3) as back)
   select c.id, c.school_id as "schoolId",
     array_to_json(array(
       select marked.day where marked.day is not null
@@ -45,7 +47,7 @@ const MATCHES = statement<Match>(`
       select from watched_days d
       cross join lateral (
         select trip_id from trip_riders where date = d.date and ${RIDER_CHILD} = s.id offset 0) r
-      where r.trip_id in (select id from watched)))
+      where d.date >= $3::date - 3 or r.trip_id in (select id from watched)))
     order by search_key collate "C", id
     limit ${MOST_CHILDREN_FOUND + 1}
   ) c

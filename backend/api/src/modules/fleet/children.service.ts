@@ -21,7 +21,7 @@ import { utcOffsetMinutes } from '../../common/school-clock';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
 import { guestWithId, matchingChildren } from './children.repository';
-import { readGroundwork } from './groundwork.repository';
+import { readBuses } from './groundwork.repository';
 import { readDaysOf } from './scopes.repository';
 
 @Injectable()
@@ -38,7 +38,7 @@ export class ChildrenService {
       const shown = matches.slice(0, MOST_CHILDREN_FOUND);
       const found = new Map<string, FoundChild | undefined>();
       for (const [schoolId, ofSchool] of groupBy(shown, (match) => match.schoolId)) {
-        const reading = await readDaysOf(tx, await readGroundwork(tx, schoolId, now, []), {
+        const reading = await readDaysOf(tx, await readBuses(tx, schoolId, now, []), {
           childIds: ofSchool.map(({ id }) => id),
           days: ofSchool.flatMap(({ id, dates }) => dates.map((date) => ({ date, childId: id }))),
         });
@@ -54,7 +54,7 @@ export class ChildrenService {
     const id = asId(named)?.toLowerCase();
     if (!id) throw new ApiError('unknown_child');
     return this.database.snapshot(async (tx) => {
-      const groundwork = await readGroundwork(tx, schoolId, this.clock.now(), []);
+      const groundwork = await readBuses(tx, schoolId, this.clock.now(), []);
       const first = firstDayKept(groundwork.school.today);
       const guest = await guestWithId(tx, schoolId, id, first);
       const childId = guest?.matchedTo ?? id;

@@ -10,6 +10,7 @@ import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { isoText, statement } from '../../infra/database/statement';
 import { linesOfDays } from '../corrections/corrections.repository';
+import { secondedSql } from '../trips/ledger.repository';
 import { addOtherTrips, type Groundwork } from './groundwork.repository';
 
 export interface Wanted {
@@ -42,9 +43,13 @@ const RECORD = `json_strip_nulls(json_build_object(
 
 const REFUSAL_JSON = `json_strip_nulls(json_build_object(
   'id', id, 'action', action, 'studentId', student_id, 'markId', mark_id, 'guestName', guest_name,
-  'markedBy', marked_by, 'reason', reason, 'review', review,
+  'markedBy', marked_by, 'reason', reason, 'review', review, 'declinedBy', declined_by,
+  'sessionId', session_id, 'seconded', case when action = 'undo' then exists (
+    select from marks m
+    where trip_id = tap.trip_id and id = tap.mark_id and ${secondedSql('m', 'tap.session_id')}) end,
   'tappedAt', ${isoText('tapped_at')}, 'receivedAt', ${isoText('received_at')}))`;
 
+// Each arm of `records` has an index, so the marks of the trip's other children are never read.
 const CONTENTS = statement<
   { tripId: string } & Pick<TripFacts, 'records' | 'refusals' | 'firstDropAt'>
 >(`
@@ -53,10 +58,13 @@ const CONTENTS = statement<
       select min(marked_at) from marks where trip_id = t.id and kind = 'dropped' and not undone
     ) end as "firstDropAt",
     array_to_json(array(
-      select ${RECORD} from marks where trip_id = t.id and student_id = any(t.riders)
+      select ${RECORD} from (
+        select * from marks where trip_id = t.id and student_id = any(t.riders) and not undone
+        union all
+        select * from marks where trip_id = t.id and student_id = any(t.riders) and undone) m
       order by received_at, tapped_at, undone desc, kind)) as records,
     array_to_json(array(
-      select ${REFUSAL_JSON} from actions
+      select ${REFUSAL_JSON} from actions tap
       where trip_id = t.id and outcome = 'refused'
         and (${AWAITS_REVIEW} or ($2 and (t.examined or student_id = any(t.riders))))
       order by received_at, place, tapped_at)) as refusals
@@ -85,9 +93,8 @@ export async function readChildren(
   const childIds = days.map(({ childId }) => childId);
   const riders = await tx.run(RIDERS, [days.map(({ date }) => date), childIds, tripIds]);
   const children = await tx.run(CHILDREN, [school.id, [...new Set(childIds)]]);
-  const listing = children.flatMap(({ seats }) =>
-    Object.values(seats).flatMap((seat) => seat?.busId ?? []),
-  );
+  const seats = children.flatMap((child) => Object.values(child.seats));
+  const listing = [...seats, ...groundwork.delistings].flatMap((seat) => seat?.busId ?? []);
   await addOtherTrips(tx, groundwork, [...tripIds, ...riders.map(({ tripId }) => tripId)], listing);
   const tripWithId = new Map(trips.map((trip) => [trip.id, trip]));
   for (const { tripId, rider } of riders) tripWithId.get(tripId)?.riders.push(rider);

@@ -1,7 +1,6 @@
 import {
   addDays,
   type BusFacts,
-  type RoundFacts,
   type SchoolFacts,
   type TripFacts,
   type Watch,
@@ -9,6 +8,7 @@ import {
 import { clocked, schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
+import { readRounds } from './rounds.repository';
 
 /** Of one bus. Any earlier ones come into view as these are resolved. */
 const MOST_MISSING_CHECKS = 60;
@@ -50,15 +50,6 @@ const BUSES = statement<BusFacts & { version: number }>(`
     json_build_object('to_school', ${listed('bus_id')}, 'from_school', ${listed('pm_bus_id')})
       as listed
   from buses b where b.school_id = $1`);
-
-const ms = (column: string): string => `(date_part('epoch', ${column}) * 1000)::bigint`;
-
-const ROUNDS = statement<RoundFacts>(`
-  select date, direction,
-    json_agg(json_build_array(bus_id, ${ms('started_at')}, ${ms('ended_at')})) as trips
-  from buses b cross join lateral (
-    select * from trips where bus_id = b.id and date >= $2 and state <> 'void' offset 0) t
-  where b.school_id = $1 group by date, direction`);
 
 type TripRow = Omit<TripFacts, 'firstDropAt' | 'riders' | 'records' | 'refusals'> & TripNotes;
 
@@ -105,8 +96,8 @@ function addTrips(groundwork: Groundwork, rows: TripRow[]): void {
   }
 }
 
-/** It has no trips yet. If `counted` is given, any other bus's `listed` is only 0 or 1. */
-export async function readGroundwork(
+/** It has no rounds or trips yet. If `counted` is given, any other bus's `listed` is only 0 or 1. */
+export async function readBuses(
   tx: Queries,
   schoolId: string,
   now: number,
@@ -117,8 +108,18 @@ export async function readGroundwork(
   const school = clocked((found as { school: StoredSchool }).school, now);
   const buses = await tx.run(BUSES, [schoolId, counted]);
   const versions = new Map(buses.map(({ id, version }) => [id, version]));
-  const rounds = await tx.run(ROUNDS, [schoolId, addDays(school.today, -1)]);
-  return { school, now, buses, versions, rounds, trips: [], notes: new Map() };
+  return { school, now, buses, versions, rounds: [], delistings: [], trips: [], notes: new Map() };
+}
+
+/** The buses, with their rounds. */
+export async function readGroundwork(
+  tx: Queries,
+  schoolId: string,
+  now: number,
+  counted?: string[],
+): Promise<Groundwork> {
+  const groundwork = await readBuses(tx, schoolId, now, counted);
+  return { ...groundwork, ...(await readRounds(tx, groundwork)) };
 }
 
 /**

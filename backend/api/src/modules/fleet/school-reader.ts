@@ -58,7 +58,7 @@ export class SchoolReader {
     const dates = new Set([runs.yesterday, runs.today, ...trips.map(({ date }) => date)]);
     const briefs = await this.briefsOf(tx, groundwork, trips);
     const corrected = await correctedOn(tx, groundwork.school.id, [...dates]);
-    const stranded = await listedHome(tx, overdueHome(runs, groundwork));
+    const stranded = [...(await listedHome(tx, overdueHome(runs, groundwork))), ...runs.stranded];
     const days = notableDays(runs, { briefs, corrected, stranded });
     const tripIds = [...briefs].flatMap(([{ id }, { hasMore }]) => (hasMore ? id : []));
     return { ...(await readChildren(tx, groundwork, { days, tripIds })), briefs };

@@ -1,4 +1,10 @@
-import { addDays, type Reading, type WantedDay } from '@school-transport/rules';
+import {
+  addDays,
+  readSchool,
+  turnsOnRounds,
+  type Reading,
+  type WantedDay,
+} from '@school-transport/rules';
 import type { Queries } from '../../infra/database/database';
 import { AWAITS_REVIEW, RIDER_CHILD } from '../../infra/database/schema/trips';
 import { statement } from '../../infra/database/statement';
@@ -12,6 +18,7 @@ import {
   type Groundwork,
   type SchoolBus,
 } from './groundwork.repository';
+import { readRounds } from './rounds.repository';
 
 // Each function here reads the part of a school that one kind of question needs.
 
@@ -72,15 +79,21 @@ export async function readBus(
   const trips = groundwork.trips.filter(
     (trip) => watched.includes(trip) || (trip.id === tripId && trip.busId === busId),
   );
+  const dates = [addDays(today, -1), today];
+  const delisted = groundwork.delistings.filter((each) => each.busId === busId);
   const days = [
     ...(await namedBy(tx, trips)),
-    ...(await tx.run(OF_BUS, [schoolId, busId, [addDays(today, -1), today]])),
+    ...(await tx.run(OF_BUS, [schoolId, busId, dates])),
+    ...delisted.flatMap(({ childId }) => dates.map((date) => ({ date, childId }))),
     ...(childId ? [{ childId, date: date ?? today }] : []),
   ];
   return readChildren(tx, groundwork, { days, tripIds: ids(trips), everyRefusal: true });
 }
 
-/** These children on these days, and on any other on which they may be flagged. */
+/**
+ * These children on these days, and on any other on which they may be flagged. The groundwork needs
+ * no rounds: a city's cost more than a child's month, and are read only if they bear on it.
+ */
 export async function readDaysOf(
   tx: Queries,
   groundwork: Groundwork,
@@ -89,9 +102,18 @@ export async function readDaysOf(
   const dates = await watchedDates(tx, groundwork);
   const inView = childIds.flatMap((childId) => dates.map((date) => ({ date, childId })));
   const waiting = everyRefusal ? await tx.run(WAITING_ON, [childIds]) : [];
-  return readChildren(tx, groundwork, {
+  const reading = await readChildren(tx, groundwork, {
     days: [...inView, ...(days ?? [])],
     tripIds: [...tripIds, ...ids(waiting)],
     everyRefusal,
   });
+  if (!reading.days.some((day) => turnsOnRounds(day, reading.runs))) return reading;
+  const { rounds, delistings } = await readRounds(tx, groundwork);
+  await addOtherTrips(
+    tx,
+    groundwork,
+    [],
+    delistings.map(({ busId }) => busId),
+  );
+  return readSchool({ ...reading.facts, trips: groundwork.trips, rounds, delistings });
 }

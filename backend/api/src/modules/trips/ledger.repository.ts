@@ -46,6 +46,14 @@ export interface LedgerEntry {
   actions: Omit<typeof actions.$inferInsert, 'tripId' | 'receivedAt'>[];
 }
 
+/** SQL for a boarding that a phone other than `sender` has also tapped, in time or counted later. */
+export const secondedSql = (mark: string, sender: string): string => `
+  ${mark}.kind = 'boarded' and exists (
+    select from actions a
+    where a.trip_id = ${mark}.trip_id and a.student_id = ${mark}.student_id and a.action = 'boarded'
+      and (a.outcome = 'duplicate' or (a.review = 'counted' and a.id <> ${mark}.id))
+      and a.received_at >= ${mark}.received_at and a.session_id <> ${sender})`;
+
 const LEDGERS = statement<StoredLedger & Positioned>(`
   select r.position, ${TRIP_JSON} as trip, t.driver_name as "driverName",
     (select version from buses where id = r.bus) as version,
@@ -63,10 +71,7 @@ const LEDGERS = statement<StoredLedger & Positioned>(`
       from actions where trip_id = t.id and id = any(r.ids))) as earlier,
     array_to_json(array(
       select id from marks m
-      where r.whole and trip_id = t.id and id = any(r.ids) and kind = 'boarded' and exists (
-        select from actions a
-        where a.trip_id = t.id and a.student_id = m.student_id and action = 'boarded'
-          and outcome = 'duplicate' and a.received_at >= m.received_at and a.session_id <> r.session)
+      where r.whole and trip_id = t.id and id = any(r.ids) and ${secondedSql('m', 'r.session')}
     )) as "secondedIds"
   from json_to_recordset($1)
     as r(position int, bus uuid, session uuid, trip uuid, students uuid[], ids uuid[], whole boolean)

@@ -69,7 +69,9 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
             />
           )
         }
-        ListFooterComponent={<Corrections corrections={roster?.corrections} calendar={calendar} />}
+        ListFooterComponent={
+          <Corrections corrections={roster?.corrections} calendar={calendar} readOnly={readOnly} />
+        }
         ListEmptyComponent={
           roster ? (
             <EmptyState icon="child" title={words.empty} message={words.emptyHelp} />
@@ -85,15 +87,16 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
 interface CorrectionsProps {
   corrections: Correction[] | undefined;
   calendar: Calendar;
+  readOnly: boolean;
 }
 
-function Corrections({ corrections, calendar }: CorrectionsProps): ReactElement | null {
+function Corrections({ corrections, ...shared }: CorrectionsProps): ReactElement | null {
   if (!corrections?.length) return null;
   return (
     <View style={styles.corrections}>
       <Heading>{flags.lately}</Heading>
       {corrections.map((correction) => (
-        <CorrectionCard key={correction.id} correction={correction} calendar={calendar} />
+        <CorrectionCard key={correction.id} correction={correction} {...shared} />
       ))}
     </View>
   );

@@ -42,6 +42,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
   const [filtered, setFiltered] = useState(false);
 
   const listed = shownData(query);
+  const readOnly = isOutOfReach(query);
   const buses = listed && withNewerRosters(client, listed, query.dataUpdatedAt);
   const flagged = buses?.filter((bus) => bus.flags.length > 0);
   const calendar = useCalendar(buses?.[0]?.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
@@ -67,17 +68,14 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
         return <FlaggedBusRow bus={item.bus} calendar={calendar} />;
       case 'flag':
         return (
-          <FlagCard
-            flag={item.flag}
-            schoolId={school.id}
-            calendar={calendar}
-            readOnly={isOutOfReach(query)}
-          />
+          <FlagCard flag={item.flag} schoolId={school.id} calendar={calendar} readOnly={readOnly} />
         );
       case 'heading':
         return <Heading>{item.text}</Heading>;
       case 'correction':
-        return <CorrectionCard correction={item.correction} calendar={calendar} />;
+        return (
+          <CorrectionCard correction={item.correction} calendar={calendar} readOnly={readOnly} />
+        );
       case 'all well':
         return allWell();
     }

@@ -9,6 +9,7 @@ import { CorrectionCard } from '../flags/CorrectionLines';
 import { FlagSummary } from '../flags/FlagSummary';
 import { Captions } from '../shared/Captions';
 import { Freshness } from '../shared/Freshness';
+import { isOutOfReach } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { ChildChoices } from './ChildChoices';
 import { FindingScreen } from './FindingScreen';
@@ -66,7 +67,12 @@ export function ResolveScreen({ route }: ScreenProps<'Resolve'>): ReactElement {
         <Notice title={words.closed} message={words.closedHelp} />
       )}
       {byColleagues?.map((correction) => (
-        <CorrectionCard key={correction.id} correction={correction} calendar={calendar} />
+        <CorrectionCard
+          key={correction.id}
+          correction={correction}
+          calendar={calendar}
+          readOnly={isOutOfReach(query)}
+        />
       ))}
       {flag?.byChild && <ChildChoices form={form} offered={flag.children} />}
     </FindingScreen>

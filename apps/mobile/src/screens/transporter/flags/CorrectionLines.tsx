@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { ReopenButton } from '../correcting/ReopenButton';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { runLine } from '../shared/status-words';
@@ -21,12 +22,13 @@ export function CorrectionLines({
   calendar,
   about = [],
 }: CorrectionProps & { about?: string[] }): ReactElement {
+  const flagLine = finding === 'reopened' ? words.reopenedFlag : words.resolvedFlag;
   return (
-    <View>
+    <View accessible>
       <Text variant="label">{words.findings[finding]}</Text>
       <Captions
         lines={[
-          flag && words.resolvedFlag(words.kinds[flag].title),
+          flag && flagLine(words.kinds[flag].title),
           ...about,
           words.byAt(by, timeOf(at, calendar)),
         ]}
@@ -36,17 +38,21 @@ export function CorrectionLines({
   );
 }
 
-export const CorrectionCard = memo(function CorrectionCard(props: CorrectionProps): ReactElement {
+export const CorrectionCard = memo(function CorrectionCard({
+  readOnly,
+  ...props
+}: CorrectionProps & { readOnly: boolean }): ReactElement {
   const { correction, calendar } = props;
   const names = correction.children.map(({ name, was }) =>
     was ? words.was(name, rides.status(was)) : name,
   );
   const run = dotted(strings.common.busName(correction.busNumber), runLine(correction, calendar));
   return (
-    <Card accessible testID="correction" style={styles.card}>
+    <Card testID="correction" style={styles.card}>
       <CorrectionLines {...props} about={[run, names.join(', ')]} />
+      {correction.reopenable && <ReopenButton resolution={correction} disabled={readOnly} />}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ card: { gap: space.sm, paddingVertical: space.md } });

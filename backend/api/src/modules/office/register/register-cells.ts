@@ -28,7 +28,7 @@ export function describeCorrection(
   const setAside = marks.filter(({ setAsideBy }) => setAsideBy === id);
   const parts = [
     isStatus(finding) ? `${was} to ${finding}` : finding,
-    flag && `resolves ${flag}`,
+    flag && `${finding === 'reopened' ? 'brings back' : 'resolves'} ${flag}`,
     ...setAside.map((mark) => `sets aside ${describeMark(mark, local)}`),
     note && `note: ${note}`,
   ];

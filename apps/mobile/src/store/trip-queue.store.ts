@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, useStore } from 'zustand';
 import { newId } from '../services/ids';
+import { inLull } from '../services/lull';
 import { DRAWING_MS, TripQueue, type TripQueueState } from '../services/trip-queue';
 
 export const tripQueue = new TripQueue({
@@ -8,6 +9,7 @@ export const tripQueue = new TripQueue({
   clocks: { wall: () => Date.now(), steady: () => performance.now() },
   newId,
   drawingMs: DRAWING_MS,
+  lull: () => new Promise(inLull),
 });
 
 export function useTripQueue<T>(select: (state: TripQueueState) => T): T {
@@ -18,11 +20,13 @@ export function useTripQueue<T>(select: (state: TripQueueState) => T): T {
 const echo = createStore(tripQueue.state.getState);
 let echoing: ReturnType<typeof setTimeout> | undefined;
 
+function repeat(): void {
+  echoing = undefined;
+  echo.setState(tripQueue.state.getState());
+}
+
 tripQueue.state.subscribe(() => {
-  echoing ??= setTimeout(() => {
-    echoing = undefined;
-    echo.setState(tripQueue.state.getState());
-  }, DRAWING_MS);
+  echoing ??= setTimeout(() => inLull(repeat), DRAWING_MS);
 });
 
 const trailing = { ...tripQueue.state, subscribe: echo.subscribe };

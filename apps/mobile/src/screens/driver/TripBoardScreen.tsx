@@ -1,5 +1,7 @@
 import { defaultDirection, isForgotten, schoolDay, toInstant } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
+// A module is run when it is first used, which for this one would be within the first tap.
+import 'expo-haptics';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useNow } from '../../hooks/use-now';
 import { keepInSync } from '../../services/keep-in-sync';

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { holdRow, openBoard, pass, row, strip, tapRows } from '../../../test/trip-board';
+import { holdRow, openBoard, pass, row, SHOWN_MS, strip, tapRows } from '../../../test/trip-board';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -30,26 +30,62 @@ it('vibrates once for a mark, twice for an undo and three times for a refusal', 
   expect(haptics.flat()).toEqual(android ? [] : ['heavy', 'warning', 'error']);
 });
 
-describe('a finger that comes down on a row', () => {
-  const scrollable = () => screen.getByTestId('child-list').props.scrollEnabled;
+describe('a finger on a row', () => {
+  const list = () => screen.getByTestId('child-list');
+  const holdOf = (child) => getByGestureTestId(`hold-${row(child).props.testID}`);
 
-  /** Whether the list could scroll as the finger lifted. */
-  async function rest(child: number, ms: number) {
-    const { handlers } = getByGestureTestId(`hold-${row(child).props.testID}`);
+  /** The list follows the finger from so long after it came down, until the hold is due. */
+  async function dragAfter(child: number, restMs: number) {
+    const { handlers } = holdOf(child);
     act(() => handlers.onBegin());
-    await pass(ms);
-    const could = scrollable();
-    act(() => handlers.onFinalize());
-    await pass(500);
-    expect(scrollable()).toBe(true);
-    return could;
+    await pass(restMs);
+    fireEvent(list(), 'scrollBeginDrag');
+    for (let ms = restMs; ms < 500; ms += 50) {
+      fireEvent.scroll(list(), { nativeEvent: { contentOffset: { x: 0, y: ms / 50 } } });
+      await pass(50);
+    }
+    await act(async () => handlers.onStart());
+    await pass(1000);
   }
 
-  it('keeps Android’s list from taking its drift for a scroll, only if it rests on a mark', async () => {
-    await openBoard({ trip: 'to_school' });
+  it('holds if it rested before it drifted, and not if it came down to scroll', async () => {
+    const { recorded } = await openBoard({ trip: 'to_school' });
     await tapRows(1);
-    expect(await rest(1, 200)).toBe(!android);
-    expect(await rest(1, 50)).toBe(true);
-    expect(await rest(2, 200)).toBe(true);
+    await dragAfter(1, 50);
+    await dragAfter(2, 50);
+    expect(recorded()).toEqual(['Child 1 boarded']);
+    expect(screen.queryByText('Absent')).toBeNull();
+
+    await dragAfter(1, 200);
+    expect(recorded()).toEqual([]);
+    await dragAfter(2, 200);
+    expect(screen.getByText('Absent')).toBeVisible();
+  });
+
+  it('keeps its hold beside Android’s scroll, which goes on past the list’s edge', async () => {
+    await openBoard({ trip: 'to_school' });
+    const scrolls = android ? [getByGestureTestId('scroll')] : [];
+    expect(holdOf(1).config.simultaneousWith ?? []).toEqual(scrolls.map((it) => it.handlerTag));
+    for (const { config } of [holdOf(1), ...scrolls]) {
+      expect(config.shouldCancelWhenOutside).toBe(false);
+    }
+  });
+
+  it('keeps the board from taking in news until its tap is shown, or it has stayed down', async () => {
+    const { attendant } = await openBoard({ trip: 'to_school' });
+    fireEvent(list(), 'touchStart');
+    await attendant.mark([2]);
+    fireEvent(list(), 'touchEnd');
+    fireEvent.press(row(1));
+    await pass(0);
+    expect(row(1)).toBeChecked();
+    expect(row(2)).not.toBeChecked();
+    await pass(SHOWN_MS);
+    expect(row(2)).toBeChecked();
+
+    fireEvent(list(), 'touchStart');
+    await attendant.mark([3]);
+    await pass(300);
+    expect(row(3)).toBeChecked();
   });
 });

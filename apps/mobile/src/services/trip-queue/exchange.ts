@@ -11,6 +11,8 @@ export interface Parts {
   journal: Journal;
   clock: ServerClock;
   newId(): string;
+  /** Resolves once no tap is being made, so that taking in a reply does not delay one. */
+  lull?: () => Promise<void>;
 }
 
 export function isFailure(error: unknown, kind: ApiFailure['kind']): error is ApiFailure {
@@ -78,8 +80,9 @@ export class Exchange {
     return this.heardOf > this.version;
   }
 
-  change<T>(change: (snapshot: Board) => Promise<T>): Promise<T | undefined> {
-    const { journal } = this.parts;
+  async change<T>(change: (snapshot: Board) => Promise<T>): Promise<T | undefined> {
+    const { journal, lull } = this.parts;
+    if (lull) await lull();
     return journal.inTurn(() =>
       this.ended || !journal.snapshot ? undefined : change(journal.snapshot),
     );

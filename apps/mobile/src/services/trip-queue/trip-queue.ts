@@ -10,6 +10,7 @@ import {
 } from '@school-transport/types';
 import { Disk, type KeyValueStore } from './disk';
 import { isAboutChild, isUnsent, isUnsentStart, type Entry } from './entry';
+import type { Parts } from './exchange';
 import { Journal, LINK_UP } from './journal';
 import { pastKeeping, splitUnsent } from './queue';
 import { Sender } from './sender';
@@ -36,6 +37,7 @@ export interface Phone {
   newId: () => string;
   /** How long a tap's request is held back, so that building it does not delay the marked row. */
   drawingMs: number;
+  lull?: Parts['lull'];
 }
 
 /**
@@ -85,7 +87,7 @@ export class TripQueue {
     const { journal, clock, phone } = this;
     this.sender?.stop();
     journal.report(LINK_UP);
-    this.sender = new Sender(client, { journal, clock, newId: phone.newId }, () =>
+    this.sender = new Sender(client, { journal, clock, newId: phone.newId, lull: phone.lull }, () =>
       this.revocationListeners.forEach((listener) => listener()),
     );
     this.sync();

@@ -11,12 +11,14 @@ import {
   type RefObject,
 } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { fingerDown, fingerUp } from '../../../services/lull';
 import { strings } from '../../../strings';
 import type { Step } from '../step';
 import { ChildRow } from './ChildRow';
 import { GroupHeader } from './GroupHeader';
 import { linesOf, type Line } from './lines';
 import { NoRows } from './NoRows';
+import { sharedScroll } from './shared-scroll';
 import { ListMotion } from './touch-guard';
 import { useKeptPlace, type KeptPlace } from './use-kept-place';
 import { useSteadyRows, type RowChoice } from './use-steady-rows';
@@ -67,8 +69,8 @@ const typeOf = ({ type }: Line): string => type;
 
 function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): ReactElement {
   const { step, search, remainingOnly, alphabetical } = choice;
-  const [scrollEnabled, allowScrolling] = useState(true);
-  const [motion] = useState(() => new ListMotion(allowScrolling));
+  const [motion] = useState(() => new ListMotion());
+  const [scroll] = useState(sharedScroll);
   const { seats, untidy } = useSteadyRows(choice);
   const lines = useMemo(() => linesOf(seats, alphabetical), [seats, alphabetical]);
   const headers = useMemo(
@@ -83,6 +85,7 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
         <ChildRow
           student={item.student}
           underStop={item.underStop}
+          scroll={scroll?.gesture}
           {...{ step, direction, motion }}
         />
       ) : (
@@ -93,7 +96,7 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
           {...{ step, direction }}
         />
       ),
-    [step, direction, motion],
+    [step, direction, motion, scroll],
   );
   if (lines.length === 0) return <NoRows search={search} />;
   return (
@@ -110,10 +113,12 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       {...opening}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      scrollEnabled={scrollEnabled}
+      renderScrollComponent={scroll?.render}
       scrollEventThrottle={16}
+      onTouchStart={fingerDown}
+      onTouchEnd={fingerUp}
       onTouchMove={motion.pushed}
-      onScrollBeginDrag={motion.pushed}
+      onScrollBeginDrag={motion.grabbed}
       onScrollEndDrag={motion.pushed}
       onScroll={() => {
         motion.scrolled();

@@ -7,7 +7,7 @@ import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { tagOf } from '../child-words';
 import { dutyAt, holdUndoes, isMarking, type Step } from '../step';
-import { holdChild, isMarked, tapChild } from '../taps/row-taps';
+import { holdChild, tapChild } from '../taps/row-taps';
 import { useBoard } from '../use-board';
 import { DELIVERY_LOOKS, REMOVED_LOOK, rowLook } from './row-look';
 import { NameLine, RosterNote, RowIcon, StatusLine } from './RowParts';
@@ -22,22 +22,26 @@ interface ChildRowProps {
   step: Step;
   direction: Direction;
   motion: ListMotion;
+  scroll: RowTouch['scroll'];
 }
 
 /** The list reuses a row for other children, so it keeps nothing about its child. */
-export const ChildRow = memo(function ChildRow({ motion, ...row }: ChildRowProps): ReactElement {
+export const ChildRow = memo(function ChildRow({
+  motion,
+  scroll,
+  ...row
+}: ChildRowProps): ReactElement {
   const { student, step } = row;
   const [guard] = useState(() => new TouchGuard(motion));
   const touch = useMemo(
     (): RowTouch => ({
       testID: `child-${student.id}`,
       guard,
-      motion,
+      scroll,
       onTap: () => void tapChild(student, step),
       onHold: () => void holdChild(student, step),
-      isTapHarmless: () => isMarked(student, step),
     }),
-    [student, step, guard, motion],
+    [student, step, guard, scroll],
   );
   return (
     <Holdable touch={touch}>
@@ -46,7 +50,7 @@ export const ChildRow = memo(function ChildRow({ motion, ...row }: ChildRowProps
   );
 });
 
-type RowFaceProps = Omit<ChildRowProps, 'motion'> & { touch: RowTouch };
+type RowFaceProps = Omit<ChildRowProps, 'motion' | 'scroll'> & { touch: RowTouch };
 
 /** It follows its own child on the board, so a tap renders no other row. */
 function RowFace({ student, underStop, step, direction, touch }: RowFaceProps): ReactElement {

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { ListMotion, TouchGuard } from './touch-guard';
+import { Gesture, GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
+import type { TouchGuard } from './touch-guard';
 
 /*
  * The tap is React Native's, which a scroll cancels and which keyboards and screen readers can make.
@@ -20,11 +20,9 @@ const ACTIVATE = Platform.OS === 'ios' ? [] : [{ name: 'activate' }];
 export interface RowTouch {
   testID: string;
   guard: TouchGuard;
-  motion: ListMotion;
+  scroll?: NativeGesture;
   onTap: () => void;
   onHold: () => void;
-  /** Whether a tap would change nothing just now, so that a short drag may be taken for one. */
-  isTapHarmless: () => boolean;
 }
 
 interface HoldableProps {
@@ -35,21 +33,16 @@ interface HoldableProps {
 
 export function Holdable({ touch, children }: HoldableProps): ReactElement {
   const longPress = useMemo(() => {
-    const { testID, guard, motion, onHold, isTapHarmless } = touch;
-    return Gesture.LongPress()
+    const { testID, guard, scroll, onHold } = touch;
+    const gesture = Gesture.LongPress()
       .runOnJS(true)
       .minDuration(HOLD_MS)
       .maxDistance(DRIFT)
+      .shouldCancelWhenOutside(false)
       .withTestId(`hold-${testID}`)
-      .onBegin(() => {
-        guard.begin();
-        // Android's list takes any touch that drifts 8 dp, which cancels the hold. Only some rows
-        // pin the list, so that on the others a short drag is a scroll and never a mark.
-        if (Platform.OS === 'android' && isTapHarmless()) motion.pinSoon();
-        else motion.unpin();
-      })
-      .onStart(() => guard.hold(onHold))
-      .onFinalize(motion.unpin);
+      .onBegin(guard.begin)
+      .onStart(() => guard.hold(onHold));
+    return scroll ? gesture.simultaneousWithExternalGesture(scroll) : gesture;
   }, [touch]);
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
@@ -68,10 +61,10 @@ interface TappableProps extends PressableProps {
  * A browser follows a touch with a round of mouse events, and only then with the click that is its
  * tap. Where there is no scroll for it to rule out, the lift is taken for the tap, as on a phone.
  */
-function tapOnLift(event: GestureResponderEvent, { guard, motion, onTap }: RowTouch): void {
+function tapOnLift(event: GestureResponderEvent, { guard, onTap }: RowTouch): void {
   // A key's release comes as the browser's own event, which has no `nativeEvent`.
   const lift = event.nativeEvent as unknown as TouchEvent | undefined;
-  if (lift?.type !== 'touchend' || lift.touches.length > 0 || !motion.settled) return;
+  if (lift?.type !== 'touchend' || lift.touches.length > 0 || !guard.isStill) return;
   event.preventDefault();
   // A browser that will not give up its click is left to make the tap.
   if (event.isDefaultPrevented()) guard.release(onTap);
@@ -81,6 +74,8 @@ function tapOnLift(event: GestureResponderEvent, { guard, motion, onTap }: RowTo
 export function Tappable({ touch, holdLabel, ...rest }: TappableProps): ReactElement {
   const { testID, guard, onTap, onHold } = touch;
   const inBrowser = Platform.OS === 'web' && {
+    // As on a phone. By default the press is drawn 50 ms late, when a quick finger is lifting.
+    delayPressIn: 0,
     // As on a phone, a tap leaves the focus where it is: in the search field, say.
     onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
     // A browser turns the lifting finger into a click, on whichever choice the hold has put there.

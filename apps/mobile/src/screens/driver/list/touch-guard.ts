@@ -7,31 +7,18 @@ const FLING_MS = 3000;
 
 /** Knows whether the list is moving from a finger's push, rather than standing still. */
 export class ListMotion {
-  private pushedAt = -Infinity;
+  pushedAt = -Infinity;
+  /** When the list last began to follow a finger. A browser does not say. */
+  grabbedAt = -Infinity;
   private movedAt = -Infinity;
-  private pinning?: ReturnType<typeof setTimeout>;
-  private pinned = false;
-
-  constructor(private readonly allowScrolling: (allowed: boolean) => void) {}
-
-  /** Once the finger has rested, its drift no longer scrolls the list, until `unpin`. */
-  pinSoon(): void {
-    this.unpin();
-    if (this.moving) return;
-    this.pinning = setTimeout(() => {
-      this.pinned = true;
-      this.allowScrolling(false);
-    }, RESTING_MS);
-  }
-
-  readonly unpin = (): void => {
-    clearTimeout(this.pinning);
-    if (this.pinned) this.allowScrolling(true);
-    this.pinned = false;
-  };
 
   readonly pushed = (): void => {
     this.pushedAt = performance.now();
+  };
+
+  readonly grabbed = (): void => {
+    this.pushed();
+    this.grabbedAt = this.pushedAt;
   };
 
   readonly scrolled = (): void => {
@@ -42,34 +29,42 @@ export class ListMotion {
   get moving(): boolean {
     return performance.now() - this.movedAt < STILL_AFTER_MS;
   }
-
-  /** The list is surely still, even if a busy app has yet to hear of its last movements. */
-  get settled(): boolean {
-    return performance.now() - this.pushedAt > FLING_MS;
-  }
 }
 
 /** Lets one touch do at most one thing, and nothing if it came down to stop the list. */
 export class TouchGuard {
   private spent = false;
+  private downAt = -Infinity;
 
   constructor(private readonly list: ListMotion) {}
 
   readonly begin = (): void => {
     this.spent = this.list.moving;
+    this.downAt = performance.now();
   };
 
   get isSpent(): boolean {
     return this.spent;
   }
 
+  /** The finger has not moved, and the list was surely still, whatever a busy app has yet to hear. */
+  get isStill(): boolean {
+    return this.downAt - this.list.pushedAt > FLING_MS;
+  }
+
   hold(act: () => void): void {
-    if (!this.spent && !this.list.moving) act();
+    if (!this.spent && !this.isScrolling) act();
     this.spent = true;
   }
 
   release(act: () => void): void {
     if (!this.spent) act();
     this.spent = false;
+  }
+
+  /** A finger that rested before the list began to follow it is drifting, not scrolling. */
+  private get isScrolling(): boolean {
+    const restedMs = this.list.grabbedAt - this.downAt;
+    return restedMs >= 0 ? restedMs < RESTING_MS : this.list.moving;
   }
 }

@@ -1,11 +1,12 @@
 import { isExplanation } from '@school-transport/rules';
 import type { ChildStatus, RecordKind, Refusal, Student } from '@school-transport/types';
+import { inLull } from '../../../services/lull';
 import type { TapResult } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { countMark } from '../habits.store';
-import { dutyAt, holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
+import { holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
 import { flash, offerDropOff, openChoices, useFeedback, type Child } from './feedback.store';
 
 const { hints, refusals, afterRefusal, choices } = strings.driver;
@@ -53,11 +54,6 @@ function statusOf({ id }: Child): ChildStatus | undefined {
   return tripQueue.state.getState().view?.children.get(id)?.status;
 }
 
-export function isMarked(child: Child, step: Step): boolean {
-  const status = statusOf(child);
-  return status !== undefined && isMarking(step) && dutyAt(step, status) === 'done';
-}
-
 function refuseOutsideTrip(child: Child, step: Step): void {
   refuse(child, step === 'ended' ? refusals.trip_ended : hints.startFirst);
 }
@@ -67,7 +63,7 @@ export async function tapChild(student: Student, step: Step): Promise<void> {
   const result = await recordChild(student, step);
   const title = student.name;
   const action = { label: choices.open, onPress: () => openChoices(student) };
-  if (result.outcome === 'queued') countMark(step);
+  if (result.outcome === 'queued') inLull(() => countMark(step));
   if (result.outcome === 'refused') {
     flash({ tone: 'danger', icon: 'error', title, detail: refusals[result.reason], action });
   }

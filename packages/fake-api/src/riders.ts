@@ -18,3 +18,13 @@ export function addListedRiders(bus: FakeBus): void {
     if (stored.trip.state === 'in_progress') addRiders(stored, bus.students);
   }
 }
+
+/** Takes off an ended trip the children who were listed only after its End, and have no record. */
+export function removeNewcomers({ students, former }: FakeBus, stored: FakeTrip): void {
+  const { startedAt, endedAt } = stored.trip;
+  const isNewcomer = ({ id }: Student): boolean =>
+    students.some((it) => it.id === id && endedAt && (it.since ?? 0) > Date.parse(endedAt)) &&
+    !former.some(({ child, until }) => child.id === id && until >= Date.parse(startedAt)) &&
+    !stored.marks.some(({ studentId }) => studentId === id);
+  stored.riders = stored.riders.filter((rider) => !isNewcomer(rider));
+}

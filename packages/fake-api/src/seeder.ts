@@ -109,7 +109,8 @@ export class Seeder {
 
   /** The child stays on a running trip of the old bus, and joins one of the new. */
   moveChild(child: Student, from: FakeBus, to: FakeBus): void {
-    const moved = this.removeChild(child, from);
+    const since = this.state.now();
+    const moved = this.removeChild(child, from).map((it) => ({ ...it, since }));
     to.students = [...to.students, ...moved];
     addListedRiders(to);
     to.version++;

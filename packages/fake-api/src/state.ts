@@ -46,6 +46,8 @@ export interface FakeTrip {
 export interface FakeStudent extends Student {
   /** For a child who rides this bus one way only. */
   only?: Direction;
+  /** When the child was moved to this bus. */
+  since?: number;
 }
 
 export interface FakeBus extends Bus {

@@ -1,10 +1,10 @@
-import type { ChildRecord, Direction, ErrorCode, Trip } from '@school-transport/types';
+import type { ChildRecord, Direction, ErrorCode, StartTrip, Trip } from '@school-transport/types';
 import { isExplanation } from './records';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
 
 export const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
 export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
-export const OLDEST_START_MS = 90 * DAY_MS;
+const OLDEST_START_MS = 90 * DAY_MS;
 /** Starts and Resumes that a bus may send in 24 hours. A week with no signal needs about 20. */
 export const MAX_DAILY_STARTS = 100;
 
@@ -52,10 +52,7 @@ export function directionsRun(trips: readonly Trip[], today: string): Direction[
     .map((trip) => trip.direction);
 }
 
-/**
- * What must be ended before a driver may tap Start. It is not asked of a Start that was tapped
- * earlier and only now arrives: that trip has run, and is stored beside the open one.
- */
+/** What must be ended before a driver may tap Start. */
 export function startBlockedBy(
   trips: readonly Trip[],
   direction: Direction,
@@ -64,6 +61,16 @@ export function startBlockedBy(
   const open = trips.filter(({ state }) => state === 'in_progress');
   if (open.some((trip) => isForgotten(trip, now))) return 'earlier_trip_open';
   return open.some((trip) => trip.direction !== direction) ? 'other_trip_running' : undefined;
+}
+
+/** A Start with a time was tapped earlier. That trip has run, and is stored beside an open one. */
+export function startRefusal(
+  trips: readonly Trip[],
+  { direction, at }: StartTrip,
+  now: number,
+): ErrorCode | undefined {
+  if (!at) return startBlockedBy(trips, direction, now);
+  return now - Date.parse(at) > OLDEST_START_MS ? 'start_too_old' : undefined;
 }
 
 /**

@@ -65,7 +65,8 @@ export class Simulation {
       },
       moveChild: () => {
         const child = children[step.child % children.length];
-        const buses = bus.students.includes(child) ? [bus, this.otherBus] : [this.otherBus, bus];
+        const isListed = bus.students.some(({ id }) => id === child.id);
+        const buses = isListed ? [bus, this.otherBus] : [this.otherBus, bus];
         fake.seed.moveChild(child, ...buses);
       },
       backUp: () => (this.restore = backUp(bus)),

@@ -124,7 +124,11 @@ export function realBackend(api: TestApi): Backend {
       return qr;
     },
     driverCode: async (busId) => (await api.seed.driverCode(busId)).qr,
-    moveChild: (childId, from, to) => changeChild(childId, { busId: to, pmBusId: to }, [from, to]),
+    moveChild(childId, from, to) {
+      const now = api.clock.instant();
+      const rides = { busId: to, pmBusId: to, busSince: now, pmBusSince: now };
+      return changeChild(childId, rides, [from, to]);
+    },
     removeChild: (childId, from) => changeChild(childId, { active: false }, [from]),
     oneTimeCode: (_email, secret) => new TOTP({ secret }).generate({ timestamp: api.clock.now() }),
     feedback: (schoolId) =>

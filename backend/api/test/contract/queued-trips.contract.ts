@@ -109,6 +109,41 @@ export function queuedTripsContract(world: World) {
     expect(next.students.map(({ name }) => name)).toEqual(['Ben', 'Chen']);
   });
 
+  it('does not list on a late trip a child who joined the bus after it had ended', async () => {
+    const { school, bus, line, asha } = await world.depot();
+    const other = await world.bus(school, { number: '8', names: ['Dev', 'Eli', 'Fay'] });
+    const [during, after, marked] = other.childIds;
+    const start = tapped(0);
+    world.wait(10);
+    await world.backend.moveChild(during!, other.id, bus.id);
+    const end = { at: world.at(10) };
+    world.wait(60);
+    for (const id of [after!, marked!]) await world.backend.moveChild(id, other.id, bus.id);
+    await world.backend.moveChild(asha, bus.id, other.id);
+    await world.backend.moveChild(asha, other.id, bus.id);
+
+    await line.startTrip('to_school', start);
+    await line.sendActions(start.id, [world.explain(marked!, 'absent')]);
+    const { students } = await line.endTrip(start.id, true, end);
+    expect(students.map(({ name }) => name)).toEqual(['Asha', 'Ben', 'Chen', 'Dev', 'Fay']);
+  });
+
+  it('refuses every call that has seen a version which a restore has taken away', async () => {
+    const { line, trip, asha } = await world.onTrip('to_school');
+    const before = await line.board();
+    const seenVersion = before.version + 1;
+    for (const call of [
+      () => line.startTrip('from_school', { ...tapped(0), seenVersion }),
+      () => line.sendActions(trip.id, [world.mark(asha)], seenVersion),
+      () => line.endTrip(trip.id, true, { seenVersion }),
+      () => line.cancelTrip(trip.id, undefined, seenVersion),
+      () => line.resumeTrip(trip.id, undefined, seenVersion),
+    ]) {
+      await expectRefusal(call(), 'server_restored');
+    }
+    expect(await line.board()).toEqual(before);
+  });
+
   it('resumes an ended trip, whatever is repeated, until it is too late', async () => {
     const { line, trip, send, asha } = await world.onTrip('to_school');
     const end = { at: world.at(1) };

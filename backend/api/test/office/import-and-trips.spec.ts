@@ -26,6 +26,24 @@ describe('an import during a trip', () => {
     expect(namesOn(await phone.start('from_school'))).toEqual(['Child 3', 'Child 4']);
   });
 
+  it.each([
+    ['to_school', ['Child 1', 'Child 2']],
+    ['from_school', ['Child 1', 'Child 2', 'Child 3']],
+  ] as const)('adds nobody to a trip %s whose End was on its way', async (direction, riders) => {
+    const rest = [child(1), ...onBus8];
+    const school = await schoolWith(api, [...rest, child(2), child(3, { bus: 8, pm_bus: 7 })]);
+    const phone = await school.phoneOn('7');
+    await phone.start(direction);
+    const at = api.clock.instant();
+    api.clock.advance(60_000);
+
+    await school.load([...rest, child(2, { class: '4' }), child(3, { pm_bus: 7 }), child(4)]);
+
+    expect(namesOn(await phone.board())).toHaveLength(4);
+    const { body } = await phone.onTrip('end', { busChecked: true, at }).expect(200);
+    expect(namesOn(body)).toEqual(riders);
+  });
+
   it('leaves the trip and its driver to a bus that is gone from the file', async () => {
     const school = await schoolWith(api, [child(1), ...onBus8]);
     const phone = await school.phoneOn('7');

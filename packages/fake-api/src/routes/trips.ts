@@ -5,12 +5,11 @@ import {
   isEndOvertaken,
   isOverActionLimit,
   isRestoredSince,
-  OLDEST_START_MS,
   outlivingCancel,
   resumeTrip,
   schoolDay,
   settle,
-  startBlockedBy,
+  startRefusal,
   startTrip,
   tapTime,
   toInstant,
@@ -30,7 +29,7 @@ import { driverOfBus, type Call, type Route } from '../access';
 import { carryOverExplanations, takeBackExplanations } from '../amendments';
 import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
-import { addListedRiders, addRiders } from '../riders';
+import { addListedRiders, addRiders, removeNewcomers } from '../riders';
 import { secondedIds } from '../seconded';
 import type { DriverSession, FakeBus, FakeState, FakeTrip } from '../state';
 import { tripsOf } from '../views';
@@ -57,9 +56,8 @@ function storeStart(state: FakeState, session: DriverSession, request: StartTrip
   const { bus, id: sessionId } = session;
   const { id = state.newId(), direction, listVersion = Infinity, driverName } = request;
   const at = tapTime(request.at, state.now());
-  if (state.now() - at > OLDEST_START_MS) refuse('start_too_old');
-  const blocked = !request.at && startBlockedBy(tripsOf(bus), direction, at);
-  if (blocked) refuse(blocked);
+  const refused = startRefusal(tripsOf(bus), request, state.now());
+  if (refused) refuse(refused);
 
   const date = schoolDay(at, bus.school.utcOffsetMinutes);
   const trip = startTrip(tripsOf(bus), { id, busId: bus.id, date, direction, sessionId }, at);
@@ -125,6 +123,7 @@ function applyRuling(call: Call, ruling: TripRuling, driverName?: string): Board
   stored.trip = trip;
   stored.driverName = driverName ?? stored.driverName;
   addListedRiders(bus);
+  removeNewcomers(bus, stored);
   return boardView(call.state, driverOfBus(call));
 }
 

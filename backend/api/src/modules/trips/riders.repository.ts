@@ -22,6 +22,19 @@ const ADD_FORMERLY_LISTED = statement(`${INSERT_RIDERS}
   where t.id = $1 and (f.until > $2 or (f.version >= $3 and f.until >= $4))
   on conflict do nothing`);
 
+const REMOVE_NEWCOMERS = statement(`
+  delete from trip_riders r using trips t, students s
+  where t.id = $1 and r.trip_id = $1 and s.id = r.student_id and not r.guest
+    and case t.direction
+      when 'to_school' then s.bus_id = t.bus_id and s.bus_since > t.ended_at
+      else s.pm_bus_id = t.bus_id and s.pm_bus_since > t.ended_at end
+    and not exists (
+      select from former_rides f
+      where (f.bus_id, f.direction, f.student_id) = (t.bus_id, t.direction, s.id)
+        and f.until >= t.started_at)
+    and not exists (select from marks where trip_id = $1 and student_id = s.id)
+    and not exists (select from corrections where trip_id = $1 and rider_id = s.id)`);
+
 const KEEP_FORMER_RIDES = statement(`
   insert into former_rides (bus_id, direction, student_id, stop_name, stop_order, version, until)
   select bus_id, direction, student_id, stop_name, stop_order,
@@ -47,6 +60,14 @@ export interface ListAge {
 /** Adds the children who were on the list at Start, or on the phone's older copy of it. */
 export async function addFormerRiders(tx: Queries, tripId: string, age: ListAge): Promise<void> {
   await tx.run(ADD_FORMERLY_LISTED, [tripId, age.tappedAt, age.listVersion, age.scannedAt]);
+}
+
+/**
+ * A trip stays open here until its End arrives, and gains the children who are listed meanwhile.
+ * This takes off those listed only after it had ended, unless something is recorded of them.
+ */
+export async function removeNewcomers(tx: Queries, tripId: string): Promise<void> {
+  await tx.run(REMOVE_NEWCOMERS, [tripId]);
 }
 
 /** Call it with their buses locked, before the children are changed or removed. */

@@ -5,10 +5,9 @@ import {
   endTrip,
   isEndOvertaken,
   MAX_DAILY_STARTS,
-  OLDEST_START_MS,
   outlivingCancel,
   resumeTrip,
-  startBlockedBy,
+  startRefusal,
   startTrip,
   tapTime,
   toInstant,
@@ -34,7 +33,7 @@ import { BoardsService } from '../boards/boards.service';
 import { raiseVersions } from '../boards/versions.repository';
 import { carryOverExplanations, takeBackExplanations } from '../corrections/carry-over.repository';
 import { Hints } from '../hints/hints';
-import { addFormerRiders, addRiders } from './riders.repository';
+import { addFormerRiders, addRiders, removeNewcomers } from './riders.repository';
 import {
   countOpenings,
   findTrip,
@@ -110,7 +109,9 @@ export class TripsService {
       if (isEndOvertaken(trip, { busChecked, at }, others)) {
         return { changed: false, refused: 'trip_went_on' };
       }
-      return applyRuling(tx, trip, endTrip(trip, busChecked, at), driverName);
+      const effect = await applyRuling(tx, trip, endTrip(trip, busChecked, at), driverName);
+      if (effect.changed) await removeNewcomers(tx, trip.id);
+      return effect;
     });
   }
 
@@ -148,11 +149,10 @@ export class TripsService {
     // Ids that rise with time keep a day's marks together in the indexes, apart from the history.
     const { id = timeOrderedId(), direction, listVersion, driverName } = start;
     const at = this.timeOf(start.at);
-    if (this.clock.now() - at > OLDEST_START_MS) throw new ApiError('start_too_old');
     const date = schoolClock(timezone, at).today;
     const known = await tripsAround(tx, busId, date);
-    const blocked = !start.at && startBlockedBy(known, direction, at);
-    if (blocked) throw new ApiError(blocked);
+    const refused = startRefusal(known, start, this.clock.now());
+    if (refused) throw new ApiError(refused);
 
     const trip = startTrip(known, { id, busId, date, direction, sessionId }, at);
     const joined = known.find((stored) => stored.id === trip.id);

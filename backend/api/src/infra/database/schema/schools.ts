@@ -63,6 +63,9 @@ export const students = pgTable(
     pmBusId: uuid().references(() => buses.id),
     pmStopName: text().notNull(),
     pmStopOrder: integer().notNull(),
+    /** When the child joined each of those buses' lists. Null if that is not known. */
+    busSince: instant(),
+    pmBusSince: instant(),
     driverNote: text(),
     /** False once the child has left the roster. Their history stays. */
     active: boolean().notNull().default(true),

@@ -47,12 +47,16 @@ const WRITE_BUSES = {
     from ${GIVEN_BUSES} where b.id = given.id and b.school_id = $1`),
 };
 
+const sinceOf = (bus: string, given: string): string =>
+  `case when s.active and s.${bus}_id = ${given} then ${bus}_since else $3 end`;
+
 const WRITE_CHILDREN = {
   insert: statement(`
-    insert into students (school_id, id, ${CHILD_COLUMNS})
-    select $1, gen_random_uuid(), ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
+    insert into students (school_id, id, bus_since, pm_bus_since, ${CHILD_COLUMNS})
+    select $1, gen_random_uuid(), $3, $3, ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
   update: statement(`
-    update students s set (${CHILD_COLUMNS}) = (${CHILD_VALUES})
+    update students s set (${CHILD_COLUMNS}) = (${CHILD_VALUES}),
+      bus_since = ${sinceOf('bus', '"busId"')}, pm_bus_since = ${sinceOf('pm_bus', '"pmBusId"')}
     from ${GIVEN_CHILDREN} where s.id = given.id and s.school_id = $1`),
 };
 
@@ -94,6 +98,7 @@ export class RosterWriter {
   constructor(
     private readonly tx: Queries,
     private readonly schoolId: string,
+    private readonly now: string,
     /** Null for an empty number, which is no ride. */
     private readonly busIdOf: (number: string) => string | null,
   ) {}
@@ -103,23 +108,25 @@ export class RosterWriter {
   }
 
   children(write: Write, children: readonly Entry<ListedChild>[]): Promise<void> {
-    return this.run(WRITE_CHILDREN[write], children, (child) => ({
+    const derived = (child: ListedChild): object => ({
       busId: this.busIdOf(child.bus),
       pmBusId: this.busIdOf(child.pmBus),
       searchKey: searchKey(child.name),
-    }));
+    });
+    return this.run(WRITE_CHILDREN[write], children, derived, this.now);
   }
 
   private async run<Listed>(
     sql: Statement<never>,
     entries: readonly Entry<Listed>[],
     derived: (record: Listed) => object,
+    ...more: string[]
   ): Promise<void> {
     for (const batch of batches(entries, ROWS_PER_STATEMENT)) {
       const rows = batch.map(({ id, active, record }) =>
         Object.assign(derived(record), record, { id, active }),
       );
-      await this.tx.run(sql, [this.schoolId, JSON.stringify(rows)]);
+      await this.tx.run(sql, [this.schoolId, JSON.stringify(rows), ...more]);
     }
   }
 }

@@ -45,7 +45,7 @@ export async function writePlan(
   for (const { bus, pmBus } of [...listed, ...former]) numbers.add(bus).add(pmBus);
   const busIds = [...new Set([...numbers].flatMap((number) => busIdOf(number) ?? []))];
 
-  const write = new RosterWriter(tx, schoolId, busIdOf);
+  const write = new RosterWriter(tx, schoolId, now, busIdOf);
   await write.buses('insert', buses.fresh);
   await write.children('insert', children.fresh);
   // A Start holds its bus and then needs its children, so taking them the other way could deadlock.

@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
 import { expect, officeOf, seedSchool, test } from '../support';
 import { enterCode, pickSchool, signIn, turnTwoFactorOn } from '../support/entry';
-import { choose, fill, leaveOneOnBus } from '../support/fleet';
+import { choose, fill, leaveOneOnBus, resolveBusCheck } from '../support/fleet';
 import { walk } from './walk';
 
 const BUS_LIST = 'Find a child';
@@ -72,6 +72,17 @@ test('so it is while resolving flags and correcting records', async ({ server, o
     'counted',
     'matched',
     'unmatched',
+  ]);
+});
+
+test('so it is while reopening a flag', async ({ server, openPhone }) => {
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone()]);
+  await resolveBusCheck(school);
+  await signIn(phone, school);
+  await phone.see(BUS_LIST);
+  await walk(phone, [
+    ['Reopen', 'will be taken back', () => choose(phone, 'checkbox', 'Needs attention')],
+    ['Reopen the flag', 'Reopened:'],
   ]);
 });
 

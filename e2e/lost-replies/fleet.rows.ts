@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '../support';
 import { signIn } from '../support/entry';
-import { choose, fill, leaveOneOnBus, openBus } from '../support/fleet';
+import { choose, fill, leaveOneOnBus, openBus, resolveBusCheck } from '../support/fleet';
 import type { Row, Scene } from './row';
 
 async function findings({ school }: Scene) {
@@ -56,12 +55,7 @@ export const fleetRows: Row[] = [
     outcome: 'the flag is found to be open again',
     async play(scene) {
       const { school, phone, losingReply } = scene;
-      const driver = await school.drive('7');
-      await driver.start('to_school');
-      await driver.end(false);
-      const { id: busId, flags } = await school.bus('7');
-      const mistake = { id: randomUUID(), flagId: flags[0]!.id, finding: 'bus_searched' as const };
-      await school.transporter.api.today.resolve(busId, mistake);
+      await resolveBusCheck(school);
       await signIn(phone, school);
       await choose(phone, 'checkbox', 'Needs attention');
       await phone.tap('Reopen');

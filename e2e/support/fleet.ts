@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Student } from '@school-transport/types';
 import type { Driver } from './driver';
 import { field } from './entry';
@@ -43,6 +44,17 @@ export function choose(
 export function tapOnFlag(phone: Phone, text: string, button: string): Promise<void> {
   const flag = phone.page.getByTestId('flag').filter({ hasText: text, visible: true });
   return flag.getByRole('button', { name: button }).tap();
+}
+
+/** Ends Bus 7's trip to school with no empty-bus check, and closes that flag as searched. */
+export async function resolveBusCheck(school: SeededSchool): Promise<void> {
+  const driver = await school.drive('7');
+  await driver.start('to_school');
+  await driver.end(false);
+  const { id: busId, flags } = await school.bus('7');
+  const flagId = flags[0]?.id ?? '';
+  const resolution = { id: randomUUID(), flagId, finding: 'bus_searched' as const };
+  await school.transporter.api.today.resolve(busId, resolution);
 }
 
 /** Ends Bus 7's trip from school with its first child on board. */

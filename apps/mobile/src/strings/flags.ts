@@ -72,7 +72,7 @@ const findings: Record<CorrectionKind, string> = {
   running_late: 'The bus is running late',
   ran_unrecorded: 'The bus ran without the app',
   visitor: 'Not a child of this school',
-  reopened: 'Resolved by mistake: reopen the flag',
+  reopened: 'Resolved by mistake, and reopened',
   matched: 'Guest matched to a child',
   unmatched: 'Guest’s match taken back',
 };
@@ -116,6 +116,7 @@ export const correcting = {
   discardTitle: 'Discard this note?',
   perhapsSaved: 'It may or may not have been saved.',
   unsaved: 'Nothing has been saved.',
+  reopenChoice: 'Resolved by mistake: reopen the flag',
   reopen: 'Reopen',
   reopenQuestion: (bus: string): string => `Was this a mistake on ${bus}?`,
   reopenWarning: (finding: string): string =>

@@ -53,7 +53,9 @@ it('shows a drop that came too late beside the child, who is not counted as drop
   expect(row('flag', 'Marks arrived after the end').getByText('Child 2')).toBeVisible();
   expect(child(1).getByText('Dropped 07:30 · From school')).toBeVisible();
   expect(
-    child(2).getByText('Unaccounted: Boarded 07:30, no drop recorded · From school'),
+    child(2).getByText(
+      'Unaccounted: Boarded 07:30, no drop recorded · a late mark is waiting · From school',
+    ),
   ).toBeVisible();
   expect(
     child(2).getByText(

@@ -59,7 +59,7 @@ export function FindingScreen({
             <CheckRow
               key={finding}
               radio
-              label={flags.findings[finding === reopening ? 'reopened' : finding]}
+              label={finding === reopening ? words.reopenChoice : flags.findings[finding]}
               checked={finding === field.value}
               onChange={() => field.onChange(finding)}
             />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { ReopenButton } from '../correcting/ReopenButton';
+import { ButtonPair } from '../shared/ButtonPair';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { runLine } from '../shared/status-words';
@@ -50,7 +51,11 @@ export const CorrectionCard = memo(function CorrectionCard({
   return (
     <Card testID="correction" style={styles.card}>
       <CorrectionLines {...props} about={[run, names.join(', ')]} />
-      {correction.reopenable && <ReopenButton resolution={correction} disabled={readOnly} />}
+      {correction.reopenable && (
+        <ButtonPair>
+          <ReopenButton resolution={correction} disabled={readOnly} />
+        </ButtonPair>
+      )}
     </Card>
   );
 });

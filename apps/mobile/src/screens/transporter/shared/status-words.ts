@@ -95,9 +95,14 @@ export function rideStatus(ride: Ride, calendar: Calendar): Status {
   const said = nothingYet
     ? noTrip(calendar, date)
     : dotted(statusLine(status, at, calendar), !at && otherDay(date, calendar));
-  const label = dotted(said, corrected && rides.corrected, resolved && rides.resolved);
+  const label = dotted(
+    said,
+    corrected && rides.corrected,
+    resolved && rides.resolved,
+    lateTaps && rides.lateTaps,
+  );
   if (ride.flag) return { label: rides.unaccounted(label), tone: 'danger', icon: 'warning' };
-  if (lateTaps) return { label: dotted(label, rides.lateTaps), tone: 'warning', icon: 'warning' };
+  if (lateTaps) return { label, tone: 'warning', icon: 'warning' };
   // An earlier day's mark loses its green, which at a glance would say "safe today".
   const faded = resolved || nothingYet || (tone === 'done' && date !== calendar.today);
   return { label, tone: faded ? 'neutral' : tone, icon };

@@ -2,6 +2,7 @@ import { createApi, type BusClient } from '@school-transport/api-client';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import { TripQueue } from '../../../../apps/mobile/src/services/trip-queue';
+import { asyncStorageModule, FakeStorage } from '../../../../apps/mobile/test/fakes/storage';
 import type { TestApi } from '../support';
 
 export const SOON = { timeout: 30_000, interval: 10 };
@@ -12,15 +13,9 @@ export class QueuePhone {
   readonly queue: TripQueue;
 
   constructor(private readonly api: TestApi) {
-    const items = new Map<string, string>();
     const now = () => api.clock.now();
     this.queue = new TripQueue({
-      storage: {
-        getAllKeys: async () => [...items.keys()],
-        getItem: async (key) => items.get(key) ?? null,
-        multiSet: async (pairs) => pairs.forEach(([key, value]) => items.set(key, value)),
-        multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
-      },
+      storage: asyncStorageModule(new FakeStorage().connect(async () => {})).default,
       clocks: { wall: now, steady: now },
       newId: randomUUID,
       drawingMs: 0,

@@ -45,7 +45,7 @@ test('a child left undropped is flagged live, and found by name', async ({ serve
 
   await phone.tap('Find a child');
   await fill(phone, { 'Child’s name': 'zoe pena' });
-  await phone.see(/^Unaccounted: Boarded \d\d:\d\d, no drop recorded$/);
+  await phone.see(/^Unaccounted: Boarded \d\d:\d\d, no drop recorded · a late mark is waiting$/);
   await phone.tap('Zoë Peña');
   await phone.see('Phone the driver and have the bus searched.');
   await phone.see('was refused: it arrived after the trip had ended.');

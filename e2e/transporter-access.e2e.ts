@@ -140,7 +140,7 @@ for (const [look, options] of Object.entries(PHONES)) {
   test(`so do their rarer states: ${look}`, async ({ server, openPhone }) => {
     const school = await seedSchool(server, { buses: [] });
     const { email } = school.transporter;
-    const phone = await openPhone(options);
+    const phone = await openPhone({ ...options, steerableClock: true });
     const check = checker(phone, look);
     let failBusList!: () => void;
     const failure = new Promise<void>((resolve) => (failBusList = resolve));

@@ -181,20 +181,20 @@ test('a tap marks once: as it lifts from a still list, and by its click after a 
   server,
   openPhone,
 }) => {
-  const { board, children, finger } = await runningTrip(server, await openPhone());
-  const { page } = board.phone;
+  const phone = await openPhone({ steerableClock: true });
+  const { board, children, finger } = await runningTrip(server, phone);
+  const { page } = phone;
   const clicks = await page.evaluateHandle(() => {
     const seen: Event[] = [];
     addEventListener('click', (event) => seen.push(event), { capture: true });
     return seen;
   });
-  await page.clock.install();
   await board.tap([children[0]!]);
   await board.seeCount('1/20 on board');
   expect(await clicks.evaluate(({ length }) => length)).toBe(0);
 
   // The clock stands still, so that the push stays recent on a busy machine.
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await phone.pauseClock();
   const touches = [{ identifier: 0 }];
   await board.list.dispatchEvent('touchmove', { touches, changedTouches: touches });
   await finger.down(await centreOf(board.row(children[1]!)));
@@ -204,13 +204,13 @@ test('a tap marks once: as it lifts from a still list, and by its click after a 
 });
 
 test('a finger that slides across a row marks nobody', async ({ server, openPhone }) => {
-  const { board, children, finger, attendant } = await runningTrip(server, await openPhone());
-  await board.phone.page.clock.install();
-  await board.phone.page.clock.pauseAt(Date.now() + 60_000);
+  const phone = await openPhone({ steerableClock: true });
+  const { board, children, finger, attendant } = await runningTrip(server, phone);
+  await phone.pauseClock();
   await finger.down(await centreOf(board.row(children[1]!)));
   for (let step = 0; step < 4; step++) await finger.moveBy(15, 0);
   await finger.up();
-  await board.phone.page.clock.resume();
+  await phone.page.clock.resume();
 
   await board.row(children[0]!).press('Enter');
   await board.seeCount('1/20 on board');
@@ -229,21 +229,26 @@ test('a double tap that closes the menu does not mark the row behind it', async 
   server,
   openPhone,
 }) => {
-  const { board, children, attendant } = await runningTrip(server, await openPhone());
-  const { page } = board.phone;
-  const { x, y } = await centreOf(board.row(children[0]!));
-  await board.phone.tap('Menu');
-  await board.phone.see('Exit driver mode');
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
+  const phone = await openPhone({ steerableClock: true });
+  const { board, children, attendant } = await runningTrip(server, phone);
+  const { page } = phone;
+  await phone.tap('Menu');
+  await phone.see('Exit driver mode');
+  await phone.pauseClock();
+  const { x, y } = await centreOf(page.getByRole('button', { name: 'Close' }));
 
   await page.touchscreen.tap(x, y);
-  await board.phone.seeNo('Exit driver mode');
+  await phone.seeNo('Exit driver mode');
   await page.clock.runFor(250);
   await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1000);
   await page.clock.resume();
 
-  await board.tap([children[1]!]);
+  await board.tap([children[3]!]);
   await board.seeCount('1/20 on board');
-  expect((await attendant.board()).marks).toMatchObject([{ studentId: children[1]!.id }]);
+  expect((await attendant.board()).marks).toMatchObject([{ studentId: children[3]!.id }]);
+
+  // There is a row behind that spot, and a tap that is meant marks it.
+  await page.touchscreen.tap(x, y);
+  await board.seeCount('2/20 on board');
 });

@@ -3,12 +3,12 @@ import { expect, seedSchool, test } from '../support';
 import { fill } from '../support/fleet';
 import { centreOf } from '../support/finger';
 import { TripBoard } from '../support/trip-board';
-import { walk } from './walk';
+import { walk, WALKER } from './walk';
 
 test('a driver’s double tap is one tap, through a school day', async ({ server, openPhone }) => {
   const school = await seedSchool(server);
   const [children, attendant] = [await school.children('7'), await school.drive('7')];
-  const phone = await openPhone();
+  const phone = await openPhone(WALKER);
   const board = new TripBoard(phone);
   await phone.showCamera(await school.driverCode('7'));
   const write = () => fill(phone, { 'Your message': 'The list is in the wrong order.' });
@@ -80,7 +80,7 @@ test('so it is in the sheets of a day that goes wrong', async ({ server, openPho
   await attendant.mark(children.slice(0, 2));
   await attendant.end();
   await attendant.start('from_school');
-  const phone = await openPhone();
+  const phone = await openPhone(WALKER);
   const board = await TripBoard.open(phone, await school.driverCode('7'));
 
   async function markOffline() {

@@ -2,7 +2,7 @@ import { TOTP } from 'otpauth';
 import { expect, officeOf, seedSchool, test } from '../support';
 import { enterCode, pickSchool, signIn, turnTwoFactorOn } from '../support/entry';
 import { choose, fill, leaveOneOnBus, resolveBusCheck } from '../support/fleet';
-import { walk } from './walk';
+import { walk, WALKER } from './walk';
 
 const BUS_LIST = 'Find a child';
 const ACCOUNT = 'Linked schools';
@@ -13,7 +13,7 @@ test('a transporter’s double tap is one tap, among the buses', async ({ server
   const school = await seedSchool(server);
   const { email, password } = school.transporter;
   const secret = await turnTwoFactorOn(school.transporter);
-  const phone = await openPhone();
+  const phone = await openPhone(WALKER);
 
   await walk(phone, [
     [/^Transporter/, 'Scan school QR', () => pickSchool(phone, school)],
@@ -34,7 +34,7 @@ test('a transporter’s double tap is one tap, among the buses', async ({ server
 });
 
 test('so it is while resolving flags and correcting records', async ({ server, openPhone }) => {
-  const [school, phone] = await Promise.all([seedSchool(server), openPhone()]);
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
   const { driver, child } = await leaveOneOnBus(school);
   await signIn(phone, school);
   await phone.see(BUS_LIST);
@@ -76,7 +76,7 @@ test('so it is while resolving flags and correcting records', async ({ server, o
 });
 
 test('so it is while reopening a flag', async ({ server, openPhone }) => {
-  const [school, phone] = await Promise.all([seedSchool(server), openPhone()]);
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
   await resolveBusCheck(school);
   await signIn(phone, school);
   await phone.see(BUS_LIST);
@@ -89,7 +89,7 @@ test('so it is while reopening a flag', async ({ server, openPhone }) => {
 test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
   const school = await seedSchool(server);
   const email = `new-${school.transporter.email}`;
-  const phone = await openPhone();
+  const phone = await openPhone(WALKER);
   await phone.showCamera((await officeOf(server).invite({ email, schools: [school.code] })).qr);
 
   const setTo = (next: string) =>
@@ -133,7 +133,7 @@ test('so it is for those who turn back on the way in', async ({ server, openPhon
   const email = `new-${school.transporter.email}`;
   const { qr } = await officeOf(server).invite({ email, schools: [school.code] });
   const otherBus = await other.driverCode('7');
-  const phone = await openPhone();
+  const phone = await openPhone(WALKER);
 
   await walk(phone, [
     [/^Driver/, 'Scan from a photo', () => pickSchool(phone, school)],

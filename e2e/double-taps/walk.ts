@@ -1,5 +1,5 @@
-import type { Locator, Page } from 'playwright-core';
-import { expect, vi } from 'vitest';
+import type { Locator } from 'playwright-core';
+import { expect } from 'vitest';
 import type { Phone } from '../support';
 import { centreOf } from '../support/finger';
 
@@ -10,6 +10,9 @@ export type Row = [
   before?: () => Promise<unknown>,
 ];
 
+/** The phone that `walk` needs. */
+export const WALKER = { steerableClock: true };
+
 const GAPS_MS = [120, 260, 400];
 const FRAME_MS = 4;
 
@@ -19,18 +22,11 @@ const RECORD_CLICKS = `window.clicked ??= (addEventListener('click', ({ target, 
   if (control) clicked.push(control.ariaLabel ?? control.textContent.slice(0, 40));
 }, true), []); clicked.length = 0`;
 
-function pauseClock(page: Page): Promise<void> {
-  // A busy machine may overshoot, which fails but leaves the clock still for the next try.
-  return vi.waitFor(async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 700), {
-    timeout: 30_000,
-  });
-}
-
 /** The page's clock is stepped by hand, so a busy machine does not change the gap. */
 async function doubleTap(phone: Phone, control: Locator, leadsTo: string | RegExp, gapMs: number) {
   const { page } = phone;
   await control.tap({ trial: true });
-  await pauseClock(page);
+  await phone.pauseClock();
   const { x, y } = await centreOf(control);
   await page.evaluate(RECORD_CLICKS);
 
@@ -51,8 +47,6 @@ async function doubleTap(phone: Phone, control: Locator, leadsTo: string | RegEx
 
 /** Goes through the app by double taps alone, and checks that each is taken for one tap. */
 export async function walk(phone: Phone, rows: Row[]) {
-  await phone.context.clock.install();
-  await phone.relaunch();
   for (const [n, [name, leadsTo, before]] of rows.entries()) {
     await before?.();
     // A dialog's button may share its name with one behind it, and comes later in the page.

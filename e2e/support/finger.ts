@@ -5,8 +5,11 @@ export interface Point {
   y: number;
 }
 
+/** Where it comes to rest. */
 export async function centreOf(target: Locator): Promise<Point> {
-  const box = await target.boundingBox();
+  const element = await target.elementHandle();
+  await element?.waitForElementState('stable');
+  const box = await element?.boundingBox();
   if (!box) throw new Error('That is not on the screen.');
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

@@ -19,9 +19,16 @@ export interface PhoneOptions {
   timezone?: string;
   /** How many times slower than this machine the phone's processor is. */
   cpuSlowdown?: number;
+  /**
+   * Allows `pauseClock`, and the rest of Playwright's clock. Put into a running page, that clock
+   * would set time back under an animation, and throw whatever is moving across the screen.
+   */
+  steerableClock?: boolean;
 }
 
 const WAIT_MS = 30_000;
+/** Playwright stops a clock only at a time to come, so the call must arrive within this. */
+const PAUSE_AHEAD_MS = 700;
 const SCREENSHOTS = join(ROOT, 'e2e/output');
 
 const isAppFile = (url: URL): boolean => !url.pathname.startsWith(API_PREFIX);
@@ -81,6 +88,7 @@ export class Phone {
       await context.close().finally(release);
     });
     await phone.setCameraPermission(options.camera ?? 'granted');
+    if (options.steerableClock) await context.clock.install();
     await phone.launch();
     return phone;
   }
@@ -88,14 +96,27 @@ export class Phone {
   /** Ends the app without warning; only what it stored is left. */
   async kill(): Promise<void> {
     if (this.page.isClosed()) return;
-    // A page that is closing is out of airplane mode for its last moment, and could send.
-    await this.page.goto('about:blank');
+    // A page that is closed or left is out of airplane mode for its last moment, and could send.
+    // This address ends the page's process, which Playwright reports as a failure to go there.
+    await Promise.all([
+      this.page.waitForEvent('crash'),
+      this.page.goto('chrome://kill').catch(() => undefined),
+    ]);
     await this.page.close();
   }
 
   async relaunch(): Promise<void> {
     await this.kill();
     await this.launch();
+  }
+
+  /** Lets animations end, and then holds the app's time still until `page.clock` moves it. */
+  async pauseClock(): Promise<void> {
+    if (!this.options.steerableClock) throw new Error('Open the phone with `steerableClock`.');
+    const pause = async (): Promise<void> =>
+      this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
+    // A busy machine may overshoot, which fails but leaves the clock still for the next try.
+    await pause().catch(pause);
   }
 
   /** Airplane mode. The app's own files still load, as they do from an installed app. */

@@ -1,5 +1,6 @@
 import type { RosterRow } from '@school-transport/types';
 import { cleanRow } from '../../modules/office/rules/cells';
+import { looseChildKey } from '../../modules/office/rules/plan';
 import type { OfficeClient } from './office-client';
 import { parseColumnMap } from './roster-file/column-map';
 import { meaningOf } from './roster-file/headings';
@@ -7,7 +8,7 @@ import { readRosterFile, type ReadOptions, type RosterFile } from './roster-file
 
 function keyOf({ student_id, name }: RosterRow): string {
   const row = cleanRow({ student_id, name });
-  return `${row.student_id.replace(/^0+/, '')}\n${row.name}`.toLowerCase();
+  return looseChildKey(row.student_id, row.name);
 }
 
 /**

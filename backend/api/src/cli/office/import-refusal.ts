@@ -17,12 +17,13 @@ const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
     'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER.',
 };
 
-function adviceOn(cause: Cause, { columns }: Reading): string {
+function adviceOn(cause: Cause, { columns }: Reading): string | string[] {
   if (cause !== 'two_runs') return ADVICE[cause];
   // A route that names the bus cannot be left out.
   const options = (['route', 'run'] as const)
     .filter((field) => columns[field] && ![columns.bus, columns.am_bus].includes(columns[field]))
     .map((field) => `--map ${field}=`);
+  if (options.length === 0) return [];
   return `If each bus makes one run each way, add ${options.join(' ')} to leave that out.`;
 }
 
@@ -46,7 +47,7 @@ function describeProblems(
     API_ERRORS.invalid_roster[1],
     ...faults,
     ...andMore(problems, problemCount),
-    ...[...causes].map((cause) => adviceOn(cause, reading)),
+    ...[...causes].flatMap((cause) => adviceOn(cause, reading)),
   ];
 }
 

@@ -115,6 +115,26 @@ describe("a school system's export", () => {
       '9001,31,Cruz,Ana,3,4,Gate,4,Gate',
     ],
     [
+      'Infinite Campus, with underscores',
+      'student_studentNumber,student_lastName,student_firstName,student_grade,transportation_inBus,transportation_inBusStop,transportation_outBus',
+      '31,Cruz,Ana,3,4,Gate,4',
+    ],
+    [
+      'Smart School',
+      'Class - Section,Admission No,Student Name,Mobile No,Father Name,Route Title,Vehicle No,Pickup Point,Driver Name',
+      '3,31,Ana Cruz,555,Rui Cruz,North,4,Gate,Ravi',
+    ],
+    [
+      'a database, with NULL',
+      'ID,First Name,Middle Name,Last Name,Class,Section,Bus,Stop,PM Bus,PM Stop',
+      '31,Ana,NULL,Cruz,3,-,4,Gate,NULL,NULL',
+    ],
+    [
+      "a form with a parent's name",
+      'First Name,Last Name,Student Name,Student ID,Grade,Bus,Stop',
+      'Rui,Cruz,Ana Cruz,31,3,4,Gate',
+    ],
+    [
       'SIMS',
       'Adno,UPN,Legal Surname,Preferred Surname,Forename,Year,Reg,Mode of travel,Route,Stop',
       '31,A123,Cruz,Cross,Ana,Year 3,3,Dedicated School Bus,4,Gate',

@@ -1,7 +1,7 @@
 import { placesChosen, type ColumnMap } from './column-map';
 import { meaningOfColumn } from './contents';
 import { FILE_FIELDS, headingKey, meaningOf, type FileField } from './headings';
-import type { TableRow } from './table';
+import { HEADER_SEARCH_ROWS, type TableRow } from './table';
 
 /** For each field, the places in a row of the cells that make it up. */
 export type Columns = Record<FileField, number[]>;
@@ -16,6 +16,24 @@ const FOR_RIDE_HOME: Partial<Record<FileField, FileField>> = {
   pickup_time: 'pm_time',
   route: 'pm_route',
 };
+
+/** Beside "Student Name", a "First Name" that is seldom a part of it is someone else's. */
+function namesAParent(
+  found: Columns,
+  headings: readonly string[],
+  body: readonly TableRow[],
+): boolean {
+  const [[whole = -1], [first = -1]] = [found.name, found.first_name];
+  const isOfChild = (place: number): boolean =>
+    /student|pupil|child|learner/i.test(headings[place] ?? '');
+  if (!isOfChild(whole) || isOfChild(first)) return false;
+  const top = body.slice(0, HEADER_SEARCH_ROWS);
+  const others = top.filter(
+    ({ cells }) =>
+      cells[whole] && !headingKey(cells[whole]).includes(headingKey(cells[first] ?? '')),
+  );
+  return others.length * 2 > top.length;
+}
 
 function candidatesIn(
   headings: readonly string[],
@@ -48,7 +66,9 @@ function candidatesIn(
   const isNickname = (place: number): boolean =>
     !chosen.has(place) && /preferred|chosen/i.test(headings[place] ?? '');
   const isWhole =
-    found.name.length > 0 && [...found.first_name, ...found.last_name].every(isNickname);
+    found.name.length > 0 &&
+    ([...found.first_name, ...found.last_name].every(isNickname) ||
+      (!map.has('first_name') && namesAParent(found, headings, body)));
   if (map.get('name') || isWhole) for (const part of NAME_PARTS) found[part] = [];
   else if (found.first_name.length > 0 && found.last_name.length > 0) found.name = [];
   return found;

@@ -1,4 +1,5 @@
 import type { RosterRow } from '@school-transport/types';
+import { seemsNoBus } from '../../../modules/office/rules/cells';
 import { nameOfPlace } from '../../../modules/office/rules/findings';
 
 /** Printed lists often name a bus or a stop only on the first row of its group. */
@@ -74,7 +75,9 @@ function firstInDoubt(rows: readonly RosterRow[], field: Fillable): RosterRow | 
 /** Stops where an empty cell could mean "as above" as well as "none". */
 export function refuseGroups(rows: readonly RosterRow[]): void {
   const withoutBus = firstInDoubt(rows, 'bus');
-  const riders = withoutBus ? rows : rows.filter((row) => !/^(none)?$/.test(valueOf(row, 'bus')));
+  const riders = withoutBus
+    ? rows
+    : rows.filter((row) => row.stop || !seemsNoBus(valueOf(row, 'bus')));
   const isStopGrouped = withoutBus ? !withoutBus.stop && rows.some(({ stop }) => stop) : false;
   const withoutStop = firstInDoubt(riders, 'stop');
   const row = withoutBus ?? withoutStop;

@@ -8,7 +8,7 @@ export const FILE_FIELDS = [
   ...(['first_name', 'middle_name', 'last_name', 'section'] as const),
   ...(['route_number', 'am_route', 'pm_route'] as const),
   ...(['active', 'inactive', 'enroll_status', 'transport_status', 'exit_date'] as const),
-  ...(['mode', 'walks_to_school', 'walks_home'] as const),
+  ...(['mode', 'walks_to_school', 'walks_home', 'rides_to_school', 'rides_home'] as const),
 ] as const;
 export type FileField = (typeof FILE_FIELDS)[number];
 
@@ -30,6 +30,9 @@ const oneWay = (words: string) => (thing: string) =>
   `(${words}){1,2}(${thing})|(${thing})(${words})`;
 const am = oneWay(MORNING_WORDS);
 const pm = oneWay(AFTERNOON_WORDS);
+/** Such as "PM" or "AM Transportation", whose cells tell whether it holds buses or ticks. */
+const ride = (words: string): string =>
+  `(rides?|transport(ation)?)?(${words})(rider?|transport(ation)?)?`;
 const namePart = (part: string): string[] =>
   ['', 'legal', '(preferred|chosen)'].map((kind) => `(${CHILD})?${kind}(${part})`);
 
@@ -40,16 +43,16 @@ const namePart = (part: string): string[] =>
 const SYNONYMS: Record<FileField, string[]> = {
   student_id: [
     `(${CHILD}|${CHILD}id|admission|admn?|enroll?ment|registration|reg|scholar)${NUMBER}`,
-    `ad(no|num)|admissions${NUMBER}|(gr|generalregister)no|local(student)?id`,
+    `ad(no|num)|admissions${NUMBER}|(gr|generalregister)no|local(student)?id|pupilref(erence)?`,
     'id|id(no|number)',
     'upn|uniquepupilnumber',
-    '(user|student)?(sourced|sis)id',
+    '(user|student)?(sourced?|sis)id',
     'identifier|personid|state(student)?(id|number)',
     `roll${NUMBER}`,
   ],
   name: [
     `(${CHILD})?(full)?name|nameof(the)?${CHILD}|name${CHILD}`,
-    `${CHILD}|lastfirst|(last(name)?|surname)(first|fore)name|(legal|display)(full)?name`,
+    `${CHILD}|lastfirst|(last(name)?|surname)(first|fore)name|(legal|display)(full)?name|(passenger|rider)name`,
   ],
   first_name: namePart('(first|fore|given)names?|first'),
   middle_name: namePart('middlenames?'),
@@ -92,21 +95,31 @@ const SYNONYMS: Record<FileField, string[]> = {
   run: ['(bus)?(run|tier)(no|number)?|trip(no|number)'],
   direction: [
     '(trip|travel)?direction|am(or)?pm|(fromto|tofrom)(school)?|bussession|triptype|pickup(or)?drop(off)?',
+    'oneway(or)?(two|both)way',
   ],
   // Only its own heading, so that medical notes never reach a driver by a guess.
   driver_note: ['drivernote'],
   status: [`(${CHILD}|enroll?ment)status|active(or)?inactive`, '(current)?status'],
-  transport_status: ['(transport|transportation)status'],
+  transport_status: ['(transport|transportation|rider)status'],
   active: [`(is)?(active|enrolled)(${CHILD}|today)?`],
-  inactive: ['(is)?(inactive|withdrawn|left)'],
+  inactive: ['(is)?(inactive|withdrawn|left(school)?|leaver)'],
   enroll_status: ['enrollstatus'],
-  exit_date: ['(exit|leaving|withdrawal)date|dateof(exit|leaving|withdrawal)'],
+  exit_date: [
+    '(exit|leaving|withdrawal)date|dateof(exit|leaving|withdrawal)',
+    'date(left|withdrawn)|(left|withdrawn?)(on|date)',
+    'enddate',
+  ],
   mode: [
-    'modeof(transport|transportation|travel)|(transport|transportation|travel)mode',
+    '(usual)?modes?of(transport|transportation|travel)|(transport|transportation|travel)mode',
+    '(uses?|using|avail(s|ing)?|needs?|rides)(bus|transport(ation)?)|busrider',
+    '(bus|transport(ation)?)(required|needed|opted|availed|facility|user)',
     'transport(ation)?',
+    'transport(ation)?type|typeoftransport(ation)?',
   ],
   walks_to_school: ['walkstoschool'],
   walks_home: ['walkshome(fromschool)?'],
+  rides_to_school: [ride('am|morning')],
+  rides_home: [ride('pm|afternoon|evening|dismissal')],
 };
 
 export interface Meaning {
@@ -121,7 +134,7 @@ const PATTERNS = FILE_FIELDS.flatMap((field) =>
 const ANY_HEADING = new RegExp(`^(${Object.values(SYNONYMS).flat().join('|')})$`);
 const MAX_HEADING_LENGTH = 200;
 /** As report writers name a column: "student.lastName", "[Students]Last_Name", "metadata.bus". */
-const TABLE_NAME = /^(\[\w+\]|(students?|transportation|metadata(\.\w+)?)\.)(?=\w{3})/i;
+const TABLE_NAME = /^(\[\w+\]|(students?|transportation|metadata(\.\w+)?)[._])(?=\w{3})/i;
 /** Such as "(optional)", "(Y/N)" or "(if different)". */
 const HINT = /\s*\((optional|required|mandatory|y(es)?\/no?|hh:mm|if .*)\)\s*$|\W+if different$/i;
 

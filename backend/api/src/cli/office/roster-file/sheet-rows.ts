@@ -4,7 +4,7 @@ import {
   type RosterProblem,
   type RosterRow,
 } from '@school-transport/types';
-import { NO_RIDE, tidy } from '../../../modules/office/rules/cells';
+import { NO_RIDE, seemsNoBus, tidy } from '../../../modules/office/rules/cells';
 import * as words from '../../../modules/office/rules/words';
 import { fromSpreadsheetCell } from '../spreadsheet-cell';
 import type { ColumnMap } from './column-map';
@@ -12,7 +12,7 @@ import type { Columns } from './columns';
 import { fieldsNamedBy } from './header';
 import { headingKey, type FileField } from './headings';
 import type { RosterSheet } from './sheets';
-import { isYes, Standing } from './standing';
+import { isNo, isYes, Standing } from './standing';
 import { DELIMITERS } from './table';
 
 const ANY_DELIMITER = new RegExp(`[${DELIMITERS.join('')}]`);
@@ -20,8 +20,15 @@ const SECOND_HEADER_SCORE = 4;
 /** There "Do" is a name, and "same" is the morning's. */
 const NO_DITTO_WORDS: readonly FileField[] = ['name', 'pm_bus', 'pm_stop'];
 
+/** How an export shows that a child has no middle name, or a class no section. */
+const NO_PART = /^([-–—_.]*|N\/A)$/;
+const RIDE_COLUMNS = [
+  ['rides_to_school', 'am_bus'],
+  ['rides_home', 'pm_bus'],
+] as const;
+
 function textIn(cell = ''): string {
-  return fromSpreadsheetCell(tidy(cell));
+  return cell === 'NULL' ? '' : fromSpreadsheetCell(tidy(cell));
 }
 
 export function textOf(cells: readonly string[], columns: Columns, field: FileField): string {
@@ -29,7 +36,7 @@ export function textOf(cells: readonly string[], columns: Columns, field: FileFi
   if (places.length < 2) return places.length === 0 ? '' : textIn(cells[places[0] ?? -1]);
   return places
     .map((place) => textIn(cells[place]))
-    .filter(Boolean)
+    .filter((part) => !NO_PART.test(part))
     .join(field === 'class' ? '-' : ' ');
 }
 
@@ -66,17 +73,36 @@ function misfit(cells: string[], { header, name }: RosterSheet): string | undefi
   return undefined;
 }
 
+/** Applies the columns that tick each ride. Where no row says no, a gap beside a tick does. */
+function tickReader({ columns, body }: RosterSheet): (row: RosterRow, cells: string[]) => void {
+  const ticked = RIDE_COLUMNS.filter(([field]) => columns[field].length > 0).map(([field, bus]) => {
+    const hasNo = body.some(({ cells }) => isNo(textOf(cells, columns, field)));
+    return { field, bus, hasNo };
+  });
+  return (row, cells) => {
+    if (!row.name || !(row.bus || row.am_bus || row.pm_bus)) return;
+    const hasTick = ticked.some(({ field }) => isYes(textOf(cells, columns, field)));
+    for (const { field, bus, hasNo } of ticked) {
+      const text = textOf(cells, columns, field);
+      if (isNo(text) || (hasTick && (text ? !isYes(text) : !hasNo))) row[bus] = NO_RIDE;
+    }
+  };
+}
+
 /** Applies the columns that say how a child travels. Answers with a contradiction, if there is one. */
 function applyTravel(row: RosterRow, cell: (field: FileField) => string): string | undefined {
   if (isYes(cell('walks_to_school'))) row.am_bus = NO_RIDE;
   if (isYes(cell('walks_home'))) row.pm_bus = NO_RIDE;
   const mode = cell('mode');
+  if (/only|one.?way/i.test(mode) && words.directionOf(mode)) {
+    row.direction ??= mode;
+    return undefined;
+  }
   const isOtherWay = words.OTHER_TRANSPORT.test(mode) && words.directionOf(mode) !== 'both';
-  if (!isOtherWay && !/^no?$/i.test(mode)) return undefined;
+  if (!isOtherWay && !/^(no?|false)$/i.test(mode)) return undefined;
   const bus = String(row.bus || row.am_bus || '');
   if (!bus) row.am_bus = NO_RIDE;
-  const noBus = [words.NOTHING, words.NO_BUS, words.OTHER_TRANSPORT, /^0+$/];
-  if (!bus || noBus.some((no) => no.test(bus))) return undefined;
+  if (seemsNoBus(bus) || words.OTHER_TRANSPORT.test(bus)) return undefined;
   return `This child has the bus ${bus}, but their way of travel is "${mode}". Correct one, or use --map mode= to go by the bus alone.`;
 }
 
@@ -90,7 +116,11 @@ export function readRows(
   const fields = ALL_ROSTER_FIELDS.filter((field) => field !== 'status' && columns[field].length);
   const isHeading = (field: RosterField, text: unknown): boolean =>
     headingKey(String(text ?? '')) === headingKey(textOf(header.cells, columns, field));
-  const [standing, readDittos] = [new Standing(), dittoReader(columns)];
+  const [standing, readDittos, readTicks] = [
+    new Standing(),
+    dittoReader(columns),
+    tickReader(sheet),
+  ];
   const namedByHeader = fieldsNamedBy(header.cells, map).size;
   const rows: RosterRow[] = [];
   for (const { line, cells } of body) {
@@ -107,6 +137,7 @@ export function readRows(
       if (text) row[field] = text;
     }
     if (row.student_id || row.name) Object.assign(row, implied);
+    readTicks(row, cells);
     if (standing.hasLeft(cell)) row.status = 'inactive';
     const message =
       named >= SECOND_HEADER_SCORE

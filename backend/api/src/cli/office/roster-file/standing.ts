@@ -17,6 +17,8 @@ const DATE_FORMATS = [
   'M D YY',
   'D MMM YYYY',
   'D MMM YY',
+  'MMM D YYYY',
+  'YYYYMMDD',
 ];
 /** Systems write a date before this for "never". */
 const EARLIEST_YEAR = 1990;
@@ -25,10 +27,19 @@ export function isYes(text: string): boolean {
   return YES.test(text);
 }
 
+export function isNo(text: string): boolean {
+  return NO.test(text);
+}
+
 /** A date that can be read two ways has passed only if it has under both. */
 function hasPassed(text: string): boolean {
   const parts = text.match(/\d+|[a-z]{3,}/gi)?.slice(0, 3) ?? [];
-  const spelling = parts.map((part) => part.replace(/^0(?=\d$)/, '')).join(' ');
+  const spelling = parts
+    .map((part) => part.replace(/^0(?=\d$)/, ''))
+    .map((part) =>
+      /\d/.test(part) ? part : part.charAt(0).toUpperCase() + part.slice(1, 3).toLowerCase(),
+    )
+    .join(' ');
   const readings = DATE_FORMATS.map((format) => dayjs(spelling, format, true)).filter((day) =>
     day.isValid(),
   );
@@ -41,7 +52,7 @@ function hasPassed(text: string): boolean {
 
 /** For each column that can say so, whether its cell says that the child has left. */
 const SAYS_LEFT = {
-  status: (text) => INACTIVE.test(text) || /^(no|false)$/i.test(text),
+  status: (text) => INACTIVE.test(text) || /^(no|false|disabled)$/i.test(text),
   active: (text) => NO.test(text) || INACTIVE.test(text),
   inactive: (text) => YES.test(text) || INACTIVE.test(text),
   enroll_status: (text) => LEFT_POWERSCHOOL.test(text) || INACTIVE.test(text),

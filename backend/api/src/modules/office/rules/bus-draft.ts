@@ -1,4 +1,5 @@
 import type { Direction, RosterField } from '@school-transport/types';
+import { busKey, cleanBus, optional } from './cells';
 import { agree, disagreement, someOf, type Findings, type Given, type Place } from './findings';
 import { orderStops, type Seat } from './stops';
 
@@ -18,6 +19,8 @@ type Fact = 'capacity' | `${'route' | 'run'} ${Direction}`;
 export class BusDraft {
   readonly seats: Record<Direction, Seat[]> = { to_school: [], from_school: [] };
   mentionsCapacity = false;
+  /** Such as a dash, which gives way to any row's real route. */
+  private noRoute = '';
   private otherSpellings?: Set<string>;
   private readonly facts: Partial<Record<Fact, Given>> = {};
 
@@ -39,6 +42,7 @@ export class BusDraft {
 
   read(cells: BusCells, direction: Direction, place: Place): void {
     const { number, findings } = this;
+    this.noRoute ||= cells.route ?? '';
     for (const column of ['route', 'run'] as const) {
       const clash = this.learn(`${column} ${direction}`, cells[column], place);
       if (!clash) continue;
@@ -69,13 +73,16 @@ export class BusDraft {
     }
     orderStops(seats.from_school, findings, orderStops(seats.to_school, findings));
     const route = facts['route to_school'] ?? facts['route from_school'];
-    return { number, routeName: route?.value ?? '', capacity };
+    return { number, routeName: route?.value ?? this.noRoute, capacity };
   }
 
   /** Answers with the disagreement, if there is one. */
   private learn(fact: Fact, value: string | null, place: Place): string | undefined {
-    if (!value) return undefined;
+    if (!value || !optional(value)) return undefined;
     const first = (this.facts[fact] ??= { value, place });
-    return agree(first.value, value) ? undefined : disagreement(value, first);
+    // Where the route names the bus, it is spelt in as many ways.
+    const isOwnName = (text: string): boolean => busKey(cleanBus(text)) === busKey(this.number);
+    const isSame = agree(first.value, value) || (isOwnName(first.value) && isOwnName(value));
+    return isSame ? undefined : disagreement(value, first);
   }
 }

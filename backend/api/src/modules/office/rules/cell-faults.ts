@@ -55,6 +55,11 @@ const garbled: Rule = (text) =>
     'wrong_encoding',
   ];
 
+const noName: Rule = (text) =>
+  /^([\d .,_–—-]+|n\/a|(vacant|empty|spare)( seat)?)$/i.test(text) && [
+    `"${text}" is not a name. Write the child's name, or take the row out if it is not a child.`,
+  ];
+
 const lostLetters = lostTo(/\?[?\p{L}]/u);
 const BUS = [spoilt, date, lostLetters];
 const ORDER = [between(0, MAX_STOP_ORDER)];
@@ -62,7 +67,14 @@ const ORDER = [between(0, MAX_STOP_ORDER)];
 /** Fields that are not stored, and can do no harm, have no entry. */
 const RULES: Partial<Record<RosterField, Rule[]>> = {
   student_id: [spoilt, time, ditto],
-  name: [spoilt, time, (text) => DITTO_MARK.test(text) && ditto(text), lostTo(/\?/), garbled],
+  name: [
+    spoilt,
+    time,
+    (text) => DITTO_MARK.test(text) && ditto(text),
+    lostTo(/\?/),
+    garbled,
+    noName,
+  ],
   class: [spoilt, date, ditto, lostLetters],
   bus: [...BUS, ditto],
   am_bus: [...BUS, ditto],

@@ -1,5 +1,15 @@
 import { ALL_ROSTER_FIELDS, type RosterField, type RosterRow } from '@school-transport/types';
-import { AS_MORNING, MAYBE_BUS, NO_BUS, NO_OTHER_STOP, NOTHING, OTHER_TRANSPORT } from './words';
+import {
+  AS_MORNING,
+  INACTIVE,
+  MARK_FOR_NO,
+  MAYBE_BUS,
+  NO_OTHER_STOP,
+  NOTHING,
+  OTHER_TRANSPORT,
+  SOME_BUS,
+  UNDECIDED,
+} from './words';
 
 /** A row in its one clean spelling. */
 export type CleanRow = Record<RosterField, string>;
@@ -52,8 +62,10 @@ function count(text: string): string {
 }
 
 function busNumber(text: string): string {
-  if (MAYBE_BUS.test(text)) return text;
-  if (NOTHING.test(text) || NO_BUS.test(text) || OTHER_TRANSPORT.test(text)) return NO_RIDE;
+  if ([MAYBE_BUS, SOME_BUS, UNDECIDED].some((words) => words.test(text))) return text;
+  if (NOTHING.test(text) || /^false$/i.test(text) || OTHER_TRANSPORT.test(text)) return NO_RIDE;
+  // "W" and "TC" could be buses.
+  if (text.length > 2 && INACTIVE.test(text)) return NO_RIDE;
   const number = whole(unguarded(narrow(text)).replace(BUS_WORD, ''));
   return /^\d+[a-z]$/.test(number) ? number.toUpperCase() : number;
 }
@@ -67,7 +79,7 @@ export function busKey(number: string): string {
 }
 
 const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
-  student_id: (text) => whole(unguarded(narrow(text))),
+  student_id: (text) => optional(whole(unguarded(narrow(text)))),
   class: unguarded,
   bus: busNumber,
   am_bus: busNumber,
@@ -84,6 +96,16 @@ const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
 function respell(field: RosterField, text: string): string {
   const next = text.length > MAX_CELL_LENGTH ? text : (SPELLINGS[field]?.(text) ?? text);
   return next === text ? text : respell(field, tidy(next));
+}
+
+export function cleanBus(text: string): string {
+  return respell('bus', tidy(text));
+}
+
+/** Whether a bus's cell is empty, or has one of the usual ways to say that there is no bus. */
+export function seemsNoBus(text: string): boolean {
+  const bus = cleanBus(text);
+  return bus === NO_RIDE || /^0*$/.test(bus) || MARK_FOR_NO.test(bus) || UNDECIDED.test(bus);
 }
 
 const BLANK = Object.fromEntries(ALL_ROSTER_FIELDS.map((field) => [field, ''])) as CleanRow;

@@ -68,13 +68,13 @@ export class RosterChecker {
       if (isChild || passedOver === 'total') this.draft(row, place, 'both').reason = passedOver;
       return;
     }
-    const unnamed = this.doubtful.settle(row);
+    const doubts = this.doubtful.settle(row, given);
     const covers = directionOf(row.direction) ?? 'both';
     const legs = legsOf(row, covers);
     // Nothing of a child with no ride is stored, so a failed look-up there is no fault.
     const faulty = legs.length > 0 || covers !== 'both' ? this.checkCells(row, place) : [];
-    for (const column of unnamed) {
-      const message = `"${row[column]}" does not say which bus. Write the bus's number.`;
+    for (const [column, message] of doubts) {
+      if (faulty.includes(column)) continue;
       this.findings.fault(place, column, message);
       faulty.push(column);
     }

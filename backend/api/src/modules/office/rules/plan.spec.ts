@@ -128,6 +128,9 @@ describe('an id with another name', () => {
     ['Tom Hart', 'Tim Hart'],
     ['Lena Hart', 'Lina Fox'],
     ['王小明', '王小红'],
+    ['王 伟', '王 芳'],
+    ['A. Kumar', 'A. Pillai'],
+    ['Mohammed Ali Khan', 'Mohammed Yusuf Patel'],
   ])('is another child from %s to %s', (from, to) => {
     expect(suspects([from], [to])).toEqual(['1']);
   });

@@ -46,12 +46,15 @@ export const BUSES: Kind<ListedBus> = {
 
 const sameBus = (a: string, b: string): boolean => busKey(a) === busKey(b);
 
+/** A spreadsheet drops an id's zeros or groups its digits. With the same name, it is the same child. */
+export function looseChildKey(studentId: string, name: string): string {
+  return `${studentId.replace(/^0+|[ ,.]/g, '')}\n${name}`.toLowerCase();
+}
+
 export const CHILDREN: Kind<ListedChild> = {
   keys: [
     ({ studentId }: ListedChild): string => studentId,
-    // A spreadsheet drops an id's leading zeros. With the same name, that is still the same child.
-    ({ studentId, name }: ListedChild): string =>
-      `${studentId.replace(/^0+/, '')}\n${name}`.toLowerCase(),
+    ({ studentId, name }: ListedChild): string => looseChildKey(studentId, name),
   ],
   fields: [
     ['student_id', 'studentId'],

@@ -39,8 +39,11 @@ function likeness(from: string, to: string): 'same' | 'new_surname' | 'other' {
     const index = exact >= 0 ? exact : more.findIndex((other) => isRespelling(word, other));
     return index >= 0 && more.splice(index, 1).length > 0;
   };
-  if (fewer.every(isMatched)) return 'same';
-  return before[0] === after[0] ? 'new_surname' : 'other';
+  const unmatched = fewer.filter((word) => !isMatched(word)).length;
+  if (unmatched === 0) return 'same';
+  // An initial, or a family name of one character, is shared by too many children.
+  const [first = ''] = before;
+  return unmatched === 1 && first === after[0] && first.length > 1 ? 'new_surname' : 'other';
 }
 
 /**

@@ -26,8 +26,21 @@ export const OTHER_TRANSPORT = wholeCell(
   `(?:(?:${BESIDE})${GAP})*(?:${NOT_A_BUS})(?:${GAP}(?:${NOT_A_BUS}|${BESIDE}))*\\)?`,
 );
 
-/** In a bus's cell, these name no bus either. */
-export const NO_BUS = wholeCell('false', '\\?+', 'tb[acd]', 'unassigned');
+/** In a bus's cell, these say that none has been chosen yet. */
+export const UNDECIDED = wholeCell(
+  '\\?+|t\\.?b\\.?[acd](?:\\W\\D*)?|to be (?:advised|assigned|confirmed|decided|determined)',
+  'unassigned|unallocated|not (?:yet )?(?:assigned|allocated|allotted|decided|known|set|sure)',
+  'undecided|unsure|no bus yet|awaiting(?: \\D*)?',
+  'pending|unknown|wait(?:ing)?[ -]?list(?:ed)?|\\(blank\\)',
+);
+
+/** A cross or "N" means no, unless it is one of a school's lettered buses. */
+export const MARK_FOR_NO = /^[nx×✗✘❌]\.?$/i;
+export const MARK_FOR_YES = /^[y✓✔✅]\.?$/i;
+
+export function isMark(text: string): boolean {
+  return MARK_FOR_NO.test(text) || MARK_FOR_YES.test(text);
+}
 
 /** These may be what a school calls one of its buses. */
 export const MAYBE_BUS = wholeCell(
@@ -55,7 +68,7 @@ export const AS_MORNING = wholeCell('same(?: (?:bus|stop))?(?: as (?:a\\.?m|morn
 export const DITTO_MARK = wholeCell(
   '[-–— ]*(?:["“”„″〃]+|[\'’`]{2}|,,|ditto|idem|(?:same )?as above)[-–— ]*',
   '[-–—]+ ?do ?[-–—]*',
-  '-\\|\\|-|-//-',
+  '-\\|\\|-|-//-|[\\^↑↓]+|same as prev(?:ious)?',
 );
 export const DITTO_WORD = wholeCell('do', 'same');
 
@@ -77,21 +90,23 @@ export const TOTAL_WORD = new RegExp(`\\b(?:${SUM}|gesamt|summe|totale|totaal)\\
 export const INACTIVE = wholeCell(
   'i|w|in[ -]?active|not (?:active|enrolled)|de-?activated|to ?be ?deleted|deleted|archived',
   'withdr[ae]wn?|withdrawal|left(?: school)?|leaver|exited|former|ex[ -]student|off[ -]roll',
-  'transferred(?: out)?|graduated?|alumn(?:i|us)|passed out|struck off|tc(?: issued)?',
-  '(?:inactive|withdrawn|left|graduated)(?: ?[-(:,]| (?:on|in|from|\\d)).*',
+  'transferred(?: out| to (?!bus|route)\\D+)?|transfer out|graduated?|alumn(?:i|us)|passed out|struck off',
+  't\\.?c\\.?(?: issued| taken)?|w/?d|relieved|(?:not|no longer) (?:attending|riding)|past(?: pupil| student)?',
+  '(?:inactive|withdrawn|left|leaver|graduated)(?: ?[-(:,]| (?:on|in|from|\\d)).*',
   'discontinued|cancell?ed|dropped out|drop ?out|no[ -]show|unenrolled',
   'stopped|terminated|expelled|deceased|moved away',
 );
 
 export const MORNING_WORDS = 'am|morning|in|inbound|to(?:school)?|pick(?:up)?|onward|outward';
 export const AFTERNOON_WORDS =
-  'pm|afternoon|evening|out|outbound|(?:to)?home|from(?:school)?|return|drop(?:off)?|dismissal';
+  'pm|afternoon|evening|out|outbound|(?:to)?home|from(?:school)?|return|back|drop(?:off)?|dismissal';
 
-const oneWay = (words: string): RegExp => wholeCell(`(?:only)?(?:${words})(?:only|trip|run)?`);
+const oneWay = (words: string): RegExp =>
+  wholeCell(`(?:only|(?:one|1)way)?(?:${words})(?:only|oneway|trip|run)?`);
 const MORNING = oneWay(`${MORNING_WORDS}|a|t`);
 const AFTERNOON = oneWay(`${AFTERNOON_WORDS}|f`);
 const BOTH = wholeCell(
-  'b|both(?:ways?|sides?)?|(?:two|2)ways?|roundtrip',
+  'b|both(?:ways?|sides?)?|(?:two|2)ways?(?:transport)?|roundtrip',
   `(?:${MORNING_WORDS})(?:and)?(?:${AFTERNOON_WORDS})`,
 );
 

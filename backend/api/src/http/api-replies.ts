@@ -19,10 +19,9 @@ export function setApiHeaders(fastify: FastifyInstance): void {
   });
 }
 
-/** Boards and lists are compressed. A mark's reply is small, and is spared even the negotiation. */
+/** Boards, lists and a long queue's results are compressed. One mark's reply is too small. */
 export async function compressLists(fastify: FastifyInstance): Promise<void> {
   fastify.addHook('onRoute', (route) => {
-    if (route.url.endsWith('/actions')) route.compress = false;
     // A small compressed body could unpack to far more than the limit.
     route.decompress = false;
   });

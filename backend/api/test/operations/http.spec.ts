@@ -64,6 +64,13 @@ describe('the API', () => {
     await api.get(`/buses/${bus.id}/board`, phone.token).expect('content-encoding', 'gzip');
   });
 
+  it("compresses the results of a long queue, which come over a phone's thin signal", async () => {
+    const { bus, phone } = await busWithPhone(api, 40);
+    await phone.start();
+    const actions = bus.students.map((child) => phone.mark(child));
+    await phone.onTrip('actions', { actions }).expect(200).expect('content-encoding', 'gzip');
+  });
+
   it('does not unpack a compressed body', async () => {
     const reply = await fetch(`${api.url}/api/v1/auth/sign-out`, {
       method: 'POST',

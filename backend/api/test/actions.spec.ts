@@ -64,6 +64,17 @@ describe('a repeated action', () => {
     expect(await phone.board()).toEqual(ended);
   });
 
+  it('gets its first outcome with no undo beside it, even if it names another child', async () => {
+    const { phone, ann, ben, cal } = await running();
+    const [undone, standing] = [phone.mark(ann), phone.mark(ben)];
+    const { version } = await phone.send(undone, phone.undo(undone), standing);
+    const results = [undone, standing].map(({ id }) => ({ id, outcome: 'applied' }));
+    expect(await phone.send(undone, { ...standing, studentId: cal.id })).toEqual({
+      results,
+      version,
+    });
+  });
+
   it('is judged afresh on another trip', async () => {
     const [one, other] = [await running(), await running()];
     const mark = one.phone.mark(one.ann);
@@ -151,6 +162,16 @@ describe('a flood of actions', () => {
       'not_on_this_bus',
       'applied',
     ]);
+  });
+
+  it("counts every child's records, whichever children the batch names", async () => {
+    const { phone, ann, ben } = await running();
+    const mark = phone.mark(ann);
+    await phone.send(mark, phone.undo(mark), phone.mark(ann), phone.mark(ben));
+    for (let left = MAX_TRIP_ACTIONS - 4; left > 0; left -= 500) {
+      await phone.send(...Array.from({ length: Math.min(left, 500) }, () => phone.mark(ben)));
+    }
+    await phone.onTrip('actions', { actions: [phone.mark(ben)] }).expect(409);
   });
 
   it.each([

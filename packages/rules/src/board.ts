@@ -107,7 +107,7 @@ export function isRestoredSince(seen: number | undefined, version: number): bool
 }
 
 export function changesOf({ decisions, guests }: Settlement): BoardChanges {
-  return { ...sortRecords(changedRecords(decisions)), guests };
+  return { guests, ...sortRecords(changedRecords(decisions)) };
 }
 
 /**

@@ -25,7 +25,7 @@ export const MAX_DAILY = { guests: 300, fruitless: 2 * MAX_TRIP_ACTIONS };
 export interface Ledger {
   trip: Pick<Trip, 'id' | 'direction' | 'state' | 'startedAt'>;
   riderIds: Iterable<string>;
-  /** At least the records of every child that the actions touch, undone ones included. */
+  /** At least the standing records of each child that the actions touch, and any that they name. */
   records: Iterable<ChildRecord>;
   /** Earlier outcomes: at least those of the actions' own ids and of the records they undo. */
   results: Iterable<ActionResult>;

@@ -1,5 +1,5 @@
 import type { Queries } from '../../infra/database/database';
-import { byPosition, type Positioned } from '../../infra/database/grouped';
+import { lookup } from '../../infra/database/lookup';
 import { isoText, statement } from '../../infra/database/statement';
 import type { DriverCaller } from './caller';
 
@@ -8,32 +8,35 @@ export interface SessionStanding {
   revoked: boolean;
 }
 
-interface SessionRow extends SessionStanding, Positioned {
+interface Session extends SessionStanding {
   driver: DriverCaller;
-  lastHeardAt: string | null;
+  heardLately: boolean | null;
 }
 
-const STANDING = 's.ended_at is not null as ended, c.revoked_at is not null as revoked';
+const ENDED = 's.ended_at is not null';
+const REVOKED = 'c.revoked_at is not null';
 
 // The limits keep each token a few index lookups, whatever the planner thinks of the tables.
-const SESSIONS = statement<SessionRow>(`
-  select r.position::int - 1 as position, ${STANDING},
-    ${isoText('s.last_heard_at')} as "lastHeardAt",
-    json_build_object('role', 'driver', 'sessionId', s.id, 'scannedAt', ${isoText('s.started_at')},
+const SESSIONS = lookup<{ hash: string }, Session>(
+  'hash text',
+  `select json_build_object(
+    'ended', ${ENDED}, 'revoked', ${REVOKED}, 'heardLately', s.last_heard_at > $2,
+    'driver', json_build_object(
+      'role', 'driver', 'sessionId', s.id, 'scannedAt', ${isoText('s.started_at')},
       'busId', b.id, 'schoolId', b.school_id, 'version', b.version,
       'timezone', (select timezone from schools where id = b.school_id),
       'otherPhonesHeardAt', array(
         select ${isoText('last_heard_at')} from driver_sessions
         where code_id = c.id and ended_at is null and device_id <> s.device_id
-          and last_heard_at > $2
-        order by last_heard_at desc limit 10)) as driver
-  from unnest($1::text[]) with ordinality as r(hash, position)
-  cross join lateral (select * from driver_sessions where token_hash = r.hash limit 1) s
+          and last_heard_at > $3
+        order by last_heard_at desc limit 10)))
+  from (select * from driver_sessions where token_hash = r.hash limit 1) s
   cross join lateral (select * from driver_codes where id = s.code_id limit 1) c
-  cross join lateral (select * from buses where id = c.bus_id limit 1) b`);
+  cross join lateral (select * from buses where id = c.bus_id limit 1) b`,
+);
 
 const STANDINGS = statement<SessionStanding & { id: string }>(`
-  select s.id, ${STANDING} from driver_sessions s
+  select s.id, ${ENDED} as ended, ${REVOKED} as revoked from driver_sessions s
   join driver_codes c on c.id = s.code_id
   where s.id = any($1::uuid[])`);
 
@@ -51,13 +54,14 @@ const NOTE_HEARD = statement(`
     where id = any(array(select (select bus_id from driver_codes where id = code_id) from heard))
     for no key update skip locked))`);
 
-/** One round trip for any number of tokens. An unknown one gets undefined. */
-export async function readSessions(
+/** One round trip for any number of tokens. An unknown one gets null. */
+export function readSessions(
   queries: Queries,
   tokenHashes: string[],
-  othersSince: string,
-): Promise<(SessionRow | undefined)[]> {
-  return byPosition(await queries.run(SESSIONS, [tokenHashes, othersSince]));
+  since: { lately: string; otherPhones: string },
+): Promise<(Session | null)[]> {
+  const inputs = tokenHashes.map((hash) => ({ hash }));
+  return SESSIONS(queries, inputs, since.lately, since.otherPhones);
 }
 
 export async function standingOfSession(

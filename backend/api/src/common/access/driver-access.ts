@@ -16,7 +16,7 @@ import {
 } from './driver-access.repository';
 
 function refuseUnlessStanding(
-  session: SessionStanding | undefined,
+  session: SessionStanding | null | undefined,
 ): asserts session is SessionStanding {
   if (session?.revoked) throw new ApiError('access_revoked');
   if (!session || session.ended) throw new ApiError('no_session');
@@ -25,7 +25,10 @@ function refuseUnlessStanding(
 @Injectable()
 export class DriverAccess {
   private readonly read = grouped((tokenHashes: string[]) =>
-    readSessions(this.database, tokenHashes, this.clock.instant(-DAY_MS)),
+    readSessions(this.database, tokenHashes, {
+      lately: this.clock.instant(-HEARD_EVERY_MS),
+      otherPhones: this.clock.instant(-DAY_MS),
+    }),
   );
 
   private readonly noteHeard = grouped(async (sessionIds: string[]) => {
@@ -45,11 +48,8 @@ export class DriverAccess {
   async identify(token: string): Promise<DriverCaller> {
     const session = await this.read(this.secrets.hash(token));
     refuseUnlessStanding(session);
-    const { lastHeardAt, driver } = session;
-    if (!lastHeardAt || this.clock.now() - Date.parse(lastHeardAt) >= HEARD_EVERY_MS) {
-      await this.noteHeard(driver.sessionId);
-    }
-    return driver;
+    if (!session.heardLately) await this.noteHeard(session.driver.sessionId);
+    return session.driver;
   }
 
   /** For a transaction that holds the bus: its code may have been regenerated during the wait. */

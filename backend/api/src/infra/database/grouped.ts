@@ -43,15 +43,3 @@ export function grouped<Input, Output>(
       void drain();
     });
 }
-
-/** A row that says which input of its group it answers. */
-export interface Positioned {
-  position: number;
-}
-
-/** Lines rows up with their inputs. An input that has no row gets undefined. */
-export function byPosition<Row extends Positioned>(rows: Row[]): (Row | undefined)[] {
-  const outputs: Row[] = [];
-  for (const row of rows) outputs[row.position] = row;
-  return outputs;
-}

@@ -37,10 +37,12 @@ export class Audience {
 
   /** The hint goes before the check: it is how an idle board learns that it was revoked. */
   private async tellDrivers(hints: SchoolChanges[]): Promise<void> {
-    const changed = new Set(hints.flatMap(({ busIds }) => busIds));
-    const told = [...this.drivers].filter(([, { busId }]) => changed.has(busId));
+    const versionOf = new Map<string, number | undefined>();
+    for (const { busIds, versions } of hints) {
+      busIds.forEach((busId, n) => versionOf.set(busId, versions[n] ?? undefined));
+    }
+    const told = [...this.drivers].filter(([, { busId }]) => versionOf.has(busId));
     if (told.length === 0) return;
-    const versionOf = new Map(hints.flatMap(({ versions }) => Object.entries(versions)));
     for (const [socket, { schoolId, busId }] of told) {
       const hint: BusHint = { schoolId, busIds: [busId], version: versionOf.get(busId) };
       socket.emit(HINT_EVENT, hint);

@@ -5,8 +5,8 @@ import { map, Subject, throttleTime, type Observable } from 'rxjs';
 const COALESCE_MS = 100;
 
 export interface SchoolChanges extends Omit<BusHint, 'version'> {
-  /** The version that each bus has reached, where every change to it told one. */
-  versions: Record<string, number>;
+  /** The version that each of those buses has reached, where every change to it told one. */
+  versions: (number | null)[];
 }
 
 /** Tells open screens, on every instance, to fetch again. */
@@ -34,7 +34,7 @@ export class Hints {
     const hints = [...this.pending].map(([schoolId, buses]) => ({
       schoolId,
       busIds: [...buses.keys()],
-      versions: Object.fromEntries([...buses].filter(([, version]) => version < Infinity)),
+      versions: [...buses.values()].map((version) => (version < Infinity ? version : null)),
     }));
     this.pending.clear();
     return hints;

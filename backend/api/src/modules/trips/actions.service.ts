@@ -41,21 +41,20 @@ interface Verdict {
 async function judge(
   queries: Queries,
   batch: Batch,
-  ledger: StoredLedger | undefined,
+  ledger: StoredLedger | null | undefined,
 ): Promise<Verdict> {
   if (!ledger) throw new ApiError('unknown_trip');
   const { busId, sessionId, actions, receivedAt } = batch;
   const settlement = settle(toLedger(ledger), actions, receivedAt);
   const { results, decisions } = settlement;
   if (decisions.length === 0) return { reply: { results, version: ledger.version } };
-  const isFlood =
-    isOverActionLimit(ledger.records.length + ledger.logged, decisions) ||
-    (isLimited(decisions) &&
-      isOverDailyLimit(
-        await sentSince(queries, busId, toInstant(receivedAt - DAY_MS)),
-        settlement,
-      ));
-  if (isFlood) throw new ApiError('too_many_actions');
+  if (isLimited(decisions)) {
+    const sent = await sentSince(queries, busId, toInstant(receivedAt - DAY_MS), ledger.trip.id);
+    const isFlood =
+      isOverActionLimit(sent.records + ledger.logged, decisions) ||
+      isOverDailyLimit(sent, settlement);
+    if (isFlood) throw new ApiError('too_many_actions');
+  }
   return {
     entry: toEntry(ledger, settlement, { busId, sessionId, receivedAt: toInstant(receivedAt) }),
     reply: { results, version: ledger.version + 1, changes: changesOf(settlement) },
@@ -102,6 +101,7 @@ export class ActionsService {
 
   private underLock(driver: DriverCaller, batch: Batch): Promise<Verdict> {
     return this.database.holding('bus', batch.busId, async (tx) => {
+      await tx.keepToIndexes();
       await this.drivers.confirm(tx, driver);
       const [ledger] = await readLedgers(tx, [batch]);
       const verdict = await judge(tx, batch, ledger);

@@ -1,10 +1,10 @@
-import { claimOf, type MAX_DAILY } from '@school-transport/rules';
+import { claimOf, type Ledger, type MAX_DAILY } from '@school-transport/rules';
 import type { Action, ChildRecord, Outcome, Refusal, Trip } from '@school-transport/types';
 import type { Queries } from '../../infra/database/database';
-import { byPosition, type Positioned } from '../../infra/database/grouped';
+import { lookup } from '../../infra/database/lookup';
 import type { actions, marks } from '../../infra/database/schema';
-import { statement } from '../../infra/database/statement';
-import { RECORD_JSON, TRIP_JSON } from '../boards/json-shapes';
+import { isoText, statement } from '../../infra/database/statement';
+import { RECORD_JSON } from '../boards/json-shapes';
 import { namedTripSql } from './trips.repository';
 
 export interface LedgerRequest {
@@ -17,10 +17,10 @@ export interface LedgerRequest {
 /** The part of one trip that a batch of actions touches, as of the bus's `version`. */
 export interface StoredLedger {
   version: number;
-  trip: Trip;
+  trip: Ledger['trip'] & Pick<Trip, 'date'>;
   driverName: string | null;
   riderIds: string[];
-  /** All of the trip's, unless the batch holds only marks. */
+  /** Those that the batch could change or repeat. One may come twice. */
   records: ChildRecord[];
   earlier: { id: string; outcome: Outcome; reason: Refusal | null; studentId: string | null }[];
   secondedIds: string[];
@@ -54,28 +54,37 @@ export const secondedSql = (mark: string, sender: string): string => `
       and (a.outcome = 'duplicate' or (a.review = 'counted' and a.id <> ${mark}.id))
       and a.received_at >= ${mark}.received_at and a.session_id <> ${sender})`;
 
-const LEDGERS = statement<StoredLedger & Positioned>(`
-  select r.position, ${TRIP_JSON} as trip, t.driver_name as "driverName",
-    (select version from buses where id = r.bus) as version,
-    (select count(*) from actions where trip_id = t.id) as logged,
-    array_to_json(array(
-      select student_id from trip_riders
-      where trip_id = t.id and student_id = any(r.students))) as "riderIds",
-    array_to_json(array(
-      select ${RECORD_JSON} from marks m
-      where trip_id = t.id and (r.whole or id = any(r.ids) or student_id = any(r.students))
-    )) as records,
-    array_to_json(array(
+// The offsets keep each child and id to one index lookup, not a read of all the trip's records.
+const RECORDS = `
+  select m.* from unnest(r.students) child, lateral (
+    select * from marks where trip_id = t.id and student_id = child and not undone offset 0) m
+  union all
+  select m.* from unnest(r.ids) named, lateral (
+    select * from marks where trip_id = t.id and id = named offset 0) m
+  union all
+  select * from marks where trip_id = t.id and r.undoes`;
+
+const LEDGERS = lookup<object, StoredLedger>(
+  'bus uuid, session uuid, trip uuid, students uuid[], ids uuid[], undoes boolean',
+  `select json_build_object(
+    'version', (select version from buses where id = r.bus),
+    'trip', json_build_object('id', t.id, 'date', t.date, 'direction', t.direction,
+      'state', t.state, 'startedAt', ${isoText('t.started_at')}),
+    'driverName', t.driver_name,
+    'logged', (select count(*) from actions where trip_id = t.id),
+    'riderIds', array(
+      select student_id from trip_riders where trip_id = t.id and student_id = any(r.students)),
+    'records', array(select ${RECORD_JSON} from (${RECORDS}) m),
+    'earlier', array(
       select json_build_object(
         'id', id, 'outcome', outcome, 'reason', reason, 'studentId', student_id)
-      from actions where trip_id = t.id and id = any(r.ids))) as earlier,
-    array_to_json(array(
+      from actions where trip_id = t.id and id = any(r.ids)),
+    'secondedIds', array(
       select id from marks m
-      where r.whole and trip_id = t.id and id = any(r.ids) and ${secondedSql('m', 'r.session')}
-    )) as "secondedIds"
-  from json_to_recordset($1)
-    as r(position int, bus uuid, session uuid, trip uuid, students uuid[], ids uuid[], whole boolean)
-  cross join lateral (${namedTripSql('r.bus', 'r.trip')}) t`);
+      where r.undoes and trip_id = t.id and id = any(r.ids) and ${secondedSql('m', 'r.session')}
+    ))
+  from (${namedTripSql('r.bus', 'r.trip')}) t`,
+);
 
 // A bus that another transaction holds is skipped, so that it cannot hold up the other entries.
 // Undone records go first, to make room in the unique index for a child who is marked again.
@@ -118,9 +127,13 @@ const WRITE = statement<{ busId: string }>(`
   )
   select "busId" from entries`);
 
+/** What the limits count: the bus's recent taps, and one trip's records. */
+type Sent = typeof MAX_DAILY & { records: number };
+
 // A trip that is no longer watched costs a transporter's screens nothing.
-const SENT_SINCE = statement<typeof MAX_DAILY>(`
-  select coalesce(sum(m.guests), 0)::int as guests, coalesce(sum(m.undone + a.logged), 0)::int as fruitless
+const SENT_SINCE = statement<Sent>(`
+  select coalesce(sum(m.guests), 0)::int as guests, coalesce(sum(m.undone + a.logged), 0)::int as fruitless,
+    (select count(*) from marks where trip_id = $3) as records
   from trips t
   cross join lateral (
     select count(*) filter (where id = student_id) as guests, count(*) filter (where undone) as undone
@@ -133,18 +146,15 @@ export async function sentSince(
   queries: Queries,
   busId: string,
   since: string,
-): Promise<typeof MAX_DAILY> {
-  const [sent] = await queries.run(SENT_SINCE, [busId, since]);
-  return sent as typeof MAX_DAILY;
+  tripId: string,
+): Promise<Sent> {
+  const [sent] = await queries.run(SENT_SINCE, [busId, since, tripId]);
+  return sent as Sent;
 }
 
-function toParameter(
-  { busId, sessionId, tripId, actions }: LedgerRequest,
-  position: number,
-): object {
+function toParameter({ busId, sessionId, tripId, actions }: LedgerRequest): object {
   const undone = actions.flatMap((action) => (action.type === 'undo' ? action.markId : []));
   return {
-    position,
     bus: busId,
     session: sessionId,
     trip: tripId,
@@ -152,17 +162,17 @@ function toParameter(
       action.type === 'undo' ? [] : claimOf(action).studentId,
     ),
     ids: [...actions.map(({ id }) => id), ...undone],
-    // An undo does not name its child, and the limit on a trip's actions needs the others counted.
-    whole: actions.some(({ type }) => type !== 'mark'),
+    // An undo does not name its child.
+    undoes: undone.length > 0,
   };
 }
 
-/** One round trip for any number of requests. A trip that its bus does not have gets undefined. */
-export async function readLedgers(
+/** One round trip for any number of requests. A trip that its bus does not have gets null. */
+export function readLedgers(
   queries: Queries,
   requests: LedgerRequest[],
-): Promise<(StoredLedger | undefined)[]> {
-  return byPosition(await queries.run(LEDGERS, [JSON.stringify(requests.map(toParameter))]));
+): Promise<(StoredLedger | null)[]> {
+  return LEDGERS(queries, requests.map(toParameter));
 }
 
 /**

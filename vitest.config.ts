@@ -1,50 +1,45 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 import { backendProjects, SHARED_LIBRARIES } from './backend/api/test/support/projects.ts';
+
+const projects: TestProjectInlineConfiguration[] = [
+  {
+    test: {
+      name: 'packages',
+      ...SHARED_LIBRARIES,
+      include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
+    },
+  },
+  ...backendProjects(),
+  {
+    test: {
+      name: 'scripts',
+      include: ['{scripts,bench,e2e/support}/**/*.spec.ts'],
+    },
+  },
+  {
+    test: {
+      name: 'faults',
+      include: ['e2e/faults/*.spec.ts'],
+      globalSetup: ['e2e/faults/support/build.ts', 'backend/api/test/support/embedded.setup.ts'],
+    },
+  },
+  {
+    test: {
+      name: 'browser',
+      include: ['e2e/**/*.e2e.ts'],
+      // A worker keeps its modules and its browsers from one file to the next.
+      isolate: false,
+      globalSetup: ['e2e/support/global-setup.ts'],
+    },
+  },
+];
 
 export default defineConfig({
   test: {
-    projects: [
-      {
-        test: {
-          name: 'packages',
-          ...SHARED_LIBRARIES,
-          include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
-        },
-      },
-      ...backendProjects(),
-      {
-        test: {
-          name: 'scripts',
-          include: ['{scripts,bench,e2e/support}/**/*.spec.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 180_000,
-        },
-      },
-      {
-        test: {
-          name: 'faults',
-          include: ['e2e/faults/*.spec.ts'],
-          globalSetup: [
-            'e2e/faults/support/build.ts',
-            'backend/api/test/support/embedded.setup.ts',
-          ],
-          testTimeout: 180_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 60_000 } },
-        },
-      },
-      {
-        test: {
-          name: 'browser',
-          include: ['e2e/**/*.e2e.ts'],
-          // A worker keeps its modules and its browsers from one file to the next.
-          isolate: false,
-          globalSetup: ['e2e/support/global-setup.ts'],
-          testTimeout: 180_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 30_000 } },
-        },
-      },
-    ],
+    // These only end a test that hangs. Vitest's own would fail sound tests on a busy machine.
+    testTimeout: 300_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 60_000 } },
+    projects: projects.map((project) => ({ ...project, extends: true })),
   },
 });

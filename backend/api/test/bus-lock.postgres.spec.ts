@@ -18,7 +18,7 @@ async function overtake<T>(
     await lockBuses(tx, [busId]);
     const holding = vi.spyOn(api.database, 'holding');
     const reply = Promise.resolve(request());
-    await expect.poll(() => holding, { timeout: 30_000 }).toHaveBeenCalled();
+    await expect.poll(() => holding).toHaveBeenCalled();
     holding.mockRestore();
     await change(tx);
     await raiseVersions(tx, [busId]);

@@ -26,9 +26,7 @@ async function holdOpen(sql: string, ids: string[]) {
 async function linedUp(count: number) {
   const holding = vi.spyOn(api.database, 'holding');
   onTestFinished(() => holding.mockRestore());
-  await expect
-    .poll(() => holding.mock.calls.length, { timeout: 30_000 })
-    .toBeGreaterThanOrEqual(count);
+  await expect.poll(() => holding.mock.calls.length).toBeGreaterThanOrEqual(count);
 }
 
 async function expectOthersServed({ phone, ann }: Awaited<ReturnType<typeof busOnTrip>>) {

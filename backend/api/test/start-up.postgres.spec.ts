@@ -21,9 +21,7 @@ describe('starting the server on PostgreSQL', () => {
       MIGRATION_LOCK,
     ]);
     const starting = startOwn(settings);
-    await expect
-      .poll(() => said.mock.calls.join(), { timeout: 30_000 })
-      .toContain(`process ${rows[0].pid}`);
+    await expect.poll(() => said.mock.calls.join()).toContain(`process ${rows[0].pid}`);
     await rival.end();
     await (await starting).get('/health').expect(200);
   });

@@ -28,7 +28,7 @@ async function throughPooler(databaseUrl: string, settings: string): Promise<str
   });
   let said = '';
   pooler.stderr.on('data', (chunk) => (said += chunk));
-  await expect.poll(() => said, { timeout: 30_000 }).toContain('process up');
+  await expect.poll(() => said).toContain('process up');
   url.port = String(port);
   return url.href;
 }

@@ -13,8 +13,6 @@ function apiProject(database: 'embedded' | 'postgres', files: { include: string;
       exclude: files.but ? [`${TESTS}/**/${files.but}.ts`] : [],
       ...SHARED_LIBRARIES,
       globalSetup: [`${TESTS}/support/${database}.setup.ts`],
-      testTimeout: 60_000,
-      hookTimeout: 120_000,
     },
   };
 }
@@ -36,7 +34,6 @@ export function backendProjects(): TestProjectInlineConfiguration[] {
     name: 'api-unit',
     ...SHARED_LIBRARIES,
     include: ['backend/api/src/**/*.spec.ts'],
-    testTimeout: 30_000,
   };
   if (!hasPostgres()) {
     return [{ test: unit }, apiProject('embedded', { include: '*.spec', but: '*.postgres.spec' })];

@@ -66,7 +66,7 @@ describe('bad input gets our error and never a 500, and a refusal changes nothin
     ['bodies that are not JSON', unreadableBodies, always],
     ['ids in the path', badIds, always],
     ['queries', badQueries, holdsNul],
-  ])('%s', { timeout: 300_000 }, async (_, spoil, isMalformed) => {
+  ])('%s', async (_, spoil, isMalformed) => {
     const results = [];
     for (const route of routes) results.push(await faultsOf(route, spoil, isMalformed));
 

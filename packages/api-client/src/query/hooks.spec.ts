@@ -1,5 +1,5 @@
 import { dehydrate, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   isPersistable,
   queryKeys,
@@ -88,7 +88,7 @@ describe('what the phone keeps', () => {
     latest().mutate({ email: user.email, password: user.password! });
     await until(({ isSuccess }) => isSuccess);
     await unmount();
-    await vi.waitFor(() => expect(client.getMutationCache().getAll()).toEqual([]));
+    await expect.poll(() => client.getMutationCache().getAll()).toEqual([]);
   });
 });
 

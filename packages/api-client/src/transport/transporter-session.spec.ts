@@ -111,7 +111,7 @@ describe.each(['a sign-out', 'another sign-in'])('after %s', (event) => {
     const { api, fake, keychain, school, callsTo, onSessionEnded } = phone;
     const release = fake.faults.once('held', route);
     const late = api.account.read();
-    await vi.waitFor(() => expect(callsTo(route)).toBe(1));
+    await expect.poll(() => callsTo(route)).toBe(1);
     const next = event === 'a sign-out' ? null : fake.seed.session(fake.seed.transporter([school]));
     keychain.tokens = next;
     release();
@@ -150,7 +150,7 @@ it('refreshes a new sign-in while the previous one’s refresh still hangs', asy
   expireAccess();
   const release = fake.faults.once('held', 'refresh');
   const late = api.account.read();
-  await vi.waitFor(() => expect(callsTo('refresh')).toBe(1));
+  await expect.poll(() => callsTo('refresh')).toBe(1);
 
   keychain.tokens = otherTokens;
   await expect(api.account.read()).resolves.toMatchObject({ email: other.email });

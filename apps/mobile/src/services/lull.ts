@@ -2,17 +2,17 @@
 const TAP_MS = 300;
 /** From the lift, a slow phone has stored and shown a tap by now. */
 const SHOWING_MS = 100;
+/** Touches that leave no gap, as on a wet screen, must not keep taps from being sent. */
+const LONGEST_WAIT_MS = 1000;
 
-let waiting: (() => void)[] | undefined;
-let timer: ReturnType<typeof setTimeout> | undefined;
+const waiting = new Set<() => void>();
+let touching: ReturnType<typeof setTimeout> | undefined;
 
 function holdBack(ms: number): void {
-  waiting ??= [];
-  clearTimeout(timer);
-  timer = setTimeout(() => {
-    const due = waiting;
-    waiting = undefined;
-    due?.forEach((work) => work());
+  clearTimeout(touching);
+  touching = setTimeout(() => {
+    touching = undefined;
+    waiting.forEach((run) => run());
   }, ms);
 }
 
@@ -26,6 +26,13 @@ export function fingerUp(): void {
 
 /** Does the work now or, if a tap is being made, once that has been shown. */
 export function inLull(work: () => void): void {
-  if (waiting) waiting.push(work);
-  else work();
+  if (touching === undefined) return work();
+  const deadline = setTimeout(run, LONGEST_WAIT_MS);
+  waiting.add(run);
+
+  function run(): void {
+    clearTimeout(deadline);
+    waiting.delete(run);
+    work();
+  }
 }

@@ -62,6 +62,24 @@ describe('a finger on a row', () => {
     expect(screen.getByText('Absent')).toBeVisible();
   });
 
+  it('marks nobody if it slides along the row, though it may wobble or have company', async () => {
+    const { recorded } = await openBoard({ trip: 'to_school' });
+    async function touch(child: number, ...moves: [identifier: number, pageX: number][]) {
+      fireEvent(row(child), 'pressIn');
+      for (const [identifier, pageX] of moves) {
+        fireEvent(row(child), 'pressMove', { nativeEvent: { identifier, pageX, pageY: 200 } });
+      }
+      fireEvent.press(row(child));
+      await pass(SHOWN_MS);
+    }
+    await touch(1, [0, 100], [0, 140], [0, 110]);
+    expect(recorded()).toEqual([]);
+
+    await touch(1, [0, 200], [0, 220]);
+    await touch(2, [0, 100], [1, 300]);
+    expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 boarded']);
+  });
+
   it('keeps its hold beside Android’s scroll, which goes on past the list’s edge', async () => {
     await openBoard({ trip: 'to_school' });
     const scrolls = android ? [getByGestureTestId('scroll')] : [];

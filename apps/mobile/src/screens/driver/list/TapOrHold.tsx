@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { Gesture, GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
-import type { TouchGuard } from './touch-guard';
+import { DRIFT, type TouchGuard } from './touch-guard';
 
 /*
  * The tap is React Native's, which a scroll cancels and which keyboards and screen readers can make.
@@ -10,8 +10,6 @@ import type { TouchGuard } from './touch-guard';
  */
 
 const HOLD_MS = 500;
-/** How far a finger may wander during a long press on a moving bus. The default is 10. */
-const DRIFT = 32;
 
 /** VoiceOver taps the row itself, and would read this out as an action called "activate". */
 const ACTIVATE = Platform.OS === 'ios' ? [] : [{ name: 'activate' }];
@@ -90,6 +88,7 @@ export function Tappable({ touch, holdLabel, ...rest }: TappableProps): ReactEle
       testID={testID}
       delayLongPress={HOLD_MS}
       onPressIn={guard.begin}
+      onPressMove={({ nativeEvent }) => guard.follow(nativeEvent)}
       onPress={() => guard.release(onTap)}
       onLongPress={() => guard.hold(onHold)}
       accessibilityActions={[

@@ -1,3 +1,9 @@
+import type { NativeTouchEvent } from 'react-native';
+
+type Finger = Pick<NativeTouchEvent, 'identifier' | 'pageX' | 'pageY'>;
+
+/** How far a finger may wander during a tap or a hold on a moving bus. */
+export const DRIFT = 32;
 /** Scroll events further apart than this are not one movement. */
 const STILL_AFTER_MS = 120;
 /** A finger that has not begun to scroll by now has come down to hold. */
@@ -35,13 +41,22 @@ export class ListMotion {
 export class TouchGuard {
   private spent = false;
   private downAt = -Infinity;
+  private origin?: Finger;
 
   constructor(private readonly list: ListMotion) {}
 
   readonly begin = (): void => {
     this.spent = this.list.moving;
     this.downAt = performance.now();
+    this.origin = undefined;
   };
+
+  /** A phone takes any lift within the row for a tap, even that of a hold which wandered too far. */
+  follow({ identifier, pageX, pageY }: Finger): void {
+    const origin = (this.origin ??= { identifier, pageX, pageY });
+    const distance = Math.hypot(pageX - origin.pageX, pageY - origin.pageY);
+    if (identifier === origin.identifier && distance > DRIFT) this.spent = true;
+  }
 
   get isSpent(): boolean {
     return this.spent;

@@ -21,13 +21,14 @@ const PHONES: Record<string, PhoneOptions> = {
   large: { small: true, largeText: true },
 };
 
-/** The words that reach past either side of the screen. */
+/** The words that reach past either side of the screen, or are cut short in their line. */
 function spilling({ page }: Phone) {
   return page.locator('[dir="auto"]').evaluateAll((texts) =>
     texts
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();
-        return left < 0 || right > innerWidth;
+        const cut = getComputedStyle(text).textOverflow === 'ellipsis';
+        return left < 0 || right > innerWidth || (cut && text.scrollWidth > text.clientWidth);
       })
       .map((text) => text.textContent),
   );
@@ -46,7 +47,8 @@ for (const [look, options] of Object.entries(PHONES)) {
     async function check(state: string, sign: string) {
       await phone.see(sign);
       await phone.screenshot(`driver/${look}-${state}`);
-      expect.soft(await spilling(phone), state).toEqual([]);
+      // A row's Waiting label gives its room back a moment after the tap is saved.
+      await expect.poll(() => spilling(phone), { message: state }).toEqual([]);
       expect.soft(await phone.accessibilityFaults(), state).toEqual([]);
     }
 
@@ -115,7 +117,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await board.row(children[5]!).scrollIntoViewIfNeeded();
     await check('did-not-board', 'Did not board');
     await phone.page.getByRole('checkbox', { name: 'Remaining' }).tap();
-    await check('drop-off', '3 still on the bus');
+    await check('drop-off', options.small ? '3 on bus' : '3 still on the bus');
     const room = (await board.list.boundingBox())!.height;
     expect(room, 'room for three rows').toBeGreaterThan(3 * 64);
     await phone.tap('End trip');
@@ -133,3 +135,21 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('not-saved', '1 not saved');
   });
 }
+
+test('a message leaves five names in view in the afternoon, across two stops', async ({
+  server,
+  openPhone,
+}) => {
+  const school = await seedSchool(server);
+  const { students } = await (await school.drive('7')).start('from_school');
+  const { phone } = await TripBoard.open(await openPhone(), await school.driverCode('7'));
+  await phone.see('Tap a child who boards');
+
+  await expect
+    .poll(async () => {
+      const name = (await phone.text(students[4]!.name).boundingBox())!;
+      const strip = (await phone.page.getByTestId('status-strip').boundingBox())!;
+      return strip.y - name.y - name.height;
+    })
+    .toBeGreaterThanOrEqual(0);
+});

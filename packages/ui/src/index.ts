@@ -29,4 +29,4 @@ export { fontAssets } from './theme/fonts';
 export { radii, sizes, space } from './theme/metrics';
 export type { Tone } from './theme/palette';
 export { themedStyles, useTheme } from './theme/theme';
-export { useLargeText } from './theme/type-scale';
+export { useLargeText, useShortLines } from './theme/type-scale';

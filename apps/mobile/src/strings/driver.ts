@@ -64,6 +64,7 @@ export const driver = {
     notRiding: (count: number): string => `${count} not riding`,
     leftEarly: (count: number): string => `${count} left the bus`,
     stillOnBus: (count: number): string => `${count} still on the bus`,
+    onBus: (count: number): string => `${count} on bus`,
     notMarked: (count: number): string => `${count} not marked`,
     accountedFor: 'Everyone accounted for',
     endedAt: (time: string): string => `Trip ended at ${time}`,
@@ -82,6 +83,15 @@ export const driver = {
     refused: 'Refused',
     undo: 'Undo',
     explain: 'Say what happened',
+    /** For a line that is too short for the full words. */
+    brief: {
+      expected: 'Came by bus today',
+      collected: 'Collected',
+      staying: 'At school',
+      other_bus: 'Other bus',
+      transferred: 'Changed bus',
+      returned: 'Brought back',
+    },
   },
 
   list: {

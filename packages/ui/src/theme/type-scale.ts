@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import type { FontName } from './fonts';
 import { useTextScale } from './text-scale';
 
@@ -25,7 +26,7 @@ export const faces = {
   label: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 2 },
   /** For bars that never scroll away, and so must leave room for the content. */
   compact: { font: 'Nunito_700Bold', size: 14, line: 19, maxScale: 1.4 },
-  /** The word under a tool's icon. */
+  /** The word under a tool's icon, and a `compact` line that would otherwise be cut short. */
   tool: { font: 'Nunito_700Bold', size: 13, line: 17, maxScale: 1.25 },
 } satisfies Record<string, Face>;
 
@@ -34,4 +35,10 @@ export type TextVariant = keyof typeof faces;
 /** True when text is so large that things set side by side should be stacked instead. */
 export function useLargeText(): boolean {
   return useTextScale() >= 1.4;
+}
+
+/** True when a line of `compact` text holds fewer words than usual: a narrow phone, or large text. */
+export function useShortLines(): boolean {
+  const scale = Math.min(useTextScale(), faces.compact.maxScale);
+  return useWindowDimensions().width / scale < 350;
 }

@@ -11,7 +11,7 @@ const useStyles = themedStyles((colors) => ({
   dock: {
     gap: space.sm,
     paddingHorizontal: space.sm,
-    paddingVertical: space.sm - 2,
+    paddingVertical: space.xs,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },

@@ -1,8 +1,8 @@
 import type { MarkKind, Trip } from '@school-transport/types';
-import { space, themedStyles } from '@school-transport/ui';
+import { space } from '@school-transport/ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dayName } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
@@ -38,7 +38,6 @@ export const RunningTrip = memo(function RunningTrip({
   otherDay,
 }: RunningTripProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const styles = useStyles();
   const [step, setStep] = useState(() => openingStep(trip));
   const [search, setSearch] = useState<string | null>(null);
   const [remainingOnly, setRemainingOnly] = useState(false);
@@ -107,18 +106,7 @@ function FloatingStrip({ trip, step, otherDay, searching }: FloatingStripProps):
     return { tone: 'neutral', icon: 'info', title: hints[step], detail: hints.hold };
   }
 
-  return <StatusStrip idle={idle()} style={useStyles().strip} />;
+  return <StatusStrip floating idle={idle()} />;
 }
 
-const useStyles = themedStyles((colors) => ({
-  list: { flex: 1 },
-  strip: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    backgroundColor: colors.ground,
-  },
-}));
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -7,10 +7,11 @@ import {
   Text,
   Touchable,
   useLargeText,
+  useShortLines,
   useTheme,
 } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { REMEDIES, useAlerts } from './alerts/use-alerts';
 import { useShowDialog } from './dialogs/dialog-context';
@@ -23,12 +24,12 @@ export function useStripHeight(): number {
 interface StatusStripProps {
   /** What it says while there is no news. With neither, it is not drawn. */
   idle?: Message;
-  /** Applies only while there is something to say. */
-  style?: StyleProp<ViewStyle>;
+  /** It lies over the foot of its parent, from edge to edge, and takes no room. */
+  floating?: boolean;
 }
 
 /** The board's one place for messages: a passing word, else the most urgent alert, else `idle`. */
-export function StatusStrip({ idle, style }: StatusStripProps): ReactElement {
+export function StatusStrip({ idle, floating }: StatusStripProps): ReactElement {
   const show = useShowDialog();
   const flash = useFeedback((feedback) => feedback.flash);
   const alerts = useAlerts();
@@ -46,27 +47,36 @@ export function StatusStrip({ idle, style }: StatusStripProps): ReactElement {
     <Announced
       message={spoken && [spoken.title, spoken.detail].filter(Boolean).join(', ')}
       testID="status-strip"
-      style={message && style}
+      style={floating && styles.floating}
     >
-      {message && <Strip message={message} onPress={oneTap ?? message.action?.onPress} />}
+      {message && (
+        <Strip message={message} flush={floating} onPress={oneTap ?? message.action?.onPress} />
+      )}
     </Announced>
   );
 }
 
-function Strip({ message, onPress }: { message: Message; onPress?: () => void }): ReactElement {
+interface StripProps {
+  message: Message;
+  flush?: boolean;
+  onPress?: () => void;
+}
+
+function Strip({ message, flush, onPress }: StripProps): ReactElement {
   const { tone, icon, title, detail, action } = message;
   const { fill, text } = useTheme().colors.tones[tone];
   const height = useStripHeight();
   const largeText = useLargeText();
+  const variant = useShortLines() ? 'tool' : 'compact';
   const content = (
     <>
       {!largeText && <Icon name={icon} ink={tone} />}
       <View style={styles.words}>
-        <Text variant="compact" ink={tone} numberOfLines={detail ? 1 : 2}>
+        <Text variant={variant} ink={tone} numberOfLines={detail ? 1 : 2}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="compact" ink={tone} numberOfLines={1}>
+          <Text variant={variant} ink={tone} numberOfLines={1}>
             {detail}
           </Text>
         ) : null}
@@ -75,7 +85,11 @@ function Strip({ message, onPress }: { message: Message; onPress?: () => void })
   );
   return (
     <View
-      style={[styles.strip, { height, backgroundColor: fill, borderColor: onPress ? text : fill }]}
+      style={[
+        styles.strip,
+        flush && styles.flush,
+        { height, backgroundColor: fill, borderColor: onPress || flush ? text : fill },
+      ]}
     >
       {onPress ? (
         <Touchable onPress={onPress} style={styles.message}>
@@ -98,6 +112,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  flush: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0, paddingLeft: space.sm },
   message: {
     flex: 1,
     alignSelf: 'stretch',

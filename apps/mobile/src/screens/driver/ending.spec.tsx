@@ -165,6 +165,15 @@ describe('with no signal', () => {
   });
 });
 
+it('does not show a stop as settled after the trip while a child of it is not marked', async () => {
+  const { attendant } = await openBoard({ trip: 'from_school' });
+  await attendant.mark([1, 5, 6]);
+  await attendant.mark([1, 5, 6], 'dropped');
+  await attendant.end();
+  expect(screen.getByRole('heading', { name: 'Stop 1' })).toHaveTextContent(/3 not marked$/);
+  expect(screen.getByRole('heading', { name: 'Stop 2' })).toHaveTextContent(/2 of 2$/);
+});
+
 it('offers Resume for 30 minutes', async () => {
   const { attendant } = await openBoard({ trip: 'to_school' });
   await attendant.end();

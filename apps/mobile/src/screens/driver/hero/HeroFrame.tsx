@@ -59,8 +59,8 @@ const useStyles = themedStyles((colors) => ({
   card: {
     marginHorizontal: space.sm,
     marginVertical: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.sm + 2,
+    paddingTop: space.sm - 2,
+    paddingBottom: space.sm,
   },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bus: { flexShrink: 0, maxWidth: '45%' },

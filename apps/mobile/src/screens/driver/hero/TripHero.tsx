@@ -7,6 +7,7 @@ import {
   Text,
   themedStyles,
   useLargeText,
+  useShortLines,
 } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -49,7 +50,8 @@ function Count({ trip, step, slim }: CountProps): ReactElement {
   const styles = useStyles();
   const words = useBoard((state) => heroWords(trip, step, state));
   const unsent = useBoard(unsentWords);
-  const { caption, allAccountedFor, spoken, share } = words;
+  const { allAccountedFor, spoken, share } = words;
+  const caption = (useShortLines() && words.brief) || words.caption;
   return (
     <Announced
       accessible

@@ -16,34 +16,42 @@ export interface HeroWords {
   boarded?: string;
   /** The driver's check: who is left, or that nobody is. */
   caption: string;
+  /** The caption for a short line, which must still say who is left. */
+  brief?: string;
   allAccountedFor: boolean;
   spoken: string;
   /** How much of this step is done, from 0 to 1. */
   share: number;
 }
 
-type Check = Pick<HeroWords, 'caption' | 'allAccountedFor' | 'share'>;
+type Check = Pick<HeroWords, 'caption' | 'brief' | 'allAccountedFor' | 'share'>;
 
 function boardingCheck({ direction }: Trip, counts: Tally): Check {
   const { total, notRiding, leftEarly } = counts;
   const toGo = gapCounts(direction, counts).neverMarked;
   const share = total === 0 ? 0 : 1 - toGo / total;
   const gone = leftEarly > 0 && words.leftEarly(leftEarly);
-  if (toGo === 0)
-    return { caption: dotted(words.accountedFor, gone), allAccountedFor: true, share };
-  const explained = dotted(gone, notRiding > 0 && words.notRiding(notRiding));
-  const caption = explained ? dotted(explained, words.toGo(toGo)) : words.toBoard(toGo);
-  return { caption, allAccountedFor: false, share };
+  if (toGo === 0) {
+    const brief = words.accountedFor;
+    return { caption: dotted(brief, gone), brief, allAccountedFor: true, share };
+  }
+  const away = notRiding > 0 && words.notRiding(notRiding);
+  const left = gone || away ? words.toGo(toGo) : words.toBoard(toGo);
+  const brief = dotted(away || gone, left);
+  return { caption: dotted(gone, away, left), brief, allAccountedFor: false, share };
 }
 
 function dropOffCheck({ direction }: Trip, counts: Tally): Check {
   const { stillOnBus, neverMarked } = gapCounts(direction, counts);
   const share = counts.boarded === 0 ? 0 : 1 - stillOnBus / counts.boarded;
-  const allAccountedFor = stillOnBus + neverMarked === 0;
-  const caption = allAccountedFor
-    ? words.accountedFor
-    : dotted(words.stillOnBus(stillOnBus), neverMarked > 0 && words.notMarked(neverMarked));
-  return { caption, allAccountedFor, share };
+  if (neverMarked === 0) {
+    const caption = stillOnBus === 0 ? words.accountedFor : words.stillOnBus(stillOnBus);
+    return { caption, allAccountedFor: stillOnBus === 0, share };
+  }
+  const unmarked = words.notMarked(neverMarked);
+  const caption = dotted(words.stillOnBus(stillOnBus), unmarked);
+  const brief = dotted(words.onBus(stillOnBus), unmarked);
+  return { caption, brief, allAccountedFor: false, share };
 }
 
 function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
@@ -54,7 +62,7 @@ function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
   const check = (boarding ? boardingCheck : dropOffCheck)(trip, view.counts);
   if (!trip.endedAt) return check;
   const caption = words.endedAt(timeOfDay(trip.endedAt, board.school.utcOffsetMinutes));
-  return { ...check, caption, allAccountedFor: false };
+  return { caption, allAccountedFor: false, share: check.share };
 }
 
 function unitOf({ direction, state }: Trip): string {

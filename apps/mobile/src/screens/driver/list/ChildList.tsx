@@ -148,5 +148,5 @@ function Cell({ style, ...rest }: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   // A phone lays out and draws only the row that changed. A browser must be told that it may.
   cell: Platform.OS === 'web' ? ({ contain: 'content' } as ViewStyle) : {},
-  foot: { padding: space.xs },
+  foot: { paddingTop: space.xs, paddingHorizontal: space.sm },
 });

@@ -66,13 +66,14 @@ function RowFace({ student, underStop, step, direction, touch }: RowFaceProps): 
   const look = child ? rowLook(child.status, step, expected) : REMOVED_LOOK;
   const tone = onTrip ? look.tone : undefined;
   const at = look.time && child?.[look.time];
-  const status =
-    onTrip &&
+  const time = at && timeOfDay(at, offset);
+  const statusWith = (word: string): string =>
     dotted(
-      at ? `${look.word} ${timeOfDay(at, offset)}` : look.word,
+      time ? `${word} ${time}` : word,
       child?.corrected && words.corrected,
       !underStop && !tone && stopName,
     );
+  const status = onTrip && statusWith(look.word);
   const delivery = onTrip ? child && DELIVERY_LOOKS[child.delivery] : undefined;
   const toggle = child && isMarking(step) ? { step, status: child.status } : undefined;
   const checked = toggle !== undefined && dutyAt(toggle.step, toggle.status) === 'done';
@@ -90,9 +91,7 @@ function RowFace({ student, underStop, step, direction, touch }: RowFaceProps): 
       <RowIcon icon={onTrip ? look.icon : 'child'} tone={tone} />
       <View style={styles.body}>
         <NameLine name={name} tag={tag} />
-        {status ? (
-          <StatusLine childId={id} look={look} status={status} unsaved={!!delivery} />
-        ) : null}
+        {onTrip && <StatusLine childId={id} unsaved={!!delivery} {...{ look, statusWith }} />}
         {note ? <RosterNote note={note} /> : null}
       </View>
     </Tappable>

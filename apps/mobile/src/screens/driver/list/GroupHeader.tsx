@@ -34,17 +34,18 @@ function countOf(
 ): { count: string; tone?: Tone } {
   if (step === 'no_trip') return { count: hero.children(ids.length) };
   const lastStep = direction === 'to_school' ? 'boarded' : 'dropped';
-  const { due, done } = countDuties(
-    isMarking(step) ? step : lastStep,
-    ids.flatMap((id) => view.children.get(id) ?? []),
-  );
+  const children = ids.flatMap((id) => view.children.get(id) ?? []);
+  const { due, done } = countDuties(isMarking(step) ? step : lastStep, children);
   if (group.kind === 'aside') {
     return due > 0
       ? { count: words.boardedSince(due), tone: 'warning' }
       : { count: hero.children(ids.length) };
   }
   const count = words.stopCount(done, done + due);
-  return due === 0 ? { count, tone: 'done' } : { count };
+  if (due > 0) return { count };
+  // An ended trip lists children who never boarded under their stop, which is then not settled.
+  const unmarked = step === 'ended' ? countDuties('boarded', children).due : 0;
+  return unmarked > 0 ? { count: hero.notMarked(unmarked) } : { count, tone: 'done' };
 }
 
 /** A stop's count covers all of its children, whichever of them the list is showing. */
@@ -88,8 +89,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs + 1,
-    paddingBottom: space.xs,
+    paddingTop: space.xs - 1,
+    paddingBottom: space.xs / 2,
     backgroundColor: colors.ground,
   },
   name: { flex: 1 },

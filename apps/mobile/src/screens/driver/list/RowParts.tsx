@@ -4,7 +4,7 @@ import {
   space,
   Text,
   themedStyles,
-  useLargeText,
+  useShortLines,
   useTheme,
 } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
@@ -52,26 +52,35 @@ export const NameLine = memo(function NameLine({
 interface StatusLineProps {
   childId: string;
   look: RowLook;
-  status: string;
+  /** The whole line, around whichever of the look's words fits. */
+  statusWith: (word: string) => string;
   unsaved: boolean;
 }
 
 /** Always one line, so that marking a child never changes the height of a row. */
-export function StatusLine({ childId, look, status, unsaved }: StatusLineProps): ReactElement {
+export function StatusLine({ childId, look, statusWith, unsaved }: StatusLineProps): ReactElement {
   const styles = useStyles();
-  const crowded = useLargeText() && unsaved;
+  const short = useShortLines();
+  const word = short ? (look.brief ?? look.word) : look.word;
+  // The label of an unsaved tap takes the room of what follows the word.
+  const crowded = unsaved && (short || look.brief !== undefined);
   return (
     <View style={styles.line}>
       <Text variant="compact" ink={look.tone ?? 'quiet'} numberOfLines={1} style={styles.grow}>
-        {crowded ? look.word : status}
+        {crowded ? word : statusWith(word)}
       </Text>
-      <Delivery childId={childId} />
+      <Delivery childId={childId} short={short} />
     </View>
   );
 }
 
+interface DeliveryProps {
+  childId: string;
+  short: boolean;
+}
+
 /** The dearest part of a marked row to draw, so it follows a moment behind the rest. */
-const Delivery = memo(function Delivery({ childId }: { childId: string }): ReactElement | null {
+const Delivery = memo(function Delivery({ childId, short }: DeliveryProps): ReactElement | null {
   const styles = useStyles();
   const { tones } = useTheme().colors;
   const delivery = useBoardAfterFrame(({ view }) => view.children.get(childId)?.delivery);
@@ -80,7 +89,7 @@ const Delivery = memo(function Delivery({ childId }: { childId: string }): React
   return (
     <View style={[styles.delivery, { backgroundColor: tones[look.tone].fill }]}>
       <Icon name={look.icon} ink={look.tone} size={16} />
-      <Text variant="compact" ink={look.tone} numberOfLines={1}>
+      <Text variant={short ? 'tool' : 'compact'} ink={look.tone} numberOfLines={1}>
         {look.word}
       </Text>
     </View>

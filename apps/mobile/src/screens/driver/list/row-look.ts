@@ -5,10 +5,13 @@ import { strings } from '../../../strings';
 import type { Step } from '../step';
 
 const { row: words, status: statusWords } = strings.driver;
+const { brief } = words;
 
 export interface RowLook {
   icon: IconName;
   word: string;
+  /** Stands for a long word where there is no room for it. */
+  brief?: string;
   /** Absent on a row that waits for a tap. */
   tone?: Tone;
   /** The time that follows the word. */
@@ -24,11 +27,11 @@ export const STATUS_LOOKS: Record<ChildStatus, Omit<RowLook, 'word'>> = {
   not_dropped: { icon: 'error', tone: 'danger' },
   dropped: { icon: 'done', tone: 'done', time: 'droppedAt' },
   absent: { icon: 'absent', tone: 'info' },
-  collected: { icon: 'adult', tone: 'info' },
-  staying: { icon: 'school', tone: 'info' },
-  other_bus: { icon: 'bus', tone: 'info' },
-  transferred: { icon: 'switch', tone: 'info', time: 'explainedAt' },
-  returned: { icon: 'school', tone: 'info', time: 'explainedAt' },
+  collected: { icon: 'adult', tone: 'info', brief: brief.collected },
+  staying: { icon: 'school', tone: 'info', brief: brief.staying },
+  other_bus: { icon: 'bus', tone: 'info', brief: brief.other_bus },
+  transferred: { icon: 'switch', tone: 'info', time: 'explainedAt', brief: brief.transferred },
+  returned: { icon: 'school', tone: 'info', time: 'explainedAt', brief: brief.returned },
 };
 
 /** In Drop-off the toggle is the drop, so a child on the bus is the one who waits for a tap. */
@@ -38,7 +41,7 @@ const IN_DROP_OFF: Partial<Record<ChildStatus, RowLook>> = {
 };
 
 const WHEN_EXPECTED: Partial<Record<ChildStatus, RowLook>> = {
-  not_marked: { icon: 'unmarked', word: words.expected },
+  not_marked: { icon: 'unmarked', word: words.expected, brief: brief.expected },
 };
 
 /** For a row that stays in place although its child has left the list, as an undone guest does. */

@@ -140,6 +140,16 @@ describe('with no signal', () => {
     expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 boarded']);
   });
 
+  it('still says that a child was not dropped while the End is unsent', async () => {
+    const { fake } = await openBoard({ trip: 'from_school' });
+    await tapRows(1);
+    fake.faults.until('offline');
+    await tap('End trip');
+    await tap('Confirm and end');
+    await see('Keep the app open');
+    await see('Trip ended at 07:30 · 1 not dropped');
+  });
+
   it('does not put held taps above the names on the End sheet, which sends them', async () => {
     const { fake } = await openBoard({ trip: 'to_school' });
     fake.faults.until('offline');

@@ -62,7 +62,12 @@ function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
   const check = (boarding ? boardingCheck : dropOffCheck)(trip, view.counts);
   if (!trip.endedAt) return check;
   const caption = words.endedAt(timeOfDay(trip.endedAt, board.school.utcOffsetMinutes));
-  return { caption, allAccountedFor: false, share: check.share };
+  const ended = { caption, allAccountedFor: false, share: check.share };
+  const { stillOnBus } = gapCounts(trip.direction, view.counts);
+  if (stillOnBus === 0) return ended;
+  // The strip says so too, but gives way to any alert.
+  const gap = words.notDropped(stillOnBus);
+  return { ...ended, caption: dotted(caption, gap), brief: dotted(words.ended, gap) };
 }
 
 function unitOf({ direction, state }: Trip): string {

@@ -67,6 +67,8 @@ export const driver = {
     onBus: (count: number): string => `${count} on bus`,
     notMarked: (count: number): string => `${count} not marked`,
     accountedFor: 'Everyone accounted for',
+    notDropped: (count: number): string => `${count} not dropped`,
+    ended: 'Ended',
     endedAt: (time: string): string => `Trip ended at ${time}`,
     waiting: (count: number): string => `${count} waiting`,
     notSaved: (count: number): string => `${count} not saved`,

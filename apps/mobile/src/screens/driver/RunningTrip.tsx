@@ -7,7 +7,7 @@ import { dayName } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
 import { Dock } from './Dock';
-import { isLearnt, rememberStep, useAlphabetical, useHabits } from './habits.store';
+import { chosenStep, isLearnt, rememberStep, useAlphabetical, useHabits } from './habits.store';
 import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
 import { StatusStrip, useStripHeight } from './StatusStrip';
@@ -22,10 +22,8 @@ const { hints } = strings.driver;
 /** Only the driver changes it from then on: a drop on another phone must not change what a tap does. */
 function openingStep(trip: Trip): MarkKind {
   const counts = tripQueue.state.getState().view?.counts;
-  const { chosen } = useHabits.getState();
   if (!counts?.boarded) return 'boarded';
-  if (chosen?.run === runOf(trip)) return chosen.step;
-  return counts.dropped > 0 ? 'dropped' : 'boarded';
+  return chosenStep(trip) ?? (counts.dropped > 0 ? 'dropped' : 'boarded');
 }
 
 interface RunningTripProps {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { markKindSchema, type Direction, type MarkKind } from '@school-transport/types';
+import { markKindSchema, type Direction, type MarkKind, type Trip } from '@school-transport/types';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { runOf } from './step';
 
 const KEY = 'board-habits';
 /** After so many marks at a step, its hint has been learnt. */
@@ -37,6 +38,11 @@ function keep(change: Partial<Habits>): void {
 
 export function rememberStep(chosen: Habits['chosen']): void {
   keep({ chosen });
+}
+
+export function chosenStep(trip: Trip): MarkKind | undefined {
+  const { chosen } = useHabits.getState();
+  return chosen?.run === runOf(trip) ? chosen.step : undefined;
 }
 
 export function useAlphabetical(

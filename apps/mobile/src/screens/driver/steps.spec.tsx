@@ -87,6 +87,19 @@ describe('a phone in Boarding when another begins to drop', () => {
     await seeCount('2/2');
   });
 
+  it('takes no child off the bus by a hold, unless its driver has chosen Boarding', async () => {
+    const { recorded } = await leftBehind();
+    await holdRow(2);
+    await see('Brought back to school');
+    expect(recorded()).toContain('Child 2 boarded');
+    await tap('Close');
+
+    await choose('radio', 'Drop-off');
+    await choose('radio', 'Boarding');
+    await holdRow(2);
+    expect(recorded()).not.toContain('Child 2 boarded');
+  });
+
   it('reopens on Drop-off', async () => {
     const { relaunch } = await leftBehind();
     await relaunch();

@@ -5,7 +5,7 @@ import type { TapResult } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
-import { countMark } from '../habits.store';
+import { chosenStep, countMark } from '../habits.store';
 import { holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
 import { flash, offerDropOff, openChoices, useFeedback, type Child } from './feedback.store';
 
@@ -54,6 +54,17 @@ function statusOf({ id }: Child): ChildStatus | undefined {
   return tripQueue.state.getState().view?.children.get(id)?.status;
 }
 
+/** The phone is in Boarding, and drops have begun. */
+function isBehind(step: Step): boolean {
+  return step === 'boarded' && !!tripQueue.state.getState().view?.counts.dropped;
+}
+
+/** Its driver did not choose to be there, and may be holding a row as one does in Drop-off. */
+function wasLeftBehind(step: Step): boolean {
+  const trip = tripQueue.state.getState().board?.trip;
+  return isBehind(step) && !!trip && !chosenStep(trip);
+}
+
 function refuseOutsideTrip(child: Child, step: Step): void {
   refuse(child, step === 'ended' ? refusals.trip_ended : hints.startFirst);
 }
@@ -68,8 +79,8 @@ export async function tapChild(student: Student, step: Step): Promise<void> {
     flash({ tone: 'danger', icon: 'error', title, detail: refusals[result.reason], action });
   }
   if (result.outcome !== 'no_effect') return;
-  // In Boarding, once drops have begun, this tap most likely meant a drop.
-  if (step === 'boarded' && tripQueue.state.getState().view?.counts.dropped) offerDropOff();
+  // This tap most likely meant a drop.
+  if (isBehind(step)) offerDropOff();
   else flash({ tone: 'neutral', icon: 'info', title, detail: hints.alreadyMarked, action });
 }
 
@@ -78,7 +89,7 @@ export async function holdChild(student: Student, step: Step): Promise<void> {
   if (!isMarking(step)) return refuseOutsideTrip(student, step);
   const status = statusOf(student);
   if (!status) return refuse(student, refusals.not_on_this_bus);
-  if (!holdUndoes(step, status)) return openChoices(student);
+  if (!holdUndoes(step, status) || wasLeftBehind(step)) return openChoices(student);
   const result = await undoChild(student, KIND_BEHIND[status]);
   if (result.outcome === 'refused') openChoices(student, refusalInFull(result.reason));
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@school-transport/rules';
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { freshSettings, startOwn } from '../support';
 import { MONDAY_MORNING } from '../support/test-clock';
@@ -24,6 +25,8 @@ async function depot() {
   const bus = await api.seed.bus((await api.seed.school()).id, ['Ann', 'Ben']);
   const [ann, ben] = bus.students.map(({ id }) => id);
   const { qr } = await api.seed.driverCode(bus.id);
+  const { sessionId } = await api.seed.transporter([bus.schoolId]);
+  const token = () => api.seed.accessToken(sessionId);
   const file = newFile();
   return {
     ann,
@@ -33,6 +36,9 @@ async function depot() {
     other: new QueuePhone(api),
     at: (minute: number) => api.clock.set(Date.parse(MONDAY_MORNING) + minute * MINUTE_MS),
     stored: async () => (await api.database.runOnce(STORED)).map(({ line }) => line),
+    today: async () => (await api.get(`/schools/${bus.schoolId}/today`, token())).body,
+    asTransporter: (route: string, body: object) =>
+      api.post(`/buses/${bus.id}/${route}`, { id: randomUUID(), ...body }, token()).expect(204),
     backUp: () => backUp(api.settings, file),
     async restore() {
       const settings = await freshSettings();
@@ -148,4 +154,101 @@ it("a morning's held taps find their trip while another phone's afternoon is on 
       'Ben boarded 3',
       'from_school 401 to checked',
     ]);
+});
+
+it.each(['before', 'after'])(
+  'a tap that two phones made is sent again once, and stays undone: scanned %s the backup',
+  async (scanned) => {
+    const { phone, other, qr, ann, at, stored, ...server } = await depot();
+    await phone.scan(qr);
+    if (scanned === 'before') await other.scan(qr);
+    await server.backUp();
+    if (scanned === 'after') await other.scan(qr);
+    await phone.tap('start', 'from_school');
+    await other.catchUp();
+    other.hasSignal = false;
+    for (const [minute, kind] of ['boarded', 'dropped'].entries()) {
+      at(minute + 1);
+      for (const each of [phone, other]) await each.tap('mark', ann, kind);
+    }
+    await other.catchUp();
+    await phone.tap('undo', ann);
+    await other.catchUp();
+
+    await server.restore();
+    await other.catchUp();
+    if (scanned === 'after') {
+      await other.scan(qr);
+      await other.queue.sendNotSaved();
+      await other.catchUp();
+    }
+    expect(await stored()).toEqual(['from_school 0 to checked', 'Ann boarded 1']);
+  },
+);
+
+it('a tap that two phones made does not come back as a late mark', async () => {
+  const { phone, other, qr, ann, at, stored, ...server } = await depot();
+  for (const each of [phone, other]) await each.scan(qr);
+  await phone.tap('start', 'to_school');
+  await server.backUp();
+  await other.catchUp();
+  other.hasSignal = false;
+  at(1);
+  for (const each of [phone, other]) await each.tap('mark', ann, 'boarded');
+  await other.catchUp();
+  await phone.tap('end', true);
+  await other.catchUp();
+
+  await server.restore();
+  await other.catchUp();
+  expect(await stored()).toEqual(['to_school 0 to 1 checked 1', 'Ann boarded 1']);
+});
+
+it('a trip that was resumed after the backup is ended again', async () => {
+  const { phone, qr, ann, at, stored, ...server } = await depot();
+  await phone.scan(qr);
+  await phone.tap('start', 'to_school');
+  await phone.tap('end', true);
+  await server.backUp();
+  at(1);
+  await phone.tap('resume');
+  await phone.tap('mark', ann, 'boarded');
+  at(2);
+  await phone.tap('end', true);
+
+  await server.restore();
+  await phone.catchUp();
+  expect(await stored()).toEqual(['to_school 0 to 2 checked 2', 'Ann boarded 1']);
+});
+
+it("a counted drop keeps its time, and a transporter's boarding stays within the trip", async () => {
+  const { phone, other, qr, ann, ben, at, stored, ...server } = await depot();
+  for (const each of [phone, other]) await each.scan(qr);
+  await server.backUp();
+  await phone.tap('start', 'from_school');
+  at(1);
+  await phone.tap('mark', ann, 'boarded');
+  await other.catchUp();
+  other.hasSignal = false;
+  at(2);
+  await other.tap('mark', ann, 'dropped');
+  await phone.tap('end', true);
+  await other.catchUp();
+  at(90);
+  const { id, tripId, date, direction } = (await server.today()).flags.find(
+    ({ kind }) => kind === 'late_action',
+  );
+  await server.asTransporter('resolutions', { flagId: id, finding: 'counted' });
+  const ride = { tripId, date, direction, riderId: ben };
+  await server.asTransporter('corrections', { ...ride, was: 'not_marked', status: 'dropped' });
+  await other.catchUp();
+
+  await server.restore();
+  await other.catchUp();
+  expect((await stored()).sort()).toEqual([
+    'Ann boarded 1',
+    'Ann dropped 2',
+    'Ben boarded 0',
+    'from_school 0 to 2 checked 2',
+  ]);
 });

@@ -50,6 +50,16 @@ export class QueuePhone {
     this.queue.sync();
   }
 
+  /** Sends its queue and reads the board, and again for whatever that showed to be missing. */
+  async catchUp() {
+    this.hasSignal = true;
+    const sender = this.queue['sender']!;
+    for (let round = 0; round < 2; round++) {
+      await sender['sendThenFetch']();
+      await sender['refresh']();
+    }
+  }
+
   private driverApi() {
     if (!this.hasSignal) throw new Error('No signal.');
     const credentials = { read: () => null, save() {}, onSessionEnded() {} };

@@ -3,7 +3,7 @@ import { boardAfter, boardAsOf, isRestoredSince, refusalOf } from '@school-trans
 import type { Board } from '@school-transport/types';
 import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
 import type { Journal } from './journal';
-import { lostSince, tripsMissing } from './recovery';
+import { lostSince, spentDuplicates, tripsMissing } from './recovery';
 import { withChildren } from './replay';
 import type { ServerClock } from './server-clock';
 
@@ -179,9 +179,11 @@ export class Exchange {
     const wentBack = board.version < reached;
     const lostTripIds = await this.lostTrips(board);
     await this.change(async (snapshot) => {
-      if (isRestoredSince(reached, board.version)) {
-        await journal.release(journal.entries.filter(isAccepted));
+      const isRestored = isRestoredSince(reached, board.version);
+      if (isRestored || lostTripIds.size > 0) {
+        await journal.remove(spentDuplicates(snapshot, journal.entries));
       }
+      if (isRestored) await journal.release(journal.entries.filter(isAccepted));
       await first?.();
       if (board.version < snapshot.version && !wentBack) return journal.take(snapshot);
       await journal.prepend(lostSince(snapshot, board, lostTripIds, newId));

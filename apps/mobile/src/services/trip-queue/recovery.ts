@@ -1,6 +1,6 @@
 import {
+  addDays,
   boardRecords,
-  eitherList,
   endTrip,
   isExplanation,
   isRestoredSince,
@@ -12,16 +12,17 @@ import type { Action, ActionResult, Board, ChildRecord, Trip } from '@school-tra
 import {
   isAboutChild,
   isAccepted,
+  isUnsent,
   isUnsentStart,
   type Draft,
   type Entry,
   type TripAction,
 } from './entry';
+import { needsReplay } from './queue';
 
 /*
- * A server that is restored from a backup forgets what it had accepted since. Records are never
- * deleted, so whatever an earlier snapshot had and a later one lacks is sent again, with its own id
- * and time.
+ * A server that is restored from a backup forgets what it had accepted since. Whatever an earlier
+ * snapshot had and a later one lacks is sent again, with its own id and time.
  */
 
 /** An order in which each applies: no excuse while a boarding stands, and no leaving until one does. */
@@ -42,18 +43,29 @@ function recordsOf(board: Board, tripId: string): ChildRecord[] {
   return boardRecords(board).filter((record) => record.tripId === tripId);
 }
 
+/** With no sign of a restore, an older trip that the server lacks was purged, and must stay so. */
+function mayBeLost({ state, date }: Trip, earlier: Board, { version, school }: Board): boolean {
+  const firstDay = addDays(school.today, state === 'in_progress' ? -1 : 0);
+  return date >= firstDay || isRestoredSince(earlier.version, version);
+}
+
 /** The trips that matter to this phone and that the server has either closed or lost. */
 export function tripsMissing(earlier: Board, board: Board, entries: readonly Entry[]): Trip[] {
-  const matters = ({ id, state, date }: Trip): boolean =>
-    isRestoredSince(earlier.version, board.version) ||
-    state === 'in_progress' ||
-    date === board.school.today ||
-    entries.some(({ tripId }) => tripId === id);
+  const matters = (trip: Trip): boolean =>
+    mayBeLost(trip, earlier, board) ||
+    entries.some((entry) => entry.tripId === trip.id && isUnsent(entry));
   return earlier.trips.filter((trip) => !findTrip(board, trip.id) && matters(trip));
 }
 
+/** A transporter's record was made at a desk, perhaps hours after its trip. */
+function timeOf({ untimed, markedAt, tappedAt }: ChildRecord): string {
+  return untimed ? markedAt : tappedAt;
+}
+
 /** The tap that made a record. A guest whose boarding was undone has no name left to send. */
-function claimFor({ id, studentId, kind, tappedAt: at }: ChildRecord, board: Board): Action[] {
+function claimFor(record: ChildRecord, board: Board): Action[] {
+  const { id, studentId, kind } = record;
+  const at = timeOf(record);
   if (isExplanation(kind)) return [{ id, at, type: 'explain', studentId, explanation: kind }];
   if (id !== studentId) return [{ id, at, type: 'mark', studentId, kind }];
   const guest = [...board.students, ...board.otherTrips.guests].find(
@@ -63,8 +75,8 @@ function claimFor({ id, studentId, kind, tappedAt: at }: ChildRecord, board: Boa
 }
 
 /** A transporter's word is not this phone's to repeat, unless it is what puts a child on the bus. */
-function isRepeatable({ kind, correctionId }: ChildRecord): boolean {
-  return kind === 'boarded' || !correctionId;
+function isRepeatable({ kind, untimed }: ChildRecord): boolean {
+  return kind === 'boarded' || !untimed;
 }
 
 /** The taps that bring the server's records of a trip up to the earlier snapshot's. */
@@ -85,9 +97,11 @@ function lostRecords(
     ({ id, undone }) => !keptById.has(id) && !(undone && trip.endedAt),
   );
   const taps = [...revived.reverse(), ...missing].flatMap((record) => {
-    const { id: markId, studentId, tappedAt: at, undone } = record;
+    const { id: markId, studentId, undone } = record;
     const claim = keptById.has(markId) ? [] : claimFor(record, earlier);
-    const undo: Action[] = undone ? [{ id: newId(), at, type: 'undo', markId }] : [];
+    const undo: Action[] = undone
+      ? [{ id: newId(), at: timeOf(record), type: 'undo', markId }]
+      : [];
     return [...claim, ...undo].map((action) => ({ studentId, action, undone }));
   });
 
@@ -123,18 +137,13 @@ function recordsToResend(
   const now = findTrip(board, was.id);
   if (!now) {
     // It has closed and left the board, so nothing can be compared. A repeat is harmless.
-    return was.endedAt
+    return was.endedAt || !mayBeLost(was, earlier, board)
       ? []
       : lostRecords(earlier, { ...was, endedAt: board.serverTime }, [], newId);
   }
-  const lost = lostRecords(earlier, { ...now, id: was.id }, recordsOf(board, now.id), newId);
-  if (!now.endedAt || isRestoredSince(earlier.version, board.version)) return lost;
-  // The office's erasing of a child also takes records from an ended trip, and must not be undone.
-  if (was.endedAt) return [];
-  const riders = new Set([...board.students, ...eitherList(board.lists)].map(({ id }) => id));
-  return lost.filter(
-    ({ studentId = '', action }) => riders.has(studentId) || action.type === 'guest',
-  );
+  // Short of a restore, only the office's erasing of a child takes records from an ended trip.
+  if (was.endedAt && now.endedAt && !isRestoredSince(earlier.version, board.version)) return [];
+  return lostRecords(earlier, { ...now, id: was.id }, recordsOf(board, now.id), newId);
 }
 
 /** The Ends, the second being another phone's bus check, that `now` lacks of `was`. */
@@ -165,11 +174,14 @@ export function lostSince(
     if (resumedAt && (isLost || (now?.endedAt && now.endedAt < resumedAt))) {
       opening.push({ id: newId(), at: resumedAt, type: 'resume' });
     }
+    // A trip that is opened again needs its End again, whatever End the server has now.
+    const ends =
+      opening.length > 0 ? lostEnds(was, undefined, newId) : now && lostEnds(was, now, newId);
     const asDraft = (action: TripAction): Draft => ({ tripId: now?.id ?? id, action });
     return [
       ...opening.map(asDraft),
       ...recordsToResend(earlier, board, was, isLost, newId),
-      ...(now || isLost ? lostEnds(was, now, newId).map(asDraft) : []),
+      ...(ends ?? []).map(asDraft),
     ];
   });
 }
@@ -178,6 +190,20 @@ export function lostSince(
 export function everyTap(snapshot: Board, newId: () => string): Draft[] {
   const tripIds = new Set(snapshot.trips.map(({ id }) => id));
   return lostSince(snapshot, { ...snapshot, trips: [] }, tripIds, newId);
+}
+
+/**
+ * The duplicates that must not follow the snapshot's records to a restored server. They would be
+ * judged out of their turn: as late marks, or as a new drop where the first has been undone. That of
+ * a boarding on a running trip does go, since it keeps the other phone from undoing it.
+ */
+export function spentDuplicates(snapshot: Board, entries: readonly Entry[]): Entry[] {
+  const guardsBoarding = ({ action, tripId }: Entry): boolean =>
+    action.type === 'mark' && action.kind === 'boarded' && !findTrip(snapshot, tripId)?.endedAt;
+  return entries.filter(
+    (entry) =>
+      entry.status === 'duplicate' && !needsReplay(entry, snapshot) && !guardsBoarding(entry),
+  );
 }
 
 /** The entries that the server accepted, and that a later snapshot shows it to have forgotten. */

@@ -4,7 +4,7 @@ import { Exchange, isFailure, type Parts } from './exchange';
 import type { Link } from './journal';
 import { oneAtATime } from './one-at-a-time';
 import { nextRequest, overdue } from './queue';
-import { everyTap } from './recovery';
+import { everyTap, spentDuplicates } from './recovery';
 
 /** The slow poll that covers for lost hints. It is also how the server knows the phone is there. */
 export const POLL_MS = 20_000;
@@ -108,7 +108,12 @@ export class Sender {
   private keepTripsForNextScan(): void {
     const { journal, newId } = this.parts;
     journal
-      .inTurn(() => journal.prepend(journal.snapshot ? everyTap(journal.snapshot, newId) : []))
+      .inTurn(async () => {
+        const { snapshot, entries } = journal;
+        if (!snapshot) return;
+        await journal.remove(spentDuplicates(snapshot, entries));
+        await journal.prepend(everyTap(snapshot, newId));
+      })
       .catch(() => undefined);
   }
 

@@ -190,7 +190,8 @@ export const actions = pgTable(
       .notNull()
       .references(() => trips.id),
     id: uuid().notNull(),
-    action: text().$type<RecordKind | 'guest' | 'undo'>().notNull(),
+    /** Of an `erased` tap, only the id is its own. */
+    action: text().$type<RecordKind | 'guest' | 'undo' | 'erased'>().notNull(),
     /** As the phone named the child, so it may be nobody. For an undo, its mark's child if known. */
     studentId: uuid(),
     /** The mark that an undo names. */

@@ -50,12 +50,22 @@ const COUNT_RECORDS = statement<{ count: number }>(`
 const COUNT_CORRECTIONS = statement<{ count: number }>(`
   select count(*) from corrections where school_id = $1 and $2 in (child_id, rider_id)`);
 
+const deleteFrom = (table: string): string =>
+  `delete from ${table} using ${RIDERS} where ${OF_RIDER(table)}`;
+
+// Each tap leaves only its id, so that a phone which sends it again is answered as for any repeat.
+const eraseTaps = (table: string): string => `
+  with taps as (${deleteFrom(table)} returning rider.trip_id, id)
+  insert into actions (trip_id, id, action, outcome, tapped_at, received_at)
+  select t.id, taps.id, 'erased', 'applied', t.started_at, t.started_at
+  from taps join trips t on t.id = taps.trip_id
+  on conflict do nothing`;
+
 const DELETE_FROM_TRIPS = [
   `delete from corrections c using ${RIDERS}
    where c.trip_id = rider.trip_id and c.rider_id = rider.student_id`,
-  ...['marks', 'actions', 'trip_riders'].map(
-    (table) => `delete from ${table} using ${RIDERS} where ${OF_RIDER(table)}`,
-  ),
+  ...['actions', 'marks'].map(eraseTaps),
+  deleteFrom('trip_riders'),
   `update trips set watch = 'all' from ${RIDERS} where id = rider.trip_id`,
 ].map((sql) => statement(sql));
 

@@ -18,7 +18,7 @@ const SHORT_DATE = new RegExp(
 const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
 /** What no name has inside a word: a sign, or after small Latin letters an accented capital or another alphabet. */
 const GARBLED =
-  /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|[a-z]{2}(?<!\bMac)[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
+  /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|(?<!\p{L})[A-Z](?:[a-z][ά-ώа-я]|[ά-ώа-я][a-z])|[a-z]{2}(?<!\bMac)[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
 const AS_TEXT = 'Format the column as text and enter it again.';
 
 const asDate = (text: string): Fault => [

@@ -49,6 +49,8 @@ describe('a roster', () => {
     { name: 'Micha³ B¹k' },
     { name: 'InÃ©s' },
     { name: 'ChloÈ' },
+    { name: 'Tom Mόller' },
+    { name: 'Zoл Lee' },
     { name: 12 },
     { name: 'VACANT' },
     { student_id: 'N/A' },

@@ -162,17 +162,20 @@ export function resolveColumns(
 ): Resolved {
   const found = candidatesIn(headings, body, map);
   const columns = columnsOf(found, headings, map);
+  const modeHeading = headings[found.mode[0] ?? -1] ?? '';
   const lacksBus = !hasBus && columns.bus.length + columns.am_bus.length === 0;
   // A column headed "Transport" says how each child travels, unless it is all that names the bus.
-  if (lacksBus && /^transport(ation)?$/.test(headingKey(headings[found.mode[0] ?? -1] ?? ''))) {
+  if (lacksBus && /^transport(ation)?$/.test(headingKey(modeHeading))) {
     [columns.bus, columns.mode] = [columns.mode, []];
   }
   const missing = (['student_id', 'name', 'bus'] as const).filter(
     (field) => columns[field].length === 0 && !map.get(field) && (field !== 'bus' || lacksBus),
   );
+  const why = (field: string): string =>
+    field === 'bus' && modeHeading ? `: "${modeHeading}" does not say which bus` : '';
   const advise = (field: string): string =>
     field === 'student_id'
       ? 'No column for student_id: an id that stays with each child, such as an admission number. Add one, or use --map student_id=HEADER.'
-      : `No column for ${field}. Add one, or use --map ${field}=HEADER.`;
+      : `No column for ${field}${why(field)}. Add one, or use --map ${field}=HEADER.`;
   return { columns, faults: [...faultsIn(found, headings, map), ...missing.map(advise)] };
 }

@@ -35,6 +35,7 @@ describe('a ride in one direction', () => {
     ['Dismissal', '2'],
     ['PM', 'Chess club'],
     ['Session', 'AM'],
+    ['Transport Type', 'Private'],
     ['Transportation Type', 'A'],
   ])('is not under %s over %s', async (heading, cell) => {
     expect(await ridesIn(under(heading, cell))).toEqual(['Ana: 4']);
@@ -57,6 +58,12 @@ describe('a column of Y and N', () => {
     expect(await ridesIn(file)).toEqual(['Ana: North', 'Cy: Hill']);
   });
 
+  it('is named as the cause where nothing else names the bus', async () => {
+    await expect(understand('ID,Name,Bus\n1,Ana,Y\n2,Ben,N')).rejects.toThrow(
+      '"Bus" does not say which bus',
+    );
+  });
+
   it('stops the import where it contradicts the bus', async () => {
     const { problems } = await understand(under('Transport Required', 'Yes', 'No'));
     expect(problems).toMatchObject([{ line: 3 }]);
@@ -74,6 +81,7 @@ describe('a child who has left', () => {
     ],
     ['Date of leaving', '', '"October 15, 2021"'],
     ['Exit Date', '', '20211015'],
+    ['Exit Date', '73000', '44484'],
     ['Date Left', '', '15/10/2021'],
     ['Rider Status', 'Active', 'No longer riding'],
     ['Status', 'Active', 'Disabled'],

@@ -19,7 +19,8 @@ const LAST_RANK = 9;
 /** SIMS's enrolment status says at how many schools a child is on roll, and leavers keep theirs. */
 const KIND_OF_ENROLMENT = /registration|dual|guest/i;
 /** Headings that mean nothing to a roster unless their cells are directions. */
-const MAY_BE_DIRECTION = /^((route|journey|service)type|trip|journey|ways?|mode)$/;
+const MAY_BE_DIRECTION =
+  /^((route|journey|service|transport(ation)?)type|trip|journey|ways?|mode)$/;
 
 function isTime(text: string): boolean {
   return /\d[:.]\d\d/.test(text) && minutesOf(text, false) !== undefined;

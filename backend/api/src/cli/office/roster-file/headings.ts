@@ -114,7 +114,6 @@ const SYNONYMS: Record<FileField, string[]> = {
     '(uses?|using|avail(s|ing)?|needs?|rides)(bus|transport(ation)?)|busrider',
     '(bus|transport(ation)?)(required|needed|opted|availed|facility|user)',
     'transport(ation)?',
-    'transport(ation)?type|typeoftransport(ation)?',
   ],
   walks_to_school: ['walkstoschool'],
   walks_home: ['walkshome(fromschool)?'],

@@ -1,6 +1,6 @@
 import { ROSTER_FIELDS, type RosterRow } from '@school-transport/types';
 import { tidy } from '../../../modules/office/rules/cells';
-import { directionOf } from '../../../modules/office/rules/words';
+import { BUS_NAMES, directionOf } from '../../../modules/office/rules/words';
 import type { ColumnMap } from './column-map';
 import { resolveColumns, type Columns } from './columns';
 import { fieldsNamedBy, findHeader } from './header';
@@ -28,7 +28,10 @@ interface Attempt {
 }
 
 const NO_HEADER = `No header row was found. Head the columns ${ROSTER_FIELDS.join(', ')}, or name your own by heading or position, as in --map student_id=1 --map name=2 --map bus=3.`;
-const NAMED_FOR_A_BUS = /^(bus|route|coach|van)\b\D{0,6}\d\w{0,3}$/i;
+const NAMED_FOR_A_BUS = new RegExp(
+  `^((bus|route|coach|van)\\b(\\D{0,6}\\d\\w{0,3}| [a-z]| (${BUS_NAMES}))|(${BUS_NAMES}) (bus|route))$`,
+  'i',
+);
 const NAMED_FOR_OTHERS =
   /leaver|\bleft\b|withdraw|inactive|alumni|graduate|former|wait(ing|list|\b)|archive|^old\W*\d*$|last (year|term)|staff|teachers|drivers|example|sample|template/i;
 /** A cell this long that is shaped like an id is one, in whichever column it stands. */
@@ -111,7 +114,9 @@ function checkWhole(rosters: readonly RosterSheet[], unread: readonly Attempt[])
   }
   const layoutOf = ({ columns }: RosterSheet): string =>
     FILE_FIELDS.filter((field) => columns[field].length > 0).join();
-  if (new Set(rosters.map(layoutOf)).size > 1) {
+  // One heading can be read two ways, by what each sheet has under it.
+  const headers = new Set(rosters.map(({ header }) => header.cells.join()));
+  if (headers.size > 1 && new Set(rosters.map(layoutOf)).size > 1) {
     throw new Error(
       `The sheets ${quoted(rosters)} have different columns. If all of them list riders, add ${options(rosters)}. If not, name only those that do.`,
     );

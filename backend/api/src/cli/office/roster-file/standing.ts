@@ -20,6 +20,8 @@ const DATE_FORMATS = [
   'MMM D YYYY',
   'YYYYMMDD',
 ];
+/** A date that has lost its format is a count of days from this one. */
+const SPREADSHEET_DAY_0 = '1899-12-30';
 /** Systems write a date before this for "never". */
 const EARLIEST_YEAR = 1990;
 
@@ -31,8 +33,8 @@ export function isNo(text: string): boolean {
   return NO.test(text);
 }
 
-/** A date that can be read two ways has passed only if it has under both. */
-function hasPassed(text: string): boolean {
+function readingsOf(text: string): dayjs.Dayjs[] {
+  if (/^\d{5}([.,]\d+)?$/.test(text)) return [dayjs(SPREADSHEET_DAY_0).add(parseInt(text), 'day')];
   const parts = text.match(/\d+|[a-z]{3,}/gi)?.slice(0, 3) ?? [];
   const spelling = parts
     .map((part) => part.replace(/^0(?=\d$)/, ''))
@@ -40,9 +42,12 @@ function hasPassed(text: string): boolean {
       /\d/.test(part) ? part : part.charAt(0).toUpperCase() + part.slice(1, 3).toLowerCase(),
     )
     .join(' ');
-  const readings = DATE_FORMATS.map((format) => dayjs(spelling, format, true)).filter((day) =>
-    day.isValid(),
-  );
+  return DATE_FORMATS.map((format) => dayjs(spelling, format, true)).filter((day) => day.isValid());
+}
+
+/** A date that can be read two ways has passed only if it has under both. */
+function hasPassed(text: string): boolean {
+  const readings = readingsOf(text);
   const yesterday = dayjs().subtract(1, 'day');
   return (
     readings.length > 0 &&

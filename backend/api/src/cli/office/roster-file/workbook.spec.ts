@@ -133,6 +133,26 @@ describe('several sheets', () => {
     ]);
   });
 
+  it.each([
+    ['Bus A', 'Bus N', ['Ana: A', 'Ben: N']],
+    ['Red Bus', 'Blue Route', ['Ana: Red Bus', 'Ben: Blue Route']],
+  ])('can name the buses %s and %s', async (first, second, rides) => {
+    const sheets = {
+      [first]: plain(['ID', 'Name'], [1, 'Ana']),
+      [second]: plain(['ID', 'Name'], [2, 'Ben']),
+    };
+    expect(await ridesIn(workbook(sheets))).toEqual(rides);
+  });
+
+  it('can have buses in a column where another has Y and N', async () => {
+    const header = ['ID', 'Name', 'Bus', 'PM Bus'];
+    const sheets = {
+      '3A': plain(header, [1, 'Ana', 4, 5]),
+      '3B': plain(header, [2, 'Ben', 4, 'Y'], [3, 'Cy', 4, 'N']),
+    };
+    expect(await ridesIn(workbook(sheets))).toEqual(['Ana: 4, 5', 'Ben: 4', 'Cy: 4, -']);
+  });
+
   it('can name the bus, or the direction', async () => {
     const byBus = {
       'Bus 4': plain(['ID', 'Name'], [1, 'Ana']),

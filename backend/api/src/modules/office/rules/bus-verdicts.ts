@@ -1,7 +1,7 @@
 import { isCode, namesSeveral, wrapsAnother } from './bus-names';
 import type { BusSurvey, Mention } from './bus-survey';
 import { busKey } from './cells';
-import { isMark, MARK_FOR_YES, MAYBE_BUS, SOME_BUS, UNDECIDED } from './words';
+import { BUS_NAMES, isMark, MARK_FOR_YES, MAYBE_BUS, SOME_BUS, UNDECIDED } from './words';
 
 /** What a name in a bus's cell is. `likely` is a bus, with a warning. */
 export type Verdict =
@@ -10,8 +10,7 @@ export type Verdict =
 const NUMBERED = /^(?:\p{L}{0,3}|route|coach)[ -]?\d+ ?\p{L}?$/iu;
 const A_VEHICLE =
   /^(?:\S* ?(?:bus|\bvan|coach|shuttle|express|\broute|\bline)|(?:route|van|coach) (?:\S+|\d.*))$/i;
-const USUAL_NAME =
-  /^(?:red|blue|green|yellow|orange|purple|pink|white|gold|silver|north|south|east|west)$/i;
+const USUAL_NAME = new RegExp(`^(?:${BUS_NAMES})$`, 'i');
 /** For walker, parent, car, pick-up, car rider and own transport, or no word at all. */
 const SHORTHAND = /^(?:[wpc]|p\/?u|cr|ot|[!-/:-@]+)$/i;
 /** So many children with the same words in their cell are riders of one bus, if it has a stop. */

@@ -42,6 +42,9 @@ export function isMark(text: string): boolean {
   return MARK_FOR_NO.test(text) || MARK_FOR_YES.test(text);
 }
 
+export const BUS_NAMES =
+  'red|blue|green|yellow|orange|purple|pink|white|gold|silver|north|south|east|west';
+
 /** These may be what a school calls one of its buses. */
 export const MAYBE_BUS = wholeCell(
   '0+|school bus',

@@ -22,6 +22,7 @@ export const account = {
   },
   twoFactor: {
     title: 'Two-factor authentication',
+    briefTitle: 'Two-factor',
     on: 'On',
     off: 'Off',
     needsPassword: 'Set a password first',

@@ -14,6 +14,7 @@ interface InputBoxProps extends InputProps {
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  onFocusChange?: (focused: boolean) => void;
 }
 
 /** The outlined box that the text field and the search field share. */
@@ -24,6 +25,7 @@ export function InputBox({
   trailing,
   onFocus,
   onBlur,
+  onFocusChange,
   ...rest
 }: InputBoxProps): ReactElement {
   const styles = useStyles();
@@ -40,10 +42,12 @@ export function InputBox({
         keyboardAppearance={dark ? 'dark' : 'light'}
         onFocus={(event) => {
           setFocused(true);
+          onFocusChange?.(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
+          onFocusChange?.(false);
           onBlur?.(event);
         }}
         style={[styles.input, rest.multiline && styles.multiline]}

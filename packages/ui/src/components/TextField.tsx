@@ -4,6 +4,7 @@ import { space } from '../theme/metrics';
 import { Announced } from './Announced';
 import { IconButton } from './IconButton';
 import { InputBox, type InputProps } from './InputBox';
+import { useKeptInView } from './ScrollingContent';
 import { Text } from './Text';
 
 export interface TextFieldProps extends InputProps {
@@ -15,6 +16,8 @@ export interface TextFieldProps extends InputProps {
 
 export function TextField({ hint, error, reveal, ...input }: TextFieldProps): ReactElement {
   const [shown, setShown] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const whole = useKeptInView(focused && Boolean(error));
   const secret = reveal && {
     secureTextEntry: !shown,
     autoCapitalize: 'none' as const,
@@ -29,11 +32,17 @@ export function TextField({ hint, error, reveal, ...input }: TextFieldProps): Re
     ),
   };
   return (
-    <View style={styles.field}>
+    <View ref={whole} collapsable={false} style={styles.field}>
       <Text variant="label" aria-hidden>
         {input.label}
       </Text>
-      <InputBox invalid={Boolean(error)} accessibilityHint={error ?? hint} {...secret} {...input} />
+      <InputBox
+        onFocusChange={setFocused}
+        invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        {...secret}
+        {...input}
+      />
       {error ? (
         <Announced message={error}>
           <Text variant="label" ink="danger" role="alert">

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, ScrollView, TextInput } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, TextInput, View } from 'react-native';
 import { Button, Notice, Screen, TextField, ToastProvider, useToast } from '..';
 
 afterEach(() => jest.useRealTimers());
@@ -43,6 +43,28 @@ it('a screen scrolls to a field that the keyboard would cover on iOS', () => {
     Platform.OS === 'ios' ? [[{ y: 280 }]] : [],
   );
   focused.mockRestore();
+});
+
+it('a screen scrolls to the focused field’s error, and again when the keyboard opens', () => {
+  const form = (error?: string) => (
+    <Screen>
+      <TextField label="Code" error={error} />
+    </Screen>
+  );
+  render(form());
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  const scrollTo = scroller.instance.scrollTo.mockClear();
+  const { measureLayout } = screen.UNSAFE_getAllByType(View)[0]!.instance;
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 500 } } });
+  fireEvent(screen.getByLabelText('Code'), 'focus');
+  measureLayout.mockImplementation((_in: unknown, report: (...box: number[]) => void) =>
+    report(0, 430, 300, 120),
+  );
+
+  screen.rerender(form('That code is not right.'));
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 200 } } });
+  expect(scrollTo.mock.calls).toEqual([[{ y: 58 }], [{ y: 358 }]]);
+  measureLayout.mockReset();
 });
 
 it('a toast leaves by itself, and showing it again restarts its time', () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Account } from '@school-transport/types';
-import { ListRow, ToggleRow } from '@school-transport/ui';
+import { ListRow, ToggleRow, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../../strings';
 import { Section } from './Section';
@@ -15,13 +15,14 @@ interface SecuritySettingsProps {
 
 export function SecuritySettings({ account, readOnly }: SecuritySettingsProps): ReactElement {
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const { twoFactorEnabled, needsPassword } = account;
   const state = twoFactorEnabled ? twoFactor.on : twoFactor.off;
   return (
     <Section title={words.security}>
       <ToggleRow
         icon="shield"
-        title={twoFactor.title}
+        title={largeText ? twoFactor.briefTitle : twoFactor.title}
         subtitle={needsPassword ? twoFactor.needsPassword : state}
         value={twoFactorEnabled}
         disabled={readOnly || needsPassword}

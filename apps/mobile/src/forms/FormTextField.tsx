@@ -13,12 +13,13 @@ export function FormTextField<Values extends FieldValues>({
   name,
   ...rest
 }: FormTextFieldProps<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   return (
     <TextField
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      // An edit now would not be in what is being sent. `readOnly` would close the keyboard.
+      onChangeText={formState.isSubmitting ? undefined : field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...rest}

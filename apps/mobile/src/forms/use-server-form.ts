@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiFailure } from '@school-transport/api-client';
+import { ApiFailure, hasCode } from '@school-transport/api-client';
 import { useToast } from '@school-transport/ui';
 import { useEffect, useRef, useState } from 'react';
 import {
@@ -35,6 +35,11 @@ export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Va
   inDoubt: boolean;
 }
 
+/** A lock turns a request away unread, so it tells nothing of an earlier try. */
+function isVerdict(failure: ApiFailure | undefined): boolean {
+  return failure?.kind === 'refused' && !hasCode(failure, 'account_locked');
+}
+
 /** A form that is checked on the phone, sent once, and left as typed if the server says no. */
 export function useServerForm<Values extends FieldValues>({
   schema,
@@ -55,11 +60,12 @@ export function useServerForm<Values extends FieldValues>({
 
   function showRefusal(error: unknown): void {
     const failure = error instanceof ApiFailure ? error : undefined;
-    const unsure = failure?.leavesDoubt ? doubt : undefined;
+    // Welcome says that the session is over.
+    if (failure?.kind === 'unauthorized' && !shown.current) return;
+    const unsure = failure?.leavesDoubt || (inDoubt && !isVerdict(failure)) ? doubt : undefined;
     // The user left before the answer, perhaps believing that the change was made.
     if (!shown.current) return doubt ? toast(unsure ?? failureMessage(error)) : undefined;
-    if (unsure) setInDoubt(true);
-    else if (failure?.kind === 'refused') setInDoubt(false);
+    setInDoubt(unsure !== undefined);
     const field = blame?.[failure?.code as ErrorCode];
     const message = unsure ? `${failureMessage(error)} ${unsure}` : failureMessage(error);
     form.setError(field ?? 'root', { message }, { shouldFocus: true });

@@ -1,8 +1,9 @@
+import { REQUEST_TIMEOUT_MS } from '@school-transport/api-client';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
 import { device } from '../device';
 import { see, tap, type } from '../user';
-import { pass, requests, setScene } from './scene';
+import { colleague, pass, requests, setScene } from './scene';
 
 async function onAccount() {
   const scene = setScene();
@@ -74,6 +75,48 @@ describe('changing the password', () => {
     await tap('Save password');
     await see('Password saved.');
     expect(user.password).toBe('another-one-2');
+  });
+
+  it('takes no edit while the change is on its way, so the repeat is the same change', async () => {
+    const { fake, user } = await onAccount();
+    await tap(/Change password/);
+    fake.faults.once('held', 'changePassword');
+    await savePassword(user.password, 'another-one-2');
+    await type('New password', 'another-one-');
+    await pass(REQUEST_TIMEOUT_MS);
+    await see(/may be saved already/);
+
+    await tap('Save password');
+    await see('Password saved.');
+    expect(user.password).toBe('another-one-2');
+  });
+
+  it('stays in doubt when a lock keeps the server from looking at the repeat', async () => {
+    const { fake, school, user } = await onAccount();
+    const old = { email: user.email, password: user.password };
+    await tap(/Change password/);
+    fake.faults.once('lost_reply', 'changePassword');
+    await savePassword(old.password, 'another-one-2');
+    await see(/^No connection/);
+    const { auth } = colleague(fake, school);
+    for (let tries = 0; tries < 5; tries++) await expect(auth.signIn(old)).rejects.toThrow();
+
+    await tap('Save password');
+    await see(/^Account locked.* The password may be saved already\.$/);
+    expect(screen.getByLabelText('New password')).toHaveProp('readOnly', true);
+  });
+
+  it('says once that the session has ended', async () => {
+    const { fake, user } = await onAccount();
+    await tap(/Change password/);
+    const release = fake.faults.until('held', 'changePassword');
+    await savePassword(user.password, 'another-one-2');
+    fake.state.signedIn.clear();
+    await tap('Back');
+    await see('Signed out');
+    await act(async () => release());
+    await pass(100);
+    expect(screen.getAllByText(/^Your session has ended/)).toHaveLength(1);
   });
 
   it('tells a user who has left the form that the change was refused', async () => {

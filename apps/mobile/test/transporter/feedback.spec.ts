@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp } from '../launch';
 import { enterAsDriver, see, signIn, tap, type } from '../user';
-import { requests, setScene } from './scene';
+import { pass, requests, setScene } from './scene';
 
 const MESSAGE = 'The stop order is wrong.';
 
@@ -29,16 +29,29 @@ it('sends a transporter’s message with its category and school, and keeps it t
   ]);
 });
 
-it('sends a driver’s message from the Trip Board’s menu', async () => {
+async function writingAsDriver() {
   const { fake, bus } = setScene();
   await launchApp(fake);
   await enterAsDriver(fake.seed.driverCode(bus));
   await tap('Menu');
   await tap('Feedback');
   await type('Your message', MESSAGE);
+  return { fake, bus };
+}
+
+it('sends a driver’s message from the Trip Board’s menu', async () => {
+  const { fake, bus } = await writingAsDriver();
   await tap('Send');
   await see('Feedback sent. Thank you.');
   expect(fake.state.feedback).toMatchObject([{ role: 'driver', text: MESSAGE, busId: bus.id }]);
+});
+
+it('returns a driver whose code was regenerated to Welcome on Send', async () => {
+  const { fake, bus } = await writingAsDriver();
+  fake.seed.regenerateCode(bus);
+  await tap('Send');
+  await pass(100);
+  expect(screen.getByText('Ask your transporter for the new bus code.')).toBeVisible();
 });
 
 it.each([

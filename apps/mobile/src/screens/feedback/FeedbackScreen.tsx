@@ -1,4 +1,4 @@
-import { useSendFeedback } from '@school-transport/api-client';
+import { hasCode, useSendFeedback } from '@school-transport/api-client';
 import { FEEDBACK_LENGTH, feedbackSchema } from '@school-transport/types';
 import { Screen, Text, useToast } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { useBack } from '../../hooks/use-back';
 import type { ScreenProps } from '../../routes';
 import { newId } from '../../services/ids';
 import { useSession } from '../../store/session.store';
+import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
 import { CategoryChips } from './CategoryChips';
 
@@ -20,7 +21,7 @@ const words = strings.feedback;
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
   const driverToken = useSession((session) => session.driverToken) ?? undefined;
   const schoolId = useSession((session) => (driverToken ? undefined : session.school?.id));
-  const { mutateAsync, isSuccess: sent } = useSendFeedback(driverToken);
+  const { mutateAsync, isSuccess: sent, error } = useSendFeedback(driverToken);
   const toast = useToast();
   const [id] = useState(() => newId());
   const form = useServerForm({
@@ -35,6 +36,10 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
   useEffect(() => {
     if (sent) navigation.goBack();
   }, [sent, navigation]);
+  // It is the queue that ends a driver's session, once it is refused too.
+  useEffect(() => {
+    if (hasCode(error, 'access_revoked')) tripQueue.sync();
+  }, [error]);
 
   return (
     <Screen

@@ -11,6 +11,7 @@ import { fleetContract } from './fleet.contract';
 import { lookupContract } from './lookup.contract';
 import { markingContract } from './marking.contract';
 import { queuedTripsContract } from './queued-trips.contract';
+import { ridingInContract } from './riding-in.contract';
 import { secondThoughtsContract } from './second-thoughts.contract';
 import { signInContract } from './sign-in.contract';
 import { todayContract } from './today.contract';
@@ -32,6 +33,7 @@ function keepsTheContract(backend: Backend) {
   describe('account', () => accountContract(world));
   describe('fleet', () => fleetContract(world));
   describe('Today', () => todayContract(world));
+  describe('riding in', () => ridingInContract(world));
   describe('resolving and correcting', () => correctionsContract(world));
   describe('second thoughts', () => secondThoughtsContract(world));
   describe('search', () => lookupContract(world));

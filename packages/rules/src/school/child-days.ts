@@ -1,4 +1,12 @@
-import type { ChildRef, ChildState, Direction, FlagKind, Ride, Run } from '@school-transport/types';
+import type {
+  ChildRef,
+  ChildState,
+  CorrectionKind,
+  Direction,
+  FlagKind,
+  Ride,
+  Run,
+} from '@school-transport/types';
 import { childState, hasBoarded } from '../child-state';
 import { isForgotten } from '../lifecycle';
 import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
@@ -34,7 +42,8 @@ export interface DayRide {
   /** Names the present state, so that closing a flag on it does not close the next. */
   subject: string;
   gap?: Gap;
-  resolved?: boolean;
+  /** How a transporter closed its flag. */
+  resolved?: CorrectionKind;
 }
 
 /** Everything of one child on one day, whichever buses they rode. */
@@ -60,12 +69,27 @@ export function ridesOf(day: ChildDay, direction: Direction): DayRide[] {
   return day.rides.filter(({ run }) => run.direction === direction);
 }
 
-/** The last boarding to school, once the child is not known to be on that bus still. */
+function isRidingIn(day: ChildDay, now: number): boolean {
+  return ridesOf(day, 'to_school').some(
+    ({ state, trip }) => state.status === 'on_bus' && trip !== undefined && !isForgotten(trip, now),
+  );
+}
+
+/**
+ * The last boarding to school, once the child is not known to be on that bus still. A transporter's
+ * word that another bus took them stands in for a boarding.
+ */
 export function rideIn(day: ChildDay, now: number): DayRide | undefined {
-  const boardings = ridesOf(day, 'to_school').filter(({ state }) => hasBoarded(state.status));
-  const isRiding = ({ state, trip }: DayRide): boolean =>
-    state.status === 'on_bus' && trip !== undefined && !isForgotten(trip, now);
-  return boardings.some(isRiding) ? undefined : boardings.at(-1);
+  if (isRidingIn(day, now)) return undefined;
+  const rides = ridesOf(day, 'to_school');
+  const boardings = rides.filter(({ state }) => hasBoarded(state.status));
+  return boardings.at(-1) ?? rides.find(({ resolved }) => resolved === 'arrived');
+}
+
+/** The rides that say where a child is. Plans for the way home do not, while they are riding in. */
+export function tellingRides(day: ChildDay, now: number): DayRide[] {
+  const told = day.rides.filter((ride) => isRecorded(ride) || ride.resolved);
+  return isRidingIn(day, now) ? told.filter(({ state }) => hasBoarded(state.status)) : told;
 }
 
 export function riderIdOf({ rider, child }: DayRide): string {
@@ -147,7 +171,7 @@ export function rideView(ride: DayRide): Ride {
     riderId: riderIdOf(ride),
     ...(ride.rider?.guest && { guestName: ride.rider.name }),
     flag: ride.gap?.kind ?? null,
-    resolved: ride.resolved ?? false,
+    resolved: ride.resolved !== undefined,
     ...(lateTaps && { lateTaps }),
   };
 }

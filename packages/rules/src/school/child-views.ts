@@ -12,10 +12,10 @@ import { bareMarks, listingOf } from './bus-detail';
 import {
   blankRide,
   byRideOrder,
-  isRecorded,
   refOf,
   riderIdOf,
   rideView,
+  tellingRides,
   type DayRide,
 } from './child-days';
 import type { ChildFacts, RecordFacts, TripFacts } from './facts';
@@ -45,13 +45,16 @@ function lastEventOf(rides: DayRide[]): FoundChild['lastEvent'] {
 
 /** A child who has left the roster is found only while they are on a bus or flagged. */
 export function foundChildOf(reading: Reading, student: ChildFacts): FoundChild | undefined {
-  const { runs, facts } = reading;
+  const { runs, facts, days } = reading;
   const rides = ridesOfStudent(reading, student);
   const flagged = rides.filter(({ gap }) => gap).at(-1);
   const isRiding = rides.some(({ trip }) => trip?.state === 'in_progress');
   if (!student.onRoster && !flagged && !isRiding) return undefined;
 
-  const latest = flagged ?? rides.filter((ride) => isRecorded(ride) || ride.resolved).at(-1);
+  const told = days.flatMap((day) =>
+    day.student?.id === student.id ? tellingRides(day, runs.now) : [],
+  );
+  const latest = flagged ?? told.sort(byRideOrder).at(-1);
   const seat = student.seats.to_school ?? student.seats.from_school;
   const bus = runs.buses.get(seat?.busId ?? rides.at(-1)?.run.busId ?? '');
   if (!bus) return undefined;

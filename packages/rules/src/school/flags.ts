@@ -14,7 +14,7 @@ import { MINUTE_MS, toInstant } from '../time';
 import { isLateAction, isRecorded, refOf, type ChildDay, type DayRide } from './child-days';
 import type { RefusalFacts, SchoolFacts, TripFacts } from './facts';
 import { findingsFor } from './findings';
-import { awaitsRideHome, disputesOf } from './gaps';
+import { awaitsRideHome, disputesOf, type Closed } from './gaps';
 import { DIRECTIONS, forgottenAt, runOfTrip, type Runs } from './runs';
 
 export const SILENT_AFTER_MS = 10 * MINUTE_MS;
@@ -34,8 +34,7 @@ export interface FlagSources {
   facts: SchoolFacts;
   runs: Runs;
   days: ChildDay[];
-  /** What corrections have closed. */
-  closed: ReadonlySet<string | null>;
+  closed: Closed;
 }
 
 export function lateActions({ refusals }: TripFacts): RefusalFacts[] {

@@ -1,4 +1,4 @@
-import type { ChildStatus, FlagKind } from '@school-transport/types';
+import type { ChildStatus, CorrectionKind, FlagKind } from '@school-transport/types';
 import { hasBoarded, PLACE_OF } from '../child-state';
 import { decidingRecord } from '../records';
 import { DISPUTES } from '../refusals';
@@ -14,6 +14,9 @@ import {
 } from './child-days';
 import type { RefusalFacts } from './facts';
 import { forgottenAt, type Runs } from './runs';
+
+/** What corrections have closed, each with its finding. */
+export type Closed = ReadonlyMap<string | null, CorrectionKind>;
 
 type Finder = (ride: DayRide, day: ChildDay, runs: Runs) => Gap | undefined;
 
@@ -132,10 +135,10 @@ function missedRideHome(day: ChildDay, runs: Runs): [DayRide, Gap] | undefined {
 }
 
 /** Marks each ride that leaves the child unaccounted for, or did until a transporter closed it. */
-export function findGaps(day: ChildDay, runs: Runs, closed: ReadonlySet<string | null>): void {
+export function findGaps(day: ChildDay, runs: Runs, closed: Closed): void {
   const note = (ride: DayRide, found: Gap | undefined): void => {
     const isWayHome = ride.run.direction === 'from_school' && !isRecorded(ride);
-    ride.resolved = closed.has(isWayHome ? homeSubject(day) : ride.subject);
+    ride.resolved = closed.get(isWayHome ? homeSubject(day) : ride.subject);
     if (!ride.resolved) ride.gap = found;
   };
   day.rides.sort(byRideOrder);

@@ -3,7 +3,7 @@ import { groupBy } from '../group-by';
 import { childDays } from './child-days';
 import type { CorrectionLine, SchoolFacts, Watch } from './facts';
 import { openFlags, type FlagSources, type OpenFlag } from './flags';
-import { findGaps } from './gaps';
+import { findGaps, type Closed } from './gaps';
 import { isStatus } from './no-trip';
 import { Runs } from './runs';
 
@@ -13,17 +13,19 @@ export interface Reading extends FlagSources {
 }
 
 /** What is closed. A later correction of a child's ride takes back what had closed its flag. */
-function closedBy(oldestFirst: readonly CorrectionLine[]): Set<string | null> {
-  const ofRide = new Map<string, (string | null)[]>();
-  const lasting = new Set<string | null>();
-  for (const { busId, date, direction, riderId, finding, flag, closes } of oldestFirst) {
+function closedBy(oldestFirst: readonly CorrectionLine[]): Closed {
+  const ofRide = new Map<string, CorrectionLine[]>();
+  const lasting = new Map<string | null, CorrectionLine>();
+  for (const line of oldestFirst) {
+    const { busId, date, direction, riderId, finding, flag, closes } = line;
     const ride = [busId, date, direction, riderId].join();
     if (!riderId && finding === 'reopened') lasting.delete(closes);
-    else if (!riderId || flag === 'guest_unmatched') lasting.add(closes);
+    else if (!riderId || flag === 'guest_unmatched') lasting.set(closes, line);
     else if (finding === 'reopened' || isStatus(finding)) ofRide.delete(ride);
-    else ofRide.set(ride, [...(ofRide.get(ride) ?? []), closes]);
+    else ofRide.set(ride, [...(ofRide.get(ride) ?? []), line]);
   }
-  return new Set([...lasting, ...[...ofRide.values()].flat()]);
+  const standing = [...lasting.values(), ...ofRide.values()].flat();
+  return new Map(standing.map(({ closes, finding }) => [closes, finding]));
 }
 
 export function readSchool(facts: SchoolFacts): Reading {

@@ -12,7 +12,7 @@ import { groupBy } from '../group-by';
 import { byBusNumber, byName } from '../names';
 import { defaultDirection } from '../school-day';
 import { DAY_MS, toInstant } from '../time';
-import { isRecorded, rideIn, ridesOf, rideView, type ChildDay, type DayRide } from './child-days';
+import { rideIn, ridesOf, rideView, tellingRides, type ChildDay, type DayRide } from './child-days';
 import type { BusFacts, CorrectionLine } from './facts';
 import type { Reading } from './reading';
 import { reopenable } from './reopening';
@@ -25,8 +25,8 @@ export const MOST_CORRECTIONS_SHOWN = 50;
 type Placing = Partial<Record<ChildGroup, DayRide>>;
 
 /** The ride that says where a child is, who is not unaccounted for: the day's later direction's. */
-function whereabouts(day: ChildDay): Placing {
-  const told = day.rides.filter((ride) => isRecorded(ride) || ride.resolved);
+function whereabouts(day: ChildDay, now: number): Placing {
+  const told = tellingRides(day, now);
   const rides = told.filter(({ run }) => run.direction === told.at(-1)?.run.direction).reverse();
   const withStatus = (status: string): DayRide | undefined =>
     rides.find((ride) => ride.state.status === status && !ride.resolved);
@@ -39,14 +39,14 @@ function whereabouts(day: ChildDay): Placing {
 /** A child who was moved off a bus to school has not ridden in until another is known to have them. */
 function arrival(day: ChildDay, now: number): DayRide | undefined {
   const last = rideIn(day, now);
-  if (last?.state.status !== 'transferred' || last.resolved) return last;
+  if (last?.state.status !== 'transferred' || last.resolved === 'arrived') return last;
   if (last.gap) return undefined;
   return ridesOf(day, 'to_school').find(({ state }) => PLACE_OF[state.status] === 'aboard');
 }
 
 function placingOf(day: ChildDay, now: number): Placing {
   const isUnaccounted = day.rides.some(({ gap }) => gap);
-  return { ...(!isUnaccounted && whereabouts(day)), rodeIn: arrival(day, now) };
+  return { ...(!isUnaccounted && whereabouts(day, now)), rodeIn: arrival(day, now) };
 }
 
 function named(rides: DayRide[]): NamedChild[] {

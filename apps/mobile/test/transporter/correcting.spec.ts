@@ -70,6 +70,8 @@ async function explainingOnRunningTrip() {
 
 it('explains a child on a running trip, for the driver to see', async () => {
   const { bus, driver } = await explainingOnRunningTrip();
+  expect(screen.getByRole('heading', { name: 'Explain' })).toBeVisible();
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Absent');
   await tap('Save');
   await see('Saved.');
   expect((await driver.board()).explanations).toMatchObject([

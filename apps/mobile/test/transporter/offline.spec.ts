@@ -44,6 +44,19 @@ it('shows the cache after a relaunch, read-only and with its age, until the serv
   expect(screen.getByRole('button', { name: 'Driver QR' })).toBeEnabled();
 });
 
+it('still counts another school’s flags after a relaunch offline', async () => {
+  const { fake, user, open } = setScene();
+  const second = fake.seed.school({ name: 'Riverside Academy' });
+  user.schools.push(second);
+  await (await drive(fake, fake.seed.bus(second), 'to_school')).end(false);
+  await open();
+  await pass(2 * STORED_WITHIN_MS);
+  fake.faults.until('offline');
+  await relaunchAfter(MINUTE_MS, fake);
+  await see(/You are offline/);
+  expect(screen.getByRole('button', { name: /1 flag at your other schools/ })).toBeVisible();
+});
+
 it('marks stored data as old while a slow request is still under way', async () => {
   const { fake } = await withCache();
   fake.faults.until('timeout');

@@ -122,6 +122,8 @@ it('counts a phone’s late marks with one tap', async () => {
   expect(
     row('student-row', 'Child 2').getByText('Dropped 07:30 · corrected · From school'),
   ).toBeVisible();
+  await tap(/^Child 2/);
+  await see('Dropped 07:30 · marked by Sam · put on the record by a transporter');
 });
 
 it('reopens a bus check that a colleague resolved by mistake, though the first try fails', async () => {

@@ -1,5 +1,6 @@
-import { DAY_MS, MINUTE_MS } from '@school-transport/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { see, tap, type } from '../user';
 import { choose, drive, hint, pass, requests, row, setScene, twoNotDropped } from './scene';
 
@@ -48,6 +49,23 @@ it('names a child who rode in and has no ride home, though her bus reads "all dr
   expect(names()).toEqual(['Child 1']);
   await tap(/Child 1/);
   expect(await see('Ask the school where the child is, then phone home.')).toBeVisible();
+});
+
+it('gives no all-clear while a trip home stays open with children not dropped', async () => {
+  const inkOf = async (text: string) => StyleSheet.flatten((await see(text)).props.style).color;
+  const { fake, bus, open } = setScene();
+  await (await drive(fake, bus, 'from_school')).mark(bus.students);
+  await open();
+  const allClear = await inkOf('0 unaccounted');
+
+  jest.setSystemTime(Date.now() + 4 * HOUR_MS);
+  await pass(MINUTE_MS);
+  const ofFlag = await inkOf('Open for over 3 hours');
+  expect(await inkOf('0 unaccounted')).not.toBe(allClear);
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await pass(MINUTE_MS);
+  expect(ofFlag).toBe(await inkOf('4 unaccounted'));
 });
 
 it('draws only a screenful of a long list, and searches within it', async () => {

@@ -43,7 +43,11 @@ export function useChildHistory(schoolId: string, childId: string): ApiQuery<Chi
 
 export function useFlagCounts(): ApiQuery<FlagCounts> {
   const { today } = useApi();
-  return useQuery({ queryKey: queryKeys.flagCounts, queryFn: () => today.flagCounts() });
+  return useQuery({
+    queryKey: queryKeys.flagCounts,
+    queryFn: () => today.flagCounts(),
+    ...PERSISTED,
+  });
 }
 
 const { schoolDays, busLists, rosters, childSearches, flagCounts } = queryKeys;

@@ -39,7 +39,7 @@ export function entryStatuses(
       ({ date, direction }) => date === flag.date && direction === flag.direction,
     );
     if (shown || !flag.children.some(({ id }) => id === entry.id)) continue;
-    const badge = flagBadge(flag.kind);
+    const badge = flagBadge(flag);
     statuses.push({ ...badge, label: dotted(badge.label, runLine(flag, calendar)) });
   }
   return statuses;

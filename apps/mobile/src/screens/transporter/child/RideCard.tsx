@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { isToExplain } from '../correcting/explaining';
 import { UnmatchButton } from '../correcting/UnmatchButton';
 import { CorrectionLines } from '../flags/CorrectionLines';
 import { ButtonPair } from '../shared/ButtonPair';
@@ -20,7 +21,9 @@ function eventsOf({ records, refused }: PastRide, calendar: Calendar): string[] 
     ...records.map(({ kind, at, by, fate, corrected }) =>
       dotted(
         words.record(kind, at ? timeOf(at, calendar) : undefined),
-        corrected ? words.byTransporter : words.markedBy(by),
+        // Only a tap has a time, and a counted late mark is still its driver's tap.
+        at && words.markedBy(by),
+        corrected && words.byTransporter,
         words.fates[fate],
       ),
     ),
@@ -49,8 +52,6 @@ export const RideCard = memo(function RideCard({
   const { id: childId, name } = child;
   // The heading above gives the day, so its times go without it.
   const onTheDay = { ...calendar, today: ride.date, utcOffsetMinutes: ride.utcOffsetMinutes };
-  const toExplain =
-    ride.status === 'not_marked' && ride.tripState !== 'completed' && ride.date === calendar.today;
   const button = { small: true, variant: 'secondary', disabled: readOnly } as const;
   return (
     <Card testID="ride" style={styles.card}>
@@ -74,7 +75,7 @@ export const RideCard = memo(function RideCard({
         {ride.choices.length > 0 && (
           <Button
             {...button}
-            label={toExplain ? words.history.explain : words.history.correct}
+            label={isToExplain(ride, calendar) ? words.history.explain : words.history.correct}
             onPress={() => navigation.navigate('Correct', { schoolId, childId, name, ride })}
           />
         )}

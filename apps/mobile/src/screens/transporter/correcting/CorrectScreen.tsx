@@ -10,6 +10,7 @@ import { Freshness } from '../shared/Freshness';
 import { shownData } from '../shared/query-state';
 import { rideLine, rideStatus } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
+import { isToExplain, reasonsFirst } from './explaining';
 import { FindingScreen } from './FindingScreen';
 import { useRequestIds } from './requests';
 import { useFindingForm } from './use-finding-form';
@@ -31,6 +32,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
   const ride = rides?.find((each) => isSameRide(opened, each)) ?? opened;
   const { date, direction, tripId, riderId, status: was } = ride;
   const calendar = useCalendar(ride.utcOffsetMinutes, query.dataUpdatedAt);
+  const explaining = isToExplain(ride, calendar);
   const { mutateAsync, isSuccess } = useCorrectRide(ride.busId);
   const { withId, isAmong } = useRequestIds();
 
@@ -47,10 +49,10 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
 
   return (
     <FindingScreen
-      title={words.correctTitle}
+      title={explaining ? words.explainTitle : words.correctTitle}
       subtitle={name}
       form={form}
-      findings={ride.choices}
+      findings={explaining ? reasonsFirst(ride.choices) : ride.choices}
       reopening={was}
       saved={isSuccess || isAmong(ride.corrections)}
       pinned={
@@ -63,7 +65,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
       <Card>
         <Text variant="strong">{rideLine(ride)}</Text>
         <Badge {...rideStatus(ride, calendar)} />
-        <Captions lines={[words.originalKept]} />
+        <Captions lines={[explaining ? words.boardingWins : words.originalKept]} />
       </Card>
     </FindingScreen>
   );

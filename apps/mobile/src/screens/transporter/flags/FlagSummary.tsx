@@ -16,7 +16,7 @@ export function FlagSummary({ flag, calendar }: { flag: Flag; calendar: Calendar
   const since = words.since(timeOf(flag.since, { ...calendar, today: flag.date }));
   return (
     <View style={styles.summary}>
-      <Badge {...flagBadge(flag.kind)} />
+      <Badge {...flagBadge(flag)} />
       <Text variant="strong">{words.kinds[flag.kind].todo}</Text>
       <Captions
         lines={[

@@ -22,13 +22,14 @@ const TONES: Record<FlagKind, 'danger' | 'warning'> = {
   phone_silent: 'warning',
 };
 
-export function flagBadge(kind: FlagKind): Status {
-  return { label: kinds[kind].title, tone: TONES[kind], icon: 'warning' };
+export function flagBadge({ kind, children }: Flag): Status {
+  const hasUndropped = kind === 'open_too_long' && children.length > 0;
+  return { label: kinds[kind].title, tone: hasUndropped ? 'danger' : TONES[kind], icon: 'warning' };
 }
 
 /** A flag names its run, unless that is the trip shown beside it. */
 export function flagBeside(flag: Flag, shown: BusOverview['trip'], calendar: Calendar): Status {
-  const badge = flagBadge(flag.kind);
+  const badge = flagBadge(flag);
   if (flag.tripId === shown?.id) return badge;
   return { ...badge, label: dotted(badge.label, runLine(flag, calendar)) };
 }

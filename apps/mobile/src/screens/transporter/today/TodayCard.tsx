@@ -50,7 +50,8 @@ export function TodayCard({ query }: { query: ApiQuery<Today> }): ReactElement {
 
   const { counts, direction } = today;
   const schoolId = today.school.id;
-  const calm = isCurrent(query) ? 'done' : 'neutral';
+  // Green reads as "all is well", which a trip never ended or a bus not checked leaves in doubt.
+  const calm = isCurrent(query) && today.flags.length === 0 ? 'done' : 'neutral';
   return (
     <Card flush testID="today" style={styles.card}>
       <View style={styles.top}>

@@ -112,7 +112,7 @@ export const correcting = {
   closedHelp: 'It has been resolved, or what it was about has changed.',
   correctTitle: 'Correct the record',
   explainTitle: 'Explain',
-  boardingWins: 'The driver will see the reason. If the child boards after all, the boarding wins.',
+  driverSees: 'The driver will see the reason.',
   changed: 'This record has just changed. Check it, and choose again.',
   originalKept: 'What the driver tapped is kept beside your correction.',
   discardTitle: 'Discard this note?',

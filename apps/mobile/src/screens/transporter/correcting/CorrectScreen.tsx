@@ -65,7 +65,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
       <Card>
         <Text variant="strong">{rideLine(ride)}</Text>
         <Badge {...rideStatus(ride, calendar)} />
-        <Captions lines={[explaining ? words.boardingWins : words.originalKept]} />
+        <Captions lines={[explaining ? words.driverSees : words.originalKept]} />
       </Card>
     </FindingScreen>
   );

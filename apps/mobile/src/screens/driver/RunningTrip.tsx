@@ -11,7 +11,7 @@ import { chosenStep, isLearnt, rememberStep, useAlphabetical, useHabits } from '
 import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
 import { StatusStrip, useStripHeight } from './StatusStrip';
-import { runOf } from './step';
+import { isBehind, runOf } from './step';
 import { StepSwitch } from './StepSwitch';
 import { offerDropOff, type Message } from './taps/feedback.store';
 import { TripTools } from './TripTools';
@@ -88,7 +88,7 @@ interface FloatingStripProps extends RunningTripProps {
 /** It lies over the list's foot: a banner that took room as it came and went would move the rows. */
 function FloatingStrip({ trip, step, otherDay, searching }: FloatingStripProps): ReactElement {
   const learnt = useHabits((habits) => isLearnt(habits, step));
-  const behind = useBoard(({ view }) => step === 'boarded' && view.counts.dropped > 0);
+  const behind = useBoard(({ view }) => isBehind(step, view.counts));
 
   function idle(): Message | undefined {
     if (behind) {

@@ -1,5 +1,5 @@
 import { PLACE_OF, type Place } from '@school-transport/rules';
-import type { ChildStatus, MarkKind, RecordKind, Trip } from '@school-transport/types';
+import type { ChildStatus, MarkKind, RecordKind, Tally, Trip } from '@school-transport/types';
 
 /** What the list is for just now: the mark that a tap makes, or why it makes none. */
 export type Step = MarkKind | 'no_trip' | 'ended';
@@ -73,3 +73,8 @@ export const KIND_BEHIND: Record<ChildStatus, RecordKind | undefined> = {
   transferred: 'transferred',
   returned: 'returned',
 };
+
+/** The phone is in Boarding, and drops have begun. */
+export function isBehind(step: Step, counts: Tally | undefined): boolean {
+  return step === 'boarded' && !!counts?.dropped;
+}

@@ -6,7 +6,7 @@ import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { chosenStep, countMark } from '../habits.store';
-import { holdUndoes, isMarking, KIND_BEHIND, type Step } from '../step';
+import { holdUndoes, isBehind, isMarking, KIND_BEHIND, type Step } from '../step';
 import { flash, offerDropOff, openChoices, useFeedback, type Child } from './feedback.store';
 
 const { hints, refusals, afterRefusal, choices } = strings.driver;
@@ -54,15 +54,10 @@ function statusOf({ id }: Child): ChildStatus | undefined {
   return tripQueue.state.getState().view?.children.get(id)?.status;
 }
 
-/** The phone is in Boarding, and drops have begun. */
-function isBehind(step: Step): boolean {
-  return step === 'boarded' && !!tripQueue.state.getState().view?.counts.dropped;
-}
-
-/** Its driver did not choose to be there, and may be holding a row as one does in Drop-off. */
+/** The driver did not choose to stay in Boarding, and may be holding a row as one does in Drop-off. */
 function wasLeftBehind(step: Step): boolean {
-  const trip = tripQueue.state.getState().board?.trip;
-  return isBehind(step) && !!trip && !chosenStep(trip);
+  const { board, view } = tripQueue.state.getState();
+  return isBehind(step, view?.counts) && !!board?.trip && !chosenStep(board.trip);
 }
 
 function refuseOutsideTrip(child: Child, step: Step): void {
@@ -80,7 +75,7 @@ export async function tapChild(student: Student, step: Step): Promise<void> {
   }
   if (result.outcome !== 'no_effect') return;
   // This tap most likely meant a drop.
-  if (isBehind(step)) offerDropOff();
+  if (isBehind(step, tripQueue.state.getState().view?.counts)) offerDropOff();
   else flash({ tone: 'neutral', icon: 'info', title, detail: hints.alreadyMarked, action });
 }
 

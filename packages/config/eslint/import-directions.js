@@ -7,7 +7,7 @@ export const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
  */
 const PARTS = [
   { folder: 'packages/types', workspace: [], libraries: ['zod'] },
-  { folder: 'packages/rules', workspace: ['types'], libraries: ['dayjs'] },
+  { folder: 'packages/rules', workspace: ['types'], libraries: ['dayjs', 'es-toolkit'] },
   {
     folder: 'packages/ui',
     workspace: [],

@@ -14,11 +14,13 @@ const SAVING_REASON = 'A bus’s QR code can be saved to your photos.';
 /** What libraries would add to the Android manifest and the app has no use for. */
 const UNUSED_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
+  'MODIFY_AUDIO_SETTINGS',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
 ];
 

@@ -1,6 +1,7 @@
 import { FakeAppState } from './fakes/app-state';
 import { FakeCamera } from './fakes/camera';
 import { FakeNetInfo } from './fakes/net-info';
+import { FakeSpeaker } from './fakes/speaker';
 import { FakeStorage } from './fakes/storage';
 
 let run = 0;
@@ -11,6 +12,7 @@ export const device = {
   keychain: new FakeStorage(),
   camera: new FakeCamera(),
   netInfo: new FakeNetInfo(),
+  speaker: new FakeSpeaker(),
   appState: new FakeAppState(),
 };
 
@@ -27,5 +29,7 @@ export function endRun() {
 }
 
 export function resetDevice() {
-  [device.disk, device.keychain, device.camera, device.netInfo].forEach((part) => part.reset());
+  [device.disk, device.keychain, device.camera, device.netInfo, device.speaker].forEach((part) =>
+    part.reset(),
+  );
 }

@@ -5,6 +5,7 @@ import { listLayout as mockListLayout } from './fakes/list-layout';
 import { mockStorage } from './fakes/mock-storage';
 import './timers';
 
+jest.mock('expo-audio', () => mockDevice.speaker.module);
 jest.mock('expo-camera', () => mockDevice.camera.module);
 jest.mock('expo-image-picker', () => mockDevice.camera.pickerModule);
 jest.mock('expo-file-system', () => mockDevice.camera.filesModule);

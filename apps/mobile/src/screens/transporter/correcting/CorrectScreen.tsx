@@ -7,7 +7,7 @@ import { strings } from '../../../strings';
 import { useLiveHistory } from '../child/use-live-history';
 import { Captions } from '../shared/Captions';
 import { Freshness } from '../shared/Freshness';
-import { shownData } from '../shared/query-state';
+import { isOutOfReach, shownData } from '../shared/query-state';
 import { rideLine, rideStatus } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
 import { isToExplain, reasonsFirst } from './explaining';
@@ -55,6 +55,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
       findings={explaining ? reasonsFirst(ride.choices) : ride.choices}
       reopening={was}
       saved={isSuccess || isAmong(ride.corrections)}
+      offline={isOutOfReach(query)}
       pinned={
         <>
           <Freshness query={query} />

@@ -22,6 +22,7 @@ interface FindingScreenProps {
   /** The one among them that stands for taking a resolution back. */
   reopening?: Finding;
   saved: boolean;
+  offline: boolean;
   pinned: ReactNode;
   /** What the finding is about. */
   children: ReactNode;
@@ -33,6 +34,7 @@ export function FindingScreen({
   findings,
   reopening,
   saved,
+  offline,
   children,
   ...screen
 }: FindingScreenProps): ReactElement {
@@ -49,7 +51,7 @@ export function FindingScreen({
     <Screen
       {...screen}
       back={useBack()}
-      footer={open && <SubmitFooter form={submission} label={words.save} />}
+      footer={open && <SubmitFooter form={submission} label={words.save} offline={offline} />}
     >
       {children}
       {open && (

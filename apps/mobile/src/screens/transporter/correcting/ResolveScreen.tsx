@@ -53,6 +53,7 @@ export function ResolveScreen({ route }: ScreenProps<'Resolve'>): ReactElement {
       form={form}
       findings={flag?.findings ?? []}
       saved={isSuccess || isAmong(roster?.corrections)}
+      offline={isOutOfReach(query)}
       pinned={roster && <Freshness query={query} />}
     >
       {flag ? (

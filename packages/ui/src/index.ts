@@ -9,7 +9,7 @@ export { FilterChip } from './components/FilterChip';
 export { IconButton } from './components/IconButton';
 export { ListRow } from './components/ListRow';
 export { Notice } from './components/Notice';
-export { Screen } from './components/Screen';
+export { Screen, ScreenBanner } from './components/Screen';
 export { SearchField } from './components/SearchField';
 export { Segments } from './components/Segments';
 export { Sheet } from './components/Sheet';

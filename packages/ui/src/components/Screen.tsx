@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, space } from '../theme/metrics';
@@ -7,9 +7,14 @@ import { KeyboardSpace } from './KeyboardSpace';
 import { ScrollingContent } from './ScrollingContent';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
+/** What every screen within it shows above its title bar. */
+export const ScreenBanner = createContext<ReactNode>(null);
+
 interface ScreenProps extends Partial<TitleBarProps> {
   /** Turn off for a screen with its own list; the content is then given no padding either. */
   scroll?: boolean;
+  /** Takes the room of two columns, where the window has it. */
+  wide?: boolean;
   /** Stays under the title bar while the content scrolls. */
   pinned?: ReactNode;
   /** The main action, which stays above the home bar and the keyboard. */
@@ -21,6 +26,7 @@ interface ScreenProps extends Partial<TitleBarProps> {
 export function Screen({
   title,
   scroll = true,
+  wide,
   pinned,
   footer,
   children,
@@ -30,7 +36,8 @@ export function Screen({
   const styles = useStyles();
   return (
     <KeyboardSpace style={styles.ground} testID={testID}>
-      <SafeAreaView role="main" style={styles.column}>
+      <SafeAreaView role="main" style={[styles.column, wide && styles.wide]}>
+        {use(ScreenBanner)}
         {title !== undefined && <TitleBar title={title} {...bar} />}
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
@@ -47,6 +54,7 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   ground: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  wide: { maxWidth: sizes.desk },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: {

@@ -17,6 +17,7 @@ import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { FlagCheckeredIcon } from 'phosphor-react-native/src/icons/FlagCheckered';
 import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
 import { FunnelIcon } from 'phosphor-react-native/src/icons/Funnel';
@@ -30,6 +31,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
@@ -63,6 +65,7 @@ export const glyphs = {
   adult: UsersIcon,
   back: ArrowLeftIcon,
   bus: BusIcon,
+  call: PhoneIcon,
   cameraOff: CameraSlashIcon,
   cancel: ProhibitIcon,
   check: CheckIcon,
@@ -85,6 +88,7 @@ export const glyphs = {
   info: InfoIcon,
   internet: WifiHighIcon,
   key: KeyIcon,
+  mail: EnvelopeSimpleIcon,
   menu: DotsThreeVerticalIcon,
   note: NoteIcon,
   offline: WifiSlashIcon,

@@ -9,6 +9,9 @@ export const sizes = {
   row: 64,
   /** The widest that a screen's content grows in a desk browser or on a tablet. */
   column: 640,
+  /** The narrowest window that holds two columns, and the widest that they grow together. */
+  twoColumns: 768,
+  desk: 1200,
 } as const;
 
 /** Values for `boxShadow`. */

@@ -9,12 +9,12 @@ import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { CorrectionCard } from '../flags/CorrectionLines';
 import type { Calendar } from '../shared/calendar';
-import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
 import { newerInList } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
+import { SplitList } from '../shared/SplitList';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { CodeButtons } from './CodeButtons';
@@ -36,6 +36,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
 
   return (
     <Screen
+      wide
       scroll={false}
       title={strings.common.busName(busNumber)}
       subtitle={roster && dotted(roster.school.name, roster.bus.routeName)}
@@ -44,7 +45,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
       pinned={<Freshness query={query} />}
       footer={roster && <CodeButtons roster={roster} readOnly={readOnly} />}
     >
-      <CardList<RosterEntry>
+      <SplitList<RosterEntry>
         data={roster?.students}
         renderItem={
           roster &&
@@ -59,7 +60,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
         }
         refresh={refresh}
         initialNumToRender={20}
-        ListHeaderComponent={
+        summary={
           roster && (
             <RosterHeader
               roster={roster}
@@ -69,6 +70,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
             />
           )
         }
+        heading={roster && <Heading>{words.students(roster.students.length)}</Heading>}
         ListFooterComponent={
           <Corrections corrections={roster?.corrections} calendar={calendar} readOnly={readOnly} />
         }

@@ -38,7 +38,7 @@ export function RosterHeader({
   calendar,
   readOnly,
 }: RosterHeaderProps): ReactElement {
-  const { bus, trips, school, students } = roster;
+  const { bus, trips, school } = roster;
   const latest = newer ?? bus;
   const news = newsOf(latest, calendar);
   const behind = news !== newsOf(bus, calendar);
@@ -75,7 +75,6 @@ export function RosterHeader({
         <TripCard key={trip.id} trip={trip} flags={bus.flags} calendar={calendar} />
       ))}
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
-      <Heading>{words.students(students.length)}</Heading>
     </View>
   );
 }

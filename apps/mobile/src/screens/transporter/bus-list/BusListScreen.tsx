@@ -10,12 +10,12 @@ import { strings } from '../../../strings';
 import { CorrectionCard } from '../flags/CorrectionLines';
 import { FlagCard } from '../flags/FlagCard';
 import { useLive } from '../live/use-live';
-import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
 import { withNewerRosters } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isCurrent, isOutOfReach, shownData } from '../shared/query-state';
+import { SplitList } from '../shared/SplitList';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { TodayCard } from '../today/TodayCard';
@@ -83,6 +83,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
 
   return (
     <Screen
+      wide
       scroll={false}
       title={school.name}
       subtitle={school.city}
@@ -122,14 +123,14 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
         />
       }
     >
-      <CardList
+      <SplitList
         // Each of the two lists opens at its top.
         key={String(filtered)}
         testID="bus-list"
         data={items}
         renderItem={renderItem}
         refresh={refresh}
-        ListHeaderComponent={!filtered && items.length > 0 ? <TodayCard query={today} /> : null}
+        summary={!filtered && items.length > 0 ? <TodayCard query={today} /> : undefined}
         ListEmptyComponent={
           buses ? (
             <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />

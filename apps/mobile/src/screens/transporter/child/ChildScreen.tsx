@@ -8,11 +8,11 @@ import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
 import { otherDay } from '../shared/calendar';
-import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
+import { SplitList } from '../shared/SplitList';
 import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { ListedRides } from './ListedRides';
@@ -35,6 +35,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
 
   return (
     <Screen
+      wide
       scroll={false}
       title={child?.name ?? name}
       subtitle={history && dotted(child?.guest ? guest : child?.classSection, history.school.name)}
@@ -42,7 +43,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
       actions={<IconButton {...refresh} ink="quiet" />}
       pinned={<Freshness query={query} />}
     >
-      <CardList<Day>
+      <SplitList<Day>
         data={history?.days.map((day) => ({ ...day, id: day.date }))}
         renderItem={
           child &&
@@ -62,7 +63,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
         }
         refresh={refresh}
         initialNumToRender={4}
-        ListHeaderComponent={
+        summary={
           history && (
             <View style={styles.stack}>
               {history.flags.map((flag) => (

@@ -2,7 +2,7 @@ import { space, useTheme, type Offer } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 
-interface CardListProps<Item> extends FlatListProps<Item> {
+export interface CardListProps<Item> extends FlatListProps<Item> {
   /** Turns on pull to refresh. */
   refresh?: Required<Offer>;
 }

@@ -14,7 +14,9 @@ interface Session extends SessionStanding {
 }
 
 const ENDED = 's.ended_at is not null';
-const REVOKED = 'c.revoked_at is not null';
+/** A bus that has left the roster keeps its code only until its last trip ends. */
+const REVOKED = `(c.revoked_at is not null or not (b.active
+  or exists (select from trips where bus_id = b.id and state = 'in_progress')))`;
 
 // The limits keep each token a few index lookups, whatever the planner thinks of the tables.
 const SESSIONS = lookup<{ hash: string }, Session>(
@@ -38,6 +40,7 @@ const SESSIONS = lookup<{ hash: string }, Session>(
 const STANDINGS = statement<SessionStanding & { id: string }>(`
   select s.id, ${ENDED} as ended, ${REVOKED} as revoked from driver_sessions s
   join driver_codes c on c.id = s.code_id
+  join buses b on b.id = c.bus_id
   where s.id = any($1::uuid[])`);
 
 // A read never waits for a writer that holds the bus or the session.

@@ -36,7 +36,11 @@ export class DriverSessionsService {
     const tokenHash = this.secrets.hash(token);
     const startedAt = this.clock.instant();
     await insertDriverSession(this.database, { codeId, deviceId, tokenHash, startedAt });
-    const board = await this.boards.read(await this.drivers.identify(token));
+    const driver = await this.drivers.identify(token).catch((error: unknown) => {
+      const isRevoked = error instanceof ApiError && error.code === 'access_revoked';
+      throw isRevoked ? new ApiError('bus_code_invalid') : error;
+    });
+    const board = await this.boards.read(driver);
     return { token, endKey: endKeyOf(this.secrets, tokenHash), board };
   }
 

@@ -19,7 +19,7 @@ const ADD_FORMERLY_LISTED = statement(`${INSERT_RIDERS}
   from trips t
   join former_rides f using (bus_id, direction)
   join students s on s.id = f.student_id
-  where t.id = $1 and (f.until > $2 or (f.version >= $3 and f.until >= $4))
+  where t.id = $1 and f.until >= $4 and (f.until > $2 or f.version >= $3)
   on conflict do nothing`);
 
 const REMOVE_NEWCOMERS = statement(`

@@ -90,7 +90,7 @@ describe('the built office command', () => {
     expect((await readFile(png)).toString('latin1', 1, 4)).toBe('PNG');
 
     const disabled = await office(server, `transporter disable ${who}`);
-    expect(disabled.stdout).toMatch(new RegExp(`${school.code} Bus 7\n.*--regenerate`));
+    expect(disabled.stdout).toMatch(new RegExp(`${school.code} Bus 7\n.*scan again`));
     const listed = await office(server, `transporter list --school ${school.code}`);
     expect(listed.stdout).toMatch(new RegExp(`${who} +disabled`, 'i'));
   });

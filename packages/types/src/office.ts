@@ -43,7 +43,10 @@ export const inviteSchema = transporterRefSchema.extend({ schools: schoolCodesSc
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const disableSchema = transporterRefSchema.extend({
-  /** Also replace the driver codes that this person could still hold. */
+  /**
+   * The driver codes of the schools that this call takes away are replaced unless this is false.
+   * With true, so are those of schools that were taken away before.
+   */
   regenerate: z.boolean().optional(),
 });
 export type Disable = z.infer<typeof disableSchema>;

@@ -56,11 +56,24 @@ describe('an invitation', () => {
 });
 
 describe('unlinking', () => {
-  it('takes effect on the next request, and regenerates codes only when asked', async () => {
+  it('takes effect on the next request, and replaces the codes once', async () => {
     const { email, school, schools, token, board, buses } = await withDriver();
     const office = officeAt(api);
-    expect(await office.unlink({ email, schools })).toMatchObject({ schools: [], buses });
+    const done = await office.unlink({ email, schools });
+    expect(done).toMatchObject({ schools: [], buses, regenerated: true });
     await api.get(`/schools/${school.id}/buses`, token).expect(403);
+    await board().expect(401);
+
+    const rescanned = await Phone.on(api, buses[0]!.id);
+    expect(await office.unlink({ email, schools })).toMatchObject({ regenerated: false });
+    await rescanned.board();
+  });
+
+  it('can keep the codes, and replace them later', async () => {
+    const { email, schools, board, buses } = await withDriver();
+    const office = officeAt(api);
+    const kept = await office.unlink({ email, schools, regenerate: false });
+    expect(kept).toMatchObject({ buses, regenerated: false });
     await board().expect(200);
 
     await office.unlink({ email, schools, regenerate: true });
@@ -72,7 +85,7 @@ describe('disabling', () => {
   it('ends sessions, the password and the enrolment code at once', async () => {
     const { email, token, board, buses, invite } = await withDriver();
     const qr = await invite();
-    const done = await officeAt(api).disable({ email, regenerate: true });
+    const done = await officeAt(api).disable({ email });
     expect(done).toMatchObject({ disabled: true, buses, regenerated: true });
     await api.get('/account', token).expect(401);
     await signIn(api, email).expect(401);

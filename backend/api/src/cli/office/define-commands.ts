@@ -87,7 +87,8 @@ function addDeletionCommands(office: Command): void {
 function addTransporterCommands(office: Command): void {
   const transporter = office.command('transporter').description("manage transporters' accounts");
   const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
-  const regenerate = ['--regenerate', 'replace the driver codes they could still hold'] as const;
+  const keepCodes = ['--keep-codes', 'do not replace the driver codes they have seen'] as const;
+  const regenerate = ['--regenerate', 'replace the codes that were kept before'] as const;
   add(transporter, 'invite <email>', 'link to schools and print a sign-in QR code', 'invite')
     .requiredOption(...schools)
     .option('--png <file>', 'save the code as a picture');
@@ -97,10 +98,13 @@ function addTransporterCommands(office: Command): void {
   );
   add(transporter, 'unlink <email>', 'take schools away', 'unlink')
     .requiredOption(...schools)
+    .option(...keepCodes)
     .option(...regenerate);
   add(transporter, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlock');
   add(transporter, 'reset-two-factor <email>', 'turn two-factor off', 'resetTwoFactor');
-  add(transporter, 'disable <email>', 'end all access', 'disable').option(...regenerate);
+  add(transporter, 'disable <email>', 'end all access', 'disable')
+    .option(...keepCodes)
+    .option(...regenerate);
 }
 
 export function defineOfficeCommands(program: Command): void {

@@ -33,14 +33,14 @@ export class DriverCodesService {
 
   /** Revokes the active code at once, and issues another. */
   regenerate(busId: string, issuedBy: string | null): Promise<DriverCode> {
-    return this.change(busId, async (tx, active) => {
-      if (active) {
-        await revokeCode(tx, active.id, this.clock.instant());
-        // A batch of actions that was admitted a moment ago now loses its write, and is refused.
-        await raiseVersions(tx, [busId]);
-      }
-      return this.issue(tx, busId, issuedBy);
-    });
+    return this.change(busId, (tx, active) => this.replace(tx, busId, active, issuedBy));
+  }
+
+  /** The office's part of a larger change. The caller tells the buses' phones afterwards. */
+  async replaceAll(tx: Queries, busIds: string[]): Promise<void> {
+    await lockBuses(tx, busIds);
+    for (const busId of busIds)
+      await this.replace(tx, busId, await findActiveCode(tx, busId), null);
   }
 
   /** The id of the bus's active code, if this is its secret. */
@@ -63,6 +63,20 @@ export class DriverCodesService {
     });
     if (isNew) this.hints.busesChanged(schoolId, [code.busId]);
     return this.show(code);
+  }
+
+  private async replace(
+    tx: Queries,
+    busId: string,
+    active: StoredCode | undefined,
+    issuedBy: string | null,
+  ): Promise<StoredCode> {
+    if (active) {
+      await revokeCode(tx, active.id, this.clock.instant());
+      // A batch of actions that was admitted a moment ago now loses its write, and is refused.
+      await raiseVersions(tx, [busId]);
+    }
+    return this.issue(tx, busId, issuedBy);
   }
 
   private async issue(tx: Queries, busId: string, issuedBy: string | null): Promise<StoredCode> {

@@ -3,7 +3,12 @@ import { alignColumns } from '../terminal';
 import { connect, show, type OfficeOptions } from './shared';
 
 type WithSchools = OfficeOptions & { school: string[] };
-type WithRegenerate = OfficeOptions & { regenerate?: boolean };
+type WithRegenerate = OfficeOptions & { regenerate?: boolean; keepCodes?: boolean };
+
+function wantsNewCodes({ regenerate, keepCodes }: WithRegenerate): boolean | undefined {
+  if (regenerate && keepCodes) throw new Error('Give --keep-codes or --regenerate, not both.');
+  return keepCodes ? false : regenerate;
+}
 
 export async function invite(
   email: string,
@@ -44,23 +49,27 @@ function describeCodes({ buses, regenerated }: Withdrawal): string[] {
   if (buses.length === 0) return ['No bus there has a driver code.'];
   const list = buses.map(({ school, number }) => `  ${school} Bus ${number}`);
   return regenerated
-    ? ['These buses have new driver codes, which their drivers must scan:', ...list]
+    ? [
+        'These buses have new driver codes, and each needs a new card:',
+        ...list,
+        'Print the cards with "office codes". Each driver must scan again.',
+      ]
     : [
-        'They could still hold the driver codes of:',
+        'No code was replaced this time. They may have seen the driver codes of:',
         ...list,
         "To replace those, which signs the buses' drivers out, run this again with --regenerate.",
       ];
 }
 
 export async function unlink(email: string, options: WithSchools & WithRegenerate): Promise<void> {
-  const { school: schools, regenerate } = options;
-  const done = await connect(options).unlink({ email, schools, regenerate });
+  const regenerate = wantsNewCodes(options);
+  const done = await connect(options).unlink({ email, schools: options.school, regenerate });
   const left = done.schools.join(', ') || 'no school';
   show(options, done, [`${done.email} is now linked to ${left}.`, ...describeCodes(done)]);
 }
 
 export async function disable(email: string, options: WithRegenerate): Promise<void> {
-  const done = await connect(options).disable({ email, regenerate: options.regenerate });
+  const done = await connect(options).disable({ email, regenerate: wantsNewCodes(options) });
   show(options, done, [`Disabled ${done.email}.`, ...describeCodes(done)]);
 }
 

@@ -33,15 +33,16 @@ export const LINK = statement(`
   insert into transporter_schools (transporter_id, school_id)
   select $1, unnest($2::uuid[]) on conflict do nothing`);
 
-export const UNLINK = statement(`
-  delete from transporter_schools where transporter_id = $1 and school_id = any($2::uuid[])`);
+export const UNLINK = statement<{ schoolId: string }>(`
+  delete from transporter_schools where transporter_id = $1 and school_id = any($2::uuid[])
+  returning school_id as "schoolId"`);
 
 export const LINKED = statement<{ schoolId: string }>(`
   select school_id as "schoolId" from transporter_schools where transporter_id = $1`);
 
 /** Any linked transporter can show any active code, so all of them count, whoever issued them. */
-export const BUSES_WITH_CODES = statement<Withdrawal['buses'][number]>(`
-  select b.id, s.code as school, b.number
+export const BUSES_WITH_CODES = statement<Withdrawal['buses'][number] & { schoolId: string }>(`
+  select b.id, s.id as "schoolId", s.code as school, b.number
   from buses b
   join schools s on s.id = b.school_id
   join driver_codes c on c.bus_id = b.id and c.revoked_at is null

@@ -6,6 +6,7 @@ import { Clock } from '../../../common/clock';
 import { Database, type Queries } from '../../../infra/database/database';
 import { AccountAdmin } from '../../auth/account-admin';
 import { DriverCodesService } from '../../driver-codes/driver-codes.service';
+import { Hints } from '../../hints/hints';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
 import * as sql from './transporters.repository';
 
@@ -13,7 +14,12 @@ function unknown(email: string): ApiError {
   return new ApiError('not_found', `No transporter has the email ${email}.`);
 }
 
-async function lock(tx: Queries, email: string): Promise<{ id: string; disabled: boolean }> {
+interface Account {
+  id: string;
+  disabled: boolean;
+}
+
+async function lock(tx: Queries, email: string): Promise<Account> {
   const [transporter] = await tx.run(sql.LOCK, [email]);
   if (!transporter) throw unknown(email);
   return transporter;
@@ -27,6 +33,7 @@ export class TransportersService {
     private readonly schools: OfficeSchoolsService,
     private readonly accounts: AccountAdmin,
     private readonly driverCodes: DriverCodesService,
+    private readonly hints: Hints,
   ) {}
 
   async list(school?: string): Promise<Api.OfficeTransporter[]> {
@@ -45,24 +52,21 @@ export class TransportersService {
     return { ...(await this.find(email)), ...enrolment };
   }
 
-  /** Repeating it is harmless, so the codes can be regenerated once the list has been seen. */
   async unlink({ email, schools, regenerate }: Api.Unlink): Promise<Api.Withdrawal> {
     const schoolIds = await this.idsOf(schools);
-    await this.database.transaction(async (tx) => {
-      await tx.run(sql.UNLINK, [(await lock(tx, email)).id, schoolIds]);
+    return this.withdraw(email, regenerate, async (tx, { id }) => {
+      const unlinked = await tx.run(sql.UNLINK, [id, schoolIds]);
+      return { named: schoolIds, lost: unlinked.map(({ schoolId }) => schoolId) };
     });
-    return this.withdrawal(email, schoolIds, regenerate);
   }
 
-  async disable({ email, regenerate }: Api.Disable): Promise<Api.Withdrawal> {
-    const links = await this.database.transaction(async (tx) => {
-      const { id } = await lock(tx, email);
+  disable({ email, regenerate }: Api.Disable): Promise<Api.Withdrawal> {
+    return this.withdraw(email, regenerate, async (tx, { id, disabled }) => {
       await tx.run(sql.DISABLE, [id, this.clock.instant()]);
       await this.accounts.endAccess(tx, id);
-      return tx.run(sql.LINKED, [id]);
+      const named = (await tx.run(sql.LINKED, [id])).map(({ schoolId }) => schoolId);
+      return { named, lost: disabled ? [] : named };
     });
-    const schoolIds = links.map(({ schoolId }) => schoolId);
-    return this.withdrawal(email, schoolIds, regenerate);
   }
 
   async unlock(email: string): Promise<Api.OfficeTransporter> {
@@ -78,15 +82,32 @@ export class TransportersService {
     return this.find(email);
   }
 
-  private async withdrawal(
+  /**
+   * Takes access away, and in the same transaction the driver codes that went with it. A repeat
+   * takes no access, so it does not spoil the cards that were printed after the first.
+   */
+  private async withdraw(
     email: string,
-    schoolIds: string[],
-    regenerated = false,
+    regenerate: boolean | undefined,
+    takeAccess: (tx: Queries, account: Account) => Promise<{ named: string[]; lost: string[] }>,
   ): Promise<Api.Withdrawal> {
-    const buses = await this.database.run(sql.BUSES_WITH_CODES, [schoolIds]);
-    buses.sort((a, b) => a.school.localeCompare(b.school) || byBusNumber(a, b));
-    if (regenerated) for (const { id } of buses) await this.driverCodes.regenerate(id, null);
-    return { ...(await this.find(email)), buses, regenerated };
+    const { buses, regenerated } = await this.database.transaction(async (tx) => {
+      const { named, lost } = await takeAccess(tx, await lock(tx, email));
+      const isDefault = regenerate === undefined && lost.length > 0;
+      const buses = await tx.run(sql.BUSES_WITH_CODES, [isDefault ? lost : named]);
+      const regenerated = regenerate ?? isDefault;
+      if (regenerated)
+        await this.driverCodes.replaceAll(
+          tx,
+          buses.map(({ id }) => id),
+        );
+      return { buses, regenerated };
+    });
+    if (regenerated) for (const { schoolId, id } of buses) this.hints.busesChanged(schoolId, [id]);
+    const listed = buses
+      .map(({ id, school, number }) => ({ id, school, number }))
+      .sort((a, b) => a.school.localeCompare(b.school) || byBusNumber(a, b));
+    return { ...(await this.find(email)), buses: listed, regenerated };
   }
 
   private async idsOf(codes: string[]): Promise<string[]> {

@@ -52,6 +52,20 @@ export const accountRows: Row[] = [
     },
   },
   {
+    route: 'POST /account/password/keep',
+    outcome: 'Try again goes on',
+    async play({ server, school, phone, losingReply }) {
+      const { email } = school.transporter;
+      await phone.showCamera((await officeOf(server).invite({ email, schools: [school.code] })).qr);
+      await pickSchool(phone, school);
+      await phone.tap('Transporter');
+      await phone.tap('Scan school QR');
+      await losingReply(() => phone.tap('Keep my current password'));
+      await phone.tap('Try again');
+      await seeBusList(phone);
+    },
+  },
+  {
     route: 'POST /account/two-factor',
     outcome: 'Try again shows the one key',
     async play(scene) {

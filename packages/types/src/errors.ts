@@ -52,7 +52,7 @@ export const API_ERRORS = {
   too_old_to_correct: [409, 'Only the last 30 days can be corrected.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
-  password_needed: [409, 'Set a password before turning on two-factor.'],
+  password_needed: [409, 'Set a password for this account first.'],
   too_many_removals: [409, 'This roster would remove over a fifth of the school.'],
   ids_reused: [409, 'Some student ids now name other children, so nothing was imported.'],
 

@@ -76,6 +76,18 @@ export function enrolmentContract(world: World) {
     await expectRefusal(answer(abandoned, nextCode()), 'challenge_expired');
   });
 
+  it('gives no way to set a password once the current one is kept', async () => {
+    const school = await world.school();
+    const qr = await world.backend.enrolmentQr(await world.account([school]), school);
+    const account = holding(await enrol(qr));
+    await account.keepPassword();
+    await account.keepPassword();
+    await expect(account.changePassword({ next: NEXT })).rejects.toThrow('current password');
+
+    const withNone = holding(await enrol((await newcomer()).qr));
+    await expectRefusal(withNone.keepPassword(), 'password_needed');
+  });
+
   it('takes its unfinished sign-ins with it when it is replaced', async () => {
     const { nextCode, qr, invite } = await guarded();
     const unused = await answer(await enrol(qr), nextCode());

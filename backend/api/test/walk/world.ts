@@ -63,6 +63,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
 
     'GET /account': ['transporter'],
     'POST /account/password': ['transporter', { current: PASSWORD, next: 'green bus 43' }],
+    'POST /account/password/keep': ['transporter'],
     'POST /account/two-factor': ['transporter'],
     'POST /account/two-factor/confirm': ['transporter', { code }],
     'POST /account/two-factor/disable': ['transporter', { password: PASSWORD, code }],

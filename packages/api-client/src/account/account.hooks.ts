@@ -36,6 +36,10 @@ export function useChangePassword(): ApiMutation<PasswordChange> {
   });
 }
 
+export function useKeepPassword(): ApiMutation<void> {
+  return useAccountChange(useApi().account.keepPassword, { canSetPassword: false });
+}
+
 export function useSetUpTwoFactor(): ApiMutation<void, TwoFactorSetup> {
   return useMutation({ mutationFn: useApi().account.setUpTwoFactor });
 }

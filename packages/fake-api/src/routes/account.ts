@@ -61,6 +61,12 @@ function changePassword(call: Call): void {
   }
 }
 
+function keepPassword(call: Call): void {
+  const session = transporterSession(call);
+  if (session.user.password === null) refuse('password_needed');
+  session.canSetPassword = false;
+}
+
 function checkCanTurnOn({ twoFactor, password }: FakeTransporter): void {
   if (twoFactor === 'on') refuse('two_factor_already_on');
   if (password === null) refuse('password_needed');
@@ -96,6 +102,7 @@ function disableTwoFactor(call: Call): void {
 export const accountRoutes = {
   account: ['GET /account', account],
   changePassword: ['POST /account/password', changePassword],
+  keepPassword: ['POST /account/password/keep', keepPassword],
   setUpTwoFactor: ['POST /account/two-factor', setUpTwoFactor],
   confirmTwoFactor: ['POST /account/two-factor/confirm', confirmTwoFactor],
   disableTwoFactor: ['POST /account/two-factor/disable', disableTwoFactor],

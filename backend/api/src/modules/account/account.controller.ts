@@ -35,6 +35,15 @@ export class AccountController {
     return this.account.changePassword(caller, change);
   }
 
+  @Post('password/keep')
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Keep the password after an enrolment, so that a change needs it again',
+  })
+  keepPassword(@Who() caller: TransporterCaller): Promise<void> {
+    return this.account.keepPassword(caller);
+  }
+
   @Post('two-factor')
   @Endpoint({
     access: 'transporter',

@@ -15,7 +15,12 @@ import { deleteChallenges } from '../auth/challenges.repository';
 import { hashPassword, passwordMatches } from '../auth/password-hash';
 import { SecondFactor } from '../auth/second-factor';
 import { removeSecondFactor } from '../auth/second-factor.repository';
-import { findHolder, recordPasswordChange, type SessionHolder } from '../auth/sessions.repository';
+import {
+  findHolder,
+  recordPasswordChange,
+  requireCurrentPassword,
+  type SessionHolder,
+} from '../auth/sessions.repository';
 import { schoolsByIds } from '../schools/schools.repository';
 
 /** Both passwords together, so that recognising a repeat is no second guess at the new one. */
@@ -72,6 +77,12 @@ export class AccountService {
     // Another change came first. It may be this very one, sent before and held up on the way.
     if (made || (await repeatsLast(await this.holderOf(caller), change))) return;
     throw new ApiError('wrong_password');
+  }
+
+  async keepPassword(caller: TransporterCaller): Promise<void> {
+    const { account } = await this.holderOf(caller);
+    if (account.passwordHash === null) throw new ApiError('password_needed');
+    await requireCurrentPassword(this.database, caller.sessionId);
   }
 
   setUpTwoFactor({ transporterId }: TransporterCaller): Promise<TwoFactorSetup> {

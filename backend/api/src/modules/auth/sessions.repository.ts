@@ -68,6 +68,10 @@ export async function recordPasswordChange(
     .where(eq(sessions.id, sessionId));
 }
 
+export async function requireCurrentPassword({ db }: Queries, sessionId: string): Promise<void> {
+  await db.update(sessions).set({ canSetPassword: false }).where(eq(sessions.id, sessionId));
+}
+
 export async function deleteSessions(
   { db }: Queries,
   by: 'id' | 'refreshHash' | 'transporterId',

@@ -1,3 +1,4 @@
+import { useKeepPassword } from '@school-transport/api-client';
 import type { Account } from '@school-transport/types';
 import { Button, Screen, StepMarker, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { strings } from '../../../strings';
 import { PasswordFields } from '../../transporter/account/PasswordFields';
 import { SignOutButton } from '../../transporter/account/SignOutButton';
 import { usePasswordForm } from '../../transporter/account/use-password-form';
+import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 
 const words = strings.account.password;
@@ -18,6 +20,8 @@ interface PasswordStepProps {
 /** The last step of coming in by school QR. An account that has a password may keep it. */
 export function PasswordStep({ account, onDone }: PasswordStepProps): ReactElement {
   const form = usePasswordForm(onDone);
+  const keeping = useKeepPassword();
+  const keep = (): void => keeping.mutate(undefined, { onSuccess: onDone });
   const canKeep = !account.needsPassword && !form.busy && !form.inDoubt;
   return (
     <Screen
@@ -34,7 +38,10 @@ export function PasswordStep({ account, onDone }: PasswordStepProps): ReactEleme
         {words.nextTime(account.email)}
       </Text>
       <PasswordFields form={form} />
-      {canKeep && <Button variant="secondary" label={words.keep} onPress={onDone} />}
+      {keeping.error && <FailureNotice error={keeping.error} onRetry={keep} />}
+      {canKeep && (
+        <Button variant="secondary" label={words.keep} busy={keeping.isPending} onPress={keep} />
+      )}
       <SignOutButton quiet />
     </Screen>
   );

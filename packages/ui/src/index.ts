@@ -15,7 +15,7 @@ export { Segments } from './components/Segments';
 export { Sheet } from './components/Sheet';
 export { SkeletonList } from './components/SkeletonList';
 export { StepMarker } from './components/StepMarker';
-export { TapGuard } from './components/TapGuard';
+export { isSecondTap, swallowSecondTap, TapGuard } from './components/TapGuard';
 export { Text } from './components/Text';
 export { TextField, type TextFieldProps } from './components/TextField';
 export { ToastProvider, useToast } from './components/Toast';

@@ -29,11 +29,16 @@ function watch(watcher: () => void): () => void {
 }
 
 /**
- * Takes a touch on the covered spot for itself, and notes any other. A phone picks a touch's target
- * without waiting for JavaScript, so while the next screen is being drawn there is no cover to hit.
+ * A phone picks a touch's target without waiting for JavaScript, so while the next screen is being
+ * drawn there is no cover to hit.
  */
 function claimsTouch({ nativeEvent }: GestureResponderEvent): boolean {
-  const spot = { left: nativeEvent.pageX - REACH, top: nativeEvent.pageY - REACH };
+  return isSecondTap(nativeEvent.pageX, nativeEvent.pageY);
+}
+
+/** Whether a new touch is on the covered spot. Any other is noted, as the next spot to cover. */
+export function isSecondTap(pageX: number, pageY: number): boolean {
+  const spot = { left: pageX - REACH, top: pageY - REACH };
   if (covered && isWithinReach(spot, covered)) return true;
   lastTouch = { spot, at: Date.now() };
   return false;

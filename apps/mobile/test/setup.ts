@@ -13,7 +13,10 @@ jest.mock('@react-native-community/netinfo', () => mockDevice.netInfo.module);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockDevice.appState }));
 jest.mock('react-native-reanimated', () => require('./fakes/reanimated'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  openSettings: jest.fn(async () => {}),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock(
   'react-native-safe-area-context',

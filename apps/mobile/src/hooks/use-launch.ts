@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { openQueryCache } from '../services/query-client';
+import { readFlagLink } from '../store/flag-link.store';
 import { restoreSession } from '../store/session.store';
 
 void SplashScreen.preventAutoHideAsync();
@@ -14,6 +15,7 @@ export function useLaunch(): boolean {
   const ready = restored && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
+    readFlagLink();
     void restoreSession()
       .then(openQueryCache)
       .finally(() => setRestored(true));

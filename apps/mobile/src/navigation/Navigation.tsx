@@ -6,7 +6,7 @@ import { areaOf, useSession, type Area } from '../store/session.store';
 import { strings } from '../strings';
 import { browserHistory } from './browser-history';
 import { driverRoutes } from './driver.routes';
-import { entryRoutes, linkingRoutes, resumedEntry, switchSchoolRoute } from './entry.routes';
+import { entryRoutes, linkingRoutes, resumedEntry } from './entry.routes';
 import { Stack } from './stack';
 import { transporterRoutes } from './transporter.routes';
 
@@ -14,12 +14,7 @@ import { transporterRoutes } from './transporter.routes';
 const ROUTES: Record<Area, ReactElement> = {
   entry: entryRoutes,
   linking: linkingRoutes,
-  transporter: (
-    <>
-      {transporterRoutes}
-      {switchSchoolRoute}
-    </>
-  ),
+  transporter: transporterRoutes,
   driver: driverRoutes,
 };
 

@@ -2,7 +2,6 @@ import type { InitialState } from '@react-navigation/native';
 import { LinkSchoolScreen } from '../screens/entry/LinkSchoolScreen';
 import { BusScannerScreen } from '../screens/entry/scanner/BusScannerScreen';
 import { SchoolScannerScreen } from '../screens/entry/scanner/SchoolScannerScreen';
-import { SwitchSchoolScreen } from '../screens/entry/school/SwitchSchoolScreen';
 import { SchoolPickerScreen } from '../screens/entry/school/SchoolPickerScreen';
 import { SignInScreen } from '../screens/entry/sign-in/SignInScreen';
 import { TwoFactorScreen } from '../screens/entry/sign-in/TwoFactorScreen';
@@ -43,10 +42,6 @@ export const linkingRoutes = (
     <Stack.Screen name="LinkSchool" getComponent={() => LinkSchoolScreen} />
     <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
   </Stack.Group>
-);
-
-export const switchSchoolRoute = (
-  <Stack.Screen name="SwitchSchool" getComponent={() => SwitchSchoolScreen} />
 );
 
 /** A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. */

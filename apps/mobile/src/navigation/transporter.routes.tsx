@@ -1,3 +1,4 @@
+import { SwitchSchoolScreen } from '../screens/entry/school/SwitchSchoolScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
 import { AccountScreen } from '../screens/transporter/account/AccountScreen';
 import { PasswordScreen } from '../screens/transporter/account/PasswordScreen';
@@ -28,6 +29,7 @@ export const transporterRoutes = (
     <Stack.Screen name="Resolve" getComponent={() => ResolveScreen} />
     <Stack.Screen name="Correct" getComponent={() => CorrectScreen} />
     <Stack.Screen name="MatchGuest" getComponent={() => MatchGuestScreen} />
+    <Stack.Screen name="SwitchSchool" getComponent={() => SwitchSchoolScreen} />
     <Stack.Screen name="Account" getComponent={() => AccountScreen} />
     <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
     <Stack.Screen name="TwoFactorOn" getComponent={() => TwoFactorOnScreen} />

@@ -1,5 +1,5 @@
-import { ENROLMENT_LIFE_MS, writeQr } from '@school-transport/rules';
-import type { Student, TokenPair } from '@school-transport/types';
+import { ENROLMENT_LIFE_MS, EVERY_DAY, toInstant, writeQr } from '@school-transport/rules';
+import { directionSchema, type Student, type TokenPair } from '@school-transport/types';
 import { addListedRiders } from './riders';
 import { issueTokens, newSession, passEnrolment } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
@@ -52,6 +52,7 @@ export class Seeder {
       lastHeardAt: null,
     };
     this.state.buses.set(bus.id, bus);
+    for (const student of bus.students) this.addRides(student, bus, null);
     return bus;
   }
 
@@ -102,6 +103,9 @@ export class Seeder {
   removeChild({ id }: Student, from: FakeBus): FakeStudent[] {
     const removed = from.students.filter((child) => child.id === id);
     from.students = from.students.filter((child) => child.id !== id);
+    for (const ride of this.state.children.get(id)?.rides ?? []) {
+      if (ride.busId === from.id) ride.endedAt ??= toInstant(this.state.now());
+    }
     const version = from.version++;
     from.former.push(...removed.map((child) => ({ child, version, until: this.state.now() })));
     return removed;
@@ -112,8 +116,25 @@ export class Seeder {
     const since = this.state.now();
     const moved = this.removeChild(child, from).map((it) => ({ ...it, since }));
     to.students = [...to.students, ...moved];
+    for (const student of moved) this.addRides(student, to, toInstant(since));
     addListedRiders(to);
     to.version++;
+  }
+
+  private addRides(student: FakeStudent, bus: FakeBus, madeAt: string | null): void {
+    const { id: studentId, stopName, stopOrder, only } = student;
+    const child = this.state.children.get(studentId) ?? {
+      studentId,
+      student,
+      school: bus.school,
+      rides: [],
+      plans: [],
+    };
+    const stop = { busId: bus.id, busNumber: bus.number, stopName, stopOrder };
+    for (const direction of only ? [only] : directionSchema.options) {
+      child.rides.push({ ...stop, ...EVERY_DAY, direction, madeAt, endedAt: null });
+    }
+    this.state.children.set(studentId, child);
   }
 
   private child(index: number): Student {

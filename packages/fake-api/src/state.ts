@@ -1,4 +1,4 @@
-import type { CorrectionLine, RecordFacts, Review } from '@school-transport/rules';
+import type { CorrectionLine, RecordFacts, Review, Schedule } from '@school-transport/rules';
 import type {
   Action,
   ActionResult,
@@ -46,8 +46,15 @@ export interface FakeTrip {
 export interface FakeStudent extends Student {
   /** For a child who rides this bus one way only. */
   only?: Direction;
+  guardianPhone?: string;
   /** When the child was moved to this bus. */
   since?: number;
+}
+
+/** Anyone whom a school has or had. */
+export interface FakeChild extends Schedule {
+  school: FakeSchool;
+  student: FakeStudent;
 }
 
 export interface FakeBus extends Bus {
@@ -113,6 +120,7 @@ export type Session = TransporterSession | DriverSession;
 export class FakeState {
   readonly schools = new Map<string, FakeSchool>();
   readonly buses = new Map<string, FakeBus>();
+  readonly children = new Map<string, FakeChild>();
   /** By email. */
   readonly transporters = new Map<string, FakeTransporter>();
   /** By email, known or not. */

@@ -11,6 +11,7 @@ export * from './password';
 export * from './qr';
 export * from './records';
 export * from './refusals';
+export * from './schedule';
 export * from './school-day';
 export * from './school';
 export * from './time';

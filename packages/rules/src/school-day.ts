@@ -16,6 +16,11 @@ export function schoolDay(at: number | string, utcOffsetMinutes: number): string
   return wallClock(at, utcOffsetMinutes).format('YYYY-MM-DD');
 }
 
+/** The last millisecond of a school day. */
+export function endOfDay(day: string, utcOffsetMinutes: number): number {
+  return dayjs.utc(day).add(1, 'day').subtract(utcOffsetMinutes, 'minute').valueOf() - 1;
+}
+
 export function addDays(day: string, days: number): string {
   return dayjs.utc(day).add(days, 'day').format('YYYY-MM-DD');
 }

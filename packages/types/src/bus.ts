@@ -11,6 +11,20 @@ export const busSchema = z.object({
 });
 export type Bus = z.infer<typeof busSchema>;
 
+/** What is planned for a child on one trip. A tap boards them all the same. */
+export const riderPlanSchema = z.object({
+  reason: z.enum(['absent', 'collected', 'staying']).optional(),
+  /** The number of the bus that takes the child in place of this one. */
+  toBus: z.string().optional(),
+  /** The child is here for this trip only, from the bus of this number. Empty if they have none. */
+  fromBus: z.string().optional(),
+  /** The change of bus follows a breakdown. */
+  moved: z.boolean().optional(),
+  /** The stop is not the child's usual one. */
+  otherStop: z.boolean().optional(),
+});
+export type RiderPlan = z.infer<typeof riderPlanSchema>;
+
 export const studentSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -19,6 +33,10 @@ export const studentSchema = z.object({
   stopOrder: z.int(),
   /** The roster's note for the driver. */
   note: z.string().optional(),
+  medicalNote: z.string().optional(),
+  /** Present if the child must be met at the drop: by one of these, or if empty by any adult. */
+  metBy: z.array(z.string()).optional(),
+  plan: riderPlanSchema.optional(),
   /** The school's own id. A board gives it only for children who share a name and a class. */
   externalId: z.string().optional(),
   /** Named by the driver, for one trip. A guest has no class and no stop. */

@@ -11,6 +11,7 @@ export * from './fleet';
 export * from './office';
 export * from './office-deletion';
 export * from './office-roster';
+export * from './plan';
 export * from './record';
 export * from './ride';
 export * from './school';

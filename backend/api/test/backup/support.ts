@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
-import { students } from '../../src/infra/database/schema';
+import { students, tripRiders } from '../../src/infra/database/schema';
 import { keepFormerRides } from '../../src/modules/trips/riders.repository';
 import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
@@ -71,7 +71,10 @@ export async function useEverything(api: TestApi) {
   await phone.onTrip('end', { busChecked: true, ...named }).expect(200);
   await phone.start('from_school');
   await api.database.transaction((tx) => keepFormerRides(tx, [ben!.id], named.at));
-  await api.database.db.update(students).set({ driverNote: 'Must be met by an adult' });
+  await api.database.db
+    .update(students)
+    .set({ driverNote: 'Waits inside', metBy: ['Gran "Bea", {Senior}', 'NULL'] });
+  await api.database.db.update(tripRiders).set({ plan: { toBus: '4' } });
 
   const feedback = { text: 'The stop order is wrong.', category: 'Idea', schoolId: school.id };
   for (const sender of [token, phone.token])

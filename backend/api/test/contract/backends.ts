@@ -6,7 +6,6 @@ import { TOTP } from 'otpauth';
 import * as tables from '../../src/infra/database/schema';
 import { AccountAdmin } from '../../src/modules/auth/account-admin';
 import { hashPassword } from '../../src/modules/auth/password-hash';
-import { keepFormerRides, publishRosterChange } from '../../src/modules/trips/riders.repository';
 import type { TestApi, TestClock } from '../support';
 
 export const PASSWORD = 'right-password-1';
@@ -85,15 +84,9 @@ export function fakeBackend(clock: TestClock): Backend {
 }
 
 export function realBackend(api: TestApi): Backend {
-  const { students, transporterSchools: links, feedback } = tables;
+  const { transporterSchools: links, feedback } = tables;
   const transporterIds = new Map<string, string>();
   let passwordHash: string | undefined;
-  const changeChild = (childId: string, change: object, busIds: string[]) =>
-    api.database.transaction(async (tx) => {
-      await keepFormerRides(tx, [childId], api.clock.instant());
-      await tx.db.update(students).set(change).where(eq(students.id, childId));
-      await publishRosterChange(tx, busIds);
-    });
   return {
     clock: api.clock,
     endpoint: () => ({ baseUrl: api.url }),
@@ -124,12 +117,8 @@ export function realBackend(api: TestApi): Backend {
       return qr;
     },
     driverCode: async (busId) => (await api.seed.driverCode(busId)).qr,
-    moveChild(childId, from, to) {
-      const now = api.clock.instant();
-      const rides = { busId: to, pmBusId: to, busSince: now, pmBusSince: now };
-      return changeChild(childId, rides, [from, to]);
-    },
-    removeChild: (childId, from) => changeChild(childId, { active: false }, [from]),
+    moveChild: (childId, _from, busId) => api.seed.changeRides(childId, () => ({ busId })),
+    removeChild: (childId) => api.seed.changeRides(childId, () => null),
     oneTimeCode: (_email, secret) => new TOTP({ secret }).generate({ timestamp: api.clock.now() }),
     feedback: (schoolId) =>
       api.database.db.select().from(feedback).where(eq(feedback.schoolId, schoolId)),

@@ -1,10 +1,13 @@
 import { DAY_MS, searchKey, writeQr } from '@school-transport/rules';
+import { directionSchema } from '@school-transport/types';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { AccessTokens } from '../../src/common/access/access-tokens';
 import { newDriverToken } from '../../src/common/access/driver-token';
 import { randomSecret, Secrets } from '../../src/common/secrets';
 import * as tables from '../../src/infra/database/schema';
+import { currentRides, replaceRides, type NewRide } from '../../src/modules/rides/rides.repository';
+import { publishRosterChange } from '../../src/modules/trips/riders.repository';
 import type { TestApi } from './test-api';
 
 type Fields<Table extends { $inferInsert: object }> = Partial<Table['$inferInsert']>;
@@ -58,7 +61,41 @@ export class Seed {
       const child = { name, searchKey: searchKey(name), externalId: unique(), classSection: '4B' };
       return { ...place, ...child, stopOrder };
     });
-    return rows.length > 0 ? this.db.insert(tables.students).values(rows).returning() : [];
+    if (rows.length === 0) return [];
+    const stored = await this.db.insert(tables.students).values(rows).returning();
+    const rides = stored.flatMap(({ id: studentId, stopName, stopOrder }) =>
+      directionSchema.options.map((direction) => ({
+        studentId,
+        direction,
+        busId: bus.id,
+        stopName,
+        stopOrder,
+      })),
+    );
+    await this.db.insert(tables.rides).values(rides);
+    return stored;
+  }
+
+  /** Changes a child's rides as an import would. With none left, the child leaves the roster. */
+  changeRides(studentId: string, change: (ride: NewRide) => Partial<NewRide> | null) {
+    const { students } = tables;
+    return this.api.database.transaction(async (tx) => {
+      const [child] = await tx.db.select().from(students).where(eq(students.id, studentId));
+      const author = {
+        schoolId: child!.schoolId,
+        now: this.api.clock.instant(),
+        by: 'Roster import',
+      };
+      const rides = (await currentRides(tx, author.schoolId))
+        .filter((ride) => ride.studentId === studentId)
+        .flatMap((ride) => (change(ride) ? { ...ride, ...change(ride) } : []));
+      const busIds = await replaceRides(tx, author, [{ studentId, rides }]);
+      await tx.db
+        .update(students)
+        .set({ active: rides.length > 0 })
+        .where(eq(students.id, studentId));
+      await publishRosterChange(tx, busIds);
+    });
   }
 
   /** A transporter linked to the schools and signed in. */

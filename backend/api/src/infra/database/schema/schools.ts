@@ -57,16 +57,21 @@ export const students = pgTable(
     classSection: text().notNull(),
     /** The ride to school. With no bus there is none, and the stop means nothing. */
     busId: uuid().references(() => buses.id),
-    stopName: text().notNull(),
-    stopOrder: integer().notNull(),
+    stopName: text().notNull().default(''),
+    stopOrder: integer().notNull().default(0),
     /** The ride from school, in the same way. It is written out also where it is the same. */
     pmBusId: uuid().references(() => buses.id),
-    pmStopName: text().notNull(),
-    pmStopOrder: integer().notNull(),
+    pmStopName: text().notNull().default(''),
+    pmStopOrder: integer().notNull().default(0),
     /** When the child joined each of those buses' lists. Null if that is not known. */
     busSince: instant(),
     pmBusSince: instant(),
     driverNote: text(),
+    medicalNote: text(),
+    /** Never sent to a driver. */
+    guardianPhone: text(),
+    /** Who must meet the child at the drop. Empty is any adult, and null is nobody. */
+    metBy: text().array(),
     /** False once the child has left the roster. Their history stays. */
     active: boolean().notNull().default(true),
     searchKey: text().notNull(),

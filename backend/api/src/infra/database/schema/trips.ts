@@ -1,5 +1,12 @@
 import { DISPUTES, LATE_REFUSALS, type Review, type Watch } from '@school-transport/rules';
-import type { Direction, Outcome, RecordKind, Refusal, TripState } from '@school-transport/types';
+import type {
+  Direction,
+  Outcome,
+  RecordKind,
+  Refusal,
+  RiderPlan,
+  TripState,
+} from '@school-transport/types';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -8,6 +15,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -131,6 +139,8 @@ export const tripRiders = pgTable(
     classSection: text().notNull(),
     stopName: text().notNull(),
     stopOrder: integer().notNull(),
+    /** Follows the child's plans until the trip ends. */
+    plan: jsonb().$type<RiderPlan>(),
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.studentId] }),

@@ -53,7 +53,7 @@ const sinceOf = (bus: string, given: string): string =>
 const WRITE_CHILDREN = {
   insert: statement(`
     insert into students (school_id, id, bus_since, pm_bus_since, ${CHILD_COLUMNS})
-    select $1, gen_random_uuid(), $3, $3, ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
+    select $1, given.id, $3, $3, ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
   update: statement(`
     update students s set (${CHILD_COLUMNS}) = (${CHILD_VALUES}),
       bus_since = ${sinceOf('bus', '"busId"')}, pm_bus_since = ${sinceOf('pm_bus', '"pmBusId"')}

@@ -1,18 +1,21 @@
+import { EVERY_DAY } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../../infra/database/database';
 import { lockBuses } from '../../boards/versions.repository';
-import { keepFormerRides, publishRosterChange } from '../../trips/riders.repository';
-import { batches } from '../batches';
+import { replaceRides, type NewRide } from '../../rides/rides.repository';
+import { publishRosterChange } from '../../trips/riders.repository';
 import { busKey } from '../rules';
 import type { Difference, ListedChild, RosterPlan, StoredRoster } from '../rules';
 import { RosterWriter, type Entry } from './roster.repository';
 
-const CHILDREN_PER_STATEMENT = 5000;
-
-const RIDE_FIELDS = ['bus', 'stopName', 'stopOrder', 'pmBus', 'pmStopName', 'pmStopOrder'] as const;
-
-function ridesAlike(a: ListedChild, b: ListedChild): boolean {
-  return RIDE_FIELDS.every((field) => a[field] === b[field]);
+function ridesOf(child: ListedChild, busIdOf: (number: string) => string | null): NewRide[] {
+  const legs = [
+    ['to_school', busIdOf(child.bus), child.stopName, child.stopOrder],
+    ['from_school', busIdOf(child.pmBus), child.pmStopName, child.pmStopOrder],
+  ] as const;
+  return legs.flatMap(([direction, busId, stopName, stopOrder]) =>
+    busId ? { ...EVERY_DAY, direction, busId, stopName, stopOrder } : [],
+  );
 }
 
 /** What is to be stored: the records never seen before, and those that exist. */
@@ -38,6 +41,7 @@ export async function writePlan(
   const [buses, children] = [entriesOf(plan.buses), entriesOf(plan.children)];
   const ids = new Map(stored.buses.map((bus) => [busKey(bus.number), bus.id]));
   for (const bus of buses.fresh) ids.set(busKey(bus.record.number), (bus.id = randomUUID()));
+  for (const child of children.fresh) child.id = randomUUID();
   const busIdOf = (number: string): string | null => ids.get(busKey(number)) ?? null;
   const former = [...plan.children.changed.map(({ was }) => was), ...plan.children.removed];
   const listed = [...children.fresh, ...children.known].map(({ record }) => record);
@@ -50,11 +54,11 @@ export async function writePlan(
   await write.children('insert', children.fresh);
   // A Start holds its bus and then needs its children, so taking them the other way could deadlock.
   await lockBuses(tx, busIds);
-  const moved = plan.children.changed.filter(({ was, now }) => !ridesAlike(was, now));
-  const formerIds = [...moved.map(({ was }) => was), ...plan.children.removed].map(({ id }) => id);
-  for (const batch of batches(formerIds, CHILDREN_PER_STATEMENT)) {
-    await keepFormerRides(tx, batch, now);
-  }
+  const rides = [...children.fresh, ...children.known].map(({ id, active, record }) => ({
+    studentId: id as string,
+    rides: active ? ridesOf(record, busIdOf) : [],
+  }));
+  await replaceRides(tx, { schoolId, now, by: 'Roster import' }, rides);
   await write.buses('update', buses.known);
   await write.children('update', children.known);
   await publishRosterChange(tx, busIds);

@@ -1,0 +1,120 @@
+import type { RosterRide } from '@school-transport/rules';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { chunk, differenceBy, groupBy, uniq } from 'es-toolkit';
+import type { Queries } from '../../infra/database/database';
+import { rides, students } from '../../infra/database/schema';
+import { statement } from '../../infra/database/statement';
+import { lockBuses } from '../boards/versions.repository';
+import { keepFormerRides } from '../trips/riders.repository';
+
+const CHILDREN_PER_STATEMENT = 1000;
+
+/** A ride as the roster gives it. */
+export type NewRide = Omit<RosterRide, 'busNumber' | 'madeAt' | 'endedAt'>;
+export type StoredRide = NewRide & { id: string; studentId: string };
+
+/** All of one child's rides. A child who leaves the roster has none. */
+export interface ChildRides {
+  studentId: string;
+  rides: NewRide[];
+}
+
+/** Who changes a school's rides or plans, and when. */
+export interface Author {
+  schoolId: string;
+  now: string;
+  by: string;
+}
+
+const { id, studentId, direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays } = rides;
+const COLUMNS = {
+  id,
+  studentId,
+  direction,
+  busId,
+  stopName,
+  stopOrder,
+  firstDay,
+  lastDay,
+  weekdays,
+};
+
+// The builder takes several times as long over a district's 40,000 rows.
+const INSERT = statement(`
+  insert into rides
+    (student_id, direction, bus_id, stop_name, stop_order, first_day, last_day, weekdays, made_at)
+  select *, $2 from json_to_recordset($1) as given ("studentId" uuid, direction text, "busId" uuid,
+    "stopName" text, "stopOrder" int, "firstDay" date, "lastDay" date, weekdays text[])`);
+
+const leg = (way: string): string =>
+  `left join lateral (select * from rides
+    where student_id = c.id and direction = '${way}' and ended_at is null limit 1) ${way} on true`;
+
+const COPY_TO_STUDENTS = statement(`
+  update students s set bus_id = to_school.bus_id, pm_bus_id = from_school.bus_id,
+    stop_name = coalesce(to_school.stop_name, s.stop_name),
+    stop_order = coalesce(to_school.stop_order, s.stop_order),
+    pm_stop_name = coalesce(from_school.stop_name, s.pm_stop_name),
+    pm_stop_order = coalesce(from_school.stop_order, s.pm_stop_order),
+    bus_since = case when s.bus_id = to_school.bus_id then s.bus_since else $2 end,
+    pm_bus_since = case when s.pm_bus_id = from_school.bus_id then s.pm_bus_since else $2 end
+  from unnest($1::uuid[]) c(id) ${leg('to_school')} ${leg('from_school')}
+  where s.id = c.id and coalesce(to_school.id, from_school.id) is not null`);
+
+function keyOf(ride: NewRide): string {
+  const { direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays } = ride;
+  return JSON.stringify([direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays]);
+}
+
+/** The rides that are on a school's roster now, those for other dates included. */
+export function currentRides({ db }: Queries, schoolId: string): Promise<StoredRide[]> {
+  return db
+    .select(COLUMNS)
+    .from(rides)
+    .innerJoin(students, eq(students.id, rides.studentId))
+    .where(and(eq(students.schoolId, schoolId), isNull(rides.endedAt)));
+}
+
+async function replaceSome(
+  tx: Queries,
+  { now }: Author,
+  children: ChildRides[],
+): Promise<string[]> {
+  const ids = children.map((child) => child.studentId);
+  const stored = await tx.db
+    .select(COLUMNS)
+    .from(rides)
+    .where(and(sql`${rides.studentId} = any(${sql.param(ids)}::uuid[])`, isNull(rides.endedAt)));
+  const storedOf = groupBy(stored, (ride) => ride.studentId);
+  const ended = children.flatMap((child) =>
+    differenceBy(storedOf[child.studentId] ?? [], child.rides, keyOf),
+  );
+  const made = children.flatMap(({ studentId, rides }) =>
+    differenceBy(rides, storedOf[studentId] ?? [], keyOf).map((ride) => ({ ...ride, studentId })),
+  );
+  const busIds = uniq([...ended, ...made].map((ride) => ride.busId));
+  const changedIds = uniq([...ended, ...made].map((ride) => ride.studentId));
+  await lockBuses(tx, busIds);
+  await keepFormerRides(tx, uniq(ended.map((ride) => ride.studentId)), now);
+  const endedIds = ended.map((ride) => ride.id);
+  await tx.db.update(rides).set({ endedAt: now }).where(inArray(rides.id, endedIds));
+  await tx.run(INSERT, [JSON.stringify(made), now]);
+  await tx.run(COPY_TO_STUDENTS, [changedIds, now]);
+  return busIds;
+}
+
+/**
+ * Gives each child these rides, and leaves alone any that is the same. Call it holding the school,
+ * and pass the buses that it answers with to `publishRosterChange`.
+ */
+export async function replaceRides(
+  tx: Queries,
+  author: Author,
+  children: readonly ChildRides[],
+): Promise<string[]> {
+  const busIds: string[] = [];
+  for (const some of chunk(children, CHILDREN_PER_STATEMENT)) {
+    busIds.push(...(await replaceSome(tx, author, some)));
+  }
+  return uniq(busIds);
+}

@@ -1,0 +1,126 @@
+import type {
+  BusStop,
+  Days,
+  Direction,
+  Plan,
+  PlanReason,
+  RiderPlan,
+} from '@school-transport/types';
+import { coversDay } from './days';
+
+/** One of the roster's rides, from when it was imported until an import replaced it. */
+export interface RosterRide extends BusStop, Days {
+  direction: Direction;
+  madeAt: string | null;
+  endedAt: string | null;
+}
+
+/** A child's rides and plans, ended ones included. */
+export interface Schedule {
+  studentId: string;
+  rides: RosterRide[];
+  plans: Plan[];
+}
+
+export interface RideQuery {
+  date: string;
+  direction: Direction;
+  /** Only what was known at this moment counts. `endOfDay` gives a day's last word. */
+  at: number;
+}
+
+export type ReasonPlan = Plan & { kind: PlanReason };
+
+/** What is meant to happen to a child on one date, in one direction. */
+export interface PlannedRide {
+  /** The bus and stop that take the child. Null is no ride. */
+  stop: BusStop | null;
+  /** What the roster alone says. */
+  usual: RosterRide | null;
+  /** The plan that decided `stop`, if the roster did not. */
+  change: Plan | null;
+  /** The plan that says why the child will not ride. They stay on the list. */
+  reason: ReasonPlan | null;
+  /** The other buses that would have taken the child, in turn. Their lists say where the child is. */
+  leaves: BusStop[];
+}
+
+/** A child on a bus's list. */
+export interface ListEntry {
+  studentId: string;
+  stopName: string;
+  stopOrder: number;
+  plan?: RiderPlan;
+}
+
+function isInForce({ madeAt, endedAt }: RosterRide | Plan, at: number): boolean {
+  return (
+    (madeAt === null || Date.parse(madeAt) <= at) && (endedAt === null || at < Date.parse(endedAt))
+  );
+}
+
+export function applies(row: RosterRide | Plan, { date, direction, at }: RideQuery): boolean {
+  return (row.direction ?? direction) === direction && coversDay(row, date) && isInForce(row, at);
+}
+
+export function isReason(plan: Plan): plan is ReasonPlan {
+  return plan.kind === 'absent' || plan.kind === 'collected' || plan.kind === 'staying';
+}
+
+function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
+  if (isReason(plan)) return { ...ride, reason: plan };
+  const { stop, usual } = ride;
+  const changed = { ...ride, stop: plan.stop, change: plan };
+  if (plan.kind === 'assigned') return { ...changed, reason: null, leaves: usual ? [usual] : [] };
+  if (plan.kind === 'moved')
+    return { ...changed, leaves: [...ride.leaves, ...(stop ? [stop] : [])] };
+  // The bus that a late change asked for must not learn of the child.
+  const wantedBusId = (plan.lateChange?.wanted ?? stop)?.busId;
+  return { ...changed, leaves: ride.leaves.filter(({ busId }) => busId !== wantedBusId) };
+}
+
+/** The one reading of a child's rides and plans. */
+export function rideOn({ rides, plans }: Schedule, query: RideQuery): PlannedRide {
+  const usual = rides.find((ride) => applies(ride, query)) ?? null;
+  return plans
+    .filter((plan) => applies(plan, query))
+    .sort((a, b) => a.rank - b.rank)
+    .reduce(withPlan, { stop: usual, usual, change: null, reason: null, leaves: [] });
+}
+
+/** What the driver of a bus is told of a child's plans, if anything. */
+export function riderPlan(ride: PlannedRide, busId: string): RiderPlan | undefined {
+  const { stop, usual, change, reason, leaves } = ride;
+  if (!change && !reason) return undefined;
+  const plan: RiderPlan = reason ? { reason: reason.kind } : {};
+  if (change && stop) {
+    const from = leaves.filter((left) => left.busId !== busId).at(-1);
+    const isUsualBus = usual?.busId === busId;
+    if (stop.busId !== busId) plan.toBus = stop.busNumber;
+    else if (!isUsualBus && change.kind !== 'kept') plan.fromBus = from?.busNumber ?? '';
+    if (change.kind === 'moved' && (stop.busId !== busId || !isUsualBus)) plan.moved = true;
+    const isOtherStop = isUsualBus && stop.busId === busId && stop.stopName !== usual.stopName;
+    if (isOtherStop && change.kind !== 'kept') plan.otherStop = true;
+  }
+  return Object.keys(plan).length > 0 ? plan : undefined;
+}
+
+/** A bus's list. It includes those whom a plan has put on another bus, with `plan.toBus`. */
+export function busList(
+  schedules: readonly Schedule[],
+  busId: string,
+  query: RideQuery,
+): ListEntry[] {
+  return schedules.flatMap((schedule) => {
+    const ride = rideOn(schedule, query);
+    const here = ride.stop && [ride.stop, ...ride.leaves].find((stop) => stop.busId === busId);
+    if (!here) return [];
+    const entry = {
+      studentId: schedule.studentId,
+      stopName: here.stopName,
+      stopOrder: here.stopOrder,
+    };
+    const plan = riderPlan(ride, busId);
+    return plan ? { ...entry, plan } : entry;
+  });
+}

@@ -9,6 +9,7 @@ import {
   step,
   submitPassword,
 } from './support/entry';
+import { database } from './support/storage';
 
 test('check 2: a transporter signs in, and Bus List shows 3 rows with their counts', async ({
   server,
@@ -141,5 +142,5 @@ test('an expired token is refreshed silently; a refused refresh leads to Welcome
   await phone.relaunch();
   await seeWelcome(phone);
   await phone.see('Your session has ended. Sign in again.');
-  expect(await phone.page.evaluate(() => localStorage.getItem('session.secret'))).toBeNull();
+  await expect.poll(async () => (await database(phone))['session.secret']).toBeUndefined();
 });

@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expect, officeOf, seedSchool, test, type Phone } from './support';
+import { expect, officeOf, seedSchool, test } from './support';
 import { pickSchool, signIn, submitPassword } from './support/entry';
 import { fill, openBus, openDriverQr } from './support/fleet';
+import { storedText } from './support/storage';
 import { TripBoard } from './support/trip-board';
-
-const stored = (phone: Phone) => phone.page.evaluate(() => JSON.stringify(localStorage));
 
 test('the shared picture opens the bus (react-native-view-shot#139)', async ({
   server,
@@ -60,8 +59,8 @@ test('offline, the cache is read-only and marked; sign-out wipes it', async ({
   const phone = await openPhone();
   await signIn(phone, school);
   await openDriverQr(phone, school, '7');
-  await expect.poll(() => stored(phone)).toContain(name);
-  expect(await stored(phone)).not.toContain(JSON.parse(await school.driverCode('7')).k);
+  await expect.poll(() => storedText(phone)).toContain(name);
+  expect(await storedText(phone)).not.toContain(JSON.parse(await school.driverCode('7')).k);
 
   await phone.setOffline(true);
   await phone.relaunch();
@@ -76,7 +75,7 @@ test('offline, the cache is read-only and marked; sign-out wipes it', async ({
   await phone.tap('Account');
   await phone.tap('Sign out');
   await phone.see('Your role');
-  await expect.poll(() => stored(phone)).not.toContain(name);
+  await expect.poll(() => storedText(phone)).not.toContain(name);
 });
 
 test('a newcomer enrols by QR, sets a password, changes it and signs in', async ({

@@ -1,5 +1,6 @@
 import { expect, seedSchool, test } from './support';
 import { seeWelcome } from './support/entry';
+import { storedText } from './support/storage';
 import { TripBoard } from './support/trip-board';
 
 test('check 6: marking 12 of 20 as boarded shows 12/20', async ({ server, openPhone }) => {
@@ -104,7 +105,7 @@ test('check 12: Exit clears the driver token and returns to Welcome', async ({
   const scanned = phone.page.waitForResponse('**/driver/sessions');
   const board = await TripBoard.open(phone, await school.driverCode('7'));
   const { token } = await (await scanned).json();
-  const stored = async () => JSON.stringify(await phone.context.storageState());
+  const stored = () => storedText(phone);
   await expect.poll(stored).toContain(token);
 
   await board.exit();

@@ -132,6 +132,16 @@ describe.skipIf(process.platform === 'win32')('the iOS release', () => {
     expect(delegate).not.toContain('UIWindow(frame:');
   });
 
+  it('keeps the folder of expo-sqlite out of backups', async () => {
+    const library = join(ROOT, 'node_modules/expo-sqlite/ios/SQLiteModule.swift');
+    expect(await readFile(library, 'utf8')).toContain(
+      'documentDirectory?.appendingPathComponent("SQLite")',
+    );
+    expect(await read('ios/OakBuses/AppDelegate.swift')).toMatch(
+      /didFinishLaunching[^]*documentDirectory[^]*"SQLite"[^]*isExcludedFromBackup = true/,
+    );
+  });
+
   it('leaves plain HTTP forbidden', async () => {
     expect(await read('ios/OakBuses/Info.plist')).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
   });

@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { z } from 'zod';
 import { version } from './package.json';
 
@@ -54,6 +60,27 @@ const withoutGoogleComponents: ConfigPlugin = (base) =>
       }));
       application[kind] = [...others, ...removals];
     }
+    return mod;
+  });
+
+const EXCLUDE_DATABASE = `    var databases = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite")
+    try? FileManager.default.createDirectory(at: databases, withIntermediateDirectories: true)
+    var noBackup = URLResourceValues()
+    noBackup.isExcludedFromBackup = true
+    try? databases.setResourceValues(noBackup)`;
+
+/** expo-sqlite's folder holds children's names, and iOS would copy it to iCloud. */
+const withoutDatabaseBackup: ConfigPlugin = (base) =>
+  withAppDelegate(base, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_DATABASE,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      tag: 'no-database-backup',
+      comment: '//',
+    }).contents;
     return mod;
   });
 
@@ -121,4 +148,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutGoogleComponents(config);
+export default withoutDatabaseBackup(withoutGoogleComponents(config));

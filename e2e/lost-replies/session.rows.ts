@@ -10,15 +10,15 @@ import {
   step,
   turnTwoFactorOn,
 } from '../support/entry';
+import { database, storedText } from '../support/storage';
 import { TripBoard } from '../support/trip-board';
 import type { Row, Scene } from './row';
 
-const stored = (phone: Phone) => phone.page.evaluate(() => JSON.stringify(localStorage));
-
 /** The phone's secret, once it has been stored. */
 async function secretOf(phone: Phone): Promise<{ tokens: TokenPair; driverToken: string }> {
-  const read = await phone.page.waitForFunction(() => localStorage.getItem('session.secret'));
-  return JSON.parse((await read.jsonValue())!);
+  const read = async () => (await database(phone))['session.secret'];
+  await expect.poll(read).toBeDefined();
+  return JSON.parse((await read())!);
 }
 
 /** Gives a check that the server has ended the phone's session, and the phone keeps no trace. */
@@ -34,8 +34,8 @@ async function watchSession({ server, phone }: Scene) {
     expect(await status()).toBe(401);
     await phone.relaunch();
     await seeWelcome(phone);
-    await expect.poll(() => stored(phone)).not.toContain('ended-session');
-    expect(await stored(phone)).not.toContain(token);
+    await expect.poll(() => storedText(phone)).not.toContain('ended-session');
+    expect(await storedText(phone)).not.toContain(token);
     expect(await phone.text(/Access revoked|session has ended/).count()).toBe(0);
   };
 }

@@ -2,6 +2,7 @@ import type { Credentials, School } from '@school-transport/types';
 import { TOTP } from 'otpauth';
 import type { Locator } from 'playwright-core';
 import type { Phone } from './phone';
+import { database } from './storage';
 import type { Session } from './transporter';
 
 export function field(phone: Phone, label: string): Locator {
@@ -61,13 +62,11 @@ export async function enterCode(phone: Phone, secret: string): Promise<void> {
 }
 
 /** Replaces stored tokens with ones that the server will refuse, as if they had expired. */
-export function expireTokens(
+export async function expireTokens(
   phone: Phone,
   ...names: ('accessToken' | 'refreshToken')[]
 ): Promise<void> {
-  return phone.page.evaluate((stale) => {
-    const secret = JSON.parse(localStorage.getItem('session.secret')!);
-    for (const name of stale) secret.tokens[name] = 'expired';
-    localStorage.setItem('session.secret', JSON.stringify(secret));
-  }, names);
+  const secret = JSON.parse((await database(phone))['session.secret']!);
+  for (const name of names) secret.tokens[name] = 'expired';
+  await database(phone, { 'session.secret': JSON.stringify(secret) });
 }

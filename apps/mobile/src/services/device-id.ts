@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from './ids';
+import { storage } from './storage';
 
 const KEY = 'device-id';
 
 /** Names this install to the server. It is only a label, so a failing disk does not stop a scan. */
 export async function deviceId(): Promise<string> {
-  const stored = await AsyncStorage.getItem(KEY).catch(() => null);
+  const stored = await storage.getItem(KEY).catch(() => null);
   if (stored) return stored;
   const id = newId();
-  await AsyncStorage.setItem(KEY, id).catch(() => undefined);
+  await storage.setItem(KEY, id).catch(() => undefined);
   return id;
 }

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiFailure } from '@school-transport/api-client';
 import { api } from './api';
 import { watchConnection } from './connectivity';
 import { watchForeground } from './foreground';
+import { storage } from './storage';
 
 /** One storage key each, so that two browser tabs cannot overwrite each other's. */
 const PREFIX = 'ended-session.';
@@ -19,7 +19,7 @@ async function isHeard(call: Promise<void>): Promise<boolean> {
 }
 
 async function settle(endKey: string, heard: boolean): Promise<void> {
-  if (heard) return AsyncStorage.removeItem(PREFIX + endKey).catch(() => undefined);
+  if (heard) return storage.removeItem(PREFIX + endKey).catch(() => undefined);
   unreported.add(endKey);
   timer ??= setTimeout(reportAgain, RETRY_MS);
 }
@@ -38,7 +38,7 @@ function reportAgain(): void {
  * be deleted at once, because later tries need only the end key. With no key there is only one try.
  */
 export async function seeEnded(call: Promise<void>, endKey?: string): Promise<void> {
-  const stored = endKey && AsyncStorage.setItem(PREFIX + endKey, '1').catch(() => undefined);
+  const stored = endKey && storage.setItem(PREFIX + endKey, '1').catch(() => undefined);
   const [heard] = await Promise.all([isHeard(call), stored]);
   if (endKey) await settle(endKey, heard);
 }
@@ -47,7 +47,7 @@ export async function seeEnded(call: Promise<void>, endKey?: string): Promise<vo
 export async function reportEndedSessions(): Promise<void> {
   watchConnection((connected) => connected && reportAgain());
   watchForeground((inFront) => inFront && reportAgain());
-  for (const key of await AsyncStorage.getAllKeys().catch(() => [])) {
+  for (const key of await storage.getAllKeys().catch(() => [])) {
     if (key.startsWith(PREFIX)) unreported.add(key.slice(PREFIX.length));
   }
   reportAgain();

@@ -84,6 +84,19 @@ describe('a driver', () => {
     await expectNothingKept();
   });
 
+  test('updated from a release that used AsyncStorage, is back on the board offline', async () => {
+    killApp();
+    const { items } = device.disk;
+    for (const [key, value] of [...items]) {
+      items.delete(key);
+      items.set(key.replace('database/', ''), value);
+    }
+    world.fake.faults.until('timeout');
+    await relaunch();
+    await seeTripBoard();
+    expect([...items.keys()].filter((key) => !key.startsWith('database/'))).toEqual([]);
+  });
+
   test('data from a newer version of the app is left whole, and an update asked for', async () => {
     killApp();
     const { items } = device.disk;

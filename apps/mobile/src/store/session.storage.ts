@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { endKeySchema, schoolSchema, tokenPairSchema } from '@school-transport/types';
 import { z } from 'zod';
 import { secrets } from '../services/secrets';
+import { storage } from '../services/storage';
 
 const CHOICES_KEY = 'session';
 const SECRET_KEY = 'session.secret';
@@ -58,7 +58,7 @@ export interface Restored {
 export async function readSession(): Promise<Restored> {
   let session = NO_SESSION;
   try {
-    const record = parseAs(recordSchema, await AsyncStorage.getItem(CHOICES_KEY));
+    const record = parseAs(recordSchema, await storage.getItem(CHOICES_KEY));
     const { hasSecret, ...choices } = record ?? { hasSecret: false };
     session = { ...NO_SESSION, ...choices, accountId: null };
     if (hasSecret) {
@@ -84,7 +84,7 @@ async function write(session: Session): Promise<void> {
     ...choicesSchema.parse(session),
     hasSecret: hasSecret && status === 'fulfilled',
   };
-  await AsyncStorage.setItem(CHOICES_KEY, JSON.stringify(record));
+  await storage.setItem(CHOICES_KEY, JSON.stringify(record));
 }
 
 let lastWrite = Promise.resolve();

@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, useStore } from 'zustand';
 import { newId } from '../services/ids';
 import { inLull } from '../services/lull';
+import { storage } from '../services/storage';
 import { DRAWING_MS, TripQueue, type TripQueueState } from '../services/trip-queue';
 
 export const tripQueue = new TripQueue({
-  storage: AsyncStorage,
+  storage,
   clocks: { wall: () => Date.now(), steady: () => performance.now() },
   newId,
   drawingMs: DRAWING_MS,

@@ -6,5 +6,8 @@ export function mockStorage(alive: () => Promise<void>) {
   jest.doMock('@react-native-async-storage/async-storage', () =>
     asyncStorageModule(device.disk.connect(alive)),
   );
+  jest.doMock('expo-sqlite/kv-store', () =>
+    asyncStorageModule(device.disk.connect(alive, 'database/')),
+  );
   jest.doMock('expo-secure-store', () => secureStoreModule(device.keychain.connect(alive)));
 }

@@ -34,7 +34,7 @@ export class FakeStorage {
   }
 
   /** One run of the app's access to the store. `alive` never settles once that run is killed. */
-  connect(alive: () => Promise<void>) {
+  connect(alive: () => Promise<void>, folder = '') {
     const reach = async (operation: Operation, key: string) => {
       await this.gate;
       await alive();
@@ -44,10 +44,14 @@ export class FakeStorage {
       return this.items;
     };
     return {
-      get: async (key: string) => (await reach('read', key)).get(key) ?? null,
-      set: async (key: string, value: string) => void (await reach('write', key)).set(key, value),
-      remove: async (key: string) => void (await reach('write', key)).delete(key),
-      keys: async () => [...(await reach('read', '')).keys()],
+      get: async (key: string) => (await reach('read', key)).get(folder + key) ?? null,
+      set: async (key: string, value: string) =>
+        void (await reach('write', key)).set(folder + key, value),
+      remove: async (key: string) => void (await reach('write', key)).delete(folder + key),
+      keys: async () =>
+        [...(await reach('read', '')).keys()]
+          .filter((key) => key.startsWith(folder))
+          .map((key) => key.slice(folder.length)),
     };
   }
 }

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { markKindSchema, type Direction, type MarkKind, type Trip } from '@school-transport/types';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { storage } from '../../services/storage';
 import { runOf } from './step';
 
 const KEY = 'board-habits';
@@ -24,7 +24,8 @@ export const useHabits = create<Habits & { loaded: boolean }>(() => ({ ...FRESH,
 
 export async function loadHabits(): Promise<void> {
   if (useHabits.getState().loaded) return;
-  const stored = await AsyncStorage.getItem(KEY)
+  const stored = await storage
+    .getItem(KEY)
     .then((text) => habitsSchema.parse(JSON.parse(text ?? '')))
     .catch(() => FRESH);
   useHabits.setState({ ...stored, loaded: true });
@@ -33,7 +34,7 @@ export async function loadHabits(): Promise<void> {
 /** A habit that cannot be written still holds until the app is closed. */
 function keep(change: Partial<Habits>): void {
   useHabits.setState(change);
-  AsyncStorage.setItem(KEY, JSON.stringify(useHabits.getState())).catch(() => undefined);
+  storage.setItem(KEY, JSON.stringify(useHabits.getState())).catch(() => undefined);
 }
 
 export function rememberStep(chosen: Habits['chosen']): void {

@@ -7,6 +7,7 @@ export * from './errors';
 export * from './feedback';
 export * from './fields';
 export * from './flag';
+export * from './flag-kinds';
 export * from './fleet';
 export * from './office';
 export * from './office-deletion';

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './corrections';
 export * from './drivers';
 export * from './feedback';
+export * from './flags';
 export * from './rides';
 export * from './schools';
 export * from './system';

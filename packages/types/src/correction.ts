@@ -1,28 +1,40 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema, rawText } from './fields';
-import { findingSchema, flagKindSchema, runSchema } from './flag';
+import { daySchema, idSchema, instantInputSchema, instantSchema, rawText } from './fields';
+import { findingSchema, runSchema } from './flag';
+import { flagKindSchema } from './flag-kinds';
 import { childStatusSchema } from './record';
 import { directionSchema } from './trip';
 
 export const MAX_NOTE_LENGTH = 500;
-export const MOST_CHILDREN_RESOLVED = 1000;
+/** Of the children of one correction. */
+export const MOST_CHILDREN_NAMED = 10;
 
 export const noteSchema = rawText(MAX_NOTE_LENGTH).trim();
 
 /** The client makes the id. A request whose id is already stored changes nothing. */
 const request = z.object({ id: idSchema, note: noteSchema.optional() });
 
+/** POST /buses/:id/resolutions: one of an open flag's `findings`. */
 export const resolutionSchema = request.extend({
-  flagId: rawText(200),
+  flagId: idSchema,
   finding: findingSchema,
-  /** For a flag that is resolved by child: whom, each with the status that the flag showed. */
-  children: z
-    .array(z.unknown())
-    .max(MOST_CHILDREN_RESOLVED, `Resolve at most ${MOST_CHILDREN_RESOLVED} children at once.`)
-    .pipe(z.array(z.object({ id: idSchema, status: childStatusSchema })))
-    .optional(),
+  /** `arrived` needs this: one of the flag's `otherBuses`. From school, it needs `dropped` too. */
+  otherBusId: idSchema.optional(),
+  dropped: z.boolean().optional(),
 });
 export type Resolution = z.infer<typeof resolutionSchema>;
+
+/** POST /schools/:id/paperwork/close: what had opened by this `serverTime` is "Not followed up". */
+export const closePaperworkSchema = request.extend({ openedBy: instantInputSchema });
+export type ClosePaperwork = z.infer<typeof closePaperworkSchema>;
+
+/** POST /schools/:id/no-buses: says that no bus runs today. It lapses if one starts. */
+export const noBusesSchema = request.extend({ date: daySchema });
+export type NoBuses = z.infer<typeof noBusesSchema>;
+
+/** POST /buses/:id/voidings: frees the run of a trip that was started by mistake. */
+export const voidTripSchema = request.extend({ tripId: idSchema });
+export type VoidTrip = z.infer<typeof voidTripSchema>;
 
 /**
  * All but `status` are copied from the ride that was on screen. For a ride that is resolved, the
@@ -58,6 +70,8 @@ export const correctionKindSchema = z.enum([
   'matched',
   'unmatched',
   'reopened',
+  'voided',
+  'no_buses',
 ]);
 export type CorrectionKind = z.infer<typeof correctionKindSchema>;
 
@@ -73,6 +87,8 @@ export const correctionSchema = runSchema.extend({
   note: z.string().nullable(),
   /** It closed a whole flag, and can be taken back. */
   reopenable: z.boolean().optional(),
+  childCount: z.int(),
+  /** The first few of them. */
   children: z.array(
     z.object({ id: idSchema, name: z.string(), was: childStatusSchema.nullable() }),
   ),

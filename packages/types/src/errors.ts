@@ -10,7 +10,7 @@ export const API_ERRORS = {
   same_password: [400, 'The new password must differ from the current one.'],
   start_too_old: [400, 'This trip was started over 90 days ago, so it cannot be stored.'],
   finding_does_not_fit: [400, 'That cannot be said of this flag or this ride.'],
-  no_child_chosen: [400, 'Choose at least one child.'],
+  other_bus_needed: [400, 'Say which bus took the child, and if it has dropped them.'],
   invalid_roster: [400, 'The roster has faults, so nothing was imported.'],
 
   no_session: [401, 'Your session has ended. Sign in again.'],
@@ -33,6 +33,7 @@ export const API_ERRORS = {
   not_found: [404, 'Nothing was found at this address.'],
   unknown_trip: [404, 'This bus has no such trip.'],
   unknown_child: [404, 'This school has no such child.'],
+  unknown_flag: [404, 'This school has no such flag.'],
   no_driver_code: [404, 'This bus has no driver code yet.'],
 
   conflict: [409, 'This conflicts with what is already stored.'],
@@ -49,6 +50,8 @@ export const API_ERRORS = {
   too_many_trips: [409, 'This bus has started or resumed too many trips in the last 24 hours.'],
   flag_changed: [409, 'This has been resolved or has changed since you opened it. Look again.'],
   record_changed: [409, 'This record has changed since you opened it. Look again.'],
+  children_aboard: [409, 'Children are still recorded on this bus. Answer for each of them first.'],
+  already_on_trip: [409, 'That child has already boarded this trip, so cannot be its guest.'],
   too_old_to_correct: [409, 'Only the last 30 days can be corrected.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],

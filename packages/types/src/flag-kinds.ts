@@ -76,3 +76,6 @@ export const FLAG_KINDS = {
     advice: 'Say which child this is, or that they are a visitor.',
   },
 } as const satisfies Record<string, { title: string; advice: string }>;
+
+export type FlagKind = keyof typeof FLAG_KINDS;
+export const flagKindSchema = z.enum(Object.keys(FLAG_KINDS) as [FlagKind, ...FlagKind[]]);

@@ -1,25 +1,8 @@
 import { z } from 'zod';
 import { daySchema, idSchema, instantSchema } from './fields';
+import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { childStatusSchema, recordKindSchema } from './record';
 import { directionSchema } from './trip';
-
-/** Why a transporter should act, most urgent first. */
-export const flagKindSchema = z.enum([
-  'child_not_dropped',
-  'brought_back',
-  'moved_not_found',
-  /** Two phones said different things about how a child left the bus. */
-  'phones_disagree',
-  'no_bus_check',
-  'late_action',
-  'no_ride_home',
-  'other_bus_not_found',
-  'bus_not_started',
-  'guest_unmatched',
-  'open_too_long',
-  'phone_silent',
-]);
-export type FlagKind = z.infer<typeof flagKindSchema>;
 
 /** What a transporter can say that closes a flag and sets no child's status. */
 export const closingSchema = z.enum([
@@ -27,7 +10,7 @@ export const closingSchema = z.enum([
   'confirmed_safe',
   /** An adult took the child who was brought back or moved. */
   'handed_over',
-  /** The other bus did take them. */
+  /** Another bus took them. The answer names it, and from school says if it has dropped them. */
   'arrived',
   'record_stands',
   'bus_searched',
@@ -36,10 +19,16 @@ export const closingSchema = z.enum([
   'counted',
   'not_counted',
   'not_running',
+  /** It is given 20 more minutes. */
   'running_late',
+  /** The bus does not use the app. It is not expected again until it has made a trip. */
   'ran_unrecorded',
   /** The guest is not on the school's roster. */
   'visitor',
+  /** For a call for help, a change that came too late, or taps that will never arrive. */
+  'dealt_with',
+  /** Paperwork alone can be closed with this. */
+  'not_followed_up',
 ]);
 export type Closing = z.infer<typeof closingSchema>;
 
@@ -75,18 +64,74 @@ export const flaggedChildSchema = childRefSchema.extend({
   at: instantSchema.nullable(),
   /** What a phone said of them that is not on the record: late, or against another phone. */
   tapped: z.array(tappedSchema).optional(),
+  guardianPhone: z.string().optional(),
+  /** For a guest: the one child of the school who has this name, and has not boarded this trip. */
+  suggestedMatch: childRefSchema.optional(),
 });
 export type FlaggedChild = z.infer<typeof flaggedChildSchema>;
 
+/** Why a flag closed: an answer, a guest's match, the record, or another flag in its place. */
+export const closedWhySchema = z.enum([
+  ...findingSchema.options,
+  'matched',
+  'voided',
+  'recorded',
+  'replaced',
+]);
+export type ClosedWhy = z.infer<typeof closedWhySchema>;
+
+/** One thing to do, about one child or one bus's run. */
 export const flagSchema = runSchema.extend({
-  id: z.string(),
+  id: idSchema,
   kind: flagKindSchema,
+  level: flagLevelSchema,
+  /** When what it tells of began. For a child who may be on a bus, when they boarded. */
   since: instantSchema,
+  openedAt: instantSchema,
+  /** `by` is the transporter's email address. */
+  acknowledged: z.object({ at: instantSchema, by: z.string() }).nullable(),
+  closed: z
+    .object({ at: instantSchema, by: z.string().nullable(), why: closedWhySchema })
+    .nullable(),
   driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+  /** The one child that it is about, or none. A `late_action` names those who were tapped. */
   children: z.array(flaggedChildSchema),
-  /** It is resolved for chosen children, and not as a whole. */
-  byChild: z.boolean(),
-  /** What it can be resolved with. With none, it lasts while it is so. */
+  /** The answers that it takes, likeliest first. With none, only the record closes it. */
   findings: z.array(findingSchema),
 });
 export type Flag = z.infer<typeof flagSchema>;
+
+/** GET /schools/:id/flags/:flagId, open or closed. */
+export const flagDetailSchema = flagSchema.extend({
+  /** The buses that the answer `arrived` can name. */
+  otherBuses: z.array(z.object({ id: idSchema, number: z.string(), running: z.boolean() })),
+});
+export type FlagDetail = z.infer<typeof flagDetailSchema>;
+
+export const levelCountsSchema = z.record(flagLevelSchema, z.int());
+export type LevelCounts = z.infer<typeof levelCountsSchema>;
+
+export const FLAGS_PER_PAGE = 25;
+
+/** How many items of a list to pass over: the `next` of the page before. */
+export const offsetSchema = z
+  .string()
+  .regex(/^\d{1,7}$/, '"offset" is the "next" of the page before.')
+  .transform(Number)
+  .optional();
+
+export const flagQuerySchema = z.object({
+  level: flagLevelSchema.optional(),
+  busId: idSchema.optional(),
+  offset: offsetSchema,
+});
+export type FlagQuery = z.infer<typeof flagQuerySchema>;
+
+/** GET /schools/:id/flags. Open ones by level; those who may be on a bus first, longest first. */
+export const flagPageSchema = z.object({
+  flags: z.array(flagSchema),
+  total: z.int(),
+  next: z.int().nullable(),
+});
+export type FlagPage = z.infer<typeof flagPageSchema>;

@@ -1,28 +1,14 @@
 import { z } from 'zod';
-import { detailSchema, reasonSchema } from './action';
+import { refusalSchema } from './action';
 import { busSchema, studentSchema } from './bus';
 import { correctionSchema } from './correction';
-import { daySchema, idSchema, instantSchema, text } from './fields';
-import { flagSchema } from './flag';
+import { idSchema, instantSchema, text } from './fields';
+import { flagSchema, levelCountsSchema } from './flag';
+import { flagKindSchema } from './flag-kinds';
 import { markKindSchema, tallySchema } from './record';
-import { listingSchema, rideSchema } from './ride';
+import { listingSchema, rideSchema, whereaboutsSchema } from './ride';
 import { clockedSchoolSchema } from './school';
 import { directionSchema, tripSchema } from './trip';
-
-/** A flag as the `concerns` field gives it. Apps in use reject any other kind. */
-export const briefFlagSchema = z.object({
-  kind: z.enum([
-    'child_not_dropped',
-    'no_bus_check',
-    'late_action',
-    'open_too_long',
-    'phone_silent',
-  ]),
-  tripId: idSchema,
-  direction: directionSchema,
-  date: daySchema,
-});
-export type BriefFlag = z.infer<typeof briefFlagSchema>;
 
 export const countedTripSchema = tripSchema.extend({
   ...tallySchema.shape,
@@ -40,9 +26,9 @@ export const busOverviewSchema = busSchema.extend({
   /** The same trip as on the driver's board. */
   trip: countedTripSchema.nullable(),
   lastHeardAt: instantSchema.nullable(),
-  /** Most urgent first. */
-  flags: z.array(flagSchema),
-  concerns: z.array(briefFlagSchema),
+  /** Its open flags, and the kind of the most urgent. */
+  levels: levelCountsSchema,
+  firstFlag: flagKindSchema.nullable(),
 });
 export type BusOverview = z.infer<typeof busOverviewSchema>;
 
@@ -53,8 +39,7 @@ export const refusedActionSchema = z.object({
   tripId: idSchema,
   direction: directionSchema,
   action: z.enum([...markKindSchema.options, 'undo']),
-  reason: reasonSchema,
-  detail: detailSchema.optional(),
+  reason: refusalSchema,
   at: instantSchema,
 });
 export type RefusedAction = z.infer<typeof refusedActionSchema>;
@@ -68,14 +53,9 @@ export const rosterEntrySchema = studentSchema.extend({
   matchedTo: z.object({ id: idSchema, name: z.string() }).optional(),
   /** False for a guest, and for a child whom the office has since moved or removed. */
   onList: z.boolean(),
-  /** The marks on the bus's `trip`, which tell less than `rides`. */
-  boardedAt: instantSchema.nullable(),
-  droppedAt: instantSchema.nullable(),
-  /** False for a child who was not a rider of that trip. */
-  onTrip: z.boolean(),
-  /** The child's boardings on the trips that `concerns` gives as `child_not_dropped`. */
-  undropped: z.array(z.object({ tripId: idSchema, boardedAt: instantSchema })),
-  /** The latest refused marks and undos, on `trips` and on those with late ones. */
+  whereabouts: whereaboutsSchema,
+  guardianPhone: z.string().optional(),
+  /** The latest refused marks and undos, on `trips`. */
   refused: z.array(refusedActionSchema),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
@@ -84,8 +64,13 @@ export const rosterSchema = z.object({
   bus: busOverviewSchema,
   school: clockedSchoolSchema,
   /** The open trips and today's completed ones, oldest first. */
-  trips: z.array(countedTripSchema),
-  /** Both of the bus's lists, the riders of `trips`, and every child whom a flag names. */
+  trips: z.array(
+    /** One with nobody `stillAboard` can be voided. */
+    countedTripSchema.extend({ stillAboard: z.int() }),
+  ),
+  /** The first page of its open flags. */
+  flags: z.array(flagSchema),
+  /** Both of the bus's lists, and everyone else with a ride on it today or on an open trip. */
   students: z.array(rosterEntrySchema),
   /** What transporters resolved or corrected lately, newest first. */
   corrections: z.array(correctionSchema),
@@ -106,15 +91,7 @@ export const foundChildSchema = studentSchema.extend({
   onRoster: z.boolean(),
   /** A ride that leaves them unaccounted for, else the latest of which anything is recorded. */
   ride: rideSchema.nullable(),
-  /** The child's latest standing mark, which tells less than `ride`. */
-  lastEvent: z
-    .object({
-      kind: markKindSchema,
-      at: instantSchema,
-      direction: directionSchema,
-      busNumber: z.string(),
-    })
-    .nullable(),
+  whereabouts: whereaboutsSchema,
 });
 export type FoundChild = z.infer<typeof foundChildSchema>;
 

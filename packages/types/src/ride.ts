@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { refusalSchema } from './action';
 import { correctionSchema } from './correction';
 import { daySchema, idSchema, instantSchema } from './fields';
-import { childRefSchema, flagKindSchema, flagSchema, runSchema, tappedSchema } from './flag';
+import { childRefSchema, flagSchema, runSchema, tappedSchema } from './flag';
+import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { childStateSchema, childStatusSchema, recordKindSchema } from './record';
 import { clockedSchoolSchema } from './school';
 import { directionSchema, tripStateSchema } from './trip';
@@ -10,6 +11,33 @@ import { directionSchema, tripStateSchema } from './trip';
 export const HISTORY_DAYS = 30;
 /** Of one child on one trip, so many records, refusals and corrections are shown: the latest. */
 export const MOST_EVENTS_SHOWN = 20;
+
+export const whereaboutsPlaceSchema = z.enum([
+  'not_seen',
+  'on_bus',
+  'rode_in',
+  'dropped',
+  'with_adult',
+  'with_school',
+  'between_buses',
+  /** Brought back, or the trip home ended with no drop. */
+  'with_nobody',
+  /** A transporter has said that they are safe. */
+  'confirmed_safe',
+  'not_followed_up',
+  'unknown',
+]);
+export type WhereaboutsPlace = z.infer<typeof whereaboutsPlaceSchema>;
+
+/** Where a child was last known to be today. They are settled if `level` is null. */
+export const whereaboutsSchema = z.object({
+  place: whereaboutsPlaceSchema,
+  level: flagLevelSchema.nullable(),
+  /** The bus and the time of the word that says so, where it has them. */
+  busNumber: z.string().nullable(),
+  at: instantSchema.nullable(),
+});
+export type WhereaboutsView = z.infer<typeof whereaboutsSchema>;
 
 /** One child on one run. With no trip, its state is whatever a transporter has recorded. */
 export const rideSchema = runSchema.extend({
@@ -21,6 +49,7 @@ export const rideSchema = runSchema.extend({
   guestName: z.string().optional(),
   /** The flag that leaves the child unaccounted for on this ride. */
   flag: flagKindSchema.nullable(),
+  level: flagLevelSchema.nullable(),
   /** A transporter has closed such a flag without changing the status. */
   resolved: z.boolean(),
   /** A late tap about the child has not been weighed, so the status may not be the last word. */
@@ -56,15 +85,27 @@ export const pastRideSchema = rideSchema.extend({
     z.object({ id: idSchema, tapped: tappedSchema, reason: refusalSchema, at: instantSchema }),
   ),
   corrections: z.array(correctionSchema),
-  /** The statuses that it can be corrected to. Its own is among them if it can be reopened. */
-  choices: z.array(childStatusSchema),
+  /** What it can be corrected to. Its own status is among them if its flag can be reopened. */
+  choices: z.array(
+    z.object({
+      status: childStatusSchema,
+      /** The one record that this sets aside, if any. */
+      takesBack: z.object({ kind: recordKindSchema, at: instantSchema.nullable() }).nullable(),
+    }),
+  ),
 });
 export type PastRide = z.infer<typeof pastRideSchema>;
 
 export const childHistorySchema = z.object({
-  child: childRefSchema.extend({ onRoster: z.boolean(), listing: listingSchema }),
+  child: childRefSchema.extend({
+    onRoster: z.boolean(),
+    listing: listingSchema,
+    guardianPhone: z.string().optional(),
+    medicalNote: z.string().optional(),
+  }),
+  whereabouts: whereaboutsSchema,
   school: clockedSchoolSchema,
-  /** The open flags that name the child, each with no other child. */
+  /** The open flags about the child. */
   flags: z.array(flagSchema),
   /** Newest first, with the morning before the afternoon. Today has its rides still to come. */
   days: z.array(z.object({ date: daySchema, rides: z.array(pastRideSchema) })),

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { correctionSchema } from './correction';
 import { daySchema, idSchema, instantSchema } from './fields';
-import { childRefSchema, flagKindSchema, flagSchema } from './flag';
+import { childRefSchema, flagSchema, levelCountsSchema, offsetSchema } from './flag';
+import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { rideSchema } from './ride';
 import { clockedSchoolSchema } from './school';
 import { directionSchema } from './trip';
 
-/** Of today, a child is in at most one besides `rodeIn`. */
-export const childGroupSchema = z.enum(['rodeIn', 'onBus', 'dropped', 'explained', 'unaccounted']);
+/** Of today, a child is in at most one besides `rodeIn`. `didNotBoard` gave no reason. */
+export const childGroupSchema = z.enum(['rodeIn', 'onBus', 'dropped', 'explained', 'didNotBoard']);
 export type ChildGroup = z.infer<typeof childGroupSchema>;
 
 /** A child, with the ride that puts them in a group. */
@@ -16,7 +17,7 @@ export type NamedChild = z.infer<typeof namedChildSchema>;
 
 const busRefs = z.array(z.object({ id: idSchema, number: z.string() }));
 
-/** `notStarted` have riders and no trip. Those that are overdue also have a flag. */
+/** `notStarted` have riders and no trip. Those that are late also have a flag. */
 export const busProgressSchema = z.object({
   notStarted: busRefs,
   running: busRefs,
@@ -24,15 +25,31 @@ export const busProgressSchema = z.object({
 });
 export type BusProgress = z.infer<typeof busProgressSchema>;
 
+/** What stands in the way of an all-clear, most serious first. */
+export const obstacleSchema = z.enum([
+  'flags',
+  'taps_held',
+  'trips_running',
+  /** An expected run has no trip yet, as is usual for the way home all morning. */
+  'runs_to_come',
+]);
+export type Obstacle = z.infer<typeof obstacleSchema>;
+
+/** GET /schools/:id/today */
 export const todaySchema = z.object({
   school: clockedSchoolSchema,
   /** The part of the day that the school is in. */
   direction: directionSchema,
+  allClear: z.boolean(),
+  obstacles: z.array(obstacleSchema),
+  /** No bus has started, and one usually has by now. It is `confirmed` once a transporter says so. */
+  noBusesToday: z.enum(['ask', 'confirmed']).nullable(),
   buses: z.record(directionSchema, busProgressSchema),
-  counts: z.record(childGroupSchema, z.int()),
-  /** Earlier days' too, for as long as their flags last. */
-  unaccounted: z.array(namedChildSchema),
-  /** Most urgent first. */
+  /** `unaccounted` have an Act now or Check flag about where they are, of any day. */
+  counts: z.record(z.enum([...childGroupSchema.options, 'unaccounted']), z.int()),
+  /** The open flags, of any day. */
+  levels: levelCountsSchema,
+  /** The first page of them. */
   flags: z.array(flagSchema),
   /** What transporters resolved or corrected lately, newest first. */
   corrections: z.array(correctionSchema),
@@ -40,15 +57,38 @@ export const todaySchema = z.object({
 });
 export type Today = z.infer<typeof todaySchema>;
 
-export const groupQuerySchema = z.object({ group: childGroupSchema });
+export const NAMES_PER_PAGE = 100;
+
+export const groupQuerySchema = z.object({ group: childGroupSchema, offset: offsetSchema });
 export type GroupQuery = z.infer<typeof groupQuerySchema>;
 
-/** By bus, then name. */
-export const groupNamesSchema = z.object({ children: z.array(namedChildSchema) });
+/** GET /schools/:id/today/names. By bus, then name. */
+export const groupNamesSchema = z.object({
+  children: z.array(namedChildSchema),
+  total: z.int(),
+  next: z.int().nullable(),
+});
 export type GroupNames = z.infer<typeof groupNamesSchema>;
 
+export const MOST_URGENT_NAMED = 3;
+
+/** GET /flag-counts, for each of the account's schools. */
 export const flagCountsSchema = z.array(
-  z.object({ schoolId: idSchema, flags: z.int(), unaccounted: z.int() }),
+  z.object({
+    schoolId: idSchema,
+    levels: levelCountsSchema,
+    /** The Act now flags that nobody is on (POST /schools/:id/flags/:flagId/acknowledge). */
+    unacknowledged: z.int(),
+    /** The first few of them. */
+    urgent: z.array(
+      z.object({
+        id: idSchema,
+        kind: flagKindSchema,
+        busNumber: z.string(),
+        name: z.string().nullable(),
+      }),
+    ),
+  }),
 );
 export type FlagCounts = z.infer<typeof flagCountsSchema>;
 
@@ -56,6 +96,9 @@ export type FlagCounts = z.infer<typeof flagCountsSchema>;
 export const officeTodaySchema = z.object({
   school: z.string(),
   date: daySchema,
+  all_clear: z.boolean(),
+  /** Why it is not. */
+  obstacles: z.array(obstacleSchema),
   unaccounted: z.array(
     z.object({
       /** Empty for a guest who has not been matched. */
@@ -66,9 +109,13 @@ export const officeTodaySchema = z.object({
       date: daySchema,
       direction: directionSchema,
       reason: flagKindSchema,
+      level: flagLevelSchema,
     }),
   ),
-  children: z.record(z.enum(['rode_in', 'on_bus', 'dropped', 'explained', 'unaccounted']), z.int()),
+  children: z.record(
+    z.enum(['rode_in', 'on_bus', 'dropped', 'explained', 'did_not_board', 'unaccounted']),
+    z.int(),
+  ),
   buses: z.record(
     directionSchema,
     z.record(z.enum(['not_started', 'running', 'ended']), z.array(z.string())),
@@ -76,6 +123,7 @@ export const officeTodaySchema = z.object({
   flags: z.array(
     z.object({
       kind: flagKindSchema,
+      level: flagLevelSchema,
       bus: z.string(),
       date: daySchema,
       direction: directionSchema,

@@ -13,6 +13,20 @@ export const purgeSchema = z.object({
 });
 export type Purge = z.infer<typeof purgeSchema>;
 
+/** Something typed that holds part of a name. It may be about someone else, so a person judges. */
+const mentionSchema = z.object({ id: z.string(), place: z.string(), text: z.string() });
+export type Mention = z.infer<typeof mentionSchema>;
+
+export const mentionSearchSchema = z.object({
+  name: text(200),
+  /** The ids of the mentions to take the name out of. */
+  clear: z.array(text(20)).max(1000).optional(),
+});
+export type MentionSearch = z.infer<typeof mentionSearchSchema>;
+
+export const mentionsSchema = z.object({ cleared: z.int(), mentions: z.array(mentionSchema) });
+export type Mentions = z.infer<typeof mentionsSchema>;
+
 const deletionSchema = z.object({
   deleted: z.boolean(),
   trips: z.int(),
@@ -26,6 +40,7 @@ const deletionSchema = z.object({
 /** `trips` are those that the child is taken off. */
 export const erasureSchema = deletionSchema.extend({
   child: z.object({ studentId: z.string(), name: z.string(), onRoster: z.boolean() }),
+  possibleMentions: z.array(mentionSchema),
 });
 export type Erasure = z.infer<typeof erasureSchema>;
 

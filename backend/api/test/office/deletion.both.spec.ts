@@ -1,7 +1,8 @@
 import { DAY_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { corrections } from '../../src/infra/database/schema';
@@ -28,7 +29,15 @@ async function holdersOf(text: string, school: School) {
   await backUp(api.settings, file);
   contents.backup = gunzipSync(readFileSync(file)).toString();
   const holds = (name: string) => new RegExp(text, 'i').test(JSON.stringify(contents[name]));
-  return Object.keys(contents).filter(holds);
+  return [...Object.keys(contents).filter(holds), ...filesHolding(text)];
+}
+
+function filesHolding(text: string) {
+  if (api.settings.databaseUrl) return [];
+  return readdirSync(api.settings.dataDir, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .filter((file) => new RegExp(text, 'i').test(readFileSync(file, 'latin1')));
 }
 
 async function registerOf({ office, code }: School) {
@@ -82,7 +91,7 @@ async function eventfulDay(first: string, last: string) {
   const match = { guestId: matched.id, childId: own.id, note: `This was ${name}` };
   await asTransporter(school, eight, 'guest-matches', match);
   const text = `Nobody met ${name} today.`;
-  await api.post('/feedback', { text }, eight.token).expect(204);
+  await api.post('/feedback', { text, category: name }, eight.token).expect(204);
   return { school, seven, eight, own, others };
 }
 
@@ -136,6 +145,36 @@ describe('erasing a child', () => {
     await asTransporter(school, phone, 'guest-matches', { guestId: billie.id, childId: own!.id });
     await school.office.erase(school.code, { studentId: '1', confirm: true });
     expect(await holdersOf('Billie|Wilhelmina', school)).toEqual([]);
+  });
+
+  it('lists where part of the name remains, for a clerk to clear or leave', async () => {
+    const note = { driver_note: 'Sits with Ottoline. EpiPen' };
+    const school = await schoolWith(api, [child(1, { name: 'Ottoline Frey' }), child(2, note)]);
+    const phone = await school.phoneOn('7');
+    await phone.start();
+    await phone.send({ ...guest('ottoline'), driverName: 'Ottoline Frey' });
+    await phone.end();
+    await api.post('/feedback', { text: 'Mr Frey was rude.' }, phone.token).expect(204);
+
+    const { possibleMentions } = await school.office.erase(school.code, {
+      studentId: '1',
+      confirm: true,
+    });
+
+    expect(possibleMentions.map(({ place, text }) => `${place}: ${text}`).sort()).toEqual([
+      "a driver's name: Ottoline Frey",
+      "a guest's name: ottoline",
+      "another child's note: Sits with Ottoline. EpiPen",
+      'feedback: Mr Frey was rude.',
+    ]);
+    const clear = possibleMentions.filter(({ place }) => place !== 'feedback').map(({ id }) => id);
+    const { mentions } = await school.office.mentions(school.code, {
+      name: 'Ottoline Frey',
+      clear,
+    });
+    expect(mentions).toMatchObject([{ place: 'feedback' }]);
+    expect(await holdersOf('Ottoline', school)).toEqual([]);
+    expect(await school.roster()).toMatchObject([{ driver_note: 'Sits with [erased]. EpiPen' }]);
   });
 
   it('leaves a namesake, and the same id in another school', async () => {
@@ -195,12 +234,18 @@ describe('a purge', () => {
     expect(await school.roster()).toHaveLength(2);
   });
 
+  it('refuses a date in the future', async () => {
+    const { office, code } = await schoolWith(api, [child(1)]);
+    await expect(office.purge(code, { before: TUESDAY })).rejects.toThrow('is in the future');
+  });
+
   it('that is too long for one request is finished by the next, and counted whole', async () => {
     const school = await schoolWith(api, [child(1), child(2, { bus: 8 }), child(3, { bus: 9 })]);
     for (const phone of await Promise.all(['7', '8', '9'].map(school.phoneOn))) {
       await phone.start();
       await phone.end();
     }
+    api.clock.advance(DAY_MS);
     const purge = { before: TUESDAY, confirm: true };
     const { change } = BoardChanges.prototype;
     const slow = vi.spyOn(BoardChanges.prototype, 'change');
@@ -232,6 +277,7 @@ describe('a purge', () => {
     const phone = await school.phoneOn('7');
     const { students } = await phone.start();
     await school.office.importRoster(school.code, { rows: rows.slice(1), allowRemovals: true });
+    api.clock.advance(DAY_MS);
 
     const [purged, outcomes] = await Promise.all([
       school.office.purge(school.code, { before: TUESDAY, confirm: true }),

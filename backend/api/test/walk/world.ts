@@ -105,6 +105,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
       'office',
       { studentId: world.bus.students[0]!.externalId, confirm: true },
     ],
+    'POST /office/schools/:code/mentions': ['office', { name: 'Zuleikha', clear: ['0a1b2c3d'] }],
     'POST /office/schools/:code/purge': ['office', { before: '2026-01-05', confirm: true }],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],

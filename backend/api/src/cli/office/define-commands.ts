@@ -78,6 +78,10 @@ function addDeletionCommands(office: Command): void {
     .requiredOption(...school)
     .requiredOption('--student <id>', "the child's student_id")
     .option(...yes);
+  add(office, 'mentions', 'find part of a name in notes, feedback and names of guests', 'mentions')
+    .requiredOption(...school)
+    .requiredOption('--name <name>', "the child's name")
+    .option('--clear <id>', 'take the name out of this mention (repeatable)', collect);
   add(office, 'purge', 'delete the trips before a date', 'purge')
     .requiredOption(...school)
     .requiredOption('--before <date>', 'the first day to keep, as YYYY-MM-DD')

@@ -1,5 +1,6 @@
 import {
   erasureSchema,
+  mentionsSchema,
   importReportSchema,
   invitationSchema,
   officeFeedbackSchema,
@@ -71,6 +72,10 @@ export class OfficeClient {
 
   erase(code: string, erase: Api.Erase): Promise<Api.Erasure> {
     return this.server.call(erasureSchema, `POST ${schoolPath(code)}/erase`, erase);
+  }
+
+  mentions(code: string, search: Api.MentionSearch): Promise<Api.Mentions> {
+    return this.server.call(mentionsSchema, `POST ${schoolPath(code)}/mentions`, search);
   }
 
   /** Asks until it is finished. The first reply counts all that there was. */

@@ -39,12 +39,18 @@ const TRANSACTION_SETTINGS = "set local lock_timeout = '5s'; set local enable_se
 
 type TransactionMode = 'read write' | 'isolation level repeatable read read only';
 
+/** What only the embedded database has to do, since its files are ours. */
+interface OwnFiles {
+  forgetting<T>(work: () => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
 export class Database extends Queries {
   private readonly locks = new RowLocks(this);
 
   constructor(
     readonly pool: pg.Pool,
-    private readonly afterClose?: () => Promise<void>,
+    private readonly files?: OwnFiles,
   ) {
     super(pool);
   }
@@ -67,9 +73,14 @@ export class Database extends Queries {
     return this.within('isolation level repeatable read read only', work);
   }
 
+  /** For deleting personal data. The embedded database then clears it from its files as well. */
+  forgetting<T>(work: () => Promise<T>): Promise<T> {
+    return this.files ? this.files.forgetting(work) : work();
+  }
+
   async close(): Promise<void> {
     await this.pool.end();
-    await this.afterClose?.();
+    await this.files?.close();
   }
 
   // Drizzle's own transaction() keeps the connection for ever when its BEGIN fails.

@@ -7,6 +7,7 @@ import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
 import { DeletionController } from './deletion/deletion.controller';
 import { EraseService } from './deletion/erase.service';
+import { MentionsService } from './deletion/mentions.service';
 import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
@@ -38,6 +39,7 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeCodesService,
     BoardChanges,
     EraseService,
+    MentionsService,
     PurgeService,
     TransportersService,
     RegisterService,

@@ -1,5 +1,5 @@
-import type { PurgeReport } from '@school-transport/types';
-import { counted } from '../terminal';
+import type { Mention, PurgeReport } from '@school-transport/types';
+import { alignColumns, counted } from '../terminal';
 import { connect, show, type OfficeOptions } from './shared';
 
 interface DeletionOptions extends OfficeOptions {
@@ -27,6 +27,26 @@ function report(options: OfficeOptions, reply: Deletion, items: string[], notes:
   if (!deleted) throw new Error('Nothing was deleted. To delete it, add --yes.');
 }
 
+function mentionLines(found: Mention[]): string[] {
+  if (found.length === 0) return [];
+  return [
+    'These hold part of the name, and may be about someone else:',
+    ...alignColumns(found.map(({ id, place, text }) => [`  ${id}`, place, text])),
+    'To take it out of one: office mentions --school CODE --name NAME --clear ID',
+  ];
+}
+
+export async function mentions(
+  options: OfficeOptions & { school: string; name: string; clear?: string[] },
+): Promise<void> {
+  const { school, name, clear } = options;
+  const reply = await connect(options).mentions(school, { name, clear });
+  show(options, reply, [
+    ...(clear ? [`Took the name out of ${counted(reply.cleared, 'text')}.`] : []),
+    ...(reply.mentions.length > 0 ? mentionLines(reply.mentions) : ['No mention is left.']),
+  ]);
+}
+
 export async function erase(options: DeletionOptions & { student: string }): Promise<void> {
   const { school, student: studentId, yes: confirm } = options;
   const erasure = await connect(options).erase(school, { studentId, confirm });
@@ -35,9 +55,12 @@ export async function erase(options: DeletionOptions & { student: string }): Pro
     options,
     erasure,
     [`${child.studentId} ${child.name}, and their place on ${counted(trips, 'trip')}`],
-    child.onRoster
-      ? ['Take them out of your roster file too, or the next import adds them again.']
-      : [],
+    [
+      ...mentionLines(erasure.possibleMentions),
+      ...(child.onRoster
+        ? ['Take them out of your roster file too, or the next import adds them again.']
+        : []),
+    ],
   );
 }
 

@@ -39,6 +39,8 @@ const SETTINGS = [
   'fsync=on',
   // fdatasync, the default method, never reaches the file system.
   'wal_sync_method=fsync',
+  // A log segment that was kept for reuse would still hold erased names.
+  'wal_recycle=off',
   'shared_buffers=16MB',
   'wal_buffers=2MB',
   // ANALYZE holds up every request, and the default sample of a year's marks takes seconds.

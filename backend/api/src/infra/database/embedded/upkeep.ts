@@ -1,5 +1,8 @@
+import { Mutex } from 'es-toolkit';
 import type pg from 'pg';
 import { logFault } from '../../../common/log';
+import { isBeingCopied } from './live-copy';
+import { requestScrub, scrubIfDue } from './scrub';
 
 const EVERY_MS = 60_000;
 
@@ -26,9 +29,33 @@ export async function tidy(pool: pg.Pool): Promise<void> {
   if ((await pool.query(LOG_IS_LONG)).rowCount) await pool.query('checkpoint');
 }
 
-/** Tidies every minute until the returned function is called. A failed round waits for the next. */
-export function keepTidy(pool: pg.Pool, isPaused: () => boolean): () => void {
-  const round = async (): Promise<void> => (isPaused() ? undefined : tidy(pool));
-  const timer = setInterval(() => round().catch(logFault), EVERY_MS).unref();
-  return () => clearInterval(timer);
+interface Upkeep {
+  /** Runs a deletion, and scrubs the files after it, or in the first round after a backup. */
+  forgetting<T>(work: () => Promise<T>): Promise<T>;
+  stop(): void;
+}
+
+/** Tidies every minute. A failed round waits for the next. */
+export function startUpkeep(pool: pg.Pool, dataDir: string): Upkeep {
+  const turn = new Mutex();
+  async function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    await turn.acquire();
+    return work().finally(() => turn.release());
+  }
+  async function round(): Promise<void> {
+    if (isBeingCopied(dataDir)) return;
+    await scrubIfDue(pool, dataDir);
+    await tidy(pool);
+  }
+  const timer = setInterval(() => inTurn(round).catch(logFault), EVERY_MS).unref();
+  return {
+    forgetting: (work) =>
+      inTurn(async () => {
+        await requestScrub(dataDir);
+        const result = await work();
+        await round().catch(logFault);
+        return result;
+      }),
+    stop: () => clearInterval(timer),
+  };
 }

@@ -2,13 +2,23 @@ import { Body, Controller, Param, Post } from '@nestjs/common';
 import {
   eraseSchema,
   erasureSchema,
+  mentionSearchSchema,
+  mentionsSchema,
   purgeReportSchema,
   purgeSchema,
 } from '@school-transport/types';
-import type { Erase, Erasure, Purge, PurgeReport } from '@school-transport/types';
+import type {
+  Erase,
+  Erasure,
+  MentionSearch,
+  Mentions,
+  Purge,
+  PurgeReport,
+} from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
 import { EraseService } from './erase.service';
+import { MentionsService } from './mentions.service';
 import { PurgeService } from './purge.service';
 
 @Controller('office/schools/:code')
@@ -17,6 +27,7 @@ export class DeletionController {
     private readonly schools: OfficeSchoolsService,
     private readonly children: EraseService,
     private readonly trips: PurgeService,
+    private readonly texts: MentionsService,
   ) {}
 
   @Post('erase')
@@ -30,6 +41,17 @@ export class DeletionController {
     return this.children.erase((await this.schools.byCode(code)).id, erase);
   }
 
+  @Post('mentions')
+  @Endpoint({
+    access: 'office',
+    summary: 'List the typed texts that hold part of a name, or take it out of chosen ones',
+    body: mentionSearchSchema,
+    reply: mentionsSchema,
+  })
+  async mentions(@Param('code') code: string, @Body() search: MentionSearch): Promise<Mentions> {
+    return this.texts.search((await this.schools.byCode(code)).id, search);
+  }
+
   @Post('purge')
   @Endpoint({
     access: 'office',
@@ -38,6 +60,6 @@ export class DeletionController {
     reply: purgeReportSchema,
   })
   async purge(@Param('code') code: string, @Body() purge: Purge): Promise<PurgeReport> {
-    return this.trips.purge((await this.schools.byCode(code)).id, purge);
+    return this.trips.purge(await this.schools.byCode(code), purge);
   }
 }

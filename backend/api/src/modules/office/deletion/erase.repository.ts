@@ -69,10 +69,6 @@ const DELETE_FROM_TRIPS = [
   `update trips set watch = 'all' from ${RIDERS} where id = rider.trip_id`,
 ].map((sql) => statement(sql));
 
-const RENAME_GUEST = statement(`
-  with riders as (update trip_riders set name = $3 where trip_id = $1 and guest and name = $2)
-  update actions set guest_name = $3 where trip_id = $1 and guest_name = $2`);
-
 const WITHDRAW = statement(`
   with forgotten as (delete from former_rides where student_id = $1)
   update students set active = false where id = $1`);
@@ -122,10 +118,6 @@ export async function countCorrections(
 
 export async function deleteFromTrips(tx: Queries, traces: readonly Trace[]): Promise<void> {
   for (const sql of DELETE_FROM_TRIPS) await tx.run(sql, ridersOf(traces));
-}
-
-export async function renameGuest(tx: Queries, guest: Trace, name: string): Promise<void> {
-  await tx.run(RENAME_GUEST, [guest.tripId, guest.name, name]);
 }
 
 /** From here on, no trip gains the child. */

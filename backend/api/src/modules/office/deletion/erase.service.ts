@@ -1,20 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import type { Erase, Erasure } from '@school-transport/types';
+import { uniq } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
 import * as stored from './erase.repository';
 import type { StoredChild, Trace } from './erase.repository';
-import { nameRemover, wordsIn } from './mentions';
-import { freeTexts, reword, type Rewording } from './mentions.repository';
+import { nameRemover } from './mentions';
+import { ALL_DAYS, MentionsService, type FoundMentions } from './mentions.service';
+import { deleteNotesOn, type TextScope } from './typed-texts.repository';
 
 /** Everything that is stored of a child, besides their row of the roster. */
-interface Survey {
+interface Survey extends FoundMentions {
   /** By bus: the child's own places on its trips, and the guests whose names have theirs in them. */
   traces: Map<string, Trace[]>;
-  texts: Rewording[];
-  withoutName: (text: string) => string;
+  scope: TextScope;
 }
 
 async function refuseIfRunning(
@@ -40,6 +41,7 @@ export class EraseService {
   constructor(
     private readonly database: Database,
     private readonly boards: BoardChanges,
+    private readonly mentions: MentionsService,
   ) {}
 
   async erase(schoolId: string, { studentId, confirm = false }: Erase): Promise<Erasure> {
@@ -47,7 +49,7 @@ export class EraseService {
     const child = await stored.findChild(database, schoolId, studentId);
     if (!child)
       throw new ApiError('not_found', `This school has no child with the id ${studentId}.`);
-    const { traces, texts } = await this.survey(schoolId, child);
+    const { traces, certain, possible } = await this.survey(schoolId, child);
     const all = [...traces.values()].flat();
     await refuseIfRunning(database, [...traces.keys()], child.id, all);
     const own = all.filter(({ isChild }) => isChild);
@@ -58,9 +60,10 @@ export class EraseService {
       trips: new Set(own.map(({ tripId }) => tripId)).size,
       records: await stored.countRecords(database, riders),
       corrections: await stored.countCorrections(database, schoolId, child.id),
-      mentions: texts.length + all.length - own.length,
+      mentions: certain.length,
+      possibleMentions: possible,
     };
-    if (confirm) await this.delete(schoolId, child);
+    if (confirm) await database.forgetting(() => this.delete(schoolId, child));
     return erasure;
   }
 
@@ -70,27 +73,18 @@ export class EraseService {
       found.push([busId, await stored.tracesOn(this.database, busId, child.id)]);
     }
     const own = found.flatMap(([, traces]) => traces.filter(({ isChild }) => isChild));
-    const ids = new Set([child.id, ...own.map(({ riderId }) => riderId)]);
-    const namesIn = (traces: Trace[]): string[] => [
-      ...new Set([child.name, ...traces.flatMap(({ name }) => name ?? [])]),
-    ];
-    const names = namesIn(own.filter(({ riderId }) => riderId === child.id));
+    const leaving = uniq([child.id, ...own.flatMap(({ riderId }) => riderId ?? [])]);
+    const namesIn = (traces: Trace[]): string[] => uniq(traces.flatMap(({ name }) => name ?? []));
+    const names = uniq([child.name, ...namesIn(own.filter(({ riderId }) => riderId === child.id))]);
     const withoutName = nameRemover(names);
-    // In a note on this child and others, even a first name, or a guest's nickname, is surely theirs.
-    const withoutAnyPart = nameRemover([...namesIn(own), ...names.flatMap(wordsIn)]);
     const isNamed = ({ isChild, name }: Trace): boolean =>
       isChild || (name !== null && withoutName(name) !== name);
-    const texts = (await freeTexts(this.database, schoolId))
-      .filter(({ about }) => about.length === 0 || about.some((id) => !ids.has(id)))
-      .map((text) => {
-        const remove = text.about.some((id) => ids.has(id)) ? withoutAnyPart : withoutName;
-        return { ...text, reworded: remove(text.text) };
-      })
-      .filter(({ text, reworded }) => text !== reworded);
     const traces = found
       .map(([busId, traces]): [string, Trace[]] => [busId, traces.filter(isNamed)])
       .filter(([, traces]) => traces.length > 0);
-    return { traces: new Map(traces), texts, withoutName };
+    const scope = { schoolId, since: ALL_DAYS, leaving };
+    const mentions = await this.mentions.find(scope, names, namesIn(own));
+    return { traces: new Map(traces), scope, ...mentions };
   }
 
   private async delete(schoolId: string, child: StoredChild): Promise<void> {
@@ -99,9 +93,9 @@ export class EraseService {
       await stored.withdrawChild(tx, child.id);
     });
     // Only now that no trip can gain the child is a survey sure to be whole.
-    const { traces, texts, withoutName } = await this.survey(schoolId, child);
-    const showing = texts.flatMap(({ busIds }) => busIds);
-    await this.boards.change(schoolId, showing, (tx) => reword(tx, schoolId, texts));
+    const { traces, scope, certain } = await this.survey(schoolId, child);
+    await this.mentions.reword(scope, certain);
+    await deleteNotesOn(this.database, scope);
     for (const [busId, found] of traces) {
       await this.boards.change(schoolId, [busId], async (tx) => {
         await refuseIfRunning(tx, [busId], child.id, found);
@@ -109,9 +103,6 @@ export class EraseService {
           tx,
           found.filter(({ isChild }) => isChild),
         );
-        for (const guest of found.filter(({ isChild }) => !isChild)) {
-          await stored.renameGuest(tx, guest, withoutName(guest.name ?? ''));
-        }
       });
     }
     await this.boards.change(schoolId, child.busIds, async (tx) => {

@@ -7,7 +7,7 @@ const WORD = /[\p{L}\p{M}\p{N}]+(?:['’]\p{L}{2,})*/gu;
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 const MAX_WORDS = 8;
 
-export function wordsIn(name: string): string[] {
+function wordsIn(name: string): string[] {
   return name.match(WORD) ?? [];
 }
 
@@ -44,4 +44,11 @@ export function nameRemover(names: readonly string[]): (text: string) => string 
     }
     return unspaced.reduce((rest, name) => rest.replaceAll(name, ERASED), kept + text.slice(from));
   };
+}
+
+/** The same for any word of these names but an initial. What it finds may be about someone else. */
+export function partRemover(names: readonly string[]): (text: string) => string {
+  const parts = names.flatMap(wordsIn).filter((word) => word.length > 1);
+  const remove = nameRemover([...names, ...parts]);
+  return (text) => text.split(ERASED).map(remove).join(ERASED);
 }

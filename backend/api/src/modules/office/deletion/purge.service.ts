@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import type { Purge, PurgeReport } from '@school-transport/types';
+import type { OfficeSchool, Purge, PurgeReport } from '@school-transport/types';
+import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
+import { schoolClock } from '../../../common/school-clock';
 import { Database } from '../../../infra/database/database';
 import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
-import { nameRemover } from './mentions';
-import { freeTexts, reword, type Rewording } from './mentions.repository';
+import { MentionsService, type Rewording } from './mentions.service';
 import * as stored from './purge.repository';
 
 const TRIPS_PER_STEP = 25;
@@ -28,12 +29,19 @@ export class PurgeService {
   constructor(
     private readonly database: Database,
     private readonly boards: BoardChanges,
+    private readonly mentions: MentionsService,
     private readonly clock: Clock,
   ) {}
 
-  async purge(schoolId: string, { before, confirm = false }: Purge): Promise<PurgeReport> {
-    const survey = await this.survey(schoolId, before);
-    const deleted = confirm && (await this.delete(schoolId, before, survey));
+  async purge(school: OfficeSchool, { before, confirm = false }: Purge): Promise<PurgeReport> {
+    const { today } = schoolClock(school.timezone, this.clock.now());
+    if (before > today) {
+      const cause = `${before} is in the future. The first day to keep can be ${today} at the latest.`;
+      throw new ApiError('invalid_request', cause);
+    }
+    const survey = await this.survey(school.id, before);
+    const deleted =
+      confirm && (await this.database.forgetting(() => this.delete(school.id, before, survey)));
     return { deleted, unfinished: confirm && !deleted, ...survey.report };
   }
 
@@ -55,11 +63,11 @@ export class PurgeService {
       }
     }
     const leaving = former.filter(({ id }) => unrecorded.has(id));
-    const withoutNames = nameRemover(leaving.map(({ name }) => name));
-    const texts = (await freeTexts(database, schoolId, before))
-      .filter(({ id }) => !unrecorded.has(id))
-      .map((text) => ({ ...text, reworded: withoutNames(text.text) }))
-      .filter(({ text, reworded }) => text !== reworded);
+    const scope = { schoolId, since: before, leaving: [...unrecorded] };
+    const { certain: texts } = await this.mentions.find(
+      scope,
+      leaving.map(({ name }) => name),
+    );
     const rest = { corrections: corrections.count, mentions: texts.length };
     const report = { ...sums, ...rest, formerChildren: leaving.length };
     return { report, busIds, childIds: [...unrecorded], texts };
@@ -78,11 +86,8 @@ export class PurgeService {
         );
       } while (deleted === TRIPS_PER_STEP);
     }
-    const showing = survey.texts.flatMap(({ busIds }) => busIds);
-    await boards.change(schoolId, showing, async (tx) => {
-      await stored.deleteTriplessCorrections(tx, schoolId, before);
-      await reword(tx, schoolId, survey.texts);
-    });
+    await stored.deleteTriplessCorrections(this.database, schoolId, before);
+    await this.mentions.reword({ schoolId, since: before, leaving: survey.childIds }, survey.texts);
     for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {
       await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
     }

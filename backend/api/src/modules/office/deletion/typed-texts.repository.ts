@@ -1,0 +1,145 @@
+import { and, eq, gte, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import type { Queries } from '../../../infra/database/database';
+import * as tables from '../../../infra/database/schema';
+
+const { actions, buses, corrections, feedback, marks, students, tripRiders, trips } = tables;
+const query = new QueryBuilder({ casing: 'snake_case' });
+
+/** Which of a school's texts are wanted: those that a deletion would leave. */
+export interface TextScope {
+  schoolId: string;
+  /** The first day whose trips stay. */
+  since: string;
+  /** The children and guests whose own records go. */
+  leaving: string[];
+}
+
+/** A column that people type into, and so could name a child in. */
+export interface TypedColumn {
+  /** What a clerk would call it. */
+  place: string;
+  column: PgColumn;
+  /** `busId` is given if the column is read a bus at a time, as the long tables are. */
+  rows(scope: TextScope, busId: string): SQL | undefined;
+  byBus?: boolean;
+  /** It is meant to name someone else, who may have the child's name, so a person must judge. */
+  namesOthers?: boolean;
+}
+
+function isAmong(column: PgColumn, ids: string[]): SQL {
+  return sql`coalesce(${column} = any(${sql.param(ids)}::uuid[]), false)`;
+}
+
+const isNotAmong = (column: PgColumn, ids: string[]): SQL => sql`not ${isAmong(column, ids)}`;
+
+/** A running trip is left alone, since its driver needs its names. */
+function endedTrips({ since }: TextScope, busId: string): SQL | undefined {
+  return and(eq(trips.busId, busId), gte(trips.date, since), ne(trips.state, 'in_progress'));
+}
+
+function ofTrips(table: typeof marks | typeof actions | typeof tripRiders): TypedColumn['rows'] {
+  return (scope, busId) =>
+    and(
+      inArray(
+        table.tripId,
+        query.select({ id: trips.id }).from(trips).where(endedTrips(scope, busId)),
+      ),
+      isNotAmong(table.studentId, scope.leaving),
+    );
+}
+
+/** A correction's lines share one note, which is the child's if any line is. */
+function isCorrectionOf({ schoolId, leaving }: Omit<TextScope, 'since'>): SQL {
+  const isAbout = or(isAmong(corrections.childId, leaving), isAmong(corrections.riderId, leaving));
+  const about = query
+    .select({ id: corrections.id })
+    .from(corrections)
+    .where(and(eq(corrections.schoolId, schoolId), isAbout));
+  return inArray(corrections.id, about);
+}
+
+const ofCorrections: TypedColumn['rows'] = (scope) =>
+  and(
+    eq(corrections.schoolId, scope.schoolId),
+    gte(corrections.date, scope.since),
+    sql`not ${isCorrectionOf(scope)}`,
+  );
+
+/** A transporter's feedback may name no school, or another of theirs. */
+const ofFeedback: TypedColumn['rows'] = ({ schoolId }) => {
+  const links = tables.transporterSchools;
+  const linked = query.select({ id: links.transporterId }).from(links);
+  return or(
+    eq(feedback.schoolId, schoolId),
+    isNull(feedback.schoolId),
+    inArray(feedback.transporterId, linked.where(eq(links.schoolId, schoolId))),
+  );
+};
+
+const ofStudents: TypedColumn['rows'] = ({ schoolId, leaving }) =>
+  and(eq(students.schoolId, schoolId), isNotAmong(students.id, leaving));
+
+const ofGuests: TypedColumn['rows'] = (scope, busId) =>
+  and(ofTrips(tripRiders)(scope, busId), eq(tripRiders.guest, true), isNull(tripRiders.matchedTo));
+
+const ofBuses: TypedColumn['rows'] = ({ schoolId }) => eq(buses.schoolId, schoolId);
+
+const byBus = true;
+const DRIVER = { place: "a driver's name", byBus, namesOthers: true };
+const STOP = { place: "a stop's name", namesOthers: true };
+const ROUTE = { place: "a route's name", namesOthers: true };
+
+/** A test fails when a text column is added that is neither here nor known to hold no typing. */
+export const TYPED_COLUMNS: readonly TypedColumn[] = [
+  { place: "a transporter's note", column: corrections.note, rows: ofCorrections },
+  { place: 'feedback', column: feedback.text, rows: ofFeedback },
+  { place: 'feedback', column: feedback.category, rows: ofFeedback },
+  { place: "another child's note", column: students.driverNote, rows: ofStudents },
+  { place: "a guest's name", column: tripRiders.name, rows: ofGuests, byBus },
+  { place: "a guest's name", column: actions.guestName, rows: ofTrips(actions), byBus },
+  { ...DRIVER, column: trips.driverName, rows: endedTrips },
+  { ...DRIVER, column: trips.busCheckedBy, rows: endedTrips },
+  { ...DRIVER, column: marks.markedBy, rows: ofTrips(marks) },
+  { ...DRIVER, column: actions.markedBy, rows: ofTrips(actions) },
+  { ...STOP, column: tripRiders.stopName, rows: ofTrips(tripRiders), byBus },
+  { ...ROUTE, column: buses.routeName, rows: ofBuses },
+  { ...ROUTE, column: trips.routeName, rows: endedTrips, byBus },
+];
+
+/** Each different value once. */
+export async function textsIn(
+  { db }: Queries,
+  { column, rows }: TypedColumn,
+  scope: TextScope,
+  busId: string,
+): Promise<string[]> {
+  const found = await db
+    .selectDistinct({ text: column })
+    .from(column.table)
+    .where(and(rows(scope, busId), isNotNull(column)));
+  return found.map(({ text }) => String(text));
+}
+
+export async function replaceText(
+  { db }: Queries,
+  { column, rows }: TypedColumn,
+  scope: TextScope,
+  { busId, text, reworded }: { busId: string; text: string; reworded: string },
+): Promise<void> {
+  // The schema's columns are named by their keys.
+  await db
+    .update(column.table)
+    .set({ [column.name]: reworded })
+    .where(and(rows(scope, busId), eq(column, text)));
+}
+
+export async function deleteNotesOn(
+  { db }: Queries,
+  scope: Omit<TextScope, 'since'>,
+): Promise<void> {
+  await db
+    .update(corrections)
+    .set({ note: null })
+    .where(and(eq(corrections.schoolId, scope.schoolId), isCorrectionOf(scope)));
+}

@@ -37,7 +37,10 @@ export type OfficeSchool = z.infer<typeof officeSchoolSchema>;
 export const transporterRefSchema = z.object({ email: emailSchema });
 export type TransporterRef = z.infer<typeof transporterRefSchema>;
 
-const schoolCodesSchema = z.array(schoolCodeSchema).min(1, 'Name at least one school.').max(500);
+export const schoolCodesSchema = z
+  .array(schoolCodeSchema)
+  .min(1, 'Name at least one school.')
+  .max(500);
 
 export const inviteSchema = transporterRefSchema.extend({ schools: schoolCodesSchema });
 export type Invite = z.infer<typeof inviteSchema>;

@@ -6,9 +6,11 @@ import { AccessTokens } from './access/access-tokens';
 import { AccessGuard } from './access/access.guard';
 import { Callers } from './access/callers';
 import { DriverAccess } from './access/driver-access';
+import { OfficeAccess } from './access/office-access';
 import { TransporterAccess } from './access/transporter-access';
 import { Clock } from './clock';
 import { ErrorFilter } from './error.filter';
+import { OfficeLog } from './office-log/office-log';
 import { Secrets } from './secrets';
 import { Vacancy } from './vacancy';
 
@@ -31,6 +33,8 @@ export class CommonModule {
       AccessTokens,
       Callers,
       DriverAccess,
+      OfficeAccess,
+      OfficeLog,
       TransporterAccess,
       Vacancy,
     ];

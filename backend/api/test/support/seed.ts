@@ -120,6 +120,16 @@ export class Seed {
     return { ...row!, sessionId, token: this.accessToken(sessionId) };
   }
 
+  /** A member of the office's staff, signed in, who is no transporter. */
+  async staff(schoolIds: string[] | 'all', fields: Fields<typeof tables.transporters> = {}) {
+    const account = await this.transporter([], { isTransporter: false, ...fields });
+    const roles = schoolIds === 'all' ? [null] : schoolIds;
+    await this.db
+      .insert(tables.staffRoles)
+      .values(roles.map((schoolId) => ({ accountId: account.id, schoolId })));
+    return account;
+  }
+
   /** A new access token, for after the clock has been moved. */
   accessToken(sessionId: string): string {
     return this.api.app.get(AccessTokens).issue(sessionId);

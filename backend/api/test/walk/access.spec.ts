@@ -1,6 +1,7 @@
 import { API_PREFIX } from '@school-transport/types';
 import { describe, expect, it } from 'vitest';
 import { runTrip } from '../fleet/support';
+import { OFFICE_KEY } from '../support';
 import { OUTSIDERS, type Outsider } from './outsiders';
 import { databaseDigest, send, useWatchedApi, type Route } from './routes';
 import { CHILD, makeWorld, rightfulRequest, samples } from './world';
@@ -9,9 +10,16 @@ const { api, routes } = useWatchedApi();
 
 const closedRoutes = () => routes.filter(({ endpoint }) => endpoint?.access !== 'anyone');
 
+const officeRoutes = () => routes.filter(({ endpoint }) => endpoint?.access === 'office');
+
+const FOR_ANY_STAFF = ['GET /office/schools', 'GET /office/staff/me'];
+const FOR_STAFF_OF_ALL_SCHOOLS = ['POST /office/schools'];
+
 /** The status that must refuse them, or null where the route deals only with what is theirs. */
-function refusalFor({ role }: Outsider, { path, endpoint }: Route): number | null {
+function refusalFor({ role }: Outsider, { name, path, endpoint }: Route): number | null {
   if (!role) return 401;
+  if (endpoint?.access === 'account') return role === 'driver' ? 403 : null;
+  if (role === 'staff') return FOR_ANY_STAFF.includes(name) ? null : 403;
   // A transporter's feedback names the school in its body.
   if (endpoint?.access === 'either') return role === 'transporter' ? 403 : null;
   return endpoint?.access !== role || path.includes(':') ? 403 : null;
@@ -40,6 +48,32 @@ describe('every route', () => {
 
       expect.soft(status, `${route.name}: ${text}`).toBeOneOf([200, 204, 401, 409]);
       if (route.endpoint?.access !== 'anyone') expect.soft(status, route.name).not.toBe(401);
+    }
+  });
+
+  it("of the office admits the school's staff, and logs what they change, with no child's name", async () => {
+    for (const route of officeRoutes()) {
+      const world = await makeWorld(api);
+      const forAll = FOR_STAFF_OF_ALL_SCHOOLS.includes(route.name);
+      const { token, email } = await api.seed.staff(forAll ? 'all' : [world.school.id]);
+      const { status, text } = await send(api, { ...rightfulRequest(api, world, route), token });
+      const log = await api.get('/office/log', OFFICE_KEY).expect(200);
+
+      expect.soft(status, `${route.name}: ${text}`).toBeOneOf([200, 204, 409]);
+      const changed = status !== 409 && route.method !== 'GET' && route.endpoint?.log !== false;
+      if (changed) expect.soft(log.body[0].email, route.name).toBe(email);
+      expect.soft(log.text, route.name).not.toContain(CHILD);
+    }
+  });
+
+  it("but the office's and the account's is closed to the school's own staff", async () => {
+    const world = await makeWorld(api);
+    const { token } = await api.seed.staff('all');
+
+    for (const route of closedRoutes()) {
+      if (['office', 'account'].includes(route.endpoint!.access)) continue;
+      const { status } = await send(api, { ...rightfulRequest(api, world, route), token });
+      expect.soft(status, route.name).toBe(403);
     }
   });
 

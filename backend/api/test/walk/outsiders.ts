@@ -4,7 +4,7 @@ import type { World } from './world';
 export interface Outsider {
   token: string | undefined;
   /** Absent for someone with no valid session. */
-  role?: 'driver' | 'transporter';
+  role?: 'driver' | 'transporter' | 'staff';
   /** A bus that is rightly theirs. */
   home?: { id: string; schoolId: string };
   /** What makes them an outsider, for those who were not one from the start. */
@@ -33,6 +33,17 @@ export const OUTSIDERS: Record<string, (api: TestApi, world: World) => Promise<O
     const home = await api.seed.bus((await api.seed.school()).id);
     const { token } = await api.seed.transporter([home.schoolId]);
     return { token, role: 'transporter', home };
+  },
+
+  "another school's office staff": async (api) => {
+    const { token } = await api.seed.staff([(await api.seed.school()).id]);
+    return { token, role: 'staff' };
+  },
+
+  'a member of staff who has just been removed': async (api, { school }) => {
+    const { token, email } = await api.seed.staff([school.id]);
+    const loseAccess = () => api.post('/office/staff/remove', { email }, OFFICE_KEY).expect(200);
+    return { token, loseAccess };
   },
 
   'a transporter who has just been unlinked': async (api, { school }) => {

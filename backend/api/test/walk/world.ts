@@ -14,7 +14,17 @@ export async function makeWorld(api: TestApi) {
   const trip = await runTrip(api, bus.id, 'to_school');
   const { qr } = await api.seed.driverCode(bus.id);
   const guestId = await trip.guest('Noor Aziz');
-  return { user, school: user.school, bus, trip, guestId, qr, invitation: await user.invite() };
+  const clerk = await api.seed.staff([user.school.id]);
+  return {
+    user,
+    clerk,
+    school: user.school,
+    bus,
+    trip,
+    guestId,
+    qr,
+    invitation: await user.invite(),
+  };
 }
 
 export type World = Awaited<ReturnType<typeof makeWorld>>;
@@ -61,12 +71,12 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /auth/end-session': ['anyone', { endKey: 'unknown' }],
     'POST /driver/sessions': ['anyone', { qr: world.qr, deviceId: 'phone' }],
 
-    'GET /account': ['transporter'],
-    'POST /account/password': ['transporter', { current: PASSWORD, next: 'green bus 43' }],
-    'POST /account/password/keep': ['transporter'],
-    'POST /account/two-factor': ['transporter'],
-    'POST /account/two-factor/confirm': ['transporter', { code }],
-    'POST /account/two-factor/disable': ['transporter', { password: PASSWORD, code }],
+    'GET /account': ['account'],
+    'POST /account/password': ['account', { current: PASSWORD, next: 'green bus 43' }],
+    'POST /account/password/keep': ['account'],
+    'POST /account/two-factor': ['account'],
+    'POST /account/two-factor/confirm': ['account', { code }],
+    'POST /account/two-factor/disable': ['account', { password: PASSWORD, code }],
     'GET /children': ['transporter', { q: 'zuleikha' }],
     'POST /children/search': ['transporter', { q: 'zuleikha' }],
     'GET /flag-counts': ['transporter'],
@@ -112,6 +122,13 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
     'GET /office/schools/:code/register': ['office', { from: '2026-03-01', to: '2026-03-31' }],
     'GET /office/schools/:code/today': ['office'],
+    'GET /office/log': ['office', { school: world.school.code, before: randomUUID() }],
+    'GET /office/staff': ['office', { school: world.school.code }],
+    'GET /office/staff/me': ['office'],
+    'POST /office/staff/invite': ['office', { email: world.clerk.email, schools }],
+    'POST /office/staff/remove': ['office', { email: world.clerk.email, schools }],
+    'POST /office/staff/unlock': ['office', { email: world.clerk.email }],
+    'POST /office/staff/reset-two-factor': ['office', { email: world.clerk.email }],
     'GET /office/transporters': ['office', { school: world.school.code }],
     'POST /office/transporters/invite': ['office', { email, schools }],
     'POST /office/transporters/unlink': ['office', { email, schools, regenerate: true }],
@@ -125,13 +142,20 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
 export function rightfulRequest(api: TestApi, world: World, { name, method, path }: Route) {
   const [access, input] = samples(api, world)[name]!;
   const { user, school, bus, trip } = world;
-  const tokens = { transporter: user.token, either: user.token, driver: trip.token };
+  const tokens = {
+    account: user.token,
+    transporter: user.token,
+    either: user.token,
+    driver: trip.token,
+  };
   const request: RawRequest = {
     method,
     path,
     params: {
       schoolId: school.id,
       code: school.code,
+      number: bus.number,
+      studentId: bus.students[0]!.externalId,
       busId: bus.id,
       tripId: trip.id,
       childId: bus.students[0]!.id,

@@ -111,6 +111,26 @@ function addTransporterCommands(office: Command): void {
     .option(...regenerate);
 }
 
+function addStaffCommands(office: Command): void {
+  const staff = office.command('staff').description("manage who may use the office's page");
+  const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
+  add(staff, 'invite <email>', "print a link into the office's page", 'inviteStaff')
+    .option(...schools)
+    .option('--all-schools', 'every school, and the right to add schools');
+  add(staff, 'list', 'list the staff', 'listStaff').option(
+    '--school <code>',
+    'of this school only',
+  );
+  add(
+    staff,
+    'remove <email>',
+    'take the office role away, or only for some schools',
+    'removeStaff',
+  ).option(...schools);
+  add(staff, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlockStaff');
+  add(staff, 'reset-two-factor <email>', 'turn two-factor off', 'resetStaffTwoFactor');
+}
+
 export function defineOfficeCommands(program: Command): void {
   const office = program
     .command('office')
@@ -122,4 +142,5 @@ export function defineOfficeCommands(program: Command): void {
   addRecordCommands(office);
   addDeletionCommands(office);
   addTransporterCommands(office);
+  addStaffCommands(office);
 }

@@ -10,6 +10,8 @@ import {
   purgeReportSchema,
   rosterRowsSchema,
   schoolDriverCodesSchema,
+  staffInvitationSchema,
+  staffMemberSchema,
   withdrawalSchema,
 } from '@school-transport/types';
 import type * as Api from '@school-transport/types';
@@ -29,7 +31,7 @@ function query(values: Record<string, string | undefined>): URLSearchParams {
 export class OfficeClient {
   private readonly server: OfficeConnection;
 
-  constructor(address: OfficeAddress) {
+  constructor(private readonly address: OfficeAddress) {
     this.server = new OfficeConnection(address);
   }
 
@@ -116,6 +118,23 @@ export class OfficeClient {
   resetTwoFactor(email: string): Promise<Api.OfficeTransporter> {
     const route = 'POST /transporters/reset-two-factor';
     return this.server.call(officeTransporterSchema, route, { email });
+  }
+
+  /** A server with no PUBLIC_URL gives a link with no host, so the one that reached it is used. */
+  async inviteStaff(invite: Api.StaffInvite): Promise<Api.StaffInvitation> {
+    const invitation = await this.server.call(staffInvitationSchema, 'POST /staff/invite', invite);
+    return { ...invitation, link: new URL(invitation.link, this.address.url).href };
+  }
+
+  staff({ school }: Api.SchoolFilter = {}): Promise<Api.StaffMember[]> {
+    return this.server.call(staffMemberSchema.array(), `GET /staff?${query({ school })}`);
+  }
+
+  changeStaff(
+    change: 'remove' | 'unlock' | 'reset-two-factor',
+    whom: Api.StaffRemoval,
+  ): Promise<Api.StaffMember> {
+    return this.server.call(staffMemberSchema, `POST /staff/${change}`, whom);
   }
 
   feedback(filter: { school?: string; limit?: string } = {}): Promise<Api.OfficeFeedback[]> {

@@ -5,7 +5,12 @@ import type { KeyObject } from 'node:crypto';
 import { Clock } from '../clock';
 import { Secrets } from '../secrets';
 
-/** A transporter's short-lived token. It only names a session; the row decides what it may do. */
+/** By its shape alone. */
+export function isAccessToken(token: string): boolean {
+  return /^eyJ[\w-]+\.[\w-]+\.[\w-]+$/.test(token);
+}
+
+/** An account's short-lived token. It only names a session; the row decides what it may do. */
 @Injectable()
 export class AccessTokens {
   private readonly jwt: JwtService;

@@ -1,13 +1,16 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { ApiError } from '../api-error';
 import { validate } from '../validation';
+import { isAccessToken } from './access-tokens';
 import { bearerOf, type ApiRequest, type Caller } from './caller';
 import { Callers } from './callers';
 import { DriverAccess } from './driver-access';
 import type { Access, EndpointSpec } from './endpoint';
+import { OfficeAccess } from './office-access';
 import { TransporterAccess } from './transporter-access';
 
 const ROLES: Record<Exclude<Access, 'anyone'>, Caller['role'][]> = {
+  account: ['transporter', 'staff'],
   transporter: ['transporter'],
   driver: ['driver'],
   either: ['transporter', 'driver'],
@@ -26,6 +29,7 @@ export class AccessGuard implements CanActivate {
     private readonly callers: Callers,
     private readonly transporters: TransporterAccess,
     private readonly drivers: DriverAccess,
+    private readonly office: OfficeAccess,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -34,13 +38,20 @@ export class AccessGuard implements CanActivate {
     if (!spec) throw new ApiError('wrong_role');
     request.caller = await this.admit(request, spec.access);
     parseInput(request, spec);
+    if (request.caller?.role === 'office')
+      await this.office.checkScope(request.caller, request, spec);
     return true;
   }
 
   async admit(request: ApiRequest, access: Access): Promise<Caller | undefined> {
     if (access === 'anyone') return undefined;
-    const caller = await this.callers.identify(bearerOf(request));
-    if (!caller) throw new ApiError(access === 'office' ? 'wrong_office_key' : 'no_session');
+    const token = bearerOf(request);
+    const known = await this.callers.identify(token);
+    if (!known) {
+      const wantsKey = access === 'office' && !isAccessToken(token);
+      throw new ApiError(wantsKey ? 'wrong_office_key' : 'no_session');
+    }
+    const caller = (access === 'office' && 'office' in known && known.office) || known;
     if (!ROLES[access].includes(caller.role)) throw new ApiError('wrong_role');
     if (caller.role === 'driver') this.drivers.checkScope(caller, request.params);
     if (caller.role === 'transporter') await this.transporters.checkScope(caller, request.params);

@@ -1,13 +1,27 @@
 import { createParamDecorator } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
+/** A member of the office's staff, or with no account a program that holds the office key. */
+export interface OfficeCaller {
+  role: 'office';
+  accountId: string | null;
+  email: string | null;
+  schoolIds: string[] | 'all';
+}
+
 export interface TransporterCaller {
   role: 'transporter';
   sessionId: string;
   transporterId: string;
   /** As linked at this request. */
   schoolIds: string[];
+  /** Who the same account is on the office's routes. */
+  office: OfficeCaller | null;
 }
+
+/** Anyone who has signed in. Staff who are not also transporters have no schools of their own. */
+export type AccountCaller =
+  TransporterCaller | (Omit<TransporterCaller, 'role'> & { role: 'staff' });
 
 export interface DriverCaller {
   role: 'driver';
@@ -21,7 +35,7 @@ export interface DriverCaller {
   otherPhonesHeardAt: string[];
 }
 
-export type Caller = TransporterCaller | DriverCaller | { role: 'office' };
+export type Caller = AccountCaller | DriverCaller | OfficeCaller;
 
 export type ApiRequest = FastifyRequest<{ Params: Partial<Record<string, string>> }> & {
   caller?: Caller;

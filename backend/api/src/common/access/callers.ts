@@ -1,10 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { Settings } from '../../config/settings';
 import { Secrets } from '../secrets';
-import type { Caller } from './caller';
+import type { Caller, OfficeCaller } from './caller';
 import { DriverAccess } from './driver-access';
 import { isDriverToken } from './driver-token';
 import { TransporterAccess } from './transporter-access';
+
+const OFFICE_KEY_HOLDER: OfficeCaller = {
+  role: 'office',
+  accountId: null,
+  email: null,
+  schoolIds: 'all',
+};
 
 @Injectable()
 export class Callers {
@@ -20,7 +27,7 @@ export class Callers {
     const { officeKey } = this.settings;
     // Comparing takes two hashes, which every mark would otherwise pay for.
     const couldBeKey = isDriverToken(token) === isDriverToken(officeKey);
-    if (couldBeKey && this.secrets.same(token, officeKey)) return { role: 'office' };
+    if (couldBeKey && this.secrets.same(token, officeKey)) return OFFICE_KEY_HOLDER;
     return isDriverToken(token) ? this.drivers.identify(token) : this.transporters.identify(token);
   }
 }

@@ -1,4 +1,4 @@
-import { applyDecorators, HttpCode } from '@nestjs/common';
+import { applyDecorators, HttpCode, UseInterceptors } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import {
   ApiBearerAuth,
@@ -11,9 +11,10 @@ import {
 } from '@nestjs/swagger';
 import { errorReplySchema } from '@school-transport/types';
 import { z } from 'zod';
+import { OfficeLogInterceptor } from '../office-log/office-log.interceptor';
 
-/** `either` is a transporter or a driver. */
-export type Access = 'anyone' | 'transporter' | 'driver' | 'either' | 'office';
+/** `either` is a transporter or a driver; `account` is a transporter or a member of staff. */
+export type Access = 'anyone' | 'account' | 'transporter' | 'driver' | 'either' | 'office';
 
 export interface EndpointSpec {
   access: Access;
@@ -25,6 +26,16 @@ export interface EndpointSpec {
   reply?: z.ZodType | `${string}/${string}`;
   /** In bytes, where the usual limit is too small. The caller is then checked before it is read. */
   bodyLimit?: number;
+  /**
+   * Loosens `OfficeAccess`'s rule for an office route. `any staff`: the handler itself keeps to the
+   * caller's schools. `named schools`: it touches a person in those schools and nowhere else.
+   */
+  scope?: 'any staff' | 'named schools';
+  /**
+   * An office route's line in the log: fixed words, with no child's name. Without it a GET has no
+   * line, and any other method has its summary.
+   */
+  log?: string | false | ((body: never) => string | false);
 }
 
 declare module 'fastify' {
@@ -65,7 +76,8 @@ const refusal = jsonSchema(errorReplySchema, 'input');
 
 /**
  * Opens a route: says who may call it, what it takes, and how it appears in the OpenAPI document.
- * Path parameters named `schoolId` and `busId` are checked against the caller's scope.
+ * Path parameters named `schoolId` and `busId` are checked against the caller's scope. An office
+ * route is scoped by `OfficeAccess`, and logged.
  */
 export function Endpoint(spec: EndpointSpec): MethodDecorator {
   return applyDecorators(
@@ -74,6 +86,7 @@ export function Endpoint(spec: EndpointSpec): MethodDecorator {
     ApiOperation({ summary: spec.summary }),
     ApiExtension('x-access', spec.access),
     ...(spec.access === 'anyone' ? [] : [ApiBearerAuth()]),
+    ...(spec.access === 'office' ? [UseInterceptors(OfficeLogInterceptor)] : []),
     ...describeInput(spec),
     describeReply(spec),
     ApiResponse({ status: 'default', description: 'Refused', schema: refusal }),

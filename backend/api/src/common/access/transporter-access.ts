@@ -5,14 +5,18 @@ import { ApiError } from '../api-error';
 import { Clock } from '../clock';
 import { asId } from '../validation';
 import { AccessTokens } from './access-tokens';
-import type { TransporterCaller } from './caller';
+import type { AccountCaller, TransporterCaller } from './caller';
 
-type LiveSession = TransporterCaller & { holdsQr: boolean };
+type LiveSession = AccountCaller & { holdsQr: boolean };
 
 const LIVE_SESSIONS = statement<LiveSession>(`
-  select 'transporter' as role, s.id as "sessionId", t.id as "transporterId",
+  select case when t.is_transporter then 'transporter' else 'staff' end as role,
+    s.id as "sessionId", t.id as "transporterId",
     array(select school_id from transporter_schools where transporter_id = t.id) as "schoolIds",
-    exists(select from enrolments where transporter_id = t.id and session_id = s.id) as "holdsQr"
+    exists(select from enrolments where transporter_id = t.id and session_id = s.id) as "holdsQr",
+    (select json_build_object('role', 'office', 'accountId', t.id, 'email', t.email, 'schoolIds',
+        case when bool_or(school_id is null) then '"all"' else json_agg(school_id) end)
+      from staff_roles where account_id = t.id having count(*) > 0) as office
   from sessions s
   join transporters t on t.id = s.transporter_id
   where s.id = any($1::uuid[]) and s.expires_at > $2 and t.disabled_at is null`);
@@ -29,7 +33,7 @@ export class TransporterAccess {
     private readonly clock: Clock,
   ) {}
 
-  async identify(token: string): Promise<TransporterCaller | undefined> {
+  async identify(token: string): Promise<AccountCaller | undefined> {
     const sessionId = this.tokens.sessionOf(token);
     if (!sessionId) return undefined;
     const [session] = await this.live([sessionId]);

@@ -11,7 +11,7 @@ import {
   type TwoFactorDisable,
   type TwoFactorSetup,
 } from '@school-transport/types';
-import { Who, type TransporterCaller } from '../../common/access/caller';
+import { Who, type AccountCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { AccountService } from './account.service';
 
@@ -20,48 +20,48 @@ export class AccountController {
   constructor(private readonly account: AccountService) {}
 
   @Get()
-  @Endpoint({ access: 'transporter', summary: 'Read the account', reply: accountSchema })
-  read(@Who() caller: TransporterCaller): Promise<Account> {
+  @Endpoint({ access: 'account', summary: 'Read the account', reply: accountSchema })
+  read(@Who() caller: AccountCaller): Promise<Account> {
     return this.account.read(caller);
   }
 
   @Post('password')
   @Endpoint({
-    access: 'transporter',
+    access: 'account',
     summary: 'Change the password, and end the other sessions',
     body: passwordChangeSchema,
   })
-  changePassword(@Who() caller: TransporterCaller, @Body() change: PasswordChange): Promise<void> {
+  changePassword(@Who() caller: AccountCaller, @Body() change: PasswordChange): Promise<void> {
     return this.account.changePassword(caller, change);
   }
 
   @Post('password/keep')
   @Endpoint({
-    access: 'transporter',
+    access: 'account',
     summary: 'Keep the password after an enrolment, so that a change needs it again',
   })
-  keepPassword(@Who() caller: TransporterCaller): Promise<void> {
+  keepPassword(@Who() caller: AccountCaller): Promise<void> {
     return this.account.keepPassword(caller);
   }
 
   @Post('two-factor')
   @Endpoint({
-    access: 'transporter',
+    access: 'account',
     summary: 'Get a secret for an authenticator app',
     reply: twoFactorSetupSchema,
   })
-  setUpTwoFactor(@Who() caller: TransporterCaller): Promise<TwoFactorSetup> {
+  setUpTwoFactor(@Who() caller: AccountCaller): Promise<TwoFactorSetup> {
     return this.account.setUpTwoFactor(caller);
   }
 
   @Post('two-factor/confirm')
   @Endpoint({
-    access: 'transporter',
+    access: 'account',
     summary: 'Turn two-factor on with a code from that app',
     body: twoFactorConfirmSchema,
   })
   confirmTwoFactor(
-    @Who() caller: TransporterCaller,
+    @Who() caller: AccountCaller,
     @Body() { code }: TwoFactorConfirm,
   ): Promise<void> {
     return this.account.confirmTwoFactor(caller, code);
@@ -69,14 +69,11 @@ export class AccountController {
 
   @Post('two-factor/disable')
   @Endpoint({
-    access: 'transporter',
+    access: 'account',
     summary: 'Turn two-factor off with the password and a code',
     body: twoFactorDisableSchema,
   })
-  disableTwoFactor(
-    @Who() caller: TransporterCaller,
-    @Body() proof: TwoFactorDisable,
-  ): Promise<void> {
+  disableTwoFactor(@Who() caller: AccountCaller, @Body() proof: TwoFactorDisable): Promise<void> {
     return this.account.disableTwoFactor(caller, proof);
   }
 }

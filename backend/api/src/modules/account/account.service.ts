@@ -6,7 +6,7 @@ import type {
   TwoFactorDisable,
   TwoFactorSetup,
 } from '@school-transport/types';
-import type { TransporterCaller } from '../../common/access/caller';
+import type { AccountCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
 import { Database } from '../../infra/database/database';
 import { AccountLock } from '../auth/account-lock';
@@ -43,7 +43,7 @@ export class AccountService {
     private readonly lock: AccountLock,
   ) {}
 
-  async read(caller: TransporterCaller): Promise<Account> {
+  async read(caller: AccountCaller): Promise<Account> {
     const { account, canSetPassword } = await this.holderOf(caller);
     const { id, email, twoFactorEnabled } = account;
     const schools = await schoolsByIds(this.database, caller.schoolIds);
@@ -51,7 +51,7 @@ export class AccountService {
     return { id, email, twoFactorEnabled, schools, canSetPassword, needsPassword };
   }
 
-  async changePassword(caller: TransporterCaller, change: PasswordChange): Promise<void> {
+  async changePassword(caller: AccountCaller, change: PasswordChange): Promise<void> {
     const fault = passwordFault(change.next, change.current);
     if (fault) throw new ApiError(fault);
     const holder = await this.holderOf(caller);
@@ -79,21 +79,21 @@ export class AccountService {
     throw new ApiError('wrong_password');
   }
 
-  async keepPassword(caller: TransporterCaller): Promise<void> {
+  async keepPassword(caller: AccountCaller): Promise<void> {
     const { account } = await this.holderOf(caller);
     if (account.passwordHash === null) throw new ApiError('password_needed');
     await requireCurrentPassword(this.database, caller.sessionId);
   }
 
-  setUpTwoFactor({ transporterId }: TransporterCaller): Promise<TwoFactorSetup> {
+  setUpTwoFactor({ transporterId }: AccountCaller): Promise<TwoFactorSetup> {
     return this.secondFactor.offer(transporterId);
   }
 
-  async confirmTwoFactor(caller: TransporterCaller, code: string): Promise<void> {
+  async confirmTwoFactor(caller: AccountCaller, code: string): Promise<void> {
     await this.secondFactor.confirm((await this.holderOf(caller)).account, code);
   }
 
-  async disableTwoFactor(caller: TransporterCaller, proof: TwoFactorDisable): Promise<void> {
+  async disableTwoFactor(caller: AccountCaller, proof: TwoFactorDisable): Promise<void> {
     const { account } = await this.holderOf(caller);
     if (!account.twoFactorEnabled) throw new ApiError('two_factor_not_set_up');
     await this.lock.guess(account.email, 'wrong_password', () =>
@@ -120,7 +120,7 @@ export class AccountService {
     });
   }
 
-  private async holderOf({ sessionId }: TransporterCaller): Promise<SessionHolder> {
+  private async holderOf({ sessionId }: AccountCaller): Promise<SessionHolder> {
     const holder = await findHolder(this.database, sessionId);
     if (!holder) throw new ApiError('no_session');
     return holder;

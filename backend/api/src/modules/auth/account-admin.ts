@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../../common/clock';
 import type { Queries } from '../../infra/database/database';
 import { AccountLock } from './account-lock';
-import { holdAccount } from './accounts.repository';
+import { holdAccount, holdOrOpenAccount } from './accounts.repository';
 import { deleteChallenges } from './challenges.repository';
 import { deleteEnrolment } from './enrolments.repository';
 import { EnrolmentsService, type IssuedEnrolment } from './enrolments.service';
@@ -14,10 +15,20 @@ export class AccountAdmin {
   constructor(
     private readonly lock: AccountLock,
     private readonly enrolments: EnrolmentsService,
+    private readonly clock: Clock,
   ) {}
 
+  /** The id of the email's account, held. A new or disabled one starts with no role. */
+  open(tx: Queries, email: string): Promise<string> {
+    return holdOrOpenAccount(tx, email, this.clock.instant());
+  }
+
   /** Replaces the account's earlier enrolment QR, if it has one. */
-  issueEnrolment(tx: Queries, transporterId: string, schoolId: string): Promise<IssuedEnrolment> {
+  issueEnrolment(
+    tx: Queries,
+    transporterId: string,
+    schoolId: string | null,
+  ): Promise<IssuedEnrolment> {
     return this.enrolments.issue(tx, transporterId, schoolId);
   }
 

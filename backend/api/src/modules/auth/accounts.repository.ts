@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queries } from '../../infra/database/database';
-import { transporters } from '../../infra/database/schema';
+import { staffRoles, transporters, transporterSchools } from '../../infra/database/schema';
 
 export type StoredAccount = typeof transporters.$inferSelect;
 
@@ -37,4 +37,18 @@ export async function updateAccount(
   change: Partial<StoredAccount>,
 ): Promise<void> {
   await db.update(transporters).set(change).where(eq(transporters.id, id));
+}
+
+/** An account that is invited back starts afresh: neither its old password nor its schools return. */
+export async function holdOrOpenAccount(tx: Queries, email: string, now: string): Promise<string> {
+  const [{ id, disabledAt }] = (await tx.db
+    .insert(transporters)
+    .values({ email, createdAt: now, isTransporter: false })
+    .onConflictDoUpdate({ target: transporters.email, set: { createdAt: transporters.createdAt } })
+    .returning()) as [StoredAccount];
+  if (disabledAt === null) return id;
+  await tx.db.delete(transporterSchools).where(eq(transporterSchools.transporterId, id));
+  await tx.db.delete(staffRoles).where(eq(staffRoles.accountId, id));
+  await updateAccount(tx, id, { disabledAt: null, passwordHash: null, isTransporter: false });
+  return id;
 }

@@ -17,6 +17,8 @@ import {
 import { deleteSessions } from './sessions.repository';
 
 export interface IssuedEnrolment {
+  /** The secret that `qr` holds. */
+  code: string;
   qr: string;
   expiresAt: string;
 }
@@ -34,7 +36,11 @@ export class EnrolmentsService {
   ) {}
 
   /** A mislaid code is withdrawn by issuing another, along with any sign-in begun with it. */
-  async issue(tx: Queries, transporterId: string, schoolId: string): Promise<IssuedEnrolment> {
+  async issue(
+    tx: Queries,
+    transporterId: string,
+    schoolId: string | null,
+  ): Promise<IssuedEnrolment> {
     const code = randomSecret();
     const expiresAt = this.clock.instant(ENROLMENT_LIFE_MS);
     await holdAccount(tx, transporterId);
@@ -48,7 +54,7 @@ export class EnrolmentsService {
       scanned: false,
       sessionId: null,
     });
-    return { qr: writeQr({ t: 'enrol', s: schoolId, k: code }), expiresAt };
+    return { code, qr: writeQr({ t: 'enrol', s: schoolId ?? '', k: code }), expiresAt };
   }
 
   /** Gives the code's account, held. */
@@ -57,7 +63,7 @@ export class EnrolmentsService {
     if (payload?.t !== 'enrol') throw new ApiError('not_an_enrolment_code');
     const codeHash = this.secrets.hash(payload.k);
     const found = await findEnrolment(tx, codeHash, this.clock.instant());
-    const genuine = found?.schoolId === asId(payload.s);
+    const genuine = found !== undefined && found.schoolId === asId(payload.s);
     const account = genuine && (await holdAccount(tx, found.transporterId));
     const held = account ? await holdEnrolment(tx, account.id) : undefined;
     if (!account || held?.codeHash !== codeHash) throw new ApiError('enrolment_invalid');

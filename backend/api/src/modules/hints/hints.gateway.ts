@@ -78,7 +78,7 @@ export class HintsGateway implements OnModuleInit, BeforeApplicationShutdown {
     const { token } = socket.handshake.auth;
     const caller = typeof token === 'string' ? await this.callers.identify(token) : undefined;
     if (!caller) throw new ApiError('no_session');
-    if (caller.role === 'office') throw new ApiError('wrong_role');
+    if (caller.role === 'office' || caller.role === 'staff') throw new ApiError('wrong_role');
     socket.data.listener = caller;
   }
 

@@ -11,12 +11,15 @@ import { MentionsService } from './deletion/mentions.service';
 import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
+import { OfficeLogController } from './log/office-log.controller';
 import { RegisterController } from './register/register.controller';
 import { RegisterService } from './register/register.service';
 import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
 import { OfficeSchoolsService } from './schools/office-schools.service';
+import { StaffController } from './staff/staff.controller';
+import { StaffService } from './staff/staff.service';
 import { OfficeTodayController } from './today/office-today.controller';
 import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
@@ -32,6 +35,8 @@ import { TransportersService } from './transporters/transporters.service';
     RegisterController,
     OfficeTodayController,
     OfficeFeedbackController,
+    StaffController,
+    OfficeLogController,
   ],
   providers: [
     OfficeSchoolsService,
@@ -44,6 +49,7 @@ import { TransportersService } from './transporters/transporters.service';
     TransportersService,
     RegisterService,
     OfficeFeedbackService,
+    StaffService,
   ],
 })
 export class OfficeModule {}

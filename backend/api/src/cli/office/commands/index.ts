@@ -4,5 +4,6 @@ export * from './feedback';
 export * from './records';
 export * from './roster';
 export * from './schools';
+export * from './staff';
 export * from './today';
 export * from './transporters';

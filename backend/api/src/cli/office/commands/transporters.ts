@@ -27,7 +27,7 @@ export async function invite(
   ]);
 }
 
-function statusOf({ disabled, locked, hasPassword }: OfficeTransporter): string {
+export function statusOf({ disabled, locked, hasPassword }: OfficeTransporter): string {
   if (disabled) return 'disabled';
   if (locked) return 'locked';
   return hasPassword ? 'active' : 'no password yet';

@@ -1,7 +1,17 @@
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { schools } from './schools';
 
+/** Everyone who signs in: transporters, office staff, and those who are both. */
 export const transporters = pgTable('transporters', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
@@ -14,6 +24,8 @@ export const transporters = pgTable('transporters', {
   totpUsedSteps: integer().array().notNull().default([]),
   createdAt: instant().notNull(),
   disabledAt: instant(),
+  /** False for office staff who were never invited as a transporter. */
+  isTransporter: boolean().notNull().default(true),
 });
 
 const transporterId = () =>
@@ -32,7 +44,14 @@ export const transporterSchools = pgTable(
   (table) => [primaryKey({ columns: [table.transporterId, table.schoolId] })],
 );
 
-/** A signed-in transporter. Deleting the row ends the session at once. */
+/** An account's office role for one school, or with no school for all of them. */
+export const staffRoles = pgTable(
+  'staff_roles',
+  { accountId: transporterId(), schoolId: uuid().references(() => schools.id) },
+  (table) => [uniqueIndex('staff_roles_of_account').on(table.accountId, table.schoolId)],
+);
+
+/** A signed-in account. Deleting the row ends the session at once. */
 export const sessions = pgTable(
   'sessions',
   {
@@ -52,8 +71,8 @@ export const sessions = pgTable(
 /** An enrolment QR that nobody has got in with yet. */
 export const enrolments = pgTable('enrolments', {
   transporterId: transporterId().primaryKey(),
-  /** The school named in the QR code. */
-  schoolId: schoolId(),
+  /** The school named in the QR code. An invitation to the office names none. */
+  schoolId: uuid().references(() => schools.id),
   codeHash: text().notNull().unique(),
   expiresAt: instant().notNull(),
   scanned: boolean().notNull().default(false),

@@ -3,6 +3,7 @@ export * from './corrections';
 export * from './drivers';
 export * from './feedback';
 export * from './flags';
+export * from './office-log';
 export * from './rides';
 export * from './schools';
 export * from './system';

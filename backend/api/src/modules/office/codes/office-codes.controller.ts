@@ -15,6 +15,7 @@ export class OfficeCodesController {
   @Endpoint({
     access: 'office',
     summary: "Get every bus's Driver QR code, generating the missing ones and revoking none",
+    log: "Fetched the drivers' codes",
     reply: schoolDriverCodesSchema,
   })
   async ensure(@Param('code') code: string): Promise<SchoolDriverCodes> {

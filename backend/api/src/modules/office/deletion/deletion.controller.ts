@@ -34,6 +34,7 @@ export class DeletionController {
   @Endpoint({
     access: 'office',
     summary: 'Delete everything stored of one child, or preview doing so',
+    log: ({ confirm = false }: Erase) => confirm && 'Erased a child',
     body: eraseSchema,
     reply: erasureSchema,
   })
@@ -56,6 +57,7 @@ export class DeletionController {
   @Endpoint({
     access: 'office',
     summary: "Delete a school's trips before a date, or preview doing so",
+    log: ({ confirm = false }: Purge) => confirm && 'Deleted old trips',
     body: purgeSchema,
     reply: purgeReportSchema,
   })

@@ -18,6 +18,7 @@ export class RegisterController {
   @Endpoint({
     access: 'office',
     summary: 'Stream the register: a line of JSON for each child on each trip, then {"complete"}',
+    log: 'Downloaded the register',
     query: registerRangeSchema,
     reply: JSON_LINES,
   })

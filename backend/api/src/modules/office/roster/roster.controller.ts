@@ -23,6 +23,7 @@ export class RosterController {
   @Endpoint({
     access: 'office',
     summary: "Replace a school's whole roster, or preview doing so",
+    log: 'Imported the roster',
     body: rosterImportSchema,
     reply: importReportSchema,
     // The largest file, and the field names that JSON repeats on every row.
@@ -41,6 +42,7 @@ export class RosterController {
   @Endpoint({
     access: 'office',
     summary: "Read a school's roster as rows that import with no change",
+    log: 'Downloaded the roster',
     reply: rosterRowsSchema,
   })
   async read(@Param('code') code: string): Promise<RosterRows> {

@@ -1,6 +1,7 @@
 import { Body, Controller, Get, Param, Patch, Post } from '@nestjs/common';
 import { newSchoolSchema, officeSchoolSchema, schoolEditSchema } from '@school-transport/types';
 import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/types';
+import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
 import { OfficeSchoolsService } from './office-schools.service';
 
@@ -12,6 +13,7 @@ export class OfficeSchoolsController {
   @Endpoint({
     access: 'office',
     summary: 'Add a school',
+    log: 'Added a school',
     body: newSchoolSchema,
     reply: officeSchoolSchema,
   })
@@ -20,9 +22,16 @@ export class OfficeSchoolsController {
   }
 
   @Get()
-  @Endpoint({ access: 'office', summary: 'List the schools', reply: officeSchoolSchema.array() })
-  list(): Promise<OfficeSchool[]> {
-    return this.schools.list();
+  @Endpoint({
+    access: 'office',
+    scope: 'any staff',
+    summary: "List the caller's schools",
+    reply: officeSchoolSchema.array(),
+  })
+  async list(@Who() { schoolIds }: OfficeCaller): Promise<OfficeSchool[]> {
+    return (await this.schools.list()).filter(
+      ({ id }) => schoolIds === 'all' || schoolIds.includes(id),
+    );
   }
 
   @Get(':code')
@@ -35,6 +44,7 @@ export class OfficeSchoolsController {
   @Endpoint({
     access: 'office',
     summary: "Change a school's name, city or timezone",
+    log: "Changed the school's settings",
     body: schoolEditSchema,
     reply: officeSchoolSchema,
   })

@@ -30,6 +30,12 @@ export class OfficeSchoolsService {
     throw new ApiError('not_found', `No school has the code ${wanted.slice(0, 40)}.`);
   }
 
+  async idsOf(codes: string[]): Promise<string[]> {
+    const ids = [];
+    for (const code of codes) ids.push((await this.byCode(code)).id);
+    return ids;
+  }
+
   async edit(wanted: string, edit: SchoolEdit): Promise<OfficeSchool> {
     const school = { ...(await this.byCode(wanted)), ...edit };
     const busIds = await this.database.holding('school', school.id, async (tx) => {

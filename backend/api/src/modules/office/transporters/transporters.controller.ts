@@ -35,6 +35,7 @@ export class TransportersController {
   @Endpoint({
     access,
     summary: 'Link a new or existing transporter to schools, and issue an enrolment QR code',
+    log: 'Invited a transporter',
     body: inviteSchema,
     reply: invitationSchema,
   })
@@ -46,6 +47,8 @@ export class TransportersController {
   @Endpoint({
     access,
     summary: 'Take schools away from a transporter',
+    scope: 'named schools',
+    log: 'Removed a transporter',
     body: unlinkSchema,
     reply: withdrawalSchema,
   })
@@ -57,6 +60,7 @@ export class TransportersController {
   @Endpoint({
     access,
     summary: "End all of a transporter's access",
+    log: "Disabled a transporter's account",
     body: disableSchema,
     reply: withdrawalSchema,
   })
@@ -68,6 +72,7 @@ export class TransportersController {
   @Endpoint({
     access,
     summary: 'Lift the lock after failed sign-ins',
+    log: 'Unlocked an account',
     body: transporterRefSchema,
     reply: officeTransporterSchema,
   })
@@ -79,6 +84,7 @@ export class TransportersController {
   @Endpoint({
     access,
     summary: "Turn a transporter's two-factor off",
+    log: 'Turned two-factor off',
     body: transporterRefSchema,
     reply: officeTransporterSchema,
   })

@@ -9,25 +9,17 @@ export const LIST = statement<Omit<OfficeTransporter, 'locked'>>(`
       where l.transporter_id = t.id order by s.code
     ) as schools
   from transporters t
-  where ($1::text is null or t.email = $1)
+  where t.is_transporter and ($1::text is null or t.email = $1)
     and ($2::uuid is null or exists (
       select from transporter_schools l where l.transporter_id = t.id and l.school_id = $2))
   order by t.email`);
 
-export const CREATE = statement(`
-  insert into transporters (email, created_at) values ($1, $2) on conflict do nothing`);
-
 export const LOCK = statement<{ id: string; disabled: boolean }>(`
   select id, disabled_at is not null as disabled from transporters
-  where email = $1 for no key update`);
+  where email = $1 and is_transporter for no key update`);
 
 export const DISABLE = statement(`
   update transporters set disabled_at = coalesce(disabled_at, $2) where id = $1`);
-
-/** An account invited back starts afresh: neither its old password nor its old schools return. */
-export const REOPEN = statement(`
-  with unlinked as (delete from transporter_schools where transporter_id = $1)
-  update transporters set disabled_at = null, password_hash = null where id = $1`);
 
 export const LINK = statement(`
   insert into transporter_schools (transporter_id, school_id)

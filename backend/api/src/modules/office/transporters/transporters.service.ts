@@ -5,6 +5,7 @@ import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Database, type Queries } from '../../../infra/database/database';
 import { AccountAdmin } from '../../auth/account-admin';
+import { updateAccount } from '../../auth/accounts.repository';
 import { DriverCodesService } from '../../driver-codes/driver-codes.service';
 import { Hints } from '../../hints/hints';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
@@ -41,19 +42,18 @@ export class TransportersService {
   }
 
   async invite({ email, schools }: Api.Invite): Promise<Api.Invitation> {
-    const schoolIds = await this.idsOf(schools);
-    const enrolment = await this.database.transaction(async (tx) => {
-      await tx.run(sql.CREATE, [email, this.clock.instant()]);
-      const { id, disabled } = await lock(tx, email);
-      if (disabled) await tx.run(sql.REOPEN, [id]);
+    const schoolIds = await this.schools.idsOf(schools);
+    const { qr, expiresAt } = await this.database.transaction(async (tx) => {
+      const id = await this.accounts.open(tx, email);
+      await updateAccount(tx, id, { isTransporter: true });
       await tx.run(sql.LINK, [id, schoolIds]);
       return this.accounts.issueEnrolment(tx, id, schoolIds[0] ?? '');
     });
-    return { ...(await this.find(email)), ...enrolment };
+    return { ...(await this.find(email)), qr, expiresAt };
   }
 
   async unlink({ email, schools, regenerate }: Api.Unlink): Promise<Api.Withdrawal> {
-    const schoolIds = await this.idsOf(schools);
+    const schoolIds = await this.schools.idsOf(schools);
     return this.withdraw(email, regenerate, async (tx, { id }) => {
       const unlinked = await tx.run(sql.UNLINK, [id, schoolIds]);
       return { named: schoolIds, lost: unlinked.map(({ schoolId }) => schoolId) };
@@ -108,12 +108,6 @@ export class TransportersService {
       .map(({ id, school, number }) => ({ id, school, number }))
       .sort((a, b) => a.school.localeCompare(b.school) || byBusNumber(a, b));
     return { ...(await this.find(email)), buses: listed, regenerated };
-  }
-
-  private async idsOf(codes: string[]): Promise<string[]> {
-    const ids = [];
-    for (const code of codes) ids.push((await this.schools.byCode(code)).id);
-    return ids;
   }
 
   private async find(email: string): Promise<Api.OfficeTransporter> {

@@ -7,15 +7,19 @@ import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
 import { DeletionController } from './deletion/deletion.controller';
 import { EraseService } from './deletion/erase.service';
+import { MentionsService } from './deletion/mentions.service';
 import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
+import { OfficeLogController } from './log/office-log.controller';
 import { RegisterController } from './register/register.controller';
 import { RegisterService } from './register/register.service';
 import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
 import { OfficeSchoolsService } from './schools/office-schools.service';
+import { StaffController } from './staff/staff.controller';
+import { StaffService } from './staff/staff.service';
 import { OfficeTodayController } from './today/office-today.controller';
 import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
@@ -31,6 +35,8 @@ import { TransportersService } from './transporters/transporters.service';
     RegisterController,
     OfficeTodayController,
     OfficeFeedbackController,
+    StaffController,
+    OfficeLogController,
   ],
   providers: [
     OfficeSchoolsService,
@@ -38,10 +44,12 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeCodesService,
     BoardChanges,
     EraseService,
+    MentionsService,
     PurgeService,
     TransportersService,
     RegisterService,
     OfficeFeedbackService,
+    StaffService,
   ],
 })
 export class OfficeModule {}

@@ -9,6 +9,8 @@ export * from './fleet/today.hooks';
 export * from './hints/hint-socket';
 export * from './query/api-context';
 export * from './query/keys';
+export type { PagedQuery } from './query/paged';
+export type { TodayApi } from './fleet/today.api';
 export { createQueryClient, isPersistable } from './query/query-client';
 export type { ApiMutation, ApiQuery } from './query/query-client';
 export * from './schools/schools.hooks';

@@ -1,18 +1,19 @@
 import type {
   ChildGroup,
   ChildHistory,
-  CorrectRide,
+  Flag,
   FlagCounts,
-  GroupNames,
-  MatchGuest,
-  Reopening,
-  Resolution,
+  FlagDetail,
+  FlagQuery,
+  NamedChild,
   Today,
 } from '@school-transport/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../query/api-context';
 import { queryKeys } from '../query/keys';
+import { usePaged, type PagedQuery } from '../query/paged';
 import { PERSISTED, type ApiMutation, type ApiQuery } from '../query/query-client';
+import type { TodayApi } from './today.api';
 
 export function useToday(schoolId: string): ApiQuery<Today> {
   const { today } = useApi();
@@ -23,11 +24,35 @@ export function useToday(schoolId: string): ApiQuery<Today> {
   });
 }
 
-export function useGroupNames(schoolId: string, group: ChildGroup): ApiQuery<GroupNames> {
+export function useGroupNames(schoolId: string, group: ChildGroup): PagedQuery<NamedChild> {
+  const { today } = useApi();
+  return usePaged({
+    queryKey: queryKeys.groupNames(schoolId, group),
+    async fetchPage(offset) {
+      const { children, ...page } = await today.names(schoolId, group, offset);
+      return { ...page, items: children };
+    },
+    gcTime: 0,
+  });
+}
+
+export function useFlags(schoolId: string, filter: Omit<FlagQuery, 'offset'>): PagedQuery<Flag> {
+  const { today } = useApi();
+  return usePaged({
+    queryKey: queryKeys.flags(schoolId, filter),
+    async fetchPage(offset) {
+      const { flags, ...page } = await today.flags(schoolId, { ...filter, offset });
+      return { ...page, items: flags };
+    },
+    ...PERSISTED,
+  });
+}
+
+export function useFlag(schoolId: string, flagId: string): ApiQuery<FlagDetail> {
   const { today } = useApi();
   return useQuery({
-    queryKey: queryKeys.groupNames(schoolId, group),
-    queryFn: () => today.names(schoolId, group),
+    queryKey: queryKeys.flag(schoolId, flagId),
+    queryFn: () => today.flag(schoolId, flagId),
     gcTime: 0,
   });
 }
@@ -52,35 +77,18 @@ export function useFlagCounts(): ApiQuery<FlagCounts> {
 
 const { schoolDays, busLists, rosters, childSearches, flagCounts } = queryKeys;
 
-/** A refusal or a lost reply also means that what is on screen may be out of date. */
-function useCorrection<Request>(send: (request: Request) => Promise<void>): ApiMutation<Request> {
+/** Any change to a school's day. A refusal or a lost reply also leaves the screen out of date. */
+export function useDayChange<Request = void>(
+  send: (today: TodayApi, request: Request) => Promise<void>,
+): ApiMutation<Request> {
+  const { today } = useApi();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: send,
+    mutationFn: (request) => send(today, request),
     onSettled: () => {
       for (const queryKey of [schoolDays, busLists, rosters, childSearches, flagCounts]) {
         void client.invalidateQueries({ queryKey });
       }
     },
   });
-}
-
-export function useResolution(busId: string): ApiMutation<Resolution> {
-  const { today } = useApi();
-  return useCorrection((request) => today.resolve(busId, request));
-}
-
-export function useReopening(busId: string): ApiMutation<Reopening> {
-  const { today } = useApi();
-  return useCorrection((request) => today.reopen(busId, request));
-}
-
-export function useCorrectRide(busId: string): ApiMutation<CorrectRide> {
-  const { today } = useApi();
-  return useCorrection((request) => today.correct(busId, request));
-}
-
-export function useMatchGuest(busId: string): ApiMutation<MatchGuest> {
-  const { today } = useApi();
-  return useCorrection((request) => today.matchGuest(busId, request));
 }

@@ -15,10 +15,12 @@ export const queryKeys = {
   childSearches,
   childSearch: (q: string) => [...childSearches, q] as const,
   schoolDays,
-  /** Covers a school's Today, the names behind it and its children's histories. */
+  /** Covers a school's Today, the names behind it, its flags and its children's histories. */
   schoolDay: (schoolId: string) => [...schoolDays, schoolId] as const,
   today: (schoolId: string) => [...schoolDays, schoolId, 'today'] as const,
   groupNames: (schoolId: string, group: string) => [...schoolDays, schoolId, group] as const,
+  flags: (schoolId: string, filter: object) => [...schoolDays, schoolId, 'flags', filter] as const,
+  flag: (schoolId: string, flagId: string) => [...schoolDays, schoolId, 'flag', flagId] as const,
   history: (schoolId: string, childId: string) => [...schoolDays, schoolId, childId] as const,
   flagCounts: ['flag-counts'] as const,
 };

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BusProgress, ChildGroup, Flag, PastRide } from '@school-transport/types';
+import type { BusProgress, ChildGroup, FlagLevel, PastRide } from '@school-transport/types';
 
 /** Every screen, and what it is opened with. */
 export type RouteParams = {
@@ -21,7 +21,9 @@ export type RouteParams = {
   TodayChildren: { schoolId: string; group: ChildGroup };
   /** `childId` may be a guest's. */
   Child: { schoolId: string; childId: string; name: string };
-  Resolve: { flag: Flag; utcOffsetMinutes: number };
+  Flags: { schoolId: string; level?: FlagLevel; busId?: string };
+  Flag: { schoolId: string; flagId: string };
+  Corrections: { schoolId: string };
   Correct: { schoolId: string; childId: string; name: string; ride: PastRide };
   MatchGuest: { schoolId: string; busId: string; tripId: string; guestId: string; name: string };
   SwitchSchool: undefined;

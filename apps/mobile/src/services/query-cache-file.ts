@@ -9,7 +9,7 @@ const KEY = 'transporter.cache';
 export const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
 /** Raise it when a stored reply gains a field or changes its meaning, since none is checked again. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 /** Android cannot read back an entry of more than 2 MB, and a character can take several bytes. */
 const MOST_CHARACTERS = 1_400_000;

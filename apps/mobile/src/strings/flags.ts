@@ -1,60 +1,22 @@
-import type { CorrectionKind, FlagKind } from '@school-transport/types';
+import {
+  FLAG_KINDS,
+  LEVEL_NAMES,
+  type ClosedWhy,
+  type CorrectionKind,
+} from '@school-transport/types';
 import { common } from './common';
 
-const kinds: Record<FlagKind, { title: string; todo: string }> = {
-  child_not_dropped: {
-    title: 'Ended with a child not dropped',
-    todo: 'Phone the driver and have the bus searched.',
-  },
-  brought_back: {
-    title: 'Brought back to school',
-    todo: 'Find out who has the child now, and phone home.',
-  },
-  moved_not_found: {
-    title: 'Moved to another bus, and not found on one',
-    todo: 'Ask the driver which bus, then phone that bus’s driver.',
-  },
-  phones_disagree: {
-    title: 'Two phones disagree about a child',
-    todo: 'Ask the driver how the child left the bus, and phone home.',
-  },
-  no_bus_check: {
-    title: 'Ended without the empty-bus check',
-    todo: 'Have someone walk to the back of the bus now.',
-  },
-  late_action: {
-    title: 'Marks arrived after the end',
-    todo: 'They are not on the record. Count them if they are right.',
-  },
-  no_ride_home: {
-    title: 'Rode in, and has no ride home',
-    todo: 'Ask the school where the child is, then phone home.',
-  },
-  other_bus_not_found: {
-    title: 'Said to be on another bus, and not found on one',
-    todo: 'Ask the driver which bus, then phone that bus’s driver or the school.',
-  },
-  bus_not_started: {
-    title: 'Not started',
-    todo: 'Phone the driver, and find out whether the bus is running.',
-  },
-  guest_unmatched: {
-    title: 'A guest to match',
-    todo: 'Match the guest to a child of the school, so that the ride counts as theirs.',
-  },
-  open_too_long: {
-    title: 'Open for over 3 hours',
-    todo: 'Ask the driver to check the bus and end the trip.',
-  },
-  phone_silent: {
-    title: 'Phone silent for 10 minutes or more',
-    todo: 'Phone the driver. Marks may be waiting on the phone.',
+const kinds = {
+  ...FLAG_KINDS,
+  unknown: {
+    title: 'A flag that this app is too old to explain',
+    advice: 'Phone the driver and find out what is wrong. Then update the app.',
   },
 };
 
-/** What a transporter can say happened. */
-const findings: Record<CorrectionKind, string> = {
-  not_marked: 'Marked by mistake: leave unmarked',
+/** What a transporter can say happened, and the other ways in which a flag closes. */
+const findings: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
+  not_marked: 'Marked by mistake',
   on_bus: 'Is on the bus',
   boarded: 'Rode to school',
   not_dropped: 'Boarded, and no drop is known',
@@ -62,63 +24,97 @@ const findings: Record<CorrectionKind, string> = {
   ...common.explanation,
   confirmed_safe: 'Confirmed safe in another way',
   handed_over: 'Handed over to an adult',
-  arrived: 'The other bus did take them',
+  arrived: 'Another bus took them',
   record_stands: 'The record is right as it is',
   bus_searched: 'The bus was searched and is empty',
   not_searched: 'The bus could not be searched',
   counted: 'Late marks counted',
   not_counted: 'Late marks left uncounted',
-  not_running: 'The bus is not running',
-  running_late: 'The bus is running late',
-  ran_unrecorded: 'The bus ran without the app',
+  not_running: 'Not running today',
+  running_late: 'Running late: ask again in 20 minutes',
+  ran_unrecorded: 'Does not use the app',
   visitor: 'Not a child of this school',
-  reopened: 'Resolved by mistake, and reopened',
+  dealt_with: 'It has been dealt with',
+  not_followed_up: 'Not followed up',
+  reopened: 'Answered by mistake, and reopened',
   matched: 'Guest matched to a child',
   unmatched: 'Guest’s match taken back',
+  voided: 'Trip voided',
+  no_buses: 'No buses today',
+  recorded: 'A later record answered it',
+  replaced: 'Another flag has taken its place. See Today.',
+  unknown: 'Unknown: update the app to read it',
 };
 
 export const flags = {
   kinds,
+  levels: { ...LEVEL_NAMES, unknown: 'Unknown level' },
   findings,
+  title: 'Flag',
+  all: 'Flags',
+  atLevel: (level: string, count: number): string => `${level}: ${count}`,
   count: (count: number): string => (count === 1 ? '1 flag' : `${count} flags`),
   since: (time: string): string => `since ${time}`,
   tapped: (taps: string): string => `A phone also sent: ${taps}`,
-  showAll: (count: number): string => `Show all ${count} children`,
+  showAll: (level: string, count: number): string => `Show all ${count} in ${level}`,
   showAllFlags: (count: number): string => `Show all ${count} flags`,
-  resolve: 'Resolve',
+  none: 'No flag is open here',
+  callDriver: (phone: string): string => `Call the driver: ${phone}`,
+  callGuardian: (phone: string): string => `Call home: ${phone}`,
+  onIt: 'I’m on it',
+  heldBy: (email: string, time: string): string => `${email} is on it, since ${time}`,
+  answer: 'Answer',
   countLate: 'Count late marks',
   counted: 'The late marks are on the record.',
   match: (name: string): string => `Match ${name}`,
-  lately: 'Resolved and corrected',
-  resolvedFlag: (title: string): string => `Resolved: ${title}`,
+  matchTo: (child: string, classSection: string): string => `This is ${child}, ${classSection}`,
+  matchAnother: 'Another child',
+  closed: 'This flag is closed',
+  closedAt: (time: string): string => `Closed at ${time}`,
+  lately: 'Answered and corrected',
+  noneLately: 'Nothing has been answered or corrected lately',
+  resolvedFlag: (title: string): string => `Answered: ${title}`,
   reopenedFlag: (title: string): string => `Reopened: ${title}`,
   byAt: (email: string, time: string): string => `By ${email}, ${time}`,
   was: (name: string, status: string): string => `${name} (was: ${status})`,
+  andMore: (count: number): string => `and ${count} more`,
   note: (note: string): string => `Note: ${note}`,
+  banner: (first: string, others: number): string =>
+    others > 0 ? `Act now: ${first}, and ${others} more` : `Act now: ${first}`,
+  paperwork: {
+    close: 'Close all paperwork',
+    question: (count: number): string =>
+      count === 1 ? 'Close this flag?' : `Close these ${count} flags?`,
+    warning: 'The register will say “Not followed up”, with your email address.',
+    confirm: 'Close as not followed up',
+  },
 } as const;
 
 export const correcting = {
-  who: 'Which children?',
-  everyone: (count: number): string => `All ${count} children`,
-  chooseChild: 'Choose at least one child.',
   what: 'What happened?',
   chooseFinding: 'Choose what happened.',
+  mistake: (tap: string): string => `“${tap}” was a mistake`,
+  takesBack: (tap: string): string => `This takes back “${tap}”.`,
+  willSay: (status: string): string => `The record will say: ${status}.`,
+  whichBus: 'Which bus?',
+  chooseBus: 'Choose the bus that took them.',
+  noOtherBus: 'No other bus can be named for this ride.',
+  wasDropped: 'Has that bus dropped them?',
+  droppedYes: 'Yes, they were dropped',
+  droppedNo: 'Not yet, or nobody knows',
+  chooseDropped: 'Say whether they were dropped.',
   note: 'Note (optional)',
   noteHelp: 'Your colleagues and the register show it, with your email address.',
   save: 'Save',
   saved: 'Saved.',
   maybeSaved: 'It may have been saved already. Trying again is safe.',
-  closed: 'This flag is no longer open',
-  closedHelp: 'It has been resolved, or what it was about has changed.',
   correctTitle: 'Correct the record',
-  explainTitle: 'Explain',
-  driverSees: 'The driver will see the reason.',
   changed: 'This record has just changed. Check it, and choose again.',
   originalKept: 'What the driver tapped is kept beside your correction.',
   discardTitle: 'Discard this note?',
   perhapsSaved: 'It may or may not have been saved.',
   unsaved: 'Nothing has been saved.',
-  reopenChoice: 'Resolved by mistake: reopen the flag',
+  reopenChoice: 'Answered by mistake: reopen the flag',
   reopen: 'Reopen',
   reopenQuestion: (bus: string): string => `Was this a mistake on ${bus}?`,
   reopenWarning: (finding: string): string =>
@@ -135,4 +131,13 @@ export const correcting = {
   unmatchWarning:
     'The ride will no longer count as this child’s, and the guest can be matched again.',
   unmatchConfirm: 'Take it back',
+  voidTrip: 'Started by mistake?',
+  voidQuestion: (direction: string, bus: string): string => `Void the trip “${direction}” of ${bus}?`,
+  voidWarning:
+    'It will not count as a ride for anyone, and the bus can start that trip again. Its taps stay on record. This cannot be undone.',
+  voidConfirm: 'Void the trip',
+  stillAboard: (count: number): string =>
+    count === 1
+      ? '1 child is recorded as aboard. Tap their name and correct this ride first.'
+      : `${count} children are recorded as aboard. Tap each name and correct this ride first.`,
 } as const;

@@ -1,10 +1,10 @@
-import type { ChildStatus, Refusal, Tapped, TripState } from '@school-transport/types';
+import type { ChildStatus, Refusal, Tapped, TripState, WhereaboutsPlace } from '@school-transport/types';
 import { common } from './common';
 
 const explanations = common.explanation;
 
 /** What was recorded, and what follows its time. */
-const statuses: Record<ChildStatus, [what: string, then?: string]> = {
+const statuses: Record<ChildStatus | 'unknown', [what: string, then?: string]> = {
   not_marked: ['Not marked'],
   on_bus: ['Boarded'],
   boarded: ['Boarded'],
@@ -16,13 +16,29 @@ const statuses: Record<ChildStatus, [what: string, then?: string]> = {
   other_bus: [explanations.other_bus],
   transferred: [explanations.transferred],
   returned: [explanations.returned],
+  unknown: ['Unknown'],
 };
 
-const taps: Record<Tapped, string> = {
+const taps: Record<Tapped | 'unknown', string> = {
   boarded: 'Boarded',
   dropped: 'Dropped',
   undo: 'Undo',
   ...explanations,
+  unknown: 'Unknown',
+};
+
+const places: Record<WhereaboutsPlace, string> = {
+  not_seen: 'Not seen on a bus today',
+  on_bus: 'On the bus',
+  rode_in: 'Rode in',
+  dropped: 'Dropped',
+  with_adult: 'With an adult',
+  with_school: 'With the school',
+  between_buses: 'Between buses',
+  with_nobody: 'Nobody is known to have them',
+  confirmed_safe: 'Confirmed safe',
+  not_followed_up: 'Not followed up',
+  unknown: 'Whereabouts unknown',
 };
 
 const refusals: Record<Refusal, string> = {
@@ -49,20 +65,23 @@ const tripStates: Record<TripState, string> = {
   void: 'trip cancelled',
 };
 
-function withTime(what: string, time?: string): string {
+function withTime(what: string, time?: string | null): string {
   return time ? `${what} ${time}` : what;
 }
 
 export const rides = {
   taps,
   tripStates,
-  status(status: ChildStatus, time?: string): string {
+  places,
+  lastKnown: 'Last known',
+  medicalNote: 'Medical note',
+  status(status: keyof typeof statuses, time?: string | null): string {
     const [what, then] = statuses[status];
     return then ? `${withTime(what, time)}, ${then}` : withTime(what, time);
   },
-  unaccounted: (status: string): string => `Unaccounted: ${status}`,
+  atLevel: (level: string, status: string): string => `${level}: ${status}`,
   corrected: 'corrected',
-  resolved: 'resolved',
+  resolved: 'answered',
   lateTaps: 'a late mark is waiting',
   guest: 'Guest',
   asGuest: (name: string): string => `Rode as the guest “${name}”`,
@@ -72,17 +91,16 @@ export const rides = {
   noRide: 'No ride',
   listed: (direction: string, ride: string): string => `${direction}: ${ride}`,
   offRoster: 'No longer on the school’s roster',
-  record: (tapped: Tapped, time?: string): string => withTime(taps[tapped], time),
+  record: (tapped: keyof typeof taps, time?: string | null): string => withTime(taps[tapped], time),
   markedBy: (name: string | null): string => `marked by ${name ?? 'the driver'}`,
   byTransporter: 'put on the record by a transporter',
   fates: { stands: undefined, undone: 'undone', set_aside: 'set aside by a correction' },
-  refused: (tapped: Tapped, when: string, reason: Refusal): string =>
+  refused: (tapped: keyof typeof taps, when: string, reason: Refusal): string =>
     `“${taps[tapped]}”, tapped at ${when}, was refused: ${refusals[reason]}.`,
   history: {
     today: 'Today',
     empty: (days: number): string => `Nothing recorded in the last ${days} days`,
     emptyHelp: 'For earlier trips, ask your transport office for the register.',
     correct: 'Correct',
-    explain: 'Explain',
   },
 } as const;

@@ -5,6 +5,7 @@ import { openSchool, useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useLiveFlagCounts } from '../../transporter/flags/use-live-flag-counts';
 import { Freshness } from '../../transporter/shared/Freshness';
+import { shownData } from '../../transporter/shared/query-state';
 import { FailureNotice } from '../FailureNotice';
 import { SlowNote } from '../SlowNote';
 import { SchoolList } from './SchoolList';
@@ -16,7 +17,7 @@ export function LinkedSchools({ onOpened }: { onOpened?: () => void }): ReactEle
   const query = useAccount();
   const { data: account, error, isFetching, refetch } = query;
   const chosen = useSession((session) => session.school);
-  const flagCounts = useLiveFlagCounts();
+  const flagCounts = shownData(useLiveFlagCounts());
   const retry = (): void => void refetch();
 
   if (!account) {

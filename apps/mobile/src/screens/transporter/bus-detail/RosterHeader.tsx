@@ -1,21 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import type { BusOverview, Roster } from '@school-transport/types';
 import { Button, Notice, space } from '@school-transport/ui';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
+import { childOf } from '../flags/FlagSummary';
+import { flagTotal, levelBadges } from '../flags/levels';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { QUICK_REPLY_MS } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
 import { busStatus } from '../shared/status-words';
 import { TripCard } from './TripCard';
+import { VoidButton } from './VoidButton';
 
 const { busDetail: words, flags: flagWords } = strings.transporter;
 
-/** Flags last until they are resolved, and a pile of them would bury the trips and the names. */
+/** Flags last until they are answered, and a pile of them would bury the trips and the names. */
 const FLAGS_AT_FIRST = 3;
 
 interface RosterHeaderProps {
@@ -27,8 +31,8 @@ interface RosterHeaderProps {
 }
 
 function newsOf(bus: BusOverview, calendar: Calendar): string {
-  const { length } = bus.flags;
-  return dotted(busStatus(bus, calendar).label, length > 0 && flagWords.count(length));
+  const levels = levelBadges(bus.levels).map(({ label }) => label);
+  return dotted(busStatus(bus, calendar).label, ...levels);
 }
 
 /** The bus's flags, and its trips with the latest first. */
@@ -38,14 +42,14 @@ export function RosterHeader({
   calendar,
   readOnly,
 }: RosterHeaderProps): ReactElement {
+  const navigation = useNavigation();
   const { bus, trips, school } = roster;
-  const latest = newer ?? bus;
-  const news = newsOf(latest, calendar);
+  const news = newsOf(newer ?? bus, calendar);
   const behind = news !== newsOf(bus, calendar);
   const staysBehind = useDebounced(behind, QUICK_REPLY_MS) && behind;
   const day = otherDay(calendar.fetchedOn, calendar);
-  const [all, setAll] = useState(false);
-  const flags = all ? latest.flags : latest.flags.slice(0, FLAGS_AT_FIRST);
+  const flags = roster.flags.slice(0, FLAGS_AT_FIRST);
+  const total = flagTotal(bus.levels);
   const heard = bus.lastHeardAt;
   return (
     <View style={styles.summary}>
@@ -56,23 +60,23 @@ export function RosterHeader({
         <FlagCard
           key={flag.id}
           flag={flag}
+          unnamed={!childOf(flag)}
           schoolId={school.id}
           calendar={calendar}
           readOnly={readOnly}
         />
       ))}
-      {flags.length < latest.flags.length && (
+      {flags.length < total && (
         <Button
           variant="secondary"
-          icon="warning"
-          label={flagWords.showAllFlags(latest.flags.length)}
-          onPress={() => setAll(true)}
+          label={flagWords.showAllFlags(total)}
+          onPress={() => navigation.navigate('Flags', { schoolId: school.id, busId: bus.id })}
         />
       )}
       <Heading>{day ? words.earlierDay(day) : words.today}</Heading>
-      {trips.length === 0 && <TripCard trip={null} flags={bus.flags} calendar={calendar} />}
+      {trips.length === 0 && <TripCard trip={null} calendar={calendar} />}
       {[...trips].reverse().map((trip) => (
-        <TripCard key={trip.id} trip={trip} flags={bus.flags} calendar={calendar} />
+        <TripCard key={trip.id} trip={trip} calendar={calendar}><VoidButton bus={bus} trip={trip} disabled={readOnly} /></TripCard>
       ))}
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
     </View>

@@ -1,9 +1,9 @@
 import { directionSchema, type Roster, type RosterEntry } from '@school-transport/types';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
-import { flagBadge } from '../flags/flag-words';
+import { flagBadge } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
-import { noTrip, rideStatus, runLine, type Status } from '../shared/status-words';
+import { noTrip, rideStatus, runLine, whereaboutsStatus, type Status } from '../shared/status-words';
 
 const words = strings.transporter.busDetail;
 const { direction: directions } = strings.common;
@@ -15,7 +15,7 @@ function plain(label: string): Status {
 /** A child's status on each of the roster's trips, and any flag that names them on another run. */
 export function entryStatuses(
   entry: RosterEntry,
-  { bus, trips }: Roster,
+  { bus, trips, flags }: Roster,
   calendar: Calendar,
 ): Status[] {
   const { rides, listing } = entry;
@@ -34,7 +34,12 @@ export function entryStatuses(
   if (statuses.length === 0 && entry.onList)
     statuses.push({ ...plain(noTrip(calendar)), icon: 'clock' });
 
-  for (const flag of bus.flags) {
+  // This bus's record may look well while another's leaves the child unaccounted for.
+  const { level } = entry.whereabouts;
+  if (level && !rides.some((ride) => ride.level === level))
+    statuses.push(whereaboutsStatus(entry.whereabouts, calendar));
+
+  for (const flag of flags) {
     const shown = rides.some(
       ({ date, direction }) => date === flag.date && direction === flag.direction,
     );

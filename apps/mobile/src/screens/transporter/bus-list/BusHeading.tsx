@@ -1,6 +1,6 @@
 import { isOverCapacity } from '@school-transport/rules';
 import type { BusOverview } from '@school-transport/types';
-import { IconTile, space, Text, useLargeText } from '@school-transport/ui';
+import { IconTile, space, Text, useLargeText, type Tone } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
@@ -9,17 +9,17 @@ const words = strings.transporter.busList;
 const { busName } = strings.common;
 
 type Shown = 'number' | 'routeName' | 'studentCount' | 'capacity' | 'hasDriverCode';
-type BusHeadingProps = Pick<BusOverview, Shown> & { flagged: boolean };
+type BusHeadingProps = Pick<BusOverview, Shown> & { tone: Tone };
 
 /** It takes plain values, so that a driver's mark renders only the badges beneath it. */
 export const BusHeading = memo(function BusHeading({
-  flagged,
+  tone,
   ...bus
 }: BusHeadingProps): ReactElement {
   const largeText = useLargeText();
   return (
     <View style={!largeText && styles.top}>
-      {!largeText && <IconTile name="bus" tone={flagged ? 'warning' : 'brand'} />}
+      {!largeText && <IconTile name="bus" tone={tone} />}
       <View style={!largeText && styles.names}>
         <Text variant="title">{busName(bus.number)}</Text>
         <Text variant="caption" ink="quiet">

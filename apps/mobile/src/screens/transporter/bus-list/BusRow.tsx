@@ -1,69 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOverCapacity } from '@school-transport/rules';
 import type { BusOverview } from '@school-transport/types';
-import { Badge, Card, ListRow, space } from '@school-transport/ui';
+import { Badge, Card, space } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { dotted } from '../../../strings/dotted';
-import { flagBeside } from '../flags/flag-words';
+import { LEVEL_LOOKS, levelBadges, topLevel } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
 import { busStatus } from '../shared/status-words';
 import { BusHeading } from './BusHeading';
 
 const words = strings.transporter.busList;
 
-/** A flag lasts until it is resolved, so a bus that nobody looks after gathers many. */
-const MOST_BADGES = 3;
-
 interface BusRowProps {
   bus: BusOverview;
   calendar: Calendar;
 }
 
-function useOpening({ id, number }: BusOverview): () => void {
-  const navigation = useNavigation();
-  return () => navigation.navigate('BusDetail', { busId: id, busNumber: number });
-}
-
 export const BusRow = memo(function BusRow({ bus, calendar }: BusRowProps): ReactElement {
-  const unshown = bus.flags.length - MOST_BADGES;
+  const navigation = useNavigation();
+  const level = topLevel(bus.levels);
+  const open = (): void =>
+    navigation.navigate('BusDetail', { busId: bus.id, busNumber: bus.number });
   return (
-    <Card testID="bus-row" style={styles.card} onPress={useOpening(bus)}>
+    <Card testID="bus-row" style={styles.card} onPress={open}>
       <BusHeading
         number={bus.number}
         routeName={bus.routeName}
         studentCount={bus.studentCount}
         capacity={bus.capacity}
         hasDriverCode={bus.hasDriverCode}
-        flagged={bus.flags.length > 0}
+        tone={level && level !== 'paperwork' ? LEVEL_LOOKS[level].tone : 'brand'}
       />
       <View style={styles.badges}>
         <Badge {...busStatus(bus, calendar)} />
-        {bus.flags.slice(0, MOST_BADGES).map((flag) => (
-          <Badge key={flag.id} {...flagBeside(flag, bus.trip, calendar)} />
+        {levelBadges(bus.levels).map((badge) => (
+          <Badge key={badge.label} {...badge} />
         ))}
-        {unshown > 0 && <Badge icon="warning" tone="warning" label={words.moreFlags(unshown)} />}
         {isOverCapacity(bus) && <Badge icon="warning" tone="warning" label={words.overCapacity} />}
       </View>
     </Card>
-  );
-});
-
-/** Heads a bus's flags. */
-export const FlaggedBusRow = memo(function FlaggedBusRow({
-  bus,
-  calendar,
-}: BusRowProps): ReactElement {
-  return (
-    <ListRow
-      testID="flagged-bus"
-      icon="bus"
-      tone="warning"
-      title={dotted(strings.common.busName(bus.number), bus.routeName)}
-      subtitle={busStatus(bus, calendar).label}
-      onPress={useOpening(bus)}
-    />
   );
 });
 

@@ -1,40 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAccount } from '@school-transport/api-client';
-import { IconButton, radii, space, Text, themedStyles } from '@school-transport/ui';
+import { useFlagCounts } from '@school-transport/api-client';
+import { IconButton, radii, space, Text, useTheme } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { useLiveFlagCounts } from '../flags/use-live-flag-counts';
+import { shownData } from '../shared/query-state';
 
 const { busList: words, flags: flagWords } = strings.transporter;
 
 const LARGEST_SHOWN = 99;
 
-/** Opens the School Picker, and counts the flags at the schools that are not on screen. */
+/** Opens the School Picker. It counts the other schools' Act now flags, or else their Checks. */
 export function SwitchButton({ schoolId }: { schoolId: string }): ReactElement {
-  const alone = useAccount().data?.schools.length === 1;
-  return alone ? <CountingButton flags={0} /> : <WatchingButton schoolId={schoolId} />;
-}
-
-function WatchingButton({ schoolId }: { schoolId: string }): ReactElement {
-  const others = useLiveFlagCounts()?.filter((school) => school.schoolId !== schoolId) ?? [];
-  return <CountingButton flags={others.reduce((sum, { flags }) => sum + flags, 0)} />;
-}
-
-function CountingButton({ flags }: { flags: number }): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
+  const { tones, destructive } = useTheme().colors;
+  // The banner keeps these up to date.
+  const others = shownData(useFlagCounts())?.filter((each) => each.schoolId !== schoolId) ?? [];
+  const urgent = others.some(({ levels }) => levels.act_now > 0);
+  const level = urgent ? 'act_now' : 'check';
+  const count = others.reduce((sum, { levels }) => sum + levels[level], 0);
+  const backgroundColor = urgent ? destructive.fill : tones.warning.fill;
   return (
     <View>
       <IconButton
         icon="switch"
-        label={flags > 0 ? words.switchToFlags(flagWords.count(flags)) : words.switchSchool}
+        label={count > 0 ? words.switchToFlags(flagWords.count(count)) : words.switchSchool}
         onPress={() => navigation.navigate('SwitchSchool')}
       />
-      {flags > 0 && (
-        <View aria-hidden style={styles.count}>
-          <Text variant="compact" ink="onHero" centered>
-            {flags > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : flags}
+      {count > 0 && (
+        <View aria-hidden style={[styles.count, { backgroundColor }]}>
+          <Text variant="compact" ink={urgent ? 'onHero' : 'warning'} centered>
+            {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
           </Text>
         </View>
       )}
@@ -42,15 +38,14 @@ function CountingButton({ flags }: { flags: number }): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: 0,
-    right: -space.xs,
+    end: -space.xs,
     minWidth: 20,
     paddingHorizontal: space.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.destructive.fill,
     pointerEvents: 'none',
   },
-}));
+});

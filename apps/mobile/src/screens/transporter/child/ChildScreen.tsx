@@ -18,6 +18,7 @@ import { useRefresh } from '../shared/use-refresh';
 import { ListedRides } from './ListedRides';
 import { RideCard } from './RideCard';
 import { useLiveHistory } from './use-live-history';
+import { WhereaboutsCard } from './WhereaboutsCard';
 
 const { guest, history: words } = strings.transporter.rides;
 
@@ -67,8 +68,9 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
           history && (
             <View style={styles.stack}>
               {history.flags.map((flag) => (
-                <FlagCard key={flag.id} flag={flag} childId={history.child.id} {...shared} />
+                <FlagCard key={flag.id} flag={flag} unnamed {...shared} />
               ))}
+              <WhereaboutsCard history={history} calendar={calendar} />
               <ListedRides child={history.child} />
             </View>
           )

@@ -5,15 +5,14 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
-import { isToExplain } from '../correcting/explaining';
-import { UnmatchButton } from '../correcting/UnmatchButton';
+import { AskingButton } from '../correcting/ChangeDialog';
 import { CorrectionLines } from '../flags/CorrectionLines';
 import { ButtonPair } from '../shared/ButtonPair';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { rideLine, rideStatus } from '../shared/status-words';
 
-const { rides: words, flags } = strings.transporter;
+const { rides: words, flags, correcting } = strings.transporter;
 
 /** What was tapped, by whom, and what became of it. */
 function eventsOf({ records, refused }: PastRide, calendar: Calendar): string[] {
@@ -75,7 +74,7 @@ export const RideCard = memo(function RideCard({
         {ride.choices.length > 0 && (
           <Button
             {...button}
-            label={isToExplain(ride, calendar) ? words.history.explain : words.history.correct}
+            label={words.history.correct}
             onPress={() => navigation.navigate('Correct', { schoolId, childId, name, ride })}
           />
         )}
@@ -89,7 +88,7 @@ export const RideCard = memo(function RideCard({
           />
         )}
         {tripId && !child.guest && guestName && (
-          <UnmatchButton guest={{ busId, tripId, guestId, name: guestName }} disabled={readOnly} />
+          <AskingButton label={correcting.unmatch} title={correcting.unmatchQuestion(guestName)} message={correcting.unmatchWarning} confirm={correcting.unmatchConfirm} disabled={readOnly} send={(today, id) => today.matchGuest(busId, { id, tripId, guestId, childId: null })} />
         )}
       </ButtonPair>
     </Card>

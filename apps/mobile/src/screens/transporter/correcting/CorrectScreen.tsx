@@ -1,5 +1,5 @@
-import { useCorrectRide } from '@school-transport/api-client';
-import { childStatusSchema, type PastRide } from '@school-transport/types';
+import { useDayChange } from '@school-transport/api-client';
+import { correctRideSchema, type CorrectRide, type PastRide } from '@school-transport/types';
 import { Badge, Card, Notice, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../routes';
@@ -10,10 +10,10 @@ import { Freshness } from '../shared/Freshness';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { rideLine, rideStatus } from '../shared/status-words';
 import { useCalendar } from '../shared/use-calendar';
-import { isToExplain, reasonsFirst } from './explaining';
-import { FindingScreen } from './FindingScreen';
+import { useAnswerForm } from './answer-form';
+import { AnswerScreen } from './AnswerScreen';
+import { correctionChoices } from './choices';
 import { useRequestIds } from './requests';
-import { useFindingForm } from './use-finding-form';
 
 const words = strings.transporter.correcting;
 
@@ -32,15 +32,14 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
   const ride = rides?.find((each) => isSameRide(opened, each)) ?? opened;
   const { date, direction, tripId, riderId, status: was } = ride;
   const calendar = useCalendar(ride.utcOffsetMinutes, query.dataUpdatedAt);
-  const explaining = isToExplain(ride, calendar);
-  const { mutateAsync, isSuccess } = useCorrectRide(ride.busId);
+  const { mutateAsync, isSuccess } = useDayChange((today, request: CorrectRide) =>
+    today.correct(ride.busId, request),
+  );
   const { withId, isAmong } = useRequestIds();
 
-  const form = useFindingForm(null, ({ finding, note }) => {
-    const status = childStatusSchema.parse(finding);
-    return mutateAsync(
-      withId({ date, direction, tripId, riderId, was, status, note: note || undefined }),
-    );
+  const form = useAnswerForm(({ finding: status, note }) => {
+    const request = { date, direction, tripId, riderId, was, status, note: note || undefined };
+    return mutateAsync(correctRideSchema.parse(withId(request)));
   });
 
   // A choice made against one status must not be saved against another.
@@ -48,12 +47,11 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
   useEffect(() => setValue('finding', null), [was, setValue]);
 
   return (
-    <FindingScreen
-      title={explaining ? words.explainTitle : words.correctTitle}
+    <AnswerScreen
+      title={words.correctTitle}
       subtitle={name}
       form={form}
-      findings={explaining ? reasonsFirst(ride.choices) : ride.choices}
-      reopening={was}
+      choices={correctionChoices(ride, { ...calendar, today: date })}
       saved={isSuccess || isAmong(ride.corrections)}
       offline={isOutOfReach(query)}
       pinned={
@@ -66,8 +64,8 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
       <Card>
         <Text variant="strong">{rideLine(ride)}</Text>
         <Badge {...rideStatus(ride, calendar)} />
-        <Captions lines={[explaining ? words.driverSees : words.originalKept]} />
+        <Captions lines={[words.originalKept]} />
       </Card>
-    </FindingScreen>
+    </AnswerScreen>
   );
 }

@@ -6,19 +6,19 @@ import { strings } from '../../../strings';
 import { ChildSearch } from '../find-child/ChildSearch';
 import { Captions } from '../shared/Captions';
 import { listingLines } from '../shared/status-words';
-import { MatchDialog } from './MatchDialog';
+import { ChangeDialog } from './ChangeDialog';
 
 const words = strings.transporter.correcting;
 
 export function MatchGuestScreen({ route, navigation }: ScreenProps<'MatchGuest'>): ReactElement {
-  const { schoolId, ...guest } = route.params;
+  const { schoolId, busId, tripId, guestId, name } = route.params;
   const [chosen, setChosen] = useState<FoundChild>();
   return (
     <ChildSearch
       title={words.matchTitle}
-      subtitle={guest.name}
-      prompt={words.matchPrompt(guest.name)}
-      typedAtFirst={guest.name}
+      subtitle={name}
+      prompt={words.matchPrompt(name)}
+      typedAtFirst={name}
       offered={({ school, onRoster }) => school.id === schoolId && onRoster}
       renderChild={(child) => (
         <Card flush>
@@ -33,10 +33,12 @@ export function MatchGuestScreen({ route, navigation }: ScreenProps<'MatchGuest'
       )}
     >
       {chosen && (
-        <MatchDialog
-          guest={guest}
-          child={chosen}
-          onDone={() => navigation.goBack()}
+        <ChangeDialog
+          title={words.matchQuestion(name, chosen.name, chosen.classSection)}
+          message={words.matchWarning}
+          confirm={words.matchConfirm}
+          send={(today, id) => today.matchGuest(busId, { id, tripId, guestId, childId: chosen.id })}
+          onSaved={() => navigation.goBack()}
           onCancel={() => setChosen(undefined)}
         />
       )}

@@ -1,5 +1,5 @@
 import { ApiFailure } from '@school-transport/api-client';
-import type { Correction, Finding, Flag, FlaggedChild, Resolution } from '@school-transport/types';
+import type { Correction } from '@school-transport/types';
 import { useState } from 'react';
 import { failureMessage } from '../../../services/failure-message';
 import { newId } from '../../../services/ids';
@@ -23,16 +23,6 @@ export function useRequestIds(): RequestIds {
     },
     isAmong: (corrections) => corrections?.some(({ id }) => id === last?.id) ?? false,
   };
-}
-
-/** Each child goes with the status that was on screen, so that the server can tell if it has changed. */
-export function resolution(
-  flag: Flag,
-  finding: Finding,
-  chosen: FlaggedChild[],
-): Omit<Resolution, 'id'> {
-  const children = flag.byChild ? chosen.map(({ id, status }) => ({ id, status })) : undefined;
-  return { flagId: flag.id, finding, children };
 }
 
 export function unsavedMessage(error: unknown): string {

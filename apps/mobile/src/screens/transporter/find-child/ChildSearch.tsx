@@ -3,7 +3,7 @@ import { EmptyState, Notice, Screen, SearchField } from '@school-transport/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import { strings } from '../../../strings';
-import { CardList } from '../shared/CardList';
+import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
@@ -44,6 +44,7 @@ export function ChildSearch({
 
   return (
     <Screen
+      wide
       scroll={false}
       {...titles}
       back={useBack()}
@@ -60,9 +61,9 @@ export function ChildSearch({
         </>
       }
     >
-      <CardList
+      <CardGrid
         data={found?.children.filter(offered)}
-        renderItem={({ item }) => renderChild(item)}
+        renderCard={renderChild}
         ListHeaderComponent={found?.more ? <Notice message={words.more} /> : null}
         ListEmptyComponent={whyEmpty()}
       />

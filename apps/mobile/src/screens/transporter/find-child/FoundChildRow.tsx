@@ -5,11 +5,9 @@ import { dotted } from '../../../strings/dotted';
 import { calendarOf } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { ChildCard } from '../shared/ChildCard';
-import { listingLines, rideLine, rideStatus, type Status } from '../shared/status-words';
+import { listingLines, rideLine, rideStatus, whereaboutsStatus } from '../shared/status-words';
 
-const { findChild, flags, rides } = strings.transporter;
-
-const NOTHING: Status = { label: findChild.nothingRecorded, tone: 'neutral', icon: 'unmarked' };
+const { flags, rides } = strings.transporter;
 
 interface FoundChildRowProps {
   child: FoundChild;
@@ -18,6 +16,9 @@ interface FoundChildRowProps {
 
 export function FoundChildRow({ child, now }: FoundChildRowProps): ReactElement {
   const { id, name, school, ride } = child;
+  const calendar = calendarOf(school.utcOffsetMinutes, now, now);
+  // Whereabouts are today's, so an earlier day's flag is shown by its ride.
+  const flagged = ride?.flag && ride.date !== calendar.today;
   return (
     <ChildCard
       testID="found-child"
@@ -26,9 +27,9 @@ export function FoundChildRow({ child, now }: FoundChildRowProps): ReactElement 
         dotted(child.classSection, school.name),
         ...(child.onRoster ? listingLines(child.listing) : [rides.offRoster]),
       ]}
-      statuses={[ride ? rideStatus(ride, calendarOf(school.utcOffsetMinutes, now, now)) : NOTHING]}
+      statuses={[whereaboutsStatus(child.whereabouts, calendar), ...(flagged ? [rideStatus(ride, calendar)] : [])]}
     >
-      {ride && <Captions lines={[rideLine(ride), ride.flag && flags.kinds[ride.flag].title]} />}
+      {ride?.flag && <Captions lines={[rideLine(ride), flags.kinds[ride.flag].title]} />}
     </ChildCard>
   );
 }

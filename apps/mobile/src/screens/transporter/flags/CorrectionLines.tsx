@@ -4,20 +4,20 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
-import { ReopenButton } from '../correcting/ReopenButton';
+import { AskingButton } from '../correcting/ChangeDialog';
 import { ButtonPair } from '../shared/ButtonPair';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { runLine } from '../shared/status-words';
 
-const { flags: words, rides } = strings.transporter;
+const { flags: words, correcting, rides } = strings.transporter;
 
 interface CorrectionProps {
   correction: Correction;
   calendar: Calendar;
 }
 
-/** How something was resolved or corrected, by whom and when. `about` says of what. */
+/** How something was answered or corrected, by whom and when. `about` says of what. */
 export function CorrectionLines({
   correction: { finding, flag, by, at, note },
   calendar,
@@ -47,13 +47,16 @@ export const CorrectionCard = memo(function CorrectionCard({
   const names = correction.children.map(({ name, was }) =>
     was ? words.was(name, rides.status(was)) : name,
   );
-  const run = dotted(strings.common.busName(correction.busNumber), runLine(correction, calendar));
+  const { id: resolutionId, busId, tripId, finding, childCount } = correction;
+  if (childCount > names.length) names.push(words.andMore(childCount - names.length));
+  const bus = strings.common.busName(correction.busNumber);
+  const run = dotted(bus, runLine(correction, calendar));
   return (
     <Card testID="correction" style={styles.card}>
       <CorrectionLines {...props} about={[run, names.join(', ')]} />
       {correction.reopenable && (
         <ButtonPair>
-          <ReopenButton resolution={correction} disabled={readOnly} />
+          <AskingButton label={correcting.reopen} title={correcting.reopenQuestion(bus)} message={correcting.reopenWarning(words.findings[finding])} confirm={correcting.reopenConfirm} disabled={readOnly} send={(today, id) => today.reopen(busId, { id, resolutionId, tripId })} />
         </ButtonPair>
       )}
     </Card>

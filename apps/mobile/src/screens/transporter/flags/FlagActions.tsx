@@ -1,92 +1,96 @@
 import { useNavigation } from '@react-navigation/native';
-import { useResolution } from '@school-transport/api-client';
-import type { Flag } from '@school-transport/types';
-import { Button, space, useToast } from '@school-transport/ui';
+import type { Flag, FlaggedChild } from '@school-transport/types';
+import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { resolution, unsavedMessage, useRequestIds } from '../correcting/requests';
+import { ChangeButton } from '../correcting/ChangeButton';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 import type { Calendar } from '../shared/calendar';
+import { CallButton } from '../shared/CallButton';
+import { childOf } from './FlagSummary';
 
-const words = strings.transporter.flags;
+const { flags: words, correcting } = strings.transporter;
 
 export interface FlagProps {
   flag: Flag;
   schoolId: string;
   calendar: Calendar;
   readOnly: boolean;
-  /** The child whose own screen this is, and who need not be named. */
-  childId?: string;
+  /** The answers are on this screen, so no button leads to them. */
+  answering?: boolean;
 }
 
-/** Resolve, and before it the usual answer to the flag, where it has one. */
-export function FlagActions({
-  flag,
-  schoolId,
-  calendar,
-  readOnly,
-  childId,
-}: FlagProps): ReactElement {
+/** The calls, the usual answer where a flag has one, "I'm on it", and the way to the other answers. */
+export function FlagActions(props: FlagProps): ReactElement {
+  const { flag, schoolId, readOnly, answering } = props;
   const navigation = useNavigation();
-  const { busId, tripId } = flag;
-  const guests = flag.kind === 'guest_unmatched' ? flag.children : [];
-  const button = { small: true, disabled: readOnly, style: inPair };
-  // A child's own screen does not show the other children's late marks.
-  const countable = flag.findings.includes('counted') && (flag.byChild || !childId);
+  const { id: flagId, busId } = flag;
+  const child = childOf(flag);
+  const atRisk = flag.level !== 'paperwork';
   return (
-    <View style={styles.actions}>
+    <>
+      {atRisk && <CallButton phone={flag.driverPhone} label={words.callDriver} />}
+      {atRisk && <CallButton phone={child?.guardianPhone} label={words.callGuardian} />}
       <ButtonPair>
-        {countable && <CountButton flag={flag} readOnly={readOnly} />}
-        {tripId &&
-          guests.map(({ id: guestId, name }) => (
-            <Button
-              key={guestId}
-              {...button}
-              label={words.match(name)}
-              onPress={() =>
-                navigation.navigate('MatchGuest', { schoolId, busId, tripId, guestId, name })
-              }
-            />
-          ))}
-        <Button
-          {...button}
-          variant={countable || guests.length > 0 ? 'secondary' : 'primary'}
-          label={words.resolve}
-          onPress={() =>
-            navigation.navigate('Resolve', { flag, utcOffsetMinutes: calendar.utcOffsetMinutes })
-          }
-        />
+        {flag.kind === 'guest_unmatched' && child && <MatchButtons {...props} guest={child} />}
+        {flag.findings.includes('counted') && (
+          <ChangeButton
+            label={words.countLate}
+            done={words.counted}
+            disabled={readOnly}
+            send={(today, id) => today.resolve(busId, { id, flagId, finding: 'counted' })}
+          />
+        )}
+        {atRisk && !flag.acknowledged && (
+          <ChangeButton
+            label={words.onIt}
+            variant={flag.level === 'check' ? 'secondary' : 'primary'}
+            disabled={readOnly}
+            send={(today) => today.acknowledge(schoolId, flagId)}
+          />
+        )}
+        {!answering && flag.findings.length > 0 && (
+          <Button
+            small
+            variant="secondary"
+            label={words.answer}
+            disabled={readOnly}
+            onPress={() => navigation.navigate('Flag', { schoolId, flagId })}
+            style={inPair}
+          />
+        )}
       </ButtonPair>
-    </View>
+    </>
   );
 }
 
-function CountButton({ flag, readOnly }: Pick<FlagProps, 'flag' | 'readOnly'>): ReactElement {
-  const { mutateAsync, isPending } = useResolution(flag.busId);
-  const { withId } = useRequestIds();
-  const toast = useToast();
-
-  // The outcome is a toast, since the flag may have left the screen by the time it is known.
-  function count(): void {
-    mutateAsync(withId(resolution(flag, 'counted', flag.children))).then(
-      () => toast(words.counted),
-      (error) => toast(unsavedMessage(error)),
-    );
-  }
-
+function MatchButtons({
+  flag: { busId, tripId },
+  guest: { id: guestId, name, suggestedMatch: match },
+  schoolId,
+  readOnly,
+}: FlagProps & { guest: FlaggedChild }): ReactElement | null {
+  const navigation = useNavigation();
+  if (!tripId) return null;
   return (
-    <Button
-      small
-      label={words.countLate}
-      busy={isPending}
-      disabled={readOnly}
-      onPress={count}
-      style={inPair}
-    />
+    <>
+      {match && (
+        <ChangeButton
+          key={match.id}
+          label={words.matchTo(match.name, match.classSection)}
+          done={correcting.saved}
+          disabled={readOnly}
+          send={(today, id) => today.matchGuest(busId, { id, tripId, guestId, childId: match.id })}
+        />
+      )}
+      <Button
+        small
+        variant={match ? 'secondary' : 'primary'}
+        label={match ? words.matchAnother : words.match(name)}
+        disabled={readOnly}
+        onPress={() => navigation.navigate('MatchGuest', { schoolId, busId, tripId, guestId, name })}
+        style={inPair}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: space.lg, paddingBottom: space.md, paddingTop: space.xs },
-});

@@ -1,69 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlaggedChild } from '@school-transport/types';
-import { Button, Card, ListRow, space } from '@school-transport/ui';
-import { memo, useState, type ReactElement } from 'react';
+import { Card, Icon, sizes, space, Text, Touchable } from '@school-transport/ui';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
-import { dotted } from '../../../strings/dotted';
-import type { Calendar } from '../shared/calendar';
-import { Captions } from '../shared/Captions';
-import { statusLine } from '../shared/status-words';
 import { FlagActions, type FlagProps } from './FlagActions';
-import { FlagSummary } from './FlagSummary';
+import { childOf, FlagSummary } from './FlagSummary';
 
-const { flags: words, rides } = strings.transporter;
+const { rides } = strings.transporter;
 
-/** A bus that never started names all its riders, which would push the next flag out of sight. */
-const NAMED_AT_FIRST = 5;
+interface FlagCardProps extends FlagProps {
+  /** The screen is already about this child or bus. */
+  unnamed?: boolean;
+}
 
-export const FlagCard = memo(function FlagCard(props: FlagProps): ReactElement {
-  const { flag, schoolId, calendar, childId } = props;
-  const [all, setAll] = useState(false);
-  const children = childId ? [] : flag.children;
-  const named = all ? children : children.slice(0, NAMED_AT_FIRST);
+/** Who, what is wrong, what to do, and the buttons to do it with. */
+export const FlagCard = memo(function FlagCard({ unnamed, ...props }: FlagCardProps): ReactElement {
   return (
-    <Card flush testID="flag">
-      <View style={styles.summary}>
-        <FlagSummary flag={flag} calendar={calendar} />
-      </View>
-      {named.map((child) => (
-        <NamedChild key={child.id} child={child} schoolId={schoolId} calendar={calendar} />
-      ))}
-      {named.length < children.length && (
-        <Button
-          variant="quiet"
-          small
-          label={words.showAll(children.length)}
-          onPress={() => setAll(true)}
-        />
-      )}
-      {flag.findings.length > 0 && <FlagActions {...props} />}
+    <Card flush testID="flag" style={styles.card}>
+      {unnamed ? <View /> : <Subject {...props} />}
+      <FlagSummary flag={props.flag} calendar={props.calendar} />
+      {!props.flag.closed && <FlagActions {...props} />}
     </Card>
   );
 });
 
-interface NamedChildProps {
-  child: FlaggedChild;
-  schoolId: string;
-  calendar: Calendar;
-}
-
-function NamedChild({ child, schoolId, calendar }: NamedChildProps): ReactElement {
+/** Opens the child's history, or else the bus. */
+function Subject({ flag, schoolId }: FlagProps): ReactElement {
   const navigation = useNavigation();
-  const { id: childId, name, tapped = [] } = child;
-  const who = child.guest ? rides.guest : child.classSection;
+  const { busId, busNumber } = flag;
+  const child = childOf(flag);
+  const open = (): void =>
+    child
+      ? navigation.navigate('Child', { schoolId, childId: child.id, name: child.name })
+      : navigation.navigate('BusDetail', { busId, busNumber });
   return (
-    <ListRow
-      divided
-      title={name}
-      subtitle={dotted(who, statusLine(child.status, child.at, calendar))}
-      onPress={() => navigation.navigate('Child', { schoolId, childId, name })}
-    >
-      <Captions
-        lines={[tapped.length > 0 && words.tapped(tapped.map((tap) => rides.taps[tap]).join(', '))]}
-      />
-    </ListRow>
+    <Touchable onPress={open} style={styles.subject}>
+      <Text variant="title" style={styles.name}>
+        {child?.name ?? strings.common.busName(busNumber)}
+      </Text>
+      {child && (
+        <Text variant="compact" ink="quiet" numberOfLines={2} style={styles.detail}>
+          {child.guest ? rides.guest : child.classSection}
+        </Text>
+      )}
+      <Icon name="forward" ink="quiet" size={16} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },
+  subject: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    marginBottom: -space.sm,
+  },
+  name: { flex: 1 },
+  detail: { maxWidth: '30%' },
+});

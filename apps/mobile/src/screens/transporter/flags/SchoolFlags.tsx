@@ -2,25 +2,21 @@ import type { FlagCounts } from '@school-transport/types';
 import { Badge, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
-import { dotted } from '../../../strings/dotted';
-
-const { flags: words, today } = strings.transporter;
+import { levelBadges } from './levels';
 
 /** A school's open flags, if it has any, for its row in the School Picker. */
 export function SchoolFlags({ counts }: { counts?: FlagCounts[number] }): ReactElement | null {
-  if (!counts?.flags) return null;
-  const { flags, unaccounted } = counts;
-  const missing = unaccounted > 0 && today.counted(unaccounted, today.groups.unaccounted.label);
+  const badges = counts ? levelBadges(counts.levels) : [];
+  if (badges.length === 0) return null;
   return (
-    <View style={styles.place}>
-      <Badge
-        icon="warning"
-        tone={missing ? 'danger' : 'warning'}
-        label={dotted(words.count(flags), missing)}
-      />
+    <View style={styles.badges}>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ place: { marginTop: space.xs } });
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
+});

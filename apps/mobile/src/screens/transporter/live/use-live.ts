@@ -9,7 +9,7 @@ import { watchFleet } from './fleet-hints';
  * Covers for a lost hint, and brings what no hint announces, such as a phone falling silent. It is
  * also how a screen learns that its connection has stalled without closing.
  */
-const POLL_MS = 10_000;
+export const POLL_MS = 10_000;
 const DEFAULT_REST_MS = 1500;
 
 interface Liveness {

@@ -8,7 +8,7 @@ import { useDebounced } from '../../../hooks/use-debounced';
 import { useNow } from '../../../hooks/use-now';
 import { SLOW_AFTER_MS, useSlow } from '../../../hooks/use-slow';
 import { strings } from '../../../strings';
-import { outageIcon, outageTitle } from './outage';
+import { outageOf } from './outage';
 import { isOutOfReach, isOld, shownData } from './query-state';
 
 dayjs.extend(relativeTime);
@@ -31,6 +31,7 @@ export function Freshness({ query, also = query }: FreshnessProps): ReactElement
   const shown = [query, also].filter((each) => shownData(each) !== undefined);
   const updatedAt = Math.min(now, ...shown.map((each) => each.dataUpdatedAt));
   const failure = shown.find(isOutOfReach)?.error;
+  const outage = failure ? outageOf(failure) : undefined;
   // Reading `query.isFetching` would render the query's whole screen at the start of every fetch.
   const fetching = useIsFetching() > 0;
   const hanging = useSlow(fetching) && now - updatedAt >= SLOW_AFTER_MS;
@@ -38,11 +39,11 @@ export function Freshness({ query, also = query }: FreshnessProps): ReactElement
   const slowToCatchUp = useDebounced(catchingUp, QUICK_REPLY_MS) && catchingUp;
 
   const waiting = hanging ? words.hanging : slowToCatchUp && words.updating;
-  const reason = failure ? outageTitle(failure) : waiting;
+  const reason = outage?.title ?? waiting;
   if (!reason) return null;
   return (
-    <Announced role="status" message={failure ? reason : undefined} style={styles.bar}>
-      <Icon name={failure ? outageIcon(failure) : 'clock'} ink="warning" size={20} />
+    <Announced role="status" message={outage?.title} style={styles.bar}>
+      <Icon name={outage?.icon ?? 'clock'} ink="warning" size={20} />
       <Text variant="compact" ink="warning" style={styles.words}>
         {words.notLive(reason, dayjs(updatedAt).from(now))}
       </Text>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSlow } from '../../../hooks/use-slow';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings';
-import { outageIcon, outageTitle } from './outage';
+import { outageOf } from './outage';
 
 const words = strings.transporter.freshness;
 
@@ -26,7 +26,7 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
         <SkeletonList label={words.loading} />
       </View>
     );
-  const outOfReach = error.kind === 'unreachable';
+  const outage = error.kind === 'unreachable' ? outageOf(error) : undefined;
   const action = hasCode(error, 'other_school')
     ? {
         label: strings.transporter.busList.switchSchool,
@@ -35,9 +35,9 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
     : { label: strings.common.tryAgain, onPress: () => onRetry() };
   return (
     <EmptyState
-      icon={outOfReach ? outageIcon(error) : 'error'}
-      tone={outOfReach ? 'warning' : 'danger'}
-      title={outOfReach ? outageTitle(error) : words.failedTitle}
+      icon={outage?.icon ?? 'error'}
+      tone="warning"
+      title={outage?.title ?? words.failedTitle}
       message={failureMessage(error)}
       action={action}
     />

@@ -1,15 +1,13 @@
-import type { ApiFailure } from '@school-transport/api-client';
+import { hasCode, type ApiFailure } from '@school-transport/api-client';
 import type { IconName } from '@school-transport/ui';
 import { strings } from '../../../strings';
 
 const words = strings.transporter.freshness;
 
-// A server in trouble is not the user's connection, and checking the Wi-Fi would not help.
-
-export function outageTitle(failure: ApiFailure): string {
-  return failure.isServerTrouble ? words.serverTrouble : words.offline;
-}
-
-export function outageIcon(failure: ApiFailure): IconName {
-  return failure.isServerTrouble ? 'error' : 'offline';
+/** Why the server is out of reach. Checking the Wi-Fi helps with only one of the reasons. */
+export function outageOf(failure: ApiFailure): { title: string; icon: IconName } {
+  if (hasCode(failure, 'update_required')) return { title: words.tooOld, icon: 'error' };
+  return failure.isServerTrouble
+    ? { title: words.serverTrouble, icon: 'error' }
+    : { title: words.offline, icon: 'offline' };
 }

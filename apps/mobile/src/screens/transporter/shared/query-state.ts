@@ -11,11 +11,6 @@ export function isOld(query: ApiQuery<unknown>): boolean {
   return Date.now() - query.dataUpdatedAt > MINUTE_MS;
 }
 
-/** Only then may a screen say that all is well. */
-export function isCurrent(query: ApiQuery<unknown>): boolean {
-  return !query.error && !isOld(query);
-}
-
 /** The last reply stays while the server is out of reach, but not once it has refused. */
 export function shownData<Data>(query: ApiQuery<Data>): Data | undefined {
   return query.error && !isOutOfReach(query) ? undefined : query.data;

@@ -4,19 +4,20 @@ import type {
   ChildState,
   ChildStatus,
   CountedTrip,
-  Flag,
   Listing,
   Ride,
   Run,
+  WhereaboutsView,
 } from '@school-transport/types';
 import type { BadgeProps } from '@school-transport/ui';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { LEVEL_LOOKS } from '../flags/levels';
 import { otherDay, timeOf, type Calendar } from './calendar';
 
 // Nothing here claims more than was recorded, and whatever is not today's carries its day.
 
-const { rides, trip: tripWords } = strings.transporter;
+const { flags, rides, trip: tripWords } = strings.transporter;
 const { busName, direction: directions } = strings.common;
 
 export type Status = Required<BadgeProps>;
@@ -26,11 +27,11 @@ interface Look extends Omit<Status, 'label'> {
   at?: keyof ChildState & `${string}At`;
 }
 
-const LOOKS: Record<ChildStatus, Look> = {
+const LOOKS: Record<ChildStatus | 'unknown', Look> = {
   not_marked: { tone: 'warning', icon: 'unmarked' },
   on_bus: { tone: 'info', icon: 'bus', at: 'boardedAt' },
   boarded: { tone: 'done', icon: 'done', at: 'boardedAt' },
-  not_dropped: { tone: 'danger', icon: 'warning', at: 'boardedAt' },
+  not_dropped: { tone: 'warning', icon: 'warning', at: 'boardedAt' },
   dropped: { tone: 'done', icon: 'dropOff', at: 'droppedAt' },
   absent: { tone: 'neutral', icon: 'info', at: 'explainedAt' },
   collected: { tone: 'neutral', icon: 'info', at: 'explainedAt' },
@@ -38,6 +39,7 @@ const LOOKS: Record<ChildStatus, Look> = {
   other_bus: { tone: 'neutral', icon: 'switch', at: 'explainedAt' },
   transferred: { tone: 'warning', icon: 'switch', at: 'explainedAt' },
   returned: { tone: 'warning', icon: 'school', at: 'explainedAt' },
+  unknown: { tone: 'warning', icon: 'warning' },
 };
 
 export function noTrip(calendar: Calendar, date = calendar.fetchedOn): string {
@@ -49,19 +51,16 @@ export interface TripLine {
   /** The direction, with whether it has ended and any other day; or that there is no trip. */
   what: string;
   count?: string;
-  /** Under way today, and not forgotten. */
+  /** Under way today. */
   running: boolean;
 }
 
 /** Children are "on board" only on a morning trip that is running now. */
-export function tripLine(trip: CountedTrip | null, flags: Flag[], calendar: Calendar): TripLine {
+export function tripLine(trip: CountedTrip | null, calendar: Calendar): TripLine {
   if (!trip) return { what: noTrip(calendar), running: false };
   const day = otherDay(trip.date, calendar);
   const ended = trip.state === 'completed';
-  const forgotten = flags.some(
-    ({ kind, tripId }) => kind === 'open_too_long' && tripId === trip.id,
-  );
-  const running = !ended && !day && !forgotten;
+  const running = !ended && !day;
   const { done, of } = counter(trip.direction, trip);
   const morningCount = running ? tripWords.onBoard : tripWords.boarded;
   const count = trip.direction === 'to_school' ? morningCount : tripWords.dropped;
@@ -73,8 +72,8 @@ export function tripLine(trip: CountedTrip | null, flags: Flag[], calendar: Cale
   };
 }
 
-export function busStatus({ trip, flags }: BusOverview, calendar: Calendar): BadgeProps {
-  const { what, count, running } = tripLine(trip, flags, calendar);
+export function busStatus({ trip }: BusOverview, calendar: Calendar): BadgeProps {
+  const { what, count, running } = tripLine(trip, calendar);
   return { label: dotted(what, count), tone: running ? 'brand' : 'neutral' };
 }
 
@@ -82,11 +81,20 @@ export function runLine({ direction, date }: Run, calendar: Calendar): string {
   return dotted(directions[direction], otherDay(date, calendar));
 }
 
-export function statusLine(status: ChildStatus, at: string | null, calendar: Calendar): string {
-  return rides.status(status, at ? timeOf(at, calendar) : undefined);
+function atLevel(level: keyof typeof LEVEL_LOOKS, label: string): Status {
+  return { ...LEVEL_LOOKS[level], label: rides.atLevel(flags.levels[level], label) };
 }
 
-/** A ride that leaves a child unaccounted for is red, whatever its status. */
+/** Never green, since the last that is known of a child may not be the last that happened. */
+export function whereaboutsStatus(whereabouts: WhereaboutsView, calendar: Calendar): Status {
+  const { place, level, busNumber, at } = whereabouts;
+  const when = at ? timeOf(at, calendar) : otherDay(calendar.fetchedOn, calendar);
+  const label = dotted(rides.places[place], busNumber && busName(busNumber), when);
+  if (level) return atLevel(level, label);
+  return { label, tone: place === 'unknown' ? 'warning' : 'info', icon: 'stop' };
+}
+
+/** A ride with an open flag takes that flag's level, whatever its status. */
 export function rideStatus(ride: Ride, calendar: Calendar): Status {
   const { status, date, corrected, resolved, lateTaps } = ride;
   const { at: field, tone, icon } = LOOKS[status];
@@ -94,14 +102,14 @@ export function rideStatus(ride: Ride, calendar: Calendar): Status {
   const nothingYet = status === 'not_marked' && !ride.tripId;
   const said = nothingYet
     ? noTrip(calendar, date)
-    : dotted(statusLine(status, at, calendar), !at && otherDay(date, calendar));
+    : dotted(rides.status(status, at && timeOf(at, calendar)), !at && otherDay(date, calendar));
   const label = dotted(
     said,
     corrected && rides.corrected,
     resolved && rides.resolved,
     lateTaps && rides.lateTaps,
   );
-  if (ride.flag) return { label: rides.unaccounted(label), tone: 'danger', icon: 'warning' };
+  if (ride.flag) return atLevel(ride.level ?? 'unknown', label);
   if (lateTaps) return { label, tone: 'warning', icon: 'warning' };
   // An earlier day's mark loses its green, which at a glance would say "safe today".
   const faded = resolved || nothingYet || (tone === 'done' && date !== calendar.today);

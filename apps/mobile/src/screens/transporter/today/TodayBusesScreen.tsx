@@ -5,7 +5,7 @@ import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
-import { CardList } from '../shared/CardList';
+import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
@@ -27,6 +27,7 @@ export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'
   const { title, none } = words.progress[progress];
   return (
     <Screen
+      wide
       scroll={false}
       title={title}
       subtitle={today && dotted(dayTitle(calendar), today.school.name)}
@@ -43,9 +44,9 @@ export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'
         </>
       }
     >
-      <CardList
+      <CardGrid
         data={today?.buses[direction][progress]}
-        renderItem={({ item: { id, number } }) => (
+        renderCard={({ id, number }) => (
           <Card flush>
             <ListRow
               icon="bus"

@@ -1,0 +1,82 @@
+import { Button, ConfirmDialog, Notice, useToast } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
+import { strings } from '../../../strings';
+import { unsavedMessage } from './requests';
+import { useChange, type SendChange } from './use-change';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirm: string;
+  send: SendChange;
+}
+
+interface ChangeDialogProps extends Question {
+  onSaved: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before making a change. */
+export function ChangeDialog({
+  confirm,
+  send,
+  onSaved,
+  onCancel,
+  ...words
+}: ChangeDialogProps): ReactElement {
+  const { make, busy } = useChange(send);
+  const [refusal, setRefusal] = useState<string>();
+  const toast = useToast();
+
+  function save(): void {
+    make().then(
+      () => {
+        toast(strings.transporter.correcting.saved);
+        onSaved();
+      },
+      (error) => setRefusal(unsavedMessage(error)),
+    );
+  }
+
+  // A request that has left cannot be called back, so its outcome must be seen.
+  function leave(): void {
+    if (!busy) onCancel();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      {...words}
+      confirm={{ label: confirm, busy, onPress: save }}
+      cancel={{ label: strings.common.cancel, onPress: leave }}
+    >
+      {refusal && <Notice tone="danger" message={refusal} />}
+    </ConfirmDialog>
+  );
+}
+
+interface AskingButtonProps extends Question {
+  label: string;
+  disabled: boolean;
+}
+
+/**
+ * A button that asks first. The question is fixed at the tap, so what is confirmed is what was
+ * read. If a reply is lost, the dialog goes with its button once the change is seen to be made.
+ */
+export function AskingButton({ label, disabled, ...question }: AskingButtonProps): ReactElement {
+  const [asked, setAsked] = useState<Question>();
+  const close = (): void => setAsked(undefined);
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        label={label}
+        disabled={disabled}
+        onPress={() => setAsked(question)}
+      />
+      {asked && <ChangeDialog {...asked} onSaved={close} onCancel={close} />}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { StackActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useAccount } from '@school-transport/api-client';
+import {
+  Announced,
+  Icon,
+  radii,
+  ScreenBanner,
+  sizes,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+} from '@school-transport/ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { RouteParams } from '../../../routes';
+import { prepareRinger, startAlarm } from '../../../services/alarm/alarm';
+import { useSession } from '../../../store/session.store';
+import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
+import { useIsLive } from '../live/use-is-live';
+import { shownData } from '../shared/query-state';
+import { useLiveFlagCounts } from './use-live-flag-counts';
+
+const words = strings.transporter.flags;
+
+/** Calls out the Act now flags, at any of the account's schools, that nobody is on. */
+function ActNowBanner(): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const inFront = useIsFocused();
+  const query = useLiveFlagCounts();
+  const waiting = shownData(query)?.filter(({ unacknowledged }) => unacknowledged > 0) ?? [];
+
+  // Offline, nobody could stop the alarm, and a colleague may be on it by now.
+  const ringing = useIsLive(query) && inFront && waiting.length > 0;
+  useEffect(prepareRinger, []);
+  useEffect(() => (ringing ? startAlarm() : undefined), [ringing]);
+
+  const activeId = useSession((session) => session.school?.id);
+  const school = waiting.find(({ schoolId }) => schoolId === activeId) ?? waiting[0];
+  const first = school?.urgent[0];
+  if (!school || !first) return null;
+
+  const total = waiting.reduce((sum, { unacknowledged }) => sum + unacknowledged, 0);
+  const what = dotted(
+    first.name ?? words.kinds[first.kind].title,
+    strings.common.busName(first.busNumber),
+  );
+  const message = words.banner(what, total - 1);
+  const target: RouteParams['Flag'] = { schoolId: school.schoolId, flagId: first.id };
+  const alreadyThere = params !== undefined && 'flagId' in params && params.flagId === first.id;
+  return (
+    <Announced role="alert" message={inFront ? message : undefined} style={styles.place}>
+      <Touchable
+        testID="act-now-banner"
+        disabled={alreadyThere}
+        // A new screen, so that a form that is open keeps what has been typed.
+        onPress={() => navigation.dispatch(StackActions.push('Flag', target))}
+        style={styles.banner}
+      >
+        <Icon name="warning" ink="onHero" size={20} />
+        <Text variant="compact" ink="onHero" numberOfLines={2} style={styles.words}>
+          {school.schoolId === activeId ? message : <AtSchool {...target} message={message} />}
+        </Text>
+        {!alreadyThere && <Icon name="forward" ink="onHero" size={16} />}
+      </Touchable>
+    </Announced>
+  );
+}
+
+function AtSchool({ schoolId, message }: { schoolId: string; message: string }): string {
+  return dotted(useAccount().data?.schools.find(({ id }) => id === schoolId)?.name, message);
+}
+
+const BANNER = <ActNowBanner />;
+
+/** The layout of every transporter screen. */
+export function withActNowBanner({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenBanner value={BANNER}>{children}</ScreenBanner>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { paddingHorizontal: space.sm, paddingTop: space.sm },
+  banner: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.destructive.fill,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ApiQuery } from '@school-transport/api-client';
+import type { Today } from '@school-transport/types';
+import { Button, Notice, SkeletonList, space } from '@school-transport/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { failureMessage } from '../../../services/failure-message';
+import { strings } from '../../../strings';
+import { useIsLive } from '../live/use-is-live';
+import { isOutOfReach, shownData } from '../shared/query-state';
+import { useTwoColumns } from '../shared/SplitList';
+import { useCalendar } from '../shared/use-calendar';
+import { NoBusesToday } from './NoBusesToday';
+import { TodayFigures } from './TodayFigures';
+import { TodayFlags } from './TodayFlags';
+import { TodayLevels } from './TodayLevels';
+
+const { today: words, flags } = strings.transporter;
+
+/** Is every child accounted for? Nothing comes between the three numbers and Act now's names. */
+export function TodaySummary({ query }: { query: ApiQuery<Today> }): ReactElement {
+  const navigation = useNavigation();
+  const today = shownData(query);
+  const live = useIsLive(query);
+  const roomy = useTwoColumns();
+  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  if (!today) {
+    if (!query.error) return <SkeletonList label={words.loading} rows={1} />;
+    const retry = { label: strings.common.tryAgain, onPress: () => void query.refetch() };
+    return (
+      <Notice
+        tone="warning"
+        title={words.notLoaded}
+        message={failureMessage(query.error)}
+        action={retry}
+      />
+    );
+  }
+
+  const shared = { today, calendar, readOnly: isOutOfReach(query) };
+  return (
+    <View style={styles.stack}>
+      <TodayLevels {...shared} live={live} />
+      <TodayFlags {...shared} urgent />
+      <NoBusesToday {...shared} />
+      <TodayFigures today={today} />
+      {roomy && <TodayFlags {...shared} urgent={false} />}
+      {today.corrections.length > 0 && (
+        <Button
+          small
+          variant="quiet"
+          icon="note"
+          label={flags.lately}
+          onPress={() => navigation.navigate('Corrections', { schoolId: today.school.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -50,7 +50,7 @@ async function clearOutput(): Promise<void> {
 
 export const server: Part = {
   name: 'server',
-  sources: ['backend/api', 'packages/{types,rules}'],
+  sources: ['backend/api', 'packages/{types,rules,cards}'],
   output: BUILT_CLI,
   async make() {
     await compile();

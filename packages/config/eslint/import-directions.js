@@ -8,6 +8,7 @@ export const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
 const PARTS = [
   { folder: 'packages/types', workspace: [], libraries: ['zod'] },
   { folder: 'packages/rules', workspace: ['types'], libraries: ['dayjs', 'es-toolkit'] },
+  { folder: 'packages/cards', workspace: ['types'], libraries: ['escape-html', 'qrcode'] },
   {
     folder: 'packages/ui',
     workspace: [],
@@ -19,7 +20,7 @@ const PARTS = [
     libraries: ['axios', 'react', '@tanstack/react-query', 'socket\\.io-client'],
   },
   { folder: 'packages/fake-api', workspace: ['types', 'rules'] },
-  { folder: 'backend/api', workspace: ['types', 'rules'] },
+  { folder: 'backend/api', workspace: ['types', 'rules', 'cards'] },
   { folder: 'apps/mobile', workspace: ['types', 'rules', 'ui', 'api-client'] },
 ];
 

@@ -63,6 +63,8 @@ export const transporter = {
   driverQr: {
     title: 'Driver QR',
     picture: (bus: string): string => `Driver QR code for ${bus}`,
+    getTheApp: 'First time? Open the app here:',
+    addressPicture: 'QR code of the app’s address',
     issued: (time: string): string => `Issued ${time}`,
     caution:
       'Anyone with this code can see and mark this bus’s students. Give it only to its driver.',

@@ -10,7 +10,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/cache/code.png') }));
 
 const picture = () => screen.findByLabelText('Driver QR code for Bus 7');
-const drawnText = () => String.fromCharCode(...screen.UNSAFE_getByType(QRCode).props.value[0].data);
+const drawnText = (nth = 0) =>
+  String.fromCharCode(...screen.UNSAFE_getAllByType(QRCode)[nth]!.props.value[0].data);
 
 async function showingCode() {
   const scene = setScene();
@@ -35,6 +36,8 @@ it('offers Generate when there is no code, and says when that fails', async () =
   await tap('Generate');
   await see('Issued Tue 5 Jan, 07:30');
   expect(drawnText()).toBe(bus.code!.qr);
+  expect(drawnText(1)).toBe('https://server.test');
+  await see('https://server.test');
 });
 
 it('never stores the code on the phone', async () => {

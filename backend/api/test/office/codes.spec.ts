@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import QRCode from 'qrcode';
 import { expect, it, vi } from 'vitest';
 import { saveDriverCodes } from '../../src/cli/office/commands';
 import { OFFICE_KEY, useApi } from '../support';
@@ -28,9 +29,10 @@ it('generates the missing driver codes of listed buses, and revokes none', async
   expect(again.buses).toEqual(buses.map((bus) => ({ ...bus, generated: false })));
 });
 
-it('saves them as a page that only its owner can read, with names as text', async () => {
+it('saves them as a page that only its owner can read, with names as text and the app’s address', async () => {
   const school = await schoolWith(api, [child(1, { bus: '<i>7', route: '<script>' })]);
   vi.stubEnv('OFFICE_URL', api.url).stubEnv('OFFICE_KEY', OFFICE_KEY);
+  vi.stubEnv('PUBLIC_URL', 'https://bus.example.org');
   const printed = vi.spyOn(console, 'log').mockReturnValue();
   const out = saved('');
 
@@ -38,6 +40,8 @@ it('saves them as a page that only its owner can read, with names as text', asyn
 
   const page = readFileSync(out, 'utf8');
   expect(page).toMatch(/Bus <bdi>&lt;i&gt;7[^]*&lt;script&gt;[^]*<svg/);
+  expect(page.replaceAll('<wbr>', '')).toContain('>https://bus.example.org<');
+  expect(page).toContain(await QRCode.toString('https://bus.example.org', { type: 'svg' }));
   expect(statSync(out).mode & 0o077).toBe(0);
   expect(printed.mock.lastCall?.[0]).toContain('1 new, none revoked');
   vi.unstubAllEnvs();

@@ -38,6 +38,13 @@ describe('with no school chosen', () => {
     await seeTripBoard();
   });
 
+  test('the app’s address, printed beside the bus’s code, is passed over', async () => {
+    await scan('https://server.test');
+    expect(screen.queryByText(/not a bus code/i)).toBeNull();
+    await scan(world.code);
+    await seeTripBoard();
+  });
+
   test('a code that left the picture and came back is a new scan', async () => {
     world.fake.faults.once('offline');
     await scan(world.code);

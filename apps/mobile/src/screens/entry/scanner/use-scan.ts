@@ -2,6 +2,7 @@ import { readQr } from '@school-transport/rules';
 import type { QrPayload } from '@school-transport/types';
 import { useRef, useState } from 'react';
 import { pickPhotoCodes } from '../../../services/camera/photo';
+import { serverAddress } from '../../../services/server-address';
 import { Sightings } from './sightings';
 
 export type CodeKind = QrPayload['t'];
@@ -44,6 +45,8 @@ export function useScan(kind: CodeKind, redeem: (qr: string) => Promise<void>): 
   }
 
   function fromCamera(code: string): void {
+    // A bus's card has the app's own address as a second code.
+    if (code.replace(/\/$/, '') === serverAddress) return;
     const isNew = !sightings.stillInView(code);
     // A code first seen during another's check stays new, and has its turn afterwards.
     if (isNew && busy.current) return;

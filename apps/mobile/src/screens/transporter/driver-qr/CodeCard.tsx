@@ -3,6 +3,7 @@ import { radii, space, Text, themedStyles } from '@school-transport/ui';
 import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { dayAndTime } from '../../../services/school-time';
+import { serverAddress } from '../../../services/server-address';
 import { strings } from '../../../strings';
 import { QrPicture } from '../shared/QrPicture';
 
@@ -10,6 +11,7 @@ const words = strings.transporter.driverQr;
 const { busName } = strings.common;
 
 const LARGEST_CODE = 440;
+const ADDRESS_CODE = 84;
 
 interface CodeCardProps {
   ref: Ref<View>;
@@ -45,6 +47,19 @@ export function CodeCard({
         <Text variant="caption" centered style={styles.words}>
           {words.issued(dayAndTime(code.issuedAt, utcOffsetMinutes))}
         </Text>
+        {serverAddress && (
+          <View style={styles.address}>
+            <QrPicture text={serverAddress} size={ADDRESS_CODE} label={words.addressPicture} />
+            <View style={styles.addressWords}>
+              <Text variant="caption" style={styles.ink}>
+                {words.getTheApp}
+              </Text>
+              <Text variant="compact" style={styles.ink}>
+                {serverAddress}
+              </Text>
+            </View>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -52,6 +67,14 @@ export function CodeCard({
 
 const useStyles = themedStyles((colors) => ({
   frame: { borderRadius: radii.hero, overflow: 'hidden' },
-  picture: { alignItems: 'center', paddingBottom: space.lg, backgroundColor: colors.qr.fill },
+  picture: { alignItems: 'center', paddingBottom: space.sm, backgroundColor: colors.qr.fill },
   words: { alignSelf: 'stretch', color: colors.qr.text, paddingHorizontal: space.lg },
+  address: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+  },
+  addressWords: { flex: 1 },
+  ink: { color: colors.qr.text },
 }));

@@ -14,12 +14,27 @@ const STYLE = `
   h1 { margin: 0; font-size: 16pt; }
   h2 { margin: 0; font-size: 22pt; line-height: 1.15; }
   p { margin: 0; }
-  svg { display: block; width: 50mm; max-width: 100%; margin: 0 auto; }
+  .steps { display: flex; justify-content: center; gap: 3mm; margin: 1mm 0; }
+  .install { flex: 0 1 35mm; }
+  .install svg { width: 24mm; margin: 4mm auto 0; }
+  .install small { font-weight: bold; }
+  .scan { flex: none; width: 46mm; }
+  svg { display: block; }
   small { display: block; font-size: 8pt; }`;
+
+/** Stands beside the bus's code, and is smaller, so that a camera aimed at one misses the other. */
+async function installStep(appAddress: string): Promise<string> {
+  return `<div class="install">
+<p><b>First time:</b> open the app with your camera.</p>
+${await QRCode.toString(appAddress, { type: 'svg' })}
+<small>${escape(appAddress).replace('//', '//<wbr>')}</small>
+</div>`;
+}
 
 async function card(
   { name, timezone }: SchoolDriverCodes['school'],
   { number, routeName, qr, issuedAt }: SchoolDriverCodes['buses'][number],
+  install: string,
 ): Promise<string> {
   const issued = new Date(issuedAt).toLocaleString('en-GB', {
     timeZone: timezone,
@@ -32,16 +47,25 @@ async function card(
     .filter(Boolean)
     .map((text) => `<bdi>${escape(text)}</bdi>`)
     .join(' · ')}</p>
-${await QRCode.toString(qr, { type: 'svg' })}
+<div class="steps">${install}<div class="scan">
 <p>In the app, tap <b>Driver</b> and scan this code.</p>
+${await QRCode.toString(qr, { type: 'svg' })}
+</div></div>
 <small>For this bus's driver only. Issued ${issued}.</small>
 </section>`;
 }
 
-/** A web page that needs nothing else, with a card to cut out for each bus. */
-export async function codesPage({ school, buses }: SchoolDriverCodes): Promise<string> {
+/**
+ * A web page that needs nothing else, with a card to cut out for each bus. `appAddress` is where a
+ * driver's phone opens the app; without one, the cards have only the buses' codes.
+ */
+export async function codesPage(
+  { school, buses }: Pick<SchoolDriverCodes, 'school' | 'buses'>,
+  appAddress?: string,
+): Promise<string> {
   const title = `Driver QR codes: ${escape(school.name)}`;
-  const cards = await Promise.all(buses.map((bus) => card(school, bus)));
+  const install = appAddress ? await installStep(appAddress) : '';
+  const cards = await Promise.all(buses.map((bus) => card(school, bus, install)));
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">

@@ -1,0 +1,89 @@
+import type { Board, Direction, ListGroup, Student, WeekLists } from '@school-transport/types';
+import { omit, range } from 'es-toolkit';
+import { byStopThenName } from '../names';
+import { DAY_MS } from '../time';
+
+export const DAYS_HELD = 7;
+
+const BOTH_WAYS: readonly Direction[] = ['to_school', 'from_school'];
+
+type Listed = Pick<Board, 'students' | 'lists'>;
+
+function ownChildren({ students, lists }: Listed): Map<string, Student> {
+  const children = [...students, ...lists.others].filter(({ guest }) => !guest);
+  return new Map(children.map((child) => [child.id, child]));
+}
+
+function daysAfter(firstDay: string, date: string): number {
+  return (Date.parse(date) - Date.parse(firstDay)) / DAY_MS;
+}
+
+/** The lists with these children added. Each child is written out once, and is an id after that. */
+function withEntries(board: Listed, entries: [number, Direction, Student[]][]): WeekLists {
+  const known = ownChildren(board);
+  const others = [...board.lists.others];
+  // A child's days are gathered first, so that children who have the same days share a group.
+  const lines = new Map<string, ListGroup>();
+  for (const [day, direction, children] of entries) {
+    for (const { plan, ...child } of children) {
+      const { id, stopName, stopOrder } = child;
+      if (!known.has(id)) {
+        known.set(id, child);
+        others.push(child);
+      }
+      const written = known.get(id);
+      const isSameStop = written?.stopName === stopName && written.stopOrder === stopOrder;
+      const particulars = { ...(!isSameStop && { stop: { stopName, stopOrder } }), ...(plan && { plan }) };
+      const key = id + JSON.stringify(particulars);
+      const line = lines.get(key) ?? { ids: [id], to_school: [], from_school: [], ...particulars };
+      line[direction].push(day);
+      lines.set(key, line);
+    }
+  }
+  const groups = new Map<string, ListGroup>();
+  for (const line of lines.values()) {
+    const key = JSON.stringify({ ...line, ids: undefined });
+    groups.set(key, { ...line, ids: [...(groups.get(key)?.ids ?? []), ...line.ids] });
+  }
+  return { ...board.lists, others, groups: [...board.lists.groups, ...groups.values()] };
+}
+
+/** A week's lists, for a board that has these `students`. `listFor` counts days from `firstDay`. */
+export function packLists(
+  students: Student[],
+  firstDay: string,
+  listFor: (day: number, direction: Direction) => Student[],
+): WeekLists {
+  const entries = range(DAYS_HELD).flatMap((day) =>
+    BOTH_WAYS.map((way): [number, Direction, Student[]] => [day, way, listFor(day, way)]),
+  );
+  return withEntries({ students, lists: { firstDay, others: [], groups: [] } }, entries);
+}
+
+/**
+ * Who would ride a trip on this date. Beyond the week that the board holds it is that weekday's
+ * list with no plans, so that nobody is shown as accounted for by a plan that may be over.
+ */
+export function listOn(board: Listed, date: string, direction: Direction): Student[] {
+  const { firstDay, groups } = board.lists;
+  const day = daysAfter(firstDay, date);
+  const weekday = ((day % DAYS_HELD) + DAYS_HELD) % DAYS_HELD;
+  const known = ownChildren(board);
+  const list = new Map<string, Student>();
+  for (const { ids, stop, plan, [direction]: days } of groups) {
+    const isHeld = days.includes(day);
+    if (!isHeld && !days.includes(weekday)) continue;
+    for (const id of ids) {
+      const child = known.get(id);
+      if (child) list.set(id, { ...omit(child, ['plan']), ...stop, ...(isHeld && plan && { plan }) });
+    }
+  }
+  return [...list.values()].sort(byStopThenName);
+}
+
+/** The board's lists, with any of these children that one of them lacks. */
+export function withListed(board: Listed, date: string, direction: Direction, children: Student[]): WeekLists {
+  const listed = new Set(listOn(board, date, direction).map(({ id }) => id));
+  const missing = children.filter(({ id, guest }) => !guest && !listed.has(id));
+  return withEntries(board, [[daysAfter(board.lists.firstDay, date), direction, missing]]);
+}

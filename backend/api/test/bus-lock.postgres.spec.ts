@@ -62,7 +62,7 @@ describe('a request that was admitted and then overtaken', () => {
       () => phone.start(),
       async (tx) => {
         await api.seed.students(bus, ['Newcomer']);
-        await publishRosterChange(tx, [bus.id]);
+        await publishRosterChange(tx, [bus.id], api.clock.instant());
       },
     );
     expect(board.students).toHaveLength(3);

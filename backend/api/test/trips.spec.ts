@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, MAX_DAILY_STARTS } from '@school-transport/rules';
+import { DAY_MS, HOUR_MS, listOn, MAX_DAILY_STARTS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { buses, students, tripOpenings, trips } from '../src/infra/database/schema';
-import { keepFormerRides, publishRosterChange } from '../src/modules/trips/riders.repository';
+import { buses, tripOpenings, trips } from '../src/infra/database/schema';
+import { publishRosterChange } from '../src/modules/trips/riders.repository';
 import { busWithPhone, Phone, useApi } from './support';
 
 // What the fake has no part in. The rest is in the contract suite.
@@ -11,8 +11,6 @@ const api = useApi();
 
 const start = (phone: Phone, body: object) =>
   api.post(`/buses/${phone.busId}/trips`, { direction: 'to_school', ...body }, phone.token);
-const change = (child: { id: string }, fields: Partial<typeof students.$inferInsert>) =>
-  api.database.db.update(students).set(fields).where(eq(students.id, child.id));
 
 describe('the board', () => {
   it('survives a restart, and is sent compressed', async () => {
@@ -66,15 +64,17 @@ describe('a different ride home', () => {
   it("lists each direction's own children and stops, and follows who rode in", async () => {
     const { school, phone, ann, ben } = await busWithPhone(api, ['Ann', 'Ben', 'Cal']);
     const homeBus = await api.seed.bus(school.id, ['Zoe']);
-    await change(ann, { pmBusId: homeBus.id, pmStopName: "Gran's", pmStopOrder: 9 });
-    await change(ben, { busId: null });
+    const grans = { busId: homeBus.id, stopName: "Gran's", stopOrder: 9 };
+    await api.seed.changeRides(ann.id, (ride) => (ride.direction === 'from_school' ? grans : {}));
+    await api.seed.changeRides(ben.id, (ride) => (ride.direction === 'to_school' ? null : {}));
     const rides = (children) => children.map(({ name, stopName }) => `${name} at ${stopName}`);
 
-    const { students: everyone, lists } = await phone.board();
-    expect(everyone).toHaveLength(3);
-    expect(rides(lists.to_school)).toEqual(['Ann at Stop 1', 'Cal at Stop 1']);
-    expect(rides(lists.from_school)).toEqual(['Ben at Stop 1', 'Cal at Stop 1']);
-    expect((await phone.start()).students).toEqual(lists.to_school);
+    const board = await phone.board();
+    const list = (direction) => listOn(board, board.school.today, direction);
+    expect(board.students).toHaveLength(3);
+    expect(rides(list('to_school'))).toEqual(['Ann at Stop 1', 'Cal at Stop 1']);
+    expect(rides(list('from_school'))).toEqual(['Ben at Stop 1', 'Cal at Stop 1']);
+    expect((await phone.start()).students).toEqual(list('to_school'));
     expect(await phone.outcomes(phone.mark(ann), phone.mark(ben))).toEqual([
       'applied',
       'not_on_this_bus',
@@ -93,7 +93,7 @@ describe('a trip', () => {
     const { db } = api.database;
     await phone.start();
     await db.update(buses).set({ routeName: 'New route' }).where(eq(buses.id, bus.id));
-    await api.database.transaction((tx) => publishRosterChange(tx, [bus.id]));
+    await api.database.transaction((tx) => publishRosterChange(tx, [bus.id], api.clock.instant()));
     await phone.end();
     await phone.onTrip('resume').expect(200);
     expect(await db.select().from(trips).where(eq(trips.id, phone.tripId))).toMatchObject([
@@ -125,8 +125,7 @@ describe('a trip', () => {
 
   it('shows a phone that claims an old list nobody who left before its scan', async () => {
     const { bus, ann } = await busWithPhone(api);
-    await api.database.transaction((tx) => keepFormerRides(tx, [ann.id], api.clock.instant()));
-    await change(ann, { active: false });
+    await api.seed.changeRides(ann.id, () => null);
     api.clock.advance(DAY_MS);
     const { body } = await start(await Phone.on(api, bus.id), { listVersion: 0 }).expect(200);
     expect(body.students).toHaveLength(2);

@@ -1,6 +1,6 @@
 import { ENROLMENT_LIFE_MS, EVERY_DAY, toInstant, writeQr } from '@school-transport/rules';
 import { directionSchema, type Student, type TokenPair } from '@school-transport/types';
-import { addListedRiders } from './riders';
+import { publishRosterChange } from './riders';
 import { issueTokens, newSession, passEnrolment } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
 import type { FakeBus, FakeSchool, FakeState, FakeStudent, FakeTransporter } from './state';
@@ -46,6 +46,7 @@ export class Seeder {
       school,
       students: children.map((particulars, index) => ({ ...this.child(index), ...particulars })),
       former: [],
+      listChanges: [],
       trips: [],
       code: null,
       version: 1,
@@ -106,7 +107,8 @@ export class Seeder {
     for (const ride of this.state.children.get(id)?.rides ?? []) {
       if (ride.busId === from.id) ride.endedAt ??= toInstant(this.state.now());
     }
-    const version = from.version++;
+    const { version } = from;
+    publishRosterChange(this.state, from);
     from.former.push(...removed.map((child) => ({ child, version, until: this.state.now() })));
     return removed;
   }
@@ -117,8 +119,7 @@ export class Seeder {
     const moved = this.removeChild(child, from).map((it) => ({ ...it, since }));
     to.students = [...to.students, ...moved];
     for (const student of moved) this.addRides(student, to, toInstant(since));
-    addListedRiders(to);
-    to.version++;
+    publishRosterChange(this.state, to);
   }
 
   private addRides(student: FakeStudent, bus: FakeBus, madeAt: string | null): void {
@@ -134,7 +135,7 @@ export class Seeder {
     for (const direction of only ? [only] : directionSchema.options) {
       child.rides.push({ ...stop, ...EVERY_DAY, direction, madeAt, endedAt: null });
     }
-    this.state.children.set(studentId, child);
+    this.state.children.set(studentId, { ...child, student });
   }
 
   private child(index: number): Student {

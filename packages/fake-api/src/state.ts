@@ -62,6 +62,8 @@ export interface FakeBus extends Bus {
   students: FakeStudent[];
   /** Children who have left the list, with the last version and moment that had them. */
   former: { child: FakeStudent; version: number; until: number }[];
+  /** Each version whose lists were changed, and when. */
+  listChanges: { version: number; at: number }[];
   trips: FakeTrip[];
   code: DriverCode | null;
   version: number;
@@ -111,6 +113,7 @@ export interface DriverSession {
   code: DriverCode;
   closed: boolean;
   deviceId: string;
+  scannedAt: number;
   lastHeardAt: string;
 }
 

@@ -3,15 +3,19 @@ import type {
   Board,
   BoardChanges,
   ChildRecord,
+  Direction,
   Student,
   Trip,
   UnchangedBoard,
 } from '@school-transport/types';
+import { countBy, range, uniqBy } from 'es-toolkit';
 import { childStates } from './child-state';
 import { currentTrip, directionsRun, tripsInView } from './lifecycle';
 import { changedRecords, type Settlement } from './marking';
 import { byStopThenName } from './names';
 import { allRecords, sortRecords } from './records';
+import { busList, DAYS_HELD, packLists, type Schedule } from './schedule';
+import { addDays } from './school-day';
 import { MINUTE_MS } from './time';
 
 /** A phone that only reads is noted this often. */
@@ -27,28 +31,53 @@ export interface TripContents {
   records: ChildRecord[];
   /** The ids of the other Starts that joined it. */
   aliases: string[];
+  /** It is from a day before the driver's scan, and was over then. Those who have left are not shown. */
+  predatesScan?: boolean;
 }
 
-type Given = 'bus' | 'school' | 'lists' | 'version' | 'serverTime' | 'otherPhonesHeardAt';
+type Given = 'bus' | 'school' | 'version' | 'serverTime' | 'otherPhonesHeardAt';
+
+export interface ListedChild extends Schedule {
+  student: Omit<Student, 'stopName' | 'stopOrder'>;
+}
+
+export type DayLists = Record<Direction, Student[]>;
 
 export interface BoardSources extends Pick<Board, Given> {
   /** At least the open trips and today's. */
   trips: TripContents[];
-  /** Those on the list from school who boarded another bus to school today. */
+  /** At least the children of this week's lists. */
+  children: ListedChild[];
+  /** At least those of `children` who boarded another bus to school today. */
   rodeInElsewhere: string[];
 }
 
-/** In order, and with a school's id only where a driver needs it to tell two children apart. */
-function forDriver(children: readonly Student[]): Student[] {
+/** Takes the school's id off each child, unless a driver needs it to tell two of these apart. */
+function idHider(children: readonly Student[]): (child: Student) => Student {
   const keyOf = ({ name, classSection }: Student): string =>
     `${name}\n${classSection}`.toLowerCase();
-  const sharing = new Map<string, number>();
-  for (const child of children) sharing.set(keyOf(child), (sharing.get(keyOf(child)) ?? 0) + 1);
-  return children
-    .map(({ externalId, ...child }) =>
-      externalId && sharing.get(keyOf(child)) !== 1 ? { ...child, externalId } : child,
-    )
-    .sort(byStopThenName);
+  const sharing = countBy(uniqBy(children, ({ id }) => id), keyOf);
+  return ({ externalId, ...child }) =>
+    externalId && sharing[keyOf(child)] !== 1 ? { ...child, externalId } : child;
+}
+
+function weekOf(children: ListedChild[], { bus, school }: Pick<Board, 'bus' | 'school'>): DayLists[] {
+  const byId = new Map(children.map(({ studentId, student }) => [studentId, student]));
+  return range(DAYS_HELD).map((day) => {
+    const date = addDays(school.today, day);
+    const list = (direction: Direction): Student[] =>
+      busList(children, bus.id, { date, direction, at: Infinity }).map(
+        ({ studentId, ...entry }) => ({ ...byId.get(studentId), ...entry }) as Student,
+      );
+    return { to_school: list('to_school'), from_school: list('from_school') };
+  });
+}
+
+function withoutLeavers(contents: TripContents, listed: Student[]): TripContents {
+  if (!contents.predatesScan) return contents;
+  const ids = new Set(listed.map(({ id }) => id));
+  const riders = contents.riders.filter(({ id }) => ids.has(id));
+  return { ...contents, riders, records: contents.records.filter((it) => ids.has(it.studentId)) };
 }
 
 function ridersOf({ trip, riders, records }: Omit<TripContents, 'aliases'>): Student[] {
@@ -56,12 +85,15 @@ function ridersOf({ trip, riders, records }: Omit<TripContents, 'aliases'>): Stu
   return riders.filter(({ id }) => states.has(id));
 }
 
-export function eitherList({ to_school, from_school }: Board['lists']): Student[] {
+export function eitherList({ to_school, from_school }: DayLists): Student[] {
   return [...new Map([...from_school, ...to_school].map((child) => [child.id, child])).values()];
 }
 
-export function boardOf({ trips: contents, rodeInElsewhere, ...given }: BoardSources): Board {
+export function boardOf({ trips: stored, children, rodeInElsewhere, ...given }: BoardSources): Board {
   const { today } = given.school;
+  const week = weekOf(children, given);
+  const listed = uniqBy(week.flatMap(eitherList), ({ id }) => id);
+  const contents = stored.map((each) => withoutLeavers(each, listed));
   const trips = tripsInView(
     contents.map(({ trip }) => trip),
     today,
@@ -74,15 +106,18 @@ export function boardOf({ trips: contents, rodeInElsewhere, ...given }: BoardSou
     .filter((each) => each.trip.date === today && each.trip.direction === 'to_school')
     .flatMap(({ records }) => records.filter(({ kind, undone }) => kind === 'boarded' && !undone))
     .map(({ studentId }) => studentId);
+  const todays = week[0] as DayLists;
+  const riders = shown ? ridersOf(shown) : eitherList(todays);
+  const hideId = idHider([...riders, ...listed]);
+  const students = riders.map(hideId).sort(byStopThenName);
+  const { others: unseen, ...lists } = packLists(students, today, (day, way) => week[day]?.[way] ?? []);
+  const homeward = new Set(todays.from_school.map(({ id }) => id));
   return {
     ...given,
     trip,
-    students: forDriver(shown ? ridersOf(shown) : eitherList(given.lists)),
+    students,
     ...sortRecords(shown?.records ?? []),
-    lists: {
-      to_school: forDriver(given.lists.to_school),
-      from_school: forDriver(given.lists.from_school),
-    },
+    lists: { ...lists, others: unseen.map(hideId) },
     trips,
     otherTrips: {
       ...sortRecords(others.flatMap(({ records }) => records)),
@@ -91,7 +126,7 @@ export function boardOf({ trips: contents, rodeInElsewhere, ...given }: BoardSou
     tripAliases: Object.fromEntries(
       inView.flatMap((each) => each.aliases.map((alias) => [alias, each.trip.id])),
     ),
-    rodeInIds: [...new Set([...rodeIn, ...rodeInElsewhere])],
+    rodeInIds: [...new Set([...rodeIn, ...rodeInElsewhere.filter((id) => homeward.has(id))])],
     directionsRun: directionsRun(trips, today),
   };
 }

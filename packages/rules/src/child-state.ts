@@ -4,6 +4,7 @@ import type {
   ChildStatus,
   Direction,
   Explanation,
+  RiderPlan,
   Student,
   Trip,
 } from '@school-transport/types';
@@ -47,8 +48,8 @@ export function aboardStatus({ direction, state }: Run): ChildStatus {
   return direction === 'to_school' ? 'boarded' : 'not_dropped';
 }
 
-function statusOf(trip: Run, deciding: StatedRecord | undefined): ChildStatus {
-  if (!deciding) return 'not_marked';
+function statusOf(trip: Run, deciding: StatedRecord | undefined, plan?: RiderPlan): ChildStatus {
+  if (!deciding) return plan?.reason ?? (plan?.toBus === undefined ? 'not_marked' : 'other_bus');
   return deciding.kind === 'boarded' ? aboardStatus(trip) : deciding.kind;
 }
 
@@ -57,10 +58,10 @@ function timeOf(record: StatedRecord | undefined): string | null {
 }
 
 /** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
-export function childState(trip: Run, ofChild: readonly StatedRecord[] = []): ChildState {
+export function childState(trip: Run, ofChild: readonly StatedRecord[] = [], plan?: RiderPlan): ChildState {
   const standing = standingOf(ofChild);
   const deciding = decidingRecord(standing);
-  const status = statusOf(trip, deciding);
+  const status = statusOf(trip, deciding, plan);
   return {
     status,
     boardedAt: timeOf(standing.boarding),
@@ -75,13 +76,13 @@ export function childState(trip: Run, ofChild: readonly StatedRecord[] = []): Ch
 /** By student id, in the riders' order. A guest whose boarding was undone is no longer a rider. */
 export function childStates(
   trip: Run,
-  riders: readonly Pick<Student, 'id' | 'guest'>[],
+  riders: readonly Pick<Student, 'id' | 'guest' | 'plan'>[],
   records: Iterable<ChildRecord>,
 ): Map<string, ChildState> {
   const byChild = recordsByChild(records);
   const states = new Map<string, ChildState>();
-  for (const { id, guest } of riders) {
-    const state = childState(trip, byChild.get(id));
+  for (const { id, guest, plan } of riders) {
+    const state = childState(trip, byChild.get(id), plan);
     if (!guest || state.status !== 'not_marked') states.set(id, state);
   }
   return states;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { boardChangesSchema } from './action';
 import { endKeySchema } from './auth';
-import { busSchema, studentSchema } from './bus';
-import { idSchema, instantSchema, qrTextSchema, text } from './fields';
+import { busSchema, riderPlanSchema, studentSchema } from './bus';
+import { daySchema, idSchema, instantSchema, qrTextSchema, text } from './fields';
 import { sortedRecordsSchema } from './record';
 import { clockedSchoolSchema, schoolClockSchema } from './school';
 import { directionSchema, tripSchema } from './trip';
@@ -16,18 +16,38 @@ const boardPulseSchema = z.object({
   otherPhonesHeardAt: z.array(instantSchema),
 });
 
+/** Children who are on the same lists, with the same plan. */
+const listGroupSchema = z.object({
+  ids: z.array(idSchema),
+  /** The days on which they are listed for each direction, counted from `firstDay`. */
+  to_school: z.array(z.int()),
+  from_school: z.array(z.int()),
+  /** Given where it is not the stop that is written with the child. */
+  stop: studentSchema.pick({ stopName: true, stopOrder: true }).optional(),
+  plan: riderPlanSchema.optional(),
+});
+export type ListGroup = z.infer<typeof listGroupSchema>;
+
+/** The bus's lists for a week. Read them with the rule `listOn`. */
+const weekListsSchema = z.object({
+  firstDay: daySchema,
+  /** The children of the lists who are not in the board's `students`. */
+  others: z.array(studentSchema),
+  groups: z.array(listGroupSchema),
+});
+export type WeekLists = z.infer<typeof weekListsSchema>;
+
 /** One consistent snapshot of a bus, as its driver sees it. */
 export const boardSchema = z.object({
   bus: busSchema,
   school: clockedSchoolSchema,
   /** The latest open trip, else today's latest that was not cancelled, else null. */
   trip: tripSchema.nullable(),
-  /** That trip's riders, or with no trip everyone on either list. By stop order, then name. */
+  /** That trip's riders, or with no trip everyone on either of today's lists. By stop order, then name. */
   students: z.array(studentSchema),
   /** All of that trip's records, undone ones included. */
   ...sortedRecordsSchema.shape,
-  /** Who would ride a trip that started now. */
-  lists: z.record(directionSchema, z.array(studentSchema)),
+  lists: weekListsSchema,
   /** The open trips and today's completed ones, oldest first. */
   trips: z.array(tripSchema),
   /** The records and guests of the others of `trips`, for a phone to give a restored server. */

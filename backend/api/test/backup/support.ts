@@ -7,7 +7,6 @@ import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
 import { students, tripRiders } from '../../src/infra/database/schema';
-import { keepFormerRides } from '../../src/modules/trips/riders.repository';
 import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
 
@@ -70,7 +69,7 @@ export async function useEverything(api: TestApi) {
   await phone.onTrip('resume').expect(200);
   await phone.onTrip('end', { busChecked: true, ...named }).expect(200);
   await phone.start('from_school');
-  await api.database.transaction((tx) => keepFormerRides(tx, [ben!.id], named.at));
+  await api.seed.changeRides(ben!.id, () => ({ stopName: 'Mill Lane' }));
   await api.database.db
     .update(students)
     .set({ driverNote: 'Waits inside', metBy: ['Gran "Bea", {Senior}', 'NULL'] });

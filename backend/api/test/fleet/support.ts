@@ -52,6 +52,5 @@ export async function editChild(
   child: { id: string } | undefined,
   change: { busId?: string; active?: boolean },
 ) {
-  const rides = { ...change, pmBusId: change.busId };
-  await api.database.db.update(students).set(rides).where(eq(students.id, child!.id));
+  await api.seed.changeRides(child!.id, () => (change.busId ? { busId: change.busId } : null));
 }

@@ -23,6 +23,23 @@ describe('a child who left the bus before the scan', () => {
     expect(text).toContain('Child 1');
     expect(text).not.toContain('Nora');
   });
+
+  it('is not shown by a Resume of an old trip', async () => {
+    const school = await schoolWith(api, [...staying, child(2, { name: 'Nora Vale' })]);
+    const phone = await school.phoneOn('7');
+    await phone.start();
+    await phone.end();
+    const at = api.clock.instant(60_000);
+    await school.load([...staying, child(2, { name: 'Nora Vale', bus: 8 })]);
+    api.clock.advance(5 * DAY_MS);
+    const { token } = await api.seed.driver(phone.busId);
+
+    const resume = `/buses/${phone.busId}/trips/${phone.tripId}/resume`;
+    const { text } = await api.post(resume, { at }, token).expect(200);
+
+    expect(text).toContain('Child 1');
+    expect(text).not.toContain('Nora');
+  });
 });
 
 describe('a bus that has left the roster', () => {

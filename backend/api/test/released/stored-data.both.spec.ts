@@ -1,3 +1,4 @@
+import { listOn } from '@school-transport/rules';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import type { Settings } from '../../src/config/settings';
@@ -54,7 +55,9 @@ describe.each([
     expect(now).toMatchObject(board);
     expect(now.rodeInIds.toSorted()).toEqual(rodeInIds.toSorted());
     expect(now.version).toBeGreaterThanOrEqual(version);
-    expect(now.lists).toEqual({ to_school: board.students, from_school: board.students });
+    for (const direction of ['to_school', 'from_school'] as const) {
+      expect(listOn(now, now.school.today, direction)).toEqual(board.students);
+    }
     expect((await phone.send(...day.sent)).results).toEqual(day.results);
     expect(await phone.outcomes(phone.mark(board.students[1]!))).toEqual(['applied']);
     await api.post('/driver/sessions', { qr: day.driver.qr, deviceId: 'new' }).expect(200);

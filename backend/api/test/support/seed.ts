@@ -94,7 +94,7 @@ export class Seed {
         .update(students)
         .set({ active: rides.length > 0 })
         .where(eq(students.id, studentId));
-      await publishRosterChange(tx, busIds);
+      await publishRosterChange(tx, busIds, author.now);
     });
   }
 

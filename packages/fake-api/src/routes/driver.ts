@@ -18,7 +18,7 @@ function openSession({ state, input }: Call): DriverSession {
   const id = state.newId();
   const token = `driver-${id}`;
   const lastHeardAt = (bus.lastHeardAt = toInstant(state.now()));
-  const opened = { id, bus, code: bus.code, deviceId, lastHeardAt };
+  const opened = { id, bus, code: bus.code, deviceId, lastHeardAt, scannedAt: state.now() };
   const session = { role: 'driver' as const, ...opened, closed: false };
   const endKey = state.newEndKey(() => (session.closed = true));
   state.bearers.set(token, { session, expiresAt: Infinity });

@@ -29,7 +29,7 @@ import { driverOfBus, type Call, type Route } from '../access';
 import { carryOverExplanations, takeBackExplanations } from '../amendments';
 import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
-import { addListedRiders, addRiders, removeNewcomers } from '../riders';
+import { addRiders, removeNewcomers } from '../riders';
 import { secondedIds } from '../seconded';
 import type { DriverSession, FakeBus, FakeState, FakeTrip } from '../state';
 import { tripsOf } from '../views';
@@ -54,7 +54,7 @@ function namedTrip(call: Call): { bus: FakeBus; sessionId: string; stored: FakeT
 /** Answers whether the Start found its run already completed. */
 function storeStart(state: FakeState, session: DriverSession, request: StartTrip): boolean {
   const { bus, id: sessionId } = session;
-  const { id = state.newId(), direction, listVersion = Infinity, driverName } = request;
+  const { id = state.newId(), direction, listVersion, driverName } = request;
   const at = tapTime(request.at, state.now());
   const refused = startRefusal(tripsOf(bus), request, state.now());
   if (refused) refuse(refused);
@@ -72,8 +72,7 @@ function storeStart(state: FakeState, session: DriverSession, request: StartTrip
   bus.version++;
   if (isLate) return true;
 
-  const missed = bus.former.filter(({ version, until }) => until > at || version >= listVersion);
-  addRiders(stored, [...bus.students, ...missed.map(({ child }) => child)]);
+  addRiders(state, session, stored, { tappedAt: at, listVersion });
   if (!joined) carryOverExplanations(state, stored);
   stored.driverName = driverName ?? stored.driverName;
   return false;
@@ -120,10 +119,11 @@ function applyRuling(call: Call, ruling: TripRuling, driverName?: string): Board
   const { trip } = ruling;
   if (trip !== stored.trip) bus.version++;
   if (trip.busCheckedAt !== stored.trip.busCheckedAt) stored.busCheckedBy = driverName;
+  const isResumed = trip.resumedAt !== stored.trip.resumedAt;
   stored.trip = trip;
   stored.driverName = driverName ?? stored.driverName;
-  addListedRiders(bus);
-  removeNewcomers(bus, stored);
+  if (isResumed) addRiders(call.state, driverOfBus(call), stored, { tappedAt: momentOf(call) });
+  removeNewcomers(call.state, bus, stored);
   return boardView(call.state, driverOfBus(call));
 }
 

@@ -86,9 +86,9 @@ export function changedRiders(trip: TripKey, span: Span, sources: RiderSources):
 }
 
 /** A trip is open on the server until its End arrives. These were listed only after it had ended. */
-export function newcomers(trip: TripKey, ran: Span, schedules: readonly Schedule[], now: number): string[] {
+export function newcomers(trip: TripKey, ran: Span, schedules: readonly Schedule[]): string[] {
   return schedules
     .filter((schedule) => !lastEntry(schedule, trip, { ...ran, from: ran.from - 1 }))
-    .filter((schedule) => lastEntry(schedule, trip, { from: ran.to, to: now }))
+    .filter((schedule) => lastEntry(schedule, trip, { from: ran.to, to: Infinity }))
     .map(({ studentId }) => studentId);
 }

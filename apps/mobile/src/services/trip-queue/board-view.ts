@@ -8,9 +8,11 @@ import {
   standingOf,
   tally,
   tripsInView,
+  type DayLists,
 } from '@school-transport/rules';
-import type { Board, ChildState as State, Tally } from '@school-transport/types';
+import type { Board, ChildState as State, Student, Tally } from '@school-transport/types';
 import { shallow } from 'zustand/vanilla/shallow';
+import { dayLists, expectingRodeIn } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry } from './entry';
 import { splitUnsent } from './queue';
 import type { Replay, Run } from './replay';
@@ -24,8 +26,11 @@ export interface ChildState extends State {
 /** The bus as of today, with this phone's Starts, Ends and guests. A mark does not change it. */
 export type ShownBoard = Omit<
   Board,
-  'marks' | 'explanations' | 'otherTrips' | 'tripAliases' | 'version'
->;
+  'marks' | 'explanations' | 'otherTrips' | 'tripAliases' | 'version' | 'lists'
+> & {
+  /** Today's. */
+  lists: DayLists;
+};
 
 /** The children of the shown trip, and how this phone's taps stand. */
 export interface BoardView {
@@ -69,15 +74,16 @@ function isMadeGood({ action, studentId }: ChildEntry, { records }: Run): boolea
   return standing.some(({ kind }) => kind === claimOf(action).kind);
 }
 
-function statesOf(run: Run | undefined, lists: Board['lists']): Map<string, State> {
-  if (run) return childStates(run.trip, run.riders, [...run.records.values()].flat());
+function statesOf(run: Run | undefined, students: Student[]): Map<string, State> {
+  if (run) return childStates(run.trip, students, [...run.records.values()].flat());
   const unmarked = childState({ direction: 'to_school', state: 'void' });
-  return new Map(eitherList(lists).map(({ id }) => [id, unmarked]));
+  return new Map(students.map(({ id }) => [id, unmarked]));
 }
 
 function viewOf(
   replay: Replay,
   run: Run | undefined,
+  students: Student[],
   entries: readonly Entry[],
   earlier: BoardView | null,
 ): BoardView {
@@ -97,7 +103,7 @@ function viewOf(
   }
 
   const children = new Map<string, ChildState>();
-  for (const [id, state] of statesOf(run, replay.snapshot.lists)) {
+  for (const [id, state] of statesOf(run, students)) {
     const child = { ...state, delivery: deliveries.get(id) ?? 'saved' };
     const before = earlier?.children.get(id);
     const keys = Object.keys(child) as (keyof ChildState)[];
@@ -137,9 +143,13 @@ export function show(
   today: string,
   earlier: { board: ShownBoard | null; view: BoardView | null },
 ): Shown {
-  const { bus, school, lists, serverTime, otherPhonesHeardAt } = replay.snapshot;
+  const { bus, school, serverTime, otherPhonesHeardAt } = replay.snapshot;
   const run = replay.shownOn(today);
-  const view = viewOf(replay, run, entries, earlier.view);
+  const lists = dayLists(replay.snapshot, today);
+  const rodeInIds = rodeIn(replay, today);
+  const isHomeward = run?.trip.direction === 'from_school';
+  const students = run ? expectingRodeIn(run.riders, isHomeward ? rodeInIds : []) : eitherList(lists);
+  const view = viewOf(replay, run, students, entries, earlier.view);
   const ran = school.today === today ? replay.snapshot.directionsRun : [];
   const trips = tripsInView(replay.trips, today);
   const reopened = new Set(trips.map(({ direction }) => direction));
@@ -147,10 +157,10 @@ export function show(
     bus,
     school: { ...school, today },
     trip: run?.trip ?? null,
-    students: run?.riders.filter(({ id }) => view.children.has(id)) ?? eitherList(lists),
+    students: students.filter(({ id }) => view.children.has(id)),
     lists,
     trips,
-    rodeInIds: rodeIn(replay, today),
+    rodeInIds,
     directionsRun: [...ran.filter((way) => !reopened.has(way)), ...directionsRun(trips, today)],
     serverTime,
     otherPhonesHeardAt,

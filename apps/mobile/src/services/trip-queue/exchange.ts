@@ -1,10 +1,9 @@
 import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
-import { boardAfter, boardAsOf, isRestoredSince, refusalOf } from '@school-transport/rules';
+import { boardAfter, boardAsOf, isRestoredSince, listOn, schoolDay, withListed, refusalOf } from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
 import type { Journal } from './journal';
 import { lostSince, spentDuplicates, tripsMissing } from './recovery';
-import { withChildren } from './replay';
 import type { ServerClock } from './server-clock';
 
 export interface Parts {
@@ -41,15 +40,14 @@ function requestFor(
 
 /** A child whom the office has moved stays on the list from which an unsent Start was tapped. */
 function keepingLists(earlier: Board, board: Board, entries: readonly Entry[]): Board {
-  const lists = { ...board.lists };
+  let kept = board;
   for (const { action, tripId } of entries.filter(isUnsentStart)) {
     if (action.type !== 'start') continue;
-    const { direction } = action;
-    const had = tripId === earlier.trip?.id ? earlier.students : earlier.lists[direction];
-    const listed = had.filter(({ guest }) => !guest);
-    lists[direction] = withChildren(lists[direction], listed);
+    const date = schoolDay(action.at, earlier.school.utcOffsetMinutes);
+    const had = tripId === earlier.trip?.id ? earlier.students : listOn(earlier, date, action.direction);
+    kept = { ...kept, lists: withListed(kept, date, action.direction, had) };
   }
-  return { ...board, lists };
+  return kept;
 }
 
 /** Whether an entry that was sent to an unknown trip now follows a Start, or names another trip. */

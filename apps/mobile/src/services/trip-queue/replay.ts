@@ -21,6 +21,7 @@ import type {
   Trip,
 } from '@school-transport/types';
 import { alerts } from '../../strings/alerts';
+import { dayLists } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry, type TripAction } from './entry';
 import { needsReplay } from './queue';
 
@@ -147,13 +148,13 @@ export class Replay {
   }
 
   private start({ id, at, direction }: Extract<TripAction, { type: 'start' }>): void {
-    const { bus, lists } = this.snapshot;
+    const { bus } = this.snapshot;
     const tappedAt = Date.parse(at);
     // Only the server knows the session's id, and nothing on the phone reads it.
     const wanted = { id, busId: bus.id, date: this.dayOf(tappedAt), direction, sessionId: id };
     const trip = startTrip(this.trips, wanted, tappedAt);
     const run = this.runs.get(trip.id) ?? { isShowable: true, riders: [], records: new Map() };
-    const riders = withChildren(lists[direction], run.riders);
+    const riders = withChildren(dayLists(this.snapshot, trip.date)[direction], run.riders);
     const listed = trip.endedAt ? {} : { isShowable: true, riders };
     this.runs.set(trip.id, { ...run, trip, sendAs: id, ...listed });
     this.aliases.set(id, trip.id);

@@ -2,7 +2,8 @@ import type { BoardSources } from '@school-transport/rules';
 import { schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
-import { RECORD_JSON, RIDES, TRIP_JSON } from './json-shapes';
+import { childrenOfBusSql, scheduleSql } from '../rides/schedules.repository';
+import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
 
 export type StoredBoard = Omit<BoardSources, 'school' | 'serverTime' | 'otherPhonesHeardAt'> & {
   school: StoredSchool;
@@ -11,27 +12,33 @@ export type StoredBoard = Omit<BoardSources, 'school' | 'serverTime' | 'otherPho
 /** Far more than a bus ever has. Any older ones come into view as these are ended. */
 const MOST_OPEN_TRIPS = 5;
 
-const studentsOf = (rows: string): string => `array_to_json(array(
+const NOTES = `'note', driver_note, 'medicalNote', medical_note, 'metBy', met_by, 'externalId', external_id`;
+
+const RIDERS = `array(
   select json_strip_nulls(json_build_object(
     'id', student_id, 'name', name, 'classSection', class_section, 'stopName', stop_name,
-    'stopOrder', stop_order, 'guest', guest, 'note', driver_note, 'externalId', external_id))
-  from (${rows}) r))`;
-
-const list = (direction: string): string =>
-  studentsOf(`
-    select *, null::boolean as guest from ${RIDES} rides
-    where bus_id = b.id and direction = '${direction}'`);
-
-const RIDERS = studentsOf(`
-  select student_id, name, class_section, stop_name, stop_order, nullif(guest, false) as guest, s.*
+    'stopOrder', stop_order, 'guest', nullif(guest, false), 'plan', plan, ${NOTES}))
   from trip_riders r
   left join lateral (
-    select driver_note, external_id from students where id = r.student_id and not r.guest limit 1
+    select driver_note, medical_note, met_by, external_id from students
+    where id = r.student_id and not r.guest limit 1
   ) s on true
-  where trip_id = t.id`);
+  where trip_id = t.id)`;
+
+const IN_FORCE = { at: `'infinity'`, date: '$2::date' };
+
+const CHILDREN = `array_to_json(array(
+  select to_json(c) from (
+    select ${scheduleSql(IN_FORCE)}, json_strip_nulls(json_build_object(
+      'id', id, 'name', name, 'classSection', class_section, ${NOTES})) as student
+    from students s where id = any(listed.ids)) c))`;
+
+/** Only a Resume that arrives later brings back a trip of a day that was over at the scan. */
+const PREDATES_SCAN = `t.date < $4 and exists (
+  select from trip_openings where trip_id = t.id and kind = 'resume' and received_at >= $3)`;
 
 const TRIPS = `array_to_json(array(
-  select json_build_object('trip', ${TRIP_JSON}, 'riders', ${RIDERS},
+  select json_build_object('trip', ${TRIP_JSON}, 'riders', ${RIDERS}, 'predatesScan', ${PREDATES_SCAN},
     'records', array(
       select ${RECORD_JSON} from marks m where trip_id = t.id
       order by received_at, tapped_at, kind),
@@ -45,28 +52,29 @@ const TRIPS = `array_to_json(array(
   ) t))`;
 
 const RODE_IN_ELSEWHERE = `array_to_json(array(
-  select s.id from students s
-  where s.pm_bus_id = b.id and s.active and s.bus_id <> b.id and exists (
-    select from marks where student_id = s.id and kind = 'boarded' and not undone and trip_id = (
-      select id from trips
-      where bus_id = s.bus_id and date = $2 and direction = 'to_school' and state <> 'void'))))`;
+  select child from unnest(listed.ids) as child
+  where exists (
+      select from rides where student_id = child and direction = 'to_school' and bus_id <> b.id
+      union all select from plans where student_id = child and bus_id is not null)
+    and ${rodeInSql('child', '$2')}))`;
 
 const BOARD = statement<StoredBoard>(`
   select b.version,
     json_build_object(
       'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity) as bus,
     (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
-    json_build_object(
-      'to_school', ${list('to_school')}, 'from_school', ${list('from_school')}) as lists,
+    ${CHILDREN} as children,
     ${TRIPS} as trips, ${RODE_IN_ELSEWHERE} as "rodeInElsewhere"
-  from buses b where b.id = $1`);
+  from buses b, (select array(${childrenOfBusSql('= $1', IN_FORCE)}) as ids offset 0) listed
+  where b.id = $1`);
 
 /** One statement, and so one snapshot. */
 export async function readBoard(
   queries: Queries,
   busId: string,
   today: string,
+  scan: { at: string; date: string },
 ): Promise<StoredBoard> {
-  const [board] = await queries.run(BOARD, [busId, today]);
+  const [board] = await queries.run(BOARD, [busId, today, scan.at, scan.date]);
   return board as StoredBoard;
 }

@@ -14,9 +14,10 @@ export class BoardsService {
     private readonly clock: Clock,
   ) {}
 
-  async read({ busId, timezone, otherPhonesHeardAt }: DriverCaller): Promise<Board> {
+  async read({ busId, timezone, scannedAt, otherPhonesHeardAt }: DriverCaller): Promise<Board> {
     const clock = schoolClock(timezone, this.clock.now());
-    const stored = await readBoard(this.database, busId, clock.today);
+    const scan = { at: scannedAt, date: schoolClock(timezone, Date.parse(scannedAt)).today };
+    const stored = await readBoard(this.database, busId, clock.today, scan);
     const school = { ...stored.school, ...clock };
     return boardOf({ ...stored, school, otherPhonesHeardAt, serverTime: this.clock.instant() });
   }

@@ -1,3 +1,4 @@
+import { RIDER_CHILD } from '../../infra/database/schema';
 import { isoText } from '../../infra/database/statement';
 
 /** SQL for a row of `trips`, named t, as the API's Trip. */
@@ -14,12 +15,12 @@ export const RECORD_JSON = `json_strip_nulls(json_build_object(
   'undone', m.undone, 'correctionId', m.correction_id, 'setAsideBy', m.set_aside_by,
   'untimed', nullif(m.untimed, false)))`;
 
-/** SQL for every listed child's rides, one row for each direction that has a bus. */
-export const RIDES = `(
-  select bus_id, 'to_school' as direction, id as student_id, name, class_section,
-    stop_name, stop_order, driver_note, external_id
-  from students where active and bus_id is not null
-  union all
-  select pm_bus_id, 'from_school', id, name, class_section,
-    pm_stop_name, pm_stop_order, driver_note, external_id
-  from students where active and pm_bus_id is not null)`;
+/** SQL for whether a child boarded any bus to school on a date. */
+export const rodeInSql = (child: string, date: string): string => `exists (
+  select from (
+    select trip_id, student_id from trip_riders where date = ${date} and ${RIDER_CHILD} = ${child}
+  ) r
+  where (select direction = 'to_school' and state <> 'void' from trips where id = r.trip_id)
+    and exists (
+      select from marks
+      where (trip_id, student_id, kind) = (r.trip_id, r.student_id, 'boarded') and not undone))`;

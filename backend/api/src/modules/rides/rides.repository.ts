@@ -5,7 +5,6 @@ import type { Queries } from '../../infra/database/database';
 import { rides, students } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { lockBuses } from '../boards/versions.repository';
-import { keepFormerRides } from '../trips/riders.repository';
 
 const CHILDREN_PER_STATEMENT = 1000;
 
@@ -61,6 +60,15 @@ const COPY_TO_STUDENTS = statement(`
   from unnest($1::uuid[]) c(id) ${leg('to_school')} ${leg('from_school')}
   where s.id = c.id and coalesce(to_school.id, from_school.id) is not null`);
 
+const KEEP_FORMER_RIDES = statement(`
+  insert into former_rides (bus_id, direction, student_id, stop_name, stop_order, version, until)
+  select distinct on (bus_id, direction, student_id) bus_id, direction, student_id, stop_name,
+    stop_order, (select version from buses where id = bus_id), $2
+  from rides where student_id = any($1::uuid[]) and ended_at is null
+  on conflict (bus_id, direction, student_id) do update
+  set (stop_name, stop_order, version, until) =
+    (excluded.stop_name, excluded.stop_order, excluded.version, excluded.until)`);
+
 function keyOf(ride: NewRide): string {
   const { direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays } = ride;
   return JSON.stringify([direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays]);
@@ -95,7 +103,7 @@ async function replaceSome(
   const busIds = uniq([...ended, ...made].map((ride) => ride.busId));
   const changedIds = uniq([...ended, ...made].map((ride) => ride.studentId));
   await lockBuses(tx, busIds);
-  await keepFormerRides(tx, uniq(ended.map((ride) => ride.studentId)), now);
+  await tx.run(KEEP_FORMER_RIDES, [uniq(ended.map((ride) => ride.studentId)), now]);
   const endedIds = ended.map((ride) => ride.id);
   await tx.db.update(rides).set({ endedAt: now }).where(inArray(rides.id, endedIds));
   await tx.run(INSERT, [JSON.stringify(made), now]);

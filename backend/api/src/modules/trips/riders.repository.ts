@@ -1,90 +1,163 @@
+import {
+  changedRiders,
+  endOfDay,
+  listedSince,
+  newcomers,
+  toInstant,
+  type ListEntry,
+  type Schedule,
+} from '@school-transport/rules';
+import { and, eq, gt, gte, inArray, min, notExists, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
+import { buses, corrections, listChanges, marks, tripRiders, trips } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
+import { rodeInSql } from '../boards/json-shapes';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
-import { RIDES } from '../boards/json-shapes';
+import { schedulesOfBuses } from '../rides/schedules.repository';
 
-const INSERT_RIDERS = `
-  insert into trip_riders (trip_id, date, student_id, name, class_section, stop_name, stop_order)`;
+type StoredTrip = typeof trips.$inferSelect;
 
-const ADD_LISTED = statement(`${INSERT_RIDERS}
-  select t.id, t.date, r.student_id, r.name, r.class_section, r.stop_name, r.stop_order
-  from trips t
-  cross join lateral (
-    select * from ${RIDES} rides where bus_id = t.bus_id and direction = t.direction offset 0) r
-  where t.bus_id = any($1::uuid[]) and t.state = 'in_progress'
-  on conflict do nothing`);
+// An import may bring a district's open trips up to date at once.
+const STORE_RIDERS = statement(`
+  insert into trip_riders (trip_id, date, student_id, name, class_section, stop_name, stop_order, plan)
+  select "tripId", date, s.id, s.name, s.class_section, "stopName", "stopOrder", plan
+  from json_to_recordset($1) as given (
+    "tripId" uuid, date date, "studentId" uuid, "stopName" text, "stopOrder" int, plan jsonb)
+  cross join lateral (select * from students where id = "studentId" offset 0) s
+  on conflict (trip_id, student_id) do update
+  set (stop_name, stop_order, plan) = (excluded.stop_name, excluded.stop_order, excluded.plan)
+  where not trip_riders.guest`);
 
-const ADD_FORMERLY_LISTED = statement(`${INSERT_RIDERS}
-  select t.id, t.date, s.id, s.name, s.class_section, f.stop_name, f.stop_order
-  from trips t
-  join former_rides f using (bus_id, direction)
-  join students s on s.id = f.student_id
-  where t.id = $1 and f.until >= $4 and (f.until > $2 or f.version >= $3)
-  on conflict do nothing`);
+const RODE_IN = statement<{ id: string }>(`
+  select id from unnest($1::uuid[]) as id where ${rodeInSql('id', '$2')}`);
 
-const REMOVE_NEWCOMERS = statement(`
-  delete from trip_riders r using trips t, students s
-  where t.id = $1 and r.trip_id = $1 and s.id = r.student_id and not r.guest
-    and case t.direction
-      when 'to_school' then s.bus_id = t.bus_id and s.bus_since > t.ended_at
-      else s.pm_bus_id = t.bus_id and s.pm_bus_since > t.ended_at end
-    and not exists (
-      select from former_rides f
-      where (f.bus_id, f.direction, f.student_id) = (t.bus_id, t.direction, s.id)
-        and f.until >= t.started_at)
-    and not exists (select from marks where trip_id = $1 and student_id = s.id)
-    and not exists (select from corrections where trip_id = $1 and rider_id = s.id)`);
-
-const KEEP_FORMER_RIDES = statement(`
-  insert into former_rides (bus_id, direction, student_id, stop_name, stop_order, version, until)
-  select bus_id, direction, student_id, stop_name, stop_order,
-    (select version from buses where id = bus_id), $2
-  from ${RIDES} rides where student_id = any($1::uuid[])
-  on conflict (bus_id, direction, student_id) do update
-  set (stop_name, stop_order, version, until) =
-    (excluded.stop_name, excluded.stop_order, excluded.version, excluded.until)`);
-
-/** Puts each bus's listed children on its open trips. Those already on one stay as they were. */
-export async function addRiders(tx: Queries, busIds: string[]): Promise<void> {
-  await tx.run(ADD_LISTED, [busIds]);
+function lastMomentOf({ date, timezone, startedAt }: StoredTrip): number {
+  return endOfDay(date, utcOffsetMinutes(timezone, Date.parse(startedAt)));
 }
 
-/** How old the list was from which a driver started a trip. */
-export interface ListAge {
+async function tripWithId({ db }: Queries, tripId: string): Promise<StoredTrip> {
+  const [trip] = await db.select().from(trips).where(eq(trips.id, tripId));
+  return trip as StoredTrip;
+}
+
+async function ridersOf({ db }: Queries, tripIds: string[]): Promise<Record<string, ListEntry[]>> {
+  const { tripId, studentId, stopName, stopOrder, plan, guest } = tripRiders;
+  const rows = await db
+    .select({ tripId, studentId, stopName, stopOrder, plan })
+    .from(tripRiders)
+    .where(and(inArray(tripId, tripIds), eq(guest, false)));
+  const riders = rows.map((row) => ({ ...row, plan: row.plan ?? undefined }));
+  return groupBy(riders, (rider) => rider.tripId);
+}
+
+/** It matters only for those who are planned to be absent from a ride home. */
+async function rodeIn(tx: Queries, trip: StoredTrip, schedules: Schedule[]): Promise<string[]> {
+  const absent = schedules.filter(({ plans }) => plans.some(({ kind }) => kind === 'absent'));
+  if (trip.direction === 'to_school' || absent.length === 0) return [];
+  const found = await tx.run(RODE_IN, [absent.map(({ studentId }) => studentId), trip.date]);
+  return found.map(({ id }) => id);
+}
+
+async function storeRiders(tx: Queries, changes: [StoredTrip, ListEntry[]][]): Promise<void> {
+  const rows = changes.flatMap(([{ id, date }, riders]) => riders.map((rider) => ({ ...rider, tripId: id, date })));
+  if (rows.length > 0) await tx.run(STORE_RIDERS, [JSON.stringify(rows)]);
+}
+
+/** When the list that a phone had at this version went out of date. */
+async function outdatedAt({ db }: Queries, busId: string, version: number): Promise<number | undefined> {
+  const [first] = await db
+    .select({ at: min(listChanges.at) })
+    .from(listChanges)
+    .where(and(eq(listChanges.busId, busId), gte(listChanges.version, version)));
+  return first?.at ? Date.parse(first.at) : undefined;
+}
+
+export interface Opened {
   tappedAt: string;
+  /** The version of the board whose list the phone showed. */
   listVersion?: number;
-  /** A phone's list is never older than its scan, so nobody who left before that is shown to it. */
   scannedAt: string;
 }
 
-/** Adds the children who were on the list at Start, or on the phone's older copy of it. */
-export async function addFormerRiders(tx: Queries, tripId: string, age: ListAge): Promise<void> {
-  await tx.run(ADD_FORMERLY_LISTED, [tripId, age.tappedAt, age.listVersion, age.scannedAt]);
+/** At Start and Resume: puts on the trip everyone on its list, or on the phone's older copy of it. */
+export async function addRiders(tx: Queries, tripId: string, opened: Opened): Promise<void> {
+  const trip = await tripWithId(tx, tripId);
+  const { listVersion } = opened;
+  const scannedAt = Date.parse(opened.scannedAt);
+  const from = listedSince({
+    tappedAt: Date.parse(opened.tappedAt),
+    outdatedAt: listVersion === undefined ? undefined : await outdatedAt(tx, trip.busId, listVersion),
+    scannedAt,
+  });
+  const lastMoment = lastMomentOf(trip);
+  const isBeforeScan = lastMoment < scannedAt;
+  const date = isBeforeScan ? schoolClock(trip.timezone, scannedAt).today : trip.date;
+  const schedules = await schedulesOfBuses(tx, [trip.busId], { at: toInstant(from), date });
+  const riders = (await ridersOf(tx, [tripId]))[tripId] ?? [];
+  const sources = { schedules, riders, rodeInIds: await rodeIn(tx, trip, schedules) };
+  const changed = changedRiders(trip, { from, to: Math.max(from, lastMoment) }, sources);
+  // The plans of a day before the scan were not read, so its riders keep what they have.
+  const kept = new Set(isBeforeScan ? riders.map(({ studentId }) => studentId) : []);
+  await storeRiders(tx, [[trip, changed.filter(({ studentId }) => !kept.has(studentId))]]);
 }
 
-/**
- * A trip stays open here until its End arrives, and gains the children who are listed meanwhile.
- * This takes off those listed only after it had ended, unless something is recorded of them.
- */
+/** At End: undoes what the lists did to the trip after that tap, unless something is recorded. */
 export async function removeNewcomers(tx: Queries, tripId: string): Promise<void> {
-  await tx.run(REMOVE_NEWCOMERS, [tripId]);
+  const { db } = tx;
+  const trip = await tripWithId(tx, tripId);
+  const { busId, date, startedAt, endedAt } = trip;
+  if (!endedAt) return;
+  if ((await db.$count(listChanges, and(eq(listChanges.busId, busId), gt(listChanges.at, endedAt)))) === 0) return;
+
+  const ran = { from: Date.parse(startedAt), to: Date.parse(endedAt) };
+  const schedules = await schedulesOfBuses(tx, [busId], { at: startedAt, date });
+  const { studentId } = tripRiders;
+  await db.delete(tripRiders).where(
+    and(
+      eq(tripRiders.tripId, tripId),
+      eq(tripRiders.guest, false),
+      inArray(studentId, newcomers(trip, ran, schedules)),
+      notExists(db.select().from(marks).where(and(eq(marks.tripId, tripId), eq(marks.studentId, studentId)))),
+      notExists(db.select().from(corrections).where(and(eq(corrections.tripId, tripId), eq(corrections.riderId, studentId)))),
+    ),
+  );
+  const riders = (await ridersOf(tx, [tripId]))[tripId] ?? [];
+  const onTrip = schedules.filter((it) => riders.some((rider) => rider.studentId === it.studentId));
+  const sources = { schedules: onTrip, riders, rodeInIds: await rodeIn(tx, trip, onTrip) };
+  await storeRiders(tx, [[trip, changedRiders(trip, ran, sources)]]);
 }
 
-/** Call it with their buses locked, before the children are changed or removed. */
-export async function keepFormerRides(
-  tx: Queries,
-  studentIds: string[],
-  now: string,
-): Promise<void> {
-  await tx.run(KEEP_FORMER_RIDES, [studentIds, now]);
+async function updateOpenTrips(tx: Queries, busIds: string[], now: number): Promise<void> {
+  const open = await tx.db
+    .select()
+    .from(trips)
+    .where(and(inArray(trips.busId, busIds), eq(trips.state, 'in_progress')));
+  const todays = open.filter((trip) => now <= lastMomentOf(trip));
+  const ridersByTrip = await ridersOf(tx, todays.map(({ id }) => id));
+  const changes: [StoredTrip, ListEntry[]][] = [];
+  for (const trip of todays) {
+    const schedules = await schedulesOfBuses(tx, [trip.busId], { at: trip.startedAt, date: trip.date });
+    const riders = ridersByTrip[trip.id] ?? [];
+    const sources = { schedules, riders, rodeInIds: await rodeIn(tx, trip, schedules) };
+    changes.push([trip, changedRiders(trip, { from: now, to: lastMomentOf(trip) }, sources)]);
+  }
+  await storeRiders(tx, changes);
 }
 
 /**
- * The last step of a transaction that changed these buses or their children. Marks on them wait
- * from here to the commit. The lock comes first, so that a trip being started is not missed.
+ * The last step of a transaction that changed these buses, their children or their plans. Marks on
+ * them wait from here to the commit. The lock comes first, so that a trip being started is not missed.
  */
-export async function publishRosterChange(tx: Queries, busIds: string[]): Promise<void> {
+export async function publishRosterChange(tx: Queries, busIds: string[], now: string): Promise<void> {
+  if (busIds.length === 0) return;
   await lockBuses(tx, busIds);
+  const at = sql<string>`${now}::timestamptz`.as('at');
+  await tx.db
+    .insert(listChanges)
+    .select(tx.db.select({ busId: buses.id, version: buses.version, at }).from(buses).where(inArray(buses.id, busIds)))
+    .onConflictDoNothing();
   await raiseVersions(tx, busIds);
-  await addRiders(tx, busIds);
+  await updateOpenTrips(tx, busIds, Date.parse(now));
 }

@@ -33,7 +33,7 @@ import { BoardsService } from '../boards/boards.service';
 import { raiseVersions } from '../boards/versions.repository';
 import { carryOverExplanations, takeBackExplanations } from '../corrections/carry-over.repository';
 import { Hints } from '../hints/hints';
-import { addFormerRiders, addRiders, removeNewcomers } from './riders.repository';
+import { addRiders, removeNewcomers } from './riders.repository';
 import {
   countOpenings,
   findTrip,
@@ -138,7 +138,7 @@ export class TripsService {
       if (effect.changed) {
         const opening = { id: timeOrderedId(), tripId: trip.id, tappedAt: toInstant(tapped) };
         await this.recordOpening(tx, driver, { ...opening, kind: 'resume' });
-        await addRiders(tx, [driver.busId]);
+        await addRiders(tx, trip.id, { ...opening, scannedAt: driver.scannedAt });
       }
       return effect;
     });
@@ -165,8 +165,7 @@ export class TripsService {
     const kind = isLate ? 'late_start' : 'start';
     await this.recordOpening(tx, driver, { id, tripId: trip.id, kind, tappedAt });
     if (!isLate) {
-      await addRiders(tx, [busId]);
-      await addFormerRiders(tx, trip.id, { tappedAt, listVersion, scannedAt });
+      await addRiders(tx, trip.id, { tappedAt, listVersion, scannedAt });
       if (!joined) await carryOverExplanations(tx, trip, this.clock.now());
       if (driverName) await nameDriver(tx, trip.id, driver, driverName);
     }

@@ -61,6 +61,6 @@ export async function writePlan(
   await replaceRides(tx, { schoolId, now, by: 'Roster import' }, rides);
   await write.buses('update', buses.known);
   await write.children('update', children.known);
-  await publishRosterChange(tx, busIds);
+  await publishRosterChange(tx, busIds, now);
   return busIds;
 }

@@ -3,7 +3,7 @@ import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/type
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
-import { publishRosterChange } from '../../trips/riders.repository';
+import { lockBuses, raiseVersions } from '../../boards/versions.repository';
 import * as stored from './office-schools.repository';
 
 @Injectable()
@@ -42,7 +42,8 @@ export class OfficeSchoolsService {
       await stored.updateSchool(tx, school);
       // Every board names its school and tells its time.
       const ids = await stored.busIdsOf(tx, school.id);
-      await publishRosterChange(tx, ids);
+      await lockBuses(tx, ids);
+      await raiseVersions(tx, ids);
       return ids;
     });
     this.hints.busesChanged(school.id, busIds);

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, listOn, MAX_DAILY_STARTS } from '@school-transport/rul
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { buses, tripOpenings, trips } from '../src/infra/database/schema';
+import { buses, students, tripOpenings, trips } from '../src/infra/database/schema';
 import { publishRosterChange } from '../src/modules/trips/riders.repository';
 import { busWithPhone, Phone, useApi } from './support';
 
@@ -11,6 +11,8 @@ const api = useApi();
 
 const start = (phone: Phone, body: object) =>
   api.post(`/buses/${phone.busId}/trips`, { direction: 'to_school', ...body }, phone.token);
+const change = (child: { id: string }, fields: Partial<typeof students.$inferInsert>) =>
+  api.database.db.update(students).set(fields).where(eq(students.id, child.id));
 
 describe('the board', () => {
   it('survives a restart, and is sent compressed', async () => {

@@ -1,4 +1,11 @@
-import { changedRiders, endOfDay, listedSince, newcomers, type ListEntry, type Span } from '@school-transport/rules';
+import {
+  changedRiders,
+  endOfDay,
+  listedSince,
+  newcomers,
+  type ListEntry,
+  type Span,
+} from '@school-transport/rules';
 import type { Direction, Student } from '@school-transport/types';
 import { omit } from 'es-toolkit';
 import type { DriverSession, FakeBus, FakeChild, FakeState, FakeStudent, FakeTrip } from './state';
@@ -10,7 +17,8 @@ export function riding(children: FakeStudent[], direction: Direction): Student[]
 /** Those whom a ride or a plan has ever put on the bus. */
 export function childrenOfBus(state: FakeState, { id }: FakeBus): FakeChild[] {
   return [...state.children.values()].filter(
-    ({ rides, plans }) => rides.some(({ busId }) => busId === id) || plans.some(({ stop }) => stop?.busId === id),
+    ({ rides, plans }) =>
+      rides.some(({ busId }) => busId === id) || plans.some(({ stop }) => stop?.busId === id),
   );
 }
 
@@ -22,7 +30,9 @@ export function forDriver({ student }: FakeChild): Student {
 export function rodeIn(state: FakeState, date: string): string[] {
   return [...state.buses.values()]
     .flatMap(({ trips }) => trips)
-    .filter(({ trip }) => trip.date === date && trip.direction === 'to_school' && trip.state !== 'void')
+    .filter(
+      ({ trip }) => trip.date === date && trip.direction === 'to_school' && trip.state !== 'void',
+    )
     .flatMap(({ marks, matches }) =>
       marks
         .filter(({ kind, undone }) => kind === 'boarded' && !undone)
@@ -30,7 +40,12 @@ export function rodeIn(state: FakeState, date: string): string[] {
     );
 }
 
-function updateRiders(state: FakeState, stored: FakeTrip, schedules: FakeChild[], span: Span): void {
+function updateRiders(
+  state: FakeState,
+  stored: FakeTrip,
+  schedules: FakeChild[],
+  span: Span,
+): void {
   const { trip } = stored;
   const riders = stored.riders.map((rider): ListEntry => ({ ...rider, studentId: rider.id }));
   const byId = new Map(stored.riders.map((rider) => [rider.id, rider]));
@@ -62,9 +77,13 @@ export function removeNewcomers(state: FakeState, bus: FakeBus, stored: FakeTrip
   const ran = { from: Date.parse(startedAt), to: Date.parse(endedAt) };
   if (!bus.listChanges.some(({ at }) => at > ran.to)) return;
   const children = childrenOfBus(state, bus);
-  const gone = newcomers(stored.trip, ran, children).filter((id) => !stored.marks.some(({ studentId }) => studentId === id));
+  const gone = newcomers(stored.trip, ran, children).filter(
+    (id) => !stored.marks.some(({ studentId }) => studentId === id),
+  );
   stored.riders = stored.riders.filter(({ id }) => !gone.includes(id));
-  const onTrip = children.filter(({ studentId }) => stored.riders.some(({ id }) => id === studentId));
+  const onTrip = children.filter(({ studentId }) =>
+    stored.riders.some(({ id }) => id === studentId),
+  );
   updateRiders(state, stored, onTrip, ran);
 }
 

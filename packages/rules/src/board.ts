@@ -56,12 +56,18 @@ export interface BoardSources extends Pick<Board, Given> {
 function idHider(children: readonly Student[]): (child: Student) => Student {
   const keyOf = ({ name, classSection }: Student): string =>
     `${name}\n${classSection}`.toLowerCase();
-  const sharing = countBy(uniqBy(children, ({ id }) => id), keyOf);
+  const sharing = countBy(
+    uniqBy(children, ({ id }) => id),
+    keyOf,
+  );
   return ({ externalId, ...child }) =>
     externalId && sharing[keyOf(child)] !== 1 ? { ...child, externalId } : child;
 }
 
-function weekOf(children: ListedChild[], { bus, school }: Pick<Board, 'bus' | 'school'>): DayLists[] {
+function weekOf(
+  children: ListedChild[],
+  { bus, school }: Pick<Board, 'bus' | 'school'>,
+): DayLists[] {
   const byId = new Map(children.map(({ studentId, student }) => [studentId, student]));
   return range(DAYS_HELD).map((day) => {
     const date = addDays(school.today, day);
@@ -89,7 +95,12 @@ export function eitherList({ to_school, from_school }: DayLists): Student[] {
   return [...new Map([...from_school, ...to_school].map((child) => [child.id, child])).values()];
 }
 
-export function boardOf({ trips: stored, children, rodeInElsewhere, ...given }: BoardSources): Board {
+export function boardOf({
+  trips: stored,
+  children,
+  rodeInElsewhere,
+  ...given
+}: BoardSources): Board {
   const { today } = given.school;
   const week = weekOf(children, given);
   const listed = uniqBy(week.flatMap(eitherList), ({ id }) => id);
@@ -110,7 +121,11 @@ export function boardOf({ trips: stored, children, rodeInElsewhere, ...given }: 
   const riders = shown ? ridersOf(shown) : eitherList(todays);
   const hideId = idHider([...riders, ...listed]);
   const students = riders.map(hideId).sort(byStopThenName);
-  const { others: unseen, ...lists } = packLists(students, today, (day, way) => week[day]?.[way] ?? []);
+  const { others: unseen, ...lists } = packLists(
+    students,
+    today,
+    (day, way) => week[day]?.[way] ?? [],
+  );
   const homeward = new Set(todays.from_school.map(({ id }) => id));
   return {
     ...given,

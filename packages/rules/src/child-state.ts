@@ -58,7 +58,11 @@ function timeOf(record: StatedRecord | undefined): string | null {
 }
 
 /** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
-export function childState(trip: Run, ofChild: readonly StatedRecord[] = [], plan?: RiderPlan): ChildState {
+export function childState(
+  trip: Run,
+  ofChild: readonly StatedRecord[] = [],
+  plan?: RiderPlan,
+): ChildState {
   const standing = standingOf(ofChild);
   const deciding = decidingRecord(standing);
   const status = statusOf(trip, deciding, plan);

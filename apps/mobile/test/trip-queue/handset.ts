@@ -147,13 +147,15 @@ export async function runningTrip({ direction = 'to_school', ...plan } = {}) {
 }
 
 /** Gives the function that puts the bus back as it is now. Our own restore lifts its version. */
-export function backUp(bus) {
+export function backUp(bus, children = new Map()) {
   const copy = (trips) =>
     trips.map((it) => ({ ...it, log: [...it.log], joins: new Map(it.joins) }));
-  const { version, students } = bus;
-  const [trips, former] = [copy(bus.trips), [...bus.former]];
+  const { version, students, listChanges } = bus;
+  const rides = [...children].map(([id, child]) => [id, child.rides.map((ride) => ({ ...ride }))]);
+  const trips = copy(bus.trips);
   return (lifted = true) => {
-    const restored = { trips: copy(trips), students, former: [...former] };
+    for (const [id, had] of rides) children.get(id).rides = had.map((ride) => ({ ...ride }));
+    const restored = { trips: copy(trips), students, listChanges };
     Object.assign(bus, restored, { version: lifted ? bus.version + 1_000_000 : version });
   };
 }

@@ -15,7 +15,7 @@ export class Simulation {
     this.phones = [phone, other];
     this.audit = new Audit(bus, this.phones);
     this.otherBus = fake.seed.bus(bus.school, { number: '8' });
-    this.restore = backUp(bus);
+    this.restore = backUp(bus, fake.state.children);
   }
 
   static async run(schedule, prepare = (_world) => {}) {
@@ -69,7 +69,7 @@ export class Simulation {
         const buses = isListed ? [bus, this.otherBus] : [this.otherBus, bus];
         fake.seed.moveChild(child, ...buses);
       },
-      backUp: () => (this.restore = backUp(bus)),
+      backUp: () => (this.restore = backUp(bus, fake.state.children)),
       restore: async () => {
         // No reply outlives the server's stop.
         while (this.phones.some(({ repliesDue }) => repliesDue > 0)) await this.dropReplies();

@@ -7,9 +7,7 @@ import {
   type Direction,
   type MarkKind,
 } from '@school-transport/types';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { students } from '../../src/infra/database/schema';
 import { Phone, type TestApi } from '../support';
 
 /** A school, and its transporter's reads, each checked against the contract. */

@@ -48,7 +48,12 @@ function lastEntry(schedule: Schedule, trip: TripKey, { from, to }: Span): ListE
 }
 
 /** A visitor whose plan was ended stays on the trip, and their row says where they belong. */
-function planAt(schedule: Schedule, trip: TripKey, at: number, had?: RiderPlan): RiderPlan | undefined {
+function planAt(
+  schedule: Schedule,
+  trip: TripKey,
+  at: number,
+  had?: RiderPlan,
+): RiderPlan | undefined {
   const ride = rideOn(schedule, { ...trip, at });
   const plan = riderPlan(ride, trip.busId);
   const wasPlanned = had?.fromBus !== undefined || had?.toBus !== undefined;

@@ -33,7 +33,10 @@ function withEntries(board: Listed, entries: [number, Direction, Student[]][]): 
       }
       const written = known.get(id);
       const isSameStop = written?.stopName === stopName && written.stopOrder === stopOrder;
-      const particulars = { ...(!isSameStop && { stop: { stopName, stopOrder } }), ...(plan && { plan }) };
+      const particulars = {
+        ...(!isSameStop && { stop: { stopName, stopOrder } }),
+        ...(plan && { plan }),
+      };
       const key = id + JSON.stringify(particulars);
       const line = lines.get(key) ?? { ids: [id], to_school: [], from_school: [], ...particulars };
       line[direction].push(day);
@@ -75,14 +78,20 @@ export function listOn(board: Listed, date: string, direction: Direction): Stude
     if (!isHeld && !days.includes(weekday)) continue;
     for (const id of ids) {
       const child = known.get(id);
-      if (child) list.set(id, { ...omit(child, ['plan']), ...stop, ...(isHeld && plan && { plan }) });
+      if (child)
+        list.set(id, { ...omit(child, ['plan']), ...stop, ...(isHeld && plan && { plan }) });
     }
   }
   return [...list.values()].sort(byStopThenName);
 }
 
 /** The board's lists, with any of these children that one of them lacks. */
-export function withListed(board: Listed, date: string, direction: Direction, children: Student[]): WeekLists {
+export function withListed(
+  board: Listed,
+  date: string,
+  direction: Direction,
+  children: Student[],
+): WeekLists {
   const listed = new Set(listOn(board, date, direction).map(({ id }) => id));
   const missing = children.filter(({ id, guest }) => !guest && !listed.has(id));
   return withEntries(board, [[daysAfter(board.lists.firstDay, date), direction, missing]]);

@@ -148,7 +148,9 @@ export function show(
   const lists = dayLists(replay.snapshot, today);
   const rodeInIds = rodeIn(replay, today);
   const isHomeward = run?.trip.direction === 'from_school';
-  const students = run ? expectingRodeIn(run.riders, isHomeward ? rodeInIds : []) : eitherList(lists);
+  const students = run
+    ? expectingRodeIn(run.riders, isHomeward ? rodeInIds : [])
+    : eitherList(lists);
   const view = viewOf(replay, run, students, entries, earlier.view);
   const ran = school.today === today ? replay.snapshot.directionsRun : [];
   const trips = tripsInView(replay.trips, today);

@@ -1,7 +1,7 @@
 import { boardSchema, typedNameSchema, type Board } from '@school-transport/types';
 import { z } from 'zod';
 import { entrySchema, type Entry } from './entry';
-import { boardFromFormat1, entryFromFormat1 } from './format-1';
+import { upgradeBoard, upgradeEntry } from './formats';
 
 /** The part of AsyncStorage that the queue uses. */
 export interface KeyValueStore {
@@ -12,7 +12,7 @@ export interface KeyValueStore {
 }
 
 /** Raise this, and add a tested migration, whenever a stored shape changes. */
-export const STORED_FORMAT = 2;
+export const STORED_FORMAT = 3;
 
 // Every format uses the same keys, so that an older app sees what it must not touch.
 const BOARD_KEY = 'register/board';
@@ -30,12 +30,12 @@ export class NewerFormatError extends Error {}
 function unwrap<T>(
   json: string | null,
   schema: z.ZodType<T>,
-  fromFormat1 = (value: unknown) => value,
+  upgrade: (value: unknown, format: number) => unknown = (value) => value,
 ): T | null {
   try {
     const { format, value } = envelopeSchema.parse(JSON.parse(json ?? ''));
     if (format > STORED_FORMAT) throw new NewerFormatError();
-    return schema.parse(format === 1 ? fromFormat1(value) : value);
+    return schema.parse(format < STORED_FORMAT ? upgrade(value, format) : value);
   } catch (error) {
     if (error instanceof NewerFormatError) throw error;
     return null;
@@ -69,13 +69,11 @@ export class Disk {
       this.store.getItem(CLOCK_KEY),
       this.store.getItem(NAME_KEY),
       Promise.all(
-        keys.map(async (key) =>
-          unwrap(await this.store.getItem(key), entrySchema, entryFromFormat1),
-        ),
+        keys.map(async (key) => unwrap(await this.store.getItem(key), entrySchema, upgradeEntry)),
       ),
     ]);
     return {
-      board: unwrap(board, boardSchema, boardFromFormat1),
+      board: unwrap(board, boardSchema, upgradeBoard),
       clockOffset: unwrap(clockOffset, z.number()) ?? 0,
       driverName: unwrap(driverName, typedNameSchema),
       entries: entries.filter((entry) => entry !== null).sort((a, b) => a.seq - b.seq),

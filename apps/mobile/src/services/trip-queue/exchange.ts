@@ -1,5 +1,13 @@
 import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
-import { boardAfter, boardAsOf, isRestoredSince, listOn, schoolDay, withListed, refusalOf } from '@school-transport/rules';
+import {
+  boardAfter,
+  boardAsOf,
+  isRestoredSince,
+  listOn,
+  schoolDay,
+  withListed,
+  refusalOf,
+} from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
 import type { Journal } from './journal';
@@ -44,7 +52,8 @@ function keepingLists(earlier: Board, board: Board, entries: readonly Entry[]): 
   for (const { action, tripId } of entries.filter(isUnsentStart)) {
     if (action.type !== 'start') continue;
     const date = schoolDay(action.at, earlier.school.utcOffsetMinutes);
-    const had = tripId === earlier.trip?.id ? earlier.students : listOn(earlier, date, action.direction);
+    const had =
+      tripId === earlier.trip?.id ? earlier.students : listOn(earlier, date, action.direction);
     kept = { ...kept, lists: withListed(kept, date, action.direction, had) };
   }
   return kept;

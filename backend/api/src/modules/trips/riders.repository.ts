@@ -11,7 +11,14 @@ import { and, eq, gt, gte, inArray, min, notExists, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
-import { buses, corrections, listChanges, marks, tripRiders, trips } from '../../infra/database/schema';
+import {
+  buses,
+  corrections,
+  listChanges,
+  marks,
+  tripRiders,
+  trips,
+} from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { rodeInSql } from '../boards/json-shapes';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
@@ -61,12 +68,18 @@ async function rodeIn(tx: Queries, trip: StoredTrip, schedules: Schedule[]): Pro
 }
 
 async function storeRiders(tx: Queries, changes: [StoredTrip, ListEntry[]][]): Promise<void> {
-  const rows = changes.flatMap(([{ id, date }, riders]) => riders.map((rider) => ({ ...rider, tripId: id, date })));
+  const rows = changes.flatMap(([{ id, date }, riders]) =>
+    riders.map((rider) => ({ ...rider, tripId: id, date })),
+  );
   if (rows.length > 0) await tx.run(STORE_RIDERS, [JSON.stringify(rows)]);
 }
 
 /** When the list that a phone had at this version went out of date. */
-async function outdatedAt({ db }: Queries, busId: string, version: number): Promise<number | undefined> {
+async function outdatedAt(
+  { db }: Queries,
+  busId: string,
+  version: number,
+): Promise<number | undefined> {
   const [first] = await db
     .select({ at: min(listChanges.at) })
     .from(listChanges)
@@ -88,7 +101,8 @@ export async function addRiders(tx: Queries, tripId: string, opened: Opened): Pr
   const scannedAt = Date.parse(opened.scannedAt);
   const from = listedSince({
     tappedAt: Date.parse(opened.tappedAt),
-    outdatedAt: listVersion === undefined ? undefined : await outdatedAt(tx, trip.busId, listVersion),
+    outdatedAt:
+      listVersion === undefined ? undefined : await outdatedAt(tx, trip.busId, listVersion),
     scannedAt,
   });
   const lastMoment = lastMomentOf(trip);
@@ -109,7 +123,13 @@ export async function removeNewcomers(tx: Queries, tripId: string): Promise<void
   const trip = await tripWithId(tx, tripId);
   const { busId, date, startedAt, endedAt } = trip;
   if (!endedAt) return;
-  if ((await db.$count(listChanges, and(eq(listChanges.busId, busId), gt(listChanges.at, endedAt)))) === 0) return;
+  if (
+    (await db.$count(
+      listChanges,
+      and(eq(listChanges.busId, busId), gt(listChanges.at, endedAt)),
+    )) === 0
+  )
+    return;
 
   const ran = { from: Date.parse(startedAt), to: Date.parse(endedAt) };
   const schedules = await schedulesOfBuses(tx, [busId], { at: startedAt, date });
@@ -119,8 +139,18 @@ export async function removeNewcomers(tx: Queries, tripId: string): Promise<void
       eq(tripRiders.tripId, tripId),
       eq(tripRiders.guest, false),
       inArray(studentId, newcomers(trip, ran, schedules)),
-      notExists(db.select().from(marks).where(and(eq(marks.tripId, tripId), eq(marks.studentId, studentId)))),
-      notExists(db.select().from(corrections).where(and(eq(corrections.tripId, tripId), eq(corrections.riderId, studentId)))),
+      notExists(
+        db
+          .select()
+          .from(marks)
+          .where(and(eq(marks.tripId, tripId), eq(marks.studentId, studentId))),
+      ),
+      notExists(
+        db
+          .select()
+          .from(corrections)
+          .where(and(eq(corrections.tripId, tripId), eq(corrections.riderId, studentId))),
+      ),
     ),
   );
   const riders = (await ridersOf(tx, [tripId]))[tripId] ?? [];
@@ -135,10 +165,16 @@ async function updateOpenTrips(tx: Queries, busIds: string[], now: number): Prom
     .from(trips)
     .where(and(inArray(trips.busId, busIds), eq(trips.state, 'in_progress')));
   const todays = open.filter((trip) => now <= lastMomentOf(trip));
-  const ridersByTrip = await ridersOf(tx, todays.map(({ id }) => id));
+  const ridersByTrip = await ridersOf(
+    tx,
+    todays.map(({ id }) => id),
+  );
   const changes: [StoredTrip, ListEntry[]][] = [];
   for (const trip of todays) {
-    const schedules = await schedulesOfBuses(tx, [trip.busId], { at: trip.startedAt, date: trip.date });
+    const schedules = await schedulesOfBuses(tx, [trip.busId], {
+      at: trip.startedAt,
+      date: trip.date,
+    });
     const riders = ridersByTrip[trip.id] ?? [];
     const sources = { schedules, riders, rodeInIds: await rodeIn(tx, trip, schedules) };
     changes.push([trip, changedRiders(trip, { from: now, to: lastMomentOf(trip) }, sources)]);
@@ -150,13 +186,22 @@ async function updateOpenTrips(tx: Queries, busIds: string[], now: number): Prom
  * The last step of a transaction that changed these buses, their children or their plans. Marks on
  * them wait from here to the commit. The lock comes first, so that a trip being started is not missed.
  */
-export async function publishRosterChange(tx: Queries, busIds: string[], now: string): Promise<void> {
+export async function publishRosterChange(
+  tx: Queries,
+  busIds: string[],
+  now: string,
+): Promise<void> {
   if (busIds.length === 0) return;
   await lockBuses(tx, busIds);
   const at = sql<string>`${now}::timestamptz`.as('at');
   await tx.db
     .insert(listChanges)
-    .select(tx.db.select({ busId: buses.id, version: buses.version, at }).from(buses).where(inArray(buses.id, busIds)))
+    .select(
+      tx.db
+        .select({ busId: buses.id, version: buses.version, at })
+        .from(buses)
+        .where(inArray(buses.id, busIds)),
+    )
     .onConflictDoNothing();
   await raiseVersions(tx, busIds);
   await updateOpenTrips(tx, busIds, Date.parse(now));

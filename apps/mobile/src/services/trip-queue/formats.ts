@@ -1,0 +1,46 @@
+import { packLists } from '@school-transport/rules';
+import { directionSchema, studentSchema } from '@school-transport/types';
+import { z } from 'zod';
+
+/* What earlier releases stored, turned into today's shapes. The caller checks the result. */
+
+const boardSchema = z.looseObject({ students: z.unknown(), trip: z.looseObject({}).nullable() });
+const entrySchema = z.looseObject({ status: z.string() });
+
+/** It had one list and one trip. The first read after a launch is whole, and replaces both. */
+function boardFromFormat1(stored: unknown): unknown {
+  const board = boardSchema.parse(stored);
+  const trip = board.trip && { ...board.trip, resumedAt: null };
+  return {
+    ...board,
+    trip,
+    trips: trip ? [trip] : [],
+    otherTrips: { marks: [], explanations: [], guests: [] },
+    tripAliases: {},
+    lists: { to_school: board.students, from_school: board.students },
+    explanations: [],
+    otherPhonesHeardAt: [],
+  };
+}
+
+const secondBoardSchema = z.looseObject({
+  school: z.looseObject({ today: z.string() }),
+  students: z.array(studentSchema),
+  lists: z.record(directionSchema, z.array(studentSchema)),
+});
+
+/** It had the same two lists for every day. */
+function boardFromFormat2(stored: unknown): unknown {
+  const board = secondBoardSchema.parse(stored);
+  const { students, school, lists } = board;
+  return { ...board, lists: packLists(students, school.today, (_day, way) => lists[way]) };
+}
+
+export function upgradeBoard(stored: unknown, format: number): unknown {
+  return boardFromFormat2(format === 1 ? boardFromFormat1(stored) : stored);
+}
+
+export function upgradeEntry(stored: unknown): unknown {
+  const entry = entrySchema.parse(stored);
+  return entry.status === 'left' ? { ...entry, status: 'before_scan' } : entry;
+}

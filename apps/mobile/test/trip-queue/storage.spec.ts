@@ -131,7 +131,7 @@ it('reports a damaged tap and keeps the others', async () => {
 
 it('refuses what a newer app stored, and leaves it untouched', async () => {
   const { phone, children } = await queuedOffline();
-  phone.storage.items.set('register/entry/x', '{"format":3,"value":{}}');
+  phone.storage.items.set('register/entry/x', '{"format":4,"value":{}}');
   const stored = phone.storage.contents();
   await phone.relaunch();
   expect(phone.state).toMatchObject({ newerFormat: true, board: null });

@@ -6,7 +6,7 @@ const projects: TestProjectInlineConfiguration[] = [
     test: {
       name: 'packages',
       ...SHARED_LIBRARIES,
-      include: ['packages/{types,rules,api-client,fake-api,config,ui}/**/*.spec.ts'],
+      include: ['packages/{types,rules,roster,api-client,fake-api,config,ui}/**/*.spec.ts'],
     },
   },
   ...backendProjects(),

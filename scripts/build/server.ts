@@ -50,7 +50,7 @@ async function clearOutput(): Promise<void> {
 
 export const server: Part = {
   name: 'server',
-  sources: ['backend/api', 'packages/{types,rules,cards}'],
+  sources: ['backend/api', 'packages/{types,rules,cards,roster}'],
   output: BUILT_CLI,
   async make() {
     await compile();

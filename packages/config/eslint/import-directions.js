@@ -8,6 +8,19 @@ export const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**'];
 const PARTS = [
   { folder: 'packages/types', workspace: [], libraries: ['zod'] },
   { folder: 'packages/rules', workspace: ['types'], libraries: ['dayjs', 'es-toolkit'] },
+  {
+    folder: 'packages/roster',
+    workspace: ['types', 'rules'],
+    libraries: [
+      '#csv-parse',
+      '@e965/xlsx',
+      'dayjs',
+      'es-toolkit',
+      'fflate',
+      'iconv-lite',
+      'jschardet',
+    ],
+  },
   { folder: 'packages/cards', workspace: ['types'], libraries: ['escape-html', 'qrcode'] },
   {
     folder: 'packages/ui',
@@ -20,7 +33,7 @@ const PARTS = [
     libraries: ['axios', 'react', '@tanstack/react-query', 'socket\\.io-client'],
   },
   { folder: 'packages/fake-api', workspace: ['types', 'rules'] },
-  { folder: 'backend/api', workspace: ['types', 'rules', 'cards'] },
+  { folder: 'backend/api', workspace: ['types', 'rules', 'cards', 'roster'] },
   { folder: 'apps/mobile', workspace: ['types', 'rules', 'ui', 'api-client'] },
 ];
 

@@ -54,6 +54,9 @@ export const API_ERRORS = {
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password for this account first.'],
   too_many_removals: [409, 'This roster would remove over a fifth of the school.'],
+  changed_meanwhile: [409, 'Someone has changed this since you opened it. Look at it again.'],
+  student_id_taken: [409, 'Another child has this student id.'],
+  bus_number_taken: [409, 'The school already has this bus.'],
   ids_reused: [409, 'Some student ids now name other children, so nothing was imported.'],
 
   too_large: [413, 'The request is too large.'],

@@ -10,6 +10,7 @@ export * from './flag';
 export * from './flag-kinds';
 export * from './fleet';
 export * from './office';
+export * from './office-children';
 export * from './office-deletion';
 export * from './office-roster';
 export * from './office-staff';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_CAPACITY } from './bus';
+import { rawText } from './fields';
 
 export const MAX_ROSTER_ROWS = 100_000;
 export const MAX_ROSTER_FILE_BYTES = 20 * 1024 * 1024;
@@ -26,14 +27,23 @@ const optionalCellsSchema = z.object({
   pm_stop: cell,
   pm_stop_order: cell,
   driver_note: cell,
+  /** "AM" or "PM", where each ride has a row of its own. */
+  direction: cell,
+  /** The weekdays of the row's rides, such as "Mon-Wed, Fri". Empty means every day. */
+  days: cell,
+  /** The first and last day of the row's rides, as YYYY-MM-DD. */
+  start_date: cell,
+  end_date: cell,
+  guardian_phone: cell,
+  medical_note: cell,
+  /** Who must meet the child at the drop: names, or "any adult". */
+  met_by: cell,
 });
 
 const rosterCellsSchema = usualCellsSchema.extend(optionalCellsSchema.shape).extend({
   // Other ways for a row to say those things. They are read, and never written.
   /** A bus for the morning only. */
   am_bus: cell,
-  /** "AM" or "PM", where each ride has a row of its own. */
-  direction: cell,
   pickup_time: cell,
   pm_time: cell,
   /** Which of its bus's runs the row is on. A bus can have only one each way. */
@@ -61,6 +71,29 @@ export type RosterRow = z.infer<typeof rosterRowSchema>;
 export const rosterRowsSchema = z.object({ rows: z.array(rosterRowSchema) });
 export type RosterRows = z.infer<typeof rosterRowsSchema>;
 
+/** Of the answers that a school remembers. Past this, the oldest are asked again. */
+export const MAX_IMPORT_ANSWERS = 5000;
+
+/** What a school has said of its files: for each question's id, the value that was chosen. */
+export const importAnswersSchema = z
+  .record(rawText(300), rawText(300))
+  .refine((answers) => Object.keys(answers).length <= MAX_IMPORT_ANSWERS, 'Too many answers.');
+export type ImportAnswers = z.infer<typeof importAnswersSchema>;
+
+/** All that reading a file needs to know of its school. */
+export const importSetupSchema = z.object({
+  schoolName: z.string(),
+  timezone: z.string(),
+  /** The numbers of its buses. */
+  buses: z.array(z.string()),
+  /** Those of buses that it no longer has, whose seats are still known. */
+  formerBuses: z.array(z.string()),
+  /** The optional fields that it has a value in for some child. */
+  fieldsInUse: z.array(rosterFieldSchema),
+  answers: z.record(z.string(), z.string()),
+});
+export type ImportSetup = z.infer<typeof importSetupSchema>;
+
 // Strict, because a misspelt `dryRun` must not turn a preview into an import.
 export const rosterImportSchema = z.strictObject(
   {
@@ -79,8 +112,16 @@ export const rosterImportSchema = z.strictObject(
       .min(1)
       .max(MAX_CAPACITY)
       .optional(),
+    /** The fields that the rows' source has. Any other is left as it is stored. */
+    fields: z.array(rosterFieldSchema).max(100).optional(),
+    /** A new name for a known id needs `allowRenames`, even one that is much like the old. */
+    strictNames: z.boolean().optional(),
+    /** To remember, once the import is stored. */
+    answers: importAnswersSchema.optional(),
+    /** A preview's. The import is refused if the roster has changed since. */
+    revision: rawText(100).optional(),
   },
-  'Send an object with "rows", and nothing else but "dryRun", "allowRemovals", "allowRenames" and "capacity".',
+  'Send an object with "rows", and nothing else but "dryRun", "allowRemovals", "allowRenames", "capacity", "fields", "strictNames", "answers" and "revision".',
 );
 export type RosterImport = z.infer<typeof rosterImportSchema>;
 
@@ -120,12 +161,14 @@ const changedChildSchema = childSchema.extend({ changes: z.array(changeSchema) }
 const skippedSchema = placeSchema.extend({
   studentId: z.string(),
   name: z.string(),
-  reason: z.enum(['no_bus', 'not_riding', 'inactive', 'total']),
+  reason: z.enum(['no_bus', 'not_riding', 'inactive', 'total', 'left_out', 'ended']),
 });
 export type SkippedRow = z.infer<typeof skippedSchema>;
 
 export const importReportSchema = z.object({
   dryRun: z.boolean(),
+  /** Of the roster that a preview was made against. Send it with the import. */
+  revision: z.string().optional(),
   /** Over a fifth of the school's children would leave. */
   needsAllowRemovals: z.boolean(),
   needsAllowRenames: z.boolean(),
@@ -153,6 +196,12 @@ export const importReportSchema = z.object({
     removed: z.array(z.string()),
   }),
   skipped: z.array(skippedSchema),
+  /** Notes, phone numbers and who meets the child, where the import would empty them. */
+  lost: z.array(changedChildSchema),
+  /** Children who rode in today, and whose ride home today the import would take away. */
+  noRideHome: z.array(childSchema),
+  /** Changes made by hand that the import would undo. `what` is a sentence. */
+  undone: z.array(z.object({ name: z.string(), what: z.string() })),
   warnings: z.array(z.string()),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -1,22 +1,15 @@
+import { SKIP_LABELS } from '@school-transport/roster';
 import {
   ROSTER_FIELDS,
   type ImportReport,
   type Rename,
   type RosterChange,
-  type SkippedRow,
 } from '@school-transport/types';
 import { nameOfPlace } from '../../modules/office/rules/findings';
 import type { Reading } from './roster-file/read-roster-file';
 import { counted } from './terminal';
 
 const LISTED = 20;
-
-const SKIPPED: Record<SkippedRow['reason'], string> = {
-  no_bus: 'Skipped, having no bus',
-  not_riding: 'Skipped as not riding',
-  inactive: 'Skipped as inactive',
-  total: 'Skipped as totals',
-};
 
 const RIDES: Record<keyof ImportReport['rides'], string> = {
   sameBothWays: 'the same both ways',
@@ -79,7 +72,7 @@ function describeChanges({ children, buses, skipped }: ImportReport): string[] {
     ...section('Moved', children.moved, (child) => `${who(child)}: ${what(child.changes)}`),
     ...section('Changed', children.changed, (child) => `${who(child)}: ${what(child.changes)}`),
     ...section('Removed', children.removed, (child) => `${who(child)}, Bus ${child.bus}`),
-    ...Object.entries(SKIPPED).flatMap(([reason, title]) =>
+    ...Object.entries(SKIP_LABELS).flatMap(([reason, title]) =>
       section(
         title,
         skipped.filter((row) => row.reason === reason),

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { saved } from '../../../test/office/roster-files';
 import { readRegister } from './register-reader';
-import { fromSpreadsheetCell } from './spreadsheet-cell';
+import { fromSpreadsheetCell } from '@school-transport/roster';
 import { writeTable } from './table-output';
 
 async function written(names: string[], json = false) {

@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { pipeline } from 'node:stream/promises';
 import { savePrivately } from './files';
-import { toSpreadsheetCell } from './spreadsheet-cell';
+import { toSpreadsheetCell } from '@school-transport/roster';
 import { printable, printableJson } from './terminal';
 
 type Row<Column extends string> = Partial<Record<Column, unknown>>;

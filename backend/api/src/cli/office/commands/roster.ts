@@ -33,6 +33,9 @@ export async function importRoster(
 export async function printRoster(options: TableOptions): Promise<void> {
   const { rows } = await connect(options).roster(options.school);
   const needsMore = (row: RosterRow): boolean => OPTIONAL_ROSTER_FIELDS.some((field) => row[field]);
-  const columns = [...ROSTER_FIELDS, ...(rows.some(needsMore) ? OPTIONAL_ROSTER_FIELDS : [])];
+  const columns = [
+    ...ROSTER_FIELDS,
+    ...(rows.some(needsMore) ? OPTIONAL_ROSTER_FIELDS.slice(0, 4) : []),
+  ];
   await writeTable(columns, [rows], options);
 }

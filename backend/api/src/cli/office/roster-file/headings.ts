@@ -98,6 +98,7 @@ const SYNONYMS: Record<FileField, string[]> = {
     'oneway(or)?(two|both)way',
   ],
   // Only its own heading, so that medical notes never reach a driver by a guess.
+  ...{ days: [], start_date: [], end_date: [], guardian_phone: [], medical_note: [], met_by: [] },
   driver_note: ['drivernote'],
   status: [`(${CHILD}|enroll?ment)status|active(or)?inactive`, '(current)?status'],
   transport_status: ['(transport|transportation|rider)status'],

@@ -6,7 +6,7 @@ import {
 } from '@school-transport/types';
 import { NO_RIDE, seemsNoBus, tidy } from '../../../modules/office/rules/cells';
 import * as words from '../../../modules/office/rules/words';
-import { fromSpreadsheetCell } from '../spreadsheet-cell';
+import { fromSpreadsheetCell } from '@school-transport/roster';
 import type { ColumnMap } from './column-map';
 import type { Columns } from './columns';
 import { fieldsNamedBy } from './header';

@@ -1,7 +1,7 @@
 import type { RosterRow } from '@school-transport/types';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { fromSpreadsheetCell, toSpreadsheetCell } from '../../../cli/office/spreadsheet-cell';
+import { fromSpreadsheetCell, toSpreadsheetCell } from '@school-transport/roster';
 import { checkRoster, listRoster, planRoster, reportImport } from '.';
 
 const child = (id: string | number, cells: RosterRow = {}): RosterRow => ({

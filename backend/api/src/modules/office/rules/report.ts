@@ -67,6 +67,7 @@ export function reportImport(
       removed: buses.removed.map(({ number }) => number),
     },
     skipped: roster.skipped,
+    ...{ lost: [], noRideHome: [], undone: [] },
     warnings: roster.warnings,
   };
 }

@@ -1,0 +1,13 @@
+import { MAX_ROSTER_FILE_BYTES, MAX_ROSTER_ROWS } from '@school-transport/types';
+import { Refusal } from '../interview';
+
+export const MAX_COLUMNS = 1000;
+
+export function tooManyRows(): Error {
+  return new Refusal(`The file has over ${MAX_ROSTER_ROWS.toLocaleString('en')} rows, the limit.`);
+}
+
+export function checkSize(bytes: number, what: string): void {
+  if (bytes <= MAX_ROSTER_FILE_BYTES) return;
+  throw new Refusal(`${what} is over ${MAX_ROSTER_FILE_BYTES / 2 ** 20} MB, the limit.`);
+}

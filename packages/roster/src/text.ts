@@ -1,0 +1,47 @@
+import { searchKey } from '@school-transport/rules';
+import { MAX_CELL_LENGTH, type RosterPlace } from '@school-transport/types';
+
+const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
+/** Soft hyphens, zero-width spaces and direction marks. Joiners stay: some scripts need them. */
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Text without the differences that nobody can see. */
+export function tidy(text: string): string {
+  if (text === '' || (text.length <= MAX_CELL_LENGTH && PLAIN.test(text))) return text;
+  return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** The runs of letters and digits, in lower case and without accents. */
+export function wordsIn(text: string): string[] {
+  const key = searchKey(text.slice(0, MAX_CELL_LENGTH).replaceAll('-', ' '));
+  return key.normalize('NFC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Equal for texts that differ only in case, accents, spacing or punctuation. A sign is itself. */
+export function keyOf(text: string): string {
+  return wordsIn(text).join('') || text.slice(0, MAX_CELL_LENGTH).trim().replaceAll('=', '-');
+}
+
+export const hasDigit = (text: string): boolean => /\d/.test(text);
+export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
+export const isNumber = (text: string): boolean => /^\d+$/.test(text);
+
+export function nameOfPlace({ line, sheet }: RosterPlace): string {
+  return sheet ? `line ${line} of "${sheet}"` : `line ${line}`;
+}
+
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+}
+
+/** Every spelling of some entries. "bus|coach no|" is busno, bus, coachno and coach. */
+export function spellings(...entries: string[]): string[] {
+  return entries.flatMap((entry) =>
+    entry
+      .split(' ')
+      .reduce(
+        (starts, part) => starts.flatMap((start) => part.split('|').map((end) => start + end)),
+        [''],
+      ),
+  );
+}

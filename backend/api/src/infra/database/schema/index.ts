@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './corrections';
 export * from './drivers';
 export * from './feedback';
+export * from './import-answers';
 export * from './flags';
 export * from './office-log';
 export * from './rides';

@@ -35,6 +35,10 @@ export const buses = pgTable(
     number: text().notNull(),
     routeName: text().notNull(),
     capacity: integer().notNull(),
+    /** The phone that travels with the bus. No import changes it. */
+    phone: text().notNull().default(''),
+    /** The roster's fields that were changed by hand since an import last gave them. */
+    handEdits: text().array(),
     /** False once the bus has left the roster. Its history stays. */
     active: boolean().notNull().default(true),
     /** Raised by every transaction that changes the bus's board; its row lock orders them. */
@@ -72,6 +76,8 @@ export const students = pgTable(
     guardianPhone: text(),
     /** Who must meet the child at the drop. Empty is any adult, and null is nobody. */
     metBy: text().array(),
+    /** As a bus's. */
+    handEdits: text().array(),
     /** False once the child has left the roster. Their history stays. */
     active: boolean().notNull().default(true),
     searchKey: text().notNull(),

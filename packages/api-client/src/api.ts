@@ -13,6 +13,8 @@ export interface ApiOptions extends Endpoint {
 }
 
 export interface Api {
+  /** For the calls of the office's page, which the phone app does not carry. */
+  signedIn: Channel;
   schools: SchoolsApi;
   auth: AuthApi;
   account: AccountApi;
@@ -29,6 +31,7 @@ export function createApi({ credentials, ...endpoint }: ApiOptions): Api {
   const session = new TransporterSession(credentials, auth.refresh);
   const transporter = new Channel(session.intercept(createHttp(endpoint), plain));
   return {
+    signedIn: transporter,
     schools: schoolCalls(anyone),
     auth,
     account: accountCalls(transporter),

@@ -14,4 +14,5 @@ export type { ApiMutation, ApiQuery } from './query/query-client';
 export * from './schools/schools.hooks';
 export { REQUEST_TIMEOUT_MS } from './transport/channel';
 export { ApiFailure, hasCode, type FailureKind } from './transport/failure';
+export { path } from './transport/path';
 export type { CredentialStore } from './transport/transporter-session';

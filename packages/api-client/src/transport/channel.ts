@@ -53,7 +53,8 @@ export class Channel {
     if (response.status !== 204) throw failureOf(response);
   }
 
-  private async ask<Reply>(request: AxiosRequestConfig, schema: Schema<Reply>): Promise<Reply> {
+  /** Any other request. Its `timeout` replaces the usual one, and 0 sets none. */
+  async ask<Reply>(request: AxiosRequestConfig, schema: Schema<Reply>): Promise<Reply> {
     const response = await this.exchange(request);
     if (response.status !== 200) throw failureOf(response);
     const reply = schema.safeParse(response.data);
@@ -64,11 +65,12 @@ export class Channel {
   private async exchange(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     // axios's own timeout misses some stalled connections, and Hermes has no AbortSignal.timeout.
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
+    const { timeout = REQUEST_TIMEOUT_MS } = request;
+    const timer = timeout > 0 ? setTimeout(() => deadline.abort(), timeout) : undefined;
     try {
       return await this.http.request({
         ...request,
-        headers: this.headers,
+        headers: { ...request.headers, ...this.headers },
         signal: deadline.signal,
       });
     } catch (error) {

@@ -1,4 +1,4 @@
-import { errorReplySchema, type ErrorCode } from '@school-transport/types';
+import { errorReplySchema, type ErrorCode, type ErrorReply } from '@school-transport/types';
 
 /**
  * `unreachable`: worth trying again, since our server gave no verdict. `unauthorized`: the session
@@ -12,12 +12,19 @@ export class ApiFailure extends Error {
   readonly kind: FailureKind;
   readonly status?: number;
   readonly code?: string;
+  /** The reply's whole `error` object, which for some refusals says more. */
+  readonly details?: unknown;
 
-  constructor(kind: FailureKind, message: string, reply: { status?: number; code?: string } = {}) {
+  constructor(
+    kind: FailureKind,
+    message: string,
+    reply: { status?: number; code?: string; details?: unknown } = {},
+  ) {
     super(message);
     this.kind = kind;
     this.status = reply.status;
     this.code = reply.code;
+    this.details = reply.details;
   }
 
   /** The request may have taken effect: only its reply is known to be missing. */
@@ -47,7 +54,11 @@ export function failureOf({ status, data }: { status: number; data: unknown }): 
   const ours = errorReplySchema.safeParse(data);
   if (!ours.success) return noAnswer(status);
   const { code, message } = ours.data.error;
-  return new ApiFailure(kindOf(status, code), message, { status, code });
+  return new ApiFailure(kindOf(status, code), message, {
+    status,
+    code,
+    details: (data as ErrorReply).error,
+  });
 }
 
 export function hasCode(error: unknown, code: ErrorCode): boolean {

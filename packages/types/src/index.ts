@@ -12,6 +12,7 @@ export * from './fleet';
 export * from './office';
 export * from './office-children';
 export * from './office-deletion';
+export * from './office-reports';
 export * from './office-roster';
 export * from './office-staff';
 export * from './plan';

@@ -51,6 +51,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
   const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
   const message = { id: randomUUID(), text: 'The stop order is wrong.', category: 'Idea' };
+  const march = { from: '2026-03-01', to: '2026-03-31' };
   const tripId = world.trip.id;
   const correction = { id: randomUUID(), note: 'Her father rang.' };
   const children = [{ id: studentId, status: 'not_dropped' }];
@@ -121,6 +122,12 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'GET /office/schools/:code/roster': ['office'],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
     'GET /office/schools/:code/register': ['office', { from: '2026-03-01', to: '2026-03-31' }],
+    'GET /office/schools/:code/register/csv': ['office', march],
+    'GET /office/schools/:code/reports/riders': ['office', march],
+    'GET /office/schools/:code/reports/bus-checks': ['office', march],
+    'GET /office/schools/:code/reports/flags': ['office', { ...march, format: 'csv' }],
+    'GET /office/schools/:code/paper-lists': ['office', { number: world.bus.number }],
+    'GET /office/schools/:code/progress': ['office'],
     'GET /office/schools/:code/today': ['office'],
     'GET /office/log': ['office', { school: world.school.code, before: randomUUID() }],
     'GET /office/staff': ['office', { school: world.school.code }],

@@ -1,31 +1,7 @@
-import { stringify } from 'csv-stringify/sync';
 import { pipeline } from 'node:stream/promises';
+import { asCsv, type Batches, type Row } from '../../common/csv';
 import { savePrivately } from './files';
-import { toSpreadsheetCell } from '@school-transport/roster';
-import { printable, printableJson } from './terminal';
-
-type Row<Column extends string> = Partial<Record<Column, unknown>>;
-type Batches<Item> = AsyncIterable<Item[]> | Iterable<Item[]>;
-
-/** A semicolon is quoted too, since Excel splits on it in much of the world. */
-const CSV = { record_delimiter: '\r\n', quoted_match: ';' };
-/** Nearly every cell: nothing in it needs hiding or guarding. */
-const PLAIN = /^(\w[\w :./-]*)?$/;
-
-function asText(value: unknown): string {
-  const text = String(value ?? '');
-  return PLAIN.test(text) ? text : toSpreadsheetCell(printable(text));
-}
-
-/** With a byte order mark and CRLF, which is how Excel knows UTF-8. */
-async function* asCsv<Column extends string>(
-  columns: readonly Column[],
-  batches: Batches<Row<Column>>,
-): AsyncGenerator<string> {
-  const cellsOf = (row: Row<Column>): string[] => columns.map((column) => asText(row[column]));
-  yield stringify([[...columns]], { ...CSV, bom: true });
-  for await (const rows of batches) yield stringify(rows.map(cellsOf), CSV);
-}
+import { printableJson } from './terminal';
 
 async function* asJson(batches: Batches<unknown>): AsyncGenerator<string> {
   let separator = '';

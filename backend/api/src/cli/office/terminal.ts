@@ -1,10 +1,6 @@
-/** Control characters move the cursor or recolour a terminal, and direction marks reorder it. */
-const UNPRINTABLE = /[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/gu;
+import { printable, UNPRINTABLE } from '../../common/printable';
 
-/** Anyone's text, safe to show on one line of a terminal. */
-export function printable(text: string): string {
-  return text.replace(UNPRINTABLE, ' ');
-}
+export { printable };
 
 export function printLines(lines: readonly string[]): void {
   if (lines.length > 0) console.log(lines.map(printable).join('\n'));

@@ -35,7 +35,7 @@ export interface EndpointSpec {
    * An office route's line in the log: fixed words, with no child's name. Without it a GET has no
    * line, and any other method has its summary.
    */
-  log?: string | false | ((body: never) => string | false);
+  log?: string | false | ((input: never) => string | false);
 }
 
 declare module 'fastify' {

@@ -6,10 +6,11 @@ import type { EndpointSpec } from '../access/endpoint';
 import { inputOf } from '../access/office-access';
 import { OfficeLog } from './office-log';
 
-function actionOf({ method, body }: ApiRequest, { log, summary }: EndpointSpec): string | false {
-  if ((body as { dryRun?: boolean } | undefined)?.dryRun && method !== 'GET') return false;
-  if (typeof log === 'function') return log(body as never);
-  return log ?? (method !== 'GET' && method !== 'HEAD' && summary);
+function actionOf(request: ApiRequest, spec: EndpointSpec): string | false {
+  const input = inputOf(request, spec);
+  if ('dryRun' in input && input.dryRun) return false;
+  if (typeof spec.log === 'function') return spec.log(input as never);
+  return spec.log ?? (!['GET', 'HEAD'].includes(request.method) && spec.summary);
 }
 
 /** Logs each office request that succeeds, before its reply leaves. No route writes its own line. */

@@ -14,6 +14,8 @@ import { OfficeFeedbackService } from './feedback/office-feedback.service';
 import { OfficeLogController } from './log/office-log.controller';
 import { RegisterController } from './register/register.controller';
 import { RegisterService } from './register/register.service';
+import { ReportsController } from './reports/reports.controller';
+import { ReportsService } from './reports/reports.service';
 import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
@@ -37,6 +39,7 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeFeedbackController,
     StaffController,
     OfficeLogController,
+    ReportsController,
   ],
   providers: [
     OfficeSchoolsService,
@@ -50,6 +53,7 @@ import { TransportersService } from './transporters/transporters.service';
     RegisterService,
     OfficeFeedbackService,
     StaffService,
+    ReportsService,
   ],
 })
 export class OfficeModule {}

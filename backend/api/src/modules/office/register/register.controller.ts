@@ -1,7 +1,12 @@
 import { Controller, Get, Param, Query, StreamableFile } from '@nestjs/common';
-import { registerRangeSchema, type RegisterRange } from '@school-transport/types';
+import {
+  registerRangeSchema,
+  registerRowSchema,
+  type RegisterRange,
+} from '@school-transport/types';
 import { Readable } from 'node:stream';
 import { Endpoint } from '../../../common/access/endpoint';
+import { csvReply } from '../csv-reply';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
 import { RegisterService } from './register.service';
 
@@ -25,5 +30,21 @@ export class RegisterController {
   async read(@Param('code') code: string, @Query() range: RegisterRange): Promise<StreamableFile> {
     const lines = await this.register.lines(await this.schools.byCode(code), range);
     return new StreamableFile(Readable.from(lines, { objectMode: false }), { type: JSON_LINES });
+  }
+
+  @Get('csv')
+  @Endpoint({
+    access: 'office',
+    summary: 'Stream the register as CSV',
+    log: 'Downloaded the register',
+    query: registerRangeSchema,
+    reply: 'text/csv',
+  })
+  async readCsv(
+    @Param('code') code: string,
+    @Query() range: RegisterRange,
+  ): Promise<StreamableFile> {
+    const school = await this.schools.byCode(code);
+    return csvReply(registerRowSchema, await this.register.batches(school, range));
   }
 }

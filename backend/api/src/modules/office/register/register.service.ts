@@ -38,12 +38,16 @@ async function* withEnd(all: AsyncIterable<RegisterRow[]>): AsyncGenerator<strin
 export class RegisterService {
   constructor(private readonly database: Database) {}
 
-  /** Reads only as fast as it is read from, and holds no connection between statements. */
   async lines(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<string>> {
-    if (range.student === undefined) return withEnd(this.rows(school, range));
+    return withEnd(await this.batches(school, range));
+  }
+
+  /** Reads only as fast as it is read from, and holds no connection between statements. */
+  async batches(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
+    if (range.student === undefined) return this.rows(school, range);
     const [student] = await this.database.run(STUDENT_ID, [school.id, range.student]);
     if (!student) throw new ApiError('unknown_child');
-    return withEnd(this.rows(school, range, student.id));
+    return this.rows(school, range, student.id);
   }
 
   /** By day, the morning before the afternoon, then by bus. A day's runs with no trip come last. */

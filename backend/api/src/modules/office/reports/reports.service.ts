@@ -1,0 +1,86 @@
+import { Injectable } from '@nestjs/common';
+import { byBusNumber } from '@school-transport/rules';
+import { FLAG_KINDS } from '@school-transport/types';
+import type * as Api from '@school-transport/types';
+import { keyBy, uniqBy } from 'es-toolkit';
+import { Database } from '../../../infra/database/database';
+import { LocalTime } from '../register/local-time';
+import * as stored from './reports.repository';
+
+/** Few buses have many rows, so their numbers are compared once and not for each row. */
+function byDayAndBus<Row extends { date: string; number: string; direction?: string }>(
+  rows: Row[],
+): Row[] {
+  const fleet = uniqBy(rows, (row) => row.number).sort(byBusNumber);
+  const place = new Map(fleet.map(({ number }, index) => [number, index]));
+  const rankOf = ({ number, direction }: Row): number =>
+    2 * (place.get(number) ?? 0) + Number(direction === 'from_school');
+  return rows.sort((a, b) =>
+    a.date === b.date ? rankOf(a) - rankOf(b) : a.date < b.date ? -1 : 1,
+  );
+}
+
+/** The flags have judged each check, so one that a flag outlived is not shown as made. */
+function resultOf(trip: stored.CheckedTrip, flag?: stored.AnsweredFlag): Api.BusCheckRow['result'] {
+  if (trip.state === 'in_progress') return 'not_ended';
+  if (trip.busCheckedAt === null) return 'not_checked';
+  return flag && flag.closedWhy !== 'recorded' ? 'did_not_count' : 'checked';
+}
+
+@Injectable()
+export class ReportsService {
+  constructor(private readonly database: Database) {}
+
+  async riders({ id }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.RidersRow[]> {
+    const days = await stored.boardingsByDay(this.database, { ...range, schoolId: id });
+    return byDayAndBus(days).map(({ date, number, route, seats, toSchool, fromSchool }) => ({
+      date,
+      bus: number,
+      route,
+      seats,
+      to_school: toSchool,
+      from_school: fromSchool,
+    }));
+  }
+
+  async busChecks({ id }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.BusCheckRow[]> {
+    const scope = { ...range, schoolId: id };
+    const trips = await stored.tripChecks(this.database, scope);
+    const flags = await stored.flagsAndAnswers(this.database, scope, 'no_bus_check');
+    const latestFlagOf = keyBy(flags, (flag) => flag.tripId ?? '');
+    return byDayAndBus(trips).map((trip) => {
+      const time = new LocalTime(trip.timezone);
+      const flag = latestFlagOf[trip.id];
+      return {
+        date: trip.date,
+        bus: trip.number,
+        direction: trip.direction,
+        result: resultOf(trip, flag),
+        ended_at: time.of(trip.endedAt),
+        checked_at: time.of(trip.busCheckedAt),
+        checked_by: trip.busCheckedBy ?? '',
+        answer: flag?.closedWhy ?? '',
+      };
+    });
+  }
+
+  async flags({ id, timezone }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.FlagRow[]> {
+    const time = new LocalTime(timezone);
+    const flags = await stored.flagsAndAnswers(this.database, { ...range, schoolId: id });
+    return flags.map((flag) => ({
+      date: flag.date,
+      bus: flag.number,
+      direction: flag.direction,
+      level: flag.dayLevel,
+      flag: FLAG_KINDS[flag.kind].title,
+      child: flag.child ?? '',
+      opened_at: time.of(flag.openedAt),
+      acknowledged_at: time.of(flag.acknowledgedAt),
+      acknowledged_by: flag.acknowledger ?? '',
+      closed_at: time.of(flag.closedAt),
+      closed_by: flag.closer ?? '',
+      answer: flag.closedWhy ?? '',
+      note: flag.note ?? '',
+    }));
+  }
+}

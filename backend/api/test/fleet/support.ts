@@ -7,9 +7,7 @@ import {
   type Direction,
   type MarkKind,
 } from '@school-transport/types';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { students } from '../../src/infra/database/schema';
 import { Phone, type TestApi } from '../support';
 
 /** A school, and its transporter's reads, each checked against the contract. */
@@ -52,6 +50,5 @@ export async function editChild(
   child: { id: string } | undefined,
   change: { busId?: string; active?: boolean },
 ) {
-  const rides = { ...change, pmBusId: change.busId };
-  await api.database.db.update(students).set(rides).where(eq(students.id, child!.id));
+  await api.seed.changeRides(child!.id, () => (change.busId ? { busId: change.busId } : null));
 }

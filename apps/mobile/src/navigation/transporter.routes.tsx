@@ -9,16 +9,19 @@ import { BusListScreen } from '../screens/transporter/bus-list/BusListScreen';
 import { ChildScreen } from '../screens/transporter/child/ChildScreen';
 import { CorrectScreen } from '../screens/transporter/correcting/CorrectScreen';
 import { MatchGuestScreen } from '../screens/transporter/correcting/MatchGuestScreen';
-import { ResolveScreen } from '../screens/transporter/correcting/ResolveScreen';
 import { DriverQrScreen } from '../screens/transporter/driver-qr/DriverQrScreen';
 import { FindChildScreen } from '../screens/transporter/find-child/FindChildScreen';
+import { withActNowBanner } from '../screens/transporter/flags/ActNowBanner';
+import { CorrectionsScreen } from '../screens/transporter/flags/CorrectionsScreen';
+import { FlagScreen } from '../screens/transporter/flags/FlagScreen';
+import { FlagsScreen } from '../screens/transporter/flags/FlagsScreen';
 import { TodayBusesScreen } from '../screens/transporter/today/TodayBusesScreen';
 import { TodayChildrenScreen } from '../screens/transporter/today/TodayChildrenScreen';
 import { Stack } from './stack';
 
 /** What a signed-in transporter reaches. The first screen is the one that opens. */
 export const transporterRoutes = (
-  <Stack.Group>
+  <Stack.Group screenLayout={withActNowBanner}>
     <Stack.Screen name="BusList" getComponent={() => BusListScreen} />
     <Stack.Screen name="BusDetail" getComponent={() => BusDetailScreen} />
     <Stack.Screen name="DriverQr" getComponent={() => DriverQrScreen} />
@@ -26,7 +29,9 @@ export const transporterRoutes = (
     <Stack.Screen name="TodayBuses" getComponent={() => TodayBusesScreen} />
     <Stack.Screen name="TodayChildren" getComponent={() => TodayChildrenScreen} />
     <Stack.Screen name="Child" getComponent={() => ChildScreen} />
-    <Stack.Screen name="Resolve" getComponent={() => ResolveScreen} />
+    <Stack.Screen name="Flags" getComponent={() => FlagsScreen} />
+    <Stack.Screen name="Flag" getComponent={() => FlagScreen} />
+    <Stack.Screen name="Corrections" getComponent={() => CorrectionsScreen} />
     <Stack.Screen name="Correct" getComponent={() => CorrectScreen} />
     <Stack.Screen name="MatchGuest" getComponent={() => MatchGuestScreen} />
     <Stack.Screen name="SwitchSchool" getComponent={() => SwitchSchoolScreen} />

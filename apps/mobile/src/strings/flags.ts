@@ -132,7 +132,8 @@ export const correcting = {
     'The ride will no longer count as this child’s, and the guest can be matched again.',
   unmatchConfirm: 'Take it back',
   voidTrip: 'Started by mistake?',
-  voidQuestion: (direction: string, bus: string): string => `Void the trip “${direction}” of ${bus}?`,
+  voidQuestion: (direction: string, bus: string): string =>
+    `Void the trip “${direction}” of ${bus}?`,
   voidWarning:
     'It will not count as a ride for anyone, and the bus can start that trip again. Its taps stay on record. This cannot be undone.',
   voidConfirm: 'Void the trip',

@@ -1,4 +1,10 @@
-import type { ChildStatus, Refusal, Tapped, TripState, WhereaboutsPlace } from '@school-transport/types';
+import type {
+  ChildStatus,
+  Refusal,
+  Tapped,
+  TripState,
+  WhereaboutsPlace,
+} from '@school-transport/types';
 import { common } from './common';
 
 const explanations = common.explanation;

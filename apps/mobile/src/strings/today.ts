@@ -52,7 +52,8 @@ export const today = {
     confirmed: 'No buses today. This ends if one starts.',
   },
   alerts: {
-    notSetUp: 'Nobody is told while this app is closed. Ask your transport office to set up alerts.',
+    notSetUp:
+      'Nobody is told while this app is closed. Ask your transport office to set up alerts.',
     failingSince: (time: string): string => `Alerts are not getting through, since ${time}`,
     failingHelp: 'Keep this app open, and tell your transport office.',
   },

@@ -3,7 +3,13 @@ import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { flagBadge } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
-import { noTrip, rideStatus, runLine, whereaboutsStatus, type Status } from '../shared/status-words';
+import {
+  noTrip,
+  rideStatus,
+  runLine,
+  whereaboutsStatus,
+  type Status,
+} from '../shared/status-words';
 
 const words = strings.transporter.busDetail;
 const { direction: directions } = strings.common;

@@ -78,7 +78,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
         data={buses}
         renderItem={({ item }) => <BusRow bus={item} calendar={calendar} />}
         refresh={refresh}
-        summary={hasNews ? <TodaySummary query={today} /> : undefined}
+        summary={hasNews ? <TodaySummary query={today} refresh={refresh} /> : undefined}
         ListEmptyComponent={
           buses ? (
             <EmptyState icon="bus" title={words.empty} message={words.emptyHelp} />

@@ -88,7 +88,14 @@ export const RideCard = memo(function RideCard({
           />
         )}
         {tripId && !child.guest && guestName && (
-          <AskingButton label={correcting.unmatch} title={correcting.unmatchQuestion(guestName)} message={correcting.unmatchWarning} confirm={correcting.unmatchConfirm} disabled={readOnly} send={(today, id) => today.matchGuest(busId, { id, tripId, guestId, childId: null })} />
+          <AskingButton
+            label={correcting.unmatch}
+            title={correcting.unmatchQuestion(guestName)}
+            message={correcting.unmatchWarning}
+            confirm={correcting.unmatchConfirm}
+            disabled={readOnly}
+            send={(today, id) => today.matchGuest(busId, { id, tripId, guestId, childId: null })}
+          />
         )}
       </ButtonPair>
     </Card>

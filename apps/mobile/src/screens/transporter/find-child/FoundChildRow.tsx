@@ -27,7 +27,10 @@ export function FoundChildRow({ child, now }: FoundChildRowProps): ReactElement 
         dotted(child.classSection, school.name),
         ...(child.onRoster ? listingLines(child.listing) : [rides.offRoster]),
       ]}
-      statuses={[whereaboutsStatus(child.whereabouts, calendar), ...(flagged ? [rideStatus(ride, calendar)] : [])]}
+      statuses={[
+        whereaboutsStatus(child.whereabouts, calendar),
+        ...(flagged ? [rideStatus(ride, calendar)] : []),
+      ]}
     >
       {ride?.flag && <Captions lines={[rideLine(ride), flags.kinds[ride.flag].title]} />}
     </ChildCard>

@@ -56,7 +56,14 @@ export const CorrectionCard = memo(function CorrectionCard({
       <CorrectionLines {...props} about={[run, names.join(', ')]} />
       {correction.reopenable && (
         <ButtonPair>
-          <AskingButton label={correcting.reopen} title={correcting.reopenQuestion(bus)} message={correcting.reopenWarning(words.findings[finding])} confirm={correcting.reopenConfirm} disabled={readOnly} send={(today, id) => today.reopen(busId, { id, resolutionId, tripId })} />
+          <AskingButton
+            label={correcting.reopen}
+            title={correcting.reopenQuestion(bus)}
+            message={correcting.reopenWarning(words.findings[finding])}
+            confirm={correcting.reopenConfirm}
+            disabled={readOnly}
+            send={(today, id) => today.reopen(busId, { id, resolutionId, tripId })}
+          />
         </ButtonPair>
       )}
     </Card>

@@ -88,7 +88,9 @@ function MatchButtons({
         variant={match ? 'secondary' : 'primary'}
         label={match ? words.matchAnother : words.match(name)}
         disabled={readOnly}
-        onPress={() => navigation.navigate('MatchGuest', { schoolId, busId, tripId, guestId, name })}
+        onPress={() =>
+          navigation.navigate('MatchGuest', { schoolId, busId, tripId, guestId, name })
+        }
         style={inPair}
       />
     </>

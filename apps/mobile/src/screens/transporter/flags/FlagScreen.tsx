@@ -1,9 +1,4 @@
-import {
-  queryKeys,
-  useDayChange,
-  useFlag,
-  useToday,
-} from '@school-transport/api-client';
+import { queryKeys, useDayChange, useFlag, useToday } from '@school-transport/api-client';
 import type { Flag, Resolution } from '@school-transport/types';
 import { Notice } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
@@ -74,7 +69,13 @@ export function FlagScreen({ route }: ScreenProps<'Flag'>): ReactElement {
     >
       {flag?.closed && <Closed closed={flag.closed} calendar={calendar} />}
       {flag ? (
-        <FlagCard answering flag={flag} schoolId={schoolId} calendar={calendar} readOnly={offline} />
+        <FlagCard
+          answering
+          flag={flag}
+          schoolId={schoolId}
+          calendar={calendar}
+          readOnly={offline}
+        />
       ) : (
         <NotLoaded
           error={query.error ?? todayQuery.error}

@@ -1,6 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlagLevel, Today } from '@school-transport/types';
-import { Badge, Card, radii, space, Text, Touchable, useTheme } from '@school-transport/ui';
+import {
+  Badge,
+  Card,
+  IconButton,
+  radii,
+  space,
+  Text,
+  Touchable,
+  useTheme,
+  type Offer,
+} from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
@@ -26,17 +36,21 @@ interface TodayLevelsProps {
   today: Today;
   live: boolean;
   calendar: Calendar;
+  refresh: Required<Offer>;
 }
 
 /** Whether all is clear, and how many flags each level has. */
-export function TodayLevels({ today, live, calendar }: TodayLevelsProps): ReactElement {
+export function TodayLevels({ today, live, calendar, refresh }: TodayLevelsProps): ReactElement {
   return (
     <Card flush testID="today" style={styles.card}>
       <View style={styles.top}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {dayTitle(calendar)}
-        </Text>
-        <Badge {...headline(today, live)} />
+        <View style={styles.words}>
+          <Text variant="title" role="heading" aria-level={2}>
+            {dayTitle(calendar)}
+          </Text>
+          <Badge {...headline(today, live)} />
+        </View>
+        <IconButton {...refresh} ink="quiet" />
       </View>
       <View style={styles.levels}>
         {LEVELS.map((level) => (
@@ -75,8 +89,10 @@ const Level = memo(function Level({ level, count, schoolId }: LevelProps): React
 });
 
 const styles = StyleSheet.create({
-  card: { padding: space.sm, gap: space.sm },
-  top: {
+  card: { padding: space.sm, paddingTop: space.xs, gap: space.xs },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  words: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

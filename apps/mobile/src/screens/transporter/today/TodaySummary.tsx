@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ApiQuery } from '@school-transport/api-client';
 import type { Today } from '@school-transport/types';
-import { Button, Notice, SkeletonList, space } from '@school-transport/ui';
+import { Button, Notice, SkeletonList, space, type Offer } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../../services/failure-message';
@@ -17,8 +17,13 @@ import { TodayLevels } from './TodayLevels';
 
 const { today: words, flags } = strings.transporter;
 
+interface TodaySummaryProps {
+  query: ApiQuery<Today>;
+  refresh: Required<Offer>;
+}
+
 /** Is every child accounted for? Nothing comes between the three numbers and Act now's names. */
-export function TodaySummary({ query }: { query: ApiQuery<Today> }): ReactElement {
+export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElement {
   const navigation = useNavigation();
   const today = shownData(query);
   const live = useIsLive(query);
@@ -40,7 +45,7 @@ export function TodaySummary({ query }: { query: ApiQuery<Today> }): ReactElemen
   const shared = { today, calendar, readOnly: isOutOfReach(query) };
   return (
     <View style={styles.stack}>
-      <TodayLevels {...shared} live={live} />
+      <TodayLevels {...shared} live={live} refresh={refresh} />
       <TodayFlags {...shared} urgent />
       <NoBusesToday {...shared} />
       <TodayFigures today={today} />

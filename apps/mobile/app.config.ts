@@ -122,7 +122,7 @@ const config: ExpoConfig = {
       backgroundColor: INDIGO,
     },
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single', favicon: './public/icons/favicon.png' },
   plugins: [
     // Built with Xcode 27, an app without the scene life cycle is stopped at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -53,6 +53,8 @@ function newContext(browser: Browser, options: PhoneOptions): Promise<BrowserCon
     hasTouch: true,
     locale: 'en-GB',
     colorScheme: options.dark ? 'dark' : 'light',
+    // Each phone would otherwise save its own copy of the app, and requests would bypass routes.
+    serviceWorkers: 'block',
     timezoneId: options.timezone,
   });
 }

@@ -1,20 +1,13 @@
-import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
-import { glob } from 'tinyglobby';
-import { BUILT_WEB } from '../lib/paths';
-import { appTool } from '../lib/tools';
+import { BUILT_WEB, MOBILE } from '../lib/paths';
+import { bundleForBrowser, compressLargeFiles } from './browser-bundle';
 import type { Part } from './part';
+import { writeServiceWorker } from './service-worker';
 
-/** The two highest qualities take far longer, for little gain. */
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-/** The server sends these twins as they are. Browsers ask for Brotli only over HTTPS. */
-async function compress(file: string): Promise<void> {
-  const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
-  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+/** Scripts that the service worker leaves until they are used are named `later-…`. */
+function nameOfScript({ moduleIds }: { moduleIds: string[] }): string {
+  const forTransporter = moduleIds.some((id) => /transporter-screens|html2canvas/.test(id));
+  return `assets/${forTransporter ? 'later-' : ''}[name]-[hash].js`;
 }
 
 export const web: Part = {
@@ -26,8 +19,10 @@ export const web: Part = {
   ],
   output: join(BUILT_WEB, 'index.html'),
   async make() {
-    await appTool('expo', ['export', '--platform', 'web', '--output-dir', BUILT_WEB]);
-    const large = await glob('**/*.{js,wasm,ttf}', { cwd: BUILT_WEB, absolute: true });
-    await Promise.all(large.map(compress));
+    await bundleForBrowser(MOBILE, BUILT_WEB, {
+      build: { rolldownOptions: { output: { chunkFileNames: nameOfScript } } },
+    });
+    await writeServiceWorker(BUILT_WEB);
+    await compressLargeFiles(BUILT_WEB);
   },
 };

@@ -48,10 +48,15 @@ export function svgOf({ pixels, fill, tileRadius, tick = AMBER }: Artwork): stri
 /** Android crops an adaptive icon to a shape of its choosing; only the middle is sure to show. */
 const ADAPTIVE = { pixels: 1024, fill: 0.46 };
 
+/** By their paths in the app's folder. */
 export const ARTWORKS: Record<string, Artwork> = {
-  icon: { pixels: 1024, fill: 0.66, tileRadius: 0 },
-  'adaptive-icon': ADAPTIVE,
-  'monochrome-icon': { ...ADAPTIVE, tick: WHITE },
-  splash: { pixels: 1024, fill: 0.66, tileRadius: 50 },
-  favicon: { pixels: 96, fill: 0.78, tileRadius: 22 },
+  'assets/icon': { pixels: 1024, fill: 0.66, tileRadius: 0 },
+  'assets/adaptive-icon': ADAPTIVE,
+  'assets/monochrome-icon': { ...ADAPTIVE, tick: WHITE },
+  'assets/splash': { pixels: 1024, fill: 0.66, tileRadius: 50 },
+  'public/icons/favicon': { pixels: 96, fill: 0.78, tileRadius: 22 },
+  'public/icons/apple': { pixels: 180, fill: 0.66, tileRadius: 0 },
+  'public/icons/192': { pixels: 192, fill: 0.66, tileRadius: 22 },
+  'public/icons/512': { pixels: 512, fill: 0.66, tileRadius: 22 },
+  'public/icons/maskable': { pixels: 512, fill: 0.56, tileRadius: 0 },
 };

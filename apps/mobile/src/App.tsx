@@ -4,19 +4,20 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLaunch } from './hooks/use-launch';
 import { Navigation } from './navigation/Navigation';
+import { canRestart } from './navigation/restart';
 import { CrashBoundary } from './screens/app/CrashBoundary';
+import { GestureRoot } from './screens/app/GestureRoot';
 import { UsableBuild } from './screens/app/UsableBuild';
 import { api } from './services/api';
 import { queryClient } from './services/query-client';
 
 export function App(): ReactElement | null {
-  if (!useLaunch()) return null;
+  if (!useLaunch(canRestart)) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <CrashBoundary>
@@ -33,7 +34,7 @@ export function App(): ReactElement | null {
           </ApiContext>
         </CrashBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

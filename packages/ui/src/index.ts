@@ -8,6 +8,7 @@ export { EmptyState } from './components/EmptyState';
 export { FilterChip } from './components/FilterChip';
 export { IconButton } from './components/IconButton';
 export { ListRow } from './components/ListRow';
+export { useReducedMotion } from './components/motion';
 export { Notice } from './components/Notice';
 export { Screen, ScreenBanner } from './components/Screen';
 export { SearchField } from './components/SearchField';

@@ -5,10 +5,10 @@ import { isInFront, watchForeground } from './foreground';
 import { serverAddress } from './server-address';
 import type { TripQueue } from './trip-queue';
 
-const AWAKE_TAG = 'unsent-taps';
+const AWAKE_TAG = 'trip';
 
-/** A locked phone stops the app's timers, so the screen stays on while taps are on their way. */
-function stayAwakeWhileSending({ state }: TripQueue): () => void {
+/** A locked phone stops the app's timers, so the screen stays on during a trip and while taps wait. */
+function stayAwakeWhileNeeded({ state }: TripQueue): () => void {
   let awake = false;
   // In a browser, a lock that is let go before it has been granted would be held for good.
   let lastChange = Promise.resolve();
@@ -20,8 +20,8 @@ function stayAwakeWhileSending({ state }: TripQueue): () => void {
   };
   const follow = (): void => {
     const { board, view } = state.getState();
-    // A running trip's screen stays on anyway. A browser lets the lock go when its tab is hidden.
-    setAwake(!!view?.waiting && board?.trip?.state !== 'in_progress' && isInFront());
+    // A browser lets the lock go when its page is hidden, so it is asked for again on return.
+    setAwake((!!view?.waiting || board?.trip?.state === 'in_progress') && isInFront());
   };
   follow();
   const stops = [state.subscribe(follow), watchForeground(follow), () => setAwake(false)];
@@ -36,7 +36,7 @@ export function keepInSync(tripQueue: TripQueue, driverToken: string): () => voi
     // Losing the network prompts a try as well: only a failed request makes the board say "offline".
     watchConnection(sync),
     watchForeground((inFront) => tripQueue.setForeground(inFront)),
-    stayAwakeWhileSending(tripQueue),
+    stayAwakeWhileNeeded(tripQueue),
     listenForHints({
       baseUrl: serverAddress ?? '',
       token: () => driverToken,

@@ -4,7 +4,8 @@ import { common } from './common';
 import { driver } from './driver';
 import { entry } from './entry';
 import { feedback } from './feedback';
+import { install } from './install';
 import { transporter } from './transporter';
 
 /** Every sentence that the app shows or reads aloud. */
-export const strings = { common, entry, driver, alerts, transporter, account, feedback };
+export const strings = { common, entry, driver, alerts, transporter, account, feedback, install };

@@ -2,7 +2,7 @@ import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
-import { basename } from 'node:path';
+import { basename, dirname } from 'node:path';
 
 const SECURITY_HEADERS: FastifyHelmetOptions = {
   contentSecurityPolicy: {
@@ -15,6 +15,7 @@ const SECURITY_HEADERS: FastifyHelmetOptions = {
       // react-native-web writes its styles into the page.
       styleSrc: ["'unsafe-inline'"],
       imgSrc: ["'self'", 'data:', 'blob:'],
+      manifestSrc: ["'self'"],
       fontSrc: ["'self'"],
       connectSrc: ["'self'", 'data:', 'blob:'],
       baseUri: ["'none'"],
@@ -29,9 +30,9 @@ const SECURITY_HEADERS: FastifyHelmetOptions = {
 
 const PERMISSIONS = 'camera=(self), microphone=(), geolocation=()';
 
-/** The export puts a hash of the content in every name but the page's and the icon's. */
+/** The build puts a hash of the content in the name of every file in `assets`. */
 function cachingOf(path: string): string {
-  return /[0-9a-f]{32}/.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache';
+  return basename(dirname(path)) === 'assets' ? 'public, max-age=31536000, immutable' : 'no-cache';
 }
 
 /** Serves the app's browser build. Only the files that are there at start get a route. */

@@ -1,12 +1,13 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { busWithPhone, scratchFolder, useApi } from '../support';
 
-const SCRIPT = `index-${'0a'.repeat(16)}.js`;
+const SCRIPT = 'assets/index-B2Jk49Up.js';
 const webDir = scratchFolder();
+mkdirSync(join(webDir, 'assets'));
 writeFileSync(join(webDir, 'index.html'), '<title>Bus</title>');
 writeFileSync(join(webDir, SCRIPT), 'run()');
 writeFileSync(join(webDir, `${SCRIPT}.gz`), gzipSync('run()'));

@@ -5,7 +5,7 @@ import { radii, shadow, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Button, type Offer } from './Button';
 import { Overlay } from './Overlay';
-import { Rise } from './Rise';
+import { Rise } from './motion';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {

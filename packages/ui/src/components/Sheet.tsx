@@ -6,7 +6,7 @@ import { themedStyles } from '../theme/theme';
 import { useLargeText } from '../theme/type-scale';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Rise } from './Rise';
+import { Rise } from './motion';
 import { TitleBar } from './TitleBar';
 
 interface SheetProps {

@@ -1,14 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
-import { durations, radii, space } from '../theme/metrics';
+import { radii, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Card } from './Card';
+import { Pulse } from './motion';
 
 interface SkeletonListProps {
   /** What screen readers hear in place of the shapes. */
@@ -16,16 +11,11 @@ interface SkeletonListProps {
   rows?: number;
 }
 
-/** Stands in for a list while it loads. Reanimated stills the pulse under reduced motion. */
+/** Stands in for a list while it loads. */
 export function SkeletonList({ label, rows = 4 }: SkeletonListProps): ReactElement {
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: durations.pulse }), -1, true));
-  }, [opacity]);
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[styles.list, pulse]}>
+    <Pulse accessible role="progressbar" aria-label={label} style={styles.list}>
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index} style={styles.row}>
           <View style={styles.tile} />
@@ -35,7 +25,7 @@ export function SkeletonList({ label, rows = 4 }: SkeletonListProps): ReactEleme
           </View>
         </Card>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadow, sizes, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { Announced } from './Announced';
-import { Rise } from './Rise';
+import { Rise } from './motion';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 4000;

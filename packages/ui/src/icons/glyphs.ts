@@ -15,6 +15,7 @@ import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
@@ -86,6 +87,7 @@ export const glyphs = {
   guest: UserPlusIcon,
   hide: EyeSlashIcon,
   info: InfoIcon,
+  install: DownloadSimpleIcon,
   internet: WifiHighIcon,
   key: KeyIcon,
   mail: EnvelopeSimpleIcon,

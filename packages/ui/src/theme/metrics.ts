@@ -20,4 +20,6 @@ export const shadow = {
   raised: '0 8px 20px -8px rgba(15, 23, 42, 0.35)',
 } as const;
 
+export const motion = { pressDim: 0.15, pressShrink: 0.02, pulseOpacity: 0.55 } as const;
+
 export const durations = { press: 90, enter: 200, pulse: 800 } as const;

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../../strings';
+import { InstallOffer } from '../../app/InstallOffer';
 import { SlowNote } from '../SlowNote';
 import { StepScreen } from '../StepScreen';
 import { NoCamera } from './NoCamera';
@@ -45,6 +46,7 @@ export function Scanner({ kind, redeem, waitingOnUser }: ScannerProps): ReactEle
         />
       }
     >
+      {kind === 'driver' && <InstallOffer beforeScan />}
       {scan.setback && <SetbackNotice kind={kind} setback={scan.setback} />}
       <SlowNote waiting={checking} />
       {blind ? (

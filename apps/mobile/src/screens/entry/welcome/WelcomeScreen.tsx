@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../routes';
 import { chooseSchool, dismissNotice, useSession, type Role } from '../../../store/session.store';
 import { useTripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
+import { InstallOffer } from '../../app/InstallOffer';
 import { SchoolSearch } from '../school/SchoolSearch';
 import { stepAfterRole } from '../step-after-role';
 import { ChosenSchool } from './ChosenSchool';
@@ -63,7 +64,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <StepMarker step={2} label={steps.role} />
           <RoleCards onChoose={go} />
         </View>
-        <InternetNote />
+        <View>
+          <InternetNote />
+          <InstallOffer />
+        </View>
       </View>
     </Screen>
   );

@@ -1,0 +1,61 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { glob } from 'tinyglobby';
+import { build, mergeConfig, type InlineConfig } from 'vite';
+import reactNativeWeb from 'vite-plugin-react-native-web';
+
+/**
+ * Bundles a React Native app for the browser, from the `index.html` in `root`. Metro would keep
+ * every unused part of each library, which doubles what a driver downloads.
+ */
+export async function bundleForBrowser(
+  root: string,
+  outDir: string,
+  more: InlineConfig = {},
+): Promise<void> {
+  // Vite follows this, and a test runner sets it to "test".
+  const { NODE_ENV } = process.env;
+  process.env.NODE_ENV = 'production';
+  const config: InlineConfig = {
+    root,
+    configFile: false,
+    envDir: false,
+    // The libraries' server-only parts and React directives draw hundreds of harmless warnings.
+    logLevel: 'error',
+    plugins: [reactNativeWeb()],
+    // As in Metro, importing one gives its address.
+    resolve: { alias: [{ find: /\.wasm$/, replacement: '.wasm?url' }] },
+    build: {
+      outDir,
+      emptyOutDir: true,
+      // The content policy allows no font or script from a data address.
+      assetsInlineLimit: 0,
+      // All that the first screen needs is one script, which runs its modules in their order.
+      rolldownOptions: {
+        output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+      },
+      reportCompressedSize: false,
+    },
+  };
+  try {
+    await build(mergeConfig(config, more));
+  } finally {
+    if (NODE_ENV) process.env.NODE_ENV = NODE_ENV;
+    else delete process.env.NODE_ENV;
+  }
+}
+
+async function compress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  // The best quality is slow, and pays only on scripts, which hold up the first screen.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 11 : 9 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+/** The server sends these twins as they are. Browsers ask for Brotli only over HTTPS. */
+export async function compressLargeFiles(folder: string): Promise<void> {
+  const large = await glob('**/*.{js,wasm,ttf}', { cwd: folder, absolute: true });
+  await Promise.all(large.map(compress));
+}

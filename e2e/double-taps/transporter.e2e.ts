@@ -1,13 +1,18 @@
 import { TOTP } from 'otpauth';
-import { expect, officeOf, seedSchool, test } from '../support';
+import { expect, officeOf, seedSchool, test, type SeededSchool } from '../support';
 import { enterCode, pickSchool, signIn, turnTwoFactorOn } from '../support/entry';
-import { choose, fill, leaveOneOnBus, resolveBusCheck } from '../support/fleet';
-import { walk, WALKER } from './walk';
+import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus, missTheMorning } from '../support/fleet';
+import { walk, WALKER, type Row } from './walk';
 
 const BUS_LIST = 'Find a child';
 const ACCOUNT = 'Linked schools';
 const WELCOME = 'Know who is on every bus.';
 const PASSWORD = 'a new password 7';
+
+async function findings({ id, transporter }: SeededSchool) {
+  const { corrections } = await transporter.api.today.read(id);
+  return corrections.map(({ finding }) => finding).reverse();
+}
 
 test('a transporter’s double tap is one tap, among the buses', async ({ server, openPhone }) => {
   const school = await seedSchool(server);
@@ -33,57 +38,92 @@ test('a transporter’s double tap is one tap, among the buses', async ({ server
   ]);
 });
 
-test('so it is while resolving flags and correcting records', async ({ server, openPhone }) => {
+test('so it is while answering flags and correcting records', async ({ server, openPhone }) => {
   const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
   const { driver, child } = await leaveOneOnBus(school);
+  const other = (await school.children('7'))[1]!;
   await signIn(phone, school);
   await phone.see(BUS_LIST);
-  const named = new RegExp(`^${child.name}`);
   const write = () => fill(phone, { 'Note (optional)': 'Phoned home' });
-  async function sendLateGuest() {
-    await driver.addGuest(child.name);
+  async function sendLateMark() {
+    await driver.mark([other]);
     await phone.see('Marks arrived after the end');
   }
 
   await walk(phone, [
     ['1 ended', 'Buses ended'],
     ['Back', BUS_LIST],
-    ['1 unaccounted', 'Unaccounted (1)'],
-    [named, 'To and from school'],
-    ['Resolve', 'What happened?'],
+    [/^Act now: .* Bus 7$/, 'What happened?'],
+    ['I’m on it', 'is on it'],
+    ['Back', BUS_LIST],
+    ['Act now: 1', 'Act now (1)'],
+    [new RegExp(`^${child.name}`), 'To and from school'],
+    ['Answer', 'What happened?'],
     ['Back', 'Discard this note?', write],
     ['Keep writing', 'What happened?'],
-    ['Save', 'resolved', () => choose(phone, 'radio', 'Confirmed safe')],
+    ['Save', '· answered', () => choose(phone, 'radio', 'Confirmed safe')],
     ['Correct', 'What happened?'],
     ['Save', 'set aside by a correction', () => choose(phone, 'radio', 'Absent')],
     [/^Bus 7/, 'Students ('],
-    ['Count late marks', 'A guest to match', sendLateGuest],
-    [`Match ${child.name}`, 'Match a guest'],
-    [named, 'will count as this child’s'],
-    ['Match', 'Students ('],
-    ['Back', 'Rode as the guest'],
+    ['Count late marks', 'Boarded, and not dropped', sendLateMark],
+  ]);
+  expect(await findings(school)).toEqual(['confirmed_safe', 'absent', 'counted']);
+});
+
+test('so it is with a guest, paperwork and a mistaken trip', async ({ server, openPhone }) => {
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
+  const { name } = (await school.children('7'))[0]!;
+  await dropGuest(school, name);
+  await signIn(phone, school);
+  await phone.see(BUS_LIST);
+  const named = new RegExp(`^${name}`);
+  const matched = new RegExp(`Matched to ${name}`);
+  const takeBack: Row[] = [
+    [matched, 'Rode as the guest'],
     ['Take the match back', 'someone else?'],
     ['Take it back', 'To and from school'],
+    ['Back', 'A guest to match'],
+  ];
+
+  await walk(phone, [
+    [/^Bus 7 /, 'Students ('],
+    [/^This is /, matched],
+    ...takeBack,
+    ['Another child', 'Match a guest'],
+    [named, 'will count as this child’s'],
+    ['Match', matched],
+    ...takeBack,
+    ['Back', BUS_LIST],
+    ['Paperwork: 1', 'Paperwork (1)'],
+    ['Close all paperwork', 'The register will say'],
+    ['Close as not followed up', 'No flag is open here'],
+    ['Back', BUS_LIST],
+    [/^Bus 7 /, 'Students ('],
+    ['Started by mistake?', 'Its taps stay on record'],
+    ['Void the trip', 'No trip yet'],
   ]);
-  const { corrections } = await school.transporter.api.today.read(school.id);
-  expect(corrections.map(({ finding }) => finding).reverse()).toEqual([
-    'confirmed_safe',
-    'absent',
-    'counted',
-    'matched',
-    'unmatched',
-  ]);
+  expect((await findings(school)).join(' ')).toBe(
+    'matched unmatched matched unmatched not_followed_up voided',
+  );
 });
 
 test('so it is while reopening a flag', async ({ server, openPhone }) => {
   const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
-  await resolveBusCheck(school);
+  await answerBusCheck(school);
   await signIn(phone, school);
   await phone.see(BUS_LIST);
   await walk(phone, [
-    ['Reopen', 'will be taken back', () => choose(phone, 'checkbox', 'Needs attention')],
+    ['Answered and corrected', 'The bus was searched'],
+    ['Reopen', 'will be taken back'],
     ['Reopen the flag', 'Reopened:'],
   ]);
+});
+
+test('so it is on a day with no buses', async ({ server, openPhone }) => {
+  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
+  await missTheMorning(school);
+  await signIn(phone, school);
+  await walk(phone, [['No buses today', 'This ends if one starts.']]);
 });
 
 test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
@@ -97,7 +137,8 @@ test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
   const change = () =>
     fill(phone, { 'Current password': PASSWORD }).then(() => setTo('another one 8'));
   const write = () => fill(phone, { 'Your message': 'Bus 7 needs a second stop.' });
-  const twoFactor = () => phone.page.getByRole('switch');
+  const twoFactor = () => phone.page.getByRole('switch', { name: 'Two-factor' });
+  const checkMail = () => phone.page.getByRole('switch', { name: 'Mail about Check' });
   let secret = '';
   async function enterFirstCode() {
     const key = await phone.text(/^[A-Z2-7 ]{32,}$/).innerText();
@@ -117,6 +158,7 @@ test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {
     ['Turn on', ACCOUNT, enterFirstCode],
     [twoFactor, 'Your password alone'],
     ['Turn off', ACCOUNT, prove],
+    [checkMail, ACCOUNT],
     ['Change password', 'Current password'],
     ['Save password', ACCOUNT, change],
     ['Feedback', 'Your message'],

@@ -11,7 +11,7 @@ async function openAccount({ school, phone }: Scene) {
   await phone.tap('Account');
 }
 
-const flip = (phone: Phone, checked: boolean) => phone.page.getByRole('switch', { checked }).tap();
+const flip = (phone: Phone, checked: boolean) => phone.page.getByRole('switch', { name: 'Two-factor', checked }).tap();
 
 const shownKey = async (phone: Phone) =>
   (await phone.page.getByTestId('two-factor-key').innerText()).replaceAll(' ', '');
@@ -105,6 +105,19 @@ export const accountRows: Row[] = [
       await losingReply(() => phone.tap(/^Turn off$/));
       await phone.see('Two-factor is off.');
       expect(await isOn(scene)).toBe(false);
+    },
+  },
+  {
+    route: 'POST /account/check-mail',
+    outcome: 'the switch is found to be off',
+    async play(scene) {
+      const { school, phone, losingReply } = scene;
+      const mail = (checked: boolean) =>
+        phone.page.getByRole('switch', { name: 'Mail about Check', checked, disabled: false });
+      await openAccount(scene);
+      await losingReply(() => mail(true).tap());
+      await mail(false).waitFor();
+      expect(await school.transporter.api.alerts.checkMail()).toEqual({ on: false });
     },
   },
   {

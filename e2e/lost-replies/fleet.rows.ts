@@ -1,6 +1,6 @@
 import { expect } from '../support';
 import { signIn } from '../support/entry';
-import { choose, fill, leaveOneOnBus, openBus, resolveBusCheck } from '../support/fleet';
+import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus, openBus, seeLevel } from '../support/fleet';
 import type { Row, Scene } from './row';
 
 async function findings({ school }: Scene) {
@@ -37,16 +37,15 @@ export const fleetRows: Row[] = [
   },
   {
     route: 'POST /buses/{busId}/resolutions',
-    outcome: 'the flag is found to be resolved',
+    outcome: 'the flag is found to be answered',
     async play(scene) {
       const { school, phone, losingReply } = scene;
       await leaveOneOnBus(school);
       await signIn(phone, school);
-      await openBus(phone, '7');
-      await phone.tap('Resolve');
+      await phone.tap('Answer');
       await choose(phone, 'radio', 'Rode home and was dropped');
       await losingReply(() => phone.tap('Save'));
-      await phone.see('1/1 dropped');
+      await seeLevel(phone, 'Act now: 0');
       expect(await findings(scene)).toEqual(['dropped']);
     },
   },
@@ -55,12 +54,12 @@ export const fleetRows: Row[] = [
     outcome: 'the flag is found to be open again',
     async play(scene) {
       const { school, phone, losingReply } = scene;
-      await resolveBusCheck(school);
+      await answerBusCheck(school);
       await signIn(phone, school);
-      await choose(phone, 'checkbox', 'Needs attention');
+      await phone.tap('Answered and corrected');
       await phone.tap('Reopen');
       await losingReply(() => phone.tap('Reopen the flag'));
-      await phone.see('walk to the back');
+      await phone.see('Reopened:');
       await phone.seeNo('will be taken back');
       expect(await findings(scene)).toEqual(['reopened', 'bus_searched']);
     },
@@ -72,9 +71,8 @@ export const fleetRows: Row[] = [
       const { school, phone, losingReply } = scene;
       const { child } = await leaveOneOnBus(school);
       await signIn(phone, school);
-      await phone.tap('1 unaccounted');
-      await phone.tap(child.name);
-      await phone.tap('Correct');
+      await phone.tap(new RegExp(`^${child.name}`));
+      await phone.page.getByRole('button', { name: 'Correct' }).last().tap();
       await choose(phone, 'radio', 'Absent');
       await losingReply(() => phone.tap('Save'));
       await phone.see('set aside by a correction');
@@ -91,12 +89,61 @@ export const fleetRows: Row[] = [
       await driver.addGuest(name);
       await signIn(phone, school);
       await openBus(phone, '7');
-      await phone.tap(`Match ${name}`);
-      await phone.see('Match a guest');
-      await phone.tap(name);
-      await losingReply(() => phone.tap(/^Match$/));
-      await phone.see('Today’s status');
+      await losingReply(() => phone.tap(`This is ${name}`));
+      await phone.see(`Matched to ${name}`);
       expect(await findings(scene)).toEqual(['matched']);
+    },
+  },
+  {
+    route: 'POST /schools/{schoolId}/flags/{flagId}/acknowledge',
+    outcome: 'the flag is found to be in hand',
+    async play({ school, phone, losingReply }) {
+      await leaveOneOnBus(school);
+      await signIn(phone, school);
+      await losingReply(() => phone.tap('I’m on it'));
+      await phone.see(`${school.transporter.email} is on it`);
+      await phone.page.getByTestId('act-now-banner').waitFor({ state: 'detached' });
+    },
+  },
+  {
+    route: 'POST /schools/{schoolId}/paperwork/close',
+    outcome: 'the paperwork is found to be closed',
+    async play(scene) {
+      const { school, phone, losingReply } = scene;
+      await dropGuest(school, 'Kim');
+      await signIn(phone, school);
+      await phone.tap('Paperwork: 1');
+      await phone.tap('Close all paperwork');
+      await losingReply(() => phone.tap('Close as not followed up'));
+      await phone.see('No flag is open here');
+      await phone.seeNo('The register will say');
+      expect(await findings(scene)).toEqual(['not_followed_up']);
+    },
+  },
+  {
+    route: 'POST /schools/{schoolId}/no-buses',
+    outcome: 'the question is found to be answered',
+    async play(scene) {
+      const { school, phone, losingReply } = scene;
+      await missTheMorning(school);
+      await signIn(phone, school);
+      await losingReply(() => phone.tap('No buses today'));
+      await phone.see('This ends if one starts.');
+    },
+  },
+  {
+    route: 'POST /buses/{busId}/voidings',
+    outcome: 'the trip is found to be void',
+    async play(scene) {
+      const { school, phone, losingReply } = scene;
+      await (await school.drive('7')).start('from_school');
+      await signIn(phone, school);
+      await openBus(phone, '7');
+      await phone.tap('Started by mistake?');
+      await losingReply(() => phone.tap('Void the trip'));
+      await phone.see('No trip yet');
+      await phone.seeNo('Its taps stay on record');
+      expect(await findings(scene)).toEqual(['voided']);
     },
   },
   {

@@ -46,15 +46,34 @@ export function tapOnFlag(phone: Phone, text: string, button: string): Promise<v
   return flag.getByRole('button', { name: button }).tap();
 }
 
+/** Waits for one of Today's three numbers, such as "Act now: 2". */
+export function seeLevel(phone: Phone, name: string): Promise<void> {
+  return phone.page.getByRole('button', { name, exact: true }).waitFor();
+}
+
+/** The child or bus at the head of each flag on the screen. */
+export async function flagNames(phone: Phone): Promise<string[]> {
+  const cards = await phone.page.getByTestId('flag').filter({ visible: true }).allInnerTexts();
+  return cards.map((text) => text.split('\n')[0] ?? '');
+}
+
 /** Ends Bus 7's trip to school with no empty-bus check, and closes that flag as searched. */
-export async function resolveBusCheck(school: SeededSchool): Promise<void> {
+export async function answerBusCheck(school: SeededSchool): Promise<void> {
   const driver = await school.drive('7');
-  await driver.start('to_school');
+  await driver.mark((await driver.start('to_school')).students);
   await driver.end(false);
-  const { id: busId, flags } = await school.bus('7');
-  const flagId = flags[0]?.id ?? '';
-  const resolution = { id: randomUUID(), flagId, finding: 'bus_searched' as const };
-  await school.transporter.api.today.resolve(busId, resolution);
+  const { today } = school.transporter.api;
+  const flagId = (await today.read(school.id)).flags[0]?.id ?? '';
+  await today.resolve(driver.busId, { id: randomUUID(), flagId, finding: 'bus_searched' });
+}
+
+/** Starts Bus 7's trip from school and drops a guest, who is then paperwork. */
+export async function dropGuest(school: SeededSchool, name: string): Promise<void> {
+  const driver = await school.drive('7');
+  await driver.start('from_school');
+  await driver.addGuest(name);
+  const guests = (await driver.board()).students.filter(({ guest }) => guest);
+  await driver.mark(guests, 'dropped');
 }
 
 /** Ends Bus 7's trip from school with its first child on board. */

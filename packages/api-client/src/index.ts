@@ -1,4 +1,5 @@
 export * from './account/account.hooks';
+export * from './alerts/alerts.hooks';
 export { createApi, type Api, type ApiOptions } from './api';
 export * from './auth/auth.hooks';
 export type { BusClient } from './driver/driver.api';

@@ -30,7 +30,7 @@ const PARTS = [
   {
     folder: 'packages/api-client',
     workspace: ['types'],
-    libraries: ['axios', 'react', '@tanstack/react-query', 'socket\\.io-client'],
+    libraries: ['axios', 'es-toolkit', 'react', '@tanstack/react-query', 'socket\\.io-client'],
   },
   { folder: 'packages/fake-api', workspace: ['types', 'rules'] },
   { folder: 'backend/api', workspace: ['types', 'rules', 'cards', 'roster'] },

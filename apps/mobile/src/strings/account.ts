@@ -5,6 +5,11 @@ export const account = {
   activeSchool: 'Active',
   security: 'Security',
   needsConnection: 'Needs a connection',
+  mail: {
+    title: 'Mail',
+    check: 'Mail about Check flags',
+    actNow: 'Mail about Act now cannot be turned off.',
+  },
   password: {
     change: 'Change password',
     set: 'Set a password',

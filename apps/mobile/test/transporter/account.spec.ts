@@ -13,7 +13,7 @@ async function onAccount() {
   return scene;
 }
 
-const twoFactorSwitch = () => screen.UNSAFE_getByType(Switch);
+const twoFactorSwitch = () => screen.UNSAFE_getAllByType(Switch)[0]!;
 const flip = (on: boolean) => act(async () => fireEvent(twoFactorSwitch(), 'valueChange', on));
 
 async function savePassword(current: string, next: string, confirm = next) {
@@ -193,4 +193,19 @@ it('asks for a password before two-factor, in a session that never set one', asy
   await tap('Account');
   await see('Set a password first');
   expect(twoFactorSwitch().props.disabled).toBe(true);
+});
+
+it('turns off one’s own Check mail, and shows the truth if the change fails', async () => {
+  const { fake } = await onAccount();
+  const mail = () => screen.getByLabelText('Mail about Check flags');
+  const turn = (on: boolean) => act(async () => fireEvent(mail(), 'valueChange', on));
+  await see('Mail about Act now cannot be turned off.');
+  await turn(false);
+  await pass(11_000);
+  expect(mail().props.value).toBe(false);
+
+  fake.faults.once('offline', 'setCheckMail');
+  await turn(true);
+  await see(/No connection/);
+  expect(mail().props.value).toBe(false);
 });

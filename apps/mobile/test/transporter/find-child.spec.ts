@@ -7,7 +7,7 @@ async function find(name: string) {
   await type('Child’s name', name);
 }
 
-it('searches every linked school, dates an old ride, and leads to the child', async () => {
+it('searches every linked school, takes no old ride for today’s, and leads to the child', async () => {
   const { fake, user, open } = setScene();
   const second = fake.seed.school({ name: 'Riverside Academy' });
   const bus = fake.seed.bus(second, { number: '21', students: [{ name: 'Zoë Peña' }] });
@@ -21,7 +21,7 @@ it('searches every linked school, dates an old ride, and leads to the child', as
   await find('zoe');
 
   await see('Bus 21 · Stop 1');
-  await see('Dropped Tue 5 Jan, 12:30');
+  await see('Not seen on a bus today');
   await tap(/Zoë Peña/);
   await see('Tue 5 Jan');
   expect(screen.getByText('4A · Riverside Academy')).toBeVisible();
@@ -38,11 +38,10 @@ it('tells a child who was never dropped from one still riding, though the office
   await open();
   await find('child');
 
-  await see('Bus 2 · From school · trip not ended');
-  expect(row('found-child', 'Child 9').getByText('Boarded 07:30')).toBeVisible();
+  await see('On the bus · Bus 2 · 07:30');
   for (const name of ['Child 2', 'Child 3']) {
     expect(
-      row('found-child', name).getByText('Unaccounted: Boarded 07:30, no drop recorded'),
+      row('found-child', name).getByText(/^Act now: Nobody is known to have them/),
     ).toBeVisible();
     expect(row('found-child', name).getByText('Bus 7 · From school · trip ended')).toBeVisible();
   }

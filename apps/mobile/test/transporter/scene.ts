@@ -6,6 +6,7 @@ import {
   type FakeBus,
   type RouteName,
 } from '@school-transport/fake-api';
+import { HOUR_MS } from '@school-transport/rules';
 import type { Direction, Explanation, MarkKind, Student } from '@school-transport/types';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { hintListeners, launchApp } from '../launch';
@@ -71,6 +72,7 @@ export async function drive(
   bus: FakeBus,
   direction: Direction,
   driverName?: string,
+  driverPhone?: string,
 ) {
   const credentials = { read: () => null, save() {}, onSessionEnded() {} };
   const { driver } = createApi({ baseUrl: '', adapter: fake.connect().adapter, credentials });
@@ -79,7 +81,7 @@ export async function drive(
     deviceId: randomUUID(),
   });
   const line = driver.forBus(token, bus.id);
-  const tripId = (await line.startTrip(direction, { driverName })).trip!.id;
+  const tripId = (await line.startTrip(direction, { driverName, driverPhone })).trip!.id;
   const tap = () => ({ id: randomUUID(), at: new Date().toISOString(), driverName });
   return {
     mark: (children: Student[], kind: MarkKind = 'boarded') =>
@@ -91,6 +93,10 @@ export async function drive(
       line.sendActions(tripId, [{ ...tap(), type: 'explain', studentId: id, explanation }]),
     addGuest: (name: string) => line.sendActions(tripId, [{ ...tap(), type: 'guest', name }]),
     end: (busChecked = true) => line.endTrip(tripId, busChecked, { driverName }),
+    async undoLast() {
+      const markId = (await line.board()).marks.at(-1)!.id;
+      await line.sendActions(tripId, [{ ...tap(), type: 'undo', markId }]);
+    },
     board: () => line.board(),
   };
 }
@@ -104,4 +110,18 @@ export async function twoNotDropped() {
   await driver.mark(bus.students.slice(0, 1), 'dropped');
   await driver.end();
   return { ...scene, driver };
+}
+
+/** It is 15:30, and Bus 7 has taken everyone to school and home again. */
+export async function wholeDay() {
+  const scene = setScene();
+  const { fake, bus } = scene;
+  const morning = await drive(fake, bus, 'to_school');
+  await morning.mark(bus.students);
+  await morning.end();
+  jest.setSystemTime(Date.now() + 8 * HOUR_MS);
+  const afternoon = await drive(fake, bus, 'from_school');
+  for (const kind of ['boarded', 'dropped'] as const) await afternoon.mark(bus.students, kind);
+  await afternoon.end();
+  return scene;
 }

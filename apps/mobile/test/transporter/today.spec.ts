@@ -1,21 +1,22 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
-import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
-import { see, tap, type } from '../user';
-import { choose, drive, hint, pass, requests, row, setScene, twoNotDropped } from './scene';
+import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { see, tap } from '../user';
+import { drive, hint, pass, press, row, setScene, twoNotDropped, wholeDay } from './scene';
 
 const names = () => screen.getAllByText(/^Child \d+$/).map((name) => name.props.children);
+const level = (name: string) => screen.findByRole('button', { name });
 
 it('follows the day live, and opens the names behind each number', async () => {
   const { fake, school, bus, open } = setScene();
   fake.seed.bus(school, { number: '2', students: [{ name: 'Child 9' }] });
   await open();
-  await see('0 unaccounted');
   const driver = await drive(fake, bus, 'to_school');
   await driver.mark(bus.students.slice(0, 2));
   await driver.explain(bus.students[2]!, 'absent');
   await hint(bus);
   await pass(2000);
+  await see('Buses are running');
 
   await tap('2 on a bus');
   await see('On a bus now (2)');
@@ -25,6 +26,12 @@ it('follows the day live, and opens the names behind each number', async () => {
   await see('Absent 07:30');
   expect(names()).toEqual(['Child 3']);
   await tap('Back');
+  await driver.end();
+  await pass(11_000);
+  await tap('1 did not board');
+  await see('Did not board (1)');
+  expect(names()).toEqual(['Child 4']);
+  await tap('Back');
   await tap('1 not started');
   await see('Buses not started');
   expect(screen.queryByText('Bus 7')).toBeNull();
@@ -32,66 +39,89 @@ it('follows the day live, and opens the names behind each number', async () => {
   expect(await see('Child 9')).toBeVisible();
 });
 
-it('names a child who rode in and has no ride home, though her bus reads "all dropped"', async () => {
+it('names Act now’s children on Today, in red, and keeps a Check behind its own number', async () => {
   const { fake, bus, open } = setScene();
   const morning = await drive(fake, bus, 'to_school');
   await morning.mark(bus.students);
   await morning.end();
+  jest.setSystemTime(Date.now() + 8 * HOUR_MS);
   const afternoon = await drive(fake, bus, 'from_school');
-  for (const kind of ['boarded', 'dropped'] as const)
-    await afternoon.mark(bus.students.slice(1), kind);
+  await afternoon.mark(bus.students.slice(1));
+  await afternoon.mark(bus.students.slice(2), 'dropped');
   await afternoon.end();
   await open();
 
-  await see('From school, ended · 3/3 dropped');
-  await tap('1 unaccounted');
-  await see('Unaccounted: Not marked');
+  await see('Not all clear');
+  expect(names()).toEqual(['Child 2']);
+  const ink = (title: string) => StyleSheet.flatten(screen.getByText(title).props.style).color;
+  const red = ink('Act now');
+  expect(ink('Boarded, and not dropped')).toBe(red);
+  await tap('Check: 1');
+  await see('Ask the class teacher and the gate, then phone home.');
   expect(names()).toEqual(['Child 1']);
-  await tap(/Child 1/);
-  expect(await see('Ask the school where the child is, then phone home.')).toBeVisible();
+  expect(ink('Not on the ride home')).not.toBe(red);
 });
 
-it('gives no all-clear while a trip home stays open with children not dropped', async () => {
-  const inkOf = async (text: string) => StyleSheet.flatten((await see(text)).props.style).color;
-  const { fake, bus, open } = setScene();
-  await (await drive(fake, bus, 'from_school')).mark(bus.students);
+it('is all clear only while the screen is live', async () => {
+  const { fake, open } = await wholeDay();
   await open();
-  const allClear = await inkOf('0 unaccounted');
+  await see('All clear');
 
-  jest.setSystemTime(Date.now() + 4 * HOUR_MS);
-  await pass(MINUTE_MS);
-  const ofFlag = await inkOf('Open for over 3 hours');
-  expect(await inkOf('0 unaccounted')).not.toBe(allClear);
-
-  jest.setSystemTime(Date.now() + DAY_MS);
-  await pass(MINUTE_MS);
-  expect(ofFlag).toBe(await inkOf('4 unaccounted'));
+  const recover = fake.faults.until('timeout');
+  await pass(14_500);
+  expect(screen.queryByText('All clear')).toBeNull();
+  expect(screen.getByText('Not live')).toBeVisible();
+  recover();
+  await pass(30_000);
+  expect(screen.getByText('All clear')).toBeVisible();
 });
 
-it('draws only a screenful of a long list, and searches within it', async () => {
+it('reads what a later server sends as unknown, and never as safe', async () => {
+  const { fake, open } = await twoNotDropped();
+  const { adapter } = fake;
+  const later = /"(child_not_dropped|act_now|not_dropped|flags|with_nobody)"(?!:)/g;
+  fake.adapter = async (request) => {
+    const reply = await adapter(request);
+    const text = typeof reply.data === 'string' ? reply.data : JSON.stringify(reply.data);
+    return { ...reply, data: text?.replace(later, '"new_in_a_later_release"') };
+  };
+  await open();
+
+  await see('Not all clear');
+  expect(row('flag', 'Child 2').getByText(/too old to explain/)).toBeVisible();
+  await press(row('flag', 'Child 2').getByText('Child 2'));
+  expect(await see(/^Unknown level: Whereabouts unknown/)).toBeVisible();
+});
+
+it('shows a long list a page at a time', async () => {
   const { fake, school, open } = setScene();
-  const bus = fake.seed.bus(school, { number: '2', students: 100 });
-  await (await drive(fake, bus, 'to_school')).mark(bus.students);
+  const bus = fake.seed.bus(school, { number: '2', students: 30 });
+  const driver = await drive(fake, bus, 'from_school');
+  await driver.mark(bus.students);
+  await driver.end();
   await open();
-  await tap('100 on a bus');
-  await see('On a bus now (100)');
-  expect(names().length).toBeLessThan(30);
+  await level('Act now: 30');
+  expect(names()).toHaveLength(5);
 
-  await type('Search names', '97');
-  await see('Child 97');
-  expect(names()).toEqual(['Child 97']);
+  await tap('Show all 30 in Act now');
+  await see('Act now (30)');
+  const listed = () => screen.getByTestId('flags').props.data.length;
+  expect(listed()).toBe(25);
+  await tap('Show more');
+  await pass(100);
+  expect(listed()).toBe(30);
+  expect(screen.queryByText('Show more')).toBeNull();
 });
 
 it('does not pass off an earlier day’s numbers as today’s', async () => {
-  const { fake, open } = setScene();
+  const { fake, open } = await wholeDay();
   await open();
-  await see('Today');
+  await see('All clear');
   fake.faults.until('offline');
   jest.setSystemTime(Date.now() + DAY_MS);
   await pass(MINUTE_MS);
   expect(screen.getByText('Tue 5 Jan, not today')).toBeVisible();
-  await tap('0 unaccounted');
-  expect(await see('That was at the last update.')).toBeVisible();
+  expect(screen.queryByText('All clear')).toBeNull();
 });
 
 it('says so when Today alone cannot be loaded, and still lists the buses', async () => {
@@ -102,48 +132,43 @@ it('says so when Today alone cannot be loaded, and still lists the buses', async
   expect(screen.getByText('Bus 7')).toBeVisible();
   recover();
   await tap('Try again');
-  await see('0 unaccounted');
+  await level('Act now: 0');
 });
 
-it('says what to do about a flag, names the driver, and leads to the child', async () => {
+it('asks one quiet question when no bus starts on a day that they usually do', async () => {
+  const { open } = await wholeDay();
+  jest.setSystemTime(Date.now() + 7 * DAY_MS - 6 * HOUR_MS);
+  await open();
+  await see('No buses today?');
+  await level('Check: 0');
+  await tap('No buses today');
+  expect(await see('No buses today. This ends if one starts.')).toBeVisible();
+});
+
+it('says when nobody is told with the app closed, and since when alerts have failed', async () => {
+  const { school, open } = setScene();
+  await open();
+  await see(/Nobody is told while this app is closed/);
+
+  school.alerts = { setUp: true, failingSince: '2027-01-05T11:05:00.000Z' };
+  await pass(11_000);
+  expect(screen.getByText('Alerts are not getting through, since 06:05')).toBeVisible();
+  school.alerts = { setUp: true, failingSince: null };
+  await pass(11_000);
+  expect(screen.queryByText(/Nobody is told|not getting through/)).toBeNull();
+});
+
+it('puts Today beside the buses at a desk', async () => {
   const { open } = await twoNotDropped();
   await open();
-  await choose('checkbox', 'Needs attention (1)');
-  const flag = row('flag', 'Ended with a child not dropped');
-  expect(flag.getByText('Phone the driver and have the bus searched.')).toBeVisible();
-  expect(flag.getByText('Driver: Sam')).toBeVisible();
-  expect(names()).toEqual(['Child 2', 'Child 3']);
+  const inBusList = () => within(screen.getByTestId('bus-list')).queryByText('Child 2');
+  await see('Child 2');
+  expect(inBusList()).not.toBeNull();
 
-  await tap(/Child 3/);
-  expect(await see('Boarded 07:30 · marked by Sam')).toBeVisible();
-});
-
-it('shows another school’s flags on the switch control and in the School Picker', async () => {
-  const { fake, user, open } = setScene();
-  const second = fake.seed.school({ name: 'Riverside Academy' });
-  const bus = fake.seed.bus(second, { number: '21', students: 2 });
-  user.schools.push(second);
-  await open();
-  await screen.findByRole('button', { name: 'Switch school' });
-
-  const driver = await drive(fake, bus, 'from_school');
-  await driver.mark(bus.students);
-  await driver.end();
-  await hint(bus);
-  await pass(6000);
-  await tap('Switch school: 1 flag at your other schools');
-  await see('1 flag · 2 unaccounted');
-  await tap(/Riverside Academy/);
-  await see('Bus 21');
-  expect(screen.getByRole('button', { name: 'Switch school' })).toBeVisible();
-});
-
-it('does not watch other schools for a transporter who has only one', async () => {
-  const { fake, bus, open } = setScene();
-  await open();
-  await pass(1000);
-  const asked = requests(fake, 'flagCounts').length;
-  await hint(bus);
-  await pass(MINUTE_MS);
-  expect(requests(fake, 'flagCounts')).toHaveLength(asked);
+  const window = Dimensions.get('window');
+  await act(async () => Dimensions.set({ window: { ...window, width: 768 } }));
+  const atDesk = inBusList();
+  expect(screen.getByText('Child 2')).toBeVisible();
+  await act(async () => Dimensions.set({ window }));
+  expect(atDesk).toBeNull();
 });

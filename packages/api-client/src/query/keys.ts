@@ -22,5 +22,7 @@ export const queryKeys = {
   flags: (schoolId: string, filter: object) => [...schoolDays, schoolId, 'flags', filter] as const,
   flag: (schoolId: string, flagId: string) => [...schoolDays, schoolId, 'flag', flagId] as const,
   history: (schoolId: string, childId: string) => [...schoolDays, schoolId, childId] as const,
+  alertStatus: (schoolId: string) => ['alert-status', schoolId] as const,
+  checkMail: ['check-mail'] as const,
   flagCounts: ['flag-counts'] as const,
 };

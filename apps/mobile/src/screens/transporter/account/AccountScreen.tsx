@@ -8,6 +8,7 @@ import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
+import { MailSettings } from './MailSettings';
 import { SchoolsSection } from './SchoolsSection';
 import { SecuritySettings } from './SecuritySettings';
 import { SignOutButton } from './SignOutButton';
@@ -32,6 +33,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           </Card>
           <SchoolsSection schools={account.schools} />
           <SecuritySettings account={account} readOnly={isOutOfReach(query)} />
+          <MailSettings />
         </>
       ) : (
         <NotLoaded error={query.error} onRetry={query.refetch} />

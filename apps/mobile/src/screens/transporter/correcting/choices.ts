@@ -1,5 +1,5 @@
-import { PLACE_OF } from '@school-transport/rules';
-import type { Finding, Flag, PastRide } from '@school-transport/types';
+import { hasBoarded, PLACE_OF } from '@school-transport/rules';
+import { childStatusSchema, type ChildStatus, type Finding, type Flag, type FlaggedChild, type PastRide } from '@school-transport/types';
 import { strings } from '../../../strings';
 import { timeOf, type Calendar } from '../shared/calendar';
 
@@ -25,7 +25,7 @@ export function correctionChoices(ride: PastRide, calendar: Calendar): Choice[] 
     if (!takesBack) return [{ finding: status, label, result: willSay }];
 
     const tap = rides.record(takesBack.kind, takesBack.at && timeOf(takesBack.at, calendar));
-    const wasAboard = takesBack.kind !== 'boarded' && ride.boardedAt !== null;
+    const wasAboard = isKnown(ride.status) && hasBoarded(ride.status);
     const addsNothing = status === 'not_marked' || (wasAboard && PLACE_OF[status] === 'aboard');
     return [
       {
@@ -37,20 +37,32 @@ export function correctionChoices(ride: PastRide, calendar: Calendar): Choice[] 
   });
 }
 
-/** "Marked by mistake" takes back only the child's last tap, so a boarding before that one stands. */
-function mistakeChoice({ children: [child] }: Flag, calendar: Calendar): Choice[] {
-  if (!child || !isKnown(child.status) || child.status === 'not_marked') return [];
-  const place = PLACE_OF[child.status];
+/** An answer that sets a status replaces the child's last tap, unless it follows on from a boarding. */
+function statusChoice(finding: ChildStatus, child: FlaggedChild, calendar: Calendar): Choice {
+  const label = flags.findings[finding];
+  const was = isKnown(child.status) ? PLACE_OF[child.status] : undefined;
+  const hasLeft = was === 'dropped' || was === 'left_early';
+  // "Marked by mistake" takes back that one tap, so a boarding before it stands.
+  const result = finding === 'not_marked' && hasLeft ? 'boarded' : finding;
+  const willSay = words.willSay(rides.status(result));
+  if (was === 'to_board' || (was === 'aboard' && hasBoarded(finding)))
+    return { finding, label, result: willSay };
+
   const time = child.at && timeOf(child.at, calendar);
-  const tap = rides.status(place === 'aboard' ? 'boarded' : child.status, time);
-  const left = place === 'dropped' || place === 'left_early' ? 'boarded' : 'not_marked';
-  const result = `${words.takesBack(tap)} ${words.willSay(rides.status(left))}`;
-  return [{ finding: 'not_marked', label: words.mistake(tap), result }];
+  const tap = rides.status(was === 'aboard' ? 'boarded' : child.status, time);
+  return {
+    finding,
+    label: finding === 'not_marked' ? words.mistake(tap) : label,
+    result: `${words.takesBack(tap)} ${willSay}`,
+  };
 }
 
-export function answerChoices(flag: Flag, calendar: Calendar): Choice[] {
-  return flag.findings.flatMap((finding): Choice[] => {
-    if (finding === 'not_marked') return mistakeChoice(flag, calendar);
-    return isKnown(finding) ? [{ finding, label: flags.findings[finding] }] : [];
+export function answerChoices({ findings, children }: Flag, calendar: Calendar): Choice[] {
+  const [child] = children;
+  return findings.filter(isKnown).map((finding) => {
+    const status = childStatusSchema.safeParse(finding).data;
+    return status && child
+      ? statusChoice(status, child, calendar)
+      : { finding, label: flags.findings[finding] };
   });
 }

@@ -2,6 +2,7 @@ import type { Correction } from '@school-transport/types';
 import { Card, space, Text } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { dayName } from '../../../services/school-time';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { AskingButton } from '../correcting/ChangeDialog';
@@ -50,7 +51,7 @@ export const CorrectionCard = memo(function CorrectionCard({
   const { id: resolutionId, busId, tripId, finding, childCount } = correction;
   if (childCount > names.length) names.push(words.andMore(childCount - names.length));
   const bus = strings.common.busName(correction.busNumber);
-  const run = dotted(bus, runLine(correction, calendar));
+  const run = finding === 'no_buses' ? dayName(correction.date) : dotted(bus, runLine(correction, calendar));
   return (
     <Card testID="correction" style={styles.card}>
       <CorrectionLines {...props} about={[run, names.join(', ')]} />

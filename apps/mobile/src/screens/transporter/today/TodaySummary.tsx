@@ -10,6 +10,7 @@ import { useIsLive } from '../live/use-is-live';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useTwoColumns } from '../shared/SplitList';
 import { useCalendar } from '../shared/use-calendar';
+import { AlertTrouble } from './AlertTrouble';
 import { NoBusesToday } from './NoBusesToday';
 import { TodayFigures } from './TodayFigures';
 import { TodayFlags } from './TodayFlags';
@@ -48,6 +49,7 @@ export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElemen
       <TodayLevels {...shared} live={live} refresh={refresh} />
       <TodayFlags {...shared} urgent />
       <NoBusesToday {...shared} />
+      <AlertTrouble schoolId={today.school.id} calendar={calendar} />
       <TodayFigures today={today} />
       {roomy && <TodayFlags {...shared} urgent={false} />}
       {today.corrections.length > 0 && (

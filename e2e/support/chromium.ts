@@ -1,4 +1,4 @@
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 import which from 'which';
 
 const USUAL_PROGRAMS = [
@@ -45,10 +45,10 @@ export function findChromium(): string | undefined {
   return undefined;
 }
 
-export function launchChromium(flags: string[] = []): Promise<Browser> {
+export function launchOptions(flags: string[] = []): LaunchOptions {
   const executablePath = findChromium();
   if (!executablePath) throw new Error(NO_CHROMIUM);
-  return chromium.launch({
+  return {
     executablePath,
     args: [
       '--disable-gpu',
@@ -56,5 +56,9 @@ export function launchChromium(flags: string[] = []): Promise<Browser> {
       ...NO_BACKGROUND_NETWORKING,
       ...flags,
     ],
-  });
+  };
+}
+
+export function launchChromium(flags?: string[]): Promise<Browser> {
+  return chromium.launch(launchOptions(flags));
 }

@@ -1,6 +1,7 @@
 import { expect, inject, test as plainTest } from 'vitest';
 import { findChromium, NO_CHROMIUM } from './chromium';
 import { HandsetRack } from './handset';
+import { InstalledPhone } from './installed-phone';
 import { Phone, type PhoneOptions } from './phone';
 import { BuiltServer, type ServerAddress } from './server';
 
@@ -12,6 +13,10 @@ interface Fixtures {
   ownServer: BuiltServer;
   /** A fresh install of the app, on the shared server unless another is given. */
   openPhone(options?: PhoneOptions & { server?: { url: string } }): Promise<Phone>;
+  /** The same with a service worker, in a browser of its own that can be killed. */
+  installPhone(server: { url: string }): Promise<InstalledPhone>;
+  /** All that the test has opened. */
+  phones: Phone[];
 }
 
 export const test = plainTest.extend<Fixtures>({
@@ -34,14 +39,24 @@ export const test = plainTest.extend<Fixtures>({
     await server.dispose();
   },
 
-  openPhone: async ({ server, handsets, skip, task }, use) => {
-    skip(!findChromium(), NO_CHROMIUM);
-    const phones: Phone[] = [];
-    await use(async (options = {}) => {
+  openPhone: ({ server, handsets, phones }, use) =>
+    use(async (options = {}) => {
       const phone = await Phone.open((options.server ?? server).url, options, handsets.lend);
       phones.push(phone);
       return phone;
-    });
+    }),
+
+  installPhone: ({ phones }, use) =>
+    use(async ({ url }) => {
+      const phone = await InstalledPhone.install(url);
+      phones.push(phone);
+      return phone;
+    }),
+
+  phones: async ({ skip, task }, use) => {
+    skip(!findChromium(), NO_CHROMIUM);
+    const phones: Phone[] = [];
+    await use(phones);
 
     if (task.result?.state === 'fail') {
       const name = task.name.replace(/\W+/g, '-').slice(0, 80);

@@ -4,8 +4,7 @@ const REPORT_VIOLATIONS = `addEventListener('securitypolicyviolation', (event) =
   reportPolicyViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`;
 
 /** Returns a list that fills with what the app must never do, whatever the test. */
-export async function watchForFaults(context: BrowserContext, origin: string): Promise<string[]> {
-  const faults: string[] = [];
+export async function watchForFaults(context: BrowserContext, origin: string, faults: string[] = []): Promise<string[]> {
   const checkHost = (address: string): void => {
     const { host } = new URL(address);
     const isElsewhere = host !== '' && host !== new URL(origin).host;

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { API_PREFIX } from '@school-transport/types';
-import type { Browser, BrowserContext, Locator, Page, Route } from 'playwright-core';
+import type { BrowserContext, BrowserContextOptions, Locator, Page, Route } from 'playwright-core';
 import { ROOT } from '../../scripts/lib/paths';
 import { seriousFaults } from './accessibility';
 import { writeFilm, type Scene } from './camera';
@@ -17,6 +17,8 @@ export interface PhoneOptions {
   largeText?: boolean;
   camera?: CameraPermission;
   timezone?: string;
+  /** Says that it is Safari on an iPhone. */
+  iPhone?: boolean;
   /** How many times slower than this machine the phone's processor is. */
   cpuSlowdown?: number;
   /**
@@ -26,7 +28,9 @@ export interface PhoneOptions {
   steerableClock?: boolean;
 }
 
-const WAIT_MS = 30_000;
+const IPHONE =
+  'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Mobile/15E148 Safari/604.1';
+export const WAIT_MS = 30_000;
 /** Playwright stops a clock only at a time to come, so the call must arrive within this. */
 const PAUSE_AHEAD_MS = 700;
 const SCREENSHOTS = join(ROOT, 'e2e/output');
@@ -45,18 +49,17 @@ async function fetchForBrowser(route: Route): Promise<void> {
     .catch(() => route.abort().catch(() => undefined));
 }
 
-function newContext(browser: Browser, options: PhoneOptions): Promise<BrowserContext> {
-  return browser.newContext({
+export function contextOptions(options: PhoneOptions): BrowserContextOptions {
+  return {
     viewport: options.small ? { width: 320, height: 568 } : { width: 360, height: 640 },
     deviceScaleFactor: 2,
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
     colorScheme: options.dark ? 'dark' : 'light',
-    // Each phone would otherwise save its own copy of the app, and requests would bypass routes.
-    serviceWorkers: 'block',
     timezoneId: options.timezone,
-  });
+    userAgent: options.iPhone ? IPHONE : undefined,
+  };
 }
 
 /** The web build on a touch screen. Each open phone has a browser and a camera to itself. */
@@ -65,12 +68,12 @@ export class Phone {
   page!: Page;
   offline = false;
 
-  private constructor(
-    private readonly address: string,
-    private readonly options: PhoneOptions,
-    private readonly film: string,
+  protected constructor(
+    protected readonly address: string,
+    protected readonly options: PhoneOptions,
+    protected readonly film: string,
     /** Outlives a relaunch, and so do routes and clocks set on it. */
-    readonly context: BrowserContext,
+    public context: BrowserContext,
     /** Page errors, content-policy violations and requests to other hosts so far. */
     readonly faults: string[],
     readonly close: () => Promise<void>,
@@ -82,7 +85,8 @@ export class Phone {
     source: HandsetSource = newHandset,
   ): Promise<Phone> {
     const { browser, film, release } = await source(options.largeText ?? false);
-    const context = await newContext(browser, options);
+    // A service worker would slow every test, and hide requests from routes. See InstalledPhone.
+    const context = await browser.newContext({ ...contextOptions(options), serviceWorkers: 'block' });
     context.setDefaultTimeout(WAIT_MS);
 
     const faults = await watchForFaults(context, address);
@@ -166,7 +170,7 @@ export class Phone {
     return seriousFaults(this.page);
   }
 
-  private async launch(): Promise<void> {
+  protected async launch(): Promise<void> {
     this.page = await this.context.newPage();
     if (this.options.cpuSlowdown) {
       const devTools = await this.context.newCDPSession(this.page);

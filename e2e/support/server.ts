@@ -21,11 +21,12 @@ export class BuiltServer implements ServerAddress {
   private constructor(
     readonly dataFolder: string,
     private readonly settings: NodeJS.ProcessEnv,
+    private readonly cli?: string,
   ) {}
 
-  /** On the embedded database, unless `settings` has a DATABASE_URL. */
-  static async launch(settings: NodeJS.ProcessEnv = {}, dataFolder?: string): Promise<BuiltServer> {
-    const server = new BuiltServer(dataFolder ?? (await makeScratch('server')), settings);
+  /** On the embedded database, unless `settings` has a DATABASE_URL. `cli` is another build's. */
+  static async launch(settings: NodeJS.ProcessEnv = {}, dataFolder?: string, cli?: string): Promise<BuiltServer> {
+    const server = new BuiltServer(dataFolder ?? (await makeScratch('server')), settings, cli);
     await server.start();
     return server;
   }
@@ -40,7 +41,7 @@ export class BuiltServer implements ServerAddress {
     this.program = startCli(['serve', '--host', '127.0.0.1', ...place], {
       env: this.environment(),
       buffer: false,
-    });
+    }, this.cli);
     [this.url] = await printed(this.program, SERVE_READY);
   }
 

@@ -6,8 +6,8 @@ export const SERVE_READY = /(?<=Listening on )\S+(?=\n)/;
 export const DEMO_READY = /(?<=The demo is running at )\S+(?=\n)/;
 
 /** Starts the built `school-transport` command. It resolves when that exits, however it does. */
-export function startCli(args: string[], options: Options = {}): ResultPromise {
-  return execa(process.execPath, [BUILT_CLI, ...args], { reject: false, ...options });
+export function startCli(args: string[], options: Options = {}, cli = BUILT_CLI): ResultPromise {
+  return execa(process.execPath, [cli, ...args], { reject: false, ...options });
 }
 
 /** Resolves with the first match of `pattern` in a program's output, and rejects if it exits first. */

@@ -65,7 +65,9 @@ test('an installed app runs a whole day with the server stopped and the browser 
   await board.seeCount('3/3');
 
   const rows = await exported(server, school);
-  expect(rows.map((row) => [row.direction, row.name, !!row.boarded_at, !!row.dropped_at]).sort()).toEqual(
+  expect(
+    rows.map((row) => [row.direction, row.name, !!row.boarded_at, !!row.dropped_at]).sort(),
+  ).toEqual(
     [ann!, ben!, cy!]
       .flatMap(({ name }) => [
         ['to_school', name, true, false],
@@ -87,7 +89,8 @@ test('a transporter’s installed app opens with no server, and leaves other pat
   await signIn(phone, school);
   await seeBusList(phone);
   await phone.untilSaved();
-  const kept = () => phone.page.evaluate(async () => (await (await caches.open('later')).keys()).length);
+  const kept = () =>
+    phone.page.evaluate(async () => (await (await caches.open('later')).keys()).length);
   await expect.poll(kept).toBeGreaterThan(0);
 
   for (const path of ['/api/v1/health', '/office']) {
@@ -99,7 +102,10 @@ test('a transporter’s installed app opens with no server, and leaves other pat
   await phone.see('Sign out');
 });
 
-test('a second tab takes the queue over, and the first can take it back', async ({ server, openPhone }) => {
+test('a second tab takes the queue over, and the first can take it back', async ({
+  server,
+  openPhone,
+}) => {
   const school = await seedSchool(server, { buses: [{ number: '7', students: 2 }] });
   const [ann, ben] = await school.children('7');
   const phone = await openPhone();
@@ -141,7 +147,9 @@ test('an iPhone is shown how to install, on Welcome and before the scan', async 
   expect(await phone.accessibilityFaults()).toEqual([]);
 });
 
-test('a browser’s own prompt is shown on a tap, and the offer goes once it is taken', async ({ openPhone }) => {
+test('a browser’s own prompt is shown on a tap, and the offer goes once it is taken', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await seeWelcome(phone);
   await phone.page.evaluate(() => {

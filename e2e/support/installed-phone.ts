@@ -44,10 +44,12 @@ export class InstalledPhone extends Phone {
     await closed;
   }
 
-  override async relaunch(): Promise<void> {
+  /** `probe` runs in the page before the app does. */
+  override async relaunch(probe?: () => void): Promise<void> {
     await this.kill();
     this.context = await startBrowser(this.folder, this.options);
     await watchForFaults(this.context, this.address, this.faults);
+    if (probe) await this.context.addInitScript(probe);
     await this.launch();
   }
 

@@ -4,7 +4,11 @@ const REPORT_VIOLATIONS = `addEventListener('securitypolicyviolation', (event) =
   reportPolicyViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`;
 
 /** Returns a list that fills with what the app must never do, whatever the test. */
-export async function watchForFaults(context: BrowserContext, origin: string, faults: string[] = []): Promise<string[]> {
+export async function watchForFaults(
+  context: BrowserContext,
+  origin: string,
+  faults: string[] = [],
+): Promise<string[]> {
   const checkHost = (address: string): void => {
     const { host } = new URL(address);
     const isElsewhere = host !== '' && host !== new URL(origin).host;

@@ -86,7 +86,10 @@ export class Phone {
   ): Promise<Phone> {
     const { browser, film, release } = await source(options.largeText ?? false);
     // A service worker would slow every test, and hide requests from routes. See InstalledPhone.
-    const context = await browser.newContext({ ...contextOptions(options), serviceWorkers: 'block' });
+    const context = await browser.newContext({
+      ...contextOptions(options),
+      serviceWorkers: 'block',
+    });
     context.setDefaultTimeout(WAIT_MS);
 
     const faults = await watchForFaults(context, address);

@@ -17,14 +17,20 @@ export class UpgradableServer {
     // Inside the project, where the server finds its libraries.
     const folder = await mkdtemp(join(WORK, 'release-'));
     await cp(DIST, folder, { recursive: true });
-    return new UpgradableServer(await BuiltServer.launch({}, undefined, join(folder, 'cli.js')), folder);
+    return new UpgradableServer(
+      await BuiltServer.launch({}, undefined, join(folder, 'cli.js')),
+      folder,
+    );
   }
 
   /** Call it while the server is stopped. The new page has `data-release` on its root. */
   async upgrade(release: string): Promise<void> {
     const web = join(this.folder, 'web');
     const page = await readFile(join(web, 'index.html'), 'utf8');
-    await writeFile(join(web, 'index.html'), page.replace('<html', `<html data-release="${release}"`));
+    await writeFile(
+      join(web, 'index.html'),
+      page.replace('<html', `<html data-release="${release}"`),
+    );
     await Promise.all((await glob('sw.js.*', { cwd: web, absolute: true })).map(removeFolder));
     await writeServiceWorker(web);
   }

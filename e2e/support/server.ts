@@ -25,7 +25,11 @@ export class BuiltServer implements ServerAddress {
   ) {}
 
   /** On the embedded database, unless `settings` has a DATABASE_URL. `cli` is another build's. */
-  static async launch(settings: NodeJS.ProcessEnv = {}, dataFolder?: string, cli?: string): Promise<BuiltServer> {
+  static async launch(
+    settings: NodeJS.ProcessEnv = {},
+    dataFolder?: string,
+    cli?: string,
+  ): Promise<BuiltServer> {
     const server = new BuiltServer(dataFolder ?? (await makeScratch('server')), settings, cli);
     await server.start();
     return server;
@@ -38,10 +42,14 @@ export class BuiltServer implements ServerAddress {
   /** After a stop, it comes back at the same address with the same data. */
   async start(): Promise<void> {
     const place = ['--port', new URL(this.url).port, '--data', this.dataFolder];
-    this.program = startCli(['serve', '--host', '127.0.0.1', ...place], {
-      env: this.environment(),
-      buffer: false,
-    }, this.cli);
+    this.program = startCli(
+      ['serve', '--host', '127.0.0.1', ...place],
+      {
+        env: this.environment(),
+        buffer: false,
+      },
+      this.cli,
+    );
     [this.url] = await printed(this.program, SERVE_READY);
   }
 

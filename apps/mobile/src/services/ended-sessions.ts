@@ -1,4 +1,6 @@
 import { ApiFailure } from '@school-transport/api-client';
+import { heldReportSchema, type HeldReport } from '@school-transport/types';
+import { attempt } from 'es-toolkit';
 import { api } from './api';
 import { watchConnection } from './connectivity';
 import { watchForeground } from './foreground';
@@ -24,21 +26,28 @@ async function settle(endKey: string, heard: boolean): Promise<void> {
   timer ??= setTimeout(reportAgain, RETRY_MS);
 }
 
+async function endByKey(endKey: string): Promise<void> {
+  const stored = await storage.getItem(PREFIX + endKey).catch(() => null);
+  const [, held] = attempt(() => heldReportSchema.parse(JSON.parse(stored ?? '')));
+  return api.auth.endSession(endKey, held ?? undefined);
+}
+
 function reportAgain(): void {
   clearTimeout(timer);
   timer = undefined;
   for (const endKey of unreported) {
     unreported.delete(endKey);
-    void isHeard(api.auth.endSession(endKey)).then((heard) => settle(endKey, heard));
+    void isHeard(endByKey(endKey)).then((heard) => settle(endKey, heard));
   }
 }
 
 /**
  * Follows up `call`, which ends a session on the server, until the server has heard. The tokens can
  * be deleted at once, because later tries need only the end key. With no key there is only one try.
+ * `held` is a driver's unsent taps, which the server must still learn of.
  */
-export async function seeEnded(call: Promise<void>, endKey?: string): Promise<void> {
-  const stored = endKey && storage.setItem(PREFIX + endKey, '1').catch(() => undefined);
+export async function seeEnded(call: Promise<void>, endKey?: string, held?: HeldReport): Promise<void> {
+  const stored = endKey && storage.setItem(PREFIX + endKey, JSON.stringify(held ?? null)).catch(() => undefined);
   const [heard] = await Promise.all([isHeard(call), stored]);
   if (endKey) await settle(endKey, heard);
 }

@@ -2,6 +2,7 @@ import type { BusClient } from '@school-transport/api-client';
 import {
   schoolSchema,
   type DriverSession,
+  type HeldReport,
   type School,
   type TokenPair,
 } from '@school-transport/types';
@@ -104,8 +105,10 @@ export async function enterDriverMode({ token, endKey, board }: DriverSession): 
   });
 }
 
-function hangUp(client: BusClient | null, endKey: string | undefined): void {
-  if (client) void seeEnded(client.closeSession(), endKey);
+/** The end key works after a revocation too, so the server learns what the phone still holds. */
+function hangUp(client: BusClient | null, endKey: string | undefined, held?: HeldReport): void {
+  if (endKey) void seeEnded(api.auth.endSession(endKey, held), endKey, held);
+  else if (client) void seeEnded(client.closeSession());
 }
 
 /** Ends a session that a scan opened and the driver did not take up. */
@@ -114,17 +117,17 @@ export function declineBus({ token, endKey, board }: DriverSession): void {
 }
 
 async function leaveBus(notice: Session['notice']): Promise<void> {
-  await Promise.all([endSession(notice), wipeRoster()]);
+  const session = useSession.getState();
+  const [client, held] = [clientOfCachedBus(session), tripQueue.held()];
+  // The queue stops first, so that it cannot take the session's end for a revocation.
+  const left = Promise.all([endSession(notice), wipeRoster()]);
+  hangUp(client, session.driverEndKey, held);
+  await left;
 }
 
 /** Works offline: the server is told when it can be reached. */
-export async function exitDriverMode(): Promise<void> {
-  const session = useSession.getState();
-  const client = clientOfCachedBus(session);
-  // The queue stops first, so that it cannot take the session's end for a revocation.
-  const left = leaveBus(null);
-  hangUp(client, session.driverEndKey);
-  await left;
+export function exitDriverMode(): Promise<void> {
+  return leaveBus(null);
 }
 
 tripQueue.onRevoked(() => void leaveBus('revoked'));

@@ -21,7 +21,7 @@ export const alerts = {
   open: (count: number): string => `Show details (${count})`,
 
   said,
-  tripTaps: { start: 'Start trip', end: 'End trip', cancel: 'Cancel trip', resume: 'Resume trip' },
+  tripTaps: { start: 'Start trip', end: 'End trip', cancel: 'Cancel trip', resume: 'Resume trip', switch: 'Change direction', still_driving: 'Still driving', help: 'Need help' },
   tap: (subject: string, facts: string[], remark?: string): string =>
     `${subject} (${facts.join(', ')})${remark ? `: ${remark}` : ''}`,
   unknownChild: 'A child not on this list',
@@ -52,9 +52,9 @@ export const alerts = {
     `Ask your transporter for the new bus code, to send ${taps(count)} kept here for 7 days.`,
 
   expired: (count: number): string => `${taps(count)} never sent`,
-  expiredDetail: 'Over 7 days old',
+  expiredDetail: 'For another bus',
   expiredHelp:
-    'They are too old to send, and the school does not have them. Tell your transporter, who can correct the record.',
+    'The school does not have them. Scan that bus to send them.',
 
   refused: (count: number): string => `${taps(count)} refused`,
   refusedFor: (subject: string, others: number): string =>

@@ -31,6 +31,8 @@ const refusals: Record<Refusal, string> = {
   already_left: 'No longer on this bus',
   explanation_stands: 'Undo the explanation first',
   set_by_transporter: 'Set by the transporter',
+  too_many_actions: 'Too many taps on this bus',
+  unknown: 'Update the app to see why',
 };
 
 const ASK_TRANSPORTER = 'Your transporter can correct it.';

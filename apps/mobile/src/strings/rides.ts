@@ -41,6 +41,8 @@ const refusals: Record<Refusal, string> = {
   already_left: 'the child was already said to have left the bus',
   explanation_stands: 'the child had since been said to have left the bus',
   set_by_transporter: 'a transporter had set the record',
+  too_many_actions: 'the bus had sent too many taps',
+  unknown: 'this app is too old to say why',
 };
 
 const tripStates: Record<TripState, string> = {

@@ -1,4 +1,4 @@
-import { gapCounts, resumeTrip } from '@school-transport/rules';
+import { gapCounts } from '@school-transport/rules';
 import { directionSchema, type Direction, type Trip } from '@school-transport/types';
 import { Button, Notice, Segments, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
@@ -61,10 +61,7 @@ export function BetweenTrips({ trip, usual, now }: BetweenTripsProps): ReactElem
 /** What can still be put right once a trip has ended. */
 function SecondThoughts({ trip, now }: { trip: Trip; now: number }): ReactElement | null {
   const show = useShowDialog();
-  const resumable = useBoard(({ board }) => {
-    const at = Math.max(now, Date.parse(trip.endedAt ?? trip.startedAt));
-    return 'trip' in resumeTrip(trip, board.trips, at);
-  });
+  const resumable = useBoard(({ view }) => now <= (view.resumeUntil ?? 0));
   if (trip.busCheckedAt && !resumable) return null;
   const look = { small: true, variant: 'secondary', style: styles.half } as const;
   return (

@@ -1,8 +1,6 @@
 import {
-  cancelTrip,
   childState,
   childStates,
-  claimOf,
   directionsRun,
   eitherList,
   standingOf,
@@ -14,8 +12,9 @@ import type { Board, ChildState as State, Student, Tally } from '@school-transpo
 import { shallow } from 'zustand/vanilla/shallow';
 import { dayLists, expectingRodeIn } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry } from './entry';
-import { splitUnsent } from './queue';
-import type { Replay, Run } from './replay';
+import { isMadeGood, splitUnsent } from './queue';
+import { recordsOf, type Replay, type Run } from './replay';
+import { choicesFor, questionsOf, type Questions, type TripChoices } from './trip-view';
 
 /** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
 export interface ChildState extends State {
@@ -26,17 +25,16 @@ export interface ChildState extends State {
 /** The bus as of today, with this phone's Starts, Ends and guests. A mark does not change it. */
 export type ShownBoard = Omit<
   Board,
-  'marks' | 'explanations' | 'otherTrips' | 'tripAliases' | 'version' | 'lists'
+  'marks' | 'explanations' | 'otherTrips' | 'justEnded' | 'tripAliases' | 'usualMinutes' | 'version' | 'lists'
 > & {
   /** Today's. */
   lists: DayLists;
 };
 
 /** The children of the shown trip, and how this phone's taps stand. */
-export interface BoardView {
+export interface BoardView extends TripChoices, Questions {
   children: ReadonlyMap<string, ChildState>;
   counts: Tally;
-  canCancel: boolean;
   /** Unsent actions for this bus, on any of its trips, that go by themselves. */
   waiting: number;
   /** Unsent actions that need `sendNotSaved`. */
@@ -45,7 +43,7 @@ export interface BoardView {
   beforeScan: number;
   /** The `notSaved` actions themselves. */
   notSavedTaps: Entry[];
-  /** Refused actions that the driver has not dismissed. */
+  /** Refused actions that are not made good, and that the driver has not dismissed. */
   refusals: Entry[];
 }
 
@@ -67,15 +65,8 @@ function keepParts<T extends object>(earlier: T | null | undefined, value: T): T
   return keep(earlier, Object.fromEntries(parts) as T);
 }
 
-/** Whether the child has since come to be as a refused tap would have left them. */
-function isMadeGood({ action, studentId }: ChildEntry, { records }: Run): boolean {
-  const standing = Object.values(standingOf(records.get(studentId) ?? []));
-  if (action.type === 'undo') return standing.length === 0;
-  return standing.some(({ kind }) => kind === claimOf(action).kind);
-}
-
 function statesOf(run: Run | undefined, students: Student[]): Map<string, State> {
-  if (run) return childStates(run.trip, students, [...run.records.values()].flat());
+  if (run) return childStates(run.trip, students, recordsOf(run));
   const unmarked = childState({ direction: 'to_school', state: 'void' });
   return new Map(students.map(({ id }) => [id, unmarked]));
 }
@@ -85,19 +76,20 @@ function viewOf(
   run: Run | undefined,
   students: Student[],
   entries: readonly Entry[],
+  now: number,
   earlier: BoardView | null,
 ): BoardView {
   const { waiting, notSaved } = splitUnsent(entries);
-  const refusals = entries.filter(({ status }) => status === 'refused');
+  const isSettled = (entry: Entry): boolean =>
+    isAboutChild(entry) && isMadeGood(entry, replay.runOf(entry.tripId)?.records.get(entry.studentId));
+  const refusals = entries.filter((entry) => entry.status === 'refused' && !isSettled(entry));
 
   // Later assignments win.
   const deliveries = new Map<string, ChildState['delivery']>();
   if (run) {
     const onTrip = (some: Entry[]): ChildEntry[] =>
       some.filter(isAboutChild).filter(({ tripId }) => replay.runOf(tripId) === run);
-    for (const entry of onTrip(refusals)) {
-      if (!isMadeGood(entry, run)) deliveries.set(entry.studentId, 'refused');
-    }
+    for (const { studentId } of onTrip(refusals)) deliveries.set(studentId, 'refused');
     for (const { studentId } of onTrip(waiting)) deliveries.set(studentId, 'waiting');
     for (const { studentId } of onTrip(notSaved)) deliveries.set(studentId, 'not_saved');
   }
@@ -112,7 +104,8 @@ function viewOf(
   return {
     children,
     counts: tally(children.values()),
-    canCancel: !!run && 'trip' in cancelTrip(run.trip, [...run.records.values()].flat(), 0),
+    ...choicesFor(replay, run, now),
+    ...questionsOf(replay, entries, now, earlier),
     waiting: waiting.length,
     notSaved: notSaved.length,
     beforeScan: notSaved.filter(({ status }) => status === 'before_scan').length,
@@ -140,18 +133,19 @@ function rodeIn(replay: Replay, today: string): string[] {
 export function show(
   replay: Replay,
   entries: readonly Entry[],
-  today: string,
+  now: number,
   earlier: { board: ShownBoard | null; view: BoardView | null },
 ): Shown {
-  const { bus, school, serverTime, otherPhonesHeardAt } = replay.snapshot;
-  const run = replay.shownOn(today);
+  const { bus, school, serverTime, otherPhones } = replay.snapshot;
+  const today = replay.dayOf(now);
+  const run = replay.shownAt(now);
   const lists = dayLists(replay.snapshot, today);
   const rodeInIds = rodeIn(replay, today);
   const isHomeward = run?.trip.direction === 'from_school';
   const students = run
     ? expectingRodeIn(run.riders, isHomeward ? rodeInIds : [])
     : eitherList(lists);
-  const view = viewOf(replay, run, students, entries, earlier.view);
+  const view = viewOf(replay, run, students, entries, now, earlier.view);
   const ran = school.today === today ? replay.snapshot.directionsRun : [];
   const trips = tripsInView(replay.trips, today);
   const reopened = new Set(trips.map(({ direction }) => direction));
@@ -165,7 +159,7 @@ export function show(
     rodeInIds,
     directionsRun: [...ran.filter((way) => !reopened.has(way)), ...directionsRun(trips, today)],
     serverTime,
-    otherPhonesHeardAt,
+    otherPhones,
   };
   return { board: keepParts(earlier.board, board), view: keepParts(earlier.view, view) };
 }

@@ -1,7 +1,8 @@
-import { boardSchema, typedNameSchema, type Board } from '@school-transport/types';
+import { boardSchema, phoneNumberSchema, typedNameSchema, type Board } from '@school-transport/types';
 import { z } from 'zod';
 import { entrySchema, type Entry } from './entry';
-import { upgradeBoard, upgradeEntry } from './formats';
+import { upgradeBoard, upgradeClock, upgradeEntry } from './formats';
+import { clockSettingSchema, type ClockSetting } from './server-clock';
 
 /** The part of AsyncStorage that the queue uses. */
 export interface KeyValueStore {
@@ -18,6 +19,7 @@ export const STORED_FORMAT = 3;
 const BOARD_KEY = 'register/board';
 const CLOCK_KEY = 'register/clock-offset';
 const NAME_KEY = 'register/driver-name';
+const PHONE_KEY = 'register/driver-phone';
 const ENTRY_PREFIX = 'register/entry/';
 
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
@@ -44,8 +46,9 @@ function unwrap<T>(
 
 export interface Stored {
   board: Board | null;
-  clockOffset: number;
+  clock: ClockSetting;
   driverName: string | null;
+  driverPhone: string | null;
   /** In queue order. */
   entries: Entry[];
   unreadableKeys: string[];
@@ -63,19 +66,21 @@ export class Disk {
 
   async read(): Promise<Stored> {
     const keys = (await this.store.getAllKeys()).filter((key) => key.startsWith(ENTRY_PREFIX));
-    const [board, clockOffset, driverName, entries] = await Promise.all([
+    const [board, clock, driverName, driverPhone, entries] = await Promise.all([
       // The board can be fetched again. A tap cannot, so failing to read one fails the whole read.
       this.store.getItem(BOARD_KEY).catch(() => null),
       this.store.getItem(CLOCK_KEY),
       this.store.getItem(NAME_KEY),
+      this.store.getItem(PHONE_KEY),
       Promise.all(
         keys.map(async (key) => unwrap(await this.store.getItem(key), entrySchema, upgradeEntry)),
       ),
     ]);
     return {
       board: unwrap(board, boardSchema, upgradeBoard),
-      clockOffset: unwrap(clockOffset, z.number()) ?? 0,
+      clock: unwrap(clock, clockSettingSchema, upgradeClock) ?? { offset: 0, resets: 0 },
       driverName: unwrap(driverName, typedNameSchema),
+      driverPhone: unwrap(driverPhone, phoneNumberSchema),
       entries: entries.filter((entry) => entry !== null).sort((a, b) => a.seq - b.seq),
       unreadableKeys: keys.filter((_, index) => entries[index] === null),
     };
@@ -89,12 +94,16 @@ export class Disk {
     return this.write([[NAME_KEY, name]]);
   }
 
-  removeNames(): Promise<void> {
-    return this.store.multiRemove([BOARD_KEY, NAME_KEY]);
+  putDriverPhone(number: string | null): Promise<void> {
+    return this.write([[PHONE_KEY, number]]);
   }
 
-  putClockOffset(offset: number): Promise<void> {
-    return this.write([[CLOCK_KEY, offset]]);
+  removeNames(): Promise<void> {
+    return this.store.multiRemove([BOARD_KEY, NAME_KEY, PHONE_KEY]);
+  }
+
+  putClock(setting: ClockSetting): Promise<void> {
+    return this.write([[CLOCK_KEY, setting]]);
   }
 
   /** Rejects unless the taps are stored, and with them every change made to the queue before. */

@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 const tap = z.object({ id: idSchema, at: instantSchema, driverName: typedNameSchema.optional() });
 
-/** A tap that moves a trip on. A Start's id is the trip's. */
+/** A tap that is about no one child. A Start's id is the trip's. */
 const tripActionSchema = z.discriminatedUnion('type', [
   tap.extend({
     type: z.literal('start'),
@@ -22,21 +22,38 @@ const tripActionSchema = z.discriminatedUnion('type', [
   tap.extend({ type: z.literal('end'), busChecked: z.boolean() }),
   tap.extend({ type: z.literal('cancel') }),
   tap.extend({ type: z.literal('resume') }),
+  tap.extend({ type: z.literal('switch'), direction: directionSchema }),
+  tap.extend({ type: z.literal('still_driving') }),
+  tap.extend({ type: z.literal('help') }),
 ]);
 export type TripAction = z.infer<typeof tripActionSchema>;
+
+/** What was known of the phone's clock at a tap that the server has not yet been heard after. */
+export const clockDoubtSchema = z.object({
+  /** When the server last spoke. The tap was later. */
+  after: z.number(),
+  /** How often since then the clock is known to have been wrong. */
+  resets: z.int(),
+  /** The days on which it may have been, if the server's time did not settle it. */
+  days: z.array(z.string()).optional(),
+});
+export type ClockDoubt = z.infer<typeof clockDoubtSchema>;
 
 const common = z.object({
   /** Its place in the queue. Order never comes from a clock. */
   seq: z.int(),
   busId: z.string(),
+  /** Empty for a call for help with no trip. */
   tripId: z.string(),
   /** When it joined the queue, or joined it again, on the server's clock. */
   queuedAt: z.number(),
   /**
    * `held` waited too long, and `before_scan` was unsent when the bus was scanned again: both need
-   * the driver's word. `expired` was over a week old at a scan, and stays only to be told of.
+   * the driver's word.
    */
-  status: z.enum(['waiting', 'held', 'before_scan', 'expired', ...outcomeSchema.options]),
+  status: z.enum(['waiting', 'held', 'before_scan', ...outcomeSchema.options]),
+  /** While it has this, its time may be wrong and it is not sent. */
+  doubt: clockDoubtSchema.optional(),
   /** The first board version that holds its outcome. */
   version: z.int().optional(),
   /** Why a rule refused it, or the server's code and message if its whole request was refused. */
@@ -62,7 +79,7 @@ export type Entry = ChildEntry | TripEntry;
 export type Patch = Partial<z.infer<typeof common>>;
 
 /** What an entry is made from. */
-export type Draft = { tripId: string } & (
+export type Draft = { tripId: string; doubt?: ClockDoubt } & (
   { studentId: string; action: Action } | { studentId?: undefined; action: TripAction }
 );
 
@@ -80,4 +97,8 @@ export function isAccepted({ status }: Entry): boolean {
 
 export function isUnsentStart(entry: Entry): boolean {
   return entry.action.type === 'start' && isUnsent(entry);
+}
+
+export function isHelp({ action }: Entry): boolean {
+  return action.type === 'help';
 }

@@ -1,16 +1,9 @@
 import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
-import {
-  boardAfter,
-  boardAsOf,
-  isRestoredSince,
-  listOn,
-  schoolDay,
-  withListed,
-  refusalOf,
-} from '@school-transport/rules';
-import type { Board } from '@school-transport/types';
-import { isAccepted, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
+import { boardAfter, boardAsOf, isRestoredSince, listOn, schoolDay, withListed } from '@school-transport/rules';
+import type { Board, TripWrite } from '@school-transport/types';
+import { isAccepted, isHelp, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
 import type { Journal } from './journal';
+import type { Request } from './queue';
 import { lostSince, spentDuplicates, tripsMissing } from './recovery';
 import type { ServerClock } from './server-clock';
 
@@ -29,20 +22,23 @@ export function isFailure(error: unknown, kind: ApiFailure['kind']): error is Ap
 function requestFor(
   client: BusClient,
   { tripId, action }: TripEntry,
-  seenVersion: number,
+  write: TripWrite,
 ): Promise<Board> {
   const { id, at, driverName } = action;
+  const tap = { ...write, at };
   switch (action.type) {
-    case 'start': {
-      const { direction, listVersion } = action;
-      return client.startTrip(direction, { id, at, listVersion, driverName, seenVersion });
-    }
+    case 'start':
+      return client.startTrip(action.direction, { ...tap, id, listVersion: action.listVersion, driverName });
     case 'end':
-      return client.endTrip(tripId, action.busChecked, { at, driverName, seenVersion });
+      return client.endTrip(tripId, action.busChecked, { ...tap, driverName });
     case 'cancel':
-      return client.cancelTrip(tripId, at, seenVersion);
+      return client.cancelTrip(tripId, tap);
     case 'resume':
-      return client.resumeTrip(tripId, at, seenVersion);
+      return client.resumeTrip(tripId, tap);
+    case 'switch':
+      return client.switchTrip(tripId, action.direction, tap);
+    default:
+      return client.stillDriving(tripId, tap);
   }
 }
 
@@ -77,6 +73,8 @@ export class Exchange {
   heardOf = 0;
   /** A reply that comes after the session has ended must not touch the next one's journal. */
   ended = false;
+  /** Whether the last request to be answered said that the phone holds taps. */
+  toldOfHeld = false;
 
   constructor(
     private readonly client: BusClient,
@@ -95,9 +93,10 @@ export class Exchange {
     );
   }
 
-  async send(request: TripEntry | ChildEntry[]): Promise<void> {
+  async send(request: Request): Promise<void> {
     try {
-      await (Array.isArray(request) ? this.sendBatch(request) : this.sendTripAction(request));
+      if (Array.isArray(request)) await this.sendBatch(request);
+      else await (isHelp(request) ? this.sendHelp(request) : this.sendTripAction(request));
     } catch (error) {
       // The request stays unsent, and goes again behind whatever the server turns out to lack.
       if (hasCode(error, 'server_restored')) return this.readBoard();
@@ -108,14 +107,14 @@ export class Exchange {
 
   async readBoard(): Promise<void> {
     const { reached } = this;
-    await this.adopt(await this.parts.clock.setBy(() => this.client.board()), reached);
+    await this.adopt(await this.parts.clock.setBy(() => this.call((client) => client.board())), reached);
   }
 
   /** Costs a few bytes if nothing has changed. */
   async poll(): Promise<void> {
     const { journal, clock } = this.parts;
     const { reached } = this;
-    const reply = await clock.setBy(() => this.client.boardSince(this.version));
+    const reply = await clock.setBy(() => this.call((client) => client.boardSince(this.version)));
     if (!('unchanged' in reply)) return this.adopt(reply, reached);
     if (reply.version < reached) return this.readBoard();
     const isNewDay = await this.change(async (snapshot) => {
@@ -125,6 +124,19 @@ export class Exchange {
       return !board;
     });
     if (isNewDay) await this.readBoard();
+  }
+
+  /** Every request says which taps the phone holds, apart from those that it is `sending`. */
+  private async call<T>(request: (client: BusClient) => Promise<T>, sending?: Entry[]): Promise<T> {
+    const held = this.parts.journal.held(sending);
+    const reply = await request(this.client.holding(held));
+    this.toldOfHeld = held.length > 0;
+    return reply;
+  }
+
+  private get write(): TripWrite {
+    const { driverPhone } = this.parts.journal.state.getState();
+    return { seenVersion: this.reached, driverPhone: driverPhone ?? undefined };
   }
 
   private get version(): number {
@@ -141,13 +153,13 @@ export class Exchange {
     const { journal } = this.parts;
     const tripId = batch[0]?.tripId ?? '';
     const actions = batch.map(({ action }) => action);
-    const reply = await this.client.sendActions(tripId, actions, this.reached);
+    const reply = await this.call((client) => client.sendActions(tripId, actions, this.write), batch);
     const { results, version } = reply;
     if (actions.some(({ id }, index) => results[index]?.id !== id)) {
       throw new Error('The reply is not for this batch.');
     }
     const answers = new Map(
-      results.map((it) => [it.id, { status: it.outcome, reason: refusalOf(it), version }]),
+      results.map((it) => [it.id, { status: it.outcome, reason: it.reason, version }]),
     );
     this.heardOf = Math.max(this.heardOf, version);
     await this.change(async (snapshot) => {
@@ -158,10 +170,19 @@ export class Exchange {
 
   private async sendTripAction(entry: TripEntry): Promise<void> {
     const { journal, clock } = this.parts;
-    const { reached } = this;
-    const board = await clock.setBy(() => requestFor(this.client, entry, reached));
+    const { reached, write } = this;
+    const board = await clock.setBy(() => this.call((client) => requestFor(client, entry, write), [entry]));
     const { version } = board;
     await this.adopt(board, reached, () => journal.amend([entry], { status: 'applied', version }));
+  }
+
+  private async sendHelp(entry: TripEntry): Promise<void> {
+    const { journal, clock } = this.parts;
+    const { id, at, driverName } = entry.action;
+    const { driverPhone } = this.write;
+    const tripId = entry.tripId || undefined;
+    await this.call((client) => client.askForHelp({ id, at, tripId, driverName, driverPhone }));
+    await this.change(() => journal.amend([entry], { status: 'applied', queuedAt: clock.now() }));
   }
 
   private async takeRefusal(entries: Entry[], error: ApiFailure): Promise<void> {
@@ -203,7 +224,7 @@ export class Exchange {
     const { snapshot, entries } = this.parts.journal;
     const lost = new Set<string>();
     for (const { id } of snapshot ? tripsMissing(snapshot, board, entries) : []) {
-      await this.client.sendActions(id, []).catch((error: unknown) => {
+      await this.call((client) => client.sendActions(id, [])).catch((error: unknown) => {
         if (hasCode(error, 'unknown_trip')) lost.add(id);
         else if (!isFailure(error, 'refused')) throw error;
       });

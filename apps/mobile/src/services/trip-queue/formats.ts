@@ -1,4 +1,4 @@
-import { packLists } from '@school-transport/rules';
+import { packLists, USUAL_MINUTES } from '@school-transport/rules';
 import { directionSchema, studentSchema } from '@school-transport/types';
 import { z } from 'zod';
 
@@ -27,20 +27,31 @@ const secondBoardSchema = z.looseObject({
   school: z.looseObject({ today: z.string() }),
   students: z.array(studentSchema),
   lists: z.record(directionSchema, z.array(studentSchema)),
+  otherPhonesHeardAt: z.array(z.string()),
 });
 
 /** It had the same two lists for every day. */
 function boardFromFormat2(stored: unknown): unknown {
   const board = secondBoardSchema.parse(stored);
   const { students, school, lists } = board;
-  return { ...board, lists: packLists(students, school.today, (_day, way) => lists[way]) };
+  return {
+    ...board,
+    lists: packLists(students, school.today, (_day, way) => lists[way]),
+    otherPhones: board.otherPhonesHeardAt.map((heardAt) => ({ heardAt, left: false, held: [] })),
+    usualMinutes: USUAL_MINUTES,
+  };
 }
 
 export function upgradeBoard(stored: unknown, format: number): unknown {
   return boardFromFormat2(format === 1 ? boardFromFormat1(stored) : stored);
 }
 
+/** Taps that those releases had given up on after a week can be sent again. */
 export function upgradeEntry(stored: unknown): unknown {
   const entry = entrySchema.parse(stored);
-  return entry.status === 'left' ? { ...entry, status: 'before_scan' } : entry;
+  return ['left', 'expired'].includes(entry.status) ? { ...entry, status: 'before_scan' } : entry;
+}
+
+export function upgradeClock(offset: unknown): unknown {
+  return { offset, resets: 0 };
 }

@@ -1,13 +1,15 @@
-import type { Board } from '@school-transport/types';
+import { schoolDay } from '@school-transport/rules';
+import type { Board, HeldReport } from '@school-transport/types';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { show, type BoardView, type ShownBoard } from './board-view';
 import { NewerFormatError, type Disk } from './disk';
 import { isUnsent, type Draft, type Entry, type Patch } from './entry';
-import { absorbedBy } from './queue';
+import { absorbedBy, heldReport } from './queue';
 import { forgottenBy } from './recovery';
 import { Replay } from './replay';
-import type { ServerClock } from './server-clock';
+import type { Contact, ServerClock } from './server-clock';
+import { withTrueTimes } from './true-times';
 
 export interface Link {
   /** The last attempt to send the queue got no answer. */
@@ -16,6 +18,8 @@ export interface Link {
   offline: boolean;
   /** The server's message, if it refused to give the board. */
   boardRefusal: string | null;
+  /** The server will not take this app's requests. Taps stay in the queue. */
+  updateRequired: boolean;
 }
 
 export interface TripQueueState extends Link {
@@ -23,17 +27,20 @@ export interface TripQueueState extends Link {
   board: ShownBoard | null;
   view: BoardView | null;
   driverName: string | null;
+  driverPhone: string | null;
+  /** The server has not been heard since the app was opened or woke, so the date may be wrong. */
+  clockUnchecked: boolean;
   /** How many unsent taps the phone holds, for any bus, also when none is open. */
   unsent: number;
-  /** Taps of any bus that were never sent and are too old to keep, until the driver has been told. */
-  expired: Entry[];
+  /** The unsent taps of other buses. Each is kept until its bus is scanned or it is discarded. */
+  otherBuses: Entry[];
   /** How many stored taps could not be read back. */
   unreadable: number;
   /** A newer app wrote what is stored. It is left untouched, and nothing can be marked. */
   newerFormat: boolean;
 }
 
-export const LINK_UP: Link = { sendFailing: false, offline: false, boardRefusal: null };
+export const LINK_UP: Link = { sendFailing: false, offline: false, boardRefusal: null, updateRequired: false };
 
 /**
  * Keeps the snapshot and the queue, in memory and on disk. Changes are made inside `inTurn`.
@@ -46,9 +53,11 @@ export class Journal {
     board: null,
     view: null,
     driverName: null,
+    driverPhone: null,
+    clockUnchecked: true,
     ...LINK_UP,
     unsent: 0,
-    expired: [],
+    otherBuses: [],
     unreadable: 0,
     newerFormat: false,
   }));
@@ -72,6 +81,13 @@ export class Journal {
   /** The entries of the bus on the board, in order. Another bus's never leave the phone. */
   get entries(): Entry[] {
     return this.entriesOf(this.snapshot);
+  }
+
+  /** The unsent taps of the bus on the board, apart from those that are being sent. */
+  held(sending: readonly Entry[] = []): HeldReport {
+    const ids = new Set(sending.map(({ action }) => action.id));
+    const rest = this.entries.filter(({ action }) => !ids.has(action.id));
+    return heldReport(rest, (tripId) => this.replay?.runOf(tripId)?.trip);
   }
 
   /** Runs `change` after all earlier ones, and never before the stored queue has been read. */
@@ -116,6 +132,19 @@ export class Journal {
     await this.disk.updateEntries(this.all.filter(({ action }) => changed.has(action.id)));
   }
 
+  /** Puts each of these in the place of the entry with its id. */
+  put(entries: readonly Entry[]): Promise<void> {
+    const byId = new Map(entries.map((entry) => [entry.action.id, entry]));
+    return this.replace(entries, (entry) => byId.get(entry.action.id) ?? entry);
+  }
+
+  /** Corrects the taps whose times were in doubt. */
+  async settleTimes(contact: Contact): Promise<void> {
+    const utcOffsetMinutes = this.snapshot?.school.utcOffsetMinutes ?? 0;
+    await this.put(withTrueTimes(this.all, contact, (at) => schoolDay(at, utcOffsetMinutes)));
+    this.publish();
+  }
+
   amend(entries: readonly Entry[], patch: Patch): Promise<void> {
     return this.replace(entries, (entry) => ({ ...entry, ...patch }));
   }
@@ -156,7 +185,7 @@ export class Journal {
 
   /** Takes every name off the phone but those of guests in the queue. */
   async wipeNames(): Promise<void> {
-    this.report({ driverName: null });
+    this.report({ driverName: null, driverPhone: null });
     this.rebuild(null);
     await this.replace(
       this.all.filter(({ action }) => action.driverName),
@@ -165,10 +194,15 @@ export class Journal {
     await this.disk.removeNames();
   }
 
-  /** Shows the board afresh if the school's day has turned. */
+  /** Shows the board afresh if time alone has changed it. */
   keepDay(): void {
-    const shown = this.state.getState().board?.school.today;
-    if (shown !== this.replay?.dayOf(this.clock.now())) this.publish();
+    const { board, clockUnchecked } = this.state.getState();
+    const now = this.clock.now();
+    const isSame =
+      board?.school.today === this.replay?.dayOf(now) &&
+      board?.trip?.id === this.replay?.shownAt(now)?.trip.id &&
+      clockUnchecked === !!this.clock.doubt;
+    if (!isSame) this.publish();
   }
 
   /** Moves the queue onto a snapshot. The board changes once, so no row flickers. */
@@ -196,12 +230,14 @@ export class Journal {
       this.report({ newerFormat: error instanceof NewerFormatError });
       throw error;
     });
-    const { board, clockOffset, driverName, entries, unreadableKeys } = stored;
+    const { board, clock, driverName, driverPhone, entries, unreadableKeys } = stored;
     this.loaded = true;
     this.all = entries;
     this.unreadableKeys = unreadableKeys;
-    this.clock.restore(clockOffset, board?.serverTime);
-    this.report({ driverName, unreadable: unreadableKeys.length });
+    const heardAt = board ? Date.parse(board.serverTime) : 0;
+    const lastTap = entries.filter(({ doubt }) => doubt && !doubt.days).at(-1);
+    this.clock.restore(clock, heardAt, lastTap ? Date.parse(lastTap.action.at) : 0);
+    this.report({ driverName, driverPhone, unreadable: unreadableKeys.length });
     this.rebuild(board);
   }
 
@@ -217,13 +253,15 @@ export class Journal {
   private publish(): void {
     const { replay, all } = this;
     const earlier = this.state.getState();
-    const expired = all.filter(({ status }) => status === 'expired');
+    const unsent = all.filter(isUnsent);
+    const otherBuses = unsent.filter(({ busId }) => busId !== replay?.snapshot.bus.id);
     this.report({
       ...(replay
-        ? show(replay, this.entries, replay.dayOf(this.clock.now()), earlier)
+        ? show(replay, this.entries, this.clock.now(), earlier)
         : { board: null, view: null }),
-      unsent: all.filter(isUnsent).length,
-      expired: shallow(earlier.expired, expired) ? earlier.expired : expired,
+      clockUnchecked: !!this.clock.doubt,
+      unsent: unsent.length,
+      otherBuses: shallow(earlier.otherBuses, otherBuses) ? earlier.otherBuses : otherBuses,
     });
   }
 }

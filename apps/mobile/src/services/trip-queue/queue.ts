@@ -1,8 +1,17 @@
-import { boardRecords, DAY_MS, MINUTE_MS } from '@school-transport/rules';
-import { MAX_BATCH_ACTIONS, type Board } from '@school-transport/types';
+import {
+  boardRecords,
+  claimOf,
+  HOUR_MS,
+  MINUTE_MS,
+  recordsByChild,
+  standingOf,
+} from '@school-transport/rules';
+import { MAX_HELD_TRIPS, type Board, type ChildRecord, type HeldReport, type Trip } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import {
   isAboutChild,
   isAccepted,
+  isHelp,
   isUnsent,
   type ChildEntry,
   type Entry,
@@ -10,12 +19,16 @@ import {
 } from './entry';
 
 export const HOLD_AFTER_MS = 30 * MINUTE_MS;
-export const KEEP_FOR_MS = 7 * DAY_MS;
+/** How long the board says that a call for help was sent. */
+export const HELP_SHOWN_MS = 2 * HOUR_MS;
+
+export type Request = TripEntry | ChildEntry[];
 
 /**
  * Splits the unsent entries into those that go by themselves and those that need the driver's word.
  * An entry waits behind whatever it builds on: a child's action behind that child's and behind its
  * trip's Start or Resume, and a trip action behind its trip's actions and every other trip action.
+ * A call for help waits for nothing, and nothing waits for it.
  */
 export function splitUnsent(entries: readonly Entry[]): { waiting: Entry[]; notSaved: Entry[] } {
   const waiting: Entry[] = [];
@@ -24,6 +37,10 @@ export function splitUnsent(entries: readonly Entry[]): { waiting: Entry[]; notS
   const stoppedChildren = new Map<string, Set<string>>();
   for (const entry of entries.filter(isUnsent)) {
     const { tripId, studentId, status } = entry;
+    if (isHelp(entry)) {
+      (status === 'waiting' ? waiting : notSaved).push(entry);
+      continue;
+    }
     const children = stoppedChildren.get(tripId);
     const isBehind = studentId
       ? stoppedTrips.has(tripId) || children?.has(studentId)
@@ -39,17 +56,32 @@ export function splitUnsent(entries: readonly Entry[]): { waiting: Entry[]; notS
   return { waiting, notSaved };
 }
 
-/** What goes next: one trip action, or the children's actions up to the next one. */
-export function nextRequest(entries: readonly Entry[]): TripEntry | ChildEntry[] | undefined {
+/** What goes next: a call for help, one trip action, or at most `most` children's actions. */
+export function nextRequest(entries: readonly Entry[], most: number): Request | undefined {
   const { waiting } = splitUnsent(entries);
-  const [first] = waiting;
-  if (!first || !isAboutChild(first)) return first;
+  const first = waiting.find(isHelp) ?? waiting[0];
+  if (!first || (first.doubt && !isHelp(first))) return undefined;
+  if (!isAboutChild(first)) return first;
   const batch: ChildEntry[] = [];
-  for (const entry of waiting.slice(0, MAX_BATCH_ACTIONS)) {
-    if (!isAboutChild(entry) || entry.tripId !== first.tripId) break;
+  for (const entry of waiting.slice(0, most)) {
+    if (!isAboutChild(entry) || entry.tripId !== first.tripId || entry.doubt) break;
     batch.push(entry);
   }
   return batch;
+}
+
+/** The unsent taps of the latest trips, for the server. */
+export function heldReport(
+  entries: readonly Entry[],
+  tripOf: (tripId: string) => Trip | undefined,
+): HeldReport {
+  const held = entries.filter((entry) => isUnsent(entry) && !isHelp(entry));
+  return Object.entries(groupBy(held, ({ tripId }) => tripId))
+    .slice(-MAX_HELD_TRIPS)
+    .map(([tripId, { length: count }]) => {
+      const trip = tripOf(tripId);
+      return { tripId, ...(trip && { date: trip.date, direction: trip.direction }), count };
+    });
 }
 
 /**
@@ -57,17 +89,10 @@ export function nextRequest(entries: readonly Entry[]): TripEntry | ChildEntry[]
  * that is ahead of it, so neither a trip action nor anything before one is ever among them.
  */
 export function overdue(entries: readonly Entry[], now: number): Entry[] {
-  const waiting = entries.filter(({ status }) => status === 'waiting');
+  const waiting = entries.filter((entry) => entry.status === 'waiting' && !isHelp(entry));
   return waiting
     .slice(waiting.map(isAboutChild).lastIndexOf(false) + 1)
     .filter(({ queuedAt }) => now - queuedAt > HOLD_AFTER_MS);
-}
-
-/** The entries of trips for which nothing has been queued for a week. A trip is kept whole. */
-export function pastKeeping(entries: readonly Entry[], now: number): Entry[] {
-  const recent = entries.filter(({ queuedAt }) => now - queuedAt <= KEEP_FOR_MS);
-  const kept = new Set(recent.map(({ tripId }) => tripId));
-  return entries.filter(({ tripId }) => !kept.has(tripId));
 }
 
 /** Whether the entry must still be laid over this snapshot for the board to be right. */
@@ -75,15 +100,27 @@ export function needsReplay(entry: Entry, snapshot: Board): boolean {
   return isUnsent(entry) || (isAccepted(entry) && (entry.version ?? 0) > snapshot.version);
 }
 
+/** Whether the child has come to be as a refused tap would have left them. */
+export function isMadeGood({ action }: ChildEntry, ofChild: readonly ChildRecord[] = []): boolean {
+  if (action.type === 'undo') return ofChild.some(({ id, undone }) => id === action.markId && undone);
+  return Object.values(standingOf(ofChild)).some(({ kind }) => kind === claimOf(action).kind);
+}
+
 /**
- * The entries that a stored snapshot makes needless. A refusal stays until it is dismissed, and a
- * duplicate stays for its trip, so that this phone cannot undo the other phone's mark by it.
+ * The entries that a stored snapshot makes needless. A refusal stays until it is made good or
+ * dismissed, and a duplicate stays for its trip, so that this phone cannot undo the other's mark.
  */
 export function absorbedBy(snapshot: Board, entries: readonly Entry[]): Entry[] {
-  const ids = new Set([...boardRecords(snapshot), ...snapshot.trips].map(({ id }) => id));
+  const records = boardRecords(snapshot);
+  const ids = new Set([...records, ...snapshot.trips].map(({ id }) => id));
   return entries.filter((entry) => {
     if (ids.has(entry.action.id)) return true;
+    if (entry.status === 'refused' && isAboutChild(entry)) {
+      const onTrip = records.filter(({ tripId }) => tripId === entry.tripId);
+      return isMadeGood(entry, recordsByChild(onTrip).get(entry.studentId));
+    }
     if (!isAccepted(entry) || needsReplay(entry, snapshot)) return false;
+    if (isHelp(entry)) return Date.parse(snapshot.serverTime) - entry.queuedAt > HELP_SHOWN_MS;
     return entry.status === 'applied' || entry.tripId !== snapshot.trip?.id;
   });
 }

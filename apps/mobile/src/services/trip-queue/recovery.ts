@@ -1,7 +1,7 @@
 import {
   addDays,
   boardRecords,
-  endTrip,
+  busChecksOf,
   isExplanation,
   isRestoredSince,
   PART_OF,
@@ -64,10 +64,10 @@ function timeOf({ untimed, markedAt, tappedAt }: ChildRecord): string {
 
 /** The tap that made a record. A guest whose boarding was undone has no name left to send. */
 function claimFor(record: ChildRecord, board: Board): Action[] {
-  const { id, studentId, kind } = record;
+  const { id, studentId, kind, metBy } = record;
   const at = timeOf(record);
   if (isExplanation(kind)) return [{ id, at, type: 'explain', studentId, explanation: kind }];
-  if (id !== studentId) return [{ id, at, type: 'mark', studentId, kind }];
+  if (id !== studentId) return [{ id, at, type: 'mark', studentId, kind, metBy }];
   const guest = [...board.students, ...board.otherTrips.guests].find(
     (student) => student.id === id,
   );
@@ -119,7 +119,7 @@ function lostRecords(
   // What clashes with a newer record is sent all the same, so that its refusal is seen.
   const isWorthSending = (undone: boolean, result?: ActionResult): boolean =>
     result?.outcome === 'applied' ||
-    (!undone && result?.outcome === 'refused' && result.detail !== 'already_boarded');
+    (!undone && result?.outcome === 'refused' && result.reason !== 'already_boarded');
   return taps
     .filter(({ undone }, index) => isWorthSending(undone, results[index]))
     .map(({ studentId, action }) => ({ tripId: trip.id, studentId, action }));
@@ -150,12 +150,10 @@ function recordsToResend(
 function lostEnds(was: Trip, now: Trip | undefined, newId: () => string): TripAction[] {
   const { endedAt, busCheckedAt, resumedAt } = was;
   if (!endedAt || (now?.resumedAt ?? '') > (resumedAt ?? '')) return [];
-  const changes = (busChecked: boolean, at: string): boolean => {
-    const ruling = now && endTrip(now, busChecked, Date.parse(at));
-    return !ruling || ('trip' in ruling && ruling.trip !== now);
-  };
+  const isLost = (at: string): boolean =>
+    !now?.endedAt || (at === busCheckedAt && !busChecksOf(now).includes(at));
   return [...new Set([endedAt, busCheckedAt ?? endedAt])]
-    .filter((at) => changes(at === busCheckedAt, at))
+    .filter(isLost)
     .map((at) => ({ id: newId(), at, type: 'end', busChecked: at === busCheckedAt }));
 }
 
@@ -167,19 +165,21 @@ export function lostSince(
   newId: () => string,
 ): Draft[] {
   return earlier.trips.flatMap((was) => {
-    const { id, startedAt, direction, resumedAt } = was;
+    const { id, startedAt, direction, resumedAt, switchedAt } = was;
     const now = findTrip(board, id);
     const isLost = lostTripIds.has(id);
     const opening: TripAction[] = isLost ? [{ id, at: startedAt, type: 'start', direction }] : [];
     if (resumedAt && (isLost || (now?.endedAt && now.endedAt < resumedAt))) {
       opening.push({ id: newId(), at: resumedAt, type: 'resume' });
     }
+    const isTurnedBack = switchedAt && now && now.direction !== direction && (now.switchedAt ?? '') < switchedAt;
+    const turn: TripAction[] = isTurnedBack ? [{ id: newId(), at: switchedAt, type: 'switch', direction }] : [];
     // A trip that is opened again needs its End again, whatever End the server has now.
     const ends =
       opening.length > 0 ? lostEnds(was, undefined, newId) : now && lostEnds(was, now, newId);
     const asDraft = (action: TripAction): Draft => ({ tripId: now?.id ?? id, action });
     return [
-      ...opening.map(asDraft),
+      ...[...opening, ...turn].map(asDraft),
       ...recordsToResend(earlier, board, was, isLost, newId),
       ...(ends ?? []).map(asDraft),
     ];

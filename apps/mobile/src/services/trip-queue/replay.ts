@@ -1,16 +1,15 @@
 import {
-  allRecords,
+  boardRecords,
   byStopThenName,
-  cancelTrip,
   currentTrip,
-  endTrip,
+  decideTrip,
+  justEndedTrip,
   recordsByChild,
-  resumeTrip,
   schoolDay,
   settle,
-  startTrip,
   type Settlement,
-  type TripRuling,
+  type TripChange,
+  type TripDecision,
 } from '@school-transport/rules';
 import type {
   Action,
@@ -30,7 +29,7 @@ export interface Run {
   trip: Trip;
   /** The id that new taps name: that of an unsent Start, which they must follow, else the trip's. */
   sendAs: string;
-  /** A snapshot has the riders and records of one trip. Its others cannot be shown. */
+  /** A snapshot has the riders of one trip. Its others cannot be shown. */
   isShowable: boolean;
   riders: Student[];
   /** By student id. */
@@ -54,6 +53,15 @@ function unlisted(id: string): Student {
   };
 }
 
+function ridersIn({ trip, students, justEnded }: Board, tripId: string): Student[] | undefined {
+  if (tripId === trip?.id) return students;
+  return tripId === justEnded?.tripId ? justEnded.riders : undefined;
+}
+
+export function recordsOf({ records }: Run): ChildRecord[] {
+  return [...records.values()].flat();
+}
+
 /**
  * A snapshot with the queue run over it, through the same rules as the server will use. One more
  * entry costs only its own child's records, however long the queue is.
@@ -69,11 +77,11 @@ export class Replay {
     entries: readonly Entry[],
   ) {
     this.aliases = new Map(Object.entries(snapshot.tripAliases));
+    const stored = boardRecords(snapshot);
     for (const trip of snapshot.trips) {
-      const isShown = trip.id === snapshot.trip?.id;
-      const riders = isShown ? snapshot.students : [];
-      const records = recordsByChild(isShown ? allRecords(snapshot) : []);
-      this.runs.set(trip.id, { trip, sendAs: trip.id, isShowable: isShown, riders, records });
+      const riders = ridersIn(snapshot, trip.id);
+      const records = recordsByChild(stored.filter(({ tripId }) => tripId === trip.id));
+      this.runs.set(trip.id, { trip, sendAs: trip.id, isShowable: !!riders, riders: riders ?? [], records });
     }
     for (const entry of entries) if (needsReplay(entry, snapshot)) this.apply(entry);
   }
@@ -95,8 +103,10 @@ export class Replay {
     return this.runs.get(this.aliases.get(tripId) ?? tripId);
   }
 
-  shownOn(day: string): Run | undefined {
-    const trip = currentTrip(this.showable, day);
+  shownAt(now: number): Run | undefined {
+    const { showable } = this;
+    const today = this.dayOf(now);
+    const trip = currentTrip(showable, today) ?? justEndedTrip(showable, today, now);
     return trip ? this.runs.get(trip.id) : undefined;
   }
 
@@ -116,24 +126,25 @@ export class Replay {
     return settle(ledger, [action], Infinity);
   }
 
-  /** What the rules would make of an End, Cancel or Resume. It changes nothing. */
-  rule({ trip, records }: Run, action: Exclude<TripAction, { type: 'start' }>): TripRuling {
-    const at = Date.parse(action.at);
-    if (action.type === 'end') return endTrip(trip, action.busChecked, at);
-    if (action.type === 'resume') return resumeTrip(trip, this.trips, at);
-    return cancelTrip(trip, [...records.values()].flat(), at);
+  /** What the rules would make of a Start, an End or the like. It changes nothing. */
+  decide(run: Run | undefined, action: TripAction): TripDecision {
+    if (action.type === 'help') return {};
+    const { id, at } = action;
+    const now = Date.parse(at);
+    // Only the server knows who tapped what, and what the bus has sent lately.
+    const unknown = { otherPhonesRecords: [], openings: [] };
+    const named = run && { trip: run.trip, records: recordsOf(run), ...unknown };
+    const facts = { now, trips: this.trips, named, recentOpenings: 0, newId: () => id };
+    if (action.type !== 'start') return decideTrip(facts, action);
+    const where = { busId: this.snapshot.bus.id, date: this.dayOf(now), sessionId: id };
+    return decideTrip(facts, { ...action, ...where });
   }
 
   apply(entry: Entry): void {
     const run = this.runOf(entry.tripId);
-    if (isAboutChild(entry)) {
-      if (run) this.applyToChild(run, entry);
-    } else if (entry.action.type === 'start') {
-      if (!run) this.start(entry.action);
-    } else if (run) {
-      const ruling = this.rule(run, entry.action);
-      if ('trip' in ruling) run.trip = ruling.trip;
-    }
+    if (isAboutChild(entry)) return run && this.applyToChild(run, entry);
+    const { change } = this.decide(run, entry.action);
+    if (change) this.store(change, entry.action);
   }
 
   private applyToChild(run: Run, { studentId, action }: ChildEntry): void {
@@ -147,16 +158,22 @@ export class Replay {
     if (guests.length > 0) run.riders = withChildren(run.riders, guests);
   }
 
-  private start({ id, at, direction }: Extract<TripAction, { type: 'start' }>): void {
-    const { bus } = this.snapshot;
-    const tappedAt = Date.parse(at);
-    // Only the server knows the session's id, and nothing on the phone reads it.
-    const wanted = { id, busId: bus.id, date: this.dayOf(tappedAt), direction, sessionId: id };
-    const trip = startTrip(this.trips, wanted, tappedAt);
-    const run = this.runs.get(trip.id) ?? { isShowable: true, riders: [], records: new Map() };
-    const riders = withChildren(dayLists(this.snapshot, trip.date)[direction], run.riders);
-    const listed = trip.endedAt ? {} : { isShowable: true, riders };
-    this.runs.set(trip.id, { ...run, trip, sendAs: id, ...listed });
-    this.aliases.set(id, trip.id);
+  private store({ event, trip, undone = [] }: TripChange, { id, type }: TripAction): void {
+    const blank = { sendAs: id, isShowable: true, riders: [], records: new Map() };
+    const run: Run = Object.assign(this.runs.get(trip.id) ?? blank, { trip });
+    this.runs.set(trip.id, run);
+    if (type === 'start') {
+      run.sendAs = id;
+      this.aliases.set(id, trip.id);
+    }
+    if (event === 'switched') {
+      const undo = (it: ChildRecord): ChildRecord => (undone.includes(it.id) ? { ...it, undone: true } : it);
+      run.records = recordsByChild(recordsOf(run).map(undo));
+      run.riders = run.riders.filter((rider) => run.records.has(rider.id));
+    }
+    if (event === 'started' || event === 'joined' || event === 'switched') {
+      run.isShowable = true;
+      run.riders = withChildren(dayLists(this.snapshot, trip.date)[trip.direction], run.riders);
+    }
   }
 }

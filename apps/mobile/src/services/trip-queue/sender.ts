@@ -1,9 +1,10 @@
 import { hasCode, type BusClient } from '@school-transport/api-client';
 import { MINUTE_MS } from '@school-transport/rules';
+import { BatchSize } from './batch-size';
 import { Exchange, isFailure, type Parts } from './exchange';
 import type { Link } from './journal';
 import { oneAtATime } from './one-at-a-time';
-import { nextRequest, overdue } from './queue';
+import { nextRequest, overdue, type Request } from './queue';
 import { everyTap, spentDuplicates } from './recovery';
 
 /** The slow poll that covers for lost hints. It is also how the server knows the phone is there. */
@@ -16,6 +17,7 @@ const FIRST_RETRY_MS = 1000;
 export class Sender {
   private readonly exchange: Exchange;
   private readonly refresh = oneAtATime(() => this.fetchBoard());
+  private readonly batchSize = new BatchSize();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retryMs = FIRST_RETRY_MS;
   private readWholeAt = -Infinity;
@@ -42,8 +44,14 @@ export class Sender {
   /** The two take turns apart, so a slow fetch never delays a tap. */
   private readonly sendThenFetch = oneAtATime(async () => {
     await this.sendWaiting();
-    if (this.exchange.isBehind || this.isFailing) void this.refresh();
+    if (this.exchange.isBehind || this.isFailing || this.awaitsClock) void this.refresh();
   });
+
+  /** Taps are waiting for the server's time, which the next board brings. */
+  private get awaitsClock(): boolean {
+    const { journal, clock } = this.parts;
+    return !!clock.doubt && journal.entries.some(({ status, doubt }) => status === 'waiting' && doubt);
+  }
 
   private get isFailing(): boolean {
     const { sendFailing, offline } = this.parts.journal.state.getState();
@@ -52,19 +60,30 @@ export class Sender {
 
   private async sendWaiting(): Promise<void> {
     const { journal, clock } = this.parts;
-    const next = async (): Promise<ReturnType<typeof nextRequest>> => {
+    const next = async (): Promise<Request | undefined> => {
       journal.keepDay();
       await journal.amend(overdue(journal.entries, clock.now()), { status: 'held' });
-      return nextRequest(journal.entries);
+      return nextRequest(journal.entries, this.batchSize.most);
     };
     try {
-      for (let request; (request = await this.exchange.change(next));) {
-        await this.exchange.send(request);
-      }
-      this.report({ sendFailing: false });
+      for (let request; (request = await this.exchange.change(next));) await this.send(request);
+      if (!this.awaitsClock) this.report({ sendFailing: false });
     } catch (error) {
-      this.noticeRevocation(error);
+      this.noticeFailure(error);
       this.report({ sendFailing: true });
+    }
+  }
+
+  private async send(request: Request): Promise<void> {
+    if (!Array.isArray(request)) return this.exchange.send(request);
+    const { steady } = this.parts.clock.phone;
+    const sentAt = steady();
+    let wasAnswered = false;
+    try {
+      await this.exchange.send(request);
+      wasAnswered = true;
+    } finally {
+      this.batchSize.learn(request.length, steady() - sentAt, wasAnswered);
     }
   }
 
@@ -72,17 +91,22 @@ export class Sender {
     const { exchange, parts } = this;
     if (exchange.ended) return;
     exchange.heardOf = 0;
+    const wasInDoubt = !!parts.clock.doubt;
     try {
       const now = parts.clock.phone.wall();
       if (Math.abs(now - this.readWholeAt) < WHOLE_READ_EVERY_MS) await exchange.poll();
       else await exchange.readBoard().then(() => (this.readWholeAt = now));
-      this.report({ offline: false, boardRefusal: null });
-      // The board may have shown that the server has lost something.
-      if (!this.isFailing && nextRequest(parts.journal.entries)) this.sync(0);
+      this.report({ offline: false, boardRefusal: null, updateRequired: false });
+      if (wasInDoubt) this.report({ sendFailing: false });
+      // The board may have shown the time, or that the server has lost something.
+      if (!this.isFailing && nextRequest(parts.journal.entries, 1)) this.sync(0);
+      // This request may have been overtaken by the one that sent those taps.
+      else if (exchange.toldOfHeld && parts.journal.held().length === 0) this.sync();
     } catch (error) {
-      this.noticeRevocation(error);
+      this.noticeFailure(error);
       const boardRefusal = isFailure(error, 'refused') ? error.message : null;
       this.report({ offline: boardRefusal === null, boardRefusal });
+      if (this.awaitsClock) this.report({ sendFailing: true });
     }
     this.scheduleSync();
   }
@@ -97,7 +121,8 @@ export class Sender {
     this.timer = setTimeout(() => this.sync(), delay);
   }
 
-  private noticeRevocation(error: unknown): void {
+  private noticeFailure(error: unknown): void {
+    if (hasCode(error, 'update_required')) this.report({ updateRequired: true });
     if (!isFailure(error, 'unauthorized') || this.exchange.ended) return;
     this.stop();
     if (hasCode(error, 'no_session')) this.keepTripsForNextScan();

@@ -1,3 +1,7 @@
+import { MINUTE_MS } from '@school-transport/rules';
+import { z } from 'zod';
+import type { ClockDoubt } from './entry';
+
 export interface PhoneClocks {
   /** The time of day, which the user or the network may change at any moment. */
   wall(): number;
@@ -5,20 +9,48 @@ export interface PhoneClocks {
   steady(): number;
 }
 
+/** What is stored of the clock. `resets` is as in `ClockDoubt`. */
+export const clockSettingSchema = z.object({ offset: z.number(), resets: z.int() });
+export type ClockSetting = z.infer<typeof clockSettingSchema>;
+
+/** The server has spoken: it is `now`, and the clock had been `error` behind. */
+export interface Contact {
+  now: number;
+  error: number;
+  resets: number;
+}
+
+interface Listener {
+  onSetting(setting: ClockSetting): void;
+  /** The first contact since the clock may have changed. */
+  onContact(contact: Contact): void;
+}
+
 /** Two clocks that drift apart by more than this between readings were not both just ticking. */
 const JUMP_MS = 2000;
+/** A clock that is out by less is not worth correcting a tap for. */
+export const CLOSE_ENOUGH_MS = MINUTE_MS;
 
 /** The server's time, as well as the phone can tell it: its own clock plus a known offset. */
 export class ServerClock {
   private offset = 0;
+  private resets = 0;
+  private heardAt = 0;
+  /** The clock has been watched ever since the server last spoke. */
+  private isChecked = false;
   private awake = true;
   private last: { wall: number; steady: number };
 
   constructor(
     readonly phone: PhoneClocks,
-    private readonly onOffset: (offset: number) => void,
+    private readonly listener: Listener,
   ) {
     this.last = { wall: phone.wall(), steady: phone.steady() };
+  }
+
+  /** What a tap made now must carry, until the server next speaks. */
+  get doubt(): ClockDoubt | undefined {
+    return this.isChecked ? undefined : { after: this.heardAt, resets: this.resets };
   }
 
   now(): number {
@@ -26,14 +58,26 @@ export class ServerClock {
     const jump = reading.wall - this.last.wall - (reading.steady - this.last.steady);
     this.last = reading;
     // In the background a jump forward looks just like sleep, which is far more common.
-    if (jump < -JUMP_MS || (jump > JUMP_MS && this.awake)) this.shift(-jump);
+    if (jump > JUMP_MS && !this.awake) this.isChecked = false;
+    else if (Math.abs(jump) > JUMP_MS) this.shift(-jump);
     return reading.wall + this.offset;
   }
 
-  /** Takes up a stored offset. It cannot be earlier now than when the server last spoke. */
-  restore(offset: number, lastServerTime: string | undefined): void {
+  /** Takes up a stored setting. It cannot be earlier now than the last contact or the last tap. */
+  restore({ offset, resets }: ClockSetting, heardAt: number, lastTapAt: number): void {
     this.offset = offset;
-    if (lastServerTime) this.observe(lastServerTime, Infinity);
+    this.resets = resets;
+    this.heardAt = heardAt;
+    const behind = Math.max(heardAt, lastTapAt) - this.now();
+    if (behind > CLOSE_ENOUGH_MS) this.reset(behind);
+    else if (behind > 0) this.shift(behind);
+  }
+
+  /** Moves a clock that is known to be wrong to a better guess. */
+  reset(by: number): void {
+    this.resets++;
+    this.isChecked = false;
+    this.shift(by);
   }
 
   setAwake(awake: boolean): void {
@@ -52,13 +96,19 @@ export class ServerClock {
 
   /** Moves the clock as little as it takes to agree with a server time up to `maxAge` old. */
   observe(serverTime: string, maxAge: number): void {
-    const age = this.now() - Date.parse(serverTime);
-    if (age < 0) this.shift(-age);
-    else if (age > maxAge) this.shift(maxAge - age);
+    const before = this.now();
+    this.heardAt = Date.parse(serverTime);
+    const now = Math.min(Math.max(before, this.heardAt), this.heardAt + maxAge);
+    const { resets, isChecked } = this;
+    this.isChecked = true;
+    this.resets = 0;
+    // The taps are put right first: once the offset is stored, nothing shows that they were wrong.
+    if (!isChecked) this.listener.onContact({ now, error: now - before, resets });
+    if (now !== before || resets > 0) this.shift(now - before);
   }
 
   private shift(by: number): void {
     this.offset += Math.round(by);
-    this.onOffset(this.offset);
+    this.listener.onSetting({ offset: this.offset, resets: this.resets });
   }
 }

@@ -1,8 +1,9 @@
 import {
   decidingRecord,
   claimOf,
+  closingBusCheck,
+  MINUTE_MS,
   PART_OF,
-  refusalOf,
   standingOf,
   startBlockedBy,
   toInstant,
@@ -17,11 +18,11 @@ import type {
   Refusal,
 } from '@school-transport/types';
 import type { ShownBoard } from './board-view';
-import { isAboutChild, type Draft, type Entry } from './entry';
-import type { Replay, Run } from './replay';
+import { isAboutChild, isHelp, type Draft, type Entry, type TripAction } from './entry';
+import { recordsOf, type Replay, type Run } from './replay';
 
 export type ChildTap =
-  | { type: 'mark'; studentId: string; kind: MarkKind }
+  | { type: 'mark'; studentId: string; kind: MarkKind; metBy?: string }
   | { type: 'explain'; studentId: string; explanation: Explanation }
   | { type: 'guest'; name: string }
   | { type: 'undo'; studentId: string; kind?: RecordKind };
@@ -29,8 +30,8 @@ export type ChildTap =
 export type TripTap =
   | { type: 'start'; direction: Direction }
   | { type: 'end'; busChecked: boolean }
-  | { type: 'cancel' }
-  | { type: 'resume' };
+  | { type: 'switch'; direction: Direction }
+  | { type: 'cancel' | 'resume' | 'still_driving' | 'help' };
 
 export type TapResult<Reason = Refusal> =
   /** It is on disk and on the board. */
@@ -44,7 +45,7 @@ export type TapResult<Reason = Refusal> =
 export type TripResult = TapResult<ErrorCode>;
 
 /** What to queue, or why there is nothing to. */
-export type Verdict<Reason> =
+export type Judged<Reason> =
   Draft | Extract<TapResult<Reason>, { outcome: 'no_effect' | 'refused' }>;
 
 /** What a tap is judged against. */
@@ -71,15 +72,15 @@ export function ownClaims(
     .filter(({ tripId }) => replay.runOf(tripId) === run);
 }
 
-function judgeAction(scene: Scene, run: Run, studentId: string, action: Action): Verdict<Refusal> {
+function judgeAction(scene: Scene, run: Run, studentId: string, action: Action): Judged<Refusal> {
   const [result] = scene.replay.settle(run, studentId, action).results;
-  const reason = result && refusalOf(result);
+  const reason = result?.reason;
   if (reason) return { outcome: 'refused', reason };
   return result?.outcome === 'applied' ? { tripId: run.sendAs, studentId, action } : NO_EFFECT;
 }
 
 /** The action that a tap stands for, if the rules would apply it to the board as it is shown. */
-export function judgeChildTap(scene: Scene, tap: ChildTap): Verdict<Refusal> {
+export function judgeChildTap(scene: Scene, tap: ChildTap): Judged<Refusal> {
   const { replay, run, stamp } = scene;
   if (!run) return { outcome: 'refused', reason: 'trip_ended' };
   const studentId = tap.type === 'guest' ? stamp.id : tap.studentId;
@@ -95,7 +96,7 @@ export function judgeChildTap(scene: Scene, tap: ChildTap): Verdict<Refusal> {
   return judgeAction(scene, run, studentId, { ...stamp, type: 'undo', markId: record.id });
 }
 
-function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Verdict<ErrorCode> {
+function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Judged<ErrorCode> {
   // An open trip that cannot be shown cannot be ended either, so it must not stop the driver.
   const blocked = startBlockedBy(replay.showable, direction, Date.parse(stamp.at));
   const reason = blocked ?? (board.directionsRun.includes(direction) && 'trip_already_run');
@@ -105,15 +106,30 @@ function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Verd
   return { tripId: stamp.id, action: { ...stamp, type: 'start', direction, listVersion } };
 }
 
-export function judgeTripTap(scene: Scene, tap: TripTap): Verdict<ErrorCode> {
+/** A second call within a minute is the same one. */
+function judgeHelp({ entries, run, stamp }: Scene): Judged<ErrorCode> {
+  const isSame = (entry: Entry): boolean =>
+    entry.status === 'waiting' ||
+    (entry.status === 'applied' && Date.parse(stamp.at) - entry.queuedAt < MINUTE_MS);
+  if (entries.filter(isHelp).some(isSame)) return NO_EFFECT;
+  const tripId = run && !run.trip.endedAt ? run.sendAs : '';
+  return { tripId, action: { ...stamp, type: 'help' } };
+}
+
+export function judgeTripTap(scene: Scene, tap: TripTap): Judged<ErrorCode> {
   const { replay, run, stamp } = scene;
+  if (tap.type === 'help') return judgeHelp(scene);
   if (tap.type === 'start') return judgeStart(scene, tap.direction);
   if (!run) return { outcome: 'refused', reason: 'trip_closed' };
-  // Times tell the server which End a Resume undoes, so each is later than the one that it answers.
-  const answered = tap.type === 'resume' ? run.trip.endedAt : run.trip.resumedAt;
-  const at = answered && stamp.at <= answered ? toInstant(Date.parse(answered) + 1) : stamp.at;
-  const action = { ...stamp, ...tap, at };
-  const ruling = replay.rule(run, action);
-  if ('refused' in ruling) return { outcome: 'refused', reason: ruling.refused };
-  return ruling.trip === run.trip ? NO_EFFECT : { tripId: run.sendAs, action };
+  const { trip } = run;
+  if (tap.type === 'end' && trip.endedAt && closingBusCheck(trip, recordsOf(run))) return NO_EFFECT;
+  // Times tell the server which End a Resume undoes, so each is later than those that it answers.
+  const answered = [trip.endedAt, trip.resumedAt, trip.switchedAt].map((at) =>
+    at ? Date.parse(at) + 1 : 0,
+  );
+  const at = toInstant(Math.max(Date.parse(stamp.at), ...answered));
+  const action: TripAction = { ...stamp, ...tap, at };
+  const { change, refused } = replay.decide(run, action);
+  if (refused) return { outcome: 'refused', reason: refused };
+  return change ? { tripId: run.sendAs, action } : NO_EFFECT;
 }

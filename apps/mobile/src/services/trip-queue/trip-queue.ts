@@ -1,18 +1,21 @@
 import type { BusClient } from '@school-transport/api-client';
-import { claimOf, toInstant } from '@school-transport/rules';
+import { claimOf, DAY_MS, toInstant } from '@school-transport/rules';
 import {
+  MAX_NAME_LENGTH,
+  phoneNumberSchema,
   typedNameSchema,
   type Board,
   type Direction,
   type Explanation,
+  type HeldReport,
   type MarkKind,
   type RecordKind,
 } from '@school-transport/types';
 import { Disk, type KeyValueStore } from './disk';
-import { isAboutChild, isUnsent, isUnsentStart, type Entry } from './entry';
+import { isAboutChild, isAccepted, isHelp, isUnsent, isUnsentStart, type Entry } from './entry';
 import type { Parts } from './exchange';
 import { Journal, LINK_UP } from './journal';
-import { pastKeeping, splitUnsent } from './queue';
+import { splitUnsent } from './queue';
 import { Sender } from './sender';
 import { ServerClock, type PhoneClocks } from './server-clock';
 import {
@@ -24,9 +27,11 @@ import {
   type TapResult,
   type TripResult,
   type TripTap,
-  type Verdict,
+  type Judged,
 } from './taps';
 import { timeOrderedId } from './time-ordered-id';
+import { otherDirection } from './trip-view';
+import { movedToDay } from './true-times';
 
 /** A slow phone has shown a tap by now. */
 export const DRAWING_MS = 50;
@@ -54,16 +59,17 @@ export class TripQueue {
 
   constructor(private readonly phone: Phone) {
     this.disk = new Disk(phone.storage);
-    this.clock = new ServerClock(phone.clocks, (offset) => {
-      this.journal.inTurn(() => this.disk.putClockOffset(offset)).catch(() => undefined);
+    this.clock = new ServerClock(phone.clocks, {
+      onSetting: (setting) => void this.quietly(() => this.disk.putClock(setting)),
+      onContact: (contact) => void this.quietly(() => this.journal.settleTimes(contact)),
     });
     this.journal = new Journal(this.disk, this.clock);
     this.state = this.journal.state;
   }
 
   /** Reads the disk. If that fails there is no board, and the next change reads again. */
-  async load(): Promise<void> {
-    await this.journal.inTurn(() => undefined).catch(() => undefined);
+  load(): Promise<void> {
+    return this.quietly(() => undefined);
   }
 
   /** Begins after a scan. Rejects if the board cannot be stored. */
@@ -73,10 +79,7 @@ export class TripQueue {
     await journal.inTurn(async () => {
       this.clock.observe(board.serverTime, 0);
       await journal.startWith(board);
-      // Only here is the time surely right; a wrong clock must not be able to expire a tap.
-      const old = pastKeeping(journal.all, this.now()).filter(({ status }) => status !== 'expired');
-      await journal.amend(old.filter(isUnsent), { status: 'expired' });
-      await journal.remove(old.filter((entry) => !isUnsent(entry)));
+      await journal.remove(journal.all.filter((it) => isAccepted(it) && it.busId !== board.bus.id));
       await journal.amend(journal.entries.filter(isUnsent), { status: 'before_scan' });
     });
     this.connect(client);
@@ -98,6 +101,11 @@ export class TripQueue {
     this.sender?.stop();
     this.sender = null;
     await this.journal.inTurn(() => this.journal.wipeNames());
+  }
+
+  /** The unsent taps of the open bus, for the call that ends its session. */
+  held(): HeldReport {
+    return this.journal.held();
   }
 
   onRevoked(listener: () => void): () => void {
@@ -125,16 +133,48 @@ export class TripQueue {
   /** It goes with every later tap. Text that is no name, such as a blank, forgets it. */
   setDriverName(text: string): Promise<void> {
     const driverName = typedNameSchema.safeParse(text).data ?? null;
-    return this.journal
-      .inTurn(() => {
-        this.journal.report({ driverName });
-        return this.disk.putDriverName(driverName);
-      })
-      .catch(() => undefined);
+    return this.quietly(() => {
+      this.journal.report({ driverName });
+      return this.disk.putDriverName(driverName);
+    });
   }
 
-  mark(studentId: string, kind: MarkKind): Promise<TapResult> {
-    return this.tapChild({ type: 'mark', studentId, kind });
+  /** A blank forgets it. False, and nothing changes, for text that is no phone number. */
+  async setDriverPhone(text: string): Promise<boolean> {
+    const driverPhone = phoneNumberSchema.safeParse(text).data ?? null;
+    if (!driverPhone && text.trim()) return false;
+    await this.quietly(() => {
+      this.journal.report({ driverPhone });
+      return this.disk.putDriverPhone(driverPhone);
+    });
+    return true;
+  }
+
+  /** The driver's word for today's date, which holds until the server is next heard. */
+  setToday(day: string): Promise<void> {
+    const { journal, clock } = this;
+    return this.quietly(() => {
+      const today = journal.replay?.dayOf(clock.now());
+      if (!today || today === day || !clock.doubt) return;
+      clock.reset(Math.round((Date.parse(day) - Date.parse(today)) / DAY_MS) * DAY_MS);
+      journal.keepDay();
+    });
+  }
+
+  /** Answers the view's `dayQuestion`. */
+  async answerDay(day: string): Promise<void> {
+    const { journal } = this;
+    await this.quietly(async () => {
+      const { replay, entries } = journal;
+      if (replay) await journal.put(movedToDay(entries, day, this.now(), (at) => replay.dayOf(at)));
+    });
+    this.sync();
+  }
+
+  /** A name for `metBy` that the server would not take is left out, so that the drop is kept. */
+  mark(studentId: string, kind: MarkKind, drop: { metBy?: string } = {}): Promise<TapResult> {
+    const metBy = drop.metBy && typedNameSchema.safeParse(drop.metBy.slice(0, MAX_NAME_LENGTH)).data;
+    return this.tapChild({ type: 'mark', studentId, kind, ...(metBy && { metBy }) });
   }
 
   explain(studentId: string, explanation: Explanation): Promise<TapResult> {
@@ -169,6 +209,20 @@ export class TripQueue {
     return this.tapTrip({ type: 'resume' });
   }
 
+  /** A double tap is one, since both name the direction that the trip under the finger lacked. */
+  switchDirection(): Promise<TripResult> {
+    const shown = this.state.getState().board?.trip?.direction ?? 'to_school';
+    return this.tapTrip({ type: 'switch', direction: otherDirection(shown) });
+  }
+
+  stillDriving(): Promise<TripResult> {
+    return this.tapTrip({ type: 'still_driving' });
+  }
+
+  needHelp(): Promise<TripResult> {
+    return this.tapTrip({ type: 'help' });
+  }
+
   /** Puts the "Not saved" actions back in the queue, with their true times. */
   async sendNotSaved(): Promise<void> {
     const { journal } = this;
@@ -191,13 +245,20 @@ export class TripQueue {
     this.sync();
   }
 
-  /** Forgets refused or expired taps that the driver has been shown. */
+  /** Forgets refused taps, or another bus's unsent ones, that the driver has been shown. */
   dismiss(entries: readonly Entry[]): Promise<void> {
-    return this.journal.inTurn(() => this.journal.remove(entries.filter((it) => !isUnsent(it))));
+    const { journal } = this;
+    const mayGo = (entry: Entry): boolean => !isUnsent(entry) || entry.busId !== journal.snapshot?.bus.id;
+    return journal.inTurn(() => journal.remove(entries.filter(mayGo)));
   }
 
   dismissUnreadable(): Promise<void> {
     return this.journal.inTurn(() => this.journal.removeUnreadable());
+  }
+
+  /** For a change that the next launch or contact makes good if it fails. */
+  private async quietly(change: () => void | Promise<void>): Promise<void> {
+    await this.journal.inTurn(change).catch(() => undefined);
   }
 
   private tapChild(tap: ChildTap): Promise<TapResult> {
@@ -211,12 +272,13 @@ export class TripQueue {
 
   private async enqueue<Reason>(
     id: string,
-    judge: (scene: Scene) => Verdict<Reason>,
+    judge: (scene: Scene) => Judged<Reason>,
   ): Promise<TapResult<Reason>> {
     const { journal } = this;
     // A tap belongs to the trip and the moment under the finger, however long its turn takes.
     const tripId = this.state.getState().board?.trip?.id;
     const at = toInstant(this.now());
+    const { doubt } = this.clock;
     const result = await journal
       .inTurn(async (): Promise<TapResult<Reason>> => {
         journal.keepDay();
@@ -229,7 +291,7 @@ export class TripQueue {
         const scene = { replay, board, entries, run, stamp };
         const verdict = judge(scene);
         if ('outcome' in verdict) return verdict;
-        await this.clearWayFor(await journal.append(verdict), scene);
+        await this.clearWayFor(await journal.append({ ...verdict, doubt }), scene);
         return { outcome: 'queued' };
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));
@@ -239,13 +301,18 @@ export class TripQueue {
 
   private async clearWayFor(entry: Entry, scene: Scene): Promise<void> {
     const { journal } = this;
+    if (isHelp(entry)) return;
     if (!isAboutChild(entry)) {
       const { notSaved } = splitUnsent(journal.entries);
       if (notSaved.includes(entry)) await journal.release(notSaved);
     } else if (entry.action.type !== 'undo') {
-      // The child is now this phone's to undo, whoever marked them before.
+      // The child is now this phone's to undo, and this tap replaces any that was refused.
       const earlier = ownClaims(scene, claimOf(entry.action));
-      await journal.remove(earlier.filter(({ status }) => status === 'duplicate'));
+      const refused = scene.entries.filter(
+        ({ status, studentId, tripId }) =>
+          status === 'refused' && studentId === entry.studentId && scene.replay.runOf(tripId) === scene.run,
+      );
+      await journal.remove([...earlier.filter(({ status }) => status === 'duplicate'), ...refused]);
     }
   }
 }

@@ -102,7 +102,7 @@ function refusedEarlier(facts: Facts): Alert | null {
   };
 }
 
-function expiredTaps({ expired }: Facts): Alert | null {
+function expiredTaps({ otherBuses: expired }: Facts): Alert | null {
   if (expired.length === 0) return null;
   return {
     ...DANGER,

@@ -14,7 +14,7 @@ import { CancelTripDialog, ResumeTripDialog } from './TripDialogs';
 
 /** Taps from before the scan are offered as the board opens. No other dialog opens by itself. */
 function openingDialog(): Dialog | null {
-  const { view, expired } = tripQueue.state.getState();
+  const { view, otherBuses: expired } = tripQueue.state.getState();
   return view?.beforeScan || expired.length > 0 ? { name: 'alerts' } : null;
 }
 

@@ -1,4 +1,4 @@
-import { isOtherPhoneSilent } from '@school-transport/rules';
+import { otherPhonesOn } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import { Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ export function EndCaveats({ trip }: { trip: Trip }): ReactElement {
   const fault = useAlerts().find(({ tone, oneTap }) => tone === 'danger' && oneTap !== 'send');
   const { offlineSince, otherPhoneSilent, canCancel } = useBoard(({ board, view, offline }) => ({
     offlineSince: offline && when(board.serverTime, now, board.school.utcOffsetMinutes),
-    otherPhoneSilent: isOtherPhoneSilent(trip, board.otherPhonesHeardAt, now),
+    otherPhoneSilent: otherPhonesOn(trip, board.otherPhones, now).isSilent,
     canCancel: view.canCancel,
   }));
   const details = { label: words.details, onPress: () => show({ name: 'alerts' }) };

@@ -1,4 +1,3 @@
-import { refusalOf } from '@school-transport/rules';
 import type { RosterEntry } from '@school-transport/types';
 import { memo, type ReactElement } from 'react';
 import { strings } from '../../../strings';
@@ -34,7 +33,7 @@ function detailsOf({
 function Row({ student, statuses, schoolId, calendar }: StudentRowProps): ReactElement {
   const refusals = student.refused.map((refused) => {
     const when = `${timeOf(refused.at, calendar)} (${strings.common.direction[refused.direction]})`;
-    return words.refused(refused.action, when, refusalOf(refused) ?? refused.reason);
+    return words.refused(refused.action, when, refused.reason);
   });
   return (
     <ChildCard

@@ -149,11 +149,17 @@ function bindsTrip({ undone, kind, correctionId }: ChildRecord): boolean {
 }
 
 /** A running trip of which a driver has said nothing can be cancelled, which frees its run. */
-function cancel({ trip: was, records, openings }: NamedTrip, at: string): TripDecision {
+function cancel(
+  { trip: was, records, openings }: NamedTrip,
+  tapped: string,
+  at: string,
+): TripDecision {
   const binding = records.filter(bindsTrip);
   // Arriving after another phone's later Start, it takes back only the Starts before it.
   const [startedAt] = openings
-    .filter(({ kind, tappedAt }) => (kind === 'start' || kind === 'late_start') && tappedAt > at)
+    .filter(
+      ({ kind, tappedAt }) => (kind === 'start' || kind === 'late_start') && tappedAt > tapped,
+    )
     .map(({ tappedAt }) => tappedAt)
     .sort();
   const times = [was.endedAt, ...binding.map(({ markedAt }) => markedAt)];
@@ -226,12 +232,13 @@ function decide(facts: TripFactsAtTap, command: TripCommand): TripDecision {
   if (!named) return { refused: 'unknown_trip' };
   const { trip } = named;
   if (trip.state === 'void') return command.type === 'cancel' ? {} : { refused: 'trip_closed' };
-  const at = toInstant(Math.max(tapTime(command.at, now), Date.parse(trip.startedAt)));
+  const tapped = toInstant(tapTime(command.at, now));
+  const at = tapped < trip.startedAt ? trip.startedAt : tapped;
   switch (command.type) {
     case 'end':
       return end(named, command, at);
     case 'cancel':
-      return cancel(named, at);
+      return cancel(named, tapped, at);
     case 'resume':
       return resume(facts, trip, at);
     case 'switch':

@@ -46,8 +46,13 @@ function reportAgain(): void {
  * be deleted at once, because later tries need only the end key. With no key there is only one try.
  * `held` is a driver's unsent taps, which the server must still learn of.
  */
-export async function seeEnded(call: Promise<void>, endKey?: string, held?: HeldReport): Promise<void> {
-  const stored = endKey && storage.setItem(PREFIX + endKey, JSON.stringify(held ?? null)).catch(() => undefined);
+export async function seeEnded(
+  call: Promise<void>,
+  endKey?: string,
+  held?: HeldReport,
+): Promise<void> {
+  const stored =
+    endKey && storage.setItem(PREFIX + endKey, JSON.stringify(held ?? null)).catch(() => undefined);
   const [heard] = await Promise.all([isHeard(call), stored]);
   if (endKey) await settle(endKey, heard);
 }

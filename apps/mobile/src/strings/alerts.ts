@@ -21,7 +21,15 @@ export const alerts = {
   open: (count: number): string => `Show details (${count})`,
 
   said,
-  tripTaps: { start: 'Start trip', end: 'End trip', cancel: 'Cancel trip', resume: 'Resume trip', switch: 'Change direction', still_driving: 'Still driving', help: 'Need help' },
+  tripTaps: {
+    start: 'Start trip',
+    end: 'End trip',
+    cancel: 'Cancel trip',
+    resume: 'Resume trip',
+    switch: 'Change direction',
+    still_driving: 'Still driving',
+    help: 'Need help',
+  },
   tap: (subject: string, facts: string[], remark?: string): string =>
     `${subject} (${facts.join(', ')})${remark ? `: ${remark}` : ''}`,
   unknownChild: 'A child not on this list',
@@ -53,8 +61,7 @@ export const alerts = {
 
   expired: (count: number): string => `${taps(count)} never sent`,
   expiredDetail: 'For another bus',
-  expiredHelp:
-    'The school does not have them. Scan that bus to send them.',
+  expiredHelp: 'The school does not have them. Scan that bus to send them.',
 
   refused: (count: number): string => `${taps(count)} refused`,
   refusedFor: (subject: string, others: number): string =>

@@ -1,4 +1,4 @@
-import { currentTrip, hasBoarded, schoolDay } from '@school-transport/rules';
+import { currentTrip, hasBoarded, justEndedTrip, schoolDay } from '@school-transport/rules';
 import { isUnsent } from '../../src/services/trip-queue/entry';
 import { expectAgreement } from './handset';
 
@@ -28,7 +28,9 @@ export class Audit {
   }
 
   private tripOf({ tripId }) {
-    return this.bus.trips.find(({ trip, joins }) => trip.id === tripId || joins.has(tripId));
+    return this.bus.trips.find(({ trip, openings }) =>
+      [trip, ...openings].some(({ id }) => id === tripId),
+    );
   }
 
   noteTap(phone) {
@@ -142,7 +144,8 @@ export class Audit {
 
   private seeAgreement(phone) {
     const trips = this.bus.trips.map(({ trip }) => trip);
-    const trip = currentTrip(trips, schoolDay(Date.now(), 0));
+    const today = schoolDay(Date.now(), 0);
+    const trip = currentTrip(trips, today) ?? justEndedTrip(trips, today, Date.now()) ?? null;
     expect([phone.board.trip, phone.state.unsent]).toEqual([trip, 0]);
     if (trip) expectAgreement(phone, this.bus.trips[trips.indexOf(trip)]);
   }

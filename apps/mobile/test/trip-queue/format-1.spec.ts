@@ -8,7 +8,7 @@ const { value: board } = JSON.parse(stored['register/board']);
 async function updatedPhone() {
   const { fake, bus, phone } = await atDepot({ now: NOW });
   const trip = { ...board.trip, resumedAt: null };
-  const record = { trip, riders: board.students, marks: board.marks, log: [], joins: new Map() };
+  const record = { trip, riders: board.students, marks: board.marks, log: [], openings: [] };
   fake.state.buses.delete(bus.id);
   Object.assign(bus, board.bus, { students: board.students, version: board.version, code: null });
   bus.trips = [record];

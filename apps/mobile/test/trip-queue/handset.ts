@@ -1,6 +1,6 @@
 import { createApi } from '@school-transport/api-client';
 import { createFakeApi } from '@school-transport/fake-api';
-import { childStates, refusalOf } from '@school-transport/rules';
+import { childStates } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { TripQueue } from '../../src/services/trip-queue';
 import { FakeStorage, asyncStorageModule } from '../fakes/storage';
@@ -148,8 +148,7 @@ export async function runningTrip({ direction = 'to_school', ...plan } = {}) {
 
 /** Gives the function that puts the bus back as it is now. Our own restore lifts its version. */
 export function backUp(bus, children = new Map()) {
-  const copy = (trips) =>
-    trips.map((it) => ({ ...it, log: [...it.log], joins: new Map(it.joins) }));
+  const copy = (trips) => trips.map((it) => ({ ...it, log: [...it.log] }));
   const { version, students, listChanges } = bus;
   const rides = [...children].map(([id, child]) => [id, child.rides.map((ride) => ({ ...ride }))]);
   const trips = copy(bus.trips);
@@ -170,5 +169,4 @@ export function expectAgreement(phone: Handset, record) {
   expect(phone.view).toMatchObject({ waiting: 0, notSaved: 0 });
 }
 
-export const outcomes = (record) =>
-  record.log.map(({ result }) => refusalOf(result) ?? result.outcome);
+export const outcomes = (record) => record.log.map(({ result }) => result.reason ?? result.outcome);

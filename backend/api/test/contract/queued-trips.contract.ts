@@ -1,4 +1,4 @@
-import { boardAfter, boardAsOf, isOtherPhoneSilent } from '@school-transport/rules';
+import { boardAfter, boardAsOf, otherPhonesOn } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { expectRefusal, type World } from './world';
@@ -89,7 +89,7 @@ export function queuedTripsContract(world: World) {
     const { line } = await world.depot();
     const start = tapped(0);
     await line.startTrip('to_school', start);
-    await line.cancelTrip(start.id, start.at);
+    await line.cancelTrip(start.id, { at: start.at });
     expect((await line.startTrip('to_school', start)).trip).toBeNull();
   });
 
@@ -134,10 +134,10 @@ export function queuedTripsContract(world: World) {
     const seenVersion = before.version + 1;
     for (const call of [
       () => line.startTrip('from_school', { ...tapped(0), seenVersion }),
-      () => line.sendActions(trip.id, [world.mark(asha)], seenVersion),
+      () => line.sendActions(trip.id, [world.mark(asha)], { seenVersion }),
       () => line.endTrip(trip.id, true, { seenVersion }),
-      () => line.cancelTrip(trip.id, undefined, seenVersion),
-      () => line.resumeTrip(trip.id, undefined, seenVersion),
+      () => line.cancelTrip(trip.id, { seenVersion }),
+      () => line.resumeTrip(trip.id, { seenVersion }),
     ]) {
       await expectRefusal(call(), 'server_restored');
     }
@@ -150,13 +150,17 @@ export function queuedTripsContract(world: World) {
     world.wait(2);
     await line.endTrip(trip.id, true, end);
     const resumedAt = world.at();
-    expect((await line.resumeTrip(trip.id, resumedAt)).trip).toEqual({ ...trip, resumedAt });
+    expect((await line.resumeTrip(trip.id, { at: resumedAt })).trip).toEqual({
+      ...trip,
+      resumedAt,
+      otherBusChecks: [end.at],
+    });
     await line.endTrip(trip.id, true, end);
     expect(await send(world.mark(asha))).toEqual(['applied']);
 
     world.wait(1);
     const ended = await line.endTrip(trip.id, false);
-    expect(await line.resumeTrip(trip.id, resumedAt)).toEqual(ended);
+    expect(await line.resumeTrip(trip.id, { at: resumedAt })).toEqual(ended);
     await line.startTrip('from_school', tapped(0));
     await expectRefusal(line.resumeTrip(trip.id), 'later_trip_started');
 
@@ -204,7 +208,7 @@ export function queuedTripsContract(world: World) {
   it('tells when another phone on the trip has gone quiet', async () => {
     const { bus, line, trip } = await world.onTrip('to_school');
     const isSilent = async () =>
-      isOtherPhoneSilent(trip, (await line.board()).otherPhonesHeardAt, Date.parse(world.at()));
+      otherPhonesOn(trip, (await line.board()).otherPhones, Date.parse(world.at())).isSilent;
     const { line: other } = await world.driver(bus);
     world.wait(1.9);
     expect(await isSilent()).toBe(false);

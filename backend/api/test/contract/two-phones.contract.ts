@@ -70,8 +70,8 @@ export function twoPhonesContract(world: World) {
       const before = (await line.board()).trip;
 
       await other.startTrip('from_school', slip).catch(() => undefined);
-      await expectRefusal(other.cancelTrip(slip.id, cancelledAt), 'trip_went_on');
-      await expectRefusal(other.cancelTrip(slip.id, cancelledAt), 'trip_went_on');
+      await expectRefusal(other.cancelTrip(slip.id, { at: cancelledAt }), 'trip_went_on');
+      await expectRefusal(other.cancelTrip(slip.id, { at: cancelledAt }), 'trip_went_on');
       expect((await line.board()).trip).toEqual(before);
     },
   );
@@ -82,7 +82,7 @@ export function twoPhonesContract(world: World) {
     await send(world.mark(asha));
     world.wait(10);
     await other.startTrip('to_school', { id: randomUUID(), at: world.at() });
-    await expectRefusal(line.cancelTrip(trip.id, cancelledAt), 'trip_has_marks');
+    await expectRefusal(line.cancelTrip(trip.id, { at: cancelledAt }), 'trip_has_marks');
     expect((await line.board()).trip).toEqual(trip);
   });
 }

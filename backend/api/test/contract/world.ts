@@ -1,5 +1,5 @@
 import type { BusClient } from '@school-transport/api-client';
-import { MINUTE_MS, refusalOf } from '@school-transport/rules';
+import { MINUTE_MS } from '@school-transport/rules';
 import {
   API_ERRORS,
   type Action,
@@ -107,7 +107,7 @@ export class World {
     const send = async (...actions: Action[]) => {
       const { results } = await line.sendActions(trip.id, actions);
       expect(results.map(({ id }) => id)).toEqual(actions.map(({ id }) => id));
-      return results.map((result) => refusalOf(result) ?? result.outcome);
+      return results.map((result) => result.reason ?? result.outcome);
     };
     return { trip, send };
   }

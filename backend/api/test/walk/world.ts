@@ -103,6 +103,9 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /buses/:busId/trips/:tripId/end': ['driver', { busChecked: true, at, driverName }],
     'POST /buses/:busId/trips/:tripId/cancel': ['driver', { at }],
     'POST /buses/:busId/trips/:tripId/resume': ['driver', { at }],
+    'POST /buses/:busId/trips/:tripId/switch': ['driver', { direction: 'from_school', at }],
+    'POST /buses/:busId/trips/:tripId/still-driving': ['driver', { at }],
+    'POST /buses/:busId/help': ['driver', { id: randomUUID(), at, driverPhone: '0113 496 0000' }],
     'DELETE /driver/session': ['driver'],
 
     'POST /feedback': ['either', { ...message, schoolId: world.school.id }],

@@ -25,7 +25,14 @@ export interface ChildState extends State {
 /** The bus as of today, with this phone's Starts, Ends and guests. A mark does not change it. */
 export type ShownBoard = Omit<
   Board,
-  'marks' | 'explanations' | 'otherTrips' | 'justEnded' | 'tripAliases' | 'usualMinutes' | 'version' | 'lists'
+  | 'marks'
+  | 'explanations'
+  | 'otherTrips'
+  | 'justEnded'
+  | 'tripAliases'
+  | 'usualMinutes'
+  | 'version'
+  | 'lists'
 > & {
   /** Today's. */
   lists: DayLists;
@@ -81,7 +88,8 @@ function viewOf(
 ): BoardView {
   const { waiting, notSaved } = splitUnsent(entries);
   const isSettled = (entry: Entry): boolean =>
-    isAboutChild(entry) && isMadeGood(entry, replay.runOf(entry.tripId)?.records.get(entry.studentId));
+    isAboutChild(entry) &&
+    isMadeGood(entry, replay.runOf(entry.tripId)?.records.get(entry.studentId));
   const refusals = entries.filter((entry) => entry.status === 'refused' && !isSettled(entry));
 
   // Later assignments win.

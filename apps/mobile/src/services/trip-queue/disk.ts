@@ -1,4 +1,9 @@
-import { boardSchema, phoneNumberSchema, typedNameSchema, type Board } from '@school-transport/types';
+import {
+  boardSchema,
+  phoneNumberSchema,
+  typedNameSchema,
+  type Board,
+} from '@school-transport/types';
 import { z } from 'zod';
 import { entrySchema, type Entry } from './entry';
 import { upgradeBoard, upgradeClock, upgradeEntry } from './formats';

@@ -1,7 +1,21 @@
 import { ApiFailure, hasCode, type BusClient } from '@school-transport/api-client';
-import { boardAfter, boardAsOf, isRestoredSince, listOn, schoolDay, withListed } from '@school-transport/rules';
+import {
+  boardAfter,
+  boardAsOf,
+  isRestoredSince,
+  listOn,
+  schoolDay,
+  withListed,
+} from '@school-transport/rules';
 import type { Board, TripWrite } from '@school-transport/types';
-import { isAccepted, isHelp, isUnsentStart, type ChildEntry, type Entry, type TripEntry } from './entry';
+import {
+  isAccepted,
+  isHelp,
+  isUnsentStart,
+  type ChildEntry,
+  type Entry,
+  type TripEntry,
+} from './entry';
 import type { Journal } from './journal';
 import type { Request } from './queue';
 import { lostSince, spentDuplicates, tripsMissing } from './recovery';
@@ -28,7 +42,12 @@ function requestFor(
   const tap = { ...write, at };
   switch (action.type) {
     case 'start':
-      return client.startTrip(action.direction, { ...tap, id, listVersion: action.listVersion, driverName });
+      return client.startTrip(action.direction, {
+        ...tap,
+        id,
+        listVersion: action.listVersion,
+        driverName,
+      });
     case 'end':
       return client.endTrip(tripId, action.busChecked, { ...tap, driverName });
     case 'cancel':
@@ -107,7 +126,10 @@ export class Exchange {
 
   async readBoard(): Promise<void> {
     const { reached } = this;
-    await this.adopt(await this.parts.clock.setBy(() => this.call((client) => client.board())), reached);
+    await this.adopt(
+      await this.parts.clock.setBy(() => this.call((client) => client.board())),
+      reached,
+    );
   }
 
   /** Costs a few bytes if nothing has changed. */
@@ -153,7 +175,10 @@ export class Exchange {
     const { journal } = this.parts;
     const tripId = batch[0]?.tripId ?? '';
     const actions = batch.map(({ action }) => action);
-    const reply = await this.call((client) => client.sendActions(tripId, actions, this.write), batch);
+    const reply = await this.call(
+      (client) => client.sendActions(tripId, actions, this.write),
+      batch,
+    );
     const { results, version } = reply;
     if (actions.some(({ id }, index) => results[index]?.id !== id)) {
       throw new Error('The reply is not for this batch.');
@@ -171,7 +196,9 @@ export class Exchange {
   private async sendTripAction(entry: TripEntry): Promise<void> {
     const { journal, clock } = this.parts;
     const { reached, write } = this;
-    const board = await clock.setBy(() => this.call((client) => requestFor(client, entry, write), [entry]));
+    const board = await clock.setBy(() =>
+      this.call((client) => requestFor(client, entry, write), [entry]),
+    );
     const { version } = board;
     await this.adopt(board, reached, () => journal.amend([entry], { status: 'applied', version }));
   }

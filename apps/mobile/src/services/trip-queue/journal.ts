@@ -40,7 +40,12 @@ export interface TripQueueState extends Link {
   newerFormat: boolean;
 }
 
-export const LINK_UP: Link = { sendFailing: false, offline: false, boardRefusal: null, updateRequired: false };
+export const LINK_UP: Link = {
+  sendFailing: false,
+  offline: false,
+  boardRefusal: null,
+  updateRequired: false,
+};
 
 /**
  * Keeps the snapshot and the queue, in memory and on disk. Changes are made inside `inTurn`.

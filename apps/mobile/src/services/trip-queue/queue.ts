@@ -6,7 +6,13 @@ import {
   recordsByChild,
   standingOf,
 } from '@school-transport/rules';
-import { MAX_HELD_TRIPS, type Board, type ChildRecord, type HeldReport, type Trip } from '@school-transport/types';
+import {
+  MAX_HELD_TRIPS,
+  type Board,
+  type ChildRecord,
+  type HeldReport,
+  type Trip,
+} from '@school-transport/types';
 import { groupBy } from 'es-toolkit';
 import {
   isAboutChild,
@@ -102,7 +108,8 @@ export function needsReplay(entry: Entry, snapshot: Board): boolean {
 
 /** Whether the child has come to be as a refused tap would have left them. */
 export function isMadeGood({ action }: ChildEntry, ofChild: readonly ChildRecord[] = []): boolean {
-  if (action.type === 'undo') return ofChild.some(({ id, undone }) => id === action.markId && undone);
+  if (action.type === 'undo')
+    return ofChild.some(({ id, undone }) => id === action.markId && undone);
   return Object.values(standingOf(ofChild)).some(({ kind }) => kind === claimOf(action).kind);
 }
 

@@ -172,8 +172,11 @@ export function lostSince(
     if (resumedAt && (isLost || (now?.endedAt && now.endedAt < resumedAt))) {
       opening.push({ id: newId(), at: resumedAt, type: 'resume' });
     }
-    const isTurnedBack = switchedAt && now && now.direction !== direction && (now.switchedAt ?? '') < switchedAt;
-    const turn: TripAction[] = isTurnedBack ? [{ id: newId(), at: switchedAt, type: 'switch', direction }] : [];
+    const isTurnedBack =
+      switchedAt && now && now.direction !== direction && (now.switchedAt ?? '') < switchedAt;
+    const turn: TripAction[] = isTurnedBack
+      ? [{ id: newId(), at: switchedAt, type: 'switch', direction }]
+      : [];
     // A trip that is opened again needs its End again, whatever End the server has now.
     const ends =
       opening.length > 0 ? lostEnds(was, undefined, newId) : now && lostEnds(was, now, newId);

@@ -81,7 +81,13 @@ export class Replay {
     for (const trip of snapshot.trips) {
       const riders = ridersIn(snapshot, trip.id);
       const records = recordsByChild(stored.filter(({ tripId }) => tripId === trip.id));
-      this.runs.set(trip.id, { trip, sendAs: trip.id, isShowable: !!riders, riders: riders ?? [], records });
+      this.runs.set(trip.id, {
+        trip,
+        sendAs: trip.id,
+        isShowable: !!riders,
+        riders: riders ?? [],
+        records,
+      });
     }
     for (const entry of entries) if (needsReplay(entry, snapshot)) this.apply(entry);
   }
@@ -167,7 +173,8 @@ export class Replay {
       this.aliases.set(id, trip.id);
     }
     if (event === 'switched') {
-      const undo = (it: ChildRecord): ChildRecord => (undone.includes(it.id) ? { ...it, undone: true } : it);
+      const undo = (it: ChildRecord): ChildRecord =>
+        undone.includes(it.id) ? { ...it, undone: true } : it;
       run.records = recordsByChild(recordsOf(run).map(undo));
       run.riders = run.riders.filter((rider) => run.records.has(rider.id));
     }

@@ -50,7 +50,9 @@ export class Sender {
   /** Taps are waiting for the server's time, which the next board brings. */
   private get awaitsClock(): boolean {
     const { journal, clock } = this.parts;
-    return !!clock.doubt && journal.entries.some(({ status, doubt }) => status === 'waiting' && doubt);
+    return (
+      !!clock.doubt && journal.entries.some(({ status, doubt }) => status === 'waiting' && doubt)
+    );
   }
 
   private get isFailing(): boolean {

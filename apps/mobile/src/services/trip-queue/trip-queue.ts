@@ -173,7 +173,8 @@ export class TripQueue {
 
   /** A name for `metBy` that the server would not take is left out, so that the drop is kept. */
   mark(studentId: string, kind: MarkKind, drop: { metBy?: string } = {}): Promise<TapResult> {
-    const metBy = drop.metBy && typedNameSchema.safeParse(drop.metBy.slice(0, MAX_NAME_LENGTH)).data;
+    const metBy =
+      drop.metBy && typedNameSchema.safeParse(drop.metBy.slice(0, MAX_NAME_LENGTH)).data;
     return this.tapChild({ type: 'mark', studentId, kind, ...(metBy && { metBy }) });
   }
 
@@ -248,7 +249,8 @@ export class TripQueue {
   /** Forgets refused taps, or another bus's unsent ones, that the driver has been shown. */
   dismiss(entries: readonly Entry[]): Promise<void> {
     const { journal } = this;
-    const mayGo = (entry: Entry): boolean => !isUnsent(entry) || entry.busId !== journal.snapshot?.bus.id;
+    const mayGo = (entry: Entry): boolean =>
+      !isUnsent(entry) || entry.busId !== journal.snapshot?.bus.id;
     return journal.inTurn(() => journal.remove(entries.filter(mayGo)));
   }
 
@@ -310,7 +312,9 @@ export class TripQueue {
       const earlier = ownClaims(scene, claimOf(entry.action));
       const refused = scene.entries.filter(
         ({ status, studentId, tripId }) =>
-          status === 'refused' && studentId === entry.studentId && scene.replay.runOf(tripId) === scene.run,
+          status === 'refused' &&
+          studentId === entry.studentId &&
+          scene.replay.runOf(tripId) === scene.run,
       );
       await journal.remove([...earlier.filter(({ status }) => status === 'duplicate'), ...refused]);
     }

@@ -47,11 +47,18 @@ export function choicesFor(replay: Replay, run: Run | undefined, now: number): T
   const { trip } = run;
   const records = recordsOf(run);
   if (trip.endedAt) {
-    const { refused } = replay.decide(run, { id: '', type: 'resume', at: toInstant(resumeDeadline(trip)) });
+    const { refused } = replay.decide(run, {
+      id: '',
+      type: 'resume',
+      at: toInstant(resumeDeadline(trip)),
+    });
     const busCheckDue = !closingBusCheck(trip, records);
     return { ...closed, resumeUntil: refused ? null : resumeDeadline(trip), busCheckDue };
   }
-  const stamp = { id: '', at: toInstant(Math.max(now, Date.parse(trip.switchedAt ?? trip.startedAt) + 1)) };
+  const stamp = {
+    id: '',
+    at: toInstant(Math.max(now, Date.parse(trip.switchedAt ?? trip.startedAt) + 1)),
+  };
   const direction = otherDirection(trip.direction);
   return {
     ...none,
@@ -80,7 +87,9 @@ export function questionsOf(
   const { today } = snapshot.school;
   return {
     dayQuestion:
-      action?.type === 'start' && doubt?.days ? { direction: action.direction, days: doubt.days } : null,
+      action?.type === 'start' && doubt?.days
+        ? { direction: action.direction, days: doubt.days }
+        : null,
     // Dates are slow to work out, and this runs within every tap.
     possibleDays:
       earlier?.possibleDays[0] === today

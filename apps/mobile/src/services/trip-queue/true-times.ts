@@ -100,7 +100,12 @@ export function startInQuestion(entries: readonly Entry[]): Entry | undefined {
 }
 
 /** That Start and the taps around it, on the day that the driver gave, at the same time of day. */
-export function movedToDay(entries: readonly Entry[], day: string, now: number, dayOf: DayOf): Entry[] {
+export function movedToDay(
+  entries: readonly Entry[],
+  day: string,
+  now: number,
+  dayOf: DayOf,
+): Entry[] {
   const start = startInQuestion(entries);
   const spell = spellsOf(entries).find((it) => start && it.entries.includes(start));
   if (!start || !spell?.days?.includes(day)) return [];

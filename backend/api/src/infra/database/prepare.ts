@@ -7,7 +7,7 @@ import { lockForMigration } from './migration-lock';
 import { schools, storeInfo } from './schema';
 
 /** Raise it with any migration that an earlier release could not work with. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** The fingerprint after a restore without the secret. The next server to start gives its own. */
 export const NO_SECRET_YET = '';

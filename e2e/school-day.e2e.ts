@@ -1,6 +1,6 @@
 import { expect, seedSchool, test, type Phone, type SeededSchool } from './support';
 import { signIn } from './support/entry';
-import { choose, fill, tapOnFlag } from './support/fleet';
+import { choose, fill, flagNames, seeLevel, tapOnFlag } from './support/fleet';
 import { exported } from './support/register';
 
 const BUSES = [
@@ -22,38 +22,32 @@ async function driverOf(school: SeededSchool, number: string, name: string) {
 
 /** What the transporter sees and does, each from the Bus List and back to it. */
 function deskOf(phone: Phone) {
-  const toggleFlags = () => choose(phone, 'checkbox', 'Needs attention');
-  async function onFlag(text: string, button: string, act: () => Promise<unknown>) {
-    await toggleFlags();
-    await tapOnFlag(phone, text, button);
+  const back = () => phone.tap(/^Back$/);
+  async function inLevel(level: string, act: () => Promise<unknown>) {
+    await phone.tap(new RegExp(`^${level}: \\d+$`));
+    await phone.see(`${level} (`);
     await act();
-    await toggleFlags();
+    await back();
   }
+  const listed = async () => (await flagNames(phone)).map(firstName).sort();
   return {
-    async seesUnaccounted(...names: string[]) {
-      await phone.tap(new RegExp(`^${names.length} unaccounted$`));
-      await phone.see(`Unaccounted (${names.length})`);
-      const rows = phone.page.getByTestId('named-child');
-      await expect.poll(async () => (await rows.allInnerTexts()).map(firstName)).toEqual(names);
-      await phone.tap(/^Back$/);
+    async seesActNow(...names: string[]) {
+      await seeLevel(phone, `Act now: ${names.length}`);
+      await expect.poll(listed).toEqual(names);
     },
-    sees: (figure: string) =>
-      phone.page.getByRole('button', { name: figure, exact: true }).waitFor(),
-    countsLateMarks: () =>
-      onFlag('Marks arrived after the end', 'Count late marks', () =>
-        phone.see('are on the record'),
-      ),
-    matches: (guest: string, child: string) =>
-      onFlag('A guest to match', `Match ${guest}`, async () => {
-        await phone.tap(child);
-        await phone.tap(/^Match$/);
+    sees: (figure: string) => seeLevel(phone, figure),
+    taps: (level: string, flag: string, button: string) =>
+      inLevel(level, async () => {
+        await tapOnFlag(phone, flag, button);
+        await phone.seeNo(button);
       }),
-    resolves: (flag: string, finding: string, { note = '', children = [] as string[] } = {}) =>
-      onFlag(flag, 'Resolve', async () => {
-        for (const name of children) await choose(phone, 'checkbox', name);
+    answers: (level: string, flag: string, finding: string, note = '') =>
+      inLevel(level, async () => {
+        await tapOnFlag(phone, flag, 'Answer');
         await choose(phone, 'radio', finding);
         await fill(phone, { 'Note (optional)': note });
         await phone.tap('Save');
+        await phone.seeNo('What happened?');
       }),
   };
 }
@@ -68,7 +62,7 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   const three = await driverOf(school, '3', 'Ravi');
   const four = await driverOf(school, '4', 'Tove');
   // Tall, so that the whole list of flags is drawn.
-  await phone.page.setViewportSize({ width: 360, height: 1400 });
+  await phone.page.setViewportSize({ width: 360, height: 2000 });
   await signIn(phone, school);
   const desk = deskOf(phone);
 
@@ -79,20 +73,17 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   for (const driver of [two, three, four]) await driver.mark(driver.all);
   await desk.sees('10 on a bus');
   await desk.sees('1 explained');
-  await desk.seesUnaccounted();
+  await desk.seesActNow();
 
   // Bus 2 breaks down. Bus 3 takes two of its children as guests, and Gus's mother fetches him.
   await two.explain(two.all, 'transferred');
-  for (const guest of ['Eli', 'Fay']) await three.addGuest(guest);
+  for (const guest of ['Eli Eze', 'Fay Fischer']) await three.addGuest(guest);
   for (const driver of [one, two, three, four]) await driver.end();
-  await desk.seesUnaccounted('Eli', 'Fay', 'Gus');
-  await desk.matches('Eli', 'Eli Eze');
-  await desk.matches('Fay', 'Fay Fischer');
-  await desk.seesUnaccounted('Gus');
-  await desk.resolves('Moved to another bus, and not found', 'Handed over to an adult', {
-    note: 'His mother drove him in',
-  });
-  await desk.seesUnaccounted();
+  await desk.seesActNow('Eli', 'Fay', 'Gus');
+  for (const name of ['Eli Eze', 'Fay Fischer']) await desk.taps('Check', name, `This is ${name}`);
+  await desk.seesActNow('Gus');
+  await desk.answers('Act now', 'Gus', 'Handed over to an adult', 'His mother drove him in');
+  await desk.seesActNow();
 
   // Going home, Sam taps Dev by mistake, and finds nobody at Cleo's stop.
   for (const driver of [one, two, three]) {
@@ -101,9 +92,9 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   }
   await one.mark(one.called('Ada', 'Ben'), 'dropped');
   await one.explain(one.called('Cleo'), 'returned');
-  await desk.seesUnaccounted('Cleo');
+  await desk.seesActNow('Cleo');
   await one.end();
-  await desk.seesUnaccounted('Cleo', 'Dev');
+  await desk.seesActNow('Cleo', 'Dev');
 
   // Bus 2's trip is ended while a phone still holds two drops. Bus 4 has never started.
   await two.mark(two.called('Eli'), 'dropped');
@@ -111,21 +102,18 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   await two.mark(two.called('Fay', 'Gus'), 'dropped');
   await three.mark(three.all, 'dropped');
   await three.end();
-  await desk.seesUnaccounted('Cleo', 'Dev', 'Fay', 'Gus', 'Kit', 'Lea');
+  await desk.seesActNow('Cleo', 'Dev', 'Fay', 'Gus');
   await desk.sees('1 not started');
 
-  await desk.countsLateMarks();
-  await desk.seesUnaccounted('Cleo', 'Dev', 'Kit', 'Lea');
-  await desk.resolves('Ended with a child not dropped', 'Absent', { note: 'Off sick all day' });
-  await desk.seesUnaccounted('Cleo', 'Kit', 'Lea');
-  await desk.resolves('Find out who has the child', 'Handed over to an adult', {
-    note: 'Her aunt',
-  });
-  await desk.seesUnaccounted('Kit', 'Lea');
-  await desk.resolves('has no ride home', 'Collected by an adult', { children: ['Kit', 'Lea'] });
-  await desk.resolves('whether the bus is running', 'The bus is not running');
-  await desk.seesUnaccounted();
-  await phone.see('Needs attention (0)');
+  await desk.taps('Check', 'Marks arrived after the end', 'Count late marks');
+  await desk.seesActNow('Cleo', 'Dev');
+  await desk.answers('Act now', 'Dev', 'was a mistake', 'Off sick all day');
+  await desk.answers('Act now', 'Cleo', 'Handed over to an adult', 'Her aunt');
+  await desk.seesActNow();
+  for (const name of ['Kit', 'Lea']) await desk.answers('Check', name, 'Collected by an adult');
+  await phone.see('Not all clear');
+  await desk.answers('Check', 'The bus has not started', 'Not running today');
+  await phone.see(/^All clear$/);
   await desk.sees('7 dropped');
   await desk.sees('4 explained');
 
@@ -142,7 +130,7 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
       '3 Hana boarded, 3 Ivo boarded, 3 Eli boarded, 3 Fay boarded, 4 Kit boarded, 4 Lea boarded',
   );
   expect(register('from_school').join(', ')).toBe(
-    '1 Ada dropped, 1 Ben dropped, 1 Cleo not_dropped returned, 1 Dev not_marked absent, ' +
+    '1 Ada dropped, 1 Ben dropped, 1 Cleo not_dropped returned, 1 Dev not_marked, ' +
       '2 Eli dropped, 2 Fay dropped, 2 Gus dropped, 3 Hana dropped, 3 Ivo dropped, ' +
       '4 Kit not_marked collected, 4 Lea not_marked collected',
   );
@@ -153,13 +141,13 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
     )!;
   expect(rowOf('to_school', '3', 'Eli')).toMatchObject({
     student_id: 'S5',
-    guest: 'yes, typed as Eli',
+    guest: 'yes, typed as Eli Eze',
     marked_by: 'Ravi',
   });
   expect(rowOf('to_school', '2', 'Gus').correction).toMatch(/handed_over.*His mother drove him in/);
   expect(rowOf('from_school', '1', 'Cleo').correction).toMatch(/handed_over.*Her aunt/);
   const { correction } = rowOf('from_school', '1', 'Dev');
   expect(correction).toContain(school.transporter.email);
-  expect(correction).toMatch(/not_dropped to absent.*sets aside boarded \d{4}.*Off sick all day/);
+  expect(correction).toMatch(/not_dropped to not_marked.*sets aside boarded \d{4}.*Off sick all day/);
   expect(rowOf('from_school', '2', 'Fay').refused).toMatch(/^dropped .*trip_ended, counted later/);
 });

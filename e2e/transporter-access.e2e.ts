@@ -53,7 +53,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await morning.start('to_school');
     await morning.mark((await school.children('2')).slice(0, 12));
     const riders = (await school.children('7')).slice(0, 2);
-    await afternoon.start('from_school');
+    await afternoon.line.startTrip('from_school', { driverName: afternoon.name, driverPhone: '+44 7700 900123' });
     await afternoon.mark(riders);
     await afternoon.end();
     await morning.addGuest('Mei');
@@ -67,7 +67,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await signIn(phone, school);
     await check('bus-list', '18/40');
     await phone.tap('1 flag at your other schools');
-    await check('school-picker', '1 flag · 1 unaccounted');
+    await check('school-picker', 'Act now: 1');
     await phone.tap(/^Back$/);
     await phone.tap('13 on a bus');
     await check('on-a-bus', 'trip not ended');
@@ -76,16 +76,17 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('buses', 'Buses ended');
     await phone.tap(/^Back$/);
 
-    await choose(phone, 'checkbox', 'Needs attention');
-    await check('flags', 'have the bus searched');
-    await tapOnFlag(phone, 'have the bus searched', 'Resolve');
-    await choose(phone, 'checkbox', 'Maximiliana');
-    await check('resolve', 'Which children?');
+    await phone.tap(/^Act now: 2$/);
+    await check('flags', 'Act now (2)');
+    await tapOnFlag(phone, 'Maximiliana', 'Answer');
+    await phone.tap('I’m on it');
+    await check('flag', 'is on it');
     await choose(phone, 'radio', 'Collected by an adult');
     await fill(phone, { 'Note (optional)': 'Her father came to the gate before the bus left.' });
-    await check('resolve-note', 'Note (optional)');
+    await check('answer', 'This takes back');
     await phone.tap('Save');
-    await choose(phone, 'checkbox', 'Needs attention');
+    await phone.see('Act now (1)');
+    await phone.tap(/^Back$/);
 
     await openBus(phone, '2');
     await check('running-trip', 'Boarded');
@@ -99,7 +100,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await openBus(phone, '7');
     await check('ended-trip', 'was refused');
     await phone.text('was refused').scrollIntoViewIfNeeded();
-    await check('students', 'Resolved and corrected');
+    await check('students', 'Answered and corrected');
     await phone.tap('Driver QR');
     await check('driver-qr', 'Issued');
     await phone.tap('Regenerate QR');
@@ -111,17 +112,17 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Find a child');
     await fill(phone, { 'Child’s name': 'ma' });
     await check('find-a-child', 'Maximiliana');
-    await phone.tap('Maximiliana');
+    await phone.tap(/^Maximiliana/);
     await check('child', 'Her father came to the gate');
     await phone.text('Her father came to the gate').scrollIntoViewIfNeeded();
     await check('corrected-ride', 'set aside by a correction');
-    await phone.tap(/^Correct$/);
+    await phone.page.getByRole('button', { name: 'Correct' }).last().tap();
     await check('correct', 'What happened?');
     for (let screens = 3; screens > 0; screens--) await phone.tap(/^Back$/);
 
     await phone.tap('Account');
     await check('account', 'Linked schools');
-    await phone.page.getByRole('switch').tap();
+    await phone.page.getByRole('switch', { name: 'Two-factor' }).tap();
     await check('two-factor', 'Or enter this key');
     await phone.tap(/^Back$/);
     await phone.tap('Change password');
@@ -170,7 +171,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await driver.mark((await school.children('7')).slice(0, 2));
     await driver.end();
     await driver.start('to_school');
-    await check('flagged', 'Ended with a child not dropped');
+    await check('flagged', 'Boarded, and not dropped');
     await openBus(phone, '7');
     await check('earlier-trip', 'no drop recorded');
     await phone.tap(/^Back$/);
@@ -179,7 +180,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     const { secret } = await account.setUpTwoFactor();
     await account.confirmTwoFactor({ code: new TOTP({ secret }).generate() });
     await phone.tap('Account');
-    await phone.page.getByRole('switch', { checked: true }).tap();
+    await phone.page.getByRole('switch', { name: 'Two-factor', checked: true }).tap();
     await check('two-factor-off', 'Your password alone');
     await phone.tap(/^Back$/);
     await phone.tap(/^Back$/);

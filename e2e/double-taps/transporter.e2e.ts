@@ -1,7 +1,7 @@
 import { TOTP } from 'otpauth';
 import { expect, officeOf, seedSchool, test, type SeededSchool } from '../support';
 import { enterCode, pickSchool, signIn, turnTwoFactorOn } from '../support/entry';
-import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus, missTheMorning } from '../support/fleet';
+import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus } from '../support/fleet';
 import { walk, WALKER, type Row } from './walk';
 
 const BUS_LIST = 'Find a child';
@@ -117,13 +117,6 @@ test('so it is while reopening a flag', async ({ server, openPhone }) => {
     ['Reopen', 'will be taken back'],
     ['Reopen the flag', 'Reopened:'],
   ]);
-});
-
-test('so it is on a day with no buses', async ({ server, openPhone }) => {
-  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
-  await missTheMorning(school);
-  await signIn(phone, school);
-  await walk(phone, [['No buses today', 'This ends if one starts.']]);
 });
 
 test('so it is from enrolment to sign-out', async ({ server, openPhone }) => {

@@ -1,6 +1,7 @@
 import { expect } from '../support';
 import { signIn } from '../support/entry';
 import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus, openBus, seeLevel } from '../support/fleet';
+import { onHoliday } from '../support/holiday';
 import type { Row, Scene } from './row';
 
 async function findings({ school }: Scene) {
@@ -123,9 +124,8 @@ export const fleetRows: Row[] = [
   {
     route: 'POST /schools/{schoolId}/no-buses',
     outcome: 'the question is found to be answered',
-    async play(scene) {
-      const { school, phone, losingReply } = scene;
-      await missTheMorning(school);
+    ownServer: onHoliday,
+    async play({ school, phone, losingReply }) {
       await signIn(phone, school);
       await losingReply(() => phone.tap('No buses today'));
       await phone.see('This ends if one starts.');

@@ -1,5 +1,5 @@
 import type { Phone, SeededSchool } from '../support';
-import type { ServerAddress } from '../support/server';
+import type { BuiltServer, ServerAddress } from '../support/server';
 
 export interface Scene {
   server: ServerAddress;
@@ -16,5 +16,7 @@ export interface Row {
   /** As in the OpenAPI document, such as `POST /buses/{busId}/driver-code`. */
   route: string;
   outcome: string;
+  /** For a scene that the shared server cannot set. */
+  ownServer?(): Promise<{ server: BuiltServer; school: SeededSchool }>;
   play(scene: Scene): Promise<void>;
 }

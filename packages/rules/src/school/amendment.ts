@@ -1,11 +1,11 @@
 import type { ChildRecord, ChildStatus, RecordKind, Student, Trip } from '@school-transport/types';
 import { hasBoarded } from '../child-state';
+import { guestOf } from '../marking';
 import { PART_OF } from '../records';
 import { toInstant } from '../time';
-import { riderIdOf, type DayRide } from './child-days';
-import type { ChildFacts, CorrectionLine, RecordFacts, RefusalFacts, TripFacts } from './facts';
-import { isDispute } from './gaps';
-import { statedWithNoTrip } from './no-trip';
+import type { ChildFacts, Children, CorrectionLine, RecordFacts, RefusalFacts, TripFacts } from './facts';
+import { statedWithNoTrip } from './lines';
+import type { DayRide } from './rides';
 
 /** Who makes a correction, when, and under which id. */
 export interface Author {
@@ -27,6 +27,8 @@ export interface Amendment {
   /** One with no review awaits it again. */
   reviews: Pick<RefusalFacts, 'id' | 'review' | 'declinedBy'>[];
   match?: { guestId: string; childId: string | null };
+  /** The trip becomes void at this moment. */
+  voidedAt?: string;
 }
 
 export function noAmendment(tripId: string | null): Amendment {
@@ -53,10 +55,10 @@ export function lineOf(
   return { busId, busNumber, date, direction, tripId, ...stamp, ...unsaid, ...said };
 }
 
-export function lineFor(author: Author, ride: DayRide, said: Said): CorrectionLine {
-  const { run, child, state } = ride;
-  const whom = { riderId: riderIdOf(ride), childId: child.guest ? null : child.id };
-  return lineOf(author, run, { ...whom, childName: child.name, was: state.status, ...said });
+export function lineFor(author: Author, ride: DayRide, children: Children, said: Said): CorrectionLine {
+  const { run, riderId, childId, guestName, recorded: was } = ride;
+  const childName = children.get(childId ?? '')?.name ?? guestName ?? null;
+  return lineOf(author, run, { riderId, childId, childName, was, ...said });
 }
 
 export function riderOf(student: ChildFacts, { busId, direction }: TripFacts): Student {
@@ -72,7 +74,7 @@ export function riderOf(student: ChildFacts, { busId, direction }: TripFacts): S
 }
 
 /** The records that give a status. */
-function kindsOf(status: ChildStatus): RecordKind[] {
+export function kindsOf(status: ChildStatus): RecordKind[] {
   if (status === 'not_marked') return [];
   if (status === 'on_bus' || status === 'not_dropped' || status === 'boarded') return ['boarded'];
   return hasBoarded(status) ? ['boarded', status] : [status];
@@ -107,53 +109,32 @@ function correctedRecords(
   return [...setAside, ...made];
 }
 
-/** A transporter's word on a child ends any dispute between phones about them. */
-export function endDisputes(amendment: Amendment, ride: DayRide): void {
-  for (const tap of ride.trip?.refusals ?? []) {
-    if (tap.studentId !== riderIdOf(ride) || !isDispute(tap)) continue;
-    amendment.reviews.push({ id: tap.id, review: 'not_counted' });
-  }
-}
-
 /** What is said of a child on a trip needs them on it, to show in their history and the register. */
-export function joinTrip(
-  amendment: Amendment,
-  { trip, rider }: DayRide,
-  student?: ChildFacts,
-): void {
-  if (trip && !rider && student) amendment.riders.push(riderOf(student, trip));
+export function amendmentFor({ run, trip, rider, riderId, guestName }: DayRide, children: Children): Amendment {
+  const amendment = noAmendment(run.tripId);
+  const student = children.get(riderId);
+  if (!trip || rider) return amendment;
+  if (guestName) amendment.riders.push(guestOf({ id: riderId, name: guestName }));
+  else if (student) amendment.riders.push(riderOf(student, trip));
+  return amendment;
 }
 
-export function setStatus(
-  amendment: Amendment,
-  author: Author,
-  { ride, student }: { ride: DayRide; student: ChildFacts | undefined },
-  status: ChildStatus,
-): void {
-  const { trip, standing } = ride;
-  if (!trip) return;
-  joinTrip(amendment, ride, student);
-  const riderId = riderIdOf(ride);
-  amendment.records.push(...correctedRecords(author, trip, { standing, riderId }, status));
-  endDisputes(amendment, ride);
+export function withStatus(author: Author, ride: DayRide, children: Children, status: ChildStatus): Amendment {
+  const records = ride.trip ? correctedRecords(author, ride.trip, ride, status) : [];
+  return { ...amendmentFor(ride, children), records };
 }
 
 /**
- * What transporters said before a trip started, such as "collected by an adult", goes on that trip
- * so that its driver sees it. `lines` are those of its run and its riders; `childIds` tells whose
- * now belong to the trip.
+ * What transporters said of a run before it had a trip joins that trip. A reason for not riding goes
+ * on its record, so that the driver sees it. A ride does not: the driver's taps now tell of that.
+ * `lines` are those of the trip's run and riders.
  */
-export function carryOver(
-  trip: Trip,
-  lines: readonly CorrectionLine[],
-  stamp: Pick<Author, 'now' | 'newId'>,
-): { childIds: string[]; amendment: Amendment } {
+export function carryOver(trip: Trip, lines: readonly CorrectionLine[], stamp: Pick<Author, 'newId'>): Amendment {
   const excused = statedWithNoTrip(lines).filter(({ status }) => !hasBoarded(status));
-  const records = excused.flatMap(({ line: { id, riderId }, status }) =>
-    correctedRecords({ ...stamp, id }, trip, { standing: {}, riderId: riderId ?? '' }, status),
+  const records = excused.flatMap(({ line: { id, riderId, at }, status }) =>
+    correctedRecords({ ...stamp, id, now: Date.parse(at) }, trip, { standing: {}, riderId: riderId ?? '' }, status),
   );
-  const childIds = excused.flatMap(({ line }) => line.childId ?? []);
-  return { childIds, amendment: { ...noAmendment(trip.id), records } };
+  return { ...noAmendment(trip.id), records };
 }
 
 /**

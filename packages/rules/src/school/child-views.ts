@@ -1,75 +1,67 @@
-import {
-  HISTORY_DAYS,
-  MOST_EVENTS_SHOWN,
-  type ChildHistory,
-  type FoundChild,
-  type PastRide,
-} from '@school-transport/types';
+import { MOST_EVENTS_SHOWN, type ChildHistory, type FoundChild, type PastRide } from '@school-transport/types';
 import { groupBy } from '../group-by';
-import { addDays } from '../school-day';
 import { toInstant } from '../time';
-import { bareMarks, listingOf } from './bus-detail';
-import {
-  blankRide,
-  byRideOrder,
-  refOf,
-  riderIdOf,
-  rideView,
-  tellingRides,
-  type DayRide,
-} from './child-days';
-import type { ChildFacts, RecordFacts, TripFacts } from './facts';
-import { choicesFor } from './findings';
-import { tappedOf } from './flags';
-import type { Reading } from './reading';
+import { listingOf, type Fleet } from './bus-views';
+import { personKey } from './day';
+import type { ChildFacts, Excerpt, RecordFacts, StoredFlag } from './facts';
+import { choicesFor, firstDayKept, takenBack } from './findings';
+import { childOf, flagView, refOf, rideView, whereaboutsView } from './flag-views';
+import { correctionViews } from './lines';
+import { blankRide, byRideOrder, rideOnRun, ridesIn, tappedOf, type DayRide } from './rides';
 import { DIRECTIONS } from './runs';
-import { correctionViews } from './today';
 
-/** The first day that a history shows, and that can be corrected. */
-export function firstDayKept(today: string): string {
-  return addDays(today, -HISTORY_DAYS);
+/** Some children's rides, and their open flags, whose trips and lines the excerpt also holds. */
+export interface ChildExcerpt extends Excerpt {
+  open: StoredFlag[];
 }
 
-function ridesOfStudent({ days }: Reading, { id }: ChildFacts): DayRide[] {
-  return days.flatMap(({ student, rides }) => (student?.id === id ? rides : [])).sort(byRideOrder);
-}
+type School = Omit<Fleet, 'flagCounts'>;
 
-function lastEventOf(rides: DayRide[]): FoundChild['lastEvent'] {
-  const ride = rides.filter(({ standing }) => standing.boarding).at(-1);
-  if (!ride?.standing.boarding) return null;
-  const { droppedAt } = bareMarks(ride);
-  const { direction, busNumber } = ride.run;
-  const at = droppedAt ?? ride.standing.boarding.markedAt;
-  return { kind: droppedAt ? 'dropped' : 'boarded', at, direction, busNumber };
-}
-
-/** A child who has left the roster is found only while they are on a bus or flagged. */
-export function foundChildOf(reading: Reading, student: ChildFacts): FoundChild | undefined {
-  const { runs, facts, days } = reading;
-  const rides = ridesOfStudent(reading, student);
-  const flagged = rides.filter(({ gap }) => gap).at(-1);
-  const isRiding = rides.some(({ trip }) => trip?.state === 'in_progress');
-  if (!student.onRoster && !flagged && !isRiding) return undefined;
-
-  const told = days.flatMap((day) =>
-    day.student?.id === student.id ? tellingRides(day, runs.now) : [],
+/** Those that are stored, and a blank one wherever a flag looks for the child. */
+function ridesOf(excerpt: ChildExcerpt, all: DayRide[], id: string, isGuest: boolean): DayRide[] {
+  const isTheirs = (it: Pick<DayRide, 'childId'> & { riderId: string | null }): boolean =>
+    isGuest ? !it.childId && it.riderId === id : it.childId === id;
+  const rides = all.filter(
+    (ride) =>
+      isTheirs(ride) &&
+      // Being listed on a cancelled trip is no ride, and nor is a guest's boarding that was undone.
+      !((ride.guestName || ride.trip?.state === 'void') && ride.recorded === 'not_marked' && ride.lines.length + ride.refusals.length === 0),
   );
-  const latest = flagged ?? told.sort(byRideOrder).at(-1);
-  const seat = student.seats.to_school ?? student.seats.from_school;
-  const bus = runs.buses.get(seat?.busId ?? rides.at(-1)?.run.busId ?? '');
-  if (!bus) return undefined;
-  const { id, number, routeName, capacity } = bus;
-  return {
-    ...refOf(student),
-    stopName: seat?.stopName ?? '',
-    stopOrder: seat?.stopOrder ?? 0,
-    school: facts.school,
-    bus: { id, number, routeName, capacity },
-    listing: listingOf(runs, student),
-    onRoster: student.onRoster,
-    ride: latest ? rideView(latest) : null,
-    lastEvent: lastEventOf(rides),
-  };
+  for (const flag of excerpt.open.filter(isTheirs)) {
+    const isThere = ({ run }: DayRide): boolean =>
+      run.busId === flag.busId && run.date === flag.date && run.direction === flag.direction;
+    if (!rides.some(isThere)) rides.push(rideOnRun(excerpt, flag, flag.riderId ?? id));
+  }
+  return rides.sort(byRideOrder);
+}
+
+/** A child who has left the roster is found only while they are on a trip, looked for, or flagged. */
+export function foundChildren({ school, days, buses }: School, excerpt: ChildExcerpt, students: ChildFacts[]): FoundChild[] {
+  const all = ridesIn(excerpt);
+  return students.flatMap((student) => {
+    const rides = ridesOf(excerpt, all, student.id, false);
+    const views = rides.map((ride) => rideView(ride, excerpt.open));
+    const flagged = views.filter(({ flag }) => flag).at(-1);
+    const isRiding = rides.some(({ trip }) => trip?.state === 'in_progress');
+    if (!student.onRoster && !flagged && !isRiding && !days[0].children.get(student.id)?.awaits) return [];
+    const told = views.filter(({ status, resolved }) => status !== 'not_marked' || resolved);
+    const seat = student.seats.to_school ?? student.seats.from_school;
+    const busId = seat?.busId ?? rides.at(-1)?.run.busId ?? student.usualBusId;
+    const bus = buses.find(({ id }) => id === busId);
+    if (!bus) return [];
+    const { id, number, routeName, capacity } = bus;
+    return {
+      ...refOf(student),
+      stopName: seat?.stopName ?? '',
+      stopOrder: seat?.stopOrder ?? 0,
+      school,
+      bus: { id, number, routeName, capacity },
+      listing: listingOf(student),
+      onRoster: student.onRoster,
+      ride: flagged ?? told.filter(({ status }) => status === 'on_bus').at(-1) ?? told.at(-1) ?? null,
+      whereabouts: whereaboutsView(days, student.id),
+    };
+  });
 }
 
 function recordView(record: RecordFacts): PastRide['records'][number] {
@@ -84,83 +76,60 @@ function recordView(record: RecordFacts): PastRide['records'][number] {
   };
 }
 
-export type OffsetOf = (trip: TripFacts) => number;
-
-function pastRide(
-  { facts }: Reading,
-  ride: DayRide,
-  offsetOf: OffsetOf,
-  firstDay: string,
-): PastRide {
-  const { run, trip } = ride;
-  const riderId = riderIdOf(ride);
-  const ofRider = <Item extends { studentId?: string }>(items: Item[] = []): Item[] =>
-    items.filter(({ studentId }) => studentId === riderId).slice(-MOST_EVENTS_SHOWN);
-  const lines = facts.corrections.filter(
-    (line) =>
-      line.riderId === riderId &&
-      line.busId === run.busId &&
-      line.date === run.date &&
-      line.direction === run.direction,
-  );
+function pastRide({ school, days: [today] }: School, ride: DayRide, open: StoredFlag[]): PastRide {
+  const { run, trip, riderId, refusals, lines } = ride;
+  const mayHaveRun = run.date < school.today || today.runs.missedAt(run.busId, run.direction) !== undefined;
+  const choices = run.date >= firstDayKept(school.today) ? choicesFor(ride, mayHaveRun) : [];
   return {
-    ...rideView(ride),
-    utcOffsetMinutes: trip ? offsetOf(trip) : facts.school.utcOffsetMinutes,
+    ...rideView(ride, open),
+    utcOffsetMinutes: trip?.utcOffsetMinutes ?? school.utcOffsetMinutes,
     driverName: trip?.driverName ?? null,
-    records: ofRider(trip?.records).map(recordView),
-    refused: ofRider(trip?.refusals.filter(({ review }) => review !== 'counted')).map((tap) => ({
-      id: tap.id,
-      tapped: tappedOf(tap),
-      reason: tap.reason,
-      at: tap.tappedAt,
-    })),
+    records: (trip?.records ?? []).filter(({ studentId }) => studentId === riderId).slice(-MOST_EVENTS_SHOWN).map(recordView),
+    refused: refusals
+      .filter(({ review }) => review !== 'counted')
+      .slice(-MOST_EVENTS_SHOWN)
+      .map((tap) => ({ id: tap.id, tapped: tappedOf(tap), reason: tap.reason, at: tap.tappedAt })),
     corrections: correctionViews(lines).slice(0, MOST_EVENTS_SHOWN),
-    choices: run.date >= firstDay ? choicesFor(ride) : [],
+    choices: choices.map((status) => {
+      const [record] = takenBack(ride, status).map(recordView);
+      return { status, takesBack: record ? { kind: record.kind, at: record.at } : null };
+    }),
   };
 }
 
 /** Today's runs for which the child is listed, and of which nothing is there yet. */
-function ridesToCome({ runs }: Reading, student: ChildFacts, rides: DayRide[]): DayRide[] {
-  const date = runs.today;
+function ridesToCome({ days: [{ facts, runs }] }: School, student: ChildFacts, rides: DayRide[]): DayRide[] {
+  const { date } = facts;
   return DIRECTIONS.flatMap((direction) => {
-    const busId = student.onRoster && student.seats[direction]?.busId;
-    const isThere = ({ run }: DayRide): boolean =>
-      run.date === date && run.direction === direction && run.busId === busId;
-    if (!busId || rides.some((ride) => isThere(ride) && ride.trip?.state !== 'void')) return [];
-    return blankRide(runs, refOf(student), { busId, date, direction });
+    const seat = student.seats[direction];
+    const isThere = ({ run, trip }: DayRide): boolean =>
+      run.date === date && run.direction === direction && run.busId === seat?.busId && trip?.state !== 'void';
+    if (!seat || rides.some(isThere)) return [];
+    const { busId, busNumber } = seat;
+    const { tripId, trip } = runs.runOf(busId, direction);
+    return blankRide({ busId, busNumber, date, direction, tripId }, student.id, trip);
   });
 }
 
-/** `id` is a student's, or else a guest's. The facts must hold their last 30 days. */
-export function historyOf(
-  reading: Reading,
-  id: string,
-  offsetOf: OffsetOf,
-): ChildHistory | undefined {
-  const { facts, runs, days, flags } = reading;
-  const student = facts.children.find((child) => child.id === id);
-  const rides = student
-    ? ridesOfStudent(reading, student)
-    : days.flatMap((day) => day.rides.filter(({ rider }) => rider?.guest && rider.id === id));
-  const matched = facts.children.find((child) => child.id === rides[0]?.rider?.matchedTo);
-  if (!student && matched) return historyOf(reading, matched.id, offsetOf);
-  const child = student ? refOf(student) : rides[0]?.child;
+/** `id` is a student's, or else that of a guest with no match. The excerpt must hold their last 30 days. */
+export function historyOf(of: School, excerpt: ChildExcerpt, id: string): ChildHistory | undefined {
+  const { school, days } = of;
+  const student = excerpt.children.get(id);
+  const rides = ridesOf(excerpt, ridesIn(excerpt), id, !student);
+  const child = student ? refOf(student) : rides[0] && childOf(rides[0], excerpt.children);
   if (!child) return undefined;
-
-  const firstDay = firstDayKept(runs.today);
-  const shown = [...rides, ...(student ? ridesToCome(reading, student, rides) : [])]
-    .filter(({ run, gap }) => gap ?? run.date >= firstDay)
+  const open = excerpt.open.filter((flag) => (student ? flag.childId : flag.riderId) === id);
+  const shown = [...rides, ...(student ? ridesToCome(of, student, rides) : [])]
     .sort(byRideOrder)
-    .map((ride) => pastRide(reading, ride, offsetOf, firstDay));
+    .map((ride) => pastRide(of, ride, open))
+    .filter(({ date, flag }) => flag ?? date >= firstDayKept(school.today));
+  const { onRoster = false, guardianPhone, medicalNote } = student ?? {};
   return {
-    child: { ...child, onRoster: student?.onRoster ?? false, listing: listingOf(runs, student) },
-    school: facts.school,
-    flags: flags
-      .map(({ flag }) => ({ ...flag, children: flag.children.filter((each) => each.id === id) }))
-      .filter(({ children }) => children.length > 0),
-    days: [...groupBy(shown, ({ date }) => date)]
-      .map(([date, rides]) => ({ date, rides }))
-      .reverse(),
-    serverTime: toInstant(facts.now),
+    child: { ...child, onRoster, listing: listingOf(student), guardianPhone, medicalNote },
+    whereabouts: whereaboutsView(days, student ? id : personKey(rides[0] as DayRide)),
+    school,
+    flags: open.map((flag) => flagView(flag, excerpt)),
+    days: [...groupBy(shown, ({ date }) => date)].map(([date, rides]) => ({ date, rides })).reverse(),
+    serverTime: toInstant(days[0].facts.now),
   };
 }

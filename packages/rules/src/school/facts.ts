@@ -1,11 +1,13 @@
 import type {
   Bus,
+  BusStop,
   ChildRecord,
   ChildStatus,
-  ClockedSchool,
   CorrectionKind,
   Direction,
+  Flag,
   FlagKind,
+  PlanReason,
   Refusal,
   Run,
   Student,
@@ -13,62 +15,79 @@ import type {
   Trip,
 } from '@school-transport/types';
 
-/**
- * What is stored of a school, as far as a question needs it. Any child may be left out of a day,
- * but never in part: a child who is on one of a day's trips here is on all that they rode that day.
- */
-export interface SchoolFacts {
-  school: ClockedSchool;
+/** What is stored of one school on one date. Times that are numbers are in milliseconds. */
+export interface DayFacts {
+  date: string;
+  /** The date's first moment. */
+  startsAt: number;
   now: number;
-  buses: BusFacts[];
-  /** Today's and yesterday's, whole. A question about some children needs them if `turnsOnRounds`. */
-  rounds: RoundFacts[];
-  /** At least those made while a bus was overdue from school, today or yesterday. */
-  delistings: Delisting[];
-  /** At least those of `rounds` whose bus lists one of `children`, or has delisted one. */
+  buses: BusDay[];
+  /** By bus. One that is left out has no history. */
+  habits: ReadonlyMap<string, Record<Direction, Habit>>;
+  /** By child, for everyone with a ride or a plan that day. */
+  due: ReadonlyMap<string, Due>;
+  helpRequests: { id: string; busId: string; tripId: string | null; receivedAt: string }[];
+  /** The runs for which a phone has said that it holds taps. */
+  held: { busId: string; direction: Direction }[];
+  /** When flags were first stored, for a school with data from before that. */
+  carriedOverAt?: number;
+}
+
+/** It is never changed, only replaced, so that what is worked out from it can be kept. */
+export interface BusDay {
+  id: string;
+  number: string;
+  /** How many children are due on it. None, once it has left the roster. */
+  listed: Record<Direction, number>;
   trips: TripFacts[];
-  /** Whomever the trips, their refusals and the corrections name, if the school has them. */
-  children: ChildFacts[];
   /** Oldest first. */
-  corrections: CorrectionLine[];
+  lines: CorrectionLine[];
+}
+
+/** What a bus usually does in one direction. */
+export interface Habit {
+  /** From the first boarding until the trip is overdue. */
+  minutes: number;
+  /** When its Start reaches the server on this weekday, in minutes from midnight, if it runs then. */
+  startMinute?: number;
+}
+
+/** What the roster and plans meant for a child in one direction, from one moment on. */
+export interface Booking {
+  since: number;
+  busId: string | null;
+  reason?: PlanReason;
+  /** The plan that chose the bus, if one did. */
+  plan?: { id: string; kind: 'assigned' | 'moved'; madeAt: number };
+}
+
+export interface Due {
+  /** As it finally stood. */
+  toSchool: Booking;
+  /** As it stood at midnight, then after each change. */
+  home: Booking[];
+  /** The changes to the ride home that came too late to be made. */
+  lateChanges: { id: string; busId: string; at: number }[];
 }
 
 export interface BusFacts extends Bus {
   active: boolean;
   hasDriverCode: boolean;
   lastHeardAt: string | null;
-  /** How many children the roster gives it. */
-  listed: Record<Direction, number>;
 }
 
-/** One day's trips in one direction, but for the cancelled. Times are in milliseconds. */
-export interface RoundFacts {
-  date: string;
-  direction: Direction;
-  trips: [busId: string, startedAt: number, endedAt: number | null][];
-}
-
-/** When the office last took a child off a bus's list from school, in milliseconds. */
-export interface Delisting {
-  childId: string;
-  busId: string;
-  at: number;
-}
-
-export interface Seat {
-  busId: string;
-  stopName: string;
-  stopOrder: number;
-}
-
-export interface ChildFacts extends Pick<Student, 'id' | 'name' | 'classSection'> {
+export interface ChildFacts extends Pick<Student, 'id' | 'name' | 'classSection' | 'medicalNote'> {
   externalId: string;
+  guardianPhone?: string;
   onRoster: boolean;
-  /** Where the roster puts them, or last did. */
-  seats: Record<Direction, Seat | null>;
-  /** How many children they are counted as today, where those with a day like theirs are left out. */
-  standsFor?: number;
+  /** The bus and stop that take them today. */
+  seats: Record<Direction, BusStop | null>;
+  /** The bus of one of their rides, for a day on which they have none. */
+  usualBusId?: string;
 }
+
+/** By id. */
+export type Children = ReadonlyMap<string, ChildFacts>;
 
 export interface RiderFacts extends Student {
   matchedTo?: string;
@@ -79,7 +98,7 @@ export interface RecordFacts extends ChildRecord {
 }
 
 /**
- * What became of a refused action. A late one that is counted, and then contradicts the record, is
+ * What became of a refused action. A late one that is counted, and then does not fit the record, is
  * `disputed` until a transporter decides. An `expired` one came before they were kept for review.
  */
 export type Review = 'counted' | 'not_counted' | 'disputed' | 'expired';
@@ -89,6 +108,8 @@ export interface RefusalFacts {
   action: Tapped | 'guest';
   /** As the phone named the child, so it may be nobody. */
   studentId?: string;
+  /** `studentId` is a child of the school. */
+  isStudent?: boolean;
   markId?: string;
   guestName?: string;
   markedBy?: string;
@@ -103,19 +124,17 @@ export interface RefusalFacts {
   receivedAt: string;
 }
 
-/** What must be read of a trip to list its flags. */
-export type Watch = 'all' | 'bus_check';
-
 export interface TripFacts extends Trip {
   busNumber: string;
   driverName: string | null;
+  driverPhone: string | null;
   busCheckedBy: string | null;
   predatesFlags: boolean;
-  /** Of a running trip that has `riders`: its first drop, whether or not of one of those. */
-  firstDropAt: string | null;
+  /** The school's, when the trip ran. */
+  utcOffsetMinutes: number;
   riders: RiderFacts[];
   records: RecordFacts[];
-  /** At least those that await review, in the order in which they came. */
+  /** In the order in which they came. */
   refusals: RefusalFacts[];
 }
 
@@ -128,8 +147,34 @@ export interface CorrectionLine extends Run {
   finding: CorrectionKind;
   was: ChildStatus | null;
   flag: FlagKind | null;
+  /** The key of the flag that it answers. */
   closes: string | null;
   note: string | null;
   by: string;
   at: string;
+}
+
+/** A flag that the facts call for. */
+export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'kind' | 'level' | 'since'> {
+  /** What it is about. A day has at most one open flag with each key. */
+  key: string;
+  /** The child or guest, as a trip names them. Null if it is about the bus. */
+  riderId: string | null;
+  childId: string | null;
+}
+
+export interface StoredFlag
+  extends WantedFlag,
+    Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged' | 'closed'> {
+  /** The driver's, where a call for help gave them. */
+  caller?: Pick<Flag, 'driverName' | 'driverPhone'>;
+}
+
+/** The part of a school's records that a view or a correction needs. */
+export interface Excerpt {
+  today: string;
+  trips: TripFacts[];
+  /** Oldest first. */
+  lines: CorrectionLine[];
+  children: Children;
 }

@@ -1,192 +1,140 @@
-import {
-  flagKindSchema,
-  type Flag,
-  type FlaggedChild,
-  type FlagKind,
-  type Run,
-  type Tapped,
-} from '@school-transport/types';
-import { groupBy } from '../group-by';
-import { isForgotten } from '../lifecycle';
-import { byBusNumber, byName } from '../names';
-import { decidingRecord } from '../records';
-import { MINUTE_MS, toInstant } from '../time';
-import { isLateAction, isRecorded, refOf, type ChildDay, type DayRide } from './child-days';
-import type { RefusalFacts, SchoolFacts, TripFacts } from './facts';
-import { findingsFor } from './findings';
-import { awaitsRideHome, disputesOf, type Closed } from './gaps';
-import { DIRECTIONS, forgottenAt, runOfTrip, type Runs } from './runs';
+import type { Direction, FlagKind, FlagLevel } from '@school-transport/types';
+import { PART_OF } from '../records';
+import { DISPUTES } from '../refusals';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../time';
+import { isBusChecked } from '../trip-times';
+import type { DayFacts, TripFacts, WantedFlag } from './facts';
+import { wouldChangeRecord } from './late-marks';
+import { awaitsReview, isLateAction, tappedOf, type DayRide } from './rides';
+import { DIRECTIONS, notStartedKey, type BusRun, type ParsedBus, type Runs } from './runs';
+import type { Alarm, RunTimes } from './whereabouts';
 
-export const SILENT_AFTER_MS = 10 * MINUTE_MS;
+/** How long after End a morning trip with no check, and a phone that holds taps, can wait. */
+const BUS_CHECK_GRACE_MS = 5 * MINUTE_MS;
+const HELD_GRACE_MS = 10 * MINUTE_MS;
 
-/** Twice a full bus. Counting the late marks counts them all, however many are named. */
-const MOST_NAMED_LATE = 200;
+type Whom = Pick<WantedFlag, 'riderId' | 'childId'>;
+type OnRun = Pick<RunTimes, 'busId' | 'direction' | 'tripId'>;
 
-/** A flag, with what resolving it needs. */
-export interface OpenFlag {
-  flag: Flag;
-  trip?: TripFacts;
-  /** Of a flag that is resolved by child. */
-  rides: DayRide[];
+/** The taps that say a child got on or off, whether or not they are on the record. */
+function doorTaps({ records, refusals }: TripFacts): Parameters<typeof isBusChecked>[1] {
+  const refused = refusals.filter(awaitsReview).flatMap((tap) => {
+    const kind = tappedOf(tap);
+    const isRepeat = records.some((it) => it.studentId === tap.studentId && it.kind === kind && !it.undone);
+    return kind === 'undo' || isRepeat ? [] : { kind, markedAt: tap.tappedAt, undone: false };
+  });
+  return [...records, ...refused].filter(({ kind, undone }) => !undone && PART_OF[kind] !== 'excuse');
 }
 
-export interface FlagSources {
-  facts: SchoolFacts;
-  runs: Runs;
-  days: ChildDay[];
-  closed: Closed;
-}
-
-export function lateActions({ refusals }: TripFacts): RefusalFacts[] {
-  return refusals.filter(isLateAction);
-}
-
-export function tappedOf({ action }: RefusalFacts): Tapped {
-  return action === 'guest' ? 'boarded' : action;
-}
-
-export function guestSubject({ run, rider }: DayRide): string {
-  return `guest ${run.tripId} ${rider?.id}`;
-}
-
-function flaggedChild(ride: DayRide, taps: RefusalFacts[]): FlaggedChild {
-  const deciding = decidingRecord(ride.standing);
-  return {
-    ...ride.child,
-    status: ride.state.status,
-    at: deciding && !deciding.untimed ? deciding.markedAt : null,
-    ...(taps.length > 0 && { tapped: [...new Set(taps.map(tappedOf))] }),
-  };
-}
-
-class FlagList {
-  private readonly byId = new Map<string, OpenFlag>();
-
-  /** `instance` tells this raising of the flag from an earlier one that was resolved. */
-  raise(kind: FlagKind, run: Run, since: number, trip?: TripFacts, instance = ''): OpenFlag {
-    const id = flagId(kind, run, instance);
-    const known = this.byId.get(id);
-    if (known) {
-      known.flag.since = toInstant(Math.min(since, Date.parse(known.flag.since)));
-      return known;
-    }
-    const flag: Flag = {
-      ...run,
-      id,
-      kind,
-      since: toInstant(since),
-      driverName: trip?.driverName ?? null,
-      children: [],
-      byChild: false,
-      findings: kind === 'open_too_long' ? [] : findingsFor(kind, run.direction, trip),
-    };
-    const open = { flag, trip, rides: [] };
-    this.byId.set(id, open);
-    return open;
-  }
-
-  raiseFor(ride: DayRide, kind: FlagKind, since: number): void {
-    const { flag, rides } = this.raise(kind, ride.run, since, ride.trip);
-    if (!flag.byChild) flag.findings = findingsFor(kind, flag.direction, ride.trip);
-    flag.byChild = true;
-    flag.children.push(flaggedChild(ride, disputesOf(ride)));
-    rides.push(ride);
-  }
-
-  sorted(): OpenFlag[] {
-    const rank = ({ kind }: Flag): number => flagKindSchema.options.indexOf(kind);
-    for (const { flag } of this.byId.values()) flag.children.sort(byName);
-    return [...this.byId.values()].sort(
-      ({ flag: a }, { flag: b }) =>
-        rank(a) - rank(b) ||
-        b.date.localeCompare(a.date) ||
-        byBusNumber({ number: a.busNumber }, { number: b.busNumber }) ||
-        a.id.localeCompare(b.id),
+/** Release 0.2.0 kept these until they were answered. Its other flags lapsed after a day. */
+function lastedIn020({ kind, riderId }: WantedFlag, trip: TripFacts | undefined): boolean {
+  const isCorrected = trip?.records.some((it) => it.studentId === riderId && it.correctionId);
+  if (kind === 'late_action') return true;
+  if (!trip || (trip.predatesFlags && !isCorrected)) return false;
+  if (kind === 'no_bus_check') return !trip.busCheckedAt;
+  if (kind === 'aboard_overdue') return trip.direction === 'from_school';
+  if (kind === 'phones_disagree') {
+    return trip.refusals.some(
+      (tap) => tap.studentId === riderId && (tap.review === 'disputed' || DISPUTES.includes(tap.reason)),
     );
   }
+  return ['child_not_dropped', 'brought_back', 'moved_not_found', 'open_too_long'].includes(kind);
 }
 
-function flagId(kind: FlagKind, { tripId, busId, date, direction }: Run, instance = ''): string {
-  return `${kind} ${tripId ?? [busId, date, direction].join(' ')} ${instance}`.trim();
-}
+/** Gathers a day's flags. It is the only code that decides which there are. */
+export class FlagList {
+  readonly flags: WantedFlag[] = [];
+  /** The trips that have a child flagged as aboard. */
+  private readonly searched = new Set<string | null>();
 
-function flagRide(list: FlagList, ride: DayRide, { facts, runs, closed }: FlagSources): void {
-  const { gap, trip, state, standing, child } = ride;
-  if (gap) list.raiseFor(ride, gap.kind, gap.since);
-  if (!trip) return;
-  const isAboard = state.status === 'on_bus' && trip.direction === 'from_school';
-  if (!gap && isAboard && !ride.resolved && isForgotten(trip, facts.now)) {
-    list.raiseFor(ride, 'open_too_long', forgottenAt(trip));
+  constructor(
+    private readonly facts: DayFacts,
+    private readonly runs: Runs,
+  ) {}
+
+  ofChild({ kind, level, since, run, riderId }: Alarm, childId: string | null): void {
+    if (kind === 'aboard_overdue') this.searched.add(run.tripId);
+    this.raise(`${kind} ${run.tripId ?? run.busId} ${riderId}`, kind, level, run, since, { riderId, childId });
   }
-  if (!child.guest || !isRecorded(ride) || closed.has(guestSubject(ride))) return;
-  const since = standing.boarding && Date.parse(standing.boarding.markedAt);
-  if (runs.isFresh(trip.date, since)) list.raiseFor(ride, 'guest_unmatched', since);
-}
 
-function flagTrip(list: FlagList, trip: TripFacts, { facts, runs, closed }: FlagSources): void {
-  const { state, endedAt, startedAt } = trip;
-  const run = runOfTrip(trip);
-  if (state === 'completed' && endedAt && !trip.busCheckedAt && !trip.predatesFlags) {
-    const isOpen = !closed.has(flagId('no_bus_check', run, endedAt));
-    if (isOpen) list.raise('no_bus_check', run, Date.parse(endedAt), trip, endedAt);
+  ofLateChange(planId: string, run: OnRun, at: number, childId: string): void {
+    this.raise(`ride_changed ${planId}`, 'ride_changed', 'check', run, at, { riderId: childId, childId });
   }
-  if (state !== 'in_progress') return;
-  if (isForgotten(trip, facts.now)) list.raise('open_too_long', run, forgottenAt(trip), trip);
-  const heardAt = runs.buses.get(trip.busId)?.lastHeardAt ?? startedAt;
-  const silentAt = Math.max(Date.parse(startedAt), Date.parse(heardAt)) + SILENT_AFTER_MS;
-  if (silentAt <= facts.now) list.raise('phone_silent', run, silentAt, trip);
-}
 
-function flagLateActions(list: FlagList, { facts, days }: FlagSources): void {
-  const trips = facts.trips.filter((trip) => lateActions(trip).length > 0);
-  if (trips.length === 0) return;
-  const students = new Map(facts.children.map((child) => [child.id, refOf(child)]));
-  const rides = new Map(
-    days.flatMap((day) => day.rides.map((ride) => [`${ride.run.tripId}${ride.rider?.id}`, ride])),
-  );
-  for (const trip of trips) {
-    const late = lateActions(trip);
-    const since = Date.parse((late[0] as RefusalFacts).receivedAt);
-    // Reopening an earlier resolution adds taps, and not at the end.
-    const instance = `${late.length} ${late.at(-1)?.id}`;
-    const { flag } = list.raise('late_action', runOfTrip(trip), since, trip, instance);
-    flag.driverName = late.find(({ markedBy }) => markedBy)?.markedBy ?? flag.driverName;
-    for (const [id, taps] of groupBy(late, ({ studentId = '' }) => studentId)) {
-      if (flag.children.length === MOST_NAMED_LATE) break;
-      const ride = rides.get(trip.id + id);
-      const name = taps.find(({ guestName }) => guestName)?.guestName;
-      const child = name ? { id, name, classSection: '', guest: true } : students.get(id);
-      const tapped = [...new Set(taps.map(tappedOf))];
-      if (ride) flag.children.push(flaggedChild(ride, taps));
-      else if (child) flag.children.push({ ...child, status: 'not_marked', at: null, tapped });
-    }
+  ofGuest({ run, riderId, standing: { boarding } }: DayRide): void {
+    if (!boarding) return;
+    const level = run.direction === 'to_school' ? 'check' : 'paperwork';
+    const [key, since] = [`guest ${run.tripId} ${riderId}`, Date.parse(boarding.markedAt)];
+    this.raise(key, 'guest_unmatched', level, run, since, { riderId, childId: null });
   }
-}
 
-function flagOverdueBuses(list: FlagList, { facts, runs, days, closed }: FlagSources): void {
-  const awaited = new Set(
-    days
-      .filter((day) => day.student?.onRoster && awaitsRideHome(day, facts.now))
-      .map(({ date, student }) => date + student?.seats.from_school?.busId),
-  );
-  for (const date of [runs.yesterday, runs.today]) {
+  /** Call it after the children's. */
+  ofBus({ bus, runs }: ParsedBus): void {
+    for (const trip of bus.trips) this.ofLateActions(trip);
     for (const direction of DIRECTIONS) {
-      for (const bus of facts.buses) {
-        const since = runs.overdueSince(bus, date, direction, awaited.has(date + bus.id));
-        if (!runs.isFresh(date, since)) continue;
-        const run = runs.runOf(bus.id, date, direction);
-        if (!closed.has(flagId('bus_not_started', run))) list.raise('bus_not_started', run, since);
-      }
+      const run = runs[direction];
+      if (run.trip) this.ofTrip(run, run.trip);
+      else this.ofNoTrip(run);
     }
+  }
+
+  ofHelpRequests(): void {
+    for (const { id, busId, tripId, receivedAt } of this.facts.helpRequests) {
+      const at = Date.parse(receivedAt);
+      const trip = this.runs.buses.get(busId)?.bus.trips.find((each) => each.id === tripId);
+      const byHour: Direction = at < this.facts.startsAt + 12 * HOUR_MS ? 'to_school' : 'from_school';
+      const run = { busId, direction: trip?.direction ?? byHour, tripId: trip?.id ?? null };
+      this.raise(`need_help ${busId} ${id}`, 'need_help', 'act_now', run, at);
+    }
+  }
+
+  private ofNoTrip(run: BusRun): void {
+    const since = this.runs.missedAt(run.busId, run.direction);
+    const key = notStartedKey(run.busId, this.facts.date, run.direction);
+    if (since !== undefined) this.raise(key, 'bus_not_started', 'check', run, since);
+  }
+
+  private ofTrip(run: BusRun, trip: TripFacts): void {
+    const { now, startsAt, held, carriedOverAt = 0 } = this.facts;
+    const { busId, direction, overdueAt, endedAt = 0 } = run;
+    if (overdueAt !== undefined) {
+      const isUnnamed = !this.searched.has(trip.id) || now >= startsAt + DAY_MS;
+      if (overdueAt <= now && isUnnamed) this.raise(`open_too_long ${trip.id} ${overdueAt}`, 'open_too_long', 'check', run, overdueAt);
+      return;
+    }
+    const taps = doorTaps(trip);
+    if ((taps.length > 0 || endedAt < carriedOverAt) && !isBusChecked(trip, taps)) {
+      const isUrgent = direction === 'to_school' && taps.length > 0 && now >= endedAt + BUS_CHECK_GRACE_MS;
+      const level = isUrgent ? 'act_now' : 'check';
+      this.raise(`no_bus_check ${trip.id} ${trip.endedAt}`, 'no_bus_check', level, run, endedAt);
+    }
+    if (now >= endedAt + HELD_GRACE_MS && held.some((it) => it.busId === busId && it.direction === direction)) {
+      this.raise(heldKey(trip.id), 'taps_held', 'check', run, endedAt);
+    }
+  }
+
+  private ofLateActions(trip: TripFacts): void {
+    const late = trip.refusals.filter(isLateAction);
+    if (!late[0] || !wouldChangeRecord(trip)) return;
+    // More taps make another flag, so that nobody declines those that they have not seen.
+    const key = `late_action ${trip.id} ${late.length} ${late.at(-1)?.id}`;
+    const run = { busId: trip.busId, direction: trip.direction, tripId: trip.id };
+    this.raise(key, 'late_action', 'check', run, Date.parse(late[0].receivedAt));
+  }
+
+  private raise(key: string, kind: FlagKind, level: FlagLevel, run: OnRun, since: number, whom?: Whom): void {
+    const { date, carriedOverAt = 0 } = this.facts;
+    const { busId, direction, tripId } = run;
+    const { bus, answers } = this.runs.buses.get(busId) ?? {};
+    // An answer about where a child is has no key: it is one of the words that `whereabouts` reads.
+    if (answers?.size && (answers.get(key)?.finding ?? 'running_late') !== 'running_late') return;
+    const { riderId = null, childId = null } = whom ?? {};
+    const flag = { key, kind, level, date, busId, direction, tripId, riderId, childId, since: toInstant(since) };
+    const isOld = since < carriedOverAt - DAY_MS;
+    if (!isOld || lastedIn020(flag, bus?.trips.find(({ id }) => id === tripId))) this.flags.push(flag);
   }
 }
 
-/** Every reason for a transporter to act, most urgent first. */
-export function openFlags(sources: FlagSources): OpenFlag[] {
-  const list = new FlagList();
-  for (const day of sources.days) for (const ride of day.rides) flagRide(list, ride, sources);
-  for (const trip of sources.facts.trips) flagTrip(list, trip, sources);
-  flagLateActions(list, sources);
-  flagOverdueBuses(list, sources);
-  return list.sorted();
+export function heldKey(tripId: string | null): string {
+  return `taps_held ${tripId}`;
 }

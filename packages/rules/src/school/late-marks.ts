@@ -1,10 +1,9 @@
 import type { Action, ChildRecord } from '@school-transport/types';
-import { settle } from '../marking';
+import { settle, type Settlement } from '../marking';
 import { isExplanation } from '../records';
-import { DISPUTES, refusalOf } from '../refusals';
 import { noAmendment, riderOf, type Amendment } from './amendment';
-import type { ChildFacts, RecordFacts, RefusalFacts, Review, TripFacts } from './facts';
-import { lateActions } from './flags';
+import type { Children, RecordFacts, RefusalFacts, TripFacts } from './facts';
+import { isLateAction } from './rides';
 
 function actionOf(tap: RefusalFacts): Action {
   const { id, action, studentId = '', markId = '', guestName: name = '', tappedAt: at } = tap;
@@ -20,26 +19,33 @@ function asTapped({ correctionId, ...record }: RecordFacts): ChildRecord {
 }
 
 /**
- * Puts a trip's late actions on its record, as if it had still been running when they came. They
- * may name any child of the school, since a phone's list may have been older than the trip's.
+ * A trip's late actions, run as if it had still been running when they came. They may name any
+ * child of the school, since a phone's list may have been older than the trip's.
  */
-export function countLateActions(
-  trip: TripFacts,
-  students: readonly ChildFacts[],
-  correctionId: string,
-): Amendment {
-  const taps = lateActions(trip);
-  const late = new Map(taps.map((tap) => [tap.id, tap]));
-  const riderIds = new Set(trip.riders.map(({ id }) => id));
+function settleLate(trip: TripFacts, taps: RefusalFacts[]): Settlement {
+  const students = taps.flatMap(({ isStudent, studentId }) => (isStudent && studentId) || []);
   const ledger = {
     trip: { ...trip, state: 'in_progress' as const },
-    riderIds: [...riderIds, ...students.map(({ id }) => id)],
+    riderIds: [...trip.riders.map(({ id }) => id), ...students],
     records: trip.records.map(asTapped),
     results: [],
     secondedIds: taps.flatMap(({ seconded, markId }) => (seconded && markId) || []),
     senders: new Map(taps.map(({ id, sessionId }) => [id, sessionId])),
   };
-  const { results, records, guests } = settle(ledger, taps.map(actionOf), Infinity);
+  return settle(ledger, taps.map(actionOf), Infinity);
+}
+
+/** Late taps that only repeat the record trouble nobody. */
+export function wouldChangeRecord(trip: TripFacts): boolean {
+  const { results } = settleLate(trip, trip.refusals.filter(isLateAction));
+  return results.some(({ outcome }) => outcome === 'applied');
+}
+
+/** Puts a trip's late actions on its record. One that does not fit it is still something said. */
+export function countLateActions(trip: TripFacts, children: Children, correctionId: string): Amendment {
+  const taps = trip.refusals.filter(isLateAction);
+  const late = new Map(taps.map((tap) => [tap.id, tap]));
+  const { results, records, guests } = settleLate(trip, taps);
 
   const stored = new Map(trip.records.map((record) => [record.id, record]));
   const amendment = noAmendment(trip.id);
@@ -53,13 +59,13 @@ export function countLateActions(
       amendment.records.push({ ...record, markedAt, markedBy, receivedAt, correctionId });
     }
   }
-  const recorded = new Set(amendment.records.map(({ studentId }) => studentId));
-  const joining = students.filter(({ id }) => recorded.has(id) && !riderIds.has(id));
-  amendment.riders = [...guests, ...joining.map((student) => riderOf(student, trip))];
-  amendment.reviews = results.map((result) => {
-    const refusal = refusalOf(result);
-    const refused: Review = refusal && DISPUTES.includes(refusal) ? 'disputed' : 'not_counted';
-    return { id: result.id, review: refusal ? refused : 'counted' };
-  });
+  const joining = new Set(amendment.records.map(({ studentId }) => studentId));
+  for (const { id } of [...trip.riders, ...guests]) joining.delete(id);
+  const students = [...joining].flatMap((id) => children.get(id) ?? []);
+  amendment.riders = [...guests, ...students.map((student) => riderOf(student, trip))];
+  amendment.reviews = results.map(({ id, outcome }) => ({
+    id,
+    review: outcome === 'refused' ? 'disputed' : 'counted',
+  }));
   return amendment;
 }

@@ -1,199 +1,148 @@
-import type { Direction, Run, Trip } from '@school-transport/types';
-import { groupBy } from '../group-by';
-import { FORGOTTEN_AFTER_MS, isForgotten } from '../lifecycle';
-import { addDays } from '../school-day';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import type { BusFacts, RoundFacts, SchoolFacts, TripFacts } from './facts';
+import type { Direction } from '@school-transport/types';
+import { HOUR_MS, MINUTE_MS } from '../time';
+import { overdueAt, USUAL_MINUTES } from '../trip-times';
+import type { BusDay, CorrectionLine, DayFacts, Habit, TripFacts } from './facts';
+import { answersByKey } from './lines';
+import { ridesIn } from './rides';
+import type { Buses, RunTimes } from './whereabouts';
+import { wordsOf, type RideWords } from './words';
 
 export const DIRECTIONS: readonly Direction[] = ['to_school', 'from_school'];
 
-/** How long the flags last that need no transporter to end them. */
-export const PASSING_FLAG_MS = DAY_MS;
-
+/** After the usual Start, and after "Running late". */
+const START_GRACE_MS = 20 * MINUTE_MS;
 const LATEST_START_HOME_MS = 18 * HOUR_MS;
 
-export function runOfTrip({ busId, busNumber, date, direction, id }: TripFacts): Run {
-  return { busId, busNumber, date, direction, tripId: id };
+export interface BusRun extends RunTimes {
+  trip?: TripFacts;
+  firstDropAt?: number;
 }
 
-export function forgottenAt({ startedAt }: TripFacts): number {
-  return Date.parse(startedAt) + FORGOTTEN_AFTER_MS;
+/** What follows from one bus's facts alone, at any time of day. */
+export interface ParsedBus {
+  bus: BusDay;
+  habits?: Record<Direction, Habit>;
+  runs: Record<Direction, BusRun>;
+  rides: RideWords[];
+  answers: ReadonlyMap<string, CorrectionLine>;
 }
 
-/** A bus's wait to start from school: from when it was overdue, until it started or until now. */
-export interface Delay {
-  busId: string;
-  date: string;
-  since: number;
-  until: number;
+export function notStartedKey(busId: string, date: string, direction: Direction): string {
+  return `bus_not_started ${busId} ${date} ${direction}`;
 }
 
-/** A child whom the office took off a bus's list while it was overdue from school. */
-export interface Stranded extends Delay {
-  childId: string;
+function runOf(trip: TripFacts, habits: ParsedBus['habits']): BusRun {
+  const { id: tripId, busId, direction, records, startedAt, endedAt } = trip;
+  const drops = records
+    .filter(({ kind, undone, untimed }) => kind === 'dropped' && !undone && !untimed)
+    .map(({ markedAt }) => Date.parse(markedAt));
+  const minutes = habits?.[direction].minutes ?? USUAL_MINUTES[direction];
+  return {
+    busId,
+    direction,
+    tripId,
+    trip,
+    startedAt: Date.parse(startedAt),
+    endedAt: endedAt ? Date.parse(endedAt) : undefined,
+    overdueAt: trip.state === 'in_progress' ? overdueAt(trip, records, minutes) : undefined,
+    firstDropAt: drops.length > 0 ? Math.min(...drops) : undefined,
+  };
 }
 
-interface Round {
-  starts: Map<string, number>;
-  /** When each bus that has a trip ended it. */
-  ends: Map<string, number | null>;
-  /** When half of the other buses had ended theirs, as a bus with no trip sees it. */
-  halfEndedAt?: number;
-  /** Each moment at which the last running trip ended, or will be too old to hold anything up. */
-  lulls: number[];
+/** A city's day is read again and again, and few of its buses change in between. */
+const parsed = new WeakMap<BusDay, ParsedBus>();
+
+function parse(bus: BusDay, facts: DayFacts): ParsedBus {
+  const habits = facts.habits.get(bus.id);
+  const kept = parsed.get(bus);
+  if (kept && kept.habits === habits) return kept;
+  const ofTrips = new Map(bus.trips.map((trip) => [trip, runOf(trip, habits)]));
+  const [to_school, from_school] = DIRECTIONS.map(
+    (direction) =>
+      [...ofTrips.values()].find((run) => run.direction === direction && run.trip?.state !== 'void') ??
+      { busId: bus.id, direction, tripId: null },
+  ) as [BusRun, BusRun];
+  const runs = { to_school, from_school };
+  const rides = ridesIn(bus).map((ride) => {
+    const { busId, direction } = ride.run;
+    const run = (ride.trip && ofTrips.get(ride.trip)) ?? { busId, direction, tripId: null };
+    return wordsOf(ride, run, facts.startsAt);
+  });
+  const made = { bus, habits, runs, rides, answers: answersByKey(bus.lines) };
+  parsed.set(bus, made);
+  return made;
 }
 
-type Sources = Omit<SchoolFacts, 'children' | 'corrections'>;
-
-function lullsOf(trips: RoundFacts['trips']): number[] {
+/** Each moment at which the last running trip ended, or will be overdue. */
+function lullsOf(runs: BusRun[]): number[] {
   const lulls: number[] = [];
-  for (const [, startedAt, endedAt] of [...trips].sort((a, b) => a[1] - b[1])) {
-    const isOverlapping = startedAt <= (lulls.at(-1) ?? -Infinity);
-    const before = isOverlapping ? (lulls.pop() as number) : 0;
-    lulls.push(Math.max(before, endedAt ?? startedAt + FORGOTTEN_AFTER_MS + 1));
+  for (const { startedAt = 0, endedAt, overdueAt } of runs.sort((a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0))) {
+    const before = startedAt <= (lulls.at(-1) ?? -Infinity) ? (lulls.pop() as number) : 0;
+    lulls.push(Math.max(before, overdueAt ?? endedAt ?? 0));
   }
   return lulls;
 }
 
-function roundOf({ direction, trips }: RoundFacts, { buses }: Sources): Round {
-  const ends = new Map(trips.map(([busId, , endedAt]) => [busId, endedAt]));
-  const times = [...ends.values()].filter((at) => at !== null).sort((a, b) => a - b);
-  const expected = buses.filter((bus) => hasRiders(bus, direction) || ends.has(bus.id));
-  const halfEndedAt = times[Math.max(1, Math.ceil((expected.length - 1) / 2)) - 1];
-  const starts = new Map(trips.map(([busId, startedAt]) => [busId, startedAt]));
-  return { starts, ends, halfEndedAt, lulls: lullsOf(trips) };
-}
-
-/** Which buses have run, and which should have. */
-export class Runs {
+/** Which of a day's buses have run, and which should have. */
+export class Runs implements Buses {
   readonly now: number;
-  readonly today: string;
-  readonly yesterday: string;
-  readonly buses: ReadonlyMap<string, BusFacts>;
-  readonly stranded: Stranded[];
-  private readonly strandedDays: ReadonlyMap<string, Stranded[]>;
-  private readonly rounds: ReadonlyMap<string, Round>;
-  private readonly tripsOfBus: ReadonlyMap<string, TripFacts[]>;
+  readonly buses: ReadonlyMap<string, ParsedBus>;
+  /** Until one has, the school may be closed. */
+  readonly anyStarted: boolean;
+  /** The buses home for which someone who rode in is waiting. */
+  readonly awaited = new Set<string>();
+  private readonly lulls: Record<Direction, number[]>;
+  /** When half of the other buses had ended their trips home, as a bus with no trip sees it. */
+  private readonly halfEndedAt: number;
 
-  constructor(private readonly facts: Sources) {
+  constructor(private readonly facts: DayFacts) {
     this.now = facts.now;
-    this.today = facts.school.today;
-    this.yesterday = addDays(this.today, -1);
-    this.buses = new Map(facts.buses.map((bus) => [bus.id, bus]));
-    this.rounds = new Map(facts.rounds.map((it) => [it.date + it.direction, roundOf(it, facts)]));
-    this.tripsOfBus = groupBy(facts.trips, ({ busId }) => busId);
-    this.stranded = facts.delistings.flatMap(({ childId, busId, at }) =>
-      this.delaysHome([busId])
-        .filter(({ since, until }) => since <= at && at <= until)
-        .map((delay) => ({ ...delay, childId })),
+    this.buses = new Map(facts.buses.map((bus) => [bus.id, parse(bus, facts)]));
+    const all = [...this.buses.values()];
+    const [morning = [], home = []] = DIRECTIONS.map((direction) =>
+      all.map(({ runs }) => runs[direction]).filter(({ trip }) => trip),
     );
-    this.strandedDays = groupBy(this.stranded, ({ date, childId }) => date + childId);
+    this.anyStarted = morning.length + home.length > 0;
+    this.lulls = { to_school: lullsOf(morning), from_school: lullsOf(home) };
+    const fleet = all.filter(({ bus, runs }) => bus.listed.from_school > 0 || runs.from_school.trip);
+    const ends = home.flatMap(({ endedAt }) => endedAt ?? []).sort((a, b) => a - b);
+    this.halfEndedAt = ends[Math.max(1, Math.ceil((fleet.length - 1) / 2)) - 1] ?? Infinity;
   }
 
-  tripOf(busId: string, date: string, direction: Direction): TripFacts | undefined {
-    return this.tripsOfBus
-      .get(busId)
-      ?.find((trip) => trip.date === date && trip.direction === direction && trip.state !== 'void');
+  runOf(busId: string, direction: Direction): BusRun {
+    return this.buses.get(busId)?.runs[direction] ?? { busId, direction, tripId: null };
   }
 
-  /** When each bus that has a trip ended it; null while it runs. */
-  endsOf(date: string, direction: Direction): ReadonlyMap<string, number | null> {
-    return this.round(date, direction)?.ends ?? new Map();
+  leftAt(busId: string, direction: Direction): number | undefined {
+    const { firstDropAt = Infinity, endedAt = Infinity, overdueAt = Infinity } = this.runOf(busId, direction);
+    return this.ifPassed(Math.min(firstDropAt, endedAt, overdueAt));
   }
 
-  runOf(busId: string, date: string, direction: Direction): Run {
-    const trip = this.tripOf(busId, date, direction);
-    if (trip) return runOfTrip(trip);
-    return { busId, busNumber: this.buses.get(busId)?.number ?? '', date, direction, tripId: null };
+  missedAt(busId: string, direction: Direction, awaited = false): number | undefined {
+    if (this.runOf(busId, direction).tripId) return this.leftAt(busId, direction);
+    return this.anyStarted ? this.ifPassed(this.dueAt(busId, direction, awaited)) : undefined;
   }
 
-  hasTrips(date: string, direction: Direction): boolean {
-    return this.round(date, direction) !== undefined;
+  overAt(direction: Direction, saidAt: number): number | undefined {
+    const lulls = this.lulls[direction];
+    return this.ifPassed(lulls.find((at) => at >= saidAt) ?? lulls.at(-1) ?? saidAt);
   }
 
-  /**
-   * When a direction's trips, today's or yesterday's, had first all ended after something was said.
-   * A bus that starts later does not take that back.
-   */
-  overAt(date: string, direction: Direction, saidAt: number): number | undefined {
-    const lulls = this.round(date, direction)?.lulls ?? [];
-    const overAt = lulls.find((at) => at >= saidAt) ?? lulls.at(-1) ?? Infinity;
-    return overAt <= this.now ? overAt : undefined;
+  /** When a run with no trip is "not started". If it is not expected, that is never. */
+  dueAt(busId: string, direction: Direction, awaited = false): number {
+    const { date, startsAt } = this.facts;
+    const { bus, habits, answers } = this.buses.get(busId) ?? {};
+    const usual = habits?.[direction].startMinute;
+    const isUsual = usual !== undefined && (bus?.listed[direction] ?? 0) > 0;
+    const isAwaited = awaited || (direction === 'from_school' && this.awaited.has(busId));
+    if (!isUsual && !isAwaited) return Infinity;
+    const answer = answers?.size ? answers.get(notStartedKey(busId, date, direction)) : undefined;
+    if (answer?.finding === 'running_late') return Date.parse(answer.at) + START_GRACE_MS;
+    if (usual !== undefined) return startsAt + usual * MINUTE_MS + START_GRACE_MS;
+    return Math.min(this.halfEndedAt, startsAt + LATEST_START_HOME_MS);
   }
 
-  /** Whether a passing flag about this day, raised at this moment, still shows. */
-  isFresh(date: string, since: number | undefined): since is number {
-    if (since === undefined) return false;
-    return date >= this.yesterday && this.now - since < PASSING_FLAG_MS;
+  private ifPassed(at: number): number | undefined {
+    return at <= this.now ? at : undefined;
   }
-
-  /** Open since an earlier day, so that nobody can be taken to be on it still. */
-  isAbandoned(trip: TripFacts): boolean {
-    return trip.date < this.today && isForgotten(trip, this.now);
-  }
-
-  /** Started before midnight, and still taken to be running. */
-  isOvernight(trip: Trip): boolean {
-    return trip.date < this.today && trip.state === 'in_progress' && !isForgotten(trip, this.now);
-  }
-
-  /** Since when a bus has been "not started". `awaited`: one of its riders rode in. */
-  overdueSince(
-    bus: BusFacts,
-    date: string,
-    direction: Direction,
-    awaited: boolean,
-  ): number | undefined {
-    const isWaiting = hasRiders(bus, direction) && !this.round(date, direction)?.ends.has(bus.id);
-    return isWaiting ? this.dueAt(date, direction, awaited) : undefined;
-  }
-
-  /** The delays that a flag may still be about, whomever these buses list now. */
-  delaysHome(busIds = [...this.buses.keys()]): Delay[] {
-    const delays: Delay[] = [];
-    for (const date of [this.yesterday, this.today]) {
-      const since = this.dueAt(date, 'from_school', true);
-      if (!this.isFresh(date, since)) continue;
-      const starts = this.round(date, 'from_school')?.starts;
-      for (const busId of busIds) {
-        const until = starts?.get(busId) ?? this.now;
-        if (since <= until) delays.push({ busId, date, since, until });
-      }
-    }
-    return delays;
-  }
-
-  strandedOn(date: string, childId: string): Stranded[] {
-    return this.strandedDays.get(date + childId) ?? [];
-  }
-
-  /** Since when a child who rode in, and is to ride this bus home, is missed if not on it. */
-  homeRunDueSince(busId: string, date: string): number | undefined {
-    const trip = this.tripOf(busId, date, 'from_school');
-    const leftAt = trip?.endedAt ?? trip?.firstDropAt;
-    if (leftAt) return Date.parse(leftAt);
-    if (trip) return this.isAbandoned(trip) ? forgottenAt(trip) : undefined;
-    const bus = this.buses.get(busId);
-    return bus && this.overdueSince(bus, date, 'from_school', true);
-  }
-
-  /** When a bus with no trip became overdue, if that moment has come. */
-  private dueAt(date: string, direction: Direction, awaited: boolean): number | undefined {
-    const evening = awaited && direction === 'from_school' ? this.eveningOf(date) : Infinity;
-    const since = Math.min(this.round(date, direction)?.halfEndedAt ?? Infinity, evening);
-    return since <= this.now ? since : undefined;
-  }
-
-  private round(date: string, direction: Direction): Round | undefined {
-    return this.rounds.get(date + direction);
-  }
-
-  private eveningOf(date: string): number {
-    const midnight = Date.parse(date) - this.facts.school.utcOffsetMinutes * MINUTE_MS;
-    return midnight + LATEST_START_HOME_MS;
-  }
-}
-
-export function hasRiders(bus: BusFacts, direction: Direction): boolean {
-  return bus.active && bus.listed[direction] > 0;
 }

@@ -1,156 +1,132 @@
-import type {
-  BusProgress,
-  ChildGroup,
-  Correction,
-  Direction,
-  FlagCounts,
-  NamedChild,
-  Today,
+import {
+  NAMES_PER_PAGE,
+  type BusProgress,
+  type ChildGroup,
+  type ClockedSchool,
+  type Direction,
+  type GroupNames,
+  type Obstacle,
+  type Today,
 } from '@school-transport/types';
-import { PLACE_OF } from '../child-state';
-import { groupBy } from '../group-by';
 import { byBusNumber, byName } from '../names';
 import { defaultDirection } from '../school-day';
-import { DAY_MS, toInstant } from '../time';
-import { rideIn, ridesOf, rideView, tellingRides, type ChildDay, type DayRide } from './child-days';
-import type { BusFacts, CorrectionLine } from './facts';
-import type { Reading } from './reading';
-import { reopenable } from './reopening';
-import { hasRiders } from './runs';
+import { toInstant } from '../time';
+import type { ChildDay, SchoolDay } from './day';
+import type { Children, StoredFlag } from './facts';
+import { childOf, rideView } from './flag-views';
+import { blankRide, type DayRide } from './rides';
+import type { Word } from './whereabouts';
 
-/** Corrections are shown to colleagues for this long, and so many at most. */
-export const CORRECTIONS_SHOWN_MS = 4 * DAY_MS;
-export const MOST_CORRECTIONS_SHOWN = 50;
+/** Today, then any earlier days that are not over. */
+export type Days = readonly [SchoolDay, ...SchoolDay[]];
 
-type Placing = Partial<Record<ChildGroup, DayRide>>;
-
-/** The ride that says where a child is, who is not unaccounted for: the day's later direction's. */
-function whereabouts(day: ChildDay, now: number): Placing {
-  const told = tellingRides(day, now);
-  const rides = told.filter(({ run }) => run.direction === told.at(-1)?.run.direction).reverse();
-  const withStatus = (status: string): DayRide | undefined =>
-    rides.find((ride) => ride.state.status === status && !ride.resolved);
-  const [onBus, dropped] = [withStatus('on_bus'), withStatus('dropped')];
-  if (onBus) return { onBus };
-  if (dropped) return { dropped };
-  return withStatus('boarded') ? {} : { explained: rides[0] };
+/** The trip to school that has gone without the child. */
+function missedRideIn({ rides }: ChildDay, { runs }: SchoolDay): DayRide | undefined {
+  return rides.find(
+    ({ ride: { run, rider, trip } }) =>
+      run.direction === 'to_school' &&
+      rider &&
+      !rider.guest &&
+      rider.plan?.toBus === undefined &&
+      trip?.state !== 'void' &&
+      runs.leftAt(run.busId, 'to_school') !== undefined,
+  )?.ride;
 }
 
-/** A child who was moved off a bus to school has not ridden in until another is known to have them. */
-function arrival(day: ChildDay, now: number): DayRide | undefined {
-  const last = rideIn(day, now);
-  if (last?.state.status !== 'transferred' || last.resolved === 'arrived') return last;
-  if (last.gap) return undefined;
-  return ridesOf(day, 'to_school').find(({ state }) => PLACE_OF[state.status] === 'aboard');
+function groupOf(child: ChildDay, day: SchoolDay): ChildGroup | undefined {
+  const { place, alarm, word } = child;
+  if (alarm || place === 'rode_in') return undefined;
+  if (place === 'on_bus') return 'onBus';
+  if (place === 'dropped') return 'dropped';
+  if (word) return 'explained';
+  return missedRideIn(child, day) && 'didNotBoard';
 }
 
-function placingOf(day: ChildDay, now: number): Placing {
-  const isUnaccounted = day.rides.some(({ gap }) => gap);
-  return { ...(!isUnaccounted && whereabouts(day, now)), rodeIn: arrival(day, now) };
-}
-
-function named(rides: DayRide[]): NamedChild[] {
-  return rides
-    .map((ride) => ({ ...ride.child, ride: rideView(ride) }))
-    .sort(
-      (a, b) =>
-        byBusNumber({ number: a.ride.busNumber }, { number: b.ride.busNumber }) || byName(a, b),
-    );
-}
-
-/** Each child once, with their most urgent flag. */
-export function unaccountedRides({ flags }: Reading): DayRide[] {
-  const rides = flags.flatMap(({ flag, rides }) =>
-    rides.filter(({ gap }) => gap?.kind === flag.kind),
-  );
-  const keyOf = ({ child, run }: DayRide): string => (child.guest ? run.tripId : '') + child.id;
-  return [...groupBy(rides, keyOf).values()].map(([first]) => first as DayRide);
-}
-
-export function flagCountOf(reading: Reading): FlagCounts[number] {
-  const unaccounted = unaccountedRides(reading).length;
-  return { schoolId: reading.facts.school.id, flags: reading.flags.length, unaccounted };
-}
-
-/** Today's children, each with how many they stand for, and any still riding from before midnight. */
-function placings({ days, runs }: Reading): { placing: Placing; count: number }[] {
-  return days.flatMap((day) => {
-    const placing = placingOf(day, runs.now);
-    if (day.date === runs.today) return { placing, count: day.student?.standsFor ?? 1 };
-    const { onBus } = placing;
-    return onBus?.trip && runs.isOvernight(onBus.trip) ? { placing: { onBus }, count: 1 } : [];
-  });
-}
-
-/** The facts must hold every child of today, unless the group is the unaccounted. */
-export function namesOf(reading: Reading, group: ChildGroup): NamedChild[] {
-  if (group === 'unaccounted') return named(unaccountedRides(reading));
-  return named(placings(reading).flatMap(({ placing }) => placing[group] ?? []));
-}
-
-function progressOf(
-  buses: BusFacts[],
-  { runs, facts }: Reading,
-  direction: Direction,
-): BusProgress {
-  const progress: BusProgress = { notStarted: [], running: [], ended: [] };
-  const ends = new Map(runs.endsOf(runs.today, direction));
-  for (const trip of facts.trips) {
-    if (trip.direction === direction && runs.isOvernight(trip)) ends.set(trip.busId, null);
+function eachMember(days: Days, visit: (group: ChildGroup, child: ChildDay, day: SchoolDay) => void): void {
+  for (const day of days) {
+    const isToday = day === days[0];
+    for (const child of day.children.values()) {
+      const group = groupOf(child, day);
+      if (group && (isToday || group === 'onBus')) visit(group, child, day);
+      if (isToday && child.rodeIn) visit('rodeIn', child, day);
+    }
   }
-  for (const bus of buses) {
-    const ref = { id: bus.id, number: bus.number };
-    if (ends.has(bus.id)) progress[ends.get(bus.id) ? 'ended' : 'running'].push(ref);
-    else if (hasRiders(bus, direction)) progress.notStarted.push(ref);
+}
+
+function rideOfWord({ run, riderId }: Word, { rides }: ChildDay, { facts, runs }: SchoolDay): DayRide {
+  const { busId, direction, tripId } = run;
+  const told = rides.find(({ ride }) => ride.run.busId === busId && ride.run.direction === direction && ride.run.tripId === tripId);
+  const busNumber = runs.buses.get(busId)?.bus.number ?? '';
+  return told?.ride ?? blankRide({ busId, busNumber, date: facts.date, direction, tripId }, riderId);
+}
+
+/** For each child of a group, the ride that puts them in it. */
+export function ridesOfGroup(days: Days, wanted: ChildGroup): DayRide[] {
+  const rides: DayRide[] = [];
+  eachMember(days, (group, child, day) => {
+    if (group !== wanted) return;
+    const word = group === 'rodeIn' ? child.rodeIn : child.word;
+    const ride = word ? rideOfWord(word, child, day) : (missedRideIn(child, day) as DayRide);
+    const status = word?.by === 'plan' && (word.said as DayRide['recorded']);
+    rides.push(status ? { ...ride, state: { ...ride.state, status } } : ride);
+  });
+  return rides.sort((a, b) => byBusNumber({ number: a.run.busNumber }, { number: b.run.busNumber }));
+}
+
+/** The rides of the buses that a page of a group reaches, and how many come before them. */
+export function aroundPage(rides: DayRide[], offset: number): { rides: DayRide[]; before: number } {
+  const busIds = new Set(rides.slice(offset, offset + NAMES_PER_PAGE).map(({ run }) => run.busId));
+  const isNear = ({ run }: DayRide): boolean => busIds.has(run.busId);
+  return { rides: rides.filter(isNear), before: rides.findIndex(isNear) };
+}
+
+/** `children` and `open` must cover the rides `aroundPage`. */
+export function namesOf(all: DayRide[], offset: number, children: Children, open: readonly StoredFlag[]): GroupNames {
+  const { rides, before } = aroundPage(all, offset);
+  const named = rides
+    .map((ride) => ({ ...childOf(ride, children), ride: rideView(ride, open) }))
+    .sort((a, b) => byBusNumber({ number: a.ride.busNumber }, { number: b.ride.busNumber }) || byName(a, b));
+  const next = offset + NAMES_PER_PAGE;
+  return { children: named.slice(offset - before, next - before), total: all.length, next: next < all.length ? next : null };
+}
+
+function progressOf([today, ...earlier]: Days, direction: Direction): BusProgress {
+  const progress: BusProgress = { notStarted: [], running: [], ended: [] };
+  for (const { id, number, listed } of today.facts.buses) {
+    const { trip } = today.runs.runOf(id, direction);
+    const isOvernight = earlier.some(({ runs }) => (runs.runOf(id, direction).overdueAt ?? 0) > runs.now);
+    if (isOvernight || trip?.state === 'in_progress') progress.running.push({ id, number });
+    else if (trip) progress.ended.push({ id, number });
+    else if (listed[direction] > 0) progress.notStarted.push({ id, number });
   }
   return progress;
 }
 
-/** Lines as the corrections that they are part of, newest first. */
-export function correctionViews(oldestFirst: readonly CorrectionLine[]): Correction[] {
-  return [...groupBy(oldestFirst, ({ id }) => id).values()].reverse().map((lines) => {
-    const { riderId, childId, childName, was, closes, ...shared } = lines[0] as CorrectionLine;
-    const children = lines.flatMap(({ riderId, childId, childName, was }) =>
-      riderId ? { id: childId ?? riderId, name: childName ?? '', was } : [],
-    );
-    return { ...shared, children: children.sort(byName) };
-  });
-}
+/** What the stored flags add to a day. */
+export type FlagSummary = Pick<Today, 'levels' | 'flags' | 'corrections'> & { unaccounted: number };
 
-/** What colleagues are shown of the latest lines. */
-export function correctionsShown(
-  { runs }: Reading,
-  lately: readonly CorrectionLine[],
-): Correction[] {
-  const standing = new Set(reopenable(runs, lately).map(({ id }) => id));
-  return correctionViews(lately)
-    .slice(0, MOST_CORRECTIONS_SHOWN)
-    .map((view) => (standing.has(view.id) ? { ...view, reopenable: true } : view));
-}
-
-export function todayOf(reading: Reading, lately: readonly CorrectionLine[]): Today {
-  const { school, now } = reading.facts;
-  const unaccounted = namesOf(reading, 'unaccounted');
-  const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, unaccounted: unaccounted.length };
-  for (const { placing, count } of placings(reading)) {
-    for (const [group, ride] of Object.entries(placing)) {
-      if (ride) counts[group as ChildGroup] += count;
-    }
+/** The days' buses must be in the order of their numbers. */
+export function todayOf(school: ClockedSchool, days: Days, { unaccounted, ...stored }: FlagSummary): Today {
+  const [today] = days;
+  const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, didNotBoard: 0, unaccounted };
+  eachMember(days, (group) => counts[group]++);
+  const obstacles = new Set<Obstacle>();
+  if (stored.levels.act_now + stored.levels.check > 0) obstacles.add('flags');
+  for (const obstacle of ['taps_held', 'trips_running'] as const) {
+    if (days.some((day) => day.obstacles.includes(obstacle))) obstacles.add(obstacle);
   }
-  const buses = [...reading.facts.buses].sort(byBusNumber);
-  const home = progressOf(buses, reading, 'from_school');
-  const isHomeTime = home.running.length + home.ended.length > 0;
+  if (today.obstacles.includes('runs_to_come')) obstacles.add('runs_to_come');
+  const home = progressOf(days, 'from_school');
+  const { now } = today.facts;
   return {
     school,
-    direction: isHomeTime ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
-    buses: {
-      to_school: progressOf(buses, reading, 'to_school'),
-      from_school: home,
-    },
+    direction: home.running.length + home.ended.length > 0 ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
+    allClear: obstacles.size === 0,
+    obstacles: [...obstacles],
+    noBusesToday: today.noBusesToday,
+    buses: { to_school: progressOf(days, 'to_school'), from_school: home },
     counts,
-    unaccounted,
-    flags: reading.flags.map(({ flag }) => flag),
-    corrections: correctionsShown(reading, lately),
+    ...stored,
     serverTime: toInstant(now),
   };
 }

@@ -1,0 +1,300 @@
+import type {
+  Closing,
+  Direction,
+  FlagKind,
+  FlagLevel,
+  RecordKind,
+  WhereaboutsPlace,
+} from '@school-transport/types';
+import { maxBy } from 'es-toolkit';
+import { PART_OF } from '../records';
+import { MINUTE_MS } from '../time';
+import type { Booking, Due } from './facts';
+
+/** Two sources' clocks may differ by this much. */
+const CLOSE_IN_TIME_MS = 2 * MINUTE_MS;
+
+/** A bus's run, as far as it bears on where its children are. Times are in milliseconds. */
+export interface RunTimes {
+  busId: string;
+  direction: Direction;
+  tripId: string | null;
+  startedAt?: number;
+  endedAt?: number;
+  /** Of a trip that is running. */
+  overdueAt?: number;
+}
+
+/** One thing said of a child. */
+export interface Word {
+  said: RecordKind | Closing;
+  by: 'driver' | 'transporter' | 'plan';
+  at: number;
+  run: RunTimes;
+  /** The child's id on that run. */
+  riderId: string;
+  /** Of an answer: it was given knowing that the child had boarded that run. */
+  knewAboard?: boolean;
+}
+
+/** Everything said of one child on one school day. */
+export interface Said {
+  childId: string;
+  words: Word[];
+  /** The words as they would be if the refused taps stood, and the last of those taps. */
+  refused?: { words: Word[]; tap: Word };
+  due?: Due;
+}
+
+/** What the school's buses have done. Each gives a moment only once it has come. */
+export interface Buses {
+  now: number;
+  runOf(busId: string, direction: Direction): RunTimes;
+  /** When the run made its first drop, ended or became overdue. */
+  leftAt(busId: string, direction: Direction): number | undefined;
+  /** The same, or when it became "not started". `awaited`: it is known to be needed. */
+  missedAt(busId: string, direction: Direction, awaited: boolean): number | undefined;
+  /** When, after `saidAt`, every trip of the direction had first ended or become overdue. */
+  overAt(direction: Direction, saidAt: number): number | undefined;
+}
+
+export interface Alarm {
+  kind: FlagKind;
+  level: FlagLevel;
+  since: number;
+  run: RunTimes;
+  riderId: string;
+}
+
+export interface Whereabouts {
+  place: WhereaboutsPlace;
+  /** The word that puts them there. */
+  word?: Word;
+  /** A child with no alarm is settled. */
+  alarm?: Alarm;
+  /** What says that they came by bus. */
+  rodeIn?: Word;
+  /** The bus home for which they are waiting. */
+  awaits?: string;
+}
+
+/** What the words about one direction come to. */
+interface Leg {
+  /** The boardings that nothing has ended. */
+  aboard: Word[];
+  /** The latest boarding. */
+  boarding?: Word;
+  /** The word that stands since then. */
+  last?: Word;
+  /** A word that cannot be true together with the others. */
+  doubt?: Word;
+}
+
+function isOpenEnded(word: Word | undefined): word is Word {
+  return word?.said === 'returned' || word?.said === 'transferred' || word?.said === 'other_bus';
+}
+
+/** Another driver's safer word comes so soon after this one that it may really have come first. */
+function outweighs(risky: Word | undefined, safe: Word): boolean {
+  return (
+    isOpenEnded(risky) &&
+    risky.by === 'driver' &&
+    safe.by === 'driver' &&
+    risky.run.busId !== safe.run.busId &&
+    safe.at - risky.at < CLOSE_IN_TIME_MS
+  );
+}
+
+function withDrop(leg: Leg, drop: Word, wasAboard: boolean): void {
+  const { last } = leg;
+  if (drop.by === 'transporter') Object.assign(leg, { last: drop, doubt: undefined });
+  else if (!wasAboard || (last?.said === 'dropped' && last.by === 'driver')) leg.doubt = drop;
+  else if (last?.said !== 'returned' && !outweighs(last, drop)) leg.last = drop;
+}
+
+function hear(leg: Leg, word: Word): void {
+  const { said, run } = word;
+  const { aboard, boarding, last } = leg;
+  const others = (): Word[] => aboard.filter((each) => each.run !== run);
+  switch (said) {
+    case 'boarded':
+      Object.assign(leg, { aboard: [...others(), word], boarding: word, last: undefined });
+      return;
+    case 'dropped':
+      leg.aboard = others();
+      return withDrop(leg, word, leg.aboard.length < aboard.length);
+    case 'transferred':
+    case 'returned':
+      // A ride to school that was over before the move is not the one that they moved to.
+      leg.aboard = others().filter(
+        ({ run: { direction, endedAt = Infinity } }) => direction === 'from_school' || endedAt >= word.at,
+      );
+      leg.last = word;
+      return;
+    case 'absent':
+    case 'other_bus':
+      if (!boarding && !outweighs(last, word)) leg.last = word;
+      return;
+    case 'collected':
+    case 'staying':
+      if (aboard.length === 0 && last?.said !== 'dropped' && !outweighs(last, word)) leg.last = word;
+      return;
+    case 'record_stands':
+      leg.doubt = undefined;
+      return;
+    case 'arrived':
+    case 'confirmed_safe':
+    case 'handed_over':
+    case 'not_followed_up':
+      Object.assign(leg, { aboard: word.knewAboard ? others() : aboard, last: word, doubt: undefined });
+      return;
+    default:
+      leg.doubt = word;
+  }
+}
+
+const TURN = { excuse: 0, boarding: 1, leaving: 2 };
+
+/** Words of the same moment go in the order in which a day brings them. */
+function inOrder(a: Word, b: Word): number {
+  const turn = ({ said }: Word): number => TURN[PART_OF[said as RecordKind]] ?? 3;
+  return a.at - b.at || turn(a) - turn(b) || a.run.busId.localeCompare(b.run.busId);
+}
+
+function legOf(words: Word[]): Leg {
+  const leg: Leg = { aboard: [] };
+  for (const word of words.sort(inOrder)) hear(leg, word);
+  return leg;
+}
+
+function alarmed(place: WhereaboutsPlace, word: Word, kind: FlagKind, level: FlagLevel, since = word.at): Whereabouts {
+  return { place, word, alarm: { kind, level, since, run: word.run, riderId: word.riderId } };
+}
+
+function whileAboard(word: Word, { now }: Buses): Whereabouts {
+  const { direction, overdueAt } = word.run;
+  if (overdueAt !== undefined) {
+    return now < overdueAt ? { place: 'on_bus', word } : alarmed('on_bus', word, 'aboard_overdue', 'act_now');
+  }
+  if (direction === 'to_school') return { place: 'rode_in', word };
+  return alarmed('with_nobody', word, 'child_not_dropped', 'act_now');
+}
+
+function betweenBuses(word: Word, buses: Buses): Whereabouts {
+  const { busId, direction } = word.run;
+  const overAt = word.by === 'plan' ? buses.missedAt(busId, direction, true) : buses.overAt(direction, word.at);
+  if (overAt === undefined) return { place: 'between_buses', word };
+  return word.said === 'transferred'
+    ? alarmed('between_buses', word, 'moved_not_found', 'act_now')
+    : alarmed('between_buses', word, 'other_bus_not_found', 'check', overAt);
+}
+
+const SETTLED: Partial<Record<Word['said'], WhereaboutsPlace>> = {
+  absent: 'not_seen',
+  dropped: 'dropped',
+  collected: 'with_adult',
+  staying: 'with_school',
+  handed_over: 'with_adult',
+  confirmed_safe: 'confirmed_safe',
+  arrived: 'confirmed_safe',
+  not_followed_up: 'not_followed_up',
+};
+
+function afterWord(word: Word, buses: Buses): Whereabouts {
+  if (word.said === 'returned') return alarmed('with_nobody', word, 'brought_back', 'act_now');
+  if (word.said === 'transferred' || word.said === 'other_bus') return betweenBuses(word, buses);
+  const place = SETTLED[word.said];
+  return place ? { place, word } : alarmed('unknown', word, 'phones_disagree', 'check');
+}
+
+const RISK: Partial<Record<WhereaboutsPlace | FlagLevel, number>> = {
+  rode_in: 1,
+  between_buses: 2,
+  on_bus: 3,
+  check: 4,
+  act_now: 5,
+};
+
+function riskOf({ place, alarm }: Whereabouts): number {
+  return RISK[alarm?.level ?? place] ?? 0;
+}
+
+/** The least safe of what a leg leaves open. */
+function endOf({ aboard, last, doubt }: Leg, buses: Buses): Whereabouts | undefined {
+  const accounts = aboard.map((word) => whileAboard(word, buses));
+  if (last && (aboard.length === 0 || last.said === 'returned')) accounts.push(afterWord(last, buses));
+  if (doubt) accounts.push(alarmed('unknown', doubt, 'phones_disagree', 'check'));
+  return maxBy(accounts, riskOf);
+}
+
+/** The booking that stands. A change settles nobody who is already missed, and a roster nobody who rode in. */
+function rideHome([first, ...changes]: Booking[], rodeIn: Word | undefined, buses: Buses): Booking | undefined {
+  let booking = first;
+  const isBefore = (at: number | undefined, { since }: Booking): boolean => at !== undefined && at <= since;
+  for (const next of changes) {
+    const waitingFor = booking?.reason ? undefined : booking?.busId;
+    const isTooLate =
+      (waitingFor && isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
+      (next.busId ? isBefore(buses.leftAt(next.busId, 'from_school'), next) : isBefore(rodeIn?.run.startedAt, next));
+    const isBreakdown = next.plan?.kind === 'moved' && next.busId !== booking?.busId;
+    if (isBreakdown || !isTooLate) booking = next;
+  }
+  return booking;
+}
+
+/** What a booking says, before the day's first tap. */
+function planned({ busId, reason, plan }: Booking, direction: Direction, riderId: string, buses: Buses): Word[] {
+  const said = reason ?? (direction === 'to_school' && plan?.kind === 'moved' && 'other_bus');
+  return said && busId ? [{ said, by: 'plan', at: 0, run: buses.runOf(busId, direction), riderId }] : [];
+}
+
+function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereabouts {
+  const hasBoarded = words.some(({ said }) => said === 'boarded' || said === 'arrived');
+  const heard = (direction: Direction, booking: Booking | undefined): Word[] =>
+    [...(booking ? planned(booking, direction, childId, buses) : []), ...words].filter(
+      ({ said, run }) => run.direction === direction && !(hasBoarded && said === 'absent'),
+    );
+  const wayIn = legOf(heard('to_school', due?.toSchool));
+  const hasArrived = wayIn.last?.said === 'arrived';
+  const rodeIn = wayIn.boarding ?? (hasArrived ? wayIn.last : undefined);
+  const booking = due && rideHome(due.home, rodeIn, buses);
+  // Of what came before the ride in, only what the school knew ahead is about the way home.
+  const isAboutWayHome = ({ at, by, said }: Word): boolean =>
+    at >= (wayIn.boarding?.at ?? 0) || (by !== 'driver' && PART_OF[said as RecordKind] === 'excuse');
+  const wayHome = legOf(heard('from_school', booking).filter(isAboutWayHome));
+
+  const [morning, afternoon] = [endOf(wayIn, buses), endOf(wayHome, buses)];
+  const isOnWayIn = morning && riskOf(morning) > (RISK.rode_in ?? 0);
+  const isSeenSince =
+    wayHome.boarding ??
+    (wayIn.aboard.length === 0 && (wayHome.last?.at ?? 0) > (wayIn.last?.at ?? 0) && wayHome.last?.said !== 'absent');
+  if (isOnWayIn && !isSeenSince && !afternoon?.alarm) {
+    return { ...morning, rodeIn: morning.place === 'unknown' ? rodeIn : undefined };
+  }
+  if (afternoon) return { ...afternoon, rodeIn };
+
+  const found = { ...(hasArrived ? { place: 'rode_in' as const, word: rodeIn } : morning), rodeIn };
+  const known: Whereabouts = { place: 'not_seen', ...found };
+  const ridesOnlyHome = !morning && due?.toSchool.busId === null;
+  const isLookedFor = (rodeIn && known.place !== 'not_followed_up') || ridesOnlyHome;
+  if (!isLookedFor || !booking?.busId) return known;
+  const since = buses.missedAt(booking.busId, 'from_school', rodeIn !== undefined);
+  known.awaits = booking.busId;
+  if (since === undefined) return known;
+  const run = buses.runOf(booking.busId, 'from_school');
+  return { ...known, alarm: { kind: 'no_ride_home', level: 'check', since, run, riderId: childId } };
+}
+
+/**
+ * Where a child was last known to be. Only the words that are named here settle a child: any other,
+ * and any two that cannot both be true, leave them unaccounted for.
+ */
+export function whereabouts(said: Said, buses: Buses): Whereabouts {
+  const recorded = accountOf(said.words, said, buses);
+  if (!said.refused) return recorded;
+  const tapped = accountOf(said.refused.words, said, buses);
+  if (riskOf(tapped) <= riskOf(recorded)) return recorded;
+  if (!tapped.alarm) return tapped;
+  const { level } = tapped.alarm;
+  return { ...alarmed('unknown', said.refused.tap, 'phones_disagree', level), rodeIn: tapped.rodeIn };
+}

@@ -1,4 +1,3 @@
-import { toInstant } from '@school-transport/rules';
 import { refuse } from './refusal';
 import type {
   DriverSession,
@@ -50,7 +49,6 @@ export function driverSession(call: Call): DriverSession {
 export function driverOfBus(call: Call): DriverSession {
   const session = driverSession(call);
   if (call.ids[0] !== session.bus.id) refuse('other_bus');
-  session.bus.lastHeardAt = session.lastHeardAt = toInstant(call.state.now());
   return session;
 }
 

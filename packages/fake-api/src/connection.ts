@@ -1,5 +1,8 @@
+import { isAppTooOld } from '@school-transport/rules';
+import { APP_VERSION_HEADER, HELD_TAPS_HEADER, type HeldReport } from '@school-transport/types';
 import type { Call } from './access';
 import { Faults, type Fault } from './faults';
+import { noteHeard } from './phones';
 import { errorReply, type Reply } from './refusal';
 import { answer, findRoute, type RouteName } from './router';
 import type { FakeState } from './state';
@@ -48,6 +51,26 @@ function cannedReply(fault: Fault | undefined, { state, token = '' }: Call): Rep
   }
 }
 
+function serve(
+  route: RouteName,
+  call: Call,
+  { headers }: AdapterRequest,
+  isTooOld: boolean,
+): Reply {
+  const { state, token = '' } = call;
+  const session = state.bearers.get(token)?.session;
+  if (session?.role === 'driver' && !session.closed && session.code === session.bus.code) {
+    const held = headers[HELD_TAPS_HEADER];
+    noteHeard(
+      state,
+      session,
+      typeof held === 'string' ? (JSON.parse(held) as HeldReport) : undefined,
+    );
+  }
+  if (isTooOld || isAppTooOld(headers[APP_VERSION_HEADER])) return errorReply('update_required');
+  return answer(route, call);
+}
+
 function abandonment({ signal }: AdapterRequest): Promise<never> {
   return new Promise((_, reject) => {
     signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
@@ -71,7 +94,7 @@ export function connect(state: FakeState): Connection {
     const { fault, lifted } = faults.trip(route) ?? {};
     if (fault === 'offline') throw new Error('Network Error');
     if (fault === 'timeout') return abandonment(request);
-    const reply = cannedReply(fault, call) ?? answer(route, call);
+    const reply = cannedReply(fault, call) ?? serve(route, call, request, fault === 426);
     if (fault === 'lost_reply') throw new Error('Connection reset');
     if (fault === 'held') await Promise.race([lifted, abandonment(request)]);
     return reply;

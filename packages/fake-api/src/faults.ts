@@ -5,7 +5,7 @@ import type { RouteName } from './router';
  * fault is lifted. The others stop it first. `timeout` answers nothing until the caller gives up.
  */
 export type Fault =
-  'offline' | 'timeout' | 'lost_reply' | 'held' | 'html' | 'locked' | 401 | 403 | 429 | 500;
+  'offline' | 'timeout' | 'lost_reply' | 'held' | 'html' | 'locked' | 401 | 403 | 426 | 429 | 500;
 
 interface Switch {
   fault: Fault;

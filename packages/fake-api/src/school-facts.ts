@@ -4,7 +4,6 @@ import {
   DIRECTIONS,
   groupBy,
   readSchool,
-  refusalOf,
   toInstant,
   type BusFacts,
   type ChildFacts,
@@ -36,7 +35,7 @@ function refusalsOf(stored: FakeTrip): RefusalFacts[] {
     const studentId =
       action.type === 'undo' ? childOf.get(action.markId) : claimOf(action).studentId;
     childOf.set(id, studentId);
-    const reason = refusalOf(result);
+    const { reason } = result;
     if (!reason) return [];
     const tap = {
       id,

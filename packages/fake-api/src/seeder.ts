@@ -51,6 +51,8 @@ export class Seeder {
       code: null,
       version: 1,
       lastHeardAt: null,
+      phones: new Map(),
+      helpRequests: [],
     };
     this.state.buses.set(bus.id, bus);
     for (const student of bus.students) this.addRides(student, bus, null);

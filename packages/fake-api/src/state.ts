@@ -1,11 +1,20 @@
-import type { CorrectionLine, RecordFacts, Review, Schedule } from '@school-transport/rules';
+import type {
+  CorrectionLine,
+  Opening,
+  RecordFacts,
+  Review,
+  Schedule,
+} from '@school-transport/rules';
 import type {
   Action,
   ActionResult,
   Bus,
+  BusPhone,
   Direction,
   DriverCode,
   Feedback,
+  HeldReport,
+  HelpRequest,
   PasswordChange,
   School,
   Student,
@@ -14,6 +23,7 @@ import type {
 
 export interface FakeSchool extends School {
   utcOffsetMinutes: number;
+  officePhone?: string;
 }
 
 interface LoggedAction {
@@ -31,10 +41,9 @@ export interface FakeTrip {
   riders: Student[];
   /** Marks and explanations. */
   marks: RecordFacts[];
-  /** The ids of the other Starts that joined it, and whether each found it completed. */
-  joins: Map<string, { isLate: boolean }>;
-  /** When each Start that made or joined it was tapped. */
-  starts?: string[];
+  openings: (Opening & { receivedAt: string })[];
+  endReceivedAt?: string;
+  driverPhone?: string;
   driverName?: string;
   busCheckedBy?: string;
   /** Each action received, once, in order of arrival. */
@@ -68,6 +77,9 @@ export interface FakeBus extends Bus {
   code: DriverCode | null;
   version: number;
   lastHeardAt: string | null;
+  /** By device id. */
+  phones: Map<string, BusPhone & { sessionId: string }>;
+  helpRequests: (HelpRequest & { receivedAt: string })[];
 }
 
 export interface FakeTransporter {
@@ -114,7 +126,6 @@ export interface DriverSession {
   closed: boolean;
   deviceId: string;
   scannedAt: number;
-  lastHeardAt: string;
 }
 
 export type Session = TransporterSession | DriverSession;
@@ -133,7 +144,7 @@ export class FakeState {
   /** By the answer's id and its challenge. */
   readonly answered = new Map<string, FakeChallenge>();
   /** What ends a session, by its end key. */
-  readonly endKeys = new Map<string, () => void>();
+  readonly endKeys = new Map<string, (held?: HeldReport) => void>();
   /** By refresh token. */
   readonly signedIn = new Map<string, TransporterSession>();
   readonly bearers = new Map<string, { session: Session; expiresAt: number }>();
@@ -152,7 +163,7 @@ export class FakeState {
     return ++this.serial;
   }
 
-  newEndKey(end: () => void): string {
+  newEndKey(end: (held?: HeldReport) => void): string {
     const endKey = `end-${this.endKeys.size + 1}`;
     this.endKeys.set(endKey, end);
     return endKey;

@@ -1,6 +1,6 @@
 import { schoolDay } from '@school-transport/rules';
 import type { Bus, ClockedSchool, School, Trip } from '@school-transport/types';
-import type { FakeBus, FakeSchool } from './state';
+import type { FakeBus, FakeSchool, FakeTrip } from './state';
 
 export function schoolView({ id, name, code, city }: FakeSchool): School {
   return { id, name, code, city };
@@ -18,4 +18,9 @@ export function busView({ id, number, routeName, capacity }: FakeBus): Bus {
 
 export function tripsOf(bus: FakeBus): Trip[] {
   return bus.trips.map(({ trip }) => trip);
+}
+
+/** The bus's trip that an id names: the trip's own, or that of a Start that joined it. */
+export function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
+  return trips.find(({ trip, openings }) => [trip, ...openings].some((it) => it.id === id));
 }

@@ -10,17 +10,12 @@ import type {
 } from '@school-transport/types';
 import { countBy, range, uniqBy } from 'es-toolkit';
 import { childStates } from './child-state';
-import { currentTrip, directionsRun, tripsInView } from './lifecycle';
 import { changedRecords, type Settlement } from './marking';
 import { byStopThenName } from './names';
 import { allRecords, sortRecords } from './records';
 import { busList, DAYS_HELD, packLists, type Schedule } from './schedule';
 import { addDays } from './school-day';
-import { MINUTE_MS } from './time';
-
-/** A phone that only reads is noted this often. */
-export const HEARD_EVERY_MS = 30_000;
-export const OTHER_PHONE_SILENT_MS = 2 * MINUTE_MS;
+import { currentTrip, directionsRun, justEndedTrip, tripsInView } from './trips-in-view';
 
 /** A restore lifts a version by more than this, which is more than a bus makes in half a year. */
 const RESTORE_GAP = 30_000;
@@ -35,7 +30,7 @@ export interface TripContents {
   predatesScan?: boolean;
 }
 
-type Given = 'bus' | 'school' | 'version' | 'serverTime' | 'otherPhonesHeardAt';
+type Given = 'bus' | 'school' | 'usualMinutes' | 'version' | 'serverTime' | 'otherPhones';
 
 export interface ListedChild extends Schedule {
   student: Omit<Student, 'stopName' | 'stopOrder'>;
@@ -44,7 +39,7 @@ export interface ListedChild extends Schedule {
 export type DayLists = Record<Direction, Student[]>;
 
 export interface BoardSources extends Pick<Board, Given> {
-  /** At least the open trips and today's. */
+  /** At least the open trips, today's, and the last of an earlier day. */
   trips: TripContents[];
   /** At least the children of this week's lists. */
   children: ListedChild[];
@@ -105,10 +100,9 @@ export function boardOf({
   const week = weekOf(children, given);
   const listed = uniqBy(week.flatMap(eitherList), ({ id }) => id);
   const contents = stored.map((each) => withoutLeavers(each, listed));
-  const trips = tripsInView(
-    contents.map(({ trip }) => trip),
-    today,
-  );
+  const known = contents.map(({ trip }) => trip);
+  const ended = justEndedTrip(known, today, Date.parse(given.serverTime));
+  const trips = ended ? [ended] : tripsInView(known, today);
   const inView = contents.filter(({ trip }) => trips.includes(trip));
   const trip = currentTrip(trips, today);
   const shown = inView.find((each) => each.trip === trip);
@@ -119,7 +113,7 @@ export function boardOf({
     .map(({ studentId }) => studentId);
   const todays = week[0] as DayLists;
   const riders = shown ? ridersOf(shown) : eitherList(todays);
-  const hideId = idHider([...riders, ...listed]);
+  const hideId = idHider([...inView.flatMap(ridersOf), ...listed]);
   const students = riders.map(hideId).sort(byStopThenName);
   const { others: unseen, ...lists } = packLists(
     students,
@@ -138,6 +132,12 @@ export function boardOf({
       ...sortRecords(others.flatMap(({ records }) => records)),
       guests: others.flatMap(ridersOf).filter(({ guest }) => guest),
     },
+    ...(ended && {
+      justEnded: {
+        tripId: ended.id,
+        riders: inView.flatMap(ridersOf).map(hideId).sort(byStopThenName),
+      },
+    }),
     tripAliases: Object.fromEntries(
       inView.flatMap((each) => each.aliases.map((alias) => [alias, each.trip.id])),
     ),
@@ -187,20 +187,10 @@ export function boardAfter(board: Board, tripId: string, reply: ActionReply): Bo
 
 /** The board brought up to the moment; or nothing if the day has turned and it must be read again. */
 export function boardAsOf(board: Board, pulse: UnchangedBoard): Board | undefined {
-  const { version, today, utcOffsetMinutes, serverTime, otherPhonesHeardAt } = pulse;
+  const { version, today, utcOffsetMinutes, serverTime, otherPhones } = pulse;
   const isSame =
     version === board.version &&
     today === board.school.today &&
     utcOffsetMinutes === board.school.utcOffsetMinutes;
-  return isSame ? { ...board, serverTime, otherPhonesHeardAt } : undefined;
-}
-
-/** Whether a phone that has seen this trip has gone quiet, and so may hold taps for it. */
-export function isOtherPhoneSilent(trip: Trip, heardAt: readonly string[], now: number): boolean {
-  return heardAt
-    .map((at) => Date.parse(at))
-    .some(
-      (at) =>
-        at >= Date.parse(trip.startedAt) - HEARD_EVERY_MS && now - at >= OTHER_PHONE_SILENT_MS,
-    );
+  return isSame ? { ...board, serverTime, otherPhones } : undefined;
 }

@@ -1,3 +1,4 @@
+export * from './app-version';
 export * from './board';
 export * from './child-state';
 export * from './counts';
@@ -8,6 +9,7 @@ export * from './lockout';
 export * from './marking';
 export * from './names';
 export * from './password';
+export * from './phones';
 export * from './qr';
 export * from './records';
 export * from './refusals';
@@ -15,3 +17,5 @@ export * from './schedule';
 export * from './school-day';
 export * from './school';
 export * from './time';
+export * from './trip-times';
+export * from './trips-in-view';

@@ -1,145 +1,146 @@
-import type { ChildRecord, Direction, ErrorCode, StartTrip, Trip } from '@school-transport/types';
-import { isExplanation } from './records';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from './time';
+import type { ChildRecord, Direction, ErrorCode, Trip } from '@school-transport/types';
+import { fitsDirection, isExplanation, PART_OF } from './records';
+import { DAY_MS, MINUTE_MS, toInstant } from './time';
+import { busChecksOf, closingBusCheck, FORGOTTEN_AFTER_MS, mayStillDrive } from './trip-times';
+import { startBlockedBy } from './trips-in-view';
 
-export const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
 export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
 const OLDEST_START_MS = 90 * DAY_MS;
-/** Starts and Resumes that a bus may send in 24 hours. A week with no signal needs about 20. */
+/** Starts, Resumes and changes of direction in 24 hours. A week with no signal needs about 20. */
 export const MAX_DAILY_STARTS = 100;
+const MAX_OTHER_BUS_CHECKS = 20;
 
 /** For two phones' clocks, and a last tap on one while the other ends the trip. */
 const OVERLAP_MS = 2 * MINUTE_MS;
 
-/** The trip as it should now be stored (the same object if nothing changes), or why not. */
-export type TripRuling = { trip: Trip } | { refused: ErrorCode };
+/** A tap that moves a trip on. One with a time was tapped earlier, and has already happened. */
+export type TripCommand = { at?: string } & (
+  | ({ type: 'start'; id?: string } & Pick<Trip, 'busId' | 'date' | 'direction' | 'sessionId'>)
+  | { type: 'end'; busChecked: boolean }
+  | { type: 'switch'; direction: Direction }
+  | { type: 'cancel' | 'resume' | 'still_driving' }
+);
+type Command<Type> = Extract<TripCommand, { type: Type }>;
 
-export type WantedTrip = Pick<Trip, 'id' | 'busId' | 'date' | 'direction' | 'sessionId'>;
-
-type Timed = Pick<Trip, 'state' | 'startedAt'>;
-
-export function byStart(a: Timed, b: Timed): number {
-  return Date.parse(a.startedAt) - Date.parse(b.startedAt);
+/** A Start, a Resume or a change of direction. A `late_start` found its run already completed. */
+export interface Opening {
+  id: string;
+  kind: 'start' | 'late_start' | 'resume' | 'switch';
+  tappedAt: string;
 }
 
-/** An open trip so old that it must not pass for the current one. */
-export function isForgotten(trip: Timed, now: number): boolean {
-  return trip.state === 'in_progress' && now - Date.parse(trip.startedAt) > FORGOTTEN_AFTER_MS;
+/** The trip that a command names. A Start names one only if it is a repeat. */
+export interface NamedTrip {
+  trip: Trip;
+  records: readonly ChildRecord[];
+  /** Those of `records` that a phone other than the sender made. */
+  otherPhonesRecords: readonly ChildRecord[];
+  openings: readonly Opening[];
 }
 
-/** The open trips and today's completed ones, oldest first. */
-export function tripsInView<T extends Timed & Pick<Trip, 'date'>>(
-  trips: readonly T[],
-  today: string,
-): T[] {
-  return trips
-    .filter(({ state, date }) => state === 'in_progress' || (state !== 'void' && date === today))
-    .sort(byStart);
+export interface TripFactsAtTap {
+  now: number;
+  /** At least the bus's open trips, and those from the date of the trip in question on. */
+  trips: readonly Trip[];
+  named?: NamedTrip;
+  /** How many openings the bus has sent in the last 24 hours. */
+  recentOpenings: number;
+  newId: () => string;
 }
 
-/** The trip that a bus shows: the latest open one, else today's latest that was not cancelled. */
-export function currentTrip<T extends Timed & Pick<Trip, 'date'>>(
-  trips: readonly T[],
-  today: string,
-): T | null {
-  const inView = tripsInView(trips, today);
-  return inView.filter(({ state }) => state === 'in_progress').at(-1) ?? inView.at(-1) ?? null;
+export interface TripChange {
+  /** `amended` changes only a time or a bus check. */
+  event: 'started' | 'joined' | 'ended' | 'cancelled' | 'resumed' | 'switched' | 'amended';
+  trip: Trip;
+  /** Absent for a new trip. */
+  was?: Trip;
+  opening?: Opening;
+  /** What stays on record of the run that a switched trip was started as. */
+  voided?: Trip;
+  /** The ids of the records that no longer stand. */
+  undone?: string[];
 }
 
-export function directionsRun(trips: readonly Trip[], today: string): Direction[] {
-  return trips
-    .filter((trip) => trip.state === 'completed' && trip.date === today)
-    .map((trip) => trip.direction);
+/** What to store, and what to tell the phone. A refused command may still leave something. */
+export interface TripDecision {
+  change?: TripChange;
+  refused?: ErrorCode;
 }
 
-/** What must be ended before a driver may tap Start. */
-export function startBlockedBy(
-  trips: readonly Trip[],
-  direction: Direction,
-  now: number,
-): ErrorCode | undefined {
-  const open = trips.filter(({ state }) => state === 'in_progress');
-  if (open.some((trip) => isForgotten(trip, now))) return 'earlier_trip_open';
-  return open.some((trip) => trip.direction !== direction) ? 'other_trip_running' : undefined;
+/** The time to record for a tap: its own, but never one that has not yet come. */
+export function tapTime(at: string | undefined, now: number): number {
+  return at === undefined ? now : Math.min(Date.parse(at), now);
 }
 
-/** A Start with a time was tapped earlier. That trip has run, and is stored beside an open one. */
-export function startRefusal(
-  trips: readonly Trip[],
-  { direction, at }: StartTrip,
-  now: number,
-): ErrorCode | undefined {
-  if (!at) return startBlockedBy(trips, direction, now);
-  return now - Date.parse(at) > OLDEST_START_MS ? 'start_too_old' : undefined;
-}
+/** A Start joins the bus's trip for that run, which takes the earlier start, or makes a new one. */
+function start(facts: TripFactsAtTap, command: Command<'start'>): TripDecision {
+  const { trips, named, now } = facts;
+  const { id = facts.newId(), busId, date, direction, sessionId } = command;
+  if (named) {
+    const wasLate = named.openings.some((it) => it.id === id && it.kind === 'late_start');
+    return wasLate ? { refused: 'trip_already_run' } : {};
+  }
+  const at = tapTime(command.at, now);
+  if (now - at > OLDEST_START_MS) return { refused: 'start_too_old' };
+  // A trip that was started earlier has run, so it is stored even beside an open one.
+  const blocked = !command.at && startBlockedBy(trips, direction, now);
+  if (blocked) return { refused: blocked };
 
-/**
- * The trip that a Start belongs to: the bus's trip for that run, with the earlier start, or a new
- * one. If it is completed, the Start cannot stand, and the marks behind it are kept as late ones.
- * `trips` holds the bus's open trips and those of the Start's date.
- */
-export function startTrip(trips: readonly Trip[], wanted: WantedTrip, at: number): Trip {
-  const sameWay = trips.filter(
-    ({ direction, state }) => direction === wanted.direction && state !== 'void',
-  );
+  const sameWay = trips.filter((trip) => trip.direction === direction && trip.state !== 'void');
   const acrossMidnight = ({ state, startedAt }: Trip): boolean =>
     state === 'in_progress' && Math.abs(at - Date.parse(startedAt)) <= FORGOTTEN_AFTER_MS;
-  const run = sameWay.find(({ date }) => date === wanted.date) ?? sameWay.find(acrossMidnight);
+  const was = sameWay.find((trip) => trip.date === date) ?? sameWay.find(acrossMidnight);
   const startedAt = toInstant(at);
-  if (run) return at < Date.parse(run.startedAt) ? { ...run, startedAt } : run;
-  const unset = { endedAt: null, busCheckedAt: null, resumedAt: null };
-  return { ...wanted, state: 'in_progress', startedAt, ...unset };
+  const opening = { id, kind: 'start', tappedAt: startedAt } as const;
+  if (!was) {
+    const run = { id, busId, date, direction, sessionId, startedAt };
+    const unset = { endedAt: null, busCheckedAt: null, resumedAt: null };
+    return {
+      change: { event: 'started', trip: { ...run, state: 'in_progress', ...unset }, opening },
+    };
+  }
+  if (!command.id && !command.at) return was.endedAt ? { refused: 'trip_already_run' } : {};
+  const trip = startedAt < was.startedAt ? { ...was, startedAt } : was;
+  if (was.state === 'in_progress') return { change: { event: 'joined', trip, was, opening } };
+  // Its id still names the trip, so that the marks behind it are kept as late ones.
+  const late = { ...opening, kind: 'late_start' } as const;
+  return { change: { event: 'amended', trip, was, opening: late }, refused: 'trip_already_run' };
 }
 
-function notBeforeStart({ startedAt }: Trip, at: number): string {
-  return toInstant(Math.max(at, Date.parse(startedAt)));
+/** The trip with every one of these checks kept, and `busCheckedAt` as the one that it shows. */
+function withBusChecks(trip: Trip, checks: string[], busCheckedAt: string | null): Trip {
+  const others = [...new Set(checks)].filter((at) => at !== busCheckedAt).sort();
+  const kept = others.slice(-MAX_OTHER_BUS_CHECKS);
+  const { otherBusChecks: _, ...rest } = trip;
+  return { ...rest, busCheckedAt, ...(kept.length > 0 && { otherBusChecks: kept }) };
 }
 
-/**
- * Ending twice is harmless, and a second phone's empty-bus check is kept if the first made none.
- * An End from before the last Resume has already been undone.
- */
-export function endTrip(trip: Trip, busChecked: boolean, at: number): TripRuling {
-  if (trip.state === 'void') return { refused: 'trip_closed' };
-  const tappedAt = notBeforeStart(trip, at);
-  if (trip.resumedAt && tappedAt < trip.resumedAt) return { trip };
-  const busCheckedAt = trip.busCheckedAt ?? (busChecked ? tappedAt : null);
-  if (trip.state === 'completed' && busCheckedAt === trip.busCheckedAt) return { trip };
-  return { trip: { ...trip, state: 'completed', endedAt: trip.endedAt ?? tappedAt, busCheckedAt } };
-}
+/** Ending twice is harmless. Every empty-bus check is kept, whether or not its End stands. */
+function end(named: NamedTrip, command: Command<'end'>, at: string): TripDecision {
+  const { trip: was, records, otherPhonesRecords } = named;
+  const known = busChecksOf(was);
+  const isRepeat = command.at ? known.includes(at) : was.busCheckedAt !== null;
+  const isNewCheck = command.busChecked && !isRepeat;
+  const checked = isNewCheck ? withBusChecks(was, [...known, at], was.busCheckedAt) : was;
+  const onlyCheck: TripDecision = isNewCheck
+    ? { change: { event: 'amended', trip: checked, was } }
+    : {};
+  const isResumedSince = was.resumedAt !== null && at < was.resumedAt;
+  if (isResumedSince || (was.endedAt && !isNewCheck)) return onlyCheck;
 
-/**
- * Whether an End arrives after another phone has gone on marking. It would shut that phone out, and
- * its check would vouch for a bus that had children on it later.
- */
-export function isEndOvertaken(
-  trip: Trip,
-  { busChecked, at }: { busChecked: boolean; at: number },
-  otherPhonesRecords: readonly ChildRecord[],
-): boolean {
-  const ruling = endTrip(trip, busChecked, at);
-  const isLaterMark = ({ undone, kind, markedAt }: ChildRecord): boolean =>
-    !undone && !isExplanation(kind) && Date.parse(markedAt) - at > OVERLAP_MS;
-  return 'trip' in ruling && ruling.trip !== trip && otherPhonesRecords.some(isLaterMark);
-}
+  // It would shut out a phone that has gone on marking, and vouch for a bus with children on it.
+  const isOvertaken = otherPhonesRecords.some(
+    ({ undone, kind, markedAt }) =>
+      !undone && !isExplanation(kind) && Date.parse(markedAt) - Date.parse(at) > OVERLAP_MS,
+  );
+  if (isOvertaken) return was.busCheckedAt ? onlyCheck : { ...onlyCheck, refused: 'trip_went_on' };
 
-/**
- * A Cancel that arrives after another phone's later Start takes back only the Starts before it.
- * Gives the trip as it goes on, if it does. `starts` holds the times of all that made or joined it.
- */
-export function outlivingCancel(
-  trip: Trip,
-  records: readonly ChildRecord[],
-  starts: readonly string[],
-  at: number,
-): Trip | undefined {
-  const [startedAt] = starts.filter((start) => Date.parse(start) > at).sort();
-  if (!startedAt || trip.state === 'void') return undefined;
-  const ranBefore =
-    (trip.endedAt !== null && trip.endedAt < startedAt) ||
-    records.some((record) => bindsTrip(record) && record.markedAt < startedAt);
-  if (ranBefore) return undefined;
-  return startedAt === trip.startedAt ? trip : { ...trip, startedAt };
+  const shown = command.busChecked
+    ? (closingBusCheck(checked, records) ?? was.busCheckedAt ?? at)
+    : null;
+  const trip = withBusChecks(was, busChecksOf(checked), shown);
+  if (was.endedAt) return { change: { event: 'amended', trip, was } };
+  return { change: { event: 'ended', trip: { ...trip, state: 'completed', endedAt: at }, was } };
 }
 
 /** A transporter's explanation alone does not make it a trip that ran. */
@@ -147,39 +148,102 @@ function bindsTrip({ undone, kind, correctionId }: ChildRecord): boolean {
   return !undone && (kind === 'boarded' || !correctionId);
 }
 
-/**
- * A running trip on which nobody has boarded, and of which a driver has said nothing, can be
- * cancelled. That frees its date and direction.
- */
-export function cancelTrip(trip: Trip, records: readonly ChildRecord[], at: number): TripRuling {
-  if (trip.state === 'void') return { trip };
-  if (trip.state === 'completed') return { refused: 'trip_closed' };
-  if (records.some(bindsTrip)) return { refused: 'trip_has_marks' };
-  return { trip: { ...trip, state: 'void', endedAt: notBeforeStart(trip, at) } };
+/** A running trip of which a driver has said nothing can be cancelled, which frees its run. */
+function cancel({ trip: was, records, openings }: NamedTrip, at: string): TripDecision {
+  const binding = records.filter(bindsTrip);
+  // Arriving after another phone's later Start, it takes back only the Starts before it.
+  const [startedAt] = openings
+    .filter(({ kind, tappedAt }) => (kind === 'start' || kind === 'late_start') && tappedAt > at)
+    .map(({ tappedAt }) => tappedAt)
+    .sort();
+  const times = [was.endedAt, ...binding.map(({ markedAt }) => markedAt)];
+  if (startedAt && !times.some((time) => time && time < startedAt)) {
+    const change = { event: 'amended', trip: { ...was, startedAt }, was } as const;
+    return { refused: 'trip_went_on', ...(startedAt !== was.startedAt && { change }) };
+  }
+  if (was.endedAt) return { refused: 'trip_closed' };
+  if (binding.length > 0) return { refused: 'trip_has_marks' };
+  return { change: { event: 'cancelled', trip: { ...was, state: 'void', endedAt: at }, was } };
 }
 
-/**
- * Undoes an End, and with it the empty-bus check. A Resume from before the trip's End leaves it
- * ended, and still withdraws any check made before it. `trips` holds the bus's later trips.
- */
-export function resumeTrip(trip: Trip, trips: readonly Trip[], at: number): TripRuling {
-  if (trip.state === 'void') return { refused: 'trip_closed' };
-  const resumedAt = notBeforeStart(trip, at);
-  if (!trip.endedAt) return { trip };
-  if (resumedAt < trip.endedAt) {
-    const isStale = trip.busCheckedAt !== null && trip.busCheckedAt <= resumedAt;
-    return { trip: isStale ? { ...trip, resumedAt, busCheckedAt: null } : trip };
+/** The last moment for a Resume. A check added long after the End can be undone as well. */
+export function resumeDeadline({ endedAt, busCheckedAt, resumeUntil }: Trip): number {
+  const timeOf = (at?: string | null): number => (at ? Date.parse(at) : 0);
+  const lastEnd = Math.max(timeOf(endedAt), timeOf(busCheckedAt));
+  return Math.max(lastEnd + RESUME_WINDOW_MS, timeOf(resumeUntil));
+}
+
+/** Undoes an End and withdraws its check. One from before the End withdraws only earlier checks. */
+function resume({ trips, newId }: TripFactsAtTap, was: Trip, at: string): TripDecision {
+  if (!was.endedAt) return {};
+  const unchecked = { ...withBusChecks(was, busChecksOf(was), null), resumedAt: at };
+  const opening = { id: newId(), kind: 'resume', tappedAt: at } as const;
+  if (at < was.endedAt) {
+    const isStale = was.busCheckedAt !== null && was.busCheckedAt <= at;
+    return isStale ? { change: { event: 'amended', trip: unchecked, was, opening } } : {};
   }
   const startedSince = ({ state, startedAt }: Trip): boolean =>
-    state !== 'void' && startedAt > trip.startedAt && startedAt <= resumedAt;
+    state !== 'void' && startedAt > was.startedAt && startedAt <= at;
   if (trips.some(startedSince)) return { refused: 'later_trip_started' };
-  // A second phone's End may have added the check long after the first, and can be undone as well.
-  const lastEnd = Math.max(Date.parse(trip.endedAt), Date.parse(trip.busCheckedAt ?? trip.endedAt));
-  if (at - lastEnd > RESUME_WINDOW_MS) return { refused: 'too_late_to_resume' };
-  return { trip: { ...trip, state: 'in_progress', endedAt: null, busCheckedAt: null, resumedAt } };
+  if (Date.parse(at) > resumeDeadline(was)) return { refused: 'too_late_to_resume' };
+  const trip = { ...unchecked, state: 'in_progress', endedAt: null } as const;
+  return { change: { event: 'resumed', trip, was, opening } };
 }
 
-/** The time to record for a tap: its own, but never one that has not yet come. */
-export function tapTime(at: string | undefined, now: number): number {
-  return at === undefined ? now : Math.min(Date.parse(at), now);
+/** The trip keeps its id and its boardings, so that another phone's unsent taps still find it. */
+function switchTo(
+  { trips, newId }: TripFactsAtTap,
+  { trip: was, records }: NamedTrip,
+  direction: Direction,
+  at: string,
+): TripDecision {
+  if (was.direction === direction) return {};
+  if (was.switchedAt && at <= was.switchedAt) return { refused: 'trip_went_on' };
+  if (was.endedAt) return { refused: 'trip_closed' };
+  const standing = records.filter(({ undone }) => !undone);
+  const misfits = standing.filter(({ kind }) => !fitsDirection(kind, direction));
+  if (misfits.some(({ kind }) => PART_OF[kind] === 'leaving')) return { refused: 'trip_has_drops' };
+  if (standing.some(({ correctionId }) => correctionId)) return { refused: 'trip_corrected' };
+  const takesRun = (other: Trip): boolean =>
+    other.date === was.date && other.direction === direction && other.state !== 'void';
+  if (trips.some(takesRun)) return { refused: 'direction_taken' };
+  const trip = { ...was, direction, switchedAt: at };
+  const opening = { id: newId(), kind: 'switch', tappedAt: at } as const;
+  const voided = { ...was, id: newId(), state: 'void', endedAt: at } as const;
+  const undone = misfits.map(({ id }) => id);
+  return { change: { event: 'switched', trip, was, opening, voided, undone } };
+}
+
+function stillDriving(was: Trip, at: string): TripDecision {
+  if (was.endedAt || at <= (was.stillDrivingAt ?? '')) return {};
+  if (!mayStillDrive(was, Date.parse(at))) return { refused: 'trip_too_long' };
+  return { change: { event: 'amended', trip: { ...was, stillDrivingAt: at }, was } };
+}
+
+function decide(facts: TripFactsAtTap, command: TripCommand): TripDecision {
+  if (command.type === 'start') return start(facts, command);
+  const { named, now } = facts;
+  if (!named) return { refused: 'unknown_trip' };
+  const { trip } = named;
+  if (trip.state === 'void') return command.type === 'cancel' ? {} : { refused: 'trip_closed' };
+  const at = toInstant(Math.max(tapTime(command.at, now), Date.parse(trip.startedAt)));
+  switch (command.type) {
+    case 'end':
+      return end(named, command, at);
+    case 'cancel':
+      return cancel(named, at);
+    case 'resume':
+      return resume(facts, trip, at);
+    case 'switch':
+      return switchTo(facts, named, command.direction, at);
+    case 'still_driving':
+      return stillDriving(trip, at);
+  }
+}
+
+/** What a command does to a bus's trips. The server, the fake and the phone only store its answer. */
+export function decideTrip(facts: TripFactsAtTap, command: TripCommand): TripDecision {
+  const decision = decide(facts, command);
+  const isFlood = decision.change?.opening && facts.recentOpenings >= MAX_DAILY_STARTS;
+  return isFlood ? { refused: 'too_many_trips' } : decision;
 }

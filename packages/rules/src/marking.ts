@@ -10,7 +10,6 @@ import type {
   UndoAction,
 } from '@school-transport/types';
 import { fitsDirection, PART_OF, type Standing } from './records';
-import { refusalFields } from './refusals';
 import { MINUTE_MS, toInstant } from './time';
 
 export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
@@ -33,6 +32,8 @@ export interface Ledger {
   secondedIds?: Iterable<string>;
   /** Which phone sent each action, where they are not all from one. */
   senders?: ReadonlyMap<string, string | undefined>;
+  /** The bus is past its limits: only the marks that apply are stored. */
+  isFlooded?: boolean;
 }
 
 /** An action met for the first time. Its result must be stored together with its effect. */
@@ -111,7 +112,7 @@ class RecordBook {
     const result: ActionResult =
       verdict === 'duplicate'
         ? { id, outcome: 'duplicate' }
-        : { id, outcome: 'refused', ...refusalFields(verdict) };
+        : { id, outcome: 'refused', reason: verdict };
     return { action, result, records: [] };
   }
 
@@ -170,7 +171,8 @@ class RecordBook {
     const { id: tripId, startedAt } = this.trip;
     const recorded = Math.max(Date.parse(startedAt), Math.min(Date.parse(tappedAt), receivedAt));
     const markedAt = toInstant(recorded);
-    const made = { id, tripId, studentId, kind, markedAt, tappedAt, undone: false };
+    const made: ChildRecord = { id, tripId, studentId, kind, markedAt, tappedAt, undone: false };
+    if (action.type === 'mark' && kind === 'dropped' && action.metBy) made.metBy = action.metBy;
     return replaced ? [{ ...replaced, undone: true }, made] : [made];
   }
 
@@ -190,6 +192,11 @@ class RecordBook {
   }
 }
 
+function unstoredResult({ result }: Decision): ActionResult {
+  const { id, outcome } = result;
+  return outcome === 'applied' ? { id, outcome: 'refused', reason: 'too_many_actions' } : result;
+}
+
 /**
  * Runs actions, in the order given, against a trip. The server, the fake and the phone's replay of
  * its queue all go through here, so they cannot disagree.
@@ -201,6 +208,7 @@ export function settle(ledger: Ledger, actions: readonly Action[], receivedAt: n
     const first = book.results.get(action.id);
     if (first) return first;
     const decision = book.decide(action, receivedAt);
+    if (ledger.isFlooded && isLimited([decision])) return unstoredResult(decision);
     book.enter(decision);
     decisions.push(decision);
     return decision.result;
@@ -221,13 +229,14 @@ export function isLimited(decisions: readonly Decision[]): boolean {
   );
 }
 
-/** Whether a trip that has had `earlier` actions must refuse these. */
-export function isOverActionLimit(earlier: number, decisions: readonly Decision[]): boolean {
-  return earlier + decisions.length > MAX_TRIP_ACTIONS && isLimited(decisions);
-}
+/** What the limits count: a trip's actions, and in 24 hours the bus's guests and fruitless taps. */
+export type Sent = typeof MAX_DAILY & { onTrip: number };
 
-/** `sent` counts the bus's guests, and its taps that left no standing record, in 24 hours. */
-export function isOverDailyLimit(sent: typeof MAX_DAILY, { guests }: Settlement): boolean {
-  const hasTooManyGuests = guests.length > 0 && sent.guests + guests.length > MAX_DAILY.guests;
-  return hasTooManyGuests || sent.fruitless >= MAX_DAILY.fruitless;
+/** Whether these actions would take the bus past a limit, and must be settled as `isFlooded`. */
+export function isFlood(sent: Sent, { decisions, guests }: Settlement): boolean {
+  return (
+    sent.onTrip + decisions.length > MAX_TRIP_ACTIONS ||
+    sent.fruitless >= MAX_DAILY.fruitless ||
+    (guests.length > 0 && sent.guests + guests.length > MAX_DAILY.guests)
+  );
 }

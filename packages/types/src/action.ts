@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { studentSchema } from './bus';
-import { idSchema, instantInputSchema } from './fields';
+import { idSchema, instantInputSchema, orUnknown } from './fields';
 import { explanationSchema, markKindSchema, sortedRecordsSchema } from './record';
 import { tripWriteSchema, typedNameSchema } from './trip';
 
@@ -16,6 +16,8 @@ export const markActionSchema = tap.extend({
   type: z.literal('mark'),
   studentId: idSchema,
   kind: markKindSchema,
+  /** Who met the child. It is stored only with a drop. */
+  metBy: typedNameSchema.optional(),
 });
 export type MarkAction = z.infer<typeof markActionSchema>;
 
@@ -51,32 +53,27 @@ export const actionBatchSchema = tripWriteSchema.extend({
 });
 export type ActionBatch = z.infer<typeof actionBatchSchema>;
 
-/** The values of a `reason` field. Apps in use reject any other, so this list never grows. */
-export const reasonSchema = z.enum([
-  'trip_ended',
-  'trip_cancelled',
-  'not_on_this_bus',
-  'no_drops_to_school',
-  'not_boarded',
-  'unknown_mark',
-  'marked_on_another_phone',
-  'undo_too_late',
-  'drop_stands',
-]);
-export type Reason = z.infer<typeof reasonSchema>;
-
-/** Refusals that are sent as a `detail`, beside the nearest `reason`. */
-export const detailSchema = z.enum([
-  'not_to_school',
-  'already_boarded',
-  'already_dropped',
-  'already_left',
-  'explanation_stands',
-  'set_by_transporter',
-]);
-export type Detail = z.infer<typeof detailSchema>;
-
-export const refusalSchema = z.enum([...reasonSchema.options, ...detailSchema.options]);
+/** Why a tap was refused. */
+export const refusalSchema = orUnknown(
+  z.enum([
+    'trip_ended',
+    'trip_cancelled',
+    'not_on_this_bus',
+    'no_drops_to_school',
+    'not_to_school',
+    'not_boarded',
+    'already_boarded',
+    'already_dropped',
+    'already_left',
+    'unknown_mark',
+    'marked_on_another_phone',
+    'set_by_transporter',
+    'undo_too_late',
+    'drop_stands',
+    'explanation_stands',
+    'too_many_actions',
+  ]),
+);
 export type Refusal = z.infer<typeof refusalSchema>;
 
 export const outcomeSchema = z.enum(['applied', 'duplicate', 'refused']);
@@ -85,8 +82,7 @@ export type Outcome = z.infer<typeof outcomeSchema>;
 export const actionResultSchema = z.object({
   id: idSchema,
   outcome: outcomeSchema,
-  reason: reasonSchema.optional(),
-  detail: detailSchema.optional(),
+  reason: refusalSchema.optional(),
 });
 export type ActionResult = z.infer<typeof actionResultSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, idSchema, qrTextSchema, rawText, text } from './fields';
+import { heldReportSchema } from './held-taps';
 import { schoolSchema } from './school';
 
 /** A password being checked. What a new one must look like is a rule, not a schema. */
@@ -27,7 +28,11 @@ export type ChallengeAnswer = z.infer<typeof challengeAnswerSchema>;
 export const refreshRequestSchema = z.object({ refreshToken: opaqueToken });
 export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
-export const endRequestSchema = z.object({ endKey: opaqueToken });
+export const endRequestSchema = z.object({
+  endKey: opaqueToken,
+  /** The taps that a driver's phone still holds. */
+  held: heldReportSchema.optional(),
+});
 export type EndRequest = z.infer<typeof endRequestSchema>;
 
 /** Can end its session and do nothing else, so a phone may keep it after deleting the tokens. */

@@ -3,6 +3,7 @@ import { boardChangesSchema } from './action';
 import { endKeySchema } from './auth';
 import { busSchema, riderPlanSchema, studentSchema } from './bus';
 import { daySchema, idSchema, instantSchema, qrTextSchema, text } from './fields';
+import { busPhoneSchema } from './held-taps';
 import { sortedRecordsSchema } from './record';
 import { clockedSchoolSchema, schoolClockSchema } from './school';
 import { directionSchema, tripSchema } from './trip';
@@ -12,8 +13,8 @@ const boardPulseSchema = z.object({
   /** Rises with every change to the bus's board. */
   version: z.int(),
   serverTime: instantSchema,
-  /** When each other phone that is signed in to this bus was last heard from, if in the last day. */
-  otherPhonesHeardAt: z.array(instantSchema),
+  /** The bus's other phones that were heard from in the last day, revoked or not. */
+  otherPhones: z.array(busPhoneSchema),
 });
 
 /** Children who are on the same lists, with the same plan. */
@@ -40,7 +41,7 @@ export type WeekLists = z.infer<typeof weekListsSchema>;
 /** One consistent snapshot of a bus, as its driver sees it. */
 export const boardSchema = z.object({
   bus: busSchema,
-  school: clockedSchoolSchema,
+  school: clockedSchoolSchema.extend({ officePhone: z.string().optional() }),
   /** The latest open trip, else today's latest that was not cancelled, else null. */
   trip: tripSchema.nullable(),
   /** That trip's riders, or with no trip everyone on either of today's lists. By stop order, then name. */
@@ -48,16 +49,20 @@ export const boardSchema = z.object({
   /** All of that trip's records, undone ones included. */
   ...sortedRecordsSchema.shape,
   lists: weekListsSchema,
-  /** The open trips and today's completed ones, oldest first. */
+  /** The open trips, today's completed ones and any that has just ended, oldest first. */
   trips: z.array(tripSchema),
   /** The records and guests of the others of `trips`, for a phone to give a restored server. */
   otherTrips: boardChangesSchema,
+  /** With no `trip`, the riders of an earlier day's trip that has just ended. */
+  justEnded: z.object({ tripId: idSchema, riders: z.array(studentSchema) }).optional(),
   /** For each Start that joined one of `trips`, the id that it gave and the trip's. */
   tripAliases: z.record(idSchema, idSchema),
   /** The children who boarded this bus to school today, and those of its list who rode another. */
   rodeInIds: z.array(idSchema),
   /** The directions whose trip is already completed today. */
   directionsRun: z.array(directionSchema),
+  /** The longest that a trip usually takes from its first boarding. After that it is overdue. */
+  usualMinutes: z.record(directionSchema, z.number()),
   ...boardPulseSchema.shape,
 });
 export type Board = z.infer<typeof boardSchema>;

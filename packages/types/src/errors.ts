@@ -40,6 +40,10 @@ export const API_ERRORS = {
   other_trip_running: [409, 'A trip in the other direction is running. End it first.'],
   trip_already_run: [409, 'This trip has already been run today.'],
   trip_has_marks: [409, 'Children are marked on this trip, so it cannot be cancelled.'],
+  trip_has_drops: [409, 'Children have left this trip. Ask your transporter to put it right.'],
+  trip_corrected: [409, 'Your transporter has changed this trip. Ask them to put it right.'],
+  direction_taken: [409, 'The other direction already has a trip. Ask your transporter for help.'],
+  trip_too_long: [409, 'This trip began over 12 hours ago. End it.'],
   trip_closed: [409, 'This trip is already closed.'],
   trip_went_on: [409, 'Another phone went on with this trip afterwards, so it was left as it is.'],
   too_late_to_resume: [409, 'A trip can be resumed only within 30 minutes of its end.'],
@@ -61,6 +65,7 @@ export const API_ERRORS = {
 
   too_large: [413, 'The request is too large.'],
   account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],
+  update_required: [426, 'This app is too old for the server. Update it.'],
   too_many_requests: [429, 'Too many failed attempts. Wait a minute and try again.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
   unavailable: [503, 'The server is busy or cannot reach its database. Try again.'],

@@ -40,3 +40,20 @@ export const emailSchema = text(254, 'Enter your email address.')
 
 /** The exact text of a QR code. */
 export const qrTextSchema = text(2000, 'The code is empty.');
+
+/** A number to call, as people write one. */
+export const phoneNumberSchema = text(30, 'Type a phone number.').regex(
+  /^\+?[ ().-]*(?:\d[ ().-]*){3,}$/,
+  'Use only digits, spaces, brackets, dashes and a leading +.',
+);
+
+/** For replies: a value that a later release has added is read as `unknown`. */
+export function orUnknown<const Value extends string>(known: {
+  options: readonly Value[];
+}): z.ZodType<Value | 'unknown'> {
+  const values = z.enum([...known.options, 'unknown']);
+  return z.preprocess(
+    (value) => (typeof value === 'string' && !values.safeParse(value).success ? 'unknown' : value),
+    values,
+  ) as z.ZodType<Value | 'unknown'>;
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { detailSchema, reasonSchema } from './action';
+import { refusalSchema } from './action';
 import { busSchema, studentSchema } from './bus';
 import { correctionSchema } from './correction';
 import { daySchema, idSchema, instantSchema, text } from './fields';
@@ -53,8 +53,7 @@ export const refusedActionSchema = z.object({
   tripId: idSchema,
   direction: directionSchema,
   action: z.enum([...markKindSchema.options, 'undo']),
-  reason: reasonSchema,
-  detail: detailSchema.optional(),
+  reason: refusalSchema,
   at: instantSchema,
 });
 export type RefusedAction = z.infer<typeof refusedActionSchema>;

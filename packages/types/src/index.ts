@@ -9,6 +9,7 @@ export * from './fields';
 export * from './flag';
 export * from './flag-kinds';
 export * from './fleet';
+export * from './held-taps';
 export * from './office';
 export * from './office-children';
 export * from './office-deletion';

@@ -36,6 +36,8 @@ export const childRecordSchema = z.object({
   setAsideBy: idSchema.optional(),
   /** Nobody knows when it happened, so `markedAt` is not a time to show. */
   untimed: z.boolean().optional(),
+  /** Who met the child at a drop. */
+  metBy: z.string().optional(),
 });
 export type ChildRecord = z.infer<typeof childRecordSchema>;
 

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantInputSchema, instantSchema, text } from './fields';
+import {
+  daySchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  phoneNumberSchema,
+  text,
+} from './fields';
 
 export const MAX_NAME_LENGTH = 100;
 
@@ -27,6 +34,14 @@ export const tripSchema = z.object({
   busCheckedAt: instantSchema.nullable(),
   /** When an End was last undone. */
   resumedAt: instantSchema.nullable(),
+  /** Every other check: a second phone's, one made too early, or one that a Resume withdrew. */
+  otherBusChecks: z.array(instantSchema).optional(),
+  /** When the driver last answered "Still driving". */
+  stillDrivingAt: instantSchema.optional(),
+  /** When its direction was last put right. */
+  switchedAt: instantSchema.optional(),
+  /** Children were moved to it after its End, so it can be resumed until then. */
+  resumeUntil: instantSchema.optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
@@ -37,6 +52,8 @@ const tappedAt = instantInputSchema.optional();
 export const tripWriteSchema = z.object({
   /** The highest version that the caller has had of the bus. A restore since then refuses it. */
   seenVersion: z.int().nonnegative().optional(),
+  /** Where the school can call the driver. */
+  driverPhone: phoneNumberSchema.optional(),
 });
 export type TripWrite = z.infer<typeof tripWriteSchema>;
 
@@ -58,6 +75,23 @@ export const endTripSchema = tripWriteSchema.extend({
 });
 export type EndTrip = z.infer<typeof endTripSchema>;
 
-/** The body of Cancel and Resume, which may be left out. */
+/** The body of Cancel, Resume and Still driving, which may be left out. */
 export const tripMomentSchema = tripWriteSchema.extend({ at: tappedAt }).default({});
 export type TripMoment = z.infer<typeof tripMomentSchema>;
+
+/** "Wrong direction?": `direction` is the one that the trip should have. */
+export const switchTripSchema = tripWriteSchema.extend({
+  direction: directionSchema,
+  at: tappedAt,
+});
+export type SwitchTrip = z.infer<typeof switchTripSchema>;
+
+/** "Need help". A repeat of its `id` changes nothing. */
+export const helpRequestSchema = z.object({
+  id: idSchema,
+  at: tappedAt,
+  tripId: idSchema.optional(),
+  driverName: typedNameSchema.optional(),
+  driverPhone: phoneNumberSchema.optional(),
+});
+export type HelpRequest = z.infer<typeof helpRequestSchema>;

@@ -4,6 +4,7 @@ import {
   type ChallengeAnswer,
   type Credentials,
   type Enrolment,
+  type HeldReport,
   type SignInReply,
   type TokenPair,
 } from '@school-transport/types';
@@ -17,7 +18,7 @@ export interface AuthApi {
   refresh(refreshToken: string): Promise<TokenPair>;
   signOut(refreshToken: string): Promise<void>;
   /** Ends a transporter's or a driver's session, without its tokens. */
-  endSession(endKey: string): Promise<void>;
+  endSession(endKey: string, held?: HeldReport): Promise<void>;
 }
 
 export function authCalls(anyone: Channel): AuthApi {
@@ -27,6 +28,6 @@ export function authCalls(anyone: Channel): AuthApi {
     answerChallenge: (answer) => anyone.post('/auth/two-factor', tokenPairSchema, answer),
     refresh: (refreshToken) => anyone.post('/auth/refresh', tokenPairSchema, { refreshToken }),
     signOut: (refreshToken) => anyone.tell('post', '/auth/sign-out', { refreshToken }),
-    endSession: (endKey) => anyone.tell('post', '/auth/end-session', { endKey }),
+    endSession: (endKey, held) => anyone.tell('post', '/auth/end-session', { endKey, held }),
   };
 }

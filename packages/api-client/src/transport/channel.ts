@@ -1,11 +1,11 @@
-import { API_PREFIX } from '@school-transport/types';
+import { API_PREFIX, APP_VERSION, APP_VERSION_HEADER } from '@school-transport/types';
 import axios, {
   type AxiosAdapter,
   type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import { ApiFailure, failureOf, noAnswer } from './failure';
+import { ApiFailure, failureOf, noAnswer, unreadable, type Issue } from './failure';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -16,12 +16,15 @@ export interface Endpoint {
 }
 
 interface Schema<Reply> {
-  safeParse(data: unknown): { success: true; data: Reply } | { success: false };
+  safeParse(
+    data: unknown,
+  ): { success: true; data: Reply } | { success: false; error: { issues: Issue[] } };
 }
 
 export function createHttp({ baseUrl, adapter }: Endpoint): AxiosInstance {
   const baseURL = baseUrl.replace(/\/$/, '') + API_PREFIX;
-  return axios.create({ baseURL, adapter, validateStatus: () => true });
+  const headers = { [APP_VERSION_HEADER]: String(APP_VERSION) };
+  return axios.create({ baseURL, adapter, headers, validateStatus: () => true });
 }
 
 export function bearer(token: string): string {
@@ -36,7 +39,11 @@ export class Channel {
   ) {}
 
   withToken(token: string): Channel {
-    return new Channel(this.http, { Authorization: bearer(token) });
+    return this.withHeaders({ Authorization: bearer(token) });
+  }
+
+  withHeaders(headers: Record<string, string>): Channel {
+    return new Channel(this.http, { ...this.headers, ...headers });
   }
 
   get<Reply>(url: string, schema: Schema<Reply>, params?: object): Promise<Reply> {
@@ -58,7 +65,7 @@ export class Channel {
     const response = await this.exchange(request);
     if (response.status !== 200) throw failureOf(response);
     const reply = schema.safeParse(response.data);
-    if (!reply.success) throw noAnswer(response.status);
+    if (!reply.success) throw unreadable(reply.error.issues);
     return reply.data;
   }
 

@@ -1,7 +1,7 @@
-import { errorReplySchema, type ErrorCode, type ErrorReply } from '@school-transport/types';
+import { API_ERRORS, errorReplySchema, type ErrorCode, type ErrorReply } from '@school-transport/types';
 
 /**
- * `unreachable`: worth trying again, since our server gave no verdict. `unauthorized`: the session
+ * `unreachable`: worth trying again, perhaps after an update, since our server gave no verdict. `unauthorized`: the session
  * that made the request is over. `refused`: the server said no, and `message` says why.
  */
 export type FailureKind = 'unreachable' | 'unauthorized' | 'refused';
@@ -29,7 +29,7 @@ export class ApiFailure extends Error {
 
   /** The request may have taken effect: only its reply is known to be missing. */
   get leavesDoubt(): boolean {
-    return this.kind === 'unreachable' && this.status !== 429;
+    return this.kind === 'unreachable' && this.status !== 429 && this.status !== 426;
   }
 
   /** The server, or a proxy in front of it, was reached and could not do the work. */
@@ -41,12 +41,29 @@ export class ApiFailure extends Error {
 const SESSION_OVER: readonly string[] = ['no_session', 'access_revoked'] satisfies ErrorCode[];
 
 function kindOf(status: number, code: string): FailureKind {
-  if (status < 400 || status >= 500 || status === 408 || status === 429) return 'unreachable';
+  if (status < 400 || status >= 500 || [408, 426, 429].includes(status)) return 'unreachable';
   return status === 401 && SESSION_OVER.includes(code) ? 'unauthorized' : 'refused';
 }
 
 export function noAnswer(status?: number): ApiFailure {
   return new ApiFailure('unreachable', 'The server could not be reached.', { status });
+}
+
+/** What a schema found wrong. One that offers several shapes lists the faults of each. */
+export interface Issue {
+  code?: string;
+  errors?: Issue[][];
+}
+
+function isUnknownValue({ code, errors }: Issue): boolean {
+  return code === 'invalid_value' || !!errors?.some((issues) => issues.every(isUnknownValue));
+}
+
+/** A reply in our shape, with a value that this app does not know, comes from a newer server. */
+export function unreadable(issues: Issue[]): ApiFailure {
+  if (!issues.every(isUnknownValue)) return noAnswer(200);
+  const code = 'update_required';
+  return new ApiFailure('unreachable', API_ERRORS[code][1], { status: 200, code });
 }
 
 /** A reply without our error body came from a Wi-Fi login page or a proxy, whatever its status. */

@@ -115,7 +115,8 @@ function signOut({ state, input }: Call): void {
 }
 
 function endSession({ state, input }: Call): void {
-  state.endKeys.get(valid(endRequestSchema, input).endKey)?.();
+  const { endKey, held } = valid(endRequestSchema, input);
+  state.endKeys.get(endKey)?.(held);
 }
 
 export const authRoutes = {

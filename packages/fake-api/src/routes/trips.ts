@@ -1,29 +1,29 @@
 import {
-  cancelTrip,
   changesOf,
-  endTrip,
-  isEndOvertaken,
-  isOverActionLimit,
+  DAY_MS,
+  decideTrip,
+  isFlood,
   isRestoredSince,
-  outlivingCancel,
-  resumeTrip,
   schoolDay,
   settle,
-  startRefusal,
-  startTrip,
   tapTime,
   toInstant,
-  type TripRuling,
+  type NamedTrip,
+  type Sent,
+  type TripChange,
+  type TripCommand,
 } from '@school-transport/rules';
 import {
   actionBatchSchema,
   endTripSchema,
   startTripSchema,
+  switchTripSchema,
   tripMomentSchema,
   tripWriteSchema,
   type ActionReply,
   type Board,
   type StartTrip,
+  type Trip,
 } from '@school-transport/types';
 import { driverOfBus, type Call, type Route } from '../access';
 import { carryOverExplanations, takeBackExplanations } from '../amendments';
@@ -31,66 +31,116 @@ import { boardView } from '../board-view';
 import { refuse, valid } from '../refusal';
 import { addRiders, removeNewcomers } from '../riders';
 import { secondedIds } from '../seconded';
-import type { DriverSession, FakeBus, FakeState, FakeTrip } from '../state';
-import { tripsOf } from '../views';
+import type { DriverSession, FakeBus, FakeTrip } from '../state';
+import { findTrip, tripsOf } from '../views';
 
-function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
-  return trips.find(({ trip, joins }) => trip.id === id || joins.has(id));
+type Request = TripCommand & Pick<StartTrip, 'listVersion' | 'driverName' | 'driverPhone'>;
+
+/** The caller's session, unless the bus has been restored since the caller last saw it. */
+function writer(call: Call): DriverSession {
+  const session = driverOfBus(call);
+  const { seenVersion } = valid(tripWriteSchema, call.input ?? {});
+  return isRestoredSince(seenVersion, session.bus.version) ? refuse('server_restored') : session;
 }
 
-function unlessRestored<Reply>(handle: (call: Call) => Reply): (call: Call) => Reply {
-  return (call) => {
-    const { version } = driverOfBus(call).bus;
-    const { seenVersion } = valid(tripWriteSchema, call.input ?? {});
-    return isRestoredSince(seenVersion, version) ? refuse('server_restored') : handle(call);
-  };
+function namedTrip({ trip, marks, log, openings }: FakeTrip, sessionId: string): NamedTrip {
+  const otherPhonesRecords = marks.filter(
+    ({ id, correctionId }) =>
+      !correctionId && log.some((entry) => entry.action.id === id && entry.sessionId !== sessionId),
+  );
+  return { trip, records: marks, otherPhonesRecords, openings };
 }
 
-function namedTrip(call: Call): { bus: FakeBus; sessionId: string; stored: FakeTrip } {
-  const { bus, id: sessionId } = driverOfBus(call);
-  return { bus, sessionId, stored: findTrip(bus, call.ids[1]) ?? refuse('unknown_trip') };
+function addTrip(bus: FakeBus, trip: Trip): FakeTrip {
+  const stored = { trip, riders: [], marks: [], log: [], openings: [] };
+  bus.trips.push(stored);
+  return stored;
 }
 
-/** Answers whether the Start found its run already completed. */
-function storeStart(state: FakeState, session: DriverSession, request: StartTrip): boolean {
-  const { bus, id: sessionId } = session;
-  const { id = state.newId(), direction, listVersion, driverName } = request;
-  const at = tapTime(request.at, state.now());
-  const refused = startRefusal(tripsOf(bus), request, state.now());
-  if (refused) refuse(refused);
-
-  const date = schoolDay(at, bus.school.utcOffsetMinutes);
-  const trip = startTrip(tripsOf(bus), { id, busId: bus.id, date, direction, sessionId }, at);
-  const joined = findTrip(bus, trip.id);
-  const isLate = trip.state === 'completed';
-  if (joined?.trip === trip && !request.id && !request.at) return isLate;
-  const stored: FakeTrip = joined ?? { trip, riders: [], marks: [], log: [], joins: new Map() };
+function store(
+  { state }: Call,
+  session: DriverSession,
+  change: TripChange,
+  request: Request,
+): void {
+  const { bus } = session;
+  const { event, trip, was, opening, voided, undone = [] } = change;
+  const receivedAt = toInstant(state.now());
+  const stored = findTrip(bus, trip.id) ?? addTrip(bus, trip);
   stored.trip = trip;
-  stored.starts = [...(stored.starts ?? []), toInstant(at)];
-  if (joined) joined.joins.set(id, { isLate });
-  else bus.trips.push(stored);
+  if (trip.busCheckedAt !== was?.busCheckedAt) stored.busCheckedBy = request.driverName;
+  if (trip.state !== was?.state) stored.endReceivedAt = trip.endedAt ? receivedAt : undefined;
+  stored.marks = stored.marks.map((it) => (undone.includes(it.id) ? { ...it, undone: true } : it));
+  if (voided) addTrip(bus, voided);
+  if (opening) stored.openings = [...stored.openings, { ...opening, receivedAt }];
   bus.version++;
-  if (isLate) return true;
 
-  addRiders(state, session, stored, { tappedAt: at, listVersion });
-  if (!joined) carryOverExplanations(state, stored);
-  stored.driverName = driverName ?? stored.driverName;
-  return false;
+  if (event === 'ended') removeNewcomers(state, bus, stored);
+  if (event === 'cancelled') takeBackExplanations(state, stored);
+  if (!opening || trip.endedAt) return;
+  if (event === 'switched') {
+    stored.riders = stored.riders.filter(({ id }) =>
+      stored.marks.some((it) => it.studentId === id),
+    );
+  }
+  const { listVersion } = request;
+  addRiders(state, session, stored, { tappedAt: Date.parse(opening.tappedAt), listVersion });
+  if (event === 'started' || event === 'switched') carryOverExplanations(state, stored);
+}
+
+function run(call: Call, request: Request, tripId = call.ids[1]): Board {
+  const { state } = call;
+  const session = writer(call);
+  const { bus } = session;
+  const now = state.now();
+  const found = findTrip(bus, tripId);
+  const openings = bus.trips.flatMap((stored) => stored.openings);
+  const facts = {
+    now,
+    trips: tripsOf(bus),
+    named: found && namedTrip(found, session.id),
+    recentOpenings: openings.filter(({ receivedAt }) => receivedAt > toInstant(now - DAY_MS))
+      .length,
+    newId: () => state.newId(),
+  };
+  const { change, refused } = decideTrip(facts, request);
+  if (change) store(call, session, change, request);
+  if (refused) refuse(refused);
+  const stored = findTrip(bus, change?.trip.id ?? tripId);
+  if (stored) nameDriver(stored, request);
+  return boardView(state, session);
+}
+
+function nameDriver(stored: FakeTrip, given: Pick<Request, 'driverName' | 'driverPhone'>): void {
+  stored.driverName = given.driverName ?? stored.driverName;
+  stored.driverPhone = given.driverPhone ?? stored.driverPhone;
 }
 
 function start(call: Call): Board {
-  const session = driverOfBus(call);
+  const { id: sessionId, bus } = writer(call);
   const request = valid(startTripSchema, call.input);
-  const repeated = findTrip(session.bus, request.id);
-  const isLate = repeated
-    ? repeated.joins.get(request.id ?? '')?.isLate
-    : storeStart(call.state, session, request);
-  return isLate ? refuse('trip_already_run') : boardView(call.state, session);
+  const date = schoolDay(tapTime(request.at, call.state.now()), bus.school.utcOffsetMinutes);
+  return run(call, { ...request, type: 'start', busId: bus.id, date, sessionId }, request.id);
+}
+
+function sentBy(bus: FakeBus, stored: FakeTrip, now: number): Sent {
+  const recent = bus.trips.flatMap(({ log, marks }) => {
+    const standing = new Set(marks.filter(({ undone }) => !undone).map(({ id }) => id));
+    return log
+      .filter(({ receivedAt }) => receivedAt > now - DAY_MS)
+      .map(({ action, result }) => ({ action, result, stands: standing.has(action.id) }));
+  });
+  const guests = recent.filter(
+    (it) => it.action.type === 'guest' && it.result.outcome === 'applied',
+  );
+  const fruitless = recent.filter(({ stands }) => !stands);
+  return { onTrip: stored.log.length, guests: guests.length, fruitless: fruitless.length };
 }
 
 function sendActions(call: Call): ActionReply {
-  const { bus, sessionId, stored } = namedTrip(call);
-  const { actions } = valid(actionBatchSchema, call.input);
+  const { id: sessionId, bus } = writer(call);
+  const { actions, driverPhone } = valid(actionBatchSchema, call.input);
+  const stored = findTrip(bus, call.ids[1]) ?? refuse('unknown_trip');
   const { trip, riders, marks, log } = stored;
   const ledger = {
     trip,
@@ -100,72 +150,40 @@ function sendActions(call: Call): ActionReply {
     secondedIds: secondedIds(stored, sessionId),
   };
   const receivedAt = call.state.now();
-  const settlement = settle(ledger, actions, receivedAt);
+  const isFlooded = isFlood(sentBy(bus, stored, receivedAt), settle(ledger, actions, receivedAt));
+  const settlement = settle({ ...ledger, isFlooded }, actions, receivedAt);
   const { results, decisions, records, guests } = settlement;
   if (decisions.length === 0) return { results, version: bus.version };
-  if (isOverActionLimit(log.length, decisions)) refuse('too_many_actions');
   stored.marks = records;
   stored.riders = [...riders, ...guests];
   for (const { action, result } of decisions) {
     log.push({ action, result, sessionId, receivedAt });
-    stored.driverName = action.driverName ?? stored.driverName;
+    nameDriver(stored, { driverName: action.driverName, driverPhone });
   }
   return { results, version: ++bus.version, changes: changesOf(settlement) };
 }
 
-function applyRuling(call: Call, ruling: TripRuling, driverName?: string): Board {
-  if ('refused' in ruling) return refuse(ruling.refused);
-  const { bus, stored } = namedTrip(call);
-  const { trip } = ruling;
-  if (trip !== stored.trip) bus.version++;
-  if (trip.busCheckedAt !== stored.trip.busCheckedAt) stored.busCheckedBy = driverName;
-  const isResumed = trip.resumedAt !== stored.trip.resumedAt;
-  stored.trip = trip;
-  stored.driverName = driverName ?? stored.driverName;
-  if (isResumed) addRiders(call.state, driverOfBus(call), stored, { tappedAt: momentOf(call) });
-  removeNewcomers(call.state, bus, stored);
-  return boardView(call.state, driverOfBus(call));
-}
-
 function end(call: Call): Board {
-  const { sessionId, stored } = namedTrip(call);
-  const { trip, marks, log } = stored;
-  const { busChecked, driverName, ...request } = valid(endTripSchema, call.input);
-  const at = tapTime(request.at, call.state.now());
-  const others = marks.filter(
-    ({ id, correctionId }) =>
-      !correctionId && log.some((entry) => entry.action.id === id && entry.sessionId !== sessionId),
-  );
-  if (isEndOvertaken(trip, { busChecked, at }, others)) refuse('trip_went_on');
-  return applyRuling(call, endTrip(trip, busChecked, at), driverName);
+  writer(call);
+  return run(call, { ...valid(endTripSchema, call.input), type: 'end' });
 }
 
-function momentOf({ input, state }: Call): number {
-  return tapTime(valid(tripMomentSchema, input).at, state.now());
+function switchDirection(call: Call): Board {
+  writer(call);
+  return run(call, { ...valid(switchTripSchema, call.input), type: 'switch' });
 }
 
-function cancel(call: Call): Board {
-  const { stored } = namedTrip(call);
-  const { trip, marks, starts = [] } = stored;
-  const goesOn = outlivingCancel(trip, marks, starts, momentOf(call));
-  if (goesOn) {
-    applyRuling(call, { trip: goesOn });
-    return refuse('trip_went_on');
-  }
-  const ruling = cancelTrip(trip, marks, momentOf(call));
-  if ('trip' in ruling && ruling.trip !== trip) takeBackExplanations(call.state, stored);
-  return applyRuling(call, ruling);
-}
-
-function resume(call: Call): Board {
-  const { bus, stored } = namedTrip(call);
-  return applyRuling(call, resumeTrip(stored.trip, tripsOf(bus), momentOf(call)));
-}
+const momentary =
+  (type: 'cancel' | 'resume' | 'still_driving') =>
+  (call: Call): Board =>
+    run(call, { ...valid(tripMomentSchema, call.input), type });
 
 export const tripRoutes = {
-  startTrip: ['POST /buses/:id/trips', unlessRestored(start)],
-  sendActions: ['POST /buses/:id/trips/:id/actions', unlessRestored(sendActions)],
-  endTrip: ['POST /buses/:id/trips/:id/end', unlessRestored(end)],
-  cancelTrip: ['POST /buses/:id/trips/:id/cancel', unlessRestored(cancel)],
-  resumeTrip: ['POST /buses/:id/trips/:id/resume', unlessRestored(resume)],
+  startTrip: ['POST /buses/:id/trips', start],
+  sendActions: ['POST /buses/:id/trips/:id/actions', sendActions],
+  endTrip: ['POST /buses/:id/trips/:id/end', end],
+  cancelTrip: ['POST /buses/:id/trips/:id/cancel', momentary('cancel')],
+  resumeTrip: ['POST /buses/:id/trips/:id/resume', momentary('resume')],
+  switchTrip: ['POST /buses/:id/trips/:id/switch', switchDirection],
+  stillDriving: ['POST /buses/:id/trips/:id/still-driving', momentary('still_driving')],
 } satisfies Record<string, Route>;

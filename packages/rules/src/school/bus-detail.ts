@@ -7,10 +7,9 @@ import {
   type Student,
 } from '@school-transport/types';
 import { groupBy } from '../group-by';
-import { byStart, currentTrip, tripsInView } from '../lifecycle';
+import { byStart, currentTrip, tripsInView } from '../trips-in-view';
 import { byStopThenName } from '../names';
 import { isExplanation } from '../records';
-import { refusalFields } from '../refusals';
 import { toInstant } from '../time';
 import { BRIEF_KIND, counted, overviewOf, tallyOfRiders } from './bus-list';
 import { byRideOrder, isRecorded, refOf, rideView, type DayRide } from './child-days';
@@ -47,7 +46,7 @@ function refusedByChild(trips: TripFacts[]): Map<string | undefined, RefusedActi
       const action = tappedOf(tap);
       if (isExplanation(action) || tap.review === 'counted') return [];
       const { id, studentId, tappedAt: at } = tap;
-      const shown = { id, tripId, direction, action, at, ...refusalFields(tap.reason) };
+      const shown = { id, tripId, direction, action, at, reason: tap.reason };
       return { studentId, shown };
     }),
   );

@@ -9,7 +9,7 @@ import type {
 import { childStates } from '../child-state';
 import { tally } from '../counts';
 import { groupBy } from '../group-by';
-import { currentTrip } from '../lifecycle';
+import { currentTrip } from '../trips-in-view';
 import { byBusNumber } from '../names';
 import type { BusFacts, TripFacts } from './facts';
 import type { Reading } from './reading';

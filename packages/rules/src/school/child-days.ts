@@ -8,7 +8,7 @@ import type {
   Run,
 } from '@school-transport/types';
 import { childState, hasBoarded } from '../child-state';
-import { isForgotten } from '../lifecycle';
+import { isForgotten } from '../trip-times';
 import { decidingRecord, recordsByChild, standingOf, type Standing } from '../records';
 import { LATE_REFUSALS } from '../refusals';
 import type {

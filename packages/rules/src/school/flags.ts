@@ -7,7 +7,7 @@ import {
   type Tapped,
 } from '@school-transport/types';
 import { groupBy } from '../group-by';
-import { isForgotten } from '../lifecycle';
+import { isForgotten } from '../trip-times';
 import { byBusNumber, byName } from '../names';
 import { decidingRecord } from '../records';
 import { MINUTE_MS, toInstant } from '../time';

@@ -1,7 +1,7 @@
 import type { Action, ChildRecord } from '@school-transport/types';
 import { settle } from '../marking';
 import { isExplanation } from '../records';
-import { DISPUTES, refusalOf } from '../refusals';
+import { DISPUTES } from '../refusals';
 import { noAmendment, riderOf, type Amendment } from './amendment';
 import type { ChildFacts, RecordFacts, RefusalFacts, Review, TripFacts } from './facts';
 import { lateActions } from './flags';
@@ -57,7 +57,7 @@ export function countLateActions(
   const joining = students.filter(({ id }) => recorded.has(id) && !riderIds.has(id));
   amendment.riders = [...guests, ...joining.map((student) => riderOf(student, trip))];
   amendment.reviews = results.map((result) => {
-    const refusal = refusalOf(result);
+    const refusal = result.reason;
     const refused: Review = refusal && DISPUTES.includes(refusal) ? 'disputed' : 'not_counted';
     return { id: result.id, review: refusal ? refused : 'counted' };
   });

@@ -11,7 +11,7 @@ import {
 import { childState, hasBoarded } from '../child-state';
 import { tally } from '../counts';
 import { groupBy } from '../group-by';
-import { isForgotten } from '../lifecycle';
+import { isForgotten } from '../trip-times';
 import type { Runs } from './runs';
 
 // A city's day is too large to read whole at each glance. Nearly every child's day is ordinary, so

@@ -1,6 +1,6 @@
 import type { Direction, Run, Trip } from '@school-transport/types';
 import { groupBy } from '../group-by';
-import { FORGOTTEN_AFTER_MS, isForgotten } from '../lifecycle';
+import { FORGOTTEN_AFTER_MS, isForgotten } from '../trip-times';
 import { addDays } from '../school-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import type { BusFacts, RoundFacts, SchoolFacts, TripFacts } from './facts';

@@ -1,4 +1,6 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { isAppTooOld } from '@school-transport/rules';
+import { APP_VERSION_HEADER, HELD_TAPS_HEADER } from '@school-transport/types';
 import { ApiError } from '../api-error';
 import { validate } from '../validation';
 import { isAccessToken } from './access-tokens';
@@ -37,6 +39,10 @@ export class AccessGuard implements CanActivate {
     const spec = request.routeOptions.config.endpoint;
     if (!spec) throw new ApiError('wrong_role');
     request.caller = await this.admit(request, spec.access);
+    const { caller, headers } = request;
+    // An app that is too old can send no taps, so it matters all the more that it holds some.
+    if (caller?.role === 'driver') await this.drivers.hearHeld(caller, headers[HELD_TAPS_HEADER]);
+    if (isAppTooOld(headers[APP_VERSION_HEADER])) throw new ApiError('update_required');
     parseInput(request, spec);
     if (request.caller?.role === 'office')
       await this.office.checkScope(request.caller, request, spec);

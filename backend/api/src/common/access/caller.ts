@@ -32,7 +32,9 @@ export interface DriverCaller {
   /** The bus's, when the session was checked. Regenerating its code raises it. */
   version: number;
   scannedAt: string;
-  otherPhonesHeardAt: string[];
+  deviceId: string;
+  /** What the phone last said of its unsent taps. */
+  heldHeader: string;
 }
 
 export type Caller = AccountCaller | DriverCaller | OfficeCaller;

@@ -22,19 +22,17 @@ const REVOKED = `(c.revoked_at is not null or not (b.active
 const SESSIONS = lookup<{ hash: string }, Session>(
   'hash text',
   `select json_build_object(
-    'ended', ${ENDED}, 'revoked', ${REVOKED}, 'heardLately', s.last_heard_at > $2,
+    'ended', ${ENDED}, 'revoked', ${REVOKED}, 'heardLately', p.heard_at > $2 and p.session_id = s.id,
     'driver', json_build_object(
       'role', 'driver', 'sessionId', s.id, 'scannedAt', ${isoText('s.started_at')},
       'busId', b.id, 'schoolId', b.school_id, 'version', b.version,
       'timezone', (select timezone from schools where id = b.school_id),
-      'otherPhonesHeardAt', array(
-        select ${isoText('last_heard_at')} from driver_sessions
-        where code_id = c.id and ended_at is null and device_id <> s.device_id
-          and last_heard_at > $3
-        order by last_heard_at desc limit 10)))
+      'deviceId', s.device_id, 'heldHeader', coalesce(p.held_header, '[]')))
   from (select * from driver_sessions where token_hash = r.hash limit 1) s
   cross join lateral (select * from driver_codes where id = s.code_id limit 1) c
-  cross join lateral (select * from buses where id = c.bus_id limit 1) b`,
+  cross join lateral (select * from buses where id = c.bus_id limit 1) b
+  left join lateral (
+    select * from bus_phones where bus_id = b.id and device_id = s.device_id limit 1) p on true`,
 );
 
 const STANDINGS = statement<SessionStanding & { id: string }>(`
@@ -43,28 +41,14 @@ const STANDINGS = statement<SessionStanding & { id: string }>(`
   join buses b on b.id = c.bus_id
   where s.id = any($1::uuid[])`);
 
-// A read never waits for a writer that holds the bus or the session.
-const NOTE_HEARD = statement(`
-  with heard as (
-    update driver_sessions set last_heard_at = $2
-    where id = any(array(
-      select id from driver_sessions where id = any($1::uuid[]) for no key update skip locked))
-    returning code_id
-  )
-  update buses set last_heard_at = $2
-  where id = any(array(
-    select id from buses
-    where id = any(array(select (select bus_id from driver_codes where id = code_id) from heard))
-    for no key update skip locked))`);
-
 /** One round trip for any number of tokens. An unknown one gets null. */
 export function readSessions(
   queries: Queries,
   tokenHashes: string[],
-  since: { lately: string; otherPhones: string },
+  lately: string,
 ): Promise<(Session | null)[]> {
   const inputs = tokenHashes.map((hash) => ({ hash }));
-  return SESSIONS(queries, inputs, since.lately, since.otherPhones);
+  return SESSIONS(queries, inputs, lately);
 }
 
 export async function standingOfSession(
@@ -78,8 +62,4 @@ export async function standingOfSession(
 export async function liveSessions(queries: Queries, sessionIds: string[]): Promise<string[]> {
   const sessions = await queries.run(STANDINGS, [sessionIds]);
   return sessions.filter(({ ended, revoked }) => !ended && !revoked).map(({ id }) => id);
-}
-
-export async function noteHeard(queries: Queries, sessionIds: string[], at: string): Promise<void> {
-  await queries.run(NOTE_HEARD, [sessionIds, at]);
 }

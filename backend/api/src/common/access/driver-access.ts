@@ -1,15 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, HEARD_EVERY_MS } from '@school-transport/rules';
+import { HEARD_EVERY_MS } from '@school-transport/rules';
+import { heldReportSchema, type HeldReport } from '@school-transport/types';
+import { attempt } from 'es-toolkit';
 import { Database, type Queries } from '../../infra/database/database';
 import { grouped } from '../../infra/database/grouped';
 import { outageOf } from '../../infra/database/outages';
 import { ApiError } from '../api-error';
 import { Clock } from '../clock';
 import { Secrets } from '../secrets';
+import { validate } from '../validation';
+import { noteHeard, noteHeld } from './bus-phones.repository';
 import type { DriverCaller } from './caller';
 import {
   liveSessions,
-  noteHeard,
   readSessions,
   standingOfSession,
   type SessionStanding,
@@ -22,20 +25,24 @@ function refuseUnlessStanding(
   if (!session || session.ended) throw new ApiError('no_session');
 }
 
+/** A database that takes no writes can still show a driver the board. */
+function ignoreOutage(error: unknown): void {
+  if (!outageOf(error)) throw error;
+}
+
+function readHeldReport(header: string): HeldReport {
+  const [, report] = attempt(() => JSON.parse(header) as unknown);
+  return validate(heldReportSchema, report);
+}
+
 @Injectable()
 export class DriverAccess {
   private readonly read = grouped((tokenHashes: string[]) =>
-    readSessions(this.database, tokenHashes, {
-      lately: this.clock.instant(-HEARD_EVERY_MS),
-      otherPhones: this.clock.instant(-DAY_MS),
-    }),
+    readSessions(this.database, tokenHashes, this.clock.instant(-HEARD_EVERY_MS)),
   );
 
-  private readonly noteHeard = grouped(async (sessionIds: string[]) => {
-    await noteHeard(this.database, sessionIds, this.clock.instant()).catch((error: unknown) => {
-      // A database that takes no writes can still show a driver the board.
-      if (!outageOf(error)) throw error;
-    });
+  private readonly noteHeard = grouped(async (drivers: DriverCaller[]) => {
+    await noteHeard(this.database, drivers, this.clock.instant()).catch(ignoreOutage);
     return [];
   });
 
@@ -48,8 +55,14 @@ export class DriverAccess {
   async identify(token: string): Promise<DriverCaller> {
     const session = await this.read(this.secrets.hash(token));
     refuseUnlessStanding(session);
-    if (!session.heardLately) await this.noteHeard(session.driver.sessionId);
+    if (!session.heardLately) await this.noteHeard(session.driver);
     return session.driver;
+  }
+
+  /** Takes in what a request says of the phone's unsent taps. */
+  async hearHeld(driver: DriverCaller, header: unknown): Promise<void> {
+    if (typeof header !== 'string' || header === driver.heldHeader) return;
+    await noteHeld(this.database, driver, readHeldReport(header)).catch(ignoreOutage);
   }
 
   /** For a transaction that holds the bus: its code may have been regenerated during the wait. */

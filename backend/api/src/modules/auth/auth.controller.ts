@@ -88,7 +88,7 @@ export class AuthController {
     summary: "End a transporter's or a driver's session whose tokens are no longer at hand",
     body: endRequestSchema,
   })
-  endSession(@Body() { endKey }: EndRequest): Promise<void> {
-    return this.sessions.closeByKey(endKey);
+  endSession(@Body() request: EndRequest): Promise<void> {
+    return this.sessions.closeByKey(request);
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { CHALLENGE_LIFE_MS, DAY_MS } from '@school-transport/rules';
-import type { TokenPair } from '@school-transport/types';
+import type { EndRequest, TokenPair } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
 import { AccessTokens } from '../../common/access/access-tokens';
 import { endKeyOf, hashInEndKey } from '../../common/access/end-key';
@@ -56,11 +56,11 @@ export class SessionsService {
     return deleteSessions(this.database, 'refreshHash', this.secrets.hash(refreshToken));
   }
 
-  async closeByKey(endKey: string): Promise<void> {
+  async closeByKey({ endKey, held }: EndRequest): Promise<void> {
     const hash = hashInEndKey(this.secrets, endKey);
     if (!hash) return;
     await deleteSessions(this.database, 'refreshHash', hash);
-    await endDriverSession(this.database, 'tokenHash', hash, this.clock.instant());
+    await endDriverSession(this.database, 'tokenHash', hash, this.clock.instant(), held);
   }
 
   private async extend(refreshToken: string, openedAfter?: string): Promise<TokenPair | undefined> {

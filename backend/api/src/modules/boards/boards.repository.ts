@@ -5,8 +5,10 @@ import { statement } from '../../infra/database/statement';
 import { childrenOfBusSql, scheduleSql } from '../rides/schedules.repository';
 import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
 
-export type StoredBoard = Omit<BoardSources, 'school' | 'serverTime' | 'otherPhonesHeardAt'> & {
+type Added = 'school' | 'serverTime' | 'otherPhones' | 'usualMinutes';
+export type StoredBoard = Omit<BoardSources, Added> & {
   school: StoredSchool;
+  officePhone: string | null;
 };
 
 /** Far more than a bus ever has. Any older ones come into view as these are ended. */
@@ -33,9 +35,9 @@ const CHILDREN = `array_to_json(array(
       'id', id, 'name', name, 'classSection', class_section, ${NOTES})) as student
     from students s where id = any(listed.ids)) c))`;
 
-/** Only a Resume that arrives later brings back a trip of a day that was over at the scan. */
-const PREDATES_SCAN = `t.date < $4 and exists (
-  select from trip_openings where trip_id = t.id and kind = 'resume' and received_at >= $3)`;
+/** A trip of an earlier day that was over at the scan: it has just ended, or was resumed since. */
+const PREDATES_SCAN = `t.date < $4 and (t.end_received_at < $3 or exists (
+  select from trip_openings where trip_id = t.id and kind = 'resume' and received_at >= $3))`;
 
 const TRIPS = `array_to_json(array(
   select json_build_object('trip', ${TRIP_JSON}, 'riders', ${RIDERS}, 'predatesScan', ${PREDATES_SCAN},
@@ -43,12 +45,17 @@ const TRIPS = `array_to_json(array(
       select ${RECORD_JSON} from marks m where trip_id = t.id
       order by received_at, tapped_at, kind),
     'aliases', array(
-      select id from trip_openings where trip_id = t.id and id <> t.id and kind <> 'resume'))
+      select id from trip_openings where trip_id = t.id and id <> t.id and kind like '%start'))
   from (
     (select * from trips where bus_id = b.id and state = 'in_progress'
       order by started_at desc limit ${MOST_OPEN_TRIPS})
     union all
     select * from trips where bus_id = b.id and state = 'completed' and date = $2
+    union all
+    select * from (
+      select * from trips where bus_id = b.id and state = 'completed' and date < $2
+      order by date desc, started_at desc limit 1) last
+    where ended_at > $5
   ) t))`;
 
 const RODE_IN_ELSEWHERE = `array_to_json(array(
@@ -63,18 +70,20 @@ const BOARD = statement<StoredBoard>(`
     json_build_object(
       'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity) as bus,
     (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
+    (select office_phone from schools where id = b.school_id) as "officePhone",
     ${CHILDREN} as children,
     ${TRIPS} as trips, ${RODE_IN_ELSEWHERE} as "rodeInElsewhere"
   from buses b, (select array(${childrenOfBusSql('= $1', IN_FORCE)}) as ids offset 0) listed
   where b.id = $1`);
 
-/** One statement, and so one snapshot. */
+/** One statement, and so one snapshot. An earlier day's last trip is read if it ended lately. */
 export async function readBoard(
   queries: Queries,
   busId: string,
   today: string,
   scan: { at: string; date: string },
+  endedAfter: string,
 ): Promise<StoredBoard> {
-  const [board] = await queries.run(BOARD, [busId, today, scan.at, scan.date]);
+  const [board] = await queries.run(BOARD, [busId, today, scan.at, scan.date, endedAfter]);
   return board as StoredBoard;
 }

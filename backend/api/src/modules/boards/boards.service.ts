@@ -1,32 +1,54 @@
 import { Injectable } from '@nestjs/common';
-import { boardOf, toInstant } from '@school-transport/rules';
+import {
+  boardOf,
+  BUS_CHECK_WITHIN_MS,
+  DAY_MS,
+  toInstant,
+  USUAL_MINUTES,
+} from '@school-transport/rules';
 import type { Board, UnchangedBoard } from '@school-transport/types';
 import type { DriverCaller } from '../../common/access/caller';
 import { Clock } from '../../common/clock';
 import { schoolClock } from '../../common/school-clock';
 import { Database } from '../../infra/database/database';
+import { grouped } from '../../infra/database/grouped';
 import { readBoard } from './boards.repository';
+import { readOtherPhones } from './other-phones.repository';
 
 @Injectable()
 export class BoardsService {
+  private readonly otherPhones = grouped((drivers: DriverCaller[]) =>
+    readOtherPhones(this.database, drivers, this.clock.instant(-DAY_MS)),
+  );
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
 
-  async read({ busId, timezone, scannedAt, otherPhonesHeardAt }: DriverCaller): Promise<Board> {
+  async read(driver: DriverCaller): Promise<Board> {
+    const { busId, timezone, scannedAt } = driver;
     const clock = schoolClock(timezone, this.clock.now());
     const scan = { at: scannedAt, date: schoolClock(timezone, Date.parse(scannedAt)).today };
-    const stored = await readBoard(this.database, busId, clock.today, scan);
-    const school = { ...stored.school, ...clock };
-    return boardOf({ ...stored, school, otherPhonesHeardAt, serverTime: this.clock.instant() });
+    const [{ officePhone, ...stored }, otherPhones] = await Promise.all([
+      readBoard(this.database, busId, clock.today, scan, this.clock.instant(-BUS_CHECK_WITHIN_MS)),
+      this.otherPhones(driver),
+    ]);
+    return boardOf({
+      ...stored,
+      school: { ...stored.school, ...clock, ...(officePhone && { officePhone }) },
+      usualMinutes: USUAL_MINUTES,
+      otherPhones,
+      serverTime: this.clock.instant(),
+    });
   }
 
-  /** Checking the session has already read all of this. */
-  unchanged({ version, timezone, otherPhonesHeardAt }: DriverCaller): UnchangedBoard {
+  async unchanged(driver: DriverCaller): Promise<UnchangedBoard> {
+    const { version, timezone } = driver;
+    const otherPhones = await this.otherPhones(driver);
     const now = this.clock.now();
     const { today, utcOffsetMinutes } = schoolClock(timezone, now);
     const serverTime = toInstant(now);
-    return { unchanged: true, version, today, utcOffsetMinutes, serverTime, otherPhonesHeardAt };
+    return { unchanged: true, version, today, utcOffsetMinutes, serverTime, otherPhones };
   }
 }

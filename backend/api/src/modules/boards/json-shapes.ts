@@ -2,18 +2,21 @@ import { RIDER_CHILD } from '../../infra/database/schema';
 import { isoText } from '../../infra/database/statement';
 
 /** SQL for a row of `trips`, named t, as the API's Trip. */
-export const TRIP_JSON = `json_build_object(
+export const TRIP_JSON = `(jsonb_build_object(
   'id', t.id, 'busId', t.bus_id, 'date', t.date, 'direction', t.direction, 'state', t.state,
   'startedAt', ${isoText('t.started_at')}, 'endedAt', ${isoText('t.ended_at')},
   'sessionId', t.session_id, 'busCheckedAt', ${isoText('t.bus_checked_at')},
-  'resumedAt', ${isoText('t.resumed_at')})`;
+  'resumedAt', ${isoText('t.resumed_at')})
+  || jsonb_strip_nulls(jsonb_build_object(
+    'otherBusChecks', t.other_bus_checks, 'stillDrivingAt', ${isoText('t.still_driving_at')},
+    'switchedAt', ${isoText('t.switched_at')}, 'resumeUntil', ${isoText('t.resume_until')})))`;
 
 /** SQL for a row of `marks`, named m, as the API's ChildRecord. */
 export const RECORD_JSON = `json_strip_nulls(json_build_object(
   'id', m.id, 'tripId', m.trip_id, 'studentId', m.student_id, 'kind', m.kind,
   'markedAt', ${isoText('m.marked_at')}, 'tappedAt', ${isoText('m.tapped_at')},
   'undone', m.undone, 'correctionId', m.correction_id, 'setAsideBy', m.set_aside_by,
-  'untimed', nullif(m.untimed, false)))`;
+  'untimed', nullif(m.untimed, false), 'metBy', m.met_by))`;
 
 /** SQL for whether a child boarded any bus to school on a date. */
 export const rodeInSql = (child: string, date: string): string => `exists (

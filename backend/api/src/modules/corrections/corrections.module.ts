@@ -1,6 +1,25 @@
 import { Module } from '@nestjs/common';
+import { Clock } from '../../common/clock';
+import { TripChanges } from '../trips/trip-changes';
+import { TripsModule } from '../trips/trips.module';
+import { recordsOfTrip } from '../trips/trips.repository';
+import { carryOverExplanations, takeBackExplanations } from './carry-over.repository';
 import { CorrectionsController } from './corrections.controller';
 import { CorrectionsService } from './corrections.service';
 
-@Module({ controllers: [CorrectionsController], providers: [CorrectionsService] })
-export class CorrectionsModule {}
+@Module({
+  imports: [TripsModule],
+  controllers: [CorrectionsController],
+  providers: [CorrectionsService],
+})
+export class CorrectionsModule {
+  constructor(changes: TripChanges, clock: Clock) {
+    changes.within(async (tx, { event, trip }) => {
+      if (event === 'started' || event === 'switched') {
+        await carryOverExplanations(tx, trip, clock.now());
+      } else if (event === 'cancelled') {
+        await takeBackExplanations(tx, trip.id, await recordsOfTrip(tx, trip.id));
+      }
+    });
+  }
+}

@@ -1,6 +1,8 @@
+import type { HeldReport } from '@school-transport/types';
 import { and, eq, isNull } from 'drizzle-orm';
+import { noteHeld, noteLeft } from '../../common/access/bus-phones.repository';
 import type { Queries } from '../../infra/database/database';
-import { driverSessions } from '../../infra/database/schema';
+import { driverCodes, driverSessions } from '../../infra/database/schema';
 
 export async function insertDriverSession(
   { db }: Queries,
@@ -9,14 +11,31 @@ export async function insertDriverSession(
   await db.insert(driverSessions).values(session);
 }
 
+/** A session ends once, revoked or not, and that is its last word on the taps that it holds. */
 export async function endDriverSession(
-  { db }: Queries,
+  queries: Queries,
   by: 'id' | 'tokenHash',
   value: string,
   endedAt: string,
+  held?: HeldReport,
 ): Promise<void> {
-  await db
+  const [phone] = await queries.db
     .update(driverSessions)
     .set({ endedAt })
-    .where(and(eq(driverSessions[by], value), isNull(driverSessions.endedAt)));
+    .from(driverCodes)
+    .where(
+      and(
+        eq(driverSessions[by], value),
+        isNull(driverSessions.endedAt),
+        eq(driverCodes.id, driverSessions.codeId),
+      ),
+    )
+    .returning({
+      busId: driverCodes.busId,
+      deviceId: driverSessions.deviceId,
+      sessionId: driverSessions.id,
+    });
+  if (!phone) return;
+  if (held) await noteHeld(queries, phone, held);
+  await noteLeft(queries, phone);
 }

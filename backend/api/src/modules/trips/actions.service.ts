@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import {
   changesOf,
   DAY_MS,
+  isFlood,
   isLimited,
-  isOverActionLimit,
-  isOverDailyLimit,
   settle,
   toInstant,
+  type Settlement,
 } from '@school-transport/rules';
-import type { Action, ActionReply } from '@school-transport/types';
+import type { ActionBatch, ActionReply } from '@school-transport/types';
 import type { DriverCaller } from '../../common/access/caller';
 import { DriverAccess } from '../../common/access/driver-access';
 import { ApiError } from '../../common/api-error';
@@ -30,33 +30,39 @@ import {
 
 interface Batch extends LedgerRequest {
   receivedAt: number;
+  driverPhone?: string;
 }
 
-interface Verdict {
+interface Answer {
   reply: ActionReply;
   /** Absent when every action is a repeat. */
   entry?: LedgerEntry;
+}
+
+async function settleWithinLimits(
+  queries: Queries,
+  { busId, actions, receivedAt }: Batch,
+  stored: StoredLedger,
+): Promise<Settlement> {
+  const ledger = toLedger(stored);
+  const whole = settle(ledger, actions, receivedAt);
+  if (!isLimited(whole.decisions)) return whole;
+  const sent = await sentSince(queries, busId, toInstant(receivedAt - DAY_MS), stored.trip.id);
+  const isFlooded = isFlood({ ...sent, onTrip: sent.records + stored.logged }, whole);
+  return isFlooded ? settle({ ...ledger, isFlooded }, actions, receivedAt) : whole;
 }
 
 async function judge(
   queries: Queries,
   batch: Batch,
   ledger: StoredLedger | null | undefined,
-): Promise<Verdict> {
+): Promise<Answer> {
   if (!ledger) throw new ApiError('unknown_trip');
-  const { busId, sessionId, actions, receivedAt } = batch;
-  const settlement = settle(toLedger(ledger), actions, receivedAt);
+  const settlement = await settleWithinLimits(queries, batch, ledger);
   const { results, decisions } = settlement;
   if (decisions.length === 0) return { reply: { results, version: ledger.version } };
-  if (isLimited(decisions)) {
-    const sent = await sentSince(queries, busId, toInstant(receivedAt - DAY_MS), ledger.trip.id);
-    const isFlood =
-      isOverActionLimit(sent.records + ledger.logged, decisions) ||
-      isOverDailyLimit(sent, settlement);
-    if (isFlood) throw new ApiError('too_many_actions');
-  }
   return {
-    entry: toEntry(ledger, settlement, { busId, sessionId, receivedAt: toInstant(receivedAt) }),
+    entry: toEntry(ledger, settlement, { ...batch, receivedAt: toInstant(batch.receivedAt) }),
     reply: { results, version: ledger.version + 1, changes: changesOf(settlement) },
   };
 }
@@ -74,9 +80,15 @@ export class ActionsService {
     private readonly hints: Hints,
   ) {}
 
-  async receive(driver: DriverCaller, tripId: string, actions: Action[]): Promise<ActionReply> {
+  async receive(driver: DriverCaller, tripId: string, request: ActionBatch): Promise<ActionReply> {
     const { busId, sessionId, schoolId } = driver;
-    const batch = { busId, sessionId, tripId: asId(tripId), actions, receivedAt: this.clock.now() };
+    const batch = {
+      busId,
+      sessionId,
+      tripId: asId(tripId),
+      ...request,
+      receivedAt: this.clock.now(),
+    };
     const { reply, entry } =
       (await this.tryUnlocked(driver, batch)) ?? (await this.underLock(driver, batch));
     if (entry) this.hints.busesChanged(schoolId, [busId], reply.version);
@@ -84,11 +96,11 @@ export class ActionsService {
   }
 
   /** Gives up if the bus changes at any time between the session's check and the write. */
-  private async tryUnlocked(driver: DriverCaller, batch: Batch): Promise<Verdict | undefined> {
+  private async tryUnlocked(driver: DriverCaller, batch: Batch): Promise<Answer | undefined> {
     const ledger = await this.read(batch);
     if (ledger && ledger.version !== driver.version) return undefined;
-    const verdict = await judge(this.database, batch, ledger);
-    return !verdict.entry || (await this.store(verdict.entry)) ? verdict : undefined;
+    const answer = await judge(this.database, batch, ledger);
+    return !answer.entry || (await this.store(answer.entry)) ? answer : undefined;
   }
 
   /** A lock that stopped the group is one bus's, so each of its batches is then tried alone. */
@@ -99,15 +111,15 @@ export class ActionsService {
     });
   }
 
-  private underLock(driver: DriverCaller, batch: Batch): Promise<Verdict> {
+  private underLock(driver: DriverCaller, batch: Batch): Promise<Answer> {
     return this.database.holding('bus', batch.busId, async (tx) => {
       await tx.keepToIndexes();
       await this.drivers.confirm(tx, driver);
       const [ledger] = await readLedgers(tx, [batch]);
-      const verdict = await judge(tx, batch, ledger);
-      const [stored] = verdict.entry ? await writeEntries(tx, [verdict.entry]) : [true];
+      const answer = await judge(tx, batch, ledger);
+      const [stored] = answer.entry ? await writeEntries(tx, [answer.entry]) : [true];
       if (!stored) throw new Error('A locked bus changed.');
-      return verdict;
+      return answer;
     });
   }
 }

@@ -1,8 +1,6 @@
 import {
   changedRecords,
   claimOf,
-  refusalFields,
-  refusalOf,
   type Decision,
   type Ledger,
   type Settlement,
@@ -16,14 +14,19 @@ export function toLedger({ trip, riderIds, records, earlier, secondedIds }: Stor
   const results = earlier.map(({ id, outcome, reason }) => ({
     id,
     outcome,
-    ...(reason && refusalFields(reason)),
+    ...(reason && { reason }),
   }));
   return { trip, riderIds, records, results, secondedIds };
 }
 
-function whatWasTapped(action: Action): Pick<LoggedAction, 'action' | 'markId' | 'guestName'> {
+function whatWasTapped(
+  action: Action,
+): Pick<LoggedAction, 'action' | 'markId' | 'guestName' | 'metBy'> {
   if (action.type === 'undo') return { action: 'undo', markId: action.markId };
   if (action.type === 'guest') return { action: 'guest', guestName: action.name };
+  if (action.type === 'mark' && action.kind === 'dropped') {
+    return { action: 'dropped', metBy: action.metBy };
+  }
   return { action: claimOf(action).kind };
 }
 
@@ -37,7 +40,7 @@ function toLog({ records, earlier, logged }: StoredLedger, decisions: Decision[]
     const studentId = isUndo ? (childOf.get(action.markId) ?? null) : claimOf(action).studentId;
     childOf.set(id, studentId);
     if (result.outcome === 'applied' && !isUndo) return [];
-    const judged = { outcome: result.outcome, reason: refusalOf(result), place: place++ };
+    const judged = { outcome: result.outcome, reason: result.reason, place: place++ };
     return { id, studentId, tappedAt, markedBy, ...judged, ...whatWasTapped(action) };
   });
 }
@@ -45,7 +48,12 @@ function toLog({ records, earlier, logged }: StoredLedger, decisions: Decision[]
 export function toEntry(
   ledger: StoredLedger,
   { decisions, guests }: Settlement,
-  { busId, sessionId, receivedAt }: Pick<LedgerEntry, 'busId' | 'sessionId' | 'receivedAt'>,
+  {
+    busId,
+    sessionId,
+    receivedAt,
+    driverPhone,
+  }: Pick<LedgerEntry, 'busId' | 'sessionId' | 'receivedAt' | 'driverPhone'>,
 ): LedgerEntry {
   const nameOf = new Map(decisions.map(({ action }) => [action.id, action.driverName]));
   const latestName = [...nameOf.values()].findLast(Boolean);
@@ -58,6 +66,7 @@ export function toEntry(
     date: ledger.trip.date,
     late: ledger.trip.state !== 'in_progress',
     driverName: latestName === ledger.driverName ? undefined : latestName,
+    driverPhone: driverPhone === ledger.driverPhone ? undefined : driverPhone,
     guests,
     marks: changedRecords(decisions).map((mark) => ({ markedBy: nameOf.get(mark.id), ...mark })),
     actions: toLog(ledger, decisions),

@@ -19,6 +19,7 @@ export interface StoredLedger {
   version: number;
   trip: Ledger['trip'] & Pick<Trip, 'date'>;
   driverName: string | null;
+  driverPhone: string | null;
   riderIds: string[];
   /** Those that the batch could change or repeat. One may come twice. */
   records: ChildRecord[];
@@ -38,8 +39,9 @@ export interface LedgerEntry {
   late: boolean;
   sessionId: string;
   receivedAt: string;
-  /** Given only when it is not the trip's already. */
+  /** Each is given only when it is not the trip's already. */
   driverName?: string;
+  driverPhone?: string;
   guests: { id: string; name: string }[];
   /** New records, and stored ones that are now undone. */
   marks: Omit<typeof marks.$inferInsert, 'tripId' | 'receivedAt'>[];
@@ -70,7 +72,7 @@ const LEDGERS = lookup<object, StoredLedger>(
     'version', (select version from buses where id = r.bus),
     'trip', json_build_object('id', t.id, 'date', t.date, 'direction', t.direction,
       'state', t.state, 'startedAt', ${isoText('t.started_at')}),
-    'driverName', t.driver_name,
+    'driverName', t.driver_name, 'driverPhone', t.driver_phone,
     'logged', (select count(*) from actions where trip_id = t.id),
     'riderIds', array(
       select student_id from trip_riders where trip_id = t.id and student_id = any(r.students)),
@@ -92,7 +94,8 @@ const WRITE = statement<{ busId: string }>(`
   with entries as (
     select e.* from json_to_recordset($1) as e(
       "busId" uuid, version bigint, "tripId" uuid, "sessionId" uuid, "receivedAt" timestamptz,
-      "driverName" text, date date, late boolean, guests json, marks json, actions json)
+      "driverName" text, "driverPhone" text, date date, late boolean,
+      guests json, marks json, actions json)
     cross join lateral (
       select from buses where id = e."busId" and version = e.version
       for no key update skip locked) unchanged
@@ -100,30 +103,32 @@ const WRITE = statement<{ busId: string }>(`
     update buses set version = version + 1, last_heard_at = $2
     where id = any(array(select "busId" from entries))
   ), noted as (
-    update trips set watch = 'all', driver_name =
-      coalesce((select "driverName" from entries where "tripId" = trips.id), driver_name)
-    where id = any(array(select "tripId" from entries where "driverName" is not null or late))
+    update trips set watch = 'all', (driver_name, driver_phone) = (
+      select coalesce("driverName", driver_name), coalesce("driverPhone", driver_phone)
+      from entries where "tripId" = trips.id)
+    where id = any(array(
+      select "tripId" from entries where coalesce("driverName", "driverPhone") is not null or late))
   ), added as (
     insert into trip_riders
       (trip_id, date, student_id, name, guest, class_section, stop_name, stop_order)
     select e."tripId", e.date, g.*, true, '', '', 0
     from entries e, json_to_recordset(e.guests) as g(id uuid, name text)
   ), marked as (
-    insert into marks (id, student_id, kind, marked_at, tapped_at, undone, marked_by,
+    insert into marks (id, student_id, kind, marked_at, tapped_at, undone, marked_by, met_by,
       trip_id, session_id, received_at)
     select m.*, e."tripId", e."sessionId", e."receivedAt"
     from entries e, json_to_recordset(e.marks) as m(
       id uuid, "studentId" uuid, kind text, "markedAt" timestamptz, "tappedAt" timestamptz,
-      undone boolean, "markedBy" text)
+      undone boolean, "markedBy" text, "metBy" text)
     order by m.undone desc
     on conflict (trip_id, id) do update set undone = excluded.undone
   ), logged as (
     insert into actions (id, action, student_id, mark_id, guest_name, marked_by, outcome, reason,
-      tapped_at, place, trip_id, session_id, received_at)
+      tapped_at, place, met_by, trip_id, session_id, received_at)
     select a.*, e."tripId", e."sessionId", e."receivedAt"
     from entries e, json_to_recordset(e.actions) as a(
       id uuid, action text, "studentId" uuid, "markId" uuid, "guestName" text, "markedBy" text,
-      outcome text, reason text, "tappedAt" timestamptz, place int)
+      outcome text, reason text, "tappedAt" timestamptz, place int, "metBy" text)
   )
   select "busId" from entries`);
 

@@ -7,7 +7,7 @@ import {
   type ListEntry,
   type Schedule,
 } from '@school-transport/rules';
-import { and, eq, gt, gte, inArray, min, notExists, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, min, notExists, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
@@ -117,6 +117,17 @@ export async function addRiders(tx: Queries, tripId: string, opened: Opened): Pr
   await storeRiders(tx, [[trip, changed.filter(({ studentId }) => !kept.has(studentId))]]);
 }
 
+function isUnrecorded({ db }: Queries, tripId: string): SQL | undefined {
+  const { studentId } = tripRiders;
+  const marked = and(eq(marks.tripId, tripId), eq(marks.studentId, studentId));
+  const corrected = and(eq(corrections.tripId, tripId), eq(corrections.riderId, studentId));
+  return and(
+    eq(tripRiders.tripId, tripId),
+    notExists(db.select().from(marks).where(marked)),
+    notExists(db.select().from(corrections).where(corrected)),
+  );
+}
+
 /** At End: undoes what the lists did to the trip after that tap, unless something is recorded. */
 export async function removeNewcomers(tx: Queries, tripId: string): Promise<void> {
   const { db } = tx;
@@ -133,26 +144,8 @@ export async function removeNewcomers(tx: Queries, tripId: string): Promise<void
 
   const ran = { from: Date.parse(startedAt), to: Date.parse(endedAt) };
   const schedules = await schedulesOfBuses(tx, [busId], { at: startedAt, date });
-  const { studentId } = tripRiders;
-  await db.delete(tripRiders).where(
-    and(
-      eq(tripRiders.tripId, tripId),
-      eq(tripRiders.guest, false),
-      inArray(studentId, newcomers(trip, ran, schedules)),
-      notExists(
-        db
-          .select()
-          .from(marks)
-          .where(and(eq(marks.tripId, tripId), eq(marks.studentId, studentId))),
-      ),
-      notExists(
-        db
-          .select()
-          .from(corrections)
-          .where(and(eq(corrections.tripId, tripId), eq(corrections.riderId, studentId))),
-      ),
-    ),
-  );
+  const isNewcomer = inArray(tripRiders.studentId, newcomers(trip, ran, schedules));
+  await db.delete(tripRiders).where(and(isUnrecorded(tx, tripId), isNewcomer));
   const riders = (await ridersOf(tx, [tripId]))[tripId] ?? [];
   const onTrip = schedules.filter((it) => riders.some((rider) => rider.studentId === it.studentId));
   const sources = { schedules: onTrip, riders, rodeInIds: await rodeIn(tx, trip, onTrip) };
@@ -205,4 +198,9 @@ export async function publishRosterChange(
     .onConflictDoNothing();
   await raiseVersions(tx, busIds);
   await updateOpenTrips(tx, busIds, Date.parse(now));
+}
+
+/** Once a trip's direction has changed, only the children of whom something is recorded stay. */
+export async function removeUnmarked(tx: Queries, tripId: string): Promise<void> {
+  await tx.db.delete(tripRiders).where(isUnrecorded(tx, tripId));
 }

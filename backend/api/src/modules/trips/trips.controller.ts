@@ -6,12 +6,14 @@ import {
   boardSchema,
   endTripSchema,
   startTripSchema,
+  switchTripSchema,
   tripMomentSchema,
   type ActionBatch,
   type ActionReply,
   type Board,
   type EndTrip,
   type StartTrip,
+  type SwitchTrip,
   type TripMoment,
   type TripWrite,
 } from '@school-transport/types';
@@ -19,7 +21,7 @@ import { Who, type DriverCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { ApiError } from '../../common/api-error';
 import { ActionsService } from './actions.service';
-import { TripsService } from './trips.service';
+import { TripsService, type TripRequest } from './trips.service';
 
 /** A tap builds on those before it, so the phone must first send again any that a restore took. */
 function refuseIfRestored({ version }: DriverCaller, { seenVersion }: TripWrite): void {
@@ -59,7 +61,7 @@ export class TripsController {
     @Body() request: ActionBatch,
   ): Promise<ActionReply> {
     refuseIfRestored(driver, request);
-    return this.actions.receive(driver, tripId, request.actions);
+    return this.actions.receive(driver, tripId, request);
   }
 
   @Post(':tripId/end')
@@ -69,8 +71,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: EndTrip,
   ): Promise<Board> {
-    refuseIfRestored(driver, request);
-    return this.trips.end(driver, tripId, request);
+    return this.run(driver, tripId, { ...request, type: 'end' });
   }
 
   @Post(':tripId/cancel')
@@ -85,8 +86,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
-    refuseIfRestored(driver, request);
-    return this.trips.cancel(driver, tripId, request);
+    return this.run(driver, tripId, { ...request, type: 'cancel' });
   }
 
   @Post(':tripId/resume')
@@ -101,7 +101,45 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
+    return this.run(driver, tripId, { ...request, type: 'resume' });
+  }
+
+  @Post(':tripId/switch')
+  @Endpoint({
+    access: 'driver',
+    summary: 'Give a trip the other direction, with the same boardings',
+    body: switchTripSchema,
+    reply: boardSchema,
+  })
+  switchDirection(
+    @Who() driver: DriverCaller,
+    @Param('tripId') tripId: string,
+    @Body() request: SwitchTrip,
+  ): Promise<Board> {
+    return this.run(driver, tripId, { ...request, type: 'switch' });
+  }
+
+  @Post(':tripId/still-driving')
+  @Endpoint({
+    access: 'driver',
+    summary: 'Say that a long trip is still running, so that it is not yet overdue',
+    body: tripMomentSchema,
+    reply: boardSchema,
+  })
+  stillDriving(
+    @Who() driver: DriverCaller,
+    @Param('tripId') tripId: string,
+    @Body() request: TripMoment,
+  ): Promise<Board> {
+    return this.run(driver, tripId, { ...request, type: 'still_driving' });
+  }
+
+  private run(
+    driver: DriverCaller,
+    tripId: string,
+    request: TripRequest & TripWrite,
+  ): Promise<Board> {
     refuseIfRestored(driver, request);
-    return this.trips.resume(driver, tripId, request);
+    return this.trips.run(driver, tripId, request);
   }
 }

@@ -1,12 +1,18 @@
+import type { NamedTrip, TripChange } from '@school-transport/rules';
 import type { ChildRecord, Trip } from '@school-transport/types';
-import { and, eq, gt, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, sql } from 'drizzle-orm';
 import type { DriverCaller } from '../../common/access/caller';
+import { ApiError } from '../../common/api-error';
 import type { Queries } from '../../infra/database/database';
 import { buses, marks, tripOpenings, trips } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { RECORD_JSON, TRIP_JSON } from '../boards/json-shapes';
 
-export type Opening = typeof tripOpenings.$inferInsert;
+/** Who tapped, as far as the phone says. */
+export interface DriverDetails {
+  driverName?: string;
+  driverPhone?: string;
+}
 
 /** SQL for the bus's trip that an id names: the trip's own, or that of a Start that joined it. */
 export function namedTripSql(busId: string, id: string): string {
@@ -23,52 +29,58 @@ export function namedTripSql(busId: string, id: string): string {
 const NAMED_TRIP = statement<{ trip: Trip }>(`
   select ${TRIP_JSON} as trip from (${namedTripSql('$1', '$2')}) t`);
 
-const TRIPS_AROUND = statement<{ trip: Trip }>(`
+// Two days' runs and the first after them are enough for the rule.
+const TRIPS_FROM = statement<{ trip: Trip }>(`
   select ${TRIP_JSON} as trip from (
     select * from trips where bus_id = $1 and state = 'in_progress'
     union all
-    select * from trips
-    where bus_id = $1 and state = 'completed' and date between $2::date and $2::date + 1
+    (select * from trips where bus_id = $1 and state = 'completed' and date >= $2
+      order by date limit 5)
   ) t`);
 
-const RECORDS = statement<{ record: ChildRecord }>(`
-  select ${RECORD_JSON} as record from marks m where trip_id = $1`);
-
-const OTHER_PHONES_RECORDS = statement<{ record: ChildRecord }>(`
-  select ${RECORD_JSON} as record from marks m where trip_id = $1 and session_id <> $2`);
-
-const STARTS = statement<{ at: string }>(`
-  select tapped_at as at from trip_openings where trip_id = $1 and kind <> 'resume'`);
+const RECORDS = statement<{ record: ChildRecord; sessionId: string | null }>(`
+  select ${RECORD_JSON} as record, session_id as "sessionId" from marks m where trip_id = $1`);
 
 export async function findTrip(tx: Queries, busId: string, id: string): Promise<Trip | undefined> {
   const [found] = await tx.run(NAMED_TRIP, [busId, id]);
   return found?.trip;
 }
 
-/** The bus's open trips, and the completed ones of a day and the next. */
-export async function tripsAround(tx: Queries, busId: string, date: string): Promise<Trip[]> {
-  return (await tx.run(TRIPS_AROUND, [busId, date])).map(({ trip }) => trip);
-}
-
 export async function recordsOfTrip(tx: Queries, tripId: string): Promise<ChildRecord[]> {
   return (await tx.run(RECORDS, [tripId])).map(({ record }) => record);
 }
 
-export async function otherPhonesRecords(
+export async function readNamedTrip(
   tx: Queries,
-  tripId: string,
-  sessionId: string,
-): Promise<ChildRecord[]> {
-  return (await tx.run(OTHER_PHONES_RECORDS, [tripId, sessionId])).map(({ record }) => record);
+  { busId, sessionId }: DriverCaller,
+  id: string,
+): Promise<NamedTrip | undefined> {
+  const trip = await findTrip(tx, busId, id);
+  if (!trip) return undefined;
+  const rows = await tx.run(RECORDS, [trip.id]);
+  const others = rows.filter((row) => row.sessionId !== null && row.sessionId !== sessionId);
+  return {
+    trip,
+    records: rows.map(({ record }) => record),
+    otherPhonesRecords: others.map(({ record }) => record),
+    openings: await tx.db.select().from(tripOpenings).where(eq(tripOpenings.tripId, trip.id)),
+  };
 }
 
-/** When each Start that made or joined the trip was tapped. */
-export async function startsOfTrip(tx: Queries, tripId: string): Promise<string[]> {
-  return (await tx.run(STARTS, [tripId])).map(({ at }) => at);
+/** The bus's open trips, and its first few completed ones from a date on. */
+export async function tripsFrom(tx: Queries, busId: string, date: string): Promise<Trip[]> {
+  return (await tx.run(TRIPS_FROM, [busId, date])).map(({ trip }) => trip);
 }
 
-/** It also records the bus as it is now. False if another bus's trip has that id. */
-export async function insertTrip({ db }: Queries, trip: Trip, timezone: string): Promise<boolean> {
+export function countOpenings({ db }: Queries, busId: string, since: string): Promise<number> {
+  return db.$count(
+    tripOpenings,
+    and(eq(tripOpenings.busId, busId), gt(tripOpenings.receivedAt, since)),
+  );
+}
+
+/** It also records the bus as it is now. */
+async function insertTrip({ db }: Queries, trip: Trip, timezone: string): Promise<void> {
   const ofBus = (column: typeof buses.number | typeof buses.routeName) =>
     sql`(select ${column} from ${buses} where ${buses.id} = ${trip.busId})`;
   const inserted = await db
@@ -81,23 +93,41 @@ export async function insertTrip({ db }: Queries, trip: Trip, timezone: string):
     })
     .onConflictDoNothing({ target: trips.id })
     .returning({ id: trips.id });
-  return inserted.length > 0;
+  // Another bus's trip has that id.
+  if (inserted.length === 0) throw new ApiError('conflict');
 }
 
 /** A new empty-bus check is `driverName`'s. */
-export async function updateTrip(
-  { db }: Queries,
-  was: Trip,
-  { state, startedAt, endedAt, busCheckedAt, resumedAt }: Trip,
-  driverName?: string,
+export async function storeChange(
+  tx: Queries,
+  { busId, sessionId, timezone }: DriverCaller,
+  { trip, was, opening, voided, undone }: TripChange,
+  { driverName, receivedAt }: { driverName?: string; receivedAt: string },
 ): Promise<void> {
-  const checker = busCheckedAt !== was.busCheckedAt && {
-    busCheckedBy: (busCheckedAt && driverName) ?? null,
-  };
-  await db
-    .update(trips)
-    .set({ state, startedAt, endedAt, busCheckedAt, resumedAt, ...checker, watch: 'all' })
-    .where(eq(trips.id, was.id));
+  const { db } = tx;
+  if (was) {
+    const { id, otherBusChecks = null, ...columns } = trip;
+    const checker = trip.busCheckedAt !== was.busCheckedAt && {
+      busCheckedBy: (trip.busCheckedAt && driverName) ?? null,
+    };
+    const ending = trip.state !== was.state && { endReceivedAt: trip.endedAt && receivedAt };
+    await db
+      .update(trips)
+      .set({ ...columns, otherBusChecks, ...checker, ...ending, watch: 'all' })
+      .where(eq(trips.id, id));
+  } else {
+    await insertTrip(tx, trip, timezone);
+  }
+  if (voided) await insertTrip(tx, voided, timezone);
+  if (undone?.length) {
+    const theirs = and(eq(marks.tripId, trip.id), inArray(marks.id, undone));
+    await db.update(marks).set({ undone: true }).where(theirs);
+  }
+  if (opening) {
+    await db
+      .insert(tripOpenings)
+      .values({ ...opening, busId, tripId: trip.id, sessionId, receivedAt });
+  }
 }
 
 /** Most drivers give their name at the end, so it also goes on what they tapped before that. */
@@ -105,29 +135,14 @@ export async function nameDriver(
   { db }: Queries,
   tripId: string,
   { sessionId, scannedAt }: DriverCaller,
-  driverName: string,
+  { driverName, driverPhone }: DriverDetails,
 ): Promise<void> {
-  await db.update(trips).set({ driverName }).where(eq(trips.id, tripId));
+  if (!driverName && !driverPhone) return;
+  await db.update(trips).set({ driverName, driverPhone }).where(eq(trips.id, tripId));
+  if (!driverName) return;
   const sinceScan = and(eq(marks.sessionId, sessionId), gte(marks.tappedAt, scannedAt));
   await db
     .update(marks)
     .set({ markedBy: driverName })
     .where(and(eq(marks.tripId, tripId), sinceScan, isNull(marks.markedBy)));
-}
-
-export async function insertOpening({ db }: Queries, opening: Opening): Promise<void> {
-  await db.insert(tripOpenings).values(opening);
-}
-
-export function countOpenings({ db }: Queries, busId: string, since: string): Promise<number> {
-  return db.$count(
-    tripOpenings,
-    and(eq(tripOpenings.busId, busId), gt(tripOpenings.receivedAt, since)),
-  );
-}
-
-export async function wasLateStart({ db }: Queries, busId: string, id: string): Promise<boolean> {
-  const { kind } = tripOpenings;
-  const ofStart = and(eq(tripOpenings.busId, busId), eq(tripOpenings.id, id));
-  return (await db.$count(tripOpenings, and(ofStart, eq(kind, 'late_start')))) > 0;
 }

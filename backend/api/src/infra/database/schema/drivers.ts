@@ -1,5 +1,15 @@
+import type { HeldTaps } from '@school-transport/types';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { transporters } from './accounts';
 import { instant } from './columns';
 import { buses } from './schools';
@@ -26,22 +36,60 @@ export const driverCodes = pgTable(
   ],
 );
 
-export const driverSessions = pgTable(
-  'driver_sessions',
+export const driverSessions = pgTable('driver_sessions', {
+  id: uuid().primaryKey().defaultRandom(),
+  codeId: uuid()
+    .notNull()
+    .references(() => driverCodes.id),
+  tokenHash: text().notNull().unique(),
+  deviceId: text().notNull(),
+  startedAt: instant().notNull(),
+  endedAt: instant(),
+});
+
+/** Each phone that has scanned a bus, as last heard from. It outlives the phone's sessions. */
+export const busPhones = pgTable(
+  'bus_phones',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    codeId: uuid()
+    busId: uuid()
       .notNull()
-      .references(() => driverCodes.id),
-    tokenHash: text().notNull().unique(),
+      .references(() => buses.id),
     deviceId: text().notNull(),
-    startedAt: instant().notNull(),
-    endedAt: instant(),
-    lastHeardAt: instant(),
+    /** The session that last spoke for it. */
+    sessionId: uuid().notNull(),
+    heardAt: instant().notNull(),
+    left: boolean().notNull().default(false),
+    /** The taps that it has not sent. Null if there are none. */
+    held: jsonb().$type<HeldTaps[]>(),
+    /** The header that `held` was read from, so that the same again costs no write. */
+    heldHeader: text().notNull().default('[]'),
   },
   (table) => [
-    index('driver_sessions_open')
-      .on(table.codeId)
-      .where(sql`${table.endedAt} is null`),
+    primaryKey({ columns: [table.busId, table.deviceId] }),
+    index('bus_phones_holding')
+      .on(table.busId)
+      .where(sql`${table.held} is not null`),
+  ],
+);
+
+/** A driver's "Need help". */
+export const helpRequests = pgTable(
+  'help_requests',
+  {
+    busId: uuid()
+      .notNull()
+      .references(() => buses.id),
+    id: uuid().notNull(),
+    /** The trip on the driver's board, if the server had it. It may since have been purged. */
+    tripId: uuid(),
+    sessionId: uuid().notNull(),
+    driverName: text(),
+    driverPhone: text(),
+    tappedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.busId, table.id] }),
+    index('help_requests_by_receipt').on(table.busId, table.receivedAt),
   ],
 );

@@ -19,6 +19,8 @@ export const schools = pgTable(
     name: text().notNull(),
     city: text().notNull(),
     timezone: text().notNull(),
+    /** The number that a driver's menu offers to call. */
+    officePhone: text(),
     /** The name and the code, in the form that `searchKey` gives. */
     searchKey: text().notNull(),
   },

@@ -1,4 +1,10 @@
-import { DISPUTES, LATE_REFUSALS, type Review, type Watch } from '@school-transport/rules';
+import {
+  DISPUTES,
+  LATE_REFUSALS,
+  type Opening,
+  type Review,
+  type Watch,
+} from '@school-transport/rules';
 import type {
   Direction,
   Outcome,
@@ -40,6 +46,13 @@ export const trips = pgTable(
     endedAt: instant(),
     busCheckedAt: instant(),
     resumedAt: instant(),
+    otherBusChecks: jsonb().$type<string[]>(),
+    stillDrivingAt: instant(),
+    switchedAt: instant(),
+    resumeUntil: instant(),
+    /** When the End that stands reached the server. */
+    endReceivedAt: instant(),
+    driverPhone: text(),
     /** The latest name that a phone gave on this trip, and the one given with the bus check. */
     driverName: text(),
     busCheckedBy: text(),
@@ -73,7 +86,7 @@ export const trips = pgTable(
   ],
 );
 
-/** Each Start and Resume. A Start's id names its trip, also where it joined another phone's. */
+/** Each Start, Resume and change of direction. A Start's id names its trip, also where it joined another phone's. */
 export const tripOpenings = pgTable(
   'trip_openings',
   {
@@ -82,8 +95,7 @@ export const tripOpenings = pgTable(
     tripId: uuid()
       .notNull()
       .references(() => trips.id),
-    /** A `late_start` found its run already completed. */
-    kind: text().$type<'start' | 'late_start' | 'resume'>().notNull(),
+    kind: text().$type<Opening['kind']>().notNull(),
     sessionId: uuid().notNull(),
     tappedAt: instant().notNull(),
     receivedAt: instant().notNull(),
@@ -170,6 +182,7 @@ export const marks = pgTable(
     correctionId: uuid(),
     setAsideBy: uuid(),
     untimed: boolean().notNull().default(false),
+    metBy: text(),
   },
   (table) => [
     primaryKey({ columns: [table.tripId, table.id] }),
@@ -207,6 +220,7 @@ export const actions = pgTable(
     /** The mark that an undo names. */
     markId: uuid(),
     guestName: text(),
+    metBy: text(),
     /** The driver session that sent it. */
     sessionId: uuid(),
     markedBy: text(),

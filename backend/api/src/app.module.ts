@@ -7,6 +7,7 @@ import { CorrectionsModule } from './modules/corrections/corrections.module';
 import { DriverCodesModule } from './modules/driver-codes/driver-codes.module';
 import { DriverSessionsModule } from './modules/driver-sessions/driver-sessions.module';
 import { FeedbackModule } from './modules/feedback/feedback.module';
+import { FlagsModule } from './modules/flags/flags.module';
 import { FleetModule } from './modules/fleet/fleet.module';
 import { HealthModule } from './modules/health/health.module';
 import { HintsModule } from './modules/hints/hints.module';
@@ -23,6 +24,7 @@ import { TripsModule } from './modules/trips/trips.module';
     DriverCodesModule,
     DriverSessionsModule,
     FeedbackModule,
+    FlagsModule,
     FleetModule,
     CorrectionsModule,
     HealthModule,

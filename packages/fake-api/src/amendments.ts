@@ -1,7 +1,11 @@
 import { carryOver, staysOnCancelled, type Amendment } from '@school-transport/rules';
 import type { FakeState, FakeTrip } from './state';
 
-export function amend(stored: FakeTrip, { riders, records, reviews, match }: Amendment): void {
+export function amend(
+  stored: FakeTrip,
+  { riders, records, reviews, match, voidedAt }: Amendment,
+): void {
+  if (voidedAt) stored.trip = { ...stored.trip, state: 'void', endedAt: voidedAt };
   stored.riders = [...stored.riders, ...riders];
   const changed = records.map(({ receivedAt, markedBy, ...record }) => record);
   stored.marks = [...new Map([...stored.marks, ...changed].map((it) => [it.id, it])).values()];
@@ -22,10 +26,8 @@ export function carryOverExplanations(state: FakeState, stored: FakeTrip): void 
       !tripId &&
       riders.some(({ id }) => id === childId),
   );
-  const stamp = { now: state.now(), newId: () => state.newId() };
-  const { childIds, amendment } = carryOver(trip, lines, stamp);
-  amend(stored, amendment);
-  for (const line of lines) if (childIds.includes(line.childId ?? '')) line.tripId = trip.id;
+  amend(stored, carryOver(trip, lines, { newId: () => state.newId() }));
+  for (const line of lines) line.tripId = trip.id;
 }
 
 export function takeBackExplanations(state: FakeState, stored: FakeTrip): void {

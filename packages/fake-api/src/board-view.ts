@@ -1,7 +1,9 @@
-import { boardOf, toInstant, USUAL_MINUTES } from '@school-transport/rules';
+import { boardOf, toInstant } from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
+import { mapValues } from 'es-toolkit';
 import { otherPhones } from './phones';
 import { childrenOfBus, forDriver, rodeIn } from './riders';
+import { habitsOf } from './school-facts';
 import type { DriverSession, FakeState } from './state';
 import { busView, clockedSchool } from './views';
 
@@ -24,6 +26,6 @@ export function boardView(state: FakeState, session: DriverSession): Board {
     version: bus.version,
     serverTime: toInstant(state.now()),
     otherPhones: otherPhones(state, session),
-    usualMinutes: USUAL_MINUTES,
+    usualMinutes: mapValues(habitsOf(state, bus, school.today), ({ minutes }) => minutes),
   });
 }

@@ -6,6 +6,7 @@ import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
 import { todayRoutes } from './routes/today';
+import { correctionRoutes } from './routes/corrections';
 import { tripRoutes } from './routes/trips';
 
 const ROUTES = {
@@ -15,6 +16,7 @@ const ROUTES = {
   ...accountRoutes,
   ...fleetRoutes,
   ...todayRoutes,
+  ...correctionRoutes,
   ...generalRoutes,
 } satisfies Record<string, Route>;
 

@@ -1,34 +1,56 @@
 import {
+  addDays,
+  byBusNumber,
   claimOf,
-  CORRECTIONS_SHOWN_MS,
-  DIRECTIONS,
-  groupBy,
-  readSchool,
+  DAY_MS,
+  dueOn,
+  endOfDay,
+  habitOf,
+  listedOn,
+  MINUTE_MS,
+  sameWeekdays,
+  seatsOn,
   toInstant,
   type BusFacts,
   type ChildFacts,
-  type CorrectionLine,
-  type Delisting,
-  type Reading,
+  type DayFacts,
+  type DaySpan,
+  type Excerpt,
+  type Habit,
   type RefusalFacts,
-  type RoundFacts,
   type TripFacts,
 } from '@school-transport/rules';
-import { riding } from './riders';
+import type { Direction } from '@school-transport/types';
 import { secondedIds } from './seconded';
-import type { FakeBus, FakeSchool, FakeState, FakeTrip } from './state';
+import type { FakeBus, FakeChild, FakeSchool, FakeState, FakeTrip } from './state';
 import { busView, clockedSchool } from './views';
 
-function busFacts(bus: FakeBus): BusFacts {
-  const { students, code, lastHeardAt } = bus;
-  const listed = {
-    to_school: riding(students, 'to_school').length,
-    from_school: riding(students, 'from_school').length,
-  };
-  return { ...busView(bus), active: true, hasDriverCode: code !== null, lastHeardAt, listed };
+export function busesOf(state: FakeState, school: FakeSchool): FakeBus[] {
+  return [...state.buses.values()].filter((bus) => bus.school === school).sort(byBusNumber);
 }
 
-function refusalsOf(stored: FakeTrip): RefusalFacts[] {
+function childrenOf(state: FakeState, school: FakeSchool): FakeChild[] {
+  return [...state.children.values()].filter((child) => child.school === school);
+}
+
+function spanOf({ utcOffsetMinutes }: FakeSchool, date: string): DaySpan {
+  return {
+    date,
+    startsAt: endOfDay(addDays(date, -1), utcOffsetMinutes) + 1,
+    endsAt: endOfDay(date, utcOffsetMinutes),
+  };
+}
+
+export function busFacts(bus: FakeBus): BusFacts {
+  return {
+    ...busView(bus),
+    active: true,
+    hasDriverCode: bus.code !== null,
+    lastHeardAt: bus.lastHeardAt,
+  };
+}
+
+function refusalsOf(state: FakeState, { school }: FakeBus, stored: FakeTrip): RefusalFacts[] {
   const childOf = new Map<string, string | undefined>();
   return stored.log.flatMap(({ action, result, sessionId, receivedAt, review, declinedBy }) => {
     const { id, at: tappedAt, driverName: markedBy } = action;
@@ -40,6 +62,7 @@ function refusalsOf(stored: FakeTrip): RefusalFacts[] {
     const tap = {
       id,
       studentId,
+      isStudent: state.children.get(studentId ?? '')?.school === school,
       markedBy,
       reason,
       review,
@@ -53,87 +76,138 @@ function refusalsOf(stored: FakeTrip): RefusalFacts[] {
       return { ...tap, action: 'undo', markId: action.markId, seconded };
     }
     if (action.type === 'guest') return { ...tap, action: 'guest', guestName: action.name };
-    return { ...tap, action: claimOf(action).kind };
+    return {
+      ...tap,
+      action: claimOf(action).kind,
+      ...(action.type === 'mark' && { metBy: action.metBy }),
+    };
   });
 }
 
-function tripFacts(bus: FakeBus, stored: FakeTrip): TripFacts {
-  const { trip, riders, marks, log, matches, driverName = null, busCheckedBy = null } = stored;
-  const drops = marks.filter(({ kind, undone }) => kind === 'dropped' && !undone);
+function tripFacts(state: FakeState, bus: FakeBus, stored: FakeTrip): TripFacts {
+  const { trip, riders, marks, log, matches } = stored;
+  const { driverName = null, driverPhone = null, busCheckedBy = null } = stored;
   const nameOf = new Map(log.map(({ action }) => [action.id, action.driverName]));
   return {
     ...trip,
     busNumber: bus.number,
     driverName,
+    driverPhone,
     busCheckedBy,
     predatesFlags: false,
-    firstDropAt: drops.map(({ markedAt }) => markedAt).sort()[0] ?? null,
-    riders: riders.map(({ id, name, classSection, stopName, stopOrder, guest }) => {
-      return { id, name, classSection, stopName, stopOrder, guest, matchedTo: matches?.[id] };
+    utcOffsetMinutes: bus.school.utcOffsetMinutes,
+    riders: riders.map(({ id, name, classSection, stopName, stopOrder, guest, plan }) => {
+      return { id, name, classSection, stopName, stopOrder, guest, plan, matchedTo: matches?.[id] };
     }),
     records: marks.map((record) => ({ ...record, markedBy: nameOf.get(record.id) })),
-    refusals: refusalsOf(stored),
+    refusals: refusalsOf(state, bus, stored),
   };
 }
 
-function roundsOf(trips: TripFacts[]): RoundFacts[] {
-  const run = trips.filter(({ state }) => state !== 'void');
-  return [...groupBy(run, ({ date, direction }) => date + direction).values()].map((round) => {
-    const { date, direction } = round[0] as TripFacts;
+function lengthOf({ marks, endReceivedAt }: FakeTrip): number[] {
+  const boardings = marks.filter(({ kind, undone }) => kind === 'boarded' && !undone);
+  const first = Math.min(...boardings.map(({ markedAt }) => Date.parse(markedAt)));
+  return endReceivedAt && boardings.length > 0
+    ? [Math.round((Date.parse(endReceivedAt) - first) / MINUTE_MS)]
+    : [];
+}
+
+export function habitsOf(state: FakeState, bus: FakeBus, date: string): Record<Direction, Habit> {
+  const habit = (direction: Direction): Habit => {
+    const earlier = bus.trips
+      .filter(
+        ({ trip }) => trip.date < date && trip.direction === direction && trip.state !== 'void',
+      )
+      .sort((a, b) => b.trip.date.localeCompare(a.trip.date));
+    const lastWord = state.corrections
+      .filter(
+        (line) =>
+          line.busId === bus.id &&
+          line.direction === direction &&
+          line.flag === 'bus_not_started' &&
+          line.date < date,
+      )
+      .at(-1);
+    const isUnused =
+      lastWord?.finding === 'ran_unrecorded' && lastWord.date > (earlier[0]?.trip.date ?? '');
+    const starts = earlier
+      .filter(({ trip }) => !isUnused && sameWeekdays(date).includes(trip.date))
+      .map(
+        ({ trip, openings }) =>
+          Date.parse(openings[0]?.receivedAt ?? trip.startedAt) -
+          spanOf(bus.school, trip.date).startsAt,
+      )
+      .map((ms) => ms / MINUTE_MS);
+    return habitOf(direction, { lengths: earlier.flatMap(lengthOf), starts }, null);
+  };
+  return { to_school: habit('to_school'), from_school: habit('from_school') };
+}
+
+/** Everything that the fake holds of a school. */
+export function excerptOf(state: FakeState, school: FakeSchool): Excerpt {
+  const { today } = clockedSchool(school, state.now());
+  const children = childrenOf(state, school).map((child): ChildFacts => {
+    const { id, name, classSection, externalId = id, guardianPhone, medicalNote } = child.student;
+    const ride = child.rides.find(({ endedAt }) => !endedAt);
+    const seats = seatsOn(child, spanOf(school, today));
+    const usualBusId = (ride ?? child.rides.at(-1))?.busId;
     return {
-      date,
-      direction,
-      trips: round.map(({ busId, startedAt, endedAt }) => [
-        busId,
-        Date.parse(startedAt),
-        endedAt ? Date.parse(endedAt) : null,
-      ]),
+      id,
+      name,
+      classSection,
+      externalId,
+      guardianPhone,
+      medicalNote,
+      onRoster: ride !== undefined,
+      seats,
+      usualBusId,
     };
   });
+  return {
+    today,
+    trips: busesOf(state, school).flatMap((bus) =>
+      bus.trips.map((stored) => tripFacts(state, bus, stored)),
+    ),
+    lines: state.corrections.filter(({ busId }) => state.buses.get(busId)?.school === school),
+    children: new Map(children.map((child) => [child.id, child])),
+  };
 }
 
-/** A child who rides two buses is on both lists, each time for one direction only. */
-function childFacts(fleet: FakeBus[]): ChildFacts[] {
-  const children = new Map<string, ChildFacts>();
-  for (const onRoster of [false, true]) {
-    for (const bus of fleet) {
-      for (const child of onRoster ? bus.students : bus.former.map(({ child }) => child)) {
-        const { id, name, classSection, externalId = id, stopName, stopOrder, only } = child;
-        const known = children.get(id);
-        const seats =
-          known?.onRoster === onRoster ? known.seats : { to_school: null, from_school: null };
-        for (const way of only ? [only] : DIRECTIONS)
-          seats[way] = { busId: bus.id, stopName, stopOrder };
-        children.set(id, { id, name, classSection, externalId, onRoster, seats });
-      }
-    }
-  }
-  return [...children.values()];
-}
-
-function delistingsOf({ id: busId, former }: FakeBus): Delisting[] {
-  const home = former.filter(({ child }) => child.only !== 'to_school');
-  const latest = new Map(home.map(({ child, until }) => [child.id, until]));
-  return [...latest].map(([childId, at]) => ({ childId, busId, at }));
-}
-
-/** Everything that the fake holds of a school, read by the rules that the server uses. */
-export function readingOf(state: FakeState, school: FakeSchool): Reading {
-  const fleet = [...state.buses.values()].filter((bus) => bus.school === school);
-  const trips = fleet.flatMap((bus) => bus.trips.map((stored) => tripFacts(bus, stored)));
-  const now = state.now();
-  return readSchool({
-    school: clockedSchool(school, now),
-    now,
-    buses: fleet.map(busFacts),
-    rounds: roundsOf(trips),
-    delistings: fleet.flatMap(delistingsOf),
-    trips,
-    children: childFacts(fleet),
-    corrections: state.corrections.filter(({ busId }) => state.buses.get(busId)?.school === school),
-  });
-}
-
-export function correctedLately({ facts }: Reading): CorrectionLine[] {
-  return facts.corrections.filter(({ at }) => facts.now - Date.parse(at) < CORRECTIONS_SHOWN_MS);
+export function dayFacts(
+  state: FakeState,
+  school: FakeSchool,
+  { trips, lines }: Excerpt,
+  date: string,
+): DayFacts {
+  const span = spanOf(school, date);
+  const fleet = busesOf(state, school);
+  const due = new Map(
+    childrenOf(state, school).map((child) => [child.studentId, dueOn(child, span)]),
+  );
+  const isOfDay = (at: string): boolean =>
+    span.startsAt <= Date.parse(at) && Date.parse(at) < span.startsAt + DAY_MS;
+  return {
+    date,
+    startsAt: span.startsAt,
+    now: state.now(),
+    buses: fleet.map(({ id, number }) => ({
+      id,
+      number,
+      listed: listedOn(id, [...due.values()]),
+      trips: trips.filter((trip) => trip.busId === id && trip.date === date),
+      lines: lines.filter((line) => line.busId === id && line.date === date),
+    })),
+    habits: new Map(fleet.map((bus) => [bus.id, habitsOf(state, bus, date)])),
+    due,
+    helpRequests: fleet.flatMap(({ id: busId, helpRequests }) =>
+      helpRequests
+        .filter(({ receivedAt }) => isOfDay(receivedAt))
+        .map(({ id, tripId = null, receivedAt }) => ({ id, busId, tripId, receivedAt })),
+    ),
+    held: fleet.flatMap(({ id: busId, phones }) =>
+      [...phones.values()]
+        .flatMap(({ held }) => held.filter((run) => run.date === date))
+        .map(({ direction }) => ({ busId, direction })),
+    ),
+  };
 }

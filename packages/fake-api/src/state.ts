@@ -4,6 +4,7 @@ import type {
   RecordFacts,
   Review,
   Schedule,
+  StoredFlag,
 } from '@school-transport/rules';
 import type {
   Action,
@@ -13,6 +14,7 @@ import type {
   Direction,
   DriverCode,
   Feedback,
+  FlagLevel,
   HeldReport,
   HelpRequest,
   PasswordChange,
@@ -56,8 +58,6 @@ export interface FakeStudent extends Student {
   /** For a child who rides this bus one way only. */
   only?: Direction;
   guardianPhone?: string;
-  /** When the child was moved to this bus. */
-  since?: number;
 }
 
 /** Anyone whom a school has or had. */
@@ -69,8 +69,6 @@ export interface FakeChild extends Schedule {
 export interface FakeBus extends Bus {
   school: FakeSchool;
   students: FakeStudent[];
-  /** Children who have left the list, with the last version and moment that had them. */
-  former: { child: FakeStudent; version: number; until: number }[];
   /** Each version whose lists were changed, and when. */
   listChanges: { version: number; at: number }[];
   trips: FakeTrip[];
@@ -80,6 +78,11 @@ export interface FakeBus extends Bus {
   /** By device id. */
   phones: Map<string, BusPhone & { sessionId: string }>;
   helpRequests: (HelpRequest & { receivedAt: string })[];
+}
+
+export interface FakeFlag extends StoredFlag {
+  school: FakeSchool;
+  dayLevel: FlagLevel;
 }
 
 export interface FakeTransporter {
@@ -154,6 +157,7 @@ export class FakeState {
     busId: string | null;
   })[] = [];
   readonly corrections: CorrectionLine[] = [];
+  readonly flags: FakeFlag[] = [];
   private serial = 0;
 
   constructor(readonly now: () => number) {}

@@ -72,7 +72,7 @@ export function childState(
     droppedAt: status === 'dropped' ? timeOf(deciding) : null,
     explainedAt: isExplanation(status) ? timeOf(deciding) : null,
     corrected:
-      Boolean(deciding?.correctionId ?? standing.boarding?.correctionId) ||
+      Boolean(standing.leaving?.correctionId ?? standing.boarding?.correctionId) ||
       ofChild.some(({ setAsideBy }) => setAsideBy),
   };
 }

@@ -109,7 +109,7 @@ export const flagDetailSchema = flagSchema.extend({
 });
 export type FlagDetail = z.infer<typeof flagDetailSchema>;
 
-export const levelCountsSchema = z.record(flagLevelSchema, z.int());
+export const levelCountsSchema = z.object({ act_now: z.int(), check: z.int(), paperwork: z.int() });
 export type LevelCounts = z.infer<typeof levelCountsSchema>;
 
 export const FLAGS_PER_PAGE = 25;

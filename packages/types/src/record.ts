@@ -75,7 +75,7 @@ export const childStateSchema = z.object({
   boardedAt: instantSchema.nullable(),
   droppedAt: instantSchema.nullable(),
   explainedAt: instantSchema.nullable(),
-  /** A transporter's correction is part of this state. */
+  /** A transporter has changed what was recorded. Giving a first reason for not riding is no change. */
   corrected: z.boolean(),
 });
 export type ChildState = z.infer<typeof childStateSchema>;

@@ -46,7 +46,14 @@ export const todaySchema = z.object({
   noBusesToday: z.enum(['ask', 'confirmed']).nullable(),
   buses: z.record(directionSchema, busProgressSchema),
   /** `unaccounted` have an Act now or Check flag about where they are, of any day. */
-  counts: z.record(z.enum([...childGroupSchema.options, 'unaccounted']), z.int()),
+  counts: z.object({
+    rodeIn: z.int(),
+    onBus: z.int(),
+    dropped: z.int(),
+    explained: z.int(),
+    didNotBoard: z.int(),
+    unaccounted: z.int(),
+  }),
   /** The open flags, of any day. */
   levels: levelCountsSchema,
   /** The first page of them. */

@@ -1,4 +1,11 @@
-import { MINUTE_MS, schoolDay } from '@school-transport/rules';
+import {
+  addDays,
+  endOfDay,
+  HOUR_MS,
+  MINUTE_MS,
+  schoolDay,
+  type DaySpan,
+} from '@school-transport/rules';
 import type { SchoolClock } from '@school-transport/types';
 import dayjs from 'dayjs';
 import timezonePlugin from 'dayjs/plugin/timezone.js';
@@ -32,4 +39,13 @@ export function utcOffsetMinutes(timezone: string, at: number): number {
 export function schoolClock(timezone: string, now: number): SchoolClock {
   const offset = utcOffsetMinutes(timezone, now);
   return { timezone, utcOffsetMinutes: offset, today: schoolDay(now, offset) };
+}
+
+/** A date's first and last moments. Clocks change at night, so each end has its own offset. */
+export function daySpan(timezone: string, date: string): DaySpan {
+  const endOf = (day: string): number => {
+    const atNoon = utcOffsetMinutes(timezone, endOfDay(day, 0) - 12 * HOUR_MS);
+    return endOfDay(day, utcOffsetMinutes(timezone, endOfDay(day, atNoon)));
+  };
+  return { date, startsAt: endOf(addDays(date, -1)) + 1, endsAt: endOf(date) };
 }

@@ -1,4 +1,9 @@
-import { API_ERRORS, errorReplySchema, type ErrorCode, type ErrorReply } from '@school-transport/types';
+import {
+  API_ERRORS,
+  errorReplySchema,
+  type ErrorCode,
+  type ErrorReply,
+} from '@school-transport/types';
 
 /**
  * `unreachable`: worth trying again, perhaps after an update, since our server gave no verdict. `unauthorized`: the session

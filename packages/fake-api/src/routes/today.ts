@@ -1,84 +1,131 @@
 import {
-  correctRide,
-  flagCountOf,
+  correctionsShown,
+  flagDetail,
+  flagView,
   historyOf,
-  matchGuest,
+  leavesUnaccounted,
+  levelCounts,
   namesOf,
-  applyResolution,
-  reopenResolution,
+  pageOf,
+  ridesOfGroup,
   todayOf,
-  type CorrectionRule,
-  type Reading,
+  toInstant,
 } from '@school-transport/rules';
 import {
-  correctRideSchema,
+  flagQuerySchema,
+  FLAGS_PER_PAGE,
   groupQuerySchema,
-  matchGuestSchema,
-  reopeningSchema,
-  resolutionSchema,
+  MOST_URGENT_NAMED,
   type ChildHistory,
   type FlagCounts,
+  type FlagDetail,
+  type FlagPage,
   type GroupNames,
   type Today,
 } from '@school-transport/types';
-import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
-import { amend } from '../amendments';
+import { linkedSchool, transporterSession, type Call, type Route } from '../access';
+import { evaluate, storedFlag, type Evaluation } from '../evaluator';
 import { refuse, valid } from '../refusal';
-import { correctedLately, readingOf } from '../school-facts';
+import type { FakeFlag } from '../state';
 
-function namedSchool(call: Call): Reading {
-  return readingOf(call.state, linkedSchool(call, call.ids[0]));
+function namedSchool(call: Call): Evaluation {
+  return evaluate(call.state, linkedSchool(call, call.ids[0]));
+}
+
+function namedFlag(call: Call): FakeFlag {
+  const school = linkedSchool(call, call.ids[0]);
+  return (
+    call.state.flags.find((flag) => flag.school === school && flag.id === call.ids[1]) ??
+    refuse('unknown_flag')
+  );
 }
 
 function today(call: Call): Today {
-  const reading = namedSchool(call);
-  return todayOf(reading, correctedLately(reading));
+  const { fleet, excerpt, corrections } = namedSchool(call);
+  const missing = excerpt.open
+    .filter(leavesUnaccounted)
+    .map(({ childId, riderId }) => childId ?? riderId);
+  return todayOf(fleet.school, fleet.days, {
+    levels: levelCounts(fleet.flagCounts),
+    unaccounted: new Set(missing).size,
+    flags: excerpt.open.slice(0, FLAGS_PER_PAGE).map((flag) => flagView(flag, excerpt)),
+    corrections: correctionsShown(corrections),
+  });
 }
 
 function names(call: Call): GroupNames {
-  return { children: namesOf(namedSchool(call), valid(groupQuerySchema, call.input).group) };
+  const { fleet, excerpt } = namedSchool(call);
+  const { group, offset = 0 } = valid(groupQuerySchema, call.input);
+  return namesOf(ridesOfGroup(fleet.days, group), offset, excerpt.children, excerpt.open);
 }
 
 function history(call: Call): ChildHistory {
-  const reading = namedSchool(call);
-  const offset = (): number => reading.facts.school.utcOffsetMinutes;
-  return historyOf(reading, call.ids[1] ?? '', offset) ?? refuse('unknown_child');
+  const { fleet, excerpt } = namedSchool(call);
+  const id = call.ids[1] ?? '';
+  const guest = excerpt.children.has(id)
+    ? undefined
+    : excerpt.trips.flatMap(({ riders }) => riders).find((rider) => rider.id === id);
+  return historyOf(fleet, excerpt, guest?.matchedTo ?? id) ?? refuse('unknown_child');
+}
+
+function flags(call: Call): FlagPage {
+  const { excerpt } = namedSchool(call);
+  const { level, busId, offset = 0 } = valid(flagQuerySchema, call.input ?? {});
+  const all = excerpt.open.filter(
+    (it) => it.level === (level ?? it.level) && it.busId === (busId ?? it.busId),
+  );
+  const page = all.slice(offset, offset + FLAGS_PER_PAGE).map((flag) => flagView(flag, excerpt));
+  return pageOf(page, offset, all.length);
+}
+
+function flag(call: Call): FlagDetail {
+  const { excerpt } = namedSchool(call);
+  const shown = flagView(storedFlag(namedFlag(call)), excerpt);
+  return flagDetail(
+    shown,
+    excerpt.trips.filter(
+      ({ date, direction }) => date === shown.date && direction === shown.direction,
+    ),
+  );
+}
+
+function acknowledge(call: Call): void {
+  const named = namedFlag(call);
+  const troubleOf = ({ id, level, kind, busId, date, direction }: FakeFlag): string =>
+    level === 'act_now' ? [kind, busId, date, direction].join() : id;
+  const taken = { at: toInstant(call.state.now()), by: transporterSession(call).user.email };
+  for (const each of named.closed ? [] : call.state.flags) {
+    if (!each.closed && troubleOf(each) === troubleOf(named)) each.acknowledged ??= taken;
+  }
 }
 
 function flagCounts(call: Call): FlagCounts {
-  const { schools } = transporterSession(call).user;
-  return schools.map((school) => flagCountOf(readingOf(call.state, school)));
-}
-
-function correcting<Request extends { id: string; note?: string }>(
-  schema: Parameters<typeof valid<Request>>[0],
-  rule: CorrectionRule<Request>,
-): Route[1] {
-  return (call) => {
-    const { state } = call;
-    const bus = managedBus(call);
-    const request = valid(schema, call.input);
-    const reading = readingOf(state, bus.school);
-    const { id, note } = request;
-    if (reading.facts.corrections.some((line) => line.id === id)) return;
-    const by = transporterSession(call).user.email;
-    const author = { id, note, by, now: state.now(), newId: () => state.newId() };
-    const ruling = rule(reading, bus.id, request, author);
-    if ('refused' in ruling) return refuse(ruling.refused);
-    state.corrections.push(...ruling.lines);
-    const stored = bus.trips.find(({ trip }) => trip.id === ruling.tripId);
-    if (stored) amend(stored, ruling);
-    bus.version++;
-  };
+  return transporterSession(call).user.schools.map((school) => {
+    const { fleet, excerpt } = evaluate(call.state, school);
+    const untaken = excerpt.open.filter(
+      ({ level, acknowledged }) => level === 'act_now' && !acknowledged,
+    );
+    const urgent = untaken.slice(0, MOST_URGENT_NAMED).map((each) => flagView(each, excerpt));
+    return {
+      schoolId: school.id,
+      levels: levelCounts(fleet.flagCounts),
+      unacknowledged: untaken.length,
+      urgent: urgent.map(({ id, kind, busNumber, children }) => ({
+        id,
+        kind,
+        busNumber,
+        name: children[0]?.name ?? null,
+      })),
+    };
+  });
 }
 
 export const todayRoutes = {
   today: ['GET /schools/:id/today', today],
   groupNames: ['GET /schools/:id/today/names', names],
   history: ['GET /schools/:id/children/:id/history', history],
+  flags: ['GET /schools/:id/flags', flags],
+  flag: ['GET /schools/:id/flags/:id', flag],
+  acknowledge: ['POST /schools/:id/flags/:id/acknowledge', acknowledge],
   flagCounts: ['GET /flag-counts', flagCounts],
-  addResolution: ['POST /buses/:id/resolutions', correcting(resolutionSchema, applyResolution)],
-  addReopening: ['POST /buses/:id/reopenings', correcting(reopeningSchema, reopenResolution)],
-  correctRide: ['POST /buses/:id/corrections', correcting(correctRideSchema, correctRide)],
-  matchGuest: ['POST /buses/:id/guest-matches', correcting(matchGuestSchema, matchGuest)],
 } satisfies Record<string, Route>;

@@ -3,7 +3,14 @@ import { hasBoarded } from '../child-state';
 import { guestOf } from '../marking';
 import { PART_OF } from '../records';
 import { toInstant } from '../time';
-import type { ChildFacts, Children, CorrectionLine, RecordFacts, RefusalFacts, TripFacts } from './facts';
+import type {
+  ChildFacts,
+  Children,
+  CorrectionLine,
+  RecordFacts,
+  RefusalFacts,
+  TripFacts,
+} from './facts';
 import { statedWithNoTrip } from './lines';
 import type { DayRide } from './rides';
 
@@ -55,7 +62,12 @@ export function lineOf(
   return { busId, busNumber, date, direction, tripId, ...stamp, ...unsaid, ...said };
 }
 
-export function lineFor(author: Author, ride: DayRide, children: Children, said: Said): CorrectionLine {
+export function lineFor(
+  author: Author,
+  ride: DayRide,
+  children: Children,
+  said: Said,
+): CorrectionLine {
   const { run, riderId, childId, guestName, recorded: was } = ride;
   const childName = children.get(childId ?? '')?.name ?? guestName ?? null;
   return lineOf(author, run, { riderId, childId, childName, was, ...said });
@@ -110,7 +122,10 @@ function correctedRecords(
 }
 
 /** What is said of a child on a trip needs them on it, to show in their history and the register. */
-export function amendmentFor({ run, trip, rider, riderId, guestName }: DayRide, children: Children): Amendment {
+export function amendmentFor(
+  { run, trip, rider, riderId, guestName }: DayRide,
+  children: Children,
+): Amendment {
   const amendment = noAmendment(run.tripId);
   const student = children.get(riderId);
   if (!trip || rider) return amendment;
@@ -119,7 +134,12 @@ export function amendmentFor({ run, trip, rider, riderId, guestName }: DayRide, 
   return amendment;
 }
 
-export function withStatus(author: Author, ride: DayRide, children: Children, status: ChildStatus): Amendment {
+export function withStatus(
+  author: Author,
+  ride: DayRide,
+  children: Children,
+  status: ChildStatus,
+): Amendment {
   const records = ride.trip ? correctedRecords(author, ride.trip, ride, status) : [];
   return { ...amendmentFor(ride, children), records };
 }
@@ -129,10 +149,19 @@ export function withStatus(author: Author, ride: DayRide, children: Children, st
  * on its record, so that the driver sees it. A ride does not: the driver's taps now tell of that.
  * `lines` are those of the trip's run and riders.
  */
-export function carryOver(trip: Trip, lines: readonly CorrectionLine[], stamp: Pick<Author, 'newId'>): Amendment {
+export function carryOver(
+  trip: Trip,
+  lines: readonly CorrectionLine[],
+  stamp: Pick<Author, 'newId'>,
+): Amendment {
   const excused = statedWithNoTrip(lines).filter(({ status }) => !hasBoarded(status));
   const records = excused.flatMap(({ line: { id, riderId, at }, status }) =>
-    correctedRecords({ ...stamp, id, now: Date.parse(at) }, trip, { standing: {}, riderId: riderId ?? '' }, status),
+    correctedRecords(
+      { ...stamp, id, now: Date.parse(at) },
+      trip,
+      { standing: {}, riderId: riderId ?? '' },
+      status,
+    ),
   );
   return { ...noAmendment(trip.id), records };
 }

@@ -35,19 +35,39 @@ export interface Fleet {
 export function listingOf(student: ChildFacts | undefined): Listing {
   const listed = (seat: ChildFacts['seats']['to_school'] | undefined): Listing['to_school'] =>
     seat ? { busId: seat.busId, busNumber: seat.busNumber, stopName: seat.stopName } : null;
-  return { to_school: listed(student?.seats.to_school), from_school: listed(student?.seats.from_school) };
+  return {
+    to_school: listed(student?.seats.to_school),
+    from_school: listed(student?.seats.from_school),
+  };
 }
 
 const countedTrips = new WeakMap<TripFacts, CountedTrip>();
 
 function counted(trip: TripFacts): CountedTrip {
-  const { busNumber, driverPhone, predatesFlags, utcOffsetMinutes, riders, records, refusals, ...shown } = trip;
-  const view = countedTrips.get(trip) ?? { ...shown, ...tally(childStates(trip, riders, records).values()) };
+  const {
+    busNumber,
+    driverPhone,
+    predatesFlags,
+    utcOffsetMinutes,
+    riders,
+    records,
+    refusals,
+    ...shown
+  } = trip;
+  const view = countedTrips.get(trip) ?? {
+    ...shown,
+    ...tally(childStates(trip, riders, records).values()),
+  };
   countedTrips.set(trip, view);
   return view;
 }
 
-function overviewOf({ school, days }: Fleet, bus: BusFacts, trips: TripFacts[], counts: FlagCount[]): BusOverview {
+function overviewOf(
+  { school, days }: Fleet,
+  bus: BusFacts,
+  trips: TripFacts[],
+  counts: FlagCount[],
+): BusOverview {
   const { active, ...shown } = bus;
   const listed = days[0].runs.buses.get(bus.id)?.bus.listed;
   const trip = currentTrip(trips, school.today);
@@ -76,7 +96,9 @@ function refusedOn({ run: { tripId, direction }, refusals }: DayRide): RefusedAc
   return refusals.flatMap((tap) => {
     const { id, reason, tappedAt: at } = tap;
     const action = tappedOf(tap);
-    return !tripId || isExplanation(action) || tap.review === 'counted' ? [] : { id, tripId, direction, action, reason, at };
+    return !tripId || isExplanation(action) || tap.review === 'counted'
+      ? []
+      : { id, tripId, direction, action, reason, at };
   });
 }
 
@@ -103,7 +125,11 @@ function rowsOf(busId: string, excerpt: Excerpt, shown: TripFacts | null): Row[]
     const { run, trip, rider, riderId, childId, guestName, recorded, refusals } = ride;
     const isOnlyListed = recorded === 'not_marked' && refusals.length === 0;
     if (isOnlyListed && (guestName || trip?.state === 'void')) continue;
-    const { matchedTo, ...who } = rider ?? { ...childOf(ride, excerpt.children), stopName: '', stopOrder: 0 };
+    const { matchedTo, ...who } = rider ?? {
+      ...childOf(ride, excerpt.children),
+      stopName: '',
+      stopOrder: 0,
+    };
     const id = guestName ? run.tripId + riderId : riderId;
     const student = excerpt.children.get(childId ?? '');
     const row = rows.get(id) ?? { who, key: personKey(ride), student, rides: [], onList: false };
@@ -138,7 +164,10 @@ export function rosterOf(
   return {
     bus: overviewOf(fleet, bus, trips, counts),
     school,
-    trips: tripsInView(trips, school.today).map((trip) => ({ ...counted(trip), stillAboard: stillAboard(trip, lines) })),
+    trips: tripsInView(trips, school.today).map((trip) => ({
+      ...counted(trip),
+      stillAboard: stillAboard(trip, lines),
+    })),
     students,
     ...shown,
     serverTime: toInstant(days[0].facts.now),

@@ -1,10 +1,15 @@
-import { MOST_EVENTS_SHOWN, type ChildHistory, type FoundChild, type PastRide } from '@school-transport/types';
+import {
+  MOST_EVENTS_SHOWN,
+  type ChildHistory,
+  type FoundChild,
+  type PastRide,
+} from '@school-transport/types';
 import { groupBy } from '../group-by';
 import { toInstant } from '../time';
 import { listingOf, type Fleet } from './bus-views';
 import { personKey } from './day';
 import type { ChildFacts, Excerpt, RecordFacts, StoredFlag } from './facts';
-import { choicesFor, firstDayKept, takenBack } from './findings';
+import { choicesFor, firstDayKept, mayHaveRun, takenBack } from './findings';
 import { childOf, flagView, refOf, rideView, whereaboutsView } from './flag-views';
 import { correctionViews } from './lines';
 import { blankRide, byRideOrder, rideOnRun, ridesIn, tappedOf, type DayRide } from './rides';
@@ -25,7 +30,11 @@ function ridesOf(excerpt: ChildExcerpt, all: DayRide[], id: string, isGuest: boo
     (ride) =>
       isTheirs(ride) &&
       // Being listed on a cancelled trip is no ride, and nor is a guest's boarding that was undone.
-      !((ride.guestName || ride.trip?.state === 'void') && ride.recorded === 'not_marked' && ride.lines.length + ride.refusals.length === 0),
+      !(
+        (ride.guestName || ride.trip?.state === 'void') &&
+        ride.recorded === 'not_marked' &&
+        ride.lines.length + ride.refusals.length === 0
+      ),
   );
   for (const flag of excerpt.open.filter(isTheirs)) {
     const isThere = ({ run }: DayRide): boolean =>
@@ -36,14 +45,19 @@ function ridesOf(excerpt: ChildExcerpt, all: DayRide[], id: string, isGuest: boo
 }
 
 /** A child who has left the roster is found only while they are on a trip, looked for, or flagged. */
-export function foundChildren({ school, days, buses }: School, excerpt: ChildExcerpt, students: ChildFacts[]): FoundChild[] {
+export function foundChildren(
+  { school, days, buses }: School,
+  excerpt: ChildExcerpt,
+  students: ChildFacts[],
+): FoundChild[] {
   const all = ridesIn(excerpt);
   return students.flatMap((student) => {
     const rides = ridesOf(excerpt, all, student.id, false);
     const views = rides.map((ride) => rideView(ride, excerpt.open));
     const flagged = views.filter(({ flag }) => flag).at(-1);
     const isRiding = rides.some(({ trip }) => trip?.state === 'in_progress');
-    if (!student.onRoster && !flagged && !isRiding && !days[0].children.get(student.id)?.awaits) return [];
+    if (!student.onRoster && !flagged && !isRiding && !days[0].children.get(student.id)?.awaits)
+      return [];
     const told = views.filter(({ status, resolved }) => status !== 'not_marked' || resolved);
     const seat = student.seats.to_school ?? student.seats.from_school;
     const busId = seat?.busId ?? rides.at(-1)?.run.busId ?? student.usualBusId;
@@ -58,7 +72,8 @@ export function foundChildren({ school, days, buses }: School, excerpt: ChildExc
       bus: { id, number, routeName, capacity },
       listing: listingOf(student),
       onRoster: student.onRoster,
-      ride: flagged ?? told.filter(({ status }) => status === 'on_bus').at(-1) ?? told.at(-1) ?? null,
+      ride:
+        flagged ?? told.filter(({ status }) => status === 'on_bus').at(-1) ?? told.at(-1) ?? null,
       whereabouts: whereaboutsView(days, student.id),
     };
   });
@@ -78,13 +93,16 @@ function recordView(record: RecordFacts): PastRide['records'][number] {
 
 function pastRide({ school, days: [today] }: School, ride: DayRide, open: StoredFlag[]): PastRide {
   const { run, trip, riderId, refusals, lines } = ride;
-  const mayHaveRun = run.date < school.today || today.runs.missedAt(run.busId, run.direction) !== undefined;
-  const choices = run.date >= firstDayKept(school.today) ? choicesFor(ride, mayHaveRun) : [];
+  const choices =
+    run.date >= firstDayKept(school.today) ? choicesFor(ride, mayHaveRun(run, today)) : [];
   return {
     ...rideView(ride, open),
     utcOffsetMinutes: trip?.utcOffsetMinutes ?? school.utcOffsetMinutes,
     driverName: trip?.driverName ?? null,
-    records: (trip?.records ?? []).filter(({ studentId }) => studentId === riderId).slice(-MOST_EVENTS_SHOWN).map(recordView),
+    records: (trip?.records ?? [])
+      .filter(({ studentId }) => studentId === riderId)
+      .slice(-MOST_EVENTS_SHOWN)
+      .map(recordView),
     refused: refusals
       .filter(({ review }) => review !== 'counted')
       .slice(-MOST_EVENTS_SHOWN)
@@ -98,12 +116,19 @@ function pastRide({ school, days: [today] }: School, ride: DayRide, open: Stored
 }
 
 /** Today's runs for which the child is listed, and of which nothing is there yet. */
-function ridesToCome({ days: [{ facts, runs }] }: School, student: ChildFacts, rides: DayRide[]): DayRide[] {
+function ridesToCome(
+  { days: [{ facts, runs }] }: School,
+  student: ChildFacts,
+  rides: DayRide[],
+): DayRide[] {
   const { date } = facts;
   return DIRECTIONS.flatMap((direction) => {
     const seat = student.seats[direction];
     const isThere = ({ run, trip }: DayRide): boolean =>
-      run.date === date && run.direction === direction && run.busId === seat?.busId && trip?.state !== 'void';
+      run.date === date &&
+      run.direction === direction &&
+      run.busId === seat?.busId &&
+      trip?.state !== 'void';
     if (!seat || rides.some(isThere)) return [];
     const { busId, busNumber } = seat;
     const { tripId, trip } = runs.runOf(busId, direction);
@@ -129,7 +154,9 @@ export function historyOf(of: School, excerpt: ChildExcerpt, id: string): ChildH
     whereabouts: whereaboutsView(days, student ? id : personKey(rides[0] as DayRide)),
     school,
     flags: open.map((flag) => flagView(flag, excerpt)),
-    days: [...groupBy(shown, ({ date }) => date)].map(([date, rides]) => ({ date, rides })).reverse(),
+    days: [...groupBy(shown, ({ date }) => date)]
+      .map(([date, rides]) => ({ date, rides }))
+      .reverse(),
     serverTime: toInstant(days[0].facts.now),
   };
 }

@@ -4,7 +4,7 @@ import { toInstant } from '../time';
 import { lineFor, lineOf, noAmendment, withStatus, type Author } from './amendment';
 import type { SchoolDay } from './day';
 import type { CorrectionLine, Excerpt, TripFacts } from './facts';
-import { choicesFor, firstDayKept } from './findings';
+import { choicesFor, firstDayKept, mayHaveRun } from './findings';
 import { reopenable } from './lines';
 import type { CorrectionRuling } from './resolutions';
 import { answersOf, rideOnRun, ridesIn, runOfTrip, tripOfRun } from './rides';
@@ -12,24 +12,40 @@ import { answersOf, rideOnRun, ridesIn, runOfTrip, tripOfRun } from './rides';
 /** One bus's whole day, with the children whom it or the request names. */
 export interface BusExcerpt extends Excerpt {
   bus: Pick<Run, 'busId' | 'busNumber'>;
-  /** The directions in which it is, or has been, flagged as not started. */
-  notStarted: Run['direction'][];
+  /** Today, which tells whether the bus is past its time. */
+  day: SchoolDay;
 }
 
 /** Each refuses whatever was asked from a screen that is out of date. */
-export type CorrectionRule<Request> = (excerpt: BusExcerpt, request: Request, author: Author) => CorrectionRuling;
+export type CorrectionRule<Request> = (
+  excerpt: BusExcerpt,
+  request: Request,
+  author: Author,
+) => CorrectionRuling;
 
-export function reopenResolution({ lines, trips }: BusExcerpt, { resolutionId, tripId }: Reopening, author: Author): CorrectionRuling {
+export function reopenResolution(
+  { lines, trips }: BusExcerpt,
+  { resolutionId, tripId }: Reopening,
+  author: Author,
+): CorrectionRuling {
   const line = reopenable(lines).find(({ id }) => id === resolutionId);
   if (line?.tripId !== tripId) return { refused: 'flag_changed' };
   const { flag, closes } = line;
   const reviews = (trips.find(({ id }) => id === tripId)?.refusals ?? [])
     .filter(({ declinedBy }) => declinedBy === resolutionId)
     .map(({ id }) => ({ id }));
-  return { ...noAmendment(tripId), lines: [lineOf(author, line, { finding: 'reopened', flag, closes })], reviews };
+  return {
+    ...noAmendment(tripId),
+    lines: [lineOf(author, line, { finding: 'reopened', flag, closes })],
+    reviews,
+  };
 }
 
-export function correctRide(excerpt: BusExcerpt, request: CorrectRide, author: Author): CorrectionRuling {
+export function correctRide(
+  excerpt: BusExcerpt,
+  request: CorrectRide,
+  author: Author,
+): CorrectionRuling {
   const { date, direction, tripId, riderId, was, status } = request;
   const { today, bus, children, trips } = excerpt;
   if (date < firstDayKept(today)) return { refused: 'too_old_to_correct' };
@@ -40,16 +56,23 @@ export function correctRide(excerpt: BusExcerpt, request: CorrectRide, author: A
   if (!isKnown || (date > today && !ride.trip)) return { refused: 'unknown_child' };
   const isSameRun = tripId ? ride.trip?.direction === direction : !tripOfRun(trips, run);
   if (!isSameRun || ride.state.status !== was) return { refused: 'record_changed' };
-  const mayHaveRun = date < today || excerpt.notStarted.includes(direction);
-  if (!choicesFor(ride, mayHaveRun).includes(status)) return { refused: 'finding_does_not_fit' };
+  if (!choicesFor(ride, mayHaveRun(run, excerpt.day)).includes(status))
+    return { refused: 'finding_does_not_fit' };
   if (status === ride.recorded) {
-    return { ...noAmendment(tripId), lines: [lineFor(author, ride, children, { finding: 'reopened' })] };
+    return {
+      ...noAmendment(tripId),
+      lines: [lineFor(author, ride, children, { finding: 'reopened' })],
+    };
   }
   const lines = [lineFor(author, ride, children, { finding: status })];
   return { ...withStatus(author, ride, children, status), lines };
 }
 
-export function matchGuest(excerpt: BusExcerpt, { tripId, guestId, childId }: MatchGuest, author: Author): CorrectionRuling {
+export function matchGuest(
+  excerpt: BusExcerpt,
+  { tripId, guestId, childId }: MatchGuest,
+  author: Author,
+): CorrectionRuling {
   const { children, today } = excerpt;
   const rides = ridesIn(excerpt).filter(({ run }) => run.tripId === tripId);
   const ride = rides.find(({ rider }) => rider?.guest && rider.id === guestId);
@@ -57,37 +80,62 @@ export function matchGuest(excerpt: BusExcerpt, { tripId, guestId, childId }: Ma
   if (!ride || (childId && !student)) return { refused: 'unknown_child' };
   if (ride.run.date < firstDayKept(today)) return { refused: 'too_old_to_correct' };
   // A match is taken back before another is made, so that two transporters cannot cross.
-  if (!hasBoarded(ride.recorded) || Boolean(ride.childId) === Boolean(childId)) return { refused: 'record_changed' };
+  if (!hasBoarded(ride.recorded) || Boolean(ride.childId) === Boolean(childId))
+    return { refused: 'record_changed' };
   if (childId && rides.some((other) => other.childId === childId && hasBoarded(other.recorded))) {
     return { refused: 'already_on_trip' };
   }
   const said = student
     ? { finding: 'matched' as const, childId, childName: student.name }
     : { finding: 'unmatched' as const };
-  return { ...noAmendment(tripId), lines: [lineFor(author, ride, children, said)], match: { guestId, childId } };
+  return {
+    ...noAmendment(tripId),
+    lines: [lineFor(author, ride, children, said)],
+    match: { guestId, childId },
+  };
 }
 
 /** How many children the trip still has, for whom no transporter has answered. */
 export function stillAboard(trip: TripFacts, lines: CorrectionLine[]): number {
   return ridesIn({ trips: [trip], lines }).filter(
-    (ride) => ride.trip && PLACE_OF[ride.recorded] === 'aboard' && ride.recorded !== 'boarded' && answersOf(ride).length === 0,
+    (ride) =>
+      ride.trip &&
+      PLACE_OF[ride.recorded] === 'aboard' &&
+      ride.recorded !== 'boarded' &&
+      answersOf(ride).length === 0,
   ).length;
 }
 
-export function voidTrip({ trips, lines, today }: BusExcerpt, { tripId }: VoidTrip, author: Author): CorrectionRuling {
+export function voidTrip(
+  { trips, lines, today }: BusExcerpt,
+  { tripId }: VoidTrip,
+  author: Author,
+): CorrectionRuling {
   const trip = trips.find(({ id }) => id === tripId);
   if (!trip) return { refused: 'unknown_trip' };
   if (trip.state === 'void') return { refused: 'trip_closed' };
-  if (trip.date < firstDayKept(today) && trip.state !== 'in_progress') return { refused: 'too_old_to_correct' };
+  if (trip.date < firstDayKept(today) && trip.state !== 'in_progress')
+    return { refused: 'too_old_to_correct' };
   if (stillAboard(trip, lines) > 0) return { refused: 'children_aboard' };
   const line = lineOf(author, runOfTrip(trip), { finding: 'voided' });
   return { ...noAmendment(tripId), lines: [line], voidedAt: trip.endedAt ?? toInstant(author.now) };
 }
 
 /** The answer to "No buses today?". It is kept under the first bus that was expected. */
-export function noBusesLine({ facts, runs, noBusesToday }: SchoolDay, date: string, author: Author): CorrectionLine | undefined {
-  const bus = facts.buses.find(({ id }) => runs.dueAt(id, 'to_school') < Infinity) ?? facts.buses[0];
+export function noBusesLine(
+  { facts, runs, noBusesToday }: SchoolDay,
+  date: string,
+  author: Author,
+): CorrectionLine | undefined {
+  const bus =
+    facts.buses.find(({ id }) => runs.dueAt(id, 'to_school') < Infinity) ?? facts.buses[0];
   if (!bus || noBusesToday !== 'ask' || date !== facts.date) return undefined;
-  const run = { busId: bus.id, busNumber: bus.number, date, direction: 'to_school' as const, tripId: null };
+  const run = {
+    busId: bus.id,
+    busNumber: bus.number,
+    date,
+    direction: 'to_school' as const,
+    tripId: null,
+  };
   return lineOf(author, run, { finding: 'no_buses' });
 }

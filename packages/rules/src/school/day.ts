@@ -38,7 +38,11 @@ function withListedHome(due: Due | undefined, rides: RideWords[]): Due | undefin
   if (due?.home[0]?.busId) return due;
   const listed = rides.find(
     ({ ride: { run, rider, trip } }) =>
-      run.direction === 'from_school' && trip?.state !== 'void' && rider && !rider.guest && !rider.plan,
+      run.direction === 'from_school' &&
+      trip?.state !== 'void' &&
+      rider &&
+      !rider.guest &&
+      !rider.plan,
   );
   if (!listed) return due;
   const booking = { since: 0, busId: listed.ride.run.busId };
@@ -85,7 +89,9 @@ function overtakenPlan({ rides }: ChildDay, { home }: Due): Due['lateChanges'] {
   const { plan, busId } = home.at(-1) ?? {};
   if (plan?.kind !== 'assigned') return [];
   const boarded = rides.find(({ ride: { run, standing } }) => {
-    const [on, off] = [standing.boarding, standing.leaving].map((it) => (it ? Date.parse(it.markedAt) : Infinity));
+    const [on, off] = [standing.boarding, standing.leaving].map((it) =>
+      it ? Date.parse(it.markedAt) : Infinity,
+    );
     const wasAboard = (on ?? 0) < plan.madeAt && plan.madeAt < (off ?? 0);
     return run.direction === 'from_school' && run.busId !== busId && wasAboard;
   });
@@ -100,7 +106,9 @@ function flagsOf(facts: DayFacts, runs: Runs, children: SchoolDay['children']): 
     if (!childId) for (const { ride } of rides) list.ofGuest(ride);
     const due = childId && facts.due.get(childId);
     if (!due) continue;
-    for (const { id, busId, at } of due.lateChanges.length > 0 ? due.lateChanges : overtakenPlan(day, due)) {
+    for (const { id, busId, at } of due.lateChanges.length > 0
+      ? due.lateChanges
+      : overtakenPlan(day, due)) {
       list.ofLateChange(id, runs.runOf(busId, 'from_school'), at, childId);
     }
   }
@@ -118,17 +126,33 @@ export function readDay(facts: DayFacts): SchoolDay {
   const all = [...runs.buses.values()].flatMap(({ runs, answers }) =>
     DIRECTIONS.map((direction) => ({ ...runs[direction], answers })),
   );
-  const isClosed = !runs.anyStarted && facts.buses.some(({ lines }) => lines.some((it) => it.finding === 'no_buses'));
+  const isClosed =
+    !runs.anyStarted &&
+    facts.buses.some(({ lines }) => lines.some((it) => it.finding === 'no_buses'));
   const toCome = all.flatMap(({ busId, direction, tripId, answers }) => {
     const answer = answers.get(notStartedKey(busId, date, direction))?.finding ?? 'running_late';
     const dueAt = runs.dueAt(busId, direction);
     return tripId || isClosed || answer !== 'running_late' || dueAt === Infinity ? [] : dueAt;
   });
-  const running = all.flatMap(({ overdueAt }) => (overdueAt !== undefined && now < overdueAt ? overdueAt : []));
-  const isHeld = held.some(({ busId, direction }) => !runs.buses.get(busId)?.answers.has(heldKey(runs.runOf(busId, direction).tripId)));
-  const obstacles = { taps_held: isHeld, trips_running: running.length > 0, runs_to_come: toCome.length > 0 };
+  const running = all.flatMap(({ overdueAt }) =>
+    overdueAt !== undefined && now < overdueAt ? overdueAt : [],
+  );
+  const isHeld = held.some(
+    ({ busId, direction }) =>
+      !runs.buses.get(busId)?.answers.has(heldKey(runs.runOf(busId, direction).tripId)),
+  );
+  const obstacles = {
+    taps_held: isHeld,
+    trips_running: running.length > 0,
+    runs_to_come: toCome.length > 0,
+  };
   const isUnheardOf = !runs.anyStarted && toCome.some((at) => at <= now);
-  const lastMoment = Math.max(startsAt + DAY_MS, ...all.map(({ endedAt = 0 }) => endedAt + HOUR_MS), ...running, ...toCome);
+  const lastMoment = Math.max(
+    startsAt + DAY_MS,
+    ...all.map(({ endedAt = 0 }) => endedAt + HOUR_MS),
+    ...running,
+    ...toCome,
+  );
   return {
     facts,
     runs,

@@ -14,7 +14,10 @@ function bookingAt(schedule: Schedule, date: string, direction: Direction, at: n
   const { stop, reason, change } = rideOn(schedule, { date, direction, at });
   const booking: Booking = { since: at, busId: stop?.busId ?? null, reason: reason?.kind };
   if (change?.kind !== 'assigned' && change?.kind !== 'moved') return booking;
-  return { ...booking, plan: { id: change.id, kind: change.kind, madeAt: Date.parse(change.madeAt) } };
+  return {
+    ...booking,
+    plan: { id: change.id, kind: change.kind, madeAt: Date.parse(change.madeAt) },
+  };
 }
 
 /** What a child's rides and plans meant for one day, as that day went on. */

@@ -113,6 +113,7 @@ export interface RefusalFacts {
   markId?: string;
   guestName?: string;
   markedBy?: string;
+  metBy?: string;
   reason: Refusal;
   review?: Review;
   declinedBy?: string;
@@ -164,8 +165,7 @@ export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'kind' | 
 }
 
 export interface StoredFlag
-  extends WantedFlag,
-    Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged' | 'closed'> {
+  extends WantedFlag, Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged' | 'closed'> {
   /** The driver's, where a call for help gave them. */
   caller?: Pick<Flag, 'driverName' | 'driverPhone'>;
 }

@@ -4,11 +4,13 @@ import {
   type ChildStatus,
   type Finding,
   type FlagKind,
+  type Run,
 } from '@school-transport/types';
 import { aboardStatus, hasBoarded, PLACE_OF } from '../child-state';
 import { fitsDirection } from '../records';
 import { addDays } from '../school-day';
 import { kindsOf } from './amendment';
+import type { SchoolDay } from './day';
 import type { Excerpt, RecordFacts, StoredFlag } from './facts';
 import { isStatus } from './lines';
 import { answersOf, type DayRide } from './rides';
@@ -18,24 +20,36 @@ export function firstDayKept(today: string): string {
   return addDays(today, -HISTORY_DAYS);
 }
 
+/** A ride cannot be recorded as made until its bus has started, or is flagged as not started. */
+export function mayHaveRun({ busId, date, direction }: Run, { facts, runs }: SchoolDay): boolean {
+  return date < facts.date || runs.missedAt(busId, direction) !== undefined;
+}
+
 /** The records that giving a ride this status sets aside. */
 export function takenBack({ standing }: DayRide, status: ChildStatus): RecordFacts[] {
   const { excuse, boarding, leaving } = standing;
   const shown = boarding ? [boarding, leaving] : [excuse];
-  return shown.flatMap((record) => (record && !kindsOf(status).includes(record.kind) ? record : []));
+  return shown.flatMap((record) =>
+    record && !kindsOf(status).includes(record.kind) ? record : [],
+  );
 }
 
 /**
  * The statuses that a ride can be given. Each takes back one tap at most, so that a wrong drop never
- * takes the boarding with it. `mayHaveRun`: with no trip, the bus is known to be past its time.
+ * takes the boarding with it. `isPastTime` is `mayHaveRun`.
  */
-export function statusesFor(ride: DayRide, mayHaveRun: boolean): ChildStatus[] {
-  const { run: { direction }, trip, guestName, recorded } = ride;
+export function statusesFor(ride: DayRide, isPastTime: boolean): ChildStatus[] {
+  const {
+    run: { direction },
+    trip,
+    guestName,
+    recorded,
+  } = ride;
   const aboard = aboardStatus({ direction, state: trip?.state ?? 'completed' });
   return childStatusSchema.options.filter((status) => {
     if (status === recorded || takenBack(ride, status).length > 1) return false;
     if (status === 'not_marked') return true;
-    if (hasBoarded(status) && !trip && !mayHaveRun) return false;
+    if (hasBoarded(status) && !trip && !isPastTime) return false;
     if (status === 'on_bus' || status === 'boarded' || status === 'not_dropped') {
       return status === aboard && (trip !== undefined || direction === 'to_school');
     }
@@ -46,11 +60,19 @@ export function statusesFor(ride: DayRide, mayHaveRun: boolean): ChildStatus[] {
 }
 
 /** What a ride can be corrected to. Its own status, offered once it is answered, reopens its flag. */
-export function choicesFor(ride: DayRide, mayHaveRun: boolean): ChildStatus[] {
-  return [...(answersOf(ride).length > 0 ? [ride.recorded] : []), ...statusesFor(ride, mayHaveRun)];
+export function choicesFor(ride: DayRide, isPastTime: boolean): ChildStatus[] {
+  return [...(answersOf(ride).length > 0 ? [ride.recorded] : []), ...statusesFor(ride, isPastTime)];
 }
 
-const STILL_ABOARD: Finding[] = ['dropped', 'returned', 'transferred', 'not_marked', 'absent', 'collected', 'confirmed_safe'];
+const STILL_ABOARD: Finding[] = [
+  'dropped',
+  'returned',
+  'transferred',
+  'not_marked',
+  'absent',
+  'collected',
+  'confirmed_safe',
+];
 
 /** Likeliest first. */
 const FINDINGS: Record<FlagKind, Finding[]> = {
@@ -72,9 +94,14 @@ const FINDINGS: Record<FlagKind, Finding[]> = {
 };
 
 /** The answers that an open flag takes. `ride` is its child's. */
-export function findingsFor(flag: StoredFlag, ride: DayRide | undefined, { today, children }: Excerpt): Finding[] {
+export function findingsFor(
+  flag: StoredFlag,
+  ride: DayRide | undefined,
+  { today, children }: Excerpt,
+): Finding[] {
   const statuses = ride ? statusesFor(ride, true) : [];
-  const mayHaveRiddenIn = flag.direction === 'from_school' && children.get(flag.childId ?? '')?.seats.to_school !== null;
+  const mayHaveRiddenIn =
+    flag.direction === 'from_school' && children.get(flag.childId ?? '')?.seats.to_school !== null;
   const fits = (finding: Finding): boolean => {
     if (finding === 'absent' && mayHaveRiddenIn) return false;
     if (finding === 'arrived') return flag.childId !== null;
@@ -83,5 +110,8 @@ export function findingsFor(flag: StoredFlag, ride: DayRide | undefined, { today
     if (finding === 'running_late') return flag.date === today;
     return !isStatus(finding) || statuses.includes(finding);
   };
-  return [...FINDINGS[flag.kind].filter(fits), ...(flag.level === 'paperwork' ? (['not_followed_up'] as const) : [])];
+  return [
+    ...FINDINGS[flag.kind].filter(fits),
+    ...(flag.level === 'paperwork' ? (['not_followed_up'] as const) : []),
+  ];
 }

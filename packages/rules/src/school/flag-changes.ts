@@ -1,9 +1,18 @@
-import { flagKindSchema, flagLevelSchema, type FlagKind, type FlagLevel, type LevelCounts } from '@school-transport/types';
+import {
+  flagKindSchema,
+  flagLevelSchema,
+  type FlagKind,
+  type FlagLevel,
+  type LevelCounts,
+} from '@school-transport/types';
 import type { WantedFlag } from './facts';
 import { isAboutWhereabouts } from './rides';
 
 /** As much of an open flag as tells whether it must change. */
-export interface OpenFlag extends Pick<WantedFlag, 'key' | 'kind' | 'riderId' | 'childId' | 'tripId'> {
+export interface OpenFlag extends Pick<
+  WantedFlag,
+  'key' | 'kind' | 'riderId' | 'childId' | 'tripId'
+> {
   id: string;
   /** What its own day gave it. */
   dayLevel: FlagLevel;
@@ -16,7 +25,13 @@ export interface FlagChanges {
 }
 
 /** Flags with the same subject tell of one trouble as it goes on. */
-function subjectOf({ kind, childId, riderId, tripId, key }: Omit<OpenFlag, 'id' | 'dayLevel'>): string {
+function subjectOf({
+  kind,
+  childId,
+  riderId,
+  tripId,
+  key,
+}: Omit<OpenFlag, 'id' | 'dayLevel'>): string {
   if (riderId) return isAboutWhereabouts(kind) ? (childId ?? riderId) : key;
   return kind === 'late_action' ? `${kind} ${tripId}` : key;
 }
@@ -29,11 +44,15 @@ export function flagChanges(open: readonly OpenFlag[], wanted: readonly WantedFl
     const stored = unwanted.get(flag.key);
     unwanted.delete(flag.key);
     if (!stored) changes.opened.push(flag);
-    else if (stored.dayLevel !== flag.level) changes.releveled.push({ id: stored.id, dayLevel: flag.level });
+    else if (stored.dayLevel !== flag.level)
+      changes.releveled.push({ id: stored.id, dayLevel: flag.level });
   }
   const goingOn = new Set(changes.opened.map(subjectOf));
   for (const flag of unwanted.values()) {
-    changes.closed.push({ id: flag.id, why: goingOn.has(subjectOf(flag)) ? 'replaced' : 'recorded' });
+    changes.closed.push({
+      id: flag.id,
+      why: goingOn.has(subjectOf(flag)) ? 'replaced' : 'recorded',
+    });
   }
   return changes;
 }
@@ -52,7 +71,10 @@ export function rankOf(kind: FlagKind): number {
   return kind === 'child_not_dropped' ? 0 : flagKindSchema.options.indexOf(kind);
 }
 
-export function byUrgency(a: Pick<WantedFlag, 'level' | 'kind'> & { since?: string }, b: typeof a): number {
+export function byUrgency(
+  a: Pick<WantedFlag, 'level' | 'kind'> & { since?: string },
+  b: typeof a,
+): number {
   const levels = flagLevelSchema.options;
   return (
     levels.indexOf(a.level) - levels.indexOf(b.level) ||
@@ -73,6 +95,10 @@ export function levelCounts(counts: readonly Pick<FlagCount, 'level' | 'count'>[
 }
 
 /** Whether an open flag counts its child as unaccounted for. */
-export function leavesUnaccounted({ kind, level, riderId }: Pick<WantedFlag, 'kind' | 'level' | 'riderId'>): boolean {
+export function leavesUnaccounted({
+  kind,
+  level,
+  riderId,
+}: Pick<WantedFlag, 'kind' | 'level' | 'riderId'>): boolean {
   return riderId !== null && level !== 'paperwork' && isAboutWhereabouts(kind);
 }

@@ -1,13 +1,30 @@
-import type { ChildRef, Flag, FlagDetail, FlaggedChild, Ride, WhereaboutsView } from '@school-transport/types';
+import type {
+  ChildRef,
+  Flag,
+  FlagDetail,
+  FlaggedChild,
+  FlagPage,
+  Ride,
+  WhereaboutsView,
+} from '@school-transport/types';
 import { uniq } from 'es-toolkit';
 import { hasBoarded } from '../child-state';
-import { byBusNumber, byName, searchWords } from '../names';
+import { byBusNumber, byName, searchKey } from '../names';
 import { decidingRecord } from '../records';
 import { toInstant } from '../time';
 import type { SchoolDay } from './day';
 import type { ChildFacts, Children, Excerpt, StoredFlag } from './facts';
 import { findingsFor } from './findings';
-import { answersOf, awaitsReview, isAboutWhereabouts, isLateAction, rideOnRun, ridesIn, tappedOf, type DayRide } from './rides';
+import {
+  answersOf,
+  awaitsReview,
+  isAboutWhereabouts,
+  isLateAction,
+  rideOnRun,
+  ridesIn,
+  tappedOf,
+  type DayRide,
+} from './rides';
 
 /** Counting the late marks counts them all, however many are named. */
 const MOST_NAMED_LATE = 20;
@@ -17,9 +34,14 @@ export function refOf({ id, name, classSection }: ChildRef): ChildRef {
 }
 
 /** A guest who has been matched goes by the child's id and name. */
-export function childOf({ childId, riderId, guestName, rider }: DayRide, children: Children): ChildRef {
+export function childOf(
+  { childId, riderId, guestName, rider }: DayRide,
+  children: Children,
+): ChildRef {
   const student = children.get(childId ?? '') ?? (childId && rider);
-  return student ? refOf(student) : { id: riderId, name: guestName ?? '', classSection: '', guest: true };
+  return student
+    ? refOf(student)
+    : { id: riderId, name: guestName ?? '', classSection: '', guest: true };
 }
 
 /** `open` are at least the open flags about this ride's child. */
@@ -76,19 +98,35 @@ function flaggedChild(ride: DayRide, children: Children): FlaggedChild {
   };
 }
 
-/** The one child of the school with a guest's name, in any word order, unless they boarded too. */
-function suggestionFor({ guestName = '', trip }: DayRide, excerpt: Excerpt): ChildFacts | undefined {
-  const wordsOf = (name: string): string => searchWords(name).sort().join(' ');
-  const typed = wordsOf(guestName);
-  const [only, another] = [...excerpt.children.values()].filter(({ name, onRoster }) => onRoster && wordsOf(name) === typed);
+/** The search keys of a guest's name, as typed and with the family name at the other end. */
+export function keysOfGuest(name: string): string[] {
+  const words = searchKey(name.replaceAll(',', ' ')).split(' ');
+  return uniq(
+    [words, [...words.slice(1), words[0]], [words.at(-1), ...words.slice(0, -1)]].map((each) =>
+      each.join(' '),
+    ),
+  );
+}
+
+/** The one child of the school with a guest's name, unless they boarded that trip too. */
+function suggestionFor(
+  { guestName = '', trip }: DayRide,
+  excerpt: Excerpt,
+): ChildFacts | undefined {
+  const keys = keysOfGuest(guestName);
+  const [only, another] = [...excerpt.children.values()].filter(
+    ({ name, onRoster }) => onRoster && keys.includes(searchKey(name)),
+  );
   const rides = ridesIn({ trips: trip ? [trip] : [], lines: [] });
-  const isAboard = rides.some(({ childId, recorded }) => childId === only?.id && hasBoarded(recorded));
+  const isAboard = rides.some(
+    ({ childId, recorded }) => childId === only?.id && hasBoarded(recorded),
+  );
   return another || isAboard ? undefined : only;
 }
 
 /**
  * The excerpt must hold the flag's child on its trip. For a guest or for late marks it must hold the
- * whole trip, and for a guest the children whom a search for their name finds.
+ * whole trip, and for a guest the children with their name.
  */
 export function flagView(flag: StoredFlag, excerpt: Excerpt): Flag {
   const { key, riderId, childId, caller, ...shown } = flag;
@@ -96,8 +134,11 @@ export function flagView(flag: StoredFlag, excerpt: Excerpt): Flag {
   const ride = riderId ? rideOnRun(excerpt, flag, riderId) : undefined;
   const late = flag.kind === 'late_action' && trip ? ridesIn({ trips: [trip], lines: [] }) : [];
   const named = ride ? [ride] : late.filter(({ refusals }) => refusals.some(isLateAction));
-  const children = named.slice(0, MOST_NAMED_LATE).map((each) => flaggedChild(each, excerpt.children));
-  const match = flag.kind === 'guest_unmatched' && ride && !flag.closed && suggestionFor(ride, excerpt);
+  const children = named
+    .slice(0, MOST_NAMED_LATE)
+    .map((each) => flaggedChild(each, excerpt.children));
+  const match =
+    flag.kind === 'guest_unmatched' && ride && !flag.closed && suggestionFor(ride, excerpt);
   if (match && children[0]) children[0].suggestedMatch = refOf(match);
   return {
     ...shown,
@@ -109,11 +150,25 @@ export function flagView(flag: StoredFlag, excerpt: Excerpt): Flag {
 }
 
 /** `trips` are those of the flag's date and direction. */
-export function flagDetail(flag: Flag, trips: readonly { busId: string; busNumber: string; state: string }[]): FlagDetail {
+export function flagDetail(
+  flag: Flag,
+  trips: readonly { busId: string; busNumber: string; state: string }[],
+): FlagDetail {
   const otherBuses = (flag.findings.includes('arrived') ? trips : [])
     .filter(({ busId, state }) => busId !== flag.busId && state !== 'void')
-    .map(({ busId, busNumber, state }) => ({ id: busId, number: busNumber, running: state === 'in_progress' }))
+    .map(({ busId, busNumber, state }) => ({
+      id: busId,
+      number: busNumber,
+      running: state === 'in_progress',
+    }))
     .sort(byBusNumber);
-  const findings = flag.findings.filter((finding) => finding !== 'arrived' || otherBuses.length > 0);
+  const findings = flag.findings.filter(
+    (finding) => finding !== 'arrived' || otherBuses.length > 0,
+  );
   return { ...flag, findings, otherBuses };
+}
+
+export function pageOf(flags: Flag[], offset: number, total: number): FlagPage {
+  const next = offset + flags.length;
+  return { flags, total, next: flags.length > 0 && next < total ? next : null };
 }

@@ -20,10 +20,14 @@ type OnRun = Pick<RunTimes, 'busId' | 'direction' | 'tripId'>;
 function doorTaps({ records, refusals }: TripFacts): Parameters<typeof isBusChecked>[1] {
   const refused = refusals.filter(awaitsReview).flatMap((tap) => {
     const kind = tappedOf(tap);
-    const isRepeat = records.some((it) => it.studentId === tap.studentId && it.kind === kind && !it.undone);
+    const isRepeat = records.some(
+      (it) => it.studentId === tap.studentId && it.kind === kind && !it.undone,
+    );
     return kind === 'undo' || isRepeat ? [] : { kind, markedAt: tap.tappedAt, undone: false };
   });
-  return [...records, ...refused].filter(({ kind, undone }) => !undone && PART_OF[kind] !== 'excuse');
+  return [...records, ...refused].filter(
+    ({ kind, undone }) => !undone && PART_OF[kind] !== 'excuse',
+  );
 }
 
 /** Release 0.2.0 kept these until they were answered. Its other flags lapsed after a day. */
@@ -35,7 +39,8 @@ function lastedIn020({ kind, riderId }: WantedFlag, trip: TripFacts | undefined)
   if (kind === 'aboard_overdue') return trip.direction === 'from_school';
   if (kind === 'phones_disagree') {
     return trip.refusals.some(
-      (tap) => tap.studentId === riderId && (tap.review === 'disputed' || DISPUTES.includes(tap.reason)),
+      (tap) =>
+        tap.studentId === riderId && (tap.review === 'disputed' || DISPUTES.includes(tap.reason)),
     );
   }
   return ['child_not_dropped', 'brought_back', 'moved_not_found', 'open_too_long'].includes(kind);
@@ -54,11 +59,17 @@ export class FlagList {
 
   ofChild({ kind, level, since, run, riderId }: Alarm, childId: string | null): void {
     if (kind === 'aboard_overdue') this.searched.add(run.tripId);
-    this.raise(`${kind} ${run.tripId ?? run.busId} ${riderId}`, kind, level, run, since, { riderId, childId });
+    this.raise(`${kind} ${run.tripId ?? run.busId} ${riderId}`, kind, level, run, since, {
+      riderId,
+      childId,
+    });
   }
 
   ofLateChange(planId: string, run: OnRun, at: number, childId: string): void {
-    this.raise(`ride_changed ${planId}`, 'ride_changed', 'check', run, at, { riderId: childId, childId });
+    this.raise(`ride_changed ${planId}`, 'ride_changed', 'check', run, at, {
+      riderId: childId,
+      childId,
+    });
   }
 
   ofGuest({ run, riderId, standing: { boarding } }: DayRide): void {
@@ -82,7 +93,8 @@ export class FlagList {
     for (const { id, busId, tripId, receivedAt } of this.facts.helpRequests) {
       const at = Date.parse(receivedAt);
       const trip = this.runs.buses.get(busId)?.bus.trips.find((each) => each.id === tripId);
-      const byHour: Direction = at < this.facts.startsAt + 12 * HOUR_MS ? 'to_school' : 'from_school';
+      const byHour: Direction =
+        at < this.facts.startsAt + 12 * HOUR_MS ? 'to_school' : 'from_school';
       const run = { busId, direction: trip?.direction ?? byHour, tripId: trip?.id ?? null };
       this.raise(`need_help ${busId} ${id}`, 'need_help', 'act_now', run, at);
     }
@@ -99,16 +111,27 @@ export class FlagList {
     const { busId, direction, overdueAt, endedAt = 0 } = run;
     if (overdueAt !== undefined) {
       const isUnnamed = !this.searched.has(trip.id) || now >= startsAt + DAY_MS;
-      if (overdueAt <= now && isUnnamed) this.raise(`open_too_long ${trip.id} ${overdueAt}`, 'open_too_long', 'check', run, overdueAt);
+      if (overdueAt <= now && isUnnamed)
+        this.raise(
+          `open_too_long ${trip.id} ${overdueAt}`,
+          'open_too_long',
+          'check',
+          run,
+          overdueAt,
+        );
       return;
     }
     const taps = doorTaps(trip);
     if ((taps.length > 0 || endedAt < carriedOverAt) && !isBusChecked(trip, taps)) {
-      const isUrgent = direction === 'to_school' && taps.length > 0 && now >= endedAt + BUS_CHECK_GRACE_MS;
+      const isUrgent =
+        direction === 'to_school' && taps.length > 0 && now >= endedAt + BUS_CHECK_GRACE_MS;
       const level = isUrgent ? 'act_now' : 'check';
       this.raise(`no_bus_check ${trip.id} ${trip.endedAt}`, 'no_bus_check', level, run, endedAt);
     }
-    if (now >= endedAt + HELD_GRACE_MS && held.some((it) => it.busId === busId && it.direction === direction)) {
+    if (
+      now >= endedAt + HELD_GRACE_MS &&
+      held.some((it) => it.busId === busId && it.direction === direction)
+    ) {
       this.raise(heldKey(trip.id), 'taps_held', 'check', run, endedAt);
     }
   }
@@ -122,16 +145,41 @@ export class FlagList {
     this.raise(key, 'late_action', 'check', run, Date.parse(late[0].receivedAt));
   }
 
-  private raise(key: string, kind: FlagKind, level: FlagLevel, run: OnRun, since: number, whom?: Whom): void {
+  private raise(
+    key: string,
+    kind: FlagKind,
+    level: FlagLevel,
+    run: OnRun,
+    since: number,
+    whom?: Whom,
+  ): void {
     const { date, carriedOverAt = 0 } = this.facts;
     const { busId, direction, tripId } = run;
     const { bus, answers } = this.runs.buses.get(busId) ?? {};
     // An answer about where a child is has no key: it is one of the words that `whereabouts` reads.
     if (answers?.size && (answers.get(key)?.finding ?? 'running_late') !== 'running_late') return;
     const { riderId = null, childId = null } = whom ?? {};
-    const flag = { key, kind, level, date, busId, direction, tripId, riderId, childId, since: toInstant(since) };
+    const flag = {
+      key,
+      kind,
+      level,
+      date,
+      busId,
+      direction,
+      tripId,
+      riderId,
+      childId,
+      since: toInstant(since),
+    };
     const isOld = since < carriedOverAt - DAY_MS;
-    if (!isOld || lastedIn020(flag, bus?.trips.find(({ id }) => id === tripId))) this.flags.push(flag);
+    if (
+      !isOld ||
+      lastedIn020(
+        flag,
+        bus?.trips.find(({ id }) => id === tripId),
+      )
+    )
+      this.flags.push(flag);
   }
 }
 

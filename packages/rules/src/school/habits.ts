@@ -23,13 +23,21 @@ export function sameWeekdays(date: string): string[] {
   return [1, 2, 3].map((weeks) => addDays(date, -7 * weeks));
 }
 
-export function usualMinutes(direction: Direction, lengths: number[], longest: number | null): number {
+export function usualMinutes(
+  direction: Direction,
+  lengths: number[],
+  longest: number | null,
+): number {
   if (lengths.length < TRIPS_TIMED.fewest) return USUAL_MINUTES[direction];
   const usual = Math.round(median(lengths.slice(0, TRIPS_TIMED.most)));
   return Math.min(usual, longest ?? LONGEST_USUAL_MINUTES) + GRACE_MINUTES;
 }
 
-export function habitOf(direction: Direction, { lengths, starts }: History, longest: number | null): Habit {
+export function habitOf(
+  direction: Direction,
+  { lengths, starts }: History,
+  longest: number | null,
+): Habit {
   const minutes = usualMinutes(direction, lengths, longest);
   return starts.length > 0 ? { minutes, startMinute: median(starts) } : { minutes };
 }

@@ -9,7 +9,13 @@ export { firstDayKept } from './findings';
 export * from './flag-changes';
 export * from './flag-views';
 export * from './habits';
-export { correctionsShown, CORRECTIONS_SHOWN_MS, isStatus, MOST_CORRECTIONS_SHOWN, statedWithNoTrip } from './lines';
+export {
+  correctionsShown,
+  CORRECTIONS_SHOWN_MS,
+  isStatus,
+  MOST_CORRECTIONS_SHOWN,
+  statedWithNoTrip,
+} from './lines';
 export * from './resolutions';
 export { ridesIn, type DayRide } from './rides';
 export { DIRECTIONS } from './runs';

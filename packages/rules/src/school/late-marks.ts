@@ -10,7 +10,7 @@ function actionOf(tap: RefusalFacts): Action {
   if (action === 'undo') return { id, at, type: 'undo', markId };
   if (action === 'guest') return { id, at, type: 'guest', name };
   if (isExplanation(action)) return { id, at, type: 'explain', studentId, explanation: action };
-  return { id, at, type: 'mark', studentId, kind: action };
+  return { id, at, type: 'mark', studentId, kind: action, metBy: tap.metBy };
 }
 
 /** A tap that was counted earlier is still the driver's, whose late undo of it must work. */
@@ -42,7 +42,11 @@ export function wouldChangeRecord(trip: TripFacts): boolean {
 }
 
 /** Puts a trip's late actions on its record. One that does not fit it is still something said. */
-export function countLateActions(trip: TripFacts, children: Children, correctionId: string): Amendment {
+export function countLateActions(
+  trip: TripFacts,
+  children: Children,
+  correctionId: string,
+): Amendment {
   const taps = trip.refusals.filter(isLateAction);
   const late = new Map(taps.map((tap) => [tap.id, tap]));
   const { results, records, guests } = settleLate(trip, taps);

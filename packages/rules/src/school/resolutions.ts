@@ -1,25 +1,54 @@
 import type { ErrorCode, Finding, Resolution } from '@school-transport/types';
 import { aboardStatus } from '../child-state';
-import { amendmentFor, lineFor, lineOf, noAmendment, withStatus, type Amendment, type Author } from './amendment';
+import {
+  amendmentFor,
+  lineFor,
+  lineOf,
+  noAmendment,
+  withStatus,
+  type Amendment,
+  type Author,
+} from './amendment';
 import type { CorrectionLine, Excerpt, StoredFlag, TripFacts } from './facts';
 import { findingsFor } from './findings';
 import { countLateActions } from './late-marks';
 import { isStatus } from './lines';
-import { awaitsReview, isAboutWhereabouts, isLateAction, rideOnRun, runOfTrip, tripOfRun, type DayRide } from './rides';
+import {
+  awaitsReview,
+  isAboutWhereabouts,
+  isLateAction,
+  rideOnRun,
+  runOfTrip,
+  tripOfRun,
+  type DayRide,
+} from './rides';
 
 export type CorrectionRuling = Amendment | { refused: ErrorCode };
 
 /** An answer about where a child is needs no key, since `whereabouts` reads it. */
-function answerTo({ kind, key, riderId }: StoredFlag, finding: Finding): Pick<CorrectionLine, 'finding' | 'flag' | 'closes'> {
+function answerTo(
+  { kind, key, riderId }: StoredFlag,
+  finding: Finding,
+): Pick<CorrectionLine, 'finding' | 'flag' | 'closes'> {
   return { finding, flag: kind, closes: riderId && isAboutWhereabouts(kind) ? null : key };
 }
 
-function resolveLate(excerpt: Excerpt, flag: StoredFlag, trip: TripFacts, finding: Finding, author: Author): CorrectionRuling {
+function resolveLate(
+  excerpt: Excerpt,
+  flag: StoredFlag,
+  trip: TripFacts,
+  finding: Finding,
+  author: Author,
+): CorrectionRuling {
   const taps = trip.refusals.filter(isLateAction);
   if (!flag.key.endsWith(` ${taps.length} ${taps.at(-1)?.id}`)) return { refused: 'flag_changed' };
   const whole = [lineOf(author, flag, answerTo(flag, finding))];
   if (finding !== 'counted') {
-    const reviews = taps.map(({ id }) => ({ id, review: 'not_counted' as const, declinedBy: author.id }));
+    const reviews = taps.map(({ id }) => ({
+      id,
+      review: 'not_counted' as const,
+      declinedBy: author.id,
+    }));
     return { ...noAmendment(trip.id), lines: whole, reviews };
   }
   const amendment = countLateActions(trip, excerpt.children, author.id);
@@ -27,13 +56,25 @@ function resolveLate(excerpt: Excerpt, flag: StoredFlag, trip: TripFacts, findin
   const lines = [...trip.riders, ...amendment.riders]
     .filter(({ id }) => changed.has(id))
     .map(({ id, name, guest }) =>
-      lineOf(author, flag, { finding, flag: flag.kind, riderId: id, childId: guest ? null : id, childName: name }),
+      lineOf(author, flag, {
+        finding,
+        flag: flag.kind,
+        riderId: id,
+        childId: guest ? null : id,
+        childName: name,
+      }),
     );
   return { ...amendment, lines: lines.length > 0 ? lines : whole };
 }
 
 /** Puts the child on the other bus's record, where it is then that bus's to account for them. */
-function resolveOnOtherBus(excerpt: Excerpt, flag: StoredFlag, ride: DayRide, request: Resolution, author: Author): CorrectionRuling {
+function resolveOnOtherBus(
+  excerpt: Excerpt,
+  flag: StoredFlag,
+  ride: DayRide,
+  request: Resolution,
+  author: Author,
+): CorrectionRuling {
   const { otherBusId: busId, dropped } = request;
   const { date, direction, childId, kind } = flag;
   const isHome = direction === 'from_school';
@@ -51,20 +92,28 @@ function resolveOnOtherBus(excerpt: Excerpt, flag: StoredFlag, ride: DayRide, re
 }
 
 /** The excerpt must hold the whole of that day for the flag's bus, and for any other that is named. */
-export function applyResolution(excerpt: Excerpt, flag: StoredFlag, request: Resolution, author: Author): CorrectionRuling {
+export function applyResolution(
+  excerpt: Excerpt,
+  flag: StoredFlag,
+  request: Resolution,
+  author: Author,
+): CorrectionRuling {
   const { finding } = request;
   const { children } = excerpt;
   const hasStarted = !flag.tripId && flag.kind !== 'need_help' && tripOfRun(excerpt.trips, flag);
   if (flag.closed || hasStarted) return { refused: 'flag_changed' };
   const ride = flag.riderId ? rideOnRun(excerpt, flag, flag.riderId) : undefined;
-  if (!findingsFor(flag, ride, excerpt).includes(finding)) return { refused: 'finding_does_not_fit' };
+  if (!findingsFor(flag, ride, excerpt).includes(finding))
+    return { refused: 'finding_does_not_fit' };
   if (!ride) {
     const trip = flag.kind === 'late_action' && excerpt.trips.find(({ id }) => id === flag.tripId);
     if (trip) return resolveLate(excerpt, flag, trip, finding, author);
     return { ...noAmendment(flag.tripId), lines: [lineOf(author, flag, answerTo(flag, finding))] };
   }
   if (finding === 'arrived') return resolveOnOtherBus(excerpt, flag, ride, request, author);
-  const amendment = isStatus(finding) ? withStatus(author, ride, children, finding) : amendmentFor(ride, children);
+  const amendment = isStatus(finding)
+    ? withStatus(author, ride, children, finding)
+    : amendmentFor(ride, children);
   const weighed = flag.kind === 'phones_disagree' ? ride.refusals.filter(awaitsReview) : [];
   return {
     ...amendment,
@@ -74,7 +123,16 @@ export function applyResolution(excerpt: Excerpt, flag: StoredFlag, request: Res
 }
 
 /** What the register says of a Paperwork flag that is closed with the rest. */
-export function notFollowedUp(flag: StoredFlag, childName: string | null, author: Author): CorrectionLine {
+export function notFollowedUp(
+  flag: StoredFlag,
+  childName: string | null,
+  author: Author,
+): CorrectionLine {
   const { riderId, childId } = flag;
-  return lineOf(author, flag, { ...answerTo(flag, 'not_followed_up'), riderId, childId, childName });
+  return lineOf(author, flag, {
+    ...answerTo(flag, 'not_followed_up'),
+    riderId,
+    childId,
+    childName,
+  });
 }

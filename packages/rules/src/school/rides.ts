@@ -3,7 +3,14 @@ import { childState, hasBoarded } from '../child-state';
 import { groupBy } from '../group-by';
 import { recordsByChild, standingOf, type Standing } from '../records';
 import { LATE_REFUSALS } from '../refusals';
-import type { CorrectionLine, Excerpt, RecordFacts, RefusalFacts, RiderFacts, TripFacts } from './facts';
+import type {
+  CorrectionLine,
+  Excerpt,
+  RecordFacts,
+  RefusalFacts,
+  RiderFacts,
+  TripFacts,
+} from './facts';
 import { isStatus, statedWithNoTrip } from './lines';
 
 /** All that is stored of one child on one run. */
@@ -97,7 +104,12 @@ function ridesOfTrip(trip: TripFacts, lines: readonly CorrectionLine[]): DayRide
     const guestName = taps.find((tap) => tap.guestName)?.guestName;
     if (!guestName && !taps.some(({ isStudent }) => isStudent)) continue;
     const whom = { childId: guestName ? null : id, guestName };
-    rides.push({ ...blankRide(run, id, trip), ...whom, refusals: taps, lines: linesOf.get(id) ?? [] });
+    rides.push({
+      ...blankRide(run, id, trip),
+      ...whom,
+      refusals: taps,
+      lines: linesOf.get(id) ?? [],
+    });
   }
   return rides;
 }
@@ -120,7 +132,10 @@ export function ridesIn({ trips, lines }: Pick<Excerpt, 'trips' | 'lines'>): Day
   ];
 }
 
-export function tripOfRun(trips: readonly TripFacts[], run: Omit<Run, 'tripId' | 'busNumber'>): TripFacts | undefined {
+export function tripOfRun(
+  trips: readonly TripFacts[],
+  run: Omit<Run, 'tripId' | 'busNumber'>,
+): TripFacts | undefined {
   return trips.find(
     ({ busId, date, direction, state }) =>
       busId === run.busId && date === run.date && direction === run.direction && state !== 'void',
@@ -128,11 +143,19 @@ export function tripOfRun(trips: readonly TripFacts[], run: Omit<Run, 'tripId' |
 }
 
 /** The child's ride on a run, blank if there is none. */
-export function rideOnRun(excerpt: Pick<Excerpt, 'trips' | 'lines'>, run: Run, riderId: string): DayRide {
+export function rideOnRun(
+  excerpt: Pick<Excerpt, 'trips' | 'lines'>,
+  run: Run,
+  riderId: string,
+): DayRide {
   const { busId, busNumber, date, direction, tripId } = run;
   const trip = excerpt.trips.find(({ id }) => id === tripId);
   const lines = excerpt.lines.filter(
-    (line) => line.riderId === riderId && line.busId === busId && line.date === date && line.direction === direction,
+    (line) =>
+      line.riderId === riderId &&
+      line.busId === busId &&
+      line.date === date &&
+      line.direction === direction,
   );
   const stored = ridesIn({ trips: trip ? [trip] : [], lines }).find(
     (ride) => ride.riderId === riderId && ride.run.tripId === tripId,

@@ -59,8 +59,9 @@ function parse(bus: BusDay, facts: DayFacts): ParsedBus {
   const ofTrips = new Map(bus.trips.map((trip) => [trip, runOf(trip, habits)]));
   const [to_school, from_school] = DIRECTIONS.map(
     (direction) =>
-      [...ofTrips.values()].find((run) => run.direction === direction && run.trip?.state !== 'void') ??
-      { busId: bus.id, direction, tripId: null },
+      [...ofTrips.values()].find(
+        (run) => run.direction === direction && run.trip?.state !== 'void',
+      ) ?? { busId: bus.id, direction, tripId: null },
   ) as [BusRun, BusRun];
   const runs = { to_school, from_school };
   const rides = ridesIn(bus).map((ride) => {
@@ -76,7 +77,9 @@ function parse(bus: BusDay, facts: DayFacts): ParsedBus {
 /** Each moment at which the last running trip ended, or will be overdue. */
 function lullsOf(runs: BusRun[]): number[] {
   const lulls: number[] = [];
-  for (const { startedAt = 0, endedAt, overdueAt } of runs.sort((a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0))) {
+  for (const { startedAt = 0, endedAt, overdueAt } of runs.sort(
+    (a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0),
+  )) {
     const before = startedAt <= (lulls.at(-1) ?? -Infinity) ? (lulls.pop() as number) : 0;
     lulls.push(Math.max(before, overdueAt ?? endedAt ?? 0));
   }
@@ -104,7 +107,9 @@ export class Runs implements Buses {
     );
     this.anyStarted = morning.length + home.length > 0;
     this.lulls = { to_school: lullsOf(morning), from_school: lullsOf(home) };
-    const fleet = all.filter(({ bus, runs }) => bus.listed.from_school > 0 || runs.from_school.trip);
+    const fleet = all.filter(
+      ({ bus, runs }) => bus.listed.from_school > 0 || runs.from_school.trip,
+    );
     const ends = home.flatMap(({ endedAt }) => endedAt ?? []).sort((a, b) => a - b);
     this.halfEndedAt = ends[Math.max(1, Math.ceil((fleet.length - 1) / 2)) - 1] ?? Infinity;
   }
@@ -114,7 +119,11 @@ export class Runs implements Buses {
   }
 
   leftAt(busId: string, direction: Direction): number | undefined {
-    const { firstDropAt = Infinity, endedAt = Infinity, overdueAt = Infinity } = this.runOf(busId, direction);
+    const {
+      firstDropAt = Infinity,
+      endedAt = Infinity,
+      overdueAt = Infinity,
+    } = this.runOf(busId, direction);
     return this.ifPassed(Math.min(firstDropAt, endedAt, overdueAt));
   }
 

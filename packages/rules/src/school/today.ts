@@ -42,7 +42,10 @@ function groupOf(child: ChildDay, day: SchoolDay): ChildGroup | undefined {
   return missedRideIn(child, day) && 'didNotBoard';
 }
 
-function eachMember(days: Days, visit: (group: ChildGroup, child: ChildDay, day: SchoolDay) => void): void {
+function eachMember(
+  days: Days,
+  visit: (group: ChildGroup, child: ChildDay, day: SchoolDay) => void,
+): void {
   for (const day of days) {
     const isToday = day === days[0];
     for (const child of day.children.values()) {
@@ -53,11 +56,20 @@ function eachMember(days: Days, visit: (group: ChildGroup, child: ChildDay, day:
   }
 }
 
-function rideOfWord({ run, riderId }: Word, { rides }: ChildDay, { facts, runs }: SchoolDay): DayRide {
+function rideOfWord(
+  { run, riderId }: Word,
+  { rides }: ChildDay,
+  { facts, runs }: SchoolDay,
+): DayRide {
   const { busId, direction, tripId } = run;
-  const told = rides.find(({ ride }) => ride.run.busId === busId && ride.run.direction === direction && ride.run.tripId === tripId);
+  const told = rides.find(
+    ({ ride }) =>
+      ride.run.busId === busId && ride.run.direction === direction && ride.run.tripId === tripId,
+  );
   const busNumber = runs.buses.get(busId)?.bus.number ?? '';
-  return told?.ride ?? blankRide({ busId, busNumber, date: facts.date, direction, tripId }, riderId);
+  return (
+    told?.ride ?? blankRide({ busId, busNumber, date: facts.date, direction, tripId }, riderId)
+  );
 }
 
 /** For each child of a group, the ride that puts them in it. */
@@ -70,7 +82,9 @@ export function ridesOfGroup(days: Days, wanted: ChildGroup): DayRide[] {
     const status = word?.by === 'plan' && (word.said as DayRide['recorded']);
     rides.push(status ? { ...ride, state: { ...ride.state, status } } : ride);
   });
-  return rides.sort((a, b) => byBusNumber({ number: a.run.busNumber }, { number: b.run.busNumber }));
+  return rides.sort((a, b) =>
+    byBusNumber({ number: a.run.busNumber }, { number: b.run.busNumber }),
+  );
 }
 
 /** The rides of the buses that a page of a group reaches, and how many come before them. */
@@ -81,20 +95,34 @@ export function aroundPage(rides: DayRide[], offset: number): { rides: DayRide[]
 }
 
 /** `children` and `open` must cover the rides `aroundPage`. */
-export function namesOf(all: DayRide[], offset: number, children: Children, open: readonly StoredFlag[]): GroupNames {
+export function namesOf(
+  all: DayRide[],
+  offset: number,
+  children: Children,
+  open: readonly StoredFlag[],
+): GroupNames {
   const { rides, before } = aroundPage(all, offset);
   const named = rides
     .map((ride) => ({ ...childOf(ride, children), ride: rideView(ride, open) }))
-    .sort((a, b) => byBusNumber({ number: a.ride.busNumber }, { number: b.ride.busNumber }) || byName(a, b));
+    .sort(
+      (a, b) =>
+        byBusNumber({ number: a.ride.busNumber }, { number: b.ride.busNumber }) || byName(a, b),
+    );
   const next = offset + NAMES_PER_PAGE;
-  return { children: named.slice(offset - before, next - before), total: all.length, next: next < all.length ? next : null };
+  return {
+    children: named.slice(offset - before, next - before),
+    total: all.length,
+    next: next < all.length ? next : null,
+  };
 }
 
 function progressOf([today, ...earlier]: Days, direction: Direction): BusProgress {
   const progress: BusProgress = { notStarted: [], running: [], ended: [] };
   for (const { id, number, listed } of today.facts.buses) {
     const { trip } = today.runs.runOf(id, direction);
-    const isOvernight = earlier.some(({ runs }) => (runs.runOf(id, direction).overdueAt ?? 0) > runs.now);
+    const isOvernight = earlier.some(
+      ({ runs }) => (runs.runOf(id, direction).overdueAt ?? 0) > runs.now,
+    );
     if (isOvernight || trip?.state === 'in_progress') progress.running.push({ id, number });
     else if (trip) progress.ended.push({ id, number });
     else if (listed[direction] > 0) progress.notStarted.push({ id, number });
@@ -106,7 +134,11 @@ function progressOf([today, ...earlier]: Days, direction: Direction): BusProgres
 export type FlagSummary = Pick<Today, 'levels' | 'flags' | 'corrections'> & { unaccounted: number };
 
 /** The days' buses must be in the order of their numbers. */
-export function todayOf(school: ClockedSchool, days: Days, { unaccounted, ...stored }: FlagSummary): Today {
+export function todayOf(
+  school: ClockedSchool,
+  days: Days,
+  { unaccounted, ...stored }: FlagSummary,
+): Today {
   const [today] = days;
   const counts = { rodeIn: 0, onBus: 0, dropped: 0, explained: 0, didNotBoard: 0, unaccounted };
   eachMember(days, (group) => counts[group]++);
@@ -120,7 +152,10 @@ export function todayOf(school: ClockedSchool, days: Days, { unaccounted, ...sto
   const { now } = today.facts;
   return {
     school,
-    direction: home.running.length + home.ended.length > 0 ? 'from_school' : defaultDirection(now, school.utcOffsetMinutes),
+    direction:
+      home.running.length + home.ended.length > 0
+        ? 'from_school'
+        : defaultDirection(now, school.utcOffsetMinutes),
     allClear: obstacles.size === 0,
     obstacles: [...obstacles],
     noBusesToday: today.noBusesToday,

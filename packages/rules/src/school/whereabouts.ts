@@ -115,7 +115,8 @@ function withDrop(leg: Leg, drop: Word, wasAboard: boolean): void {
 function hear(leg: Leg, word: Word): void {
   const { said, run } = word;
   const { aboard, boarding, last } = leg;
-  const others = (): Word[] => aboard.filter((each) => each.run !== run);
+  const others = (): Word[] =>
+    aboard.filter((each) => each.run.busId !== run.busId || each.run.tripId !== run.tripId);
   switch (said) {
     case 'boarded':
       Object.assign(leg, { aboard: [...others(), word], boarding: word, last: undefined });
@@ -127,7 +128,8 @@ function hear(leg: Leg, word: Word): void {
     case 'returned':
       // A ride to school that was over before the move is not the one that they moved to.
       leg.aboard = others().filter(
-        ({ run: { direction, endedAt = Infinity } }) => direction === 'from_school' || endedAt >= word.at,
+        ({ run: { direction, endedAt = Infinity } }) =>
+          direction === 'from_school' || endedAt >= word.at,
       );
       leg.last = word;
       return;
@@ -137,7 +139,8 @@ function hear(leg: Leg, word: Word): void {
       return;
     case 'collected':
     case 'staying':
-      if (aboard.length === 0 && last?.said !== 'dropped' && !outweighs(last, word)) leg.last = word;
+      if (aboard.length === 0 && last?.said !== 'dropped' && !outweighs(last, word))
+        leg.last = word;
       return;
     case 'record_stands':
       leg.doubt = undefined;
@@ -146,7 +149,11 @@ function hear(leg: Leg, word: Word): void {
     case 'confirmed_safe':
     case 'handed_over':
     case 'not_followed_up':
-      Object.assign(leg, { aboard: word.knewAboard ? others() : aboard, last: word, doubt: undefined });
+      Object.assign(leg, {
+        aboard: word.knewAboard ? others() : aboard,
+        last: word,
+        doubt: undefined,
+      });
       return;
     default:
       leg.doubt = word;
@@ -167,14 +174,22 @@ function legOf(words: Word[]): Leg {
   return leg;
 }
 
-function alarmed(place: WhereaboutsPlace, word: Word, kind: FlagKind, level: FlagLevel, since = word.at): Whereabouts {
+function alarmed(
+  place: WhereaboutsPlace,
+  word: Word,
+  kind: FlagKind,
+  level: FlagLevel,
+  since = word.at,
+): Whereabouts {
   return { place, word, alarm: { kind, level, since, run: word.run, riderId: word.riderId } };
 }
 
 function whileAboard(word: Word, { now }: Buses): Whereabouts {
   const { direction, overdueAt } = word.run;
   if (overdueAt !== undefined) {
-    return now < overdueAt ? { place: 'on_bus', word } : alarmed('on_bus', word, 'aboard_overdue', 'act_now');
+    return now < overdueAt
+      ? { place: 'on_bus', word }
+      : alarmed('on_bus', word, 'aboard_overdue', 'act_now');
   }
   if (direction === 'to_school') return { place: 'rode_in', word };
   return alarmed('with_nobody', word, 'child_not_dropped', 'act_now');
@@ -182,7 +197,8 @@ function whileAboard(word: Word, { now }: Buses): Whereabouts {
 
 function betweenBuses(word: Word, buses: Buses): Whereabouts {
   const { busId, direction } = word.run;
-  const overAt = word.by === 'plan' ? buses.missedAt(busId, direction, true) : buses.overAt(direction, word.at);
+  const overAt =
+    word.by === 'plan' ? buses.missedAt(busId, direction, true) : buses.overAt(direction, word.at);
   if (overAt === undefined) return { place: 'between_buses', word };
   return word.said === 'transferred'
     ? alarmed('between_buses', word, 'moved_not_found', 'act_now')
@@ -222,20 +238,29 @@ function riskOf({ place, alarm }: Whereabouts): number {
 /** The least safe of what a leg leaves open. */
 function endOf({ aboard, last, doubt }: Leg, buses: Buses): Whereabouts | undefined {
   const accounts = aboard.map((word) => whileAboard(word, buses));
-  if (last && (aboard.length === 0 || last.said === 'returned')) accounts.push(afterWord(last, buses));
+  if (last && (aboard.length === 0 || last.said === 'returned'))
+    accounts.push(afterWord(last, buses));
   if (doubt) accounts.push(alarmed('unknown', doubt, 'phones_disagree', 'check'));
   return maxBy(accounts, riskOf);
 }
 
 /** The booking that stands. A change settles nobody who is already missed, and a roster nobody who rode in. */
-function rideHome([first, ...changes]: Booking[], rodeIn: Word | undefined, buses: Buses): Booking | undefined {
+function rideHome(
+  [first, ...changes]: Booking[],
+  rodeIn: Word | undefined,
+  buses: Buses,
+): Booking | undefined {
   let booking = first;
-  const isBefore = (at: number | undefined, { since }: Booking): boolean => at !== undefined && at <= since;
+  const isBefore = (at: number | undefined, { since }: Booking): boolean =>
+    at !== undefined && at <= since;
   for (const next of changes) {
     const waitingFor = booking?.reason ? undefined : booking?.busId;
     const isTooLate =
-      (waitingFor && isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
-      (next.busId ? isBefore(buses.leftAt(next.busId, 'from_school'), next) : isBefore(rodeIn?.run.startedAt, next));
+      (waitingFor &&
+        isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
+      (next.busId
+        ? isBefore(buses.leftAt(next.busId, 'from_school'), next)
+        : isBefore(rodeIn?.run.startedAt, next));
     const isBreakdown = next.plan?.kind === 'moved' && next.busId !== booking?.busId;
     if (isBreakdown || !isTooLate) booking = next;
   }
@@ -243,9 +268,16 @@ function rideHome([first, ...changes]: Booking[], rodeIn: Word | undefined, buse
 }
 
 /** What a booking says, before the day's first tap. */
-function planned({ busId, reason, plan }: Booking, direction: Direction, riderId: string, buses: Buses): Word[] {
+function planned(
+  { busId, reason, plan }: Booking,
+  direction: Direction,
+  riderId: string,
+  buses: Buses,
+): Word[] {
   const said = reason ?? (direction === 'to_school' && plan?.kind === 'moved' && 'other_bus');
-  return said && busId ? [{ said, by: 'plan', at: 0, run: buses.runOf(busId, direction), riderId }] : [];
+  return said && busId
+    ? [{ said, by: 'plan', at: 0, run: buses.runOf(busId, direction), riderId }]
+    : [];
 }
 
 function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereabouts {
@@ -260,14 +292,17 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
   const booking = due && rideHome(due.home, rodeIn, buses);
   // Of what came before the ride in, only what the school knew ahead is about the way home.
   const isAboutWayHome = ({ at, by, said }: Word): boolean =>
-    at >= (wayIn.boarding?.at ?? 0) || (by !== 'driver' && PART_OF[said as RecordKind] === 'excuse');
+    at >= (wayIn.boarding?.at ?? 0) ||
+    (by !== 'driver' && PART_OF[said as RecordKind] === 'excuse');
   const wayHome = legOf(heard('from_school', booking).filter(isAboutWayHome));
 
   const [morning, afternoon] = [endOf(wayIn, buses), endOf(wayHome, buses)];
   const isOnWayIn = morning && riskOf(morning) > (RISK.rode_in ?? 0);
   const isSeenSince =
     wayHome.boarding ??
-    (wayIn.aboard.length === 0 && (wayHome.last?.at ?? 0) > (wayIn.last?.at ?? 0) && wayHome.last?.said !== 'absent');
+    (wayIn.aboard.length === 0 &&
+      (wayHome.last?.at ?? 0) > (wayIn.last?.at ?? 0) &&
+      wayHome.last?.said !== 'absent');
   if (isOnWayIn && !isSeenSince && !afternoon?.alarm) {
     return { ...morning, rodeIn: morning.place === 'unknown' ? rodeIn : undefined };
   }
@@ -282,7 +317,10 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
   known.awaits = booking.busId;
   if (since === undefined) return known;
   const run = buses.runOf(booking.busId, 'from_school');
-  return { ...known, alarm: { kind: 'no_ride_home', level: 'check', since, run, riderId: childId } };
+  return {
+    ...known,
+    alarm: { kind: 'no_ride_home', level: 'check', since, run, riderId: childId },
+  };
 }
 
 /**
@@ -296,5 +334,8 @@ export function whereabouts(said: Said, buses: Buses): Whereabouts {
   if (riskOf(tapped) <= riskOf(recorded)) return recorded;
   if (!tapped.alarm) return tapped;
   const { level } = tapped.alarm;
-  return { ...alarmed('unknown', said.refused.tap, 'phones_disagree', level), rodeIn: tapped.rodeIn };
+  return {
+    ...alarmed('unknown', said.refused.tap, 'phones_disagree', level),
+    rodeIn: tapped.rodeIn,
+  };
 }

@@ -31,7 +31,13 @@ function timeOf(record: RecordFacts, { boarding, leaving }: Standing<RecordFacts
 function recorded(standing: Standing<RecordFacts>): Timed[] {
   const { excuse, boarding, leaving } = standing;
   return (boarding ? [boarding, leaving] : [excuse, leaving]).flatMap((record) =>
-    record ? { said: record.kind, by: record.untimed ? 'transporter' : 'driver', at: timeOf(record, standing) } : [],
+    record
+      ? {
+          said: record.kind,
+          by: record.untimed ? 'transporter' : 'driver',
+          at: timeOf(record, standing),
+        }
+      : [],
   );
 }
 
@@ -52,7 +58,8 @@ function isVoided({ trip, standing: { boarding, leaving } }: DayRide): boolean {
 /** Within a trip, nobody leaves before they board, whatever the clocks say. */
 function inTurn(words: Timed[]): Timed[] {
   const boardedAt = words.find(({ said }) => said === 'boarded')?.at ?? 0;
-  const isEarly = ({ said, at }: Timed): boolean => at < boardedAt && PART_OF[said as RecordKind] === 'leaving';
+  const isEarly = ({ said, at }: Timed): boolean =>
+    at < boardedAt && PART_OF[said as RecordKind] === 'leaving';
   return words.map((word) => (isEarly(word) ? { ...word, at: boardedAt } : word));
 }
 
@@ -78,7 +85,14 @@ export function wordsOf(ride: DayRide, run: RunTimes, dayStart: number): RideWor
   const { trip, riderId, standing } = ride;
   const answers = answersOf(ride).map(({ finding, at, was }): Word => {
     const knewAboard = finding === 'not_followed_up' || (was !== null && hasBoarded(was));
-    return { said: finding as Closing, by: 'transporter', at: Date.parse(at), run, riderId, knewAboard };
+    return {
+      said: finding as Closing,
+      by: 'transporter',
+      at: Date.parse(at),
+      run,
+      riderId,
+      knewAboard,
+    };
   });
   const withAnswers = (told: Timed[]): Word[] => [
     ...inTurn(told).map(({ said, by, at }) => ({ said, by, at, run, riderId })),

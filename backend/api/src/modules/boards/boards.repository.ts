@@ -2,14 +2,16 @@ import type { BoardSources } from '@school-transport/rules';
 import { schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
+import { lengthsSql, type Lengths } from '../habits/habits.repository';
 import { childrenOfBusSql, scheduleSql } from '../rides/schedules.repository';
 import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
 
 type Added = 'school' | 'serverTime' | 'otherPhones' | 'usualMinutes';
-export type StoredBoard = Omit<BoardSources, Added> & {
-  school: StoredSchool;
-  officePhone: string | null;
-};
+export type StoredBoard = Omit<BoardSources, Added> &
+  Lengths & {
+    school: StoredSchool;
+    officePhone: string | null;
+  };
 
 /** Far more than a bus ever has. Any older ones come into view as these are ended. */
 const MOST_OPEN_TRIPS = 5;
@@ -71,6 +73,8 @@ const BOARD = statement<StoredBoard>(`
       'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity) as bus,
     (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
     (select office_phone from schools where id = b.school_id) as "officePhone",
+    (select longest_trip_minutes from schools where id = b.school_id) as longest,
+    ${lengthsSql('b.id', '$2::date')} as lengths,
     ${CHILDREN} as children,
     ${TRIPS} as trips, ${RODE_IN_ELSEWHERE} as "rodeInElsewhere"
   from buses b, (select array(${childrenOfBusSql('= $1', IN_FORCE)}) as ids offset 0) listed

@@ -4,7 +4,7 @@ import {
   BUS_CHECK_WITHIN_MS,
   DAY_MS,
   toInstant,
-  USUAL_MINUTES,
+  usualMinutes,
 } from '@school-transport/rules';
 import type { Board, UnchangedBoard } from '@school-transport/types';
 import type { DriverCaller } from '../../common/access/caller';
@@ -30,14 +30,17 @@ export class BoardsService {
     const { busId, timezone, scannedAt } = driver;
     const clock = schoolClock(timezone, this.clock.now());
     const scan = { at: scannedAt, date: schoolClock(timezone, Date.parse(scannedAt)).today };
-    const [{ officePhone, ...stored }, otherPhones] = await Promise.all([
+    const [{ officePhone, lengths, longest, ...stored }, otherPhones] = await Promise.all([
       readBoard(this.database, busId, clock.today, scan, this.clock.instant(-BUS_CHECK_WITHIN_MS)),
       this.otherPhones(driver),
     ]);
     return boardOf({
       ...stored,
       school: { ...stored.school, ...clock, ...(officePhone && { officePhone }) },
-      usualMinutes: USUAL_MINUTES,
+      usualMinutes: {
+        to_school: usualMinutes('to_school', lengths.to_school, longest),
+        from_school: usualMinutes('from_school', lengths.from_school, longest),
+      },
       otherPhones,
       serverTime: this.clock.instant(),
     });

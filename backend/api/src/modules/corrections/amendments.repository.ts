@@ -1,4 +1,5 @@
-import { toInstant, type Amendment } from '@school-transport/rules';
+import { toInstant, type Amendment, type CorrectionLine } from '@school-transport/rules';
+import { uniqBy } from 'es-toolkit';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 
@@ -13,7 +14,9 @@ const ADD_LINES = statement(`
 // Records that no longer stand go first, to make room in the unique index.
 const AMEND_TRIP = statement(`
   with trip as (
-    update trips set watch = 'all' where id = $1 returning date
+    update trips set flags_stale = true, ended_at = coalesce($6, ended_at),
+      state = case when $6::timestamptz is null then state else 'void' end
+    where id = $1 returning date
   ), added as (
     insert into trip_riders
       (trip_id, date, student_id, name, class_section, stop_name, stop_order, guest)
@@ -22,11 +25,11 @@ const AMEND_TRIP = statement(`
       id uuid, name text, "classSection" text, "stopName" text, "stopOrder" int, guest boolean)
   ), recorded as (
     insert into marks (trip_id, id, student_id, kind, marked_at, tapped_at, received_at, undone,
-      marked_by, correction_id, set_aside_by, untimed)
+      marked_by, met_by, correction_id, set_aside_by, untimed)
     select $1, id, "studentId", kind, "markedAt", "tappedAt", coalesce("receivedAt", $5), undone,
-      "markedBy", "correctionId", "setAsideBy", untimed is true
+      "markedBy", "metBy", "correctionId", "setAsideBy", untimed is true
     from json_to_recordset($3) as m (id uuid, "studentId" uuid, kind text, "markedAt" timestamptz,
-      "tappedAt" timestamptz, "receivedAt" timestamptz, undone boolean, "markedBy" text,
+      "tappedAt" timestamptz, "receivedAt" timestamptz, undone boolean, "markedBy" text, "metBy" text,
       "correctionId" uuid, "setAsideBy" uuid, untimed boolean)
     order by undone desc
     on conflict (trip_id, id) do update
@@ -36,22 +39,31 @@ const AMEND_TRIP = statement(`
   from json_to_recordset($4) as r (id uuid, review text, "declinedBy" uuid)
   where a.trip_id = $1 and a.id = r.id`);
 
+const MARK_STALE = statement(`
+  update trips set flags_stale = true where not flags_stale
+    and (bus_id, date) in (select * from json_to_recordset($1) as l ("busId" uuid, date date))`);
+
 const MATCH = statement(`
   update trip_riders set matched_to = $3 where trip_id = $1 and student_id = $2 and guest`);
 
 export async function amendTrip(tx: Queries, amendment: Amendment, now: number): Promise<void> {
-  const { tripId, riders, records, reviews, match } = amendment;
+  const { tripId, riders, records, reviews, match, voidedAt } = amendment;
   const lists = [riders, records, reviews].map((list) => JSON.stringify(list));
-  await tx.run(AMEND_TRIP, [tripId, ...lists, toInstant(now)]);
+  await tx.run(AMEND_TRIP, [tripId, ...lists, toInstant(now), voidedAt]);
   if (match) await tx.run(MATCH, [tripId, match.guestId, match.childId]);
 }
 
-/** Call it with the bus locked and its version raised. */
+/** Call it with their buses locked and their versions raised. */
 export async function addLines(
   tx: Queries,
   { schoolId, transporterId }: { schoolId: string; transporterId: string },
-  { lines }: Amendment,
+  lines: CorrectionLine[],
 ): Promise<void> {
   const numbered = lines.map((each, line) => ({ ...each, line }));
   await tx.run(ADD_LINES, [schoolId, transporterId, JSON.stringify(numbered)]);
+  const runs = uniqBy(lines, ({ busId, date }) => busId + date).map(({ busId, date }) => ({
+    busId,
+    date,
+  }));
+  await tx.run(MARK_STALE, [JSON.stringify(runs)]);
 }

@@ -4,7 +4,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 import { amendTrip } from './amendments.repository';
-import { linesSql } from './corrections.repository';
+import { linesSql } from '../flags/lines.repository';
 
 const OF_RUN = `school_id = (select school_id from buses where id = $1)
   and bus_id = $1 and date = $2 and direction = $3 and trip_id is null`;
@@ -40,7 +40,6 @@ export async function carryOverExplanations(tx: Queries, trip: Trip, now: number
   const run = [trip.busId, trip.date, trip.direction, trip.id];
   const lines = await tx.run(WAITING, run);
   if (lines.length === 0) return;
-  const { childIds, amendment } = carryOver(trip, lines, { now, newId: () => timeOrderedId() });
-  await amendTrip(tx, amendment, now);
-  await tx.run(MOVE, [...run, childIds]);
+  await amendTrip(tx, carryOver(trip, lines, { newId: () => timeOrderedId() }), now);
+  await tx.run(MOVE, [...run, lines.map(({ childId }) => childId)]);
 }

@@ -1,26 +1,32 @@
 import { Body, Controller, Param, Post } from '@nestjs/common';
 import {
+  closePaperworkSchema,
   correctRideSchema,
   matchGuestSchema,
+  noBusesSchema,
   reopeningSchema,
   resolutionSchema,
+  voidTripSchema,
+  type ClosePaperwork,
   type CorrectRide,
   type MatchGuest,
+  type NoBuses,
   type Reopening,
   type Resolution,
+  type VoidTrip,
 } from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { CorrectionsService } from './corrections.service';
 
-@Controller('buses/:busId')
+@Controller()
 export class CorrectionsController {
   constructor(private readonly corrections: CorrectionsService) {}
 
-  @Post('resolutions')
+  @Post('buses/:busId/resolutions')
   @Endpoint({
     access: 'transporter',
-    summary: 'Resolve a flag, as a whole or for some of its children, with what happened',
+    summary: 'Answer a flag with what happened',
     body: resolutionSchema,
   })
   resolve(
@@ -31,7 +37,7 @@ export class CorrectionsController {
     return this.corrections.resolve({ caller, busId }, request);
   }
 
-  @Post('reopenings')
+  @Post('buses/:busId/reopenings')
   @Endpoint({
     access: 'transporter',
     summary: 'Take back the resolution of a whole flag, keeping it on record',
@@ -45,7 +51,7 @@ export class CorrectionsController {
     return this.corrections.reopen({ caller, busId }, request);
   }
 
-  @Post('corrections')
+  @Post('buses/:busId/corrections')
   @Endpoint({
     access: 'transporter',
     summary: "Correct a child's record of one run, keeping the original",
@@ -59,7 +65,7 @@ export class CorrectionsController {
     return this.corrections.correct({ caller, busId }, request);
   }
 
-  @Post('guest-matches')
+  @Post('buses/:busId/guest-matches')
   @Endpoint({
     access: 'transporter',
     summary: 'Say which child of the school a guest is, or take that back',
@@ -71,5 +77,47 @@ export class CorrectionsController {
     @Body() request: MatchGuest,
   ): Promise<void> {
     return this.corrections.match({ caller, busId }, request);
+  }
+
+  @Post('buses/:busId/voidings')
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Void a trip that was started by mistake, keeping its taps',
+    body: voidTripSchema,
+  })
+  voidTrip(
+    @Who() caller: TransporterCaller,
+    @Param('busId') busId: string,
+    @Body() request: VoidTrip,
+  ): Promise<void> {
+    return this.corrections.voidTrip({ caller, busId }, request);
+  }
+
+  @Post('schools/:schoolId/paperwork/close')
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Close the Paperwork flags together, as "Not followed up"',
+    body: closePaperworkSchema,
+  })
+  closePaperwork(
+    @Who() caller: TransporterCaller,
+    @Param('schoolId') schoolId: string,
+    @Body() request: ClosePaperwork,
+  ): Promise<void> {
+    return this.corrections.closePaperwork(caller, schoolId, request);
+  }
+
+  @Post('schools/:schoolId/no-buses')
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Say that no bus runs today',
+    body: noBusesSchema,
+  })
+  noBuses(
+    @Who() caller: TransporterCaller,
+    @Param('schoolId') schoolId: string,
+    @Body() request: NoBuses,
+  ): Promise<void> {
+    return this.corrections.noBuses(caller, schoolId, request);
   }
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { Clock } from '../../common/clock';
+import { FlagsModule } from '../flags/flags.module';
 import { TripChanges } from '../trips/trip-changes';
 import { TripsModule } from '../trips/trips.module';
 import { recordsOfTrip } from '../trips/trips.repository';
@@ -8,7 +9,7 @@ import { CorrectionsController } from './corrections.controller';
 import { CorrectionsService } from './corrections.service';
 
 @Module({
-  imports: [TripsModule],
+  imports: [FlagsModule, TripsModule],
   controllers: [CorrectionsController],
   providers: [CorrectionsService],
 })

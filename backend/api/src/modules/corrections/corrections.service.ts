@@ -1,27 +1,65 @@
 import { Injectable } from '@nestjs/common';
 import {
+  applyResolution,
   correctRide,
   matchGuest,
-  applyResolution,
+  noBusesLine,
+  notFollowedUp,
   reopenResolution,
+  toInstant,
+  voidTrip,
+  type Author,
+  type CorrectionLine,
   type CorrectionRule,
+  type CorrectionRuling,
 } from '@school-transport/rules';
-import type { CorrectRide, MatchGuest, Reopening, Resolution } from '@school-transport/types';
+import type {
+  ClosePaperwork,
+  CorrectRide,
+  MatchGuest,
+  NoBuses,
+  Reopening,
+  Resolution,
+  VoidTrip,
+} from '@school-transport/types';
+import { and, eq, lte } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import type { TransporterCaller } from '../../common/access/caller';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
-import { Database } from '../../infra/database/database';
-import { raiseVersions } from '../boards/versions.repository';
-import { schoolOfBus } from '../fleet/groundwork.repository';
-import { readBus, type Named } from '../fleet/scopes.repository';
-import { Hints } from '../hints/hints';
+import { Database, type Queries } from '../../infra/database/database';
+import { corrections, flags, trips } from '../../infra/database/schema';
+import { lockBuses, raiseVersions } from '../boards/versions.repository';
+import { schoolOfBus } from '../flags/days.repository';
+import { Evaluator, type Evaluation } from '../flags/evaluator';
+import { excerptOfBuses } from '../flags/excerpts.repository';
+import { closeFlags } from '../flags/flag-writes.repository';
+import { isOpenAt, readFlag, readFlags } from '../flags/flags.repository';
+import { isStored } from '../flags/lines.repository';
+import { recordsOfTrip } from '../trips/trips.repository';
 import { addLines, amendTrip } from './amendments.repository';
-import { isStored } from './corrections.repository';
+import { takeBackExplanations } from './carry-over.repository';
 
 export interface Sender {
   caller: TransporterCaller;
   busId: string;
+}
+
+interface Request {
+  id: string;
+  note?: string;
+}
+
+/** Decides a correction, and makes any change but to its trip. It locks the buses that it reads. */
+type Decide = (
+  tx: Queries,
+  evaluation: Evaluation,
+  author: Author,
+) => Promise<CorrectionRuling | CorrectionLine[]>;
+
+async function dateOfTrip({ db }: Queries, tripId: string): Promise<string | undefined> {
+  return (await db.select({ date: trips.date }).from(trips).where(eq(trips.id, tripId)))[0]?.date;
 }
 
 @Injectable()
@@ -29,47 +67,150 @@ export class CorrectionsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly hints: Hints,
+    private readonly evaluator: Evaluator,
   ) {}
 
-  resolve(sender: Sender, request: Resolution): Promise<void> {
-    return this.store(sender, applyResolution, request, {});
+  async resolve({ caller, busId: named }: Sender, request: Resolution): Promise<void> {
+    const { schoolId, busId } = await schoolOfBus(this.database, named);
+    await this.store(caller, schoolId, request, async (tx, { school, days: [today] }, author) => {
+      const busIds = [
+        busId,
+        ...today.facts.buses.flatMap(({ id }) => (id === request.otherBusId ? id : [])),
+      ];
+      await lockBuses(tx, busIds);
+      const flag = await readFlag(tx, schoolId, request.flagId);
+      if (flag?.busId !== busId) return { refused: 'flag_changed' };
+      const excerpt = await excerptOfBuses(tx, school, {
+        busIds,
+        date: flag.date,
+        childIds: flag.childId ? [flag.childId] : [],
+      });
+      const closing = { at: toInstant(author.now), by: caller.transporterId, why: request.finding };
+      const ruling = applyResolution(excerpt, flag, request, author);
+      await closeFlags(tx, [flag.id], closing);
+      return ruling;
+    });
   }
 
   reopen(sender: Sender, request: Reopening): Promise<void> {
-    return this.store(sender, reopenResolution, request, request);
+    return this.storeOnBus(sender, reopenResolution, request, async (tx, schoolId) => {
+      const isNamed = and(
+        eq(corrections.schoolId, schoolId),
+        eq(corrections.id, request.resolutionId),
+      );
+      return (
+        await tx.db.select({ date: corrections.date }).from(corrections).where(isNamed).limit(1)
+      )[0]?.date;
+    });
   }
 
   correct(sender: Sender, request: CorrectRide): Promise<void> {
-    const { tripId, riderId, date } = request;
-    return this.store(sender, correctRide, request, { tripId, childId: riderId, date });
+    return this.storeOnBus(sender, correctRide, request, async () => request.date, request.riderId);
   }
 
   match(sender: Sender, request: MatchGuest): Promise<void> {
-    return this.store(sender, matchGuest, request, request);
+    return this.storeOnBus(
+      sender,
+      matchGuest,
+      request,
+      (tx) => dateOfTrip(tx, request.tripId),
+      request.childId,
+    );
   }
 
-  /** Under the bus's lock, so that no mark or colleague comes between the rule and its effect. */
-  private async store<Request extends { id: string; note?: string }>(
-    { caller: { transporterId }, busId: named }: Sender,
-    rule: CorrectionRule<Request>,
-    request: Request,
-    alsoRead: Named,
+  voidTrip(sender: Sender, request: VoidTrip): Promise<void> {
+    return this.storeOnBus(sender, voidTrip, request, (tx) => dateOfTrip(tx, request.tripId));
+  }
+
+  closePaperwork(
+    caller: TransporterCaller,
+    schoolId: string,
+    request: ClosePaperwork,
   ): Promise<void> {
-    const bus = await schoolOfBus(this.database, named);
-    const { schoolId, busId } = bus;
-    const { id, note } = request;
-    await this.database.holding('bus', busId, async (tx) => {
-      await tx.keepToIndexes();
-      if (await isStored(tx, schoolId, id)) return;
-      const now = this.clock.now();
-      const author = { id, note, by: transporterId, now, newId: () => timeOrderedId() };
-      const ruling = rule(await readBus(tx, bus, now, alsoRead), busId, request, author);
-      if ('refused' in ruling) throw new ApiError(ruling.refused);
-      await raiseVersions(tx, [busId]);
-      await addLines(tx, { schoolId, transporterId }, ruling);
-      if (ruling.tripId) await amendTrip(tx, ruling, now);
+    return this.store(caller, schoolId, request, async (tx, _evaluation, author) => {
+      const open = await readFlags(
+        tx,
+        isOpenAt(schoolId, eq(flags.level, 'paperwork'), lte(flags.openedAt, request.openedBy)),
+      );
+      await lockBuses(tx, uniq(open.map(({ busId }) => busId)));
+      const closing = {
+        at: toInstant(author.now),
+        by: caller.transporterId,
+        why: 'not_followed_up' as const,
+      };
+      await closeFlags(
+        tx,
+        open.map(({ id }) => id),
+        closing,
+      );
+      return open.map((flag) => notFollowedUp(flag, null, author));
     });
-    this.hints.busesChanged(schoolId, [busId]);
+  }
+
+  noBuses(caller: TransporterCaller, schoolId: string, request: NoBuses): Promise<void> {
+    return this.store(caller, schoolId, request, async (tx, { days: [today] }, author) => {
+      const line = noBusesLine(today, request.date, author);
+      if (!line) return { refused: 'flag_changed' };
+      await lockBuses(tx, [line.busId]);
+      return [line];
+    });
+  }
+
+  private async storeOnBus<Asked extends Request>(
+    { caller, busId: named }: Sender,
+    rule: CorrectionRule<Asked>,
+    request: Asked,
+    dateOf: (tx: Queries, schoolId: string) => Promise<string | undefined>,
+    childId?: string | null,
+  ): Promise<void> {
+    const { schoolId, ...bus } = await schoolOfBus(this.database, named);
+    await this.store(caller, schoolId, request, async (tx, { school, days: [today] }, author) => {
+      const busIds = [bus.busId];
+      await lockBuses(tx, busIds);
+      const date = (await dateOf(tx, schoolId)) ?? school.today;
+      const excerpt = await excerptOfBuses(tx, school, {
+        busIds,
+        date,
+        childIds: childId ? [childId] : [],
+      });
+      return rule({ ...excerpt, bus, day: today }, request, author);
+    });
+  }
+
+  /** With its buses locked, so that no mark or colleague comes between a rule and its effect. */
+  private async store(
+    { transporterId }: TransporterCaller,
+    named: string,
+    { id, note }: Request,
+    decide: Decide,
+  ): Promise<void> {
+    const evaluation = await this.evaluator.evaluate(named);
+    const schoolId = evaluation.school.id;
+    const lines = await this.database.holding('school', schoolId, async (tx) => {
+      await tx.keepToIndexes();
+      if (await isStored(tx, schoolId, id)) return [];
+      const now = this.clock.now();
+      const ruling = await decide(tx, evaluation, {
+        id,
+        note,
+        by: transporterId,
+        now,
+        newId: () => timeOrderedId(),
+      });
+      if ('refused' in ruling) throw new ApiError(ruling.refused);
+      const made = Array.isArray(ruling) ? ruling : ruling.lines;
+      await raiseVersions(tx, uniq(made.map(({ busId }) => busId)));
+      await addLines(tx, { schoolId, transporterId }, made);
+      if (Array.isArray(ruling) || !ruling.tripId) return made;
+      await amendTrip(tx, ruling, now);
+      if (ruling.voidedAt)
+        await takeBackExplanations(tx, ruling.tripId, await recordsOfTrip(tx, ruling.tripId));
+      return made;
+    });
+    this.evaluator.announce(
+      schoolId,
+      lines.map(({ busId }) => busId),
+    );
+    this.evaluator.evaluateSoon(schoolId, uniq(lines.map(({ date }) => date)));
   }
 }

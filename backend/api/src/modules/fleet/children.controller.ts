@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Param, Post } from '@nestjs/common';
 import {
   childHistorySchema,
   childSearchSchema,
@@ -25,17 +25,6 @@ export class ChildrenController {
     reply: foundChildrenSchema,
   })
   search(@Who() caller: TransporterCaller, @Body() { q }: ChildSearch): Promise<FoundChildren> {
-    return this.children.find(caller.schoolIds, q);
-  }
-
-  @Get('children')
-  @Endpoint({
-    access: 'transporter',
-    summary: 'The same search with the name in the address, where a proxy may log it',
-    query: childSearchSchema,
-    reply: foundChildrenSchema,
-  })
-  find(@Who() caller: TransporterCaller, @Query() { q }: ChildSearch): Promise<FoundChildren> {
     return this.children.find(caller.schoolIds, q);
   }
 

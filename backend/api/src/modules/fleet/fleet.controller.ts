@@ -15,7 +15,7 @@ export class FleetController {
   @Get('schools/:schoolId/buses')
   @Endpoint({
     access: 'transporter',
-    summary: "List a school's buses, each with its trip and its flags",
+    summary: "List a school's buses, each with its trip and how many flags it has",
     reply: busListSchema,
   })
   buses(@Param('schoolId') schoolId: string): Promise<BusOverview[]> {

@@ -1,15 +1,12 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import {
-  flagCountsSchema,
   groupNamesSchema,
   groupQuerySchema,
   todaySchema,
-  type FlagCounts,
   type GroupNames,
   type GroupQuery,
   type Today,
 } from '@school-transport/types';
-import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { TodayService } from './today.service';
 
@@ -20,7 +17,7 @@ export class TodayController {
   @Get('schools/:schoolId/today')
   @Endpoint({
     access: 'transporter',
-    summary: "Read a school's day: its counts, who is unaccounted for, and its flags",
+    summary: "Read a school's day: whether it is all clear, its counts and its first flags",
     reply: todaySchema,
   })
   today(@Param('schoolId') schoolId: string): Promise<Today> {
@@ -30,21 +27,11 @@ export class TodayController {
   @Get('schools/:schoolId/today/names')
   @Endpoint({
     access: 'transporter',
-    summary: "List the children behind one of the day's counts",
+    summary: "List a page of the children behind one of the day's counts",
     query: groupQuerySchema,
     reply: groupNamesSchema,
   })
-  names(@Param('schoolId') schoolId: string, @Query() { group }: GroupQuery): Promise<GroupNames> {
-    return this.service.names(schoolId, group);
-  }
-
-  @Get('flag-counts')
-  @Endpoint({
-    access: 'transporter',
-    summary: 'Count the open flags and the unaccounted children of each linked school',
-    reply: flagCountsSchema,
-  })
-  flagCounts(@Who() caller: TransporterCaller): Promise<FlagCounts> {
-    return this.service.flagCounts(caller.schoolIds);
+  names(@Param('schoolId') schoolId: string, @Query() query: GroupQuery): Promise<GroupNames> {
+    return this.service.names(schoolId, query);
   }
 }

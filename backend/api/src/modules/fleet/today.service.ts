@@ -1,49 +1,53 @@
 import { Injectable } from '@nestjs/common';
-import { flagCountOf, namesOf, todayOf, type Reading } from '@school-transport/rules';
-import type { ChildGroup, FlagCounts, GroupNames, Today } from '@school-transport/types';
-import { Clock } from '../../common/clock';
+import { aroundPage, levelCounts, namesOf, ridesOfGroup, todayOf } from '@school-transport/rules';
+import type { GroupNames, GroupQuery, Today } from '@school-transport/types';
 import { Database, type Queries } from '../../infra/database/database';
-import { linesLately } from '../corrections/corrections.repository';
-import { readGroundwork } from './groundwork.repository';
-import { SchoolReader } from './school-reader';
-import { readEveryoneToday } from './scopes.repository';
+import { Evaluator, type Evaluation } from '../flags/evaluator';
+import { readChildren } from '../flags/excerpts.repository';
+import {
+  countsByLevel,
+  countUnaccounted,
+  isAbout,
+  isOpenAt,
+  pageOfFlags,
+  readFlags,
+} from '../flags/flags.repository';
+import { showFlags } from '../flags/flags.service';
+import { correctionsLately } from '../flags/lines.repository';
+
+export async function readToday(tx: Queries, { school, days }: Evaluation): Promise<Today> {
+  await tx.keepToIndexes();
+  return todayOf(school, days, {
+    levels: levelCounts(await countsByLevel(tx, school.id)),
+    unaccounted: await countUnaccounted(tx, school.id),
+    flags: await showFlags(tx, school, await pageOfFlags(tx, isOpenAt(school.id))),
+    corrections: await correctionsLately(tx, { schoolId: school.id }, days[0].facts.now),
+  });
+}
 
 @Injectable()
 export class TodayService {
   constructor(
     private readonly database: Database,
-    private readonly clock: Clock,
-    private readonly schools: SchoolReader,
+    private readonly evaluator: Evaluator,
   ) {}
 
-  today(schoolId: string): Promise<Today> {
-    return this.database.snapshot(async (tx) => {
-      const reading = await this.read(tx, schoolId);
-      return todayOf(reading, await linesLately(tx, { schoolId }, reading.facts.now));
-    });
+  async today(schoolId: string): Promise<Today> {
+    const evaluation = await this.evaluator.evaluate(schoolId);
+    return this.database.snapshot((tx) => readToday(tx, evaluation));
   }
 
-  async names(schoolId: string, group: ChildGroup): Promise<GroupNames> {
-    const reading = await this.database.snapshot(async (tx) =>
-      group === 'unaccounted'
-        ? this.read(tx, schoolId)
-        : readEveryoneToday(tx, await readGroundwork(tx, schoolId, this.clock.now(), [])),
+  async names(schoolId: string, { group, offset = 0 }: GroupQuery): Promise<GroupNames> {
+    const { school, days } = await this.evaluator.evaluate(schoolId);
+    const rides = ridesOfGroup(days, group);
+    const ids = aroundPage(rides, offset).rides.flatMap(({ childId }) => childId ?? []);
+    return this.database.snapshot(async (tx) =>
+      namesOf(
+        rides,
+        offset,
+        await readChildren(tx, school, ids),
+        await readFlags(tx, isOpenAt(schoolId, isAbout(ids))),
+      ),
     );
-    return { children: namesOf(reading, group) };
-  }
-
-  async flagCounts(schoolIds: string[]): Promise<FlagCounts> {
-    const counts: FlagCounts = [];
-    for (const schoolId of schoolIds) counts.push(flagCountOf(await this.reading(schoolId)));
-    return counts;
-  }
-
-  /** It holds all of the school's flags, and today's counts. */
-  reading(schoolId: string): Promise<Reading> {
-    return this.database.snapshot((tx) => this.read(tx, schoolId));
-  }
-
-  private async read(tx: Queries, schoolId: string): Promise<Reading> {
-    return this.schools.read(tx, await readGroundwork(tx, schoolId, this.clock.now(), []));
   }
 }

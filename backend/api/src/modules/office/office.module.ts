@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
-import { FleetModule } from '../fleet/fleet.module';
+import { FlagsModule } from '../flags/flags.module';
 import { OfficeCodesController } from './codes/office-codes.controller';
 import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
@@ -27,7 +27,7 @@ import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
 
 @Module({
-  imports: [AuthModule, DriverCodesModule, FleetModule],
+  imports: [AuthModule, DriverCodesModule, FlagsModule],
   controllers: [
     OfficeSchoolsController,
     RosterController,

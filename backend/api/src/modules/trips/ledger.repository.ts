@@ -103,11 +103,12 @@ const WRITE = statement<{ busId: string }>(`
     update buses set version = version + 1, last_heard_at = $2
     where id = any(array(select "busId" from entries))
   ), noted as (
-    update trips set watch = 'all', (driver_name, driver_phone) = (
+    update trips set flags_stale = true, (driver_name, driver_phone) = (
       select coalesce("driverName", driver_name), coalesce("driverPhone", driver_phone)
       from entries where "tripId" = trips.id)
     where id = any(array(
-      select "tripId" from entries where coalesce("driverName", "driverPhone") is not null or late))
+      select "tripId" from entries where coalesce("driverName", "driverPhone") is not null or late
+        or not (select flags_stale from trips where id = "tripId")))
   ), added as (
     insert into trip_riders
       (trip_id, date, student_id, name, guest, class_section, stop_name, stop_order)
@@ -135,7 +136,7 @@ const WRITE = statement<{ busId: string }>(`
 /** What the limits count: the bus's recent taps, and one trip's records. */
 type Sent = typeof MAX_DAILY & { records: number };
 
-// A trip that is no longer watched costs a transporter's screens nothing.
+// An earlier trip whose late taps raise no flag costs a transporter's screens nothing.
 const SENT_SINCE = statement<Sent>(`
   select coalesce(sum(m.guests), 0)::int as guests, coalesce(sum(m.undone + a.logged), 0)::int as fruitless,
     (select count(*) from marks where trip_id = $3) as records
@@ -145,7 +146,10 @@ const SENT_SINCE = statement<Sent>(`
     from marks where trip_id = t.id and received_at > $2) m
   cross join lateral (
     select count(*) as logged from actions where trip_id = t.id and received_at > $2) a
-  where t.bus_id = $1 and t.watch = 'all'`);
+  where t.id in (
+    select id from trips where bus_id = $1 and flags_stale
+    union select id from trips where bus_id = $1 and date >= $2::timestamptz::date - 1
+    union select trip_id from flags where bus_id = $1 and kind = 'late_action' and closed_at is null)`);
 
 export async function sentSince(
   queries: Queries,

@@ -113,7 +113,7 @@ export async function storeChange(
     const ending = trip.state !== was.state && { endReceivedAt: trip.endedAt && receivedAt };
     await db
       .update(trips)
-      .set({ ...columns, otherBusChecks, ...checker, ...ending, watch: 'all' })
+      .set({ ...columns, otherBusChecks, ...checker, ...ending, flagsStale: true })
       .where(eq(trips.id, id));
   } else {
     await insertTrip(tx, trip, timezone);

@@ -1,4 +1,4 @@
-import type { CorrectionKind, Direction, FLAG_KINDS, FlagLevel } from '@school-transport/types';
+import type { ClosedWhy, Direction, FlagKind, FlagLevel } from '@school-transport/types';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { transporters } from './accounts';
@@ -17,7 +17,7 @@ export const flags = pgTable(
     date: date().notNull(),
     /** What it is about. A day has at most one open flag with each key. */
     key: text().notNull(),
-    kind: text().$type<keyof typeof FLAG_KINDS>().notNull(),
+    kind: text().$type<FlagKind>().notNull(),
     level: text().$type<FlagLevel>().notNull(),
     /** The level that its own day gives it. `level` is lower once the child has boarded since. */
     dayLevel: text().$type<FlagLevel>().notNull(),
@@ -43,13 +43,16 @@ export const flags = pgTable(
     /** Null where the record closed it. */
     closedBy: uuid().references(() => transporters.id),
     /** A transporter's answer; `recorded`; or `replaced` by another flag about the same thing. */
-    closedWhy: text().$type<CorrectionKind | 'recorded' | 'replaced'>(),
+    closedWhy: text().$type<ClosedWhy>(),
   },
   (table) => [
     uniqueIndex('flags_open')
       .on(table.schoolId, table.date, table.key)
       .where(sql`${table.closedAt} is null`),
     index('flags_by_closing').on(table.schoolId, table.closedAt),
+    index('flags_open_on_bus')
+      .on(table.busId, table.kind)
+      .where(sql`${table.closedAt} is null`),
     index('flags_of_trip').on(table.tripId),
     index('flags_of_child').on(table.childId),
   ],

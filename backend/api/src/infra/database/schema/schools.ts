@@ -21,6 +21,8 @@ export const schools = pgTable(
     timezone: text().notNull(),
     /** The number that a driver's menu offers to call. */
     officePhone: text(),
+    /** The most that a bus's usual length can be, where two hours is too short. */
+    longestTripMinutes: integer(),
     /** The name and the code, in the form that `searchKey` gives. */
     searchKey: text().notNull(),
   },

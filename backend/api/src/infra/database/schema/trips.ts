@@ -1,10 +1,4 @@
-import {
-  DISPUTES,
-  LATE_REFUSALS,
-  type Opening,
-  type Review,
-  type Watch,
-} from '@school-transport/rules';
+import { DISPUTES, LATE_REFUSALS, type Opening, type Review } from '@school-transport/rules';
 import type {
   Direction,
   Outcome,
@@ -63,11 +57,10 @@ export const trips = pgTable(
     busNumber: text().notNull(),
     routeName: text().notNull(),
     timezone: text().notNull(),
-    /**
-     * What must be read to list its flags; null once it is known to have none. Whatever changes a
-     * closed trip puts it back to `all`.
-     */
-    watch: text().$type<Watch>().default('all'),
+    /** From the first boarding until End reached the server. */
+    lastedMinutes: integer(),
+    /** Its day's flags must be evaluated again. Whatever changes a trip sets it. */
+    flagsStale: boolean().notNull().default(true),
     /** It had ended before flags were kept until resolved, and raises none for how it ended. */
     predatesFlags: boolean().notNull().default(false),
   },
@@ -80,9 +73,9 @@ export const trips = pgTable(
       .on(table.busId)
       .where(sql`${table.state} = 'in_progress'`),
     index('trips_by_date').on(table.busId, table.date),
-    index('trips_watched')
-      .on(table.busId, table.watch, table.date)
-      .where(sql`${table.watch} is not null`),
+    index('trips_stale')
+      .on(table.busId, table.date)
+      .where(sql`${table.flagsStale}`),
   ],
 );
 

@@ -66,7 +66,7 @@ const DELETE_FROM_TRIPS = [
    where c.trip_id = rider.trip_id and c.rider_id = rider.student_id`,
   ...['actions', 'marks'].map(eraseTaps),
   deleteFrom('trip_riders'),
-  `update trips set watch = 'all' from ${RIDERS} where id = rider.trip_id`,
+  `update trips set flags_stale = true from ${RIDERS} where id = rider.trip_id`,
 ].map((sql) => statement(sql));
 
 const WITHDRAW = statement(`

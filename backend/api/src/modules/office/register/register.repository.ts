@@ -2,7 +2,7 @@ import type { CorrectionLine, RefusalFacts, StatedRecord } from '@school-transpo
 import type { Direction, Student, TripState } from '@school-transport/types';
 import { RIDER_CHILD } from '../../../infra/database/schema/trips';
 import { statement } from '../../../infra/database/statement';
-import { linesSql } from '../../corrections/corrections.repository';
+import { linesSql } from '../../flags/lines.repository';
 
 export const STUDENT_ID = statement<{ id: string }>(
   'select id from students where school_id = $1 and external_id = $2',

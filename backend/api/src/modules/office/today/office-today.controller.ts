@@ -1,15 +1,17 @@
 import { Controller, Get, Param } from '@nestjs/common';
 import { officeTodaySchema, type OfficeToday } from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
-import { TodayService } from '../../fleet/today.service';
+import { Database } from '../../../infra/database/database';
+import { Evaluator } from '../../flags/evaluator';
 import { OfficeSchoolsService } from '../schools/office-schools.service';
-import { officeTodayOf } from './office-today';
+import { readOfficeToday } from './office-today';
 
 @Controller('office/schools/:code/today')
 export class OfficeTodayController {
   constructor(
     private readonly schools: OfficeSchoolsService,
-    private readonly today: TodayService,
+    private readonly database: Database,
+    private readonly evaluator: Evaluator,
   ) {}
 
   @Get()
@@ -20,6 +22,7 @@ export class OfficeTodayController {
   })
   async read(@Param('code') code: string): Promise<OfficeToday> {
     const { id } = await this.schools.byCode(code);
-    return officeTodayOf(await this.today.reading(id));
+    const evaluation = await this.evaluator.evaluate(id);
+    return this.database.snapshot((tx) => readOfficeToday(tx, evaluation));
   }
 }

@@ -1,9 +1,12 @@
 import {
   CORRECTIONS_SHOWN_MS,
+  correctionsShown,
   MOST_CORRECTIONS_SHOWN,
   toInstant,
   type CorrectionLine,
 } from '@school-transport/rules';
+import { MOST_CHILDREN_NAMED, type Correction } from '@school-transport/types';
+import { keyBy } from 'es-toolkit';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 
@@ -23,10 +26,16 @@ export function linesSql(rows: string): string {
     order by max(c.at) over (partition by c.bus_id order by c.bus_version), c.bus_version, c.line`;
 }
 
-const OF_DAYS = statement<CorrectionLine>(
+const OF_BUSES = statement<CorrectionLine>(
   linesSql(`
-    select * from corrections where school_id = $1 and date = any($2::date[]) and (rider_id is null
-      or rider_id in (select unnest($3::uuid[])) or child_id in (select unnest($3::uuid[])))`),
+    select * from corrections where school_id = $1 and date = any($2::date[])
+      and bus_id in (select unnest($3::uuid[]))`),
+);
+
+const OF_CHILDREN = statement<CorrectionLine>(
+  linesSql(`
+    select * from corrections where school_id = $1 and date = any($2::date[])
+      and (rider_id in (select unnest($3::uuid[])) or child_id in (select unnest($3::uuid[])))`),
 );
 
 const LATELY = statement<CorrectionLine>(
@@ -36,27 +45,53 @@ const LATELY = statement<CorrectionLine>(
       where school_id = $1 and at > $3 and ($2::uuid is null or bus_id = $2)
       group by id order by max(at) desc, max(bus_version) desc limit ${MOST_CORRECTIONS_SHOWN}
     ) latest
-    cross join lateral (select * from corrections where school_id = $1 and id = latest.id offset 0) lines`),
+    cross join lateral (
+      select * from corrections where school_id = $1 and id = latest.id
+      order by line limit ${MOST_CHILDREN_NAMED}) lines`),
 );
+
+const CHILD_COUNTS = statement<{ id: string; count: number }>(`
+  select id, count(distinct rider_id) from corrections
+  where school_id = $1 and id = any($2::uuid[]) group by id`);
 
 const STORED = statement('select from corrections where school_id = $1 and id = $2 limit 1');
 
-/** The lines of these days that are about a whole bus, or about one of these children or guests. */
-export function linesOfDays(
+export function linesOfBuses(
+  tx: Queries,
+  schoolId: string,
+  dates: string[],
+  busIds: string[],
+): Promise<CorrectionLine[]> {
+  return tx.run(OF_BUSES, [schoolId, dates, busIds]);
+}
+
+/** `ids` are of children or guests. */
+export function linesOfChildren(
   tx: Queries,
   schoolId: string,
   dates: string[],
   ids: string[],
 ): Promise<CorrectionLine[]> {
-  return tx.run(OF_DAYS, [schoolId, dates, ids]);
+  return tx.run(OF_CHILDREN, [schoolId, dates, ids]);
 }
 
-export function linesLately(
+/** What colleagues are shown. Only the first lines of each are read, since one may have thousands. */
+export async function correctionsLately(
   tx: Queries,
   { schoolId, busId }: { schoolId: string; busId?: string },
   now: number,
-): Promise<CorrectionLine[]> {
-  return tx.run(LATELY, [schoolId, busId, toInstant(now - CORRECTIONS_SHOWN_MS)]);
+): Promise<Correction[]> {
+  const shown = correctionsShown(
+    await tx.run(LATELY, [schoolId, busId, toInstant(now - CORRECTIONS_SHOWN_MS)]),
+  );
+  const long = shown
+    .filter(({ childCount }) => childCount >= MOST_CHILDREN_NAMED)
+    .map(({ id }) => id);
+  const counts = keyBy(
+    long.length > 0 ? await tx.run(CHILD_COUNTS, [schoolId, long]) : [],
+    ({ id }) => id,
+  );
+  return shown.map((view) => ({ ...view, childCount: counts[view.id]?.count ?? view.childCount }));
 }
 
 export async function isStored(tx: Queries, schoolId: string, id: string): Promise<boolean> {

@@ -1,0 +1,160 @@
+import {
+  byBusNumber,
+  dueOn,
+  listedOn,
+  toInstant,
+  type BusDay,
+  type DayFacts,
+  type DaySpan,
+  type Due,
+  type TripFacts,
+} from '@school-transport/rules';
+import { groupBy, isEqual } from 'es-toolkit';
+import type { StoredSchool } from '../../common/clocked-school';
+import { daySpan } from '../../common/school-clock';
+import type { Queries } from '../../infra/database/database';
+import { readHabits } from '../habits/habits.repository';
+import { schedulesOfBuses } from '../rides/schedules.repository';
+import {
+  busMarks,
+  busVersions,
+  heldRuns,
+  helpRequestsOn,
+  type BusMarks,
+  type BusVersion,
+} from './days.repository';
+import { linesOfBuses } from './lines.repository';
+import { readTrips } from './trip-facts.repository';
+
+/** Small enough that taking in one reply does not hold up the marks. */
+const BUSES_PER_READ = 50;
+
+interface KeptBus {
+  version: number;
+  marks: BusMarks;
+  /** Everyone whom a ride or a plan puts on it at some time that day. */
+  childIds: string[];
+  day: BusDay;
+}
+
+export interface DayRead {
+  facts: DayFacts;
+  versions: BusVersion[];
+  /** The children on the trips that were read this time. */
+  reread: string[];
+}
+
+/**
+ * Reads one school's day again and again. It keeps what it has read, and asks only for the buses
+ * whose versions have moved. After a failure, use a new one.
+ */
+export class DayReader {
+  private readonly span: DaySpan;
+  private readonly buses = new Map<string, KeptBus>();
+  private readonly due = new Map<string, Due>();
+  private habits?: DayFacts['habits'];
+
+  constructor(
+    readonly school: StoredSchool,
+    date: string,
+  ) {
+    this.span = daySpan(school.timezone, date);
+  }
+
+  /** `tx` must be a snapshot. With `thorough`, it also looks at what changes with no bus's version. */
+  async read(tx: Queries, now: number, thorough: boolean): Promise<DayRead> {
+    const { school, span } = this;
+    const { date, startsAt } = span;
+    const versions = (await busVersions(tx, school.id)).sort(byBusNumber);
+    const moved = versions.filter(({ id, number, version }) => {
+      const kept = this.buses.get(id);
+      return kept?.version !== version || kept.day.number !== number;
+    });
+    const reread: TripFacts[] = [];
+    for (let from = 0; from < moved.length; from += BUSES_PER_READ) {
+      reread.push(...(await this.readBuses(tx, moved.slice(from, from + BUSES_PER_READ))));
+    }
+    if (thorough || !this.habits) await this.readHabits(tx);
+    const facts = {
+      date,
+      startsAt,
+      now,
+      buses: versions.map(({ id }) => (this.buses.get(id) as KeptBus).day),
+      habits: this.habits ?? new Map(),
+      due: this.due,
+      helpRequests: await helpRequestsOn(tx, school.id, span),
+      held: (await heldRuns(tx, school.id)).filter((run) => run.date === date),
+    };
+    const riders = reread.flatMap((trip) => trip.riders);
+    return { facts, versions, reread: riders.map(({ id, matchedTo }) => matchedTo ?? id) };
+  }
+
+  private async readBuses(tx: Queries, buses: BusVersion[]): Promise<TripFacts[]> {
+    const { school, span } = this;
+    const ids = buses.map(({ id }) => id);
+    const marks = new Map((await busMarks(tx, ids, span)).map((bus) => [bus.id, bus]));
+    const childIds = await this.readLists(
+      tx,
+      ids.filter((id) => this.buses.get(id)?.marks.list !== marks.get(id)?.list),
+    );
+    // Whatever changes a closed trip updates its row, so the morning is not read at each afternoon mark.
+    const changed = [...marks.values()].flatMap(({ id, trips }) =>
+      trips.filter(
+        (trip) =>
+          trip.running || !this.buses.get(id)?.marks.trips.some((was) => isEqual(was, trip)),
+      ),
+    );
+    const read = await readTrips(
+      tx,
+      school.id,
+      changed.map(({ id }) => ({ id })),
+    );
+    const lines = groupBy(
+      await linesOfBuses(tx, school.id, [span.date], ids),
+      ({ busId }) => busId,
+    );
+    for (const { id, number, version } of buses) {
+      const [was, now] = [this.buses.get(id), marks.get(id) as BusMarks];
+      const known = [...read, ...(was?.day.trips ?? [])];
+      const trips = now.trips.flatMap((trip) => known.find((each) => each.id === trip.id) ?? []);
+      const listed = childIds.get(id) ?? was?.childIds ?? [];
+      const counts = listedOn(
+        id,
+        listed.flatMap((childId) => this.due.get(childId) ?? []),
+      );
+      const day = { id, number, listed: counts, trips, lines: lines[id] ?? [] };
+      this.buses.set(id, { version, marks: now, childIds: listed, day });
+    }
+    return read;
+  }
+
+  /** Brings `due` up to date for these buses' children, and gives their ids by bus. */
+  private async readLists(tx: Queries, busIds: string[]): Promise<Map<string, string[]>> {
+    const childIds = new Map(busIds.map((id): [string, string[]] => [id, []]));
+    if (busIds.length === 0) return childIds;
+    const { span } = this;
+    const schedules = await schedulesOfBuses(tx, busIds, {
+      at: toInstant(span.startsAt),
+      date: span.date,
+    });
+    for (const id of busIds.flatMap((busId) => this.buses.get(busId)?.childIds ?? []))
+      this.due.delete(id);
+    for (const schedule of schedules) {
+      const { studentId, rides, plans } = schedule;
+      this.due.set(studentId, dueOn(schedule, span));
+      const theirs = new Set(
+        [...rides, ...plans.flatMap(({ stop }) => stop ?? [])].map(({ busId }) => busId),
+      );
+      for (const busId of theirs) childIds.get(busId)?.push(studentId);
+    }
+    return childIds;
+  }
+
+  /** One that has not changed stays the same object, so that what follows from it is kept. */
+  private async readHabits(tx: Queries): Promise<void> {
+    const read = await readHabits(tx, this.school, this.span.date);
+    for (const [busId, kept] of this.habits ?? [])
+      if (isEqual(kept, read.get(busId))) read.set(busId, kept);
+    this.habits = read;
+  }
+}

@@ -1,0 +1,218 @@
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import {
+  addDays,
+  flagChanges,
+  readDay,
+  toInstant,
+  type Days,
+  type OpenFlag,
+  type SchoolDay,
+} from '@school-transport/rules';
+import type { ClockedSchool } from '@school-transport/types';
+import { uniq } from 'es-toolkit';
+import { Subject } from 'rxjs';
+import { Clock } from '../../common/clock';
+import { clocked } from '../../common/clocked-school';
+import { logFault } from '../../common/log';
+import { Database } from '../../infra/database/database';
+import { grouped } from '../../infra/database/grouped';
+import { Hints } from '../hints/hints';
+import { DayReader } from './day-reader';
+import { endCarryOver, markEvaluated, readSchool, schoolIds, staleDates } from './days.repository';
+import {
+  markOfOpenFlags,
+  misleveled,
+  openFlagsOn,
+  settleLevels,
+  storeChanges,
+} from './flag-writes.repository';
+import { datesWithHeldTaps } from './flags.repository';
+
+const SWEEP_EVERY_MS = 20_000;
+
+/** A school as it is now, with its flags stored. */
+export interface Evaluation {
+  school: ClockedSchool;
+  days: Days;
+}
+
+interface Ask {
+  /** Days to look at, besides today and those with a stale trip. */
+  dates?: string[];
+  /** Also look for what changes with no trip: the turn of the day, phones' taps, buses' habits. */
+  thorough?: boolean;
+}
+
+interface KeptDay {
+  reader: DayReader;
+  open?: { mark: string; flags: OpenFlag[] };
+}
+
+interface Pass {
+  school: ClockedSchool;
+  now: number;
+  thorough: boolean;
+  carriedOverAt?: number;
+  /** The flags that it finds were there before the upgrade. */
+  carriedOver: boolean;
+}
+
+/**
+ * Keeps the stored flags true to the records. Any number of instances may run it at once: each
+ * change is harmless to repeat, and what an instance keeps in memory is checked at every use.
+ */
+@Injectable()
+export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
+  /** The id of a school whose flags this instance has just changed. */
+  readonly changed = new Subject<string>();
+  private readonly queues = new Map<string, (ask: Ask) => Promise<Evaluation>>();
+  /** By school, then date. */
+  private readonly kept = new Map<string, Map<string, KeptDay>>();
+  private readonly unawaited = new Set<Promise<unknown>>();
+  private timer?: NodeJS.Timeout;
+  private isSweeping = false;
+  private isClosing = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly hints: Hints,
+  ) {}
+
+  onApplicationBootstrap(): void {
+    this.timer = setInterval(() => this.inBackground(this.sweep()), SWEEP_EVERY_MS).unref();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.isClosing = true;
+    clearInterval(this.timer);
+    await Promise.all(this.unawaited);
+  }
+
+  /** It begins after this call, so it holds whatever was committed before. Callers share one. */
+  evaluate(schoolId: string, ask: Ask = {}): Promise<Evaluation> {
+    const id = schoolId.toLowerCase();
+    const queue =
+      this.queues.get(id) ??
+      grouped(async (asks: Ask[]) => {
+        const dates = asks.flatMap((each) => each.dates ?? []);
+        const evaluation = await this.run(
+          id,
+          dates,
+          asks.some(({ thorough }) => thorough),
+        );
+        return asks.map(() => evaluation);
+      });
+    this.queues.set(id, queue);
+    return queue(ask);
+  }
+
+  /** For a caller that must not wait. */
+  evaluateSoon(schoolId: string, dates?: string[]): void {
+    if (!this.isClosing) this.inBackground(this.evaluate(schoolId, { dates }));
+  }
+
+  /** Every school. One that fails does not stop the rest. */
+  async sweep(): Promise<void> {
+    if (this.isSweeping) return;
+    this.isSweeping = true;
+    try {
+      for (const id of await schoolIds(this.database)) {
+        if (!this.isClosing) await this.evaluate(id, { thorough: true }).catch(logFault);
+      }
+    } finally {
+      this.isSweeping = false;
+    }
+  }
+
+  /** Call it once a change to these buses' flags is committed. */
+  announce(schoolId: string, busIds: string[]): void {
+    if (busIds.length === 0) return;
+    this.hints.busesChanged(schoolId, uniq(busIds));
+    this.changed.next(schoolId);
+  }
+
+  private inBackground(work: Promise<unknown>): void {
+    const done: Promise<unknown> = work.catch(logFault).finally(() => this.unawaited.delete(done));
+    this.unawaited.add(done);
+  }
+
+  private async run(schoolId: string, asked: string[], thorough: boolean): Promise<Evaluation> {
+    const { database } = this;
+    const { school: stored, carryOver } = await readSchool(database, schoolId);
+    const now = this.clock.now();
+    const school = clocked(stored, now);
+    const carriedOver = carryOver?.at === null;
+    const carriedOverAt = carriedOver ? now : carryOver?.at ? Date.parse(carryOver.at) : undefined;
+    const pass = { school, now, thorough, carriedOverAt, carriedOver };
+    const yesterday = addDays(school.today, -1);
+    const others = [
+      ...(await staleDates(database, schoolId, school.today)),
+      ...asked,
+      ...(thorough || carriedOver
+        ? [yesterday, ...(await datesWithHeldTaps(database, schoolId))]
+        : []),
+    ];
+
+    // It is put back only on success, so that nothing half read is kept.
+    const kept = this.kept.get(schoolId) ?? new Map<string, KeptDay>();
+    this.kept.delete(schoolId);
+    const days: SchoolDay[] = [];
+    for (const date of uniq([school.today, ...others])) {
+      const known = kept.get(date);
+      const day =
+        known?.reader.school.timezone === school.timezone
+          ? known
+          : { reader: new DayReader(stored, date) };
+      const read = await this.evaluateDay(pass, day);
+      if (date === school.today || !read.isOver) days.push(read);
+      if (date >= yesterday || !read.isOver) kept.set(date, day);
+    }
+    const isInUse = (date: string): boolean =>
+      date >= yesterday || days.some(({ facts }) => facts.date === date);
+    this.kept.set(schoolId, new Map([...kept].filter(([date]) => isInUse(date))));
+    if (carriedOver) await endCarryOver(database, schoolId, toInstant(now));
+    return { school, days: days as unknown as Days };
+  }
+
+  private async evaluateDay(pass: Pass, kept: KeptDay): Promise<SchoolDay> {
+    const { database } = this;
+    const {
+      school: { id: schoolId, today },
+      now,
+      thorough,
+      carriedOverAt,
+      carriedOver,
+    } = pass;
+    const { facts, versions, open, earlier } = await database.snapshot(async (tx) => {
+      await tx.keepToIndexes();
+      const read = await kept.reader.read(tx, now, thorough);
+      const { date } = read.facts;
+      const mark = await markOfOpenFlags(tx, schoolId, date);
+      if (kept.open?.mark !== mark)
+        kept.open = { mark, flags: await openFlagsOn(tx, schoolId, date) };
+      return { ...read, open: kept.open.flags, earlier: await misleveled(tx, read.reread, today) };
+    });
+    const day = readDay({ ...facts, carriedOverAt });
+    const changes = flagChanges(open, day.flags);
+    if (earlier.length > 0 || Object.values(changes).some((list) => list.length > 0)) {
+      const at = toInstant(now);
+      const busIds = await database.transaction(async (tx) => {
+        await tx.keepToIndexes();
+        return [
+          ...(await storeChanges(tx, changes, { schoolId, today, at, carriedOver })),
+          ...(await settleLevels(
+            tx,
+            earlier.map(({ id }) => id),
+            today,
+            at,
+          )),
+        ];
+      });
+      this.announce(schoolId, busIds);
+    }
+    const hasTrips = facts.buses.some(({ trips }) => trips.length > 0);
+    if (day.isOver && hasTrips) await markEvaluated(database, versions, facts.date);
+    return day;
+  }
+}

@@ -1,0 +1,72 @@
+import type { TripFacts } from '@school-transport/rules';
+import type { Trip } from '@school-transport/types';
+import { utcOffsetMinutes } from '../../common/school-clock';
+import type { Queries } from '../../infra/database/database';
+import { isoText, statement } from '../../infra/database/statement';
+import { TRIP_JSON } from '../boards/json-shapes';
+import { secondedSql } from '../trips/ledger.repository';
+
+/** A trip, with these of its riders or else with all. */
+export interface WantedTrip {
+  id: string;
+  riders?: string[];
+}
+
+const RIDER = `json_strip_nulls(json_build_object(
+  'id', student_id, 'name', name, 'classSection', class_section, 'stopName', stop_name,
+  'stopOrder', stop_order, 'guest', nullif(guest, false), 'matchedTo', matched_to, 'plan', plan))`;
+
+const RECORD = `json_strip_nulls(json_build_object(
+  'id', id, 'tripId', trip_id, 'studentId', student_id, 'kind', kind,
+  'markedAt', ${isoText('marked_at')}, 'tappedAt', ${isoText('tapped_at')}, 'undone', undone,
+  'correctionId', correction_id, 'setAsideBy', set_aside_by, 'untimed', nullif(untimed, false),
+  'markedBy', marked_by, 'metBy', met_by))`;
+
+// A refused action may hold any id, even that of another school's child.
+const REFUSAL = `json_strip_nulls(json_build_object(
+  'id', id, 'action', action, 'studentId', student_id, 'markId', mark_id, 'guestName', guest_name,
+  'isStudent', exists (select from students where id = tap.student_id and school_id = $1),
+  'markedBy', marked_by, 'metBy', met_by, 'reason', reason, 'review', review,
+  'declinedBy', declined_by, 'sessionId', session_id,
+  'seconded', case when action = 'undo' then exists (
+    select from marks m
+    where trip_id = tap.trip_id and id = tap.mark_id and ${secondedSql('m', 'tap.session_id')}) end,
+  'tappedAt', ${isoText('tapped_at')}, 'receivedAt', ${isoText('received_at')}))`;
+
+const OF_RIDERS = 'trip_id = t.id and (wanted.riders is null or student_id = any(wanted.riders))';
+
+type Row = Omit<TripFacts, keyof Trip | 'utcOffsetMinutes'> & {
+  trip: Trip;
+  timezone: string;
+};
+
+// The database builds the lists: row by row, a city's day would hold up the marks for seconds.
+const TRIPS = statement<Row>(`
+  select ${TRIP_JSON} as trip, t.bus_number as "busNumber", t.driver_name as "driverName",
+    t.driver_phone as "driverPhone", t.bus_checked_by as "busCheckedBy",
+    t.predates_flags as "predatesFlags", t.timezone,
+    array_to_json(array(select ${RIDER} from trip_riders where ${OF_RIDERS})) as riders,
+    array_to_json(array(
+      select ${RECORD} from marks where ${OF_RIDERS}
+      order by received_at, tapped_at, undone desc, kind)) as records,
+    array_to_json(array(
+      select ${REFUSAL} from actions tap where ${OF_RIDERS} and outcome = 'refused'
+      order by received_at, place, tapped_at)) as refusals
+  from json_to_recordset($2) as wanted (id uuid, riders uuid[])
+  cross join lateral (select * from trips where id = wanted.id offset 0) t
+  where (select school_id from buses where id = t.bus_id) = $1`);
+
+/** Those that are the school's. */
+export async function readTrips(
+  tx: Queries,
+  schoolId: string,
+  wanted: WantedTrip[],
+): Promise<TripFacts[]> {
+  if (wanted.length === 0) return [];
+  const rows = await tx.run(TRIPS, [schoolId, JSON.stringify(wanted)]);
+  return rows.map(({ trip, timezone, ...rest }) => ({
+    ...trip,
+    ...rest,
+    utcOffsetMinutes: utcOffsetMinutes(timezone, Date.parse(trip.startedAt)),
+  }));
+}

@@ -97,15 +97,7 @@ async function record(board: TripBoard, direction: Direction, cases: Case[]) {
   await fill(phone, { 'Guest’s name': GUEST });
   await phone.tap('Add and board');
   if (direction === 'from_school') await board.choose('Drop-off');
-  for (const child of cases) {
-    if (!child.choice) continue;
-    if (direction === 'to_school' && child.boards) {
-      // A hold would undo the boarding.
-      await board.tap([child]);
-      await phone.tap('More choices');
-      await phone.tap(child.choice);
-    } else await board.explain(child, child.choice);
-  }
+  for (const child of cases) if (child.choice) await board.explain(child, child.choice);
 }
 
 async function listedUnder({ page }: Phone, title: string) {

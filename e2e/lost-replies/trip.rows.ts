@@ -1,3 +1,4 @@
+import { HOUR_MS, toInstant } from '@school-transport/rules';
 import { expect } from '../support';
 import { TripBoard } from '../support/trip-board';
 import type { Row, Scene } from './row';
@@ -85,6 +86,51 @@ export const tripRows: Row[] = [
         trip: { state: 'in_progress', busCheckedAt: null },
         marks: { length: 1 },
       });
+    },
+  },
+  {
+    route: 'POST /buses/{busId}/trips/{tripId}/switch',
+    outcome: 'the direction changes once, with its boarding',
+    async play(scene) {
+      const { phone, losingReply } = scene;
+      const { board, child, settled } = await onBoard(scene);
+      await board.start('from_school');
+      await board.tap([child]);
+      await phone.tap('Menu');
+      await phone.tap('Wrong direction?');
+      await losingReply(() => phone.tap('Change to'));
+      await board.seeCount('1/20');
+      expect(await settled()).toMatchObject({
+        trips: [{ direction: 'to_school', state: 'in_progress' }],
+        marks: [{ studentId: child.id }],
+      });
+    },
+  },
+  {
+    route: 'POST /buses/{busId}/trips/{tripId}/still-driving',
+    outcome: 'the question is not asked again',
+    async play(scene) {
+      const { phone, school, losingReply } = scene;
+      const { board, settled } = await onBoard(scene);
+      const { line } = await school.drive('7');
+      await line.startTrip('to_school', { at: toInstant(Date.now() - 4 * HOUR_MS) });
+      await losingReply(() => phone.tap('Still driving'));
+      await board.seeCount('0/20');
+      expect((await settled()).trip?.stillDrivingAt).toEqual(expect.any(String));
+      await phone.see('End trip');
+    },
+  },
+  {
+    route: 'POST /buses/{busId}/help',
+    outcome: 'the driver is told that it is sent only once the school has answered',
+    async play(scene) {
+      const { phone, losingReply } = scene;
+      const { settled } = await onBoard(scene);
+      await phone.tap('Menu');
+      await phone.tap('Need help');
+      await losingReply(() => phone.tap('Tell the school'));
+      await phone.see('make a phone call too');
+      await settled();
     },
   },
 ];

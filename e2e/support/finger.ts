@@ -57,6 +57,14 @@ export class Finger {
     await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  /** For several fingers. A start lists all that are then down, and an end those that lift. */
+  async touch(
+    type: 'touchStart' | 'touchEnd',
+    touchPoints: (Point & { id: number })[],
+  ): Promise<void> {
+    await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
   /** Throws the content upwards. */
   fling(from: Point): Promise<void> {
     return this.play(stroke(from, THROW));

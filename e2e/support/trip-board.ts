@@ -57,9 +57,13 @@ export class TripBoard {
     return row;
   }
 
-  /** Opens the child's choices, by the key that stands for a hold, and picks one. */
+  async openChoices(child: Child): Promise<void> {
+    await this.reach(child);
+    await this.list.getByLabel(`Choices for ${child.name}`, { exact: true }).tap();
+  }
+
   async explain(child: Child, choice: string): Promise<void> {
-    await (await this.reach(child)).press('Delete');
+    await this.openChoices(child);
     await this.phone.tap(new RegExp(`^${choice}$`));
   }
 
@@ -82,7 +86,12 @@ export class TripBoard {
 
   async start(direction: Direction): Promise<void> {
     await this.choose(DIRECTIONS[direction]);
-    await this.tapAndSend('Start trip', '/trips');
+    await this.sendBy('/trips', async () => {
+      await this.phone.tap('Start trip');
+      // A Start against the time of day asks first.
+      const next = this.phone.page.getByRole('button', { name: /^(Yes, |End trip)/ });
+      if ((await next.textContent())?.startsWith('Yes')) await next.tap();
+    });
     await this.phone.see('End trip');
   }
 
@@ -94,7 +103,7 @@ export class TripBoard {
   async end(): Promise<void> {
     await this.phone.tap('End trip');
     await this.phone.page.getByRole('checkbox', { name: 'the bus is empty' }).tap();
-    await this.tapAndSend('Confirm and end', '/end');
+    await this.sendBy('/end', () => this.phone.tap('Confirm and end'));
     await this.phone.see('Trip ended at');
   }
 
@@ -104,9 +113,9 @@ export class TripBoard {
   }
 
   /** The board changes before the server has heard, so with a signal this waits for its answer. */
-  private async tapAndSend(button: string, routeEnding: string): Promise<void> {
+  private async sendBy(routeEnding: string, taps: () => Promise<void>): Promise<void> {
     const { page, offline } = this.phone;
     const answered = offline || page.waitForResponse((reply) => reply.url().endsWith(routeEnding));
-    await Promise.all([answered, this.phone.tap(button)]);
+    await Promise.all([answered, taps()]);
   }
 }

@@ -3,8 +3,8 @@ import { createApi } from '@school-transport/api-client';
 import { createFakeApi, type BusPlan } from '@school-transport/fake-api';
 import type { Direction, MarkKind } from '@school-transport/types';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { HOLD_MS } from '../src/screens/driver/touch/press';
 import { DRAWING_MS } from '../src/services/trip-queue';
 import { hintListeners, killApp, launchApp } from './launch';
 import { enterAsDriver, tap } from './user';
@@ -25,7 +25,8 @@ afterEach(() => void jest.useRealTimers());
 /** The whole app on a bus's Trip Board, on a fake clock, with an attendant's phone beside it. */
 export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...plan }: Scene = {}) {
   jest.useFakeTimers({ now: Date.parse(at) });
-  const fake = createFakeApi();
+  let clockError = 0;
+  const fake = createFakeApi({ now: () => Date.now() - clockError });
   const school = fake.seed.school({ utcOffsetMinutes });
   const bus = fake.seed.bus(school, { students: 6, ...plan });
   const qr = fake.seed.driverCode(bus);
@@ -46,6 +47,12 @@ export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...p
       });
       await line.sendActions(tripId(), marks).then(hint);
     },
+    /** Tells the server that it holds so many unsent taps. */
+    hold: (count: number) =>
+      line
+        .holding(count ? [{ tripId: tripId(), count }] : [])
+        .board()
+        .then(hint),
     async undo(index: number) {
       const markId = bus.trips.at(-1)!.marks[index]!.id;
       const undo = {
@@ -73,10 +80,11 @@ export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...p
         ({ studentId, kind }) => `${bus.students.find(({ id }) => id === studentId)?.name} ${kind}`,
       );
 
-  /** Kills the app, and launches it again so much later. */
-  async function relaunch(afterMs = 0) {
+  /** Kills the app, and launches it again so much later, with the phone's clock moved by `clockMs`. */
+  async function relaunch(afterMs = 0, clockMs = 0) {
     killApp();
-    jest.setSystemTime(Date.now() + afterMs);
+    clockError += clockMs;
+    jest.setSystemTime(Date.now() + afterMs + clockMs);
     await launchApp(fake);
     await pass(0);
   }
@@ -96,31 +104,68 @@ export const row = (child: number | string) =>
   screen.getByLabelText(new RegExp(`^${typeof child === 'number' ? `Child ${child}` : child}, 4A`));
 
 export const rowNames = () =>
-  screen
-    .queryAllByTestId(/^child-(?!list)/)
-    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
+  screen.queryAllByTestId(/^child-(?!list)/).map(({ props }) => props['aria-label'].split(',')[0]);
 
-export async function tapRows(...children: (number | string)[]) {
-  for (const child of children) {
-    fireEvent(row(child), 'pressIn');
-    fireEvent.press(row(child));
-    await pass(SHOWN_MS);
-  }
+type Row = ReturnType<typeof row>;
+
+let spots = 0;
+
+/** A second touch on one spot may be taken for a double tap. */
+export const newSpot = (absoluteX = 200) => ({ absoluteX, absoluteY: 100 * ++spots });
+
+/** A finger on a part of a row, as gesture-handler reports it. */
+export function finger({ props }: Row, at = newSpot()) {
+  const { handlers } = getByGestureTestId(`tap-${props.testID}`);
+  act(() => handlers.onBegin(at));
+  const lift = (tapped: boolean) =>
+    act(async () => {
+      if (tapped) handlers.onEnd(at, true);
+      handlers.onFinalize(at, tapped);
+    });
+  return {
+    lift: () => lift(true),
+    /** It has stayed down, so its tap has run out of time and its long press begins. */
+    async stay() {
+      await lift(false);
+      await act(async () => getByGestureTestId(`hold-${props.testID}`).handlers.onStart(at));
+    },
+  };
 }
 
-/** A long press as gesture-handler reports it. */
-export async function holdRow(child: number) {
-  const gesture = getByGestureTestId(`hold-${row(child).props.testID}`);
-  const states = [State.BEGAN, State.ACTIVE, State.END];
-  const events = states.map((state) => ({ state }));
-  await act(async () => fireGestureHandler(gesture, events));
+export async function tapOn(part: Row) {
+  await finger(part).lift();
   await pass(SHOWN_MS);
 }
 
-/** Holds a row that has nothing to undo, and picks one of its choices. */
-export async function explain(child: number, choice: string) {
-  await holdRow(child);
+export async function tapRows(...children: (number | string)[]) {
+  for (const child of children) await tapOn(row(child));
+}
+
+export async function holdOn(part: Row) {
+  const holding = finger(part);
+  await pass(HOLD_MS);
+  await holding.stay();
+  await pass(SHOWN_MS);
+}
+
+export const holdRow = (child: number | string) => holdOn(row(child));
+
+export const openChoices = (child: number | string) =>
+  tapOn(
+    screen.getByLabelText(`Choices for ${typeof child === 'number' ? `Child ${child}` : child}`),
+  );
+
+export async function explain(child: number | string, choice: string) {
+  await openChoices(child);
   await tap(choice);
+  await pass(SHOWN_MS);
+}
+
+/** Starts a trip, and answers the question that a Start against the time of day gets. */
+export async function start(direction: 'To school' | 'From school') {
+  await choose('radio', direction);
+  await tap('Start trip');
+  if (screen.queryByText(/^Yes, /)) await tap(/^Yes, /);
   await pass(SHOWN_MS);
 }
 

@@ -1,7 +1,5 @@
 import type { RecordKind } from '@school-transport/types';
 
-const taps = (count: number): string => (count === 1 ? '1 tap' : `${count} taps`);
-
 const said: Record<RecordKind | 'undo' | 'guest', string> = {
   boarded: 'Boarding',
   dropped: 'Drop-off',
@@ -26,64 +24,73 @@ export const alerts = {
     end: 'End trip',
     cancel: 'Cancel trip',
     resume: 'Resume trip',
-    switch: 'Change direction',
+    switch: 'Change of direction',
     still_driving: 'Still driving',
     help: 'Need help',
   },
-  tap: (subject: string, facts: string[], remark?: string): string =>
-    `${subject} (${facts.join(', ')})${remark ? `: ${remark}` : ''}`,
   unknownChild: 'A child not on this list',
   unknownStop: 'No longer listed',
 
   checkConnection: 'Not saved – check connection',
-  keepMarking: (count: number): string =>
-    `This phone holds ${taps(count)} and keeps trying. You can go on marking.`,
-  sending: (count: number): string => `Sending ${taps(count)}…`,
+  keepMarking: 'This phone keeps your taps and keeps trying. You can go on marking.',
+  sending: (count: number): string => (count === 1 ? 'Sending 1 tap…' : `Sending ${count} taps…`),
   keepOpen: 'Keep the app open',
-  keepOpenHelp: (count: number): string =>
-    `The school does not have ${taps(count)} yet. Keep the app open until this message goes: a locked phone sends nothing. The screen stays on meanwhile.`,
+  keepOpenHelp: 'A locked phone sends nothing. Keep the app open until this message goes.',
 
   held: 'Not saved for 30 minutes',
   tapToSend: 'Tap to send',
-  heldHelp: 'The school does not have them yet. They are sent with their true times.',
+  heldHelp: 'The school does not have these taps. They keep their true times.',
   send: 'Send now',
 
-  beforeScan: (count: number): string => `${taps(count)} not sent`,
+  beforeScan: (count: number): string =>
+    count === 1 ? '1 tap not sent' : `${count} taps not sent`,
   beforeScanDetail: 'Send or discard',
-  beforeScanHelp: 'Made on this phone before the last scan. Sending keeps their true times.',
+  beforeScanHelp: 'These taps are from before the last scan. They keep their true times.',
   discard: 'Discard',
-  discardTitle: (count: number): string => `Discard ${taps(count)}?`,
-  discardHelp: 'The school will never get them. This cannot be undone.',
+  discardTitle: (count: number): string =>
+    count === 1 ? 'Discard 1 tap?' : `Discard ${count} taps?`,
+  discardHelp: 'The school will never get them. You cannot undo this.',
   discardConfirm: 'Discard for good',
   keep: 'Keep them',
   revokedWith: (count: number): string =>
-    `Ask your transporter for the new bus code, to send ${taps(count)} kept here for 7 days.`,
+    count === 1
+      ? '1 tap is not sent. Ask your transporter for the new bus code.'
+      : `${count} taps are not sent. Ask your transporter for the new bus code.`,
 
-  expired: (count: number): string => `${taps(count)} never sent`,
-  expiredDetail: 'For another bus',
-  expiredHelp: 'The school does not have them. Scan that bus to send them.',
+  otherBus: (count: number): string =>
+    count === 1 ? '1 tap for another bus' : `${count} taps for another bus`,
+  otherBusDetail: 'Not sent',
+  otherBusHelp: 'The school does not have these taps. Scan that bus to send them.',
 
-  refused: (count: number): string => `${taps(count)} refused`,
-  refusedFor: (subject: string, others: number): string =>
-    others > 0 ? `Refused: ${subject} +${others}` : `Refused: ${subject}`,
-  refusedHelp: 'They were not recorded and are not in the count.',
-  lateHelp:
-    'That trip was already closed, so they are not in the count. The school has kept them: ask your transporter to count them.',
-  alreadyRun: 'Trip already ended elsewhere',
+  whichDayDetail: 'Nothing is sent until you say',
+  chooseDay: 'Choose the day',
+  helpDetail: 'Make a phone call',
+
+  refused: (count: number): string => (count === 1 ? '1 tap refused' : `${count} taps refused`),
+  refusedFor: (name: string): string => `Refused: ${name}`,
+  refusedHelp: 'These taps are not in the count.',
+  lateHelp: 'That trip had ended. The school kept these taps. Ask your transporter to count them.',
+  alreadyRun: 'Another phone ended this trip',
   alreadyRunDetail: 'Your taps are kept',
   earlierTrip: 'On an earlier trip',
-  refusedEarlier: (count: number): string => `${taps(count)} refused on an earlier trip`,
+  refusedEarlier: (count: number): string =>
+    count === 1 ? '1 tap refused on an earlier trip' : `${count} taps refused on an earlier trip`,
 
   notStored: 'Not recorded. Try again',
   notStoredTitle: 'This phone could not store a tap',
-  notStoredHelp: 'Nothing changed for these children. Free some space, then try again.',
-  unreadable: (count: number): string => `${taps(count)} could not be read`,
-  unreadableHelp: 'They were damaged on this phone. Check the list against who is on the bus.',
+  notStoredHelp: 'These children are not marked. Free some space and try again.',
+  unreadable: (count: number): string =>
+    count === 1 ? '1 tap could not be read' : `${count} taps could not be read`,
+  unreadableHelp: 'This phone lost them. Check the list against who is on the bus.',
+
+  updateRequired: 'Update the app',
+  updateRequiredDetail: 'You can go on marking',
+  updateRequiredHelp:
+    'The school gets no taps from this old app. This phone keeps them. Update the app when you have stopped.',
 
   boardRefused: 'The list cannot be updated',
   offline: 'Offline',
   connecting: 'Connecting…',
   listAsOf: (when: string): string => `List as of ${when}`,
-  offlineHelp: (when: string): string =>
-    `Changes made elsewhere since ${when} are missing. You can still start, mark and end a trip.`,
+  offlineHelp: 'The list may be old. You can still start, mark and end a trip.',
 } as const;

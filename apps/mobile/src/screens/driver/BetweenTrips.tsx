@@ -1,11 +1,12 @@
-import { gapCounts } from '@school-transport/rules';
+import { busChecksOf, gapCounts, toInstant } from '@school-transport/rules';
 import { directionSchema, type Direction, type Trip } from '@school-transport/types';
-import { Button, Notice, Segments, space } from '@school-transport/ui';
+import { Button, ConfirmDialog, Notice, Segments, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { timeOfDay } from '../../services/school-time';
+import { dayName, timeOfDay } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
+import { OfflineReadiness } from '../app/OfflineReadiness';
 import { useShowDialog } from './dialogs/dialog-context';
 import { Dock } from './Dock';
 import { rememberStep } from './habits.store';
@@ -17,7 +18,7 @@ import { useBoard, type OpenBoard } from './use-board';
 import { useTripCommand } from './use-trip-command';
 
 const directions = strings.common.direction;
-const { hints, start: words } = strings.driver;
+const { hints, start: words, oddStart, day } = strings.driver;
 
 const DIRECTIONS = [
   { value: 'to_school', label: directions.to_school, icon: 'school' },
@@ -26,47 +27,64 @@ const DIRECTIONS = [
 
 function idleMessage(trip: Trip | null, { board, view }: OpenBoard): Message {
   if (!trip) return { tone: 'neutral', icon: 'info', title: hints.start };
+  const onTrip = new Set(board.students.map(({ id }) => id));
+  const movedHere = board.lists[trip.direction].filter(
+    ({ id, plan }) => plan?.moved && plan.fromBus !== undefined && !onTrip.has(id),
+  ).length;
   const notDropped = gapCounts(trip.direction, view.counts).stillOnBus;
   if (notDropped > 0) return { tone: 'danger', icon: 'error', title: hints.notDropped(notDropped) };
-  if (!trip.busCheckedAt) return { tone: 'warning', icon: 'warning', title: hints.busNotChecked };
-  const time = timeOfDay(trip.busCheckedAt, board.school.utcOffsetMinutes);
+  if (movedHere > 0) {
+    return {
+      tone: 'warning',
+      icon: 'bus',
+      title: hints.movedHere(movedHere),
+      detail: hints.resumeForThem,
+    };
+  }
+  const checkedAt = view.busCheckDue ? undefined : busChecksOf(trip).at(-1);
+  if (!checkedAt) return { tone: 'warning', icon: 'warning', title: hints.busNotChecked };
+  const time = timeOfDay(checkedAt, board.school.utcOffsetMinutes);
   return { tone: 'done', icon: 'done', title: hints.busChecked(time) };
 }
 
 interface BetweenTripsProps {
-  /** Today's latest, if there has been one. */
+  /** The one that has just ended, or today's latest. */
   trip: Trip | null;
   /** The direction for this time of day. */
   usual: Direction;
   now: number;
+  otherDay: boolean;
 }
 
-/** The bus's list, or the record of today's last trip, above the way to start the next. */
-export function BetweenTrips({ trip, usual, now }: BetweenTripsProps): ReactElement {
+/** The bus's list, or the record of the last trip, above the way to start the next. */
+export function BetweenTrips({ trip, usual, now, otherDay }: BetweenTripsProps): ReactElement {
   const step = trip ? 'ended' : 'no_trip';
   const idle = useBoard((state) => idleMessage(trip, state));
   return (
     <>
-      <TripHero trip={trip} step={step} />
+      <TripHero trip={trip} step={step} otherDay={otherDay} />
       <ChildList step={step} direction={trip?.direction ?? usual} />
       <Dock>
         <StatusStrip idle={idle} />
-        {trip && <SecondThoughts trip={trip} now={now} />}
-        <StartTrip usual={usual} />
+        {trip && <SecondThoughts now={now} />}
+        <DoubtedDay />
+        <StartTrip usual={usual} now={now} />
+        <OfflineReadiness />
       </Dock>
     </>
   );
 }
 
 /** What can still be put right once a trip has ended. */
-function SecondThoughts({ trip, now }: { trip: Trip; now: number }): ReactElement | null {
+function SecondThoughts({ now }: { now: number }): ReactElement | null {
   const show = useShowDialog();
-  const resumable = useBoard(({ view }) => now <= (view.resumeUntil ?? 0));
-  if (trip.busCheckedAt && !resumable) return null;
+  const resumable = useBoard(({ view }) => view.resumeUntil !== null && now <= view.resumeUntil);
+  const checkDue = useBoard(({ view }) => view.busCheckDue);
+  if (!checkDue && !resumable) return null;
   const look = { small: true, variant: 'secondary', style: styles.half } as const;
   return (
     <View style={styles.pair}>
-      {!trip.busCheckedAt && (
+      {checkDue && (
         <Button {...look} label={words.checkBus} onPress={() => show({ name: 'end' })} />
       )}
       {resumable && (
@@ -76,12 +94,31 @@ function SecondThoughts({ trip, now }: { trip: Trip; now: number }): ReactElemen
   );
 }
 
-function StartTrip({ usual }: { usual: Direction }): ReactElement {
+/** With no signal nothing can check the phone's clock, and a wrong one would misdate the trip. */
+function DoubtedDay(): ReactElement | null {
+  const show = useShowDialog();
+  const today = useBoard(
+    ({ board, clockUnchecked, offline }) => clockUnchecked && offline && board.school.today,
+  );
+  if (!today) return null;
+  const label = day.notToday(dayName(today));
+  return <Button small variant="quiet" label={label} onPress={() => show({ name: 'today' })} />;
+}
+
+function StartTrip({ usual, now }: { usual: Direction; now: number }): ReactElement {
   const [chosen, setChosen] = useState<Direction>();
+  const [asking, setAsking] = useState(false);
+  const time = useBoard(({ board }) => timeOfDay(toInstant(now), board.school.utcOffsetMinutes));
   const directionsRun = useBoard(({ board }) => board.directionsRun);
   const start = useTripCommand(() => rememberStep(null));
   const direction = chosen ?? usual;
   const run = directionsRun.includes(direction);
+
+  function go(): void {
+    setAsking(false);
+    start.run(tripQueue.start(direction));
+  }
+
   if (directionSchema.options.every((option) => directionsRun.includes(option))) {
     return <Notice tone="neutral" icon="end" message={words.bothRun} />;
   }
@@ -96,9 +133,16 @@ function StartTrip({ usual }: { usual: Direction }): ReactElement {
       />
       <Button
         icon={run ? 'check' : 'start'}
-        label={run ? words.alreadyRun(direction) : words.start}
+        label={run ? words.alreadyRun[direction] : words.start}
         disabled={run}
-        onPress={() => start.run(tripQueue.start(direction))}
+        onPress={direction === usual ? go : () => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        title={oddStart.title[direction]}
+        message={oddStart.message(time)}
+        confirm={{ label: oddStart.confirm[direction], onPress: go }}
+        cancel={{ label: oddStart.keep, onPress: () => setAsking(false) }}
       />
     </>
   );

@@ -11,25 +11,27 @@ import {
 } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { tagOf } from './child-words';
 import { dotted } from '../../strings/dotted';
+import { tagOf } from './child-words';
+import { ChildNotes } from './ChildNotes';
 
 interface NameListProps {
-  title: string;
+  title: (count: number) => string;
   tone: Tone;
   students: readonly Student[];
   /** Makes each name a button. */
   onChoose?: (student: Student) => void;
 }
 
-/** Children who are not accounted for, or nothing if there are none. */
+/** Children to look for, or nothing if there are none. */
 export function NameList({ title, tone, students, onChoose }: NameListProps): ReactElement | null {
   const styles = useStyles();
   if (students.length === 0) return null;
+  const label = title(students.length);
   return (
     <View>
-      <Badge label={`${title} (${students.length})`} tone={tone} icon="warning" />
-      <View role="list" aria-label={title}>
+      <Badge label={label} tone={tone} icon="warning" />
+      <View role="list" aria-label={label}>
         {students.map((student, index) => (
           <View key={student.id} role="listitem" style={index > 0 && styles.divided}>
             {onChoose ? (
@@ -56,6 +58,7 @@ function Name({ student }: { student: Student }): ReactElement {
       <Text variant="caption" ink="quiet">
         {dotted(tagOf(student), student.stopName)}
       </Text>
+      <ChildNotes student={student} />
     </View>
   );
 }
@@ -66,7 +69,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
   name: { flex: 1 },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },

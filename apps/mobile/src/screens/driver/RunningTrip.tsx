@@ -1,7 +1,6 @@
 import type { MarkKind, Trip } from '@school-transport/types';
-import { space } from '@school-transport/ui';
-import { useKeepAwake } from 'expo-keep-awake';
-import { memo, useState, type ReactElement } from 'react';
+import { space, swallowSecondTap } from '@school-transport/ui';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayName } from '../../services/school-time';
 import { tripQueue } from '../../store/trip-queue.store';
@@ -10,10 +9,12 @@ import { Dock } from './Dock';
 import { chosenStep, isLearnt, rememberStep, useAlphabetical, useHabits } from './habits.store';
 import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
+import { PastStopCue } from './PastStopCue';
 import { StatusStrip, useStripHeight } from './StatusStrip';
 import { isBehind, runOf } from './step';
 import { StepSwitch } from './StepSwitch';
-import { offerDropOff, type Message } from './taps/feedback.store';
+import { offerDropOff, onRecord, type Message } from './taps/feedback.store';
+import { flashAbout } from './taps/row-taps';
 import { TripTools } from './TripTools';
 import { useBoard } from './use-board';
 
@@ -35,13 +36,14 @@ export const RunningTrip = memo(function RunningTrip({
   trip,
   otherDay,
 }: RunningTripProps): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [step, setStep] = useState(() => openingStep(trip));
   const [search, setSearch] = useState<string | null>(null);
   const [remainingOnly, setRemainingOnly] = useState(false);
   const [alphabetical, setAlphabetical] = useAlphabetical(trip.direction, step);
-  const clearance = useStripHeight() + space.sm;
+  const goingHome = trip.direction === 'from_school';
+  const clearance = useStripHeight() * (step === 'dropped' ? 2 : 1) + space.sm;
   const searching = search !== null;
+  useClearedByRecord(Boolean(search), setSearch);
 
   function chooseStep(next: MarkKind): void {
     setStep(next);
@@ -51,9 +53,7 @@ export const RunningTrip = memo(function RunningTrip({
   return (
     <>
       <TripHero trip={trip} step={step} slim={searching} otherDay={otherDay} />
-      {trip.direction === 'from_school' && (
-        <StepSwitch step={step} hidden={searching} onChange={chooseStep} />
-      )}
+      {goingHome && <StepSwitch step={step} hidden={searching} onChange={chooseStep} />}
       <View style={styles.list}>
         <ChildList
           step={step}
@@ -63,7 +63,11 @@ export const RunningTrip = memo(function RunningTrip({
           alphabetical={alphabetical}
           clearance={clearance}
         />
-        <FloatingStrip {...{ trip, step, otherDay, searching }} />
+        {/* They lie over the list's foot: a message that took room would move the rows. */}
+        <View style={styles.messages}>
+          {goingHome && <PastStopCue />}
+          <StepStrip {...{ trip, step, otherDay, searching }} />
+        </View>
       </View>
       <Dock>
         <TripTools
@@ -80,13 +84,25 @@ export const RunningTrip = memo(function RunningTrip({
   );
 });
 
-interface FloatingStripProps extends RunningTripProps {
+/** The child's row goes with the search, so the strip says what was recorded. */
+function useClearedByRecord(typed: boolean, setSearch: (search: string) => void): void {
+  useEffect(() => {
+    if (!typed) return undefined;
+    return onRecord((child, kind) => {
+      // Another child's row is about to be under the finger.
+      swallowSecondTap();
+      setSearch('');
+      flashAbout(child, { tone: 'done', icon: 'done', detail: strings.driver.status[kind] });
+    });
+  }, [typed, setSearch]);
+}
+
+interface StepStripProps extends RunningTripProps {
   step: MarkKind;
   searching: boolean;
 }
 
-/** It lies over the list's foot: a banner that took room as it came and went would move the rows. */
-function FloatingStrip({ trip, step, otherDay, searching }: FloatingStripProps): ReactElement {
+function StepStrip({ trip, step, otherDay, searching }: StepStripProps): ReactElement {
   const learnt = useHabits((habits) => isLearnt(habits, step));
   const behind = useBoard(({ view }) => isBehind(step, view.counts));
 
@@ -104,7 +120,10 @@ function FloatingStrip({ trip, step, otherDay, searching }: FloatingStripProps):
     return { tone: 'neutral', icon: 'info', title: hints[step], detail: hints.hold };
   }
 
-  return <StatusStrip floating idle={idle()} />;
+  return <StatusStrip flush idle={idle()} />;
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  messages: { position: 'absolute', start: 0, end: 0, bottom: 0 },
+});

@@ -13,7 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
-import { REMEDIES, useAlerts } from './alerts/use-alerts';
+import { useAlerts, useRemedies } from './alerts/use-alerts';
 import { useShowDialog } from './dialogs/dialog-context';
 import { useFeedback, type Message } from './taps/feedback.store';
 
@@ -24,13 +24,18 @@ export function useStripHeight(): number {
 interface StatusStripProps {
   /** What it says while there is no news. With neither, it is not drawn. */
   idle?: Message;
-  /** It lies over the foot of its parent, from edge to edge, and takes no room. */
-  floating?: boolean;
+  /** It runs from edge to edge. */
+  flush?: boolean;
 }
 
-/** The board's one place for messages: a passing word, else the most urgent alert, else `idle`. */
-export function StatusStrip({ idle, floating }: StatusStripProps): ReactElement {
+function spokenFor({ title, detail }: Message): string {
+  return [title, detail].filter(Boolean).join(', ');
+}
+
+/** The board's place for messages: a passing word, else the most urgent alert, else `idle`. */
+export function StatusStrip({ idle, flush }: StatusStripProps): ReactElement {
   const show = useShowDialog();
+  const remedies = useRemedies();
   const flash = useFeedback((feedback) => feedback.flash);
   const alerts = useAlerts();
   const isWarning = idle?.tone === 'warning' || idle?.tone === 'danger';
@@ -41,17 +46,11 @@ export function StatusStrip({ idle, floating }: StatusStripProps): ReactElement 
   };
   const news = flash ?? (alert && { ...alert, action: details });
   const message = news ?? idle;
-  const oneTap = !flash && alert?.oneTap ? REMEDIES[alert.oneTap].onPress : undefined;
+  const oneTap = !flash && alert?.oneTap ? remedies[alert.oneTap].onPress : undefined;
   const spoken = news ?? (idle?.action && idle);
   return (
-    <Announced
-      message={spoken && [spoken.title, spoken.detail].filter(Boolean).join(', ')}
-      testID="status-strip"
-      style={floating && styles.floating}
-    >
-      {message && (
-        <Strip message={message} flush={floating} onPress={oneTap ?? message.action?.onPress} />
-      )}
+    <Announced message={spoken && spokenFor(spoken)} testID="status-strip">
+      {message && <Strip message={message} flush={flush} onPress={oneTap} />}
     </Announced>
   );
 }
@@ -59,10 +58,27 @@ export function StatusStrip({ idle, floating }: StatusStripProps): ReactElement 
 interface StripProps {
   message: Message;
   flush?: boolean;
+  /** It grows to fit its words, where no row lies beneath it. */
+  wraps?: boolean;
+  /** By default the message's own action. */
   onPress?: () => void;
 }
 
-function Strip({ message, flush, onPress }: StripProps): ReactElement {
+/** A strip that stands alone, and is read out. */
+export function SpokenStrip(strip: StripProps): ReactElement {
+  return (
+    <Announced message={spokenFor(strip.message)}>
+      <Strip {...strip} />
+    </Announced>
+  );
+}
+
+function Strip({
+  message,
+  flush,
+  wraps,
+  onPress = message.action?.onPress,
+}: StripProps): ReactElement {
   const { tone, icon, title, detail, action } = message;
   const { fill, text } = useTheme().colors.tones[tone];
   const height = useStripHeight();
@@ -72,11 +88,11 @@ function Strip({ message, flush, onPress }: StripProps): ReactElement {
     <>
       {!largeText && <Icon name={icon} ink={tone} />}
       <View style={styles.words}>
-        <Text variant={variant} ink={tone} numberOfLines={detail ? 1 : 2}>
+        <Text variant={variant} ink={tone} numberOfLines={wraps ? undefined : detail ? 1 : 2}>
           {title}
         </Text>
         {detail ? (
-          <Text variant={variant} ink={tone} numberOfLines={1}>
+          <Text variant={variant} ink={tone} numberOfLines={wraps ? undefined : 1}>
             {detail}
           </Text>
         ) : null}
@@ -88,7 +104,8 @@ function Strip({ message, flush, onPress }: StripProps): ReactElement {
       style={[
         styles.strip,
         flush && styles.flush,
-        { height, backgroundColor: fill, borderColor: onPress || flush ? text : fill },
+        wraps ? { minHeight: height } : { height },
+        { backgroundColor: fill, borderColor: onPress || flush ? text : fill },
       ]}
     >
       {onPress ? (
@@ -112,16 +129,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  flush: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0, paddingLeft: space.sm },
+  flush: { borderRadius: 0, borderStartWidth: 0, borderEndWidth: 0, paddingStart: space.sm },
   message: {
     flex: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.md,
+    paddingStart: space.md,
   },
-  alone: { paddingRight: space.md },
+  alone: { paddingEnd: space.md },
   words: { flex: 1 },
 });

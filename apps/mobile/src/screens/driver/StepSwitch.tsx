@@ -1,7 +1,7 @@
 import { gaps } from '@school-transport/rules';
 import type { MarkKind, Student } from '@school-transport/types';
 import { Button, ConfirmDialog, Notice, Segments, Sheet, space } from '@school-transport/ui';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
 import { NameList } from './NameList';
@@ -36,7 +36,6 @@ export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactEl
   const [checking, setChecking] = useState(false);
   const offering = useFeedback(({ offeringDropOff }) => offeringDropOff);
   const anyLeft = useBoard((state) => leftAtSchool(state).length > 0);
-  useEffect(() => withdrawOffer, []);
 
   function answer(next: MarkKind): void {
     setChecking(false);

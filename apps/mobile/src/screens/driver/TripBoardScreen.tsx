@@ -1,19 +1,21 @@
-import { defaultDirection, isForgotten, schoolDay, toInstant } from '@school-transport/rules';
+import { defaultDirection, schoolDay } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
 // A module is run when it is first used, which for this one would be within the first tap.
 import 'expo-haptics';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useNow } from '../../hooks/use-now';
 import { keepInSync } from '../../services/keep-in-sync';
+import { prepareRinger } from '../../services/alarm/alarm';
 import { useSession } from '../../store/session.store';
 import { tripQueue, useTripQueue } from '../../store/trip-queue.store';
 import { BetweenTrips } from './BetweenTrips';
 import { BoardDialogs } from './dialogs/BoardDialogs';
-import { ForgottenTrip } from './ForgottenTrip';
 import { loadHabits, useHabits } from './habits.store';
+import { OverdueQuestion } from './OverdueQuestion';
 import { RunningTrip } from './RunningTrip';
 import { runOf } from './step';
 import { useTapFeedback } from './taps/use-tap-feedback';
+import { useFingers } from './touch/TouchArea';
 import { isOpen, useBoard } from './use-board';
 
 export function TripBoardScreen(): ReactElement {
@@ -21,6 +23,8 @@ export function TripBoardScreen(): ReactElement {
   const open = useTripQueue(isOpen);
   // Rows drawn before the step is known could take a tap for the wrong one.
   const loaded = useHabits((habits) => habits.loaded);
+  useFingers();
+  useEffect(() => prepareRinger(), []);
   useEffect(() => void loadHabits(), []);
   useEffect(() => (driverToken ? keepInSync(tripQueue, driverToken) : undefined), [driverToken]);
   return (
@@ -34,24 +38,20 @@ function TripBoard(): ReactElement {
   const now = useNow(tripQueue);
   const trip = useBoard(({ board }) => board.trip);
   const offset = useBoard(({ board }) => board.school.utcOffsetMinutes);
-  const [vouched, setVouched] = useState<{ run: string; at: string }>();
+  const askAt = useBoard(({ view }) => view.askAt);
   const run = trip ? runOf(trip) : undefined;
-  useTapFeedback(run);
-
-  // "Still running" holds for as long as a new trip would, and is then asked again.
-  const inDoubt =
-    trip !== null &&
-    isForgotten(vouched?.run === run && vouched ? { ...trip, startedAt: vouched.at } : trip, now);
+  const running = trip?.state === 'in_progress';
+  const inDoubt = running && askAt !== null && now >= askAt;
+  const otherDay = trip !== null && trip.date !== schoolDay(now, offset);
+  useTapFeedback(run, `${running}/${inDoubt}`);
 
   function content(): ReactElement {
-    if (trip?.state !== 'in_progress') {
-      return <BetweenTrips key={run} trip={trip} usual={defaultDirection(now, offset)} now={now} />;
+    if (!running) {
+      const usual = defaultDirection(now, offset);
+      return <BetweenTrips key={run} {...{ trip, usual, now, otherDay }} />;
     }
-    if (inDoubt) {
-      const vouch = (): void => setVouched({ run: runOf(trip), at: toInstant(tripQueue.now()) });
-      return <ForgottenTrip trip={trip} now={now} onStillRunning={vouch} />;
-    }
-    return <RunningTrip key={run} trip={trip} otherDay={trip.date !== schoolDay(now, offset)} />;
+    if (inDoubt) return <OverdueQuestion {...{ trip, now, otherDay }} />;
+    return <RunningTrip key={run} trip={trip} otherDay={otherDay} />;
   }
 
   return (

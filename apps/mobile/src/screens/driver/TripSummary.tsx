@@ -4,6 +4,7 @@ import { Notice, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../strings';
 import { dotted } from '../../strings/dotted';
+import { allMarked } from './hero/hero-words';
 import { NameList } from './NameList';
 import { openChoices } from './taps/feedback.store';
 import { useBoard } from './use-board';
@@ -22,20 +23,18 @@ export function TripSummary({ direction, editable }: TripSummaryProps): ReactEle
     gaps(direction, board.students, view.children),
   );
   const { boarded, dropped, leftEarly, notRiding } = useBoard(({ view }) => view.counts);
+  const { caption, allAccountedFor } = useBoard(allMarked);
   if (stillOnBus.length + neverMarked.length === 0) {
     const totals = dotted(
       direction === 'to_school' ? words.boarded(boarded) : words.dropped(dropped),
       leftEarly > 0 && hero.leftEarly(leftEarly),
       notRiding > 0 && hero.notRiding(notRiding),
     );
-    return <Notice tone="done" title={hero.accountedFor} message={totals} />;
+    return <Notice tone={allAccountedFor ? 'done' : 'neutral'} title={caption} message={totals} />;
   }
   const onChoose = editable ? openChoices : undefined;
   return (
     <>
-      <Text variant="caption" ink="quiet">
-        {editable ? words.tapAName : words.askTransporter}
-      </Text>
       <NameList title={words.stillOnBus} tone="danger" students={stillOnBus} onChoose={onChoose} />
       <NameList
         title={words.neverMarked}
@@ -43,6 +42,9 @@ export function TripSummary({ direction, editable }: TripSummaryProps): ReactEle
         students={neverMarked}
         onChoose={onChoose}
       />
+      <Text variant="caption" ink="quiet">
+        {editable ? words.tapAName : words.askTransporter}
+      </Text>
     </>
   );
 }

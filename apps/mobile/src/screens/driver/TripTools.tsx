@@ -136,7 +136,7 @@ const useStyles = themedStyles((colors) => ({
   end: {
     flexGrow: 3,
     flexShrink: 1,
-    marginLeft: space.xs,
+    marginStart: space.xs,
     paddingHorizontal: space.xs,
     paddingVertical: 0,
   },

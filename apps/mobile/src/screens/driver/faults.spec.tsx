@@ -89,7 +89,7 @@ describe('taps that did not get through', () => {
     expect(bus.trips[0]!.marks).toEqual([]);
 
     await tap(/Show details/);
-    await see('Child 2 (Boarding, 07:30)');
+    await see('Child 2 · Boarding · 07:30');
     await tap('Close');
     await tap(/Tap to send/);
 
@@ -107,7 +107,7 @@ describe('taps that did not get through', () => {
     await seeCount('0/6');
     expect(row(1)).toHaveAccessibleName(/Not marked, Refused$/);
     await tap(/Refused: Child 1/);
-    await see('Child 1 (Boarding, 07:30): The trip has ended');
+    await see('Child 1 · Boarding · 07:30 · The trip has ended');
     await tap('Dismiss');
     await pass(SHOWN_MS);
     expect(screen.queryByText(/refused/i)).toBeNull();
@@ -138,9 +138,9 @@ describe('taps that did not get through', () => {
     await tapRows(1);
     reconnect();
     await hint();
-    await tap(/Trip already ended elsewhere/);
-    await see(/ask your transporter to count them/);
-    await see('Child 1 (Boarding, 07:30): The trip has ended');
+    await tap(/Another phone ended this trip/);
+    await see(/Ask your transporter to count them/);
+    await see('Child 1 · Boarding · 07:30 · The trip has ended');
   });
 
   it('are pointed out by the End trip summary, which covers the strip', async () => {
@@ -150,7 +150,7 @@ describe('taps that did not get through', () => {
     await tap('End trip');
     await waitFor(() => expect(screen.getAllByText('Refused: Child 1')).toHaveLength(2));
     await tap('Details');
-    await see(/^Child 1 \(Boarding, 07:30\): You do not have access/);
+    await see(/^Child 1 · Boarding · 07:30 · You do not have access/);
   });
 
   it('are shown when the phone cannot write them, until that child is marked', async () => {

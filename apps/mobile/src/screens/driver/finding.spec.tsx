@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
   choose,
+  finger,
   hint,
+  newSpot,
   openBoard,
+  pass,
+  SHOWN_MS,
   row,
   rowNames,
   seeCount,
@@ -10,17 +14,28 @@ import {
 } from '../../../test/trip-board';
 import { see, tap, type } from '../../../test/user';
 
-it('searches by any part of a name, without case or accents, and keeps the count', async () => {
-  const students = ['Ana Peña', 'Ben Ode', 'Iris Pena'].map((name) => ({ name }));
+it('forgives a slip, puts the best match first, and clears the search after a mark', async () => {
+  const students = ['Hannah Roe', 'Mohammed Ali', 'Zed Annan'].map((name) => ({ name }));
   await openBoard({ trip: 'to_school', students });
 
   await tap('Search by name');
-  await type('Search by name', ' PENA');
-  await tapRows('Iris Pena');
-  expect(rowNames()).toEqual(['Ana Peña', 'Iris Pena']);
-  await seeCount('1/3');
+  await type('Search by name', ' ANN');
+  expect(rowNames()).toEqual(['Zed Annan', 'Hannah Roe']);
+  await type('Search by name', 'Mohamed');
+  expect(rowNames()).toEqual(['Mohammed Ali']);
+  expect(screen.getByRole('button', { name: 'Add as a guest' })).toBeVisible();
 
-  await type('Search by name', 'zed');
+  // The second of a double tap falls on whichever row has come up.
+  const spot = newSpot();
+  await finger(row('Mohammed Ali'), spot).lift();
+  await pass(SHOWN_MS);
+  await finger(row('Hannah Roe'), spot).lift();
+  await pass(SHOWN_MS);
+  await seeCount('1/3');
+  expect(screen.getByLabelText('Search by name')).toHaveDisplayValue('');
+  expect(screen.getByTestId('status-strip')).toHaveTextContent('Mohammed AliBoarded');
+
+  await type('Search by name', 'bob');
   await see('No child by that name');
   await tap('Done');
   expect(rowNames()).toHaveLength(3);

@@ -1,5 +1,12 @@
 import { PLACE_OF, type Place } from '@school-transport/rules';
-import type { ChildStatus, MarkKind, RecordKind, Tally, Trip } from '@school-transport/types';
+import type {
+  ChildState,
+  ChildStatus,
+  MarkKind,
+  RecordKind,
+  Tally,
+  Trip,
+} from '@school-transport/types';
 
 /** What the list is for just now: the mark that a tap makes, or why it makes none. */
 export type Step = MarkKind | 'no_trip' | 'ended';
@@ -47,6 +54,11 @@ export function countDuties(
   const counts = { due: 0, done: 0, excused: 0, elsewhere: 0 };
   for (const { status } of states) counts[dutyAt(step, status)]++;
   return counts;
+}
+
+/** The school planned it, and nobody on the bus has said anything, so there is nothing to undo. */
+export function isPlanned({ status, explainedAt, corrected }: ChildState): boolean {
+  return PLACE_OF[status] === 'not_riding' && explainedAt === null && !corrected;
 }
 
 /** A hold takes back only what was said at this step, so that Drop-off never undoes a boarding. */

@@ -31,7 +31,7 @@ it('never drops by a double tap, and refuses to drop a child who has not boarded
 
   await choose('radio', 'Boarding');
   await holdRow(1);
-  await see('Undo “Dropped”');
+  await see('Nothing to undo');
   expect(recorded()).toHaveLength(4);
 });
 
@@ -41,19 +41,18 @@ it('names those who rode in and have not boarded before it moves to Drop-off', a
   await attendant.end();
   await attendant.start('from_school');
   await tapRows(1);
-  expect(row(2)).toHaveAccessibleName('Child 2, 4A, Expected: came by bus today');
+  expect(row(2)).toHaveAccessibleName('Child 2, 4A, Came by bus today');
 
   await choose('radio', 'Drop-off');
-  expect(screen.getByLabelText('Rode in this morning and not boarded')).toHaveTextContent(
-    'Child 24A · Stop 1',
-  );
+  expect(screen.getByLabelText('Came by bus today (1)')).toHaveTextContent('Child 24A · Stop 1');
   await tap('Keep boarding');
   expect(step('Boarding')).toBeChecked();
 
   await choose('radio', 'Drop-off');
   await tap(/^Child 2/);
+  expect(screen.queryByText('Absent')).toBeNull();
   await tap('Collected by an adult');
-  await see('Everyone who rode in is accounted for.');
+  await see('Everyone who came by bus is marked.');
   await tap('Go to Drop-off');
   expect(step('Drop-off')).toBeChecked();
 });

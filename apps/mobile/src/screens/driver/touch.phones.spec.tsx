@@ -1,8 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Platform, Vibration } from 'react-native';
+import { Dimensions, Platform, Vibration } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { holdRow, openBoard, pass, row, SHOWN_MS, strip, tapRows } from '../../../test/trip-board';
+import {
+  finger,
+  holdRow,
+  newSpot,
+  openBoard,
+  pass,
+  row,
+  SHOWN_MS,
+  strip,
+  tapRows,
+} from '../../../test/trip-board';
+import { tap } from '../../../test/user';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -32,19 +43,39 @@ it('vibrates once for a mark, twice for an undo and three times for a refusal', 
 
 describe('a finger on a row', () => {
   const list = () => screen.getByTestId('child-list');
-  const holdOf = (child) => getByGestureTestId(`hold-${row(child).props.testID}`);
+  const gestureOf = (kind, child) => getByGestureTestId(`${kind}-${row(child).props.testID}`);
+
+  it('marks its own row, whatever other fingers are down', async () => {
+    const { recorded } = await openBoard({ trip: 'to_school' });
+    finger(row(3), newSpot(10));
+    const [first, second] = [finger(row(1)), finger(row(2))];
+    await pass(30);
+    await first.lift();
+    await second.lift();
+    await pass(1000);
+    expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 boarded']);
+  });
+
+  it('undoes nothing and opens nothing while it rests at the side of the screen', async () => {
+    const { recorded } = await openBoard({ trip: 'to_school' });
+    await tapRows(1);
+    for (const x of [10, Dimensions.get('window').width - 10])
+      await finger(row(1), newSpot(x)).stay();
+    await pass(1000);
+    expect(recorded()).toEqual(['Child 1 boarded']);
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  });
 
   /** The list follows the finger from so long after it came down, until the hold is due. */
   async function dragAfter(child: number, restMs: number) {
-    const { handlers } = holdOf(child);
-    act(() => handlers.onBegin());
+    const dragging = finger(row(child));
     await pass(restMs);
     fireEvent(list(), 'scrollBeginDrag');
     for (let ms = restMs; ms < 500; ms += 50) {
       fireEvent.scroll(list(), { nativeEvent: { contentOffset: { x: 0, y: ms / 50 } } });
       await pass(50);
     }
-    await act(async () => handlers.onStart());
+    await dragging.stay();
     await pass(1000);
   }
 
@@ -52,56 +83,49 @@ describe('a finger on a row', () => {
     const { recorded } = await openBoard({ trip: 'to_school' });
     await tapRows(1);
     await dragAfter(1, 50);
-    await dragAfter(2, 50);
     expect(recorded()).toEqual(['Child 1 boarded']);
-    expect(screen.queryByText('Absent')).toBeNull();
-
     await dragAfter(1, 200);
     expect(recorded()).toEqual([]);
-    await dragAfter(2, 200);
-    expect(screen.getByText('Absent')).toBeVisible();
   });
 
-  it('marks nobody if it slides along the row, though it may wobble or have company', async () => {
+  it('marks nobody if it flicks the list, or is the second of a tap that closed a sheet', async () => {
     const { recorded } = await openBoard({ trip: 'to_school' });
-    async function touch(child: number, ...moves: [identifier: number, pageX: number][]) {
-      fireEvent(row(child), 'pressIn');
-      for (const [identifier, pageX] of moves) {
-        fireEvent(row(child), 'pressMove', { nativeEvent: { identifier, pageX, pageY: 200 } });
-      }
-      fireEvent.press(row(child));
-      await pass(SHOWN_MS);
-    }
-    await touch(1, [0, 100], [0, 140], [0, 110]);
-    expect(recorded()).toEqual([]);
+    const flick = finger(row(1));
+    await pass(20);
+    fireEvent(list(), 'scrollBeginDrag');
+    await flick.lift();
+    await pass(200);
 
-    await touch(1, [0, 200], [0, 220]);
-    await touch(2, [0, 100], [1, 300]);
-    expect(recorded()).toEqual(['Child 1 boarded', 'Child 2 boarded']);
+    const spot = newSpot();
+    await finger(screen.getByLabelText('Choices for Child 1'), spot).lift();
+    await tap('Close');
+    await finger(row(1), spot).lift();
+    await pass(1000);
+    expect(recorded()).toEqual([]);
   });
 
-  it('keeps its hold beside Android’s scroll, which goes on past the list’s edge', async () => {
+  it('may drift by half a row, beside Android’s scroll and past the list’s edge', async () => {
     await openBoard({ trip: 'to_school' });
-    const scrolls = android ? [getByGestureTestId('scroll')] : [];
-    expect(holdOf(1).config.simultaneousWith ?? []).toEqual(scrolls.map((it) => it.handlerTag));
-    for (const { config } of [holdOf(1), ...scrolls]) {
-      expect(config.shouldCancelWhenOutside).toBe(false);
+    const scrolls = android ? [getByGestureTestId('scroll').handlerTag] : [];
+    for (const { config } of [gestureOf('tap', 1), gestureOf('hold', 1)]) {
+      expect(config).toMatchObject({ maxDist: 32, shouldCancelWhenOutside: false });
+      const beside = config.simultaneousWith.map((other) => other.handlerTag ?? other);
+      expect(beside).toEqual(expect.arrayContaining(scrolls));
     }
   });
 
   it('keeps the board from taking in news until its tap is shown, or it has stayed down', async () => {
     const { attendant } = await openBoard({ trip: 'to_school' });
-    fireEvent(list(), 'touchStart');
+    const tapping = finger(row(1));
     await attendant.mark([2]);
-    fireEvent(list(), 'touchEnd');
-    fireEvent.press(row(1));
+    await tapping.lift();
     await pass(0);
     expect(row(1)).toBeChecked();
     expect(row(2)).not.toBeChecked();
     await pass(SHOWN_MS);
     expect(row(2)).toBeChecked();
 
-    fireEvent(list(), 'touchStart');
+    finger(row(4));
     await attendant.mark([3]);
     await pass(300);
     expect(row(3)).toBeChecked();

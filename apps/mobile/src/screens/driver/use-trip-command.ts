@@ -1,4 +1,4 @@
-import { API_ERRORS } from '@school-transport/types';
+import type { ErrorCode } from '@school-transport/types';
 import { useState } from 'react';
 import type { TripResult } from '../../services/trip-queue';
 import { vibrate } from '../../services/vibration';
@@ -10,7 +10,11 @@ interface TripCommand {
   run(command: Promise<TripResult>): void;
 }
 
-/** Follows a Start, End, Cancel or Resume, which waits only for this phone's storage. */
+export function tripRefusal(code: ErrorCode): string {
+  return strings.driver.tripRefusals[code] ?? strings.common.unexpected;
+}
+
+/** Follows a Start, an End or the like, which waits only for this phone's storage. */
 export function useTripCommand(onDone?: () => void): TripCommand {
   const [failure, setFailure] = useState<string>();
 
@@ -18,7 +22,7 @@ export function useTripCommand(onDone?: () => void): TripCommand {
     if (result.outcome === 'queued' || result.outcome === 'no_effect') return onDone?.();
     vibrate('refused');
     setFailure(
-      result.outcome === 'refused' ? API_ERRORS[result.reason][1] : strings.driver.notStored,
+      result.outcome === 'refused' ? tripRefusal(result.reason) : strings.driver.notStored,
     );
   }
 

@@ -6,33 +6,37 @@ import { strings } from '../../../strings';
 import { useBoard } from '../use-board';
 import type { Alert } from './alerts';
 import { lineOf } from './tap-words';
-import { REMEDIES, useAlerts } from './use-alerts';
+import { useAlerts, useRemedies } from './use-alerts';
 
 const words = strings.alerts;
 
 export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const alerts = useAlerts();
-  const beforeScan = useBoard(({ view }) => view.beforeScan);
-  const [discarding, setDiscarding] = useState(false);
+  const { beforeScan, otherBuses } = useBoard((state) => ({
+    beforeScan: state.view.beforeScan,
+    otherBuses: state.otherBuses,
+  }));
+  const [discarding, setDiscarding] = useState<Alert['riddance']>();
+  const count = discarding === 'discard' ? beforeScan : otherBuses.length;
   const allClear = alerts.length === 0;
   useEffect(() => {
     if (allClear) onClose();
   }, [allClear, onClose]);
 
   function discard(): void {
-    setDiscarding(false);
-    void tripQueue.discardBeforeScan();
+    setDiscarding(undefined);
+    void (discarding === 'discard' ? tripQueue.discardBeforeScan() : tripQueue.dismiss(otherBuses));
   }
 
-  if (discarding && beforeScan > 0) {
+  if (discarding && count > 0) {
     return (
       <ConfirmDialog
         visible
         danger
-        title={words.discardTitle(beforeScan)}
+        title={words.discardTitle(count)}
         message={words.discardHelp}
         confirm={{ label: words.discardConfirm, onPress: discard }}
-        cancel={{ label: words.keep, onPress: () => setDiscarding(false) }}
+        cancel={{ label: words.keep, onPress: () => setDiscarding(undefined) }}
       />
     );
   }
@@ -42,7 +46,7 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
         <AlertDetails
           key={alert.heading ?? alert.help}
           alert={alert}
-          onDiscard={() => setDiscarding(true)}
+          onDiscard={() => setDiscarding(alert.riddance)}
         />
       ))}
     </Sheet>
@@ -58,6 +62,7 @@ interface AlertDetailsProps {
 function AlertDetails({ alert, onDiscard }: AlertDetailsProps): ReactElement {
   const { tone, icon, title, heading, help, lines = [], taps = [], remedies, riddance } = alert;
   const board = useBoard((state) => state.board);
+  const offers = useRemedies();
   const now = tripQueue.now();
   return (
     <View style={styles.alert}>
@@ -66,10 +71,10 @@ function AlertDetails({ alert, onDiscard }: AlertDetailsProps): ReactElement {
         <Button
           key={remedy}
           variant={remedy === 'send' ? 'primary' : 'secondary'}
-          {...REMEDIES[remedy]}
+          {...offers[remedy]}
         />
       ))}
-      {riddance === 'discard' && (
+      {riddance && riddance !== 'dismiss' && (
         <Button variant="secondary" label={words.discard} onPress={onDiscard} />
       )}
       {riddance === 'dismiss' && (

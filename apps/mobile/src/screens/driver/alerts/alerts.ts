@@ -16,7 +16,8 @@ export interface Status {
   detail?: string;
 }
 
-export type Remedy = 'retry' | 'send' | 'dismissUnreadable' | 'dismissNotStored';
+export type Remedy =
+  'retry' | 'send' | 'help' | 'chooseDay' | 'dismissUnreadable' | 'dismissNotStored';
 
 export interface Alert extends Status {
   /** What a tap on the strip does, in place of opening the details. */
@@ -31,7 +32,7 @@ export interface Alert extends Status {
   taps?: Entry[];
   remedies: Remedy[];
   /** How the driver may be rid of `taps`. */
-  riddance?: 'dismiss' | 'discard';
+  riddance?: 'dismiss' | 'discard' | 'discardOtherBuses';
 }
 
 interface Facts extends OpenBoard {
@@ -43,6 +44,37 @@ interface Facts extends OpenBoard {
 const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 const DANGER = { tone: 'danger', icon: 'error' } as const;
+
+function unsentHelp({ view }: Facts): Alert | null {
+  if (!view.help || view.help.state === 'sent') return null;
+  const { unsent: title, unsentHelp: help } = strings.driver.help;
+  return { ...DANGER, title, detail: words.helpDetail, help, oneTap: 'help', remedies: ['help'] };
+}
+
+function unknownDay({ view: { dayQuestion } }: Facts): Alert | null {
+  if (!dayQuestion) return null;
+  return {
+    tone: 'danger',
+    icon: 'clock',
+    title: strings.driver.day.trip,
+    detail: words.whichDayDetail,
+    help: strings.driver.day.tripHelp[dayQuestion.direction],
+    oneTap: 'chooseDay',
+    remedies: ['chooseDay'],
+  };
+}
+
+function oldApp({ updateRequired }: Facts): Alert | null {
+  if (!updateRequired) return null;
+  return {
+    tone: 'danger',
+    icon: 'refresh',
+    title: words.updateRequired,
+    detail: words.updateRequiredDetail,
+    help: words.updateRequiredHelp,
+    remedies: [],
+  };
+}
 
 function failedWrites({ notStored }: Facts): Alert | null {
   const last = notStored.at(-1);
@@ -81,7 +113,8 @@ function refusedTaps(facts: Facts): Alert | null {
   }
   return {
     ...shared,
-    title: words.refusedFor(subjectOf(last, facts.board), taps.length - 1),
+    title:
+      taps.length > 1 ? words.refused(taps.length) : words.refusedFor(subjectOf(last, facts.board)),
     detail: reasonOf(last),
     heading: words.refused(taps.length),
   };
@@ -102,16 +135,18 @@ function refusedEarlier(facts: Facts): Alert | null {
   };
 }
 
-function expiredTaps({ otherBuses: expired }: Facts): Alert | null {
-  if (expired.length === 0) return null;
+function otherBusesTaps({ otherBuses }: Facts): Alert | null {
+  if (otherBuses.length === 0) return null;
   return {
-    ...DANGER,
-    title: words.expired(expired.length),
-    detail: words.expiredDetail,
-    help: words.expiredHelp,
-    taps: expired,
+    tone: 'warning',
+    icon: 'warning',
+    title: words.otherBus(otherBuses.length),
+    detail: words.otherBusDetail,
+    canWait: true,
+    help: words.otherBusHelp,
+    taps: otherBuses,
     remedies: [],
-    riddance: 'dismiss',
+    riddance: 'discardOtherBuses',
   };
 }
 
@@ -167,13 +202,13 @@ function waitingTaps(facts: Facts): Alert | null {
   const title = sendFailing ? words.checkConnection : words.sending(view.waiting);
   // Once the trip is over the driver would put the phone away, and a locked phone sends nothing.
   if (board.trip?.state !== 'in_progress') {
-    const help = words.keepOpenHelp(view.waiting);
+    const help = words.keepOpenHelp;
     const icon = sendFailing ? 'offline' : 'pending';
     return { ...NO_SIGNAL, icon, title, detail: words.keepOpen, help, remedies: ['retry'] };
   }
   if (!sendFailing) return null;
   const detail = words.listAsOf(listTime(facts));
-  const help = words.keepMarking(view.waiting);
+  const help = words.keepMarking;
   return { ...NO_SIGNAL, title, detail, help, remedies: ['retry'] };
 }
 
@@ -181,29 +216,36 @@ function staleList(facts: Facts): Alert | null {
   const { board, view, offline, sendFailing, now } = facts;
   if (sendFailing && view.waiting > 0) return null;
   if (!offline && now - Date.parse(board.serverTime) < STALE_AFTER_MS) return null;
-  const since = listTime(facts);
   return {
     ...NO_SIGNAL,
     title: offline ? words.offline : words.connecting,
-    detail: words.listAsOf(since),
-    help: words.offlineHelp(since),
+    detail: words.listAsOf(listTime(facts)),
+    help: words.offlineHelp,
     remedies: ['retry'],
   };
 }
 
 /** Taps that the school does not have come before those that it has refused. */
 const MOST_URGENT_FIRST = [
+  unsentHelp,
   failedWrites,
+  unknownDay,
+  oldApp,
   unreadableTaps,
   notSavedTaps,
   waitingTaps,
   refusedTaps,
-  expiredTaps,
   refusedBoard,
   staleList,
   refusedEarlier,
+  otherBusesTaps,
 ];
 
+/** These would blame the connection for what an old app causes. */
+const ABOUT_THE_CONNECTION = [waitingTaps, refusedBoard, staleList];
+
 export function alertsOf(facts: Facts): Alert[] {
-  return MOST_URGENT_FIRST.flatMap((check) => check(facts) ?? []);
+  return MOST_URGENT_FIRST.filter(
+    (check) => !(facts.updateRequired && ABOUT_THE_CONNECTION.includes(check)),
+  ).flatMap((check) => check(facts) ?? []);
 }

@@ -1,7 +1,9 @@
 import { claimOf } from '@school-transport/rules';
+import type { ErrorCode } from '@school-transport/types';
 import { when } from '../../../services/school-time';
 import type { Entry, ShownBoard } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 
 const words = strings.alerts;
 
@@ -13,18 +15,19 @@ export function subjectOf(entry: Entry, { students, lists }: ShownBoard): string
   return known.find(({ id }) => id === entry.studentId)?.name ?? words.unknownChild;
 }
 
-export function reasonOf({ reason, message }: Entry): string | undefined {
-  return reason ? strings.driver.refusals[reason] : message;
+export function reasonOf({ reason, code, message }: Entry): string | undefined {
+  if (reason) return strings.driver.refusals[reason];
+  return strings.driver.tripRefusals[code as ErrorCode] ?? message;
 }
 
-function saidBy({ studentId, action }: Entry): string[] {
-  if (studentId === undefined) return [];
+function saidBy({ studentId, action }: Entry): string | undefined {
+  if (studentId === undefined) return undefined;
   const isPlain = action.type === 'undo' || action.type === 'guest';
-  return [words.said[isPlain ? action.type : claimOf(action).kind]];
+  return words.said[isPlain ? action.type : claimOf(action).kind];
 }
 
-/** "Eli Novak (Boarding, 07:42): Not on this bus" */
+/** "Eli Novak · Boarding · 07:42 · Not on this bus" */
 export function lineOf(entry: Entry, board: ShownBoard, now: number): string {
   const time = when(entry.action.at, now, board.school.utcOffsetMinutes);
-  return words.tap(subjectOf(entry, board), [...saidBy(entry), time], reasonOf(entry));
+  return dotted(subjectOf(entry, board), saidBy(entry), time, reasonOf(entry));
 }

@@ -2,18 +2,24 @@ import type { Offer } from '@school-transport/ui';
 import { useNow } from '../../../hooks/use-now';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
+import { useShowDialog } from '../dialogs/dialog-context';
+import { useFeedback } from '../taps/feedback.store';
 import { useBoard } from '../use-board';
 import { alertsOf, type Alert, type Remedy } from './alerts';
-import { useFeedback } from '../taps/feedback.store';
 
 const { dismiss, tryAgain } = strings.common;
 
-export const REMEDIES: Record<Remedy, Offer> = {
-  retry: { label: tryAgain, onPress: () => tripQueue.sync() },
-  send: { label: strings.alerts.send, onPress: () => void tripQueue.sendNotSaved() },
-  dismissUnreadable: { label: dismiss, onPress: () => void tripQueue.dismissUnreadable() },
-  dismissNotStored: { label: dismiss, onPress: () => useFeedback.setState({ notStored: [] }) },
-};
+export function useRemedies(): Record<Remedy, Offer> {
+  const show = useShowDialog();
+  return {
+    retry: { label: tryAgain, onPress: () => tripQueue.sync() },
+    send: { label: strings.alerts.send, onPress: () => void tripQueue.sendNotSaved() },
+    help: { label: strings.driver.help.title, onPress: () => show({ name: 'help' }) },
+    chooseDay: { label: strings.alerts.chooseDay, onPress: () => show({ name: 'tripDay' }) },
+    dismissUnreadable: { label: dismiss, onPress: () => void tripQueue.dismissUnreadable() },
+    dismissNotStored: { label: dismiss, onPress: () => useFeedback.setState({ notStored: [] }) },
+  };
+}
 
 /** All that is wrong just now, the most urgent first. */
 export function useAlerts(): Alert[] {

@@ -3,28 +3,32 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { tripQueue } from '../../../store/trip-queue.store';
 import { AlertsSheet } from '../alerts/AlertsSheet';
 import { runOf } from '../step';
+import { useBoard } from '../use-board';
 import { BoardMenu } from './BoardMenu';
 import { ChildChoices } from './ChildChoices';
+import { TodaySheet, TripDaySheet } from './DaySheets';
 import { DialogContext, type Dialog } from './dialog-context';
-import { DriverNameSheet } from './DriverNameSheet';
+import { DetailsSheet } from './DetailsSheet';
 import { EndTripSheet } from './EndTripSheet';
 import { ExitDialog } from './ExitDialog';
 import { GuestSheet } from './GuestSheet';
-import { CancelTripDialog, ResumeTripDialog } from './TripDialogs';
+import { HelpSheet } from './HelpSheet';
+import { MeetingSheet } from './MeetingSheet';
+import { CancelTripDialog, ResumeTripDialog, WrongWayDialog } from './TripDialogs';
 
-/** Taps from before the scan are offered as the board opens. No other dialog opens by itself. */
+/** Taps from before the scan are offered as the board opens. */
 function openingDialog(): Dialog | null {
-  const { view, otherBuses: expired } = tripQueue.state.getState();
-  return view?.beforeScan || expired.length > 0 ? { name: 'alerts' } : null;
+  return tripQueue.state.getState().view?.beforeScan ? { name: 'alerts' } : null;
 }
 
 const running = (trip: Trip): boolean => trip.state === 'in_progress';
 
 /** The dialogs that are about a trip, and for how long each makes sense. */
-const FITS: Partial<Record<Dialog['name'], (trip: Trip) => boolean>> = {
+const FITS: Partial<Record<Dialog['name'], (trip: Trip, checkDue: boolean) => boolean>> = {
   // Another phone's End without the empty-bus check leaves this phone's check still to be made.
-  end: (trip) => running(trip) || !trip.busCheckedAt,
+  end: (trip, checkDue) => running(trip) || checkDue,
   cancel: running,
+  wrongWay: running,
   guest: running,
   resume: (trip) => !running(trip),
 };
@@ -45,8 +49,18 @@ export function BoardDialogs({ trip, inDoubt, children }: BoardDialogsProps): Re
   const run = trip && runOf(trip);
   const [askedOn, setAskedOn] = useState(run);
   if (askedOn !== run) setAskedOn(run);
+  const checkDue = useBoard(({ view }) => view.busCheckDue);
   const fits = dialog && FITS[dialog.name];
-  if (fits && !(trip && askedOn === run && fits(trip))) show(null);
+  if (fits && !(trip && askedOn === run && fits(trip, checkDue))) show(null);
+
+  // Nothing is sent until the day is known, so that question comes up by itself, once.
+  const needsDay = useBoard(({ view }) => view.dayQuestion !== null);
+  const [askedDay, setAskedDay] = useState(false);
+  if (askedDay !== needsDay && !(needsDay && dialog)) {
+    setAskedDay(needsDay);
+    if (needsDay) show({ name: 'tripDay' });
+  }
+  if (!needsDay && dialog?.name === 'tripDay') show(null);
 
   const name = dialog?.name;
   return (
@@ -55,12 +69,17 @@ export function BoardDialogs({ trip, inDoubt, children }: BoardDialogsProps): Re
       {name === 'menu' && <BoardMenu marking={marking} onClose={close} />}
       {name === 'alerts' && <AlertsSheet onClose={close} />}
       {name === 'exit' && <ExitDialog onClose={close} />}
-      {name === 'driverName' && <DriverNameSheet onClose={close} />}
+      {name === 'help' && <HelpSheet onClose={close} />}
+      {name === 'details' && <DetailsSheet onClose={close} />}
+      {name === 'today' && <TodaySheet onClose={close} />}
+      {name === 'tripDay' && <TripDaySheet onClose={close} />}
+      {name === 'wrongWay' && trip && <WrongWayDialog trip={trip} onClose={close} />}
       {name === 'cancel' && <CancelTripDialog onClose={close} />}
       {name === 'resume' && <ResumeTripDialog onClose={close} />}
       {name === 'end' && trip && <EndTripSheet trip={trip} editable={marking} onClose={close} />}
       {dialog?.name === 'guest' && marking && <GuestSheet typed={dialog.typed} onClose={close} />}
       {marking && <ChildChoices direction={trip.direction} />}
+      {marking && <MeetingSheet />}
     </DialogContext>
   );
 }

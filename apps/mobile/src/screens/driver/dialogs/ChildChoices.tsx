@@ -6,57 +6,68 @@ import {
   type RecordKind,
   type Student,
 } from '@school-transport/types';
-import { ListRow, Notice, Sheet, space, Text } from '@school-transport/ui';
-import { useEffect, useState, type ReactElement } from 'react';
+import { ListRow, Sheet, space, Text } from '@school-transport/ui';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TapResult } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { tagOf } from '../child-words';
+import { ChildNotes } from '../ChildNotes';
 import { STATUS_LOOKS } from '../list/row-look';
-import { dutyAt, KIND_BEHIND } from '../step';
-import { closeChoices, useFeedback } from '../taps/feedback.store';
-import { recordChild, refusalInFull, undoChild } from '../taps/row-taps';
+import { dutyAt, isPlanned, KIND_BEHIND } from '../step';
+import { FailureNotice } from '../taps/FailureNotice';
+import { askWhoMet, closeChoices, useFeedback, type Failure } from '../taps/feedback.store';
+import { needsMeeting, recordChild, undoChild } from '../taps/row-taps';
 import { useBoard } from '../use-board';
 
 const { choices: words, status: statusWords } = strings.driver;
 
 /** The mark that the child is waiting for, and then what else a driver may say of them. */
-function choicesFor(direction: Direction, status: ChildStatus): RecordKind[] {
+function choicesFor(direction: Direction, status: ChildStatus, rodeIn: boolean): RecordKind[] {
   const marks = markKindSchema.options.filter((kind) => {
     const duty = dutyAt(kind, status);
     const open = duty === 'due' || (kind === 'boarded' && duty === 'excused');
     return open && fitsDirection(kind, direction);
   });
-  return [...marks, ...explanationsFor(direction, status)];
+  // A child who came to school today is not absent.
+  const reasons = explanationsFor(direction, status).filter((kind) => !rodeIn || kind !== 'absent');
+  return [...marks, ...reasons];
 }
 
 /** Everything that can be said of one child, above whichever sheet named them. */
 export function ChildChoices({ direction }: { direction: Direction }): ReactElement | null {
   const choosing = useFeedback((feedback) => feedback.choosing);
-  useEffect(() => closeChoices, []);
   return choosing && <ChoicesSheet key={choosing.student.id} {...choosing} direction={direction} />;
 }
 
 interface ChoicesSheetProps {
   student: Student;
   direction: Direction;
-  refusal?: string;
+  failure?: Failure;
 }
 
-function ChoicesSheet({ student, direction, refusal }: ChoicesSheetProps): ReactElement {
-  const status = useBoard(({ view }) => view.children.get(student.id)?.status ?? 'not_marked');
+function ChoicesSheet({ student, direction, failure }: ChoicesSheetProps): ReactElement {
+  const child = useBoard(({ view }) => view.children.get(student.id));
+  const status = child?.status ?? 'not_marked';
+  const planned = !!child && isPlanned(child);
+  const rodeIn = useBoard(
+    ({ board }) => direction === 'from_school' && board.rodeInIds.includes(student.id),
+  );
   // Another phone's mark must not put a different choice under the finger. The rules refuse one
   // that no longer fits, and only then are the choices laid out again.
-  const [seen, setSeen] = useState({ status, failure: refusal, undoable: !refusal });
-  const undoKind = seen.undoable ? KIND_BEHIND[seen.status] : undefined;
+  const [seen, setSeen] = useState({ status, planned, rodeIn, failure });
+  const undoKind = failure || seen.planned ? undefined : KIND_BEHIND[seen.status];
 
   async function finish(action: Promise<TapResult>): Promise<void> {
     const result = await action;
     if (result.outcome === 'queued' || result.outcome === 'no_effect') return closeChoices();
-    const failure =
-      result.outcome === 'refused' ? refusalInFull(result.reason) : strings.driver.notStored;
-    setSeen({ ...seen, status, failure });
+    setSeen({ status, planned, rodeIn, failure: result });
+  }
+
+  function choose(kind: RecordKind): void {
+    if (needsMeeting(student, kind)) askWhoMet(student);
+    else void finish(recordChild(student, kind));
   }
 
   return (
@@ -69,12 +80,17 @@ function ChoicesSheet({ student, direction, refusal }: ChoicesSheetProps): React
     >
       <View style={styles.about}>
         <Text variant="label" ink="quiet">
-          {dotted(statusWords[status], tagOf(student), student.stopName)}
+          {dotted(
+            statusWords[status],
+            planned && strings.driver.notes.planned,
+            tagOf(student),
+            student.stopName,
+          )}
         </Text>
-        {student.note ? <Notice tone="warning" icon="note" message={student.note} /> : null}
-        {seen.failure && <Notice tone="danger" message={seen.failure} />}
+        <ChildNotes student={student} />
+        {seen.failure && <FailureNotice failure={seen.failure} />}
       </View>
-      {choicesFor(direction, seen.status).map((kind) => (
+      {choicesFor(direction, seen.status, seen.rodeIn).map((kind) => (
         <ListRow
           key={kind}
           divided
@@ -82,7 +98,7 @@ function ChoicesSheet({ student, direction, refusal }: ChoicesSheetProps): React
           tone={STATUS_LOOKS[kind].tone}
           title={statusWords[kind]}
           trailing={false}
-          onPress={() => void finish(recordChild(student, kind))}
+          onPress={() => choose(kind)}
         />
       ))}
       {undoKind && (
@@ -90,7 +106,11 @@ function ChoicesSheet({ student, direction, refusal }: ChoicesSheetProps): React
           divided
           icon="undo"
           tone="neutral"
-          title={words.undo(statusWords[undoKind])}
+          title={
+            student.guest && undoKind === 'boarded'
+              ? words.removeGuest
+              : words.undo(statusWords[undoKind])
+          }
           trailing={false}
           onPress={() => void finish(undoChild(student, undoKind))}
         />

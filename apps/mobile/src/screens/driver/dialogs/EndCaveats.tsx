@@ -1,48 +1,39 @@
-import { otherPhonesOn } from '@school-transport/rules';
-import type { Trip } from '@school-transport/types';
-import { Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useNow } from '../../../hooks/use-now';
 import { when } from '../../../services/school-time';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
+import type { Status } from '../alerts/alerts';
 import { useAlerts } from '../alerts/use-alerts';
+import { otherPhoneWarning } from '../other-phones';
+import { SpokenStrip } from '../StatusStrip';
 import { useBoard } from '../use-board';
 import { useShowDialog } from './dialog-context';
 
-const words = strings.driver.end;
+const words = strings.driver.otherPhone;
 
 /** What the driver should know before trusting the summary. The sheet covers the status strip. */
-export function EndCaveats({ trip }: { trip: Trip }): ReactElement {
+export function EndCaveats(): ReactElement {
   const show = useShowDialog();
-  const now = useNow(tripQueue);
   // Ending the trip sends the taps that were only waiting for the driver's word.
   const fault = useAlerts().find(({ tone, oneTap }) => tone === 'danger' && oneTap !== 'send');
-  const { offlineSince, otherPhoneSilent, canCancel } = useBoard(({ board, view, offline }) => ({
-    offlineSince: offline && when(board.serverTime, now, board.school.utcOffsetMinutes),
-    otherPhoneSilent: otherPhonesOn(trip, board.otherPhones, now).isSilent,
-    canCancel: view.canCancel,
-  }));
-  const details = { label: words.details, onPress: () => show({ name: 'alerts' }) };
-  const cancel = { label: strings.driver.cancel.confirm, onPress: () => show({ name: 'cancel' }) };
+  const action = { label: strings.driver.end.details, onPress: () => show({ name: 'alerts' }) };
   return (
     <>
-      {fault && (
-        <Notice
-          tone="danger"
-          title={fault.title}
-          message={fault.detail ?? fault.help}
-          action={details}
-        />
-      )}
-      {offlineSince ? (
-        <Notice tone="warning" icon="offline" message={words.offline(offlineSince)} />
-      ) : (
-        otherPhoneSilent && (
-          <Notice tone="warning" icon="offline" message={words.otherPhoneSilent} />
-        )
-      )}
-      {canCancel && <Notice message={words.noMarks} action={cancel} />}
+      {fault && <SpokenStrip wraps message={{ ...fault, action }} />}
+      <OtherPhones />
     </>
   );
+}
+
+/** Warns that another phone may have taps that this one has not seen. */
+export function OtherPhones(): ReactElement | null {
+  const now = useNow(tripQueue);
+  const warning = useBoard((state): Status | undefined => {
+    const { board, offline } = state;
+    if (!offline) return otherPhoneWarning(state);
+    const title = words.offline(when(board.serverTime, now, board.school.utcOffsetMinutes));
+    return { tone: 'warning', icon: 'offline', title, detail: words.offlineHelp };
+  });
+  return warning ? <SpokenStrip wraps message={warning} /> : null;
 }

@@ -1,4 +1,4 @@
-import { gapCounts } from '@school-transport/rules';
+import { defaultDirection, gapCounts } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import {
   Button,
@@ -17,10 +17,12 @@ import { strings } from '../../../strings';
 import { TripSummary } from '../TripSummary';
 import { useBoard } from '../use-board';
 import { useTripCommand } from '../use-trip-command';
-import { DriverNameSheet } from './DriverNameSheet';
+import { useShortScreen } from '../use-short-screen';
+import { DetailsSheet } from './DetailsSheet';
+import { useShowDialog } from './dialog-context';
 import { EndCaveats } from './EndCaveats';
 
-const words = strings.driver.end;
+const { end: words, wrongWay, cancel } = strings.driver;
 
 interface EndTripSheetProps {
   trip: Trip;
@@ -41,35 +43,45 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   );
   const largeText = useLargeText();
   const ended = trip.state !== 'in_progress';
+  const short = useShortScreen();
+  const looksMistaken = useBoard(
+    ({ board, view }) =>
+      view.canCancel ||
+      trip.direction !==
+        defaultDirection(Date.parse(trip.startedAt), board.school.utcOffsetMinutes),
+  );
   useEffect(() => tripQueue.sync(), []);
 
   const variant = stillOnBus > 0 ? 'danger' : neverMarked > 0 ? 'secondary' : 'primary';
+  const waysOut = !ended && <WaysOut />;
+  const whoIsTold = (
+    <Text variant="caption" ink="quiet" centered>
+      {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
+    </Text>
+  );
   const footer = (
     <>
       <View style={styles.rule} />
       {end.failure && <Notice tone="danger" message={end.failure} />}
-      <Button
-        small
-        variant="quiet"
-        icon="account"
-        label={driverName ? words.checkedBy(driverName) : words.addName}
-        onPress={() => setNaming(true)}
-        style={styles.name}
-      />
       <CheckRow label={words.busIsEmpty} checked={busChecked} onChange={setBusChecked} />
-      <Text variant="caption" ink="quiet" centered>
-        {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
-      </Text>
+      {!short && whoIsTold}
       {/* The way back lies where End trip was, so a second tap there ends nothing. */}
       <View style={[styles.answers, !largeText && styles.sideBySide]}>
         <Button
+          small={short}
           label={ended ? words.recordCheck : words.confirm}
           variant={ended ? 'primary' : variant}
           disabled={ended && !busChecked}
           onPress={() => end.run(tripQueue.end(busChecked))}
           style={styles.answer}
         />
-        <Button label={words.notYet} variant="quiet" onPress={onClose} style={styles.answer} />
+        <Button
+          small={short}
+          label={words.notYet}
+          variant="quiet"
+          onPress={onClose}
+          style={styles.answer}
+        />
       </View>
     </>
   );
@@ -82,15 +94,39 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
         onClose={onClose}
         footer={footer}
       >
-        {ended ? (
-          <Notice tone="warning" message={words.endedUnchecked} />
-        ) : (
-          <EndCaveats trip={trip} />
-        )}
-        <TripSummary direction={trip.direction} editable={editable} />
+        <View style={styles.content}>
+          {ended ? <Notice tone="warning" message={words.endedUnchecked} /> : <EndCaveats />}
+          {looksMistaken && waysOut}
+          <TripSummary direction={trip.direction} editable={editable} />
+          {!looksMistaken && waysOut}
+          <Button
+            small
+            variant="quiet"
+            icon="account"
+            label={driverName ? words.checkedBy(driverName) : words.addName}
+            onPress={() => setNaming(true)}
+          />
+          {short && whoIsTold}
+        </View>
       </Sheet>
-      {naming && <DriverNameSheet onClose={() => setNaming(false)} />}
+      {naming && <DetailsSheet onClose={() => setNaming(false)} />}
     </>
+  );
+}
+
+/** For a trip that should not have been started, which an End would put on record as run. */
+function WaysOut(): ReactElement {
+  const styles = useStyles();
+  const show = useShowDialog();
+  const canCancel = useBoard(({ view }) => view.canCancel);
+  const look = { small: true, variant: 'secondary', style: styles.wayOut } as const;
+  return (
+    <View style={styles.waysOut}>
+      <Button {...look} label={wrongWay.title} onPress={() => show({ name: 'wrongWay' })} />
+      {canCancel && (
+        <Button {...look} label={cancel.confirm} onPress={() => show({ name: 'cancel' })} />
+      )}
+    </View>
   );
 }
 
@@ -101,7 +137,9 @@ const useStyles = themedStyles((colors) => ({
     marginHorizontal: -space.lg,
     backgroundColor: colors.hairline,
   },
-  name: { marginVertical: -space.xs },
+  content: { gap: space.xs },
+  waysOut: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wayOut: { flexGrow: 1, paddingHorizontal: space.sm },
   answers: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
   answer: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },

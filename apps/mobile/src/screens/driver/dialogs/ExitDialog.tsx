@@ -12,8 +12,10 @@ export function exitWarnings(state: OpenBoard): string[] {
   const { board, view } = state;
   const unsent = countUnsent(state);
   const aboard = countDuties('dropped', view.children.values()).due;
+  const running = board.trip?.state === 'in_progress';
   return [
-    ...(board.trip?.state === 'in_progress' ? [words.running(aboard)] : []),
+    ...(running ? [words.running] : []),
+    ...(running && aboard > 0 ? [words.aboard(aboard)] : []),
     ...(unsent > 0 ? [words.unsent(unsent)] : []),
   ];
 }

@@ -1,20 +1,19 @@
-import { searchKey } from '@school-transport/rules';
 import { typedNameSchema } from '@school-transport/types';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { useServerForm } from '../../../forms/use-server-form';
+import { Button, Sheet } from '@school-transport/ui';
+import { useRef, useState, type ReactElement } from 'react';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
-import { flash, useFeedback } from '../taps/feedback.store';
-import { refusalInFull } from '../taps/row-taps';
+import { searchChildren } from '../list/search';
+import { FailureNotice } from '../taps/FailureNotice';
+import { flash, tellOfRecord, useFeedback, type Failure } from '../taps/feedback.store';
 import { useBoard } from '../use-board';
-import { NameSheet } from './NameSheet';
+import { NameField } from './NameField';
 
 const words = strings.driver.guest;
 
-const guestSchema = z.object({ name: typedNameSchema });
+/** Fewer letters than this match half the bus. */
+const TELLING_LENGTH = 3;
 
 interface GuestSheetProps {
   /** What the driver searched for and did not find. */
@@ -23,14 +22,13 @@ interface GuestSheetProps {
 }
 
 export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
-  const form = useServerForm({
-    schema: guestSchema,
-    defaultValues: { name: typed ?? useFeedback.getState().guestDraft },
-    send: add,
-  });
-  const key = searchKey(useWatch({ control: form.control, name: 'name' }));
-  const namesake = useBoard(({ board }) =>
-    board.students.find(({ name }) => searchKey(name) === key),
+  const [text, setText] = useState(() => typed ?? useFeedback.getState().guestDraft);
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState<Failure>();
+  const adding = useRef(false);
+  const name = typedNameSchema.safeParse(text).data;
+  const namesake = useBoard(
+    ({ board }) => text.length >= TELLING_LENGTH && searchChildren(board.students, text)[0]?.name,
   );
 
   function close(guestDraft: string): void {
@@ -38,24 +36,43 @@ export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
     onClose();
   }
 
-  async function add({ name }: { name: string }): Promise<void> {
+  async function add(): Promise<void> {
+    setTried(true);
+    if (!name || adding.current) return;
+    adding.current = true;
     const result = await tripQueue.addGuest(name);
-    vibrate(result.outcome === 'queued' ? 'marked' : 'refused');
-    if (result.outcome === 'queued') {
-      flash({ tone: 'done', icon: 'guest', title: name, detail: words.added });
-      return close('');
+    if (result.outcome === 'refused' || result.outcome === 'not_stored') {
+      adding.current = false;
+      vibrate('refused');
+      return setFailure(result);
     }
-    const message =
-      result.outcome === 'refused' ? refusalInFull(result.reason) : strings.driver.notStored;
-    form.setError('root', { message });
+    vibrate('marked');
+    tellOfRecord({ id: '', name }, 'boarded');
+    flash({ tone: 'done', icon: 'guest', title: name, detail: words.added });
+    close('');
   }
 
   return (
-    <NameSheet
-      form={form}
-      words={words}
-      hint={namesake ? words.namesake(namesake.name) : words.hint}
-      onClose={() => close(form.getValues('name'))}
-    />
+    <Sheet
+      visible
+      title={words.title}
+      closeLabel={strings.common.close}
+      onClose={() => close(text)}
+      footer={
+        <>
+          {failure && <FailureNotice failure={failure} />}
+          <Button label={words.submit} onPress={() => void add()} />
+        </>
+      }
+    >
+      <NameField
+        label={words.label}
+        hint={namesake ? words.namesake(namesake) : words.hint}
+        error={tried && !name ? words.noName : undefined}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => void add()}
+      />
+    </Sheet>
   );
 }

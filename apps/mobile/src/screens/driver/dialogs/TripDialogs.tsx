@@ -1,9 +1,13 @@
-import { ConfirmDialog, Notice } from '@school-transport/ui';
-import type { ReactElement } from 'react';
+import type { Trip } from '@school-transport/types';
+import { ConfirmDialog, Notice, Sheet } from '@school-transport/ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { TripResult } from '../../../services/trip-queue';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
-import { useTripCommand } from '../use-trip-command';
+import { rememberStep } from '../habits.store';
+import { useBoard } from '../use-board';
+import { tripRefusal, useTripCommand } from '../use-trip-command';
+import { OtherPhones } from './EndCaveats';
 
 interface DialogProps {
   onClose: () => void;
@@ -13,9 +17,10 @@ interface TripDialogProps extends DialogProps {
   words: { title: string; message: string; confirm: string; keep: string };
   danger?: boolean;
   command: () => Promise<TripResult>;
+  children?: ReactNode;
 }
 
-function TripDialog({ words, danger, command, onClose }: TripDialogProps): ReactElement {
+function TripDialog({ words, danger, command, onClose, children }: TripDialogProps): ReactElement {
   const { failure, run } = useTripCommand(onClose);
   return (
     <ConfirmDialog
@@ -26,6 +31,7 @@ function TripDialog({ words, danger, command, onClose }: TripDialogProps): React
       confirm={{ label: words.confirm, onPress: () => run(command()) }}
       cancel={{ label: words.keep, onPress: onClose }}
     >
+      {children}
       {failure && <Notice tone="danger" message={failure} />}
     </ConfirmDialog>
   );
@@ -33,7 +39,37 @@ function TripDialog({ words, danger, command, onClose }: TripDialogProps): React
 
 export function CancelTripDialog({ onClose }: DialogProps): ReactElement {
   const words = strings.driver.cancel;
-  return <TripDialog danger words={words} command={() => tripQueue.cancel()} onClose={onClose} />;
+  useEffect(() => tripQueue.sync(), []);
+  return (
+    <TripDialog danger words={words} command={() => tripQueue.cancel()} onClose={onClose}>
+      <OtherPhones />
+    </TripDialog>
+  );
+}
+
+export function WrongWayDialog({ trip, onClose }: DialogProps & { trip: Trip }): ReactElement {
+  const { wrongWay } = strings.driver;
+  const refusal = useBoard(({ view }) => view.switchRefusal);
+  useEffect(() => tripQueue.sync(), []);
+  if (refusal) {
+    return (
+      <Sheet visible title={wrongWay.title} closeLabel={strings.common.close} onClose={onClose}>
+        <Notice tone="warning" message={tripRefusal(refusal)} />
+      </Sheet>
+    );
+  }
+
+  function change(): Promise<TripResult> {
+    rememberStep(null);
+    return tripQueue.switchDirection();
+  }
+
+  const confirm = wrongWay.confirm[trip.direction === 'to_school' ? 'from_school' : 'to_school'];
+  return (
+    <TripDialog words={{ ...wrongWay, confirm }} command={change} onClose={onClose}>
+      <OtherPhones />
+    </TripDialog>
+  );
 }
 
 export function ResumeTripDialog({ onClose }: DialogProps): ReactElement {

@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 
 export type Dialog =
-  | { name: 'menu' | 'alerts' | 'end' | 'cancel' | 'resume' | 'exit' | 'driverName' }
+  | { name: 'menu' | 'alerts' | 'help' | 'details' | 'exit' | 'today' | 'tripDay' }
+  | { name: 'end' | 'cancel' | 'resume' | 'wrongWay' }
   | { name: 'guest'; typed?: string };
 
 /** Shows one dialog in place of any other, or none. */

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { strings } from '../../../strings';
 import { useShowDialog } from '../dialogs/dialog-context';
 import { useBoard } from '../use-board';
+import { useShortScreen } from '../use-short-screen';
 
 interface HeroTitleProps {
   /** Follows the bus number. */
@@ -22,7 +23,8 @@ interface HeroTitleProps {
 }
 
 export function HeroFrame({ children }: { children: ReactNode }): ReactElement {
-  return <HeroCard style={useStyles().card}>{children}</HeroCard>;
+  const styles = useStyles();
+  return <HeroCard style={[styles.card, useShortScreen() && styles.short]}>{children}</HeroCard>;
 }
 
 export function HeroTitle({ subject, unexpected }: HeroTitleProps): ReactElement {
@@ -62,6 +64,12 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.sm - 2,
     paddingBottom: space.sm,
   },
+  short: {
+    marginVertical: 2,
+    paddingTop: space.xs,
+    paddingBottom: space.xs,
+    borderRadius: radii.card,
+  },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   bus: { flexShrink: 0, maxWidth: '45%' },
   subject: {
@@ -75,8 +83,8 @@ const useStyles = themedStyles((colors) => ({
   // The button keeps its full size, and overhangs the line that it ends.
   menu: {
     width: sizes.target,
-    marginLeft: 'auto',
-    marginRight: -space.md,
+    marginStart: 'auto',
+    marginEnd: -space.md,
     marginVertical: -10,
     zIndex: 1,
   },

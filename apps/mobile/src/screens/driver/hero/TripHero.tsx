@@ -16,6 +16,7 @@ import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import type { Step } from '../step';
 import { useBoard } from '../use-board';
+import { useShortScreen } from '../use-short-screen';
 import { heroWords, unsentWords, type HeroWords } from './hero-words';
 import { HeroFrame, HeroTitle } from './HeroFrame';
 
@@ -47,38 +48,70 @@ export function TripHero({ otherDay, ...count }: TripHeroProps): ReactElement {
 }
 
 function Count({ trip, step, slim }: CountProps): ReactElement {
-  const styles = useStyles();
   const words = useBoard((state) => heroWords(trip, step, state));
   const unsent = useBoard(unsentWords);
-  const { allAccountedFor, spoken, share } = words;
-  const caption = (useShortLines() && words.brief) || words.caption;
+  const short = useShortScreen();
+  const caption = ((useShortLines() || short) && words.brief) || words.caption;
+  const parts = trip
+    ? { ...words, caption, unsent }
+    : { ...words, caption: dotted(caption, ...unsent), unsent: [] };
   return (
     <Announced
       accessible
       role="status"
-      message={spoken}
-      aria-label={[spoken, ...unsent].join(', ')}
+      message={words.spoken}
+      aria-label={[words.spoken, ...unsent].join(', ')}
       testID="trip-count"
     >
-      <Figures {...words} unsent={trip ? unsent : []} />
-      {!slim && (
-        <View style={styles.check}>
-          {allAccountedFor && <Icon solid name="done" ink="onHero" size={18} />}
-          <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.shrink}>
-            {trip ? caption : dotted(caption, ...unsent)}
-          </Text>
-        </View>
-      )}
-      {!slim && trip && (
-        <View style={styles.track}>
-          <View testID="progress" style={[styles.bar, { width: `${share * 100}%` }]} />
-        </View>
-      )}
+      {short || slim ? <ShortCount {...parts} /> : <FullCount {...parts} bar={trip !== null} />}
     </Announced>
   );
 }
 
-function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[] }): ReactElement {
+type CountParts = HeroWords & { unsent: string[] };
+
+/** One line high, for a short screen or one that the keyboard shares. */
+function ShortCount({ count, unit, boarded, caption, unsent }: CountParts): ReactElement {
+  const styles = useStyles();
+  const beside = unsent.length > 0 ? ` · ${dotted(...unsent)}` : ` ${boarded?.sentence ?? unit}`;
+  return (
+    <View style={[styles.figures, styles.spaced]}>
+      <Text variant="figure" ink="onHero" numberOfLines={1} style={styles.digits}>
+        {count}
+      </Text>
+      <View style={styles.shrink}>
+        {[beside, ` ${caption}`].map((line, index) => (
+          <Text key={index} variant="tool" ink="onHero" numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function FullCount({ bar, ...parts }: CountParts & { bar: boolean }): ReactElement {
+  const styles = useStyles();
+  const { allAccountedFor, caption, share } = parts;
+  return (
+    <>
+      <Figures {...parts} />
+      <View style={styles.check}>
+        {allAccountedFor && <Icon solid name="done" ink="onHero" size={18} />}
+        <Text variant="compact" ink="onHero" numberOfLines={1} style={styles.shrink}>
+          {caption}
+        </Text>
+      </View>
+      {bar && (
+        <View style={styles.track}>
+          <View testID="progress" style={[styles.bar, { width: `${share * 100}%` }]} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function Figures({ count, unit, boarded, unsent }: CountParts): ReactElement {
   const styles = useStyles();
   // As tall as the large counter, so that the step switch stays under the finger.
   const figures = [styles.figures, { minHeight: useLargeText() ? 69 : 60 }];
@@ -108,7 +141,7 @@ function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[
       </View>
       <View style={styles.digits}>
         <Text variant="figure" ink="onHero" numberOfLines={1}>
-          {`${boarded} `}
+          {`${boarded.figure} `}
         </Text>
         <Text variant="tool" ink="onHero" numberOfLines={1}>
           {strings.driver.hero.boarded}
@@ -120,6 +153,7 @@ function Figures({ count, unit, boarded, unsent }: HeroWords & { unsent: string[
 
 const useStyles = themedStyles((colors) => ({
   figures: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  spaced: { gap: space.sm },
   pair: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
   counter: { flexShrink: 1, alignItems: 'flex-end' },
   digits: { flexShrink: 0 },

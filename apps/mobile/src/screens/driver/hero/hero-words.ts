@@ -3,6 +3,7 @@ import type { Tally, Trip } from '@school-transport/types';
 import { timeOfDay } from '../../../services/school-time';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { otherPhoneWarning } from '../other-phones';
 import type { Step } from '../step';
 import type { OpenBoard } from '../use-board';
 
@@ -13,7 +14,7 @@ export interface HeroWords {
   /** What is being counted. */
   unit: string;
   /** While children board from school: how many have, such as "6 of 20". */
-  boarded?: string;
+  boarded?: { figure: string; sentence: string };
   /** The driver's check: who is left, or that nobody is. */
   caption: string;
   /** The caption for a short line, which must still say who is left. */
@@ -26,27 +27,33 @@ export interface HeroWords {
 
 type Check = Pick<HeroWords, 'caption' | 'brief' | 'allAccountedFor' | 'share'>;
 
-function boardingCheck({ direction }: Trip, counts: Tally): Check {
+type AllMarked = Pick<Check, 'caption' | 'allAccountedFor'>;
+
+/** What to say when this phone's list has nobody left. */
+export function allMarked(state: OpenBoard): AllMarked {
+  return otherPhoneWarning(state)
+    ? { caption: words.markedHere, allAccountedFor: false }
+    : { caption: words.accountedFor, allAccountedFor: true };
+}
+
+function boardingCheck({ direction }: Trip, counts: Tally, all: AllMarked): Check {
   const { total, notRiding, leftEarly } = counts;
   const toGo = gapCounts(direction, counts).neverMarked;
   const share = total === 0 ? 0 : 1 - toGo / total;
   const gone = leftEarly > 0 && words.leftEarly(leftEarly);
-  if (toGo === 0) {
-    const brief = words.accountedFor;
-    return { caption: dotted(brief, gone), brief, allAccountedFor: true, share };
-  }
+  if (toGo === 0) return { ...all, caption: dotted(all.caption, gone), brief: all.caption, share };
   const away = notRiding > 0 && words.notRiding(notRiding);
   const left = gone || away ? words.toGo(toGo) : words.toBoard(toGo);
   const brief = dotted(away || gone, left);
   return { caption: dotted(gone, away, left), brief, allAccountedFor: false, share };
 }
 
-function dropOffCheck({ direction }: Trip, counts: Tally): Check {
+function dropOffCheck({ direction }: Trip, counts: Tally, all: AllMarked): Check {
   const { stillOnBus, neverMarked } = gapCounts(direction, counts);
   const share = counts.boarded === 0 ? 0 : 1 - stillOnBus / counts.boarded;
   if (neverMarked === 0) {
-    const caption = stillOnBus === 0 ? words.accountedFor : words.stillOnBus(stillOnBus);
-    return { caption, allAccountedFor: stillOnBus === 0, share };
+    if (stillOnBus === 0) return { ...all, share };
+    return { caption: words.stillOnBus(stillOnBus), allAccountedFor: false, share };
   }
   const unmarked = words.notMarked(neverMarked);
   const caption = dotted(words.stillOnBus(stillOnBus), unmarked);
@@ -54,12 +61,13 @@ function dropOffCheck({ direction }: Trip, counts: Tally): Check {
   return { caption, brief, allAccountedFor: false, share };
 }
 
-function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
+function checkOf(trip: Trip, step: Step, state: OpenBoard): Check {
+  const { board, view } = state;
   // Once drops have begun, a full bus is no longer everyone accounted for, whatever the step.
   const isPastBoarding =
     view.counts.dropped > 0 && gapCounts(trip.direction, view.counts).neverMarked === 0;
   const boarding = trip.direction === 'to_school' || (step === 'boarded' && !isPastBoarding);
-  const check = (boarding ? boardingCheck : dropOffCheck)(trip, view.counts);
+  const check = (boarding ? boardingCheck : dropOffCheck)(trip, view.counts, allMarked(state));
   if (!trip.endedAt) return check;
   const caption = words.endedAt(timeOfDay(trip.endedAt, board.school.utcOffsetMinutes));
   const ended = { caption, allAccountedFor: false, share: check.share };
@@ -70,9 +78,9 @@ function checkOf(trip: Trip, step: Step, { board, view }: OpenBoard): Check {
   return { ...ended, caption: dotted(caption, gap), brief: dotted(words.ended, gap) };
 }
 
-function unitOf({ direction, state }: Trip): string {
-  if (direction === 'from_school') return words.dropped;
-  return state === 'in_progress' ? words.onBoard : words.boarded;
+function unitOf({ direction, state }: Trip): 'onBoard' | 'boarded' | 'dropped' {
+  if (direction === 'from_school') return 'dropped';
+  return state === 'in_progress' ? 'onBoard' : 'boarded';
 }
 
 export function heroWords(trip: Trip | null, step: Step, state: OpenBoard): HeroWords {
@@ -91,12 +99,17 @@ export function heroWords(trip: Trip | null, step: Step, state: OpenBoard): Hero
   const unit = unitOf(trip);
   const check = checkOf(trip, step, state);
   const boardingHome = step === 'boarded' && trip.direction === 'from_school';
-  const boarded = boardingHome ? words.outOf(counts.boarded, counts.total) : undefined;
-  const spokenCount = boarded ? `${boarded} ${words.boarded}` : `${words.outOf(done, of)} ${unit}`;
+  const boarded = boardingHome
+    ? {
+        figure: words.outOf(counts.boarded, counts.total),
+        sentence: words.boardedOf(counts.boarded, counts.total),
+      }
+    : undefined;
+  const spokenCount = boarded?.sentence ?? words[`${unit}Of`](done, of);
   return {
     ...check,
     count: `${done}/${of}`,
-    unit,
+    unit: words[unit],
     boarded,
     spoken: `${spokenCount}, ${check.caption}`,
   };

@@ -11,15 +11,14 @@ import {
   type RefObject,
 } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { fingerDown, fingerUp } from '../../../services/lull';
 import { strings } from '../../../strings';
 import type { Step } from '../step';
+import { ListMotion } from '../touch/press';
+import { renderScroll } from '../touch/shared-scroll';
 import { ChildRow } from './ChildRow';
 import { GroupHeader } from './GroupHeader';
 import { linesOf, type Line } from './lines';
-import { NoRows } from './NoRows';
-import { sharedScroll } from './shared-scroll';
-import { ListMotion } from './touch-guard';
+import { AddTypedGuest, NoRows } from './NoRows';
 import { useKeptPlace, type KeptPlace } from './use-kept-place';
 import { useSteadyRows, type RowChoice } from './use-steady-rows';
 
@@ -70,9 +69,10 @@ const typeOf = ({ type }: Line): string => type;
 function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): ReactElement {
   const { step, search, remainingOnly, alphabetical } = choice;
   const [motion] = useState(() => new ListMotion());
-  const [scroll] = useState(sharedScroll);
   const { seats, untidy } = useSteadyRows(choice);
-  const lines = useMemo(() => linesOf(seats, alphabetical), [seats, alphabetical]);
+  const typed = search.trim();
+  const ungrouped = alphabetical || typed !== '';
+  const lines = useMemo(() => linesOf(seats, ungrouped), [seats, ungrouped]);
   const headers = useMemo(
     () => lines.flatMap(({ type }, index) => (type === 'header' ? [index] : [])),
     [lines],
@@ -85,8 +85,8 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
         <ChildRow
           student={item.student}
           underStop={item.underStop}
-          scroll={scroll?.gesture}
-          {...{ step, direction, motion }}
+          list={motion}
+          {...{ step, direction }}
         />
       ) : (
         <GroupHeader
@@ -96,9 +96,9 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
           {...{ step, direction }}
         />
       ),
-    [step, direction, motion, scroll],
+    [step, direction, motion],
   );
-  if (lines.length === 0) return <NoRows search={search} />;
+  if (lines.length === 0) return <NoRows typed={typed} />;
   return (
     <FlashList
       ref={list}
@@ -113,10 +113,8 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       {...opening}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      renderScrollComponent={scroll?.render}
+      renderScrollComponent={renderScroll}
       scrollEventThrottle={16}
-      onTouchStart={fingerDown}
-      onTouchEnd={fingerUp}
       onTouchMove={motion.pushed}
       onScrollBeginDrag={motion.grabbed}
       onScrollEndDrag={motion.pushed}
@@ -126,6 +124,7 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       }}
       ListFooterComponent={
         <View style={[styles.foot, { paddingBottom: clearance }]}>
+          {typed !== '' && <AddTypedGuest typed={typed} />}
           {(remainingOnly || untidy) && (
             <Button
               small

@@ -7,8 +7,7 @@ import { useBoard } from '../use-board';
 
 const words = strings.driver.list;
 
-export function NoRows({ search }: { search: string }): ReactElement {
-  const typed = search.trim();
+export function NoRows({ typed }: { typed: string }): ReactElement {
   return (
     <ScrollView
       tabIndex={0}
@@ -22,7 +21,6 @@ export function NoRows({ search }: { search: string }): ReactElement {
 
 /** It has no picture, so that its button fits above the keyboard. */
 function NoMatch({ typed }: { typed: string }): ReactElement {
-  const show = useShowDialog();
   return (
     <>
       <Announced role="status" message={words.noMatch}>
@@ -30,13 +28,20 @@ function NoMatch({ typed }: { typed: string }): ReactElement {
           {words.noMatch}
         </Text>
       </Announced>
-      <Button
-        variant="secondary"
-        icon="guest"
-        label={strings.driver.guest.addTyped}
-        onPress={() => show({ name: 'guest', typed })}
-      />
+      <AddTypedGuest typed={typed} />
     </>
+  );
+}
+
+export function AddTypedGuest({ typed }: { typed: string }): ReactElement {
+  const show = useShowDialog();
+  return (
+    <Button
+      variant="secondary"
+      icon="guest"
+      label={strings.driver.guest.addTyped}
+      onPress={() => show({ name: 'guest', typed })}
+    />
   );
 }
 

@@ -96,16 +96,7 @@ const Delivery = memo(function Delivery({ childId, short }: DeliveryProps): Reac
   );
 });
 
-/** Never cut short: it may say who must meet the child. */
-export function RosterNote({ note }: { note: string }): ReactElement {
-  return (
-    <Text variant="compact" ink="warning" style={useStyles().note}>
-      {note}
-    </Text>
-  );
-}
-
-const useStyles = themedStyles(({ tones, ...colors }) => ({
+const useStyles = themedStyles((colors) => ({
   // The tick's disc is 26 across, in the middle of its icon.
   ring: {
     width: 26,
@@ -121,22 +112,12 @@ const useStyles = themedStyles(({ tones, ...colors }) => ({
   noTick: { display: 'none' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1, minWidth: 0 },
-  tag: { maxWidth: '40%', textAlign: 'right' },
+  tag: { maxWidth: '40%' },
   delivery: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radii.pill,
-  },
-  note: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 1,
-    borderRadius: space.sm,
-    overflow: 'hidden',
-    backgroundColor: tones.warning.fill,
   },
 }));

@@ -29,21 +29,21 @@ export function isInGroup({ guest, stopName, stopOrder }: Student, group: Group)
   return !guest && stopOrder === group.stopOrder && stopName === group.stopName;
 }
 
-function groupOf({ student, aside }: Seat, alphabetical: boolean): Group {
+function groupOf({ student, aside }: Seat, ungrouped: boolean): Group {
   if (aside) return { kind: 'aside' };
-  if (alphabetical) return { kind: 'all' };
+  if (ungrouped) return { kind: 'all' };
   const { guest, stopName, stopOrder } = student;
   return guest ? { kind: 'guests' } : { kind: 'stop', stopName, stopOrder };
 }
 
 /** The rows, with a header above each run of neighbours who share a group. */
-export function linesOf(seats: readonly Seat[], alphabetical: boolean): Line[] {
+export function linesOf(seats: readonly Seat[], ungrouped: boolean): Line[] {
   const lines: Line[] = [];
-  // An alphabetical list opens with no header.
+  // A list that is not by stop opens with no header.
   let current = { name: JSON.stringify({ kind: 'all' }), seatedIds: [] as string[] };
   for (const seat of seats) {
     const { student } = seat;
-    const group = groupOf(seat, alphabetical);
+    const group = groupOf(seat, ungrouped);
     const name = JSON.stringify(group);
     if (name !== current.name) {
       current = { name, seatedIds: [] };

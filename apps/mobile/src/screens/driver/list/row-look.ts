@@ -41,7 +41,7 @@ const IN_DROP_OFF: Partial<Record<ChildStatus, RowLook>> = {
 };
 
 const WHEN_EXPECTED: Partial<Record<ChildStatus, RowLook>> = {
-  not_marked: { icon: 'unmarked', word: words.expected, brief: brief.expected },
+  not_marked: { icon: 'unmarked', word: words.expected },
 };
 
 /** For a row that stays in place although its child has left the list, as an undone guest does. */

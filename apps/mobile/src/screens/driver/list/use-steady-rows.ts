@@ -1,10 +1,10 @@
-import { nameSearch } from '@school-transport/rules';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { notifier } from '../../../services/notifier';
 import { strings } from '../../../strings';
 import { dutyAt, isMarking, type Step } from '../step';
 import { useBoard } from '../use-board';
 import { inOrder, type Seat } from './lines';
+import { searchChildren } from './search';
 
 export interface RowChoice {
   step: Step;
@@ -31,13 +31,12 @@ function useWantedSeats({ step, search, remainingOnly, alphabetical }: RowChoice
     });
   });
   return useMemo(() => {
-    const matches = nameSearch(search);
+    const searching = search.trim() !== '';
     const away = new Set(outOfTheWay);
-    const seats = students
-      .filter(({ name }) => !search.trim() || matches(name))
+    const seats = (searching ? searchChildren(students, search) : students)
       .map((student) => ({ student, aside: away.has(student.id) }))
       .filter(({ aside }) => !(aside && remainingOnly));
-    return inOrder(seats, alphabetical);
+    return inOrder(seats, alphabetical && !searching);
   }, [students, outOfTheWay, search, remainingOnly, alphabetical]);
 }
 

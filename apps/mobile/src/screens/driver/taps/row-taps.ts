@@ -1,24 +1,43 @@
 import { isExplanation } from '@school-transport/rules';
-import type { ChildStatus, RecordKind, Refusal, Student } from '@school-transport/types';
+import type { ChildStatus, RecordKind, Student } from '@school-transport/types';
 import { inLull } from '../../../services/lull';
 import type { TapResult } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
+import type { Status } from '../alerts/alerts';
 import { chosenStep, countMark } from '../habits.store';
 import { holdUndoes, isBehind, isMarking, KIND_BEHIND, type Step } from '../step';
-import { flash, offerDropOff, openChoices, useFeedback, type Child } from './feedback.store';
+import {
+  askWhoMet,
+  flash,
+  offerDropOff,
+  openChoices,
+  tellOfRecord,
+  useFeedback,
+  type Child,
+  type Failure,
+  type Message,
+} from './feedback.store';
 
-const { hints, refusals, afterRefusal, choices } = strings.driver;
+const { hints, refusals, choices } = strings.driver;
 
-function refuse(child: Child, detail: string): void {
-  vibrate('refused');
-  flash({ tone: 'danger', icon: 'error', title: child.name, detail });
+const REFUSED = { tone: 'danger', icon: 'error' } as const;
+const NO_CHANGE = { tone: 'neutral', icon: 'info' } as const;
+
+export function statusOf(id: string): ChildStatus | undefined {
+  return tripQueue.state.getState().view?.children.get(id)?.status;
 }
 
-/** A refusal with what to do about it, for a sheet, which has the room. */
-export function refusalInFull(reason: Refusal): string {
-  return `${refusals[reason]}. ${afterRefusal[reason] ?? ''}`.trim();
+/** Says something of a child, for as long as they are as they are now. */
+export function flashAbout({ id, name }: Child, status: Omit<Message, 'title'>): void {
+  flash({ ...status, title: name, about: { id, status: statusOf(id) } });
+}
+
+/** The same, with the way to the child's choices. */
+function flashChoices(student: Student, status: Omit<Status, 'title'>, failure?: Failure): void {
+  const action = { label: choices.open, onPress: () => openChoices(student, failure) };
+  flashAbout(student, { ...status, action });
 }
 
 /** Tells the hand how a tap went, and keeps the list of those that could not be written. */
@@ -36,55 +55,72 @@ function report(child: Child, result: TapResult, success: 'marked' | 'undone'): 
   return result;
 }
 
-export async function recordChild(child: Child, kind: RecordKind): Promise<TapResult> {
+export async function recordChild(
+  child: Child,
+  kind: RecordKind,
+  metBy?: string,
+): Promise<TapResult> {
   const { id } = child;
-  const queuing = isExplanation(kind) ? tripQueue.explain(id, kind) : tripQueue.mark(id, kind);
-  return report(child, await queuing, 'marked');
+  const queuing = isExplanation(kind)
+    ? tripQueue.explain(id, kind)
+    : tripQueue.mark(id, kind, { metBy });
+  const result = report(child, await queuing, 'marked');
+  if (result.outcome === 'queued') tellOfRecord(child, kind);
+  return result;
 }
 
 export async function undoChild(child: Child, kind: RecordKind | undefined): Promise<TapResult> {
   const result = report(child, await tripQueue.undo(child.id, kind), 'undone');
   if (result.outcome === 'queued') {
-    flash({ tone: 'info', icon: 'undo', title: child.name, detail: hints.undone });
+    flashAbout(child, { tone: 'info', icon: 'undo', detail: hints.undone });
   }
   return result;
 }
 
-function statusOf({ id }: Child): ChildStatus | undefined {
-  return tripQueue.state.getState().view?.children.get(id)?.status;
+/** Whether recording this takes the name of whoever met the child. */
+export function needsMeeting({ id, metBy }: Student, kind: RecordKind): boolean {
+  return kind === 'dropped' && metBy !== undefined && statusOf(id) === 'on_bus';
 }
 
-/** The driver did not choose to stay in Boarding, and may be holding a row as one does in Drop-off. */
+/** The driver did not choose to stay in Boarding, and may think that the phone is in Drop-off. */
 function wasLeftBehind(step: Step): boolean {
   const { board, view } = tripQueue.state.getState();
   return isBehind(step, view?.counts) && !!board?.trip && !chosenStep(board.trip);
 }
 
 function refuseOutsideTrip(child: Child, step: Step): void {
-  refuse(child, step === 'ended' ? refusals.trip_ended : hints.startFirst);
+  vibrate('refused');
+  const detail = step === 'ended' ? refusals.trip_ended : hints.startFirst;
+  flashAbout(child, { ...REFUSED, detail });
 }
 
 export async function tapChild(student: Student, step: Step): Promise<void> {
   if (!isMarking(step)) return refuseOutsideTrip(student, step);
+  if (needsMeeting(student, step)) return askWhoMet(student);
   const result = await recordChild(student, step);
-  const title = student.name;
-  const action = { label: choices.open, onPress: () => openChoices(student) };
   if (result.outcome === 'queued') inLull(() => countMark(step));
   if (result.outcome === 'refused') {
-    flash({ tone: 'danger', icon: 'error', title, detail: refusals[result.reason], action });
+    flashChoices(student, { ...REFUSED, detail: refusals[result.reason] });
   }
   if (result.outcome !== 'no_effect') return;
   // This tap most likely meant a drop.
   if (isBehind(step, tripQueue.state.getState().view?.counts)) offerDropOff();
-  else flash({ tone: 'neutral', icon: 'info', title, detail: hints.alreadyMarked, action });
+  else flashChoices(student, { ...NO_CHANGE, detail: hints.alreadyMarked });
 }
 
-/** Undoes what this step recorded. A row with nothing that can be undone opens its choices. */
+/** A hold has one meaning: it undoes what this step recorded. */
 export async function holdChild(student: Student, step: Step): Promise<void> {
   if (!isMarking(step)) return refuseOutsideTrip(student, step);
-  const status = statusOf(student);
-  if (!status) return refuse(student, refusals.not_on_this_bus);
-  if (!holdUndoes(step, status) || wasLeftBehind(step)) return openChoices(student);
-  const result = await undoChild(student, KIND_BEHIND[status]);
-  if (result.outcome === 'refused') openChoices(student, refusalInFull(result.reason));
+  const status = statusOf(student.id);
+  const nothingToUndo = (): void =>
+    flashChoices(student, { ...NO_CHANGE, detail: hints.nothingToUndo });
+  if (!status || !holdUndoes(step, status)) return nothingToUndo();
+  const kind = KIND_BEHIND[status];
+  // No tap would bring a guest back, so removing one is a choice with its own words.
+  if ((student.guest && kind === 'boarded') || wasLeftBehind(step)) return openChoices(student);
+  const result = await undoChild(student, kind);
+  if (result.outcome === 'no_effect') nothingToUndo();
+  if (result.outcome === 'refused') {
+    flashChoices(student, { ...REFUSED, detail: refusals[result.reason] }, result);
+  }
 }

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { notifier } from '../../../services/notifier';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
-import { flash, NO_FEEDBACK, useFeedback } from './feedback.store';
+import { flash, NO_FEEDBACK, NOTHING_PASSING, useFeedback } from './feedback.store';
+import { statusOf } from './row-taps';
 
 const FLASH_MS = 6000;
 
@@ -34,13 +35,24 @@ function flashMessages(): () => void {
   );
 }
 
-/** Runs the board's passing messages. They name children, so none outlives its trip or the screen. */
-export function useTapFeedback(run: string | undefined): void {
+function dropStaleFlashes(): () => void {
+  return tripQueue.state.subscribe(() => {
+    const about = useFeedback.getState().flash?.about;
+    if (about && statusOf(about.id) !== about.status) flash(null);
+  });
+}
+
+/**
+ * Runs the board's passing messages. They name children, so none outlives its trip or the screen,
+ * and none outlives the `phase` of the trip in which it was true.
+ */
+export function useTapFeedback(run: string | undefined, phase: string): void {
   useEffect(() => {
-    const stops = [fadeFlashes(), vibrateOnLateRefusals(), flashMessages()];
+    const stops = [fadeFlashes(), dropStaleFlashes(), vibrateOnLateRefusals(), flashMessages()];
     return () => {
       stops.forEach((stop) => stop());
       useFeedback.setState(NO_FEEDBACK);
     };
   }, [run]);
+  useEffect(() => () => useFeedback.setState(NOTHING_PASSING), [phase]);
 }

@@ -1,0 +1,56 @@
+import { Button, Sheet, Text, useShortLines } from '@school-transport/ui';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { hasOwnOrderHome } from '../../services/trip-queue';
+import { vibrate } from '../../services/vibration';
+import { strings } from '../../strings';
+import { NameList } from './NameList';
+import { pastTheirStop } from './past-stop';
+import { SpokenStrip } from './StatusStrip';
+import { openChoices } from './taps/feedback.store';
+import { useBoardAfterFrame } from './use-board';
+
+const words = strings.driver.pastStop;
+
+/** It has a line of its own, so that no word about the connection can hide it. */
+export function PastStopCue(): ReactElement | null {
+  const [ridingOn, setRidingOn] = useState<string[]>([]);
+  const [open, setOpen] = useState(false);
+  const students = useBoardAfterFrame(({ board, view }) =>
+    pastTheirStop(board.students, view.children, hasOwnOrderHome(board.lists)),
+  ).filter(({ id }) => !ridingOn.includes(id));
+  const detail = useShortLines() ? words.briefCue : words.cue;
+  useBuzzOnRise(students.length);
+
+  if (students.length === 0) {
+    if (open) setOpen(false);
+    return null;
+  }
+  const title = students.map(({ name }) => name).join(', ');
+  const action = { label: words.open, onPress: () => setOpen(true) };
+  const rideOn = (): void => setRidingOn([...ridingOn, ...students.map(({ id }) => id)]);
+  return (
+    <>
+      <SpokenStrip flush message={{ tone: 'warning', icon: 'stop', title, detail, action }} />
+      <Sheet
+        visible={open}
+        title={words.title}
+        closeLabel={strings.common.close}
+        onClose={() => setOpen(false)}
+        footer={<Button variant="secondary" label={words.ridingOn} onPress={rideOn} />}
+      >
+        <Text variant="caption" ink="quiet">
+          {words.help}
+        </Text>
+        <NameList title={words.names} tone="warning" students={students} onChoose={openChoices} />
+      </Sheet>
+    </>
+  );
+}
+
+function useBuzzOnRise(count: number): void {
+  const last = useRef(count);
+  useEffect(() => {
+    if (count > last.current) vibrate('refused');
+    last.current = count;
+  }, [count]);
+}

@@ -3,27 +3,30 @@ import { Database } from './database';
 import { rootCause } from './failures';
 import { CONNECT_TIMEOUT_MS, createPool, survive } from './pool';
 
+const STATEMENT_TIMEOUT_MS = 30_000;
+
 /**
- * A lone statement may be shared by many buses, so it hardly waits for a lock. The other two make
- * PostgreSQL free the locks of an instance that has frozen or dropped off the network.
+ * A lone statement may be shared by many buses, so it hardly waits for a lock. The others make
+ * PostgreSQL free the locks of a stuck statement, or of an instance that has frozen or gone.
  */
-const DEADLINES = `
+const deadlines = (statementMs: number): string => `
   set lock_timeout = '1s';
+  set statement_timeout = ${statementMs};
   set idle_in_transaction_session_timeout = '15s';
   set tcp_user_timeout = '15s'`;
-
-/** Gives up on a connection that went silent, which would otherwise hold a line of requests. */
-const QUERY_TIMEOUT_MS = 30_000;
 
 /** For migrating, backing up and restoring, which take as long as they take. */
 export function connectPatiently(connectionString: string): Database {
   return new Database(createPool({ connectionString }));
 }
 
-export function connectWithDeadlines(connectionString: string): Database {
-  return new Database(
-    createPool({ connectionString, query_timeout: QUERY_TIMEOUT_MS }, [DEADLINES]),
-  );
+export function connectWithDeadlines(
+  connectionString: string,
+  statementMs = STATEMENT_TIMEOUT_MS,
+): Database {
+  // Only a timer on this side, for a connection that went silent. It ends nothing on the server.
+  const config = { connectionString, query_timeout: statementMs + 5000 };
+  return new Database(createPool(config, [deadlines(statementMs)]));
 }
 
 /** Whether a pooler hands sessions out last in, first out or in a circle, these turns show it. */

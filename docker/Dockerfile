@@ -11,7 +11,7 @@ FROM node:22-bookworm-slim
 RUN --mount=from=build,source=/tmp,target=/package \
     npm install --global /package/school-transport-*.tgz \
     && npm cache clean --force \
-    && install -d -o node -g node /srv/school-transport/data
+    && install -d -m 700 -o node -g node /srv/school-transport/data /srv/school-transport/backups
 USER node
 WORKDIR /srv/school-transport
 # Holds the embedded database and its keys; unused when DATABASE_URL is set.

@@ -1,7 +1,9 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { CommonModule, type Foundation } from './common/common.module';
 import { AccountModule } from './modules/account/account.module';
+import { AlertsModule } from './modules/alerts/alerts.module';
 import { AuthModule } from './modules/auth/auth.module';
+import { BackupsModule } from './modules/backups/backups.module';
 import { BoardsModule } from './modules/boards/boards.module';
 import { CorrectionsModule } from './modules/corrections/corrections.module';
 import { DriverCodesModule } from './modules/driver-codes/driver-codes.module';
@@ -18,7 +20,9 @@ import { TripsModule } from './modules/trips/trips.module';
 @Module({
   imports: [
     AccountModule,
+    AlertsModule,
     AuthModule,
+    BackupsModule,
     BoardsModule,
     DriverCodesModule,
     DriverSessionsModule,

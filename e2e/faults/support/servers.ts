@@ -53,9 +53,14 @@ export async function kill(program: ResultPromise): Promise<void> {
 }
 
 /** `serve` with no setting but those given, for tests that watch it start or stop. */
-export function serve(data: string, settings: NodeJS.ProcessEnv = {}, port = '0'): ResultPromise {
+export function serve(
+  data: string,
+  settings: NodeJS.ProcessEnv = {},
+  port = '0',
+  more: string[] = [],
+): ResultPromise {
   const env = { DATABASE_URL: '', SERVER_SECRET: '', OFFICE_KEY: '', ...settings };
-  const program = startCli(['serve', '--port', port, '--data', data], { env });
+  const program = startCli(['serve', '--port', port, '--data', data, ...more], { env });
   onTestFinished(() => kill(program));
   return program;
 }

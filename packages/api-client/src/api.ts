@@ -1,4 +1,5 @@
 import { accountCalls, type AccountApi } from './account/account.api';
+import { alertCalls, type AlertsApi } from './alerts/alerts.api';
 import { authCalls, type AuthApi } from './auth/auth.api';
 import { driverCalls, type DriverApi } from './driver/driver.api';
 import { feedbackCalls, type FeedbackApi } from './feedback/feedback.api';
@@ -18,6 +19,7 @@ export interface Api {
   schools: SchoolsApi;
   auth: AuthApi;
   account: AccountApi;
+  alerts: AlertsApi;
   fleet: FleetApi;
   today: TodayApi;
   driver: DriverApi;
@@ -35,6 +37,7 @@ export function createApi({ credentials, ...endpoint }: ApiOptions): Api {
     schools: schoolCalls(anyone),
     auth,
     account: accountCalls(transporter),
+    alerts: alertCalls(transporter),
     fleet: fleetCalls(transporter),
     today: todayCalls(transporter),
     driver: driverCalls(anyone),

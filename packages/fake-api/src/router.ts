@@ -1,6 +1,7 @@
 import type { Call, Route } from './access';
 import { Refusal, type Reply } from './refusal';
 import { accountRoutes } from './routes/account';
+import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
@@ -13,6 +14,7 @@ const ROUTES = {
   ...tripRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...alertRoutes,
   ...fleetRoutes,
   ...todayRoutes,
   ...generalRoutes,

@@ -8,6 +8,7 @@ import type {
 import type {
   Action,
   ActionResult,
+  AlertStatus,
   Bus,
   BusPhone,
   Direction,
@@ -23,6 +24,7 @@ import type {
 
 export interface FakeSchool extends School {
   utcOffsetMinutes: number;
+  alerts?: AlertStatus;
   officePhone?: string;
 }
 
@@ -91,6 +93,7 @@ export interface FakeTransporter {
   /** The one-time codes that are right now, and those of them that have been used. */
   codes: Set<string>;
   usedCodes: Set<string>;
+  checkMail?: boolean;
 }
 
 export interface TransporterSession {

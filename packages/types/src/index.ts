@@ -1,4 +1,5 @@
 export * from './action';
+export * from './alerts';
 export * from './auth';
 export * from './board';
 export * from './bus';

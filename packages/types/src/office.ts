@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, emailSchema, idSchema, instantSchema, text } from './fields';
+import { daySchema, emailSchema, idSchema, instantSchema, phoneNumberSchema, text } from './fields';
 import { explanationSchema } from './record';
 import { schoolSchema } from './school';
 import { directionSchema, tripStateSchema } from './trip';
@@ -28,11 +28,34 @@ export const newSchoolSchema = z.object({
 });
 export type NewSchool = z.infer<typeof newSchoolSchema>;
 
-export const schoolEditSchema = newSchoolSchema.omit({ code: true }).partial();
+const MOST_ESCALATION_EMAILS = 10;
+
+export const schoolEditSchema = newSchoolSchema
+  .omit({ code: true })
+  .extend({
+    /** What a driver's menu offers to call. */
+    officePhone: phoneNumberSchema.nullable(),
+    /** They are mailed an Act now flag that nobody has taken up. */
+    escalationEmails: z
+      .array(emailSchema)
+      .max(MOST_ESCALATION_EMAILS, `Give at most ${MOST_ESCALATION_EMAILS} addresses.`),
+  })
+  .partial();
 export type SchoolEdit = z.infer<typeof schoolEditSchema>;
 
-export const officeSchoolSchema = schoolSchema.extend({ timezone: z.string() });
+export const officeSchoolSchema = schoolSchema.extend({
+  timezone: z.string(),
+  officePhone: z.string().nullable(),
+  escalationEmails: z.array(z.string()),
+});
 export type OfficeSchool = z.infer<typeof officeSchoolSchema>;
+
+export const serverStatusSchema = z.object({
+  /** The server was started with `--backups`. It knows nothing of backups made in another way. */
+  nightlyBackups: z.boolean(),
+  lastBackupAt: instantSchema.nullable(),
+});
+export type ServerStatus = z.infer<typeof serverStatusSchema>;
 
 export const transporterRefSchema = z.object({ email: emailSchema });
 export type TransporterRef = z.infer<typeof transporterRefSchema>;

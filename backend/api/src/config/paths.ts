@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 const here = dirname(fileURLToPath(import.meta.url));
 const root = basename(here) === 'config' ? join(here, '..', '..') : here;
 
+export const COMMAND_FILE = join(root, 'cli.js');
 export const MIGRATIONS_DIR = join(root, 'migrations');
 export const WEB_DIR = join(root, 'web');
 export const SAMPLES_DIR = join(root, 'samples');

@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { alertSettingsSchema, type AlertSettings } from './alert-settings';
 import { DEFAULT_DATA_DIR, ensureLocalSecret, type SecretName } from './local-secrets';
 import { WEB_DIR } from './paths';
 
@@ -9,7 +10,7 @@ const MIN_SECRET_LENGTH = 32;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'] as const;
 
 /** A class, so that services can ask for it by type. */
-export abstract class Settings {
+export abstract class Settings implements AlertSettings {
   abstract readonly host: string;
   abstract readonly port: number;
   /** Holds the embedded database; unused with a `databaseUrl`. */
@@ -26,6 +27,11 @@ export abstract class Settings {
   abstract readonly failureLimit: number;
   /** How long a request may take to arrive. */
   abstract readonly requestTimeoutMs: number;
+  /** Where a backup is made each night. */
+  abstract readonly backupDir?: string;
+  abstract readonly publicUrl?: AlertSettings['publicUrl'];
+  abstract readonly mail?: AlertSettings['mail'];
+  abstract readonly webhook?: AlertSettings['webhook'];
 }
 
 export type Place = Pick<Settings, 'databaseUrl' | 'dataDir'>;
@@ -35,6 +41,7 @@ export interface SettingOptions {
   host?: string;
   port?: string | number;
   data?: string;
+  backups?: string;
 }
 
 const secret = z
@@ -65,6 +72,7 @@ const placeSchema = z.object({
 const serverSchema = placeSchema.extend({
   '--host': z.string().min(1, 'cannot be empty').default('127.0.0.1'),
   '--port': wholeNumber(0, 65535).default(3000),
+  '--backups': z.string().min(1, 'cannot be empty').optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   TRUST_PROXY: z
     .string()
@@ -98,6 +106,7 @@ function byName(options: SettingOptions, env: NodeJS.ProcessEnv): Record<string,
     '--host': options.host,
     '--port': options.port,
     '--data': options.data,
+    '--backups': options.backups,
   };
 }
 
@@ -109,6 +118,7 @@ export function loadPlace(options: SettingOptions, env: NodeJS.ProcessEnv): Plac
 
 export function loadSettings(options: SettingOptions, env: NodeJS.ProcessEnv): Settings {
   const given = checkSettings(serverSchema, byName(options, env));
+  const alerts = checkSettings(alertSettingsSchema, byName(options, env));
   const place = loadPlace(options, env);
   const find = (name: SecretName): string | undefined =>
     env[name] || (place.databaseUrl ? undefined : ensureLocalSecret(place.dataDir, name));
@@ -118,6 +128,8 @@ export function loadSettings(options: SettingOptions, env: NodeJS.ProcessEnv): S
   });
   return {
     ...place,
+    ...alerts,
+    backupDir: given['--backups'] && resolve(given['--backups']),
     host: given['--host'],
     port: given['--port'],
     serverSecret: secrets.SERVER_SECRET,

@@ -12,7 +12,7 @@ const closedRoutes = () => routes.filter(({ endpoint }) => endpoint?.access !== 
 
 const officeRoutes = () => routes.filter(({ endpoint }) => endpoint?.access === 'office');
 
-const FOR_ANY_STAFF = ['GET /office/schools', 'GET /office/staff/me'];
+const FOR_ANY_STAFF = ['GET /office/schools', 'GET /office/staff/me', 'GET /office/status'];
 const FOR_STAFF_OF_ALL_SCHOOLS = ['POST /office/schools'];
 
 /** The status that must refuse them, or null where the route deals only with what is theirs. */

@@ -34,7 +34,9 @@ function addSchoolCommands(office: Command): void {
     .requiredOption('--code <code>', "the school's code")
     .option('--name <name>', 'a new name')
     .option('--city <city>', 'a new city')
-    .option('--timezone <zone>', 'a new timezone');
+    .option('--timezone <zone>', 'a new timezone')
+    .option('--phone <number>', 'the office number that drivers can call, or "none"')
+    .option('--escalation <email>', 'mail when nobody acts (repeatable), or "none"', collect);
   add(school, 'list', 'list the schools', 'listSchools');
 }
 
@@ -61,6 +63,9 @@ function addRecordCommands(office: Command): void {
     .option('--student <id>', 'only this child; then the dates may be left out')
     .option(...out);
   add(office, 'today', "who is unaccounted for, and the day's flags", 'printToday').requiredOption(
+    ...school,
+  );
+  add(office, 'alert-test', 'send a test by mail and webhook', 'testAlerts').requiredOption(
     ...school,
   );
   add(office, 'codes', "save a printable page of every bus's Driver QR code", 'saveDriverCodes')

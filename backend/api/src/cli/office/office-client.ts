@@ -1,4 +1,5 @@
 import {
+  alertTestSchema,
   erasureSchema,
   mentionsSchema,
   importReportSchema,
@@ -88,6 +89,10 @@ export class OfficeClient {
     let last = first;
     while (last.unfinished) last = await ask();
     return { ...first, deleted: last.deleted, unfinished: false };
+  }
+
+  testAlerts(code: string): Promise<Api.AlertTest> {
+    return this.server.call(alertTestSchema, `POST ${schoolPath(code)}/alert-test`);
   }
 
   today(code: string): Promise<Api.OfficeToday> {

@@ -9,5 +9,6 @@ export function defineServeCommand(program: Command): void {
     .option('--host <address>', 'address to listen on (default: 127.0.0.1)')
     .option('--port <number>', 'port to listen on (default: 3000)')
     .option('--data <dir>', 'folder of the embedded database and its keys', DEFAULT_DATA_DIR)
+    .option('--backups <dir>', 'make a backup in this folder each night, and keep the last 14')
     .action(async (options: SettingOptions) => (await import('./serve')).serve(options));
 }

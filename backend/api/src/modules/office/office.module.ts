@@ -1,7 +1,9 @@
 import { Module } from '@nestjs/common';
+import { AlertsModule } from '../alerts/alerts.module';
 import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
 import { FleetModule } from '../fleet/fleet.module';
+import { OfficeAlertsController } from './alerts/office-alerts.controller';
 import { OfficeCodesController } from './codes/office-codes.controller';
 import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
@@ -27,7 +29,7 @@ import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
 
 @Module({
-  imports: [AuthModule, DriverCodesModule, FleetModule],
+  imports: [AlertsModule, AuthModule, DriverCodesModule, FleetModule],
   controllers: [
     OfficeSchoolsController,
     RosterController,
@@ -36,6 +38,7 @@ import { TransportersService } from './transporters/transporters.service';
     TransportersController,
     RegisterController,
     OfficeTodayController,
+    OfficeAlertsController,
     OfficeFeedbackController,
     StaffController,
     OfficeLogController,

@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './codes';
 export * from './deletion';
 export * from './feedback';

@@ -1,4 +1,4 @@
-import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/types';
+import type { NewSchool, OfficeSchool } from '@school-transport/types';
 import { alignColumns } from '../terminal';
 import { connect, show, type OfficeOptions } from './shared';
 
@@ -12,12 +12,26 @@ export async function addSchool(options: OfficeOptions & NewSchool): Promise<voi
   show(options, school, [`Added ${describe(school)}.`]);
 }
 
+type EditOptions = OfficeOptions & Partial<NewSchool> & { code: string };
+
+/** The word that takes a phone number, or all escalation addresses, away. */
+const isNone = (value: string): boolean => /^(none)?$/i.test(value.trim());
+
 export async function editSchool(
-  options: OfficeOptions & SchoolEdit & { code: string },
+  options: EditOptions & { phone?: string; escalation?: string[] },
 ): Promise<void> {
-  const { code, name, city, timezone } = options;
-  const school = await connect(options).editSchool(code, { name, city, timezone });
-  show(options, school, [`Saved ${describe(school)}.`]);
+  const { code, name, city, timezone, phone, escalation } = options;
+  const officePhone = phone !== undefined && isNone(phone) ? null : phone;
+  const escalationEmails = escalation
+    ?.flatMap((list) => list.split(','))
+    .filter((one) => !isNone(one));
+  const edit = { name, city, timezone, officePhone, escalationEmails };
+  const school = await connect(options).editSchool(code, edit);
+  show(options, school, [
+    `Saved ${describe(school)}.`,
+    `Office phone: ${school.officePhone ?? 'none'}`,
+    `Escalation addresses: ${school.escalationEmails.join(', ') || 'none'}`,
+  ]);
 }
 
 export async function listSchools(options: OfficeOptions): Promise<void> {

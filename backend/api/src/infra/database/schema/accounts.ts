@@ -26,6 +26,8 @@ export const transporters = pgTable('transporters', {
   disabledAt: instant(),
   /** False for office staff who were never invited as a transporter. */
   isTransporter: boolean().notNull().default(true),
+  /** Whether they are mailed Check flags, and not only Act now. */
+  checkMail: boolean().notNull().default(true),
 });
 
 const transporterId = () =>

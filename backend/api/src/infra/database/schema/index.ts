@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './alerts';
 export * from './corrections';
 export * from './drivers';
 export * from './feedback';

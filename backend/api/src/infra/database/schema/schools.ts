@@ -21,6 +21,7 @@ export const schools = pgTable(
     timezone: text().notNull(),
     /** The number that a driver's menu offers to call. */
     officePhone: text(),
+    escalationEmails: text().array().notNull().default([]),
     /** The name and the code, in the form that `searchKey` gives. */
     searchKey: text().notNull(),
   },

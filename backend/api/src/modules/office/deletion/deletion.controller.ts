@@ -46,6 +46,7 @@ export class DeletionController {
   @Endpoint({
     access: 'office',
     summary: 'List the typed texts that hold part of a name, or take it out of chosen ones',
+    log: ({ clear }: MentionSearch) => Boolean(clear?.length) && 'Took a name out of typed texts',
     body: mentionSearchSchema,
     reply: mentionsSchema,
   })

@@ -4,8 +4,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../../infra/database/database';
 import { buses, schools } from '../../../infra/database/schema';
 
-const { id, code, name, city, timezone } = schools;
-const SCHOOL = { id, code, name, city, timezone };
+const { id, code, name, city, timezone, officePhone, escalationEmails } = schools;
+const SCHOOL = { id, code, name, city, timezone, officePhone, escalationEmails };
 
 function withSearchKey(school: NewSchool): typeof schools.$inferInsert {
   return { ...school, searchKey: searchKey(`${school.name} ${school.code}`) };

@@ -37,14 +37,16 @@ export class OfficeSchoolsService {
   }
 
   async edit(wanted: string, edit: SchoolEdit): Promise<OfficeSchool> {
-    const school = { ...(await this.byCode(wanted)), ...edit };
-    const busIds = await this.database.holding('school', school.id, async (tx) => {
+    const found = await this.byCode(wanted);
+    const { school, busIds } = await this.database.holding('school', found.id, async (tx) => {
+      // Read again under the lock, so that another clerk's change to another field stays.
+      const school = { ...found, ...(await stored.findSchool(tx, found.code)), ...edit };
       await stored.updateSchool(tx, school);
       // Every board names its school and tells its time.
       const ids = await stored.busIdsOf(tx, school.id);
       await lockBuses(tx, ids);
       await raiseVersions(tx, ids);
-      return ids;
+      return { school, busIds: ids };
     });
     this.hints.busesChanged(school.id, busIds);
     return school;

@@ -1,0 +1,104 @@
+import { and, eq, exists, gte, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { chunk, snakeCase } from 'es-toolkit';
+import type { Queries } from '../../infra/database/database';
+import { alertRounds, buses, flagAlerts, flags, schools } from '../../infra/database/schema';
+import type { FlagFacts } from './messages';
+import type { Flag, Told } from './timetable';
+
+const ROWS_PER_STATEMENT = 2000;
+
+const differs = (a: PgColumn, b: PgColumn): SQL => sql`${a} is distinct from ${b}`;
+
+/**
+ * The flags that are open, or closed since the school's last round, and have changed since they were
+ * looked at. The margin is for instances' clocks, and for a commit that comes after its time is taken.
+ */
+function needsLook(lastRound: SQL, orElse: SQL): SQL | undefined {
+  return and(
+    or(isNull(flags.closedAt), gte(flags.closedAt, sql`${lastRound} - interval '5 minutes'`)),
+    or(
+      differs(flagAlerts.raisedAt, flags.raisedAt),
+      differs(flagAlerts.acknowledgedAt, flags.acknowledgedAt),
+      differs(flagAlerts.closedAt, flags.closedAt),
+      orElse,
+    ),
+  );
+}
+
+export async function schoolsWithNews({ db }: Queries, now: string): Promise<string[]> {
+  const lastRound = sql`coalesce(${alertRounds.at}, ${now}::timestamptz)`;
+  const news = db
+    .select({ id: flags.id })
+    .from(flags)
+    .leftJoin(flagAlerts, eq(flagAlerts.flagId, flags.id))
+    .where(
+      and(eq(flags.schoolId, schools.id), needsLook(lastRound, lte(flagAlerts.nextMailAt, now))),
+    );
+  const found = await db
+    .select({ id: schools.id })
+    .from(schools)
+    .leftJoin(alertRounds, eq(alertRounds.schoolId, schools.id))
+    .where(exists(news));
+  return found.map(({ id }) => id);
+}
+
+/** Takes the school's turn and gives the time of its last, or nothing if another instance has it. */
+export async function beginRound(
+  { db }: Queries,
+  schoolId: string,
+  now: string,
+): Promise<string | undefined> {
+  const isOurs = eq(alertRounds.schoolId, schoolId);
+  await db.insert(alertRounds).values({ schoolId, at: now }).onConflictDoNothing();
+  const [last] = await db
+    .select()
+    .from(alertRounds)
+    .where(isOurs)
+    .for('update', { skipLocked: true });
+  if (last) await db.update(alertRounds).set({ at: now }).where(isOurs);
+  return last?.at;
+}
+
+export interface WatchedFlag {
+  flag: Flag & FlagFacts;
+  told: Told | null;
+}
+
+/** Also those that only wait for a mail, since one that is due takes the waiting Checks with it. */
+export async function flagsToLookAt(
+  { db }: Queries,
+  schoolId: string,
+  lastRound: string,
+): Promise<WatchedFlag[]> {
+  const waits = isNotNull(flagAlerts.nextMailAt);
+  const rows = await db
+    .select({ flag: flags, bus: buses.number, told: flagAlerts })
+    .from(flags)
+    .innerJoin(buses, eq(buses.id, flags.busId))
+    .leftJoin(flagAlerts, eq(flagAlerts.flagId, flags.id))
+    .where(and(eq(flags.schoolId, schoolId), needsLook(sql`${lastRound}::timestamptz`, waits)))
+    .orderBy(flags.since);
+  return rows.map(({ flag, bus, told }) => ({
+    flag: { ...flag, bus, aboutChild: flag.riderId !== null },
+    told,
+  }));
+}
+
+const { raisedAt, acknowledgedAt, closedAt, announced, actNowMails, nextMailAt } = flagAlerts;
+const TOLD = { raisedAt, acknowledgedAt, closedAt, announced, actNowMails, nextMailAt };
+const AS_GIVEN = Object.fromEntries(
+  Object.keys(TOLD).map((key) => [key, sql`excluded.${sql.identifier(snakeCase(key))}`]),
+);
+
+export async function saveTold(
+  { db }: Queries,
+  rows: (typeof flagAlerts.$inferInsert)[],
+): Promise<void> {
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    await db
+      .insert(flagAlerts)
+      .values(batch)
+      .onConflictDoUpdate({ target: flagAlerts.flagId, set: AS_GIVEN });
+  }
+}

@@ -1,12 +1,12 @@
 // Installs the package in an empty folder, as a user would, and runs what was installed.
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { API_PREFIX, schoolListSchema } from '@school-transport/types';
 import { Command } from 'commander';
 import { execa } from 'execa';
-import { name, version } from '../package.json';
+import { bundleDependencies, dependencies, name, version } from '../package.json';
 import { DEMO_READY, printed, SERVE_READY } from './lib/built-cli';
 import { ROOT } from './lib/paths';
 import { makeScratch, removeFolder } from './lib/scratch';
@@ -24,6 +24,25 @@ async function packTarball(): Promise<string> {
   return join(folder, `${name}-${version}.tgz`);
 }
 
+/** Each library in a folder's lockfile, as name@version. */
+async function librariesIn(project: string): Promise<string[]> {
+  const lockfile = JSON.parse(await readFile(join(project, 'package-lock.json'), 'utf8'));
+  return Object.entries<{ version?: string }>(lockfile.packages)
+    .filter(([path]) => path.includes('node_modules/'))
+    .map(([path, { version }]) => `${path.split('node_modules/').at(-1)}@${version}`);
+}
+
+/** A library that is missing from `bundleDependencies` would be installed at its newest. */
+async function checkVersions(): Promise<void> {
+  const tested = new Set([`${name}@${version}`, ...(await librariesIn(ROOT))]);
+  const untested = (await librariesIn(folder)).filter((library) => !tested.has(library));
+  assert.deepEqual(untested, [], 'The package installs versions that were not tested.');
+  const unpinned = Object.entries(dependencies).filter(
+    ([library, range]) => !bundleDependencies.includes(library) && !/^\d+\.\d+\.\d+$/.test(range),
+  );
+  assert.deepEqual(unpinned, [], 'Add these to bundleDependencies.');
+}
+
 async function fetchOk(url: string): Promise<Response> {
   const response = await fetch(url);
   assert.equal(response.status, 200, `${url} answered ${response.status}.`);
@@ -31,12 +50,14 @@ async function fetchOk(url: string): Promise<Response> {
 }
 
 async function checkWebApp(url: string): Promise<void> {
-  const script = /<script src="([^"]+)"/.exec(await (await fetchOk(url)).text())?.[1];
+  const script = /<script [^>]*src="([^"]+)"/.exec(await (await fetchOk(url)).text())?.[1];
   assert.ok(script, 'The web app has no script.');
   const code = await (await fetchOk(url + script)).text();
-  const assets = code.match(/(?<=")\/assets\/[^"]+\.\w+(?=")/g);
+  const assets = code.match(/(?<=["`])\/assets\/[^"`]+\.\w+(?=["`])/g);
   assert.ok(assets, 'The web app names no assets.');
   for (const asset of assets) await (await fetchOk(url + asset)).arrayBuffer();
+  const notices = await (await fetchOk(`${url}/notices.txt`)).text();
+  assert.match(notices, /## react-dom[^]*SIL Open Font License/);
 }
 
 async function checkCommand(command: string, ready: RegExp, sampleSchools: number): Promise<void> {
@@ -57,7 +78,8 @@ async function checkCommand(command: string, ready: RegExp, sampleSchools: numbe
 try {
   await writeFile(join(folder, 'package.json'), '{ "private": true }');
   const source = git ? `git+${pathToFileURL(ROOT).href}` : await packTarball();
-  await inFolder('npm', ['install', '--no-audit', '--no-fund', source]);
+  await inFolder('npm', ['install', '--engine-strict', '--no-audit', '--no-fund', source]);
+  await checkVersions();
   await checkCommand('demo', DEMO_READY, 1);
   await checkCommand('serve', SERVE_READY, 0);
 } finally {

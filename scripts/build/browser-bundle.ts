@@ -4,6 +4,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { build, mergeConfig, type InlineConfig } from 'vite';
 import reactNativeWeb from 'vite-plugin-react-native-web';
+import { completeNotices, NOTICES } from './notices';
 
 /**
  * Bundles a React Native app for the browser, from the `index.html` in `root`. Metro would keep
@@ -29,6 +30,7 @@ export async function bundleForBrowser(
     build: {
       outDir,
       emptyOutDir: true,
+      license: { fileName: NOTICES },
       // The content policy allows no font or script from a data address.
       assetsInlineLimit: 0,
       // All that the first screen needs is one script, which runs its modules in their order.
@@ -40,6 +42,7 @@ export async function bundleForBrowser(
   };
   try {
     await build(mergeConfig(config, more));
+    await completeNotices(outDir);
   } finally {
     if (NODE_ENV) process.env.NODE_ENV = NODE_ENV;
     else delete process.env.NODE_ENV;

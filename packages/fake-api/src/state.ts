@@ -9,6 +9,7 @@ import type {
 import type {
   Action,
   ActionResult,
+  AlertStatus,
   Bus,
   BusPhone,
   Direction,
@@ -25,6 +26,7 @@ import type {
 
 export interface FakeSchool extends School {
   utcOffsetMinutes: number;
+  alerts?: AlertStatus;
   officePhone?: string;
 }
 
@@ -94,6 +96,7 @@ export interface FakeTransporter {
   /** The one-time codes that are right now, and those of them that have been used. */
   codes: Set<string>;
   usedCodes: Set<string>;
+  checkMail?: boolean;
 }
 
 export interface TransporterSession {

@@ -23,6 +23,7 @@ export const schools = pgTable(
     officePhone: text(),
     /** The most that a bus's usual length can be, where two hours is too short. */
     longestTripMinutes: integer(),
+    escalationEmails: text().array().notNull().default([]),
     /** The name and the code, in the form that `searchKey` gives. */
     searchKey: text().notNull(),
   },

@@ -1,12 +1,15 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { CommonModule, type Foundation } from './common/common.module';
 import { AccountModule } from './modules/account/account.module';
+import { AlertsModule } from './modules/alerts/alerts.module';
 import { AuthModule } from './modules/auth/auth.module';
+import { BackupsModule } from './modules/backups/backups.module';
 import { BoardsModule } from './modules/boards/boards.module';
 import { CorrectionsModule } from './modules/corrections/corrections.module';
 import { DriverCodesModule } from './modules/driver-codes/driver-codes.module';
 import { DriverSessionsModule } from './modules/driver-sessions/driver-sessions.module';
 import { FeedbackModule } from './modules/feedback/feedback.module';
+import { FlagsModule } from './modules/flags/flags.module';
 import { FleetModule } from './modules/fleet/fleet.module';
 import { HealthModule } from './modules/health/health.module';
 import { HintsModule } from './modules/hints/hints.module';
@@ -18,11 +21,14 @@ import { TripsModule } from './modules/trips/trips.module';
 @Module({
   imports: [
     AccountModule,
+    AlertsModule,
     AuthModule,
+    BackupsModule,
     BoardsModule,
     DriverCodesModule,
     DriverSessionsModule,
     FeedbackModule,
+    FlagsModule,
     FleetModule,
     CorrectionsModule,
     HealthModule,

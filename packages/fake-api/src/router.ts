@@ -1,11 +1,13 @@
 import type { Call, Route } from './access';
 import { Refusal, type Reply } from './refusal';
 import { accountRoutes } from './routes/account';
+import { alertRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
 import { todayRoutes } from './routes/today';
+import { correctionRoutes } from './routes/corrections';
 import { tripRoutes } from './routes/trips';
 
 const ROUTES = {
@@ -13,8 +15,10 @@ const ROUTES = {
   ...tripRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...alertRoutes,
   ...fleetRoutes,
   ...todayRoutes,
+  ...correctionRoutes,
   ...generalRoutes,
 } satisfies Record<string, Route>;
 

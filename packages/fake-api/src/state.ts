@@ -4,15 +4,18 @@ import type {
   RecordFacts,
   Review,
   Schedule,
+  StoredFlag,
 } from '@school-transport/rules';
 import type {
   Action,
   ActionResult,
+  AlertStatus,
   Bus,
   BusPhone,
   Direction,
   DriverCode,
   Feedback,
+  FlagLevel,
   HeldReport,
   HelpRequest,
   PasswordChange,
@@ -23,6 +26,7 @@ import type {
 
 export interface FakeSchool extends School {
   utcOffsetMinutes: number;
+  alerts?: AlertStatus;
   officePhone?: string;
 }
 
@@ -56,8 +60,6 @@ export interface FakeStudent extends Student {
   /** For a child who rides this bus one way only. */
   only?: Direction;
   guardianPhone?: string;
-  /** When the child was moved to this bus. */
-  since?: number;
 }
 
 /** Anyone whom a school has or had. */
@@ -69,8 +71,6 @@ export interface FakeChild extends Schedule {
 export interface FakeBus extends Bus {
   school: FakeSchool;
   students: FakeStudent[];
-  /** Children who have left the list, with the last version and moment that had them. */
-  former: { child: FakeStudent; version: number; until: number }[];
   /** Each version whose lists were changed, and when. */
   listChanges: { version: number; at: number }[];
   trips: FakeTrip[];
@@ -82,6 +82,11 @@ export interface FakeBus extends Bus {
   helpRequests: (HelpRequest & { receivedAt: string })[];
 }
 
+export interface FakeFlag extends StoredFlag {
+  school: FakeSchool;
+  dayLevel: FlagLevel;
+}
+
 export interface FakeTransporter {
   id: string;
   email: string;
@@ -91,6 +96,7 @@ export interface FakeTransporter {
   /** The one-time codes that are right now, and those of them that have been used. */
   codes: Set<string>;
   usedCodes: Set<string>;
+  checkMail?: boolean;
 }
 
 export interface TransporterSession {
@@ -154,6 +160,7 @@ export class FakeState {
     busId: string | null;
   })[] = [];
   readonly corrections: CorrectionLine[] = [];
+  readonly flags: FakeFlag[] = [];
   private serial = 0;
 
   constructor(readonly now: () => number) {}

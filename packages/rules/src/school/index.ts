@@ -1,13 +1,23 @@
 export { carryOver, staysOnCancelled, type Amendment, type Author } from './amendment';
-export { rosterOf } from './bus-detail';
-export { busListOf, tallyOfRiders } from './bus-list';
-export { firstDayKept, foundChildOf, historyOf } from './child-views';
+export * from './bus-views';
+export * from './child-views';
 export * from './corrections';
+export * from './day';
+export * from './due';
 export * from './facts';
-export { SILENT_AFTER_MS } from './flags';
-export { turnsOnRounds } from './gaps';
-export * from './no-trip';
-export * from './notable';
-export * from './reading';
-export { DIRECTIONS, Runs } from './runs';
+export { firstDayKept } from './findings';
+export * from './flag-changes';
+export * from './flag-views';
+export * from './habits';
+export {
+  correctionsShown,
+  CORRECTIONS_SHOWN_MS,
+  isStatus,
+  MOST_CORRECTIONS_SHOWN,
+  statedWithNoTrip,
+} from './lines';
+export * from './resolutions';
+export { ridesIn, type DayRide } from './rides';
+export { DIRECTIONS } from './runs';
 export * from './today';
+export * from './whereabouts';

@@ -1,5 +1,4 @@
 import { DAY_MS } from '@school-transport/rules';
-import { screen } from '@testing-library/react-native';
 import { see, tap, type } from '../user';
 import { choose, drive, hint, pass, press, requests, row, setScene } from './scene';
 

@@ -23,7 +23,7 @@ export function childrenOfBus(state: FakeState, { id }: FakeBus): FakeChild[] {
 }
 
 export function forDriver({ student }: FakeChild): Student {
-  return omit(student, ['only', 'since', 'guardianPhone']);
+  return omit(student, ['only', 'guardianPhone']);
 }
 
 /** Everyone who boarded a bus to school on that date. */

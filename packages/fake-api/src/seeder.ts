@@ -45,7 +45,6 @@ export class Seeder {
       ...plan,
       school,
       students: children.map((particulars, index) => ({ ...this.child(index), ...particulars })),
-      former: [],
       listChanges: [],
       trips: [],
       code: null,
@@ -109,18 +108,15 @@ export class Seeder {
     for (const ride of this.state.children.get(id)?.rides ?? []) {
       if (ride.busId === from.id) ride.endedAt ??= toInstant(this.state.now());
     }
-    const { version } = from;
     publishRosterChange(this.state, from);
-    from.former.push(...removed.map((child) => ({ child, version, until: this.state.now() })));
     return removed;
   }
 
   /** The child stays on a running trip of the old bus, and joins one of the new. */
   moveChild(child: Student, from: FakeBus, to: FakeBus): void {
-    const since = this.state.now();
-    const moved = this.removeChild(child, from).map((it) => ({ ...it, since }));
+    const moved = this.removeChild(child, from);
     to.students = [...to.students, ...moved];
-    for (const student of moved) this.addRides(student, to, toInstant(since));
+    for (const student of moved) this.addRides(student, to, toInstant(this.state.now()));
     publishRosterChange(this.state, to);
   }
 

@@ -11,10 +11,10 @@ import {
 import { childStates } from '../child-state';
 import { tally } from '../counts';
 import { groupBy } from '../group-by';
-import { currentTrip, tripsInView } from '../lifecycle';
 import { byStopThenName } from '../names';
 import { isExplanation } from '../records';
 import { toInstant } from '../time';
+import { currentTrip, tripsInView } from '../trips-in-view';
 import { stillAboard } from './corrections';
 import { personKey } from './day';
 import type { BusFacts, ChildFacts, Excerpt, StoredFlag, TripFacts } from './facts';

@@ -110,9 +110,11 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   await desk.answers('Act now', 'Dev', 'was a mistake', 'Off sick all day');
   await desk.answers('Act now', 'Cleo', 'Handed over to an adult', 'Her aunt');
   await desk.seesActNow();
+  await desk.answers('Check', 'The bus has not started', 'Not running today');
   for (const name of ['Kit', 'Lea']) await desk.answers('Check', name, 'Collected by an adult');
   await phone.see('Not all clear');
-  await desk.answers('Check', 'The bus has not started', 'Not running today');
+  // Bus 2 was checked before its last two drops.
+  await desk.answers('Check', 'No empty-bus check', 'The bus was searched');
   await phone.see(/^All clear$/);
   await desk.sees('7 dropped');
   await desk.sees('4 explained');

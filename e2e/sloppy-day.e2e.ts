@@ -1,7 +1,7 @@
 import { expect, test, type Phone } from './support';
 import { pickSchool, signIn, submitPassword } from './support/entry';
 import { flagNames, seeLevel } from './support/fleet';
-import { playSloppyDay } from './support/sloppy-day';
+import { playSloppyDay, seedLargeSchool } from './support/sloppy-day';
 
 /** Counts each sound that the page starts. */
 const COUNT_SOUNDS = `window.sounds = 0;
@@ -20,11 +20,13 @@ const isInView = (phone: Phone, text: string) =>
     });
 
 test('on a sloppy day, Act now holds the five who may be on a bus, and the first is in view', async ({
-  server,
   openPhone,
+  onTestFinished,
 }) => {
-  const [day, phone] = await Promise.all([playSloppyDay(server), openPhone()]);
-  const { school, asleep, notDropped, collected } = day;
+  const { server, school } = await seedLargeSchool();
+  onTestFinished(() => server.dispose());
+  const [day, phone] = await Promise.all([playSloppyDay(school), openPhone({ server })]);
+  const { asleep, notDropped, collected } = day;
   expect([notDropped.length, collected.length]).toEqual([4, 58]);
   await phone.page.evaluate(COUNT_SOUNDS);
   await signIn(phone, school);
@@ -51,9 +53,16 @@ test('on a sloppy day, Act now holds the five who may be on a bus, and the first
   expect((await bus!.boundingBox())!.x).toBeGreaterThan(x + width);
   await phone.screenshot('transporter/sloppy-day-desk');
 
+  await phone.tap('Show all 59 in Check');
+  await phone.see('Check (59)');
+  await phone.screenshot('transporter/checks-desk');
+  await phone.tap(/^Act now: /);
+  await phone.see('What happened?');
+  await phone.screenshot('transporter/flag-desk');
+
   // A colleague follows the link in the mail, on a phone that has never signed in.
   const { id } = (await school.transporter.api.today.read(school.id)).flags[0]!;
-  const colleague = await openPhone();
+  const colleague = await openPhone({ server });
   await colleague.page.goto(`${server.url}/?school=${school.id}&flag=${id}`);
   await pickSchool(colleague, school);
   await colleague.tap('Transporter');

@@ -9,7 +9,7 @@ import {
   openBus,
   seeLevel,
 } from '../support/fleet';
-import { onHoliday } from '../support/holiday';
+import { onHoliday } from '../support/past';
 import type { Row, Scene } from './row';
 
 async function findings({ school }: Scene) {

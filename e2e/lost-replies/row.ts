@@ -1,5 +1,6 @@
 import type { Phone, SeededSchool } from '../support';
-import type { BuiltServer, ServerAddress } from '../support/server';
+import type { OwnSchool } from '../support/past';
+import type { ServerAddress } from '../support/server';
 
 export interface Scene {
   server: ServerAddress;
@@ -17,6 +18,6 @@ export interface Row {
   route: string;
   outcome: string;
   /** For a scene that the shared server cannot set. */
-  ownServer?(): Promise<{ server: BuiltServer; school: SeededSchool }>;
+  ownServer?(): Promise<OwnSchool>;
   play(scene: Scene): Promise<void>;
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '@school-transport/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import type { Direction, MarkKind, Student } from '@school-transport/types';
 import type { Driver } from './driver';
 import { morningZone } from './morning';
-import { seedSchool, type SeededSchool } from './school';
-import type { ServerAddress } from './server';
+import { seedSchoolAgo, type OwnSchool } from './past';
+import type { SeededSchool } from './school';
 
 const BUSES = 14;
 const RIDERS = 600;
@@ -17,7 +17,6 @@ const SKIPPED_CHECK = 6;
 const NEVER_ENDED = 11;
 
 export interface SloppyDay {
-  school: SeededSchool;
   /** Boarded 107 minutes ago, on a bus that was parked and never ended. */
   asleep: Student;
   /** Boarded a trip home that ended with no drop. */
@@ -30,6 +29,12 @@ const ago = (minutes: number): string => new Date(Date.now() - minutes * MINUTE_
 
 /** A bus's part of a number of children, spread as evenly as can be. */
 const share = (total: number, bus: number): number => Math.ceil((total - bus) / BUSES);
+
+const FIRST_NAMES = 'Amara Bilal Chloe Diego Esme Farid Greta Hiro Imani Jonas Kavya Liam Mei Noor';
+
+/** No two children share a name, so that one cannot be taken for another. */
+const nameOf = (bus: number, seat: number): string =>
+  `${FIRST_NAMES.split(' ')[bus]} Seat-${seat + 10}`;
 
 interface Ride {
   direction: Direction;
@@ -58,19 +63,22 @@ async function run({ line }: Driver, ride: Ride): Promise<void> {
   if (end !== 'never') await line.endTrip(trip.id, end === 'checked', { at: ago(minutesAgo - 40) });
 }
 
-/** A school where it is between 16:00 and 17:00, at the end of a day that was recorded carelessly. */
-export async function playSloppyDay(server: ServerAddress): Promise<SloppyDay> {
+/** A school of 600 riders, where it is now between 16:00 and 17:00. */
+export function seedLargeSchool(): Promise<OwnSchool> {
   const buses = Array.from({ length: BUSES }, (_, bus) => ({
     number: String(bus + 1),
     capacity: 50,
-    students: share(RIDERS, bus),
+    students: Array.from({ length: share(RIDERS, bus) }, (_, seat) => nameOf(bus, seat)),
   }));
   const timezone = morningZone(new Date(Date.now() - 7 * HOUR_MS));
-  const school = await seedSchool(server, { buses, timezone });
+  return seedSchoolAgo(DAY_MS, { buses, timezone });
+}
 
+/** Sends that school's taps for a day that was recorded carelessly. */
+export async function playSloppyDay(school: SeededSchool): Promise<SloppyDay> {
   const days = await Promise.all(
-    buses.map(async ({ number }, bus) => {
-      const driver = await school.drive(number);
+    Array.from({ length: BUSES }, async (_, bus) => {
+      const driver = await school.drive(String(bus + 1));
       const rodeIn = (await driver.board()).students.slice(share(ABSENT, bus));
       const home = rodeIn.slice(share(COLLECTED, bus));
       const neverEnded = bus === NEVER_ENDED;
@@ -96,7 +104,6 @@ export async function playSloppyDay(server: ServerAddress): Promise<SloppyDay> {
   const asleep = days[NEVER_ENDED]?.aboard[0];
   if (!asleep) throw new Error('Nobody was left on the parked bus.');
   return {
-    school,
     asleep,
     notDropped: days.flatMap(({ aboard }) => aboard).filter((child) => child !== asleep),
     collected: days.flatMap(({ collected }) => collected),

@@ -86,7 +86,7 @@ export function connect(state: FakeState): Connection {
     if (!found) return errorReply('not_found');
     const { route, ids } = found;
     const input: unknown =
-      typeof request.data === 'string' ? JSON.parse(request.data) : request.params;
+      typeof request.data === 'string' ? JSON.parse(request.data) : asQuery(request.params);
     const token = /^Bearer (.+)$/.exec(String(request.headers.Authorization))?.[1];
     const call = { state, token, ids, input };
     requests.push({ route, ids, input });
@@ -107,4 +107,11 @@ export function connect(state: FakeState): Connection {
     config,
   });
   return { adapter, faults, requests };
+}
+
+/** As after a trip through an address: every value is text, and an undefined one is left out. */
+function asQuery(params: unknown): Record<string, string> | undefined {
+  if (!params) return undefined;
+  const given = Object.entries(params).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(given.map(([name, value]) => [name, String(value)]));
 }

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { device } from '../device';
 import { launchApp } from '../launch';
 import { see, signIn, tap, type } from '../user';
-import { colleague, drive, hint, pass, setScene, twoNotDropped } from './scene';
+import { colleague, drive, hint, level, pass, setScene, twoNotDropped } from './scene';
 
 const banner = () => screen.queryByTestId('act-now-banner');
 
@@ -48,7 +48,7 @@ it('falls silent when a colleague is on it, and says who', async () => {
   await pass(6000);
 
   expect(screen.getAllByText('colleague@example.org is on it, since 07:30')).toHaveLength(2);
-  expect(screen.getByRole('button', { name: 'Act now: 2' })).toBeVisible();
+  expect(await level('Act now: 2')).toBeVisible();
   expect(await ringsIn(MINUTE_MS)).toBe(0);
 });
 

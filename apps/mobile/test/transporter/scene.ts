@@ -54,6 +54,9 @@ export function row(testID: string, text: string) {
   return within(card!);
 }
 
+/** One of Today's three numbers, such as "Act now: 2". */
+export const level = (name: string | RegExp) => screen.findByLabelText(name);
+
 /** Ticks a checkbox or a radio button. */
 export const choose = async (role: 'checkbox' | 'radio', name: string | RegExp) =>
   press(await screen.findByRole(role, { name }));

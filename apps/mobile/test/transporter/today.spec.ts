@@ -2,10 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { see, tap } from '../user';
-import { drive, hint, pass, press, row, setScene, twoNotDropped, wholeDay } from './scene';
+import { drive, hint, level, pass, press, row, setScene, twoNotDropped, wholeDay } from './scene';
 
 const names = () => screen.getAllByText(/^Child \d+$/).map((name) => name.props.children);
-const level = (name: string) => screen.findByRole('button', { name });
 
 it('follows the day live, and opens the names behind each number', async () => {
   const { fake, school, bus, open } = setScene();
@@ -56,7 +55,7 @@ it('names Act now’s children on Today, in red, and keeps a Check behind its ow
   const ink = (title: string) => StyleSheet.flatten(screen.getByText(title).props.style).color;
   const red = ink('Act now');
   expect(ink('Boarded, and not dropped')).toBe(red);
-  await tap('Check: 1');
+  await press(await level('Check: 1'));
   await see('Ask the class teacher and the gate, then phone home.');
   expect(names()).toEqual(['Child 1']);
   expect(ink('Not on the ride home')).not.toBe(red);

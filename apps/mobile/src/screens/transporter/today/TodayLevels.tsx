@@ -8,6 +8,7 @@ import {
   space,
   Text,
   Touchable,
+  useLargeText,
   useTheme,
   type Offer,
 } from '@school-transport/ui';
@@ -71,12 +72,14 @@ const Level = memo(function Level({ level, count, schoolId }: LevelProps): React
   const navigation = useNavigation();
   const { tones, ground } = useTheme().colors;
   const tone = count > 0 ? LEVEL_LOOKS[level].tone : undefined;
+  // Equal widths would break the longest name in two at large text.
+  const flexBasis = useLargeText() ? 'auto' : 0;
   const name = flags.levels[level];
   return (
     <Touchable
       aria-label={flags.atLevel(name, count)}
       onPress={() => navigation.navigate('Flags', { schoolId, level })}
-      style={[styles.level, { backgroundColor: tone ? tones[tone].fill : ground }]}
+      style={[styles.level, { flexBasis, backgroundColor: tone ? tones[tone].fill : ground }]}
     >
       <Text variant="display" ink={tone ?? 'quiet'} centered>
         {count}

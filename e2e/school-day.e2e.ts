@@ -148,6 +148,8 @@ test('a school day goes wrong in seven ways, and ends with every child truly acc
   expect(rowOf('from_school', '1', 'Cleo').correction).toMatch(/handed_over.*Her aunt/);
   const { correction } = rowOf('from_school', '1', 'Dev');
   expect(correction).toContain(school.transporter.email);
-  expect(correction).toMatch(/not_dropped to not_marked.*sets aside boarded \d{4}.*Off sick all day/);
+  expect(correction).toMatch(
+    /not_dropped to not_marked.*sets aside boarded \d{4}.*Off sick all day/,
+  );
   expect(rowOf('from_school', '2', 'Fay').refused).toMatch(/^dropped .*trip_ended, counted later/);
 });

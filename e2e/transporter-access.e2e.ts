@@ -53,7 +53,10 @@ for (const [look, options] of Object.entries(PHONES)) {
     await morning.start('to_school');
     await morning.mark((await school.children('2')).slice(0, 12));
     const riders = (await school.children('7')).slice(0, 2);
-    await afternoon.line.startTrip('from_school', { driverName: afternoon.name, driverPhone: '+44 7700 900123' });
+    await afternoon.line.startTrip('from_school', {
+      driverName: afternoon.name,
+      driverPhone: '+44 7700 900123',
+    });
     await afternoon.mark(riders);
     await afternoon.end();
     await morning.addGuest('Mei');

@@ -11,7 +11,8 @@ async function openAccount({ school, phone }: Scene) {
   await phone.tap('Account');
 }
 
-const flip = (phone: Phone, checked: boolean) => phone.page.getByRole('switch', { name: 'Two-factor', checked }).tap();
+const flip = (phone: Phone, checked: boolean) =>
+  phone.page.getByRole('switch', { name: 'Two-factor', checked }).tap();
 
 const shownKey = async (phone: Phone) =>
   (await phone.page.getByTestId('two-factor-key').innerText()).replaceAll(' ', '');

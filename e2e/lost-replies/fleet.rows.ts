@@ -1,6 +1,14 @@
 import { expect } from '../support';
 import { signIn } from '../support/entry';
-import { answerBusCheck, choose, dropGuest, fill, leaveOneOnBus, openBus, seeLevel } from '../support/fleet';
+import {
+  answerBusCheck,
+  choose,
+  dropGuest,
+  fill,
+  leaveOneOnBus,
+  openBus,
+  seeLevel,
+} from '../support/fleet';
 import { onHoliday } from '../support/holiday';
 import type { Row, Scene } from './row';
 

@@ -27,11 +27,18 @@ async function loseReply(phone: Phone, route: string, act: () => Promise<unknown
 }
 
 for (const { route, outcome, ownServer, play } of ROWS) {
-  test(`when the reply to ${route} is lost, ${outcome}`, async ({ server: shared, openPhone, onTestFinished }) => {
+  test(`when the reply to ${route} is lost, ${outcome}`, async ({
+    server: shared,
+    openPhone,
+    onTestFinished,
+  }) => {
     const own = await ownServer?.();
     onTestFinished(() => own?.server.dispose());
     const server = own?.server ?? shared;
-    const [school, phone] = await Promise.all([own?.school ?? seedSchool(server), openPhone({ server })]);
+    const [school, phone] = await Promise.all([
+      own?.school ?? seedSchool(server),
+      openPhone({ server }),
+    ]);
     const statuses: number[] = [];
     async function losingReply(act: () => Promise<unknown>) {
       statuses.push(await loseReply(phone, route, act));

@@ -44,7 +44,13 @@ async function run({ line }: Driver, ride: Ride): Promise<void> {
   const { trip } = await line.startTrip(direction, { at: ago(minutesAgo + 1) });
   if (!trip) throw new Error('The trip did not start.');
   const marks = (children: Student[], kind: MarkKind, at: string) =>
-    children.map(({ id }) => ({ id: randomUUID(), type: 'mark' as const, studentId: id, kind, at }));
+    children.map(({ id }) => ({
+      id: randomUUID(),
+      type: 'mark' as const,
+      studentId: id,
+      kind,
+      at,
+    }));
   await line.sendActions(trip.id, [
     ...marks(boarded, 'boarded', ago(minutesAgo)),
     ...marks(dropped, 'dropped', ago(minutesAgo - 30)),

@@ -21,12 +21,12 @@ export function correctionsContract(world: World) {
     const { school, email, flags, resolve, lastRide } = await twoNotDropped();
     world.wait(29 * DAY);
     const note = '=1+1 <b>Her father rang</b>';
-    await resolve('child_not_dropped', 'dropped', ['Asha'], note);
+    await resolve('child_not_dropped', 'dropped', ['Asha'], { note });
     expect(await flags()).toEqual(['child_not_dropped 1 Ben']);
     await resolve('child_not_dropped', 'confirmed_safe');
 
     const seen = await (await world.transporter(school)).api.today.read(school.id);
-    expect(seen).toMatchObject({ flags: [], unaccounted: [] });
+    expect(seen).toMatchObject({ flags: [], allClear: true });
     expect(seen.corrections).toMatchObject([
       { finding: 'confirmed_safe', children: [{ name: 'Ben' }] },
       { by: email, at: world.at(), note, children: [{ name: 'Asha', was: 'not_dropped' }] },
@@ -46,8 +46,8 @@ export function correctionsContract(world: World) {
   it('gives one outcome to a resolution sent twice, or by two transporters at once', async () => {
     const { api, school, one, flag, today } = await twoNotDropped();
     const colleague = await world.transporter(school);
-    const { id: flagId, children } = await flag('child_not_dropped');
-    const mine = { id: randomUUID(), flagId, children, finding: 'dropped' as const };
+    const { id: flagId } = await flag('child_not_dropped');
+    const mine = { id: randomUUID(), flagId, finding: 'dropped' as const };
     const theirs = { ...mine, id: randomUUID(), finding: 'confirmed_safe' as const };
     const [first, again, other] = await Promise.allSettled([
       api.today.resolve(one.id, mine),
@@ -63,13 +63,13 @@ export function correctionsContract(world: World) {
 
   it('refuses what does not fit, and changes nothing', async () => {
     const { api, one, two, flag, flags, resolve } = await twoNotDropped();
-    const { id: flagId, children } = await flag('child_not_dropped');
-    const request = { id: randomUUID(), flagId, children, finding: 'dropped' as const };
+    const { id: flagId } = await flag('child_not_dropped');
+    const request = { id: randomUUID(), flagId, finding: 'dropped' as const };
     const stranger = (await world.transporter(await world.school())).api.today;
     await expectRefusal(stranger.resolve(one.id, request), 'other_bus');
     await expectRefusal(api.today.resolve(two.id, request), 'flag_changed');
     await expectRefusal(resolve('child_not_dropped', 'visitor'), 'finding_does_not_fit');
-    await expectRefusal(resolve('child_not_dropped', 'dropped', []), 'no_child_chosen');
+    await expectRefusal(resolve('child_not_dropped', 'not_followed_up'), 'finding_does_not_fit');
     const note = 'x'.repeat(501);
     await expectRefusal(api.today.resolve(one.id, { ...request, note }), 'invalid_request');
     expect(await flags()).toEqual(['child_not_dropped 1 Asha Ben']);
@@ -79,6 +79,7 @@ export function correctionsContract(world: World) {
     const { two, correct, lastRide, unaccounted } = await twoNotDropped();
     await correct('Dev', 'returned');
     expect(await unaccounted()).toContain('Dev brought_back');
+    await correct('Dev', 'not_dropped');
     await correct('Dev', 'absent');
 
     const ride = await lastRide('Dev');
@@ -88,7 +89,7 @@ export function correctionsContract(world: World) {
       ['returned', 'set_aside', null],
       ['absent', 'stands', null],
     ]);
-    expect(ride.corrections).toMatchObject([{ finding: 'absent' }, { finding: 'returned' }]);
+    expect(ride.corrections).toMatchObject([{ finding: 'absent' }, {}, { finding: 'returned' }]);
     expect((await two.line.board()).marks.filter(({ undone }) => !undone)).toHaveLength(2);
     world.wait(31 * DAY);
     const again = { ...ride, id: randomUUID(), was: ride.status, status: 'dropped' as const };
@@ -192,8 +193,8 @@ export function correctionsContract(world: World) {
 
     await resolve('late_action', 'counted');
     expect(await flags()).toEqual([
-      'child_not_dropped 1 Dev',
       'brought_back 1 Ben',
+      'child_not_dropped 1 Dev',
       'guest_unmatched 1 Zed',
     ]);
     expect(await lastRide('Asha')).toMatchObject({
@@ -212,18 +213,20 @@ export function correctionsContract(world: World) {
     const found = async (name: string) => (await api.fleet.findChildren(name)).children[0]!.ride;
     expect(await found('ben')).toMatchObject({ status: 'dropped', lateTaps: true });
     expect(await found('asha')).not.toHaveProperty('lateTaps');
-    await resolve('late_action', 'not_counted');
+    await resolve('phones_disagree', 'record_stands');
     expect(await found('ben')).not.toHaveProperty('lateTaps');
   });
 
-  it('flags a counted late mark that contradicts the record', async () => {
-    const { id, send, resolve, unaccounted, flags } = await twoNotDropped();
+  it('takes a late mark that contradicts the record as said, and one that repeats it as nothing', async () => {
+    const { id, send, resolve, flags } = await twoNotDropped();
     await resolve('child_not_dropped', 'dropped');
+    await send(world.mark(id('Ben')), world.mark(id('Ben'), 'dropped'));
+    expect(await flags()).toEqual([]);
     await send(world.explain(id('Asha'), 'returned'));
-    await resolve('late_action', 'counted');
-    expect(await unaccounted()).toEqual(['Asha phones_disagree']);
+    expect(await flags()).toEqual(['phones_disagree 1 Asha']);
     await resolve('phones_disagree', 'record_stands');
-    await send(world.mark(id('Chen')));
+    await send(world.mark(id('Chen'), 'boarded', world.at(-5)));
+    expect(await flags()).toEqual(['late_action 1 Ben Chen', 'phones_disagree 1 Chen']);
     await resolve('late_action', 'not_counted');
     expect(await flags()).toEqual([]);
   });
@@ -239,7 +242,8 @@ export function correctionsContract(world: World) {
 
   it('raises a missing bus check again when a resumed trip ends without one', async () => {
     const { one, flags, resolve } = await schoolDay(world);
-    const { trip, end } = await one.start('to_school');
+    const { trip, board, end } = await one.start('to_school');
+    await board('Asha');
     await end(false);
     await resolve('no_bus_check', 'bus_searched');
     expect(await flags()).not.toContain('no_bus_check 1');

@@ -33,7 +33,7 @@ export function ridingInContract(world: World) {
     await trip.send(world.explain(id('Fay'), 'other_bus'));
     await trip.end();
     for (const bus of [one, two]) await bus.run('to_school', []);
-    await resolve('other_bus_not_found', finding);
+    await resolve('other_bus_not_found', finding, undefined, { otherBusId: one.id });
     expect((await today()).counts.rodeIn).toBe(missed.length);
 
     world.wait(8 * 60);

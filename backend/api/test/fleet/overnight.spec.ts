@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { expect, it } from 'vitest';
-import { WatchSweep } from '../../src/modules/fleet/watch-sweep';
+import { Evaluator } from '../../src/modules/flags/evaluator';
 import { realBackend } from '../contract/backends';
 import { schoolDay } from '../contract/school-day';
 import { World } from '../contract/world';
@@ -22,14 +22,14 @@ it('misses a child whose ride in reaches the server only the next day', async ()
   for (const bus of [two, three]) await bus.run('from_school');
   await one.run('from_school', ['Ben', 'Chen']);
   api.clock.advance(15 * HOUR_MS);
-  await api.app.get(WatchSweep).sweep();
+  await api.app.get(Evaluator).sweep();
 
   const tripId = crypto.randomUUID();
   await one.line.startTrip('to_school', { id: tripId, at });
   await one.line.sendActions(tripId, [world.mark(id('Asha'), 'boarded', at)]);
   await one.line.endTrip(tripId, true, { at });
   expect(await unaccounted()).toEqual(['Asha no_ride_home']);
-  await api.app.get(WatchSweep).sweep();
+  await api.app.get(Evaluator).sweep();
   expect(await unaccounted()).toEqual(['Asha no_ride_home']);
 });
 

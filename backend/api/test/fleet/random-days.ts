@@ -1,4 +1,11 @@
-import { childGroupSchema, explanationSchema, type Action } from '@school-transport/types';
+import {
+  childGroupSchema,
+  explanationSchema,
+  type Action,
+  type Correction,
+  type Flag,
+} from '@school-transport/types';
+import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Backend } from '../contract/backends';
 import { World } from '../contract/world';
@@ -24,6 +31,8 @@ const KINDS = {
   resolve: 3,
   correct: 3,
   match: 3,
+  void: 1,
+  paperwork: 1,
 };
 
 /** Something that happens. Its numbers choose among whatever there is at that moment. */
@@ -120,16 +129,11 @@ export async function playableSchool(backend: Backend, prefix: string) {
         if (it) await api.today.reopen(it.busId, { ...it, id: newId(), resolutionId: it.id });
       },
       async resolve() {
-        const flag = pick((await api.today.read(school.id)).flags, a);
+        const flag = pick(inOrder((await api.today.read(school.id)).flags), a);
         const finding = flag && pick(flag.findings, c);
         if (!finding) return;
-        const chosen = flag.children.slice(b % 2 && -1);
-        await api.today.resolve(flag.busId, {
-          id: newId(),
-          flagId: flag.id,
-          finding,
-          children: chosen,
-        });
+        const other = { otherBusId: pick(buses, b)!.id, dropped: b % 2 === 0 };
+        await api.today.resolve(flag.busId, { id: newId(), flagId: flag.id, finding, ...other });
       },
       async correct() {
         const { days } = await api.today.history(school.id, child.id);
@@ -137,10 +141,12 @@ export async function playableSchool(backend: Backend, prefix: string) {
           days.flatMap(({ rides }) => rides),
           a,
         );
-        const status = ride && pick(ride.choices, c);
+        const status = ride && pick(ride.choices, c)?.status;
         if (status)
           await api.today.correct(ride.busId, { ...ride, id: newId(), was: ride.status, status });
       },
+      void: () => api.today.voidTrip(bus.id, { id: newId(), tripId: bus.trip ?? newId() }),
+      paperwork: () => api.today.closePaperwork(school.id, { id: newId(), openedBy: world.at() }),
       async match() {
         const guest = pick(guests, a);
         const childId = c % 4 ? child.id : null;
@@ -155,11 +161,28 @@ export async function playableSchool(backend: Backend, prefix: string) {
     }
   }
 
+  /** Flags that tie are listed by ids, which each backend makes up for itself. */
+  function inOrder(flags: Flag[]) {
+    const keyOf = ({ kind, date, busNumber, direction, tripId, children }: Flag) =>
+      [kind, date, busNumber, direction, tripId, children[0]?.name].join();
+    return sortBy(
+      flags.map((flag) => ({ ...flag, key: keyOf(flag) })),
+      ['key'],
+    );
+  }
+
   /** Without what each backend makes up for itself. */
   function comparable(value: unknown): unknown {
-    const text = JSON.stringify(value, (key, item) =>
-      ['sessionId', 'school', 'lastHeardAt', 'by', 'records'].includes(key) ? undefined : item,
-    );
+    const text = JSON.stringify(value, (key, item) => {
+      if (key === 'flags') return inOrder(item).map(({ id, ...flag }) => flag);
+      if (key === 'corrections')
+        return item.map((it: Correction) =>
+          it.finding === 'not_followed_up' ? it.childCount : it,
+        );
+      return ['sessionId', 'school', 'lastHeardAt', 'by', 'records'].includes(key)
+        ? undefined
+        : item;
+    });
     return JSON.parse(text.replace(/[\da-f]{8}-[\da-f-]{27}/g, (id) => labels.get(id) ?? id));
   }
 

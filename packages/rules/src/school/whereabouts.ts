@@ -288,7 +288,10 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
     );
   const wayIn = legOf(heard('to_school', due?.toSchool));
   const hasArrived = wayIn.last?.said === 'arrived';
-  const rodeIn = wayIn.boarding ?? (hasArrived ? wayIn.last : undefined);
+  const isHandedOver = wayIn.last?.said === 'handed_over';
+  const rodeIn = isHandedOver
+    ? undefined
+    : (wayIn.boarding ?? (hasArrived ? wayIn.last : undefined));
   const booking = due && rideHome(due.home, rodeIn, buses);
   // Of what came before the ride in, only what the school knew ahead is about the way home.
   const isAboutWayHome = ({ at, by, said }: Word): boolean =>

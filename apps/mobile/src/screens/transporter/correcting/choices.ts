@@ -1,5 +1,12 @@
 import { hasBoarded, PLACE_OF } from '@school-transport/rules';
-import { childStatusSchema, type ChildStatus, type Finding, type Flag, type FlaggedChild, type PastRide } from '@school-transport/types';
+import {
+  childStatusSchema,
+  type ChildStatus,
+  type Finding,
+  type Flag,
+  type FlaggedChild,
+  type PastRide,
+} from '@school-transport/types';
 import { strings } from '../../../strings';
 import { timeOf, type Calendar } from '../shared/calendar';
 

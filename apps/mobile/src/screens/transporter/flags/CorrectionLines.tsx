@@ -51,7 +51,8 @@ export const CorrectionCard = memo(function CorrectionCard({
   const { id: resolutionId, busId, tripId, finding, childCount } = correction;
   if (childCount > names.length) names.push(words.andMore(childCount - names.length));
   const bus = strings.common.busName(correction.busNumber);
-  const run = finding === 'no_buses' ? dayName(correction.date) : dotted(bus, runLine(correction, calendar));
+  const run =
+    finding === 'no_buses' ? dayName(correction.date) : dotted(bus, runLine(correction, calendar));
   return (
     <Card testID="correction" style={styles.card}>
       <CorrectionLines {...props} about={[run, names.join(', ')]} />

@@ -33,6 +33,8 @@ export const API_ERRORS = {
   not_found: [404, 'Nothing was found at this address.'],
   unknown_trip: [404, 'This bus has no such trip.'],
   unknown_child: [404, 'This school has no such child.'],
+  unknown_bus: [404, 'This school has no such bus.'],
+  unknown_plan: [404, 'This school has no such plan.'],
   no_driver_code: [404, 'This bus has no driver code yet.'],
 
   conflict: [409, 'This conflicts with what is already stored.'],
@@ -54,6 +56,8 @@ export const API_ERRORS = {
   flag_changed: [409, 'This has been resolved or has changed since you opened it. Look again.'],
   record_changed: [409, 'This record has changed since you opened it. Look again.'],
   too_old_to_correct: [409, 'Only the last 30 days can be corrected.'],
+  plan_overlaps: [409, 'This child has another plan on some of those days.'],
+  list_changed: [409, 'This list has changed since you opened it. Look again.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password for this account first.'],

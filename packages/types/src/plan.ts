@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema } from './fields';
+import { daySchema, idSchema, instantSchema, text } from './fields';
 import { directionSchema } from './trip';
 
 export const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'], {
@@ -60,3 +60,114 @@ export const planSchema = daysSchema.extend({
   endedAt: instantSchema.nullable(),
 });
 export type Plan = z.infer<typeof planSchema>;
+
+/** Which plan stands on the days that two of them share. */
+const onOverlapSchema = z.enum(['new', 'old']);
+
+const planDaysSchema = z.object({
+  from: daySchema,
+  /** Without it a plan is for one day, or with `days` has no end. */
+  to: daySchema.optional(),
+  days: z.array(weekdaySchema).min(1, 'Choose at least one day.').max(7).optional(),
+  /** Without it, Collected and Staying are for the ride home and the rest for both ways. */
+  direction: directionSchema.optional(),
+  onOverlap: onOverlapSchema.optional(),
+});
+export type PlanDays = z.infer<typeof planDaysSchema>;
+
+/** A transporter's plan. It is safe to send again with the same id. */
+export const planRequestSchema = planDaysSchema.extend({ id: idSchema, reason: planReasonSchema });
+export type PlanRequest = z.infer<typeof planRequestSchema>;
+
+export const officePlanRequestSchema = planDaysSchema
+  .extend({
+    id: idSchema.optional(),
+    /** The roster's `student_id`. */
+    studentId: text(200),
+    reason: planReasonSchema.optional(),
+    bus: text(100).optional(),
+    stop: text(200).optional(),
+  })
+  .refine(({ reason, bus, stop }) => Boolean(reason) !== Boolean(bus ?? stop), {
+    error: 'Give either a reason, or a bus or a stop.',
+  });
+export type OfficePlanRequest = z.infer<typeof officePlanRequestSchema>;
+
+/** Sentences to show to whoever made the change, which has been saved. */
+export const planWarningsSchema = z.object({ warnings: z.array(z.string()) });
+export type PlanWarnings = z.infer<typeof planWarningsSchema>;
+
+export const childPlansSchema = z.object({
+  today: daySchema,
+  /** Today's and those to come, soonest first. */
+  plans: z.array(planSchema),
+  /** The first day on which the child still has a ride to make. */
+  nextDay: daySchema,
+});
+export type ChildPlans = z.infer<typeof childPlansSchema>;
+
+export const officePlanSchema = planSchema.extend({
+  externalId: z.string(),
+  studentName: z.string(),
+  classSection: z.string(),
+});
+export type OfficePlan = z.infer<typeof officePlanSchema>;
+
+export const officePlanFilterSchema = z.object({ studentId: text(200).optional() });
+export type OfficePlanFilter = z.infer<typeof officePlanFilterSchema>;
+
+export const officePlansSchema = z.object({ plans: z.array(officePlanSchema) });
+export type OfficePlans = z.infer<typeof officePlansSchema>;
+
+export const addedPlanSchema = planWarningsSchema.extend({ plan: officePlanSchema });
+export type AddedPlan = z.infer<typeof addedPlanSchema>;
+
+const namedChildSchema = z.object({ id: idSchema, name: z.string(), classSection: z.string() });
+export type NamedChild = z.infer<typeof namedChildSchema>;
+
+const gateChildSchema = namedChildSchema.extend({
+  busNumber: z.string(),
+  /** A plan now would close no flag. */
+  hasBusLeft: z.boolean(),
+  /** What is planned for today's ride home. Only a plan for today alone is undone at the gate. */
+  plan: z.object({ id: idSchema, reason: planReasonSchema, isTodayOnly: z.boolean() }).nullable(),
+});
+export type GateChild = z.infer<typeof gateChildSchema>;
+
+/** The children who are due on a bus home today and have not boarded, by name. */
+export const gateListSchema = z.object({ today: daySchema, children: z.array(gateChildSchema) });
+export type GateList = z.infer<typeof gateListSchema>;
+
+const moveRunSchema = z.object({
+  direction: directionSchema,
+  children: z.array(namedChildSchema.extend({ stopName: z.string(), isAboard: z.boolean() })),
+  buses: z.array(
+    z.object({
+      id: idSchema,
+      number: z.string(),
+      routeName: z.string(),
+      /** Below zero if it is already over its seats. */
+      freeSeats: z.int(),
+      state: z.enum(['not_started', 'in_progress', 'completed']),
+    }),
+  ),
+});
+export type MoveRun = z.infer<typeof moveRunSchema>;
+
+/** A bus's runs of today that are not over, the likeliest first, and who could take its children. */
+export const moveOptionsSchema = z.object({
+  busNumber: z.string(),
+  today: daySchema,
+  runs: z.array(moveRunSchema),
+});
+export type MoveOptions = z.infer<typeof moveOptionsSchema>;
+
+/** It is safe to send again with the same id. */
+export const moveRequestSchema = z.object({
+  id: idSchema,
+  date: daySchema,
+  direction: directionSchema,
+  toBusId: idSchema,
+  childIds: z.array(idSchema).min(1, 'Choose at least one child.').max(500),
+});
+export type MoveRequest = z.infer<typeof moveRequestSchema>;

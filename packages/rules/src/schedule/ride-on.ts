@@ -67,6 +67,10 @@ export function isReason(plan: Plan): plan is ReasonPlan {
   return plan.kind === 'absent' || plan.kind === 'collected' || plan.kind === 'staying';
 }
 
+export function isSameStop(a: BusStop | null, b: BusStop | null): boolean {
+  return a?.busId === b?.busId && a?.stopName === b?.stopName;
+}
+
 function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
   if (isReason(plan)) return { ...ride, reason: plan };
   const { stop, usual } = ride;
@@ -74,6 +78,7 @@ function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
   if (plan.kind === 'assigned') return { ...changed, reason: null, leaves: usual ? [usual] : [] };
   if (plan.kind === 'moved')
     return { ...changed, leaves: [...ride.leaves, ...(stop ? [stop] : [])] };
+  if (isSameStop(stop, plan.stop)) return ride;
   // The bus that a late change asked for must not learn of the child.
   const wantedBusId = (plan.lateChange?.wanted ?? stop)?.busId;
   return { ...changed, leaves: ride.leaves.filter(({ busId }) => busId !== wantedBusId) };
@@ -105,13 +110,26 @@ export function riderPlan(ride: PlannedRide, busId: string): RiderPlan | undefin
   return Object.keys(plan).length > 0 ? plan : undefined;
 }
 
+export function hasPlannedStop({ plan }: Pick<ListEntry, 'plan'>): boolean {
+  return plan?.otherStop === true || plan?.fromBus !== undefined;
+}
+
+/** A planned stop that the bus makes anyway takes its usual place on the route. */
+export function inRouteOrder(entry: ListEntry, schedules: readonly Schedule[], busId: string, direction: Direction): ListEntry {
+  if (!hasPlannedStop(entry)) return entry;
+  const isThere = (ride: RosterRide): boolean =>
+    ride.busId === busId && ride.direction === direction && ride.stopName === entry.stopName && !ride.endedAt;
+  const usual = schedules.find(({ rides }) => rides.some(isThere))?.rides.find(isThere);
+  return usual ? { ...entry, stopOrder: usual.stopOrder } : entry;
+}
+
 /** A bus's list. It includes those whom a plan has put on another bus, with `plan.toBus`. */
 export function busList(
   schedules: readonly Schedule[],
   busId: string,
   query: RideQuery,
 ): ListEntry[] {
-  return schedules.flatMap((schedule) => {
+  const list = schedules.flatMap((schedule): ListEntry | [] => {
     const ride = rideOn(schedule, query);
     const here = ride.stop && [ride.stop, ...ride.leaves].find((stop) => stop.busId === busId);
     if (!here) return [];
@@ -123,4 +141,5 @@ export function busList(
     const plan = riderPlan(ride, busId);
     return plan ? { ...entry, plan } : entry;
   });
+  return list.map((entry) => inRouteOrder(entry, schedules, busId, query.direction));
 }

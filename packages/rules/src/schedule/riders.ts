@@ -1,6 +1,6 @@
 import type { Direction, RiderPlan } from '@school-transport/types';
 import { isEqual, omit } from 'es-toolkit';
-import { busList, rideOn, riderPlan, type ListEntry, type Schedule } from './ride-on';
+import { busList, hasPlannedStop, inRouteOrder, rideOn, riderPlan, type ListEntry, type Schedule } from './ride-on';
 
 interface TripKey {
   busId: string;
@@ -83,10 +83,10 @@ export function changedRiders(trip: TripKey, span: Span, sources: RiderSources):
     const planned = planAt(schedule, trip, span.to, known.plan);
     const rodeIn = trip.direction === 'from_school' && sources.rodeInIds.includes(studentId);
     const plan = rodeIn ? afterRideIn(planned) : planned;
-    const followsPlan = [plan, known.plan].some((it) => it?.otherStop || it?.fromBus !== undefined);
+    const followsPlan = hasPlannedStop({ plan }) || hasPlannedStop(known);
     const { stopName, stopOrder } = (followsPlan && listed) || known;
     const isSame = rider?.stopName === stopName && isEqual(rider.plan, plan);
-    return isSame ? [] : { studentId, stopName, stopOrder, plan };
+    return isSame ? [] : inRouteOrder({ studentId, stopName, stopOrder, plan }, sources.schedules, trip.busId, trip.direction);
   });
 }
 

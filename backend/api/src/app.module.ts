@@ -14,6 +14,7 @@ import { HealthModule } from './modules/health/health.module';
 import { HintsModule } from './modules/hints/hints.module';
 import { OfficeModule } from './modules/office/office.module';
 import { OpenApiModule } from './modules/openapi/openapi.module';
+import { RidesModule } from './modules/rides/rides.module';
 import { SchoolsModule } from './modules/schools/schools.module';
 import { TripsModule } from './modules/trips/trips.module';
 
@@ -33,6 +34,7 @@ import { TripsModule } from './modules/trips/trips.module';
     HintsModule,
     OfficeModule,
     OpenApiModule,
+    RidesModule,
     SchoolsModule,
     TripsModule,
   ],

@@ -5,6 +5,7 @@ import { driverCalls, type DriverApi } from './driver/driver.api';
 import { feedbackCalls, type FeedbackApi } from './feedback/feedback.api';
 import { fleetCalls, type FleetApi } from './fleet/fleet.api';
 import { todayCalls, type TodayApi } from './fleet/today.api';
+import { planCalls, type PlansApi } from './plans/plans.api';
 import { schoolCalls, type SchoolsApi } from './schools/schools.api';
 import { Channel, createHttp, type Endpoint } from './transport/channel';
 import { TransporterSession, type CredentialStore } from './transport/transporter-session';
@@ -22,6 +23,7 @@ export interface Api {
   alerts: AlertsApi;
   fleet: FleetApi;
   today: TodayApi;
+  plans: PlansApi;
   driver: DriverApi;
   feedback: FeedbackApi;
 }
@@ -40,6 +42,7 @@ export function createApi({ credentials, ...endpoint }: ApiOptions): Api {
     alerts: alertCalls(transporter),
     fleet: fleetCalls(transporter),
     today: todayCalls(transporter),
+    plans: planCalls(transporter),
     driver: driverCalls(anyone),
     feedback: feedbackCalls(anyone, transporter),
   };

@@ -7,6 +7,7 @@ export * from './feedback/feedback.hooks';
 export * from './fleet/fleet.hooks';
 export * from './fleet/today.hooks';
 export * from './hints/hint-socket';
+export * from './plans/plans.hooks';
 export * from './query/api-context';
 export * from './query/keys';
 export { createQueryClient, isPersistable } from './query/query-client';

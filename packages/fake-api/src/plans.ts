@@ -1,4 +1,15 @@
-import { busesOf, childState, schoolDay, toInstant, type ChildProgress, type Editor, type NamedSchedule, type PlanChange, type PlanRefusal, type Progress } from '@school-transport/rules';
+import {
+  busesOf,
+  childState,
+  schoolDay,
+  toInstant,
+  type ChildProgress,
+  type Editor,
+  type NamedSchedule,
+  type PlanChange,
+  type PlanRefusal,
+  type Progress,
+} from '@school-transport/rules';
 import { Refusal } from './refusal';
 import { publishRosterChange } from './riders';
 import type { FakeBus, FakeSchool, FakeState } from './state';
@@ -10,7 +21,13 @@ export function fleetOf(state: FakeState, school: FakeSchool): FakeBus[] {
 export function namedSchedules(state: FakeState, school: FakeSchool): NamedSchedule[] {
   return [...state.children.values()]
     .filter((child) => child.school === school)
-    .map(({ studentId, rides, plans, student: { name, classSection } }) => ({ studentId, rides, plans, name, classSection }));
+    .map(({ studentId, rides, plans, student: { name, classSection } }) => ({
+      studentId,
+      rides,
+      plans,
+      name,
+      classSection,
+    }));
 }
 
 export function progressOf(state: FakeState, school: FakeSchool): Progress {
@@ -21,21 +38,36 @@ export function progressOf(state: FakeState, school: FakeSchool): Progress {
   const children = new Map<string, ChildProgress[]>();
   for (const { trip, riders, marks, matches } of todays) {
     for (const { id } of riders) {
-      const { status } = childState(trip, marks.filter(({ studentId }) => studentId === id));
+      const { status } = childState(
+        trip,
+        marks.filter(({ studentId }) => studentId === id),
+      );
       const childId = matches?.[id] ?? id;
       children.set(childId, [...(children.get(childId) ?? []), { ...trip, status }]);
     }
   }
-  const trips = todays.map(({ trip, marks }) => ({ ...trip, hasDrop: marks.some(({ kind, undone }) => kind === 'dropped' && !undone) }));
+  const trips = todays.map(({ trip, marks }) => ({
+    ...trip,
+    hasDrop: marks.some(({ kind, undone }) => kind === 'dropped' && !undone),
+  }));
   return { today, trips, children };
 }
 
 export function editorOf(state: FakeState, school: FakeSchool, by: string): Editor {
-  return { progress: progressOf(state, school), by, now: toInstant(state.now()), newId: () => state.newId() };
+  return {
+    progress: progressOf(state, school),
+    by,
+    now: toInstant(state.now()),
+    newId: () => state.newId(),
+  };
 }
 
 /** Stores what a rule decided, and gives its warnings. */
-export function storePlans(state: FakeState, { now, by }: Editor, change: PlanChange | PlanRefusal): string[] {
+export function storePlans(
+  state: FakeState,
+  { now, by }: Editor,
+  change: PlanChange | PlanRefusal,
+): string[] {
   if ('refused' in change) throw new Refusal(change.refused, change.message);
   const busIds = new Set<string>();
   for (const child of state.children.values()) {

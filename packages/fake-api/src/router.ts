@@ -6,6 +6,7 @@ import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
+import { planRoutes } from './routes/plans';
 import { todayRoutes } from './routes/today';
 import { tripRoutes } from './routes/trips';
 
@@ -17,6 +18,7 @@ const ROUTES = {
   ...alertRoutes,
   ...fleetRoutes,
   ...todayRoutes,
+  ...planRoutes,
   ...generalRoutes,
 } satisfies Record<string, Route>;
 

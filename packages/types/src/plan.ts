@@ -23,7 +23,9 @@ export const busStopSchema = z.object({
 });
 export type BusStop = z.infer<typeof busStopSchema>;
 
-export const planReasonSchema = z.enum(['absent', 'collected', 'staying']);
+export const planReasonSchema = z.enum(['absent', 'collected', 'staying'], {
+  error: 'The reason is absent, collected or staying.',
+});
 export type PlanReason = z.infer<typeof planReasonSchema>;
 
 /**
@@ -62,7 +64,9 @@ export const planSchema = daysSchema.extend({
 export type Plan = z.infer<typeof planSchema>;
 
 /** Which plan stands on the days that two of them share. */
-const onOverlapSchema = z.enum(['new', 'old']);
+const onOverlapSchema = z.enum(['new', 'old'], {
+  error: 'The plan that stands is "new" or "old".',
+});
 
 const planDaysSchema = z.object({
   from: daySchema,

@@ -14,6 +14,12 @@ export async function makeWorld(api: TestApi) {
   const trip = await runTrip(api, bus.id, 'to_school');
   const { qr } = await api.seed.driverCode(bus.id);
   const guestId = await trip.guest('Noor Aziz');
+  const spareBus = await api.seed.bus(user.school.id, 0);
+  const planId = randomUUID();
+  const plan = { id: planId, reason: 'absent', from: '2026-12-01' };
+  await api
+    .post(`/schools/${user.school.id}/children/${bus.students[0]!.id}/plans`, plan, user.token)
+    .expect(200);
   const clerk = await api.seed.staff([user.school.id]);
   return {
     user,
@@ -22,6 +28,8 @@ export async function makeWorld(api: TestApi) {
     bus,
     trip,
     guestId,
+    spareBus,
+    planId,
     qr,
     invitation: await user.invite(),
   };
@@ -60,6 +68,19 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const ride = { date: '2026-03-02', direction: 'to_school', tripId, riderId: studentId };
   const change = { was: 'not_marked', status: 'absent' };
   const match = { tripId, guestId: world.guestId, childId: studentId };
+  const days = { from: '2026-11-02', to: '2026-11-06', days: ['tue'], direction: 'from_school' };
+  const plan = { id: randomUUID(), ...days, onOverlap: 'new' };
+  const pass = {
+    studentId: world.bus.students[0]!.externalId,
+    bus: world.spareBus.number,
+    stop: 'Gate',
+  };
+  const move = {
+    id: randomUUID(),
+    date: ride.date,
+    direction: 'to_school',
+    toBusId: world.spareBus.id,
+  };
   return {
     'GET /health': ['anyone'],
     'GET /openapi.json': ['anyone'],
@@ -91,6 +112,15 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /buses/:busId/reopenings': ['transporter', { ...correction, ...reopening }],
     'POST /buses/:busId/corrections': ['transporter', { ...correction, ...ride, ...change }],
     'POST /buses/:busId/guest-matches': ['transporter', { ...correction, ...match }],
+    'GET /schools/:schoolId/children/:childId/plans': ['transporter'],
+    'POST /schools/:schoolId/children/:childId/plans': [
+      'transporter',
+      { ...plan, reason: 'staying' },
+    ],
+    'DELETE /schools/:schoolId/plans/:planId': ['transporter'],
+    'GET /schools/:schoolId/gate-list': ['transporter'],
+    'GET /buses/:busId/moves': ['transporter'],
+    'POST /buses/:busId/moves': ['transporter', { ...move, childIds: [studentId] }],
     'GET /schools/:schoolId/buses': ['transporter'],
     'GET /buses/:busId/roster': ['transporter'],
     'GET /buses/:busId/driver-code': ['transporter'],
@@ -127,6 +157,9 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /office/schools/:code/alert-test': ['office'],
     'POST /office/schools/:code/mentions': ['office', { name: 'Zuleikha', clear: ['0a1b2c3d'] }],
     'POST /office/schools/:code/purge': ['office', { before: '2026-01-05', confirm: true }],
+    'GET /office/schools/:code/plans': ['office', { studentId: pass.studentId }],
+    'POST /office/schools/:code/plans': ['office', { ...plan, ...pass }],
+    'DELETE /office/schools/:code/plans/:planId': ['office'],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
@@ -174,6 +207,7 @@ export function rightfulRequest(api: TestApi, world: World, { name, method, path
       studentId: bus.students[0]!.externalId,
       busId: bus.id,
       tripId: trip.id,
+      planId: world.planId,
       childId: bus.students[0]!.id,
     },
     token: { ...tokens, office: OFFICE_KEY, anyone: undefined }[access],

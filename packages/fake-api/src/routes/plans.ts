@@ -1,4 +1,15 @@
-import { addPlan, comingPlans, defaultDirection, endOfDay, endPlan, gateListOf, moveChildren, moveOptionsOf, nextDayOf, toInstant } from '@school-transport/rules';
+import {
+  addPlan,
+  comingPlans,
+  defaultDirection,
+  endOfDay,
+  endPlan,
+  gateListOf,
+  moveChildren,
+  moveOptionsOf,
+  nextDayOf,
+  toInstant,
+} from '@school-transport/rules';
 import { moveRequestSchema, planRequestSchema } from '@school-transport/types';
 import type { ChildPlans, GateList, MoveOptions, PlanWarnings } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
@@ -55,7 +66,12 @@ function moveOptions(call: Call): MoveOptions {
   const from = managedBus(call);
   const { school } = from;
   const known = { buses: fleetOf(state, school), children: namedSchedules(state, school) };
-  return moveOptionsOf(from, known, progressOf(state, school), defaultDirection(state.now(), school.utcOffsetMinutes));
+  return moveOptionsOf(
+    from,
+    known,
+    progressOf(state, school),
+    defaultDirection(state.now(), school.utcOffsetMinutes),
+  );
 }
 
 function move(call: Call): PlanWarnings {
@@ -63,16 +79,16 @@ function move(call: Call): PlanWarnings {
   const from = managedBus(call);
   const { school } = from;
   const request = valid(moveRequestSchema, call.input);
-  const to = fleetOf(state, school).find(({ id }) => id === request.toBusId) ?? refuse('unknown_bus');
-  if (state.moveIds.has(request.id)) return { warnings: [] };
+  const to =
+    fleetOf(state, school).find(({ id }) => id === request.toBusId) ?? refuse('unknown_bus');
   const editor = editorOf(state, school, emailOf(call));
-  const change = moveChildren(request, { from, to }, namedSchedules(state, school), editor, editor.newId);
+  const change = moveChildren(request, { from, to }, namedSchedules(state, school), editor);
   const warnings = storePlans(state, editor, change);
-  state.moveIds.add(request.id);
   const resumeUntil = toInstant(endOfDay(request.date, school.utcOffsetMinutes));
   for (const stored of to.trips) {
     const { date, direction } = stored.trip;
-    if (date === request.date && direction === request.direction) stored.trip = { ...stored.trip, resumeUntil };
+    if (date === request.date && direction === request.direction)
+      stored.trip = { ...stored.trip, resumeUntil };
   }
   return { warnings };
 }

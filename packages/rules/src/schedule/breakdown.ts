@@ -1,9 +1,25 @@
-import type { Bus, BusStop, Direction, MoveOptions, MoveRequest, MoveRun } from '@school-transport/types';
+import type {
+  Bus,
+  BusStop,
+  Direction,
+  MoveOptions,
+  MoveRequest,
+  MoveRun,
+} from '@school-transport/types';
 import { sortBy } from 'es-toolkit';
 import { byBusNumber, byStopThenName } from '../names';
 import type { NamedSchedule } from './gate-list';
 import { EXTRA_STOP_ORDER } from './plans';
-import { planForToday, recordedOf, tripOf, type Editor, type PlanChange, type PlanRefusal, type Progress } from './progress';
+import {
+  NO_CHANGE,
+  planForToday,
+  recordedOf,
+  tripOf,
+  type Editor,
+  type PlanChange,
+  type PlanRefusal,
+  type Progress,
+} from './progress';
 import { rideOn } from './ride-on';
 import type { SeatedBus } from './seats';
 
@@ -14,15 +30,24 @@ interface Movable {
 }
 
 /** Those who are on the bus or still to board it, and whom nobody has moved already. */
-function movable(children: readonly NamedSchedule[], busId: string, direction: Direction, progress: Progress): Movable[] {
+function movable(
+  children: readonly NamedSchedule[],
+  busId: string,
+  direction: Direction,
+  progress: Progress,
+): Movable[] {
   if (tripOf(progress, busId, direction)?.state === 'completed') return [];
   return children.flatMap((child) => {
     const ride = rideOn(child, { date: progress.today, direction, at: Infinity });
     const recorded = recordedOf(progress, child.studentId, direction);
     const here = recorded.find((it) => it.busId === busId)?.status;
     const isListed = ride.stop?.busId === busId;
-    const isElsewhere = recorded.some((it) => it.busId !== busId && ['boarded', 'dropped'].includes(it.status));
-    const rodeIn = recordedOf(progress, child.studentId, 'to_school').some((it) => it.status === 'boarded');
+    const isElsewhere = recorded.some(
+      (it) => it.busId !== busId && ['boarded', 'dropped'].includes(it.status),
+    );
+    const rodeIn = recordedOf(progress, child.studentId, 'to_school').some(
+      (it) => it.status === 'boarded',
+    );
     const isExcused = ride.reason !== null && !(ride.reason.kind === 'absent' && rodeIn);
     const isAboard = here === 'on_bus';
     const isDue = here ? isAboard || here === 'transferred' : isListed && !isExcused;
@@ -33,7 +58,11 @@ function movable(children: readonly NamedSchedule[], busId: string, direction: D
 }
 
 /** How many each bus expects. */
-function loads(children: readonly NamedSchedule[], date: string, direction: Direction): Map<string, number> {
+function loads(
+  children: readonly NamedSchedule[],
+  date: string,
+  direction: Direction,
+): Map<string, number> {
   const counts = new Map<string, number>();
   for (const child of children) {
     const { stop, reason } = rideOn(child, { date, direction, at: Infinity });
@@ -53,7 +82,13 @@ export function moveOptionsOf(
   const runOf = (direction: Direction): MoveRun => {
     const taken = loads(school.children, today, direction);
     const children = movable(school.children, from.id, direction, progress)
-      .map(({ child: { studentId: id, name, classSection }, stop: { stopName, stopOrder }, isAboard }) => ({ id, name, classSection, stopName, stopOrder, isAboard }))
+      .map(
+        ({
+          child: { studentId: id, name, classSection },
+          stop: { stopName, stopOrder },
+          isAboard,
+        }) => ({ id, name, classSection, stopName, stopOrder, isAboard }),
+      )
       .sort(byStopThenName);
     const buses = school.buses
       .filter(({ id }) => id !== from.id)
@@ -61,7 +96,13 @@ export function moveOptionsOf(
         const state = tripOf(progress, id, direction)?.state;
         const isEmpty = state === 'completed';
         const freeSeats = capacity - (isEmpty ? 0 : (taken.get(id) ?? 0));
-        return { id, number, routeName, freeSeats, state: state && state !== 'void' ? state : 'not_started' };
+        return {
+          id,
+          number,
+          routeName,
+          freeSeats,
+          state: state && state !== 'void' ? state : 'not_started',
+        };
       })
       .sort(byBusNumber);
     return { direction, children, buses };
@@ -81,19 +122,39 @@ export function moveChildren(
   buses: { from: SeatedBus; to: SeatedBus },
   children: readonly NamedSchedule[],
   editor: Editor,
-  planIdOf: (studentId: string) => string,
 ): PlanChange | PlanRefusal {
   const { direction, childIds } = request;
   const { from, to } = buses;
+  // The same request makes the same ids, which is how a repeat is known.
+  const planIdOf = (studentId: string): string => request.id.slice(0, 19) + studentId.slice(19);
+  if (children.some(({ studentId, plans }) => plans.some(({ id }) => id === planIdOf(studentId)))) {
+    return NO_CHANGE;
+  }
   if (from.id === to.id) return { refused: 'invalid_request', message: 'Choose another bus.' };
-  const moving = movable(children, from.id, direction, editor.progress).filter(({ child }) => childIds.includes(child.studentId));
-  if (request.date !== editor.progress.today || moving.length === 0) return { refused: 'list_changed' };
+  const moving = movable(children, from.id, direction, editor.progress).filter(({ child }) =>
+    childIds.includes(child.studentId),
+  );
+  if (request.date !== editor.progress.today || moving.length === 0)
+    return { refused: 'list_changed' };
 
   const added = moving.map(({ child, stop: { stopName, stopOrder } }) => {
-    const stop = { busId: to.id, busNumber: to.number, stopName, stopOrder: EXTRA_STOP_ORDER + stopOrder };
-    return planForToday(child, editor, { id: planIdOf(child.studentId), kind: 'moved', direction, stop });
+    const stop = {
+      busId: to.id,
+      busNumber: to.number,
+      stopName,
+      stopOrder: EXTRA_STOP_ORDER + stopOrder,
+    };
+    return planForToday(child, editor, {
+      id: planIdOf(child.studentId),
+      kind: 'moved',
+      direction,
+      stop,
+    });
   });
-  const left = children.filter(({ studentId }) => childIds.includes(studentId) && !added.some((it) => it.studentId === studentId));
+  const left = children.filter(
+    ({ studentId }) =>
+      childIds.includes(studentId) && !added.some((it) => it.studentId === studentId),
+  );
   const names = left.map(({ name }) => name).join(', ');
   const warnings = names ? [`Not moved, since they are no longer due on this bus: ${names}.`] : [];
   return { added, endedIds: [], warnings };

@@ -21,7 +21,11 @@ function atGate(child: NamedSchedule, progress: Progress): GateChild | [] {
     classSection,
     busNumber: stop.busNumber,
     hasBusLeft: hasLeftSchool(progress, stop.busId),
-    plan: planned && { id: planned.id, reason: planned.kind, isTodayOnly: planned.firstDay === planned.lastDay },
+    plan: planned && {
+      id: planned.id,
+      reason: planned.kind,
+      isTodayOnly: planned.firstDay === planned.lastDay,
+    },
   };
 }
 

@@ -14,7 +14,12 @@ function rideHome(schedule: Schedule, { progress }: Editor): PlannedRide {
   return rideOn(schedule, { date: progress.today, direction: 'from_school', at: Infinity });
 }
 
-function keep(schedule: Schedule, editor: Editor, stop: BusStop | null, lateChange: LateChange | null): Plan[] {
+function keep(
+  schedule: Schedule,
+  editor: Editor,
+  stop: BusStop | null,
+  lateChange: LateChange | null,
+): Plan[] {
   const kept = { kind: 'kept', direction: 'from_school', stop: busStop(stop), lateChange } as const;
   return [planForToday(schedule, editor, kept)];
 }
@@ -23,7 +28,8 @@ function holdStop(before: Schedule, after: Schedule, editor: Editor, kind: Chang
   const { progress } = editor;
   const [was, wanted] = [rideHome(before, editor).stop, rideHome(after, editor).stop];
   const boarding = boardingHome(progress, after.studentId);
-  const isOnWantedBus = boarding && boarding.busId === wanted?.busId && boarding.busId !== was?.busId;
+  const isOnWantedBus =
+    boarding && boarding.busId === wanted?.busId && boarding.busId !== was?.busId;
   const isLate = boarding ? !isOnWantedBus : hasLeftSchool(progress, wanted?.busId);
   if (!isLate || (kind === 'import' && !was)) return [];
 
@@ -33,7 +39,8 @@ function holdStop(before: Schedule, after: Schedule, editor: Editor, kind: Chang
     return keep(after, editor, was, { cause, wanted: busStop(wanted), reason: null });
   }
   // Nobody need be told, but a bus that has yet to end must not look for the child.
-  const isHarmless = !wanted || tripOf(progress, wanted.busId, 'from_school')?.state === 'completed';
+  const isHarmless =
+    !wanted || tripOf(progress, wanted.busId, 'from_school')?.state === 'completed';
   return kind === 'import' && isHarmless ? [] : keep(after, editor, was, null);
 }
 
@@ -58,7 +65,15 @@ function holdReason(before: Schedule, after: Schedule, editor: Editor): Plan[] {
  * The plans that keep today's ride home as it was, if a change came after the child had boarded or
  * the new bus had left. One with `lateChange` raises a flag.
  */
-export function holdLateChange(before: Schedule, after: Schedule, editor: Editor, kind: ChangeKind): Plan[] {
+export function holdLateChange(
+  before: Schedule,
+  after: Schedule,
+  editor: Editor,
+  kind: ChangeKind,
+): Plan[] {
   const isMoved = !isSameStop(rideHome(before, editor).stop, rideHome(after, editor).stop);
-  return [...(isMoved ? holdStop(before, after, editor, kind) : []), ...holdReason(before, after, editor)];
+  return [
+    ...(isMoved ? holdStop(before, after, editor, kind) : []),
+    ...holdReason(before, after, editor),
+  ];
 }

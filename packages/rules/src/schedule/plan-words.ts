@@ -50,6 +50,9 @@ export function describePlan(plan: Plan): string {
 }
 
 export function describeLateChange({ cause, wanted }: LateChange): string {
-  const why = cause === 'boarded' ? 'The child has already boarded' : `Bus ${wanted?.busNumber} has already left`;
+  const why =
+    cause === 'boarded'
+      ? 'The child has already boarded'
+      : `Bus ${wanted?.busNumber} has already left`;
   return `${why}, so today's ride home has not changed. A flag is raised on Today.`;
 }

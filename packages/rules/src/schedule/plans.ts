@@ -5,7 +5,16 @@ import { addDays } from '../school-day';
 import { firstSharedDay, firstWeekOf, WEEKDAYS } from './days';
 import { holdLateChange, type ChangeKind } from './late-changes';
 import { describeDay, describeLateChange, describePlan } from './plan-words';
-import { boardingHome, hasLeftSchool, planForToday, type Editor, type PlanChange, type PlanRefusal, type Progress } from './progress';
+import {
+  boardingHome,
+  hasLeftSchool,
+  NO_CHANGE,
+  planForToday,
+  type Editor,
+  type PlanChange,
+  type PlanRefusal,
+  type Progress,
+} from './progress';
 import { rideOn, type Schedule } from './ride-on';
 import type { SeatedBus } from './seats';
 
@@ -27,7 +36,8 @@ export function daysOfPlan({ from, to, days }: PlanDays, today: string): Days | 
   if (lastDay && lastDay < from) {
     return invalid(`The last day, ${lastDay}, is before the first day, ${from}.`);
   }
-  if (lastDay && lastDay < today) return invalid(`${lastDay} is past. A plan is for today or later.`);
+  if (lastDay && lastDay < today)
+    return invalid(`${lastDay} is past. A plan is for today or later.`);
   if (from > addDays(today, MAX_DAYS_AHEAD)) return invalid(`${from} is over two years away.`);
   const weekdays = days ? WEEKDAYS.filter((day) => days.includes(day)) : null;
   const covered = { firstDay: from < today ? today : from, lastDay, weekdays };
@@ -36,8 +46,13 @@ export function daysOfPlan({ from, to, days }: PlanDays, today: string): Days | 
 }
 
 /** The plans that people made, of today and the days to come. */
-export function comingPlans<Listed extends Plan>(plans: readonly Listed[], today: string): Listed[] {
-  const coming = plans.filter(({ kind, endedAt, lastDay }) => kind !== 'kept' && !endedAt && (lastDay ?? today) >= today);
+export function comingPlans<Listed extends Plan>(
+  plans: readonly Listed[],
+  today: string,
+): Listed[] {
+  const coming = plans.filter(
+    ({ kind, endedAt, lastDay }) => kind !== 'kept' && !endedAt && (lastDay ?? today) >= today,
+  );
   return sortBy(coming, ['firstDay', 'madeAt', 'rank']);
 }
 
@@ -60,12 +75,24 @@ export function busesOf({ rides, plans }: Schedule): string[] {
   return uniq([...rides, ...plans.flatMap(({ stop }) => stop ?? [])].map(({ busId }) => busId));
 }
 
-function changeOf(before: Schedule, plans: Plan[], editor: Editor, kind: ChangeKind): Omit<PlanChange, 'endedIds'> {
+function changeOf(
+  before: Schedule,
+  plans: Plan[],
+  editor: Editor,
+  kind: ChangeKind,
+): Omit<PlanChange, 'endedIds'> {
   const added = holdLateChange(before, { ...before, plans }, editor, kind);
-  return { added, warnings: added.flatMap(({ lateChange }) => (lateChange ? describeLateChange(lateChange) : [])) };
+  return {
+    added,
+    warnings: added.flatMap(({ lateChange }) => (lateChange ? describeLateChange(lateChange) : [])),
+  };
 }
 
-export function addPlan(schedule: Schedule, draft: PlanDraft, editor: Editor): PlanChange | PlanRefusal {
+export function addPlan(
+  schedule: Schedule,
+  draft: PlanDraft,
+  editor: Editor,
+): PlanChange | PlanRefusal {
   const { today } = editor.progress;
   const days = daysOfPlan(draft, today);
   if ('refused' in days) return days;
@@ -85,26 +112,41 @@ export function addPlan(schedule: Schedule, draft: PlanDraft, editor: Editor): P
   const overlapped = coming.filter((it) => it.kind !== 'moved' && firstOverlap(plan, it, today));
   if (overlapped.length > 0 && !draft.onOverlap) {
     const named = overlapped.map((it) => `"${describePlan(it)}" (${it.madeBy})`).join(' and ');
-    const day = describeDay(overlapped.map((it) => firstOverlap(plan, it, today)).sort()[0] ?? today);
+    const day = describeDay(
+      overlapped.map((it) => firstOverlap(plan, it, today)).sort()[0] ?? today,
+    );
     return { refused: 'plan_overlaps', message: `This overlaps ${named}, first on ${day}.` };
   }
-  if (draft.onOverlap === 'old') plan.rank = Math.min(0, ...schedule.plans.map(({ rank }) => rank)) - 1;
+  if (draft.onOverlap === 'old')
+    plan.rank = Math.min(0, ...schedule.plans.map(({ rank }) => rank)) - 1;
   const { added, warnings } = changeOf(schedule, [...schedule.plans, plan], editor, 'new_plan');
   return { added: [plan, ...added], endedIds: [], warnings };
 }
 
 /** Ending a plan that is already over changes nothing. */
 export function endPlan(schedule: Schedule, planId: string, editor: Editor): PlanChange {
-  const isComing = comingPlans(schedule.plans, editor.progress.today).some(({ id }) => id === planId);
-  if (!isComing) return { added: [], endedIds: [], warnings: [] };
-  const plans = schedule.plans.map((it) => (it.id === planId ? { ...it, endedAt: editor.now } : it));
+  const isComing = comingPlans(schedule.plans, editor.progress.today).some(
+    ({ id }) => id === planId,
+  );
+  if (!isComing) return NO_CHANGE;
+  const plans = schedule.plans.map((it) =>
+    it.id === planId ? { ...it, endedAt: editor.now } : it,
+  );
   return { ...changeOf(schedule, plans, editor, 'ended_plan'), endedIds: [planId] };
 }
 
 /** The buses and stops that the roster gives a child on a plan's days. */
-export function usualStops({ rides }: Schedule, days: Days, direction: Direction | undefined, today: string): BusStop[] {
+export function usualStops(
+  { rides }: Schedule,
+  days: Days,
+  direction: Direction | undefined,
+  today: string,
+): BusStop[] {
   return rides.filter(
-    (ride) => !ride.endedAt && ride.direction === (direction ?? ride.direction) && firstSharedDay(ride, days, today),
+    (ride) =>
+      !ride.endedAt &&
+      ride.direction === (direction ?? ride.direction) &&
+      firstSharedDay(ride, days, today),
   );
 }
 
@@ -115,16 +157,26 @@ export function assignedStop(
   own: readonly BusStop[],
   ofBus: readonly Schedule[],
 ): { stop: BusStop; warnings: string[] } | PlanRefusal {
-  const names = named ? [named] : uniqBy(own.map(({ stopName }) => stopName), searchKey);
+  const names = named
+    ? [named]
+    : uniqBy(
+        own.map(({ stopName }) => stopName),
+        searchKey,
+      );
   const [wanted] = names;
   if (!wanted) return invalid('The child has no stop of their own on those days. Name the stop.');
   if (names.length > 1) return invalid(`The child uses ${names.join(' and ')}. Name the stop.`);
   const served = ofBus
     .flatMap(({ rides }) => rides)
-    .find((ride) => ride.busId === bus.id && !ride.endedAt && searchKey(ride.stopName) === searchKey(wanted));
+    .find(
+      (ride) =>
+        ride.busId === bus.id && !ride.endedAt && searchKey(ride.stopName) === searchKey(wanted),
+    );
   const stopName = served?.stopName ?? wanted;
   return {
     stop: { busId: bus.id, busNumber: bus.number, stopName, stopOrder: EXTRA_STOP_ORDER },
-    warnings: served ? [] : [`Bus ${bus.number} does not usually stop at ${stopName}. It is listed last.`],
+    warnings: served
+      ? []
+      : [`Bus ${bus.number} does not usually stop at ${stopName}. It is listed last.`],
   };
 }

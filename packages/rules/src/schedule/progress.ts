@@ -39,12 +39,18 @@ export interface PlanChange {
   warnings: string[];
 }
 
+export const NO_CHANGE: PlanChange = { added: [], endedIds: [], warnings: [] };
+
 export interface PlanRefusal {
   refused: ErrorCode;
   message?: string;
 }
 
-export function tripOf({ trips }: Progress, busId: string | undefined, direction: Direction): TripProgress | undefined {
+export function tripOf(
+  { trips }: Progress,
+  busId: string | undefined,
+  direction: Direction,
+): TripProgress | undefined {
   return trips.find((trip) => trip.busId === busId && trip.direction === direction);
 }
 
@@ -54,8 +60,14 @@ export function hasLeftSchool(progress: Progress, busId: string | undefined): bo
   return trip !== undefined && (trip.hasDrop || trip.state === 'completed');
 }
 
-export function recordedOf({ children }: Progress, studentId: string, direction: Direction): ChildProgress[] {
-  return (children.get(studentId) ?? []).filter((it) => it.direction === direction && it.status !== 'not_marked');
+export function recordedOf(
+  { children }: Progress,
+  studentId: string,
+  direction: Direction,
+): ChildProgress[] {
+  return (children.get(studentId) ?? []).filter(
+    (it) => it.direction === direction && it.status !== 'not_marked',
+  );
 }
 
 /** The bus home that has the child, or has had them. One that has handed them on does not count. */

@@ -115,10 +115,18 @@ export function hasPlannedStop({ plan }: Pick<ListEntry, 'plan'>): boolean {
 }
 
 /** A planned stop that the bus makes anyway takes its usual place on the route. */
-export function inRouteOrder(entry: ListEntry, schedules: readonly Schedule[], busId: string, direction: Direction): ListEntry {
+export function inRouteOrder(
+  entry: ListEntry,
+  schedules: readonly Schedule[],
+  busId: string,
+  direction: Direction,
+): ListEntry {
   if (!hasPlannedStop(entry)) return entry;
   const isThere = (ride: RosterRide): boolean =>
-    ride.busId === busId && ride.direction === direction && ride.stopName === entry.stopName && !ride.endedAt;
+    ride.busId === busId &&
+    ride.direction === direction &&
+    ride.stopName === entry.stopName &&
+    !ride.endedAt;
   const usual = schedules.find(({ rides }) => rides.some(isThere))?.rides.find(isThere);
   return usual ? { ...entry, stopOrder: usual.stopOrder } : entry;
 }

@@ -1,6 +1,14 @@
 import type { Direction, RiderPlan } from '@school-transport/types';
 import { isEqual, omit } from 'es-toolkit';
-import { busList, hasPlannedStop, inRouteOrder, rideOn, riderPlan, type ListEntry, type Schedule } from './ride-on';
+import {
+  busList,
+  hasPlannedStop,
+  inRouteOrder,
+  rideOn,
+  riderPlan,
+  type ListEntry,
+  type Schedule,
+} from './ride-on';
 
 interface TripKey {
   busId: string;
@@ -86,7 +94,14 @@ export function changedRiders(trip: TripKey, span: Span, sources: RiderSources):
     const followsPlan = hasPlannedStop({ plan }) || hasPlannedStop(known);
     const { stopName, stopOrder } = (followsPlan && listed) || known;
     const isSame = rider?.stopName === stopName && isEqual(rider.plan, plan);
-    return isSame ? [] : inRouteOrder({ studentId, stopName, stopOrder, plan }, sources.schedules, trip.busId, trip.direction);
+    return isSame
+      ? []
+      : inRouteOrder(
+          { studentId, stopName, stopOrder, plan },
+          sources.schedules,
+          trip.busId,
+          trip.direction,
+        );
   });
 }
 

@@ -76,6 +76,26 @@ function addRecordCommands(office: Command): void {
     .option('--limit <number>', 'how many to show (default: 100)');
 }
 
+function addPlanCommands(office: Command): void {
+  const plan = office.command('plan').description('say what is known ahead about a child');
+  const school = ['--school <code>', "the school's code"] as const;
+  add(plan, 'add', 'plan an absence, a collection, or another bus or stop', 'addPlan')
+    .requiredOption(...school)
+    .requiredOption('--student <id>', "the child's student_id")
+    .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
+    .option('--to <date>', 'the last day (default: the first, or with --days no end)')
+    .option('--days <days>', 'only these weekdays, such as mon,tue')
+    .option('--direction <way>', 'to_school or from_school')
+    .option('--reason <reason>', 'absent, collected or staying')
+    .option('--bus <number>', 'the bus that the child rides')
+    .option('--stop <name>', "the stop (default: the child's own)")
+    .option('--on-overlap <plan>', 'which plan stands where two overlap: new or old');
+  add(plan, 'list', 'list the plans for today and later', 'listPlans')
+    .requiredOption(...school)
+    .option('--student <id>', 'only this child');
+  add(plan, 'remove <id>', 'end a plan', 'removePlan').requiredOption(...school);
+}
+
 function addDeletionCommands(office: Command): void {
   const school = ['--school <code>', "the school's code"] as const;
   const yes = ['--yes', 'delete; without it, only say what would be deleted'] as const;
@@ -145,6 +165,7 @@ export function defineOfficeCommands(program: Command): void {
     .option('--data <dir>', "a local server's folder, for its address and key", DEFAULT_DATA_DIR);
   addSchoolCommands(office);
   addRecordCommands(office);
+  addPlanCommands(office);
   addDeletionCommands(office);
   addTransporterCommands(office);
   addStaffCommands(office);

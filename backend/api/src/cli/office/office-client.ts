@@ -1,13 +1,16 @@
 import {
   alertTestSchema,
+  addedPlanSchema,
   erasureSchema,
   mentionsSchema,
   importReportSchema,
   invitationSchema,
   officeFeedbackSchema,
+  officePlansSchema,
   officeSchoolSchema,
   officeTodaySchema,
   officeTransporterSchema,
+  planWarningsSchema,
   purgeReportSchema,
   rosterRowsSchema,
   schoolDriverCodesSchema,
@@ -71,6 +74,18 @@ export class OfficeClient {
   ): Promise<AsyncIterable<Api.RegisterRow[]>> {
     const route = `GET ${schoolPath(code)}/register?${query({ from, to, student })}`;
     return readRegister((await this.server.open(route)).body);
+  }
+
+  plans(code: string, studentId?: string): Promise<Api.OfficePlans> {
+    return this.server.call(officePlansSchema, `GET ${schoolPath(code)}/plans?${query({ studentId })}`);
+  }
+
+  addPlan(code: string, plan: Api.OfficePlanRequest): Promise<Api.AddedPlan> {
+    return this.server.call(addedPlanSchema, `POST ${schoolPath(code)}/plans`, plan);
+  }
+
+  endPlan(code: string, id: string): Promise<Api.PlanWarnings> {
+    return this.server.call(planWarningsSchema, `DELETE ${schoolPath(code)}/plans/${encodeURIComponent(id)}`);
   }
 
   erase(code: string, erase: Api.Erase): Promise<Api.Erasure> {

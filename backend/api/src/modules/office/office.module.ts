@@ -4,6 +4,7 @@ import { AuthModule } from '../auth/auth.module';
 import { DriverCodesModule } from '../driver-codes/driver-codes.module';
 import { FleetModule } from '../fleet/fleet.module';
 import { OfficeAlertsController } from './alerts/office-alerts.controller';
+import { RidesModule } from '../rides/rides.module';
 import { OfficeCodesController } from './codes/office-codes.controller';
 import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
@@ -14,6 +15,7 @@ import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
 import { OfficeFeedbackService } from './feedback/office-feedback.service';
 import { OfficeLogController } from './log/office-log.controller';
+import { OfficePlansController } from './plans/office-plans.controller';
 import { RegisterController } from './register/register.controller';
 import { RegisterService } from './register/register.service';
 import { ReportsController } from './reports/reports.controller';
@@ -29,10 +31,11 @@ import { TransportersController } from './transporters/transporters.controller';
 import { TransportersService } from './transporters/transporters.service';
 
 @Module({
-  imports: [AlertsModule, AuthModule, DriverCodesModule, FleetModule],
+  imports: [AlertsModule, AuthModule, DriverCodesModule, FleetModule, RidesModule],
   controllers: [
     OfficeSchoolsController,
     RosterController,
+    OfficePlansController,
     OfficeCodesController,
     DeletionController,
     TransportersController,

@@ -1,14 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { defaultDirection, endOfDay, moveChildren, moveOptionsOf, toInstant } from '@school-transport/rules';
+import {
+  defaultDirection,
+  endOfDay,
+  moveChildren,
+  moveOptionsOf,
+  toInstant,
+} from '@school-transport/rules';
 import type { Bus, MoveOptions, MoveRequest, PlanWarnings } from '@school-transport/types';
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { v5 as derivedId } from 'uuid';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
 import { buses, students, trips } from '../../infra/database/schema';
-import { NO_CHANGE, PlanWriter, unlessRefused } from './plan-writer';
-import { activeBuses, isAnyPlanStored, namedSchedules } from './plans.repository';
+import { PlanWriter, unlessRefused } from './plan-writer';
+import { activeBuses, namedSchedules } from './plans.repository';
 import { readProgress } from './progress.repository';
 import { schoolToday } from './school-today';
 
@@ -35,28 +40,36 @@ export class BreakdownsService {
   async move(busId: string, by: string, request: MoveRequest): Promise<PlanWarnings> {
     const from = await this.bus(busId);
     const { schoolId } = from;
-    const to = (await activeBuses(this.database, schoolId)).find(({ id }) => id === request.toBusId);
+    const to = (await activeBuses(this.database, schoolId)).find(
+      ({ id }) => id === request.toBusId,
+    );
     if (!to) throw new ApiError('unknown_bus');
     const named = await this.database.db
       .select({ studentId: students.id, name: students.name, classSection: students.classSection })
       .from(students)
       .where(and(eq(students.schoolId, schoolId), inArray(students.id, request.childIds)));
     const studentIds = named.map(({ studentId }) => studentId);
-    // The same request makes the same ids, which is how a repeat is known.
-    const planIdOf = (studentId: string): string => derivedId(`${request.id} ${studentId}`, derivedId.URL);
 
     const edit = { schoolId, by, studentIds, toBusId: to.id };
     const warnings = await this.writer.write(edit, async ({ tx, schedules, editor, since }) => {
-      if (await isAnyPlanStored(tx, studentIds.map(planIdOf))) return NO_CHANGE;
       const children = schedules.flatMap((schedule) =>
-        named.filter((it) => it.studentId === schedule.studentId).map((it) => ({ ...it, ...schedule })),
+        named
+          .filter((it) => it.studentId === schedule.studentId)
+          .map((it) => ({ ...it, ...schedule })),
       );
-      const change = unlessRefused(moveChildren(request, { from, to }, children, editor, planIdOf));
+      const change = unlessRefused(moveChildren(request, { from, to }, children, editor));
       const { date, direction } = request;
       await tx.db
         .update(trips)
         .set({ resumeUntil: toInstant(endOfDay(date, since.utcOffsetMinutes)) })
-        .where(and(eq(trips.busId, to.id), eq(trips.date, date), eq(trips.direction, direction), ne(trips.state, 'void')));
+        .where(
+          and(
+            eq(trips.busId, to.id),
+            eq(trips.date, date),
+            eq(trips.direction, direction),
+            ne(trips.state, 'void'),
+          ),
+        );
       return change;
     });
     return { warnings };

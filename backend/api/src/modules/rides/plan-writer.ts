@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { busesOf, type Editor, type PlanChange, type PlanRefusal, type Schedule } from '@school-transport/rules';
+import {
+  busesOf,
+  type Editor,
+  type PlanChange,
+  type PlanRefusal,
+  type Schedule,
+} from '@school-transport/rules';
 import { uniq } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import { ApiError } from '../../common/api-error';
@@ -12,8 +18,6 @@ import { storePlans } from './plans.repository';
 import { readProgress } from './progress.repository';
 import { schedulesOfChildren } from './schedules.repository';
 import { schoolToday, type SchoolToday } from './school-today';
-
-export const NO_CHANGE: PlanChange = { added: [], endedIds: [], warnings: [] };
 
 export interface PlanEdit {
   schoolId: string;

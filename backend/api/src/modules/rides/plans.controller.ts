@@ -7,7 +7,14 @@ import {
   planRequestSchema,
   planWarningsSchema,
 } from '@school-transport/types';
-import type { ChildPlans, GateList, MoveOptions, MoveRequest, PlanRequest, PlanWarnings } from '@school-transport/types';
+import type {
+  ChildPlans,
+  GateList,
+  MoveOptions,
+  MoveRequest,
+  PlanRequest,
+  PlanWarnings,
+} from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { Database } from '../../infra/database/database';
@@ -24,8 +31,15 @@ export class PlansController {
   ) {}
 
   @Get('schools/:schoolId/children/:childId/plans')
-  @Endpoint({ access: 'transporter', summary: "A child's plans, for today and the days to come", reply: childPlansSchema })
-  list(@Param('schoolId') schoolId: string, @Param('childId') childId: string): Promise<ChildPlans> {
+  @Endpoint({
+    access: 'transporter',
+    summary: "A child's plans, for today and the days to come",
+    reply: childPlansSchema,
+  })
+  list(
+    @Param('schoolId') schoolId: string,
+    @Param('childId') childId: string,
+  ): Promise<ChildPlans> {
     return this.plans.ofChild(schoolId, childId);
   }
 
@@ -46,19 +60,35 @@ export class PlansController {
   }
 
   @Delete('schools/:schoolId/plans/:planId')
-  @Endpoint({ access: 'transporter', summary: 'End a plan. Past days keep it', reply: planWarningsSchema })
-  async end(@Who() caller: TransporterCaller, @Param('schoolId') schoolId: string, @Param('planId') planId: string): Promise<PlanWarnings> {
+  @Endpoint({
+    access: 'transporter',
+    summary: 'End a plan. Past days keep it',
+    reply: planWarningsSchema,
+  })
+  async end(
+    @Who() caller: TransporterCaller,
+    @Param('schoolId') schoolId: string,
+    @Param('planId') planId: string,
+  ): Promise<PlanWarnings> {
     return this.plans.end(await this.planner(caller, schoolId), planId);
   }
 
   @Get('schools/:schoolId/gate-list')
-  @Endpoint({ access: 'transporter', summary: 'The children who are due on a bus home and have not boarded', reply: gateListSchema })
+  @Endpoint({
+    access: 'transporter',
+    summary: 'The children who are due on a bus home and have not boarded',
+    reply: gateListSchema,
+  })
   gateList(@Param('schoolId') schoolId: string): Promise<GateList> {
     return this.plans.gateList(schoolId);
   }
 
   @Get('buses/:busId/moves')
-  @Endpoint({ access: 'transporter', summary: 'Who could be moved off a bus today, and to which buses', reply: moveOptionsSchema })
+  @Endpoint({
+    access: 'transporter',
+    summary: 'Who could be moved off a bus today, and to which buses',
+    reply: moveOptionsSchema,
+  })
   moveOptions(@Param('busId') busId: string): Promise<MoveOptions> {
     return this.breakdowns.options(busId);
   }
@@ -70,11 +100,19 @@ export class PlansController {
     body: moveRequestSchema,
     reply: planWarningsSchema,
   })
-  async move(@Who() caller: TransporterCaller, @Param('busId') busId: string, @Body() request: MoveRequest): Promise<PlanWarnings> {
+  async move(
+    @Who() caller: TransporterCaller,
+    @Param('busId') busId: string,
+    @Body() request: MoveRequest,
+  ): Promise<PlanWarnings> {
     return this.breakdowns.move(busId, await emailOf(this.database, caller.transporterId), request);
   }
 
   private async planner({ transporterId }: TransporterCaller, schoolId: string): Promise<Planner> {
-    return { schoolId: schoolId.toLowerCase(), by: await emailOf(this.database, transporterId), isOffice: false };
+    return {
+      schoolId: schoolId.toLowerCase(),
+      by: await emailOf(this.database, transporterId),
+      isOffice: false,
+    };
   }
 }

@@ -1,12 +1,21 @@
 import type { NamedSchedule, PlanChange } from '@school-transport/rules';
 import type { Bus, OfficePlan, Plan } from '@school-transport/types';
-import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, min, or, sql, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
+import { utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
-import { buses, listChanges, plans, rides, students, transporters } from '../../infra/database/schema';
+import {
+  buses,
+  flags,
+  listChanges,
+  plans,
+  rides,
+  students,
+  transporters,
+} from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
-import type { Author } from './rides.repository';
 import { PLAN_JSON, scheduleSql, type Since } from './schedules.repository';
+import { startOfDay } from './school-today';
 
 const PLANS_PER_STATEMENT = 1000;
 
@@ -15,7 +24,11 @@ const NAMED_SCHEDULES = statement<NamedSchedule>(`
     class_section as "classSection"
   from students s where school_id = $1`);
 
-export function namedSchedules(queries: Queries, schoolId: string, { at, date }: Since): Promise<NamedSchedule[]> {
+export function namedSchedules(
+  queries: Queries,
+  schoolId: string,
+  { at, date }: Since,
+): Promise<NamedSchedule[]> {
   return queries.run(NAMED_SCHEDULES, [schoolId, at, date]);
 }
 
@@ -41,11 +54,18 @@ export async function findStudent(
 }
 
 export async function emailOf({ db }: Queries, transporterId: string): Promise<string> {
-  const [account] = await db.select({ email: transporters.email }).from(transporters).where(eq(transporters.id, transporterId));
+  const [account] = await db
+    .select({ email: transporters.email })
+    .from(transporters)
+    .where(eq(transporters.id, transporterId));
   return account?.email ?? '';
 }
 
-async function plansWhere({ db }: Queries, schoolId: string, condition: SQL | undefined): Promise<OfficePlan[]> {
+async function plansWhere(
+  { db }: Queries,
+  schoolId: string,
+  condition: SQL | undefined,
+): Promise<OfficePlan[]> {
   const { externalId, name: studentName, classSection } = students;
   const rows = await db
     .select({ plan: sql<Plan>`${sql.raw(PLAN_JSON)}`, externalId, studentName, classSection })
@@ -55,22 +75,35 @@ async function plansWhere({ db }: Queries, schoolId: string, condition: SQL | un
   return rows.map(({ plan, ...child }) => ({ ...plan, ...child }));
 }
 
-export async function findPlan(queries: Queries, schoolId: string, id: string): Promise<OfficePlan | undefined> {
+export async function findPlan(
+  queries: Queries,
+  schoolId: string,
+  id: string,
+): Promise<OfficePlan | undefined> {
   return (await plansWhere(queries, schoolId, sql`x.id = ${id}`))[0];
 }
 
-export function plansFrom(queries: Queries, schoolId: string, today: string, studentId?: string): Promise<OfficePlan[]> {
+export function plansFrom(
+  queries: Queries,
+  schoolId: string,
+  today: string,
+  studentId?: string,
+): Promise<OfficePlan[]> {
   const ofChild = studentId === undefined ? undefined : eq(students.id, studentId);
-  return plansWhere(queries, schoolId, and(ofChild, sql`coalesce(x.last_day, 'infinity') >= ${today}`));
+  return plansWhere(
+    queries,
+    schoolId,
+    and(ofChild, sql`coalesce(x.last_day, 'infinity') >= ${today}`),
+  );
 }
 
-export async function isAnyPlanStored({ db }: Queries, ids: string[]): Promise<boolean> {
-  return (await db.$count(plans, inArray(plans.id, ids))) > 0;
+export async function isPlanStored({ db }: Queries, id: string): Promise<boolean> {
+  return (await db.$count(plans, eq(plans.id, id))) > 0;
 }
 
 export async function storePlans(
   { db }: Queries,
-  { now, by }: Omit<Author, 'schoolId'>,
+  { now, by }: { now: string; by: string },
   { added, endedIds }: Omit<PlanChange, 'warnings'>,
 ): Promise<void> {
   for (const ids of chunk(endedIds, PLANS_PER_STATEMENT)) {
@@ -82,8 +115,15 @@ export async function storePlans(
 }
 
 /** Ends the plans for any of these buses that has left the roster, and gives their children's buses. */
-export async function endPlansOfRemovedBuses({ db }: Queries, busIds: string[], now: string): Promise<string[]> {
-  const removed = db.select({ id: buses.id }).from(buses).where(and(inArray(buses.id, busIds), eq(buses.active, false)));
+export async function endPlansOfRemovedBuses(
+  { db }: Queries,
+  busIds: string[],
+  now: string,
+): Promise<string[]> {
+  const removed = db
+    .select({ id: buses.id })
+    .from(buses)
+    .where(and(inArray(buses.id, busIds), eq(buses.active, false)));
   const ended = await db
     .update(plans)
     .set({ endedAt: now, endedBy: 'Roster import' })
@@ -93,15 +133,42 @@ export async function endPlansOfRemovedBuses({ db }: Queries, busIds: string[], 
   const own = await db
     .selectDistinct({ busId: rides.busId })
     .from(rides)
-    .where(and(inArray(rides.studentId, ended.map(({ studentId }) => studentId)), isNull(rides.endedAt)));
+    .where(
+      and(
+        inArray(
+          rides.studentId,
+          ended.map(({ studentId }) => studentId),
+        ),
+        isNull(rides.endedAt),
+      ),
+    );
   return own.map(({ busId }) => busId);
 }
 
-/** Deletes the rides and plans that were over before a day began. */
-export async function deleteOldSchedules({ db }: Queries, schoolId: string, { at, date }: Since): Promise<void> {
-  const children = db.select({ id: students.id }).from(students).where(eq(students.schoolId, schoolId));
+/** Deletes the rides and plans that were over before a date, and before any day with an open flag. */
+export async function deleteOldSchedules(
+  { db }: Queries,
+  { schoolId, timezone }: { schoolId: string; timezone: string },
+  before: string,
+): Promise<void> {
+  const [flagged] = await db
+    .select({ date: min(flags.date) })
+    .from(flags)
+    .where(and(eq(flags.schoolId, schoolId), isNull(flags.closedAt), lt(flags.date, before)));
+  const date = flagged?.date ?? before;
+  const { at } = startOfDay(date, utcOffsetMinutes(timezone, Date.parse(date)));
+  const children = db
+    .select({ id: students.id })
+    .from(students)
+    .where(eq(students.schoolId, schoolId));
   const fleet = db.select({ id: buses.id }).from(buses).where(eq(buses.schoolId, schoolId));
-  await db.delete(plans).where(and(inArray(plans.studentId, children), or(lt(plans.lastDay, date), lt(plans.endedAt, at))));
+  await db
+    .delete(plans)
+    .where(
+      and(inArray(plans.studentId, children), or(lt(plans.lastDay, date), lt(plans.endedAt, at))),
+    );
   await db.delete(rides).where(and(inArray(rides.studentId, children), lt(rides.endedAt, at)));
-  await db.delete(listChanges).where(and(inArray(listChanges.busId, fleet), lt(listChanges.at, at)));
+  await db
+    .delete(listChanges)
+    .where(and(inArray(listChanges.busId, fleet), lt(listChanges.at, at)));
 }

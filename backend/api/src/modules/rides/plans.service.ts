@@ -8,6 +8,7 @@ import {
   endPlan,
   gateListOf,
   nextDayOf,
+  NO_CHANGE,
   searchKey,
   usualStops,
   type PlanChange,
@@ -29,7 +30,7 @@ import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
-import { NO_CHANGE, PlanWriter, unlessRefused, type PlanContext } from './plan-writer';
+import { PlanWriter, unlessRefused, type PlanContext } from './plan-writer';
 import * as stored from './plans.repository';
 import { readProgress } from './progress.repository';
 import { schedulesOfBuses, schedulesOfChildren } from './schedules.repository';
@@ -47,7 +48,9 @@ function busKey(number: string): string {
 }
 
 function busNamed(fleet: Bus[], number: string): Bus {
-  const bus = fleet.find((it) => it.number === number) ?? fleet.find((it) => busKey(it.number) === busKey(number));
+  const bus =
+    fleet.find((it) => it.number === number) ??
+    fleet.find((it) => busKey(it.number) === busKey(number));
   if (!bus) throw new ApiError('unknown_bus', `This school has no bus numbered ${number}.`);
   return bus;
 }
@@ -58,7 +61,12 @@ async function assign(
   fleet: Bus[],
 ): Promise<PlanChange> {
   const schedule = schedules[0] as Schedule;
-  const own = usualStops(schedule, unlessRefused(daysOfPlan(request, since.date)), request.direction, since.date);
+  const own = usualStops(
+    schedule,
+    unlessRefused(daysOfPlan(request, since.date)),
+    request.direction,
+    since.date,
+  );
   const [number, ...more] = request.bus ? [request.bus] : uniq(own.map((it) => it.busNumber));
   if (!number || more.length > 0) {
     const cause = number ? 'The child rides more than one bus' : 'The child has no bus';
@@ -68,10 +76,14 @@ async function assign(
   const ofBus = await schedulesOfBuses(tx, [bus.id], since);
   const { stop, warnings } = unlessRefused(assignedStop(bus, request.stop, own, ofBus));
   const { id, from, to, days, direction, onOverlap } = request;
-  const change = unlessRefused(addPlan(schedule, { id, from, to, days, direction, onOverlap, stop }, editor));
+  const change = unlessRefused(
+    addPlan(schedule, { id, from, to, days, direction, onOverlap, stop }, editor),
+  );
   const others = ofBus.filter(({ studentId }) => studentId !== schedule.studentId);
   const seated = [...others, { ...schedule, plans: [...schedule.plans, ...change.added] }];
-  const crowding = change.added.slice(0, 1).flatMap((plan) => capacityWarnings(plan, bus, seated, since.date));
+  const crowding = change.added
+    .slice(0, 1)
+    .flatMap((plan) => capacityWarnings(plan, bus, seated, since.date));
   return { ...change, warnings: [...change.warnings, ...crowding, ...warnings] };
 }
 
@@ -107,8 +119,12 @@ export class PlansService {
 
   async addReason(planner: Planner, childId: string, request: PlanRequest): Promise<PlanWarnings> {
     const studentId = await this.studentId(planner.schoolId, 'id', childId);
-    const warnings = await this.addOnce(planner, studentId, request.id, async ({ schedules, editor }) =>
-      unlessRefused(addPlan(schedules[0] as Schedule, request, editor)),
+    const warnings = await this.addOnce(
+      planner,
+      studentId,
+      request.id,
+      async ({ schedules, editor }) =>
+        unlessRefused(addPlan(schedules[0] as Schedule, request, editor)),
     );
     return { warnings };
   }
@@ -137,9 +153,14 @@ export class PlansService {
     return { warnings };
   }
 
-  private async addRide(planner: Planner, studentId: string, request: OfficePlanRequest & { id: string }): Promise<string[]> {
+  private async addRide(
+    planner: Planner,
+    studentId: string,
+    request: OfficePlanRequest & { id: string },
+  ): Promise<string[]> {
     const { schoolId } = planner;
-    const named = request.bus && busNamed(await stored.activeBuses(this.database, schoolId), request.bus);
+    const named =
+      request.bus && busNamed(await stored.activeBuses(this.database, schoolId), request.bus);
     const rule = async (context: PlanContext): Promise<PlanChange> =>
       assign(context, request, await stored.activeBuses(context.tx, schoolId));
     return this.addOnce(planner, studentId, request.id, rule, named ? named.id : undefined);
@@ -152,21 +173,32 @@ export class PlansService {
     rule: (context: PlanContext) => Promise<PlanChange>,
     toBusId?: string,
   ): Promise<string[]> {
-    return this.writer.write({ schoolId, by, studentIds: [studentId], toBusId }, async (context) => {
-      const { tx } = context;
-      if ((await stored.findPlan(tx, schoolId, planId))?.studentId === studentId) return NO_CHANGE;
-      if (await stored.isAnyPlanStored(tx, [planId])) throw new ApiError('conflict');
-      if (!(await stored.findStudent(tx, schoolId, 'id', studentId))?.active) {
-        throw new ApiError('unknown_child', 'This child is no longer on the roster.');
-      }
-      return rule(context);
-    });
+    return this.writer.write(
+      { schoolId, by, studentIds: [studentId], toBusId },
+      async (context) => {
+        const { tx } = context;
+        if ((await stored.findPlan(tx, schoolId, planId))?.studentId === studentId)
+          return NO_CHANGE;
+        if (await stored.isPlanStored(tx, planId)) throw new ApiError('conflict');
+        if (!(await stored.findStudent(tx, schoolId, 'id', studentId))?.active) {
+          throw new ApiError('unknown_child', 'This child is no longer on the roster.');
+        }
+        return rule(context);
+      },
+    );
   }
 
-  private async studentId(schoolId: string, by: 'id' | 'externalId', given: string): Promise<string> {
+  private async studentId(
+    schoolId: string,
+    by: 'id' | 'externalId',
+    given: string,
+  ): Promise<string> {
     const value = by === 'id' ? asId(given) : given;
     const student = value && (await stored.findStudent(this.database, schoolId, by, value));
     if (student) return student.id;
-    throw new ApiError('unknown_child', by === 'id' ? undefined : `This school has no child with the id ${given}.`);
+    throw new ApiError(
+      'unknown_child',
+      by === 'id' ? undefined : `This school has no child with the id ${given}.`,
+    );
   }
 }

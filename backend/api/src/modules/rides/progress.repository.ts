@@ -1,4 +1,9 @@
-import { childState, type ChildProgress, type Progress, type StatedRecord } from '@school-transport/rules';
+import {
+  childState,
+  type ChildProgress,
+  type Progress,
+  type StatedRecord,
+} from '@school-transport/rules';
 import { and, eq, exists, ne } from 'drizzle-orm';
 import type { Queries } from '../../infra/database/database';
 import { buses, marks, RIDER_CHILD, trips } from '../../infra/database/schema';
@@ -14,7 +19,12 @@ const RECORDS = statement<{ studentId: string; tripId: string; records: StatedRe
     select trip_id, student_id from trip_riders where date = $2 and ${RIDER_CHILD} = child offset 0) r`);
 
 /** A school's trips of today, and what they say of these children. */
-export async function readProgress(queries: Queries, schoolId: string, today: string, studentIds: string[]): Promise<Progress> {
+export async function readProgress(
+  queries: Queries,
+  schoolId: string,
+  today: string,
+  studentIds: string[],
+): Promise<Progress> {
   const { db } = queries;
   const { id, busId, direction, state } = trips;
   const drops = db
@@ -32,7 +42,11 @@ export async function readProgress(queries: Queries, schoolId: string, today: st
   for (const { studentId, tripId, records } of found) {
     const trip = byId.get(tripId);
     if (!trip) continue;
-    const recorded = { busId: trip.busId, direction: trip.direction, status: childState(trip, records).status };
+    const recorded = {
+      busId: trip.busId,
+      direction: trip.direction,
+      status: childState(trip, records).status,
+    };
     children.set(studentId, [...(children.get(studentId) ?? []), recorded]);
   }
   return { today, trips: todays, children };

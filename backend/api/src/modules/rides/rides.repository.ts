@@ -1,10 +1,21 @@
-import type { RosterRide } from '@school-transport/rules';
+import {
+  comingPlans,
+  holdLateChange,
+  isReason,
+  type RosterRide,
+  type Schedule,
+} from '@school-transport/rules';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { chunk, differenceBy, groupBy, uniq } from 'es-toolkit';
+import { chunk, differenceBy, groupBy, keyBy, uniq } from 'es-toolkit';
+import { v7 as timeOrderedId } from 'uuid';
 import type { Queries } from '../../infra/database/database';
 import { rides, students } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { lockBuses } from '../boards/versions.repository';
+import { storePlans } from './plans.repository';
+import { readProgress } from './progress.repository';
+import { schedulesOfChildren, type Since } from './schedules.repository';
+import { schoolToday } from './school-today';
 
 const CHILDREN_PER_STATEMENT = 1000;
 
@@ -83,11 +94,25 @@ export function currentRides({ db }: Queries, schoolId: string): Promise<StoredR
     .where(and(eq(students.schoolId, schoolId), isNull(rides.endedAt)));
 }
 
-async function replaceSome(
+async function holdLateChanges(
   tx: Queries,
-  { now }: Author,
-  children: ChildRides[],
-): Promise<string[]> {
+  author: Author,
+  before: Schedule[],
+  since: Since,
+): Promise<void> {
+  const ids = before.map((it) => it.studentId);
+  const progress = await readProgress(tx, author.schoolId, since.date, ids);
+  if (!progress.trips.some((trip) => trip.direction === 'from_school')) return;
+  const after = keyBy(await schedulesOfChildren(tx, ids, since), (it) => it.studentId);
+  const editor = { ...author, progress, newId: () => timeOrderedId() };
+  const added = before.flatMap((was) =>
+    holdLateChange(was, after[was.studentId] ?? was, editor, 'import'),
+  );
+  await storePlans(tx, author, { added, endedIds: [] });
+}
+
+async function replaceSome(tx: Queries, author: Author, children: ChildRides[]): Promise<string[]> {
+  const { now } = author;
   const ids = children.map((child) => child.studentId);
   const stored = await tx.db
     .select(COLUMNS)
@@ -100,19 +125,31 @@ async function replaceSome(
   const made = children.flatMap(({ studentId, rides }) =>
     differenceBy(rides, storedOf[studentId] ?? [], keyOf).map((ride) => ({ ...ride, studentId })),
   );
-  const busIds = uniq([...ended, ...made].map((ride) => ride.busId));
   const changedIds = uniq([...ended, ...made].map((ride) => ride.studentId));
+  const since = await schoolToday(tx, author.schoolId, Date.parse(now));
+  const before = await schedulesOfChildren(tx, uniq(ended.map((ride) => ride.studentId)), since);
+  const planned = before.flatMap(({ plans }) => plans.flatMap(({ stop }) => stop ?? []));
+  const busIds = uniq([...ended, ...made, ...planned].map((ride) => ride.busId));
   await lockBuses(tx, busIds);
   await tx.run(KEEP_FORMER_RIDES, [uniq(ended.map((ride) => ride.studentId)), now]);
   const endedIds = ended.map((ride) => ride.id);
   await tx.db.update(rides).set({ endedAt: now }).where(inArray(rides.id, endedIds));
   await tx.run(INSERT, [JSON.stringify(made), now]);
   await tx.run(COPY_TO_STUDENTS, [changedIds, now]);
+  const leavers = new Set(children.filter((it) => it.rides.length === 0).map((it) => it.studentId));
+  const theirPlans = before.filter((it) => leavers.has(it.studentId)).flatMap(({ plans }) => plans);
+  const notYet = comingPlans(theirPlans, since.date).filter(
+    (it) => !isReason(it) || it.lastDay !== since.date,
+  );
+  await storePlans(tx, author, { added: [], endedIds: notYet.map((plan) => plan.id) });
+  await holdLateChanges(tx, author, before, since);
   return busIds;
 }
 
 /**
- * Gives each child these rides, and leaves alone any that is the same. Call it holding the school,
+ * Gives each child these rides, and leaves alone any that is the same. A leaver's plans end, and a
+ * change that is too late for today's ride home waits until tomorrow.
+ * Call it holding the school,
  * and pass the buses that it answers with to `publishRosterChange`.
  */
 export async function replaceRides(

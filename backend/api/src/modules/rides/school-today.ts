@@ -12,8 +12,15 @@ export function startOfDay(date: string, utcOffsetMinutes: number): Since {
 }
 
 /** A school's date, and the moment at which that day began. */
-export async function schoolToday({ db }: Queries, schoolId: string, now: number): Promise<SchoolToday> {
-  const [school] = await db.select({ timezone: schools.timezone }).from(schools).where(eq(schools.id, schoolId));
+export async function schoolToday(
+  { db }: Queries,
+  schoolId: string,
+  now: number,
+): Promise<SchoolToday> {
+  const [school] = await db
+    .select({ timezone: schools.timezone })
+    .from(schools)
+    .where(eq(schools.id, schoolId));
   const { today, utcOffsetMinutes } = schoolClock(school?.timezone ?? 'UTC', now);
   return { ...startOfDay(today, utcOffsetMinutes), utcOffsetMinutes };
 }

@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from '@school-transport/rules';
 import { and, eq, gt, gte, inArray, min, notExists, sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 import { schoolClock, utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
 import {
@@ -22,6 +22,7 @@ import {
 import { statement } from '../../infra/database/statement';
 import { rodeInSql } from '../boards/json-shapes';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
+import { endPlansOfRemovedBuses } from '../rides/plans.repository';
 import { schedulesOfBuses } from '../rides/schedules.repository';
 
 type StoredTrip = typeof trips.$inferSelect;
@@ -181,10 +182,11 @@ async function updateOpenTrips(tx: Queries, busIds: string[], now: number): Prom
  */
 export async function publishRosterChange(
   tx: Queries,
-  busIds: string[],
+  changed: string[],
   now: string,
 ): Promise<void> {
-  if (busIds.length === 0) return;
+  if (changed.length === 0) return;
+  const busIds = union(changed, await endPlansOfRemovedBuses(tx, changed, now));
   await lockBuses(tx, busIds);
   const at = sql<string>`${now}::timestamptz`.as('at');
   await tx.db

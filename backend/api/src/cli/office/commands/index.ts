@@ -2,6 +2,7 @@ export * from './alerts';
 export * from './codes';
 export * from './deletion';
 export * from './feedback';
+export * from './plans';
 export * from './records';
 export * from './roster';
 export * from './schools';

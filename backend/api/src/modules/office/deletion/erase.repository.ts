@@ -20,8 +20,9 @@ export interface Trace {
 }
 
 const CHILD = statement<StoredChild>(`
-  select id, name, active, array_remove(array[bus_id, pm_bus_id]::text[], null)
-    || array(select bus_id::text from former_rides where student_id = s.id) as "busIds"
+  select id, name, active, array(
+    select bus_id::text from rides where student_id = s.id
+    union select bus_id::text from plans where student_id = s.id and bus_id is not null) as "busIds"
   from students s where school_id = $1 and external_id = $2`);
 
 const TRACES = statement<Trace>(`
@@ -70,7 +71,9 @@ const DELETE_FROM_TRIPS = [
 ].map((sql) => statement(sql));
 
 const WITHDRAW = statement(`
-  with forgotten as (delete from former_rides where student_id = $1)
+  with forgotten as (delete from former_rides where student_id = $1),
+    unlisted as (delete from rides where student_id = $1),
+    unplanned as (delete from plans where student_id = $1)
   update students set active = false where id = $1`);
 
 const DELETE_CHILD = statement<{ id: string }>(`

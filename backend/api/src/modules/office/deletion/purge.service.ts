@@ -4,6 +4,7 @@ import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { schoolClock } from '../../../common/school-clock';
 import { Database } from '../../../infra/database/database';
+import { deleteOldSchedules } from '../../rides/plans.repository';
 import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
@@ -41,7 +42,7 @@ export class PurgeService {
     }
     const survey = await this.survey(school.id, before);
     const deleted =
-      confirm && (await this.database.forgetting(() => this.delete(school.id, before, survey)));
+      confirm && (await this.database.forgetting(() => this.delete(school, before, survey)));
     return { deleted, unfinished: confirm && !deleted, ...survey.report };
   }
 
@@ -74,7 +75,11 @@ export class PurgeService {
   }
 
   /** False if it ran out of time with trips left to delete. */
-  private async delete(schoolId: string, before: string, survey: Survey): Promise<boolean> {
+  private async delete(
+    { id: schoolId, timezone }: OfficeSchool,
+    before: string,
+    survey: Survey,
+  ): Promise<boolean> {
     const { boards, clock } = this;
     const deadline = clock.now() + WORK_PER_REQUEST_MS;
     for (const busId of survey.busIds) {
@@ -86,6 +91,7 @@ export class PurgeService {
         );
       } while (deleted === TRIPS_PER_STEP);
     }
+    await deleteOldSchedules(this.database, { schoolId, timezone }, before);
     await stored.deleteTriplessCorrections(this.database, schoolId, before);
     await this.mentions.reword({ schoolId, since: before, leaving: survey.childIds }, survey.texts);
     for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {

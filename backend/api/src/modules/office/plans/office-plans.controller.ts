@@ -1,6 +1,18 @@
 import { Body, Controller, Delete, Get, Param, Post, Query } from '@nestjs/common';
-import { addedPlanSchema, officePlanFilterSchema, officePlanRequestSchema, officePlansSchema, planWarningsSchema } from '@school-transport/types';
-import type { AddedPlan, OfficePlanFilter, OfficePlanRequest, OfficePlans, PlanWarnings } from '@school-transport/types';
+import {
+  addedPlanSchema,
+  officePlanFilterSchema,
+  officePlanRequestSchema,
+  officePlansSchema,
+  planWarningsSchema,
+} from '@school-transport/types';
+import type {
+  AddedPlan,
+  OfficePlanFilter,
+  OfficePlanRequest,
+  OfficePlans,
+  PlanWarnings,
+} from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
 import { PlansService, type Planner } from '../../rides/plans.service';
@@ -33,17 +45,34 @@ export class OfficePlansController {
     body: officePlanRequestSchema,
     reply: addedPlanSchema,
   })
-  async add(@Who() caller: OfficeCaller, @Param('code') code: string, @Body() request: OfficePlanRequest): Promise<AddedPlan> {
+  async add(
+    @Who() caller: OfficeCaller,
+    @Param('code') code: string,
+    @Body() request: OfficePlanRequest,
+  ): Promise<AddedPlan> {
     return this.plans.addFromOffice(await this.planner(caller, code), request);
   }
 
   @Delete(':planId')
-  @Endpoint({ access: 'office', summary: 'End a plan. Past days keep it', log: 'Ended a plan', reply: planWarningsSchema })
-  async end(@Who() caller: OfficeCaller, @Param('code') code: string, @Param('planId') planId: string): Promise<PlanWarnings> {
+  @Endpoint({
+    access: 'office',
+    summary: 'End a plan. Past days keep it',
+    log: 'Ended a plan',
+    reply: planWarningsSchema,
+  })
+  async end(
+    @Who() caller: OfficeCaller,
+    @Param('code') code: string,
+    @Param('planId') planId: string,
+  ): Promise<PlanWarnings> {
     return this.plans.end(await this.planner(caller, code), planId);
   }
 
   private async planner({ email }: OfficeCaller, code: string): Promise<Planner> {
-    return { schoolId: (await this.schools.byCode(code)).id, by: email ?? 'the office', isOffice: true };
+    return {
+      schoolId: (await this.schools.byCode(code)).id,
+      by: email ?? 'the office',
+      isOffice: true,
+    };
   }
 }

@@ -126,10 +126,9 @@ export type OfficePlans = z.infer<typeof officePlansSchema>;
 export const addedPlanSchema = planWarningsSchema.extend({ plan: officePlanSchema });
 export type AddedPlan = z.infer<typeof addedPlanSchema>;
 
-const namedChildSchema = z.object({ id: idSchema, name: z.string(), classSection: z.string() });
-export type NamedChild = z.infer<typeof namedChildSchema>;
+const listedChildSchema = z.object({ id: idSchema, name: z.string(), classSection: z.string() });
 
-const gateChildSchema = namedChildSchema.extend({
+const gateChildSchema = listedChildSchema.extend({
   busNumber: z.string(),
   /** A plan now would close no flag. */
   hasBusLeft: z.boolean(),
@@ -144,7 +143,7 @@ export type GateList = z.infer<typeof gateListSchema>;
 
 const moveRunSchema = z.object({
   direction: directionSchema,
-  children: z.array(namedChildSchema.extend({ stopName: z.string(), isAboard: z.boolean() })),
+  children: z.array(listedChildSchema.extend({ stopName: z.string(), isAboard: z.boolean() })),
   buses: z.array(
     z.object({
       id: idSchema,

@@ -1,10 +1,10 @@
-import type { GateChild, GateList, NamedChild } from '@school-transport/types';
+import type { GateChild, GateList, Student } from '@school-transport/types';
 import { hasBoarded } from '../child-state';
 import { byName } from '../names';
 import { hasLeftSchool, recordedOf, type Progress } from './progress';
 import { rideOn, type Schedule } from './ride-on';
 
-export type NamedSchedule = Schedule & Omit<NamedChild, 'id'>;
+export type NamedSchedule = Schedule & Pick<Student, 'name' | 'classSection'>;
 
 function atGate(child: NamedSchedule, progress: Progress): GateChild | [] {
   const { studentId: id, name, classSection } = child;

@@ -77,7 +77,10 @@ export class OfficeClient {
   }
 
   plans(code: string, studentId?: string): Promise<Api.OfficePlans> {
-    return this.server.call(officePlansSchema, `GET ${schoolPath(code)}/plans?${query({ studentId })}`);
+    return this.server.call(
+      officePlansSchema,
+      `GET ${schoolPath(code)}/plans?${query({ studentId })}`,
+    );
   }
 
   addPlan(code: string, plan: Api.OfficePlanRequest): Promise<Api.AddedPlan> {
@@ -85,7 +88,10 @@ export class OfficeClient {
   }
 
   endPlan(code: string, id: string): Promise<Api.PlanWarnings> {
-    return this.server.call(planWarningsSchema, `DELETE ${schoolPath(code)}/plans/${encodeURIComponent(id)}`);
+    return this.server.call(
+      planWarningsSchema,
+      `DELETE ${schoolPath(code)}/plans/${encodeURIComponent(id)}`,
+    );
   }
 
   erase(code: string, erase: Api.Erase): Promise<Api.Erasure> {

@@ -16,6 +16,7 @@ export * from './refusals';
 export * from './schedule';
 export * from './school-day';
 export * from './school';
+export * from './school-search';
 export * from './time';
 export * from './trip-times';
 export * from './trips-in-view';

@@ -15,6 +15,12 @@ export function lookupContract(world: World) {
     await expectRefusal(search(' ec '), 'invalid_request');
   });
 
+  it('finds a school by its town too', async () => {
+    const tag = unique();
+    const school = await world.school({ name: `St. Mary's ${tag}` });
+    expect(await search(`stmarys ${tag} school ${school.city}`)).toEqual([school]);
+  });
+
   it.each(["St. Mary's", 'St. Mary’s', 'St Marys'])(
     'finds %s however its dot and apostrophe are typed',
     async (name) => {

@@ -31,7 +31,7 @@ export class Seed {
     const usual = { city: 'Pune', timezone: 'Asia/Kolkata' };
     const [school] = await this.db
       .insert(tables.schools)
-      .values({ ...usual, name, code, searchKey: searchKey(`${name} ${code}`), ...fields })
+      .values({ ...usual, name, code, ...fields })
       .returning();
     return school!;
   }

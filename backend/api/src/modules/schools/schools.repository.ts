@@ -1,24 +1,16 @@
-import { MOST_SCHOOLS_FOUND, type School } from '@school-transport/types';
-import { desc, inArray, sql } from 'drizzle-orm';
-import { wordPatterns } from '../../common/word-patterns';
+import { byName, findSchools } from '@school-transport/rules';
+import type { School } from '@school-transport/types';
+import { inArray } from 'drizzle-orm';
 import type { Queries } from '../../infra/database/database';
 import { schools } from '../../infra/database/schema';
 
 const shown = { id: schools.id, name: schools.name, code: schools.code, city: schools.city };
-const byName = sql`${schools.searchKey} collate "C"`;
 
-export function schoolsByIds({ db }: Queries, ids: string[]): Promise<School[]> {
-  return db.select(shown).from(schools).where(inArray(schools.id, ids)).orderBy(byName);
+export async function schoolsByIds({ db }: Queries, ids: string[]): Promise<School[]> {
+  return (await db.select(shown).from(schools).where(inArray(schools.id, ids))).sort(byName);
 }
 
-/** A school whose code was typed in full comes first, so the cap never hides it. */
+/** A server has few enough schools to read them all, so no stored key can fall out of date. */
 export async function searchSchools({ db }: Queries, typed: string): Promise<School[]> {
-  const patterns = wordPatterns(typed);
-  if (patterns.length === 0) return [];
-  return db
-    .select(shown)
-    .from(schools)
-    .where(sql`${schools.searchKey} like all(${sql.param(patterns)})`)
-    .orderBy(desc(sql`lower(${schools.code}) = lower(${typed})`), byName)
-    .limit(MOST_SCHOOLS_FOUND);
+  return findSchools(await db.select(shown).from(schools), typed);
 }

@@ -22,8 +22,6 @@ export const schools = pgTable(
     /** The number that a driver's menu offers to call. */
     officePhone: text(),
     escalationEmails: text().array().notNull().default([]),
-    /** The name and the code, in the form that `searchKey` gives. */
-    searchKey: text().notNull(),
   },
   (table) => [uniqueIndex('schools_code').on(sql`lower(${table.code})`)],
 );

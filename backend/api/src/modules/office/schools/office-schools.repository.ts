@@ -1,4 +1,3 @@
-import { searchKey } from '@school-transport/rules';
 import type { NewSchool, OfficeSchool } from '@school-transport/types';
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../../infra/database/database';
@@ -7,22 +6,17 @@ import { buses, schools } from '../../../infra/database/schema';
 const { id, code, name, city, timezone, officePhone, escalationEmails } = schools;
 const SCHOOL = { id, code, name, city, timezone, officePhone, escalationEmails };
 
-function withSearchKey(school: NewSchool): typeof schools.$inferInsert {
-  return { ...school, searchKey: searchKey(`${school.name} ${school.code}`) };
-}
-
 /** Undefined if its code is taken. */
 export async function insertSchool(
   { db }: Queries,
   school: NewSchool,
 ): Promise<OfficeSchool | undefined> {
-  const values = withSearchKey(school);
-  const [added] = await db.insert(schools).values(values).onConflictDoNothing().returning(SCHOOL);
+  const [added] = await db.insert(schools).values(school).onConflictDoNothing().returning(SCHOOL);
   return added;
 }
 
 export async function updateSchool({ db }: Queries, school: OfficeSchool): Promise<void> {
-  await db.update(schools).set(withSearchKey(school)).where(eq(id, school.id));
+  await db.update(schools).set(school).where(eq(id, school.id));
 }
 
 export function listSchools({ db }: Queries): Promise<OfficeSchool[]> {

@@ -1,6 +1,6 @@
-import { admitGuess, isLocked } from '@school-transport/rules';
-import { CODE_JUST_USED, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
-import { Refusal, refuse } from './refusal';
+import { admitGuess, isLocked, minutesLocked } from '@school-transport/rules';
+import { CODE_JUST_USED, lockedFor, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
+import { Refusal } from './refusal';
 import type { FakeState, FakeTransporter } from './state';
 
 /** Checks a password or a code under the lock. Only a wrong one counts toward it. */
@@ -10,8 +10,10 @@ export function guess(
   isRight: () => boolean,
   whenWrong: ErrorCode,
 ): void {
-  const counted = admitGuess(state.failures.get(email) ?? [], state.now());
-  if (!counted) refuse('account_locked');
+  const failures = state.failures.get(email) ?? [];
+  const counted = admitGuess(failures, state.now());
+  if (!counted)
+    throw new Refusal('account_locked', lockedFor(minutesLocked(failures, state.now())));
   if (isRight()) return;
   state.failures.set(email, counted);
   throw new Refusal(whenWrong, isLocked(counted, state.now()) ? NOW_LOCKED : undefined);

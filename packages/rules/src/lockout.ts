@@ -9,6 +9,11 @@ export function isLocked(failures: readonly number[], now: number): boolean {
   return failures.length >= MAX_FAILURES && failures.some((at) => now - at < LOCK_WINDOW_MS);
 }
 
+/** How long a locked account stays locked, rounded up. */
+export function minutesLocked(failures: readonly number[], now: number): number {
+  return Math.ceil((Math.max(...failures) + LOCK_WINDOW_MS - now) / MINUTE_MS);
+}
+
 /**
  * Asks to make one guess. `failures` are the times of earlier ones that did not succeed, oldest
  * first. The answer is the list to store before the guess is checked, so that parallel guesses

@@ -68,7 +68,7 @@ export const API_ERRORS = {
   ids_reused: [409, 'Some student ids now name other children, so nothing was imported.'],
 
   too_large: [413, 'The request is too large.'],
-  account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],
+  account_locked: [423, lockedFor(15)],
   update_required: [426, 'This app is too old for the server. Update it.'],
   too_many_requests: [429, 'Too many failed attempts. Wait a minute and try again.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
@@ -76,6 +76,11 @@ export const API_ERRORS = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof API_ERRORS;
+
+export function lockedFor(minutes: number): string {
+  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
+  return `Account locked after 5 failed attempts. Try again in ${wait}. Your transport office can unlock it now.`;
+}
 
 /** The message of the wrong password or code that locks the account. */
 export const NOW_LOCKED = API_ERRORS.account_locked[1];

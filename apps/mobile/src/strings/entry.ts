@@ -51,6 +51,7 @@ export const entry = {
     twoFactor: 'Two-factor code',
     code: '6-digit code',
     codeHint: 'Your authenticator app shows it.',
+    codeHelp: 'Lost your authenticator? Your transport office can turn two-factor off for you.',
     verify: 'Verify',
     scanAgain: 'That took too long. Scan your school QR again.',
   },

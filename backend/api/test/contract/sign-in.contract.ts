@@ -39,8 +39,12 @@ export function signInContract(world: World) {
     await guessWrong(email, 5);
     await expectRefusal(signIn(email), 'account_locked');
     await expect(api.account.read()).resolves.toMatchObject({ email });
-    world.wait(14.9);
-    await expectRefusal(signIn(email), 'account_locked');
+    const saying = (wait: string) =>
+      `Account locked after 5 failed attempts. Try again in ${wait}. Your transport office can unlock it now.`;
+    world.wait(8.5);
+    await expectRefusal(signIn(email), 'account_locked', saying('7 minutes'));
+    world.wait(6.4);
+    await expectRefusal(signIn(email), 'account_locked', saying('1 minute'));
     world.wait(0.1);
     await expect(signIn(email)).resolves.toHaveProperty('accessToken');
   });

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { admitGuess, isLocked, toInstant } from '@school-transport/rules';
-import { NOW_LOCKED, type ErrorCode } from '@school-transport/types';
+import { admitGuess, isLocked, minutesLocked, toInstant } from '@school-transport/rules';
+import { lockedFor, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ApiError } from '../../common/api-error';
@@ -16,7 +16,11 @@ import {
   type Guess,
 } from './guesses.repository';
 
-type Admission = 'admitted' | 'locked' | 'wait';
+/** Why a guess is turned away. `undecided`: a guess that fills the count is still being checked. */
+interface Lock {
+  minutes: number;
+  undecided: boolean;
+}
 
 /** Ten seconds in all. A guess that is undecided for longer belongs to a server that died. */
 const WAIT = { ms: 50, times: 200 };
@@ -70,25 +74,28 @@ export class AccountLock {
   /** Waits while the count is full only of guesses that may yet turn out right. */
   private async takeTurn(email: string): Promise<string> {
     const id = randomUUID();
-    for (let waits = 0; waits < WAIT.times; waits++) {
-      const admission = await this.database.transaction((tx) => this.admit(tx, email, id));
-      if (admission === 'admitted') return id;
-      if (admission === 'locked') break;
+    for (let waits = 1; ; waits++) {
+      const lock = await this.database.transaction((tx) => this.admit(tx, email, id));
+      if (!lock) return id;
+      if (!lock.undecided || waits === WAIT.times)
+        throw new ApiError('account_locked', lockedFor(lock.minutes));
       await pause(WAIT.ms);
     }
-    throw new ApiError('account_locked');
   }
 
-  private async admit(tx: Queries, email: string, id: string): Promise<Admission> {
+  private async admit(tx: Queries, email: string, id: string): Promise<Lock | null> {
     const made = await holdGuesses(tx, email);
     const now = this.clock.now();
     const counted = admitGuess(timesOf(made), now);
-    if (!counted) return made.every(({ wrong }) => wrong) ? 'locked' : 'wait';
+    if (!counted) {
+      const undecided = made.some(({ wrong }) => !wrong);
+      return { minutes: minutesLocked(timesOf(made), now), undecided };
+    }
     if (counted.length <= made.length) {
       await deleteGuesses(tx, email, { before: toInstant(Math.min(...counted)) });
     }
     await insertGuess(tx, { id, email, at: toInstant(now) });
-    return 'admitted';
+    return null;
   }
 
   /** True if this is the guess that locks the account. */

@@ -1,5 +1,6 @@
 import { hasCode, useAnswerChallenge } from '@school-transport/api-client';
 import { challengeAnswerSchema } from '@school-transport/types';
+import { Text } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
@@ -53,6 +54,9 @@ export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>)
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
+      <Text variant="caption" ink="quiet">
+        {words.codeHelp}
+      </Text>
     </StepScreen>
   );
 }

@@ -77,6 +77,7 @@ describe('with two-factor', () => {
     await submitPassword(user);
     await answer('12');
     await see('Enter the 6-digit code.');
+    await see(/Your transport office can turn two-factor off/);
     await answer('000000');
     await see(/^That code is not right/);
     await answer(world.fake.seed.oneTimeCode(user).replace(/^.../, '$& '));

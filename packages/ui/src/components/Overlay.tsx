@@ -1,8 +1,8 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../theme/theme';
 import { KeyboardSpace } from './KeyboardSpace';
-import { swallowSecondTap, TapGuard } from './TapGuard';
+import { TapGuard, useGuardedChange } from './TapGuard';
 import { TopLayer } from './TopLayer';
 
 interface OverlayProps {
@@ -15,11 +15,7 @@ interface OverlayProps {
 /** The dimmed layer under a sheet or dialog. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
   const styles = useStyles();
-  // What opens or closes it need not be a button: a child's row, say, or the backdrop.
-  useLayoutEffect(() => {
-    swallowSecondTap();
-    return swallowSecondTap;
-  }, []);
+  useGuardedChange();
   return (
     <TopLayer label={label} onClose={onClose}>
       <TapGuard onAccessibilityEscape={onClose}>

@@ -5,6 +5,7 @@ import { sizes, space } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { KeyboardSpace } from './KeyboardSpace';
 import { ScrollingContent } from './ScrollingContent';
+import { useGuardedChange } from './TapGuard';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** What every screen within it shows above its title bar. */
@@ -34,6 +35,7 @@ export function Screen({
   ...bar
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  useGuardedChange();
   return (
     <KeyboardSpace style={styles.ground} testID={testID}>
       <SafeAreaView role="main" style={[styles.column, wide && styles.wide]}>

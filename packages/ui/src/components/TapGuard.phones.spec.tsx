@@ -1,7 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, Pressable } from 'react-native';
-import { Button, CheckRow, ConfirmDialog, IconButton, Sheet, TapGuard, ToggleRow } from '..';
+import {
+  Button,
+  CheckRow,
+  ConfirmDialog,
+  IconButton,
+  Screen,
+  Sheet,
+  TapGuard,
+  ToggleRow,
+} from '..';
 
 const nothing = () => {};
 const covers = () => screen.queryAllByTestId('tap-cover', { includeHiddenElements: true });
@@ -14,7 +23,10 @@ function touch(label: string, event = 'press', pageY = 500) {
   if (!taken) fireEvent(screen.getByLabelText(label), event);
 }
 
-beforeEach(() => void jest.useFakeTimers());
+let now = 0;
+
+// Each test begins long after the last one's touches.
+beforeEach(() => void jest.useFakeTimers({ now: (now += 60_000) }));
 afterEach(() => {
   act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
@@ -69,9 +81,34 @@ it('covers nothing when a sheet closes long after the last touch', () => {
   render(sheet(true));
   pass(2000);
   touch('Empty');
-  pass(2000);
+  pass(20_000);
   screen.rerender(sheet(false));
   expect(covers()).toEqual([]);
+});
+
+it.each([1000, 10_000])('guards the screen that a reply uncovers after %d ms', (wait) => {
+  const signOut = jest.fn();
+  const stack = (sending: boolean) => (
+    <TapGuard>
+      <Button label="Sign out" onPress={signOut} />
+      {sending && (
+        <Screen>
+          <Button label="Send" onPress={nothing} />
+        </Screen>
+      )}
+    </TapGuard>
+  );
+  render(stack(true));
+  pass(600);
+  touch('Send');
+  pass(wait);
+  screen.rerender(stack(false));
+  pass(400);
+  touch('Sign out');
+  expect(signOut).not.toHaveBeenCalled();
+  pass(200);
+  touch('Sign out');
+  expect(signOut).toHaveBeenCalledTimes(1);
 });
 
 function SheetThenDialog() {

@@ -1,12 +1,12 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useLayoutEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 
 /** Covers a second tap that comes down 400 ms after the first, and the time that it stays down. */
 const DOUBLE_TAP_MS = 600;
 /** How far from the first tap the second may land. Less than a row, so the next row stays live. */
 const REACH = 48;
-/** A change that comes later than this after a touch was not its doing: the Back key's, say. */
-const RECENT_MS = 1500;
+/** A change can wait this long for the server. One that comes later was not the touch's doing. */
+const RECENT_MS = 16_000;
 
 interface Spot {
   left: number;
@@ -56,10 +56,15 @@ export function swallowSecondTap(): void {
   if (!lastTouch || Date.now() - lastTouch.at > RECENT_MS) return;
   cover(lastTouch.spot);
   clearTimeout(uncovering);
-  uncovering = setTimeout(() => {
-    if (lastTouch?.spot === covered) lastTouch = undefined;
-    cover(undefined);
-  }, DOUBLE_TAP_MS);
+  uncovering = setTimeout(() => cover(undefined), DOUBLE_TAP_MS);
+}
+
+/** For a screen, sheet or dialog: the guard runs from when it opens or closes, however late. */
+export function useGuardedChange(): void {
+  useLayoutEffect(() => {
+    swallowSecondTap();
+    return swallowSecondTap;
+  }, []);
 }
 
 /** Fills a window: the app's own, or that of a sheet or dialog. */

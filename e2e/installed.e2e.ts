@@ -3,6 +3,7 @@ import { expect, seedSchool, test, type Phone } from './support';
 import { seeBusList, seeWelcome, signIn, step } from './support/entry';
 import { exported } from './support/register';
 import { UpgradableServer } from './support/release';
+import { database } from './support/storage';
 import { TripBoard } from './support/trip-board';
 
 const release = ({ page }: Phone) => page.locator('html').getAttribute('data-release');
@@ -27,7 +28,8 @@ test('an installed app runs a whole day with the server stopped and the browser 
   const requested: string[] = [];
   phone.context.on('request', (request) => requested.push(request.url()));
   const board = await TripBoard.open(phone, await school.driverCode('7'));
-  await phone.untilSaved();
+  await phone.see('Ready for no signal');
+  await phone.screenshot('install-ready');
   expect(await devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
   expect(requested.filter((url) => url.includes('transporter'))).toEqual([]);
 
@@ -48,10 +50,15 @@ test('an installed app runs a whole day with the server stopped and the browser 
   await board.choose('Drop-off');
   await tapAndKill([ann, ben], '2/3');
 
-  // The update is downloaded on the road, and waits for the trip and then for an open sheet.
+  // Told that it is too old, it downloads the update, which waits for the trip and for a sheet.
   await host.upgrade('next');
+  const tooOld = { status: 426, json: { error: { code: 'update_required', message: 'Too old.' } } };
+  let isOld = true;
+  await phone.context.route('**/api/v1/**', (route) =>
+    isOld ? route.fulfill(tooOld) : route.continue(),
+  );
+  phone.page.once('domcontentloaded', () => (isOld = false));
   await server.start();
-  await phone.page.evaluate(() => dispatchEvent(new Event('online')));
   await expect.poll(() => hasUpdateWaiting(phone)).toBe(true);
   await phone.page.waitForTimeout(QUIET_MS);
   expect(await release(phone)).toBeNull();
@@ -63,6 +70,7 @@ test('an installed app runs a whole day with the server stopped and the browser 
   await phone.page.keyboard.press('Escape');
   await phone.page.locator('html[data-release=next]').waitFor();
   await board.seeCount('3/3');
+  await phone.seeNo('Keep the app open');
 
   const rows = await exported(server, school);
   expect(
@@ -100,6 +108,29 @@ test('a transporter’s installed app opens with no server, and leaves other pat
   await phone.relaunch();
   await phone.tap('Account');
   await phone.see('Sign out');
+});
+
+test('what 0.2.0 left in localStorage opens on the board with no network', async ({
+  server,
+  openPhone,
+}) => {
+  const school = await seedSchool(server, { buses: [{ number: '7', students: 2 }] });
+  const old = await openPhone();
+  const board = await TripBoard.open(old, await school.driverCode('7'));
+  await old.setOffline(true);
+  await board.start('to_school');
+  await board.tap((await school.children('7')).slice(1));
+  await board.seeCount('1/2');
+
+  // That release used the same keys.
+  const phone = await openPhone();
+  await seeWelcome(phone);
+  await phone.page.evaluate((items) => Object.assign(localStorage, items), await database(old));
+  await phone.page.evaluate(() => void indexedDB.deleteDatabase('school-transport'));
+  await phone.setOffline(true);
+  await phone.page.reload();
+  await new TripBoard(phone).seeCount('1/2');
+  expect(await phone.page.evaluate(() => localStorage.length)).toBe(0);
 });
 
 test('a second tab takes the queue over, and the first can take it back', async ({

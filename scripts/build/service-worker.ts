@@ -15,7 +15,6 @@ export async function writeServiceWorker(folder: string): Promise<void> {
       'icons/*.png',
       'assets/*.{js,wasm,ttf,png}',
     ],
-    maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
     // A driver never needs these. They are kept once they have been used.
     globIgnores: ['assets/later-*'],
     runtimeCaching: [

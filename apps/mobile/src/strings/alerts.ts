@@ -86,7 +86,7 @@ export const alerts = {
   updateRequired: 'Update the app',
   updateRequiredDetail: 'You can go on marking',
   updateRequiredHelp:
-    'The school gets no taps from this old app. This phone keeps them. Update the app when you have stopped.',
+    'The school gets no taps from this old app. This phone keeps them. Update the app when you have stopped. In a browser, it updates by itself after the trip.',
 
   boardRefused: 'The list cannot be updated',
   offline: 'Offline',

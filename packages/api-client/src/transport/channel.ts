@@ -1,4 +1,4 @@
-import { API_PREFIX, APP_VERSION, APP_VERSION_HEADER } from '@school-transport/types';
+import { API_ERRORS, API_PREFIX, APP_VERSION, APP_VERSION_HEADER } from '@school-transport/types';
 import axios, {
   type AxiosAdapter,
   type AxiosInstance,
@@ -13,6 +13,8 @@ export interface Endpoint {
   /** The server's origin, such as `https://bus.example.org`. */
   baseUrl: string;
   adapter?: AxiosAdapter;
+  /** Called whenever the server says that this app is too old for it. */
+  onTooOld?: () => void;
 }
 
 interface Schema<Reply> {
@@ -21,10 +23,15 @@ interface Schema<Reply> {
   ): { success: true; data: Reply } | { success: false; error: { issues: Issue[] } };
 }
 
-export function createHttp({ baseUrl, adapter }: Endpoint): AxiosInstance {
+export function createHttp({ baseUrl, adapter, onTooOld }: Endpoint): AxiosInstance {
   const baseURL = baseUrl.replace(/\/$/, '') + API_PREFIX;
   const headers = { [APP_VERSION_HEADER]: String(APP_VERSION) };
-  return axios.create({ baseURL, adapter, headers, validateStatus: () => true });
+  const http = axios.create({ baseURL, adapter, headers, validateStatus: () => true });
+  http.interceptors.response.use((response) => {
+    if (response.status === API_ERRORS.update_required[0]) onTooOld?.();
+    return response;
+  });
+  return http;
 }
 
 export function bearer(token: string): string {

@@ -29,6 +29,18 @@ function watchAwakeTags() {
   return tags;
 }
 
+it('keeps the screen on during a trip, and again on a return to the app', async () => {
+  const tags = watchAwakeTags();
+  await openBoard({ trip: 'to_school' });
+  await pass(0);
+  expect(tags.size).toBe(1);
+  await act(async () => device.appState.moveTo('background'));
+  // As a browser does when its page is hidden.
+  tags.clear();
+  await act(async () => device.appState.moveTo('active'));
+  expect(tags.size).toBe(1);
+});
+
 describe('after End with taps unsent', () => {
   async function endOffline() {
     const tags = watchAwakeTags();

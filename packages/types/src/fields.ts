@@ -4,17 +4,20 @@ import { z } from 'zod';
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
 
-/** Text exactly as typed, up to `max` characters. */
-export function rawText(max: number): z.ZodString {
-  return z
-    .string()
+function storable(schema: z.ZodString, max: number): z.ZodString {
+  return schema
     .max(max, `Use at most ${max} characters.`)
     .refine((value) => !UNSTORABLE.test(value), 'This contains a character that is not allowed.');
 }
 
+/** Text exactly as typed, up to `max` characters. */
+export function rawText(max: number): z.ZodString {
+  return storable(z.string(), max);
+}
+
 /** Text without its surrounding spaces; it may not be empty. */
 export function text(max: number, whenEmpty = 'This cannot be empty.'): z.ZodString {
-  return rawText(max).trim().min(1, whenEmpty);
+  return storable(z.string().trim(), max).min(1, whenEmpty);
 }
 
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();

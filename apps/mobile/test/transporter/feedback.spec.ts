@@ -46,12 +46,53 @@ it('sends a driver’s message from the Trip Board’s menu', async () => {
   expect(fake.state.feedback).toMatchObject([{ role: 'driver', text: MESSAGE, busId: bus.id }]);
 });
 
-it('returns a driver whose code was regenerated to Welcome on Send', async () => {
+it('keeps the message of a driver whose code was regenerated, says so, and offers it after a scan', async () => {
   const { fake, bus } = await writingAsDriver();
-  fake.seed.regenerateCode(bus);
+  const code = fake.seed.regenerateCode(bus);
   await tap('Send');
   await pass(100);
   expect(screen.getByText('Ask your transporter for the new bus code.')).toBeVisible();
+  await see(/^Your feedback was not sent/);
+
+  await enterAsDriver(code);
+  await tap('Menu');
+  await tap('Feedback');
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  expect(fake.state.feedback).toMatchObject([{ text: MESSAGE }]);
+});
+
+it('shows nobody else the message of a transporter whose session ended', async () => {
+  const { fake, bus } = await writing(MESSAGE);
+  const mend = fake.faults.until(401);
+  await tap('Send');
+  await see(/^Your feedback was not sent/);
+  mend();
+
+  await enterAsDriver(fake.seed.driverCode(bus));
+  await tap('Menu');
+  await tap('Feedback');
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('');
+});
+
+it('counts an emoji once, as the limit does', async () => {
+  await writing('🚌'.repeat(9));
+  await see(/ 9 so far/);
+  await tap('Send');
+  await see('Write at least 10 characters.');
+});
+
+it('asks which school a message is about when none of the account’s is open', async () => {
+  const { fake, school } = setScene();
+  const own = ['Ash', 'Birch'].map((name) => fake.seed.school({ name }));
+  await launchApp(fake);
+  await signIn(fake.seed.transporter(own), school);
+  await tap('Feedback');
+  await type('Your message', MESSAGE);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Birch' }));
+  await tap('Send');
+  await see('Feedback sent. Thank you.');
+  expect(fake.state.feedback).toMatchObject([{ schoolId: own[1]!.id }]);
 });
 
 it.each([

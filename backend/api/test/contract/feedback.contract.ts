@@ -13,6 +13,13 @@ export function feedbackContract(world: World) {
     expect(await world.backend.feedback(elsewhere.id)).toEqual([]);
   });
 
+  it('files feedback that names no school under the transporter’s only one', async () => {
+    const school = await world.school();
+    const text = '🚌'.repeat(1000);
+    await (await world.transporter(school)).api.feedback.send({ text: `${text} ` });
+    expect(await world.backend.feedback(school.id)).toMatchObject([{ text }]);
+  });
+
   it('takes a transporter’s feedback of 10 to 1000 characters for a linked school', async () => {
     const [school, elsewhere] = [await world.school(), await world.school()];
     const { send } = (await world.transporter(school)).api.feedback;

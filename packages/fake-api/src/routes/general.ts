@@ -1,29 +1,21 @@
-import { nameSearch } from '@school-transport/rules';
-import {
-  feedbackSchema,
-  MOST_SCHOOLS_FOUND,
-  schoolSearchSchema,
-  type School,
-} from '@school-transport/types';
+import { findSchools } from '@school-transport/rules';
+import { feedbackSchema, schoolSearchSchema, type School } from '@school-transport/types';
 import { anySession, linkedSchool, type Call, type Route } from '../access';
 import { refuse, valid } from '../refusal';
 import { schoolView } from '../views';
 
 function searchSchools({ state, input }: Call): School[] {
   const { q } = valid(schoolSearchSchema, input);
-  const typedInFull = ({ code }: School): number => Number(code.toLowerCase() === q.toLowerCase());
-  return [...state.schools.values()]
-    .filter(({ name, code }) => nameSearch(q)(`${name} ${code}`))
-    .sort((a, b) => typedInFull(b) - typedInFull(a) || a.name.localeCompare(b.name))
-    .slice(0, MOST_SCHOOLS_FOUND)
-    .map(schoolView);
+  return findSchools([...state.schools.values()], q).map(schoolView);
 }
 
 function sendFeedback(call: Call): void {
   const session = anySession(call);
   const message = valid(feedbackSchema, call.input);
   const bus = session.role === 'driver' ? session.bus : null;
-  const schoolId = bus?.school.id ?? (message.schoolId && linkedSchool(call, message.schoolId).id);
+  const own = session.role === 'driver' ? [] : session.user.schools;
+  const named = message.schoolId ?? (own.length === 1 ? own[0]?.id : undefined);
+  const schoolId = bus?.school.id ?? (named && linkedSchool(call, named).id);
   const { id, text, category } = message;
   const sender = session.role === 'driver' ? session.bus.id : session.user.id;
   const { feedback } = call.state;

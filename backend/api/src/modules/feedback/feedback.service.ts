@@ -9,6 +9,10 @@ import { putFeedback } from './feedback.repository';
 
 export type Sender = TransporterCaller | DriverCaller;
 
+function onlySchoolOf({ schoolIds }: TransporterCaller): string | undefined {
+  return schoolIds.length === 1 ? schoolIds[0] : undefined;
+}
+
 @Injectable()
 export class FeedbackService {
   constructor(
@@ -22,7 +26,7 @@ export class FeedbackService {
     const origin =
       sender.role === 'driver'
         ? { schoolId: sender.schoolId, busId: sender.busId }
-        : { schoolId, transporterId: sender.transporterId };
+        : { schoolId: schoolId ?? onlySchoolOf(sender), transporterId: sender.transporterId };
     const createdAt = this.clock.instant();
     const message = { id, role: sender.role, ...origin, text, category, createdAt };
     if (!(await putFeedback(this.database, message))) throw new ApiError('conflict');

@@ -3,6 +3,7 @@ import { Notice, Screen, space, StepMarker, useLargeText } from '@school-transpo
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../routes';
+import { useFeedbackDraft } from '../../../store/feedback-draft.store';
 import { chooseSchool, dismissNotice, useSession, type Role } from '../../../store/session.store';
 import { useTripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
@@ -20,10 +21,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const school = useSession((session) => session.school);
   const notice = useSession((session) => session.notice);
   const unsent = useTripQueue((queue) => (notice === 'revoked' ? queue.unsent : 0));
+  const hasDraft = useFeedbackDraft(({ draft }) => draft !== null);
   const [typed, setTyped] = useState('');
   const largeText = useLargeText();
   // The hero gives way to whatever else needs the room, so that the role cards stay in view.
-  const crowded = (!school && typed !== '') || (largeText && notice !== null);
+  const crowded = (!school && typed !== '') || ((largeText || hasDraft) && notice !== null);
 
   function choose(found: School): void {
     Keyboard.dismiss();
@@ -51,6 +53,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             dismiss={{ label: strings.common.dismiss, onPress: dismissNotice }}
           />
         )}
+        {notice && hasDraft && <Notice icon="feedback" message={strings.feedback.kept} />}
         {!crowded && <WelcomeHero brief={largeText || notice !== null} />}
         <View style={styles.step}>
           <StepMarker step={1} label={steps.school} done={school !== null} />

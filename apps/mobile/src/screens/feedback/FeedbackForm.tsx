@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasCode, useSendFeedback } from '@school-transport/api-client';
+import { FEEDBACK_LENGTH, feedbackSchema, type School } from '@school-transport/types';
+import { Screen, Text, useToast } from '@school-transport/ui';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { DiscardGuard } from '../../forms/DiscardGuard';
+import { FormTextField } from '../../forms/FormTextField';
+import { SubmitFooter } from '../../forms/SubmitFooter';
+import { useServerForm } from '../../forms/use-server-form';
+import { useBack } from '../../hooks/use-back';
+import { newId } from '../../services/ids';
+import { useFeedbackDraft, type FeedbackDraft } from '../../store/feedback-draft.store';
+import { useSession } from '../../store/session.store';
+import { tripQueue } from '../../store/trip-queue.store';
+import { strings } from '../../strings';
+import { Chips } from './Chips';
+
+const words = strings.feedback;
+
+interface FeedbackFormProps {
+  author: FeedbackDraft['author'];
+  driverToken?: string;
+  /** Those that a transporter's message may be about. */
+  schools?: School[];
+}
+
+function firstDraft(author: FeedbackDraft['author']): FeedbackDraft {
+  const { draft } = useFeedbackDraft.getState();
+  return author && draft?.author === author
+    ? draft
+    : { author, id: newId(), text: '', category: null };
+}
+
+export function FeedbackForm({
+  author,
+  driverToken,
+  schools = [],
+}: FeedbackFormProps): ReactElement {
+  const navigation = useNavigation();
+  const { mutateAsync, isSuccess: sent, error } = useSendFeedback(driverToken);
+  const toast = useToast();
+  const [{ id, text, category }] = useState(() => firstDraft(author));
+  const [chosenSchool, chooseSchool] = useState<string>();
+  const schoolId = chosenSchool ?? schools[0]?.id;
+  const form = useServerForm({
+    schema: feedbackSchema,
+    defaultValues: { text, category },
+    send: (message) => mutateAsync({ ...message, id, schoolId }).then(() => toast(words.sent)),
+    doubt: words.maybeSent,
+  });
+  // In code points, as the schema counts them.
+  const typed = [...useWatch({ control: form.control, name: 'text' }).trim()].length;
+  const unsent = typed > 0 && !sent;
+
+  // The end of a session closes this screen without a question.
+  const keepDraft = useEffectEvent(() => {
+    if (unsent) useFeedbackDraft.setState({ draft: { ...form.getValues(), id, author } });
+  });
+  useEffect(() => {
+    useFeedbackDraft.setState({ draft: null });
+    return useSession.subscribe(({ notice }) => notice && keepDraft());
+  }, []);
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (sent) navigation.goBack();
+  }, [sent, navigation]);
+  // It is the queue that ends a driver's session, once it is refused too.
+  useEffect(() => {
+    if (hasCode(error, 'access_revoked')) tripQueue.sync();
+  }, [error]);
+
+  return (
+    <Screen
+      title={words.title}
+      back={useBack()}
+      footer={<SubmitFooter form={form} label={words.send} icon="send" />}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={words.message}
+        hint={words.length(typed, FEEDBACK_LENGTH.min, FEEDBACK_LENGTH.max)}
+        multiline
+      />
+      {schools.length > 1 && (
+        <Chips
+          label={words.school}
+          options={schools.map((school) => [school.id, school.name])}
+          value={schoolId}
+          onChange={(chosen) => chosen && chooseSchool(chosen)}
+        />
+      )}
+      <Controller
+        control={form.control}
+        name="category"
+        render={({ field }) => (
+          <Chips
+            label={words.category}
+            options={Object.entries(words.categories)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Text variant="caption" ink="quiet">
+        {words.notForEmergencies}
+      </Text>
+      <DiscardGuard
+        unsent={unsent}
+        title={words.discard.title}
+        message={form.busy || form.inDoubt ? words.discard.maybeSent : words.discard.unsent}
+      />
+    </Screen>
+  );
+}

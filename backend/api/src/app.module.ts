@@ -15,6 +15,7 @@ import { HealthModule } from './modules/health/health.module';
 import { HintsModule } from './modules/hints/hints.module';
 import { OfficeModule } from './modules/office/office.module';
 import { OpenApiModule } from './modules/openapi/openapi.module';
+import { RidesModule } from './modules/rides/rides.module';
 import { SchoolsModule } from './modules/schools/schools.module';
 import { TripsModule } from './modules/trips/trips.module';
 
@@ -35,6 +36,7 @@ import { TripsModule } from './modules/trips/trips.module';
     HintsModule,
     OfficeModule,
     OpenApiModule,
+    RidesModule,
     SchoolsModule,
     TripsModule,
   ],

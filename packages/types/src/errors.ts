@@ -34,6 +34,8 @@ export const API_ERRORS = {
   unknown_trip: [404, 'This bus has no such trip.'],
   unknown_child: [404, 'This school has no such child.'],
   unknown_flag: [404, 'This school has no such flag.'],
+  unknown_bus: [404, 'This school has no such bus.'],
+  unknown_plan: [404, 'This school has no such plan.'],
   no_driver_code: [404, 'This bus has no driver code yet.'],
 
   conflict: [409, 'This conflicts with what is already stored.'],
@@ -57,6 +59,8 @@ export const API_ERRORS = {
   children_aboard: [409, 'Children are still recorded on this bus. Answer for each of them first.'],
   already_on_trip: [409, 'That child has already boarded this trip, so cannot be its guest.'],
   too_old_to_correct: [409, 'Only the last 30 days can be corrected.'],
+  plan_overlaps: [409, 'This child has another plan on some of those days.'],
+  list_changed: [409, 'This list has changed since you opened it. Look again.'],
   two_factor_already_on: [409, 'Two-factor is already on.'],
   two_factor_not_set_up: [409, 'Two-factor has not been set up.'],
   password_needed: [409, 'Set a password for this account first.'],
@@ -67,7 +71,7 @@ export const API_ERRORS = {
   ids_reused: [409, 'Some student ids now name other children, so nothing was imported.'],
 
   too_large: [413, 'The request is too large.'],
-  account_locked: [423, 'Account locked after 5 failed attempts. Try again in 15 minutes.'],
+  account_locked: [423, lockedFor(15)],
   update_required: [426, 'This app is too old for the server. Update it.'],
   too_many_requests: [429, 'Too many failed attempts. Wait a minute and try again.'],
   internal: [500, 'Something went wrong on the server. Try again.'],
@@ -75,6 +79,11 @@ export const API_ERRORS = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof API_ERRORS;
+
+export function lockedFor(minutes: number): string {
+  const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
+  return `Account locked after 5 failed attempts. Try again in ${wait}. Your transport office can unlock it now.`;
+}
 
 /** The message of the wrong password or code that locks the account. */
 export const NOW_LOCKED = API_ERRORS.account_locked[1];

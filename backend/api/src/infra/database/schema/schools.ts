@@ -24,8 +24,6 @@ export const schools = pgTable(
     /** The most that a bus's usual length can be, where two hours is too short. */
     longestTripMinutes: integer(),
     escalationEmails: text().array().notNull().default([]),
-    /** The name and the code, in the form that `searchKey` gives. */
-    searchKey: text().notNull(),
   },
   (table) => [uniqueIndex('schools_code').on(sql`lower(${table.code})`)],
 );

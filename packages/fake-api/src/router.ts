@@ -6,6 +6,7 @@ import { authRoutes } from './routes/auth';
 import { driverRoutes } from './routes/driver';
 import { fleetRoutes } from './routes/fleet';
 import { generalRoutes } from './routes/general';
+import { planRoutes } from './routes/plans';
 import { todayRoutes } from './routes/today';
 import { correctionRoutes } from './routes/corrections';
 import { tripRoutes } from './routes/trips';
@@ -19,6 +20,7 @@ const ROUTES = {
   ...fleetRoutes,
   ...todayRoutes,
   ...correctionRoutes,
+  ...planRoutes,
   ...generalRoutes,
 } satisfies Record<string, Route>;
 

@@ -24,7 +24,7 @@ async function driverOf(school: SeededSchool, number: string, name: string) {
 function deskOf(phone: Phone) {
   const back = () => phone.tap(/^Back$/);
   async function inLevel(level: string, act: () => Promise<unknown>) {
-    await phone.tap(new RegExp(`^${level}: \\d+$`));
+    await phone.tap(new RegExp(`^\\d+ ${level}$`));
     await phone.see(`${level} (`);
     await act();
     await back();
@@ -32,7 +32,7 @@ function deskOf(phone: Phone) {
   const listed = async () => (await flagNames(phone)).map(firstName).sort();
   return {
     async seesActNow(...names: string[]) {
-      await seeLevel(phone, `Act now: ${names.length}`);
+      await seeLevel(phone, `${names.length} Act now`);
       await expect.poll(listed).toEqual(names);
     },
     sees: (figure: string) => seeLevel(phone, figure),

@@ -31,7 +31,7 @@ test('on a sloppy day, Act now holds the five who may be on a bus, and the first
   await phone.page.evaluate(COUNT_SOUNDS);
   await signIn(phone, school);
 
-  await seeLevel(phone, 'Act now: 5');
+  await seeLevel(phone, '5 Act now');
   const [first, ...others] = await flagNames(phone);
   expect(first).toBe(asleep.name);
   expect(others.sort()).toEqual(notDropped.map(({ name }) => name).sort());
@@ -42,8 +42,8 @@ test('on a sloppy day, Act now holds the five who may be on a bus, and the first
   await expect.poll(() => phone.page.evaluate('sounds')).toBeGreaterThan(0);
 
   // The collected children, and the bus that was not checked.
-  await seeLevel(phone, 'Check: 59');
-  await seeLevel(phone, 'Paperwork: 0');
+  await seeLevel(phone, '59 Check');
+  await seeLevel(phone, '0 Paperwork');
   await phone.page.getByRole('button', { name: '37 did not board' }).waitFor();
 
   await phone.page.setViewportSize({ width: 1280, height: 800 });

@@ -79,7 +79,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('buses', 'Buses ended');
     await phone.tap(/^Back$/);
 
-    await phone.tap(/^Act now: 2$/);
+    await phone.tap(/^2 Act now$/);
     await check('flags', 'Act now (2)');
     await tapOnFlag(phone, 'Maximiliana', 'Answer');
     await phone.tap('I’m on it');

@@ -56,7 +56,7 @@ test('so it is while answering flags and correcting records', async ({ server, o
     [/^Act now: .* Bus 7$/, 'What happened?'],
     ['I’m on it', 'is on it'],
     ['Back', BUS_LIST],
-    ['Act now: 1', 'Act now (1)'],
+    ['1 Act now', 'Act now (1)'],
     [new RegExp(`^${child.name}`), 'To and from school'],
     ['Answer', 'What happened?'],
     ['Back', 'Discard this note?', write],
@@ -71,7 +71,8 @@ test('so it is while answering flags and correcting records', async ({ server, o
 });
 
 test('so it is with a guest, paperwork and a mistaken trip', async ({ server, openPhone }) => {
-  const [school, phone] = await Promise.all([seedSchool(server), openPhone(WALKER)]);
+  const plan = { buses: [{ number: '7', students: 2 }] };
+  const [school, phone] = await Promise.all([seedSchool(server, plan), openPhone(WALKER)]);
   const { name } = (await school.children('7'))[0]!;
   await dropGuest(school, name);
   await signIn(phone, school);
@@ -94,7 +95,7 @@ test('so it is with a guest, paperwork and a mistaken trip', async ({ server, op
     ['Match', matched],
     ...takeBack,
     ['Back', BUS_LIST],
-    ['Paperwork: 1', 'Paperwork (1)'],
+    ['1 Paperwork', 'Paperwork (1)'],
     ['Close all paperwork', 'The register will say'],
     ['Close as not followed up', 'No flag is open here'],
     ['Back', BUS_LIST],

@@ -54,7 +54,7 @@ export const fleetRows: Row[] = [
       await phone.tap('Answer');
       await choose(phone, 'radio', 'Rode home and was dropped');
       await losingReply(() => phone.tap('Save'));
-      await seeLevel(phone, 'Act now: 0');
+      await seeLevel(phone, '0 Act now');
       expect(await findings(scene)).toEqual(['dropped']);
     },
   },
@@ -99,7 +99,7 @@ export const fleetRows: Row[] = [
       await signIn(phone, school);
       await openBus(phone, '7');
       await losingReply(() => phone.tap(`This is ${name}`));
-      await phone.see(`Matched to ${name}`);
+      await phone.seeNo('A guest to match');
       expect(await findings(scene)).toEqual(['matched']);
     },
   },
@@ -121,7 +121,7 @@ export const fleetRows: Row[] = [
       const { school, phone, losingReply } = scene;
       await dropGuest(school, 'Kim');
       await signIn(phone, school);
-      await phone.tap('Paperwork: 1');
+      await phone.tap('1 Paperwork');
       await phone.tap('Close all paperwork');
       await losingReply(() => phone.tap('Close as not followed up'));
       await phone.see('No flag is open here');

@@ -46,7 +46,7 @@ export function tapOnFlag(phone: Phone, text: string, button: string): Promise<v
   return flag.getByRole('button', { name: button }).tap();
 }
 
-/** Waits for one of Today's three numbers, such as "Act now: 2". */
+/** Waits for one of Today's three numbers, such as "2 Act now". */
 export function seeLevel(phone: Phone, name: string): Promise<void> {
   return phone.page.getByRole('button', { name, exact: true }).waitFor();
 }

@@ -79,8 +79,10 @@ export const flags = {
   was: (name: string, status: string): string => `${name} (was: ${status})`,
   andMore: (count: number): string => `and ${count} more`,
   note: (note: string): string => `Note: ${note}`,
-  banner: (first: string, others: number): string =>
-    others > 0 ? `Act now: ${first}, and ${others} more` : `Act now: ${first}`,
+  banner(first: string, others: number, otherSchool?: string): string {
+    const call = otherSchool ? `Act now at ${otherSchool}: ${first}` : `Act now: ${first}`;
+    return others > 0 ? `${call}, and ${others} more` : call;
+  },
   paperwork: {
     close: 'Close all paperwork',
     question: (count: number): string =>

@@ -48,7 +48,7 @@ it('falls silent when a colleague is on it, and says who', async () => {
   await pass(6000);
 
   expect(screen.getAllByText('colleague@example.org is on it, since 07:30')).toHaveLength(2);
-  expect(await level('Act now: 2')).toBeVisible();
+  expect(await level('2 Act now')).toBeVisible();
   expect(await ringsIn(MINUTE_MS)).toBe(0);
 });
 
@@ -89,7 +89,7 @@ it('calls out another school’s flag, and keeps a note that was being typed', a
   await tap('Account');
   await tap('Feedback');
   await type('Your message', 'Half a thought');
-  await tap('Riverside Academy · Act now: Child 1 · Bus 21, and 1 more');
+  await tap('Act now at Riverside Academy: Child 1 · Bus 21, and 1 more');
   await see('What happened?');
   await tap('Back');
   expect(screen.getByLabelText('Your message').props.value).toBe('Half a thought');
@@ -106,7 +106,7 @@ it('opens the flag of an alert’s link after sign-in, once, even if it has clos
   await signIn(user);
 
   await see('Rode home and was dropped · By colleague@example.org, 07:30');
-  expect(screen.getByText('Child 3')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Child 3' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   await tap('Back');
   expect(await see('Find a child')).toBeVisible();

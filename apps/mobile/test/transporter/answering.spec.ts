@@ -39,7 +39,7 @@ it('answers for one child of two, and shows who did, when and how', async () => 
   await type(NOTE, '<b>Mum</b> confirmed');
   await tap('Save');
 
-  await level('Act now: 1');
+  await level('1 Act now');
   expect(screen.getByText('Child 3')).toBeVisible();
   expect(screen.queryByText('Child 2')).toBeNull();
   await tap('Answered and corrected');
@@ -142,7 +142,7 @@ it('counts a phone’s late marks with one tap', async () => {
   const { bus, driver, open } = await twoNotDropped();
   await driver.mark(bus.students.slice(1, 3), 'dropped');
   await open();
-  await press(await level(/^Check: /));
+  await press(await level(/^\d+ Check$/));
   await see('Child 2 · Dropped');
   await tap('Count late marks');
   await see('No flag is open here');
@@ -170,7 +170,7 @@ it('reopens a bus check that a colleague answered by mistake, though the first t
 
   await see('Reopened: No empty-bus check after the last child');
   await tap('Back');
-  expect(await level('Check: 1')).toBeVisible();
+  expect(await level('1 Check')).toBeVisible();
 });
 
 async function withGuests(direction: 'to_school' | 'from_school', ...guests: string[]) {
@@ -203,7 +203,7 @@ it('searches only this school for any other guest', async () => {
   fake.seed.bus(second, { students: [{ name: 'Ivo Rossi' }] });
   user.schools.push(second);
   await open();
-  await press(await level('Check: 1'));
+  await press(await level('1 Check'));
   await tap('Match Iv');
   await see('Ivo Novak');
   expect(screen.queryByText('Ivo Rossi')).toBeNull();
@@ -215,7 +215,7 @@ it('searches only this school for any other guest', async () => {
 it('closes paperwork together, but none that opened after the question was asked', async () => {
   const { bus, driver, open } = await withGuests('from_school', 'Kim', 'Lee');
   await open();
-  await press(await level('Paperwork: 2'));
+  await press(await level('2 Paperwork'));
   await tap('Close all paperwork');
   await see('Close these 2 flags?');
   await pass(5000);

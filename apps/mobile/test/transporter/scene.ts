@@ -54,7 +54,7 @@ export function row(testID: string, text: string) {
   return within(card!);
 }
 
-/** One of Today's three numbers, such as "Act now: 2". */
+/** One of Today's three numbers, such as "2 Act now". */
 export const level = (name: string | RegExp) => screen.findByLabelText(name);
 
 /** Ticks a checkbox or a radio button. */

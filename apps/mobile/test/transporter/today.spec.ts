@@ -55,7 +55,7 @@ it('names Act now’s children on Today, in red, and keeps a Check behind its ow
   const ink = (title: string) => StyleSheet.flatten(screen.getByText(title).props.style).color;
   const red = ink('Act now');
   expect(ink('Boarded, and not dropped')).toBe(red);
-  await press(await level('Check: 1'));
+  await press(await level('1 Check'));
   await see('Ask the class teacher and the gate, then phone home.');
   expect(names()).toEqual(['Child 1']);
   expect(ink('Not on the ride home')).not.toBe(red);
@@ -99,7 +99,7 @@ it('shows a long list a page at a time', async () => {
   await driver.mark(bus.students);
   await driver.end();
   await open();
-  await level('Act now: 30');
+  await level('30 Act now');
   expect(names()).toHaveLength(5);
 
   await tap('Show all 30 in Act now');
@@ -131,7 +131,7 @@ it('says so when Today alone cannot be loaded, and still lists the buses', async
   expect(screen.getByText('Bus 7')).toBeVisible();
   recover();
   await tap('Try again');
-  await level('Act now: 0');
+  await level('0 Act now');
 });
 
 it('asks one quiet question when no bus starts on a day that they usually do', async () => {
@@ -139,7 +139,7 @@ it('asks one quiet question when no bus starts on a day that they usually do', a
   jest.setSystemTime(Date.now() + 7 * DAY_MS - 6 * HOUR_MS);
   await open();
   await see('No buses today?');
-  await level('Check: 0');
+  await level('0 Check');
   await tap('No buses today');
   expect(await see('No buses today. This ends if one starts.')).toBeVisible();
 });

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     // A pill on one line, and still clear of its text when that wraps.
     borderRadius: radii.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -47,7 +47,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.actions, wide && styles.underLastColumn]}>{footer}</View>
+          </View>
+        ) : null}
       </SafeAreaView>
     </KeyboardSpace>
   );
@@ -59,8 +63,9 @@ const useStyles = themedStyles((colors) => ({
   wide: { maxWidth: sizes.desk },
   fill: { flex: 1 },
   pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  actions: { gap: space.sm },
+  underLastColumn: { width: '100%', maxWidth: sizes.desk / 2 - space.xxl, alignSelf: 'flex-end' },
   footer: {
-    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,

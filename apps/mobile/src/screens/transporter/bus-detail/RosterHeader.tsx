@@ -76,9 +76,10 @@ export function RosterHeader({
       <Heading>{day ? words.earlierDay(day) : words.today}</Heading>
       {trips.length === 0 && <TripCard trip={null} calendar={calendar} />}
       {[...trips].reverse().map((trip) => (
-        <TripCard key={trip.id} trip={trip} calendar={calendar}>
+        <View key={trip.id}>
+          <TripCard trip={trip} calendar={calendar} />
           <VoidButton bus={bus} trip={trip} disabled={readOnly} />
-        </TripCard>
+        </View>
       ))}
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
     </View>

@@ -1,7 +1,7 @@
 import type { CountedTrip } from '@school-transport/types';
 import { Card, HeroCard, space, Text } from '@school-transport/ui';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
@@ -28,11 +28,10 @@ function factsOf(trip: CountedTrip, calendar: Calendar): (string | false | null)
 interface TripCardProps {
   trip: CountedTrip | null;
   calendar: Calendar;
-  children?: ReactNode;
 }
 
 /** Only a trip that is running now gets the hero card. */
-export function TripCard({ trip, calendar, children }: TripCardProps): ReactElement {
+export function TripCard({ trip, calendar }: TripCardProps): ReactElement {
   const { what, count, running } = tripLine(trip, calendar);
   const Surface = running ? HeroCard : Card;
   const ink = running ? 'onHero' : 'text';
@@ -47,9 +46,8 @@ export function TripCard({ trip, calendar, children }: TripCardProps): ReactElem
         </Text>
       )}
       {trip && <Captions lines={factsOf(trip, calendar)} ink={running ? 'onHeroQuiet' : 'quiet'} />}
-      {children && <View style={styles.buttons}>{children}</View>}
     </Surface>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.xs }, buttons: { marginTop: space.xs } });
+const styles = StyleSheet.create({ card: { gap: space.xs } });

@@ -16,7 +16,7 @@ interface VoidButtonProps {
 /** Voids a trip that was started by mistake, once nobody is recorded as aboard it. */
 export function VoidButton({ bus, trip, disabled }: VoidButtonProps): ReactElement {
   const [asked, setAsked] = useState(false);
-  const button = { label: words.voidTrip, disabled };
+  const button = { label: words.voidTrip, variant: 'quiet', disabled } as const;
   if (trip.stillAboard === 0)
     return (
       <AskingButton
@@ -27,8 +27,7 @@ export function VoidButton({ bus, trip, disabled }: VoidButtonProps): ReactEleme
         send={(today, id) => today.voidTrip(bus.id, { id, tripId: trip.id })}
       />
     );
-  if (!asked)
-    return <Button {...button} small variant="secondary" onPress={() => setAsked(true)} />;
+  if (!asked) return <Button {...button} small onPress={() => setAsked(true)} />;
   const dismiss = { label: strings.common.dismiss, onPress: () => setAsked(false) };
   return <Notice tone="warning" message={words.stillAboard(trip.stillAboard)} dismiss={dismiss} />;
 }

@@ -44,7 +44,7 @@ export function AnswerScreen({
   const { field } = useController({ control, name: 'finding' });
   const typed = useWatch({ control, name: 'note' }).trim() !== '';
   const open = choices.length > 0;
-  const beside = useTwoColumns() && open;
+  const beside = useTwoColumns();
   const chosen = choices.find(({ finding }) => finding === field.value);
   // A choice that is missing may be off the screen, so it is named above the button.
   const submission = { ...form, refusal: formState.errors.finding?.message ?? form.refusal };

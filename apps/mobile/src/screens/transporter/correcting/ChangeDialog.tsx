@@ -57,6 +57,7 @@ export function ChangeDialog({
 
 interface AskingButtonProps extends Question {
   label: string;
+  variant?: 'secondary' | 'quiet';
   disabled: boolean;
 }
 
@@ -64,14 +65,19 @@ interface AskingButtonProps extends Question {
  * A button that asks first. The question is fixed at the tap, so what is confirmed is what was
  * read. If a reply is lost, the dialog goes with its button once the change is seen to be made.
  */
-export function AskingButton({ label, disabled, ...question }: AskingButtonProps): ReactElement {
+export function AskingButton({
+  label,
+  variant = 'secondary',
+  disabled,
+  ...question
+}: AskingButtonProps): ReactElement {
   const [asked, setAsked] = useState<Question>();
   const close = (): void => setAsked(undefined);
   return (
     <>
       <Button
         small
-        variant="secondary"
+        variant={variant}
         label={label}
         disabled={disabled}
         onPress={() => setAsked(question)}

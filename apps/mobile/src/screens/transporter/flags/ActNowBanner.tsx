@@ -38,6 +38,7 @@ function ActNowBanner(): ReactElement | null {
   useEffect(() => (ringing ? startAlarm() : undefined), [ringing]);
 
   const activeId = useSession((session) => session.school?.id);
+  const schools = useAccount().data?.schools;
   const school = waiting.find(({ schoolId }) => schoolId === activeId) ?? waiting[0];
   const first = school?.urgent[0];
   if (!school || !first) return null;
@@ -47,7 +48,8 @@ function ActNowBanner(): ReactElement | null {
     first.name ?? words.kinds[first.kind].title,
     strings.common.busName(first.busNumber),
   );
-  const message = words.banner(what, total - 1);
+  const elsewhere = schools?.find(({ id }) => id === school.schoolId && id !== activeId);
+  const message = words.banner(what, total - 1, elsewhere?.name);
   const target: RouteParams['Flag'] = { schoolId: school.schoolId, flagId: first.id };
   const alreadyThere = params !== undefined && 'flagId' in params && params.flagId === first.id;
   return (
@@ -61,16 +63,12 @@ function ActNowBanner(): ReactElement | null {
       >
         <Icon name="warning" ink="onHero" size={20} />
         <Text variant="compact" ink="onHero" numberOfLines={2} style={styles.words}>
-          {school.schoolId === activeId ? message : <AtSchool {...target} message={message} />}
+          {message}
         </Text>
         {!alreadyThere && <Icon name="forward" ink="onHero" size={16} />}
       </Touchable>
     </Announced>
   );
-}
-
-function AtSchool({ schoolId, message }: { schoolId: string; message: string }): string {
-  return dotted(useAccount().data?.schools.find(({ id }) => id === schoolId)?.name, message);
 }
 
 const BANNER = <ActNowBanner />;

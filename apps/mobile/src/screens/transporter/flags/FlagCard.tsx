@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
 import { FlagActions, type FlagProps } from './FlagActions';
-import { childOf, FlagSummary } from './FlagSummary';
+import { childOf, FlagSummary, subjectOf } from './FlagSummary';
 
 const { rides } = strings.transporter;
 
@@ -36,7 +36,7 @@ function Subject({ flag, schoolId }: FlagProps): ReactElement {
   return (
     <Touchable onPress={open} style={styles.subject}>
       <Text variant="title" style={styles.name}>
-        {child?.name ?? strings.common.busName(busNumber)}
+        {subjectOf(flag)}
       </Text>
       {child && (
         <Text variant="compact" ink="quiet" numberOfLines={2} style={styles.detail}>
@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     marginBottom: -space.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   detail: { maxWidth: '30%' },
 });

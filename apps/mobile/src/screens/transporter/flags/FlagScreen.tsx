@@ -18,6 +18,7 @@ import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useCalendar } from '../shared/use-calendar';
 import { FlagCard } from './FlagCard';
+import { subjectOf } from './FlagSummary';
 
 const words = strings.transporter.flags;
 
@@ -58,8 +59,8 @@ export function FlagScreen({ route }: ScreenProps<'Flag'>): ReactElement {
 
   return (
     <AnswerScreen
-      title={flag && !flag.closed ? words.levels[flag.level] : words.title}
-      subtitle={today?.school.name}
+      title={flag ? subjectOf(flag) : words.title}
+      subtitle={dotted(flag && !flag.closed && words.levels[flag.level], today?.school.name)}
       form={form}
       choices={detail && !detail.closed ? answerChoices(detail, calendar) : []}
       followUp={detail && tookAnotherBus && <OtherBusQuestions form={form} flag={detail} />}

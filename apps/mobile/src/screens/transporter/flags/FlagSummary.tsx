@@ -16,6 +16,10 @@ export function childOf({ kind, children }: Flag): FlaggedChild | undefined {
   return kind === 'late_action' ? undefined : children[0];
 }
 
+export function subjectOf(flag: Flag): string {
+  return childOf(flag)?.name ?? strings.common.busName(flag.busNumber);
+}
+
 function tapsOf({ tapped = [] }: FlaggedChild): string {
   return tapped.map((tap) => rides.taps[tap]).join(', ');
 }

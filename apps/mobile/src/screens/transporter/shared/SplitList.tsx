@@ -34,7 +34,11 @@ export function SplitList<Item extends { id: string }>({
           {summary}
         </ScrollView>
       )}
-      <CardList {...list} style={styles.column} ListHeaderComponent={header} />
+      <CardList
+        {...list}
+        style={styles.column}
+        ListHeaderComponent={heading || (summary && !beside) ? header : null}
+      />
     </View>
   );
 }

@@ -77,7 +77,7 @@ const Level = memo(function Level({ level, count, schoolId }: LevelProps): React
   const name = flags.levels[level];
   return (
     <Touchable
-      aria-label={flags.atLevel(name, count)}
+      aria-label={words.counted(count, name)}
       onPress={() => navigation.navigate('Flags', { schoolId, level })}
       style={[styles.level, { flexBasis, backgroundColor: tone ? tones[tone].fill : ground }]}
     >

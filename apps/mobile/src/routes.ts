@@ -26,6 +26,10 @@ export type RouteParams = {
   MatchGuest: { schoolId: string; busId: string; tripId: string; guestId: string; name: string };
   SwitchSchool: undefined;
   Account: undefined;
+  /** `nextDay` is the day that the form starts on. */
+  NewPlan: { schoolId: string; childId: string; name: string; today: string; nextDay: string };
+  GateList: { schoolId: string };
+  Breakdown: { busId: string; busNumber: string };
   Password: undefined;
   TwoFactorOn: undefined;
   TwoFactorOff: undefined;

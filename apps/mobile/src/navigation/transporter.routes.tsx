@@ -4,6 +4,7 @@ import { AccountScreen } from '../screens/transporter/account/AccountScreen';
 import { PasswordScreen } from '../screens/transporter/account/PasswordScreen';
 import { TwoFactorOffScreen } from '../screens/transporter/account/TwoFactorOffScreen';
 import { TwoFactorOnScreen } from '../screens/transporter/account/TwoFactorOnScreen';
+import { BreakdownScreen } from '../screens/transporter/breakdown/BreakdownScreen';
 import { BusDetailScreen } from '../screens/transporter/bus-detail/BusDetailScreen';
 import { BusListScreen } from '../screens/transporter/bus-list/BusListScreen';
 import { ChildScreen } from '../screens/transporter/child/ChildScreen';
@@ -12,6 +13,8 @@ import { MatchGuestScreen } from '../screens/transporter/correcting/MatchGuestSc
 import { ResolveScreen } from '../screens/transporter/correcting/ResolveScreen';
 import { DriverQrScreen } from '../screens/transporter/driver-qr/DriverQrScreen';
 import { FindChildScreen } from '../screens/transporter/find-child/FindChildScreen';
+import { GateListScreen } from '../screens/transporter/gate-list/GateListScreen';
+import { NewPlanScreen } from '../screens/transporter/plans/NewPlanScreen';
 import { TodayBusesScreen } from '../screens/transporter/today/TodayBusesScreen';
 import { TodayChildrenScreen } from '../screens/transporter/today/TodayChildrenScreen';
 import { Stack } from './stack';
@@ -30,6 +33,9 @@ export const transporterRoutes = (
     <Stack.Screen name="Correct" getComponent={() => CorrectScreen} />
     <Stack.Screen name="MatchGuest" getComponent={() => MatchGuestScreen} />
     <Stack.Screen name="SwitchSchool" getComponent={() => SwitchSchoolScreen} />
+    <Stack.Screen name="NewPlan" getComponent={() => NewPlanScreen} />
+    <Stack.Screen name="GateList" getComponent={() => GateListScreen} />
+    <Stack.Screen name="Breakdown" getComponent={() => BreakdownScreen} />
     <Stack.Screen name="Account" getComponent={() => AccountScreen} />
     <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
     <Stack.Screen name="TwoFactorOn" getComponent={() => TwoFactorOnScreen} />

@@ -5,7 +5,18 @@ import { driver } from './driver';
 import { entry } from './entry';
 import { feedback } from './feedback';
 import { install } from './install';
+import { plans } from './plans';
 import { transporter } from './transporter';
 
 /** Every sentence that the app shows or reads aloud. */
-export const strings = { common, entry, driver, alerts, transporter, account, feedback, install };
+export const strings = {
+  common,
+  entry,
+  driver,
+  alerts,
+  transporter,
+  plans,
+  account,
+  feedback,
+  install,
+};

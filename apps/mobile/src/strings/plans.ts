@@ -58,13 +58,15 @@ export const plans = {
     button: 'Breakdown: move children',
     title: 'Move children',
     run: 'Trip',
-    chosen: (count: number, of: number) => (count === of ? (of === 1 ? '1 child' : `All ${of} children`) : `${count} of ${of} children`),
+    chosen: (count: number, of: number) =>
+      count === of ? (of === 1 ? '1 child' : `All ${of} children`) : `${count} of ${of} children`,
     choose: 'Choose who moves',
     all: 'Everyone',
     aboard: 'on the bus',
     toBus: 'To which bus?',
     state: { not_started: 'not started', in_progress: 'running', completed: 'finished' },
-    freeSeats: (count: number) => (count === 1 ? '1 seat free' : `${Math.max(count, 0)} seats free`),
+    freeSeats: (count: number) =>
+      count === 1 ? '1 seat free' : `${Math.max(count, 0)} seats free`,
     overCapacity: (bus: string, over: number) => `${bus} will be over capacity by ${over}.`,
     chooseBus: 'Choose a bus.',
     chooseChild: 'Choose at least one child.',

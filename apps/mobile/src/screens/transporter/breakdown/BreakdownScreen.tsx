@@ -22,21 +22,40 @@ export function BreakdownScreen({ route, navigation }: ScreenProps<'Breakdown'>)
   if (moved) {
     const to = busName(moved.bus.number);
     return (
-      <Screen {...titles} footer={<Button label={words.done} onPress={() => navigation.goBack()} />}>
+      <Screen
+        {...titles}
+        footer={<Button label={words.done} onPress={() => navigation.goBack()} />}
+      >
         {moved.warnings.map((warning) => (
           <Notice key={warning} tone="warning" message={warning} />
         ))}
         {moved.bus.state === 'completed' && <Notice message={words.resume(to)} />}
-        <EmptyState icon="bus" title={words.moved(to)} message={words.next(busName(busNumber), to)} />
+        <EmptyState
+          icon="bus"
+          title={words.moved(to)}
+          message={words.next(busName(busNumber), to)}
+        />
       </Screen>
     );
   }
   if (options?.runs.length) {
-    return <MoveForm busId={busId} options={options} titles={titles} onMoved={setMoved} onStale={() => void query.refetch()} />;
+    return (
+      <MoveForm
+        busId={busId}
+        options={options}
+        titles={titles}
+        onMoved={setMoved}
+        onStale={() => void query.refetch()}
+      />
+    );
   }
   return (
     <Screen {...titles}>
-      {options ? <EmptyState icon="bus" tone="neutral" title={words.nobody} message={words.nobodyHelp} /> : <NotLoaded error={query.error} onRetry={query.refetch} />}
+      {options ? (
+        <EmptyState icon="bus" tone="neutral" title={words.nobody} message={words.nobodyHelp} />
+      ) : (
+        <NotLoaded error={query.error} onRetry={query.refetch} />
+      )}
     </Screen>
   );
 }

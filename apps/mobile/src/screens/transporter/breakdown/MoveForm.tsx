@@ -1,6 +1,17 @@
 import { useMoveChildren } from '@school-transport/api-client';
 import type { Direction, MoveOptions, MoveRun } from '@school-transport/types';
-import { Button, Card, CheckRow, ListRow, Notice, Screen, Segments, Sheet, space, Text } from '@school-transport/ui';
+import {
+  Button,
+  Card,
+  CheckRow,
+  ListRow,
+  Notice,
+  Screen,
+  Segments,
+  Sheet,
+  space,
+  Text,
+} from '@school-transport/ui';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
@@ -26,7 +37,13 @@ interface MoveFormProps {
   onStale: () => void;
 }
 
-export function MoveForm({ busId, options, titles, onMoved, onStale }: MoveFormProps): ReactElement {
+export function MoveForm({
+  busId,
+  options,
+  titles,
+  onMoved,
+  onStale,
+}: MoveFormProps): ReactElement {
   const { runs, today: date } = options;
   const [direction, setDirection] = useState<Direction>((runs[0] as MoveRun).direction);
   const [toBusId, setToBusId] = useState<string>();
@@ -60,8 +77,13 @@ export function MoveForm({ busId, options, titles, onMoved, onStale }: MoveFormP
       {...titles}
       footer={
         <>
-          {bus && over > 0 && <Notice tone="warning" message={words.overCapacity(busName(bus.number), over)} />}
-          <SubmitFooter form={{ submit, busy: isPending, refusal }} label={words.move(childIds.length)} />
+          {bus && over > 0 && (
+            <Notice tone="warning" message={words.overCapacity(busName(bus.number), over)} />
+          )}
+          <SubmitFooter
+            form={{ submit, busy: isPending, refusal }}
+            label={words.move(childIds.length)}
+          />
         </>
       }
     >
@@ -69,7 +91,10 @@ export function MoveForm({ busId, options, titles, onMoved, onStale }: MoveFormP
         <Segments
           label={words.run}
           value={direction}
-          options={(['to_school', 'from_school'] as const).map((value) => ({ value, label: directionWords[value] }))}
+          options={(['to_school', 'from_school'] as const).map((value) => ({
+            value,
+            label: directionWords[value],
+          }))}
           onChange={setDirection}
         />
       )}
@@ -97,14 +122,26 @@ export function MoveForm({ busId, options, titles, onMoved, onStale }: MoveFormP
           />
         ))}
       </View>
-      <Sheet visible={isChoosing} title={words.choose} closeLabel={close} onClose={() => setChoosing(false)} footer={<Button label={words.done} onPress={() => setChoosing(false)} />}>
-        <CheckRow label={words.all} checked={childIds.length === everyone.length} onChange={(all) => setStayingIds(all ? [] : everyone)} />
+      <Sheet
+        visible={isChoosing}
+        title={words.choose}
+        closeLabel={close}
+        onClose={() => setChoosing(false)}
+        footer={<Button label={words.done} onPress={() => setChoosing(false)} />}
+      >
+        <CheckRow
+          label={words.all}
+          checked={childIds.length === everyone.length}
+          onChange={(all) => setStayingIds(all ? [] : everyone)}
+        />
         {children.map(({ id, name, classSection, stopName, isAboard }) => (
           <CheckRow
             key={id}
             label={`${name}\n${dotted(classSection, stopName, isAboard && words.aboard)}`}
             checked={childIds.includes(id)}
-            onChange={(moves) => setStayingIds(moves ? stayingIds.filter((it) => it !== id) : [...stayingIds, id])}
+            onChange={(moves) =>
+              setStayingIds(moves ? stayingIds.filter((it) => it !== id) : [...stayingIds, id])
+            }
           />
         ))}
       </Sheet>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { BreakdownButton } from '../breakdown/BreakdownButton';
 import { FlagCard } from '../flags/FlagCard';
 import { otherDay, timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
@@ -74,6 +75,7 @@ export function RosterHeader({
       {[...trips].reverse().map((trip) => (
         <TripCard key={trip.id} trip={trip} flags={bus.flags} calendar={calendar} />
       ))}
+      <BreakdownButton bus={bus} readOnly={readOnly} />
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
     </View>
   );

@@ -9,7 +9,9 @@ import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { CorrectionCard } from '../flags/CorrectionLines';
 import { FlagCard } from '../flags/FlagCard';
+import { GateListButton } from '../gate-list/GateListButton';
 import { useLive } from '../live/use-live';
+import { ButtonPair, inPair } from '../shared/ButtonPair';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
 import { withNewerRosters } from '../shared/newest-news';
@@ -115,12 +117,16 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
         )
       }
       footer={
-        <Button
-          variant="secondary"
-          icon="search"
-          label={findChild.title}
-          onPress={() => navigation.navigate('FindChild')}
-        />
+        <ButtonPair>
+          <Button
+            variant="secondary"
+            icon="search"
+            label={findChild.title}
+            onPress={() => navigation.navigate('FindChild')}
+            style={inPair}
+          />
+          <GateListButton schoolId={school.id} />
+        </ButtonPair>
       }
     >
       <SplitList

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
+import { ChildPlans } from '../plans/ChildPlans';
 import { otherDay } from '../shared/calendar';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
@@ -70,6 +71,14 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
                 <FlagCard key={flag.id} flag={flag} childId={history.child.id} {...shared} />
               ))}
               <ListedRides child={history.child} />
+              {history.child.onRoster && (
+                <ChildPlans
+                  schoolId={schoolId}
+                  child={history.child}
+                  utcOffsetMinutes={history.school.utcOffsetMinutes}
+                  readOnly={shared.readOnly}
+                />
+              )}
             </View>
           )
         }

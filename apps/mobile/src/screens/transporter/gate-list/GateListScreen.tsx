@@ -11,7 +11,7 @@ import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useRefresh } from '../shared/use-refresh';
 import { GateRow } from './GateRow';
-import { useSteadyRows } from './use-steady-rows';
+import { useSteadyRows, type GateRowData } from './use-steady-rows';
 
 const words = strings.plans.gate;
 
@@ -28,8 +28,18 @@ export function GateListScreen({ route }: ScreenProps<'GateList'>): ReactElement
 
   function whyEmpty(): ReactElement {
     if (!list) return <NotLoaded error={query.error} onRetry={query.refetch} />;
-    if (isSearching) return <EmptyState icon="search" tone="neutral" title={words.noMatch} message={words.noMatchHelp} />;
-    return <EmptyState icon="school" tone="neutral" title={words.empty} message={words.emptyHelp} />;
+    if (isSearching)
+      return (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={words.noMatch}
+          message={words.noMatchHelp}
+        />
+      );
+    return (
+      <EmptyState icon="school" tone="neutral" title={words.empty} message={words.emptyHelp} />
+    );
   }
 
   return (
@@ -41,14 +51,29 @@ export function GateListScreen({ route }: ScreenProps<'GateList'>): ReactElement
       actions={<IconButton {...refresh} ink="quiet" />}
       pinned={
         <>
-          <SearchField label={words.field} clearLabel={strings.common.clear} value={typed} onChangeText={setTyped} />
+          <SearchField
+            label={words.field}
+            clearLabel={strings.common.clear}
+            value={typed}
+            onChangeText={setTyped}
+          />
           <Freshness query={query} />
         </>
       }
     >
-      <CardList
+      <CardList<GateRowData>
         data={isSearching ? rows.filter(({ name }) => matches(name)) : rows}
-        renderItem={list && (({ item }) => <GateRow child={item} schoolId={schoolId} today={list.today} readOnly={isOutOfReach(query)} />)}
+        renderItem={
+          list &&
+          (({ item }) => (
+            <GateRow
+              child={item}
+              schoolId={schoolId}
+              today={list.today}
+              readOnly={isOutOfReach(query)}
+            />
+          ))
+        }
         refresh={refresh}
         ListEmptyComponent={whyEmpty()}
       />

@@ -19,7 +19,12 @@ interface GateRowProps {
   readOnly: boolean;
 }
 
-export const GateRow = memo(function GateRow({ child, schoolId, today, readOnly }: GateRowProps): ReactElement {
+export const GateRow = memo(function GateRow({
+  child,
+  schoolId,
+  today,
+  readOnly,
+}: GateRowProps): ReactElement {
   const navigation = useNavigation();
   const add = useAddPlan(schoolId, child.id);
   const end = useEndPlan(schoolId);
@@ -30,8 +35,10 @@ export const GateRow = memo(function GateRow({ child, schoolId, today, readOnly 
   const disabled = readOnly || add.isPending || end.isPending;
 
   const outcome = {
-    onSuccess: ({ warnings }: PlanWarnings) => setTrouble(warnings[0] ? { message: warnings[0] } : undefined),
-    onError: (error: unknown) => setTrouble({ message: unsavedMessage(error), planId: plan?.id ?? '' }),
+    onSuccess: ({ warnings }: PlanWarnings) =>
+      setTrouble(warnings[0] ? { message: warnings[0] } : undefined),
+    onError: (error: unknown) =>
+      setTrouble({ message: unsavedMessage(error), planId: plan?.id ?? '' }),
   };
 
   function say(reason: PlanReason): void {
@@ -45,7 +52,14 @@ export const GateRow = memo(function GateRow({ child, schoolId, today, readOnly 
   }
 
   function choices(): ReactElement | ReactElement[] {
-    const open = <Button small variant="quiet" label={words.open} onPress={() => navigation.navigate('Child', { schoolId, childId, name })} />;
+    const open = (
+      <Button
+        small
+        variant="quiet"
+        label={words.open}
+        onPress={() => navigation.navigate('Child', { schoolId, childId, name })}
+      />
+    );
     const beside = (badge: ReactElement, button: ReactElement): ReactElement => (
       <>
         <View style={styles.grow}>{badge}</View>
@@ -55,11 +69,24 @@ export const GateRow = memo(function GateRow({ child, schoolId, today, readOnly 
     if (child.isGone) return beside(<Badge tone="neutral" icon="bus" label={words.gone} />, open);
     if (plan) {
       const label = dotted(words.reason[plan.reason], !plan.isTodayOnly && words.planned);
-      const undoing = <Button small variant="quiet" label={words.undo} busy={end.isPending} disabled={readOnly} onPress={() => undo(plan.id)} />;
+      const undoing = (
+        <Button
+          small
+          variant="quiet"
+          label={words.undo}
+          busy={end.isPending}
+          disabled={readOnly}
+          onPress={() => undo(plan.id)}
+        />
+      );
       const icon = plan.reason === 'collected' ? 'adult' : 'school';
-      return beside(<Badge tone="info" icon={icon} label={label} />, plan.isTodayOnly ? undoing : open);
+      return beside(
+        <Badge tone="info" icon={icon} label={label} />,
+        plan.isTodayOnly ? undoing : open,
+      );
     }
-    if (child.hasBusLeft) return beside(<Badge tone="warning" icon="warning" label={words.busLeft} />, open);
+    if (child.hasBusLeft)
+      return beside(<Badge tone="warning" icon="warning" label={words.busLeft} />, open);
     return (['collected', 'staying'] as const).map((reason) => (
       <Button
         small
@@ -92,6 +119,12 @@ export const GateRow = memo(function GateRow({ child, schoolId, today, readOnly 
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, minHeight: sizes.target },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.target,
+  },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -22,18 +22,30 @@ interface ChildPlansProps {
 }
 
 /** A child's plans for today and later, with the way to add or end one. */
-export function ChildPlans({ schoolId, child, utcOffsetMinutes, readOnly }: ChildPlansProps): ReactElement {
+export function ChildPlans({
+  schoolId,
+  child,
+  utcOffsetMinutes,
+  readOnly,
+}: ChildPlansProps): ReactElement {
   const navigation = useNavigation();
   const { data, error, refetch } = useChildPlans(schoolId, child.id);
   const [ending, setEnding] = useState<Plan>();
   const givesWay = (plan: Plan): boolean =>
-    data?.plans.some((other) => other.rank > plan.rank && other.kind !== 'moved' && firstOverlap(plan, other, data.today)) ?? false;
+    data?.plans.some(
+      (other) =>
+        other.rank > plan.rank && other.kind !== 'moved' && firstOverlap(plan, other, data.today),
+    ) ?? false;
 
   return (
     <View style={styles.stack}>
       <Heading>{words.title}</Heading>
       {error && !data && (
-        <Notice tone="warning" message={failureMessage(error)} action={{ label: strings.common.tryAgain, onPress: () => void refetch() }} />
+        <Notice
+          tone="warning"
+          message={failureMessage(error)}
+          action={{ label: strings.common.tryAgain, onPress: () => void refetch() }}
+        />
       )}
       {data?.plans.length === 0 && <Text ink="quiet">{words.none}</Text>}
       {data?.plans.map((plan) => (
@@ -47,7 +59,14 @@ export function ChildPlans({ schoolId, child, utcOffsetMinutes, readOnly }: Chil
               ]}
             />
             {plan.kind !== 'assigned' && (
-              <Button small variant="secondary" label={words.end.button} disabled={readOnly} onPress={() => setEnding(plan)} style={styles.end} />
+              <Button
+                small
+                variant="secondary"
+                label={words.end.button}
+                disabled={readOnly}
+                onPress={() => setEnding(plan)}
+                style={styles.end}
+              />
             )}
           </ListRow>
         </Card>
@@ -57,9 +76,20 @@ export function ChildPlans({ schoolId, child, utcOffsetMinutes, readOnly }: Chil
         icon="clock"
         label={words.add}
         disabled={readOnly || !data}
-        onPress={() => data && navigation.navigate('NewPlan', { schoolId, childId: child.id, name: child.name, today: data.today, nextDay: data.nextDay })}
+        onPress={() =>
+          data &&
+          navigation.navigate('NewPlan', {
+            schoolId,
+            childId: child.id,
+            name: child.name,
+            today: data.today,
+            nextDay: data.nextDay,
+          })
+        }
       />
-      {ending && <EndPlanDialog schoolId={schoolId} plan={ending} onClose={() => setEnding(undefined)} />}
+      {ending && (
+        <EndPlanDialog schoolId={schoolId} plan={ending} onClose={() => setEnding(undefined)} />
+      )}
     </View>
   );
 }

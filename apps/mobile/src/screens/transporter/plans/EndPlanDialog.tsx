@@ -31,7 +31,11 @@ export function EndPlanDialog({ schoolId, plan, onClose }: EndPlanDialogProps): 
       visible
       title={words.title}
       message={words.message(describePlan(plan))}
-      confirm={{ label: words.confirm, busy: isPending, onPress: () => mutate(plan.id, { onSuccess }) }}
+      confirm={{
+        label: words.confirm,
+        busy: isPending,
+        onPress: () => mutate(plan.id, { onSuccess }),
+      }}
       cancel={{ label: strings.common.cancel, onPress: () => !isPending && onClose() }}
     >
       {error && <Notice tone="danger" message={unsavedMessage(error)} />}

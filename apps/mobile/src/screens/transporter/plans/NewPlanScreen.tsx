@@ -1,6 +1,15 @@
 import { hasCode, useAddPlan } from '@school-transport/api-client';
 import { planReasonSchema, type PlanRequest } from '@school-transport/types';
-import { Button, CheckRow, Notice, Screen, Sheet, space, Text, useToast } from '@school-transport/ui';
+import {
+  Button,
+  CheckRow,
+  Notice,
+  Screen,
+  Sheet,
+  space,
+  Text,
+  useToast,
+} from '@school-transport/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +38,9 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
 
   async function send(values: PlanForm): Promise<void> {
     try {
-      const { warnings } = await mutateAsync(withId({ ...requestOf(values), onOverlap: onOverlap.current }));
+      const { warnings } = await mutateAsync(
+        withId({ ...requestOf(values), onOverlap: onOverlap.current }),
+      );
       if (warnings.length > 0) return;
       toast(words.saved);
       if (navigation.isFocused()) navigation.goBack();
@@ -41,7 +52,14 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
 
   const form = useServerForm<PlanForm>({
     schema: planFormSchema,
-    defaultValues: { reason: null, repeat: 'span', from: nextDay, to: null, days: [], direction: null },
+    defaultValues: {
+      reason: null,
+      repeat: 'span',
+      from: nextDay,
+      to: null,
+      days: [],
+      direction: null,
+    },
     send,
     doubt: strings.transporter.correcting.maybeSaved,
   });
@@ -61,10 +79,21 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
 
   const refusal = errors.reason?.message ?? errors.days?.message ?? form.refusal;
   return (
-    <Screen title={strings.plans.add} subtitle={name} back={useBack()} footer={<SubmitFooter form={{ ...form, refusal }} label={words.save} />}>
+    <Screen
+      title={strings.plans.add}
+      subtitle={name}
+      back={useBack()}
+      footer={<SubmitFooter form={{ ...form, refusal }} label={words.save} />}
+    >
       <View role="radiogroup" aria-label={words.what} style={styles.stack}>
         {planReasonSchema.options.map((reason) => (
-          <CheckRow radio key={reason} label={explanation[reason]} checked={values.reason === reason} onChange={() => change({ reason })} />
+          <CheckRow
+            radio
+            key={reason}
+            label={explanation[reason]}
+            checked={values.reason === reason}
+            onChange={() => change({ reason })}
+          />
         ))}
       </View>
       <View style={styles.stack}>
@@ -98,7 +127,9 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
           <Text>{overlapWords.help}</Text>
         </Sheet>
       )}
-      {saved && saved.warnings.length > 0 && <WarningSheet warnings={saved.warnings} onClose={() => navigation.goBack()} />}
+      {saved && saved.warnings.length > 0 && (
+        <WarningSheet warnings={saved.warnings} onClose={() => navigation.goBack()} />
+      )}
     </Screen>
   );
 }

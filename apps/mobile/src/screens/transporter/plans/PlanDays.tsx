@@ -42,7 +42,10 @@ export function PlanDays({ today, values, onChange }: PlanDaysProps): ReactEleme
       <Segments
         label={words.when}
         value={repeat}
-        options={(['span', 'weekly'] as const).map((value) => ({ value, label: words.repeat[value] }))}
+        options={(['span', 'weekly'] as const).map((value) => ({
+          value,
+          label: words.repeat[value],
+        }))}
         onChange={(value) => onChange({ repeat: value, to: null })}
       />
       {isWeekly && (
@@ -51,12 +54,17 @@ export function PlanDays({ today, values, onChange }: PlanDaysProps): ReactEleme
           chips={WEEKDAYS.map((day) => ({
             label: words.weekday[day],
             selected: days.includes(day),
-            onChange: (on) => onChange({ days: on ? [...days, day] : days.filter((it) => it !== day) }),
+            onChange: (on) =>
+              onChange({ days: on ? [...days, day] : days.filter((it) => it !== day) }),
           }))}
         />
       )}
       <Card flush>
-        <ListRow title={words.firstDay} subtitle={nameOf(from)} onPress={() => setPicking('firstDay')} />
+        <ListRow
+          title={words.firstDay}
+          subtitle={nameOf(from)}
+          onPress={() => setPicking('firstDay')}
+        />
       </Card>
       <Chips
         label={words.lastDay}
@@ -68,7 +76,13 @@ export function PlanDays({ today, values, onChange }: PlanDaysProps): ReactEleme
       />
       <Button small variant="quiet" label={words.later} onPress={() => setPicking('lastDay')} />
       {picking && (
-        <Sheet visible flush title={words[picking]} closeLabel={strings.common.close} onClose={() => setPicking(undefined)}>
+        <Sheet
+          visible
+          flush
+          title={words[picking]}
+          closeLabel={strings.common.close}
+          onClose={() => setPicking(undefined)}
+        >
           {daysFrom(picking === 'lastDay' ? from : today, DAYS_OFFERED).map((day) => (
             <ListRow divided key={day} title={nameOf(day)} onPress={() => pick(day)} />
           ))}

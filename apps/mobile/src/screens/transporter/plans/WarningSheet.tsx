@@ -5,9 +5,21 @@ import { strings } from '../../../strings';
 const words = strings.plans.warning;
 
 /** What the server has to say of a change that it has saved. It stays until it is read. */
-export function WarningSheet({ warnings, onClose }: { warnings: string[]; onClose: () => void }): ReactElement {
+export function WarningSheet({
+  warnings,
+  onClose,
+}: {
+  warnings: string[];
+  onClose: () => void;
+}): ReactElement {
   return (
-    <Sheet visible title={words.title} closeLabel={strings.common.close} onClose={onClose} footer={<Button label={words.done} onPress={onClose} />}>
+    <Sheet
+      visible
+      title={words.title}
+      closeLabel={strings.common.close}
+      onClose={onClose}
+      footer={<Button label={words.done} onPress={onClose} />}
+    >
       <Notice tone="warning" message={warnings.join('\n')} />
     </Sheet>
   );

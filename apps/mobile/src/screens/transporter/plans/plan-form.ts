@@ -1,4 +1,9 @@
-import { directionSchema, planReasonSchema, weekdaySchema, type PlanRequest } from '@school-transport/types';
+import {
+  directionSchema,
+  planReasonSchema,
+  weekdaySchema,
+  type PlanRequest,
+} from '@school-transport/types';
 import { z } from 'zod';
 import { strings } from '../../../strings';
 
@@ -15,10 +20,20 @@ export const planFormSchema = z
     direction: directionSchema.nullable(),
   })
   .refine(({ reason }) => reason !== null, { path: ['reason'], error: words.chooseReason })
-  .refine(({ repeat, days }) => repeat === 'span' || days.length > 0, { path: ['days'], error: words.chooseWeekday });
+  .refine(({ repeat, days }) => repeat === 'span' || days.length > 0, {
+    path: ['days'],
+    error: words.chooseWeekday,
+  });
 export type PlanForm = z.infer<typeof planFormSchema>;
 
-export function requestOf({ reason, repeat, from, to, days, direction }: PlanForm): Omit<PlanRequest, 'id'> {
+export function requestOf({
+  reason,
+  repeat,
+  from,
+  to,
+  days,
+  direction,
+}: PlanForm): Omit<PlanRequest, 'id'> {
   return {
     reason: planReasonSchema.parse(reason),
     from,

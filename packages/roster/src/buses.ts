@@ -1,4 +1,4 @@
-import { MAX_CAPACITY, type ImportSetup } from '@school-transport/types';
+import { MAX_CAPACITY, type ImportAnswers, type ImportSetup } from '@school-transport/types';
 import { countBy } from 'es-toolkit';
 import { busKey, isAsMorning, NO_RIDE, readBus, twoBusesIn, type BusCell } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
@@ -14,6 +14,12 @@ const CODE =
 interface Name extends BusCell {
   text: string;
   uses: { row: TextRow; field: (typeof BUS_FIELDS)[number] }[];
+}
+
+/** The names that these answers call buses. */
+export function busesAnswered(answers: ImportAnswers = {}): string[] {
+  const ids = Object.keys(answers).filter((id) => id.startsWith('bus:') && answers[id] === 'bus');
+  return ids.map((id) => id.slice('bus:'.length));
 }
 
 function namesIn(rows: readonly TextRow[], known: ReadonlySet<string>): Name[] {

@@ -13,6 +13,7 @@ export const LEFT_OUT = 'left out';
 /** The app supplies the word "Bus". */
 const BUS_WORD = /^(bus( ?no\.?| number)?([ -]|(?=[\d#]))#?|# ?(?=\d))(?=.)/i;
 const PLAIN_NUMBER = /^\d{1,4}[ -]?[a-z]?$/i;
+const JOINING_WORDS = ['and', 'or', 'then', 'bus', 'only'];
 const JOINS = /[/\\,;&+>]| (?:and|or|then) /i;
 
 function says(text: string, { main, beside }: words.Phrase, takesNumbers = false): boolean {
@@ -43,7 +44,8 @@ export function stopSaysNoRide(stop: string): boolean {
 /** A row that labels a sum or a page: "Total", "Bus 7 Total", "41 students". */
 export function isTotal(id: string, name: string, others: readonly string[]): boolean {
   const isLabel = (text: string): boolean => hasLetter(text) && says(text, words.TOTAL, true);
-  if (isLabel(id)) return true;
+  const isCode = hasDigit(id) && !id.includes(' ');
+  if (!isCode && isLabel(id)) return true;
   if (id && hasLetter(name)) return name.toLowerCase().includes('total') && isLabel(name);
   return hasLetter(name) ? isLabel(name) : others.some(isLabel);
 }
@@ -86,15 +88,15 @@ export function readBus(text: string, known: ReadonlySet<string>): BusCell {
   return { kind: kindOf(), number };
 }
 
-/** The fault in "7/12" or "7 AM and 12 PM", where one of the two is among `buses`. */
+/** The fault in "7/12" or "7 (AM) 12 (PM)", where one of the two is among `buses`. */
 export function twoBusesIn(text: string, buses: ReadonlySet<string>): string | undefined {
-  const parts = text.split(JOINS).map((part) => readBus(part.trim(), buses).number);
-  const isBus = (part: string): boolean =>
-    [part, ...part.split(' ')].some((word) => buses.has(busKey(word)));
-  const isTwo =
-    parts.length > 1 && parts.some(isBus) && parts.every((part) => isBus(part) || hasDigit(part));
-  if (!isTwo) return undefined;
-  return `"${text}" names two buses. A ride has one: give the bus home a column of its own, pm_bus, or give each ride a row.`;
+  const isBus = (part: string): boolean => buses.has(busKey(part));
+  const said = wordsIn(text).filter((word) => !JOINING_WORDS.includes(word));
+  const parts = said.filter((word) => word.length < 2 || !readDirection(word));
+  const isJoined = JOINS.test(text);
+  const fits = (part: string): boolean => isBus(part) || (isJoined && hasDigit(part));
+  if (said.length < 2 || !parts.some(isBus) || !parts.every(fits)) return undefined;
+  return `"${text}" names two buses, or a bus and a direction. Give the bus home a column of its own, pm_bus, or give each ride a row.`;
 }
 
 export function readDirection(text: string): Direction | 'both' | undefined {

@@ -155,6 +155,7 @@ function questionOn(column: Column, suggestion?: string): Question {
   return {
     id,
     text: `What is in ${hidden ? 'the hidden ' : ''}column ${name}?`,
+    heading: id.split(':').length > 2 ? `${place + 1}` : title,
     examples: examplesOf(values, String),
     choices: choicesOf({ ...COLUMN_LABELS, ...Object.fromEntries(filters) }),
     suggestion,
@@ -169,6 +170,8 @@ export function readColumns(part: Part, setup: ImportSetup, interview: Interview
   const columns = describe(part);
   applyMap(columns, interview, !part.label);
   settleMeanings(columns, interview);
+  // A column may only now have become a field that was left out.
+  applyMap(columns, interview, !part.label);
   const filled = columns.filter(({ values }) => values.length > 0);
   const claims = new Map(
     columns.map((column) => [column, interview.said(column.id) ?? suggestionFor(column, setup)]),

@@ -4,7 +4,7 @@ import type { Column } from './columns';
 import type { ColumnField } from './fields';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { Entry } from './rows';
-import { counted, keyOf, wordsIn } from './text';
+import { counted, idOf, keyOf, wordsIn } from './text';
 import { ACTIVE, INACTIVE, NO, SOME_BUS, YES } from './words';
 
 type Words = Pick<ReadonlySet<string>, 'has'>;
@@ -56,7 +56,7 @@ export function applyGate(
   }
   for (const [key, group] of groups) {
     const text = group[0]?.cells[place] ?? '';
-    const id = `${column.id.replace('column', 'value')}:${key}`;
+    const id = `${column.id.replace('column', 'value')}:${idOf(text)}`;
     const isIn = (tables: Words[]): boolean => tables.some((words) => words.has(key));
     const usual = isIn(gate.rides) ? 'yes' : isIn(gate.doesNot) && 'no';
     const question = {

@@ -148,7 +148,7 @@ function lookUpIn(table: Partial<Record<Meaning, string[]>>): (text: string) => 
 const [inKnown, inLikely] = [lookUpIn(KNOWN), lookUpIn(LIKELY)];
 
 export function headingKey(heading: string): string {
-  return keyOf(heading.replaceAll('#', 'no'));
+  return keyOf(heading.replaceAll('#', 'no')).slice(0, 120);
 }
 
 export function knownHeading(heading: string): Entry | undefined {

@@ -1,7 +1,9 @@
+export { busesAnswered } from './buses';
 export * from './cells';
 export { FIELD_LABELS, SKIP_LABELS } from './fields';
 export { ENCODINGS } from './file/encodings';
 export { openTable } from './file/open-table';
+export { isAnswerTo } from './interview';
 export { readRoster } from './read-roster';
 export * from './spreadsheet-cell';
 export * from './text';

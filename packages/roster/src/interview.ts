@@ -24,7 +24,7 @@ export function rowText({ cells }: { cells: string[] }): string {
   return cells.filter(Boolean).join(' | ');
 }
 
-export function takes({ choices, range }: Question, answer: string): boolean {
+export function isAnswerTo({ choices, range }: Question, answer: string): boolean {
   if (range) return isNumber(answer) && Number(answer) >= range.min && Number(answer) <= range.max;
   return choices.some(({ value }) => value === answer);
 }
@@ -56,7 +56,7 @@ export class Interview {
   /** The answer, if there is one. `accepted` is what accepting every suggestion makes it. */
   ask(question: Question, accepted = question.suggestion ?? ''): string | undefined {
     const answer = [this.said(question.id), this.choices.accept && accepted].find(
-      (value): value is string => Boolean(value) && takes(question, value || ''),
+      (value): value is string => Boolean(value) && isAnswerTo(question, value || ''),
     );
     if (answer === undefined) this.reopen(question);
     else this.assume(question, (this.used[question.id] = answer));

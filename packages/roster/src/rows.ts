@@ -6,7 +6,7 @@ import { JOINED_BY, type ColumnField } from './fields';
 import { choicesOf, examplesOf, Refusal, rowText, type Interview } from './interview';
 import { namedBy, namesChildren, type Part } from './sheets';
 import { fromSpreadsheetCell } from './spreadsheet-cell';
-import { counted, hasDigit, keyOf, tidy } from './text';
+import { counted, hasDigit, idOf, keyOf, tidy } from './text';
 import type { TableRow } from './types';
 
 /** What a workbook's cell holds in place of a formula's value that was never saved. */
@@ -60,7 +60,7 @@ function leavesOut(kind: 'hidden' | 'struck', rows: TableRow[], interview: Inter
 function askAboutLabel(label: string, under: TableRow[], interview: Interview): string | undefined {
   const isBus = keyOf(label).startsWith('bus') && readBus(label, new Set()).kind === 'bus';
   return interview.ask({
-    id: `label:${keyOf(label)}`,
+    id: `label:${idOf(label)}`,
     text: `"${label}" stands alone on its line. What does it say of the children under it?`,
     examples: examplesOf(under, rowText),
     choices: choicesOf({

@@ -4,7 +4,7 @@ import { capitalize, memoize } from 'es-toolkit';
 import { isNothing, readDays, readDirection, type DayWord } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
-import { counted, keyOf } from './text';
+import { counted, idOf, keyOf } from './text';
 import { NO, YES } from './words';
 
 dayjs.extend(customParseFormat);
@@ -42,7 +42,7 @@ export function readDirections(
 ): void {
   for (const [text, group] of rowsBy('direction', rows)) {
     const suggestion = wayByHeading(text, heading);
-    const id = `direction:${keyOf(heading)}:${keyOf(text)}`.slice(0, 300);
+    const id = `direction:${idOf(heading)}:${idOf(text)}`;
     const way =
       (!suggestion && !interview.said(id) && readDirection(text)) ||
       interview.ask({

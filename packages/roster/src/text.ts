@@ -1,6 +1,7 @@
 import { searchKey } from '@school-transport/rules';
 import { MAX_CELL_LENGTH, type RosterPlace } from '@school-transport/types';
 
+const ID_LENGTH = 120;
 const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
 /** Soft hyphens, zero-width spaces and direction marks. Joiners stay: some scripts need them. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -20,6 +21,11 @@ export function wordsIn(text: string): string[] {
 /** Equal for texts that differ only in case, accents, spacing or punctuation. A sign is itself. */
 export function keyOf(text: string): string {
   return wordsIn(text).join('') || text.slice(0, MAX_CELL_LENGTH).trim().replaceAll('=', '-');
+}
+
+/** A cell as a part of a question's id. Its words stay apart, so that a name can be found in it. */
+export function idOf(text: string): string {
+  return (wordsIn(text).join(' ') || keyOf(text)).slice(0, ID_LENGTH);
 }
 
 export const hasDigit = (text: string): boolean => /\d/.test(text);

@@ -38,6 +38,8 @@ export interface Choice {
 export interface Question {
   id: string;
   text: string;
+  /** Of a question about a column: its heading or its position, as `--map` takes it. */
+  heading?: string;
   /** A few cells or rows of the file. */
   examples: string[];
   /** Empty where the answer is a whole number in `range`. */

@@ -58,6 +58,13 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const place = { name: 'Hill School', city: 'Leeds', timezone: 'Europe/London' };
   const bus = { bus: '7', route: 'Hill', capacity: 40, stop: 'Gate', stop_order: 1 };
   const rows = [{ student_id: 'A1', name: 'Asha Rao', class: '4B', ...bus, line: 2 }];
+  const seat = { direction: 'to_school', bus: world.bus.number, stopName: 'Gate', stopOrder: 1 };
+  const pupil = {
+    ...{ studentId: 'N1', name: 'Noor Ali', classSection: '2A', metBy: 'any adult' },
+    ...{ driverNote: 'Sits in front', medicalNote: 'Inhaler', guardianPhone: '0100' },
+    rides: [{ ...seat, weekdays: ['mon'], firstDay: '2026-03-02', lastDay: '2099-01-01' }],
+  };
+  const coach = { routeName: 'Hill', capacity: 30, phone: '0101' };
   const message = { id: randomUUID(), text: 'The stop order is wrong.', category: 'Idea' };
   const march = { from: '2026-03-01', to: '2026-03-31' };
   const tripId = world.trip.id;
@@ -162,6 +169,15 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'DELETE /office/schools/:code/plans/:planId': ['office'],
     'PATCH /office/schools/:code': ['office', place],
     'GET /office/schools/:code/roster': ['office'],
+    'GET /office/schools/:code/roster/setup': ['office'],
+    'GET /office/schools/:code/children': ['office', { q: 'zuleikha', offset: '0' }],
+    'GET /office/schools/:code/children/:studentId': ['office'],
+    'POST /office/schools/:code/children': ['office', { ...pupil, allowRenames: true }],
+    'PUT /office/schools/:code/children/:studentId': ['office', { ...pupil, revision: 'old' }],
+    'POST /office/schools/:code/children/:studentId/remove': ['office', { revision: 'old' }],
+    'GET /office/schools/:code/buses': ['office'],
+    'POST /office/schools/:code/buses': ['office', { ...coach, number: '90' }],
+    'PATCH /office/schools/:code/buses/:number': ['office', { ...coach, revision: 'old' }],
     'PUT /office/schools/:code/roster': ['office', { rows, dryRun: false, allowRemovals: true }],
     'GET /office/schools/:code/register': ['office', { from: '2026-03-01', to: '2026-03-31' }],
     'GET /office/schools/:code/register/csv': ['office', march],

@@ -1,8 +1,7 @@
+import { nameOfPlace, type FileSummary } from '@school-transport/roster';
 import { API_ERRORS, type ImportRefusal, type RosterProblem } from '@school-transport/types';
-import { nameOfPlace } from '../../modules/office/rules/findings';
-import { describeReading, describeRename } from './import-report';
+import { describeFile, describeRename } from './import-report';
 import { OfficeRefusal } from './office-connection';
-import type { Reading } from './roster-file/read-roster-file';
 
 type Cause = NonNullable<RosterProblem['cause']>;
 
@@ -14,10 +13,10 @@ const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
     'Save the original again as CSV UTF-8 or as a workbook, or name its encoding, as in --encoding windows-1250.',
   unknown_direction: 'If that column is not about mornings and afternoons, add --map direction=',
   id_twice:
-    'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER.',
+    'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER, and the one for its weekdays with --map days=HEADER.',
 };
 
-function adviceOn(cause: Cause, { columns }: Reading): string | string[] {
+function adviceOn(cause: Cause, { columns }: FileSummary): string | string[] {
   if (cause !== 'two_runs') return ADVICE[cause];
   // A route that names the bus cannot be left out.
   const options = (['route', 'run'] as const)
@@ -35,19 +34,19 @@ function andMore(listed: readonly unknown[], count = 0): string[] {
 
 function describeProblems(
   { problems = [], problemCount }: ImportRefusal,
-  reading: Reading,
+  file: FileSummary,
 ): string[] {
   const faults = problems.map(({ column, message, ...place }) => {
-    const heading = column ? `, column ${reading.columns[column] || column}` : '';
+    const heading = column ? `, column ${file.columns[column] || column}` : '';
     return `  ${nameOfPlace(place)}${heading}: ${message}`;
   });
   const causes = new Set(problems.flatMap(({ cause }) => cause ?? []));
   return [
-    ...describeReading(reading),
+    ...describeFile(file),
     API_ERRORS.invalid_roster[1],
     ...faults,
     ...andMore(problems, problemCount),
-    ...[...causes].flatMap((cause) => adviceOn(cause, reading)),
+    ...[...causes].flatMap((cause) => adviceOn(cause, file)),
   ];
 }
 
@@ -63,15 +62,15 @@ function describeRenames({ renames = [], renameCount }: ImportRefusal): string[]
 }
 
 /** The server's refusal in the file's own headings, with the ways on that the command offers. */
-export function explainRefusal(refusal: OfficeRefusal, reading: Reading): OfficeRefusal {
+export function explainRefusal(refusal: OfficeRefusal, file: FileSummary): OfficeRefusal {
   const { code, message, details } = refusal;
   const told = (lines: string[]): OfficeRefusal =>
     new OfficeRefusal(code, lines.join('\n'), details);
-  if (code === 'invalid_roster') return told(describeProblems(details, reading));
+  if (code === 'invalid_roster') return told(describeProblems(details, file));
   if (code === 'ids_reused') return told(describeRenames(details));
   if (code !== 'too_many_removals') return refusal;
   return told([
-    ...describeReading(reading),
+    ...describeFile(file),
     message,
     "The file must hold all of the school's riders, under the same ids as before. See who is missing with --dry-run.",
     'Only if they no longer ride, add --allow-removals.',

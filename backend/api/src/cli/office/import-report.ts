@@ -1,12 +1,13 @@
-import { SKIP_LABELS } from '@school-transport/roster';
+import { nameOfPlace, SKIP_LABELS, type FileSummary } from '@school-transport/roster';
 import {
   ROSTER_FIELDS,
+  type ImportAnswers,
   type ImportReport,
   type Rename,
   type RosterChange,
 } from '@school-transport/types';
-import { nameOfPlace } from '../../modules/office/rules/findings';
-import type { Reading } from './roster-file/read-roster-file';
+import type { FileReport } from './import-file';
+import { quoted } from './questions';
 import { counted } from './terminal';
 
 const LISTED = 20;
@@ -19,14 +20,14 @@ const RIDES: Record<keyof ImportReport['rides'], string> = {
   homeOnly: 'only home',
 };
 
-function describeSource(source: Reading['source']): string {
+function describeSource(source: FileSummary['source']): string {
   if ('encoding' in source) return `Read as ${source.encoding}.`;
   const { sheets, unread } = source;
   const rest = unread.length > 0 ? ` Not read: "${unread.join('", "')}".` : '';
   return `Read the sheet${sheets.length > 1 ? 's' : ''} "${sheets.join('", "')}".${rest}`;
 }
 
-export function describeReading({ source, columns, ignored, accentedNames }: Reading): string[] {
+export function describeFile({ source, columns, ignored, accentedNames }: FileSummary): string[] {
   const absent = ROSTER_FIELDS.filter((field) => !columns[field] && field !== 'bus');
   const advice = 'encoding' in source ? ' (if these look wrong, use --encoding)' : '';
   const read = Object.entries(columns).filter(([field, heading]) => heading && heading !== field);
@@ -101,15 +102,39 @@ function summary({ dryRun, children, buses, skipped }: ImportReport): string {
   return `${dryRun ? 'Dry run, nothing saved. The file has' : 'Imported'} ${size}: ${counts.join(', ')}.`;
 }
 
-export function describeImport(reading: Reading, report: ImportReport): string[] {
+/** What somebody must look at, so it comes last. */
+function describeRisks({ lost, undone, noRideHome }: ImportReport): string[] {
+  return [
+    ...section(
+      `Notes or phone numbers lost, for ${counted(lost.length, 'child', 'children')}`,
+      lost,
+      (child) => `${who(child)}: ${what(child.changes)}`,
+    ),
+    ...section(
+      'Changes made by hand that are undone',
+      undone,
+      ({ name, what }) => `${name}: ${what}`,
+    ),
+    ...section('Warning: rode in today, with no ride home', noRideHome, who),
+  ];
+}
+
+function describeAnswers(answers: ImportAnswers): string[] {
+  const pairs = Object.entries(answers).map((pair) => quoted(pair.join('=')));
+  return section('Answers used (change one with --answer)', pairs, String);
+}
+
+export function describeImport(report: FileReport): string[] {
   const { dryRun, needsAllowRemovals, renames } = report;
   const isHeldBack = dryRun && needsAllowRemovals;
   const renamed = 'Ids that seem to name other children, which needs --allow-renames';
   return [
-    ...describeReading(reading),
+    ...describeFile(report.file),
+    ...describeAnswers(report.file.answers),
     ...describeChanges(report),
     ...describeRides(report),
     ...section(renamed, dryRun ? renames : [], describeRename),
+    ...describeRisks(report),
     ...report.warnings.map((warning) => `Warning: ${warning}`),
     ...(isHeldBack ? ['Removing over a fifth of the school needs --allow-removals.'] : []),
     summary(report),

@@ -4,6 +4,7 @@ import {
   erasureSchema,
   mentionsSchema,
   importReportSchema,
+  importSetupSchema,
   invitationSchema,
   officeFeedbackSchema,
   officePlansSchema,
@@ -61,6 +62,10 @@ export class OfficeClient {
 
   importRoster(code: string, roster: Api.RosterImport): Promise<Api.ImportReport> {
     return this.server.call(importReportSchema, `PUT ${schoolPath(code)}/roster`, roster);
+  }
+
+  importSetup(code: string): Promise<Api.ImportSetup> {
+    return this.server.call(importSetupSchema, `GET ${schoolPath(code)}/roster/setup`);
   }
 
   roster(code: string): Promise<Api.RosterRows> {

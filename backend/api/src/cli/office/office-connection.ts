@@ -1,3 +1,4 @@
+import type { Question } from '@school-transport/roster';
 import { API_PREFIX, errorReplySchema, importRefusalSchema } from '@school-transport/types';
 import type { ImportRefusal } from '@school-transport/types';
 import { json } from 'node:stream/consumers';
@@ -15,7 +16,7 @@ export class OfficeRefusal extends Error {
   constructor(
     readonly code: string,
     message: string,
-    readonly details: ImportRefusal = {},
+    readonly details: ImportRefusal & { questions?: Question[] } = {},
   ) {
     super(message);
   }

@@ -20,6 +20,10 @@ import { RegisterController } from './register/register.controller';
 import { RegisterService } from './register/register.service';
 import { ReportsController } from './reports/reports.controller';
 import { ReportsService } from './reports/reports.service';
+import { OfficeBusesService } from './roster/buses.service';
+import { RosterByHandController } from './roster/by-hand.controller';
+import { ChildrenService } from './roster/children.service';
+import { HandChanges } from './roster/hand-changes';
 import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
@@ -36,6 +40,7 @@ import { TransportersService } from './transporters/transporters.service';
     OfficeSchoolsController,
     RosterController,
     OfficePlansController,
+    RosterByHandController,
     OfficeCodesController,
     DeletionController,
     TransportersController,
@@ -50,6 +55,9 @@ import { TransportersService } from './transporters/transporters.service';
   providers: [
     OfficeSchoolsService,
     RosterService,
+    ChildrenService,
+    OfficeBusesService,
+    HandChanges,
     OfficeCodesService,
     BoardChanges,
     EraseService,

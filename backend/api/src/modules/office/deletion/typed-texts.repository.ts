@@ -4,6 +4,7 @@ import type { Queries } from '../../../infra/database/database';
 import * as tables from '../../../infra/database/schema';
 
 const { actions, buses, corrections, feedback, marks, students, tripRiders, trips } = tables;
+const { importAnswers } = tables;
 const query = new QueryBuilder({ casing: 'snake_case' });
 
 /** Which of a school's texts are wanted: those that a deletion would leave. */
@@ -25,6 +26,8 @@ export interface TypedColumn {
   byBus?: boolean;
   /** It is meant to name someone else, who may have the child's name, so a person must judge. */
   namesOthers?: boolean;
+  /** Its row means nothing once reworded, so it is deleted. */
+  isDeleted?: boolean;
 }
 
 function isAmong(column: PgColumn, ids: string[]): SQL {
@@ -85,9 +88,12 @@ const ofGuests: TypedColumn['rows'] = (scope, busId) =>
 
 const ofBuses: TypedColumn['rows'] = ({ schoolId }) => eq(buses.schoolId, schoolId);
 
+const ofAnswers: TypedColumn['rows'] = ({ schoolId }) => eq(importAnswers.schoolId, schoolId);
+
 const byBus = true;
 const DRIVER = { place: "a driver's name", byBus, namesOthers: true };
 const STOP = { place: "a stop's name", namesOthers: true };
+const ANSWER = { place: 'an answer about roster files', rows: ofAnswers, isDeleted: true };
 const ROUTE = { place: "a route's name", namesOthers: true };
 
 /** A test fails when a text column is added that is neither here nor known to hold no typing. */
@@ -103,6 +109,8 @@ export const TYPED_COLUMNS: readonly TypedColumn[] = [
   { ...DRIVER, column: marks.markedBy, rows: ofTrips(marks) },
   { ...DRIVER, column: actions.markedBy, rows: ofTrips(actions) },
   { ...STOP, column: tripRiders.stopName, rows: ofTrips(tripRiders), byBus },
+  { ...ANSWER, column: importAnswers.question },
+  { ...ANSWER, column: importAnswers.answer },
   { ...ROUTE, column: buses.routeName, rows: ofBuses },
   { ...ROUTE, column: trips.routeName, rows: endedTrips, byBus },
 ];
@@ -123,15 +131,18 @@ export async function textsIn(
 
 export async function replaceText(
   { db }: Queries,
-  { column, rows }: TypedColumn,
+  { column, rows, isDeleted }: TypedColumn,
   scope: TextScope,
   { busId, text, reworded }: { busId: string; text: string; reworded: string },
 ): Promise<void> {
+  const where = and(rows(scope, busId), eq(column, text));
+  if (isDeleted) await db.delete(column.table).where(where);
   // The schema's columns are named by their keys.
-  await db
-    .update(column.table)
-    .set({ [column.name]: reworded })
-    .where(and(rows(scope, busId), eq(column, text)));
+  else
+    await db
+      .update(column.table)
+      .set({ [column.name]: reworded })
+      .where(where);
 }
 
 export async function deleteNotesOn(

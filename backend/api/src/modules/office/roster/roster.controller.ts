@@ -1,11 +1,12 @@
 import { Body, Controller, Get, Param, Put, StreamableFile } from '@nestjs/common';
 import {
   importReportSchema,
+  importSetupSchema,
   MAX_ROSTER_FILE_BYTES,
   rosterImportSchema,
   rosterRowsSchema,
 } from '@school-transport/types';
-import type { RosterImport, RosterRows } from '@school-transport/types';
+import type { ImportSetup, RosterImport, RosterRows } from '@school-transport/types';
 import { Readable } from 'node:stream';
 import { Endpoint } from '../../../common/access/endpoint';
 import { jsonPieces } from '../json-pieces';
@@ -33,9 +34,19 @@ export class RosterController {
     @Param('code') code: string,
     @Body() roster: RosterImport,
   ): Promise<StreamableFile> {
-    const report = await this.rosters.replace((await this.schools.byCode(code)).id, roster);
+    const report = await this.rosters.replace(await this.schools.byCode(code), roster);
     const text = Readable.from(jsonPieces(report), { objectMode: false });
     return new StreamableFile(text, { type: 'application/json; charset=utf-8' });
+  }
+
+  @Get('setup')
+  @Endpoint({
+    access: 'office',
+    summary: "Read what a school has answered about its roster files, and its buses' numbers",
+    reply: importSetupSchema,
+  })
+  async setup(@Param('code') code: string): Promise<ImportSetup> {
+    return this.rosters.setup(await this.schools.byCode(code));
   }
 
   @Get()

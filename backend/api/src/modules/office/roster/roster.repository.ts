@@ -1,132 +1,172 @@
 import { searchKey } from '@school-transport/rules';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
-import { statement, type Statement } from '../../../infra/database/statement';
-import { batches } from '../batches';
-import type { ListedBus, ListedChild, Stored, StoredRoster } from '../rules';
+import { buses, plans, rides, students } from '../../../infra/database/schema';
+import { statement } from '../../../infra/database/statement';
+import { rodeInSql } from '../../boards/json-shapes';
+import { byRide, type ListedBus, type ListedChild, type Stored } from '../rules';
+import { metByText, namesIn } from '../rules/cells';
 
 const ROWS_PER_STATEMENT = 1000;
-const CHILDREN_PER_PAGE = 5000;
-/** These repeat from child to child, so one copy of each value is kept. */
-const SHARED = ['classSection', 'driverNote', 'bus', 'stopName', 'pmBus', 'pmStopName'] as const;
 
-const BUSES = statement<Stored<ListedBus>>(`
-  select id, active, number, route_name as "routeName", capacity from buses where school_id = $1`);
+export type StoredBus = Stored<ListedBus> & { phone: string };
 
-const CHILDREN = statement<Stored<ListedChild>>(`
-  select s.id, s.active, s.external_id as "studentId", s.name, s.class_section as "classSection",
-    coalesce(s.driver_note, '') as "driverNote",
-    coalesce(am.number, '') as bus, s.stop_name as "stopName", s.stop_order as "stopOrder",
-    coalesce(pm.number, '') as "pmBus", s.pm_stop_name as "pmStopName", s.pm_stop_order as "pmStopOrder"
-  from students s
-  left join buses am on am.id = s.bus_id
-  left join buses pm on pm.id = s.pm_bus_id
-  where s.school_id = $1 and s.external_id > $2
-  order by s.external_id limit ${CHILDREN_PER_PAGE}`);
+export interface SchoolRoster {
+  buses: StoredBus[];
+  children: Stored<ListedChild>[];
+}
 
-const GIVEN_BUSES = `json_to_recordset($2)
-  as given (id uuid, active boolean, number text, "routeName" text, capacity int)`;
+/** Every bus that the school has or had. */
+export function readBuses({ db }: Queries, schoolId: string): Promise<StoredBus[]> {
+  const { id, active, handEdits, number, routeName, capacity, phone } = buses;
+  return db
+    .select({ id, active, handEdits, number, routeName, capacity, phone })
+    .from(buses)
+    .where(eq(buses.schoolId, schoolId))
+    .orderBy(number);
+}
 
-const GIVEN_CHILDREN = `json_to_recordset($2) as given (id uuid, active boolean, "studentId" text,
-  name text, "searchKey" text, "classSection" text, "driverNote" text,
-  "busId" uuid, "stopName" text, "stopOrder" int,
-  "pmBusId" uuid, "pmStopName" text, "pmStopOrder" int)`;
+const orEmpty = (column: unknown): SQL<string> => sql`coalesce(${column}, '')`;
 
-const CHILD_COLUMNS = `active, external_id, name, search_key, class_section, driver_note,
-  bus_id, stop_name, stop_order, pm_bus_id, pm_stop_name, pm_stop_order`;
+/** The school's buses, and every child whom it has or had, or those that `which` accepts. */
+export async function readRoster(
+  tx: Queries,
+  schoolId: string,
+  which?: SQL,
+): Promise<SchoolRoster> {
+  const fleet = await readBuses(tx, schoolId);
+  const where = and(eq(students.schoolId, schoolId), which);
+  const { id, active, handEdits, externalId: studentId, name, classSection, metBy } = students;
+  const people = await tx.db
+    .select({
+      ...{ id, active, handEdits, studentId, name, classSection, metBy },
+      driverNote: orEmpty(students.driverNote),
+      guardianPhone: orEmpty(students.guardianPhone),
+      medicalNote: orEmpty(students.medicalNote),
+    })
+    .from(students)
+    .where(where)
+    .orderBy(studentId);
+  const children = new Map<string, Stored<ListedChild>>(
+    people.map((child) => [child.id, { ...child, metBy: metByText(child.metBy), rides: [] }]),
+  );
+  const { direction, busId, stopName, stopOrder, weekdays, firstDay, lastDay } = rides;
+  const current = await tx.db
+    .select({ id, busId, direction, stopName, stopOrder, weekdays, firstDay, lastDay })
+    .from(rides)
+    .innerJoin(students, eq(id, rides.studentId))
+    .where(and(where, isNull(rides.endedAt)));
+  const numbers = new Map(fleet.map((bus) => [bus.id, bus.number]));
+  for (const { id, busId, ...ride } of current) {
+    children.get(id)?.rides.push({ ...ride, bus: numbers.get(busId) ?? '' });
+  }
+  for (const child of children.values()) child.rides.sort(byRide);
+  return { buses: fleet, children: [...children.values()] };
+}
 
-const CHILD_VALUES = `given.active, "studentId", given.name, "searchKey", "classSection",
-  nullif("driverNote", ''), "busId", "stopName", "stopOrder", "pmBusId", "pmStopName", "pmStopOrder"`;
+const RODE_IN = statement<{ id: string }>(`
+  select id from unnest($1::uuid[]) as id where ${rodeInSql('id', '$2')}`);
 
-const WRITE_BUSES = {
-  insert: statement(`
-    insert into buses (school_id, id, active, number, route_name, capacity)
-    select $1, * from ${GIVEN_BUSES}`),
-  update: statement(`
-    update buses b set (active, number, route_name, capacity) =
-      (given.active, given.number, "routeName", given.capacity)
-    from ${GIVEN_BUSES} where b.id = given.id and b.school_id = $1`),
-};
+export async function whoRodeIn<Child extends { id: string }>(
+  tx: Queries,
+  children: Child[],
+  date: string,
+): Promise<Child[]> {
+  if (children.length === 0) return [];
+  const found = await tx.run(RODE_IN, [children.map(({ id }) => id), date]);
+  const ids = new Set(found.map(({ id }) => id));
+  return children.filter(({ id }) => ids.has(id));
+}
 
-const sinceOf = (bus: string, given: string): string =>
-  `case when s.active and s.${bus}_id = ${given} then ${bus}_since else $3 end`;
+/** The other buses that the school's children are planned to ride. */
+export function plannedBuses(
+  { db }: Queries,
+  schoolId: string,
+  today: string,
+): Promise<{ id: string; busId: string | null }[]> {
+  return db
+    .selectDistinct({ id: plans.studentId, busId: plans.busId })
+    .from(plans)
+    .innerJoin(buses, eq(buses.id, plans.busId))
+    .where(
+      and(eq(buses.schoolId, schoolId), sql`coalesce(${plans.lastDay}, 'infinity') >= ${today}`),
+    );
+}
 
-const WRITE_CHILDREN = {
-  insert: statement(`
-    insert into students (school_id, id, bus_since, pm_bus_since, ${CHILD_COLUMNS})
-    select $1, given.id, $3, $3, ${CHILD_VALUES} from ${GIVEN_CHILDREN}`),
-  update: statement(`
-    update students s set (${CHILD_COLUMNS}) = (${CHILD_VALUES}),
-      bus_since = ${sinceOf('bus', '"busId"')}, pm_bus_since = ${sinceOf('pm_bus', '"pmBusId"')}
-    from ${GIVEN_CHILDREN} where s.id = given.id and s.school_id = $1`),
-};
-
-type Write = 'insert' | 'update';
-
-/** A record to store. A new child needs no id. */
+/** A record to store. */
 export interface Entry<Listed> {
-  id: string | undefined;
+  id: string;
   active: boolean;
   record: Listed;
 }
 
-/** Every bus that the school has or had. */
-export function readBuses(queries: Queries, schoolId: string): Promise<Stored<ListedBus>[]> {
-  return queries.run(BUSES, [schoolId]);
-}
-
-async function readChildren(tx: Queries, schoolId: string): Promise<Stored<ListedChild>[]> {
-  const children: Stored<ListedChild>[] = [];
-  for (;;) {
-    const page = await tx.run(CHILDREN, [schoolId, children.at(-1)?.studentId ?? '']);
-    const copies = new Map<string, string>();
-    for (const child of page) {
-      for (const field of SHARED) {
-        child[field] = copies.get(child[field]) ?? child[field];
-        copies.set(child[field], child[field]);
-      }
-      children.push(child);
-    }
-    if (page.length < CHILDREN_PER_PAGE) return children;
-  }
-}
-
-export async function readRoster(tx: Queries, schoolId: string): Promise<StoredRoster> {
-  return { buses: await readBuses(tx, schoolId), children: await readChildren(tx, schoolId) };
-}
-
-export class RosterWriter {
-  constructor(
-    private readonly tx: Queries,
-    private readonly schoolId: string,
-    private readonly now: string,
-    /** Null for an empty number, which is no ride. */
-    private readonly busIdOf: (number: string) => string | null,
-  ) {}
-
-  buses(write: Write, buses: readonly Entry<ListedBus>[]): Promise<void> {
-    return this.run(WRITE_BUSES[write], buses, () => ({}));
-  }
-
-  children(write: Write, children: readonly Entry<ListedChild>[]): Promise<void> {
-    const derived = (child: ListedChild): object => ({
-      busId: this.busIdOf(child.bus),
-      pmBusId: this.busIdOf(child.pmBus),
-      searchKey: searchKey(child.name),
+export async function storeBuses(
+  { db }: Queries,
+  schoolId: string,
+  entries: Entry<ListedBus>[],
+): Promise<void> {
+  const given = (column: string): SQL => sql.raw(`excluded.${column}`);
+  const set = {
+    active: given('active'),
+    number: given('number'),
+    routeName: given('route_name'),
+    capacity: given('capacity'),
+  };
+  for (const some of chunk(entries, ROWS_PER_STATEMENT)) {
+    const rows = some.map(({ id, active, record: { number, routeName, capacity } }) => {
+      return { id, schoolId, active, number, routeName, capacity };
     });
-    return this.run(WRITE_CHILDREN[write], children, derived, this.now);
+    await db.insert(buses).values(rows).onConflictDoUpdate({ target: buses.id, set });
   }
+}
 
-  private async run<Listed>(
-    sql: Statement<never>,
-    entries: readonly Entry<Listed>[],
-    derived: (record: Listed) => object,
-    ...more: string[]
-  ): Promise<void> {
-    for (const batch of batches(entries, ROWS_PER_STATEMENT)) {
-      const rows = batch.map(({ id, active, record }) =>
-        Object.assign(derived(record), record, { id, active }),
-      );
-      await this.tx.run(sql, [this.schoolId, JSON.stringify(rows), ...more]);
-    }
+// The builder takes several times as long over a district's children.
+const GIVEN = `json_to_recordset($2) as given (id uuid, active boolean, "studentId" text, name text,
+  "searchKey" text, "classSection" text, "driverNote" text, "guardianPhone" text,
+  "medicalNote" text, "metBy" text[])`;
+const COLUMNS = `active, external_id, name, search_key, class_section, driver_note, guardian_phone,
+  medical_note, met_by`;
+const VALUES = `given.active, "studentId", given.name, "searchKey", "classSection", "driverNote",
+  "guardianPhone", "medicalNote", "metBy"`;
+
+const WRITE_CHILDREN = {
+  insert: statement(`
+    insert into students (school_id, id, ${COLUMNS}) select $1, given.id, ${VALUES} from ${GIVEN}`),
+  update: statement(`
+    update students s set (${COLUMNS}) = (${VALUES})
+    from ${GIVEN} where s.id = given.id and s.school_id = $1`),
+};
+
+export async function storeChildren(
+  tx: Queries,
+  schoolId: string,
+  write: keyof typeof WRITE_CHILDREN,
+  entries: Entry<ListedChild>[],
+): Promise<void> {
+  for (const some of chunk(entries, ROWS_PER_STATEMENT)) {
+    const rows = some.map(({ id, active, record }) => ({
+      id,
+      active,
+      studentId: record.studentId,
+      name: record.name,
+      searchKey: searchKey(record.name),
+      classSection: record.classSection,
+      driverNote: record.driverNote || undefined,
+      guardianPhone: record.guardianPhone || undefined,
+      medicalNote: record.medicalNote || undefined,
+      metBy: record.metBy ? namesIn(record.metBy) : undefined,
+    }));
+    await tx.run(WRITE_CHILDREN[write], [schoolId, JSON.stringify(rows)]);
+  }
+}
+
+export async function storeHandEdits(
+  { db }: Queries,
+  table: typeof students | typeof buses,
+  records: readonly { id: string; handEdits: string[] | null }[],
+): Promise<void> {
+  for (const { id, handEdits } of records) {
+    await db.update(table).set({ handEdits }).where(eq(table.id, id));
   }
 }

@@ -1,12 +1,17 @@
-import { MAX_CAPACITY, type RosterField, type RosterProblem } from '@school-transport/types';
-import { MAX_CELL_LENGTH, ROUNDED } from './cells';
-import { AS_MORNING, directionOf, DITTO_MARK, DITTO_WORD } from './words';
+import { isAsMorning, isDitto, readDays, readDirection } from '@school-transport/roster';
+import {
+  daySchema,
+  MAX_CAPACITY,
+  MAX_CELL_LENGTH,
+  MAX_DRIVER_NOTE_LENGTH,
+  MAX_STOP_ORDER,
+  type RosterField,
+  type RosterProblem,
+} from '@school-transport/types';
+import { ROUNDED } from './cells';
 
-type Fault = [message: string, cause?: RosterProblem['cause']];
+export type Fault = [message: string, cause?: RosterProblem['cause']];
 type Rule = (text: string) => Fault | false;
-
-const MAX_STOP_ORDER = 9999;
-const MAX_NOTE_LENGTH = 120;
 
 const UNREADABLE = /[\p{Cc}\p{Cs}]/u;
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
@@ -46,9 +51,7 @@ const spoilt: Rule = (text) => {
 const date: Rule = (text) => SHORT_DATE.test(text) && asDate(text);
 const time: Rule = (text) => TIME.test(text) && asDate(text);
 const ditto: Rule = (text) =>
-  (DITTO_MARK.test(text) || DITTO_WORD.test(text)) && [
-    `"${text}" repeats another cell. Write the value itself.`,
-  ];
+  isDitto(text, true) && [`"${text}" repeats another cell. Write the value itself.`];
 const garbled: Rule = (text) =>
   GARBLED.test(text) && [
     `"${text}" has a wrong letter, as if read in the wrong encoding.`,
@@ -62,6 +65,10 @@ const noName: Rule = (text) =>
 
 const lostLetters = lostTo(/\?[?\p{L}]/u);
 const BUS = [spoilt, date, lostLetters];
+const DAY: Rule[] = [
+  (text) =>
+    !daySchema.safeParse(text).success && [`"${text}" is not a date. Write it as YYYY-MM-DD.`],
+];
 const ORDER = [between(0, MAX_STOP_ORDER)];
 
 /** Fields that are not stored, and can do no harm, have no entry. */
@@ -70,7 +77,7 @@ const RULES: Partial<Record<RosterField, Rule[]>> = {
   name: [
     spoilt,
     time,
-    (text) => DITTO_MARK.test(text) && ditto(text),
+    (text) => isDitto(text, false) && ditto(text),
     lostTo(/\?/),
     garbled,
     noName,
@@ -78,7 +85,7 @@ const RULES: Partial<Record<RosterField, Rule[]>> = {
   class: [spoilt, date, ditto, lostLetters],
   bus: [...BUS, ditto],
   am_bus: [...BUS, ditto],
-  pm_bus: [...BUS, (text) => !AS_MORNING.test(text) && ditto(text)],
+  pm_bus: [...BUS, (text) => !isAsMorning(text) && ditto(text)],
   route: [spoilt, ditto, lostLetters],
   capacity: [between(1, MAX_CAPACITY)],
   stop: [spoilt, ditto, lostLetters],
@@ -86,16 +93,27 @@ const RULES: Partial<Record<RosterField, Rule[]>> = {
   stop_order: ORDER,
   pm_stop_order: ORDER,
   run: [],
+  days: [
+    (text) =>
+      readDays(text) === undefined && [
+        `"${text}" is not a list of weekdays, such as Mon-Wed, Fri.`,
+      ],
+  ],
+  start_date: DAY,
+  end_date: DAY,
+  guardian_phone: [spoilt, ditto],
+  medical_note: [ditto, lostLetters],
+  met_by: [ditto, lostLetters],
   driver_note: [
     ditto,
     (text) =>
-      [...text].length > MAX_NOTE_LENGTH && [
-        `A note for the driver is at most ${MAX_NOTE_LENGTH} characters. Shorten this one.`,
+      [...text].length > MAX_DRIVER_NOTE_LENGTH && [
+        `A note for the driver is at most ${MAX_DRIVER_NOTE_LENGTH} characters. Shorten this one.`,
       ],
   ],
   direction: [
     (text) =>
-      !directionOf(text) && [
+      !readDirection(text) && [
         `"${text}" is not a direction. Write AM, PM or both.`,
         'unknown_direction',
       ],

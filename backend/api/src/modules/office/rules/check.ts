@@ -1,30 +1,42 @@
 import {
-  ALL_ROSTER_FIELDS,
-  type Direction,
+  isInactive,
+  isTotal,
+  LEFT_OUT,
+  nameOfPlace,
+  readDays,
+  readDirection,
+} from '@school-transport/roster';
+import {
+  MAX_RIDES_PER_CHILD,
+  type Days,
   type RosterField,
-  type RosterProblem,
   type RosterRow,
   type SkippedRow,
 } from '@school-transport/types';
-import type { ListedBus } from './bus-draft';
-import { faultIn } from './cell-faults';
-import { cleanRow, NO_RIDE, type CleanRow } from './cells';
-import { childOf, defaultStopHome, seatOf, type ChildDraft, type ListedChild } from './child-draft';
-import { DoubtfulBuses } from './doubtful-buses';
-import { agree, Findings, nameOfPlace, type Place } from './findings';
-import { FleetDraft, type Capacities } from './fleet-draft';
-import { legsOf, type Leg } from './legs';
-import { directionOf, INACTIVE, TOTAL_LABEL, TOTAL_WORD } from './words';
+import { memoize } from 'es-toolkit';
+import type { CleanRow } from './cells';
+import { agree, Faults, type Place } from './faults';
+import { Fleet } from './fleet';
+import { legsOf } from './legs';
+import { PERSON_FIELDS, type Person } from './roster';
+import { RowCleaner } from './row-cleaner';
+import type { Seat } from './stops';
+import { minutesOf } from './time-of-day';
 
-/** What a school's rows say. It may be used only when there are no problems. */
-export interface CheckedRoster {
-  buses: ListedBus[];
-  children: ListedChild[];
-  skipped: SkippedRow[];
-  warnings: string[];
-  /** The first of `problemCount`. */
-  problems: RosterProblem[];
-  problemCount: number;
+/** The rides that a row speaks for, whether or not it gives a bus for them. */
+interface Scope extends Days {
+  way: NonNullable<ReturnType<typeof readDirection>>;
+  place: Place;
+  hasBus: boolean;
+}
+
+/** What a child's rows say. */
+export interface ChildDraft extends Person {
+  place: Place;
+  scopes: Scope[];
+  seats: Seat[];
+  /** Why the child is skipped, if they have no seat. */
+  reason: SkippedRow['reason'];
 }
 
 const CHILD_NEEDS = [
@@ -32,161 +44,144 @@ const CHILD_NEEDS = [
   ['name', 'This child has no name.'],
 ] as const;
 
-function isTotal({ student_id: id, name, ...row }: CleanRow): boolean {
-  if (TOTAL_LABEL.test(id)) return true;
-  if (id && /\p{L}/u.test(name)) return name.length > 3 && TOTAL_LABEL.test(name);
-  const labels = [name, row.class, row.route, row.stop, row.bus, row.capacity];
-  return TOTAL_WORD.test(row.bus + row.am_bus) || labels.some((cell) => TOTAL_LABEL.test(cell));
+function overlap(a: Scope, b: Scope): boolean {
+  const endsBefore = ({ lastDay }: Days, { firstDay }: Days): boolean =>
+    lastDay !== null && firstDay !== null && lastDay < firstDay;
+  const shareDay = a.weekdays?.some((day) => b.weekdays?.includes(day) ?? true) ?? true;
+  const shareWay = a.way === b.way || a.way === 'both' || b.way === 'both';
+  return shareWay && shareDay && !endsBefore(a, b) && !endsBefore(b, a);
+}
+
+function reasonToPassOver(row: CleanRow, { bus }: RosterRow): SkippedRow['reason'] | undefined {
+  const { student_id, name, status, stop, route } = row;
+  if (status === 'total' || isTotal(student_id, name, [row.class, `${bus ?? ''}`, route, stop])) {
+    return 'total';
+  }
+  if (status === LEFT_OUT) return 'left_out';
+  return status && isInactive(status) ? 'inactive' : undefined;
 }
 
 /** Takes a roster a row at a time, so that a server can do other work in between. */
 export class RosterChecker {
-  private readonly findings = new Findings();
-  private readonly fleet = new FleetDraft(this.findings);
-  private readonly drafts: ChildDraft[] = [];
+  readonly faults = new Faults();
+  readonly fleet = new Fleet();
+  readonly drafts: ChildDraft[] = [];
   private readonly draftOfId = new Map<string, ChildDraft>();
-  private readonly doubtful: DoubtfulBuses;
+  private readonly cleaner: RowCleaner;
+  private readonly daysIn = memoize((text: string) => readDays(text) ?? null);
+  private readonly wayIn = memoize((text: string) => readDirection(text) ?? 'both');
   private turn = 0;
 
   /** `rows` are those that will be read, and are not kept. */
-  constructor(
-    rows: readonly RosterRow[],
-    private readonly capacities: Capacities = {},
-  ) {
-    const current = capacities.known?.filter(({ active }) => active) ?? [];
-    this.doubtful = new DoubtfulBuses(rows, current, this.findings);
+  constructor(rows: readonly RosterRow[], buses: readonly string[]) {
+    this.cleaner = new RowCleaner(rows, buses);
   }
 
   read(given: RosterRow): void {
     const turn = ++this.turn;
     const { line = turn, sheet } = given;
     const place = sheet ? { turn, line, sheet } : { turn, line };
-    const row = cleanRow(given);
+    const { row, faulty, saysNoRide } = this.cleaner.clean(given);
     const isChild = row.student_id !== '' || row.name !== '' || row.class !== '';
-    const passedOver = isTotal(row) ? 'total' : INACTIVE.test(row.status) && 'inactive';
+    const passedOver = reasonToPassOver(row, given);
     if (passedOver) {
-      if (isChild || passedOver === 'total') this.draft(row, place, 'both').reason = passedOver;
+      if (isChild || passedOver === 'total') this.draft(row, place).reason = passedOver;
       return;
     }
-    const doubts = this.doubtful.settle(row, given);
-    const covers = directionOf(row.direction) ?? 'both';
-    const legs = legsOf(row, covers);
+    const way = this.wayIn(row.direction);
+    const legs = legsOf(row, way);
+    const [firstDay, lastDay] = [row.start_date || null, row.end_date || null];
+    const weekdays = this.daysIn(row.days);
     // Nothing of a child with no ride is stored, so a failed look-up there is no fault.
-    const faulty = legs.length > 0 || covers !== 'both' ? this.checkCells(row, place) : [];
-    for (const [column, message] of doubts) {
-      if (faulty.includes(column)) continue;
-      this.findings.fault(place, column, message);
-      faulty.push(column);
+    if (legs.length > 0 || way !== 'both') {
+      for (const [field, fault] of faulty) this.faults.add(place, field, ...fault);
     }
-    const child = isChild ? this.claim(row, place, covers, legs.length > 0) : undefined;
+    if (faulty.length === 0 && firstDay && lastDay && lastDay < firstDay && legs.length > 0) {
+      this.faults.add(place, 'end_date', `The last day, ${lastDay}, is before the first.`);
+    }
+    const scope = { way, place, hasBus: legs.length > 0, firstDay, lastDay, weekdays };
+    const child = isChild ? this.claim(row, scope) : undefined;
+    const cell = (field: RosterField): string | null =>
+      faulty.some(([other]) => other === field) ? null : row[field];
     legs.forEach((leg, index) => {
-      if (faulty.includes(leg.busColumn)) return;
+      if (cell(leg.busColumn) === null) return;
       const bus = this.fleet.busOf(leg.bus, place, leg.busColumn);
-      const cell = (field: RosterField): string | null =>
-        faulty.includes(field) ? null : row[field];
       if (index === 0) {
         const cells = { route: cell('route'), run: cell('run'), capacity: cell('capacity') };
-        bus.read(cells, covers === 'both' ? 'to_school' : covers, place);
+        bus.read(cells, way === 'both' ? 'to_school' : way, place, this.faults);
       }
-      if (!child) return;
-      const seat = seatOf(leg, bus.number, cell(leg.orderColumn) ?? '', place);
-      bus.seats[leg.direction].push((child[leg.direction] = seat));
+      const { direction, orderColumn, time } = leg;
+      child?.seats.push({
+        direction,
+        bus: bus.number,
+        stopName: leg.stop,
+        stopOrder: 0,
+        firstDay,
+        lastDay,
+        weekdays,
+        place,
+        orderColumn,
+        minutes: time ? minutesOf(time, direction === 'from_school') : undefined,
+        givenOrder: cell(orderColumn) ?? '',
+      });
     });
-    if (child) this.checkChild(child, row, place, legs);
-  }
-
-  finish(): CheckedRoster {
-    const { findings } = this;
-    this.drafts.forEach(defaultStopHome);
-    const buses = this.fleet.finish(this.capacities);
-    const children: ListedChild[] = [];
-    const skipped: SkippedRow[] = [];
-    for (const draft of this.drafts) {
-      const { place, studentId, name, reason } = draft;
-      if (draft.to_school || draft.from_school) children.push(childOf(draft));
-      else skipped.push({ line: place.line, sheet: place.sheet, studentId, name, reason });
-    }
-    const stopless = children.filter((child) => !child.stopName && !child.pmStopName).length;
-    if (stopless > 0) findings.warn(`Children with no stop: ${stopless} of ${children.length}.`);
-    const { problemCount } = findings;
-    const [warnings, problems] = [findings.warnings(), findings.problems()];
-    return { buses, children, skipped, warnings, problems, problemCount };
-  }
-
-  /** Answers with the fields at fault. */
-  private checkCells(row: CleanRow, place: Place): RosterField[] {
-    return ALL_ROSTER_FIELDS.filter((field) => {
-      const fault = row[field] && faultIn(field, row[field]);
-      if (fault) this.findings.fault(place, field, ...fault);
-      return fault;
-    });
-  }
-
-  private checkChild(child: ChildDraft, row: CleanRow, place: Place, legs: Leg[]): void {
-    if (legs.length === 0) {
-      if ([row.bus, row.am_bus, row.pm_bus].includes(NO_RIDE)) child.reason = 'not_riding';
-      return;
-    }
-    child.rides = true;
-    for (const [column, message] of CHILD_NEEDS) {
-      if (row[column] === '') this.findings.fault(place, column, message);
+    if (child && saysNoRide) child.reason = 'not_riding';
+    for (const [column, message] of child && legs.length > 0 ? CHILD_NEEDS : []) {
+      if (row[column] === '') this.faults.add(place, column, message);
     }
   }
 
-  /** The child that a row is about: a new one, unless the row gives their other direction. */
-  private claim(
-    row: CleanRow,
-    place: Place,
-    covers: Direction | 'both',
-    rides: boolean,
-  ): ChildDraft {
-    const id = row.student_id;
-    const first = id ? this.draftOfId.get(id) : undefined;
-    if (!first) {
-      const draft = this.draft(row, place, covers);
+  /** The child that a row is about: a new one, unless the row gives another of their rides. */
+  private claim(row: CleanRow, scope: Scope): ChildDraft {
+    const { student_id: id } = row;
+    const { place } = scope;
+    const child = id ? this.draftOfId.get(id) : undefined;
+    if (!child) {
+      const draft = this.draft(row, place, scope);
       if (id) this.draftOfId.set(id, draft);
       return draft;
     }
-    const isOtherWay = covers !== 'both' && first.covers !== 'both' && covers !== first.covers;
-    if (isOtherWay && agree(first.name, row.name)) return this.complete(first, row, place);
-    if (rides || first.rides) {
-      const message = `The student id ${id} is used twice: here and on ${nameOfPlace(first.place)}.`;
-      this.findings.fault(place, 'student_id', message, covers === 'both' ? 'id_twice' : undefined);
+    const isSameChild = agree(child.name, row.name) && child.scopes.length < MAX_RIDES_PER_CHILD;
+    const other = isSameChild ? child.scopes.find((it) => overlap(it, scope)) : child.scopes[0];
+    if (other) {
+      const isPlain = scope.way === 'both' && !row.days;
+      const message =
+        isPlain || !isSameChild
+          ? `The student id ${id} is used twice: here and on ${nameOfPlace(other.place)}.`
+          : `This child has two rides for the same direction and day: here and on ${nameOfPlace(other.place)}.`;
+      if (scope.hasBus || other.hasBus) {
+        this.faults.add(place, 'student_id', message, isPlain ? 'id_twice' : undefined);
+      }
+      return this.draft(row, place);
     }
-    return this.draft(row, place, covers);
-  }
-
-  private complete(child: ChildDraft, row: CleanRow, place: Place): ChildDraft {
-    child.covers = 'both';
-    child.classSection ||= row.class;
-    child.driverNote ||= row.driver_note;
-    if (row.driver_note && row.driver_note !== child.driverNote) {
-      const message = `This child has another note on ${nameOfPlace(child.place)}. Write both in one.`;
-      this.findings.fault(place, 'driver_note', message);
+    child.scopes.push(scope);
+    for (const [field, property] of PERSON_FIELDS) {
+      child[property] ||= row[field];
+      if (field === 'class' || !row[field] || agree(row[field], child[property])) continue;
+      this.faults.add(
+        place,
+        field,
+        `This differs from ${nameOfPlace(child.place)}. Write both in one.`,
+      );
     }
     return child;
   }
 
-  private draft(row: CleanRow, place: Place, covers: Direction | 'both'): ChildDraft {
+  private draft(row: CleanRow, place: Place, ...scopes: Scope[]): ChildDraft {
     const draft: ChildDraft = {
       place,
-      covers,
+      scopes,
+      seats: [],
+      reason: 'no_bus',
       studentId: row.student_id,
       name: row.name,
       classSection: row.class,
       driverNote: row.driver_note,
-      rides: false,
-      reason: 'no_bus',
-      to_school: undefined,
-      from_school: undefined,
+      guardianPhone: row.guardian_phone,
+      medicalNote: row.medical_note,
+      metBy: row.met_by,
     };
     this.drafts.push(draft);
     return draft;
   }
-}
-
-export function checkRoster(rows: readonly RosterRow[], capacities?: Capacities): CheckedRoster {
-  const checker = new RosterChecker(rows, capacities);
-  for (const row of rows) checker.read(row);
-  return checker.finish();
 }

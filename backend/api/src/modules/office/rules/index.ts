@@ -1,8 +1,8 @@
-export type { ListedBus } from './bus-draft';
-export { busKey, tidy } from './cells';
 export * from './check';
-export type { ListedChild } from './child-draft';
+export * from './complete';
+export * from './hand-edits';
 export * from './list';
-export { planRoster } from './plan';
-export type { Difference, RosterPlan, Stored, StoredRoster } from './plan';
+export * from './plan';
 export * from './report';
+export * from './roster';
+export * from './one-child';

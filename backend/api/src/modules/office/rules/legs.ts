@@ -1,6 +1,6 @@
+import { isAsMorning, NO_RIDE, stopSaysNoRide } from '@school-transport/roster';
 import type { Direction, RosterField } from '@school-transport/types';
-import { NO_RIDE, stopHome, type CleanRow } from './cells';
-import { AS_MORNING, saysNoRide } from './words';
+import { stopHome, type CleanRow } from './cells';
 
 /** What a row says of one ride: its bus, and the columns that it is read from. */
 export interface Leg {
@@ -26,8 +26,8 @@ function morningOf(row: CleanRow): Leg {
 }
 
 function busHome(row: CleanRow, morning: Leg): string {
-  if (AS_MORNING.test(row.pm_bus)) return morning.bus;
-  return row.pm_bus || (saysNoRide(row.pm_stop) ? NO_RIDE : row.bus);
+  if (row.pm_bus && isAsMorning(row.pm_bus)) return morning.bus;
+  return row.pm_bus || (row.pm_stop && stopSaysNoRide(row.pm_stop) ? NO_RIDE : row.bus);
 }
 
 function isRide({ bus }: Leg): boolean {

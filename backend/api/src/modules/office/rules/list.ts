@@ -1,41 +1,92 @@
+import { NO_RIDE } from '@school-transport/roster';
 import { byBusNumber, byStopThenName } from '@school-transport/rules';
-import type { RosterRow } from '@school-transport/types';
-import { NO_RIDE } from './cells';
-import { ridesHomeAsTheyCame, type ListedChild } from './child-draft';
-import type { Stored, StoredRoster } from './plan';
+import type { OfficeRide, RosterRow } from '@school-transport/types';
+import { pickBy } from 'es-toolkit';
+import {
+  daysKey,
+  type ListedChild,
+  type ListedRide,
+  type Person,
+  type StoredRoster,
+} from './roster';
 
-function afternoonCells(child: ListedChild): RosterRow {
-  if (ridesHomeAsTheyCame(child)) return {};
-  if (!child.pmBus) return { pm_bus: NO_RIDE };
-  return { pm_bus: child.pmBus, pm_stop: child.pmStopName, pm_stop_order: child.pmStopOrder };
-}
-
-function childCells(child: ListedChild): RosterRow {
+/** The optional cells are left out where they are empty. */
+function rowOf(child: Person, ride: OfficeRide): RosterRow {
+  const optional = {
+    driver_note: child.driverNote,
+    days: ride.weekdays?.join(),
+    start_date: ride.firstDay,
+    end_date: ride.lastDay,
+    guardian_phone: child.guardianPhone,
+    medical_note: child.medicalNote,
+    met_by: child.metBy,
+  };
   return {
     student_id: child.studentId,
     name: child.name,
     class: child.classSection,
-    stop: child.stopName,
-    stop_order: child.bus ? child.stopOrder : '',
-    bus: child.bus,
-    ...afternoonCells(child),
-    ...(child.driverNote && { driver_note: child.driverNote }),
+    stop: ride.stopName,
+    stop_order: ride.stopOrder,
+    bus: ride.bus,
+    ...pickBy(optional, Boolean),
   };
 }
 
-const NOBODY = { student_id: '', name: '', class: '', stop: '', stop_order: '' };
+export function rowPerRide(child: Person, rides: readonly OfficeRide[]): RosterRow[] {
+  return rides.map((ride) => ({ ...rowOf(child, ride), direction: ride.direction }));
+}
+
+/** Such a child needs none of the afternoon's columns. */
+export function ridesHomeAsTheyCame({ rides: [first, second, third] }: ListedChild): boolean {
+  return (
+    !third &&
+    first?.direction !== second?.direction &&
+    first?.bus === second?.bus &&
+    first?.stopName === second?.stopName &&
+    first?.stopOrder === second?.stopOrder
+  );
+}
+
+/** One row, unless the child's rides are on different days. Each comes with its first ride. */
+function rowsOf(child: ListedChild): [ListedRide, RosterRow][] {
+  const { rides } = child;
+  const [first, last] = [rides[0], rides.at(-1)];
+  if (!first || !last) return [];
+  if (rides.some((ride) => daysKey(ride) !== daysKey(first))) {
+    return rowPerRide(child, rides).map((row, index) => [rides[index] ?? first, row]);
+  }
+  const row = rowOf(child, first);
+  if (first.direction === 'from_school') Object.assign(row, { bus: '', stop: '', stop_order: '' });
+  if (last.direction === 'to_school') row.pm_bus = NO_RIDE;
+  else if (!ridesHomeAsTheyCame(child)) {
+    Object.assign(row, { pm_bus: last.bus, pm_stop: last.stopName, pm_stop_order: last.stopOrder });
+  }
+  return [[first, row]];
+}
+
+const NO_CHILD = { student_id: '', name: '', class: '', stop: '', stop_order: '' };
 
 /**
- * The rows that would import as this very roster. A child is listed under their first bus of the
- * day, and a bus with nobody under it has a row of its own.
+ * The rows that would import as this very roster. A row is listed under its first bus of the day,
+ * and a bus with nobody under it has a row of its own.
  */
 export function listRoster({ buses, children }: StoredRoster): RosterRow[] {
+  type Line = Parameters<typeof byStopThenName>[0] & { row: RosterRow };
   const listed = buses.filter(({ active }) => active).sort(byBusNumber);
-  const onBus = new Map(listed.map(({ number }) => [number, [] as Stored<ListedChild>[]]));
-  for (const child of children) if (child.active) onBus.get(child.bus || child.pmBus)?.push(child);
+  const onBus = new Map(listed.map(({ number }) => [number, [] as Line[]]));
+  for (const child of children.filter(({ active }) => active)) {
+    const { id, name, classSection } = child;
+    for (const [{ bus, stopName, stopOrder }, row] of rowsOf(child)) {
+      onBus.get(bus)?.push({ id, name, classSection, stopName, stopOrder, row });
+    }
+  }
   return listed.flatMap(({ number: bus, routeName: route, capacity }) => {
-    const riders = onBus.get(bus)?.sort(byStopThenName).map(childCells) ?? [];
-    const rows = riders.length > 0 ? riders : [{ ...NOBODY, bus }];
+    const riders =
+      onBus
+        .get(bus)
+        ?.sort(byStopThenName)
+        .map(({ row }) => row) ?? [];
+    const rows = riders.length > 0 ? riders : [{ ...NO_CHILD, bus }];
     return rows.map((cells) => Object.assign(cells, { route, capacity }));
   });
 }

@@ -1,84 +1,55 @@
+import { busKey } from '@school-transport/roster';
 import type { Rename, RosterChange, RosterField } from '@school-transport/types';
-import type { ListedBus } from './bus-draft';
-import { busKey } from './cells';
-import type { ListedChild } from './child-draft';
 import { suspectRenames } from './renames';
+import { daysKey, PERSON_FIELDS, ridesGoing } from './roster';
+import type { ListedBus, ListedChild, ListedRide, Person, Stored, StoredRoster } from './roster';
 
-/** What has left the roster stays stored, inactive, and is the same record if it returns. */
-export type Stored<Listed> = Listed & { id: string; active: boolean };
-
-export interface StoredRoster {
-  buses: readonly Stored<ListedBus>[];
-  children: readonly Stored<ListedChild>[];
+export interface Changed<Listed> {
+  now: Listed;
+  was: Stored<Listed>;
+  changes: RosterChange[];
 }
 
 export interface Difference<Listed> {
   added: { now: Listed; was?: Stored<Listed> }[];
-  changed: { now: Listed; was: Stored<Listed> }[];
+  changed: Changed<Listed>[];
   removed: Stored<Listed>[];
   unchanged: number;
 }
 
-export interface RosterPlan {
+export interface Changes {
   buses: Difference<ListedBus>;
   children: Difference<ListedChild>;
+}
+
+export interface RosterPlan extends Changes {
   /** Over a fifth of the school's children would leave. */
   needsAllowRemovals: boolean;
   /** Ids that seem to have passed to other children. */
   renames: Rename[];
 }
 
-/** How one kind of record is recognised and compared. */
-interface Kind<Listed> {
-  /** Tried in turn; a record found by an earlier key is not offered to a later one. */
-  keys: ((record: Listed) => string)[];
-  fields: [RosterField, keyof Listed, same?: (a: string, b: string) => boolean][];
-}
+/** Tried in turn; a record found by an earlier key is not offered to a later one. */
+type Keys<Record> = ((record: Record) => string)[];
 
-export const BUSES: Kind<ListedBus> = {
-  keys: [({ number }: ListedBus): string => busKey(number)],
-  fields: [
-    ['bus', 'number'],
-    ['route', 'routeName'],
-    ['capacity', 'capacity'],
-  ],
-};
+const BUS_KEYS: Keys<ListedBus> = [({ number }) => busKey(number)];
 
-const sameBus = (a: string, b: string): boolean => busKey(a) === busKey(b);
+export const CHILD_KEYS: Keys<Person> = [
+  ({ studentId }: Person): string => studentId,
+  // A spreadsheet drops an id's zeros or groups its digits. With the same name, it is the same child.
+  ({ studentId, name }: Person): string =>
+    `${studentId.replace(/^0+|[ ,.]/g, '')}\n${name}`.toLowerCase(),
+];
 
-/** A spreadsheet drops an id's zeros or groups its digits. With the same name, it is the same child. */
-export function looseChildKey(studentId: string, name: string): string {
-  return `${studentId.replace(/^0+|[ ,.]/g, '')}\n${name}`.toLowerCase();
-}
-
-export const CHILDREN: Kind<ListedChild> = {
-  keys: [
-    ({ studentId }: ListedChild): string => studentId,
-    ({ studentId, name }: ListedChild): string => looseChildKey(studentId, name),
-  ],
-  fields: [
-    ['student_id', 'studentId'],
-    ['name', 'name'],
-    ['class', 'classSection'],
-    ['bus', 'bus', sameBus],
-    ['stop', 'stopName'],
-    ['stop_order', 'stopOrder'],
-    ['pm_bus', 'pmBus', sameBus],
-    ['pm_stop', 'pmStopName'],
-    ['pm_stop_order', 'pmStopOrder'],
-    ['driver_note', 'driverNote'],
-  ],
-};
-
-function pair<Listed>(
-  { keys }: Kind<Listed>,
-  stored: readonly Stored<Listed>[],
-  listed: readonly Listed[],
-): { found: Map<Listed, Stored<Listed>>; left: Set<Stored<Listed>> } {
-  const found = new Map<Listed, Stored<Listed>>();
+export function pair<Record, Was extends Record, Now extends Record>(
+  keys: Keys<Record>,
+  stored: readonly Was[],
+  listed: readonly Now[],
+): { found: Map<Now, Was>; left: Set<Was> } {
+  const found = new Map<Now, Was>();
   const left = new Set(stored);
   for (const keyOf of keys) {
-    if (left.size === 0) break;
+    if (left.size === 0 || found.size === listed.length) break;
     const byKey = new Map([...left].map((was) => [keyOf(was), was]));
     for (const now of listed) {
       const was = found.has(now) ? undefined : byKey.get(keyOf(now));
@@ -88,65 +59,128 @@ function pair<Listed>(
   return { found, left };
 }
 
-export function changesIn<Listed>(
-  { fields }: Kind<Listed>,
-  was: Listed,
-  now: Listed,
+function changesIn<Record>(
+  fields: readonly (readonly [RosterField, keyof Record])[],
+  was: Record,
+  now: Record,
 ): RosterChange[] {
-  const changes: RosterChange[] = [];
-  for (const [field, property, same] of fields) {
-    if (was[property] === now[property]) continue;
-    const [from, to] = [String(was[property]), String(now[property])];
-    if (!same?.(from, to)) changes.push({ field, from, to });
-  }
-  return changes;
+  return fields
+    .filter(([, property]) => was[property] !== now[property])
+    .map(([field, property]) => ({ field, from: `${was[property]}`, to: `${now[property]}` }));
+}
+
+const BUS_FIELDS = [
+  ['bus', 'number'],
+  ['route', 'routeName'],
+  ['capacity', 'capacity'],
+] as const;
+
+export function busChanges(was: ListedBus, now: ListedBus): RosterChange[] {
+  return changesIn(BUS_FIELDS, was, now);
+}
+
+export function ridesAlike(was: readonly ListedRide[], now: readonly ListedRide[]): boolean {
+  const isSame = (a: ListedRide, b?: ListedRide): boolean =>
+    a.direction === b?.direction &&
+    (a.bus === b.bus || busKey(a.bus) === busKey(b.bus)) &&
+    a.stopName === b.stopName &&
+    a.stopOrder === b.stopOrder &&
+    daysKey(a) === daysKey(b);
+  return was.length === now.length && was.every((ride, index) => isSame(ride, now[index]));
+}
+
+/** A child's rides as one cell for each field. Several rides have their values in turn. */
+function rideCells(rides: readonly ListedRide[]): Partial<Record<RosterField, string>> {
+  const [morning, home] = [ridesGoing(rides, 'to_school'), ridesGoing(rides, 'from_school')];
+  const cell = (of: readonly ListedRide[], property: keyof ListedRide, none = ''): string => {
+    const values = of.map((ride) => `${ride[property] ?? none}`);
+    return new Set(values).size > 1 ? values.join(' / ') : (values[0] ?? '');
+  };
+  return {
+    bus: cell(morning, 'bus'),
+    stop: cell(morning, 'stopName'),
+    stop_order: cell(morning, 'stopOrder'),
+    pm_bus: cell(home, 'bus'),
+    pm_stop: cell(home, 'stopName'),
+    pm_stop_order: cell(home, 'stopOrder'),
+    days: cell(rides, 'weekdays', 'every day'),
+    start_date: cell(rides, 'firstDay'),
+    end_date: cell(rides, 'lastDay'),
+  };
+}
+
+export function childChanges(was: ListedChild, now: ListedChild): RosterChange[] {
+  const changes = changesIn<Person>(PERSON_FIELDS, was, now);
+  if (ridesAlike(was.rides, now.rides)) return changes;
+  const [before, after] = [rideCells(was.rides), rideCells(now.rides)];
+  const fields = (Object.keys(after) as RosterField[]).map((field) => [field, field] as const);
+  const isNews = ({ field, from, to }: RosterChange): boolean =>
+    !field.endsWith('bus') || busKey(from) !== busKey(to);
+  return [...changes, ...changesIn(fields, before, after).filter(isNews)];
 }
 
 function differ<Listed>(
-  kind: Kind<Listed>,
+  keys: Keys<Listed>,
+  changesOf: (was: Listed, now: Listed) => RosterChange[],
   stored: readonly Stored<Listed>[],
   listed: readonly Listed[],
 ): Difference<Listed> {
-  const { found, left } = pair(kind, stored, listed);
+  const { found, left } = pair(keys, stored, listed);
   const removed = [...left].filter(({ active }) => active);
   const difference: Difference<Listed> = { added: [], changed: [], removed, unchanged: 0 };
   for (const now of listed) {
     const was = found.get(now);
-    if (!was?.active) {
-      difference.added.push({ now, was });
-      continue;
-    }
-    if (changesIn(kind, was, now).length > 0) difference.changed.push({ now, was });
+    const changes = was?.active ? changesOf(was, now) : [];
+    if (!was?.active) difference.added.push({ now, was });
+    else if (changes.length > 0) difference.changed.push({ now, was, changes });
     else difference.unchanged += 1;
   }
   return difference;
 }
 
 /** A child who has left counts too, since a newcomer given their id would be given their marks. */
-function renamesIn({ added, changed, removed }: Difference<ListedChild>, size: number): Rename[] {
+export function renamesIn(
+  { added, changed, removed, unchanged }: Difference<ListedChild>,
+  isStrict: boolean,
+): Rename[] {
   const renamed = [...changed, ...added].flatMap(({ was, now }) =>
     was && was.name !== now.name
       ? [{ studentId: now.studentId, from: was.name, to: now.name }]
       : [],
   );
-  return suspectRenames(renamed, {
+  const others = {
     arriving: added.filter(({ was }) => !was).map(({ now }) => now.name),
     leaving: removed.map(({ name }) => name),
-    schoolSize: size,
-  });
+    schoolSize: removed.length + changed.length + unchanged,
+  };
+  return suspectRenames(renamed, others, isStrict);
 }
 
 /** What must change for the stored roster to become the listed one. */
 export function planRoster(
   stored: StoredRoster,
   listed: { buses: readonly ListedBus[]; children: readonly ListedChild[] },
+  strictNames = false,
 ): RosterPlan {
-  const children = differ(CHILDREN, stored.children, listed.children);
+  const children = differ<ListedChild>(CHILD_KEYS, childChanges, stored.children, listed.children);
   const before = children.removed.length + children.changed.length + children.unchanged;
   return {
-    buses: differ(BUSES, stored.buses, listed.buses),
+    buses: differ(BUS_KEYS, busChanges, stored.buses, listed.buses),
     children,
     needsAllowRemovals: children.removed.length * 5 > before,
-    renames: renamesIn(children, before),
+    renames: renamesIn(children, strictNames),
   };
 }
+
+export function changesNothing({ buses, children }: Changes): boolean {
+  return [buses, children].every(({ added, changed, removed }) =>
+    [added, changed, removed].every(({ length }) => length === 0),
+  );
+}
+
+export const NO_DIFFERENCE: Difference<never> = {
+  added: [],
+  changed: [],
+  removed: [],
+  unchanged: 0,
+};

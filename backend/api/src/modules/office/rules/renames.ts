@@ -1,8 +1,11 @@
 import { searchKey } from '@school-transport/rules';
 import type { Rename } from '@school-transport/types';
+import { difference } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 const MAX_WORDS = 8;
+const LONG_NAME = 12;
+const LONG_WORD = 6;
 /** More new surnames than this at once, in over a fifth of the school, are not weddings. */
 const FEW_SURNAMES = 3;
 
@@ -30,9 +33,22 @@ function isRespelling(a: string, b: string): boolean {
   return edits === 1 || longer >= 7 || (a[0] === b[0] && isShuffled());
 }
 
-function likeness(from: string, to: string): 'same' | 'new_surname' | 'other' {
+/** One letter wrong inside a long word of a long name. "Daniela" is not a slip for "Daniel". */
+function isSlip(from: string, to: string): boolean {
+  const [before, after] = [wordsOf(from), wordsOf(to)];
+  const [[a = '', ...others], [b = '']] = [difference(before, after), difference(after, before)];
+  const lengthOf = (text: string): number => text.normalize('NFC').length;
+  const isLong = lengthOf(before.join('')) >= LONG_NAME && lengthOf(a) >= LONG_WORD;
+  const isOneWord = others.length === 0 && before.length === after.length;
+  const isSwap = distance(a, b) === 2 && [...a].sort().join() === [...b].sort().join();
+  const endsAlike = a[0] === b[0] && a.at(-1) === b.at(-1);
+  return isLong && isOneWord && endsAlike && (distance(a, b) === 1 || isSwap);
+}
+
+function likeness(from: string, to: string, isStrict: boolean): 'same' | 'new_surname' | 'other' {
   const [before, after] = [wordsOf(from), wordsOf(to)];
   if (before.join('') === after.join('')) return 'same';
+  if (isStrict) return isSlip(from, to) ? 'same' : 'other';
   const [fewer, more] = before.length <= after.length ? [before, [...after]] : [after, [...before]];
   const isMatched = (word: string): boolean => {
     const exact = more.indexOf(word);
@@ -49,22 +65,24 @@ function likeness(from: string, to: string): 'same' | 'new_surname' | 'other' {
 /**
  * Of the ids whose names changed, those that seem to name another child. Besides a name that is
  * unlike the old one, a name that has passed from one id to another tells of renumbering, however
- * alike the two children's names are.
+ * alike the two children's names are. A person can be asked about every new name, so a file is read
+ * strictly; a platform cannot.
  */
 export function suspectRenames(
   changed: readonly Rename[],
   others: { arriving: readonly string[]; leaving: readonly string[]; schoolSize: number },
+  isStrict: boolean,
 ): Rename[] {
   const renamed = changed.filter(({ from, to }) => keyOf(from) !== keyOf(to));
   if (renamed.length === 0) return [];
   const taken = new Set([...renamed.map(({ to }) => to), ...others.arriving].map(keyOf));
   const released = new Set([...renamed.map(({ from }) => from), ...others.leaving].map(keyOf));
-  const verdicts = renamed.map(({ from, to }) =>
-    taken.has(keyOf(from)) || released.has(keyOf(to)) ? 'other' : likeness(from, to),
+  const kinds = renamed.map(({ from, to }) =>
+    taken.has(keyOf(from)) || released.has(keyOf(to)) ? 'other' : likeness(from, to, isStrict),
   );
-  const surnames = verdicts.filter((verdict) => verdict === 'new_surname').length;
+  const surnames = kinds.filter((kind) => kind === 'new_surname').length;
   const areTooMany = surnames > FEW_SURNAMES && surnames * 5 > others.schoolSize;
   return renamed.filter((_, index) =>
-    areTooMany ? verdicts[index] !== 'same' : verdicts[index] === 'other',
+    areTooMany ? kinds[index] !== 'same' : kinds[index] === 'other',
   );
 }

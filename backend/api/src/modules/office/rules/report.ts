@@ -1,40 +1,52 @@
-import type { ImportReport, RosterChange } from '@school-transport/types';
-import type { CheckedRoster } from './check';
-import { ridesHomeAsTheyCame, type ListedChild } from './child-draft';
-import { BUSES, changesIn, CHILDREN, type RosterPlan } from './plan';
+import { coversDay } from '@school-transport/rules';
+import type { ImportReport, RosterChange, RosterField } from '@school-transport/types';
+import type { CheckedRoster } from './complete';
+import { undoneBy } from './hand-edits';
+import { ridesHomeAsTheyCame } from './list';
+import type { Changes, RosterPlan } from './plan';
+import { ridesGoing, type ListedChild, type Stored } from './roster';
 
 type Children = ImportReport['children'];
 
-function named({ studentId, name, bus, pmBus }: ListedChild): Children['added'][number] {
-  return { studentId, name, bus: bus || pmBus };
+const NOTES: RosterField[] = ['driver_note', 'medical_note', 'guardian_phone', 'met_by'];
+
+function named({ studentId, name, rides }: ListedChild): Children['added'][number] {
+  return { studentId, name, bus: rides[0]?.bus ?? '' };
 }
 
-/** A ride home that only follows the morning's is no news. */
-function newsOf(was: ListedChild, now: ListedChild): RosterChange[] {
-  const follows = ridesHomeAsTheyCame(was) && ridesHomeAsTheyCame(now);
-  const changes = changesIn(CHILDREN, was, now);
-  // Unlike a list that was pushed to, the copy has no spare room, which adds up over a district.
-  return changes.filter(({ field }) => !(follows && field.startsWith('pm_'))).slice();
+function kindOfRide({ rides }: ListedChild): keyof ImportReport['rides'] {
+  const [first, last] = [rides[0], rides.at(-1)];
+  if (first?.direction !== 'to_school') return 'homeOnly';
+  if (last?.direction !== 'from_school') return 'toSchoolOnly';
+  if (rides.some(({ bus }) => bus !== first.bus)) return 'otherBusHome';
+  return rides.every(({ stopName }) => stopName === first.stopName)
+    ? 'sameBothWays'
+    : 'otherStopHome';
 }
 
-function kindOfRide(child: ListedChild): keyof ImportReport['rides'] {
-  if (!child.bus) return 'homeOnly';
-  if (!child.pmBus) return 'toSchoolOnly';
-  if (child.pmBus !== child.bus) return 'otherBusHome';
-  return child.pmStopName === child.stopName ? 'sameBothWays' : 'otherStopHome';
+/** The children who have a ride home today, and would not after these changes. */
+export function losingRideHome({ children }: Changes, today: string): Stored<ListedChild>[] {
+  const ridesHome = ({ rides }: ListedChild): boolean =>
+    ridesGoing(rides, 'from_school').some((ride) => coversDay(ride, today));
+  const changed = children.changed.filter(({ now }) => !ridesHome(now)).map(({ was }) => was);
+  return [...changed, ...children.removed].filter(ridesHome);
 }
 
 export function reportImport(
   roster: CheckedRoster,
-  { buses, children, needsAllowRemovals, renames }: RosterPlan,
-  dryRun: boolean,
-): ImportReport {
-  const altered = children.changed.map(({ was, now }) => {
-    const { studentId, name, bus } = named(now);
-    return { studentId, name, bus, changes: newsOf(was, now) };
+  plan: RosterPlan,
+  stranded: readonly ListedChild[],
+): Omit<ImportReport, 'dryRun'> {
+  const { buses, children, needsAllowRemovals, renames } = plan;
+  const altered = children.changed.map(({ was, now, changes }) => {
+    // A ride home that only follows the morning's is no news.
+    const follows = ridesHomeAsTheyCame(was) && ridesHomeAsTheyCame(now);
+    const news = follows ? changes.filter(({ field }) => !field.startsWith('pm_')) : changes;
+    return Object.assign(named(now), { changes: news });
   });
   const isMove = ({ changes }: Children['moved'][number]): boolean =>
     changes.some(({ field }) => field === 'bus' || field === 'pm_bus');
+  const isLoss = ({ field, to }: RosterChange): boolean => to === '' && NOTES.includes(field);
   const rides = {
     sameBothWays: 0,
     otherBusHome: 0,
@@ -44,7 +56,6 @@ export function reportImport(
   };
   for (const child of roster.children) rides[kindOfRide(child)] += 1;
   return {
-    dryRun,
     needsAllowRemovals,
     needsAllowRenames: renames.length > 0,
     renames,
@@ -60,14 +71,15 @@ export function reportImport(
     buses: {
       total: roster.buses.length,
       added: buses.added.map(({ now }) => now.number),
-      changed: buses.changed.map(({ was, now }) => ({
-        bus: now.number,
-        changes: changesIn(BUSES, was, now),
-      })),
+      changed: buses.changed.map(({ now, changes }) => ({ bus: now.number, changes })),
       removed: buses.removed.map(({ number }) => number),
     },
     skipped: roster.skipped,
-    ...{ lost: [], noRideHome: [], undone: [] },
+    lost: altered
+      .filter(({ changes }) => changes.some(isLoss))
+      .map((child) => ({ ...child, changes: child.changes.filter(isLoss) })),
+    noRideHome: stranded.map(named),
+    undone: undoneBy(plan),
     warnings: roster.warnings,
   };
 }

@@ -1,15 +1,13 @@
 import type { RosterField } from '@school-transport/types';
-import { agree, disagreement, someOf, type Findings, type Given, type Place } from './findings';
+import { agree, disagreement, someOf, type Faults, type Given, type Place } from './faults';
+import type { ListedRide } from './roster';
 
 /** A child's place on one run of a bus. `stopName` and `stopOrder` are final once it is ordered. */
-export interface Seat {
-  readonly bus: string;
+export interface Seat extends ListedRide {
   readonly place: Place;
   readonly orderColumn: RosterField;
   readonly minutes?: number;
   givenOrder: string;
-  stopName: string;
-  stopOrder: number;
 }
 
 interface Stop {
@@ -23,9 +21,16 @@ interface Stop {
 /** A run's stops, by what is equal for every way of writing one. */
 export type Stops = ReadonlyMap<string, Stop>;
 
+/** Where a stop with no order of its own can take one from. */
+interface Earlier {
+  morning?: Stops;
+  /** The run's stored rides, where the file has no column for their order. */
+  former?: readonly ListedRide[];
+}
+
 const UNTIMED = Number.MAX_SAFE_INTEGER;
 
-function gather(seats: readonly Seat[], findings: Findings): Map<string, Stop> {
+function gather(seats: readonly Seat[], faults: Faults): Map<string, Stop> {
   const stops = new Map<string, Stop>();
   for (const seat of seats) {
     const { bus, place, stopName: name, givenOrder: value } = seat;
@@ -40,25 +45,30 @@ function gather(seats: readonly Seat[], findings: Findings): Map<string, Stop> {
     stop.order = Number(stop.given.value);
     if (agree(stop.given.value, value)) continue;
     const message = `Bus ${bus} has two places for the stop ${name}: ${disagreement(value, stop.given)}. If it stops there twice, name the two stops differently.`;
-    findings.fault(place, seat.orderColumn, message);
+    faults.add(place, seat.orderColumn, message);
   }
   return stops;
 }
 
 /**
  * Gives each seat its stop's spelling and order. Stops without an order follow the others, by their
- * times and then as they first appear. Unless it has times of its own, the way home takes the
- * `morning`'s order for the stops that they share.
+ * times and then as they first appear. Unless it has times of its own, a run keeps its former
+ * order, and the way home takes the morning's for the stops that they share.
  */
-export function orderStops(seats: readonly Seat[], findings: Findings, morning?: Stops): Stops {
-  const stops = gather(seats, findings);
+export function orderStops(
+  seats: readonly Seat[],
+  faults: Faults,
+  { morning, former }: Earlier,
+): Stops {
+  const stops = gather(seats, faults);
   const all = [...stops.values()];
   const isTimed = all.every(({ order, minutes }) => order !== undefined || minutes !== UNTIMED);
-  let last = 0;
+  const stored = new Map(former?.map((ride) => [ride.stopName.toLowerCase(), ride.stopOrder]));
+  let last = Math.max(0, ...new Set(stored.values()));
   for (const [key, stop] of stops) {
     const earlier = morning?.get(key);
     stop.name = earlier?.name ?? stop.name;
-    if (!isTimed) stop.order ??= earlier?.order;
+    if (!isTimed) stop.order ??= stored.get(stop.name.toLowerCase()) ?? earlier?.order;
     last = Math.max(last, stop.order ?? 0);
   }
   const open = all.filter(({ order }) => order === undefined).sort((a, b) => a.minutes - b.minutes);
@@ -70,9 +80,7 @@ export function orderStops(seats: readonly Seat[], findings: Findings, morning?:
   const names = strays.map(({ name }) => name).filter(Boolean);
   if (names.length > 0 && strays.length < all.length) {
     const run = morning ? ' on the way home' : '';
-    findings.warn(
-      `Bus ${seats[0]?.bus}: put last${run} for want of a stop order: ${someOf(names)}.`,
-    );
+    faults.warn(`Bus ${seats[0]?.bus}: put last${run} for want of a stop order: ${someOf(names)}.`);
   }
   return stops;
 }

@@ -1,3 +1,4 @@
+import { nameOfPlace } from '@school-transport/roster';
 import {
   MAX_LISTED_FAULTS,
   type RosterField,
@@ -8,10 +9,6 @@ import {
 /** Where a row is in the office's file, and its `turn` among the rows that were sent. */
 export interface Place extends RosterPlace {
   turn: number;
-}
-
-export function nameOfPlace({ line, sheet }: RosterPlace): string {
-  return sheet ? `line ${line} of "${sheet}"` : `line ${line}`;
 }
 
 /** The first few of a list that a faulty roster could make very long. */
@@ -36,13 +33,13 @@ export function disagreement(value: string, first: Given): string {
 }
 
 /** A roster's faults and warnings. It keeps the first of each, and counts the rest. */
-export class Findings {
+export class Faults {
   problemCount = 0;
   private readonly found: { turn: number; problem: RosterProblem }[] = [];
   private readonly warned: string[] = [];
   private warningCount = 0;
 
-  fault(place: Place, column: RosterField, message: string, cause?: RosterProblem['cause']): void {
+  add(place: Place, column: RosterField, message: string, cause?: RosterProblem['cause']): void {
     const { turn, ...where } = place;
     this.problemCount += 1;
     this.found.push({ turn, problem: { ...where, column, message, cause } });

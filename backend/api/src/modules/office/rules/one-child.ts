@@ -1,0 +1,89 @@
+import { busKey, keyOf } from '@school-transport/roster';
+import { ALL_ROSTER_FIELDS, type NewChild, type RosterProblem } from '@school-transport/types';
+import { RosterChecker } from './check';
+import { completeRoster } from './complete';
+import { rowPerRide } from './list';
+import {
+  overCapacity,
+  PERSON_FIELDS,
+  seatsNeeded,
+  type ListedChild,
+  type StoredRoster,
+} from './roster';
+
+export type CheckedChild =
+  | { child: ListedChild; warnings: string[] }
+  /** `field` is the place in the request. */
+  | { fault: { field: string; message: string } };
+
+const FIELDS = new Set(
+  ALL_ROSTER_FIELDS.filter((field) => !field.endsWith('order') && !field.endsWith('time')),
+);
+const RIDE_PROPERTIES: Record<string, string> = {
+  stop: 'stopName',
+  start_date: 'firstDay',
+  end_date: 'lastDay',
+};
+
+function faultOf({ line, column, message }: RosterProblem): CheckedChild {
+  // Each ride was a row.
+  const isClash = message.includes('here and on line');
+  const property = !isClash && PERSON_FIELDS.find(([field]) => field === column)?.[1];
+  const field = property || `rides.${line - 1}.${RIDE_PROPERTIES[column ?? ''] ?? 'bus'}`;
+  return { fault: { field, message: message.replace('on line', 'in ride') } };
+}
+
+/** Puts a child through an import's checks. `others` holds everyone else on the child's buses. */
+export function checkChild(given: NewChild, others: StoredRoster, today: string): CheckedChild {
+  const buses = others.buses.filter(({ active }) => active);
+  const theirRides = others.children.flatMap(({ rides }) => rides);
+  const warnings = new Set<string>();
+  const rides = [];
+  for (const [index, ride] of given.rides.entries()) {
+    const bus = buses.find(({ number }) => busKey(number) === busKey(ride.bus))?.number;
+    if (!bus)
+      return {
+        fault: { field: `rides.${index}.bus`, message: `The school has no Bus ${ride.bus}.` },
+      };
+    // A stop has one name and one place on its bus's run.
+    const { stopName, stopOrder } =
+      theirRides.find(
+        (other) =>
+          other.bus === bus &&
+          other.direction === ride.direction &&
+          ride.stopName &&
+          keyOf(other.stopName) === keyOf(ride.stopName),
+      ) ?? ride;
+    if (ride.stopOrder !== null && ride.stopOrder !== stopOrder) {
+      warnings.add(
+        `${stopName} stays stop ${stopOrder} of Bus ${bus}, as it is for the other children.`,
+      );
+    }
+    rides.push({ ...ride, bus, stopName, stopOrder });
+  }
+  const rows = rowPerRide(given, rides);
+  const checker = new RosterChecker(
+    rows,
+    buses.map(({ number }) => number),
+  );
+  for (const row of rows) checker.read(row);
+  const { children, problems, skipped } = completeRoster(checker, {
+    stored: others,
+    fields: FIELDS,
+    today,
+  });
+  const [[child], [problem]] = [children, problems];
+  if (problem) return faultOf(problem);
+  if (!child) {
+    const hasEnded = skipped[0]?.reason === 'ended';
+    const message = hasEnded
+      ? 'This day has passed. Remove the child instead.'
+      : 'This is not a name.';
+    return { fault: { field: hasEnded ? 'rides.0.lastDay' : 'name', message } };
+  }
+  for (const bus of buses.filter(({ number }) => child.rides.some((ride) => ride.bus === number))) {
+    const riders = [...theirRides, ...child.rides].filter((ride) => ride.bus === bus.number);
+    for (const warning of overCapacity(bus, seatsNeeded(riders, today))) warnings.add(warning);
+  }
+  return { child, warnings: [...warnings] };
+}

@@ -141,7 +141,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.context.clock.setSystemTime(Date.now() + 4 * HOUR_MS);
     await phone.relaunch();
     await check('forgotten', 'Are you still driving?');
-    await phone.tap('Still driving');
-    await check('not-saved', '1 not saved');
+    await phone.tap('Show details');
+    await check('not-saved', 'Send now');
   });
 }

@@ -53,6 +53,6 @@ test('320 × 568 with safe areas shows four children, and three names on the End
   const tick = phone.page.getByRole('checkbox', { name: 'the bus is empty' });
   await tick.tap({ trial: true });
   await phone.screenshot('driver/safe-areas-end');
-  const third = phone.page.getByRole('listitem').nth(2);
+  const third = phone.page.getByRole('listitem').getByText(students[2]!.name);
   expect(await bottomOf(third)).toBeLessThanOrEqual((await topOf(tick)) - 8);
 });

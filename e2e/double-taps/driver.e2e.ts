@@ -123,10 +123,10 @@ test('so it is in the sheets of a day that goes wrong', async ({ server, openPho
     ['Stay', 'End trip'],
     ['End the trip', 'End this trip?', comeBackHoursLater],
     ['Close', 'Still driving'],
-    ['Still driving', 'End trip'],
     [/^Show details/, 'Send now'],
-    ['Send now', 'End trip'],
-    ['Menu', 'Exit driver mode', () => phone.page.keyboard.press('Escape')],
+    ['Send now', 'Try again'],
+    ['Still driving', 'End trip', () => phone.page.keyboard.press('Escape')],
+    ['Menu', 'Exit driver mode'],
     [/^Exit driver mode/, 'Exit driver mode?'],
     ['Exit now', 'Know who is on every bus.'],
   ]);

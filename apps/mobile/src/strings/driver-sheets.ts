@@ -1,8 +1,8 @@
 /** The Trip Board's sheets and questions. */
 export const driverSheets = {
   pastStop: {
-    cue: 'Still on the bus after their stop',
-    briefCue: 'Past their stop',
+    cue: 'Past their stop',
+    cueForMany: (count: number): string => `${count} children are past their stop`,
     open: 'Show who is past their stop',
     title: 'Past their stop',
     names: (count: number): string => `Still on the bus (${count})`,

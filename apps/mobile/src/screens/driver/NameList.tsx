@@ -69,7 +69,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: space.xs / 2,
   },
   name: { flex: 1 },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },

@@ -1,8 +1,9 @@
-import { Button, Sheet, Text, useShortLines } from '@school-transport/ui';
+import { Button, Sheet, Text } from '@school-transport/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { hasOwnOrderHome } from '../../services/trip-queue';
 import { vibrate } from '../../services/vibration';
 import { strings } from '../../strings';
+import { dotted } from '../../strings/dotted';
 import { NameList } from './NameList';
 import { pastTheirStop } from './past-stop';
 import { SpokenStrip } from './StatusStrip';
@@ -11,6 +12,9 @@ import { useBoardAfterFrame } from './use-board';
 
 const words = strings.driver.pastStop;
 
+/** More names would cover the rows. A tap lists them all. */
+const MOST_NAMED = 2;
+
 /** It has a line of its own, so that no word about the connection can hide it. */
 export function PastStopCue(): ReactElement | null {
   const [ridingOn, setRidingOn] = useState<string[]>([]);
@@ -18,19 +22,19 @@ export function PastStopCue(): ReactElement | null {
   const students = useBoardAfterFrame(({ board, view }) =>
     pastTheirStop(board.students, view.children, hasOwnOrderHome(board.lists)),
   ).filter(({ id }) => !ridingOn.includes(id));
-  const detail = useShortLines() ? words.briefCue : words.cue;
   useBuzzOnRise(students.length);
 
   if (students.length === 0) {
     if (open) setOpen(false);
     return null;
   }
-  const title = students.map(({ name }) => name).join(', ');
+  const title = dotted(...students.slice(0, MOST_NAMED).map(({ name }) => name));
+  const detail = students.length > MOST_NAMED ? words.cueForMany(students.length) : words.cue;
   const action = { label: words.open, onPress: () => setOpen(true) };
   const rideOn = (): void => setRidingOn([...ridingOn, ...students.map(({ id }) => id)]);
   return (
     <>
-      <SpokenStrip flush message={{ tone: 'warning', icon: 'stop', title, detail, action }} />
+      <SpokenStrip flush wraps message={{ tone: 'warning', icon: 'stop', title, detail, action }} />
       <Sheet
         visible={open}
         title={words.title}

@@ -58,7 +58,7 @@ export function StatusStrip({ idle, flush }: StatusStripProps): ReactElement {
 interface StripProps {
   message: Message;
   flush?: boolean;
-  /** It grows to fit its words, where no row lies beneath it. */
+  /** It grows to fit its words. */
   wraps?: boolean;
   /** By default the message's own action. */
   onPress?: () => void;

@@ -12,7 +12,7 @@ import {
 import { see, tap } from '../../../test/user';
 
 describe('a child still aboard past their stop', () => {
-  const cue = () => screen.queryByRole('button', { name: /after their stop$/ });
+  const cue = () => screen.queryByRole('button', { name: /^Past their stop$/ });
 
   async function passChild2() {
     const scene = await openBoard({ trip: 'from_school' });
@@ -27,7 +27,7 @@ describe('a child still aboard past their stop', () => {
 
   it('is named with no signal, beside the word on the connection, and blocks nothing', async () => {
     await passChild2();
-    expect(cue()).toHaveTextContent(/^Child 2Still/);
+    expect(cue()).toHaveTextContent('Child 2Past their stop');
     expect(strip().getByText('Not saved – check connection')).toBeVisible();
     await tapRows(6, 2);
     await seeCount('4/4');

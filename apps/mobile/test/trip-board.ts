@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@school-transport/api-client';
 import { createFakeApi, type BusPlan } from '@school-transport/fake-api';
-import type { Direction, MarkKind } from '@school-transport/types';
+import type { Direction, Explanation, MarkKind } from '@school-transport/types';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { HOLD_MS } from '../src/screens/driver/touch/press';
@@ -46,6 +46,11 @@ export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...p
         return { id: randomUUID(), type: 'mark' as const, studentId, kind, at };
       });
       await line.sendActions(tripId(), marks).then(hint);
+    },
+    async explain(number: number, explanation: Explanation) {
+      const studentId = bus.students[number - 1]!.id;
+      const tap = { id: randomUUID(), at: new Date().toISOString() };
+      await line.sendActions(tripId(), [{ ...tap, type: 'explain', studentId, explanation }]).then(hint);
     },
     /** Tells the server that it holds so many unsent taps. */
     hold: (count: number) =>

@@ -1,4 +1,4 @@
-import { mayStillDrive } from '@school-transport/rules';
+import { mayStillDrive, MINUTE_MS } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import { Button, Card, Notice, space } from '@school-transport/ui';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -17,6 +17,9 @@ import { useTripCommand } from './use-trip-command';
 
 const words = strings.driver.overdue;
 
+/** Time to check the bus and end the trip, after which the phone rings again. */
+const QUIET_MS = 5 * MINUTE_MS;
+
 interface OverdueQuestionProps {
   trip: Trip;
   now: number;
@@ -32,11 +35,12 @@ export function OverdueQuestion({ trip, now, otherDay }: OverdueQuestionProps): 
   const stillDriving = useTripCommand();
   const offset = useBoard(({ board }) => board.school.utcOffsetMinutes);
   const mayBeRunning = mayStillDrive(trip, now);
-  const [ringing, setRinging] = useState(true);
+  const [quietUntil, setQuietUntil] = useState(0);
+  const ringing = now >= quietUntil;
   useEffect(() => (ringing ? startAlarm() : undefined), [ringing]);
 
   function end(): void {
-    setRinging(false);
+    setQuietUntil(now + QUIET_MS);
     show({ name: 'end' });
   }
 

@@ -41,6 +41,19 @@ it('asks 10 minutes before a trip is overdue, with no signal, and rings until an
   await see(QUESTION);
 });
 
+it('is quiet while the driver ends the trip, and rings again if they do not', async () => {
+  const { relaunch } = await openBoard({ trip: 'to_school' });
+  await relaunch(4 * HOUR_MS);
+  await tap('End the trip');
+  await tap('Not yet');
+  device.speaker.reset();
+  await pass(4 * MINUTE_MS);
+  expect(device.speaker.played).toEqual([]);
+  await pass(90_000);
+  await pass(0);
+  expect(device.speaker.played).not.toEqual([]);
+});
+
 describe('a forgotten trip', () => {
   it('is asked about before any row is shown, and says that the phone is offline', async () => {
     const { fake, relaunch } = await openBoard({ trip: 'from_school' });

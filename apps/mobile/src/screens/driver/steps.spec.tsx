@@ -57,6 +57,16 @@ it('names those who rode in and have not boarded before it moves to Drop-off', a
   expect(step('Drop-off')).toBeChecked();
 });
 
+it('still looks for a child who rode in when another phone says Absent', async () => {
+  const { attendant } = await openBoard({ trip: 'to_school', students: 1 });
+  await attendant.mark([1]);
+  await attendant.end();
+  await attendant.start('from_school');
+  await attendant.explain(1, 'absent');
+  expect(row(1)).toHaveAccessibleName('Child 1, 4A, Came by bus today');
+  await see('1 still to board');
+});
+
 it('is still in Drop-off after a relaunch before the first stop', async () => {
   const { relaunch, recorded } = await openBoard({ trip: 'from_school' });
   await tapRows(1);

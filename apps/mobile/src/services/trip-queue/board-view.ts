@@ -8,7 +8,7 @@ import {
   tripsInView,
   type DayLists,
 } from '@school-transport/rules';
-import type { Board, ChildState as State, Student, Tally } from '@school-transport/types';
+import type { Board, ChildRecord, ChildState as State, Student, Tally } from '@school-transport/types';
 import { shallow } from 'zustand/vanilla/shallow';
 import { dayLists, expectingRodeIn } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry } from './entry';
@@ -72,8 +72,15 @@ function keepParts<T extends object>(earlier: T | null | undefined, value: T): T
   return keep(earlier, Object.fromEntries(parts) as T);
 }
 
-function statesOf(run: Run | undefined, students: Student[]): Map<string, State> {
-  if (run) return childStates(run.trip, students, recordsOf(run));
+/** `expectedIds` rode in today, so an Absent from a phone that did not know settles none of them. */
+function statesOf(
+  run: Run | undefined,
+  students: Student[],
+  expectedIds: readonly string[],
+): Map<string, State> {
+  const stands = ({ kind, studentId }: ChildRecord): boolean =>
+    kind !== 'absent' || !expectedIds.includes(studentId);
+  if (run) return childStates(run.trip, students, recordsOf(run).filter(stands));
   const unmarked = childState({ direction: 'to_school', state: 'void' });
   return new Map(students.map(({ id }) => [id, unmarked]));
 }
@@ -82,6 +89,7 @@ function viewOf(
   replay: Replay,
   run: Run | undefined,
   students: Student[],
+  expectedIds: readonly string[],
   entries: readonly Entry[],
   now: number,
   earlier: BoardView | null,
@@ -103,7 +111,7 @@ function viewOf(
   }
 
   const children = new Map<string, ChildState>();
-  for (const [id, state] of statesOf(run, students)) {
+  for (const [id, state] of statesOf(run, students, expectedIds)) {
     const child = { ...state, delivery: deliveries.get(id) ?? 'saved' };
     const before = earlier?.children.get(id);
     const keys = Object.keys(child) as (keyof ChildState)[];
@@ -149,11 +157,9 @@ export function show(
   const run = replay.shownAt(now);
   const lists = dayLists(replay.snapshot, today);
   const rodeInIds = rodeIn(replay, today);
-  const isHomeward = run?.trip.direction === 'from_school';
-  const students = run
-    ? expectingRodeIn(run.riders, isHomeward ? rodeInIds : [])
-    : eitherList(lists);
-  const view = viewOf(replay, run, students, entries, now, earlier.view);
+  const expectedIds = run?.trip.direction === 'from_school' ? rodeInIds : [];
+  const students = run ? expectingRodeIn(run.riders, expectedIds) : eitherList(lists);
+  const view = viewOf(replay, run, students, expectedIds, entries, now, earlier.view);
   const ran = school.today === today ? replay.snapshot.directionsRun : [];
   const trips = tripsInView(replay.trips, today);
   const reopened = new Set(trips.map(({ direction }) => direction));

@@ -111,7 +111,7 @@ function Rows({ direction, clearance, place, onTidy, ...choice }: RowsProps): Re
       stickyHeaderIndices={headers}
       drawDistance={DRAWN_AHEAD}
       {...opening}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps="always"
       keyboardDismissMode="on-drag"
       renderScrollComponent={renderScroll}
       scrollEventThrottle={16}

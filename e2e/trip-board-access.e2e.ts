@@ -13,7 +13,8 @@ const NAMES = [
   'Zoe Novak',
 ];
 
-const NOTES = { 'Bea Ito': 'Must be met by an adult' };
+const NOTES = { 'Bea Ito': 'Sits at the front' };
+const COLUMNS = { 'Bea Ito': { medical_note: 'Nut allergy, pen in bag', met_by: 'Kenji Ito' } };
 
 const PHONES: Record<string, PhoneOptions> = {
   light: {},
@@ -37,7 +38,7 @@ function spilling({ page }: Phone) {
 for (const [look, options] of Object.entries(PHONES)) {
   test(`every driver state passes axe: ${look}`, async ({ server, openPhone }) => {
     const school = await seedSchool(server, {
-      buses: [{ number: '7', students: NAMES, stops: 3, notes: NOTES }],
+      buses: [{ number: '7', students: NAMES, stops: 3, notes: NOTES, columns: COLUMNS }],
     });
     const children = await school.children('7');
     const attendant = await school.drive('7');
@@ -122,6 +123,8 @@ for (const [look, options] of Object.entries(PHONES)) {
     await board.tap([children[0]!]);
     await board.openChoices(children[2]!);
     await check('choices', 'Brought back to school');
+    await phone.tap(/^Dropped$/);
+    await check('who-met', 'Someone else');
     await phone.tap('Close');
     await board.row(children[5]!).scrollIntoViewIfNeeded();
     await check('did-not-board', 'Did not board');

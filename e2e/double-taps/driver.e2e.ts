@@ -132,6 +132,28 @@ test('so it is in the sheets of a day that goes wrong', async ({ server, openPho
   ]);
 });
 
+test('and at the stops on the way home', async ({ server, openPhone }) => {
+  const students = ['Ada', 'Ben', 'Cleo', 'Dev'];
+  const columns = { Cleo: { met_by: 'Gran' } };
+  const school = await seedSchool(server, {
+    buses: [{ number: '7', students, stops: 2, columns }],
+  });
+  const attendant = await school.drive('7');
+  const { students: children } = await attendant.start('from_school');
+  await attendant.mark(children);
+  await attendant.mark([children[0]!], 'dropped');
+  const phone = await openPhone(WALKER);
+  const board = await TripBoard.open(phone, await school.driverCode('7'));
+
+  await walk(phone, [
+    ['Gran', 'Past their stop', () => board.tap([children[2]!])],
+    ['Show who is past their stop', 'Look for each child'],
+    ['They get off later', 'End trip'],
+  ]);
+  const { marks } = await attendant.board();
+  expect(marks.filter(({ kind }) => kind === 'dropped')).toHaveLength(2);
+});
+
 test('different children, tapped with no gap at all, are each marked', async ({
   server,
   openPhone,

@@ -10,6 +10,8 @@ export interface BusPlan {
   stops?: number;
   /** Notes for the driver, by the child's name. */
   notes?: Record<string, string>;
+  /** Further columns, by the child's name. */
+  columns?: Record<string, Partial<RosterRow>>;
 }
 
 // No name is part of another, so a search by text finds one child.
@@ -31,7 +33,15 @@ function madeUpNames(skip: number, count: number): string[] {
 
 export function rosterRows(buses: BusPlan[]): RosterRow[] {
   const rows: RosterRow[] = [];
-  for (const { number, students, capacity = 40, route, notes, stops = STOPS.length } of buses) {
+  for (const {
+    number,
+    students,
+    capacity = 40,
+    route,
+    notes,
+    columns,
+    stops = STOPS.length,
+  } of buses) {
     const names = typeof students === 'number' ? madeUpNames(rows.length, students) : students;
     for (const [index, name] of names.entries()) {
       const stop = Math.floor((index * stops) / names.length);
@@ -45,6 +55,7 @@ export function rosterRows(buses: BusPlan[]): RosterRow[] {
         stop: STOPS[stop] ?? `Stop ${stop + 1}`,
         stop_order: stop + 1,
         driver_note: notes?.[name],
+        ...columns?.[name],
       });
     }
   }

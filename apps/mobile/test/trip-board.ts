@@ -50,7 +50,9 @@ export async function openBoard({ trip, at = MORNING, utcOffsetMinutes = 0, ...p
     async explain(number: number, explanation: Explanation) {
       const studentId = bus.students[number - 1]!.id;
       const tap = { id: randomUUID(), at: new Date().toISOString() };
-      await line.sendActions(tripId(), [{ ...tap, type: 'explain', studentId, explanation }]).then(hint);
+      await line
+        .sendActions(tripId(), [{ ...tap, type: 'explain', studentId, explanation }])
+        .then(hint);
     },
     /** Tells the server that it holds so many unsent taps. */
     hold: (count: number) =>

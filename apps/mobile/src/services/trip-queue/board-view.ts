@@ -8,7 +8,13 @@ import {
   tripsInView,
   type DayLists,
 } from '@school-transport/rules';
-import type { Board, ChildRecord, ChildState as State, Student, Tally } from '@school-transport/types';
+import type {
+  Board,
+  ChildRecord,
+  ChildState as State,
+  Student,
+  Tally,
+} from '@school-transport/types';
 import { shallow } from 'zustand/vanilla/shallow';
 import { dayLists, expectingRodeIn } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry } from './entry';

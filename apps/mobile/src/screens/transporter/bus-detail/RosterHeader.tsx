@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
+import { BreakdownButton } from '../breakdown/BreakdownButton';
 import { FlagCard } from '../flags/FlagCard';
 import { childOf } from '../flags/FlagSummary';
 import { flagTotal, levelBadges } from '../flags/levels';
@@ -81,6 +82,7 @@ export function RosterHeader({
           <VoidButton bus={bus} trip={trip} disabled={readOnly} />
         </View>
       ))}
+      <BreakdownButton bus={bus} readOnly={readOnly} />
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
     </View>
   );

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { useOpenLinkedFlag } from '../flags/use-open-linked-flag';
+import { GateListButton } from '../gate-list/GateListButton';
 import { useLive } from '../live/use-live';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 import { Freshness } from '../shared/Freshness';
@@ -70,6 +71,7 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
             onPress={() => navigation.navigate('FindChild')}
             style={inPair}
           />
+          <GateListButton schoolId={school.id} />
         </ButtonPair>
       }
     >

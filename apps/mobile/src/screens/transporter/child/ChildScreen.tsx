@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
+import { ChildPlans } from '../plans/ChildPlans';
 import { otherDay } from '../shared/calendar';
 import { Freshness } from '../shared/Freshness';
 import { Heading } from '../shared/Heading';
@@ -72,6 +73,14 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
               ))}
               <WhereaboutsCard history={history} calendar={calendar} />
               <ListedRides child={history.child} />
+              {history.child.onRoster && (
+                <ChildPlans
+                  schoolId={schoolId}
+                  child={history.child}
+                  utcOffsetMinutes={history.school.utcOffsetMinutes}
+                  readOnly={shared.readOnly}
+                />
+              )}
             </View>
           )
         }

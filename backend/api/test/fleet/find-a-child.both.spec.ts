@@ -41,7 +41,7 @@ describe('Find a child', () => {
     await editChild(api, bus.students[1], { active: false });
     await api.seed.bus(unlinked.id, ['Asha Other']);
 
-    const place = { stopName: 'Stop 1', lastEvent: null };
+    const place = { stopName: 'Stop 1', ride: null };
     expect((await school.find('asha')).children).toMatchObject([
       { ...place, name: 'Asha Rao', school: { id: school.id }, bus: { number: '7' } },
       { ...place, name: 'Asha Shah', school: { id: second.id }, bus: { number: '9' } },
@@ -97,10 +97,10 @@ describe('Find a child', () => {
 
     expect(await found()).toMatchObject({
       bus: { number: '8' },
-      lastEvent: { kind: 'boarded', at: MONDAY_MORNING, direction: 'to_school', busNumber: '7' },
+      ride: { boardedAt: MONDAY_MORNING, direction: 'to_school', busNumber: '7' },
     });
     await weeksLater.mark(child);
-    expect((await found()).lastEvent).toMatchObject({ direction: 'from_school', busNumber: '8' });
+    expect((await found()).ride).toMatchObject({ direction: 'from_school', busNumber: '8' });
   });
 
   it("puts a drop after its boarding, even if the phone's clock was set back", async () => {
@@ -110,6 +110,6 @@ describe('Find a child', () => {
     await trip.mark(child);
     await trip.mark(child, 'dropped', MONDAY_MORNING);
 
-    expect((await found()).lastEvent).toMatchObject({ kind: 'dropped' });
+    expect((await found()).whereabouts).toMatchObject({ place: 'dropped', level: null });
   });
 });

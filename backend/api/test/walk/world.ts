@@ -20,6 +20,7 @@ export async function makeWorld(api: TestApi) {
   await api
     .post(`/schools/${user.school.id}/children/${bus.students[0]!.id}/plans`, plan, user.token)
     .expect(200);
+  const today = await api.get(`/schools/${user.school.id}/today`, user.token).expect(200);
   const clerk = await api.seed.staff([user.school.id]);
   return {
     user,
@@ -28,6 +29,7 @@ export async function makeWorld(api: TestApi) {
     bus,
     trip,
     guestId,
+    flagId: today.body.flags[0].id as string,
     spareBus,
     planId,
     qr,
@@ -69,8 +71,7 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const march = { from: '2026-03-01', to: '2026-03-31' };
   const tripId = world.trip.id;
   const correction = { id: randomUUID(), note: 'Her father rang.' };
-  const children = [{ id: studentId, status: 'not_dropped' }];
-  const resolution = { flagId: `child_not_dropped ${tripId}`, finding: 'dropped', children };
+  const resolution = { flagId: world.flagId, finding: 'visitor', otherBusId: world.spareBus.id, dropped: true };
   const reopening = { resolutionId: randomUUID(), tripId };
   const ride = { date: '2026-03-02', direction: 'to_school', tripId, riderId: studentId };
   const change = { was: 'not_marked', status: 'absent' };
@@ -109,11 +110,16 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'POST /account/two-factor': ['account'],
     'POST /account/two-factor/confirm': ['account', { code }],
     'POST /account/two-factor/disable': ['account', { password: PASSWORD, code }],
-    'GET /children': ['transporter', { q: 'zuleikha' }],
     'POST /children/search': ['transporter', { q: 'zuleikha' }],
     'GET /flag-counts': ['transporter'],
     'GET /schools/:schoolId/today': ['transporter'],
-    'GET /schools/:schoolId/today/names': ['transporter', { group: 'onBus' }],
+    'GET /schools/:schoolId/today/names': ['transporter', { group: 'onBus', offset: '0' }],
+    'GET /schools/:schoolId/flags': ['transporter', { level: 'check', busId: world.bus.id, offset: '0' }],
+    'GET /schools/:schoolId/flags/:flagId': ['transporter'],
+    'POST /schools/:schoolId/flags/:flagId/acknowledge': ['transporter'],
+    'POST /schools/:schoolId/paperwork/close': ['transporter', { ...correction, openedBy: at }],
+    'POST /schools/:schoolId/no-buses': ['transporter', { ...correction, date: ride.date }],
+    'POST /buses/:busId/voidings': ['transporter', { ...correction, tripId }],
     'GET /schools/:schoolId/children/:childId/history': ['transporter'],
     'POST /buses/:busId/resolutions': ['transporter', { ...correction, ...resolution }],
     'POST /buses/:busId/reopenings': ['transporter', { ...correction, ...reopening }],
@@ -224,6 +230,7 @@ export function rightfulRequest(api: TestApi, world: World, { name, method, path
       busId: bus.id,
       tripId: trip.id,
       planId: world.planId,
+      flagId: world.flagId,
       childId: bus.students[0]!.id,
     },
     token: { ...tokens, office: OFFICE_KEY, anyone: undefined }[access],

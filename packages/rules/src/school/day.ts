@@ -47,7 +47,7 @@ function withListedHome(due: Due | undefined, rides: RideWords[]): Due | undefin
   if (!listed) return due;
   const booking = { since: 0, busId: listed.ride.run.busId };
   const { toSchool = booking, home = [], lateChanges = [] } = due ?? {};
-  return { toSchool, home: [booking, ...home.slice(1)], lateChanges };
+  return { ...due, toSchool, home: [booking, ...home.slice(1)], lateChanges };
 }
 
 function saidOf(childId: string, rides: RideWords[], due: Due | undefined): Said {

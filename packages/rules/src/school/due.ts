@@ -29,6 +29,7 @@ export function dueOn(schedule: Schedule, { date, startsAt, endsAt }: DaySpan): 
   return {
     toSchool: bookingAt(schedule, date, 'to_school', endsAt),
     home: uniq([startsAt, ...changes]).map((at) => bookingAt(schedule, date, 'from_school', at)),
+    isNew: schedule.rides.every(({ madeAt }) => madeAt !== null && Date.parse(madeAt) > startsAt),
     lateChanges: schedule.plans.flatMap(({ id, firstDay, lateChange, stop, madeAt }) => {
       const busId = (stop ?? lateChange?.wanted)?.busId;
       return lateChange && firstDay === date && busId ? { id, busId, at: Date.parse(madeAt) } : [];

@@ -68,6 +68,8 @@ export interface Due {
   home: Booking[];
   /** The changes to the ride home that came too late to be made. */
   lateChanges: { id: string; busId: string; at: number }[];
+  /** The child joined the roster that day. */
+  isNew?: boolean;
 }
 
 export interface BusFacts extends Bus {

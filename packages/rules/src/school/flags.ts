@@ -171,13 +171,11 @@ export class FlagList {
       childId,
       since: toInstant(since),
     };
-    const isOld = since < carriedOverAt - DAY_MS;
+    const trip = carriedOverAt ? bus?.trips.find(({ id }) => id === tripId) : undefined;
+    const isOld = since < carriedOverAt - DAY_MS || trip?.predatesFlags;
     if (
       !isOld ||
-      lastedIn020(
-        flag,
-        bus?.trips.find(({ id }) => id === tripId),
-      )
+      lastedIn020(flag, trip)
     )
       this.flags.push(flag);
   }

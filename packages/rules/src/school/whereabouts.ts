@@ -246,7 +246,7 @@ function endOf({ aboard, last, doubt }: Leg, buses: Buses): Whereabouts | undefi
 
 /** The booking that stands. A change settles nobody who is already missed, and a roster nobody who rode in. */
 function rideHome(
-  [first, ...changes]: Booking[],
+  { home: [first, ...changes], isNew }: Due,
   rodeIn: Word | undefined,
   buses: Buses,
 ): Booking | undefined {
@@ -262,7 +262,8 @@ function rideHome(
         ? isBefore(buses.leftAt(next.busId, 'from_school'), next)
         : isBefore(rodeIn?.run.startedAt, next));
     const isBreakdown = next.plan?.kind === 'moved' && next.busId !== booking?.busId;
-    if (isBreakdown || !isTooLate) booking = next;
+    const isFirstKnown = isNew && rodeIn && !booking?.busId;
+    if (isBreakdown || isFirstKnown || !isTooLate) booking = next;
   }
   return booking;
 }
@@ -292,7 +293,7 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
   const rodeIn = isHandedOver
     ? undefined
     : (wayIn.boarding ?? (hasArrived ? wayIn.last : undefined));
-  const booking = due && rideHome(due.home, rodeIn, buses);
+  const booking = due && rideHome(due, rodeIn, buses);
   // Of what came before the ride in, only what the school knew ahead is about the way home.
   const isAboutWayHome = ({ at, by, said }: Word): boolean =>
     at >= (wayIn.boarding?.at ?? 0) ||

@@ -53,7 +53,13 @@ for (const [look, options] of Object.entries(PHONES)) {
       expect.soft(await phone.accessibilityFaults(), state).toEqual([]);
     }
 
-    await check('before', 'No trip running');
+    await phone.setOffline(true);
+    await phone.relaunch();
+    await check('before', 'Is today not');
+    await phone.tap('Is today not');
+    await check('which-day', 'Use this day');
+    await phone.tap('Close');
+    await phone.setOffline(false);
     await board.start('to_school');
     await phone.tap('Menu');
     await check('menu', 'Exit driver mode');

@@ -154,6 +154,23 @@ test('and at the stops on the way home', async ({ server, openPhone }) => {
   expect(marks.filter(({ kind }) => kind === 'dropped')).toHaveLength(2);
 });
 
+test('and when the phone asks which day it is', async ({ server, openPhone }) => {
+  const school = await seedSchool(server);
+  const phone = await openPhone(WALKER);
+  await TripBoard.open(phone, await school.driverCode('7'));
+  await phone.setOffline(true);
+  await phone.relaunch();
+
+  await walk(phone, [
+    [/^Is today not/, 'Which day is it today?'],
+    [
+      'Use this day',
+      'Start trip',
+      () => phone.page.getByRole('dialog').getByRole('radio').last().tap(),
+    ],
+  ]);
+});
+
 test('different children, tapped with no gap at all, are each marked', async ({
   server,
   openPhone,

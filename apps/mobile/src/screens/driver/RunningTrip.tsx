@@ -41,7 +41,8 @@ export const RunningTrip = memo(function RunningTrip({
   const [remainingOnly, setRemainingOnly] = useState(false);
   const [alphabetical, setAlphabetical] = useAlphabetical(trip.direction, step);
   const goingHome = trip.direction === 'from_school';
-  const clearance = useStripHeight() * (step === 'dropped' ? 2 : 1) + space.sm;
+  // It never shrinks, since that would move the rows at the end of the list.
+  const [tallestMessages, setTallestMessages] = useState(useStripHeight());
   const searching = search !== null;
   useClearedByRecord(Boolean(search), setSearch);
 
@@ -61,10 +62,15 @@ export const RunningTrip = memo(function RunningTrip({
           search={search ?? ''}
           remainingOnly={remainingOnly && !searching}
           alphabetical={alphabetical}
-          clearance={clearance}
+          clearance={tallestMessages + space.sm}
         />
         {/* They lie over the list's foot: a message that took room would move the rows. */}
-        <View style={styles.messages}>
+        <View
+          style={styles.messages}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTallestMessages(Math.max(tallestMessages, layout.height))
+          }
+        >
           {goingHome && <PastStopCue />}
           <StepStrip {...{ trip, step, otherDay, searching }} />
         </View>

@@ -39,10 +39,8 @@ async function twoBuses(scene = {}) {
         .add(school.id, id, {
           id: randomUUID(),
           reason,
-          firstDay: date,
-          lastDay: date,
-          weekdays: null,
-          direction: null,
+          from: date,
+          direction: 'to_school',
         })
         .then(hint),
     move: (from, to) =>

@@ -1,6 +1,14 @@
 import { MAX_CAPACITY, type ImportAnswers, type ImportSetup } from '@school-transport/types';
 import { countBy } from 'es-toolkit';
-import { busKey, isAsMorning, NO_RIDE, readBus, twoBusesIn, type BusCell } from './cells';
+import {
+  busKey,
+  isAsMorning,
+  isFormulaError,
+  NO_RIDE,
+  readBus,
+  twoBusesIn,
+  type BusCell,
+} from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
 import { counted, hasDigit, wordsIn } from './text';
@@ -62,8 +70,8 @@ export function readBuses(
     }
     const isOpen = kind === 'name' || (kind === 'seldom' && (text !== '0' || haveStops));
     const isChanged = interview.given[id] ?? (kind !== 'bus' && interview.said(id));
-    // A cell that a spreadsheet or a ditto has spoilt is refused with the roster's other faults.
-    if (two || text.startsWith('#N') || !(isOpen || isChanged)) continue;
+    // A spreadsheet's error is refused with the roster's other faults.
+    if (two || isFormulaError(text) || !(isOpen || isChanged)) continue;
     const isOfFleet = uses.length > 2 || (hasDigit(number) && (shapes[shapeOf(name)] ?? 0) > 1);
     const wrapsBus = wordsIn(number).some((word) => buses.has(busKey(word)));
     const isLikely = (CODE.test(number) && !wrapsBus) || (!hasNumbers && haveStops && isOfFleet);

@@ -13,6 +13,7 @@ export const LEFT_OUT = 'left out';
 /** The app supplies the word "Bus". */
 const BUS_WORD = /^(bus( ?no\.?| number)?([ -]|(?=[\d#]))#?|# ?(?=\d))(?=.)/i;
 const PLAIN_NUMBER = /^\d{1,4}[ -]?[a-z]?$/i;
+const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
 const JOINING_WORDS = ['and', 'or', 'then', 'bus', 'only'];
 const JOINS = /[/\\,;&+>]| (?:and|or|then) /i;
 
@@ -23,7 +24,10 @@ function says(text: string, { main, beside }: words.Phrase, takesNumbers = false
   return said.every(fits) && said.some((word) => main.has(word));
 }
 
-export const isNothing = (text: string): boolean => words.NOTHING.has(keyOf(text));
+export const isFormulaError = (text: string): boolean => FORMULA_ERROR.test(text);
+/** "N/A" is nothing, but "#N/A" is a look-up that failed. */
+export const isNothing = (text: string): boolean =>
+  words.NOTHING.has(keyOf(text)) && !isFormulaError(text);
 export const isInactive = (text: string): boolean => words.INACTIVE.has(keyOf(text));
 export const isAsMorning = (text: string): boolean => words.AS_MORNING.has(keyOf(text));
 
@@ -50,9 +54,11 @@ export function isTotal(id: string, name: string, others: readonly string[]): bo
   return hasLetter(name) ? isLabel(name) : others.some(isLabel);
 }
 
-/** A number without the marks of exports and keyboards: '0012, ="0012", 7.0 and ７. */
+/** A number without the marks of exports and keyboards: '0012, ="0012", 7.0, 7E+00 and ７. */
 export function bareNumber(text: string): string {
   const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+  // A long number written this way has lost its last digits.
+  if (/^\d([.,]\d+)?E\+0?[01]$/i.test(narrow)) return `${Number(narrow.replace(',', '.'))}`;
   const [, ...found] = /^(?:'(\d.*)|="(\w[^"]*)"|(\d+)[.,]00?)$/.exec(narrow) ?? [];
   return found.find(Boolean) ?? narrow;
 }
@@ -77,6 +83,7 @@ export function readBus(text: string, known: ReadonlySet<string>): BusCell {
   const key = keyOf(bare);
   const kindOf = (): BusCell['kind'] => {
     if (known.has(busKey(number))) return 'bus';
+    if (isFormulaError(text)) return 'name';
     if (words.UNDECIDED.has(key)) return 'undecided';
     if (words.SELDOM_A_BUS.has(key)) return 'seldom';
     if (words.SOME_BUS.has(key)) return 'some';
@@ -101,8 +108,8 @@ export function twoBusesIn(text: string, buses: ReadonlySet<string>): string | u
 
 export function readDirection(text: string): Direction | 'both' | undefined {
   if (text === '') return 'both';
+  if (isNothing(text)) return 'both';
   const key = keyOf(text);
-  if (words.NOTHING.has(key)) return 'both';
   return (['to_school', 'from_school', 'both'] as const).find((way) =>
     words.DIRECTIONS[way].has(key),
   );

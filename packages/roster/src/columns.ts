@@ -7,7 +7,7 @@ import { GATES } from './gates';
 import { headingKey, knownHeading, likelyHeading, SCHOOL_HEADINGS, type Meaning } from './headings';
 import { choicesOf, examplesOf, Refusal, type Interview } from './interview';
 import type { Part } from './sheets';
-import { keyOf, tidy } from './text';
+import { hasDigit, keyOf, tidy } from './text';
 import type { Question } from './types';
 
 const MOST_VALUES = 30;
@@ -46,6 +46,18 @@ function valuesAt({ body }: Part, place: number, heading: string): string[] {
   return [...values];
 }
 
+function areDirections(values: readonly string[]): boolean {
+  return values.length > 1 && values.every((text) => text.length > 1 && readDirection(text));
+}
+
+/** Under "PM" there may be buses in place of ticks, and under "Travel mode" directions. */
+function otherMeaning(meaning: Meaning, values: readonly string[]): Meaning | undefined {
+  const hasBuses = values.some((text) => hasDigit(text) && text !== '0' && text !== '1');
+  if (meaning === 'rides_to_school' && hasBuses) return 'am_bus';
+  if (meaning === 'rides_home' && hasBuses) return 'pm_bus';
+  return meaning === 'mode' && areDirections(values) ? 'direction' : undefined;
+}
+
 function describe(part: Part): Column[] {
   const { headings, sheet, body } = part;
   // In a text file, a cell past the header is a fault of its row.
@@ -60,13 +72,15 @@ function describe(part: Part): Column[] {
     const turn = (seen.get(key) ?? 0) + 1;
     seen.set(key, turn);
     const { meaning, rank = Infinity } = knownHeading(heading) ?? {};
+    const values = valuesAt(part, place, heading);
+    const rather = meaning && otherMeaning(meaning, values);
     const known = (meaning && turn > 1 && isHomeward && FOR_RIDE_HOME[meaning]) || meaning;
     isHomeward ||= known === 'pm_bus' || known === 'pm_route';
     return {
       id: `column:${key}${turn > 1 ? `:${turn}` : ''}`,
-      ...{ place, hidden, known, rank, title: heading || `${place + 1}` },
-      likely: known ? undefined : likelyHeading(heading),
-      values: valuesAt(part, place, heading),
+      ...{ place, hidden, values, rank, title: heading || `${place + 1}` },
+      known: rather ? undefined : known,
+      likely: known ? rather : likelyHeading(heading),
     };
   });
 }
@@ -141,8 +155,7 @@ function suggestionFor(column: Column, { schoolName }: ImportSetup): string | un
       values.length === 1 ? values : values.filter((name) => keyOf(name) === keyOf(schoolName));
     return own[0] && ONLY + keyOf(own[0]);
   }
-  const areDirections = values.every((text) => text.length > 1 && readDirection(text));
-  return known ?? likely ?? (areDirections && values.length > 1 ? 'direction' : undefined);
+  return known ?? likely ?? (areDirections(values) ? 'direction' : undefined);
 }
 
 function questionOn(column: Column, suggestion?: string): Question {
@@ -188,7 +201,8 @@ export function readColumns(part: Part, setup: ImportSetup, interview: Interview
     const question = questionOn(column, suggestion);
     const isPrivate = ASKED_ONCE.some((field) => field === suggestion);
     // The school's own export comes back unasked.
-    const isInUse = title === known && setup.fieldsInUse.some((field) => field === known);
+    const isInUse =
+      keyOf(title) === keyOf(known ?? '') && setup.fieldsInUse.some((field) => field === known);
     const isSole = rivals.every(
       (other) => other === column || !(other.known ?? interview.said(other.id)),
     );

@@ -1,4 +1,9 @@
-import { ALL_ROSTER_FIELDS, type RosterField, type RosterPlace } from '@school-transport/types';
+import {
+  ALL_ROSTER_FIELDS,
+  MAX_CELL_LENGTH,
+  type RosterField,
+  type RosterPlace,
+} from '@school-transport/types';
 import { memoize } from 'es-toolkit';
 import { isDitto, isNothing, isTotal, LEFT_OUT, readBus } from './cells';
 import type { Column } from './columns';
@@ -26,7 +31,7 @@ const MADE_OF: Partial<Record<RosterField, ColumnField[]>> = {
 };
 /** There "Do" is a name, and "same" is the morning's. */
 const NO_DITTO_WORDS: readonly unknown[] = ['name', 'first_name', 'last_name', 'pm_bus', 'pm_stop'];
-const TWO_NAMES = / (and|[&+/]) |[&;]/i;
+const TWO_NAMES = /^[\p{L}\p{M} .,'’-]+(&|;| and | [+/] )[\p{L}\p{M} .,'’&;-]+$/iu;
 const TWO_IDS = /\d( ?[&+;] ?| and |, | \/ )\w*\d/i;
 
 /** The columns that each of the roster's fields is read from. */
@@ -103,7 +108,8 @@ function faultOf({ row, cells }: Entry, part: Part, second: Column[]): string | 
     return `This ride has a second bus, under ${titles}. A ride has one bus: keep the one that this register is for, and ignore the other columns.`;
   }
   if (titles) return `This row has a second child, under ${titles}. Give each child a row.`;
-  const isTwo = TWO_NAMES.test(row.name ?? '') || TWO_IDS.test(row.student_id ?? '');
+  const start = (text = ''): string => text.slice(0, MAX_CELL_LENGTH);
+  const isTwo = TWO_NAMES.test(start(row.name)) || TWO_IDS.test(start(row.student_id));
   return isTwo ? 'This row names two children. Give each child a row.' : undefined;
 }
 

@@ -4,7 +4,7 @@ import { capitalize, memoize } from 'es-toolkit';
 import { isNothing, readDays, readDirection, type DayWord } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
-import { counted, idOf, keyOf } from './text';
+import { counted, idOf, isNumber, keyOf } from './text';
 import { NO, YES } from './words';
 
 dayjs.extend(customParseFormat);
@@ -85,13 +85,15 @@ export function readWeekdays(rows: readonly TextRow[], interview: Interview): vo
 
 /** The date as YYYY-MM-DD, were its day first and were its month. */
 function datesIn(text: string): Record<keyof typeof FORMATS, string | undefined> {
-  const spelling = (text.match(/\d+|[a-z]{3,}/gi) ?? [])
-    .filter((part) => !part.toLowerCase().endsWith('day'))
-    .slice(0, 3)
-    .map((part) =>
-      part.length === 2 ? `${Number(part)}` : Number(part) ? part : capitalize(part.slice(0, 3)),
-    )
-    .join(' ');
+  const parts = (text.slice(0, 60).match(/\d+|[a-z]{3,}/gi) ?? []).filter(
+    (part) => !part.toLowerCase().endsWith('day'),
+  );
+  const spell = (part: string, at: number): string => {
+    if (!isNumber(part)) return capitalize(part.slice(0, 3));
+    const isYear = at === 2 && parts[0]?.length !== 4;
+    return isYear ? part : `${Number(part)}`;
+  };
+  const spelling = parts.slice(0, 3).map(spell).join(' ');
   const by = (formats: string[]): string | undefined =>
     formats
       .map((format) => dayjs(spelling, format, true))

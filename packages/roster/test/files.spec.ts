@@ -21,7 +21,11 @@ describe('a text file', () => {
     const [name, encoding] = ['Šárka Dvořák', 'windows-1250'];
     const bytes = iconv.encode(file(name), encoding);
     const setup = { answers: { encoding } };
-    for (const result of [await read(bytes, { encoding }), await read(bytes, { setup }), await read(file(name), { setup })]) {
+    for (const result of [
+      await read(bytes, { encoding }),
+      await read(bytes, { setup }),
+      await read(file(name), { setup }),
+    ]) {
       expect(result.summary.accentedNames).toEqual([name]);
     }
   });
@@ -32,11 +36,16 @@ describe('a text file', () => {
     [new Uint8Array(20 * 2 ** 20 + 1), 'over 20 MB'],
     [Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), 'old XLS'],
     [Uint8Array.of(0x50, 0x4b, 3, 4), 'damaged'],
-    [zipSync({ big: new Uint8Array(21 * 2 ** 20) }, { level: 1 }), 'Unpacked, the workbook is over'],
+    [
+      zipSync({ big: new Uint8Array(21 * 2 ** 20) }, { level: 1 }),
+      'Unpacked, the workbook is over',
+    ],
   ])('is refused, case %#', (content, message) => expect(read(content)).rejects.toThrow(message));
 
   it('is refused past 100,000 rows', async () => {
-    expect(await outcome(`ID,Name,Bus\n${'1,A,7\n'.repeat(100_001)}`)).toEqual([expect.stringContaining('over 100,000 rows')]);
+    expect(await outcome(`ID,Name,Bus\n${'1,A,7\n'.repeat(100_001)}`)).toEqual([
+      expect.stringContaining('over 100,000 rows'),
+    ]);
   });
 });
 
@@ -46,7 +55,10 @@ describe('a workbook', () => {
   const two = (more = {}) => sheet([HEADER, [1, 'Ana', 7], [2, 'Ben', 8]], more);
   const saved = (Sheets: Record<string, WorkSheet>, Workbook?: WorkBook['Workbook']): Uint8Array =>
     write({ SheetNames: Object.keys(Sheets), Sheets, Workbook }, { type: 'buffer', bookSST: true });
-  const edited = (bytes: Uint8Array, ...edits: [path: string, from: string | RegExp, to: string][]) => {
+  const edited = (
+    bytes: Uint8Array,
+    ...edits: [path: string, from: string | RegExp, to: string][]
+  ) => {
     const parts = unzipSync(bytes);
     for (const [path, from, to] of edits) {
       parts[`xl/${path}.xml`] = strToU8(strFromU8(parts[`xl/${path}.xml`]!).replace(from, to));
@@ -58,15 +70,29 @@ describe('a workbook', () => {
     [false, 46569],
     [true, 45107],
   ])('with date1904 %s reads day %i as 1 July 2027', async (date1904, v) => {
-    const dated = sheet([[...HEADER, 'End'], [1, 'Ana', 7, { t: 'n', v, z: 'dd/mm/yyyy' }]]);
+    const dated = sheet([
+      [...HEADER, 'End'],
+      [1, 'Ana', 7, { t: 'n', v, z: 'dd/mm/yyyy' }],
+    ]);
     const bytes = saved({ dated }, { WBProps: { date1904 } });
-    expect(await outcome(bytes, { map: ['end_date=End'] })).toEqual(['Ana bus=7 end_date=2027-07-01']);
+    expect(await outcome(bytes, { map: ['end_date=End'] })).toEqual([
+      'Ana bus=7 end_date=2027-07-01',
+    ]);
   });
 
   it("keeps a number's zeros, a merged cell's value and a formula's error", async () => {
-    const rows = [HEADER, [{ t: 'n', v: 12, z: '0000' }, 'Ana', 7], [2, 'Ben'], [3, 'Cy', { t: 'e', v: 0x2a }]];
-    const result = await read(saved({ a: sheet(rows, { '!merges': [utils.decode_range('C2:C3')] }) }));
-    expect(result).toMatchObject({ roster: { rows: [{ student_id: '0012' }, { bus: '7' }, { bus: '#N/A' }] } });
+    const rows = [
+      HEADER,
+      [{ t: 'n', v: 12, z: '0000' }, 'Ana', 7],
+      [2, 'Ben'],
+      [3, 'Cy', { t: 'e', v: 0x2a }],
+    ];
+    const result = await read(
+      saved({ a: sheet(rows, { '!merges': [utils.decode_range('C2:C3')] }) }),
+    );
+    expect(result).toMatchObject({
+      roster: { rows: [{ student_id: '0012' }, { bus: '7' }, { bus: '#N/A' }] },
+    });
   });
 
   it('says that its formulas were never calculated', async () => {
@@ -77,8 +103,14 @@ describe('a workbook', () => {
   it('is asked about hidden rows and columns', async () => {
     const filtered = saved({ a: two({ '!rows': [{}, {}, { hidden: true }] }) });
     expect(await outcome(filtered, { accept: true })).toEqual(['hidden?']);
-    expect(await outcome(filtered, { answers: { hidden: 'skip' } })).toEqual(['Ana bus=7', 'Ben status=left out']);
-    const rows = [[...HEADER, 'Bus 2027'], [1, 'Ana', 7, 8]];
+    expect(await outcome(filtered, { answers: { hidden: 'skip' } })).toEqual([
+      'Ana bus=7',
+      'Ben status=left out',
+    ]);
+    const rows = [
+      [...HEADER, 'Bus 2027'],
+      [1, 'Ana', 7, 8],
+    ];
     const renewed = saved({ a: sheet(rows, { '!cols': [{}, {}, { hidden: true }] }) });
     expect(await outcome(renewed)).toEqual(['column:bus:hidden?ignore', 'column:bus2027?bus']);
   });
@@ -96,13 +128,23 @@ describe('a workbook', () => {
   });
 
   it('has its sheets read where they are named for buses, and else is asked', async () => {
-    const list = (id: number) => sheet([['ID', 'Name', 'Class'], [id, 'Ana', 3]]);
+    const list = (id: number) =>
+      sheet([
+        ['ID', 'Name', 'Class'],
+        [id, 'Ana', 3],
+      ]);
     const notes = sheet([['Kept by Pat']]);
-    expect(await outcome(saved({ notes, 'Bus 4': list(1), 'Bus 5': list(2) }))).toEqual(['Ana class=3 bus=4', 'Ana class=3 bus=5']);
+    expect(await outcome(saved({ notes, 'Bus 4': list(1), 'Bus 5': list(2) }))).toEqual([
+      'Ana class=3 bus=4',
+      'Ana class=3 bus=5',
+    ]);
     const bytes = saved({ Riders: two(), More: sheet([[3, 'Cy', 9]]) });
     expect(await outcome(bytes)).toEqual(['sheet:riders?', 'sheet:more?']);
     expect(await outcome(bytes, { sheets: ['Riders'] })).toHaveLength(2);
     expect((await outcome(bytes, { sheets: ['Riders', 'More'] })).at(-1)).toBe('Cy bus=9');
-    expect(await outcome(saved({ AM: two(), PM: two() }))).toEqual(['sheet:am?to_school', 'sheet:pm?from_school']);
+    expect(await outcome(saved({ AM: two(), PM: two() }))).toEqual([
+      'sheet:am?to_school',
+      'sheet:pm?from_school',
+    ]);
   });
 });

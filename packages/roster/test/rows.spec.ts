@@ -8,19 +8,58 @@ describe('a list made for printing', () => {
   it('has its titles, repeated headers, dittos, totals and footers passed over', async () => {
     const page = 'Autumn term\n\nID,Name,Bus,Stop';
     const file = `${page}\n1,Ana,7,Gate\n,,Bus 7 total,1\n${page}\n2,Do,-do-,same\nPrinted by Pat`;
-    expect(await outcome(file)).toEqual(['Ana bus=7 stop=Gate', 'status=total', 'Do bus=7 stop=Gate']);
+    expect(await outcome(file)).toEqual([
+      'Ana bus=7 stop=Gate',
+      'status=total',
+      'Do bus=7 stop=Gate',
+    ]);
   });
 
   it.each([
-    [list('1,Ana,7,', 'Waiting list', '2,Ben,7,'), 'label:waiting list?', 'skip', ['Ana bus=7', 'Ben status=left out']],
+    [
+      list('1,Ana,7,', 'Waiting list', '2,Ben,7,'),
+      'label:waiting list?',
+      'skip',
+      ['Ana bus=7', 'Ben status=left out'],
+    ],
     ['Bus 4\nID,Name,Class\n1,Ana,3', 'label:bus 4?bus', 'bus', ['Ana class=3 bus=Bus 4']],
-    [list('1,Ana,7,Gate', '2,Ben,,Pond'), 'empty:bus?', 'above', ['Ana bus=7 stop=Gate', 'Ben stop=Pond bus=7']],
-    [list('1,Ana,7,Gate', '2,Ben,7,', '3,Cy,7,', '4,Di,8,'), 'empty:stop?', 'above', ['Ana bus=7 stop=Gate', 'Ben bus=7 stop=Gate', 'Cy bus=7 stop=Gate', 'Di bus=8']],
-    ['ID,Name,Morning,,Afternoon\n,,Bus,Stop,Bus\n1,Ana,7,Gate,8', 'header-rows?2', '2', ['Ana stop=Gate pm_bus=8 am_bus=7']],
+    [
+      list('1,Ana,7,Gate', '2,Ben,,Pond'),
+      'empty:bus?',
+      'above',
+      ['Ana bus=7 stop=Gate', 'Ben stop=Pond bus=7'],
+    ],
+    [
+      list('1,Ana,7,Gate', '2,Ben,7,', '3,Cy,7,', '4,Di,8,'),
+      'empty:stop?',
+      'above',
+      ['Ana bus=7 stop=Gate', 'Ben bus=7 stop=Gate', 'Cy bus=7 stop=Gate', 'Di bus=8'],
+    ],
+    [
+      'ID,Name,Morning,,Afternoon\n,,Bus,Stop,Bus\n1,Ana,7,Gate,8',
+      'header-rows?2',
+      '2',
+      ['Ana stop=Gate pm_bus=8 am_bus=7'],
+    ],
     ['ID,Name,Bus,Status\n1,Ana,7,0', 'value:status:0?', 'no', ['Ana status=inactive']],
-    ['ID,Name,Bus,Travel Mode\n1,Ana,7,Walk\n2,Ben,,Car', 'value:travelmode:walk?', 'yes', ['Ana bus=7', 'Ben']],
-    ['ID,Name,Bus,Direction\n1,Ana,7,Ida', 'direction:direction:ida?', 'to_school', ['Ana bus=7 direction=to_school']],
-    [list('1,Ana,7,Gate', '2,Ben,Room 12,Gate'), 'bus:ROOM12?', 'none', ['Ana bus=7 stop=Gate', 'Ben bus=none stop=Gate']],
+    [
+      'ID,Name,Bus,Travel Mode\n1,Ana,7,Walk\n2,Ben,,Car',
+      'value:travelmode:walk?',
+      'yes',
+      ['Ana bus=7', 'Ben'],
+    ],
+    [
+      'ID,Name,Bus,Direction\n1,Ana,7,Ida',
+      'direction:direction:ida?',
+      'to_school',
+      ['Ana bus=7 direction=to_school'],
+    ],
+    [
+      list('1,Ana,7,Gate', '2,Ben,Room 12,Gate'),
+      'bus:ROOM12?',
+      'none',
+      ['Ana bus=7 stop=Gate', 'Ben bus=none stop=Gate'],
+    ],
     [list('1,Ana,R12,'), 'bus:R12?bus', 'bus', ['Ana bus=R12']],
   ])('%j asks %s', async (file, question, answer, rows) => {
     expect(await outcome(file)).toEqual([question]);
@@ -43,9 +82,9 @@ describe('a list made for printing', () => {
     ['1,Ana,7/8,\n2,Ben,7,', 'two buses'],
     ['1,Paz, Ana,7,Gate', '5 cells under a header of 4'],
     ['"1,Ana,7,Gate"', 'in one cell'],
-    ['Name,ID,Stop,Bus\nAna,1,Gate,7', 'a second header'],
+    ['2,Ben,7,\nName,ID,Stop,Bus\nAna,1,Gate,7', 'a second header'],
   ])('is refused for %j', async (lines, message) => {
-    expect(await outcome(list(lines))).toEqual([expect.stringMatching(`^2: .*${message}`)]);
+    expect(await outcome(list(lines))).toEqual([expect.stringMatching(`^[23]: .*${message}`)]);
   });
 });
 
@@ -74,7 +113,9 @@ describe('days and dates', () => {
   it('ask about each unknown word once', async () => {
     expect(await dated('days', ['Seg a Sex', 'Sex'])).toEqual(['day:seg?', 'day:a?', 'day:sex?']);
     const answers = { 'day:seg': 'mon', 'day:a': 'through', 'day:sex': 'fri' };
-    expect(await dated('days', ['Seg a Sex'], answers)).toEqual(['Ana bus=7 days=mon,tue,wed,thu,fri']);
+    expect(await dated('days', ['Seg a Sex'], answers)).toEqual([
+      'Ana bus=7 days=mon,tue,wed,thu,fri',
+    ]);
   });
 
   it.each([

@@ -25,7 +25,9 @@ export function outcomeOf(result: FileResult): string[] {
   }
   return result.roster.rows.map(({ line: _line, sheet: _sheet, ...cells }) =>
     Object.entries(cells)
-      .flatMap(([field, text]) => (!text || field === 'student_id' ? [] : field === 'name' ? text : `${field}=${text}`))
+      .flatMap(([field, text]) =>
+        !text || field === 'student_id' ? [] : field === 'name' ? text : `${field}=${text}`,
+      )
       .join(' '),
   );
 }

@@ -47,7 +47,7 @@ function optionsFor({ id, choices, suggestion, heading }: Question): string {
 /** What is printed where nobody is there to be asked. */
 export function describeQuestions(questions: readonly Question[]): string[] {
   return [
-    `Nothing was imported: the file raises ${counted(questions.length, 'question')}. The school's answers are remembered.`,
+    `Nothing was imported: the file raises ${counted(questions.length, 'question')}. Each is asked only once.`,
     ...questions
       .slice(0, LISTED)
       .flatMap((question) => ['', ...describe(question), `  ${optionsFor(question)}`]),

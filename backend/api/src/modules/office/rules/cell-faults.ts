@@ -1,4 +1,10 @@
-import { isAsMorning, isDitto, readDays, readDirection } from '@school-transport/roster';
+import {
+  isAsMorning,
+  isDitto,
+  isFormulaError,
+  readDays,
+  readDirection,
+} from '@school-transport/roster';
 import {
   daySchema,
   MAX_CAPACITY,
@@ -8,13 +14,12 @@ import {
   type RosterField,
   type RosterProblem,
 } from '@school-transport/types';
-import { ROUNDED } from './cells';
 
 export type Fault = [message: string, cause?: RosterProblem['cause']];
 type Rule = (text: string) => Fault | false;
 
 const UNREADABLE = /[\p{Cc}\p{Cs}]/u;
-const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
+const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const FULL_DATE = new RegExp(`^\\d\\d?-${MONTH}-\\d{4}( \\d\\d?:\\d\\d)?$`);
 const SHORT_DATE = new RegExp(
@@ -129,7 +134,7 @@ export function faultIn(field: RosterField, text: string): Fault | false {
     return ['A letter here was lost, by being read in the wrong encoding.', 'wrong_encoding'];
   }
   if (UNREADABLE.test(text)) return ['This holds a control character.'];
-  if (FORMULA_ERROR.test(text)) return [`"${text}" is a spreadsheet error, not a value.`];
+  if (isFormulaError(text)) return [`"${text}" is a spreadsheet error, not a value.`];
   for (const rule of rules) {
     const fault = rule(text);
     if (fault) return fault;

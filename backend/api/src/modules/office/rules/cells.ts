@@ -11,8 +11,6 @@ import { MAX_CELL_LENGTH, type RosterField } from '@school-transport/types';
 /** A row in its one clean spelling. */
 export type CleanRow = Record<RosterField, string>;
 
-export const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
-
 /** As the stop home, these name none: "School" is where the morning's ride drops the child. */
 const NO_OTHER_STOP = ['y', 'yes', 'school'];
 const ANYONE = ['y', 'yes', 'true', '1', 'x', 'any', 'anyone', 'adult', 'anadult', 'anyadult'];
@@ -27,8 +25,8 @@ export function stopHome(text: string): string {
   return isAsMorning(text) || NO_OTHER_STOP.includes(keyOf(text)) ? '' : optional(text);
 }
 
-function count(text: string): string {
-  return ROUNDED.test(text) && Number(text) < 1e6 ? `${Number(text)}` : optional(bareNumber(text));
+function bare(text: string): string {
+  return optional(bareNumber(text));
 }
 
 /** Who must meet a child, as it is stored: null is nobody, and no names is any adult. */
@@ -46,12 +44,12 @@ export function metByText(names: readonly string[] | null): string {
 }
 
 const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
-  student_id: (text) => optional(bareNumber(text)),
+  student_id: bare,
   class: (text) => (text.startsWith("'") || text.startsWith('="') ? bareNumber(text) : text),
-  capacity: count,
-  stop_order: count,
+  capacity: bare,
+  stop_order: bare,
   pm_stop: stopHome,
-  pm_stop_order: count,
+  pm_stop_order: bare,
   run: optional,
   start_date: optional,
   end_date: optional,

@@ -41,6 +41,8 @@ describe('a roster', () => {
     { name: 'A\ud800' },
     { name: 'x'.repeat(201) },
     { bus: '#N/A' },
+    { medical_note: '#N/A' },
+    { pm_stop: '#N/A' },
     { class: '03-Apr' },
     { class: '1:00 AM' },
     { student_id: '1.23457E+11' },
@@ -185,7 +187,7 @@ describe('a roster', () => {
 
 describe('a bus', () => {
   it.each([
-    ['7', ['Bus 7', '7', '7.0', '07', 'BUS NO. 7', '#7', 'bus7', '７', 7]],
+    ['7', ['Bus 7', '7', '7.0', '07', 'BUS NO. 7', '#7', 'bus7', '７', '7E+00', 7]],
     ['12A', ['12a', '12A', '12 A', 'Bus 12-a']],
     ['North', ['Bus North', 'north']],
   ])('is %s however it is written', (number, spellings) => {

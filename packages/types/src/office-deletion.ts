@@ -49,6 +49,8 @@ export const purgeReportSchema = deletionSchema.extend({
   formerChildren: z.int(),
   /** From before the date, and kept. */
   runningTrips: z.int(),
+  /** The days that are kept because they have an open flag. */
+  flaggedDays: z.array(daySchema),
   /** Only a part was deleted in the time that one request has. Send it again. */
   unfinished: z.boolean(),
 });

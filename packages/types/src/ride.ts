@@ -75,6 +75,8 @@ export const pastRideSchema = rideSchema.extend({
       at: instantSchema.nullable(),
       /** The driver's name, if one was given. */
       by: z.string().nullable(),
+      /** Who met the child at a drop. */
+      metBy: z.string().optional(),
       /** `undone` is a driver's doing, and `set_aside` a transporter's. */
       fate: z.enum(['stands', 'undone', 'set_aside']),
       /** A transporter made it, or counted it. */

@@ -75,6 +75,12 @@ export async function playableSchool(backend: Backend, prefix: string) {
   let made = 0;
   const newId = () => `${prefix}-0000-4000-8000-${String(++made).padStart(12, '0')}`;
 
+  /** From then the server holds back a change of roster, which the fake's seeder does not. */
+  async function isHomeTime() {
+    const { running, ended } = (await api.today.read(school.id)).buses.from_school;
+    return running.length + ended.length > 0;
+  }
+
   async function play({ kind, a, b, c }: Step): Promise<unknown> {
     const bus = pick(buses, a)!;
     const { line, trip = '' } = bus;
@@ -112,11 +118,12 @@ export async function playableSchool(backend: Backend, prefix: string) {
       resume: () => line.resumeTrip(trip),
       wait: () => undefined,
       async move() {
-        if (!child.busId || child.busId === bus.id) return;
+        if (!child.busId || child.busId === bus.id || (await isHomeTime())) return;
         await backend.moveChild(child.id, child.busId, bus.id);
         child.busId = bus.id;
       },
       async remove() {
+        if (await isHomeTime()) return;
         if (child.busId) await backend.removeChild(child.id, child.busId);
         child.busId = '';
       },

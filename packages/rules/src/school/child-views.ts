@@ -80,12 +80,13 @@ export function foundChildren(
 }
 
 function recordView(record: RecordFacts): PastRide['records'][number] {
-  const { id, kind, untimed, markedAt, markedBy, undone, setAsideBy, correctionId } = record;
+  const { id, kind, untimed, markedAt, markedBy, undone, setAsideBy, correctionId, metBy } = record;
   return {
     id,
     kind,
     at: untimed ? null : markedAt,
     by: markedBy ?? null,
+    metBy,
     fate: setAsideBy ? 'set_aside' : undone ? 'undone' : 'stands',
     corrected: correctionId !== undefined,
   };

@@ -67,7 +67,7 @@ export async function erase(options: DeletionOptions & { student: string }): Pro
 export async function purge(options: DeletionOptions & { before: string }): Promise<void> {
   const { school, before, yes: confirm } = options;
   const purged = await connect(options).purge(school, { before, confirm });
-  const { trips, formerChildren, runningTrips } = purged;
+  const { trips, formerChildren, runningTrips, flaggedDays } = purged;
   report(
     options,
     purged,
@@ -76,5 +76,6 @@ export async function purge(options: DeletionOptions & { before: string }): Prom
       `${counted(formerChildren, 'child', 'children')} no longer on the roster or any later trip`,
     ],
     runningTrips > 0 ? [`Kept, since still running: ${counted(runningTrips, 'trip')}.`] : [],
+    flaggedDays.length > 0 ? [`Kept until their flags are answered: ${flaggedDays.join(', ')}.`] : [],
   );
 }

@@ -4,6 +4,7 @@ import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { schoolClock } from '../../../common/school-clock';
 import { Database } from '../../../infra/database/database';
+import { Evaluator } from '../../flags/evaluator';
 import { deleteOldSchedules } from '../../rides/plans.repository';
 import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
@@ -18,6 +19,7 @@ const WORK_PER_REQUEST_MS = 20_000;
 
 interface Survey {
   report: Omit<PurgeReport, 'deleted' | 'unfinished'>;
+  cut: stored.Cut;
   /** The buses with trips to delete. */
   busIds: string[];
   childIds: string[];
@@ -31,6 +33,7 @@ export class PurgeService {
     private readonly database: Database,
     private readonly boards: BoardChanges,
     private readonly mentions: MentionsService,
+    private readonly evaluator: Evaluator,
     private readonly clock: Clock,
   ) {}
 
@@ -40,22 +43,25 @@ export class PurgeService {
       const cause = `${before} is in the future. The first day to keep can be ${today} at the latest.`;
       throw new ApiError('invalid_request', cause);
     }
+    await this.evaluator.evaluate(school.id);
     const survey = await this.survey(school.id, before);
     const deleted =
-      confirm && (await this.database.forgetting(() => this.delete(school, before, survey)));
+      confirm && (await this.database.forgetting(() => this.delete(school, survey)));
     return { deleted, unfinished: confirm && !deleted, ...survey.report };
   }
 
   private async survey(schoolId: string, before: string): Promise<Survey> {
     const { database } = this;
     const former = await stored.formerChildren(database, schoolId);
-    const corrections = await stored.correctionsOf(database, schoolId, before);
+    const flagged = await stored.stillFlagged(database, schoolId, before);
+    const cut = { before, spared: flagged.days };
+    const corrections = await stored.correctionsOf(database, schoolId, cut);
     const unrecorded = new Set(former.map(({ id }) => id));
-    for (const id of corrections.stillRecorded) unrecorded.delete(id);
+    for (const id of [...corrections.stillRecorded, ...flagged.childIds]) unrecorded.delete(id);
     const sums = { trips: 0, records: 0, runningTrips: 0 };
     const busIds: string[] = [];
     for (const busId of await busIdsOf(database, schoolId)) {
-      for (const history of await stored.historyOf(database, busId, before, [...unrecorded])) {
+      for (const history of await stored.historyOf(database, busId, cut, [...unrecorded])) {
         sums.trips += history.trips;
         sums.records += history.records;
         sums.runningTrips += history.runningTrips;
@@ -64,36 +70,37 @@ export class PurgeService {
       }
     }
     const leaving = former.filter(({ id }) => unrecorded.has(id));
-    const scope = { schoolId, since: before, leaving: [...unrecorded] };
+    const scope = { schoolId, since: cut.spared[0] ?? before, leaving: [...unrecorded] };
     const { certain: texts } = await this.mentions.find(
       scope,
       leaving.map(({ name }) => name),
     );
-    const rest = { corrections: corrections.count, mentions: texts.length };
+    const rest = { corrections: corrections.count, mentions: texts.length, flaggedDays: cut.spared };
     const report = { ...sums, ...rest, formerChildren: leaving.length };
-    return { report, busIds, childIds: [...unrecorded], texts };
+    return { report, cut, busIds, childIds: [...unrecorded], texts };
   }
 
   /** False if it ran out of time with trips left to delete. */
   private async delete(
     { id: schoolId, timezone }: OfficeSchool,
-    before: string,
     survey: Survey,
   ): Promise<boolean> {
     const { boards, clock } = this;
+    const { cut } = survey;
+    const since = cut.spared[0] ?? cut.before;
     const deadline = clock.now() + WORK_PER_REQUEST_MS;
     for (const busId of survey.busIds) {
       let deleted: number;
       do {
         if (clock.now() > deadline) return false;
         deleted = await boards.change(schoolId, [busId], (tx) =>
-          stored.deleteOldTrips(tx, busId, before, TRIPS_PER_STEP),
+          stored.deleteOldTrips(tx, busId, cut, TRIPS_PER_STEP),
         );
       } while (deleted === TRIPS_PER_STEP);
     }
-    await deleteOldSchedules(this.database, { schoolId, timezone }, before);
-    await stored.deleteTriplessCorrections(this.database, schoolId, before);
-    await this.mentions.reword({ schoolId, since: before, leaving: survey.childIds }, survey.texts);
+    await deleteOldSchedules(this.database, { schoolId, timezone }, since);
+    await stored.deleteTripless(this.database, schoolId, cut);
+    await this.mentions.reword({ schoolId, since, leaving: survey.childIds }, survey.texts);
     for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {
       await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
     }

@@ -30,7 +30,7 @@ export type NewSchool = z.infer<typeof newSchoolSchema>;
 
 const MOST_ESCALATION_EMAILS = 10;
 
-export const schoolEditSchema = newSchoolSchema
+const schoolSettingsSchema = newSchoolSchema
   .omit({ code: true })
   .extend({
     /** What a driver's menu offers to call. */
@@ -41,6 +41,11 @@ export const schoolEditSchema = newSchoolSchema
       .max(MOST_ESCALATION_EMAILS, `Give at most ${MOST_ESCALATION_EMAILS} addresses.`),
   })
   .partial();
+
+export const schoolEditSchema = schoolSettingsSchema.extend({
+  /** The settings as they were read. The edit is refused if one that it sets has changed since. */
+  was: z.partialRecord(schoolSettingsSchema.keyof(), z.unknown()).optional(),
+});
 export type SchoolEdit = z.infer<typeof schoolEditSchema>;
 
 export const officeSchoolSchema = schoolSchema.extend({

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { NewSchool, OfficeSchool, SchoolEdit } from '@school-transport/types';
+import { isEqual } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
@@ -36,11 +37,17 @@ export class OfficeSchoolsService {
     return ids;
   }
 
-  async edit(wanted: string, edit: SchoolEdit): Promise<OfficeSchool> {
+  async edit(wanted: string, { was, ...edit }: SchoolEdit): Promise<OfficeSchool> {
     const found = await this.byCode(wanted);
     const { school, busIds } = await this.database.holding('school', found.id, async (tx) => {
       // Read again under the lock, so that another clerk's change to another field stays.
-      const school = { ...found, ...(await stored.findSchool(tx, found.code)), ...edit };
+      const present = (await stored.findSchool(tx, found.code)) ?? found;
+      const isOutdated = (field: keyof typeof edit): boolean =>
+        ![was?.[field], edit[field]].some((value) => isEqual(value, present[field]));
+      if (was && (Object.keys(edit) as (keyof typeof edit)[]).some(isOutdated)) {
+        throw new ApiError('changed_meanwhile');
+      }
+      const school = { ...present, ...edit };
       await stored.updateSchool(tx, school);
       // Every board names its school and tells its time.
       const ids = await stored.busIdsOf(tx, school.id);

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { API_PREFIX, schoolListSchema } from '@school-transport/types';
+import { API_PREFIX, OFFICE_PAGE_PATH, schoolListSchema } from '@school-transport/types';
 import { Command } from 'commander';
 import { execa } from 'execa';
 import { bundleDependencies, dependencies, name, version } from '../package.json';
@@ -49,14 +49,14 @@ async function fetchOk(url: string): Promise<Response> {
   return response;
 }
 
-async function checkWebApp(url: string): Promise<void> {
-  const script = /<script [^>]*src="([^"]+)"/.exec(await (await fetchOk(url)).text())?.[1];
+async function checkWebApp(url: string, base = ''): Promise<void> {
+  const script = /<script [^>]*src="([^"]+)"/.exec(await (await fetchOk(url + base)).text())?.[1];
   assert.ok(script, 'The web app has no script.');
   const code = await (await fetchOk(url + script)).text();
-  const assets = code.match(/(?<=["`])\/assets\/[^"`]+\.\w+(?=["`])/g);
+  const assets = code.match(/(?<=["`])(\/office)?\/assets\/[^"`]+\.\w+(?=["`])/g);
   assert.ok(assets, 'The web app names no assets.');
   for (const asset of assets) await (await fetchOk(url + asset)).arrayBuffer();
-  const notices = await (await fetchOk(`${url}/notices.txt`)).text();
+  const notices = await (await fetchOk(`${url}${base}/notices.txt`)).text();
   assert.match(notices, /## react-dom[^]*SIL Open Font License/);
 }
 
@@ -66,9 +66,12 @@ async function checkCommand(command: string, ready: RegExp, sampleSchools: numbe
   try {
     const [url] = await printed(program, ready);
     await checkWebApp(url);
+    await checkWebApp(url, OFFICE_PAGE_PATH);
     const search = await fetchOk(`${url}${API_PREFIX}/schools?q=greenfield`);
     assert.equal(schoolListSchema.parse(await search.json()).length, sampleSchools);
-    console.log(`The installed "${name} ${command}" serves the API and the web app.`);
+    console.log(
+      `The installed "${name} ${command}" serves the API, the web app and the office's page.`,
+    );
   } finally {
     program.kill();
     await program;

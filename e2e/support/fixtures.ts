@@ -1,5 +1,6 @@
 import { expect, inject, test as plainTest } from 'vitest';
 import { findChromium, NO_CHROMIUM } from './chromium';
+import { Desk, type DeskOptions } from './desk';
 import { HandsetRack } from './handset';
 import { InstalledPhone } from './installed-phone';
 import { Phone, type PhoneOptions } from './phone';
@@ -15,7 +16,9 @@ interface Fixtures {
   openPhone(options?: PhoneOptions & { server?: { url: string } }): Promise<Phone>;
   /** The same with a service worker, in a browser of its own that can be killed. */
   installPhone(server: { url: string }): Promise<InstalledPhone>;
-  /** All that the test has opened. */
+  /** A desk browser at this address of the office's page. */
+  openDesk(address: string, options?: DeskOptions): Promise<Desk>;
+  /** All the phones that the test has opened. */
   phones: Phone[];
 }
 
@@ -52,6 +55,25 @@ export const test = plainTest.extend<Fixtures>({
       phones.push(phone);
       return phone;
     }),
+
+  openDesk: async ({ handsets, skip, task }, use) => {
+    skip(!findChromium(), NO_CHROMIUM);
+    const { browser, release } = await handsets.lend(false);
+    const desks: Desk[] = [];
+    await use(async (address, options) => {
+      const desk = await Desk.open(browser, address, options);
+      desks.push(desk);
+      return desk;
+    });
+
+    if (task.result?.state === 'fail') {
+      await Promise.allSettled(
+        desks.map((desk, n) => desk.screenshot(`failed/${task.id}-desk-${n}`)),
+      );
+    }
+    await Promise.all(desks.map(({ page }) => page.context().close())).finally(release);
+    expect(desks.flatMap((desk) => desk.faults)).toEqual([]);
+  },
 
   phones: async ({ skip, task }, use) => {
     skip(!findChromium(), NO_CHROMIUM);

@@ -1,10 +1,14 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { Mutex } from 'es-toolkit';
 import { glob } from 'tinyglobby';
 import { build, mergeConfig, type InlineConfig } from 'vite';
 import reactNativeWeb from 'vite-plugin-react-native-web';
 import { completeNotices, NOTICES } from './notices';
+
+/** Each build sets NODE_ENV for the whole process. */
+const oneAtATime = new Mutex();
 
 /**
  * Bundles a React Native app for the browser, from the `index.html` in `root`. Metro would keep
@@ -15,6 +19,7 @@ export async function bundleForBrowser(
   outDir: string,
   more: InlineConfig = {},
 ): Promise<void> {
+  await oneAtATime.acquire();
   // Vite follows this, and a test runner sets it to "test".
   const { NODE_ENV } = process.env;
   process.env.NODE_ENV = 'production';
@@ -46,6 +51,7 @@ export async function bundleForBrowser(
   } finally {
     if (NODE_ENV) process.env.NODE_ENV = NODE_ENV;
     else delete process.env.NODE_ENV;
+    oneAtATime.release();
   }
 }
 

@@ -1,8 +1,9 @@
+import { office } from './office';
 import { buildPart } from './part';
 import { server } from './server';
 import { web } from './web';
 
-const PARTS = { server, web };
+const PARTS = { server, web, office };
 
 export type PartName = keyof typeof PARTS;
 export const PART_NAMES = Object.keys(PARTS) as PartName[];

@@ -1,13 +1,14 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { API_PREFIX } from '@school-transport/types';
+import { API_PREFIX, OFFICE_PAGE_PATH } from '@school-transport/types';
 import { AppModule } from './app.module';
 import { AccessGuard } from './common/access/access.guard';
 import { Clock } from './common/clock';
 import type { Foundation } from './common/common.module';
 import { log, nestLogger } from './common/log';
 import { Secrets } from './common/secrets';
+import { OFFICE_DIR } from './config/paths';
 import { forgetServerUrl, recordServerUrl } from './config/server-url';
 import type { Settings } from './config/settings';
 import { createAdapter } from './http/adapter';
@@ -45,6 +46,7 @@ async function createApp(foundation: Foundation): Promise<NestFastifyApplication
   setApiHeaders(fastify);
   allowLargeBodies(fastify, app.get(AccessGuard));
   await serveWebApp(fastify, settings.webDir);
+  await serveWebApp(fastify, OFFICE_DIR, OFFICE_PAGE_PATH);
   await compressLists(fastify);
   return app;
 }

@@ -34,6 +34,7 @@ const PARTS = [
   },
   { folder: 'packages/fake-api', workspace: ['types', 'rules'] },
   { folder: 'backend/api', workspace: ['types', 'rules', 'cards', 'roster'] },
+  { folder: 'apps/office', workspace: ['types', 'rules', 'roster', 'cards', 'ui', 'api-client'] },
   { folder: 'apps/mobile', workspace: ['types', 'rules', 'ui', 'api-client'] },
 ];
 

@@ -31,7 +31,7 @@ export default [
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['apps/mobile/**', 'packages/{ui,api-client}/**'],
+    files: ['apps/**', 'packages/{ui,api-client}/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },

@@ -35,13 +35,20 @@ function cachingOf(path: string): string {
   return basename(dirname(path)) === 'assets' ? 'public, max-age=31536000, immutable' : 'no-cache';
 }
 
-/** Serves the app's browser build. Only the files that are there at start get a route. */
-export async function serveWebApp(fastify: FastifyInstance, folder: string): Promise<void> {
+/** Serves a browser build. Only the files that are there at start get a route. */
+export async function serveWebApp(
+  fastify: FastifyInstance,
+  folder: string,
+  prefix = '/',
+): Promise<void> {
   if (!existsSync(folder)) return;
   await fastify.register(async (site) => {
     await site.register(fastifyHelmet, SECURITY_HEADERS);
     await site.register(fastifyStatic, {
       root: folder,
+      prefix,
+      // From /office to /office/.
+      redirect: prefix !== '/',
       wildcard: false,
       preCompressed: true,
       cacheControl: false,

@@ -1,0 +1,22 @@
+import { Notice, SkeletonList } from '@school-transport/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { messageOf } from '../services/api';
+import { common } from '../strings/common';
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data once it has come. What cannot be read again stays, under a warning. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactElement {
+  const { data, error, refetch } = query;
+  const retry = { label: common.tryAgain, onPress: () => void refetch() };
+  return (
+    <>
+      {error ? <Notice tone="danger" message={messageOf(error)} action={retry} /> : null}
+      {data !== undefined && children(data)}
+      {data === undefined && !error && <SkeletonList label={common.loading} rows={3} />}
+    </>
+  );
+}

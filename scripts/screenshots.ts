@@ -8,13 +8,14 @@ import { TripBoard } from '../e2e/support/trip-board';
 import { ensureBuilt } from './build/parts';
 import { ROOT } from './lib/paths';
 import { makeScratch, removeFolder } from './lib/scratch';
+import { atDesk } from './screenshots/office';
 import { SchoolDay } from './screenshots/school-day';
 
 await ensureBuilt();
 const folder = await makeScratch('screenshots');
 const day = await SchoolDay.open(folder);
 
-async function save({ page }: Phone, name: string): Promise<void> {
+async function save({ page }: Pick<Phone, 'page'>, name: string): Promise<void> {
   const path = join(ROOT, 'docs/images', `${name}.png`);
   await page.waitForLoadState('networkidle');
   await page.screenshot({ path, animations: 'disabled' });
@@ -93,6 +94,7 @@ try {
   const bus7 = await day.driver('7');
   await morning(bus7);
   await afternoon(bus7);
+  await atDesk(day.tour, (desk) => save(desk, 'office'));
 } finally {
   await day.close();
   await removeFolder(folder);

@@ -39,7 +39,13 @@ const deletionSchema = z.object({
 
 /** `trips` are those that the child is taken off. */
 export const erasureSchema = deletionSchema.extend({
-  child: z.object({ studentId: z.string(), name: z.string(), onRoster: z.boolean() }),
+  child: z.object({
+    studentId: z.string(),
+    name: z.string(),
+    onRoster: z.boolean(),
+    /** They have an open flag, which goes with them: nobody will be looking for them. */
+    flagged: z.boolean(),
+  }),
   possibleMentions: z.array(mentionSchema),
 });
 export type Erasure = z.infer<typeof erasureSchema>;

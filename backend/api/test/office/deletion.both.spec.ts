@@ -148,7 +148,7 @@ describe('erasing a child', () => {
   });
 
   it('lists where part of the name remains, for a clerk to clear or leave', async () => {
-    const note = { driver_note: 'Sits with Ottoline. EpiPen' };
+    const note = { driver_note: 'Sits with Ottoline. EpiPen', met_by: 'Ottoline Frey; Gran' };
     const school = await schoolWith(api, [child(1, { name: 'Ottoline Frey' }), child(2, note)]);
     const phone = await school.phoneOn('7');
     await phone.start();
@@ -166,6 +166,7 @@ describe('erasing a child', () => {
       "a guest's name: ottoline",
       "another child's note: Sits with Ottoline. EpiPen",
       'feedback: Mr Frey was rude.',
+      'who meets another child: Ottoline Frey',
     ]);
     const clear = possibleMentions.filter(({ place }) => place !== 'feedback').map(({ id }) => id);
     const { mentions } = await school.office.mentions(school.code, {

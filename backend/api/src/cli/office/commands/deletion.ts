@@ -27,6 +27,9 @@ function report(options: OfficeOptions, reply: Deletion, items: string[], notes:
   if (!deleted) throw new Error('Nothing was deleted. To delete it, add --yes.');
 }
 
+const FLAGGED =
+  'WARNING: this child has an open flag. Once it is erased, nobody is looking for them.';
+
 function mentionLines(found: Mention[]): string[] {
   if (found.length === 0) return [];
   return [
@@ -56,6 +59,7 @@ export async function erase(options: DeletionOptions & { student: string }): Pro
     erasure,
     [`${child.studentId} ${child.name}, and their place on ${counted(trips, 'trip')}`],
     [
+      ...(child.flagged ? [FLAGGED] : []),
       ...mentionLines(erasure.possibleMentions),
       ...(child.onRoster
         ? ['Take them out of your roster file too, or the next import adds them again.']

@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { Erase, Erasure } from '@school-transport/types';
+import { and, eq, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
+import { flags } from '../../../infra/database/schema';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
 import * as stored from './erase.repository';
@@ -54,9 +56,11 @@ export class EraseService {
     await refuseIfRunning(database, [...traces.keys()], child.id, all);
     const own = all.filter(({ isChild }) => isChild);
     const riders = [...new Map(own.map((trace) => [trace.tripId + trace.riderId, trace])).values()];
+    const isOpen = and(eq(flags.childId, child.id), isNull(flags.closedAt));
+    const flagged = (await database.db.$count(flags, isOpen)) > 0;
     const erasure = {
       deleted: confirm,
-      child: { studentId, name: child.name, onRoster: child.active },
+      child: { studentId, name: child.name, onRoster: child.active, flagged },
       trips: new Set(own.map(({ tripId }) => tripId)).size,
       records: await stored.countRecords(database, riders),
       corrections: await stored.countCorrections(database, schoolId, child.id),

@@ -1,5 +1,6 @@
 import { and, eq, gte, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import { uniq } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
 import * as tables from '../../../infra/database/schema';
 
@@ -90,7 +91,18 @@ const ofBuses: TypedColumn['rows'] = ({ schoolId }) => eq(buses.schoolId, school
 
 const ofAnswers: TypedColumn['rows'] = ({ schoolId }) => eq(importAnswers.schoolId, schoolId);
 
+function ofChildren(table: typeof tables.rides | typeof tables.plans): TypedColumn['rows'] {
+  return (scope, busId) =>
+    inArray(
+      table.studentId,
+      query.select({ id: students.id }).from(students).where(ofStudents(scope, busId)),
+    );
+}
+
+const ofHelp: TypedColumn['rows'] = (_, busId) => eq(tables.helpRequests.busId, busId);
+
 const byBus = true;
+const MET = { place: 'who meets another child', namesOthers: true };
 const DRIVER = { place: "a driver's name", byBus, namesOthers: true };
 const STOP = { place: "a stop's name", namesOthers: true };
 const ANSWER = { place: 'an answer about roster files', rows: ofAnswers, isDeleted: true };
@@ -102,12 +114,19 @@ export const TYPED_COLUMNS: readonly TypedColumn[] = [
   { place: 'feedback', column: feedback.text, rows: ofFeedback },
   { place: 'feedback', column: feedback.category, rows: ofFeedback },
   { place: "another child's note", column: students.driverNote, rows: ofStudents },
+  { place: "another child's medical note", column: students.medicalNote, rows: ofStudents },
+  { ...MET, column: students.metBy, rows: ofStudents },
+  { ...MET, column: marks.metBy, rows: ofTrips(marks), byBus },
+  { ...MET, column: actions.metBy, rows: ofTrips(actions), byBus },
   { place: "a guest's name", column: tripRiders.name, rows: ofGuests, byBus },
   { place: "a guest's name", column: actions.guestName, rows: ofTrips(actions), byBus },
   { ...DRIVER, column: trips.driverName, rows: endedTrips },
   { ...DRIVER, column: trips.busCheckedBy, rows: endedTrips },
   { ...DRIVER, column: marks.markedBy, rows: ofTrips(marks) },
   { ...DRIVER, column: actions.markedBy, rows: ofTrips(actions) },
+  { ...DRIVER, column: tables.helpRequests.driverName, rows: ofHelp },
+  { ...STOP, column: tables.rides.stopName, rows: ofChildren(tables.rides) },
+  { ...STOP, column: tables.plans.stopName, rows: ofChildren(tables.plans) },
   { ...STOP, column: tripRiders.stopName, rows: ofTrips(tripRiders), byBus },
   { ...ANSWER, column: importAnswers.question },
   { ...ANSWER, column: importAnswers.answer },
@@ -126,7 +145,7 @@ export async function textsIn(
     .selectDistinct({ text: column })
     .from(column.table)
     .where(and(rows(scope, busId), isNotNull(column)));
-  return found.map(({ text }) => String(text));
+  return uniq(found.flatMap(({ text }) => text as string | string[]));
 }
 
 export async function replaceText(
@@ -135,14 +154,14 @@ export async function replaceText(
   scope: TextScope,
   { busId, text, reworded }: { busId: string; text: string; reworded: string },
 ): Promise<void> {
-  const where = and(rows(scope, busId), eq(column, text));
-  if (isDeleted) await db.delete(column.table).where(where);
+  const [holds, value] =
+    column.dataType === 'array'
+      ? [sql`${text} = any(${column})`, sql`array_replace(${column}, ${text}, ${reworded})`]
+      : [eq(column, text), reworded];
+  const where = and(rows(scope, busId), holds);
   // The schema's columns are named by their keys.
-  else
-    await db
-      .update(column.table)
-      .set({ [column.name]: reworded })
-      .where(where);
+  const change = { [column.name]: value };
+  await (isDeleted ? db.delete(column.table) : db.update(column.table).set(change)).where(where);
 }
 
 export async function deleteNotesOn(

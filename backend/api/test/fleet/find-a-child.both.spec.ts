@@ -85,22 +85,22 @@ describe('Find a child', () => {
 
   it('gives the last standing mark, with its own time and the bus it was made on', async () => {
     const { school, bus, child, found } = await childOnBus();
-    const monday = await runTrip(api, bus.id, 'to_school');
+    const monday = await runTrip(api, bus.id, 'from_school');
     await monday.mark(child);
+    await monday.mark(child, 'dropped');
     await monday.end();
     api.clock.advance(22 * DAY_MS);
     const newBus = await api.seed.bus(school.id, 0, { number: '8' });
     await editChild(api, child, { busId: newBus.id });
     const weeksLater = await runTrip(api, newBus.id, 'from_school');
     await weeksLater.undo(await weeksLater.mark(child));
-    await weeksLater.mark(child, 'dropped');
 
     expect(await found()).toMatchObject({
       bus: { number: '8' },
-      ride: { boardedAt: MONDAY_MORNING, direction: 'to_school', busNumber: '7' },
+      ride: { boardedAt: MONDAY_MORNING, status: 'dropped', busNumber: '7' },
     });
     await weeksLater.mark(child);
-    expect((await found()).ride).toMatchObject({ direction: 'from_school', busNumber: '8' });
+    expect((await found()).ride).toMatchObject({ status: 'on_bus', busNumber: '8' });
   });
 
   it("puts a drop after its boarding, even if the phone's clock was set back", async () => {

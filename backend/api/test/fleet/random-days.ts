@@ -70,7 +70,7 @@ export async function playableSchool(backend: Backend, prefix: string) {
     labels.set(bus.id, `bus ${bus.number}`);
     bus.childIds.forEach((id, seat) => labels.set(id, names[seat]!));
   }
-  const { api } = await world.transporter(school);
+  const { api, keychain } = await world.transporter(school);
   const guests: { guestId: string; tripId: string; busId: string }[] = [];
   let made = 0;
   const newId = () => `${prefix}-0000-4000-8000-${String(++made).padStart(12, '0')}`;
@@ -194,9 +194,8 @@ export async function playableSchool(backend: Backend, prefix: string) {
   }
 
   return {
-    api,
     schoolId: school.id,
-    newId,
+    token: () => keychain.tokens!.accessToken,
     play,
     today: async () => comparable(await api.today.read(school.id)),
     async everythingElse({ a, b }: Step) {

@@ -55,3 +55,22 @@ export async function editChild(
 ) {
   await api.seed.changeRides(child!.id, () => (change.busId ? { busId: change.busId } : null));
 }
+
+/** Answers each open flag, and any that an answer raises. It tells whether that left none. */
+export async function answerEveryFlag(api: TestApi, schoolId: string, token: string) {
+  for (let round = 0; round < 100; round++) {
+    const [flag] = (await api.get(`/schools/${schoolId}/flags`, token).expect(200)).body.flags;
+    if (!flag) return true;
+    const finding =
+      ['confirmed_safe', 'not_running'].find((it) => flag.findings.includes(it)) ??
+      flag.findings[0];
+    await api
+      .post(
+        `/buses/${flag.busId}/resolutions`,
+        { id: randomUUID(), flagId: flag.id, finding },
+        token,
+      )
+      .expect(204);
+  }
+  return false;
+}

@@ -47,12 +47,13 @@ const LATELY = statement<CorrectionLine>(
     ) latest
     cross join lateral (
       select * from corrections where school_id = $1 and id = latest.id
+        and bus_id = coalesce($2, bus_id)
       order by line limit ${MOST_CHILDREN_NAMED}) lines`),
 );
 
 const CHILD_COUNTS = statement<{ id: string; count: number }>(`
   select id, count(distinct rider_id) from corrections
-  where school_id = $1 and id = any($2::uuid[]) group by id`);
+  where school_id = $1 and id = any($2::uuid[]) and bus_id = coalesce($3, bus_id) group by id`);
 
 const STORED = statement('select from corrections where school_id = $1 and id = $2 limit 1');
 
@@ -88,7 +89,7 @@ export async function correctionsLately(
     .filter(({ childCount }) => childCount >= MOST_CHILDREN_NAMED)
     .map(({ id }) => id);
   const counts = keyBy(
-    long.length > 0 ? await tx.run(CHILD_COUNTS, [schoolId, long]) : [],
+    long.length > 0 ? await tx.run(CHILD_COUNTS, [schoolId, long, busId]) : [],
     ({ id }) => id,
   );
   return shown.map((view) => ({ ...view, childCount: counts[view.id]?.count ?? view.childCount }));

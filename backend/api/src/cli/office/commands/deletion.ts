@@ -76,12 +76,14 @@ export async function purge(options: DeletionOptions & { before: string }): Prom
     options,
     purged,
     [
-      `${counted(trips, 'trip')} before ${before}, and any flags on them`,
+      `${counted(trips, 'trip')} before ${before}, and their closed flags`,
       `${counted(formerChildren, 'child', 'children')} no longer on the roster or any later trip`,
     ],
-    runningTrips > 0 ? [`Kept, since still running: ${counted(runningTrips, 'trip')}.`] : [],
-    flaggedDays.length > 0
-      ? [`Kept until their flags are answered: ${flaggedDays.join(', ')}.`]
-      : [],
+    [
+      runningTrips > 0 ? `Kept, since still running: ${counted(runningTrips, 'trip')}.` : [],
+      flaggedDays.length > 0
+        ? `Kept until their flags are answered: ${flaggedDays.join(', ')}.`
+        : [],
+    ].flat(),
   );
 }

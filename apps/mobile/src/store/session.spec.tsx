@@ -48,7 +48,7 @@ describe('a driver', () => {
     world.fake.faults.until('timeout');
     await exit();
     await expectNothingKept();
-    expect(world.callsTo('closeSession')).toHaveLength(1);
+    expect(world.callsTo('endSession')).toHaveLength(1);
     await relaunch();
     await seeWelcome();
     await see('Hillside School');

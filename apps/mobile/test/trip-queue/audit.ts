@@ -1,5 +1,13 @@
-import { currentTrip, hasBoarded, justEndedTrip, schoolDay } from '@school-transport/rules';
-import { isUnsent } from '../../src/services/trip-queue/entry';
+import {
+  claimOf,
+  currentTrip,
+  hasBoarded,
+  justEndedTrip,
+  schoolDay,
+} from '@school-transport/rules';
+import { sumBy } from 'es-toolkit';
+import { isHelp, isUnsent } from '../../src/services/trip-queue/entry';
+import { startInQuestion } from '../../src/services/trip-queue/true-times';
 import { expectAgreement } from './handset';
 
 function check(holds, fault, about?) {
@@ -34,7 +42,27 @@ export class Audit {
   }
 
   noteTap(phone) {
-    this.taps.push({ ...journalOf(phone).all.at(-1), phone: this.phones.indexOf(phone) });
+    const day = schoolDay(Date.now(), 0);
+    this.taps.push({ ...journalOf(phone).all.at(-1), phone: this.phones.indexOf(phone), day });
+  }
+
+  /** The true answer to the phone's question, if it has one. */
+  dayAskedOf(phone) {
+    const question = phone.state.view?.dayQuestion;
+    if (!question) return undefined;
+    const { id } = startInQuestion(journalOf(phone).entries).action;
+    const { day } = this.taps.find(({ action }) => action.id === id);
+    check(question.days.includes(day), 'The true day is not offered.', { day, question });
+    return day;
+  }
+
+  /** Once a phone has been heard, the server knows how many taps it holds. */
+  seeHeldKnown(phone) {
+    if (phone.revoked) return;
+    const held = journalOf(phone).entries.filter((it) => isUnsent(it) && !isHelp(it));
+    const { held: known } = this.bus.phones.get(phone.deviceId);
+    const placed = held.filter((it) => this.tripOf(it) || journalOf(phone).replay.runOf(it.tripId));
+    check(sumBy(known, ({ count }) => count) === placed.length, 'Held taps are not known.', known);
   }
 
   noteRevocation() {
@@ -113,7 +141,12 @@ export class Audit {
     for (const tap of this.taps) {
       const { id } = tap.action;
       if (this.shownAsRefused.has(id) || this.rolledBack.has(id)) continue;
+      if (this.isMadeGood(tap)) continue;
       check(this.tookEffect(tap), 'A tap vanished.', tap);
+      const start = this.tripOf(tap)?.openings.find((opening) => opening.id === id);
+      const isOnItsDay =
+        tap.action.type !== 'start' || !start || start.tappedAt.startsWith(tap.day);
+      check(isOnItsDay, 'A trip is filed under a wrong day.', { tap, start });
       if (!tap.studentId || this.rolledBack.size > 0) continue;
       const lane = [tap.phone, tap.studentId, this.tripOf(tap).trip.id].join();
       const place = log.findIndex(({ action }) => action.id === id);
@@ -129,6 +162,19 @@ export class Audit {
     this.phones.forEach((phone) => this.seeAgreement(phone));
   }
 
+  /** It was refused, and another tap recorded the same, so the driver need not be told. */
+  private isMadeGood(tap) {
+    const { action, studentId } = tap;
+    const wasRefused =
+      this.log.some(({ result }) => result.id === action.id && result.outcome === 'refused') ||
+      this.phones[tap.phone].forbidden.some((body) => body?.includes(action.id));
+    const isSame = (record) =>
+      action.type === 'undo'
+        ? record.id === action.markId && record.undone
+        : record.studentId === studentId && record.kind === claimOf(action).kind;
+    return studentId && wasRefused && this.tripOf(tap)?.marks.some(isSame);
+  }
+
   private tookEffect(tap) {
     const { id, type, busChecked } = tap.action;
     if (tap.studentId) {
@@ -136,10 +182,13 @@ export class Audit {
         ({ action, result }) => action.id === id && result.outcome !== 'refused',
       );
     }
+    if (type === 'help') return this.bus.helpRequests.some((request) => request.id === id);
     const { trip } = this.tripOf(tap) ?? {};
     if (type === 'cancel') return trip?.state === 'void';
     if (type !== 'end') return trip;
-    return trip?.resumedAt ?? (busChecked ? trip?.busCheckedAt : trip?.endedAt);
+    return (
+      trip?.resumedAt ?? (busChecked ? (trip?.busCheckedAt ?? trip?.otherBusChecks) : trip?.endedAt)
+    );
   }
 
   private seeAgreement(phone) {

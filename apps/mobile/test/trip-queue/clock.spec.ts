@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@school-transport/rules';
-import { MORNING, expectAgreement, minute, outcomes, pass, runningTrip } from './handset';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
+import { MORNING, atDepot, expectAgreement, minute, outcomes, pass, runningTrip } from './handset';
 
 describe.each([15, -15])('a phone whose clock is off by %i minutes', (error) => {
   it('records true times, also after a relaunch with no network', async () => {
@@ -86,4 +86,83 @@ it('keeps a trip and its date across midnight', async () => {
   });
   expect(outcomes(record)).toEqual(['applied', 'applied']);
   expectAgreement(phone, record);
+});
+
+describe('a trip that is run with no signal, on the morning after the last contact', () => {
+  const TUESDAY = MORNING + DAY_MS;
+
+  /** Monday's two trips have run, and the phone has been off all night. */
+  async function nextMorning(clockError: number) {
+    const world = await atDepot();
+    const { phone } = world;
+    for (const direction of ['to_school', 'from_school']) {
+      await phone.tap('start', direction);
+      await phone.tap('end', true);
+      await pass(1000);
+    }
+    phone.faults.until('offline');
+    jest.setSystemTime(TUESDAY);
+    await phone.setClockUnseen(clockError);
+    return world;
+  }
+
+  async function runTrip({ phone, children }) {
+    if (phone.board.directionsRun.length > 0) await phone.tap('setToday', '2027-03-02');
+    expect(await phone.tap('start', 'to_school')).toEqual({ outcome: 'queued' });
+    await pass(5 * MINUTE_MS);
+    await phone.relaunch();
+    await phone.mark(children[0]);
+    await phone.tap('end', true);
+  }
+
+  const sleep = async (phone, hours, clockError = phone.clockError) => {
+    jest.setSystemTime(Date.now() + hours * HOUR_MS);
+    await phone.setClockUnseen(clockError);
+  };
+  const stored = ({ trips }) => [trips[2].trip, trips[2].marks[0]];
+
+  it.each([
+    ['24 hours fast', DAY_MS],
+    ['12 hours fast', 12 * HOUR_MS],
+    ['12 hours slow', -12 * HOUR_MS],
+    ['24 hours slow', -DAY_MS],
+    ['reset to 1970', -TUESDAY],
+  ])('is filed with its true times, by a clock that is %s', async (_, error) => {
+    const world = await nextMorning(error);
+    await runTrip(world);
+    await sleep(world.phone, 1);
+    await world.phone.reconnect();
+    expect(stored(world.bus)).toMatchObject([
+      { date: '2027-03-02', startedAt: expect.stringContaining('03-02T07:00'), state: 'completed' },
+      { markedAt: expect.stringContaining('03-02T07:05') },
+    ]);
+  });
+
+  it('is left alone if the clock went wrong only afterwards', async () => {
+    const world = await nextMorning(0);
+    await runTrip(world);
+    await sleep(world.phone, 8, 2 * DAY_MS);
+    await world.phone.reconnect();
+    expect(stored(world.bus)[0].startedAt).toBe('2027-03-02T07:00:00.000Z');
+  });
+
+  it.each([
+    ['was fast, and has been put right', 2 * DAY_MS],
+    ['was reset, and has been put right', -TUESDAY],
+  ])('waits for the driver to give its day, if the clock %s', async (_, error) => {
+    const world = await nextMorning(error);
+    const { phone, bus } = world;
+    await runTrip(world);
+    await sleep(phone, 8, 0);
+    await phone.reconnect();
+    await phone.relaunch();
+    expect(phone.view.dayQuestion).toEqual({
+      direction: 'to_school',
+      days: ['2027-03-01', '2027-03-02'],
+    });
+    expect(bus.trips).toHaveLength(2);
+    expect(bus.phones.get(phone.deviceId).held).toMatchObject([{ count: 3 }]);
+    await phone.tap('answerDay', '2027-03-02');
+    expect(stored(bus)[0]).toMatchObject({ date: '2027-03-02', state: 'completed' });
+  });
 });

@@ -1,4 +1,4 @@
-import { createApi } from '@school-transport/api-client';
+import { createApi, REQUEST_TIMEOUT_MS } from '@school-transport/api-client';
 import { createFakeApi } from '@school-transport/fake-api';
 import { childStates } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
@@ -25,10 +25,14 @@ export class Handset {
   clockError = 0;
   /** How long the steady clock has stood still. */
   slept = 0;
+  /** How fast taps go up. */
+  bytesPerSecond = Infinity;
   repliesDue = 0;
-  private readonly deviceId = randomUUID();
+  /** The bodies of the requests that got a 403. */
+  readonly forbidden: string[] = [];
+  readonly deviceId = randomUUID();
   private readonly adapter;
-  private session: { token: string; busId: string };
+  private session: { token: string; busId: string; endKey: string };
   private run = { killed: false };
 
   constructor(private readonly fake) {
@@ -55,8 +59,11 @@ export class Handset {
 
   async scan(bus) {
     const qr = this.fake.seed.driverCode(bus);
-    const { token, board } = await this.api().driver.openSession({ qr, deviceId: this.deviceId });
-    this.session = { token, busId: bus.id };
+    const { token, endKey, board } = await this.api().driver.openSession({
+      qr,
+      deviceId: this.deviceId,
+    });
+    this.session = { token, endKey, busId: bus.id };
     this.code = bus.code;
     this.revoked = false;
     await this.tripQueue.open(this.client(), board);
@@ -70,6 +77,13 @@ export class Handset {
     await this.tripQueue.load();
     if (this.state.board) this.tripQueue.connect(this.client());
     await pass();
+  }
+
+  /** The clock is changed while the app is closed. */
+  async setClockUnseen(error: number) {
+    this.run.killed = true;
+    this.clockError = error;
+    await this.relaunch();
   }
 
   /** Gives one of the queue's commands, and lets what follows at once happen. */
@@ -109,8 +123,23 @@ export class Handset {
     });
     this.tripQueue.onRevoked(() => {
       this.revoked = true;
+      this.api()
+        .auth.endSession(this.session.endKey, this.tripQueue.held())
+        .catch(() => {});
       this.tripQueue.close().catch(() => {});
     });
+  }
+
+  /** A request that is given up on before it has all gone never arrives. */
+  private async upload(request) {
+    const bytes = request.url.includes('/trips') ? request.data.length : 0;
+    const ms = (1000 * bytes) / this.bytesPerSecond;
+    if (ms > 0)
+      await new Promise((resolve) => setTimeout(resolve, Math.min(ms, REQUEST_TIMEOUT_MS)));
+    if (ms >= REQUEST_TIMEOUT_MS) throw new Error('Aborted');
+    const reply = await this.adapter(request);
+    if (reply.status === 403) this.forbidden.push(request.data);
+    return reply;
   }
 
   private api() {
@@ -118,7 +147,7 @@ export class Handset {
     const adapter = (request) => {
       if (run.killed || this.isLooping) return never();
       this.repliesDue++;
-      return this.adapter(request).finally(() => this.repliesDue--);
+      return this.upload(request).finally(() => this.repliesDue--);
     };
     return createApi({ baseUrl: 'http://fake', adapter, credentials: { read: () => null } });
   }

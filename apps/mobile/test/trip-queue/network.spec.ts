@@ -197,3 +197,27 @@ describe('a long time offline', () => {
     expectAgreement(phone, record);
   });
 });
+
+it('sends 100 marks at 8 kbit/s, in batches that the link can carry', async () => {
+  const { phone, record, children } = await runningTrip({ students: 100 });
+  phone.faults.until('offline');
+  for (const child of children) await phone.mark(child);
+  phone.bytesPerSecond = 1000;
+  await phone.reconnect();
+  await pass(MINUTE_MS);
+  expect(outcomes(record)).toEqual(Array(100).fill('applied'));
+  expectAgreement(phone, record);
+});
+
+it('says that the app is too old, and keeps marking until it is not', async () => {
+  const { phone, bus, record, children } = await runningTrip();
+  phone.faults.until(426);
+  await phone.mark(children[0]);
+  await phone.mark(children[1]);
+  await pass(MINUTE_MS);
+  expect(phone.state).toMatchObject({ updateRequired: true, view: { waiting: 2, refusals: [] } });
+  expect(bus.phones.get(phone.deviceId).held).not.toEqual([]);
+  await phone.reconnect();
+  expect(phone.state.updateRequired).toBe(false);
+  expectAgreement(phone, record);
+});

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { schedules } from './schedules';
 import { Simulation } from './simulation';
 
-const settings = { seed: 20270301, numRuns: Number(process.env.SCHEDULES ?? 300) };
+// Shrinking a failure can take many minutes, so it is done only with SHRINK=1.
+const settings = {
+  seed: 20270301,
+  numRuns: Number(process.env.SCHEDULES ?? 300),
+  endOnFailure: !process.env.SHRINK,
+};
 
 // With the backoff's jitter fixed, a schedule runs the same way every time.
 Math.random = () => 0.5;

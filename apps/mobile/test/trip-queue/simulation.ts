@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@school-transport/rules';
+import { HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { POLL_MS } from '../../src/services/trip-queue/sender';
 import { Audit } from './audit';
 import { atDepot, backUp, pass } from './handset';
@@ -48,6 +48,15 @@ export class Simulation {
       end: () => tap('end', step.busChecked),
       cancel: () => tap('cancel'),
       resume: () => tap('resume'),
+      switchDirection: () => tap('switchDirection'),
+      stillDriving: () => tap('stillDriving'),
+      needHelp: () => tap('needHelp'),
+      // Two taps go up in the time that a request is given, and three do not.
+      slowLink: () => (phone.bytesPerSecond = 30),
+      wrongClock: () =>
+        this.changeClock(phone, () =>
+          phone.setClockUnseen(phone.clockError + step.hours * HOUR_MS),
+        ),
       outage: () => {
         phone.faults.liftAll();
         phone.faults.until(step.fault, step.route);
@@ -56,7 +65,7 @@ export class Simulation {
       wait: () => pass(step.ms),
       sleep: () => jest.setSystemTime(Date.now() + step.ms),
       relaunch: () => phone.relaunch(),
-      setClock: () => (phone.clockError = step.ms),
+      setClock: () => this.changeClock(phone, () => (phone.clockError += step.ms)),
       failWrites: () => phone.storage.fail('write', step.keys),
       sendNotSaved: () => phone.tripQueue.sendNotSaved(),
       regenerate: () => {
@@ -81,6 +90,12 @@ export class Simulation {
     audit.watch();
   }
 
+  /** Once between two contacts: a clock that goes wrong and right again leaves no sign of it. */
+  private async changeClock(phone, change) {
+    const isRight = Math.abs(phone.tripQueue.now() - Date.now()) < MINUTE_MS;
+    if (isRight && phone.state.board) await change();
+  }
+
   private async dropReplies() {
     for (const phone of this.phones.filter(({ repliesDue }) => repliesDue > 0)) {
       phone.faults.liftAll();
@@ -93,9 +108,17 @@ export class Simulation {
     phone.storage.mend();
     await phone.reconnect();
     if (phone.revoked || !phone.state.board) await phone.scan(this.world.bus);
+    const day = this.audit.dayAskedOf(phone);
+    if (day) await phone.tap('answerDay', day);
   }
 
-  /** Everything works again, for long enough that each phone reads the whole board. */
+  private async drain(phone) {
+    for (let turn = 0; turn < 60 && (phone.repliesDue || phone.state.sendFailing); turn++) {
+      await pass(POLL_MS);
+    }
+  }
+
+  /** Everything works again but a slow link, for long enough that each phone reads the whole board. */
   private async calm() {
     for (const phone of this.phones) {
       phone.faults.liftAll();
@@ -106,7 +129,11 @@ export class Simulation {
       jest.setSystemTime(Date.now() + 16 * MINUTE_MS);
       for (const phone of this.phones) {
         await this.mend(phone);
+        await this.drain(phone);
+        await pass(POLL_MS);
+        this.audit.seeHeldKnown(phone);
         await phone.tap('sendNotSaved');
+        await this.drain(phone);
         this.audit.watch();
       }
     }

@@ -1,4 +1,6 @@
-import { createApi, type BusClient } from '@school-transport/api-client';
+import { createApi } from '@school-transport/api-client';
+import { API_PREFIX } from '@school-transport/types';
+import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import { TripQueue } from '../../../../apps/mobile/src/services/trip-queue';
@@ -30,12 +32,7 @@ export class QueuePhone {
 
   async scan(qr: string) {
     const { token, board } = await this.driverApi().openSession({ qr, deviceId: randomUUID() });
-    const client = () => this.driverApi().forBus(token, board.bus.id);
-    const calls = Object.keys(client()).map((name) => [
-      name,
-      async (...details: unknown[]) => client()[name](...details),
-    ]);
-    await this.queue.open(Object.fromEntries(calls) as BusClient, board);
+    await this.queue.open(this.driverApi().forBus(token, board.bus.id), board);
   }
 
   /** With signal, it also waits for the server's answer to be on the stored board. */
@@ -61,8 +58,11 @@ export class QueuePhone {
   }
 
   private driverApi() {
-    if (!this.hasSignal) throw new Error('No signal.');
+    const adapter = async (request) => {
+      if (!this.hasSignal) throw new Error('No signal.');
+      return axios.getAdapter('http')({ ...request, baseURL: this.api.url + API_PREFIX });
+    };
     const credentials = { read: () => null, save() {}, onSessionEnded() {} };
-    return createApi({ baseUrl: this.api.url, credentials }).driver;
+    return createApi({ baseUrl: '', adapter, credentials }).driver;
   }
 }

@@ -10,6 +10,7 @@ import { explainingContract } from './explaining.contract';
 import { fleetContract } from './fleet.contract';
 import { lookupContract } from './lookup.contract';
 import { markingContract } from './marking.contract';
+import { mishapsContract } from './mishaps.contract';
 import { plansContract } from './plans.contract';
 import { queuedTripsContract } from './queued-trips.contract';
 import { ridingInContract } from './riding-in.contract';
@@ -28,6 +29,7 @@ function keepsTheContract(backend: Backend) {
   describe('marking', () => markingContract(world));
   describe('queued trips', () => queuedTripsContract(world));
   describe('two phones that crossed', () => twoPhonesContract(world));
+  describe('a trip that goes wrong', () => mishapsContract(world));
   describe('explanations and guests', () => explainingContract(world));
   describe('plans', () => plansContract(world));
   describe('sign-in', () => signInContract(world));

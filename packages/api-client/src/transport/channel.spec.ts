@@ -34,6 +34,7 @@ describe('an error of ours', () => {
     [408, 'too_slow', 'unreachable'],
     [409, 'from_a_newer_server', 'refused'],
     [423, 'account_locked', 'refused'],
+    [426, 'update_required', 'unreachable'],
     [429, 'too_many_requests', 'unreachable'],
     [500, 'internal', 'unreachable'],
     [503, 'unavailable', 'unreachable'],
@@ -45,6 +46,26 @@ describe('an error of ours', () => {
       .catch((error) => error);
     expect(failure).toBeInstanceOf(ApiFailure);
     expect(failure).toMatchObject({ kind, status, code, message: 'From the server.' });
+  });
+});
+
+describe('a reply from a newer server', () => {
+  const id = '0b2f7c1e-5a52-4a0b-9d56-3f1f3c0d7a11';
+  const send = async (result: object) => {
+    const reply = { results: [{ id, ...result }], version: 2, novelty: true };
+    const api = await answering(200, JSON.stringify(reply));
+    return api.driver.forBus('token', 'bus').sendActions('trip', []);
+  };
+
+  it('is read with an unknown reason as unknown', async () => {
+    expect(await send({ outcome: 'refused', reason: 'bus_is_full' })).toEqual({
+      results: [{ id, outcome: 'refused', reason: 'unknown' }],
+      version: 2,
+    });
+  });
+
+  it('asks for an update where an unknown value leaves it with no meaning', async () => {
+    await expect(send({ outcome: 'deferred' })).rejects.toMatchObject({ code: 'update_required' });
   });
 });
 

@@ -10,7 +10,7 @@ import { CLOSE_ENOUGH_MS, type Contact } from './server-clock';
 
 /** Taps this close together by the phone's clock were made with no change of it in between. */
 const SAME_CLOCK_MS = 3 * HOUR_MS;
-const MOST_DAYS_OFFERED = 7;
+const MOST_DAYS_OFFERED = 31;
 
 type DayOf = (at: number) => string;
 
@@ -34,7 +34,8 @@ function spellsOf(entries: readonly Entry[]): Spell[] {
     if (!entry.doubt) continue;
     const at = timeOf(entry);
     const spell = spells.at(-1);
-    if (spell?.after === entry.doubt.after && follows(spell, at, entry.doubt.resets)) {
+    const { after, resets, days } = entry.doubt;
+    if (spell?.after === after && !spell.days === !days && follows(spell, at, resets)) {
       spell.entries.push(entry);
       spell.last = at;
     } else {

@@ -40,6 +40,7 @@ export async function noteHeld(
   { db }: Queries,
   { busId, deviceId, sessionId }: Phone,
   report: HeldReport,
+  heldHeader = JSON.stringify(report),
 ): Promise<void> {
   const ids = report.map(({ tripId }) => tripId);
   const named = await db
@@ -56,7 +57,7 @@ export async function noteHeld(
   const held = heldByRun(report, (tripId) => named.find(({ id }) => id === tripId));
   await db
     .update(busPhones)
-    .set({ held: held.length > 0 ? held : null, heldHeader: JSON.stringify(report) })
+    .set({ held: held.length > 0 ? held : null, heldHeader })
     .where(
       and(
         eq(busPhones.busId, busId),

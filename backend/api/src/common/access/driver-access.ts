@@ -62,7 +62,7 @@ export class DriverAccess {
   /** Takes in what a request says of the phone's unsent taps. */
   async hearHeld(driver: DriverCaller, header: unknown): Promise<void> {
     if (typeof header !== 'string' || header === driver.heldHeader) return;
-    await noteHeld(this.database, driver, readHeldReport(header)).catch(ignoreOutage);
+    await noteHeld(this.database, driver, readHeldReport(header), header).catch(ignoreOutage);
   }
 
   /** For a transaction that holds the bus: its code may have been regenerated during the wait. */

@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queries } from '../../infra/database/database';
-import { driverCodes, driverSessions } from '../../infra/database/schema';
+import { driverCodes } from '../../infra/database/schema';
 
 export type StoredCode = typeof driverCodes.$inferSelect;
 
@@ -19,11 +19,7 @@ export async function insertCode({ db }: Queries, code: StoredCode): Promise<voi
   await db.insert(driverCodes).values(code);
 }
 
-/** Also ends the sessions that were opened with it. */
+/** Its sessions are refused from now on. Each can still be ended, and so say what its phone holds. */
 export async function revokeCode({ db }: Queries, codeId: string, at: string): Promise<void> {
   await db.update(driverCodes).set({ revokedAt: at }).where(eq(driverCodes.id, codeId));
-  await db
-    .update(driverSessions)
-    .set({ endedAt: at })
-    .where(and(eq(driverSessions.codeId, codeId), isNull(driverSessions.endedAt)));
 }

@@ -1,11 +1,13 @@
 import { atDepot, expectAgreement, pass } from './handset';
-import stored from './stored-by-0.1.0.json';
+import first from './stored-by-0.1.0.json';
+import second from './stored-by-0.2.0.json';
 
 const NOW = Date.parse('2027-03-01T15:40:00Z');
-const { value: board } = JSON.parse(stored['register/board']);
+const boardIn = (stored) => JSON.parse(stored['register/board']).value;
 
-/** The phone as release 0.1.0 left it, mid-afternoon and offline, and the server that it had. */
-async function updatedPhone() {
+/** The phone as a release left it, mid-afternoon and offline, and the server that it had. */
+async function updatedPhone(stored = first) {
+  const board = boardIn(stored);
   const { fake, bus, phone } = await atDepot({ now: NOW });
   const trip = { ...board.trip, resumedAt: null };
   const record = { trip, riders: board.students, marks: board.marks, log: [], openings: [] };
@@ -21,7 +23,7 @@ async function updatedPhone() {
   phone.storage.reset();
   for (const [key, value] of Object.entries(stored)) phone.storage.items.set(key, value);
   await phone.relaunch();
-  return { phone, record };
+  return { phone, bus, record };
 }
 
 it('shows the board and the queue that release 0.1.0 stored, with no network', async () => {
@@ -35,7 +37,10 @@ it('shows the board and the queue that release 0.1.0 stored, with no network', a
     'not_marked saved',
   ]);
   expect(phone.state).toMatchObject({ unreadable: 0, view: { waiting: 3, beforeScan: 1 } });
-  expect(phone.board).toMatchObject({ directionsRun: ['to_school'], rodeInIds: board.rodeInIds });
+  expect(phone.board).toMatchObject({
+    directionsRun: ['to_school'],
+    rodeInIds: boardIn(first).rodeInIds,
+  });
   expect(phone.tripQueue.now()).toBe(NOW);
 });
 
@@ -49,5 +54,22 @@ it('ends that trip and sends every tap with its time', async () => {
     ['15:02', '15:04', '15:36', '15:37', '15:38'].map((time) => [time, 'applied']),
   );
   expect(record.trip.state).toBe('completed');
+  expectAgreement(phone, record);
+});
+
+it('shows and sends what release 0.2.0 stored, with the trip that it had given up on', async () => {
+  const { phone, bus, record } = await updatedPhone(second);
+  expect(phone.state).toMatchObject({
+    unreadable: 0,
+    driverName: 'Sam',
+    view: { counts: { boarded: 3, dropped: 1, notRiding: 1 }, beforeScan: 3 },
+  });
+  expect(phone.tripQueue.now()).toBe(NOW);
+  await phone.reconnect();
+  await phone.tap('sendNotSaved');
+  expect(bus.trips[1]).toMatchObject({
+    trip: { date: '2027-02-19', state: 'completed' },
+    marks: [{ markedAt: '2027-02-19T15:01:00.000Z' }],
+  });
   expectAgreement(phone, record);
 });

@@ -8,6 +8,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { corrections } from '../../src/infra/database/schema';
 import { BoardChanges } from '../../src/modules/office/deletion/board-changes';
 import { backUp, newFile } from '../backup/support';
+import { answerEveryFlag } from '../fleet/support';
 import { MONDAY_MORNING, OFFICE_KEY, useApi, type Phone } from '../support';
 import { child, namesOn, schoolWith } from './support';
 
@@ -229,7 +230,7 @@ describe('a purge', () => {
       formerChildren: 0,
       flaggedDays: [MONDAY],
     });
-    await answerEveryFlag(api, school.id, school.transporter.token);
+    await answerEveryFlag(api, school.id, api.seed.accessToken(school.transporter.sessionId));
     const preview = await purge(TUESDAY);
     expect(preview).toMatchObject({ deleted: false, trips: 2, formerChildren: 1, flaggedDays: [] });
     expect(await holdersOf(tripId, school)).toContain('trips');

@@ -43,7 +43,13 @@ describe('the built office command', () => {
   test('imports a file, and prints a roster that imports with no change', async ({ server }) => {
     const { code } = await seedSchool(server, { buses: [] });
     const file = saved(`${ROSTER}-5,=1+1,+2,@9,,20,<b>Gate</b>,\n,,,Spare,,30,,\n`);
-    const first = await office(server, `import ${file} --school ${code}`);
+    const asked = await office(server, `import ${file} --school ${code}`);
+    const options = asked.stderr
+      .match(/--answer \S+=bus/g)
+      ?.join(' ')
+      .replaceAll('"', '');
+    expect([asked.exitCode, options]).toEqual([1, '--answer bus:@9=bus --answer bus:SPARE=bus']);
+    const first = await office(server, `import ${file} --school ${code} ${options}`);
     expect(first.stdout).toContain('Imported 8 children on 4 buses: 8 added');
     expect(first.stdout).toContain('Warning: Bus 15B is over capacity');
 

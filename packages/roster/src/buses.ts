@@ -11,7 +11,7 @@ import {
 } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
-import { counted, hasDigit, wordsIn } from './text';
+import { counted, groupByText, hasDigit, wordsIn } from './text';
 
 const BUS_FIELDS = ['bus', 'am_bus', 'pm_bus'] as const;
 /** "R101", "Route A", "B" or a number plate. */
@@ -31,16 +31,11 @@ export function busesAnswered(answers: ImportAnswers = {}): string[] {
 }
 
 function namesIn(rows: readonly TextRow[], known: ReadonlySet<string>): Name[] {
-  const names = new Map<string, Name>();
-  for (const row of rows) {
-    for (const field of BUS_FIELDS) {
-      const text = row[field];
-      if (!text) continue;
-      if (!names.has(text)) names.set(text, { ...readBus(text, known), text, uses: [] });
-      names.get(text)?.uses.push({ row, field });
-    }
-  }
-  return [...names.values()];
+  const cells = BUS_FIELDS.flatMap((field) =>
+    rows.filter((row) => row[field]).map((row) => ({ row, field })),
+  );
+  const groups = groupByText(cells, ({ row, field }) => row[field] ?? '');
+  return groups.map(([text, uses]) => ({ ...readBus(text, known), text, uses }));
 }
 
 const shapeOf = ({ number }: Name): string => number.replace(/\d+/g, '0');

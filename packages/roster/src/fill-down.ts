@@ -1,5 +1,5 @@
 import { choicesOf, examplesOf, type Interview } from './interview';
-import type { TextRow } from './rows';
+import { busOf, type TextRow } from './rows';
 import { counted } from './text';
 
 /** Printed lists often name a bus or a stop only on the first row of its group. */
@@ -7,8 +7,6 @@ import { counted } from './text';
 /** The cells that are filled together. Any one of them names the group. */
 const CELLS = { bus: ['bus', 'am_bus', 'pm_bus'], stop: ['stop'] } as const;
 type Field = keyof typeof CELLS;
-
-const busOf = (row: TextRow): string | undefined => row.bus ?? row.am_bus ?? row.pm_bus;
 
 function fill(rows: readonly TextRow[], field: Field, interview: Interview): void {
   const valueOf = field === 'bus' ? busOf : (row: TextRow): string | undefined => row.stop;

@@ -4,7 +4,7 @@ import type { Column } from './columns';
 import type { ColumnField } from './fields';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { Entry } from './rows';
-import { counted, idOf, keyOf, wordsIn } from './text';
+import { counted, groupByText, idOf, keyOf, wordsIn } from './text';
 import { ACTIVE, INACTIVE, NO, SOME_BUS, YES } from './words';
 
 type Words = Pick<ReadonlySet<string>, 'has'>;
@@ -49,12 +49,7 @@ export function applyGate(
 ): void {
   const { place, title } = column;
   const keyFor = memoize(keyOf);
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const key = keyFor(entry.cells[place] ?? '');
-    if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
-  }
-  for (const [key, group] of groups) {
+  for (const [key, group] of groupByText(entries, ({ cells }) => keyFor(cells[place] ?? ''))) {
     const text = group[0]?.cells[place] ?? '';
     const id = `${column.id.replace('column', 'value')}:${idOf(text)}`;
     const isIn = (tables: Words[]): boolean => tables.some((words) => words.has(key));

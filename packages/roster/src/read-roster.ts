@@ -14,7 +14,7 @@ import { fillDown } from './fill-down';
 import { applyGate, GATES } from './gates';
 import { knownHeading } from './headings';
 import { Interview, Refusal } from './interview';
-import { readRows, sourcesOf, type TextRow } from './rows';
+import { busOf, readRows, sourcesOf, type TextRow } from './rows';
 import { readDates, readDirections, readWeekdays } from './schedule';
 import { findParts, type Part } from './sheets';
 import type { FileResult, FileSummary, ImportChoices, Table } from './types';
@@ -28,8 +28,6 @@ interface Progress {
   parts: (Part & { columns: Column[] })[];
   rows: TextRow[];
 }
-
-const busOf = (row: TextRow): string | undefined => row.bus ?? row.am_bus ?? row.pm_bus;
 
 function titleOf({ parts }: Progress, field: RosterField): string {
   const found = parts.map(({ columns }) => sourcesOf(columns).get(field)).find(Boolean) ?? [];

@@ -5,13 +5,14 @@ import {
   type RosterPlace,
 } from '@school-transport/types';
 import { memoize } from 'es-toolkit';
-import { isDitto, isNothing, isTotal, LEFT_OUT, readBus } from './cells';
+import { isDitto, isNothing, isTotal, LEFT_OUT } from './cells';
 import type { Column } from './columns';
 import { JOINED_BY, type ColumnField } from './fields';
 import { choicesOf, examplesOf, Refusal, rowText, type Interview } from './interview';
-import { namedBy, namesChildren, type Part } from './sheets';
+import { isEmptyBus, sectionUnder, type Section } from './labels';
+import { namedBy, namesChildren, widthOf, type Part } from './sheets';
 import { fromSpreadsheetCell } from './spreadsheet-cell';
-import { counted, hasDigit, idOf, keyOf, tidy } from './text';
+import { counted, hasDigit, keyOf, tidy } from './text';
 import type { TableRow } from './types';
 
 /** What a workbook's cell holds in place of a formula's value that was never saved. */
@@ -25,6 +26,13 @@ export interface Entry {
   cells: string[];
 }
 
+type Sources = Map<RosterField, Column[]>;
+
+/** Any of these cells names a row's group. */
+export const busOf = (row: TextRow): string | undefined => row.bus ?? row.am_bus ?? row.pm_bus;
+
+const IN_ONE_CELL = 'This whole row is in one cell. Split it into columns, as the header is.';
+const SECOND_HEADER = 'This is a second header. Give both lists the same columns.';
 const MADE_OF: Partial<Record<RosterField, ColumnField[]>> = {
   class: ['class', 'section'],
   status: [],
@@ -35,7 +43,7 @@ const TWO_NAMES = /^[\p{L}\p{M} .,'’-]+(&|;| and | [+/] )[\p{L}\p{M} .,'’&;-
 const TWO_IDS = /\d( ?[&+;] ?| and |, | \/ )\w*\d/i;
 
 /** The columns that each of the roster's fields is read from. */
-export function sourcesOf(columns: readonly Column[]): Map<RosterField, Column[]> {
+export function sourcesOf(columns: readonly Column[]): Sources {
   const of = (...fields: ColumnField[]): Column[] =>
     fields.flatMap((wanted) => columns.filter(({ field }) => field === wanted));
   const isSplit = of('first_name').length > 0 && of('last_name').length > 0;
@@ -60,22 +68,6 @@ function leavesOut(kind: 'hidden' | 'struck', rows: TableRow[], interview: Inter
     suggestion: kind === 'struck' ? 'skip' : undefined,
   });
   return answer === 'skip';
-}
-
-function askAboutLabel(label: string, under: TableRow[], interview: Interview): string | undefined {
-  const isBus = keyOf(label).startsWith('bus') && readBus(label, new Set()).kind === 'bus';
-  return interview.ask({
-    id: `label:${idOf(label)}`,
-    text: `"${label}" stands alone on its line. What does it say of the children under it?`,
-    examples: examplesOf(under, rowText),
-    choices: choicesOf({
-      ignore: 'Nothing: read them as usual',
-      skip: 'They do not ride: leave them out',
-      bus: 'It is their bus',
-      stop: 'It is their stop',
-    }),
-    suggestion: isBus ? 'bus' : undefined,
-  });
 }
 
 /** Replaces each ditto mark with the last value in its column. Any that is left is refused later. */
@@ -113,110 +105,85 @@ function faultOf({ row, cells }: Entry, part: Part, second: Column[]): string | 
   return isTwo ? 'This row names two children. Give each child a row.' : undefined;
 }
 
+function textIn(text = ''): string {
+  return text === 'NULL' ? '' : fromSpreadsheetCell(tidy(text));
+}
+
+/** "Na" is a name. */
+const isPart = (text: string): boolean => text === 'Na' || (text !== '' && !isNothing(text));
+
+function rowOf(cells: string[], sources: Sources, row: TextRow): TextRow {
+  for (const [field, columns] of sources) {
+    const texts = columns.map(({ place }) => cells[place] ?? '');
+    const text = texts.length > 1 ? texts.filter(isPart).join(JOINED_BY[field] ?? ' ') : texts[0];
+    if (text) row[field] = text;
+  }
+  return row;
+}
+
 /** A sheet's rows in the roster's own columns, without its labels and repeated headers. */
 export function readRows(part: Part, columns: Column[], interview: Interview): Entry[] {
   const { body, top, label: sheet } = part;
-  const sources = [...sourcesOf(columns)];
+  const sources = sourcesOf(columns);
   const used = columns.filter(({ field }) => field !== 'ignore');
   const second = used.filter(({ field }) => field?.startsWith('second_'));
   const filters = used.filter(({ only }) => only !== undefined);
-  const busPlace = used.find(({ field }) => field === 'bus')?.place;
   const isStruck = ({ cells, unstruck }: TableRow): boolean =>
     unstruck !== undefined && used.some(({ place }) => unstruck[place] !== cells[place]);
-  const skipsHidden = leavesOut(
-    'hidden',
-    body.filter(({ hidden }) => hidden),
-    interview,
-  );
+  const hiddenRows = body.filter(({ hidden }) => hidden);
+  const skipsHidden = leavesOut('hidden', hiddenRows, interview);
   const skipsStruck = leavesOut('struck', body.filter(isStruck), interview);
-  const readDittos = dittoReader(columns);
-  const keyFor = memoize(keyOf);
-  const above = new Set(top.map((row) => keyOf(rowText(row))));
+  const [readDittos, keyFor] = [dittoReader(columns), memoize(keyOf)];
+  const headerRows = new Set(top.map((row) => keyOf(rowText(row))));
+  const busPlace = sources.get('bus')?.[0]?.place ?? -1;
+  const hasBusColumn = sources.has('bus') || sources.has('am_bus');
+  // With nothing else to name the bus, the title over the header may.
+  const title = hasBusColumn || part.bus ? undefined : top.findLast((row) => widthOf(row) === 1);
+  let section: Section = {};
 
-  const textIn = (text = ''): string => (text === 'NULL' ? '' : fromSpreadsheetCell(tidy(text)));
-  const rowOf = (cells: string[], line: number): TextRow => {
-    const row: TextRow = sheet ? { line, sheet } : { line };
-    for (const [field, [first, ...more]] of sources) {
-      let text = cells[first?.place ?? -1];
-      if (first && more.length > 0) {
-        const parts = [first, ...more].map(({ place }) => cells[place] ?? '');
-        // "Na" is a name.
-        const isPart = (part: string): boolean =>
-          part !== '' && (part === 'Na' || !isNothing(part));
-        text = parts.filter(isPart).join(JOINED_BY[field] ?? ' ');
-      }
-      if (text) row[field] = text;
-    }
-    return row;
-  };
-
-  const entries: Entry[] = [];
-  let under: Partial<Record<string, string>> = {};
-  const lastTitle = top.findLast(({ cells }) => cells.filter(Boolean).length === 1);
-  const hasBus = part.bus ?? sources.some(([field]) => field.endsWith('bus'));
-  const rows = lastTitle && !hasBus ? [lastTitle, ...body] : body;
-  rows.forEach((source, index) => {
+  return (title ? [title, ...body] : body).flatMap((source, index, rows): Entry | [] => {
     const { line, hidden, unstruck } = source;
-    const whole = source.cells.map(textIn);
-    const cells = skipsStruck && unstruck ? unstruck.map(textIn) : whole;
-    const fault = (message: string): void =>
+    const fault = (message: string): [] => {
       interview.fault({ line, sheet, column: null, message });
-    let row = rowOf(whole, line);
-    const isChild = hasDigit(row.student_id ?? '') && row.name !== undefined;
-    if (!isChild && source !== lastTitle && above.has(keyOf(rowText(source)))) return;
-    if (isTotal(row.student_id ?? '', row.name ?? '', whole)) {
-      return void entries.push({ row: { ...row, status: 'total' }, cells });
+      return [];
+    };
+    const whole = source.cells.map(textIn);
+    const { student_id, name } = rowOf(whole, sources, { line });
+    const isChild = hasDigit(student_id ?? '') && name !== undefined;
+    if (!isChild && source !== title && headerRows.has(keyOf(rowText(source)))) return [];
+    if (isTotal(student_id ?? '', name ?? '', whole)) {
+      return { row: { line, sheet, student_id, name, status: 'total' }, cells: whole };
     }
-    if (!isChild) {
-      const [label, ...more] = whole.filter(Boolean);
-      if (!label) return;
-      if (more.length === 0 && label.split(/[,;\t|]/).length >= Math.max(used.length, 3)) {
-        return fault('This whole row is in one cell. Split it into columns, as the header is.');
-      }
-      const next = rows
-        .slice(index + 1, index + 4)
-        .filter((row) => row.cells.filter(Boolean).length > 1);
-      const isEmptyBus = label === row.bus && next.every(({ cells }) => cells[busPlace ?? -1]);
-      if (more.length === 0 && !(isEmptyBus && readBus(label, new Set()).kind === 'bus')) {
-        const answer = next.length > 0 ? askAboutLabel(label, next, interview) : undefined;
-        if (answer)
-          under = {
-            bus: answer === 'bus' || answer === 'skip' ? undefined : under.bus,
-            [answer]: label,
-          };
-        return;
-      }
-      const named = namedBy(whole, interview);
-      if (namesChildren(named)) {
-        return fault(
-          'This is a second header, with other columns. Give both lists the same columns.',
-        );
+    const [label, other] = isChild ? [] : whole.filter(Boolean);
+    if (label && !other) {
+      if (label.split(/[,;\t|]/).length >= Math.max(used.length, 3)) return fault(IN_ONE_CELL);
+      const next = rows.slice(index + 1, index + 4);
+      if (label !== whole[busPlace] || !isEmptyBus(label, next, busPlace)) {
+        section = sectionUnder(label, next, section, interview);
+        return [];
       }
     }
+    if (other && namesChildren(namedBy(whole, interview))) return fault(SECOND_HEADER);
+
+    const cells = skipsStruck && unstruck ? unstruck.map(textIn) : whole;
     if (used.some(({ place }) => cells[place] === UNCALCULATED)) {
       throw new Refusal(
         `The workbook's formulas have no saved values, as on line ${line}. Open it in a spreadsheet program, save it, and import it again.`,
       );
     }
     readDittos(cells);
-    const { student_id, name } = row;
-    row = rowOf(cells, line);
-    const entry = { row, cells };
-    const isGone = cells !== whole && ((student_id && !row.student_id) || (name && !row.name));
+    const row = rowOf(cells, sources, { line, sheet });
+    const isGone = (student_id && !row.student_id) || (name && !row.name);
     const isOther = filters.some(({ place, only }) => keyFor(cells[place] ?? '') !== only);
-    if (isGone || isOther || under.skip || (hidden && skipsHidden)) {
-      Object.assign(row, { student_id, name, status: LEFT_OUT });
+    if (isGone || isOther || section.skip || (hidden && skipsHidden)) {
+      return { row: { ...row, student_id, name, status: LEFT_OUT }, cells };
     }
     if (student_id ?? name) {
-      const bus =
-        under.bus ?? (hasBus === part.bus && busPlace === undefined ? part.bus : undefined);
-      if (bus && !row.am_bus && !row.pm_bus) row.bus ??= bus;
-      if (under.stop) row.stop ??= under.stop;
-      if (part.direction) row.direction ??= part.direction;
+      if (!row.am_bus) row.bus ??= section.bus ?? (hasBusColumn ? undefined : part.bus);
+      row.stop ??= section.stop;
+      row.direction ??= part.direction;
     }
-    const message = row.status ? undefined : faultOf(entry, part, second);
-    if (message) fault(message);
-    entries.push(entry);
+    const message = faultOf({ row, cells }, part, second);
+    return message ? fault(message) : { row, cells };
   });
-  return entries;
 }

@@ -4,7 +4,7 @@ import { capitalize, memoize } from 'es-toolkit';
 import { isNothing, readDays, readDirection, type DayWord } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
-import { counted, idOf, isNumber, keyOf } from './text';
+import { counted, groupByText, idOf, isNumber, keyOf } from './text';
 import { NO, YES } from './words';
 
 dayjs.extend(customParseFormat);
@@ -18,13 +18,8 @@ const FORMATS = {
 /** Systems write a date before this for "never". */
 const EARLIEST_DAY = '1990';
 
-function rowsBy(field: 'direction' | 'days', rows: readonly TextRow[]): Map<string, TextRow[]> {
-  const groups = new Map<string, TextRow[]>();
-  for (const row of rows) {
-    const text = row[field];
-    if (text && !groups.get(text)?.push(row)) groups.set(text, [row]);
-  }
-  return groups;
+function rowsBy(field: 'direction' | 'days', rows: readonly TextRow[]): [string, TextRow[]][] {
+  return groupByText(rows, (row) => row[field] ?? '').filter(([text]) => text);
 }
 
 /** Under "Is dropoff", yes is the ride home. */

@@ -55,7 +55,7 @@ function findHeader({ rows }: Sheet, interview: Interview): TableRow | undefined
   return (first ?? maxBy(worded, ({ named }) => named.size))?.row;
 }
 
-const widthOf = ({ cells }: TableRow): number => cells.filter(Boolean).length;
+export const widthOf = ({ cells }: TableRow): number => cells.filter(Boolean).length;
 
 /** Null where the list has no header. */
 function askForHeader({ rows }: Sheet, interview: Interview): TableRow | null | undefined {
@@ -127,7 +127,7 @@ function partWithoutHeader(sheet: Sheet, like?: Part): Part {
   return { sheet, headings: like?.headings ?? Array<string>(width).fill(''), top, body };
 }
 
-function busNamedBy(text: string): string | undefined {
+export function busNamedBy(text: string): string | undefined {
   const { kind, number } = readBus(tidy(text), new Set());
   return kind === 'bus' && keyOf(text).startsWith('bus') ? number : undefined;
 }

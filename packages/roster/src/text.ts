@@ -1,5 +1,6 @@
 import { searchKey } from '@school-transport/rules';
 import { MAX_CELL_LENGTH, type RosterPlace } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 
 const ID_LENGTH = 120;
 const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
@@ -31,6 +32,15 @@ export function idOf(text: string): string {
 export const hasDigit = (text: string): boolean => /\d/.test(text);
 export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
 export const isNumber = (text: string): boolean => /^\d+$/.test(text);
+
+/** Groups items by a cell's text, which may be anything, even "__proto__". */
+export function groupByText<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): [string, Item[]][] {
+  const groups = Object.entries(groupBy(items, (item) => `:${textOf(item)}`));
+  return groups.map(([key, group]) => [key.slice(1), group]);
+}
 
 export function nameOfPlace({ line, sheet }: RosterPlace): string {
   return sheet ? `line ${line} of "${sheet}"` : `line ${line}`;

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readDays } from '../src';
-import { outcome } from './support';
+import { readDays, readRoster } from '../src';
+import { outcome, SETUP } from './support';
 
 const list = (...lines: string[]) => ['ID,Name,Bus,Stop', ...lines].join('\n');
 
@@ -132,4 +133,38 @@ describe('days and dates', () => {
     expect(await dated('end_date', ['01/02/2027'])).toEqual(['dates?']);
     expect(await dated('end_date', ['1900-01-01'])).toEqual(['Ana bus=7']);
   });
+});
+
+it('comes to an end on any table and answers, and then asks nothing of the same file', () => {
+  const heading = fc.constantFrom(
+    ...'Stop,PM Bus,Days,Status,AM,Direction,End Date,School,Kod,Bus,'.split(','),
+  );
+  const cell = fc.constantFrom(...'7,8,,,Blue,__proto__,Mon,1/2/27,Y,Walker,",Total,PM'.split(','));
+  const rows = fc.array(fc.array(cell, { maxLength: 6 }), { maxLength: 6 });
+  const settles = fc.property(
+    fc.array(heading, { maxLength: 3 }),
+    rows,
+    fc.nat(),
+    (more, body, pick) => {
+      const lines = [['ID', 'Name', 'Bus', ...more], ...body].filter((cells) =>
+        cells.some(Boolean),
+      );
+      const table = {
+        sheets: [{ name: '', rows: lines.map((cells, at) => ({ line: at + 1, cells })) }],
+      };
+      const answers: Record<string, string> = {};
+      let result = readRoster(table, SETUP);
+      for (let round = 0; result.state === 'questions'; round += 1) {
+        expect(round).toBeLessThan(20);
+        for (const [at, { id, choices }] of result.questions.entries()) {
+          answers[id] = choices[(pick + at + round) % choices.length]?.value ?? '9';
+        }
+        result = readRoster(table, SETUP, { answers });
+      }
+      if (result.state !== 'ready') return;
+      const remembered = { ...SETUP, answers: { ...SETUP.answers, ...result.roster.answers } };
+      expect(readRoster(table, remembered)).toMatchObject({ roster: { rows: result.roster.rows } });
+    },
+  );
+  fc.assert(settles, { seed: 3, numRuns: 400 });
 });

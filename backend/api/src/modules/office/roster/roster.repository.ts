@@ -1,14 +1,15 @@
 import { searchKey } from '@school-transport/rules';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { chunk, groupBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
 import { buses, plans, rides, students } from '../../../infra/database/schema';
 import { statement } from '../../../infra/database/statement';
 import { rodeInSql } from '../../boards/json-shapes';
-import { byRide, type ListedBus, type ListedChild, type Stored } from '../rules';
+import { byRide, type ListedBus, type ListedChild, type ListedRide, type Stored } from '../rules';
 import { metByText, namesIn } from '../rules/cells';
 
 const ROWS_PER_STATEMENT = 1000;
+const CHILDREN_PER_PAGE = 5000;
 
 export type StoredBus = Stored<ListedBus> & { phone: string };
 
@@ -29,16 +30,13 @@ export function readBuses({ db }: Queries, schoolId: string): Promise<StoredBus[
 
 const orEmpty = (column: unknown): SQL<string> => sql`coalesce(${column}, '')`;
 
-/** The school's buses, and every child whom it has or had, or those that `which` accepts. */
-export async function readRoster(
-  tx: Queries,
-  schoolId: string,
-  which?: SQL,
-): Promise<SchoolRoster> {
-  const fleet = await readBuses(tx, schoolId);
-  const where = and(eq(students.schoolId, schoolId), which);
+async function readPage(
+  { db }: Queries,
+  where: SQL | undefined,
+  numbers: Map<string, string>,
+): Promise<Stored<ListedChild>[]> {
   const { id, active, handEdits, externalId: studentId, name, classSection, metBy } = students;
-  const people = await tx.db
+  const people = await db
     .select({
       ...{ id, active, handEdits, studentId, name, classSection, metBy },
       driverNote: orEmpty(students.driverNote),
@@ -47,22 +45,51 @@ export async function readRoster(
     })
     .from(students)
     .where(where)
-    .orderBy(studentId);
-  const children = new Map<string, Stored<ListedChild>>(
-    people.map((child) => [child.id, { ...child, metBy: metByText(child.metBy), rides: [] }]),
-  );
+    .orderBy(studentId)
+    .limit(CHILDREN_PER_PAGE);
   const { direction, busId, stopName, stopOrder, weekdays, firstDay, lastDay } = rides;
-  const current = await tx.db
-    .select({ id, busId, direction, stopName, stopOrder, weekdays, firstDay, lastDay })
+  const isOfPage = sql`${rides.studentId} = any(${sql.param(people.map(({ id }) => id))}::uuid[])`;
+  const current = await db
+    .select({
+      id: rides.studentId,
+      busId,
+      direction,
+      stopName,
+      stopOrder,
+      weekdays,
+      firstDay,
+      lastDay,
+    })
     .from(rides)
-    .innerJoin(students, eq(id, rides.studentId))
-    .where(and(where, isNull(rides.endedAt)));
+    .where(and(isOfPage, isNull(rides.endedAt)));
+  const ridesOf = groupBy(current, ({ id }) => id);
+  const listed = (ride: (typeof current)[number]): ListedRide => {
+    const { direction, stopName, stopOrder, weekdays, firstDay, lastDay } = ride;
+    const bus = numbers.get(ride.busId) ?? '';
+    return { direction, bus, stopName, stopOrder, weekdays, firstDay, lastDay };
+  };
+  return people.map((child) => ({
+    ...child,
+    metBy: metByText(child.metBy),
+    rides: ridesOf[child.id]?.map(listed).sort(byRide) ?? [],
+  }));
+}
+
+/** The school's buses, and every child whom it has or had, or those that `which` accepts. */
+export async function readRoster(
+  tx: Queries,
+  schoolId: string,
+  which?: SQL,
+): Promise<SchoolRoster> {
+  const fleet = await readBuses(tx, schoolId);
   const numbers = new Map(fleet.map((bus) => [bus.id, bus.number]));
-  for (const { id, busId, ...ride } of current) {
-    children.get(id)?.rides.push({ ...ride, bus: numbers.get(busId) ?? '' });
+  const children: Stored<ListedChild>[] = [];
+  for (;;) {
+    const isNext = gt(students.externalId, children.at(-1)?.studentId ?? '');
+    const page = await readPage(tx, and(eq(students.schoolId, schoolId), isNext, which), numbers);
+    children.push(...page);
+    if (page.length < CHILDREN_PER_PAGE) return { buses: fleet, children };
   }
-  for (const child of children.values()) child.rides.sort(byRide);
-  return { buses: fleet, children: [...children.values()] };
 }
 
 const RODE_IN = statement<{ id: string }>(`

@@ -18,13 +18,14 @@ const CAMERA_STATES = '[...new Set(cameraTracks.map((track) => track.readyState)
 
 const seeTripBoard = (phone: Phone) => phone.page.getByTestId('trip-board').waitFor();
 
-/** The methods of the driver-session requests made from now on. */
+/** The calls of the driver-session requests made from now on. */
 function sessionRequests(phone: Phone) {
-  const methods: string[] = [];
+  const calls: string[] = [];
   phone.context.on('request', (request) => {
-    if (request.url().includes('/driver/session')) methods.push(request.method());
+    if (request.url().endsWith('/driver/sessions')) calls.push('open');
+    if (request.url().endsWith('/auth/end-session')) calls.push('end');
   });
-  return methods;
+  return calls;
 }
 
 async function scanPhoto(phone: Phone, buffer: Buffer) {
@@ -53,7 +54,7 @@ test('check 4: one tap and a scan of Bus 7’s code show only Bus 7’s students
   await phone.see('Ben Whitlock');
   await phone.see('Bus 7');
   expect(await phone.text('Chloe Dubois').count()).toBe(0);
-  expect(requests).toEqual(['POST']);
+  expect(requests).toEqual(['open']);
   await expect.poll(() => phone.page.evaluate(CAMERA_STATES)).toEqual(['ended']);
 
   await phone.setOffline(true);
@@ -100,7 +101,7 @@ test('each wrong code is named, and scanning goes on until the right one', async
     await phone.showCamera(code);
     await phone.see(message);
   }
-  expect(requests).toEqual(['POST', 'POST']);
+  expect(requests).toEqual(['open', 'open']);
   expect(await phone.accessibilityFaults()).toEqual([]);
   expect(await api.auth.enrol({ qr: enrolment.qr })).toHaveProperty('accessToken');
 
@@ -128,7 +129,7 @@ test('a code from another school names both schools and asks first', async ({
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.tap('Scan another code');
-  await expect.poll(() => requests).toEqual(['POST', 'DELETE']);
+  await expect.poll(() => requests).toEqual(['open', 'end']);
 
   await phone.showCamera(code);
   await phone.tap('Open this bus');

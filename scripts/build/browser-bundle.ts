@@ -9,6 +9,21 @@ import { completeNotices, NOTICES } from './notices';
 
 /** Each build sets NODE_ENV for the whole process. */
 const oneAtATime = new Mutex();
+/** Drivers' phones are often years old. */
+const OLDEST_BROWSERS = ['chrome90', 'safari15', 'firefox96'];
+
+/**
+ * What the first screen needs. A browser parses the three side by side, and an update downloads
+ * only those that changed. Our own modules stay in one, so that they run in their order.
+ */
+const FIRST_SCRIPTS = [
+  {
+    name: 'renderer',
+    test: /node_modules[\\/](react|react-dom|react-native-web|expo-modules-core)[\\/]/,
+  },
+  { name: 'libraries', test: /node_modules/ },
+  { name: 'app' },
+].map((group) => ({ ...group, tags: ['$initial' as const] }));
 
 /**
  * Bundles a React Native app for the browser, from the `index.html` in `root`. Metro would keep
@@ -38,9 +53,9 @@ export async function bundleForBrowser(
       license: { fileName: NOTICES },
       // The content policy allows no font or script from a data address.
       assetsInlineLimit: 0,
-      // All that the first screen needs is one script, which runs its modules in their order.
+      target: OLDEST_BROWSERS,
       rolldownOptions: {
-        output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+        output: { codeSplitting: { groups: FIRST_SCRIPTS } },
       },
       reportCompressedSize: false,
     },

@@ -17,7 +17,7 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => {}),
 }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

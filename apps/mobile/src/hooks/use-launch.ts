@@ -1,29 +1,30 @@
 import { fontAssets } from '@school-transport/ui';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { loadHabits } from '../screens/driver/habits.store';
 import { openQueryCache } from '../services/query-client';
 import { startWebApp } from '../services/web-app';
 import { readFlagLink } from '../store/flag-link.store';
 import { restoreSession } from '../store/session.store';
 
 void SplashScreen.preventAutoHideAsync();
+// Asked for at once, so that they load while the rest of the app is starting.
+const fonts = loadAsync(fontAssets).catch(() => undefined);
 
 async function restore(canRestart: () => boolean): Promise<void> {
   if (!(await startWebApp(canRestart))) return;
   readFlagLink();
-  await restoreSession();
+  await Promise.all([restoreSession(), loadHabits()]);
   await openQueryCache();
 }
 
 /** Holds the splash until the first screen is known and can be drawn, and is true from then on. */
 export function useLaunch(canRestart: () => boolean): boolean {
-  const [fontsLoaded, fontError] = useFonts(fontAssets);
-  const [restored, setRestored] = useState(false);
-  const ready = restored && (fontsLoaded || fontError !== null);
+  const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void restore(canRestart).finally(() => setRestored(true));
+    void Promise.all([restore(canRestart), fonts]).finally(() => setReady(true));
   }, [canRestart]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

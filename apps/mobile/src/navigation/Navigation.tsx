@@ -9,7 +9,7 @@ import { driverRoutes } from './driver.routes';
 import { entryRoutes, linkingRoutes, resumedEntry } from './entry.routes';
 import { navigationRef } from './restart';
 import { Stack } from './stack';
-import { useTransporterScreens } from './use-transporter-screens';
+import { usePart } from './use-part';
 
 /** A screen exists only in its own area, so Back can never return to one that has ended. */
 const ROUTES: Record<Exclude<Area, 'transporter'>, ReactElement> = {
@@ -20,7 +20,7 @@ const ROUTES: Record<Exclude<Area, 'transporter'>, ReactElement> = {
 
 export function Navigation(): ReactElement {
   const area = useSession(areaOf);
-  const screens = useTransporterScreens(area === 'transporter');
+  const screens = usePart('transporter', area === 'transporter');
   const [initialState] = useState(() => resumedEntry(useSession.getState()));
   const { dark, colors } = useTheme();
   const base = dark ? DarkTheme : DefaultTheme;

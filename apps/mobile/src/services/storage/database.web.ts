@@ -12,12 +12,17 @@ type WritableStore = IDBPObjectStore<Schema, [typeof STORE], typeof STORE, 'read
 
 let connection: Promise<Connection> | undefined;
 
+async function connect(): Promise<Connection> {
+  connection ??= openDB<Schema>(NAME, 1, { upgrade: (db) => void db.createObjectStore(STORE) });
+  return connection;
+}
+
+// The browser opens it while the rest of the app is starting.
+connect().catch(() => undefined);
+
 /** Safari drops the connection of a page that was in the background, so a failure opens another. */
 function withConnection<T>(use: (db: Connection) => Promise<T>): Promise<T> {
-  const attempt = (): Promise<T> => {
-    connection ??= openDB<Schema>(NAME, 1, { upgrade: (db) => void db.createObjectStore(STORE) });
-    return connection.then(use);
-  };
+  const attempt = (): Promise<T> => connect().then(use);
   return attempt().catch(() => {
     connection = undefined;
     return attempt();

@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { officeRoleSchema } from '@school-transport/types';
 import { TOTP } from 'otpauth';
 import { startCli } from '../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
@@ -38,7 +39,12 @@ test('the demo loads two schools, and a driver can scan the saved picture', asyn
   runDemo,
   openPhone,
 }) => {
-  const { url, api, picture } = await runDemo();
+  const { url, api, picture, password, output } = await runDemo();
+  expect(output).toContain(`Office: open ${url}/office/`);
+  const clerk = await signIn(url, { email: 'office@demo.example', password });
+  expect(await clerk.api.signedIn.get('/office/staff/me', officeRoleSchema)).toMatchObject({
+    allSchools: true,
+  });
   expect(new URL(url).hostname).toBe('127.0.0.1');
   const { schools } = await api.account.read();
   expect(schools.map(({ code }) => code)).toEqual(['GREENFIELD', 'RIVERSIDE']);

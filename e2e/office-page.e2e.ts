@@ -166,8 +166,12 @@ test("a school's staff see only their school, in which a file's text stays text"
   await desk.click(MARKUP);
   await desk.click('Make a plan');
   await desk.fill({ 'What happens': 'collected' });
+  await page.route('**/plans', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await desk.click('Save');
+  await desk.see('may or may not have been done');
   await desk.finish('Save');
   await desk.row('Collected').waitFor();
+  expect(await desk.row('Collected').count()).toBe(1);
   await desk.click('Erase');
   await desk.click('Erase for good');
   await desk.see('The child has been erased.');

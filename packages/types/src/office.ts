@@ -59,6 +59,7 @@ export const serverStatusSchema = z.object({
   /** The server was started with `--backups`. It knows nothing of backups made in another way. */
   nightlyBackups: z.boolean(),
   lastBackupAt: instantSchema.nullable(),
+  publicUrl: z.string().nullable(),
 });
 export type ServerStatus = z.infer<typeof serverStatusSchema>;
 

@@ -3,7 +3,7 @@ import { sizes, space, themedStyles } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { DialogHost } from '../components/Dialog';
-import { useFragment } from '../services/address';
+import { usePlace } from '../services/address';
 import { useDesk } from '../services/school';
 import { SECTION_NAMES, SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
@@ -15,8 +15,8 @@ export function Shell({ schools }: { schools: OfficeSchool[] }): ReactElement {
   const styles = useStyles();
   const { school } = useDesk();
   const isWide = useWindowDimensions().width >= sizes.twoColumns;
-  const fragment = useFragment();
-  const current = SECTION_NAMES.find((name) => fragment === `#${name}`) ?? 'start';
+  const { section } = usePlace();
+  const current = SECTION_NAMES.find((name) => name === section) ?? 'start';
   const { Screen } = SECTIONS[current];
   const sidebar = <Sidebar schools={schools} current={current} isWide={isWide} />;
   return (

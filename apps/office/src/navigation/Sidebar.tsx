@@ -43,7 +43,11 @@ export function Sidebar({ schools, current, isWide }: SidebarProps): ReactElemen
           label={common.school}
           value={school.code}
           options={schools.map(({ code, name }) => ({ value: code, label: name }))}
-          onChange={({ target }) => useSession.setState({ school: target.value })}
+          onChange={({ target }) => {
+            // Another school's child may have the id of the one that is open.
+            goTo(current);
+            useSession.setState({ school: target.value });
+          }}
         />
       )}
       <View style={isWide ? styles.column : styles.wrapped}>

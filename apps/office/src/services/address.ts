@@ -21,6 +21,12 @@ export function useFragment(): string {
   return useSyncExternalStore(watch, () => location.hash);
 }
 
-export function goTo(section: SectionName): void {
-  location.hash = section;
+/** The section in view, and the one thing that is open in it. */
+export function usePlace(): { section: string; item?: string } {
+  const [section = '', query] = useFragment().slice(1).split('?');
+  return { section, item: new URLSearchParams(query).get('id') ?? undefined };
+}
+
+export function goTo(section: SectionName, item?: string): void {
+  location.hash = item === undefined ? section : `${section}?${new URLSearchParams({ id: item })}`;
 }

@@ -44,6 +44,11 @@ export const office = {
     server.get('/office/log', Api.logLineSchema.array(), query),
 };
 
+/** Where phones open the app. The office may reach the server by another name. */
+export async function appAddress(): Promise<string> {
+  return (await office.status()).publicUrl ?? location.origin;
+}
+
 /** The routes of one school. */
 export class SchoolCalls {
   private readonly base: string;

@@ -1,5 +1,6 @@
 import { counted } from '@school-transport/roster';
 import type { Erasure } from '@school-transport/types';
+import { compact } from 'es-toolkit';
 
 export const children = {
   search: 'Search by name or student id',
@@ -43,7 +44,13 @@ export const children = {
   seeErasure: 'See what would be erased',
   eraseTitle: (name: string): string => `Erase ${name}?`,
   eraseMessage: ({ trips, records, corrections, mentions, child }: Erasure): string =>
-    `This deletes the child, their place on ${counted(trips, 'trip')}, ${counted(records, 'tap')}, ${counted(corrections, 'correction')} and ${counted(mentions, 'mention')} of their name. It cannot be undone.${child.onRoster ? ' Take them out of your roster file too, or the next import adds them again.' : ''}`,
+    compact([
+      child.flagged &&
+        'This child has an open flag, which erasing them closes unanswered. First make sure that they are safe.',
+      `This deletes the child, their place on ${counted(trips, 'trip')}, ${counted(records, 'tap')}, ${counted(corrections, 'correction')} and ${counted(mentions, 'mention')} of their name. It cannot be undone.`,
+      child.onRoster &&
+        'Take them out of your roster file too, or the next import adds them again.',
+    ]).join('\n\n'),
   eraseForGood: 'Erase for good',
   erased: 'Erased',
   erasedMessage: 'The child has been erased. Earlier backups still hold them.',

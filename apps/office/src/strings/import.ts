@@ -53,6 +53,7 @@ export const importing = {
     skipped: 'Skipped',
     buses: 'Buses',
   },
+  readFirst: 'Check the lists below. The button that imports the file follows them.',
   unchanged: 'Unchanged',
   count: (group: string, count: number): string => `${group}: ${count.toLocaleString('en')}`,
   who: 'Name',

@@ -10,6 +10,7 @@ import { Loaded } from '../../components/Loaded';
 import { Table, type Column } from '../../components/Table';
 import { paperListsPage } from '../../printouts/paper-lists';
 import { printPage } from '../../services/files';
+import { appAddress } from '../../services/office.api';
 import { useDesk, useRead } from '../../services/school';
 import { openDialog } from '../../store/dialog.store';
 import { buses as words } from '../../strings/buses';
@@ -54,7 +55,7 @@ export function Buses(): ReactElement {
   async function printCards(number?: string): Promise<void> {
     const codes = await calls.driverCodes();
     const buses = codes.buses.filter((bus) => number === undefined || bus.number === number);
-    printPage(await codesPage({ ...codes, buses }, location.origin));
+    printPage(await codesPage({ ...codes, buses }, await appAddress()));
   }
 
   async function printLists(number?: string): Promise<void> {

@@ -6,6 +6,7 @@ import { Action } from '../../components/actions';
 import { Row, Section } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Table, type Column } from '../../components/Table';
+import { goTo, usePlace } from '../../services/address';
 import { describeRides } from '../../services/rides';
 import { useRead } from '../../services/school';
 import { openDialog } from '../../store/dialog.store';
@@ -16,8 +17,10 @@ import { ChildForm } from './ChildForm';
 import { EraseById } from './Erase';
 import { Plans } from './Plans';
 
-function columnsFor(open: (studentId: string) => void): Column<OfficeChild>[] {
-  const link = ({ name, studentId }: OfficeChild): ReactElement => (
+const open = (studentId?: string): void => goTo('children', studentId);
+
+function NameLink({ name, studentId }: OfficeChild): ReactElement {
+  return (
     <Touchable
       onPress={() => open(studentId)}
       style={{ minHeight: sizes.target, justifyContent: 'center' }}
@@ -27,21 +30,22 @@ function columnsFor(open: (studentId: string) => void): Column<OfficeChild>[] {
       </Text>
     </Touchable>
   );
-  return [
-    { title: words.name, width: 150, render: link },
-    { title: words.studentId, width: 85, text: (child) => child.studentId },
-    { title: words.classSection, width: 60, text: (child) => child.classSection },
-    { title: words.rides, width: 175, text: (child) => describeRides(child.rides) },
-  ];
 }
+
+const COLUMNS: Column<OfficeChild>[] = [
+  { title: words.name, width: 150, render: (child) => <NameLink {...child} /> },
+  { title: words.studentId, width: 85, text: (child) => child.studentId },
+  { title: words.classSection, width: 60, text: (child) => child.classSection },
+  { title: words.rides, width: 175, text: (child) => describeRides(child.rides) },
+];
 
 export function Children(): ReactElement {
   const [search, setSearch] = useState({ q: '', offset: 0 });
-  const [opened, setOpened] = useState<string>();
+  const opened = usePlace().item;
   const query = useRead(['children', search], ({ calls }) => calls.children(search), {
     placeholderData: keepPreviousData,
   });
-  if (opened !== undefined) return <Child studentId={opened} onMoved={setOpened} />;
+  if (opened !== undefined) return <Child key={opened} studentId={opened} onMoved={open} />;
 
   const { q, offset } = search;
   const turn = (pages: number): void =>
@@ -77,7 +81,7 @@ export function Children(): ReactElement {
             <>
               <Table
                 label={common.sections.children}
-                columns={columnsFor(setOpened)}
+                columns={COLUMNS}
                 items={children}
                 empty={q ? words.noneFound : words.none}
               />

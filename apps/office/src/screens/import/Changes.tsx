@@ -1,6 +1,6 @@
 import { FIELD_LABELS, nameOfPlace, SKIP_LABELS } from '@school-transport/roster';
 import type { ImportReport, RosterChange } from '@school-transport/types';
-import { Badge, Notice, type Tone } from '@school-transport/ui';
+import { Badge, Card, Notice, Text, type Tone } from '@school-transport/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { Panel, Row } from '../../components/layout';
 import { Table, type Column } from '../../components/Table';
@@ -84,6 +84,8 @@ export function Changes({
   children?: ReactNode;
 }): ReactElement {
   const groups = groupsOf(report);
+  // The way on lies past whatever should be read first.
+  const needsReading = groups.some(({ tone }) => tone === 'danger' || tone === 'warning');
   return (
     <>
       {report.dryRun && (
@@ -97,7 +99,7 @@ export function Changes({
           {report.warnings.length > 0 && (
             <Notice tone="warning" message={report.warnings.join('\n')} />
           )}
-          {children}
+          {needsReading ? <Text>{words.readFirst}</Text> : children}
         </Panel>
       )}
       {groups.map(({ name, lines }) => (
@@ -105,6 +107,7 @@ export function Changes({
           <Table label={words.groups[name]} columns={COLUMNS} items={lines} step={10} />
         </Panel>
       ))}
+      {needsReading && children && <Card>{children}</Card>}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Row } from '../../components/layout';
 import { QrImage, qrPicture } from '../../components/QrImage';
 import { showMoment } from '../../services/dates';
 import { saveFile } from '../../services/files';
-import { office } from '../../services/office.api';
+import { appAddress, office } from '../../services/office.api';
 import { useDesk } from '../../services/school';
 import { entry } from '../../strings/entry';
 import { people as words } from '../../strings/people';
@@ -20,13 +20,14 @@ async function savePicture(qr: string): Promise<void> {
 export function InviteTransporter(): ReactElement {
   const { school } = useDesk();
   async function send(values: { email: string }): Promise<void> {
+    const address = await appAddress();
     const { email, qr, expiresAt } = await office.inviteTransporter(
       inviteSchema.parse({ ...values, schools: [school.code] }),
     );
     inform(
       words.invitationFor(email),
       <>
-        <Text>{words.scanSteps(location.origin, school.name)}</Text>
+        <Text>{words.scanSteps(address, school.name)}</Text>
         <QrImage text={qr} label={words.invitationCode} />
         <Text ink="quiet">{words.worksOnce(showMoment(expiresAt, school.timezone))}</Text>
         <Row>

@@ -15,11 +15,12 @@ export class BackupsController {
   @Endpoint({
     access: 'office',
     scope: 'any staff',
-    summary: 'Say when the server last made a backup',
+    summary: 'Say when the server last made a backup, and its public address',
     reply: serverStatusSchema,
   })
   async status(): Promise<ServerStatus> {
     const nightlyBackups = this.settings.backupDir !== undefined;
-    return { nightlyBackups, lastBackupAt: await this.backups.lastBackupAt() };
+    const { publicUrl = null } = this.settings;
+    return { nightlyBackups, publicUrl, lastBackupAt: await this.backups.lastBackupAt() };
   }
 }

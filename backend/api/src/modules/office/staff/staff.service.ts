@@ -4,6 +4,7 @@ import type * as Api from '@school-transport/types';
 import { omit } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
+import { Settings } from '../../../config/settings';
 import { Database, type Queries } from '../../../infra/database/database';
 import { AccountAdmin } from '../../auth/account-admin';
 import { holdAccount, updateAccount } from '../../auth/accounts.repository';
@@ -21,6 +22,7 @@ export class StaffService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly settings: Settings,
     private readonly schools: OfficeSchoolsService,
     private readonly accounts: AccountAdmin,
   ) {}
@@ -40,7 +42,7 @@ export class StaffService {
       if (!hasAll) await stored.addRoles(tx, id, schoolIds ?? [null]);
       return this.accounts.issueEnrolment(tx, id, null);
     });
-    const link = `${OFFICE_PAGE_PATH}/${INVITATION_FRAGMENT}${code}`;
+    const link = `${this.settings.publicUrl ?? ''}${OFFICE_PAGE_PATH}/${INVITATION_FRAGMENT}${code}`;
     return { ...(await this.read(email)), link, expiresAt };
   }
 

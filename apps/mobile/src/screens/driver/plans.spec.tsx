@@ -58,9 +58,9 @@ async function twoBuses(scene = {}) {
 
 it('shows a plan’s reason, has nothing to undo, and still boards with one tap', async () => {
   const { bus, plan, recorded } = await twoBuses();
-  await plan(bus.students[0], 'collected');
+  await plan(bus.students[0], 'absent');
   await start('To school');
-  expect(row(1)).toHaveAccessibleName('Child 1, 4A, Collected by an adult · Planned');
+  expect(row(1)).toHaveAccessibleName('Child 1, 4A, Absent · Planned');
   await see('1 not riding · 1 to go');
 
   await holdRow(1);

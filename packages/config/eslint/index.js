@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importDirections } from './import-directions.js';
+import { moduleCycles } from './module-cycles.js';
 import { phoneCode } from './phone-code.js';
 
 export default [
@@ -51,5 +52,6 @@ export default [
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   ...importDirections,
+  moduleCycles('backend/api/src/modules'),
   ...phoneCode,
 ];

@@ -3,7 +3,7 @@ import { schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 import { lengthsSql, type Lengths } from '../habits/habits.repository';
-import { childrenOfBusSql, scheduleSql } from '../rides/schedules.repository';
+import { childrenOfBusSql, scheduleSql } from '../schedules/schedules.repository';
 import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
 
 type Added = 'school' | 'serverTime' | 'otherPhones' | 'usualMinutes';

@@ -14,7 +14,7 @@ import type { StoredSchool } from '../../common/clocked-school';
 import { daySpan } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
 import { readHabits } from '../habits/habits.repository';
-import { schedulesOfBuses } from '../rides/schedules.repository';
+import { schedulesOfBuses } from '../schedules/schedules.repository';
 import {
   busMarks,
   busVersions,
@@ -97,12 +97,8 @@ export class DayReader {
       tx,
       ids.filter((id) => this.buses.get(id)?.marks.list !== marks.get(id)?.list),
     );
-    // Whatever changes a closed trip updates its row, so the morning is not read at each afternoon mark.
     const changed = [...marks.values()].flatMap(({ id, trips }) =>
-      trips.filter(
-        (trip) =>
-          trip.running || !this.buses.get(id)?.marks.trips.some((was) => isEqual(was, trip)),
-      ),
+      trips.filter((trip) => !this.isKept(id, trip)),
     );
     const read = await readTrips(
       tx,
@@ -126,6 +122,13 @@ export class DayReader {
       this.buses.set(id, { version, marks: now, childIds: listed, day });
     }
     return read;
+  }
+
+  /** Whatever changes a closed trip updates its row, but for the erasure of a guest's name. */
+  private isKept(busId: string, trip: BusMarks['trips'][number]): boolean {
+    const { marks, day } = this.buses.get(busId) ?? {};
+    const hasGuest = day?.trips.find(({ id }) => id === trip.id)?.riders.some(({ guest }) => guest);
+    return !trip.running && !hasGuest && Boolean(marks?.trips.some((was) => isEqual(was, trip)));
   }
 
   /** Brings `due` up to date for these buses' children, and gives their ids by bus. */

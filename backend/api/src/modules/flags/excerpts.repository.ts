@@ -15,7 +15,7 @@ import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { daySpan } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
 import { students, trips } from '../../infra/database/schema';
-import { schedulesOfChildren } from '../rides/schedules.repository';
+import { schedulesOfChildren } from '../schedules/schedules.repository';
 import { linesOfBuses, linesOfChildren } from './lines.repository';
 import { readTrips, type WantedTrip } from './trip-facts.repository';
 

@@ -13,7 +13,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../infra/database/database';
 import { buses, students, trips } from '../../infra/database/schema';
 import { PlanWriter, unlessRefused } from './plan-writer';
-import { activeBuses, namedSchedules } from './plans.repository';
+import { activeBuses, namedSchedules } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
 import { schoolToday } from './school-today';
 

@@ -14,9 +14,9 @@ import { Database, type Queries } from '../../infra/database/database';
 import { lockBuses } from '../boards/versions.repository';
 import { Hints } from '../hints/hints';
 import { publishRosterChange } from '../trips/riders.repository';
-import { storePlans } from './plans.repository';
+import { storePlans } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schedulesOfChildren } from './schedules.repository';
+import { schedulesOfChildren } from '../schedules/schedules.repository';
 import { schoolToday, type SchoolToday } from './school-today';
 
 export interface PlanEdit {

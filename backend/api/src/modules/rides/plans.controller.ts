@@ -19,7 +19,7 @@ import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { Database } from '../../infra/database/database';
 import { BreakdownsService } from './breakdowns.service';
-import { emailOf } from './plans.repository';
+import { emailOf } from '../schedules/plans.repository';
 import { PlansService, type Planner } from './plans.service';
 
 @Controller()

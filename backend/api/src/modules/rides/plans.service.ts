@@ -31,9 +31,9 @@ import { Clock } from '../../common/clock';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
 import { PlanWriter, unlessRefused, type PlanContext } from './plan-writer';
-import * as stored from './plans.repository';
+import * as stored from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schedulesOfBuses, schedulesOfChildren } from './schedules.repository';
+import { schedulesOfBuses, schedulesOfChildren } from '../schedules/schedules.repository';
 import { schoolToday } from './school-today';
 
 export interface Planner {

@@ -12,9 +12,9 @@ import type { Queries } from '../../infra/database/database';
 import { rides, students } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { lockBuses } from '../boards/versions.repository';
-import { storePlans } from './plans.repository';
+import { storePlans } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schedulesOfChildren, type Since } from './schedules.repository';
+import { schedulesOfChildren, type Since } from '../schedules/schedules.repository';
 import { schoolToday } from './school-today';
 
 const CHILDREN_PER_STATEMENT = 1000;

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { schoolClock } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
 import { schools } from '../../infra/database/schema';
-import type { Since } from './schedules.repository';
+import type { Since } from '../schedules/schedules.repository';
 
 export type SchoolToday = Since & { utcOffsetMinutes: number };
 

@@ -22,8 +22,8 @@ import {
 import { statement } from '../../infra/database/statement';
 import { rodeInSql } from '../boards/json-shapes';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
-import { endPlansOfRemovedBuses } from '../rides/plans.repository';
-import { schedulesOfBuses } from '../rides/schedules.repository';
+import { endPlansOfRemovedBuses } from '../schedules/plans.repository';
+import { schedulesOfBuses } from '../schedules/schedules.repository';
 
 type StoredTrip = typeof trips.$inferSelect;
 

@@ -5,7 +5,7 @@ import { Clock } from '../../../common/clock';
 import { schoolClock } from '../../../common/school-clock';
 import { Database } from '../../../infra/database/database';
 import { Evaluator } from '../../flags/evaluator';
-import { deleteOldSchedules } from '../../rides/plans.repository';
+import { deleteOldSchedules } from '../../schedules/plans.repository';
 import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';

@@ -15,7 +15,7 @@ import { buses, students, trips } from '../../infra/database/schema';
 import { PlanWriter, unlessRefused } from './plan-writer';
 import { activeBuses, namedSchedules } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schoolToday } from './school-today';
+import { schoolToday } from '../schedules/school-today';
 
 @Injectable()
 export class BreakdownsService {

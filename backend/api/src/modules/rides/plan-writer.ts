@@ -17,7 +17,7 @@ import { publishRosterChange } from '../trips/riders.repository';
 import { storePlans } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
 import { schedulesOfChildren } from '../schedules/schedules.repository';
-import { schoolToday, type SchoolToday } from './school-today';
+import { schoolToday, type SchoolToday } from '../schedules/school-today';
 
 export interface PlanEdit {
   schoolId: string;

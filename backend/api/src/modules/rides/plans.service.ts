@@ -34,7 +34,7 @@ import { PlanWriter, unlessRefused, type PlanContext } from './plan-writer';
 import * as stored from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
 import { schedulesOfBuses, schedulesOfChildren } from '../schedules/schedules.repository';
-import { schoolToday } from './school-today';
+import { schoolToday } from '../schedules/school-today';
 
 export interface Planner {
   schoolId: string;

@@ -15,7 +15,7 @@ import { lockBuses } from '../boards/versions.repository';
 import { storePlans } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
 import { schedulesOfChildren, type Since } from '../schedules/schedules.repository';
-import { schoolToday } from './school-today';
+import { schoolToday } from '../schedules/school-today';
 
 const CHILDREN_PER_STATEMENT = 1000;
 

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantInputSchema, instantSchema, rawText } from './fields';
+import {
+  daySchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  orUnknown,
+  rawText,
+} from './fields';
 import { findingSchema, runSchema } from './flag';
 import { flagKindSchema } from './flag-kinds';
 import { childStatusSchema } from './record';
@@ -81,16 +88,16 @@ export const correctionSchema = runSchema.extend({
   at: instantSchema,
   /** The transporter's email address. */
   by: z.string(),
-  finding: correctionKindSchema,
+  finding: orUnknown(correctionKindSchema),
   /** The flag that it resolved, if any. */
-  flag: flagKindSchema.nullable(),
+  flag: orUnknown(flagKindSchema).nullable(),
   note: z.string().nullable(),
   /** It closed a whole flag, and can be taken back. */
   reopenable: z.boolean().optional(),
   childCount: z.int(),
   /** The first few of them. */
   children: z.array(
-    z.object({ id: idSchema, name: z.string(), was: childStatusSchema.nullable() }),
+    z.object({ id: idSchema, name: z.string(), was: orUnknown(childStatusSchema).nullable() }),
   ),
 });
 export type Correction = z.infer<typeof correctionSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, idSchema, instantSchema } from './fields';
+import { daySchema, idSchema, instantSchema, orUnknown } from './fields';
 import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { childStatusSchema, recordKindSchema } from './record';
 import { directionSchema } from './trip';
@@ -59,11 +59,11 @@ export const tappedSchema = z.enum([...recordKindSchema.options, 'undo']);
 export type Tapped = z.infer<typeof tappedSchema>;
 
 export const flaggedChildSchema = childRefSchema.extend({
-  status: childStatusSchema,
+  status: orUnknown(childStatusSchema),
   /** When what gave them that status happened, if it is known. */
   at: instantSchema.nullable(),
   /** What a phone said of them that is not on the record: late, or against another phone. */
-  tapped: z.array(tappedSchema).optional(),
+  tapped: z.array(orUnknown(tappedSchema)).optional(),
   guardianPhone: z.string().optional(),
   /** For a guest: the one child of the school who has this name, and has not boarded this trip. */
   suggestedMatch: childRefSchema.optional(),
@@ -83,22 +83,22 @@ export type ClosedWhy = z.infer<typeof closedWhySchema>;
 /** One thing to do, about one child or one bus's run. */
 export const flagSchema = runSchema.extend({
   id: idSchema,
-  kind: flagKindSchema,
-  level: flagLevelSchema,
+  kind: orUnknown(flagKindSchema),
+  level: orUnknown(flagLevelSchema),
   /** When what it tells of began. For a child who may be on a bus, when they boarded. */
   since: instantSchema,
   openedAt: instantSchema,
   /** `by` is the transporter's email address. */
   acknowledged: z.object({ at: instantSchema, by: z.string() }).nullable(),
   closed: z
-    .object({ at: instantSchema, by: z.string().nullable(), why: closedWhySchema })
+    .object({ at: instantSchema, by: z.string().nullable(), why: orUnknown(closedWhySchema) })
     .nullable(),
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
   /** The one child that it is about, or none. A `late_action` names those who were tapped. */
   children: z.array(flaggedChildSchema),
   /** The answers that it takes, likeliest first. With none, only the record closes it. */
-  findings: z.array(findingSchema),
+  findings: z.array(orUnknown(findingSchema)),
 });
 export type Flag = z.infer<typeof flagSchema>;
 

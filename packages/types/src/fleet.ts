@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { refusalSchema } from './action';
 import { busSchema, studentSchema } from './bus';
 import { correctionSchema } from './correction';
-import { idSchema, instantSchema, text } from './fields';
+import { idSchema, instantSchema, orUnknown, text } from './fields';
 import { flagSchema, levelCountsSchema } from './flag';
 import { flagKindSchema } from './flag-kinds';
 import { markKindSchema, tallySchema } from './record';
@@ -28,7 +28,7 @@ export const busOverviewSchema = busSchema.extend({
   lastHeardAt: instantSchema.nullable(),
   /** Its open flags, and the kind of the most urgent. */
   levels: levelCountsSchema,
-  firstFlag: flagKindSchema.nullable(),
+  firstFlag: orUnknown(flagKindSchema).nullable(),
 });
 export type BusOverview = z.infer<typeof busOverviewSchema>;
 
@@ -38,7 +38,7 @@ export const refusedActionSchema = z.object({
   id: idSchema,
   tripId: idSchema,
   direction: directionSchema,
-  action: z.enum([...markKindSchema.options, 'undo']),
+  action: orUnknown(z.enum([...markKindSchema.options, 'undo'])),
   reason: refusalSchema,
   at: instantSchema,
 });

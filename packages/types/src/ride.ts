@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { refusalSchema } from './action';
 import { correctionSchema } from './correction';
-import { daySchema, idSchema, instantSchema } from './fields';
+import { daySchema, idSchema, instantSchema, orUnknown } from './fields';
 import { childRefSchema, flagSchema, runSchema, tappedSchema } from './flag';
 import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { childStateSchema, childStatusSchema, recordKindSchema } from './record';
@@ -31,8 +31,8 @@ export type WhereaboutsPlace = z.infer<typeof whereaboutsPlaceSchema>;
 
 /** Where a child was last known to be today. They are settled if `level` is null. */
 export const whereaboutsSchema = z.object({
-  place: whereaboutsPlaceSchema,
-  level: flagLevelSchema.nullable(),
+  place: orUnknown(whereaboutsPlaceSchema),
+  level: orUnknown(flagLevelSchema).nullable(),
   /** The bus and the time of the word that says so, where it has them. */
   busNumber: z.string().nullable(),
   at: instantSchema.nullable(),
@@ -42,14 +42,15 @@ export type WhereaboutsView = z.infer<typeof whereaboutsSchema>;
 /** One child on one run. With no trip, its state is whatever a transporter has recorded. */
 export const rideSchema = runSchema.extend({
   ...childStateSchema.shape,
+  status: orUnknown(childStatusSchema),
   tripState: tripStateSchema.nullable(),
   /** The child's id on this trip, which is not their own where they rode as a guest. */
   riderId: idSchema,
   /** The name that the driver typed, where they rode as a guest. */
   guestName: z.string().optional(),
   /** The flag that leaves the child unaccounted for on this ride. */
-  flag: flagKindSchema.nullable(),
-  level: flagLevelSchema.nullable(),
+  flag: orUnknown(flagKindSchema).nullable(),
+  level: orUnknown(flagLevelSchema).nullable(),
   /** A transporter has closed such a flag without changing the status. */
   resolved: z.boolean(),
   /** A late tap about the child has not been weighed, so the status may not be the last word. */
@@ -71,28 +72,35 @@ export const pastRideSchema = rideSchema.extend({
   records: z.array(
     z.object({
       id: idSchema,
-      kind: recordKindSchema,
+      kind: orUnknown(recordKindSchema),
       at: instantSchema.nullable(),
       /** The driver's name, if one was given. */
       by: z.string().nullable(),
       /** Who met the child at a drop. */
       metBy: z.string().optional(),
       /** `undone` is a driver's doing, and `set_aside` a transporter's. */
-      fate: z.enum(['stands', 'undone', 'set_aside']),
+      fate: orUnknown(z.enum(['stands', 'undone', 'set_aside'])),
       /** A transporter made it, or counted it. */
       corrected: z.boolean(),
     }),
   ),
   refused: z.array(
-    z.object({ id: idSchema, tapped: tappedSchema, reason: refusalSchema, at: instantSchema }),
+    z.object({
+      id: idSchema,
+      tapped: orUnknown(tappedSchema),
+      reason: refusalSchema,
+      at: instantSchema,
+    }),
   ),
   corrections: z.array(correctionSchema),
   /** What it can be corrected to. Its own status is among them if its flag can be reopened. */
   choices: z.array(
     z.object({
-      status: childStatusSchema,
+      status: orUnknown(childStatusSchema),
       /** The one record that this sets aside, if any. */
-      takesBack: z.object({ kind: recordKindSchema, at: instantSchema.nullable() }).nullable(),
+      takesBack: z
+        .object({ kind: orUnknown(recordKindSchema), at: instantSchema.nullable() })
+        .nullable(),
     }),
   ),
 });

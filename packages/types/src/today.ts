@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { correctionSchema } from './correction';
-import { daySchema, idSchema, instantSchema } from './fields';
+import { daySchema, idSchema, instantSchema, orUnknown } from './fields';
 import { childRefSchema, flagSchema, levelCountsSchema, offsetSchema } from './flag';
 import { flagKindSchema, flagLevelSchema } from './flag-kinds';
 import { rideSchema } from './ride';
@@ -41,9 +41,9 @@ export const todaySchema = z.object({
   /** The part of the day that the school is in. */
   direction: directionSchema,
   allClear: z.boolean(),
-  obstacles: z.array(obstacleSchema),
+  obstacles: z.array(orUnknown(obstacleSchema)),
   /** No bus has started, and one usually has by now. It is `confirmed` once a transporter says so. */
-  noBusesToday: z.enum(['ask', 'confirmed']).nullable(),
+  noBusesToday: orUnknown(z.enum(['ask', 'confirmed'])).nullable(),
   buses: z.record(directionSchema, busProgressSchema),
   /** `unaccounted` have an Act now or Check flag about where they are, of any day. */
   counts: z.object({
@@ -90,7 +90,7 @@ export const flagCountsSchema = z.array(
     urgent: z.array(
       z.object({
         id: idSchema,
-        kind: flagKindSchema,
+        kind: orUnknown(flagKindSchema),
         busNumber: z.string(),
         name: z.string().nullable(),
       }),
@@ -105,7 +105,7 @@ export const officeTodaySchema = z.object({
   date: daySchema,
   all_clear: z.boolean(),
   /** Why it is not. */
-  obstacles: z.array(obstacleSchema),
+  obstacles: z.array(orUnknown(obstacleSchema)),
   unaccounted: z.array(
     z.object({
       /** Empty for a guest who has not been matched. */

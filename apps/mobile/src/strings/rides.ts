@@ -102,7 +102,12 @@ export const rides = {
   record: (tapped: keyof typeof taps, time?: string | null): string => withTime(taps[tapped], time),
   markedBy: (name: string | null): string => `marked by ${name ?? 'the driver'}`,
   byTransporter: 'put on the record by a transporter',
-  fates: { stands: undefined, undone: 'undone', set_aside: 'set aside by a correction' },
+  fates: {
+    stands: undefined,
+    undone: 'undone',
+    set_aside: 'set aside by a correction',
+    unknown: 'may not stand',
+  },
   refused: (tapped: keyof typeof taps, when: string, reason: Refusal): string =>
     `“${taps[tapped]}”, tapped at ${when}, was refused: ${refusals[reason]}.`,
   history: {

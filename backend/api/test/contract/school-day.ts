@@ -57,7 +57,9 @@ export async function schoolDay(
   const lastRide = async (name: string, direction: Direction = 'from_school') =>
     (await history(name)).days
       .flatMap(({ rides }) => rides)
-      .find((ride) => ride.direction === direction && (ride.tripId ?? ride.status !== 'not_marked'))!;
+      .find(
+        (ride) => ride.direction === direction && (ride.tripId ?? ride.status !== 'not_marked'),
+      )!;
 
   return {
     school,

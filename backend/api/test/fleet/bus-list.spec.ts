@@ -53,5 +53,4 @@ describe('the bus list', () => {
     api.clock.advance(DAY_MS);
     expect(await school.buses()).toEqual([]);
   });
-
 });

@@ -23,7 +23,10 @@ export async function managedSchool(api: TestApi, timezone = 'Asia/Kolkata') {
     today: async () => todaySchema.parse(await read(`/schools/${school.id}/today`)),
     roster: async (busId: string) => rosterSchema.parse(await read(`/buses/${busId}/roster`)),
     find: async (q: string) =>
-      foundChildrenSchema.parse((await api.post('/children/search', { q }, api.seed.accessToken(sessionId)).expect(200)).body),
+      foundChildrenSchema.parse(
+        (await api.post('/children/search', { q }, api.seed.accessToken(sessionId)).expect(200))
+          .body,
+      ),
   };
 }
 

@@ -151,7 +151,9 @@ describe('an import', () => {
   it('lets a renamed child be found', async () => {
     const school = await schoolWith(api, children(1));
     await school.load([child(1, { name: 'Émile Roux' })], { allowRenames: true });
-    const { body } = await api.post('/children/search', { q: 'emile' }, school.transporter.token).expect(200);
+    const { body } = await api
+      .post('/children/search', { q: 'emile' }, school.transporter.token)
+      .expect(200);
     expect(body.children).toMatchObject([{ name: 'Émile Roux' }]);
   });
 

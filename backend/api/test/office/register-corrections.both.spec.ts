@@ -85,7 +85,11 @@ describe('the register of an imperfect day', () => {
 
     expect((await registerOf(school)).slice(2)).toMatchObject([
       { name: 'Asha', status: 'dropped' },
-      { name: 'Ben', status: 'not_marked', correction: expect.stringMatching(/to dropped.*not_followed_up/) },
+      {
+        name: 'Ben',
+        status: 'not_marked',
+        correction: expect.stringMatching(/to dropped.*not_followed_up/),
+      },
     ]);
   });
 

@@ -64,7 +64,9 @@ describe.each([
 
     await api.post('/auth/refresh', { refreshToken: day.refreshToken }).expect(200);
     const { accessToken } = (await signIn(api, day.email, day.password).expect(200)).body;
-    const { children } = (await api.post('/children/search', { q: 'obrien' }, accessToken).expect(200)).body;
+    const { children } = (
+      await api.post('/children/search', { q: 'obrien' }, accessToken).expect(200)
+    ).body;
     expect(children).toMatchObject([{ name: 'Seán O’Brien' }]);
     expect((await api.get('/schools?q=st%20marys')).body).toMatchObject([{ code: 'MARY' }]);
   });

@@ -71,7 +71,12 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
   const march = { from: '2026-03-01', to: '2026-03-31' };
   const tripId = world.trip.id;
   const correction = { id: randomUUID(), note: 'Her father rang.' };
-  const resolution = { flagId: world.flagId, finding: 'visitor', otherBusId: world.spareBus.id, dropped: true };
+  const resolution = {
+    flagId: world.flagId,
+    finding: 'visitor',
+    otherBusId: world.spareBus.id,
+    dropped: true,
+  };
   const reopening = { resolutionId: randomUUID(), tripId };
   const ride = { date: '2026-03-02', direction: 'to_school', tripId, riderId: studentId };
   const change = { was: 'not_marked', status: 'absent' };
@@ -114,7 +119,10 @@ export function samples(api: TestApi, world: World): Record<string, Sample> {
     'GET /flag-counts': ['transporter'],
     'GET /schools/:schoolId/today': ['transporter'],
     'GET /schools/:schoolId/today/names': ['transporter', { group: 'onBus', offset: '0' }],
-    'GET /schools/:schoolId/flags': ['transporter', { level: 'check', busId: world.bus.id, offset: '0' }],
+    'GET /schools/:schoolId/flags': [
+      'transporter',
+      { level: 'check', busId: world.bus.id, offset: '0' },
+    ],
     'GET /schools/:schoolId/flags/:flagId': ['transporter'],
     'POST /schools/:schoolId/flags/:flagId/acknowledge': ['transporter'],
     'POST /schools/:schoolId/paperwork/close': ['transporter', { ...correction, openedBy: at }],

@@ -3,10 +3,12 @@ import type {
   BusStop,
   ChildRecord,
   ChildStatus,
+  ClosedWhy,
   CorrectionKind,
   Direction,
   Flag,
   FlagKind,
+  FlagLevel,
   PlanReason,
   Refusal,
   Run,
@@ -158,7 +160,9 @@ export interface CorrectionLine extends Run {
 }
 
 /** A flag that the facts call for. */
-export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'kind' | 'level' | 'since'> {
+export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'since'> {
+  kind: FlagKind;
+  level: FlagLevel;
   /** What it is about. A day has at most one open flag with each key. */
   key: string;
   /** The child or guest, as a trip names them. Null if it is about the bus. */
@@ -167,7 +171,8 @@ export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'kind' | 
 }
 
 export interface StoredFlag
-  extends WantedFlag, Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged' | 'closed'> {
+  extends WantedFlag, Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged'> {
+  closed: { at: string; by: string | null; why: ClosedWhy } | null;
   /** The driver's, where a call for help gave them. */
   caller?: Pick<Flag, 'driverName' | 'driverPhone'>;
 }

@@ -173,11 +173,7 @@ export class FlagList {
     };
     const trip = carriedOverAt ? bus?.trips.find(({ id }) => id === tripId) : undefined;
     const isOld = since < carriedOverAt - DAY_MS || trip?.predatesFlags;
-    if (
-      !isOld ||
-      lastedIn020(flag, trip)
-    )
-      this.flags.push(flag);
+    if (!isOld || lastedIn020(flag, trip)) this.flags.push(flag);
   }
 }
 

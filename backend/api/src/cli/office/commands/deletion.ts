@@ -80,6 +80,8 @@ export async function purge(options: DeletionOptions & { before: string }): Prom
       `${counted(formerChildren, 'child', 'children')} no longer on the roster or any later trip`,
     ],
     runningTrips > 0 ? [`Kept, since still running: ${counted(runningTrips, 'trip')}.`] : [],
-    flaggedDays.length > 0 ? [`Kept until their flags are answered: ${flaggedDays.join(', ')}.`] : [],
+    flaggedDays.length > 0
+      ? [`Kept until their flags are answered: ${flaggedDays.join(', ')}.`]
+      : [],
   );
 }

@@ -75,8 +75,15 @@ export function formerChildren(
 }
 
 /** The days before one that have an open flag, and the children whom any open flag is about. */
-export async function stillFlagged({ db }: Queries, schoolId: string, before: string): Promise<{ days: string[]; childIds: string[] }> {
-  const open = await db.select({ date: flags.date, childId: flags.childId }).from(flags).where(isOpenAt(schoolId));
+export async function stillFlagged(
+  { db }: Queries,
+  schoolId: string,
+  before: string,
+): Promise<{ days: string[]; childIds: string[] }> {
+  const open = await db
+    .select({ date: flags.date, childId: flags.childId })
+    .from(flags)
+    .where(isOpenAt(schoolId));
   return {
     days: uniq(open.map(({ date }) => date).filter((date) => date < before)).sort(),
     childIds: open.flatMap(({ childId }) => childId ?? []),

@@ -45,8 +45,7 @@ export class PurgeService {
     }
     await this.evaluator.evaluate(school.id);
     const survey = await this.survey(school.id, before);
-    const deleted =
-      confirm && (await this.database.forgetting(() => this.delete(school, survey)));
+    const deleted = confirm && (await this.database.forgetting(() => this.delete(school, survey)));
     return { deleted, unfinished: confirm && !deleted, ...survey.report };
   }
 
@@ -75,16 +74,17 @@ export class PurgeService {
       scope,
       leaving.map(({ name }) => name),
     );
-    const rest = { corrections: corrections.count, mentions: texts.length, flaggedDays: cut.spared };
+    const rest = {
+      corrections: corrections.count,
+      mentions: texts.length,
+      flaggedDays: cut.spared,
+    };
     const report = { ...sums, ...rest, formerChildren: leaving.length };
     return { report, cut, busIds, childIds: [...unrecorded], texts };
   }
 
   /** False if it ran out of time with trips left to delete. */
-  private async delete(
-    { id: schoolId, timezone }: OfficeSchool,
-    survey: Survey,
-  ): Promise<boolean> {
+  private async delete({ id: schoolId, timezone }: OfficeSchool, survey: Survey): Promise<boolean> {
     const { boards, clock } = this;
     const { cut } = survey;
     const since = cut.spared[0] ?? cut.before;

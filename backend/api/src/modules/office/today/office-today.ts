@@ -23,15 +23,8 @@ export async function readOfficeToday(tx: Queries, evaluation: Evaluation): Prom
   for (const some of chunk(await readFlags(tx, isOpenAt(school.id)), FLAGS_PER_STEP)) {
     const excerpt = await excerptOfFlags(tx, school, some);
     for (const flag of some) {
-      const {
-        kind,
-        level,
-        busNumber: bus,
-        date,
-        direction,
-        driverName: driver,
-        children,
-      } = flagView(flag, excerpt);
+      const { kind, level, busNumber: bus, date, direction } = flag;
+      const { driverName: driver, children } = flagView(flag, excerpt);
       flags.push({
         kind,
         level,

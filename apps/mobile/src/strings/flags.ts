@@ -137,7 +137,7 @@ export const correcting = {
   voidQuestion: (direction: string, bus: string): string =>
     `Void the trip “${direction}” of ${bus}?`,
   voidWarning:
-    'It will not count as a ride for anyone, and the bus can start that trip again. Its taps stay on record. This cannot be undone.',
+    'The bus can then start that trip again. Its taps stay on record, but its drops no longer count anyone as home. This cannot be undone.',
   voidConfirm: 'Void the trip',
   stillAboard: (count: number): string =>
     count === 1

@@ -101,6 +101,7 @@ export const rides = {
   offRoster: 'No longer on the school’s roster',
   record: (tapped: keyof typeof taps, time?: string | null): string => withTime(taps[tapped], time),
   markedBy: (name: string | null): string => `marked by ${name ?? 'the driver'}`,
+  metBy: (name: string): string => `met by ${name}`,
   byTransporter: 'put on the record by a transporter',
   fates: {
     stands: undefined,

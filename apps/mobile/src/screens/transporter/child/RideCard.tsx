@@ -17,11 +17,12 @@ const { rides: words, flags, correcting } = strings.transporter;
 /** What was tapped, by whom, and what became of it. */
 function eventsOf({ records, refused }: PastRide, calendar: Calendar): string[] {
   return [
-    ...records.map(({ kind, at, by, fate, corrected }) =>
+    ...records.map(({ kind, at, by, fate, corrected, metBy }) =>
       dotted(
         words.record(kind, at ? timeOf(at, calendar) : undefined),
         // Only a tap has a time, and a counted late mark is still its driver's tap.
         at && words.markedBy(by),
+        metBy && words.metBy(metBy),
         corrected && words.byTransporter,
         words.fates[fate],
       ),

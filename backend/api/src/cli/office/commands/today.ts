@@ -10,11 +10,12 @@ import { connect, show, type OfficeOptions } from './shared';
 
 const WAY: Record<Direction, string> = { to_school: 'to school', from_school: 'from school' };
 
-const OBSTACLE: Record<Obstacle, string> = {
+const OBSTACLE: Record<Obstacle | 'unknown', string> = {
   flags: 'flags are open',
   taps_held: 'a phone holds unsent taps',
   trips_running: 'trips are running',
   runs_to_come: 'buses have still to run',
+  unknown: 'a reason that this version of the command does not know',
 };
 
 function section(heading: string, lines: string[]): string[] {

@@ -93,7 +93,7 @@ export class Simulation {
   /** Once between two contacts: a clock that goes wrong and right again leaves no sign of it. */
   private async changeClock(phone, change) {
     const isRight = Math.abs(phone.tripQueue.now() - Date.now()) < MINUTE_MS;
-    if (isRight && phone.state.board) await change();
+    if (isRight && !phone.tripQueue.clock.doubt?.resets && phone.state.board) await change();
   }
 
   private async dropReplies() {

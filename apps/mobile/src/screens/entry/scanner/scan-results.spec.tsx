@@ -84,7 +84,7 @@ describe('with no school chosen', () => {
     await see('Checking the code…');
     await tap('Back');
     await act(async () => deliver());
-    await waitFor(() => expect(world.callsTo('closeSession')).toHaveLength(1));
+    await waitFor(() => expect(world.callsTo('endSession')).toHaveLength(1));
     await seeWelcome();
   });
 
@@ -92,7 +92,7 @@ describe('with no school chosen', () => {
     device.disk.fail('write');
     await scan(world.code);
     await see(/could not be saved on this phone/);
-    expect(world.callsTo('closeSession')).toHaveLength(1);
+    expect(world.callsTo('endSession')).toHaveLength(1);
     device.disk.mend();
     await tap('Try again');
     await seeTripBoard();
@@ -139,7 +139,7 @@ describe('with another school chosen', () => {
   test('going on opens the bus and takes its school', async () => {
     await tap('Open this bus');
     await seeTripBoard();
-    expect(world.callsTo('closeSession')).toEqual([]);
+    expect(world.callsTo('endSession')).toEqual([]);
     await tap('Menu');
     await tap(/Exit driver mode/);
     await seeWelcome();
@@ -148,7 +148,7 @@ describe('with another school chosen', () => {
 
   test('declining closes that session, stores none of it, and scans on', async () => {
     await tap('Scan another code');
-    await waitFor(() => expect(world.callsTo('closeSession')).toHaveLength(1));
+    await waitFor(() => expect(world.callsTo('endSession')).toHaveLength(1));
     expect(device.disk.contents()).not.toMatch(/Child|Riverbank/);
     expect(device.keychain.items.size).toBe(0);
     await scan(world.code);

@@ -3,6 +3,7 @@ import { MAX_CELL_LENGTH, type RosterPlace } from '@school-transport/types';
 import { groupBy } from 'es-toolkit';
 
 const ID_LENGTH = 120;
+const SIMPLE = /^[a-zA-Z\d ]{0,200}$/;
 const PLAIN = /^(?:[!-~]+ )*[!-~]+$/;
 /** Soft hyphens, zero-width spaces and direction marks. Joiners stay: some scripts need them. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -21,6 +22,8 @@ export function wordsIn(text: string): string[] {
 
 /** Equal for texts that differ only in case, accents, spacing or punctuation. A sign is itself. */
 export function keyOf(text: string): string {
+  // Every id and name passes here several times.
+  if (SIMPLE.test(text)) return text.toLowerCase().replaceAll(' ', '');
   return wordsIn(text).join('') || text.slice(0, MAX_CELL_LENGTH).trim().replaceAll('=', '-');
 }
 

@@ -44,10 +44,9 @@ function defaultStopsHome({ seats }: ChildDraft): void {
 
 /** A ride that is over is not taken on, though one that has run out since stays until it is changed. */
 function dropEnded(draft: ChildDraft, was: ListedChild | undefined, today: string): void {
-  const isStale = (seat: Seat): boolean =>
-    isOver(seat, today) && !was?.rides.some(({ lastDay }) => lastDay === seat.lastDay);
-  if (!draft.seats.some(isStale)) return;
-  draft.seats = draft.seats.filter((seat) => !isStale(seat));
+  if (!draft.seats.some((seat) => isOver(seat, today))) return;
+  const stored = was?.rides.map(({ lastDay }) => lastDay) ?? [];
+  draft.seats = draft.seats.filter((seat) => !isOver(seat, today) || stored.includes(seat.lastDay));
   draft.reason = 'ended';
 }
 

@@ -1,5 +1,6 @@
 import type { Direction, RosterField, RosterRow } from '@school-transport/types';
 import type { ChildDraft } from './check';
+import { ridesHomeAsTheyCame } from './list';
 import { PERSON_FIELDS, ridesGoing, type ListedChild, type ListedRide } from './roster';
 import type { Seat } from './stops';
 
@@ -19,6 +20,9 @@ export function fieldsIn(rows: readonly RosterRow[]): RosterField[] {
 
 const valuesOf = (rides: ListedRide[], property: 'bus' | 'stopName'): string =>
   [...new Set(rides.map((ride) => ride[property]))].sort().join('\n');
+
+const isDaily = ({ weekdays, firstDay, lastDay }: ListedRide): boolean =>
+  !weekdays && !firstDay && !lastDay;
 
 function keptSeat(ride: ListedRide, { place }: ChildDraft): Seat {
   const orderColumn = ride.direction === 'to_school' ? 'stop_order' : 'pm_stop_order';
@@ -66,7 +70,9 @@ export function keepMissing(draft: ChildDraft, was: ListedChild, fields: Fields)
   for (const [field, property] of PERSON_FIELDS) {
     if (!fields.has(field)) draft[property] ||= was[property];
   }
-  if (was.rides.length === 0 || draft.scopes.length === 0) return;
+  // Most children ride alike both ways and every day, so a file with stops leaves nothing to keep.
+  const isUsual = ridesHomeAsTheyCame(was) && was.rides.every(isDaily) && fields.has('stop');
+  if (isUsual || was.rides.length === 0) return;
   draft.seats = [
     ...keepRides(draft, 'to_school', was, fields),
     ...keepRides(draft, 'from_school', was, fields),

@@ -1,7 +1,7 @@
 import { busKey } from '@school-transport/roster';
 import type { Rename, RosterChange, RosterField } from '@school-transport/types';
 import { suspectRenames } from './renames';
-import { daysKey, PERSON_FIELDS, ridesGoing } from './roster';
+import { PERSON_FIELDS, ridesGoing } from './roster';
 import type { ListedBus, ListedChild, ListedRide, Person, Stored, StoredRoster } from './roster';
 
 export interface Changed<Listed> {
@@ -79,14 +79,20 @@ export function busChanges(was: ListedBus, now: ListedBus): RosterChange[] {
   return changesIn(BUS_FIELDS, was, now);
 }
 
-export function ridesAlike(was: readonly ListedRide[], now: readonly ListedRide[]): boolean {
-  const isSame = (a: ListedRide, b?: ListedRide): boolean =>
+function isSameRide(a: ListedRide, b?: ListedRide): boolean {
+  return (
     a.direction === b?.direction &&
     (a.bus === b.bus || busKey(a.bus) === busKey(b.bus)) &&
     a.stopName === b.stopName &&
     a.stopOrder === b.stopOrder &&
-    daysKey(a) === daysKey(b);
-  return was.length === now.length && was.every((ride, index) => isSame(ride, now[index]));
+    a.firstDay === b.firstDay &&
+    a.lastDay === b.lastDay &&
+    a.weekdays?.join() === b.weekdays?.join()
+  );
+}
+
+export function ridesAlike(was: readonly ListedRide[], now: readonly ListedRide[]): boolean {
+  return was.length === now.length && was.every((ride, index) => isSameRide(ride, now[index]));
 }
 
 /** A child's rides as one cell for each field. Several rides have their values in turn. */

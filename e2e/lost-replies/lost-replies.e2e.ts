@@ -55,6 +55,8 @@ test('every changing call that a phone can make has a row', async ({ server }) =
     .flatMap(([path, calls]) =>
       Object.keys(calls).map((method) => `${method.toUpperCase()} ${path.replace(API_PREFIX, '')}`),
     )
+    // The app ends a driver's session by its key, which also works after a revocation.
+    .filter((route) => route !== 'DELETE /driver/session')
     .filter((route) => !/^GET | \/office\//.test(route));
 
   expect(new Set(ROWS.map(({ route }) => route))).toEqual(new Set(changing));

@@ -119,7 +119,7 @@ export const sessionRows: Row[] = [
     },
   },
   {
-    route: 'DELETE /driver/session',
+    route: 'POST /auth/end-session',
     outcome: 'the driver is out on both sides',
     async play(scene) {
       const { school, phone, losingReply } = scene;

@@ -100,6 +100,7 @@ export const rides = {
   listed: (direction: string, ride: string): string => `${direction}: ${ride}`,
   offRoster: 'No longer on the school’s roster',
   record: (tapped: keyof typeof taps, time?: string | null): string => withTime(taps[tapped], time),
+  metBy: (name: string): string => `met by ${name}`,
   markedBy: (name: string | null): string => `marked by ${name ?? 'the driver'}`,
   metBy: (name: string): string => `met by ${name}`,
   byTransporter: 'put on the record by a transporter',

@@ -61,7 +61,11 @@ const DELETE_TRIPS = [
 
 const DELETE_TRIPLESS = statement(`
   with corrected as (
-    delete from corrections where school_id = $1 and ${isCut('date')} and trip_id is null)
+    delete from corrections where school_id = $1 and ${isCut('date')} and trip_id is null
+  ), helped as (
+    delete from help_requests h using buses b, schools s
+    where b.id = h.bus_id and s.id = b.school_id and s.id = $1
+      and ${isCut('(h.received_at at time zone s.timezone)::date')})
   delete from flags where school_id = $1 and ${isCut('date')} and closed_at is not null`);
 
 const DELETE_CHILDREN = statement(`

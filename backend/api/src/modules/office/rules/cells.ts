@@ -46,6 +46,9 @@ export function metByText(names: readonly string[] | null): string {
 const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
   student_id: bare,
   class: (text) => (text.startsWith("'") || text.startsWith('="') ? bareNumber(text) : text),
+  bus: bareNumber,
+  am_bus: bareNumber,
+  pm_bus: bareNumber,
   capacity: bare,
   stop_order: bare,
   pm_stop: stopHome,

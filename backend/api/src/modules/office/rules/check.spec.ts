@@ -191,7 +191,8 @@ describe('a bus', () => {
     ['12A', ['12a', '12A', '12 A', 'Bus 12-a']],
     ['North', ['Bus North', 'north']],
   ])('is %s however it is written', (number, spellings) => {
-    const { buses, children } = check(...spellings.map((bus) => ({ bus })));
+    const { buses, children, problems } = check(...spellings.map((bus) => ({ bus })));
+    expect(problems).toEqual([]);
     expect(buses).toMatchObject([{ number }]);
     expect(new Set(children.map(({ rides }) => rides[0]?.bus))).toEqual(new Set([number]));
   });

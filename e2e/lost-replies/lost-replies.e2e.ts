@@ -2,11 +2,12 @@ import { API_PREFIX } from '@school-transport/types';
 import { expect, seedSchool, test, type Phone } from '../support';
 import { accountRows } from './account.rows';
 import { fleetRows } from './fleet.rows';
+import { planRows } from './plan.rows';
 import type { Row } from './row';
 import { sessionRows } from './session.rows';
 import { tripRows } from './trip.rows';
 
-const ROWS: Row[] = [...sessionRows, ...tripRows, ...accountRows, ...fleetRows];
+const ROWS: Row[] = [...sessionRows, ...tripRows, ...accountRows, ...fleetRows, ...planRows];
 
 /** Lets the route's next request reach the server, then cuts the connection. Gives the status. */
 async function loseReply(phone: Phone, route: string, act: () => Promise<unknown>) {

@@ -46,7 +46,7 @@ async function seeRows(board: TripBoard, rows: Record<string, string>) {
   for (const [name, words] of Object.entries(rows)) {
     await expect
       .poll(() => board.row({ name }).getAttribute('aria-label'), { timeout: 30_000 })
-      .toMatch(words || /Not (marked|boarded)/);
+      .toMatch(words || /Not marked|Came by bus today/);
   }
   expect(await board.list.getByLabel(/^Choices for /).count()).toBe(Object.keys(rows).length);
 }

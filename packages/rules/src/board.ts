@@ -64,12 +64,25 @@ function weekOf(
   { bus, school }: Pick<Board, 'bus' | 'school'>,
 ): DayLists[] {
   const byId = new Map(children.map(({ studentId, student }) => [studentId, student]));
+  const lastMade = new Map<string, Student>();
   return range(DAYS_HELD).map((day) => {
     const date = addDays(school.today, day);
     const list = (direction: Direction): Student[] =>
-      busList(children, bus.id, { date, direction, at: Infinity }).map(
-        ({ studentId, ...entry }) => ({ ...byId.get(studentId), ...entry }) as Student,
-      );
+      busList(children, bus.id, { date, direction, at: Infinity }).map((entry) => {
+        const { studentId, stopName, stopOrder, plan } = entry;
+        // The same object serves for each list that has a child in the same way, which is most.
+        const last = lastMade.get(studentId);
+        if (last?.stopName === stopName && last.stopOrder === stopOrder && last.plan === plan)
+          return last;
+        const made = {
+          ...byId.get(studentId),
+          stopName,
+          stopOrder,
+          ...(plan && { plan }),
+        } as Student;
+        lastMade.set(studentId, made);
+        return made;
+      });
     return { to_school: list('to_school'), from_school: list('from_school') };
   });
 }

@@ -27,7 +27,8 @@ const AS_RELEASED = `
   values ('${seven}', 'to_school', '${ben}', 'Yew', 2, 5, '2026-03-02T01:00Z'),
     ('${seven}', 'to_school', '${cal}', 'Ash', 3, 5, '2026-03-02T01:00Z')`;
 
-const stops = (children: { name: string; stopName: string }[]) => children.map(({ name, stopName }) => `${name} ${stopName}`);
+const stops = (children: { name: string; stopName: string }[]) =>
+  children.map(({ name, stopName }) => `${name} ${stopName}`);
 
 it("release 0.2.0's rides keep their buses and stops, and its former ones reach a late Start", async () => {
   const settings = await freshSettings({ blank: true });

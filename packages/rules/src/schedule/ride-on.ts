@@ -54,6 +54,7 @@ export interface ListEntry {
 }
 
 function isInForce({ madeAt, endedAt }: RosterRide | Plan, at: number): boolean {
+  if (at === Infinity) return endedAt === null;
   return (
     (madeAt === null || Date.parse(madeAt) <= at) && (endedAt === null || at < Date.parse(endedAt))
   );
@@ -87,10 +88,12 @@ function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
 /** The one reading of a child's rides and plans. */
 export function rideOn({ rides, plans }: Schedule, query: RideQuery): PlannedRide {
   const usual = rides.find((ride) => applies(ride, query)) ?? null;
+  const unplanned = { stop: usual, usual, change: null, reason: null, leaves: [] };
+  if (plans.length === 0) return unplanned;
   return plans
     .filter((plan) => applies(plan, query))
     .sort((a, b) => a.rank - b.rank)
-    .reduce(withPlan, { stop: usual, usual, change: null, reason: null, leaves: [] });
+    .reduce(withPlan, unplanned);
 }
 
 /** What the driver of a bus is told of a child's plans, if anything. */

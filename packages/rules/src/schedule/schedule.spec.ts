@@ -3,7 +3,18 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { byStopThenName } from '../names';
 import { addDays, endOfDay } from '../school-day';
-import { addPlan, endPlan, EVERY_DAY, listOn, packLists, rideOn, type Editor, type PlanChange, type RosterRide, type Schedule } from '.';
+import {
+  addPlan,
+  endPlan,
+  EVERY_DAY,
+  listOn,
+  packLists,
+  rideOn,
+  type Editor,
+  type PlanChange,
+  type RosterRide,
+  type Schedule,
+} from '.';
 
 const [MONDAY, TUESDAY] = ['2027-03-01', '2027-03-02'];
 const stop = (busId: string) => ({ busId, busNumber: busId, stopName: 'Mill', stopOrder: 1 });
@@ -19,13 +30,22 @@ const home = (schedule: Schedule, date: string) =>
   rideOn(schedule, { date, direction: 'from_school', at: endOfDay(date, 0) });
 
 function editor(now: string, hasLeft = false): Editor {
-  const trips = [{ busId: '7', direction: 'from_school', state: 'in_progress', hasDrop: hasLeft }] as const;
-  return { progress: { today: now.slice(0, 10), trips: [...trips], children: new Map() }, by: 'Ola', now, newId: () => 'made' };
+  const trips = [
+    { busId: '7', direction: 'from_school', state: 'in_progress', hasDrop: hasLeft },
+  ] as const;
+  return {
+    progress: { today: now.slice(0, 10), trips: [...trips], children: new Map() },
+    by: 'Ola',
+    now,
+    newId: () => 'made',
+  };
 }
 
 function stored(schedule: Schedule, change: object, now: string): Schedule {
   const { added, endedIds } = change as PlanChange;
-  const kept = schedule.plans.map((it): Plan => (endedIds.includes(it.id) ? { ...it, endedAt: now } : it));
+  const kept = schedule.plans.map((it): Plan =>
+    endedIds.includes(it.id) ? { ...it, endedAt: now } : it,
+  );
   return { ...schedule, plans: [...kept, ...added] };
 }
 
@@ -37,7 +57,9 @@ describe('a child’s ride', () => {
       ride('4', { madeAt: changedAt, weekdays: ['mon', 'tue'] }),
       ride('5', { madeAt: changedAt, weekdays: ['wed', 'thu'], lastDay: '2027-03-03' }),
     ];
-    const week = [0, 1, 2, 3].map((day) => home({ studentId: 'a', rides, plans: [] }, addDays(MONDAY, day)).stop?.busId);
+    const week = [0, 1, 2, 3].map(
+      (day) => home({ studentId: 'a', rides, plans: [] }, addDays(MONDAY, day)).stop?.busId,
+    );
     expect(week).toEqual(['7', '4', '5', undefined]);
   });
 
@@ -66,20 +88,29 @@ describe('a week of lists', () => {
   );
   const list = fc
     .uniqueArray(entry, { selector: ({ id }) => id })
-    .map((entries): Student[] => entries.map((it) => ({ ...it, name: it.id, classSection: '1', stopName: `Stop ${it.stopOrder}` })).sort(byStopThenName));
+    .map((entries): Student[] =>
+      entries
+        .map((it) => ({ ...it, name: it.id, classSection: '1', stopName: `Stop ${it.stopOrder}` }))
+        .sort(byStopThenName),
+    );
 
   it('unpacks to what was packed, and after that week keeps the children but no plan', () => {
-    const property = fc.property(list, fc.array(list, { minLength: 14, maxLength: 14 }), (students, week) => {
-      const listFor = (day: number, way: Direction) => week[day * 2 + Number(way === 'to_school')]!;
-      const board = { students, lists: packLists(students, MONDAY, listFor) };
-      for (const day of [0, 3, 6]) {
-        for (const way of ['to_school', 'from_school'] as const) {
-          expect(listOn(board, addDays(MONDAY, day), way)).toEqual(listFor(day, way));
-          const unplanned = listFor(day, way).map((child) => ({ ...child, plan: undefined }));
-          expect(listOn(board, addDays(MONDAY, day + 7), way)).toEqual(unplanned);
+    const property = fc.property(
+      list,
+      fc.array(list, { minLength: 14, maxLength: 14 }),
+      (students, week) => {
+        const listFor = (day: number, way: Direction) =>
+          week[day * 2 + Number(way === 'to_school')]!;
+        const board = { students, lists: packLists(students, MONDAY, listFor) };
+        for (const day of [0, 3, 6]) {
+          for (const way of ['to_school', 'from_school'] as const) {
+            expect(listOn(board, addDays(MONDAY, day), way)).toEqual(listFor(day, way));
+            const unplanned = listFor(day, way).map((child) => ({ ...child, plan: undefined }));
+            expect(listOn(board, addDays(MONDAY, day + 7), way)).toEqual(unplanned);
+          }
         }
-      }
-    });
+      },
+    );
     fc.assert(property, { seed: 1 });
   });
 });

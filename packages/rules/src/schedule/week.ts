@@ -25,20 +25,23 @@ function withEntries(board: Listed, entries: [number, Direction, Student[]][]): 
   // A child's days are gathered first, so that children who have the same days share a group.
   const lines = new Map<string, ListGroup>();
   for (const [day, direction, children] of entries) {
-    for (const { plan, ...child } of children) {
-      const { id, stopName, stopOrder } = child;
-      if (!known.has(id)) {
-        known.set(id, child);
-        others.push(child);
+    for (const child of children) {
+      const { id, stopName, stopOrder, plan } = child;
+      let written = known.get(id);
+      if (!written) {
+        known.set(id, (written = omit(child, ['plan'])));
+        others.push(written);
       }
-      const written = known.get(id);
-      const isSameStop = written?.stopName === stopName && written.stopOrder === stopOrder;
-      const particulars = {
-        ...(!isSameStop && { stop: { stopName, stopOrder } }),
+      const isSameStop = written.stopName === stopName && written.stopOrder === stopOrder;
+      const stop = isSameStop ? undefined : { stopName, stopOrder };
+      const key = stop || plan ? JSON.stringify([id, stop, plan]) : id;
+      const line = lines.get(key) ?? {
+        ids: [id],
+        to_school: [],
+        from_school: [],
+        ...(stop && { stop }),
         ...(plan && { plan }),
       };
-      const key = id + JSON.stringify(particulars);
-      const line = lines.get(key) ?? { ids: [id], to_school: [], from_school: [], ...particulars };
       line[direction].push(day);
       lines.set(key, line);
     }

@@ -214,7 +214,11 @@ test(
     const home = parse<Record<string, string>>(csv, { columns: true, bom: true }).filter(
       ({ direction }) => direction === 'from_school',
     );
-    expect(home.map(({ name, status, met_by }) => [name, status, met_by]).sort()).toEqual([
+    expect(
+      home
+        .map(({ name, status, explanation, met_by }) => [name, explanation || status, met_by])
+        .sort(),
+    ).toEqual([
       [CLUB, 'staying', ''],
       [ILL, 'absent', ''],
       [MET, 'dropped', 'Gran Small'],

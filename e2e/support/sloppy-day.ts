@@ -4,7 +4,7 @@ import type { Direction, MarkKind, Student } from '@school-transport/types';
 import type { Driver } from './driver';
 import { morningZone } from './morning';
 import { seedSchoolAgo, type OwnSchool } from './past';
-import type { SeededSchool } from './school';
+import type { SchoolPlan, SeededSchool } from './school';
 
 const BUSES = 14;
 const RIDERS = 600;
@@ -64,25 +64,29 @@ async function run({ line }: Driver, ride: Ride): Promise<void> {
 }
 
 /** A school of 600 riders, where it is now between 16:00 and 17:00. */
-export function seedLargeSchool(): Promise<OwnSchool> {
+export function largeSchool(): SchoolPlan {
   const buses = Array.from({ length: BUSES }, (_, bus) => ({
     number: String(bus + 1),
     capacity: 50,
     students: Array.from({ length: share(RIDERS, bus) }, (_, seat) => nameOf(bus, seat)),
   }));
   const timezone = morningZone(new Date(Date.now() - 7 * HOUR_MS));
-  return seedSchoolAgo(DAY_MS, { buses, timezone });
+  return { buses, timezone };
+}
+
+export function seedLargeSchool(): Promise<OwnSchool> {
+  return seedSchoolAgo(DAY_MS, largeSchool());
 }
 
 /** Sends that school's taps for a day that was recorded carelessly. */
-export async function playSloppyDay(school: SeededSchool): Promise<SloppyDay> {
-  const days = await Promise.all(
+export async function playSloppyDay(
+  school: SeededSchool,
+  beforeHome?: (collected: Student[]) => Promise<void>,
+): Promise<SloppyDay> {
+  const mornings = await Promise.all(
     Array.from({ length: BUSES }, async (_, bus) => {
       const driver = await school.drive(String(bus + 1));
       const rodeIn = (await driver.board()).students.slice(share(ABSENT, bus));
-      const home = rodeIn.slice(share(COLLECTED, bus));
-      const neverEnded = bus === NEVER_ENDED;
-      const left = neverEnded ? 1 : MISSED_DROPS.filter((each) => each === bus).length;
       await run(driver, {
         direction: 'to_school',
         minutesAgo: 9 * 60,
@@ -90,6 +94,18 @@ export async function playSloppyDay(school: SeededSchool): Promise<SloppyDay> {
         dropped: [],
         end: 'checked',
       });
+      return {
+        driver,
+        collected: rodeIn.slice(0, share(COLLECTED, bus)),
+        home: rodeIn.slice(share(COLLECTED, bus)),
+      };
+    }),
+  );
+  await beforeHome?.(mornings.flatMap(({ collected }) => collected));
+  const days = await Promise.all(
+    mornings.map(async ({ driver, collected, home }, bus) => {
+      const neverEnded = bus === NEVER_ENDED;
+      const left = neverEnded ? 1 : MISSED_DROPS.filter((each) => each === bus).length;
       await run(driver, {
         direction: 'from_school',
         minutesAgo: neverEnded ? 107 : 100,
@@ -97,7 +113,7 @@ export async function playSloppyDay(school: SeededSchool): Promise<SloppyDay> {
         dropped: home.slice(left),
         end: neverEnded ? 'never' : bus === SKIPPED_CHECK ? 'unchecked' : 'checked',
       });
-      return { collected: rodeIn.slice(0, share(COLLECTED, bus)), aboard: home.slice(0, left) };
+      return { collected, aboard: home.slice(0, left) };
     }),
   );
 

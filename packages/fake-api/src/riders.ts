@@ -6,13 +6,9 @@ import {
   type ListEntry,
   type Span,
 } from '@school-transport/rules';
-import type { Direction, Student } from '@school-transport/types';
+import type { Student } from '@school-transport/types';
 import { omit } from 'es-toolkit';
-import type { DriverSession, FakeBus, FakeChild, FakeState, FakeStudent, FakeTrip } from './state';
-
-export function riding(children: FakeStudent[], direction: Direction): Student[] {
-  return children.filter(({ only = direction }) => only === direction);
-}
+import type { DriverSession, FakeBus, FakeChild, FakeState, FakeTrip } from './state';
 
 /** Those whom a ride or a plan has ever put on the bus. */
 export function childrenOfBus(state: FakeState, { id }: FakeBus): FakeChild[] {

@@ -1,9 +1,17 @@
-import { ENROLMENT_LIFE_MS, EVERY_DAY, toInstant, writeQr } from '@school-transport/rules';
+import { ENROLMENT_LIFE_MS, EVERY_DAY, holdLateChange, writeQr } from '@school-transport/rules';
 import { directionSchema, type Student, type TokenPair } from '@school-transport/types';
+import { editorOf } from './plans';
 import { publishRosterChange } from './riders';
 import { issueTokens, newSession, passEnrolment } from './routes/auth';
 import { ensureCode, replaceCode } from './routes/fleet';
-import type { FakeBus, FakeSchool, FakeState, FakeStudent, FakeTransporter } from './state';
+import type {
+  FakeBus,
+  FakeChild,
+  FakeSchool,
+  FakeState,
+  FakeStudent,
+  FakeTransporter,
+} from './state';
 
 const CHILDREN_PER_STOP = 4;
 
@@ -102,22 +110,29 @@ export class Seeder {
   }
 
   /** The child stays on a running trip of the bus. */
-  removeChild({ id }: Student, from: FakeBus): FakeStudent[] {
-    const removed = from.students.filter((child) => child.id === id);
-    from.students = from.students.filter((child) => child.id !== id);
-    for (const ride of this.state.children.get(id)?.rides ?? []) {
-      if (ride.busId === from.id) ride.endedAt ??= toInstant(this.state.now());
-    }
-    publishRosterChange(this.state, from);
-    return removed;
+  removeChild(child: Student, from: FakeBus): void {
+    this.moveChild(child, from, null);
   }
 
-  /** The child stays on a running trip of the old bus, and joins one of the new. */
-  moveChild(child: Student, from: FakeBus, to: FakeBus): void {
-    const moved = this.removeChild(child, from);
-    to.students = [...to.students, ...moved];
-    for (const student of moved) this.addRides(student, to, toInstant(this.state.now()));
-    publishRosterChange(this.state, to);
+  /** As an import does: the child stays on a running trip of the old bus, and joins one of the new. */
+  moveChild({ id }: Student, from: FakeBus, to: FakeBus | null): void {
+    const { state } = this;
+    const before = state.children.get(id);
+    const student = from.students.find((child) => child.id === id);
+    if (!before || !student) return;
+    const editor = editorOf(state, from.school, 'Roster import');
+    const rides = before.rides.map((ride) =>
+      ride.busId === from.id ? { ...ride, endedAt: ride.endedAt ?? editor.now } : ride,
+    );
+    state.children.set(id, { ...before, rides });
+    from.students = from.students.filter((child) => child !== student);
+    if (to) {
+      to.students = [...to.students, student];
+      this.addRides(student, to, editor.now);
+    }
+    const after = state.children.get(id) as FakeChild;
+    after.plans.push(...holdLateChange(before, after, editor, 'import'));
+    for (const bus of to ? [from, to] : [from]) publishRosterChange(state, bus);
   }
 
   private addRides(student: FakeStudent, bus: FakeBus, madeAt: string | null): void {

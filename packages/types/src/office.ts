@@ -171,6 +171,8 @@ export const registerRowSchema = z.object({
   bus_checked_by: z.string(),
   correction: z.string(),
   repeated_hour: z.string(),
+  met_by: z.string(),
+  plan: z.string(),
 });
 export type RegisterRow = z.infer<typeof registerRowSchema>;
 

@@ -36,7 +36,7 @@ describe('the register', () => {
       ...{ dropped_at: end, late: '', undone: '', refused: '', trip_state: 'completed' },
       ...{ trip_started_at: start, trip_ended_at: end, bus_checked_at: end },
       ...{ timezone: 'Asia/Kolkata', explanation: '', guest: '', marked_by: '' },
-      ...{ bus_checked_by: '', correction: '', repeated_hour: '' },
+      ...{ bus_checked_by: '', correction: '', repeated_hour: '', met_by: '', plan: '' },
     });
     expect(rows.slice(1)).toMatchObject([
       { status: 'not_dropped', dropped_at: '', refused: `dropped ${end} (trip_ended)` },

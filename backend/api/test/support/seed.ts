@@ -53,25 +53,17 @@ export class Seed {
     const names = Array.isArray(children)
       ? children
       : Array.from({ length: children }, (_, index) => `Child ${index + 1}`);
-    const rows = names.map((name, index) => {
-      const stopOrder = Math.floor(index / 4) + 1;
-      const stopName = `Stop ${stopOrder}`;
-      const home = { pmBusId: bus.id, pmStopName: stopName, pmStopOrder: stopOrder };
-      const place = { schoolId: bus.schoolId, busId: bus.id, stopName, ...home };
+    if (names.length === 0) return [];
+    const rows = names.map((name) => {
       const child = { name, searchKey: searchKey(name), externalId: unique(), classSection: '4B' };
-      return { ...place, ...child, stopOrder };
+      return { schoolId: bus.schoolId, ...child };
     });
-    if (rows.length === 0) return [];
     const stored = await this.db.insert(tables.students).values(rows).returning();
-    const rides = stored.flatMap(({ id: studentId, stopName, stopOrder }) =>
-      directionSchema.options.map((direction) => ({
-        studentId,
-        direction,
-        busId: bus.id,
-        stopName,
-        stopOrder,
-      })),
-    );
+    const rides = stored.flatMap(({ id: studentId }, index) => {
+      const stopOrder = Math.floor(index / 4) + 1;
+      const ride = { studentId, busId: bus.id, stopName: `Stop ${stopOrder}`, stopOrder };
+      return directionSchema.options.map((direction) => ({ ...ride, direction }));
+    });
     await this.db.insert(tables.rides).values(rides);
     return stored;
   }

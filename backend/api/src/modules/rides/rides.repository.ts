@@ -56,30 +56,6 @@ const INSERT = statement(`
   select *, $2 from json_to_recordset($1) as given ("studentId" uuid, direction text, "busId" uuid,
     "stopName" text, "stopOrder" int, "firstDay" date, "lastDay" date, weekdays text[])`);
 
-const leg = (way: string): string =>
-  `left join lateral (select * from rides
-    where student_id = c.id and direction = '${way}' and ended_at is null limit 1) ${way} on true`;
-
-const COPY_TO_STUDENTS = statement(`
-  update students s set bus_id = to_school.bus_id, pm_bus_id = from_school.bus_id,
-    stop_name = coalesce(to_school.stop_name, s.stop_name),
-    stop_order = coalesce(to_school.stop_order, s.stop_order),
-    pm_stop_name = coalesce(from_school.stop_name, s.pm_stop_name),
-    pm_stop_order = coalesce(from_school.stop_order, s.pm_stop_order),
-    bus_since = case when s.bus_id = to_school.bus_id then s.bus_since else $2 end,
-    pm_bus_since = case when s.pm_bus_id = from_school.bus_id then s.pm_bus_since else $2 end
-  from unnest($1::uuid[]) c(id) ${leg('to_school')} ${leg('from_school')}
-  where s.id = c.id and coalesce(to_school.id, from_school.id) is not null`);
-
-const KEEP_FORMER_RIDES = statement(`
-  insert into former_rides (bus_id, direction, student_id, stop_name, stop_order, version, until)
-  select distinct on (bus_id, direction, student_id) bus_id, direction, student_id, stop_name,
-    stop_order, (select version from buses where id = bus_id), $2
-  from rides where student_id = any($1::uuid[]) and ended_at is null
-  on conflict (bus_id, direction, student_id) do update
-  set (stop_name, stop_order, version, until) =
-    (excluded.stop_name, excluded.stop_order, excluded.version, excluded.until)`);
-
 function keyOf(ride: NewRide): string {
   const { direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays } = ride;
   return JSON.stringify([direction, busId, stopName, stopOrder, firstDay, lastDay, weekdays]);
@@ -125,17 +101,14 @@ async function replaceSome(tx: Queries, author: Author, children: ChildRides[]):
   const made = children.flatMap(({ studentId, rides }) =>
     differenceBy(rides, storedOf[studentId] ?? [], keyOf).map((ride) => ({ ...ride, studentId })),
   );
-  const changedIds = uniq([...ended, ...made].map((ride) => ride.studentId));
   const since = await schoolToday(tx, author.schoolId, Date.parse(now));
   const before = await schedulesOfChildren(tx, uniq(ended.map((ride) => ride.studentId)), since);
   const planned = before.flatMap(({ plans }) => plans.flatMap(({ stop }) => stop ?? []));
   const busIds = uniq([...ended, ...made, ...planned].map((ride) => ride.busId));
   await lockBuses(tx, busIds);
-  await tx.run(KEEP_FORMER_RIDES, [uniq(ended.map((ride) => ride.studentId)), now]);
   const endedIds = ended.map((ride) => ride.id);
   await tx.db.update(rides).set({ endedAt: now }).where(inArray(rides.id, endedIds));
   await tx.run(INSERT, [JSON.stringify(made), now]);
-  await tx.run(COPY_TO_STUDENTS, [changedIds, now]);
   const leavers = new Set(children.filter((it) => it.rides.length === 0).map((it) => it.studentId));
   const theirPlans = before.filter((it) => leavers.has(it.studentId)).flatMap(({ plans }) => plans);
   const notYet = comingPlans(theirPlans, since.date).filter(

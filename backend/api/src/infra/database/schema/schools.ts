@@ -1,14 +1,5 @@
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  index,
-  integer,
-  pgTable,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const schools = pgTable(
@@ -62,17 +53,6 @@ export const students = pgTable(
     externalId: text().notNull(),
     name: text().notNull(),
     classSection: text().notNull(),
-    /** The ride to school. With no bus there is none, and the stop means nothing. */
-    busId: uuid().references(() => buses.id),
-    stopName: text().notNull().default(''),
-    stopOrder: integer().notNull().default(0),
-    /** The ride from school, in the same way. It is written out also where it is the same. */
-    pmBusId: uuid().references(() => buses.id),
-    pmStopName: text().notNull().default(''),
-    pmStopOrder: integer().notNull().default(0),
-    /** When the child joined each of those buses' lists. Null if that is not known. */
-    busSince: instant(),
-    pmBusSince: instant(),
     driverNote: text(),
     medicalNote: text(),
     /** Never sent to a driver. */
@@ -85,13 +65,5 @@ export const students = pgTable(
     active: boolean().notNull().default(true),
     searchKey: text().notNull(),
   },
-  (table) => [
-    uniqueIndex('students_external_id').on(table.schoolId, table.externalId),
-    index('students_on_bus')
-      .on(table.busId)
-      .where(sql`${table.active}`),
-    index('students_on_pm_bus')
-      .on(table.pmBusId)
-      .where(sql`${table.active}`),
-  ],
+  (table) => [uniqueIndex('students_external_id').on(table.schoolId, table.externalId)],
 );

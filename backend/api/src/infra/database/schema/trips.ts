@@ -9,7 +9,6 @@ import type {
 } from '@school-transport/types';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   date,
   foreignKey,
@@ -24,7 +23,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { driverSessions } from './drivers';
-import { buses, students } from './schools';
+import { buses } from './schools';
 
 export const trips = pgTable(
   'trips',
@@ -97,29 +96,6 @@ export const tripOpenings = pgTable(
     primaryKey({ columns: [table.busId, table.id] }),
     index('trip_openings_of_trip').on(table.tripId),
     index('trip_openings_by_receipt').on(table.busId, table.receivedAt),
-  ],
-);
-
-/** A child's place on a bus's list before the office last changed it, for phones that missed that. */
-export const formerRides = pgTable(
-  'former_rides',
-  {
-    busId: uuid()
-      .notNull()
-      .references(() => buses.id),
-    direction: text().$type<Direction>().notNull(),
-    studentId: uuid()
-      .notNull()
-      .references(() => students.id, { onDelete: 'cascade' }),
-    stopName: text().notNull(),
-    stopOrder: integer().notNull(),
-    /** The last version of the bus's board, and the last moment, at which it was listed. */
-    version: bigint({ mode: 'number' }).notNull(),
-    until: instant().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.busId, table.direction, table.studentId] }),
-    index('former_rides_by_time').on(table.busId, table.until),
   ],
 );
 

@@ -71,8 +71,7 @@ const DELETE_FROM_TRIPS = [
 ].map((sql) => statement(sql));
 
 const WITHDRAW = statement(`
-  with forgotten as (delete from former_rides where student_id = $1),
-    unlisted as (delete from rides where student_id = $1),
+  with unlisted as (delete from rides where student_id = $1),
     unplanned as (delete from plans where student_id = $1)
   update students set active = false where id = $1`);
 

@@ -19,8 +19,7 @@ const NOT_TYPED: Record<string, string> = {
   marks: 'kind',
   plans: 'kind direction weekdays lateChange madeBy endedBy',
   rides: 'direction weekdays',
-  students: 'externalId name classSection guardianPhone handEdits searchKey stopName pmStopName',
-  former_rides: 'direction stopName',
+  students: 'externalId name classSection guardianPhone handEdits searchKey',
   trip_riders: 'classSection plan',
   trips: 'direction state otherBusChecks driverPhone busNumber timezone watch',
 };

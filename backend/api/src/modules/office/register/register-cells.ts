@@ -1,5 +1,5 @@
 import { isStatus, type CorrectionLine } from '@school-transport/rules';
-import { MOST_EVENTS_SHOWN } from '@school-transport/types';
+import { MOST_EVENTS_SHOWN, type RiderPlan } from '@school-transport/types';
 import type { LocalTime } from './local-time';
 import type { RecordedMark, RecordedRefusal } from './register.repository';
 
@@ -33,4 +33,22 @@ export function describeCorrection(
     note && `note: ${note}`,
   ];
   return `${local.of(at)} ${by}: ${parts.filter(Boolean).join(', ')}`;
+}
+
+export function describeRiderPlan({
+  reason,
+  toBus,
+  fromBus,
+  moved,
+  otherStop,
+}: RiderPlan = {}): string {
+  const visit = fromBus ? `from bus ${fromBus}` : 'extra ride';
+  const parts = [
+    reason,
+    toBus && `on bus ${toBus}`,
+    fromBus !== undefined && visit,
+    moved && 'after a breakdown',
+    otherStop && 'other stop',
+  ];
+  return parts.filter(Boolean).join(', ');
 }

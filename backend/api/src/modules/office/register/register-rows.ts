@@ -16,7 +16,13 @@ import {
   type RegisterRow,
 } from '@school-transport/types';
 import { LocalTime } from './local-time';
-import { describeCorrection, describeMark, describeRefusal, listCell } from './register-cells';
+import {
+  describeCorrection,
+  describeMark,
+  describeRefusal,
+  describeRiderPlan,
+  listCell,
+} from './register-cells';
 import type {
   LineWithNoTrip,
   RecordedChild,
@@ -104,7 +110,7 @@ export function registerRows(trip: RecordedTrip, studentId?: string): RegisterRo
     const marks = marksOf.get(child.id) ?? [];
     if (studentId && studentId !== (child.guest ? child.matchedTo : child.id)) return [];
     if (state === 'void' && marks.length + refusals.length === 0) return [];
-    const { status, boardedAt, droppedAt } = childState(trip, marks);
+    const { status, boardedAt, droppedAt } = childState(trip, marks, child.plan);
     const standing = marks.filter(({ undone }) => !undone);
     const late = standing.filter(
       ({ untimed, receivedAt, markedAt }) =>
@@ -145,6 +151,8 @@ export function registerRows(trip: RecordedTrip, studentId?: string): RegisterRo
             local,
           )
         : '',
+      met_by: standing.find(({ kind }) => kind === 'dropped')?.metBy ?? '',
+      plan: describeRiderPlan(child.plan),
     };
   });
 }

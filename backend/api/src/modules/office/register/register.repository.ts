@@ -44,6 +44,7 @@ export interface RecordedMark extends StatedRecord {
   studentId: string;
   receivedAt: string;
   markedBy?: string;
+  metBy?: string;
 }
 
 export interface RecordedRefusal extends Pick<
@@ -84,14 +85,14 @@ export const RECORDS = statement<RecordedTrip>(`
     t.bus_checked_by as "busCheckedBy",
     ${listOf(`
       select r.student_id as id, r.name, r.class_section as "classSection",
-        r.stop_name as "stopName", r.stop_order as "stopOrder", nullif(guest, false) as guest,
+        r.stop_name as "stopName", r.stop_order as "stopOrder", nullif(guest, false) as guest, plan,
         matched_to as "matchedTo", (select name from students where id = matched_to) as "matchedName",
         (select external_id from students where id = ${RIDER_CHILD}) as "externalId"
       from trip_riders r where r.trip_id = t.id`)} as riders,
     ${listOf(`
       select student_id as "studentId", kind, undone, marked_at as "markedAt",
         received_at as "receivedAt", marked_by as "markedBy", correction_id as "correctionId",
-        set_aside_by as "setAsideBy", nullif(untimed, false) as untimed
+        set_aside_by as "setAsideBy", nullif(untimed, false) as untimed, met_by as "metBy"
       from marks where trip_id = t.id order by marked_at`)} as marks,
     ${listOf(`
       select a.student_id as "studentId", s.external_id as "externalId", s.name, a.action, a.reason,

@@ -29,12 +29,15 @@ export const newSchoolSchema = z.object({
 export type NewSchool = z.infer<typeof newSchoolSchema>;
 
 const MOST_ESCALATION_EMAILS = 10;
+const LONGEST_TRIP = 'Give the longest trip as 120 to 480 minutes.';
 
 const schoolSettingsSchema = newSchoolSchema
   .omit({ code: true })
   .extend({
     /** What a driver's menu offers to call. */
     officePhone: phoneNumberSchema.nullable(),
+    /** The most that a bus's usual length can be, where two hours is too short. */
+    longestTripMinutes: z.int(LONGEST_TRIP).min(120, LONGEST_TRIP).max(480, LONGEST_TRIP),
     /** They are mailed an Act now flag that nobody has taken up. */
     escalationEmails: z
       .array(emailSchema)
@@ -51,6 +54,7 @@ export type SchoolEdit = z.infer<typeof schoolEditSchema>;
 export const officeSchoolSchema = schoolSchema.extend({
   timezone: z.string(),
   officePhone: z.string().nullable(),
+  longestTripMinutes: z.int().nullable(),
   escalationEmails: z.array(z.string()),
 });
 export type OfficeSchool = z.infer<typeof officeSchoolSchema>;

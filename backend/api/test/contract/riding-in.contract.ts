@@ -44,6 +44,12 @@ export function ridingInContract(world: World) {
     expect(await unaccounted()).toEqual(missed);
   });
 
+  it('tells the driver home of a child who rode in as another bus’s guest', async () => {
+    const { one, two, id, asGuest } = await schoolDay(world);
+    await asGuest(await two.start('to_school'), 'Asha');
+    expect((await one.line.board()).rodeInIds).toEqual([id('Asha')]);
+  });
+
   it('does not count as having ridden in a child whom an adult took on the way', async () => {
     const { one, id, today, resolve } = await schoolDay(world);
     const broken = await one.start('to_school');

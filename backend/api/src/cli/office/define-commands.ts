@@ -36,6 +36,7 @@ function addSchoolCommands(office: Command): void {
     .option('--city <city>', 'a new city')
     .option('--timezone <zone>', 'a new timezone')
     .option('--phone <number>', 'the office number that drivers can call, or "none"')
+    .option('--longest-trip <minutes>', "the most that a bus's usual trip can be (default 120)")
     .option('--escalation <email>', 'mail when nobody acts (repeatable), or "none"', collect);
   add(school, 'list', 'list the schools', 'listSchools');
 }

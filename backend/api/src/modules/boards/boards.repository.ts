@@ -62,9 +62,10 @@ const TRIPS = `array_to_json(array(
 
 const RODE_IN_ELSEWHERE = `array_to_json(array(
   select child from unnest(listed.ids) as child
-  where exists (
+  where (exists (
       select from rides where student_id = child and direction = 'to_school' and bus_id <> b.id
       union all select from plans where student_id = child and bus_id is not null)
+      or child in (select child_id from corrections where school_id = b.school_id and date = $2))
     and ${rodeInSql('child', '$2')}))`;
 
 const BOARD = statement<StoredBoard>(`

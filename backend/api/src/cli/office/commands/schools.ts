@@ -18,14 +18,15 @@ type EditOptions = OfficeOptions & Partial<NewSchool> & { code: string };
 const isNone = (value: string): boolean => /^(none)?$/i.test(value.trim());
 
 export async function editSchool(
-  options: EditOptions & { phone?: string; escalation?: string[] },
+  options: EditOptions & { phone?: string; escalation?: string[]; longestTrip?: string },
 ): Promise<void> {
-  const { code, name, city, timezone, phone, escalation } = options;
+  const { code, name, city, timezone, phone, escalation, longestTrip } = options;
   const officePhone = phone !== undefined && isNone(phone) ? null : phone;
   const escalationEmails = escalation
     ?.flatMap((list) => list.split(','))
     .filter((one) => !isNone(one));
-  const edit = { name, city, timezone, officePhone, escalationEmails };
+  const longestTripMinutes = longestTrip === undefined ? undefined : Number(longestTrip);
+  const edit = { name, city, timezone, officePhone, escalationEmails, longestTripMinutes };
   const school = await connect(options).editSchool(code, edit);
   show(options, school, [
     `Saved ${describe(school)}.`,

@@ -3,8 +3,18 @@ import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../../infra/database/database';
 import { buses, schools } from '../../../infra/database/schema';
 
-const { id, code, name, city, timezone, officePhone, escalationEmails } = schools;
-const SCHOOL = { id, code, name, city, timezone, officePhone, escalationEmails };
+const { id, code, name, city, timezone, officePhone, escalationEmails, longestTripMinutes } =
+  schools;
+const SCHOOL = {
+  id,
+  code,
+  name,
+  city,
+  timezone,
+  officePhone,
+  escalationEmails,
+  longestTripMinutes,
+};
 
 /** Undefined if its code is taken. */
 export async function insertSchool(

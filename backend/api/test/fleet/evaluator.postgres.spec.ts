@@ -1,0 +1,60 @@
+import { DAY_MS, HOUR_MS } from '@school-transport/rules';
+import { eq } from 'drizzle-orm';
+import { firstValueFrom } from 'rxjs';
+import { expect, it, onTestFinished } from 'vitest';
+import { flags, trips } from '../../src/infra/database/schema';
+import { Evaluator } from '../../src/modules/flags/evaluator';
+import { useApi } from '../support';
+import { managedSchool, runTrip } from './support';
+
+const api = useApi();
+
+async function boarded() {
+  const school = await managedSchool(api);
+  const bus = await api.seed.bus(school.id, 3);
+  const trip = await runTrip(api, bus.id, 'from_school');
+  for (const child of bus.students) await trip.mark(child);
+  const stored = () => api.database.db.select().from(flags).where(eq(flags.schoolId, school.id));
+  return { school, bus, trip, stored };
+}
+
+it('stores the flags of an End with nobody looking', async () => {
+  const { school, trip, stored } = await boarded();
+  const changed = firstValueFrom(api.app.get(Evaluator).changed);
+  await trip.end();
+  expect(await changed).toBe(school.id);
+  expect(await stored()).toHaveLength(3);
+});
+
+it('opens each flag once on two instances, and each sees what the other closes', async () => {
+  const other = await api.anotherInstance();
+  onTestFinished(() => other.close());
+  const { bus, trip, stored } = await boarded();
+  const sweep = () => Promise.all([api, other].map(({ app }) => app.get(Evaluator).sweep()));
+  api.clock.advance(2 * HOUR_MS);
+  await sweep();
+  expect(await stored()).toMatchObject(
+    Array(3).fill({ kind: 'aboard_overdue', carriedOver: false }),
+  );
+
+  await trip.mark(bus.students[0], 'dropped');
+  await other.app.get(Evaluator).sweep();
+  await sweep();
+  expect((await stored()).map(({ closedWhy }) => closedWhy).sort()).toEqual([
+    null,
+    null,
+    'recorded',
+  ]);
+});
+
+it('stops evaluating a day that is over, until one of its trips changes', async () => {
+  const { school, bus, trip } = await boarded();
+  api.clock.advance(3 * DAY_MS);
+  expect((await school.today()).counts.unaccounted).toBe(3);
+  expect(await api.database.db.select().from(trips).where(eq(trips.id, trip.id))).toMatchObject([
+    { flagsStale: false },
+  ]);
+
+  await trip.mark(bus.students[0], 'dropped');
+  expect((await school.today()).counts.unaccounted).toBe(2);
+});

@@ -63,7 +63,8 @@ test('on a sloppy day, Act now holds the five who may be on a bus, and the first
   // A colleague follows the link in the mail, on a phone that has never signed in.
   const { id } = (await school.transporter.api.today.read(school.id)).flags[0]!;
   const colleague = await openPhone({ server });
-  await colleague.page.goto(`${server.url}/?school=${school.id}&flag=${id}`);
+  const link = `${server.url}/?school=${school.id}&flag=${id}`;
+  await colleague.page.goto(link);
   await pickSchool(colleague, school);
   await colleague.tap('Transporter');
   await submitPassword(colleague, school.transporter);
@@ -71,4 +72,10 @@ test('on a sloppy day, Act now holds the five who may be on a bus, and the first
   expect(await flagNames(colleague)).toEqual([asleep.name]);
   await colleague.tap('I’m on it');
   await phone.see(`${school.transporter.email} is on it`);
+
+  // Signed in, the link leads straight there, and Back leads to Today.
+  await colleague.page.goto(link);
+  await colleague.see('What happened?');
+  await colleague.tap(/^Back$/);
+  await seeLevel(colleague, '5 Act now');
 });

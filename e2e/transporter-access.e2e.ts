@@ -43,6 +43,7 @@ for (const [look, options] of Object.entries(PHONES)) {
           capacity: 2,
           route: 'Old Town, Harbour and Hospital Road',
           students: ['Maximiliana Wolfeschlegelsteinhausen', 'محمد عبد الرحمن', 'Mei Ito'],
+          columns: { 'Maximiliana Wolfeschlegelsteinhausen': { guardian_phone: '0113 496 0123' } },
         },
         { number: '10', students: 6 },
         { number: '11', students: 6 },
@@ -83,6 +84,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('flags', 'Act now (2)');
     await tapOnFlag(phone, 'Maximiliana', 'Answer');
     await phone.tap('I’m on it');
+    await phone.see('Call home: 0113 496 0123');
     await check('flag', 'is on it');
     await choose(phone, 'radio', 'Collected by an adult');
     await fill(phone, { 'Note (optional)': 'Her father came to the gate before the bus left.' });
@@ -174,6 +176,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await driver.mark((await school.children('7')).slice(0, 2));
     await driver.end();
     await driver.start('to_school');
+    await phone.see('Nobody is told while this app is closed');
     await check('flagged', 'Boarded, and not dropped');
     await openBus(phone, '7');
     await check('earlier-trip', 'no drop recorded');

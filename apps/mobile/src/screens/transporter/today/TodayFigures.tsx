@@ -63,7 +63,7 @@ const Figure = memo(function Figure({ count, ...of }: FigureProps): ReactElement
 });
 
 const useStyles = themedStyles((colors) => ({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, padding: space.xs },
   buses: {
     paddingTop: space.xs,
     paddingHorizontal: space.md,

@@ -14,10 +14,10 @@ import { Database, type Queries } from '../../infra/database/database';
 import { lockBuses } from '../boards/versions.repository';
 import { Hints } from '../hints/hints';
 import { publishRosterChange } from '../trips/riders.repository';
-import { storePlans } from './plans.repository';
+import { storePlans } from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schedulesOfChildren } from './schedules.repository';
-import { schoolToday, type SchoolToday } from './school-today';
+import { schedulesOfChildren } from '../schedules/schedules.repository';
+import { schoolToday, type SchoolToday } from '../schedules/school-today';
 
 export interface PlanEdit {
   schoolId: string;

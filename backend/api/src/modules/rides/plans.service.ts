@@ -31,10 +31,10 @@ import { Clock } from '../../common/clock';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
 import { PlanWriter, unlessRefused, type PlanContext } from './plan-writer';
-import * as stored from './plans.repository';
+import * as stored from '../schedules/plans.repository';
 import { readProgress } from './progress.repository';
-import { schedulesOfBuses, schedulesOfChildren } from './schedules.repository';
-import { schoolToday } from './school-today';
+import { schedulesOfBuses, schedulesOfChildren } from '../schedules/schedules.repository';
+import { schoolToday } from '../schedules/school-today';
 
 export interface Planner {
   schoolId: string;

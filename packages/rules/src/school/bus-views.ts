@@ -16,7 +16,7 @@ import { isExplanation } from '../records';
 import { toInstant } from '../time';
 import { currentTrip, tripsInView } from '../trips-in-view';
 import { stillAboard } from './corrections';
-import { personKey } from './day';
+import { personKey } from './child-days';
 import type { BusFacts, ChildFacts, Excerpt, StoredFlag, TripFacts } from './facts';
 import { byUrgency, levelCounts, type FlagCount } from './flag-changes';
 import { childOf, refOf, rideView, whereaboutsView } from './flag-views';

@@ -7,7 +7,7 @@ import {
 import { groupBy } from '../group-by';
 import { toInstant } from '../time';
 import { listingOf, type Fleet } from './bus-views';
-import { personKey } from './day';
+import { personKey } from './child-days';
 import type { ChildFacts, Excerpt, RecordFacts, StoredFlag } from './facts';
 import { choicesFor, firstDayKept, mayHaveRun, takenBack } from './findings';
 import { childOf, flagView, refOf, rideView, whereaboutsView } from './flag-views';

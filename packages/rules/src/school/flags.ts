@@ -3,11 +3,12 @@ import { PART_OF } from '../records';
 import { DISPUTES } from '../refusals';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../time';
 import { isBusChecked } from '../trip-times';
-import type { DayFacts, TripFacts, WantedFlag } from './facts';
+import type { DayFacts, RefusalFacts, TripFacts, WantedFlag } from './facts';
 import { wouldChangeRecord } from './late-marks';
 import { awaitsReview, isLateAction, tappedOf, type DayRide } from './rides';
 import { DIRECTIONS, notStartedKey, type BusRun, type ParsedBus, type Runs } from './runs';
-import type { Alarm, RunTimes } from './whereabouts';
+import type { RunTimes } from './leg';
+import type { Alarm } from './whereabouts';
 
 /** How long after End a morning trip with no check, and a phone that holds taps, can wait. */
 const BUS_CHECK_GRACE_MS = 5 * MINUTE_MS;
@@ -28,6 +29,31 @@ function doorTaps({ records, refusals }: TripFacts): Parameters<typeof isBusChec
   return [...records, ...refused].filter(
     ({ kind, undone }) => !undone && PART_OF[kind] !== 'excuse',
   );
+}
+
+interface TripTaps {
+  carriedAnyone: boolean;
+  isChecked: boolean;
+  /** Its late taps, if counting them would change the record. */
+  late: RefusalFacts[];
+}
+
+const tapsOfTrips = new WeakMap<TripFacts, TripTaps>();
+
+function tapsOf(trip: TripFacts): TripTaps {
+  let taps = tapsOfTrips.get(trip);
+  if (!taps) {
+    const atDoor = doorTaps(trip);
+    const late = trip.refusals.filter(isLateAction);
+    const isNews = late.length > 0 && wouldChangeRecord(trip);
+    taps = {
+      carriedAnyone: atDoor.length > 0,
+      isChecked: isBusChecked(trip, atDoor),
+      late: isNews ? late : [],
+    };
+    tapsOfTrips.set(trip, taps);
+  }
+  return taps;
 }
 
 /** Release 0.2.0 kept these until they were answered. Its other flags lapsed after a day. */
@@ -57,8 +83,12 @@ export class FlagList {
     private readonly runs: Runs,
   ) {}
 
+  add(flag: WantedFlag): void {
+    if (flag.kind === 'aboard_overdue') this.searched.add(flag.tripId);
+    this.flags.push(flag);
+  }
+
   ofChild({ kind, level, since, run, riderId }: Alarm, childId: string | null): void {
-    if (kind === 'aboard_overdue') this.searched.add(run.tripId);
     this.raise(`${kind} ${run.tripId ?? run.busId} ${riderId}`, kind, level, run, since, {
       riderId,
       childId,
@@ -121,10 +151,10 @@ export class FlagList {
         );
       return;
     }
-    const taps = doorTaps(trip);
-    if ((taps.length > 0 || endedAt < carriedOverAt) && !isBusChecked(trip, taps)) {
+    const { carriedAnyone, isChecked } = tapsOf(trip);
+    if ((carriedAnyone || endedAt < carriedOverAt) && !isChecked) {
       const isUrgent =
-        direction === 'to_school' && taps.length > 0 && now >= endedAt + BUS_CHECK_GRACE_MS;
+        direction === 'to_school' && carriedAnyone && now >= endedAt + BUS_CHECK_GRACE_MS;
       const level = isUrgent ? 'act_now' : 'check';
       this.raise(`no_bus_check ${trip.id} ${trip.endedAt}`, 'no_bus_check', level, run, endedAt);
     }
@@ -137,8 +167,8 @@ export class FlagList {
   }
 
   private ofLateActions(trip: TripFacts): void {
-    const late = trip.refusals.filter(isLateAction);
-    if (!late[0] || !wouldChangeRecord(trip)) return;
+    const { late } = tapsOf(trip);
+    if (!late[0]) return;
     // More taps make another flag, so that nobody declines those that they have not seen.
     const key = `late_action ${trip.id} ${late.length} ${late.at(-1)?.id}`;
     const run = { busId: trip.busId, direction: trip.direction, tripId: trip.id };

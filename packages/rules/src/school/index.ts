@@ -1,5 +1,6 @@
 export { carryOver, staysOnCancelled, type Amendment, type Author } from './amendment';
 export * from './bus-views';
+export type { ChildDay } from './child-days';
 export * from './child-views';
 export * from './corrections';
 export * from './day';
@@ -9,6 +10,7 @@ export { firstDayKept } from './findings';
 export * from './flag-changes';
 export * from './flag-views';
 export * from './habits';
+export type { RunTimes, Word } from './leg';
 export {
   correctionsShown,
   CORRECTIONS_SHOWN_MS,

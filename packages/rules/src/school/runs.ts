@@ -1,10 +1,12 @@
 import type { Direction } from '@school-transport/types';
+import { byBusNumber } from '../names';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { overdueAt, USUAL_MINUTES } from '../trip-times';
 import type { BusDay, CorrectionLine, DayFacts, Habit, TripFacts } from './facts';
 import { answersByKey } from './lines';
 import { ridesIn } from './rides';
-import type { Buses, RunTimes } from './whereabouts';
+import type { RunTimes } from './leg';
+import type { Buses } from './whereabouts';
 import { wordsOf, type RideWords } from './words';
 
 export const DIRECTIONS: readonly Direction[] = ['to_school', 'from_school'];
@@ -97,6 +99,7 @@ export class Runs implements Buses {
   private readonly lulls: Record<Direction, number[]>;
   /** When half of the other buses had ended their trips home, as a bus with no trip sees it. */
   private readonly halfEndedAt: number;
+  private readonly moments: ReadonlyMap<string, string>;
 
   constructor(private readonly facts: DayFacts) {
     this.now = facts.now;
@@ -112,6 +115,7 @@ export class Runs implements Buses {
     );
     const ends = home.flatMap(({ endedAt }) => endedAt ?? []).sort((a, b) => a - b);
     this.halfEndedAt = ends[Math.max(1, Math.ceil((fleet.length - 1) / 2)) - 1] ?? Infinity;
+    this.moments = new Map(facts.buses.map(({ id }) => [id, this.momentOf(id)]));
   }
 
   runOf(busId: string, direction: Direction): BusRun {
@@ -149,6 +153,32 @@ export class Runs implements Buses {
     if (answer?.finding === 'running_late') return Date.parse(answer.at) + START_GRACE_MS;
     if (usual !== undefined) return startsAt + usual * MINUTE_MS + START_GRACE_MS;
     return Math.min(this.halfEndedAt, startsAt + LATEST_START_HOME_MS);
+  }
+
+  /** The buses whose facts, or what time has made of them, differ from those of an earlier reading. */
+  changedSince(earlier: Runs | undefined): Set<string> {
+    const ids = [...this.buses.keys(), ...(earlier?.buses.keys() ?? [])];
+    const isSame = (id: string): boolean =>
+      this.buses.get(id) === earlier?.buses.get(id) &&
+      this.moments.get(id) === earlier?.moments.get(id);
+    return new Set(ids.filter((id) => !isSame(id)));
+  }
+
+  /** By bus, so that a child's rides are in one order however they were gathered. */
+  inOrder(rides: RideWords[]): RideWords[] {
+    const numberOf = ({ ride }: RideWords): { number: string } => ({ number: ride.run.busNumber });
+    return rides.sort((a, b) =>
+      a.ride.run.busId === b.ride.run.busId ? 0 : byBusNumber(numberOf(a), numberOf(b)),
+    );
+  }
+
+  /** All that this moment tells of a bus. */
+  private momentOf(busId: string): string {
+    return DIRECTIONS.flatMap((direction) => [
+      this.ifPassed(this.runOf(busId, direction).overdueAt ?? Infinity),
+      this.missedAt(busId, direction, true),
+      this.missedAt(busId, direction, false),
+    ]).join();
   }
 
   private ifPassed(at: number): number | undefined {

@@ -11,11 +11,12 @@ import {
 import { byBusNumber, byName } from '../names';
 import { defaultDirection } from '../school-day';
 import { toInstant } from '../time';
-import type { ChildDay, SchoolDay } from './day';
+import type { ChildDay } from './child-days';
+import type { SchoolDay } from './day';
 import type { Children, StoredFlag } from './facts';
 import { childOf, rideView } from './flag-views';
 import { blankRide, type DayRide } from './rides';
-import type { Word } from './whereabouts';
+import type { Word } from './leg';
 
 /** Today, then any earlier days that are not over. */
 export type Days = readonly [SchoolDay, ...SchoolDay[]];

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../time';
 import type { Booking, Due } from './facts';
-import { whereabouts, type Buses, type RunTimes, type Word } from './whereabouts';
+import type { RunTimes, Word } from './leg';
+import { whereabouts, type Buses } from './whereabouts';
 
 const at = (time: string) => (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
 

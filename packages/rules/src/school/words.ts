@@ -5,7 +5,7 @@ import { kindsOf } from './amendment';
 import type { RecordFacts } from './facts';
 import { isStatus } from './lines';
 import { answersOf, awaitsReview, tappedOf, type DayRide } from './rides';
-import type { RunTimes, Word } from './whereabouts';
+import type { RunTimes, Word } from './leg';
 
 /** What one ride adds to what is said of its child. */
 export interface RideWords {

@@ -5,7 +5,6 @@ import {
   readDay,
   toInstant,
   type Days,
-  type OpenFlag,
   type SchoolDay,
 } from '@school-transport/rules';
 import type { ClockedSchool } from '@school-transport/types';
@@ -20,11 +19,11 @@ import { Hints } from '../hints/hints';
 import { DayReader } from './day-reader';
 import { endCarryOver, markEvaluated, readSchool, schoolIds, staleDates } from './days.repository';
 import {
-  markOfOpenFlags,
   misleveled,
   openFlagsOn,
   settleLevels,
   storeChanges,
+  type OpenByBus,
 } from './flag-writes.repository';
 import { datesWithHeldTaps } from './flags.repository';
 
@@ -45,7 +44,8 @@ interface Ask {
 
 interface KeptDay {
   reader: DayReader;
-  open?: { mark: string; flags: OpenFlag[] };
+  read?: SchoolDay;
+  open?: OpenByBus;
 }
 
 interface Pass {
@@ -187,13 +187,11 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     const { facts, versions, open, earlier } = await database.snapshot(async (tx) => {
       await tx.keepToIndexes();
       const read = await kept.reader.read(tx, now, thorough);
-      const { date } = read.facts;
-      const mark = await markOfOpenFlags(tx, schoolId, date);
-      if (kept.open?.mark !== mark)
-        kept.open = { mark, flags: await openFlagsOn(tx, schoolId, date) };
-      return { ...read, open: kept.open.flags, earlier: await misleveled(tx, read.reread, today) };
+      kept.open = await openFlagsOn(tx, schoolId, read.facts.date, kept.open);
+      const open = [...kept.open.values()].flatMap(({ flags }) => flags);
+      return { ...read, open, earlier: await misleveled(tx, read.reread, today) };
     });
-    const day = readDay({ ...facts, carriedOverAt });
+    const day = (kept.read = readDay({ ...facts, carriedOverAt }, kept.read));
     const changes = flagChanges(open, day.flags);
     if (earlier.length > 0 || Object.values(changes).some((list) => list.length > 0)) {
       const at = toInstant(now);

@@ -1,6 +1,6 @@
 import { isHigher, levelOf, type FlagChanges, type OpenFlag } from '@school-transport/rules';
 import type { ClosedWhy, FlagLevel } from '@school-transport/types';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Queries } from '../../infra/database/database';
@@ -16,27 +16,39 @@ export const hasIdIn = (ids: string[]): SQL => sql`${flags.id} = any(${sql.param
 const isOfDay = (schoolId: string, date: string): SQL | undefined =>
   and(eq(flags.schoolId, schoolId), eq(flags.date, date), isOpen);
 
-/** It changes whenever `openFlagsOn` would give something else. */
-export async function markOfOpenFlags(
+/** By bus: its open flags of one day, and a mark that changes whenever they do. */
+export type OpenByBus = ReadonlyMap<string, { mark: string; flags: OpenFlag[] }>;
+
+/** It reads only those of the buses whose flags are not as `known`. */
+export async function openFlagsOn(
   { db }: Queries,
   schoolId: string,
   date: string,
-): Promise<string> {
-  const [row] = await db
+  known?: OpenByBus,
+): Promise<OpenByBus> {
+  const { id, key, kind, dayLevel, riderId, childId, tripId, busId } = flags;
+  const marks = await db
     .select({
-      mark: sql<string>`concat(count(*), ' ', sum(uuid_hash(${flags.id}) # hashtext(${flags.dayLevel})))`,
+      busId,
+      mark: sql<string>`concat(count(*), ' ', sum(uuid_hash(${id}) # hashtext(${dayLevel})))`,
     })
     .from(flags)
-    .where(isOfDay(schoolId, date));
-  return row?.mark ?? '';
-}
-
-export function openFlagsOn({ db }: Queries, schoolId: string, date: string): Promise<OpenFlag[]> {
-  const { id, key, kind, dayLevel, riderId, childId, tripId } = flags;
-  return db
-    .select({ id, key, kind, dayLevel, riderId, childId, tripId })
+    .where(isOfDay(schoolId, date))
+    .groupBy(busId);
+  const changed = marks.flatMap((bus) =>
+    known?.get(bus.busId)?.mark === bus.mark ? [] : bus.busId,
+  );
+  const read = db
+    .select({ id, key, kind, dayLevel, riderId, childId, tripId, busId })
     .from(flags)
-    .where(isOfDay(schoolId, date));
+    .where(and(isOfDay(schoolId, date), inArray(busId, changed)));
+  const fresh = groupBy(changed.length > 0 ? await read : [], (flag) => flag.busId);
+  return new Map(
+    marks.map((bus) => [
+      bus.busId,
+      { mark: bus.mark, flags: fresh[bus.busId] ?? known?.get(bus.busId)?.flags ?? [] },
+    ]),
+  );
 }
 
 export interface Closing {

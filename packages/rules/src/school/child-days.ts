@@ -1,0 +1,108 @@
+import { uniq } from 'es-toolkit';
+import { groupBy } from '../group-by';
+import type { DayFacts, Due, WantedFlag } from './facts';
+import type { DayRide } from './rides';
+import type { Runs } from './runs';
+import { whereabouts, type Said, type Whereabouts } from './whereabouts';
+import type { RideWords } from './words';
+
+/** One child's day, whichever buses they rode. */
+export interface ChildDay extends Whereabouts {
+  /** Null for a guest with no match. */
+  childId: string | null;
+  rides: RideWords[];
+  due?: Due;
+  /** Whose runs it turns on. Null if it may turn on any. */
+  busIds: string[] | null;
+  /** Theirs, once they have been worked out. */
+  flags?: WantedFlag[];
+}
+
+/** By `personKey`. */
+export type ChildDays = ReadonlyMap<string, ChildDay>;
+
+/** A child's id, or for a guest with no match one that no child has. */
+export function personKey({ childId, riderId, run }: DayRide): string {
+  return childId ?? `${run.tripId} ${riderId}`;
+}
+
+/** A trip's list stands in for a roster that no longer tells which bus was to take the child. */
+function withListedHome(due: Due | undefined, rides: RideWords[]): Due | undefined {
+  if (due?.home[0]?.busId) return due;
+  const listed = rides.find(
+    ({ ride: { run, rider, trip } }) =>
+      run.direction === 'from_school' &&
+      trip?.state !== 'void' &&
+      rider &&
+      !rider.guest &&
+      !rider.plan,
+  );
+  if (!listed) return due;
+  const booking = { since: 0, busId: listed.ride.run.busId };
+  const { toSchool = booking, home = [], lateChanges = [] } = due ?? {};
+  return { ...due, toSchool, home: [booking, ...home.slice(1)], lateChanges };
+}
+
+function saidOf(childId: string, rides: RideWords[], due: Due | undefined): Said {
+  const words = [];
+  let tap;
+  for (const ride of rides) {
+    words.push(...ride.words);
+    tap = ride.refused?.tap ?? tap;
+  }
+  const refused = tap && { tap, words: rides.flatMap((ride) => (ride.refused ?? ride).words) };
+  return { childId, words, refused, due: withListedHome(due, rides) };
+}
+
+function dayOf(key: string, rides: RideWords[], due: Due | undefined, runs: Runs): ChildDay {
+  const { place, word, alarm, rodeIn, awaits } = whereabouts(saidOf(key, rides, due), runs);
+  const isElsewhere = rides.some(
+    ({ refused, words }) =>
+      refused ?? words.some(({ said }) => said === 'transferred' || said === 'other_bus'),
+  );
+  const booked = due ? [due.toSchool, ...due.home, ...due.lateChanges] : [];
+  const busIds = isElsewhere
+    ? null
+    : uniq([...rides.map(({ ride }) => ride.run), ...booked].flatMap(({ busId }) => busId ?? []));
+  const childId = rides[0] ? rides[0].ride.childId : key;
+  return { place, word, alarm, rodeIn, awaits, childId, rides, due, busIds, flags: undefined };
+}
+
+/**
+ * Where each child is. `earlier` changes nothing in the answer. It saves working out again the
+ * children whose buses are as they were, which in a city is nearly all.
+ */
+export function childDays(
+  { due }: DayFacts,
+  runs: Runs,
+  earlier?: { runs: Runs; children: ChildDays },
+): ChildDays {
+  const changed = runs.changedSince(earlier?.runs);
+  const told = groupBy(
+    [...changed].flatMap((id) => runs.buses.get(id)?.rides ?? []),
+    ({ ride }) => personKey(ride),
+  );
+  const days = new Map(earlier?.children);
+  const enter = (key: string): void => {
+    const kept = days.get(key)?.rides.filter(({ ride }) => !changed.has(ride.run.busId)) ?? [];
+    const rides = runs.inOrder([...kept, ...(told.get(key) ?? [])]);
+    if (rides.length > 0 || due.has(key)) days.set(key, dayOf(key, rides, due.get(key), runs));
+    else days.delete(key);
+  };
+  const stale = new Set(told.keys());
+  const isChanged = (busId: string): boolean => changed.has(busId);
+  days.forEach((was, key) => {
+    if (!was.busIds || was.busIds.some(isChanged) || ridesOnlyHome(was)) stale.add(key);
+  });
+  due.forEach((planned, key) => days.get(key)?.due !== planned && stale.add(key));
+  stale.forEach(enter);
+
+  // Someone who rides only home is missed once a child who rode in shows that their bus should run.
+  for (const { awaits, rodeIn } of days.values()) if (awaits && rodeIn) runs.awaited.add(awaits);
+  for (const key of stale) if (ridesOnlyHome(days.get(key))) enter(key);
+  return days;
+}
+
+function ridesOnlyHome(day: ChildDay | undefined): boolean {
+  return !day?.rodeIn && day?.due?.toSchool.busId === null;
+}

@@ -12,6 +12,8 @@ export async function runOfficePage(port: number): Promise<ViteDevServer> {
     envDir: false,
     logLevel: 'error',
     plugins: [reactNativeWeb()],
+    // Or else Expo would call Metro, which serves the phone app, for its own reloading.
+    define: { __DEV__: 'false' },
     server: { host: '127.0.0.1', port, strictPort: true },
   });
   return vite.listen();

@@ -23,10 +23,10 @@ export function Log(): ReactElement {
   });
   const columns: Column<LogLine>[] = [
     { title: words.when, width: 110, text: ({ at }) => showMoment(at, timezone) },
-    { title: words.who, width: 160, text: ({ email }) => email ?? words.officeKey },
+    { title: words.who, width: 180, text: ({ email }) => email ?? words.officeKey },
     {
       title: words.what,
-      width: 205,
+      width: 185,
       text: ({ action, subject, studentId }) =>
         compact([action, subject, studentId && words.student(studentId)]).join(' · '),
     },

@@ -4,11 +4,24 @@ import type { ReadReply, ReadRequest, Understood } from './roster.worker';
 
 export type ReadyFile = Extract<Understood, { state: 'ready' }>;
 
+let spare: Worker | undefined;
+
+/** Starts a worker ahead of the file that it will read, since loading it takes a while. */
+export function prepareReader(): Worker {
+  if (spare) return spare;
+  const worker = new Worker(new URL('./roster.worker.ts', import.meta.url), { type: 'module' });
+  // One that failed to load would never answer.
+  worker.onerror = () => (spare = undefined);
+  return (spare = worker);
+}
+
 /** Reads one file on a thread of its own, so that a large one never freezes the page. */
 export class RosterReader {
-  private readonly worker = new Worker(new URL('./roster.worker.ts', import.meta.url), {
-    type: 'module',
-  });
+  private readonly worker = prepareReader();
+
+  constructor() {
+    spare = undefined;
+  }
 
   /** One request at a time. */
   read(request: ReadRequest, onOpened: () => void): Promise<Understood> {

@@ -40,6 +40,11 @@ async function read({ file, setup, answers }: ReadRequest): Promise<Understood> 
   return { ...rest, options, rows: new Blob([JSON.stringify(rows)]) };
 }
 
+// Loads the reader of text files while the clerk is still choosing one.
+openTable(new TextEncoder().encode('name,bus'), { timezone: 'UTC', answers: {} }).catch(
+  () => undefined,
+);
+
 addEventListener('message', ({ data }: MessageEvent<ReadRequest>) => {
   read(data).then(
     (understood) => reply({ understood }),

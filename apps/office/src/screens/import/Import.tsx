@@ -1,7 +1,8 @@
 import type { ImportReport } from '@school-transport/types';
 import { Button, Card, EmptyState, Notice } from '@school-transport/ui';
-import { useRef, useState, type ChangeEvent, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ChangeEvent, type ReactElement } from 'react';
 import { Section } from '../../components/layout';
+import { prepareReader } from '../../services/roster-reader';
 import { common } from '../../strings/common';
 import { importing as words } from '../../strings/import';
 import { Changes } from './Changes';
@@ -13,6 +14,7 @@ export function Import(): ReactElement {
     key: 0,
   });
   const { key, file, imported } = state;
+  useEffect(() => void prepareReader(), []);
 
   function take({ target }: ChangeEvent<HTMLInputElement>): void {
     const chosen = target.files?.[0];
@@ -32,13 +34,7 @@ export function Import(): ReactElement {
         )
       }
     >
-      <input
-        ref={input}
-        type="file"
-        hidden
-        accept=".csv,.tsv,.txt,.xlsx,.xls,.ods"
-        onChange={take}
-      />
+      <input ref={input} type="file" hidden accept=".csv,.tsv,.txt,.xlsx,.xls" onChange={take} />
       {file && (
         <ChosenFile
           key={key}

@@ -30,13 +30,13 @@ export interface ReportKind<Row> {
 
 const DATE: ReportColumn<RidersRow> = {
   title: words.date,
-  width: 135,
+  width: 148,
   text: ({ date }) => showDay(date),
 };
 
 const TRIP: ReportColumn<BusCheckRow | FlagRow> = {
   title: words.trip,
-  width: 135,
+  width: 160,
   text: ({ date, bus, direction }) =>
     `${showDay(date)}\n${common.busNumber(bus)}, ${common.directions[direction].toLowerCase()}`,
 };
@@ -56,7 +56,7 @@ export const RIDERS: ReportKind<RidersRow> = {
   row: ridersRowSchema,
   columns: [
     DATE,
-    { title: common.bus, width: 110, text: ({ bus, route }) => compact([bus, route]).join(' · ') },
+    { title: common.bus, width: 100, text: ({ bus, route }) => compact([bus, route]).join(' · ') },
     ridersColumn('to_school'),
     ridersColumn('from_school'),
   ],
@@ -97,10 +97,10 @@ export const BUS_CHECKS: ReportKind<BusCheckRow> = {
     },
     {
       title: words.checked,
-      width: 100,
+      width: 85,
       text: (row) => compact([showTime(row.checked_at, row.date), row.checked_by]).join(', '),
     },
-    { title: words.answer, width: 105, text: ({ answer }) => answerName(answer) },
+    { title: words.answer, width: 95, text: ({ answer }) => answerName(answer) },
   ],
   summary: (rows) =>
     words.checksSummary(rows.length, countBy(rows, ({ result }) => result).checked ?? 0),
@@ -113,13 +113,13 @@ export const FLAGS: ReportKind<FlagRow> = {
     TRIP,
     {
       title: words.flag,
-      width: 170,
+      width: 158,
       text: ({ level, flag, child }) =>
         compact([`${LEVEL_NAMES[level]}: ${flag}`, child]).join('\n'),
     },
     {
       title: words.history,
-      width: 170,
+      width: 158,
       text: ({ date, ...row }) =>
         compact([
           words.opened(showTime(row.opened_at, date)),

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { byBusNumber } from '@school-transport/rules';
+import { byBusNumber, DAY_MS, schoolDay } from '@school-transport/rules';
 import { FLAG_KINDS } from '@school-transport/types';
 import type * as Api from '@school-transport/types';
 import { keyBy, uniqBy } from 'es-toolkit';
@@ -32,7 +32,14 @@ export class ReportsService {
   constructor(private readonly database: Database) {}
 
   async riders({ id }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.RidersRow[]> {
-    const days = await stored.boardingsByDay(this.database, { ...range, schoolId: id });
+    const days: stored.BusDay[] = [];
+    // A day at a time, so that marks can reach the embedded database in between.
+    for (let at = Date.parse(range.from); at <= Date.parse(range.to); at += DAY_MS) {
+      const day = schoolDay(at, 0);
+      days.push(
+        ...(await stored.boardingsByDay(this.database, { schoolId: id, from: day, to: day })),
+      );
+    }
     return byDayAndBus(days).map(({ date, number, route, seats, toSchool, fromSchool }) => ({
       date,
       bus: number,
@@ -47,10 +54,11 @@ export class ReportsService {
     const scope = { ...range, schoolId: id };
     const trips = await stored.tripChecks(this.database, scope);
     const flags = await stored.flagsAndAnswers(this.database, scope, 'no_bus_check');
-    const latestFlagOf = keyBy(flags, (flag) => flag.tripId ?? '');
+    // A trip that was resumed may have a flag for an earlier End.
+    const flagOfEnd = keyBy(flags, ({ tripId, since }) => `${tripId} ${since}`);
     return byDayAndBus(trips).map((trip) => {
       const time = new LocalTime(trip.timezone);
-      const flag = latestFlagOf[trip.id];
+      const flag = flagOfEnd[`${trip.id} ${trip.endedAt}`];
       return {
         date: trip.date,
         bus: trip.number,

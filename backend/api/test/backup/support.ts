@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 import { backup } from '../../src/cli/backup/backup';
 import { restore } from '../../src/cli/backup/restore';
 import type { Place, Settings } from '../../src/config/settings';
-import { students, tripRiders } from '../../src/infra/database/schema';
+import { outbox, students, tripRiders } from '../../src/infra/database/schema';
 import { guardedMember, member, PASSWORD, signIn } from '../accounts/support';
 import { Phone, scratchFolder, SERVER_SECRET, TestApi } from '../support';
 
@@ -74,6 +74,17 @@ export async function useEverything(api: TestApi) {
     .update(students)
     .set({ driverNote: 'Waits inside', metBy: ['Gran "Bea", {Senior}', 'NULL'] });
   await api.database.db.update(tripRiders).set({ plan: { toBus: '4' } });
+
+  const mail = {
+    channel: 'mail',
+    recipient: user.email,
+    subject: 'Check',
+    body: 'A\n\nB',
+  } as const;
+  const waiting = { whileOpen: [randomUUID()], createdAt: named.at, dueAt: named.at };
+  await api.database.db
+    .insert(outbox)
+    .values({ id: randomUUID(), schoolId: school.id, ...mail, ...waiting });
 
   const feedback = { text: 'The stop order is wrong.', category: 'Idea', schoolId: school.id };
   for (const sender of [token, phone.token])

@@ -41,7 +41,7 @@ export const plans = {
   warning: { title: 'Saved, with a warning', done: 'Done' },
   gate: {
     title: 'Gate list',
-    due: (count: number) => `${children(count)} still due on a bus home`,
+    due: (count: number) => `${children(count)} still due`,
     field: 'Child’s name',
     reason: { absent: 'Absent', collected: 'Collected', staying: 'Staying' },
     undo: 'Undo',

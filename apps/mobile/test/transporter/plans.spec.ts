@@ -45,16 +45,16 @@ it('keeps the gate list’s rows in place while children board, and undoes a tap
   const driver = await drive(fake, bus, 'from_school');
   await open();
   await tap('Gate list');
-  await see('4 children still due on a bus home');
+  await see('4 children still due');
 
   await driver.mark(bus.students.slice(0, 1));
   await press(row('gate-row', 'Child 2').getByRole('button', { name: 'Collected' }));
-  await see('2 children still due on a bus home');
+  await see('2 children still due');
   expect(screen.getAllByTestId('gate-row')[0]).toHaveTextContent(/^Child 1.*No longer due/);
   expect((await driver.board()).students[1]!.plan).toEqual({ reason: 'collected' });
 
   await tap('Undo');
-  await see('3 children still due on a bus home');
+  await see('3 children still due');
   await type('Child’s name', 'child 4');
   expect(screen.getAllByTestId('gate-row')).toHaveLength(1);
 

@@ -2,6 +2,7 @@ import { childStates, listOn } from '@school-transport/rules';
 import type { Board, PlanRequest } from '@school-transport/types';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { schoolDay } from './school-day';
 import { expectRefusal, type World } from './world';
 
 const [MONDAY, TUESDAY, FRIDAY] = ['2026-03-02', '2026-03-03', '2026-03-06'];
@@ -152,5 +153,35 @@ export function plansContract(world: World) {
       { name: 'Dev' },
     ]);
     expect(listOn(resumed, TUESDAY, 'from_school')).toMatchObject([{ name: 'Dev' }]);
+  });
+
+  it('looks for a moved child who boards neither bus, and counts them on the bus that takes them', async () => {
+    const { school, api, id, one, two, today } = await schoolDay(world);
+    world.wait(8 * 60);
+    const [broken, rescuer] = [await one.start('from_school'), await two.start('from_school')];
+    await broken.board('Asha');
+    const move = { id: randomUUID(), date: MONDAY, toBusId: two.id, childIds: one.childIds };
+    await api.plans.move(one.id, { ...move, direction: 'from_school' });
+    await broken.send(world.explain(id('Asha'), 'transferred'));
+    await broken.end();
+    world.wait(10);
+    await rescuer.board('Asha', 'Ben', 'Dev', 'Eli');
+    await rescuer.drop('Asha', 'Ben', 'Dev', 'Eli');
+    await rescuer.end();
+
+    const flagged = (await today()).flags.filter(({ children }) => children.length > 0);
+    expect(flagged).toMatchObject([{ children: [{ name: 'Chen' }], busNumber: '2' }]);
+    expect((await api.fleet.buses(school.id))[1]!.studentCount).toBe(5);
+  });
+
+  it('flags a change that comes after the child has boarded', async () => {
+    const { id, one, two, today } = await schoolDay(world);
+    await (await one.start('from_school')).board('Asha');
+    await world.backend.moveChild(id('Asha'), one.id, two.id);
+
+    expect((await two.line.startTrip('from_school')).students).toHaveLength(2);
+    expect((await today()).flags).toMatchObject([
+      { kind: 'ride_changed', level: 'check', children: [{ name: 'Asha' }] },
+    ]);
   });
 }

@@ -1,4 +1,4 @@
-import { boardOf, toInstant } from '@school-transport/rules';
+import { boardOf, toInstant, weekOf } from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { mapValues } from 'es-toolkit';
 import { otherPhones } from './phones';
@@ -10,10 +10,11 @@ import { busView, clockedSchool } from './views';
 export function boardView(state: FakeState, session: DriverSession): Board {
   const { bus } = session;
   const school = clockedSchool(bus.school, state.now());
+  const children = childrenOfBus(state, bus).map((it) => ({ ...it, student: forDriver(it) }));
   return boardOf({
     bus: busView(bus),
     school: { ...school, officePhone: bus.school.officePhone },
-    children: childrenOfBus(state, bus).map((child) => ({ ...child, student: forDriver(child) })),
+    week: weekOf(children, bus.id, school.today),
     trips: bus.trips.map(({ trip, riders, marks, openings }) => ({
       trip,
       riders,

@@ -38,12 +38,17 @@ export interface ListedChild extends Schedule {
 
 export type DayLists = Record<Direction, Student[]>;
 
+/** A bus's lists from today on, and everyone who is on any of them. */
+export interface Week {
+  days: DayLists[];
+  listed: Student[];
+}
+
 export interface BoardSources extends Pick<Board, Given> {
   /** At least the open trips, today's, and the last of an earlier day. */
   trips: TripContents[];
-  /** At least the children of this week's lists. */
-  children: ListedChild[];
-  /** At least those of `children` who boarded another bus to school today. */
+  week: Week;
+  /** At least those listed who boarded another bus to school today. */
   rodeInElsewhere: string[];
 }
 
@@ -59,16 +64,13 @@ function idHider(children: readonly Student[]): (child: Student) => Student {
     externalId && sharing[keyOf(child)] !== 1 ? { ...child, externalId } : child;
 }
 
-function weekOf(
-  children: ListedChild[],
-  { bus, school }: Pick<Board, 'bus' | 'school'>,
-): DayLists[] {
+export function weekOf(children: ListedChild[], busId: string, today: string): Week {
   const byId = new Map(children.map(({ studentId, student }) => [studentId, student]));
   const lastMade = new Map<string, Student>();
-  return range(DAYS_HELD).map((day) => {
-    const date = addDays(school.today, day);
+  const days = range(DAYS_HELD).map((day) => {
+    const date = addDays(today, day);
     const list = (direction: Direction): Student[] =>
-      busList(children, bus.id, { date, direction, at: Infinity }).map((entry) => {
+      busList(children, busId, { date, direction, at: Infinity }).map((entry) => {
         const { studentId, stopName, stopOrder, plan } = entry;
         // The same object serves for each list that has a child in the same way, which is most.
         const last = lastMade.get(studentId);
@@ -85,6 +87,7 @@ function weekOf(
       });
     return { to_school: list('to_school'), from_school: list('from_school') };
   });
+  return { days, listed: uniqBy(days.flatMap(eitherList), ({ id }) => id) };
 }
 
 function withoutLeavers(contents: TripContents, listed: Student[]): TripContents {
@@ -105,13 +108,11 @@ export function eitherList({ to_school, from_school }: DayLists): Student[] {
 
 export function boardOf({
   trips: stored,
-  children,
+  week: { days: week, listed },
   rodeInElsewhere,
   ...given
 }: BoardSources): Board {
   const { today } = given.school;
-  const week = weekOf(children, given);
-  const listed = uniqBy(week.flatMap(eitherList), ({ id }) => id);
   const contents = stored.map((each) => withoutLeavers(each, listed));
   const known = contents.map(({ trip }) => trip);
   const ended = justEndedTrip(known, today, Date.parse(given.serverTime));

@@ -2,6 +2,7 @@ import { DAY_MS } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { QueuePhone } from '../backup/queue-phone';
+import { answerEveryFlag } from '../fleet/support';
 import { MONDAY_MORNING, useApi } from '../support';
 import { child, schoolWith } from './support';
 
@@ -60,4 +61,18 @@ it('a phone does not bring back a trip that was purged over the holidays', async
   await school.office.purge(school.code, { before: '2026-03-10', confirm: true });
   await away.catchUp();
   expect([await flags(), away.state.board?.trips, away.queue['journal'].all]).toEqual([[], [], []]);
+});
+
+it('a purge takes the calls for help of the days that it clears, and no later one', async () => {
+  const school = await schoolWith(api, [child(1)]);
+  const { busId, token } = await school.phoneOn('7');
+  const call = (driverName: string) =>
+    api.post(`/buses/${busId}/help`, { id: randomUUID(), driverName }, token).expect(204);
+  await call('Old');
+  await answerEveryFlag(api, school.id, api.seed.accessToken(school.transporter.sessionId));
+  api.clock.advance(DAY_MS);
+  await call('New');
+  await school.office.purge(school.code, { before: '2026-03-03', confirm: true });
+  const left = 'select driver_name from help_requests where bus_id = $1';
+  expect(await api.database.runOnce(left, [busId])).toEqual([{ driver_name: 'New' }]);
 });

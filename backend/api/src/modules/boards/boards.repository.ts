@@ -1,4 +1,4 @@
-import type { BoardSources } from '@school-transport/rules';
+import type { BoardSources, ListedChild } from '@school-transport/rules';
 import { schoolJson, type StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
@@ -6,12 +6,26 @@ import { lengthsSql, type Lengths } from '../habits/habits.repository';
 import { childrenOfBusSql, scheduleSql } from '../schedules/schedules.repository';
 import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
 
-type Added = 'school' | 'serverTime' | 'otherPhones' | 'usualMinutes';
-export type StoredBoard = Omit<BoardSources, Added> &
-  Lengths & {
-    school: StoredSchool;
-    officePhone: string | null;
-  };
+export interface StoredBoard extends Pick<
+  BoardSources,
+  'bus' | 'version' | 'trips' | 'rodeInElsewhere'
+> {
+  school: StoredSchool;
+  officePhone: string | null;
+  longest: Lengths['longest'];
+  rosterVersion: number;
+  /** What no tap changes. Null if the caller already has it at this `rosterVersion`. */
+  steady: { children: ListedChild[]; lengths: Lengths['lengths'] } | null;
+}
+
+export interface BoardQuery {
+  busId: string;
+  today: string;
+  scan: { at: string; date: string };
+  /** An earlier day's last trip is read if it ended after this. */
+  endedAfter: string;
+  knownRosterVersion: number | undefined;
+}
 
 /** Far more than a bus ever has. Any older ones come into view as these are ended. */
 const MOST_OPEN_TRIPS = 5;
@@ -74,20 +88,17 @@ const BOARD = statement<StoredBoard>(`
     (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
     (select office_phone from schools where id = b.school_id) as "officePhone",
     (select longest_trip_minutes from schools where id = b.school_id) as longest,
-    ${lengthsSql('b.id', '$2::date')} as lengths,
-    ${CHILDREN} as children,
+    b.roster_version as "rosterVersion",
+    case when b.roster_version is distinct from $6::bigint then json_build_object(
+      'children', ${CHILDREN}, 'lengths', ${lengthsSql('b.id', '$2::date')}) end as steady,
     ${TRIPS} as trips, ${RODE_IN_ELSEWHERE} as "rodeInElsewhere"
   from buses b, (select array(${childrenOfBusSql('= $1', IN_FORCE)}) as ids offset 0) listed
   where b.id = $1`);
 
-/** One statement, and so one snapshot. An earlier day's last trip is read if it ended lately. */
-export async function readBoard(
-  queries: Queries,
-  busId: string,
-  today: string,
-  scan: { at: string; date: string },
-  endedAfter: string,
-): Promise<StoredBoard> {
-  const [board] = await queries.run(BOARD, [busId, today, scan.at, scan.date, endedAfter]);
+/** One statement, and so one snapshot. */
+export async function readBoard(queries: Queries, query: BoardQuery): Promise<StoredBoard> {
+  const { busId, today, scan, endedAfter, knownRosterVersion } = query;
+  const values = [busId, today, scan.at, scan.date, endedAfter, knownRosterVersion];
+  const [board] = await queries.run(BOARD, values);
   return board as StoredBoard;
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "buses" ADD COLUMN "roster_version" bigint DEFAULT 0 NOT NULL;

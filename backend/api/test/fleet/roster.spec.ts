@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { MONDAY_MORNING, useApi } from '../support';
+import { students } from '../../src/infra/database/schema';
+import { MONDAY_MORNING, Phone, useApi } from '../support';
 import { managedSchool, runTrip } from './support';
 
 const api = useApi();
@@ -23,6 +24,19 @@ describe('the roster', () => {
       school: { id: school.id, today: '2026-03-02', utcOffsetMinutes: 330 },
       serverTime: MONDAY_MORNING,
     });
+  });
+
+  it("gives with a flag the numbers of the driver and of the child's guardian", async () => {
+    const { school, bus } = await busWith(['Asha']);
+    await api.database.db.update(students).set({ guardianPhone: '555 0101' });
+    const phone = await Phone.on(api, bus.id);
+    await phone.start('from_school');
+    await phone.send(phone.mark(bus.students[0]!));
+    await phone.onTrip('end', { busChecked: true, driverPhone: '555 0102' }).expect(200);
+
+    expect((await school.roster(bus.id)).flags).toMatchObject([
+      { driverPhone: '555 0102', children: [{ guardianPhone: '555 0101' }] },
+    ]);
   });
 
   it("does not name another school's child whose id a driver's phone sent", async () => {

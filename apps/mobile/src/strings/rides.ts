@@ -102,7 +102,6 @@ export const rides = {
   record: (tapped: keyof typeof taps, time?: string | null): string => withTime(taps[tapped], time),
   metBy: (name: string): string => `met by ${name}`,
   markedBy: (name: string | null): string => `marked by ${name ?? 'the driver'}`,
-  metBy: (name: string): string => `met by ${name}`,
   byTransporter: 'put on the record by a transporter',
   fates: {
     stands: undefined,

@@ -192,8 +192,14 @@ export const minute = (n) => new Date(MORNING + n * 60_000).toISOString();
 
 /** The phone shows exactly the server's standing marks, and has nothing left to send. */
 export function expectAgreement(phone: Handset, record) {
+  // The board goes on looking for a child who rode in, whoever says Absent.
+  const isOverruled = ({ kind, studentId }) =>
+    kind === 'absent' &&
+    record.trip.direction === 'from_school' &&
+    phone.board.rodeInIds.includes(studentId);
+  const marks = record.marks.filter((mark) => !isOverruled(mark));
   expect(Object.fromEntries(phone.view.children)).toMatchObject(
-    Object.fromEntries(childStates(record.trip, record.riders, record.marks)),
+    Object.fromEntries(childStates(record.trip, record.riders, marks)),
   );
   expect(phone.view).toMatchObject({ waiting: 0, notSaved: 0 });
 }

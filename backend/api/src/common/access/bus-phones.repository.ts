@@ -12,7 +12,7 @@ export async function noteHeard({ db }: Queries, heard: Phone[], heardAt: string
   const keyOf = ({ busId, deviceId }: Phone): string => busId + deviceId;
   // In one order, so that two instances cannot each wait for the other.
   const phones = sortBy(uniqBy(heard, keyOf), [keyOf]);
-  await db
+  const noted = db
     .insert(busPhones)
     .values(
       phones.map(({ busId, deviceId, sessionId }) => ({ busId, deviceId, sessionId, heardAt })),
@@ -32,7 +32,11 @@ export async function noteHeard({ db }: Queries, heard: Phone[], heardAt: string
       ),
     )
     .for('no key update', { skipLocked: true });
-  await db.update(buses).set({ lastHeardAt: heardAt }).where(inArray(buses.id, free));
+  await db
+    .with(db.$with('noted').as(noted.returning({ busId: busPhones.busId })))
+    .update(buses)
+    .set({ lastHeardAt: heardAt })
+    .where(inArray(buses.id, free));
 }
 
 /** Stores what a phone holds, unless a later session of that phone has spoken. */

@@ -157,7 +157,6 @@ export function plansContract(world: World) {
 
   it('looks for a moved child who boards neither bus, and counts them on the bus that takes them', async () => {
     const { school, api, id, one, two, today } = await schoolDay(world);
-    await one.run('to_school');
     world.wait(8 * 60);
     const [broken, rescuer] = [await one.start('from_school'), await two.start('from_school')];
     await broken.board('Asha');

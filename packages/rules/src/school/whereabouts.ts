@@ -192,7 +192,8 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
   const found = { ...(hasArrived ? { place: 'rode_in' as const, word: rodeIn } : morning), rodeIn };
   const known: Whereabouts = { place: 'not_seen', ...found };
   const ridesOnlyHome = !morning && due?.toSchool.busId === null;
-  const isLookedFor = (rodeIn && known.place !== 'not_followed_up') || ridesOnlyHome;
+  const isMoved = !morning && booking?.plan?.kind === 'moved';
+  const isLookedFor = (rodeIn && known.place !== 'not_followed_up') || ridesOnlyHome || isMoved;
   if (!isLookedFor || !booking?.busId) return known;
   const since = buses.missedAt(booking.busId, 'from_school', rodeIn !== undefined);
   known.awaits = booking.busId;

@@ -1,5 +1,5 @@
 import type { BusClient } from '@school-transport/api-client';
-import { claimOf, DAY_MS, toInstant } from '@school-transport/rules';
+import { DAY_MS, toInstant } from '@school-transport/rules';
 import {
   MAX_NAME_LENGTH,
   phoneNumberSchema,
@@ -11,8 +11,9 @@ import {
   type MarkKind,
   type RecordKind,
 } from '@school-transport/types';
+import { clearWayFor, discardBeforeScan } from './clearing';
 import { Disk, type KeyValueStore } from './disk';
-import { isAboutChild, isAccepted, isHelp, isUnsent, isUnsentStart, type Entry } from './entry';
+import { isAccepted, isUnsent, type Entry } from './entry';
 import type { Parts } from './exchange';
 import { Journal, LINK_UP } from './journal';
 import { splitUnsent } from './queue';
@@ -21,7 +22,6 @@ import { ServerClock, type PhoneClocks } from './server-clock';
 import {
   judgeChildTap,
   judgeTripTap,
-  ownClaims,
   type ChildTap,
   type Scene,
   type TapResult,
@@ -231,18 +231,9 @@ export class TripQueue {
     this.sync();
   }
 
-  /** Declines the actions from before the last scan, but for a Start that later taps need. */
+  /** Declines the actions from before the last scan. */
   async discardBeforeScan(): Promise<void> {
-    const { journal } = this;
-    await journal.inTurn(async () => {
-      const unsent = journal.entries.filter(isUnsent);
-      const declined = unsent.filter(({ status }) => status === 'before_scan');
-      const isNeeded = (start: Entry): boolean =>
-        isUnsentStart(start) &&
-        unsent.some(({ tripId, status }) => tripId === start.tripId && status !== 'before_scan');
-      await journal.remove(declined.filter((entry) => !isNeeded(entry)));
-      await journal.release(declined.filter(isNeeded));
-    });
+    await this.journal.inTurn(() => discardBeforeScan(this.journal));
     this.sync();
   }
 
@@ -293,30 +284,11 @@ export class TripQueue {
         const scene = { replay, board, entries, run, stamp };
         const verdict = judge(scene);
         if ('outcome' in verdict) return verdict;
-        await this.clearWayFor(await journal.append({ ...verdict, doubt }), scene);
+        await clearWayFor(journal, await journal.append({ ...verdict, doubt }), scene);
         return { outcome: 'queued' };
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));
     if (result.outcome === 'queued') setTimeout(() => this.sync(0), this.phone.drawingMs);
     return result;
-  }
-
-  private async clearWayFor(entry: Entry, scene: Scene): Promise<void> {
-    const { journal } = this;
-    if (isHelp(entry)) return;
-    if (!isAboutChild(entry)) {
-      const { notSaved } = splitUnsent(journal.entries);
-      if (notSaved.includes(entry)) await journal.release(notSaved);
-    } else if (entry.action.type !== 'undo') {
-      // The child is now this phone's to undo, and this tap replaces any that was refused.
-      const earlier = ownClaims(scene, claimOf(entry.action));
-      const refused = scene.entries.filter(
-        ({ status, studentId, tripId }) =>
-          status === 'refused' &&
-          studentId === entry.studentId &&
-          scene.replay.runOf(tripId) === scene.run,
-      );
-      await journal.remove([...earlier.filter(({ status }) => status === 'duplicate'), ...refused]);
-    }
   }
 }

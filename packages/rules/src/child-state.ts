@@ -19,7 +19,7 @@ import {
   type StatedRecord,
 } from './records';
 
-type Run = Pick<Trip, 'direction' | 'state'>;
+type TripPhase = Pick<Trip, 'direction' | 'state'>;
 
 /** Where a status leaves a child, for counts and lists. To school, `aboard` is the end of it. */
 export type Place = 'to_board' | 'not_riding' | 'aboard' | 'left_early' | 'dropped';
@@ -43,12 +43,16 @@ export function hasBoarded(status: ChildStatus): boolean {
 }
 
 /** The status of a child who has boarded this trip, and of whom nothing later is recorded. */
-export function aboardStatus({ direction, state }: Run): ChildStatus {
+export function aboardStatus({ direction, state }: TripPhase): ChildStatus {
   if (state === 'in_progress') return 'on_bus';
   return direction === 'to_school' ? 'boarded' : 'not_dropped';
 }
 
-function statusOf(trip: Run, deciding: StatedRecord | undefined, plan?: RiderPlan): ChildStatus {
+function statusOf(
+  trip: TripPhase,
+  deciding: StatedRecord | undefined,
+  plan?: RiderPlan,
+): ChildStatus {
   if (!deciding) return plan?.reason ?? (plan?.toBus === undefined ? 'not_marked' : 'other_bus');
   return deciding.kind === 'boarded' ? aboardStatus(trip) : deciding.kind;
 }
@@ -59,7 +63,7 @@ function timeOf(record: StatedRecord | undefined): string | null {
 
 /** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
 export function childState(
-  trip: Run,
+  trip: TripPhase,
   ofChild: readonly StatedRecord[] = [],
   plan?: RiderPlan,
 ): ChildState {
@@ -79,7 +83,7 @@ export function childState(
 
 /** By student id, in the riders' order. A guest whose boarding was undone is no longer a rider. */
 export function childStates(
-  trip: Run,
+  trip: TripPhase,
   riders: readonly Pick<Student, 'id' | 'guest' | 'plan'>[],
   records: Iterable<ChildRecord>,
 ): Map<string, ChildState> {

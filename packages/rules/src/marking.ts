@@ -54,7 +54,7 @@ export interface Settlement {
   guests: Student[];
 }
 
-type Verdict = ChildRecord[] | 'duplicate' | Refusal;
+type TapEffect = ChildRecord[] | 'duplicate' | Refusal;
 
 /** Whom an action names, and what it says of them. */
 export function claimOf(action: Exclude<Action, UndoAction>): {
@@ -106,13 +106,13 @@ class RecordBook {
 
   decide(action: Action, receivedAt: number): Decision {
     const { id } = action;
-    const verdict = this.judge(action, receivedAt);
-    if (Array.isArray(verdict))
-      return { action, result: { id, outcome: 'applied' }, records: verdict };
+    const effect = this.judge(action, receivedAt);
+    if (Array.isArray(effect))
+      return { action, result: { id, outcome: 'applied' }, records: effect };
     const result: ActionResult =
-      verdict === 'duplicate'
+      effect === 'duplicate'
         ? { id, outcome: 'duplicate' }
-        : { id, outcome: 'refused', reason: verdict };
+        : { id, outcome: 'refused', reason: effect };
     return { action, result, records: [] };
   }
 
@@ -146,14 +146,14 @@ class RecordBook {
     this.standing.set(record.studentId, standing);
   }
 
-  private judge(action: Action, receivedAt: number): Verdict {
+  private judge(action: Action, receivedAt: number): TapEffect {
     if (action.type === 'undo' && this.records.get(action.markId)?.undone) return 'duplicate';
     if (this.trip.state === 'completed') return 'trip_ended';
     if (this.trip.state === 'void') return 'trip_cancelled';
     return action.type === 'undo' ? this.judgeUndo(action) : this.judgeClaim(action, receivedAt);
   }
 
-  private judgeClaim(action: Exclude<Action, UndoAction>, receivedAt: number): Verdict {
+  private judgeClaim(action: Exclude<Action, UndoAction>, receivedAt: number): TapEffect {
     const { studentId, kind } = claimOf(action);
     const isRider = this.riders.has(studentId);
     if (action.type === 'guest' && isRider) return 'duplicate';
@@ -176,7 +176,7 @@ class RecordBook {
     return replaced ? [{ ...replaced, undone: true }, made] : [made];
   }
 
-  private judgeUndo(undo: UndoAction): Verdict {
+  private judgeUndo(undo: UndoAction): TapEffect {
     const { markId, at } = undo;
     const record = this.records.get(markId);
     if (!record) {

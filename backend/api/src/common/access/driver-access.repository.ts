@@ -3,12 +3,12 @@ import { lookup } from '../../infra/database/lookup';
 import { isoText, statement } from '../../infra/database/statement';
 import type { DriverCaller } from './caller';
 
-export interface SessionStanding {
+export interface SessionState {
   ended: boolean;
   revoked: boolean;
 }
 
-interface Session extends SessionStanding {
+interface Session extends SessionState {
   driver: DriverCaller;
   heardLately: boolean | null;
 }
@@ -35,7 +35,7 @@ const SESSIONS = lookup<{ hash: string }, Session>(
     select * from bus_phones where bus_id = b.id and device_id = s.device_id limit 1) p on true`,
 );
 
-const STANDINGS = statement<SessionStanding & { id: string }>(`
+const STATES = statement<SessionState & { id: string }>(`
   select s.id, ${ENDED} as ended, ${REVOKED} as revoked from driver_sessions s
   join driver_codes c on c.id = s.code_id
   join buses b on b.id = c.bus_id
@@ -51,15 +51,15 @@ export function readSessions(
   return SESSIONS(queries, inputs, lately);
 }
 
-export async function standingOfSession(
+export async function stateOfSession(
   queries: Queries,
   sessionId: string,
-): Promise<SessionStanding | undefined> {
-  const [standing] = await queries.run(STANDINGS, [[sessionId]]);
-  return standing;
+): Promise<SessionState | undefined> {
+  const [state] = await queries.run(STATES, [[sessionId]]);
+  return state;
 }
 
 export async function liveSessions(queries: Queries, sessionIds: string[]): Promise<string[]> {
-  const sessions = await queries.run(STANDINGS, [sessionIds]);
+  const sessions = await queries.run(STATES, [sessionIds]);
   return sessions.filter(({ ended, revoked }) => !ended && !revoked).map(({ id }) => id);
 }

@@ -14,13 +14,13 @@ import type { DriverCaller } from './caller';
 import {
   liveSessions,
   readSessions,
-  standingOfSession,
-  type SessionStanding,
+  stateOfSession,
+  type SessionState,
 } from './driver-access.repository';
 
-function refuseUnlessStanding(
-  session: SessionStanding | null | undefined,
-): asserts session is SessionStanding {
+function refuseUnlessLive(
+  session: SessionState | null | undefined,
+): asserts session is SessionState {
   if (session?.revoked) throw new ApiError('access_revoked');
   if (!session || session.ended) throw new ApiError('no_session');
 }
@@ -54,7 +54,7 @@ export class DriverAccess {
 
   async identify(token: string): Promise<DriverCaller> {
     const session = await this.read(this.secrets.hash(token));
-    refuseUnlessStanding(session);
+    refuseUnlessLive(session);
     if (!session.heardLately) await this.noteHeard(session.driver);
     return session.driver;
   }
@@ -67,7 +67,7 @@ export class DriverAccess {
 
   /** For a transaction that holds the bus: its code may have been regenerated during the wait. */
   async confirm(tx: Queries, { sessionId }: DriverCaller): Promise<void> {
-    refuseUnlessStanding(await standingOfSession(tx, sessionId));
+    refuseUnlessLive(await stateOfSession(tx, sessionId));
   }
 
   checkScope(

@@ -1,4 +1,4 @@
-import { batches } from './batches';
+import { chunk } from 'es-toolkit';
 
 const ITEMS_PER_PIECE = 500;
 
@@ -7,7 +7,7 @@ export function* jsonPieces(value: unknown): Generator<string> {
   let separator = '';
   if (Array.isArray(value)) {
     yield '[';
-    for (const items of batches(value, ITEMS_PER_PIECE)) {
+    for (const items of chunk(value, ITEMS_PER_PIECE)) {
       yield separator + JSON.stringify(items).slice(1, -1);
       separator = ',';
     }

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { OfficeSchool, Purge, PurgeReport } from '@school-transport/types';
+import { chunk } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { schoolClock } from '../../../common/school-clock';
 import { Database } from '../../../infra/database/database';
 import { Evaluator } from '../../flags/evaluator';
 import { deleteOldSchedules } from '../../schedules/plans.repository';
-import { batches } from '../batches';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
 import { MentionsService, type Rewording } from './mentions.service';
@@ -101,7 +101,7 @@ export class PurgeService {
     await deleteOldSchedules(this.database, { schoolId, timezone }, since);
     await stored.deleteTripless(this.database, schoolId, cut);
     await this.mentions.reword({ schoolId, since, leaving: survey.childIds }, survey.texts);
-    for (const childIds of batches(survey.childIds, CHILDREN_PER_STEP)) {
+    for (const childIds of chunk(survey.childIds, CHILDREN_PER_STEP)) {
       await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
     }
     return true;

@@ -6,9 +6,9 @@ import type {
   RegisterRange,
   RegisterRow,
 } from '@school-transport/types';
+import { chunk } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
-import { batches } from '../batches';
 import { registerRows, rowsWithNoTrip } from './register-rows';
 import {
   CHILD_TRIPS_OF_DAY,
@@ -39,11 +39,11 @@ export class RegisterService {
   constructor(private readonly database: Database) {}
 
   async lines(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<string>> {
-    return withEnd(await this.batches(school, range));
+    return withEnd(await this.chunk(school, range));
   }
 
   /** Reads only as fast as it is read from, and holds no connection between statements. */
-  async batches(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
+  async chunk(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
     if (range.student === undefined) return this.rows(school, range);
     const [student] = await this.database.run(STUDENT_ID, [school.id, range.student]);
     if (!student) throw new ApiError('unknown_child');
@@ -63,7 +63,7 @@ export class RegisterService {
         : database.run(TRIPS_OF_DAY, [schoolId, date]));
       trips.sort((a, b) => b.direction.localeCompare(a.direction) || byBusNumber(a, b));
       const ids = trips.map(({ id }) => id);
-      for (const batch of batches(ids, TRIPS_PER_STATEMENT)) {
+      for (const batch of chunk(ids, TRIPS_PER_STATEMENT)) {
         const recorded = await database.run(RECORDS, [schoolId, batch]);
         yield recorded.flatMap((trip) => registerRows(trip, studentId));
       }

@@ -12,7 +12,7 @@ export function boardView(state: FakeState, session: DriverSession): Board {
   const school = clockedSchool(bus.school, state.now());
   const children = childrenOfBus(state, bus).map((it) => ({ ...it, student: forDriver(it) }));
   return boardOf({
-    bus: busView(bus),
+    bus: { ...busView(bus), lastOrderedStopHome: bus.lastOrderedStopHome },
     school: { ...school, officePhone: bus.school.officePhone },
     week: weekOf(children, bus.id, school.today),
     trips: bus.trips.map(({ trip, riders, marks, openings }) => ({

@@ -15,7 +15,9 @@ import type {
 
 const CHILDREN_PER_STOP = 4;
 
-export interface BusPlan extends Partial<Pick<FakeBus, 'number' | 'routeName' | 'capacity'>> {
+export interface BusPlan extends Partial<
+  Pick<FakeBus, 'number' | 'routeName' | 'capacity' | 'lastOrderedStopHome'>
+> {
   /** How many ("Child 1" and "Child 2" of "Stop 1", and so on), or each one's particulars. */
   students?: number | Partial<Omit<FakeStudent, 'id'>>[];
 }
@@ -50,6 +52,7 @@ export class Seeder {
       number: '7',
       routeName: 'North Loop',
       capacity: 40,
+      lastOrderedStopHome: 0,
       ...plan,
       school,
       students: children.map((particulars, index) => ({ ...this.child(index), ...particulars })),

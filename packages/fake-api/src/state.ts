@@ -69,6 +69,7 @@ export interface FakeChild extends Schedule {
 }
 
 export interface FakeBus extends Bus {
+  lastOrderedStopHome: number;
   school: FakeSchool;
   students: FakeStudent[];
   /** Each version whose lists were changed, and when. */

@@ -40,7 +40,10 @@ export type WeekLists = z.infer<typeof weekListsSchema>;
 
 /** One consistent snapshot of a bus, as its driver sees it. */
 export const boardSchema = z.object({
-  bus: busSchema,
+  bus: busSchema.extend({
+    /** The roster gave the order of the ride home's stops up to this one. */
+    lastOrderedStopHome: z.int().optional(),
+  }),
   school: clockedSchoolSchema.extend({ officePhone: z.string().optional() }),
   /** The latest open trip, else today's latest that was not cancelled, else null. */
   trip: tripSchema.nullable(),

@@ -148,6 +148,16 @@ describe('an import', () => {
     });
   });
 
+  it('tells the board whether the roster orders the ride home', async () => {
+    const school = await schoolWith(api, [child(1)]);
+    const phone = await school.phoneOn('7');
+    expect((await phone.board()).bus.lastOrderedStopHome).toBe(0);
+    const rows = [child(1, { pm_stop_order: 1 })];
+    await school.load(rows);
+    expect((await phone.board()).bus.lastOrderedStopHome).toBe(1);
+    expect(await school.roster()).toEqual(rows);
+  });
+
   it('lets a renamed child be found', async () => {
     const school = await schoolWith(api, children(1));
     await school.load([child(1, { name: 'Émile Roux' })], { allowRenames: true });

@@ -1,6 +1,5 @@
 import { Button, Sheet, Text } from '@school-transport/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { hasOwnOrderHome } from '../../services/trip-queue';
 import { vibrate } from '../../services/vibration';
 import { strings } from '../../strings';
 import { dotted } from '../../strings/dotted';
@@ -20,7 +19,7 @@ export function PastStopCue(): ReactElement | null {
   const [ridingOn, setRidingOn] = useState<string[]>([]);
   const [open, setOpen] = useState(false);
   const students = useBoardAfterFrame(({ board, view }) =>
-    pastTheirStop(board.students, view.children, hasOwnOrderHome(board.lists)),
+    pastTheirStop(board.students, view.children, board.bus.lastOrderedStopHome),
   ).filter(({ id }) => !ridingOn.includes(id));
   useBuzzOnRise(students.length);
 

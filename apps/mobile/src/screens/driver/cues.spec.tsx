@@ -34,6 +34,20 @@ describe('a child still aboard past their stop', () => {
     expect(cue()).toBeNull();
   });
 
+  it.each([
+    [2, 1],
+    [0, 0],
+  ])(
+    'with the ride home ordered up to stop %i, names %i whose stop was passed',
+    async (last, named) => {
+      await openBoard({ trip: 'from_school', lastOrderedStopHome: last });
+      await tapRows(1, 5);
+      await choose('radio', 'Drop-off');
+      await tapRows(5);
+      expect(screen.queryAllByRole('button', { name: /^Past their stop$/ })).toHaveLength(named);
+    },
+  );
+
   it('is let be once the driver says that they get off later', async () => {
     await passChild2();
     await tap('Show who is past their stop');

@@ -10,9 +10,9 @@ export function pastTheirStop(
   students: readonly Student[],
   states: States,
   /** A ride home need not follow the morning's order, so only an order given for it counts. */
-  inOrder: boolean,
+  lastOrderedStop = 0,
 ): Student[] {
-  const listed = students.filter(({ guest }) => !guest);
+  const listed = students.filter(({ stopName }) => stopName !== '');
   const drops = listed.flatMap((student) => {
     const at = states.get(student.id)?.droppedAt;
     return at ? [{ student, at }] : [];
@@ -23,7 +23,7 @@ export function pastTheirStop(
     return drops.some(
       ({ student, at }) =>
         student.stopName !== child.stopName &&
-        ((inOrder && student.stopOrder > child.stopOrder) ||
+        ((child.stopOrder < student.stopOrder && student.stopOrder <= lastOrderedStop) ||
           (here.length > 0 && here.every((drop) => drop.at < at))),
     );
   });

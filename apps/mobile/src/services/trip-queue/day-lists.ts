@@ -25,11 +25,3 @@ export function expectingRodeIn(riders: Student[], rodeInIds: readonly string[])
     return expected;
   });
 }
-
-/** Whether the roster orders the ride home by itself, and does not just repeat the morning's order. */
-export function hasOwnOrderHome({ to_school, from_school }: DayLists): boolean {
-  const morning = new Map(to_school.map(({ id, stopOrder }) => [id, stopOrder]));
-  const both = from_school.filter(({ id, plan }) => !plan && morning.has(id));
-  const differing = both.filter(({ id, stopOrder }) => morning.get(id) !== stopOrder);
-  return to_school.length === 0 || differing.length > both.length / 2;
-}

@@ -3,4 +3,3 @@ export type { Entry } from './entry';
 export type { TripQueueState } from './journal';
 export type { TapResult, TripResult } from './taps';
 export { DRAWING_MS, TripQueue } from './trip-queue';
-export { hasOwnOrderHome } from './day-lists';

@@ -85,7 +85,8 @@ const RODE_IN_ELSEWHERE = `array_to_json(array(
 const BOARD = statement<StoredBoard>(`
   select b.version,
     json_build_object(
-      'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity) as bus,
+      'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity,
+      'lastOrderedStopHome', b.last_ordered_stop_home) as bus,
     (select ${schoolJson('s')} from schools s where id = b.school_id) as school,
     (select office_phone from schools where id = b.school_id) as "officePhone",
     (select longest_trip_minutes from schools where id = b.school_id) as longest,

@@ -29,6 +29,8 @@ export const buses = pgTable(
     number: text().notNull(),
     routeName: text().notNull(),
     capacity: integer().notNull(),
+    /** The roster gave the order of the ride home's stops up to this one. 0 if it gave none. */
+    lastOrderedStopHome: integer().notNull().default(0),
     /** The phone that travels with the bus. No import changes it. */
     phone: text().notNull().default(''),
     /** The roster's fields that were changed by hand since an import last gave them. */

@@ -73,7 +73,12 @@ export class OfficeBusesService {
         { field: 'number' },
       );
     }
-    const now = { number, routeName: checked('routeName', given.routeName), capacity };
+    const now = {
+      number,
+      routeName: checked('routeName', given.routeName),
+      capacity,
+      lastOrderedStopHome: 0,
+    };
     return this.changes.make(clerk, async (writing) => {
       const was = await find(writing, number);
       // A request that is sent twice finds its own bus.
@@ -98,7 +103,7 @@ export class OfficeBusesService {
       const was = await find(writing, number);
       if (!was?.active)
         throw new ApiError('not_found', `This school has no Bus ${number.slice(0, 40)}.`);
-      const now = { number: was.number, routeName, capacity };
+      const now = { ...was, routeName, capacity };
       const changes = busChanges(was, now);
       if (changes.length > 0 || was.phone !== phone) refuseIfChanged(was, revision);
       const edits = union(

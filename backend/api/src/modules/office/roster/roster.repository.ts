@@ -20,9 +20,9 @@ export interface SchoolRoster {
 
 /** Every bus that the school has or had. */
 export function readBuses({ db }: Queries, schoolId: string): Promise<StoredBus[]> {
-  const { id, active, handEdits, number, routeName, capacity, phone } = buses;
+  const { id, active, handEdits, number, routeName, capacity, lastOrderedStopHome, phone } = buses;
   return db
-    .select({ id, active, handEdits, number, routeName, capacity, phone })
+    .select({ id, active, handEdits, number, routeName, capacity, lastOrderedStopHome, phone })
     .from(buses)
     .where(eq(buses.schoolId, schoolId))
     .orderBy(number);
@@ -139,10 +139,12 @@ export async function storeBuses(
     number: given('number'),
     routeName: given('route_name'),
     capacity: given('capacity'),
+    lastOrderedStopHome: given('last_ordered_stop_home'),
   };
   for (const some of chunk(entries, ROWS_PER_STATEMENT)) {
-    const rows = some.map(({ id, active, record: { number, routeName, capacity } }) => {
-      return { id, schoolId, active, number, routeName, capacity };
+    const rows = some.map(({ id, active, record }) => {
+      const { number, routeName, capacity, lastOrderedStopHome } = record;
+      return { id, schoolId, active, number, routeName, capacity, lastOrderedStopHome };
     });
     await db.insert(buses).values(rows).onConflictDoUpdate({ target: buses.id, set });
   }

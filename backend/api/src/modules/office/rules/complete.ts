@@ -8,7 +8,7 @@ import { keepMissing, type Fields } from './keep';
 import { CHILD_KEYS, pair } from './plan';
 import { byRide, isOver, overCapacity, ridesGoing, seatsNeeded } from './roster';
 import type { ListedBus, ListedChild, ListedRide, StoredRoster } from './roster';
-import { orderStops, type Seat } from './stops';
+import { lastOrderedStop, orderStops, type Seat } from './stops';
 
 export { fieldsIn } from './keep';
 
@@ -60,7 +60,13 @@ function childOf(draft: ChildDraft): ListedChild {
   return { studentId, name, classSection, driverNote, guardianPhone, medicalNote, metBy, rides };
 }
 
-function orderRuns(seats: Seat[], former: ListedRide[], fields: Fields, faults: Faults): void {
+/** Orders a bus's stops both ways, and gives its `lastOrderedStopHome`. */
+function orderRuns(
+  seats: Seat[],
+  { former, lastOrdered }: { former: ListedRide[]; lastOrdered: number },
+  fields: Fields,
+  faults: Faults,
+): number {
   const saysOrder = fields.has('stop_order') || fields.has('pickup_time');
   const [to, home] = [ridesGoing(former, 'to_school'), ridesGoing(former, 'from_school')];
   const morning = orderStops(
@@ -73,8 +79,13 @@ function orderRuns(seats: Seat[], former: ListedRide[], fields: Fields, faults: 
   const own = home.filter(({ stopName, stopOrder }) => !followed.has(`${stopOrder} ${stopName}`));
   const saysOrderHome =
     fields.has('pm_stop_order') || fields.has('pm_time') || (saysOrder && fields.has('direction'));
+  const homeward = ridesGoing(seats, 'from_school');
+  if (!saysOrderHome && lastOrdered > 0 && !homeward.some(({ givenOrder }) => givenOrder)) {
+    orderStops(homeward, faults, { morning, former: home, lastOrdered });
+    return lastOrdered;
+  }
   const kept = saysOrderHome ? [] : saysOrder ? own : home;
-  orderStops(ridesGoing(seats, 'from_school'), faults, { morning, former: kept });
+  return lastOrderedStop(orderStops(homeward, faults, { morning, former: kept }));
 }
 
 function busOf(
@@ -82,7 +93,7 @@ function busOf(
   was: ListedBus | undefined,
   given: Circumstances,
   faults: Faults,
-): ListedBus {
+): Omit<ListedBus, 'lastOrderedStopHome'> {
   const { number, spellings } = draft;
   const capacity = Number(draft.facts.capacity?.value ?? was?.capacity ?? given.capacity);
   if (!draft.mentionsCapacity && !capacity) {
@@ -125,8 +136,12 @@ export function completeRoster(
     const [was, seats = []] = [known.get(key), seatsOn[`#${draft.number}`]];
     const bus = busOf(draft, was, given, faults);
     for (const warning of overCapacity(bus, seatsNeeded(seats, today))) faults.warn(warning);
-    orderRuns(seats, (was && formerOn[`#${was.number}`]) ?? [], fields, faults);
-    return bus;
+    const former = (was && formerOn[`#${was.number}`]) ?? [];
+    const lastOrdered = was?.lastOrderedStopHome ?? 0;
+    return {
+      ...bus,
+      lastOrderedStopHome: orderRuns(seats, { former, lastOrdered }, fields, faults),
+    };
   });
   const children = drafts.filter(({ seats }) => seats.length > 0).map(childOf);
   const skipped = drafts

@@ -48,7 +48,7 @@ export function ridesHomeAsTheyCame({ rides: [first, second, third] }: ListedChi
 }
 
 /** One row, unless the child's rides are on different days. Each comes with its first ride. */
-function rowsOf(child: ListedChild): [ListedRide, RosterRow][] {
+function rowsOf(child: ListedChild, orderedHome: ReadonlySet<string>): [ListedRide, RosterRow][] {
   const { rides } = child;
   const [first, last] = [rides[0], rides.at(-1)];
   if (!first || !last) return [];
@@ -60,7 +60,7 @@ function rowsOf(child: ListedChild): [ListedRide, RosterRow][] {
   if (last.direction === 'to_school') row.pm_bus = NO_RIDE;
   else if (!ridesHomeAsTheyCame(child)) {
     Object.assign(row, { pm_bus: last.bus, pm_stop: last.stopName, pm_stop_order: last.stopOrder });
-  }
+  } else if (orderedHome.has(last.bus)) row.pm_stop_order = last.stopOrder;
   return [[first, row]];
 }
 
@@ -74,9 +74,12 @@ export function listRoster({ buses, children }: StoredRoster): RosterRow[] {
   type Line = Parameters<typeof byStopThenName>[0] & { row: RosterRow };
   const listed = buses.filter(({ active }) => active).sort(byBusNumber);
   const onBus = new Map(listed.map(({ number }) => [number, [] as Line[]]));
+  const orderedHome = new Set(
+    listed.filter((bus) => bus.lastOrderedStopHome > 0).map(({ number }) => number),
+  );
   for (const child of children.filter(({ active }) => active)) {
     const { id, name, classSection } = child;
-    for (const [{ bus, stopName, stopOrder }, row] of rowsOf(child)) {
+    for (const [{ bus, stopName, stopOrder }, row] of rowsOf(child, orderedHome)) {
       onBus.get(bus)?.push({ id, name, classSection, stopName, stopOrder, row });
     }
   }

@@ -75,8 +75,14 @@ const BUS_FIELDS = [
   ['capacity', 'capacity'],
 ] as const;
 
+function orderHome({ lastOrderedStopHome: last }: ListedBus): string {
+  return last > 0 ? `given up to stop ${last}` : 'not given';
+}
+
 export function busChanges(was: ListedBus, now: ListedBus): RosterChange[] {
-  return changesIn(BUS_FIELDS, was, now);
+  const changes = changesIn(BUS_FIELDS, was, now);
+  const [from, to] = [orderHome(was), orderHome(now)];
+  return from === to ? changes : [...changes, { field: 'pm_stop_order', from, to }];
 }
 
 function isSameRide(a: ListedRide, b?: ListedRide): boolean {

@@ -5,6 +5,8 @@ export interface ListedBus {
   number: string;
   routeName: string;
   capacity: number;
+  /** The roster gave the order of the ride home's stops up to this one. 0 if it gave none. */
+  lastOrderedStopHome: number;
 }
 
 export interface ListedRide extends Days {
@@ -75,7 +77,10 @@ export function seatsNeeded(rides: readonly ListedRide[], today: string): number
   return Math.max(...counts);
 }
 
-export function overCapacity({ number, capacity }: ListedBus, needed: number): string[] {
+export function overCapacity(
+  { number, capacity }: Pick<ListedBus, 'number' | 'capacity'>,
+  needed: number,
+): string[] {
   const room = capacity === 1 ? '1 seat' : `${capacity} seats`;
   return needed > capacity
     ? [`Bus ${number} is over capacity: ${needed} children for ${room}.`]

@@ -15,6 +15,8 @@ interface Stop {
   seats: Seat[];
   given?: Given;
   order?: number;
+  /** Its order is the morning's or a stored one. */
+  isBorrowed?: boolean;
   minutes: number;
 }
 
@@ -26,6 +28,8 @@ interface Earlier {
   morning?: Stops;
   /** The run's stored rides, where the file has no column for their order. */
   former?: readonly ListedRide[];
+  /** If the stored order was given up to this stop, any new stop follows it. */
+  lastOrdered?: number;
 }
 
 const UNTIMED = Number.MAX_SAFE_INTEGER;
@@ -58,17 +62,21 @@ function gather(seats: readonly Seat[], faults: Faults): Map<string, Stop> {
 export function orderStops(
   seats: readonly Seat[],
   faults: Faults,
-  { morning, former }: Earlier,
+  { morning, former, lastOrdered = 0 }: Earlier,
 ): Stops {
   const stops = gather(seats, faults);
   const all = [...stops.values()];
   const isTimed = all.every(({ order, minutes }) => order !== undefined || minutes !== UNTIMED);
   const stored = new Map(former?.map((ride) => [ride.stopName.toLowerCase(), ride.stopOrder]));
-  let last = Math.max(0, ...new Set(stored.values()));
+  let last = Math.max(lastOrdered, ...new Set(stored.values()));
   for (const [key, stop] of stops) {
     const earlier = morning?.get(key);
     stop.name = earlier?.name ?? stop.name;
-    if (!isTimed) stop.order ??= stored.get(stop.name.toLowerCase()) ?? earlier?.order;
+    if (!isTimed && stop.order === undefined) {
+      const shared = lastOrdered === 0 ? earlier?.order : undefined;
+      stop.order = stored.get(stop.name.toLowerCase()) ?? shared;
+      stop.isBorrowed = stop.order !== undefined;
+    }
     last = Math.max(last, stop.order ?? 0);
   }
   const open = all.filter(({ order }) => order === undefined).sort((a, b) => a.minutes - b.minutes);
@@ -83,4 +91,13 @@ export function orderStops(
     faults.warn(`Bus ${seats[0]?.bus}: put last${run} for want of a stop order: ${someOf(names)}.`);
   }
   return stops;
+}
+
+/** The last stop that the rows themselves put in order, or 0. Any later one was only put last. */
+export function lastOrderedStop(stops: Stops): number {
+  const named = [...stops.values()].filter(({ name }) => name);
+  if (named.some(({ isBorrowed }) => isBorrowed)) return 0;
+  const numbered = named.filter(({ given }) => given);
+  const own = numbered.length > 0 ? numbered : named.filter(({ minutes }) => minutes !== UNTIMED);
+  return Math.max(0, ...own.map(({ order = 0 }) => order));
 }

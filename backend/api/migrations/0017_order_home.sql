@@ -1,0 +1,1 @@
+ALTER TABLE "buses" ADD COLUMN "last_ordered_stop_home" integer DEFAULT 0 NOT NULL;

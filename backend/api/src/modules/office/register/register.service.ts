@@ -39,11 +39,11 @@ export class RegisterService {
   constructor(private readonly database: Database) {}
 
   async lines(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<string>> {
-    return withEnd(await this.chunk(school, range));
+    return withEnd(await this.batches(school, range));
   }
 
   /** Reads only as fast as it is read from, and holds no connection between statements. */
-  async chunk(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
+  async batches(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
     if (range.student === undefined) return this.rows(school, range);
     const [student] = await this.database.run(STUDENT_ID, [school.id, range.student]);
     if (!student) throw new ApiError('unknown_child');

@@ -133,6 +133,8 @@ const config: ExpoConfig = {
     // The system's photo picker asks for no permission, but the App Store refuses a build that
     // links the photo library and gives no reason.
     ['expo-image-picker', { photosPermission: PHOTOS_REASON, microphonePermission: false }],
+    // The app turns its own layout round, for Arabic alone and with no restart.
+    ['expo-localization', { supportsRTL: false }],
     // Its backup rules stay on: they keep stored data out of a phone-to-phone transfer, which
     // Android 12 and later make even when backup is off.
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,1 +1,9 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  overrides: [
+    {
+      test: (file) => /[\\/]src[\\/]strings[\\/]/.test(file),
+      plugins: ['@lingui/babel-plugin-lingui-macro'],
+    },
+  ],
+};

@@ -19,6 +19,7 @@ function phone(platform, tests) {
     testMatch: [`**/apps/mobile/**/${tests}.ts?(x)`, `**/packages/ui/src/**/${tests}.tsx`],
     testPathIgnorePatterns: tripQueue.roots,
     moduleNameMapper: { '^axios$': require.resolve('axios') },
+    transform: { '[.]po$': '<rootDir>/catalogue-transformer.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_LIBRARIES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

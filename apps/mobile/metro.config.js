@@ -5,6 +5,9 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is bundled as an asset, so that it comes from our server and not a CDN.
 config.resolver.assetExts.push('wasm');
 
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+
 // The address is compiled into cached modules, so a release would otherwise keep the previous one.
 config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 

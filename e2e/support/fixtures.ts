@@ -15,7 +15,7 @@ interface Fixtures {
   /** A fresh install of the app, on the shared server unless another is given. */
   openPhone(options?: PhoneOptions & { server?: { url: string } }): Promise<Phone>;
   /** The same with a service worker, in a browser of its own that can be killed. */
-  installPhone(server: { url: string }): Promise<InstalledPhone>;
+  installPhone(server: { url: string }, options?: PhoneOptions): Promise<InstalledPhone>;
   /** A desk browser at this address of the office's page. */
   openDesk(address: string, options?: DeskOptions): Promise<Desk>;
   /** All the phones that the test has opened. */
@@ -50,8 +50,8 @@ export const test = plainTest.extend<Fixtures>({
     }),
 
   installPhone: ({ phones }, use) =>
-    use(async ({ url }) => {
-      const phone = await InstalledPhone.install(url);
+    use(async ({ url }, options) => {
+      const phone = await InstalledPhone.install(url, options);
       phones.push(phone);
       return phone;
     }),

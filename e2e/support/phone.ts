@@ -17,6 +17,8 @@ export interface PhoneOptions {
   largeText?: boolean;
   camera?: CameraPermission;
   timezone?: string;
+  /** The phone's own language, by default `en-GB`. */
+  locale?: string;
   /** Says that it is Safari on an iPhone. */
   iPhone?: boolean;
   /** How many times slower than this machine the phone's processor is. */
@@ -55,7 +57,7 @@ export function contextOptions(options: PhoneOptions): BrowserContextOptions {
     deviceScaleFactor: 2,
     isMobile: true,
     hasTouch: true,
-    locale: 'en-GB',
+    locale: options.locale ?? 'en-GB',
     colorScheme: options.dark ? 'dark' : 'light',
     timezoneId: options.timezone,
     userAgent: options.iPhone ? IPHONE : undefined,

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { BUILT_WEB, MOBILE } from '../lib/paths';
 import { bundleForBrowser, compressLargeFiles } from './browser-bundle';
+import { lingui } from './lingui';
 import type { Part } from './part';
 import { writeServiceWorker } from './service-worker';
 
@@ -14,12 +15,13 @@ export const web: Part = {
   name: 'web-app',
   sources: [
     'apps/mobile/*.*',
-    'apps/mobile/{src,assets,public}',
+    'apps/mobile/{src,assets,locales,public}',
     'packages/{types,rules,ui,api-client}',
   ],
   output: join(BUILT_WEB, 'index.html'),
   async make() {
     await bundleForBrowser(MOBILE, BUILT_WEB, {
+      plugins: [lingui()],
       build: { rolldownOptions: { output: { chunkFileNames: nameOfScript } } },
     });
     await writeServiceWorker(BUILT_WEB);

@@ -5,3 +5,9 @@ declare module '*.wasm' {
   const asset: string;
   export default asset;
 }
+
+declare module '*.po' {
+  import type { Messages } from '@lingui/core';
+
+  export const messages: Messages;
+}

@@ -14,6 +14,7 @@ export const device = {
   netInfo: new FakeNetInfo(),
   speaker: new FakeSpeaker(),
   appState: new FakeAppState(),
+  languages: ['en'],
 };
 
 /** A gate for the app's current run: once that run is killed, whatever awaits it stops for good. */
@@ -29,6 +30,7 @@ export function endRun() {
 }
 
 export function resetDevice() {
+  device.languages = ['en'];
   [device.disk, device.keychain, device.camera, device.netInfo, device.speaker].forEach((part) =>
     part.reset(),
   );

@@ -17,6 +17,9 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => {}),
 }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => mockDevice.languages.map((languageCode) => ({ languageCode })),
+}));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock(
   'react-native-safe-area-context',

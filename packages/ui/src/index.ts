@@ -11,6 +11,7 @@ export { ListRow } from './components/ListRow';
 export { useReducedMotion } from './components/motion';
 export { Notice } from './components/Notice';
 export { Screen, ScreenBanner } from './components/Screen';
+export { ScriptRoot } from './components/ScriptRoot';
 export { SearchField } from './components/SearchField';
 export { Segments } from './components/Segments';
 export { Sheet } from './components/Sheet';

@@ -6,6 +6,7 @@ import { loadHabits } from '../screens/driver/habits.store';
 import { openQueryCache } from '../services/query-client';
 import { startWebApp } from '../services/web-app';
 import { readFlagLink } from '../store/flag-link.store';
+import { restoreLanguage } from '../store/language.store';
 import { restoreSession } from '../store/session.store';
 
 void SplashScreen.preventAutoHideAsync();
@@ -13,9 +14,9 @@ void SplashScreen.preventAutoHideAsync();
 const fonts = loadAsync(fontAssets).catch(() => undefined);
 
 async function restore(canRestart: () => boolean): Promise<void> {
-  if (!(await startWebApp(canRestart))) return;
+  if (!(await startWebApp(canRestart))) return restoreLanguage();
   readFlagLink();
-  await Promise.all([restoreSession(), loadHabits()]);
+  await Promise.all([restoreSession(), restoreLanguage(), loadHabits()]);
   await openQueryCache();
 }
 

@@ -1,6 +1,6 @@
 import { schoolDay, wallClock } from '@school-transport/rules';
+import { calendar } from '../strings/calendar';
 
-const DAY = 'ddd D MMM';
 const TIME = 'HH:mm';
 
 /** "07:42", on the school's clock. */
@@ -10,12 +10,15 @@ export function timeOfDay(at: string, utcOffsetMinutes: number): string {
 
 /** "Tue 5 Jan, 07:42", on the school's clock. */
 export function dayAndTime(at: string, utcOffsetMinutes: number): string {
-  return wallClock(at, utcOffsetMinutes).format(`${DAY}, ${TIME}`);
+  const day = dayName(schoolDay(at, utcOffsetMinutes));
+  return calendar.dayAndTime(day, timeOfDay(at, utcOffsetMinutes));
 }
 
 /** "Tue 5 Jan", for a trip's date. */
 export function dayName(day: string): string {
-  return wallClock(day, 0).format(DAY);
+  const date = wallClock(day, 0);
+  const { weekdays, months } = calendar;
+  return calendar.day(weekdays[date.day()] ?? '', date.date(), months[date.month()] ?? '');
 }
 
 /** The time, with its day unless that is `today`. */

@@ -22,3 +22,8 @@ export function areaOf({ driverToken, tokens, accountId }: Session): Area {
   if (!tokens) return 'entry';
   return accountId ? 'transporter' : 'linking';
 }
+
+export function isTransporter(session: Session): boolean {
+  const area = areaOf(session);
+  return area === 'entry' ? session.role === 'transporter' : area !== 'driver';
+}

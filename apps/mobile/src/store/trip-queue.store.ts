@@ -3,6 +3,7 @@ import { newId } from '../services/ids';
 import { inLull } from '../services/lull';
 import { storage } from '../services/storage';
 import { DRAWING_MS, TripQueue, type TripQueueState } from '../services/trip-queue';
+import { alerts } from '../strings/alerts';
 
 export const tripQueue = new TripQueue({
   storage,
@@ -10,6 +11,7 @@ export const tripQueue = new TripQueue({
   newId,
   drawingMs: DRAWING_MS,
   lull: () => new Promise(inLull),
+  unlisted: () => ({ name: alerts.unknownChild, stopName: alerts.unknownStop }),
 });
 
 export function useTripQueue<T>(select: (state: TripQueueState) => T): T {

@@ -1,96 +1,105 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 import type { RecordKind } from '@school-transport/types';
+import { isolated } from './dotted';
+import { translated } from './translated';
 
-const said: Record<RecordKind | 'undo' | 'guest', string> = {
-  boarded: 'Boarding',
-  dropped: 'Drop-off',
-  absent: 'Absent',
-  collected: 'Collected',
-  staying: 'Staying at school',
-  other_bus: 'On another bus',
-  transferred: 'Moved to another bus',
-  returned: 'Brought back',
-  undo: 'Undo',
-  guest: 'Guest',
+const said: Record<RecordKind | 'undo' | 'guest', MessageDescriptor> = {
+  boarded: msg`Boarding`,
+  dropped: msg`Drop-off`,
+  absent: msg`Absent`,
+  collected: msg`Collected`,
+  staying: msg`Staying at school`,
+  other_bus: msg`On another bus`,
+  transferred: msg`Moved to another bus`,
+  returned: msg`Brought back`,
+  undo: msg`Undo`,
+  guest: msg`Guest`,
 };
 
 /** What the Trip Board says of taps that have not reached the school, and of its connection. */
-export const alerts = {
-  title: 'Needs your attention',
-  open: (count: number): string => `Show details (${count})`,
+export const alerts = translated({
+  title: msg`Needs your attention`,
+  open: (count: number): string => t`Show details (${count})`,
 
   said,
   tripTaps: {
-    start: 'Start trip',
-    end: 'End trip',
-    cancel: 'Cancel trip',
-    resume: 'Resume trip',
-    switch: 'Change of direction',
-    still_driving: 'Still driving',
-    help: 'Need help',
+    start: msg`Start trip`,
+    end: msg`End trip`,
+    cancel: msg`Cancel trip`,
+    resume: msg`Resume trip`,
+    switch: msg`Change of direction`,
+    still_driving: msg`Still driving`,
+    help: msg`Need help`,
   },
-  unknownChild: 'A child not on this list',
-  unknownStop: 'No longer listed',
+  unknownChild: msg`A child not on this list`,
+  unknownStop: msg`No longer listed`,
 
-  checkConnection: 'Not saved – check connection',
-  keepMarking: 'This phone keeps your taps and keeps trying. You can go on marking.',
-  sending: (count: number): string => (count === 1 ? 'Sending 1 tap…' : `Sending ${count} taps…`),
-  keepOpen: 'Keep the app open',
-  keepOpenHelp: 'A locked phone sends nothing. Keep the app open until this message goes.',
+  checkConnection: msg`Not saved – check connection`,
+  keepMarking: msg`This phone keeps your taps and keeps trying. You can go on marking.`,
+  sending: (count: number): string =>
+    plural(count, { one: 'Sending # tap…', other: 'Sending # taps…' }),
+  keepOpen: msg`Keep the app open`,
+  keepOpenHelp: msg`A locked phone sends nothing. Keep the app open until this message goes.`,
 
-  held: 'Not saved for 30 minutes',
-  tapToSend: 'Tap to send',
-  heldHelp: 'The school does not have these taps. They keep their true times.',
-  send: 'Send now',
+  held: msg`Not saved for 30 minutes`,
+  tapToSend: msg`Tap to send`,
+  heldHelp: msg`The school does not have these taps. They keep their true times.`,
+  send: msg`Send now`,
 
   beforeScan: (count: number): string =>
-    count === 1 ? '1 tap not sent' : `${count} taps not sent`,
-  beforeScanDetail: 'Send or discard',
-  beforeScanHelp: 'These taps are from before the last scan. They keep their true times.',
-  discard: 'Discard',
+    plural(count, { one: '# tap not sent', other: '# taps not sent' }),
+  beforeScanDetail: msg`Send or discard`,
+  beforeScanHelp: msg`These taps are from before the last scan. They keep their true times.`,
+  discard: msg`Discard`,
   discardTitle: (count: number): string =>
-    count === 1 ? 'Discard 1 tap?' : `Discard ${count} taps?`,
-  discardHelp: 'The school will never get them. You cannot undo this.',
-  discardConfirm: 'Discard for good',
-  keep: 'Keep them',
+    plural(count, { one: 'Discard # tap?', other: 'Discard # taps?' }),
+  discardHelp: msg`The school will never get them. You cannot undo this.`,
+  discardConfirm: msg`Discard for good`,
+  keep: msg`Keep them`,
   revokedWith: (count: number): string =>
-    count === 1
-      ? '1 tap is not sent. Ask your transporter for the new bus code.'
-      : `${count} taps are not sent. Ask your transporter for the new bus code.`,
+    plural(count, {
+      one: '# tap is not sent. Ask your transporter for the new bus code.',
+      other: '# taps are not sent. Ask your transporter for the new bus code.',
+    }),
 
   otherBus: (count: number): string =>
-    count === 1 ? '1 tap for another bus' : `${count} taps for another bus`,
-  otherBusDetail: 'Not sent',
-  otherBusHelp: 'The school does not have these taps. Scan that bus to send them.',
+    plural(count, { one: '# tap for another bus', other: '# taps for another bus' }),
+  otherBusDetail: msg`Not sent`,
+  otherBusHelp: msg`The school does not have these taps. Scan that bus to send them.`,
 
-  whichDayDetail: 'Nothing is sent until you say',
-  chooseDay: 'Choose the day',
-  helpDetail: 'Make a phone call',
+  whichDayDetail: msg`Nothing is sent until you say`,
+  chooseDay: msg`Choose the day`,
+  helpDetail: msg`Make a phone call`,
 
-  refused: (count: number): string => (count === 1 ? '1 tap refused' : `${count} taps refused`),
-  refusedFor: (name: string): string => `Refused: ${name}`,
-  refusedHelp: 'These taps are not in the count.',
-  lateHelp: 'That trip had ended. The school kept these taps. Ask your transporter to count them.',
-  alreadyRun: 'Another phone ended this trip',
-  alreadyRunDetail: 'Your taps are kept',
-  earlierTrip: 'On an earlier trip',
+  refused: (count: number): string =>
+    plural(count, { one: '# tap refused', other: '# taps refused' }),
+  refusedFor: (name: string): string => t`Refused: ${{ name: isolated(name) }}`,
+  refusedHelp: msg`These taps are not in the count.`,
+  lateHelp: msg`That trip had ended. The school kept these taps. Ask your transporter to count them.`,
+  alreadyRun: msg`Another phone ended this trip`,
+  alreadyRunDetail: msg`Your taps are kept`,
+  earlierTrip: msg`On an earlier trip`,
   refusedEarlier: (count: number): string =>
-    count === 1 ? '1 tap refused on an earlier trip' : `${count} taps refused on an earlier trip`,
+    plural(count, {
+      one: '# tap refused on an earlier trip',
+      other: '# taps refused on an earlier trip',
+    }),
 
-  notStored: 'Not recorded. Try again',
-  notStoredTitle: 'This phone could not store a tap',
-  notStoredHelp: 'These children are not marked. Free some space and try again.',
+  notStored: msg`Not recorded. Try again`,
+  notStoredTitle: msg`This phone could not store a tap`,
+  notStoredHelp: msg`These children are not marked. Free some space and try again.`,
   unreadable: (count: number): string =>
-    count === 1 ? '1 tap could not be read' : `${count} taps could not be read`,
-  unreadableHelp: 'This phone lost them. Check the list against who is on the bus.',
+    plural(count, { one: '# tap could not be read', other: '# taps could not be read' }),
+  unreadableHelp: msg`This phone lost them. Check the list against who is on the bus.`,
 
-  updateRequired: 'Update the app',
-  updateRequiredDetail: 'You can go on marking',
-  updateRequiredHelp:
-    'The school gets no taps from this old app. This phone keeps them. Update the app when you have stopped. In a browser, it updates by itself after the trip.',
+  updateRequired: msg`Update the app`,
+  updateRequiredDetail: msg`You can go on marking`,
+  updateRequiredHelp: msg`The school gets no taps from this old app. This phone keeps them. Update the app when you have stopped. In a browser, it updates by itself after the trip.`,
 
-  boardRefused: 'The list cannot be updated',
-  offline: 'Offline',
-  connecting: 'Connecting…',
-  listAsOf: (when: string): string => `List as of ${when}`,
-  offlineHelp: 'The list may be old. You can still start, mark and end a trip.',
-} as const;
+  boardRefused: msg`The list cannot be updated`,
+  offline: msg`Offline`,
+  connecting: msg`Connecting…`,
+  listAsOf: (when: string): string => t`List as of ${when}`,
+  offlineHelp: msg`The list may be old. You can still start, mark and end a trip.`,
+});

@@ -1,40 +1,47 @@
-export const common = {
-  appName: 'School Transport',
-  back: 'Back',
-  cancel: 'Cancel',
-  clear: 'Clear',
-  close: 'Close',
-  discard: 'Discard',
-  keepWriting: 'Keep writing',
-  dismiss: 'Dismiss',
+import { msg, t } from '@lingui/core/macro';
+import { isolated } from './dotted';
+import { translated } from './translated';
+
+export const explanation = {
+  absent: msg`Absent`,
+  collected: msg`Collected by an adult`,
+  staying: msg`Staying at school`,
+  other_bus: msg`On another bus`,
+  transferred: msg`Moved to another bus`,
+  returned: msg`Brought back to school`,
+};
+
+export const common = translated({
+  appName: msg`School Transport`,
+  back: msg`Back`,
+  cancel: msg`Cancel`,
+  clear: msg`Clear`,
+  close: msg`Close`,
+  discard: msg`Discard`,
+  keepWriting: msg`Keep writing`,
+  dismiss: msg`Dismiss`,
+  language: msg`Language`,
   signOut: 'Sign out',
-  tryAgain: 'Try again',
-  busName: (number: string) => (/^bus\b/i.test(number) ? number : `Bus ${number}`),
-  direction: { to_school: 'To school', from_school: 'From school' },
-  explanation: {
-    absent: 'Absent',
-    collected: 'Collected by an adult',
-    staying: 'Staying at school',
-    other_bus: 'On another bus',
-    transferred: 'Moved to another bus',
-    returned: 'Brought back to school',
-  },
+  tryAgain: msg`Try again`,
+  busName: (number: string) =>
+    /^bus\b/i.test(number) ? number : t`Bus ${{ number: isolated(number) }}`,
+  direction: { to_school: msg`To school`, from_school: msg`From school` },
+  explanation,
   reveal: { show: 'Show password', hide: 'Hide password' },
-  slow: 'The connection is slow. Still trying…',
-  noConnection: 'No connection. Check your internet and try again.',
-  serverDown: 'The server is not working just now. Try again in a moment.',
-  unexpected: 'Something went wrong. Try again.',
+  slow: msg`The connection is slow. Still trying…`,
+  noConnection: msg`No connection. Check your internet and try again.`,
+  serverDown: msg`The server is not working just now. Try again in a moment.`,
+  unexpected: msg`Something went wrong. Try again.`,
   crashed: {
-    title: 'This screen stopped working',
-    message: 'Anything you have marked is still on this phone.',
+    title: msg`This screen stopped working`,
+    message: msg`Anything you have marked is still on this phone.`,
   },
   outdated: {
-    title: 'Update the app',
-    message: 'A newer version stored marks on this phone. They are kept until you update.',
+    title: msg`Update the app`,
+    message: msg`A newer version stored marks on this phone. They are kept until you update.`,
   },
   noServer: {
-    title: 'This copy of the app has no server',
-    message:
-      'Ask your transport office for another. It must be built with an https:// address in EXPO_PUBLIC_SERVER_URL.',
+    title: msg`This copy of the app has no server`,
+    message: msg`Ask your transport office for another. It must be built with an https:// address in EXPO_PUBLIC_SERVER_URL.`,
   },
-} as const;
+});

@@ -1,39 +1,44 @@
-import { API_ERRORS, SEARCH_MIN_LENGTH, type ErrorCode } from '@school-transport/types';
+import { msg, t } from '@lingui/core/macro';
+import { API_ERRORS } from '@school-transport/types';
 import { common } from './common';
+import { dotted, isolated } from './dotted';
+import { translated } from './translated';
 
-/** For what the phone can tell by itself, in the words that the server would use. */
-const asServerSays = (code: ErrorCode): string => API_ERRORS[code][1];
-
-export const entry = {
-  changeRole: 'Change role',
+export const entry = translated({
+  changeRole: msg`Change role`,
   roles: {
-    transporter: { name: 'Transporter', does: 'Manage buses and their codes' },
-    driver: { name: 'Driver', does: 'Scan your bus, mark children' },
+    transporter: { name: msg`Transporter`, does: msg`Manage buses and their codes` },
+    driver: { name: msg`Driver`, does: msg`Scan your bus, mark children` },
   },
-  steps: { school: 'Your school', role: 'Your role', signIn: 'Sign in', scan: 'Scan your bus' },
+  steps: {
+    school: msg`Your school`,
+    role: msg`Your role`,
+    signIn: 'Sign in',
+    scan: msg`Scan your bus`,
+  },
 
   welcome: {
-    tagline: 'Know who is on every bus.',
-    internet: 'Internet access is needed.',
-    offline: 'You are offline. Internet access is needed.',
-    changeSchool: 'Change school',
+    tagline: msg`Know who is on every bus.`,
+    internet: msg`Internet access is needed.`,
+    offline: msg`You are offline. Internet access is needed.`,
+    changeSchool: msg`Change school`,
     notices: {
       revoked: {
-        title: asServerSays('access_revoked'),
-        message: 'Ask your transporter for the new bus code.',
+        title: msg`Access revoked`,
+        message: msg`Ask your transporter for the new bus code.`,
       },
-      expired: { title: 'Signed out', message: asServerSays('no_session') },
+      expired: { title: msg`Signed out`, message: msg`Your session has ended. Sign in again.` },
     },
   },
 
   school: {
-    search: 'School name or code',
-    hint: `Type at least ${SEARCH_MIN_LENGTH} characters.`,
-    find: 'Find your school',
-    searching: 'Searching for schools',
-    noMatch: (typed: string) => `No school matches “${typed}”`,
-    noMatchHelp: 'Check the spelling, or ask your transport office for the school’s code.',
-    place: (city: string, code: string) => `${city} · ${code}`,
+    search: msg`School name or code`,
+    hint: (count: number) => t`Type at least ${count} characters.`,
+    find: msg`Find your school`,
+    searching: msg`Searching for schools`,
+    noMatch: (typed: string) => t`No school matches “${{ typed: isolated(typed) }}”`,
+    noMatchHelp: msg`Check the spelling, or ask your transport office for the school’s code.`,
+    place: (city: string, code: string) => dotted(city, code),
     linked: 'Your schools',
     loading: 'Loading your schools',
     active: 'Active',
@@ -57,44 +62,43 @@ export const entry = {
   },
 
   scanner: {
-    viewfinder: 'Camera viewfinder',
-    starting: 'Starting the camera…',
-    checking: 'Checking the code…',
-    torchOn: 'Turn torch on',
-    torchOff: 'Turn torch off',
-    fromPhoto: 'Scan from a photo',
-    noCodeInPhoto: 'No QR code was found in that photo. Try a sharper one.',
-    unreadablePhoto: 'That photo could not be read. Try again, or choose another.',
-    notStored: 'The bus could not be saved on this phone. Free some storage and try again.',
+    viewfinder: msg`Camera viewfinder`,
+    starting: msg`Starting the camera…`,
+    checking: msg`Checking the code…`,
+    torchOn: msg`Turn torch on`,
+    torchOff: msg`Turn torch off`,
+    fromPhoto: msg`Scan from a photo`,
+    noCodeInPhoto: msg`No QR code was found in that photo. Try a sharper one.`,
+    unreadablePhoto: msg`That photo could not be read. Try again, or choose another.`,
+    notStored: msg`The bus could not be saved on this phone. Free some storage and try again.`,
     denied: {
-      title: 'Camera access is off',
-      message: 'The camera is used only to read QR codes. Allow it in settings, then come back.',
+      title: msg`Camera access is off`,
+      message: msg`The camera is used only to read QR codes. Allow it in settings, then come back.`,
     },
-    openSettings: 'Open settings',
-    settingsByHand:
-      'Settings cannot be opened from here. In a browser, press the icon beside the address and allow the camera.',
+    openSettings: msg`Open settings`,
+    settingsByHand: msg`Settings cannot be opened from here. In a browser, press the icon beside the address. Then allow the camera.`,
     noCamera: {
-      title: 'No camera available',
-      message: 'There is no camera, or another app is using it. Scan from a photo instead.',
+      title: msg`No camera available`,
+      message: msg`There is no camera, or another app is using it. Scan from a photo instead.`,
     },
     driver: {
-      aim: 'Point at the bus’s QR code',
-      foreign: asServerSays('not_a_bus_code'),
-      otherKind: asServerSays('transporter_code'),
-      otherKindHelp: 'Scan the bus’s Driver QR, or change role to sign in with this one.',
+      aim: msg`Point at the bus’s QR code`,
+      foreign: msg`This is not a bus code.`,
+      otherKind: msg`This is a transporter code`,
+      otherKindHelp: msg`Scan the bus’s Driver QR, or change role to sign in with this one.`,
     },
     enrol: {
       aim: 'Point at your school QR',
-      foreign: asServerSays('not_an_enrolment_code'),
+      foreign: API_ERRORS.not_an_enrolment_code[1],
       otherKind: 'This is a bus code',
       otherKindHelp: 'Scan your school QR, or change role to drive this bus.',
     },
     otherSchool: {
-      title: 'This bus is from another school',
+      title: msg`This bus is from another school`,
       message: (bus: string, theirs: string, chosen: string) =>
-        `You chose ${chosen}, but this code is for ${common.busName(bus)} at ${theirs}.`,
-      confirm: 'Open this bus',
-      decline: 'Scan another code',
+        t`You chose ${{ chosen: isolated(chosen) }}. This code is for ${{ bus: common.busName(bus) }} at ${{ school: isolated(theirs) }}.`,
+      confirm: msg`Open this bus`,
+      decline: msg`Scan another code`,
     },
   },
-} as const;
+});

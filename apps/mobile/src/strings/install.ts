@@ -1,30 +1,33 @@
-export const install = {
-  offer: 'Install the app',
-  why: 'On the home screen, the app opens with no signal.',
-  beforeScan: 'Install the app before you scan. Safari may delete what it keeps.',
+import { msg } from '@lingui/core/macro';
+import { translated } from './translated';
+
+export const install = translated({
+  offer: msg`Install the app`,
+  why: msg`On the home screen, the app opens with no signal.`,
+  beforeScan: msg`Install the app before you scan. Safari may delete what it keeps.`,
   steps: {
     share: [
-      'Tap Safari’s Share button.',
-      'Tap “Add to Home Screen”.',
-      'Open the app from the home screen.',
-      'Scan your bus there.',
+      msg`Tap Safari’s Share button.`,
+      msg`Tap “Add to Home Screen”.`,
+      msg`Open the app from the home screen.`,
+      msg`Scan your bus there.`,
     ],
     menu: [
-      'Open the browser’s menu.',
-      'Tap “Install app” or “Add to Home screen”.',
-      'Open the app from the home screen.',
+      msg`Open the browser’s menu.`,
+      msg`Tap “Install app” or “Add to Home screen”.`,
+      msg`Open the app from the home screen.`,
     ],
   },
-  sendFirst: 'The installed app starts empty. Wait until this page has sent all its taps.',
+  sendFirst: msg`The installed app starts empty. Wait until this page has sent all its taps.`,
   offlineCopy: {
-    saving: 'Getting ready for no signal…',
-    saved: 'Ready for no signal',
-    failed: 'Needs a signal to open',
+    saving: msg`Getting ready for no signal…`,
+    saved: msg`Ready for no signal`,
+    failed: msg`Needs a signal to open`,
   },
-  loading: 'Loading',
+  loading: msg`Loading`,
   inactiveTab: {
-    title: 'The app is open in another tab',
-    message: 'It works in one tab at a time. Your taps are kept.',
+    title: msg`The app is open in another tab`,
+    message: msg`It works in one tab at a time. Your taps are kept.`,
   },
-  useHere: 'Use it here',
-} as const;
+  useHere: msg`Use it here`,
+});

@@ -78,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.tones.danger.text,
     boxShadow: `0 0 0 1px ${colors.tones.danger.text}`,
   },
-  leading: { paddingLeft: space.md },
+  leading: { paddingStart: space.md },
   input: {
     ...inputFace,
     flex: 1,

@@ -76,10 +76,10 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: space.sm,
-    paddingLeft: space.md,
+    paddingStart: space.md,
     borderRadius: radii.control,
   },
   icon: { height: sizes.target, justifyContent: 'center' },
-  body: { flex: 1, justifyContent: 'center', paddingVertical: space.md, paddingRight: space.md },
+  body: { flex: 1, justifyContent: 'center', paddingVertical: space.md, paddingEnd: space.md },
   action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
 });

@@ -34,6 +34,6 @@ export function TitleBar({ title, subtitle, back, actions }: TitleBarProps): Rea
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  titles: { flex: 1, paddingRight: space.xs, paddingVertical: space.xs },
-  indented: { paddingLeft: space.md },
+  titles: { flex: 1, paddingEnd: space.xs, paddingVertical: space.xs },
+  indented: { paddingStart: space.md },
 });

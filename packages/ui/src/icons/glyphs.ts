@@ -43,6 +43,7 @@ import { SortAscendingIcon } from 'phosphor-react-native/src/icons/SortAscending
 import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { SteeringWheelIcon } from 'phosphor-react-native/src/icons/SteeringWheel';
 import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
@@ -90,6 +91,7 @@ export const glyphs = {
   install: DownloadSimpleIcon,
   internet: WifiHighIcon,
   key: KeyIcon,
+  language: TranslateIcon,
   mail: EnvelopeSimpleIcon,
   menu: DotsThreeVerticalIcon,
   note: NoteIcon,
@@ -124,6 +126,7 @@ export const STROKE_ONLY: ReadonlySet<IconName> = new Set([
   'check',
   'close',
   'forward',
+  'language',
   'menu',
   'refresh',
   'search',
@@ -131,3 +134,6 @@ export const STROKE_ONLY: ReadonlySet<IconName> = new Set([
   'switch',
   'undo',
 ]);
+
+/** These point along the line, and so turn round when it runs right to left. */
+export const POINTING: ReadonlySet<IconName> = new Set(['back', 'exit', 'forward', 'send', 'undo']);

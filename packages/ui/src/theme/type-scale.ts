@@ -32,6 +32,12 @@ export const faces = {
 
 export type TextVariant = keyof typeof faces;
 
+/** Devanagari and Arabic would be clipped by a line that suits Latin. The counts hold only digits. */
+export function heightened(face: Face): Face {
+  if (face === faces.count || face === faces.figure) return face;
+  return { ...face, line: Math.round(face.size * 1.45) };
+}
+
 /** True when text is so large that things set side by side should be stacked instead. */
 export function useLargeText(): boolean {
   return useTextScale() >= 1.4;

@@ -20,11 +20,6 @@ import { useTripCommand } from './use-trip-command';
 const directions = strings.common.direction;
 const { hints, start: words, oddStart, day } = strings.driver;
 
-const DIRECTIONS = [
-  { value: 'to_school', label: directions.to_school, icon: 'school' },
-  { value: 'from_school', label: directions.from_school, icon: 'dropOff' },
-] as const;
-
 function idleMessage(trip: Trip | null, { board, view }: OpenBoard): Message {
   if (!trip) return { tone: 'neutral', icon: 'info', title: hints.start };
   const onTrip = new Set(board.students.map(({ id }) => id));
@@ -127,7 +122,10 @@ function StartTrip({ usual, now }: { usual: Direction; now: number }): ReactElem
       {start.failure && <Notice tone="danger" message={start.failure} />}
       <Segments
         label={words.direction}
-        options={DIRECTIONS}
+        options={[
+          { value: 'to_school', label: directions.to_school, icon: 'school' },
+          { value: 'from_school', label: directions.from_school, icon: 'dropOff' },
+        ]}
         value={direction}
         onChange={setChosen}
       />

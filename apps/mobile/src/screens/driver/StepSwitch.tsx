@@ -10,11 +10,6 @@ import { useBoard, type OpenBoard } from './use-board';
 
 const { steps, dropOffCheck: words, hints } = strings.driver;
 
-const STEPS = [
-  { value: 'boarded', label: steps.boarded, icon: 'bus' },
-  { value: 'dropped', label: steps.dropped, icon: 'dropOff' },
-] as const;
-
 function leftAtSchool({ board, view }: OpenBoard): Student[] {
   const rodeIn = new Set(board.rodeInIds);
   const { neverMarked } = gaps('from_school', board.students, view.children);
@@ -53,7 +48,10 @@ export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactEl
       {!hidden && (
         <Segments
           label={strings.driver.list.stepSwitch}
-          options={STEPS}
+          options={[
+            { value: 'boarded', label: steps.boarded, icon: 'bus' },
+            { value: 'dropped', label: steps.dropped, icon: 'dropOff' },
+          ]}
           value={step}
           onChange={choose}
         />

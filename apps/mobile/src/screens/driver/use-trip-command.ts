@@ -1,4 +1,3 @@
-import type { ErrorCode } from '@school-transport/types';
 import { useState } from 'react';
 import type { TripResult } from '../../services/trip-queue';
 import { vibrate } from '../../services/vibration';
@@ -10,10 +9,6 @@ interface TripCommand {
   run(command: Promise<TripResult>): void;
 }
 
-export function tripRefusal(code: ErrorCode): string {
-  return strings.driver.tripRefusals[code] ?? strings.common.unexpected;
-}
-
 /** Follows a Start, an End or the like, which waits only for this phone's storage. */
 export function useTripCommand(onDone?: () => void): TripCommand {
   const [failure, setFailure] = useState<string>();
@@ -22,7 +17,7 @@ export function useTripCommand(onDone?: () => void): TripCommand {
     if (result.outcome === 'queued' || result.outcome === 'no_effect') return onDone?.();
     vibrate('refused');
     setFailure(
-      result.outcome === 'refused' ? tripRefusal(result.reason) : strings.driver.notStored,
+      result.outcome === 'refused' ? strings.refusal(result.reason) : strings.driver.notStored,
     );
   }
 

@@ -66,6 +66,6 @@ export function StepScreen({ role, step, label, footer, children }: StepScreenPr
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs },
-  school: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.xs },
+  school: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingStart: space.xs },
   schoolName: { flex: 1 },
 });

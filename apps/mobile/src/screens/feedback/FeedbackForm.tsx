@@ -32,6 +32,13 @@ function firstDraft(author: FeedbackDraft['author']): FeedbackDraft {
     : { author, id: newId(), text: '', category: null };
 }
 
+/** The schema's own messages are in English. */
+function faultOf(typed: number): string {
+  const { min, max } = FEEDBACK_LENGTH;
+  if (typed < min) return words.tooShort(min);
+  return typed > max ? words.tooLong(max) : words.notStorable;
+}
+
 export function FeedbackForm({
   author,
   driverToken,
@@ -81,6 +88,7 @@ export function FeedbackForm({
         name="text"
         label={words.message}
         hint={words.length(typed, FEEDBACK_LENGTH.min, FEEDBACK_LENGTH.max)}
+        error={form.formState.errors.text && faultOf(typed)}
         multiline
       />
       {schools.length > 1 && (

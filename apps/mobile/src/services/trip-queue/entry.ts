@@ -56,10 +56,9 @@ const common = z.object({
   doubt: clockDoubtSchema.optional(),
   /** The first board version that holds its outcome. */
   version: z.int().optional(),
-  /** Why a rule refused it, or the server's code and message if its whole request was refused. */
+  /** Why a rule refused it, or the server's code if its whole request was refused. */
   reason: refusalSchema.optional(),
   code: z.string().optional(),
-  message: z.string().optional(),
 });
 
 const childEntrySchema = common.extend({ studentId: z.string(), action: actionSchema });

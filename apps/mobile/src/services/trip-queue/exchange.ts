@@ -220,9 +220,9 @@ export class Exchange {
       });
       if (entries.some((entry) => hasFoundItsTrip(entry, journal.entries))) return;
     }
-    const { code, message } = error;
+    const { code } = error;
     this.heardOf = Infinity;
-    await this.change(() => journal.amend(entries, { status: 'refused', code, message }));
+    await this.change(() => journal.amend(entries, { status: 'refused', code }));
   }
 
   /**

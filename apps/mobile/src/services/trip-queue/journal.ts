@@ -7,7 +7,7 @@ import { NewerFormatError, type Disk } from './disk';
 import { isUnsent, type Draft, type Entry, type Patch } from './entry';
 import { absorbedBy, heldReport } from './queue';
 import { forgottenBy } from './recovery';
-import { Replay } from './replay';
+import { Replay, type Unlisted } from './replay';
 import type { Contact, ServerClock } from './server-clock';
 import { withTrueTimes } from './true-times';
 
@@ -16,7 +16,7 @@ export interface Link {
   sendFailing: boolean;
   /** The last attempt to fetch the board got no answer, so it may be out of date. */
   offline: boolean;
-  /** The server's message, if it refused to give the board. */
+  /** The server's code, if it refused to give the board. */
   boardRefusal: string | null;
   /** The server will not take this app's requests. Taps stay in the queue. */
   updateRequired: boolean;
@@ -77,6 +77,7 @@ export class Journal {
   constructor(
     private readonly disk: Disk,
     private readonly clock: ServerClock,
+    private readonly unlisted?: Unlisted,
   ) {}
 
   get snapshot(): Board | null {
@@ -251,7 +252,7 @@ export class Journal {
   }
 
   private rebuild(snapshot = this.snapshot): void {
-    this.replay = snapshot && new Replay(snapshot, this.entriesOf(snapshot));
+    this.replay = snapshot && new Replay(snapshot, this.entriesOf(snapshot), this.unlisted);
     this.publish();
   }
 

@@ -19,7 +19,6 @@ import type {
   Student,
   Trip,
 } from '@school-transport/types';
-import { alerts } from '../../strings/alerts';
 import { dayLists } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry, type TripAction } from './entry';
 import { needsReplay } from './queue';
@@ -43,15 +42,7 @@ export function withChildren(list: Student[], more: readonly Student[]): Student
 }
 
 /** A new scan has only today's list, so it lacks the name of a child who boarded and was moved since. */
-function unlisted(id: string): Student {
-  return {
-    id,
-    name: alerts.unknownChild,
-    classSection: '',
-    stopName: alerts.unknownStop,
-    stopOrder: 0,
-  };
-}
+export type Unlisted = () => Pick<Student, 'name' | 'stopName'>;
 
 function ridersIn({ trip, students, justEnded }: Board, tripId: string): Student[] | undefined {
   if (tripId === trip?.id) return students;
@@ -75,6 +66,7 @@ export class Replay {
   constructor(
     readonly snapshot: Board,
     entries: readonly Entry[],
+    private readonly unlisted: Unlisted = () => ({ name: '?', stopName: '?' }),
   ) {
     this.aliases = new Map(Object.entries(snapshot.tripAliases));
     const stored = boardRecords(snapshot);
@@ -156,7 +148,10 @@ export class Replay {
   private applyToChild(run: Run, { studentId, action }: ChildEntry): void {
     const isBoarding = action.type === 'mark' && action.kind === 'boarded';
     if (isBoarding && !run.trip.endedAt && !run.riders.some(({ id }) => id === studentId)) {
-      run.riders = [...run.riders, unlisted(studentId)];
+      run.riders = [
+        ...run.riders,
+        { id: studentId, classSection: '', stopOrder: 0, ...this.unlisted() },
+      ];
     }
     const { results, records, guests } = this.settle(run, studentId, action);
     for (const result of results) this.results.set(result.id, result);

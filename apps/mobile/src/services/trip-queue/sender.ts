@@ -106,7 +106,7 @@ export class Sender {
       else if (exchange.toldOfHeld && parts.journal.held().length === 0) this.sync();
     } catch (error) {
       this.noticeFailure(error);
-      const boardRefusal = isFailure(error, 'refused') ? error.message : null;
+      const boardRefusal = isFailure(error, 'refused') ? (error.code ?? '') : null;
       this.report({ offline: boardRefusal === null, boardRefusal });
       if (this.awaitsClock) this.report({ sendFailing: true });
     }

@@ -17,6 +17,7 @@ import { isAccepted, isUnsent, type Entry } from './entry';
 import type { Parts } from './exchange';
 import { Journal, LINK_UP } from './journal';
 import { splitUnsent } from './queue';
+import type { Unlisted } from './replay';
 import { Sender } from './sender';
 import { ServerClock, type PhoneClocks } from './server-clock';
 import {
@@ -43,6 +44,7 @@ export interface Phone {
   /** How long a tap's request is held back, so that building it does not delay the marked row. */
   drawingMs: number;
   lull?: Parts['lull'];
+  unlisted?: Unlisted;
 }
 
 /**
@@ -63,7 +65,7 @@ export class TripQueue {
       onSetting: (setting) => void this.quietly(() => this.disk.putClock(setting)),
       onContact: (contact) => void this.quietly(() => this.journal.settleTimes(contact)),
     });
-    this.journal = new Journal(this.disk, this.clock);
+    this.journal = new Journal(this.disk, this.clock, phone.unlisted);
     this.state = this.journal.state;
   }
 

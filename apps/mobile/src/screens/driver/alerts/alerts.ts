@@ -186,8 +186,8 @@ function notSavedTaps({ view, offline, sendFailing }: Facts): Alert | null {
 
 function refusedBoard({ boardRefusal }: Facts): Alert | null {
   if (boardRefusal === null) return null;
-  const message = { detail: boardRefusal, help: boardRefusal };
-  return { ...DANGER, ...message, title: words.boardRefused, remedies: ['retry'] };
+  const help = strings.refusal(boardRefusal);
+  return { ...DANGER, detail: help, help, title: words.boardRefused, remedies: ['retry'] };
 }
 
 const NO_SIGNAL = { tone: 'warning', icon: 'offline', oneTap: 'retry' } as const;

@@ -1,5 +1,4 @@
 import { claimOf } from '@school-transport/rules';
-import type { ErrorCode } from '@school-transport/types';
 import { when } from '../../../services/school-time';
 import type { Entry, ShownBoard } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
@@ -15,9 +14,9 @@ export function subjectOf(entry: Entry, { students, lists }: ShownBoard): string
   return known.find(({ id }) => id === entry.studentId)?.name ?? words.unknownChild;
 }
 
-export function reasonOf({ reason, code, message }: Entry): string | undefined {
+export function reasonOf({ reason, code }: Entry): string | undefined {
   if (reason) return strings.driver.refusals[reason];
-  return strings.driver.tripRefusals[code as ErrorCode] ?? message;
+  return code && strings.refusal(code);
 }
 
 function saidBy({ studentId, action }: Entry): string | undefined {

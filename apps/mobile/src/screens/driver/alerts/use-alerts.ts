@@ -7,9 +7,8 @@ import { useFeedback } from '../taps/feedback.store';
 import { useBoard } from '../use-board';
 import { alertsOf, type Alert, type Remedy } from './alerts';
 
-const { dismiss, tryAgain } = strings.common;
-
 export function useRemedies(): Record<Remedy, Offer> {
+  const { dismiss, tryAgain } = strings.common;
   const show = useShowDialog();
   return {
     retry: { label: tryAgain, onPress: () => tripQueue.sync() },

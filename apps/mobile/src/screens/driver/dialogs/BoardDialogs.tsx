@@ -1,6 +1,7 @@
 import type { Trip } from '@school-transport/types';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { tripQueue } from '../../../store/trip-queue.store';
+import { LanguageSheet } from '../../app/LanguageChoice';
 import { AlertsSheet } from '../alerts/AlertsSheet';
 import { runOf } from '../step';
 import { useBoard } from '../use-board';
@@ -71,6 +72,7 @@ export function BoardDialogs({ trip, inDoubt, children }: BoardDialogsProps): Re
       {name === 'exit' && <ExitDialog onClose={close} />}
       {name === 'help' && <HelpSheet onClose={close} />}
       {name === 'details' && <DetailsSheet onClose={close} />}
+      {name === 'language' && <LanguageSheet onClose={close} />}
       {name === 'today' && <TodaySheet onClose={close} />}
       {name === 'tripDay' && <TripDaySheet onClose={close} />}
       {name === 'wrongWay' && trip && <WrongWayDialog trip={trip} onClose={close} />}

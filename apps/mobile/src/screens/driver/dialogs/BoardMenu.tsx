@@ -6,6 +6,7 @@ import { exitDriverMode } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { InstallOffer } from '../../app/InstallOffer';
+import { LanguageRow } from '../../app/LanguageChoice';
 import { useBoard } from '../use-board';
 import { useShowDialog, type Dialog } from './dialog-context';
 import { exitWarnings } from './ExitDialog';
@@ -57,6 +58,7 @@ export function BoardMenu({ marking, onClose }: BoardMenuProps): ReactElement {
           onPress={() => callNumber(officePhone)}
         />
       )}
+      <LanguageRow onPress={open('language')} />
       {marking && <ListRow divided icon="guest" title={guest.title} onPress={open('guest')} />}
       {running && (
         <ListRow divided icon="switch" title={wrongWay.title} onPress={open('wrongWay')} />

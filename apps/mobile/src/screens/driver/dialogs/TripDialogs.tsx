@@ -6,7 +6,7 @@ import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { rememberStep } from '../habits.store';
 import { useBoard } from '../use-board';
-import { tripRefusal, useTripCommand } from '../use-trip-command';
+import { useTripCommand } from '../use-trip-command';
 import { OtherPhones } from './EndCaveats';
 
 interface DialogProps {
@@ -54,7 +54,7 @@ export function WrongWayDialog({ trip, onClose }: DialogProps & { trip: Trip }):
   if (refusal) {
     return (
       <Sheet visible title={wrongWay.title} closeLabel={strings.common.close} onClose={onClose}>
-        <Notice tone="warning" message={tripRefusal(refusal)} />
+        <Notice tone="warning" message={strings.refusal(refusal)} />
       </Sheet>
     );
   }

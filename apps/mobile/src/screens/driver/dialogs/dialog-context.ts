@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 export type Dialog =
-  | { name: 'menu' | 'alerts' | 'help' | 'details' | 'exit' | 'today' | 'tripDay' }
+  | { name: 'menu' | 'alerts' | 'help' | 'details' | 'language' | 'exit' | 'today' | 'tripDay' }
   | { name: 'end' | 'cancel' | 'resume' | 'wrongWay' }
   | { name: 'guest'; typed?: string };
 

@@ -13,7 +13,7 @@ import { holdChild, tapChild } from '../taps/row-taps';
 import type { ListMotion, TouchTarget } from '../touch/press';
 import { TouchArea, TouchFace } from '../touch/TouchArea';
 import { useBoard } from '../use-board';
-import { DELIVERY_LOOKS, REMOVED_LOOK, rowLook } from './row-look';
+import { deliveryLook, removedLook, rowLook } from './row-look';
 import { NameLine, RowIcon, StatusLine } from './RowParts';
 
 const words = strings.driver.row;
@@ -87,7 +87,7 @@ function RowFace({ student, underStop, step, direction, target }: RowFaceProps):
 
   const onTrip = step !== 'no_trip';
   const marking = isMarking(step);
-  const look = child ? rowLook(child.status, step, expected) : REMOVED_LOOK;
+  const look = child ? rowLook(child.status, step, expected) : removedLook();
   const tone = onTrip ? look.tone : undefined;
   const planned = !!child && isPlanned(child);
   const at = look.time && child?.[look.time];
@@ -100,7 +100,7 @@ function RowFace({ student, underStop, step, direction, target }: RowFaceProps):
       !underStop && !tone && stopName,
     );
   const status = onTrip && statusWith(look.word);
-  const delivery = onTrip ? child && DELIVERY_LOOKS[child.delivery] : undefined;
+  const delivery = onTrip ? deliveryLook(child?.delivery) : undefined;
   const checked = marking && !!child && dutyAt(step, child.status) === 'done';
   const undoes = marking && !!child && !planned && holdUndoes(step, child.status);
   const tag = tagOf(student);

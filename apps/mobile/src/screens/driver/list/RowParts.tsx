@@ -10,7 +10,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBoardAfterFrame } from '../use-board';
-import { DELIVERY_LOOKS, type RowLook } from './row-look';
+import { deliveryLook, type RowLook } from './row-look';
 
 const ICON_SIZE = 32;
 
@@ -84,7 +84,7 @@ const Delivery = memo(function Delivery({ childId, short }: DeliveryProps): Reac
   const styles = useStyles();
   const { tones } = useTheme().colors;
   const delivery = useBoardAfterFrame(({ view }) => view.children.get(childId)?.delivery);
-  const look = delivery && DELIVERY_LOOKS[delivery];
+  const look = deliveryLook(delivery);
   if (!look) return null;
   return (
     <View style={[styles.delivery, { backgroundColor: tones[look.tone].fill }]}>

@@ -1,5 +1,5 @@
-import { byName } from '@school-transport/rules';
 import type { Student } from '@school-transport/types';
+import { useLanguage } from '../../../languages/shown-language';
 
 /** A child's place in the list. `aside` is for Drop-off's children who had not boarded. */
 export interface Seat {
@@ -18,9 +18,12 @@ export type Line =
 
 /** The order in which a list is first laid out. `seats` come in the board's order, by stop. */
 export function inOrder(seats: readonly Seat[], alphabetical: boolean): Seat[] {
+  const collator = alphabetical
+    ? new Intl.Collator(useLanguage.getState().code, { numeric: true })
+    : undefined;
   return [...seats].sort(
     (a, b) =>
-      Number(a.aside) - Number(b.aside) || (alphabetical ? byName(a.student, b.student) : 0),
+      Number(a.aside) - Number(b.aside) || (collator?.compare(a.student.name, b.student.name) ?? 0),
   );
 }
 

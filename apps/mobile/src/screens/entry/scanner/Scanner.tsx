@@ -13,11 +13,6 @@ import { Viewfinder } from './Viewfinder';
 
 const words = strings.entry.scanner;
 
-const STEPS = {
-  driver: { role: 'driver', label: strings.entry.steps.scan },
-  enrol: { role: 'transporter', label: strings.entry.signIn.scanQr },
-} as const;
-
 interface ScannerProps {
   kind: CodeKind;
   /** Takes a code to the server. Scanning waits for it, and what it throws is shown. */
@@ -35,7 +30,8 @@ export function Scanner({ kind, redeem, waitingOnUser }: ScannerProps): ReactEle
   return (
     <StepScreen
       step={3}
-      {...STEPS[kind]}
+      role={kind === 'driver' ? 'driver' : 'transporter'}
+      label={kind === 'driver' ? strings.entry.steps.scan : strings.entry.signIn.scanQr}
       footer={
         <Button
           variant={camera.access === 'unavailable' ? 'primary' : 'secondary'}

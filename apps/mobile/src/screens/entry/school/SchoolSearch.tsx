@@ -40,11 +40,12 @@ export function SchoolSearch({ onType, ...matches }: SchoolSearchProps): ReactEl
 }
 
 function Hint({ typed, compact }: MatchesProps): ReactElement | null {
-  if (!compact) return <EmptyState icon="school" title={words.find} message={words.hint} />;
+  if (!compact)
+    return <EmptyState icon="school" title={words.find} message={words.hint(SEARCH_MIN_LENGTH)} />;
   if (typed === '') return null;
   return (
     <Text variant="caption" ink="quiet">
-      {words.hint}
+      {words.hint(SEARCH_MIN_LENGTH)}
     </Text>
   );
 }

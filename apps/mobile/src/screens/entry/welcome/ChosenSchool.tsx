@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingLeft: space.md,
+    paddingStart: space.md,
     paddingVertical: space.sm,
   },
   words: { flex: 1 },

@@ -5,13 +5,14 @@ import { useConnected } from '../../../hooks/use-connected';
 import { strings } from '../../../strings';
 
 const LOOKS = {
-  online: { icon: 'internet', ink: 'quiet', note: strings.entry.welcome.internet },
-  offline: { icon: 'offline', ink: 'warning', note: strings.entry.welcome.offline },
+  online: { icon: 'internet', ink: 'quiet' },
+  offline: { icon: 'offline', ink: 'warning' },
 } as const;
 
 export function InternetNote(): ReactElement {
   const connected = useConnected();
-  const { icon, ink, note } = LOOKS[connected ? 'online' : 'offline'];
+  const { icon, ink } = LOOKS[connected ? 'online' : 'offline'];
+  const note = strings.entry.welcome[connected ? 'internet' : 'offline'];
   const variant = useLargeText() ? 'compact' : 'caption';
   return (
     <Announced message={connected ? undefined : note} style={styles.note}>

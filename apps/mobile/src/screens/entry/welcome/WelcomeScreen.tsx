@@ -8,6 +8,7 @@ import { chooseSchool, dismissNotice, useSession, type Role } from '../../../sto
 import { useTripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { InstallOffer } from '../../app/InstallOffer';
+import { LanguageButton } from '../../app/LanguageChoice';
 import { SchoolSearch } from '../school/SchoolSearch';
 import { stepAfterRole } from '../step-after-role';
 import { ChosenSchool } from './ChosenSchool';
@@ -45,6 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Screen>
       <View style={styles.page}>
+        <LanguageButton />
         {notice && (
           <Notice
             tone={notice === 'revoked' ? 'danger' : 'info'}

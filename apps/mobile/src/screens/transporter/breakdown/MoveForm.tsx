@@ -21,7 +21,7 @@ import { unsavedMessage, useRequestIds } from '../correcting/requests';
 import { Heading } from '../shared/Heading';
 
 const words = strings.plans.breakdown;
-const { busName, close, direction: directionWords } = strings.common;
+const { busName, direction: directionWords } = strings.common;
 
 export interface Moved {
   bus: MoveRun['buses'][number];
@@ -125,7 +125,7 @@ export function MoveForm({
       <Sheet
         visible={isChoosing}
         title={words.choose}
-        closeLabel={close}
+        closeLabel={strings.common.close}
         onClose={() => setChoosing(false)}
         footer={<Button label={words.done} onPress={() => setChoosing(false)} />}
       >

@@ -7,7 +7,8 @@ import { strings } from '../../../strings';
 import { inPair } from '../shared/ButtonPair';
 
 const words = strings.transporter.driverQr;
-const { busName, cancel, close, tryAgain } = strings.common;
+const { common } = strings;
+const { busName } = common;
 
 interface RegenerateButtonProps {
   bus: RouteParams['DriverQr'];
@@ -58,11 +59,11 @@ function RegenerateDialog({ bus, onDone, onCancel }: RegenerateDialogProps): Rea
       title={words.regenerateTitle(busName(bus.busNumber), bus.schoolName)}
       message={words.regenerateWarning}
       confirm={{
-        label: inDoubt ? tryAgain : words.regenerateConfirm,
+        label: inDoubt ? common.tryAgain : words.regenerateConfirm,
         busy: isPending,
         onPress: () => mutate(undefined, { onSuccess: onDone }),
       }}
-      cancel={{ label: inDoubt ? close : cancel, onPress: leave }}
+      cancel={{ label: inDoubt ? common.close : common.cancel, onPress: leave }}
     >
       {error && (
         <Notice

@@ -26,7 +26,7 @@ import { PlanDays } from './PlanDays';
 import { WarningSheet } from './WarningSheet';
 
 const { form: words, overlap: overlapWords } = strings.plans;
-const { close, direction: directionWords, explanation } = strings.common;
+const { direction: directionWords, explanation } = strings.common;
 
 export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): ReactElement {
   const { schoolId, childId, name, today, nextDay } = route.params;
@@ -114,7 +114,7 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
         <Sheet
           visible
           title={overlapWords.title}
-          closeLabel={close}
+          closeLabel={strings.common.close}
           onClose={() => setOverlap(undefined)}
           footer={
             <>

@@ -27,7 +27,9 @@ describe.each(config.locales)('the %s catalogue', async (locale) => {
   });
 
   test('keeps each sentence’s names and numbers', () => {
-    expect(translated.filter((it) => valuesIn(it.english) !== valuesIn(it.translation))).toEqual([]);
+    expect(translated.filter((it) => valuesIn(it.english) !== valuesIn(it.translation))).toEqual(
+      [],
+    );
   });
 
   test('has a plural form for every count up to 200', () => {

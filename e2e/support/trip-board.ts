@@ -107,6 +107,14 @@ export class TripBoard {
     await this.phone.see('Trip ended at');
   }
 
+  /** From English. The board's other methods then no longer find their words. */
+  async chooseLanguage(name: string): Promise<void> {
+    await this.phone.tap('Menu');
+    await this.phone.tap(name);
+    await this.choose(name);
+    await this.phone.page.locator('html:not([lang="en"])').waitFor();
+  }
+
   async exit(): Promise<void> {
     await this.phone.tap('Menu');
     await this.phone.tap('Exit driver mode');

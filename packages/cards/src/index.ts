@@ -1,15 +1,16 @@
 import type { SchoolDriverCodes } from '@school-transport/types';
 import escape from 'escape-html';
 import QRCode from 'qrcode';
+import { STEPS } from './steps';
 
-/** Six codes fit a sheet of A4 or Letter. */
+/** Four codes fit a sheet of A4 or Letter. */
 const STYLE = `
   @page { margin: 10mm; }
   body { max-width: 190mm; margin: 0 auto; background: #fff; color: #000; font: 10pt/1.3 system-ui, sans-serif; }
   header { margin: 6mm 0; }
   @media print { header { display: none; } }
   main { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); }
-  section { box-sizing: border-box; min-height: 84mm; padding: 3mm 5mm; border: 0.2mm dashed #666;
+  section { box-sizing: border-box; min-height: 125mm; padding: 3mm 5mm; border: 0.2mm dashed #666;
     text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
   h1 { margin: 0; font-size: 16pt; }
   h2 { margin: 0; font-size: 22pt; line-height: 1.15; }
@@ -19,16 +20,26 @@ const STYLE = `
   .install svg { width: 24mm; margin: 4mm auto 0; }
   .install small { font-weight: bold; }
   .scan { flex: none; width: 46mm; }
+  .words { margin: 1mm 0; padding-top: 1mm; border-top: 0.2mm solid #ccc; font-size: 8.5pt; text-align: start; }
+  .number { font-size: 14pt; font-weight: bold; }
   svg { display: block; }
   small { display: block; font-size: 8pt; }`;
 
 /** Stands beside the bus's code, and is smaller, so that a camera aimed at one misses the other. */
 async function installStep(appAddress: string): Promise<string> {
   return `<div class="install">
-<p><b>First time:</b> open the app with your camera.</p>
+<p class="number">1</p>
 ${await QRCode.toString(appAddress, { type: 'svg' })}
 <small>${escape(appAddress).replace('//', '//<wbr>')}</small>
 </div>`;
+}
+
+function stepsIn(
+  { lang, dir, open, scan, only }: (typeof STEPS)[number],
+  withInstall: boolean,
+): string {
+  const steps = withInstall ? `<b>1.</b> ${open}<br><b>2.</b> ${scan}` : scan;
+  return `<p class="words" lang="${lang}" dir="${dir}">${steps} ${only}</p>`;
 }
 
 async function card(
@@ -48,10 +59,11 @@ async function card(
     .map((text) => `<bdi>${escape(text)}</bdi>`)
     .join(' · ')}</p>
 <div class="steps">${install}<div class="scan">
-<p>In the app, tap <b>Driver</b> and scan this code.</p>
+${install && '<p class="number">2</p>'}
 ${await QRCode.toString(qr, { type: 'svg' })}
 </div></div>
-<small>For this bus's driver only. Issued ${issued}.</small>
+${STEPS.map((steps) => stepsIn(steps, install !== '')).join('\n')}
+<small>Issued ${issued}.</small>
 </section>`;
 }
 

@@ -15,7 +15,6 @@ async function choose(language: string) {
 
 test('no screen fixes a sentence as it is imported', () => {
   jest.isolateModules(() => {
-    require('../strings');
     const translate = jest.spyOn(require('@lingui/core').i18n, '_');
     require('../App');
     expect(translate.mock.calls).toEqual([]);
@@ -42,7 +41,9 @@ test('Arabic runs right to left and has its own plurals', async () => {
   await scan(code);
 
   await screen.findByLabelText(/^طفلان, لا رحلة جارية/);
-  expect(JSON.stringify(screen.toJSON(), ['children', 'props', 'style', 'direction'])).toContain('"direction":"rtl"');
+  expect(JSON.stringify(screen.toJSON(), ['children', 'props', 'style', 'direction'])).toContain(
+    '"direction":"rtl"',
+  );
 });
 
 test('a refusal is worded by its code', async () => {

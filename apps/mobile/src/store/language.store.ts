@@ -1,5 +1,3 @@
-// The transporter's sentences borrow some of the driver's, so they are made while English is on.
-import '../strings';
 import type { Messages } from '@lingui/core';
 import { getLocales } from 'expo-localization';
 import { LANGUAGES, type Language } from '../languages/languages';

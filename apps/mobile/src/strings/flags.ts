@@ -4,7 +4,7 @@ import {
   type ClosedWhy,
   type CorrectionKind,
 } from '@school-transport/types';
-import { common } from './common';
+import { explanations } from './rides';
 
 const kinds = {
   ...FLAG_KINDS,
@@ -21,7 +21,7 @@ const findings: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
   boarded: 'Rode to school',
   not_dropped: 'Boarded, and no drop is known',
   dropped: 'Rode home and was dropped',
-  ...common.explanation,
+  ...explanations,
   confirmed_safe: 'Confirmed safe in another way',
   handed_over: 'Handed over to an adult',
   arrived: 'Another bus took them',

@@ -1,4 +1,3 @@
-import { account } from './account';
 import { alerts } from './alerts';
 import { calendar } from './calendar';
 import { common } from './common';
@@ -6,11 +5,9 @@ import { driver } from './driver';
 import { entry } from './entry';
 import { feedback } from './feedback';
 import { install } from './install';
-import { plans } from './plans';
 import { refusal } from './refusals';
-import { transporter } from './transporter';
 
-/** Every sentence that the app shows or reads aloud. */
+/** Every sentence that a driver may see or hear, in the language that is shown. */
 export const strings = {
   common,
   calendar,
@@ -18,9 +15,6 @@ export const strings = {
   entry,
   driver,
   alerts,
-  transporter,
-  plans,
-  account,
   feedback,
   install,
 };

@@ -5,9 +5,15 @@ import type {
   TripState,
   WhereaboutsPlace,
 } from '@school-transport/types';
-import { common } from './common';
 
-const explanations = common.explanation;
+export const explanations = {
+  absent: 'Absent',
+  collected: 'Collected by an adult',
+  staying: 'Staying at school',
+  other_bus: 'On another bus',
+  transferred: 'Moved to another bus',
+  returned: 'Brought back to school',
+};
 
 /** What was recorded, and what follows its time. */
 const statuses: Record<ChildStatus | 'unknown', [what: string, then?: string]> = {

@@ -3,7 +3,7 @@ import type { Account } from '@school-transport/types';
 import { Button, Screen, StepMarker, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { PasswordFields } from '../../transporter/account/PasswordFields';
 import { SignOutButton } from '../../transporter/account/SignOutButton';
 import { usePasswordForm } from '../../transporter/account/use-password-form';

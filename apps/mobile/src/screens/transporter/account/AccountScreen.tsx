@@ -3,7 +3,7 @@ import { Card, ListRow, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';

@@ -2,7 +2,7 @@ import { queryKeys, useCheckMail, useSetCheckMail } from '@school-transport/api-
 import { ToggleRow, useToast } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { failureMessage } from '../../../services/failure-message';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useLive } from '../live/use-live';
 import { shownData } from '../shared/query-state';
 import { Section } from './Section';

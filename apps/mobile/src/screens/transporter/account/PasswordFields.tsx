@@ -1,7 +1,7 @@
 import { API_ERRORS } from '@school-transport/types';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import type { PasswordForm } from './use-password-form';
 
 const words = strings.account.password;

@@ -2,7 +2,7 @@ import { Screen, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useBack } from '../../../hooks/use-back';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { PasswordFields } from './PasswordFields';
 import { usePasswordForm } from './use-password-form';
 

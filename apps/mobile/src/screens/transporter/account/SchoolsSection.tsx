@@ -2,7 +2,7 @@ import type { School } from '@school-transport/types';
 import { ListRow } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useSession } from '../../../store/session.store';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { Section } from './Section';
 

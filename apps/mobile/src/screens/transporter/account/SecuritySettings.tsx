@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Account } from '@school-transport/types';
 import { ListRow, ToggleRow, useLargeText } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { Section } from './Section';
 
 const words = strings.account;

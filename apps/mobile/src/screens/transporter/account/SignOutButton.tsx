@@ -2,7 +2,7 @@ import { useAccount } from '@school-transport/api-client';
 import { Button, ConfirmDialog } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { signOut } from '../../../store/session.store';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.account.signOut;
 

@@ -6,7 +6,7 @@ import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
 import { useBack } from '../../../hooks/use-back';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { oneTimeCodeField } from './one-time-code';
 import { useFinish } from './use-finish';
 

@@ -1,4 +1,4 @@
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 /** The field for an authenticator's code. It has no length limit, so "123 456" can be pasted. */
 export const oneTimeCodeField = {

@@ -4,7 +4,7 @@ import { API_ERRORS, passwordChangeSchema } from '@school-transport/types';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useServerForm, type ServerForm } from '../../../forms/use-server-form';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useFinish } from './use-finish';
 
 const words = strings.account.password;

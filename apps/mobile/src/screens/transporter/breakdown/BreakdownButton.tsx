@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Bus } from '@school-transport/types';
 import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 export function BreakdownButton({ bus, readOnly }: { bus: Bus; readOnly: boolean }): ReactElement {
   const navigation = useNavigation();

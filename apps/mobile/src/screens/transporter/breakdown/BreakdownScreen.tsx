@@ -3,7 +3,7 @@ import { Button, EmptyState, Notice, Screen } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
 import { MoveForm, type Moved } from './MoveForm';

@@ -15,7 +15,7 @@ import {
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { unsavedMessage, useRequestIds } from '../correcting/requests';
 import { Heading } from '../shared/Heading';

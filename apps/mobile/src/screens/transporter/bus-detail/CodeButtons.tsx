@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Roster } from '@school-transport/types';
 import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { RegenerateButton } from '../driver-qr/RegenerateButton';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 

@@ -4,7 +4,7 @@ import { Button, Notice, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { BreakdownButton } from '../breakdown/BreakdownButton';
 import { FlagCard } from '../flags/FlagCard';

@@ -1,6 +1,6 @@
 import type { RosterEntry } from '@school-transport/types';
 import { memo, type ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';

@@ -2,7 +2,7 @@ import type { CountedTrip } from '@school-transport/types';
 import { Card, HeroCard, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';

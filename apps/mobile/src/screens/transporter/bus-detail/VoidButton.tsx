@@ -1,7 +1,7 @@
 import type { Roster } from '@school-transport/types';
 import { Button, Notice } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { AskingButton } from '../correcting/ChangeDialog';
 
 const words = strings.transporter.correcting;

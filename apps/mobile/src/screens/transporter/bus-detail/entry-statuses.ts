@@ -1,5 +1,5 @@
 import { directionSchema, type Roster, type RosterEntry } from '@school-transport/types';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { flagBadge } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';

@@ -3,7 +3,7 @@ import type { BusOverview } from '@school-transport/types';
 import { IconTile, space, Text, useLargeText, type Tone } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.transporter.busList;
 const { busName } = strings.common;

@@ -5,7 +5,7 @@ import { Button, EmptyState, IconButton, Screen } from '@school-transport/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useSession } from '../../../store/session.store';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useOpenLinkedFlag } from '../flags/use-open-linked-flag';
 import { GateListButton } from '../gate-list/GateListButton';
 import { useLive } from '../live/use-live';

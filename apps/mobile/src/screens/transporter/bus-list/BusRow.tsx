@@ -4,7 +4,7 @@ import type { BusOverview } from '@school-transport/types';
 import { Badge, Card, space } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { LEVEL_LOOKS, levelBadges, topLevel } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
 import { busStatus } from '../shared/status-words';

@@ -3,7 +3,7 @@ import { useFlagCounts } from '@school-transport/api-client';
 import { IconButton, radii, space, Text, useTheme } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { shownData } from '../shared/query-state';
 
 const { busList: words, flags: flagWords } = strings.transporter;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { directionSchema, type ChildHistory } from '@school-transport/types';
 import { Card, ListRow, Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { listedRide, listingLines } from '../shared/status-words';
 
 const words = strings.transporter.rides;

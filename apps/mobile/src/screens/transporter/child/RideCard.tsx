@@ -3,7 +3,7 @@ import type { ChildRef, PastRide } from '@school-transport/types';
 import { Badge, Button, Card, radii, space, Text, themedStyles } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { AskingButton } from '../correcting/ChangeDialog';
 import { CorrectionLines } from '../flags/CorrectionLines';

@@ -2,7 +2,7 @@ import type { ChildHistory } from '@school-transport/types';
 import { Badge, Card, Notice, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import type { Calendar } from '../shared/calendar';
 import { CallButton } from '../shared/CallButton';
 import { whereaboutsStatus } from '../shared/status-words';

@@ -7,7 +7,7 @@ import { DiscardGuard } from '../../../forms/DiscardGuard';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useBack } from '../../../hooks/use-back';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { Heading } from '../shared/Heading';
 import { useTwoColumns } from '../shared/SplitList';
 import type { AnswerForm } from './answer-form';

@@ -1,6 +1,6 @@
 import { Button, ConfirmDialog, Notice, useToast } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { unsavedMessage } from './requests';
 import { useChange, type SendChange } from './use-change';
 

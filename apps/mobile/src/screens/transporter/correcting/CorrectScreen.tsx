@@ -3,7 +3,7 @@ import { correctRideSchema, type CorrectRide, type PastRide } from '@school-tran
 import { Badge, Card, Notice, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useLiveHistory } from '../child/use-live-history';
 import { Captions } from '../shared/Captions';
 import { Freshness } from '../shared/Freshness';

@@ -2,7 +2,7 @@ import type { FoundChild } from '@school-transport/types';
 import { Card, ListRow } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { ChildSearch } from '../find-child/ChildSearch';
 import { Captions } from '../shared/Captions';
 import { listingLines } from '../shared/status-words';

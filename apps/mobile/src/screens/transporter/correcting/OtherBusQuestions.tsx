@@ -3,7 +3,7 @@ import { CheckRow, FilterChip, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import type { AnswerForm } from './answer-form';
 
 const words = strings.transporter.correcting;

@@ -1,7 +1,7 @@
 import { findingSchema, noteSchema } from '@school-transport/types';
 import { z } from 'zod';
 import { useServerForm, type ServerForm } from '../../../forms/use-server-form';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.transporter.correcting;
 

@@ -7,7 +7,7 @@ import {
   type FlaggedChild,
   type PastRide,
 } from '@school-transport/types';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { timeOf, type Calendar } from '../shared/calendar';
 
 const { correcting: words, flags, rides } = strings.transporter;

@@ -3,7 +3,7 @@ import type { Correction } from '@school-transport/types';
 import { useState } from 'react';
 import { failureMessage } from '../../../services/failure-message';
 import { newId } from '../../../services/ids';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 interface RequestIds {
   /** The same request keeps its id, so a second try has no second effect. A changed one gets its own. */

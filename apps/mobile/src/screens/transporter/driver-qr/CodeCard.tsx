@@ -4,7 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { dayAndTime } from '../../../services/school-time';
 import { serverAddress } from '../../../services/server-address';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { QrPicture } from '../shared/QrPicture';
 
 const words = strings.transporter.driverQr;

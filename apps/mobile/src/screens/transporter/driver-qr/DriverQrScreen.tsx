@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { useLive } from '../live/use-live';
 import { ButtonPair, inPair } from '../shared/ButtonPair';

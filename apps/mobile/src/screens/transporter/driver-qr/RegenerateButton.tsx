@@ -3,7 +3,7 @@ import { Button, ConfirmDialog, Notice } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import type { RouteParams } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { inPair } from '../shared/ButtonPair';
 
 const words = strings.transporter.driverQr;

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { shareImage } from '../../../services/share-image';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.transporter.driverQr;
 

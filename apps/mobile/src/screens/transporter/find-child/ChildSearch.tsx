@@ -2,7 +2,7 @@ import type { FoundChild } from '@school-transport/types';
 import { EmptyState, Notice, Screen, SearchField } from '@school-transport/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useBack } from '../../../hooks/use-back';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';

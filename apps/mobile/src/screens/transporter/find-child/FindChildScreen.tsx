@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useNow } from '../../../hooks/use-now';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { ChildSearch } from './ChildSearch';
 import { FoundChildRow } from './FoundChildRow';
 

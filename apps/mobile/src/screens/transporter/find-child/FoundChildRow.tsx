@@ -1,6 +1,6 @@
 import type { FoundChild } from '@school-transport/types';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { calendarOf } from '../shared/calendar';
 import { Captions } from '../shared/Captions';

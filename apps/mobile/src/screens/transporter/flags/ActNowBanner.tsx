@@ -15,7 +15,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { RouteParams } from '../../../routes';
 import { prepareRinger, startAlarm } from '../../../services/alarm/alarm';
 import { useSession } from '../../../store/session.store';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { useIsLive } from '../live/use-is-live';
 import { shownData } from '../shared/query-state';

@@ -3,7 +3,7 @@ import { Card, space, Text } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayName } from '../../../services/school-time';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { AskingButton } from '../correcting/ChangeDialog';
 import { ButtonPair } from '../shared/ButtonPair';

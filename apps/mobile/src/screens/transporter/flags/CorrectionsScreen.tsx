@@ -2,7 +2,7 @@ import { EmptyState, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, Icon, sizes, space, Text, Touchable } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { FlagActions, type FlagProps } from './FlagActions';
 import { childOf, FlagSummary, subjectOf } from './FlagSummary';
 

@@ -4,7 +4,7 @@ import { Notice } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { useAnswerForm } from '../correcting/answer-form';
 import { AnswerScreen } from '../correcting/AnswerScreen';

@@ -4,7 +4,7 @@ import { Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { AskingButton } from '../correcting/ChangeDialog';
 import { useLive } from '../live/use-live';
 import { Freshness } from '../shared/Freshness';

@@ -1,5 +1,5 @@
 import { flagLevelSchema, type Flag, type LevelCounts } from '@school-transport/types';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import type { Status } from '../shared/status-words';
 
 const words = strings.transporter.flags;

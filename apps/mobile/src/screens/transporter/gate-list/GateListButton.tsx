@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { inPair } from '../shared/ButtonPair';
 
 export function GateListButton({ schoolId }: { schoolId: string }): ReactElement {

@@ -4,7 +4,7 @@ import { EmptyState, IconButton, Screen, SearchField } from '@school-transport/u
 import { useState, type ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { CardList } from '../shared/CardList';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';

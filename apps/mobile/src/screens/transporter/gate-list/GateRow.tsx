@@ -5,7 +5,7 @@ import { Badge, Button, Card, Notice, sizes, space, Text } from '@school-transpo
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../services/ids';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { unsavedMessage } from '../correcting/requests';
 import type { GateRowData } from './use-steady-rows';

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../../services/failure-message';
 import { dayAndTime } from '../../../services/school-time';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { Captions } from '../shared/Captions';
 import { Heading } from '../shared/Heading';
 import { EndPlanDialog } from './EndPlanDialog';

@@ -3,7 +3,7 @@ import { describePlan } from '@school-transport/rules';
 import type { Plan, PlanWarnings } from '@school-transport/types';
 import { ConfirmDialog, Notice, useToast } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { unsavedMessage } from '../correcting/requests';
 import { WarningSheet } from './WarningSheet';
 

@@ -17,7 +17,7 @@ import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useRequestIds } from '../correcting/requests';
 import { Heading } from '../shared/Heading';
 import { Chips } from './Chips';

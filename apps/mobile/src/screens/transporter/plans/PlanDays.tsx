@@ -2,7 +2,7 @@ import { addDays, WEEKDAYS } from '@school-transport/rules';
 import { Button, Card, ListRow, Segments, Sheet } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { dayName } from '../../../services/school-time';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { Chips } from './Chips';
 import type { PlanForm } from './plan-form';
 

@@ -1,6 +1,6 @@
 import { Button, Notice, Sheet } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.plans.warning;
 

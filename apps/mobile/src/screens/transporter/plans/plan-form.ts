@@ -5,7 +5,7 @@ import {
   type PlanRequest,
 } from '@school-transport/types';
 import { z } from 'zod';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.plans.form;
 

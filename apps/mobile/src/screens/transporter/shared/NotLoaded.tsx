@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSlow } from '../../../hooks/use-slow';
 import { failureMessage } from '../../../services/failure-message';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { outageOf } from './outage';
 
 const words = strings.transporter.freshness;

@@ -2,7 +2,7 @@ import type { PagedQuery } from '@school-transport/api-client';
 import { Button, EmptyState, space, type IconName } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useIsLive } from '../live/use-is-live';
 import { CardGrid } from './CardGrid';
 import { NotLoaded } from './NotLoaded';

@@ -1,6 +1,6 @@
 import { hasCode, type ApiFailure } from '@school-transport/api-client';
 import type { IconName } from '@school-transport/ui';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.transporter.freshness;
 

@@ -10,7 +10,7 @@ import type {
   WhereaboutsView,
 } from '@school-transport/types';
 import type { BadgeProps } from '@school-transport/ui';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { LEVEL_LOOKS } from '../flags/levels';
 import { otherDay, timeOf, type Calendar } from './calendar';

@@ -1,7 +1,7 @@
 import type { ApiQuery } from '@school-transport/api-client';
 import type { Offer } from '@school-transport/ui';
 import { useState } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 /** A refresh that the user asked for. Only this one shows a spinner; live ones are silent. */
 export function useRefresh(...queries: ApiQuery<unknown>[]): Required<Offer> {

@@ -1,7 +1,7 @@
 import { queryKeys, useAlertStatus } from '@school-transport/api-client';
 import { Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useLive } from '../live/use-live';
 import { timeOf, type Calendar } from '../shared/calendar';
 import { shownData } from '../shared/query-state';

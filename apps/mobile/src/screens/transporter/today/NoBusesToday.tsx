@@ -3,7 +3,7 @@ import type { Today } from '@school-transport/types';
 import { Card, Notice, space, Text } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { ChangeButton } from '../correcting/ChangeButton';
 
 const words = strings.transporter.today.noBuses;

@@ -3,7 +3,7 @@ import { Card, EmptyState, ListRow, Screen, Segments } from '@school-transport/u
 import { useState, type ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';

@@ -4,7 +4,7 @@ import { Screen } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { useLive } from '../live/use-live';
 import type { Calendar } from '../shared/calendar';

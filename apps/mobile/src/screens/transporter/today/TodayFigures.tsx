@@ -4,7 +4,7 @@ import { Card, sizes, space, Text, themedStyles, Touchable } from '@school-trans
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RouteParams } from '../../../routes';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 
 const words = strings.transporter.today;
 

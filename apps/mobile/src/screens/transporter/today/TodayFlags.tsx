@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Today } from '@school-transport/types';
 import { Button } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { FlagCard } from '../flags/FlagCard';
 import { LEVELS } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';

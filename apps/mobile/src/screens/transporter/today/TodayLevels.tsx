@@ -14,7 +14,7 @@ import {
 } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { LEVEL_LOOKS, LEVELS } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
 import type { Status } from '../shared/status-words';

@@ -5,7 +5,7 @@ import { Button, Notice, SkeletonList, space, type Offer } from '@school-transpo
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../../services/failure-message';
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { useIsLive } from '../live/use-is-live';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useTwoColumns } from '../shared/SplitList';

@@ -1,4 +1,4 @@
-import { strings } from '../../../strings';
+import { strings } from '../../../strings/english';
 import { otherDay, type Calendar } from '../shared/calendar';
 
 const words = strings.transporter.today;

@@ -125,7 +125,7 @@ test('a code from another school names both schools and asks first', async ({
   await pickSchool(phone, chosen);
   await phone.tap('Driver');
   await scanPhoto(phone, await qrPicture(code));
-  await phone.see(`You chose ${chosen.name}, but this code is for Bus 7 at ${other.name}.`);
+  await phone.see(`You chose ${chosen.name}. This code is for Bus 7 at ${other.name}.`);
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.tap('Scan another code');

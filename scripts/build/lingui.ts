@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
-import { getConfig } from '@lingui/conf';
+import type * as conf from '@lingui/conf';
 import type { Plugin } from 'vite';
 import { MOBILE } from '../lib/paths';
 
@@ -14,7 +14,8 @@ export function lingui(): Plugin {
   const require = createRequire(join(MOBILE, 'package.json'));
   const catalogues = require('./catalogue-transformer.js') as Transformer;
   const macro = require.resolve('@lingui/babel-plugin-lingui-macro');
-  const linguiConfig = getConfig({ cwd: MOBILE });
+  // Its ES module build cannot load a configuration file.
+  const linguiConfig = (require('@lingui/conf') as typeof conf).getConfig({ cwd: MOBILE });
   return {
     name: 'lingui',
     enforce: 'pre',

@@ -133,7 +133,7 @@ describe('with another school chosen', () => {
     await pickSchool('Hillside');
     await tap('Driver');
     await scan(world.otherCode);
-    await see('You chose Hillside School, but this code is for Bus 3 at Riverbank Academy.');
+    await see('You chose Hillside School. This code is for Bus 3 at Riverbank Academy.');
   });
 
   test('going on opens the bus and takes its school', async () => {

@@ -5,13 +5,14 @@ import type { Face } from './type-scale';
 const DEFAULT_ROOT_SIZE = 16;
 
 /** react-native-web ignores the user's text size, so sizes are given in rem. */
-export function faceStyle({ font, size, line, maxScale }: Face): TextStyle {
+export function faceStyle({ font, size, line, maxScale, weight }: Face): TextStyle {
   const scaled = (points: number) =>
     `min(${points / DEFAULT_ROOT_SIZE}rem, ${points * maxScale}px)`;
   return {
     fontFamily: `${font}, system-ui, sans-serif`,
     fontSize: scaled(size),
     lineHeight: scaled(line),
+    ...(weight && { fontWeight: weight, fontSynthesis: 'none' }),
   } as unknown as TextStyle;
 }
 

@@ -8,6 +8,8 @@ export interface Face {
   line: number;
   /** Text that is already large grows less, as in the platforms' own type scales. */
   maxScale: number;
+  /** For the letters that `font` lacks, which come from the phone's own fonts. */
+  weight?: 'bold';
 }
 
 export const faces = {
@@ -35,7 +37,8 @@ export type TextVariant = keyof typeof faces;
 /** Devanagari and Arabic would be clipped by a line that suits Latin. The counts hold only digits. */
 export function heightened(face: Face): Face {
   if (face === faces.count || face === faces.figure) return face;
-  return { ...face, line: Math.round(face.size * 1.45) };
+  const weight = face.font.endsWith('Bold') ? 'bold' : undefined;
+  return { ...face, weight, line: Math.round(face.size * 1.45) };
 }
 
 /** True when text is so large that things set side by side should be stacked instead. */

@@ -16,8 +16,6 @@ import { useLiveToday } from './use-live-today';
 const words = strings.transporter.today;
 const { busName, direction: directions } = strings.common;
 
-const OPTIONS = directionSchema.options.map((value) => ({ value, label: directions[value] }));
-
 export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'>): ReactElement {
   const { schoolId, progress } = route.params;
   const query = useLiveToday(schoolId);
@@ -37,7 +35,7 @@ export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'
           <Freshness query={query} />
           <Segments
             label={words.direction}
-            options={OPTIONS}
+            options={directionSchema.options.map((value) => ({ value, label: directions[value] }))}
             value={direction}
             onChange={setDirection}
           />

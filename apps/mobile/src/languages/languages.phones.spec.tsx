@@ -48,7 +48,7 @@ test('Arabic runs right to left and has its own plurals', async () => {
 
 test('a refusal is worded by its code', async () => {
   const { fake, bus, code } = twoSchools();
-  fake.seed.driverCode(bus);
+  fake.seed.regenerateCode(bus);
   device.languages = ['es'];
   await launchApp(fake.connect());
   await tap(/^Conductor/);
@@ -63,6 +63,6 @@ test('a transporter reads English, and Back returns to the driver’s language',
   await tap(/^Transportista/);
   await see('Find your school');
 
-  await tap(/^(Back|Change role)/);
+  await tap('Back');
   await see('Su escuela');
 });

@@ -73,6 +73,9 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.target,
+    // Its own height is the space around it.
+    marginTop: -space.sm,
+    marginBottom: -space.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,7 @@ import { useTripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { InstallOffer } from '../../app/InstallOffer';
 import { LanguageButton } from '../../app/LanguageChoice';
+import { useShortScreen } from '../../driver/use-short-screen';
 import { SchoolSearch } from '../school/SchoolSearch';
 import { stepAfterRole } from '../step-after-role';
 import { ChosenSchool } from './ChosenSchool';
@@ -25,8 +26,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const hasDraft = useFeedbackDraft(({ draft }) => draft !== null);
   const [typed, setTyped] = useState('');
   const largeText = useLargeText();
+  const short = useShortScreen();
+  const searching = !school && typed !== '';
   // The hero gives way to whatever else needs the room, so that the role cards stay in view.
-  const crowded = (!school && typed !== '') || ((largeText || hasDraft) && notice !== null);
+  const crowded = searching || (notice ? short || largeText || hasDraft : short && largeText);
 
   function choose(found: School): void {
     Keyboard.dismiss();
@@ -46,7 +49,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Screen>
       <View style={styles.page}>
-        <LanguageButton />
+        {!searching && <LanguageButton />}
         {notice && (
           <Notice
             tone={notice === 'revoked' ? 'danger' : 'info'}

@@ -4,7 +4,7 @@ import {
   type NewSchool,
   type OfficeSchool,
 } from '@school-transport/types';
-import { isEqual, omit, pickBy, uniq } from 'es-toolkit';
+import { isEqual, omit, pick, pickBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Field, SelectField } from '../../components/fields';
 import { Form } from '../../components/Form';
@@ -54,7 +54,7 @@ export function NewSchoolForm(): ReactElement {
 export function SchoolForm({ school }: { school: OfficeSchool }): ReactElement {
   const { calls } = useDesk();
   const defaults = {
-    ...school,
+    ...pick(school, ['name', 'city', 'timezone']),
     officePhone: school.officePhone ?? '',
     escalationEmails: school.escalationEmails.join(', '),
   };

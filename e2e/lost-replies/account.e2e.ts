@@ -1,0 +1,4 @@
+import { accountRows } from './account.rows';
+import { testRows } from './play';
+
+testRows(accountRows);

@@ -1,0 +1,4 @@
+import { fleetRows } from './fleet.rows';
+import { testRows } from './play';
+
+testRows(fleetRows);

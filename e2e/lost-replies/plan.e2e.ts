@@ -1,0 +1,4 @@
+import { planRows } from './plan.rows';
+import { testRows } from './play';
+
+testRows(planRows);

@@ -1,0 +1,4 @@
+import { sessionRows } from './session.rows';
+import { testRows } from './play';
+
+testRows(sessionRows);

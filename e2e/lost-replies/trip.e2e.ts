@@ -1,0 +1,4 @@
+import { tripRows } from './trip.rows';
+import { testRows } from './play';
+
+testRows(tripRows);

@@ -29,7 +29,7 @@ const projects: TestProjectInlineConfiguration[] = [
       include: ['e2e/**/*.e2e.ts'],
       // A worker keeps its modules and its browsers from one file to the next.
       isolate: false,
-      globalSetup: ['e2e/support/global-setup.ts'],
+      globalSetup: ['e2e/support/global-setup.ts', 'backend/api/test/support/embedded.setup.ts'],
     },
   },
 ];

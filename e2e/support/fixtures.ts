@@ -3,8 +3,9 @@ import { findChromium, NO_CHROMIUM } from './chromium';
 import { Desk, type DeskOptions } from './desk';
 import { HandsetRack } from './handset';
 import { InstalledPhone } from './installed-phone';
+import { launchOwnServer } from './own-server';
 import { Phone, type PhoneOptions } from './phone';
-import { BuiltServer, type ServerAddress } from './server';
+import type { BuiltServer, ServerAddress } from './server';
 
 interface Fixtures {
   handsets: HandsetRack;
@@ -37,7 +38,7 @@ export const test = plainTest.extend<Fixtures>({
 
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from the pattern.
   ownServer: async ({}, use) => {
-    const server = await BuiltServer.launch();
+    const server = await launchOwnServer();
     await use(server);
     await server.dispose();
   },

@@ -1,7 +1,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { makeScratch } from '../../scripts/lib/scratch';
-import { BuiltServer } from './server';
+import { copyEmptyDatabase, launchOwnServer } from './own-server';
+import type { BuiltServer } from './server';
 
 export interface MovingClock {
   server: BuiltServer;
@@ -11,7 +11,7 @@ export interface MovingClock {
 
 /** A server of its own, whose clock a test can move while it runs. The caller disposes of it. */
 export async function serverWithMovingClock(start: number): Promise<MovingClock> {
-  const folder = await makeScratch('server');
+  const folder = await copyEmptyDatabase();
   const file = join(folder, 'clock-offset');
   function set(now: number): void {
     writeFileSync(`${file}.new`, String(now - Date.now()));
@@ -23,5 +23,5 @@ export async function serverWithMovingClock(start: number): Promise<MovingClock>
     Date.now = () => now() + Number(readFileSync(${JSON.stringify(file)}, 'utf8'));`;
   const source = Buffer.from(shift).toString('base64');
   const settings = { NODE_OPTIONS: `--import=data:text/javascript;base64,${source}` };
-  return { server: await BuiltServer.launch(settings, folder), set };
+  return { server: await launchOwnServer(settings, { folder }), set };
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@school-transport/rules';
+import { serverWithMovingClock } from './moving-clock';
 import { seedSchool, type SchoolPlan, type SeededSchool } from './school';
-import { BuiltServer } from './server';
+import type { BuiltServer } from './server';
 
 export interface OwnSchool {
   /** The test must dispose of it. */
@@ -17,14 +18,11 @@ export async function seedSchoolAgo(
   plan: SchoolPlan,
   backThen?: (school: SeededSchool) => Promise<void>,
 ): Promise<OwnSchool> {
-  const setBack = `const now = Date.now; Date.now = () => now() - ${ms};`;
-  const settings = { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(setBack)}` };
-  const server = await BuiltServer.launch(settings);
+  const { server, set } = await serverWithMovingClock(Date.now() - ms);
   try {
     const school = await seedSchool(server, plan);
     await backThen?.(school);
-    settings.NODE_OPTIONS = '';
-    await server.restart();
+    set(Date.now());
     return { server, school };
   } catch (error) {
     await server.dispose();

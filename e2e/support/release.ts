@@ -4,7 +4,8 @@ import { glob } from 'tinyglobby';
 import { writeServiceWorker } from '../../scripts/build/service-worker';
 import { DIST, WORK } from '../../scripts/lib/paths';
 import { removeFolder } from '../../scripts/lib/scratch';
-import { BuiltServer } from './server';
+import { launchOwnServer } from './own-server';
+import type { BuiltServer } from './server';
 
 /** A server on its own copy of the build, whose web app can be replaced by a later release. */
 export class UpgradableServer {
@@ -17,10 +18,7 @@ export class UpgradableServer {
     // Inside the project, where the server finds its libraries.
     const folder = await mkdtemp(join(WORK, 'release-'));
     await cp(DIST, folder, { recursive: true });
-    return new UpgradableServer(
-      await BuiltServer.launch({}, undefined, join(folder, 'cli.js')),
-      folder,
-    );
+    return new UpgradableServer(await launchOwnServer({}, { cli: join(folder, 'cli.js') }), folder);
   }
 
   /** Call it while the server is stopped. The new page has `data-release` on its root. */

@@ -1,10 +1,10 @@
 import type { ResultPromise } from 'execa';
-import { cpSync } from 'node:fs';
-import { inject, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { findPostgres, startPostgres } from '../../../backend/api/test/support/postgres';
 import { OFFICE_KEY, SERVER_SECRET } from '../../../backend/api/test/support/templates';
 import { startCli } from '../../../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../../../scripts/lib/scratch';
+import { copyEmptyDatabase } from '../../support/own-server';
 import { BuiltServer } from '../../support/server';
 
 export const hasPostgres = findPostgres() !== undefined;
@@ -20,10 +20,9 @@ export async function ownFolder(): Promise<string> {
   return folder;
 }
 
-/** A folder with an empty embedded database, copied since making one takes seconds. */
 export async function ownDataFolder(): Promise<string> {
-  const folder = await ownFolder();
-  cpSync(inject('template').dataDir!, folder, { recursive: true });
+  const folder = await copyEmptyDatabase();
+  onTestFinished(() => removeFolder(folder));
   return folder;
 }
 

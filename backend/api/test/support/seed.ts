@@ -6,7 +6,7 @@ import { AccessTokens } from '../../src/common/access/access-tokens';
 import { newDriverToken } from '../../src/common/access/driver-token';
 import { randomSecret, Secrets } from '../../src/common/secrets';
 import * as tables from '../../src/infra/database/schema';
-import { currentRides, replaceRides, type NewRide } from '../../src/modules/rides/rides.repository';
+import { replaceRides, type NewRide } from '../../src/modules/rides/rides.repository';
 import { publishRosterChange } from '../../src/modules/trips/riders.repository';
 import type { TestApi } from './test-api';
 
@@ -78,10 +78,20 @@ export class Seed {
         now: this.api.clock.instant(),
         by: 'Roster import',
       };
-      const rides = (await currentRides(tx, author.schoolId))
-        .filter((ride) => ride.studentId === studentId)
-        .flatMap((ride) => (change(ride) ? { ...ride, ...change(ride) } : []));
-      const busIds = await replaceRides(tx, author, [{ studentId, rides }]);
+      const stored = await tx.db
+        .select()
+        .from(tables.rides)
+        .where(eq(tables.rides.studentId, studentId));
+      const planned = await tx.db
+        .select()
+        .from(tables.plans)
+        .where(eq(tables.plans.studentId, studentId));
+      const current = stored.filter(({ endedAt }) => !endedAt);
+      const rides = current.flatMap((ride) => (change(ride) ? { ...ride, ...change(ride) } : []));
+      const busIds = [
+        ...new Set([...current, ...rides, ...planned].flatMap(({ busId }) => busId ?? [])),
+      ];
+      await replaceRides(tx, author, [{ studentId, rides }]);
       await tx.db
         .update(students)
         .set({ active: rides.length > 0 })

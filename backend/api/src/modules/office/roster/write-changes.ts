@@ -59,7 +59,7 @@ export async function writeChanges(
   await storeChildren(tx, schoolId, 'insert', children.fresh);
   // A Start holds its bus and then needs its children, so taking them the other way could deadlock.
   await lockBuses(tx, [...touched]);
-  for (const busId of await replaceRides(tx, author, rides)) touched.add(busId);
+  await replaceRides(tx, author, rides);
   await storeBuses(tx, schoolId, buses.known);
   await storeChildren(tx, schoolId, 'update', children.known);
   await publishRosterChange(tx, [...touched], now);

@@ -1,6 +1,6 @@
 import { MAX_CAPACITY, type ImportAnswers, type ImportSetup } from '@school-transport/types';
-import { countBy } from 'es-toolkit';
 import {
+  BUS_FIELDS,
   busKey,
   isAsMorning,
   isFormulaError,
@@ -11,9 +11,8 @@ import {
 } from './cells';
 import { choicesOf, examplesOf, type Interview } from './interview';
 import type { TextRow } from './rows';
-import { counted, groupByText, hasDigit, wordsIn } from './text';
+import { counted, groupByText } from './text';
 
-const BUS_FIELDS = ['bus', 'am_bus', 'pm_bus'] as const;
 /** "R101", "Route A", "B" or a number plate. */
 const CODE =
   /^([a-z]{1,3}-?\d{1,4}[a-z]?|(route|coach|van) \w{1,4}|[a-m]|[a-z]{2}[ -]?\d\d[ -]?[a-z]{1,3}[ -]?\d*)$/i;
@@ -38,8 +37,6 @@ function namesIn(rows: readonly TextRow[], known: ReadonlySet<string>): Name[] {
   return groups.map(([text, uses]) => ({ ...readBus(text, known), text, uses }));
 }
 
-const shapeOf = ({ number }: Name): string => number.replace(/\d+/g, '0');
-
 /** Asks about each name in a bus column that is neither the school's bus nor a plain number. */
 export function readBuses(
   rows: readonly TextRow[],
@@ -48,35 +45,26 @@ export function readBuses(
 ): void {
   const known = new Set(setup.buses.map(busKey));
   const names = namesIn(rows, known);
-  const buses = new Set(
-    names.filter(({ kind }) => kind === 'bus').map(({ number }) => busKey(number)),
-  );
   const named = new Set([...known, ...names.map(({ number }) => busKey(number))]);
-  const [shapes, hasNumbers] = [countBy(names, shapeOf), buses.size > 0];
   for (const name of names) {
     const { text, kind, number, uses } = name;
     const id = `bus:${busKey(number).slice(0, 200).replaceAll('=', '-')}`;
     const isHome = uses.every(({ field }) => field === 'pm_bus');
     if (isHome && (kind === 'some' || isAsMorning(text))) continue;
     const haveStops = uses.every(({ row, field }) => (field === 'pm_bus' ? row.pm_stop : row.stop));
-    const two = kind === 'name' && twoBusesIn(text, named);
-    for (const { row, field } of two ? uses : []) {
-      interview.fault({ line: row.line, sheet: row.sheet, column: field, message: `${two}` });
-    }
     const isOpen = kind === 'name' || (kind === 'seldom' && (text !== '0' || haveStops));
     const isChanged = interview.given[id] ?? (kind !== 'bus' && interview.said(id));
-    // A spreadsheet's error is refused with the roster's other faults.
-    if (two || isFormulaError(text) || !(isOpen || isChanged)) continue;
-    const isOfFleet = uses.length > 2 || (hasDigit(number) && (shapes[shapeOf(name)] ?? 0) > 1);
-    const wrapsBus = wordsIn(number).some((word) => buses.has(busKey(word)));
-    const isLikely = (CODE.test(number) && !wrapsBus) || (!hasNumbers && haveStops && isOfFleet);
+    // The server refuses these, with the roster's other faults.
+    if (kind === 'name' && (isFormulaError(text) || twoBusesIn(text, named))) continue;
+    if (!isOpen && !isChanged) continue;
+    const likely = kind === 'name' ? CODE.test(number) && 'bus' : !haveStops && 'none';
     const children = uses.filter(({ row }) => row.name).map(({ row }) => row);
     const answer = interview.ask({
       id,
       text: `"${text}" is in a bus column, for ${counted(new Set(children).size, 'child', 'children')}. Is it a bus?`,
       examples: examplesOf(children, (row) => row.name ?? ''),
       choices: choicesOf({ bus: 'Yes, it is a bus', none: 'No, it means no ride' }),
-      suggestion: kind === 'name' ? (isLikely ? 'bus' : undefined) : haveStops ? undefined : 'none',
+      suggestion: likely || undefined,
     });
     name.kind = answer === 'bus' ? 'bus' : 'none';
   }

@@ -10,6 +10,8 @@ export const NO_RIDE = 'none';
 /** The status of a row that the office chose not to import. */
 export const LEFT_OUT = 'left out';
 
+export const BUS_FIELDS = ['bus', 'am_bus', 'pm_bus'] as const;
+
 /** The app supplies the word "Bus". */
 const BUS_WORD = /^(bus( ?no\.?| number)?([ -]|(?=[\d#]))#?|# ?(?=\d))(?=.)/i;
 const PLAIN_NUMBER = /^\d{1,4}[ -]?[a-z]?$/i;

@@ -80,7 +80,6 @@ describe('a list made for printing', () => {
   it.each([
     ['1,Ana & Ben Paz,7,', 'two children'],
     ['1 & 2,Paz,7,', 'two children'],
-    ['1,Ana,7/8,\n2,Ben,7,', 'two buses'],
     ['1,Paz, Ana,7,Gate', '5 cells under a header of 4'],
     ['"1,Ana,7,Gate"', 'in one cell'],
     ['2,Ben,7,\nName,ID,Stop,Bus\nAna,1,Gate,7', 'a second header'],
@@ -93,6 +92,12 @@ it("asks nothing about the school's own buses, and seats only of new ones", asyn
   const setup = { buses: ['Blue'], formerBuses: ['8'], answers: {} };
   expect(await outcome(list('1,Ana,blue,', '2,Ben,8,'), { setup })).toHaveLength(2);
   expect(await outcome(list('1,Ana,9,'), { setup })).toEqual(['capacity?']);
+});
+
+it('guesses at no word in a bus column, and asks nothing of a cell that the server refuses', async () => {
+  const words = list('1,Ana,Mum,Gate', '2,Ben,Mum,Gate', '3,Cy,Mum,Gate');
+  expect(await outcome(words, { accept: true })).toEqual(['bus:MUM?']);
+  expect(await outcome(list('1,Ana,7/8,', '2,Ben,7,'))).toEqual(['Ana bus=7/8', 'Ben bus=7']);
 });
 
 describe('days and dates', () => {

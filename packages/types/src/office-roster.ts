@@ -130,9 +130,7 @@ export const rosterProblemSchema = placeSchema.extend({
   column: rosterFieldSchema.nullable(),
   message: z.string(),
   /** Set where the way on may be an option, and not a change to the row. */
-  cause: z
-    .enum(['no_capacity', 'wrong_encoding', 'unknown_direction', 'two_runs', 'id_twice'])
-    .optional(),
+  cause: z.enum(['no_capacity', 'wrong_encoding', 'two_runs', 'id_twice']).optional(),
 });
 export type RosterProblem = z.infer<typeof rosterProblemSchema>;
 

@@ -11,7 +11,6 @@ const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
     'To give every new bus the same number of seats, add --capacity 40, or another number.',
   wrong_encoding:
     'Save the original again as CSV UTF-8 or as a workbook, or name its encoding, as in --encoding windows-1250.',
-  unknown_direction: 'If that column is not about mornings and afternoons, add --map direction=',
   id_twice:
     'Give each child one row and an id of their own. If each ride has a row, name the column that says AM or PM with --map direction=HEADER, and the one for its weekdays with --map days=HEADER.',
 };

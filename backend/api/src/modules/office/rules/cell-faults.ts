@@ -117,11 +117,7 @@ const RULES: Partial<Record<RosterField, Rule[]>> = {
       ],
   ],
   direction: [
-    (text) =>
-      !readDirection(text) && [
-        `"${text}" is not a direction. Write AM, PM or both.`,
-        'unknown_direction',
-      ],
+    (text) => !readDirection(text) && [`"${text}" is not a direction. Write AM, PM or both.`],
   ],
 };
 

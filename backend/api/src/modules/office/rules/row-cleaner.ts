@@ -1,9 +1,14 @@
-import { busKey, isAsMorning, NO_RIDE, readBus, twoBusesIn } from '@school-transport/roster';
+import {
+  BUS_FIELDS,
+  busKey,
+  isAsMorning,
+  NO_RIDE,
+  readBus,
+  twoBusesIn,
+} from '@school-transport/roster';
 import { ALL_ROSTER_FIELDS, type RosterField, type RosterRow } from '@school-transport/types';
 import { faultIn, type Fault } from './cell-faults';
 import { cleanCell, type CleanRow } from './cells';
-
-export const BUS_FIELDS = ['bus', 'am_bus', 'pm_bus'] as const;
 
 const BLANK = Object.fromEntries(ALL_ROSTER_FIELDS.map((field) => [field, ''])) as CleanRow;
 

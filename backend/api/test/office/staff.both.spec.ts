@@ -95,6 +95,27 @@ describe('staff', () => {
     expect(await codesOf(further[1]!.token)).toEqual([other.code]);
   });
 
+  it.each(['staff', 'transporters'])(
+    'of one school gain no other by taking an account that is later invited among its %s',
+    async (kind) => {
+      const [own, other] = [await api.seed.school(), await api.seed.school()];
+      const clerk = await api.seed.staff([own.id]);
+      const email = newEmail();
+      const { link } = (await invite({ email, schools: [own.code] }, clerk.token)).body;
+      const taken = (await follow(link).expect(200)).body.accessToken;
+      await api.post('/account/password', { next: PASSWORD }, taken).expect(204);
+      const inviteTo = ({ code }: { code: string }) =>
+        api.post(`/office/${kind}/invite`, { email, schools: [code] }, OFFICE_KEY).expect(200);
+
+      await inviteTo(own);
+      expect(await codesOf(taken)).toEqual([own.code]);
+      await inviteTo(other);
+
+      await api.get('/office/schools', taken).expect(401);
+      await signIn(api, email).expect(401);
+    },
+  );
+
   it('who are also transporters keep each role when they lose the other', async () => {
     const school = await api.seed.school();
     const { email, token } = await api.seed.transporter([school.id]);

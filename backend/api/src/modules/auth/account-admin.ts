@@ -1,8 +1,14 @@
 import { Injectable } from '@nestjs/common';
+import type { OfficeCaller } from '../../common/access/caller';
 import { Clock } from '../../common/clock';
 import type { Queries } from '../../infra/database/database';
 import { AccountLock } from './account-lock';
-import { holdAccount, holdOrOpenAccount } from './accounts.repository';
+import {
+  holdAccount,
+  holdOrOpenAccount,
+  schoolsOfAccount,
+  updateAccount,
+} from './accounts.repository';
 import { deleteChallenges } from './challenges.repository';
 import { deleteEnrolment } from './enrolments.repository';
 import { EnrolmentsService, type IssuedEnrolment } from './enrolments.service';
@@ -18,9 +24,26 @@ export class AccountAdmin {
     private readonly clock: Clock,
   ) {}
 
-  /** The id of the email's account, held. A new or disabled one starts with no role. */
-  open(tx: Queries, email: string): Promise<string> {
-    return holdOrOpenAccount(tx, email, this.clock.instant());
+  /**
+   * The id of the account that is being invited to these schools (null is all), held. A new or
+   * disabled one starts with no role. Whoever issues an invitation can use it, so an account that
+   * a school's own staff have invited loses its sessions and password before it gains a school.
+   */
+  async open(
+    tx: Queries,
+    email: string,
+    schoolIds: (string | null)[],
+    inviter: OfficeCaller,
+  ): Promise<string> {
+    const id = await holdOrOpenAccount(tx, email, this.clock.instant());
+    const had = await schoolsOfAccount(tx, id);
+    const gainsSchool = schoolIds.some((schoolId) => !had.includes(schoolId));
+    if (gainsSchool && (await holdAccount(tx, id))?.invitedBySchool) {
+      await this.endAccess(tx, id);
+      await updateAccount(tx, id, { passwordHash: null, invitedBySchool: false });
+    }
+    if (inviter.schoolIds !== 'all') await updateAccount(tx, id, { invitedBySchool: true });
+    return id;
   }
 
   /** Replaces the account's earlier enrolment QR, if it has one. */

@@ -28,6 +28,8 @@ export const transporters = pgTable('transporters', {
   isTransporter: boolean().notNull().default(true),
   /** Whether they are mailed Check flags, and not only Act now. */
   checkMail: boolean().notNull().default(true),
+  /** Staff of only some schools have held an invitation to it, so its password may be theirs. */
+  invitedBySchool: boolean().notNull().default(false),
 });
 
 const transporterId = () =>

@@ -50,8 +50,11 @@ export class StaffController {
     body: staffInviteSchema,
     reply: staffInvitationSchema,
   })
-  invite(@Body() invite: Api.StaffInvite): Promise<Api.StaffInvitation> {
-    return this.staff.invite(invite);
+  invite(
+    @Who() caller: OfficeCaller,
+    @Body() invite: Api.StaffInvite,
+  ): Promise<Api.StaffInvitation> {
+    return this.staff.invite(invite, caller);
   }
 
   @Post('remove')

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { INVITATION_FRAGMENT, OFFICE_PAGE_PATH } from '@school-transport/types';
 import type * as Api from '@school-transport/types';
 import { omit } from 'es-toolkit';
+import type { OfficeCaller } from '../../../common/access/caller';
 import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Settings } from '../../../config/settings';
@@ -33,10 +34,13 @@ export class StaffService {
   }
 
   /** It only ever adds schools, so a new link for a forgotten password takes none away. */
-  async invite({ email, schools }: Api.StaffInvite): Promise<Api.StaffInvitation> {
+  async invite(
+    { email, schools }: Api.StaffInvite,
+    inviter: OfficeCaller,
+  ): Promise<Api.StaffInvitation> {
     const schoolIds = schools && (await this.schools.idsOf(schools));
     const { code, expiresAt } = await this.database.transaction(async (tx) => {
-      const id = await this.accounts.open(tx, email);
+      const id = await this.accounts.open(tx, email, schoolIds ?? [null], inviter);
       if (!schoolIds) await stored.deleteRoles(tx, id);
       const hasAll = (await stored.findMember(tx, email))?.allSchools;
       if (!hasAll) await stored.addRoles(tx, id, schoolIds ?? [null]);

@@ -10,6 +10,7 @@ import {
   withdrawalSchema,
 } from '@school-transport/types';
 import type * as Api from '@school-transport/types';
+import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
 import { TransportersService } from './transporters.service';
 
@@ -39,8 +40,8 @@ export class TransportersController {
     body: inviteSchema,
     reply: invitationSchema,
   })
-  invite(@Body() invite: Api.Invite): Promise<Api.Invitation> {
-    return this.transporters.invite(invite);
+  invite(@Who() caller: OfficeCaller, @Body() invite: Api.Invite): Promise<Api.Invitation> {
+    return this.transporters.invite(invite, caller);
   }
 
   @Post('unlink')

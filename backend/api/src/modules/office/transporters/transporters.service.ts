@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { byBusNumber } from '@school-transport/rules';
 import type * as Api from '@school-transport/types';
+import type { OfficeCaller } from '../../../common/access/caller';
 import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Database, type Queries } from '../../../infra/database/database';
@@ -41,10 +42,10 @@ export class TransportersService {
     return this.matching(null, school ? (await this.schools.byCode(school)).id : null);
   }
 
-  async invite({ email, schools }: Api.Invite): Promise<Api.Invitation> {
+  async invite({ email, schools }: Api.Invite, inviter: OfficeCaller): Promise<Api.Invitation> {
     const schoolIds = await this.schools.idsOf(schools);
     const { qr, expiresAt } = await this.database.transaction(async (tx) => {
-      const id = await this.accounts.open(tx, email);
+      const id = await this.accounts.open(tx, email, schoolIds, inviter);
       await updateAccount(tx, id, { isTransporter: true });
       await tx.run(sql.LINK, [id, schoolIds]);
       return this.accounts.issueEnrolment(tx, id, schoolIds[0] ?? '');

@@ -1,0 +1,1 @@
+ALTER TABLE "transporters" ADD COLUMN "invited_by_school" boolean DEFAULT false NOT NULL;

@@ -27,6 +27,8 @@ function deskOf(phone: Phone) {
     await phone.tap(new RegExp(`^\\d+ ${level}$`));
     await phone.see(`${level} (`);
     await act();
+    // A flag's own screen has a Back too, and may show the answer before it closes.
+    await phone.see(`${level} (`);
     await back();
   }
   const listed = async () => (await flagNames(phone)).map(firstName).sort();

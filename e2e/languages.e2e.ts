@@ -80,6 +80,10 @@ test.for([
     await check('Start trip');
     expect(await phone.page.locator('html').getAttribute('dir')).toBe(dir);
     expect(await phone.page.locator('html').getAttribute('lang')).toBe(code);
+    const manifest = await phone.page.evaluate(() =>
+      fetch('/manifest.webmanifest').then((reply) => reply.json()),
+    );
+    expect(manifest.name_localized[code]).toBe(say('School Transport'));
 
     await board.choose(say('From school'));
     await press('Start trip');

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { BUILT_WEB, MOBILE } from '../lib/paths';
 import { bundleForBrowser, compressLargeFiles } from './browser-bundle';
 import { lingui } from './lingui';
+import { translateManifest } from './manifest';
 import type { Part } from './part';
 import { writeServiceWorker } from './service-worker';
 
@@ -24,6 +25,7 @@ export const web: Part = {
       plugins: [lingui()],
       build: { rolldownOptions: { output: { chunkFileNames: nameOfScript } } },
     });
+    await translateManifest(BUILT_WEB);
     await writeServiceWorker(BUILT_WEB);
     await compressLargeFiles(BUILT_WEB);
   },

@@ -10,7 +10,7 @@ const STYLE = `
   header { margin: 6mm 0; }
   @media print { header { display: none; } }
   main { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); }
-  section { box-sizing: border-box; min-height: 125mm; padding: 3mm 5mm; border: 0.2mm dashed #666;
+  section { box-sizing: border-box; min-height: 120mm; padding: 3mm 5mm; border: 0.2mm dashed #666;
     text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
   h1 { margin: 0; font-size: 16pt; }
   h2 { margin: 0; font-size: 22pt; line-height: 1.15; }
@@ -20,8 +20,8 @@ const STYLE = `
   .install svg { width: 24mm; margin: 4mm auto 0; }
   .install small { font-weight: bold; }
   .scan { flex: none; width: 46mm; }
-  .words { margin: 1mm 0; padding-top: 1mm; border-top: 0.2mm solid #ccc; font-size: 8.5pt; text-align: start; }
-  .number { font-size: 14pt; font-weight: bold; }
+  .words { padding: 0.7mm 0; border-top: 0.2mm solid #ccc; font-size: 8pt; text-align: start; }
+  .number { font-size: 11pt; font-weight: bold; }
   svg { display: block; }
   small { display: block; font-size: 8pt; }`;
 
@@ -39,7 +39,7 @@ function stepsIn(
   withInstall: boolean,
 ): string {
   const steps = withInstall ? `<b>1.</b> ${open}<br><b>2.</b> ${scan}` : scan;
-  return `<p class="words" lang="${lang}" dir="${dir}">${steps} ${only}</p>`;
+  return `<p class="words" lang="${lang}" dir="${dir}">${steps}<br>${only}</p>`;
 }
 
 async function card(

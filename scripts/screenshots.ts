@@ -13,7 +13,7 @@ import { SchoolDay } from './screenshots/school-day';
 
 await ensureBuilt();
 const folder = await makeScratch('screenshots');
-const day = await SchoolDay.open(folder);
+const day = await SchoolDay.open(folder, '07:30');
 
 async function save({ page }: Pick<Phone, 'page'>, name: string): Promise<void> {
   const path = join(ROOT, 'docs/images', `${name}.png`);
@@ -53,13 +53,10 @@ async function scrollTo(board: TripBoard, name: string): Promise<void> {
 }
 
 async function morning(bus7: Driver): Promise<void> {
-  const others = [await day.driver('3'), await day.driver('12')];
-  await day.at('07:10');
-  for (const driver of [bus7, ...others]) await driver.start('to_school');
-  await callAtStops(bus7, 'boarded', ['07:18', '07:24', '07:31']);
-  for (const driver of others) await callAtStops(driver, 'boarded', ['07:32', '07:32']);
+  await bus7.start('to_school');
+  await callAtStops(bus7, 'boarded', ['07:33', '07:38', '07:44']);
 
-  await onPhone('07:33', async (phone) => {
+  await onPhone('07:45', async (phone) => {
     await seeWelcome(phone);
     await save(phone, 'welcome');
     const board = await TripBoard.open(phone, day.tour.qr);
@@ -67,7 +64,7 @@ async function morning(bus7: Driver): Promise<void> {
     await scrollTo(board, 'Mei Murphy');
     await save(phone, 'trip-board');
   });
-  await onPhone('07:35', async (phone) => {
+  await onPhone('07:47', async (phone) => {
     await signIn(phone, { code: 'GREENFIELD', transporter: day.tour });
     await phone.see('12/20 on board');
     await save(phone, 'bus-list');

@@ -6,19 +6,24 @@ import { startCli } from '../lib/built-cli';
 
 const SETTABLE_CLOCK = new URL('settable-clock.js', import.meta.url);
 
-/** Next Monday, so that the demo's clock only ever moves forward. */
+/** Next Monday. */
 const DAY = dayjs().day(8).format('YYYY-MM-DD');
 
-/** The demo on a clock that can be set, with drivers to run its first school's buses. */
+const momentAt = (time: string): Date => dayjs(`${DAY} ${time}`).toDate();
+
+/** The demo on a clock that can be set. */
 export class SchoolDay {
   private constructor(
     private readonly demo: ResultPromise,
     readonly tour: Tour,
   ) {}
 
-  static async open(folder: string): Promise<SchoolDay> {
+  static async open(folder: string, time: string): Promise<SchoolDay> {
     const demo = startCli(['demo', '--port', '0', '--data', folder], {
-      env: { NODE_OPTIONS: `--import=${SETTABLE_CLOCK.href}` },
+      env: {
+        NODE_OPTIONS: `--import=${SETTABLE_CLOCK.href}`,
+        START_AT: `${momentAt(time).getTime()}`,
+      },
       ipc: true,
     });
     return new SchoolDay(demo, await readTour(demo));
@@ -26,7 +31,7 @@ export class SchoolDay {
 
   /** Moves the clock on to a time such as "07:15", and returns it. */
   async at(time: string): Promise<Date> {
-    const moment = dayjs(`${DAY} ${time}`).toDate();
+    const moment = momentAt(time);
     await Promise.all([this.demo.getOneMessage?.(), this.demo.sendMessage?.(moment.getTime())]);
     return moment;
   }

@@ -1,7 +1,8 @@
 // Loaded into the demo ahead of its code, so that the pictures show a school day's times.
-// The parent sends a time, and the clock runs on from there. Node loads it, so it is JavaScript.
+// It begins at START_AT. The parent sends later times, and the clock runs on from each.
+// Node loads it, so it is JavaScript.
 const realNow = Date.now;
-let ahead = 0;
+let ahead = Number(process.env.START_AT) - realNow();
 Date.now = () => realNow() + ahead;
 
 process.on('message', (time) => {

@@ -8,6 +8,7 @@ import {
   type SchoolDay,
 } from '@school-transport/rules';
 import type { ClockedSchool } from '@school-transport/types';
+import AsyncLock from 'async-lock';
 import { uniq } from 'es-toolkit';
 import { Subject } from 'rxjs';
 import { Clock } from '../../common/clock';
@@ -66,6 +67,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
   /** The id of a school whose flags this instance has just changed. */
   readonly changed = new Subject<string>();
   private readonly queues = new Map<string, (ask: Ask) => Promise<Evaluation>>();
+  private readonly turns = new AsyncLock();
   /** By school, then date. */
   private readonly kept = new Map<string, Map<string, KeptDay>>();
   private readonly unawaited = new Set<Promise<unknown>>();
@@ -96,11 +98,8 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
       this.queues.get(id) ??
       grouped(async (asks: Ask[]) => {
         const dates = asks.flatMap((each) => each.dates ?? []);
-        const evaluation = await this.run(
-          id,
-          dates,
-          asks.some(({ thorough }) => thorough),
-        );
+        const thorough = asks.some((each) => each.thorough);
+        const evaluation = await this.turns.acquire(id, () => this.run(id, dates, thorough));
         return asks.map(() => evaluation);
       });
     this.queues.set(id, queue);
@@ -110,6 +109,11 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
   /** For a caller that must not wait. */
   evaluateSoon(schoolId: string, dates?: string[]): void {
     if (!this.isClosing) this.inBackground(this.evaluate(schoolId, { dates }));
+  }
+
+  /** This instance evaluates none of these schools until `work` is done. */
+  pausedFor(schoolIds: string[], work: () => Promise<void>): Promise<void> {
+    return this.turns.acquire(schoolIds, work);
   }
 
   /** Every school. One that fails does not stop the rest. */

@@ -104,6 +104,8 @@ export const officeTodaySchema = z.object({
   school: z.string(),
   date: daySchema,
   all_clear: z.boolean(),
+  /** Whether anyone hears of a flag with the app closed. */
+  alerts: z.object({ set_up: z.boolean(), failing_since: instantSchema.nullable() }),
   /** Why it is not. */
   obstacles: z.array(orUnknown(obstacleSchema)),
   unaccounted: z.array(

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { describeToday } from '../../src/cli/office/commands/today';
 import { AlertPlanner } from '../../src/modules/alerts/alert-planner';
 import { AlertSender } from '../../src/modules/alerts/alert-sender';
 import { alertSettingsSchema } from '../../src/config/alert-settings';
@@ -13,7 +14,7 @@ const refuse = (responseCode: number) => async () => {
 describe('a mail server', () => {
   it('that refuses is shown as failing, and gets one copy once it works', async () => {
     const inbox = await ownMailServer();
-    const { api, email, rideHome, after, status } = await schoolWithAlerts(inbox.env);
+    const { api, school, email, rideHome, after, status } = await schoolWithAlerts(inbox.env);
     inbox.onMail = refuse(554);
     await rideHome(8, { dropped: true });
     await rideHome(7);
@@ -21,6 +22,9 @@ describe('a mail server', () => {
     const failingSince = api.clock.instant();
     await after(10);
     expect(await status()).toEqual({ setUp: true, failingSince });
+    expect(describeToday(await school.office.today(school.code))[1]).toContain(
+      `failing since ${failingSince}`,
+    );
 
     inbox.onMail = async () => undefined;
     await after(1);
@@ -116,9 +120,10 @@ it('a webhook is tried again with the same id, and is not followed elsewhere', a
 
 it('a server with no settings says so, and has no old news once it is given some', async () => {
   const inbox = await ownMailServer();
-  const { api, rideHome, status } = await schoolWithAlerts({});
+  const { api, school, rideHome, status } = await schoolWithAlerts({});
   await rideHome(7);
   expect(await status()).toEqual({ setUp: false, failingSince: null });
+  expect(describeToday(await school.office.today(school.code))[1]).toMatch(/^Nobody will be told/);
 
   api.clock.advance(3 * 24 * 3_600_000);
   api.settings = { ...api.settings, ...alertSettingsSchema.parse(inbox.env) };

@@ -22,7 +22,15 @@ function section(heading: string, lines: string[]): string[] {
   return lines.length > 0 ? ['', heading, ...lines.map((line) => `  ${line}`)] : [];
 }
 
-function describe(today: OfficeToday): string[] {
+function alertWarning({ school, alerts }: OfficeToday): string[] {
+  const advice = `Run office alert-test --school ${school} for the cause.`;
+  if (!alerts.set_up) return [`Nobody will be told of a flag with the app closed. ${advice}`];
+  return alerts.failing_since
+    ? [`Alerts have been failing since ${alerts.failing_since}. ${advice}`]
+    : [];
+}
+
+export function describeToday(today: OfficeToday): string[] {
   const { school, date, children, buses, obstacles, flags } = today;
   const run = (of: OfficeToday['flags'][number]): string =>
     `Bus ${of.bus} ${WAY[of.direction]}${of.date === date ? '' : ` on ${of.date}`}`;
@@ -41,6 +49,7 @@ function describe(today: OfficeToday): string[] {
   };
   return [
     `${school}, ${date}: ${unaccounted} unaccounted, ${state}`,
+    ...alertWarning(today),
     `Children: ${rode_in} rode in, ${did_not_board} did not board, ${on_bus} on a bus now, ${dropped} dropped, ${explained} explained`,
     progress('to_school'),
     progress('from_school'),
@@ -52,5 +61,5 @@ function describe(today: OfficeToday): string[] {
 
 export async function printToday(options: OfficeOptions & { school: string }): Promise<void> {
   const today = await connect(options).today(options.school);
-  show(options, today, describe(today));
+  show(options, today, describeToday(today));
 }

@@ -1,5 +1,5 @@
 import { flagView, leavesUnaccounted } from '@school-transport/rules';
-import type { BusProgress, OfficeToday } from '@school-transport/types';
+import type { AlertStatus, BusProgress, OfficeToday } from '@school-transport/types';
 import { chunk, uniqBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
 import type { Evaluation } from '../../flags/evaluator';
@@ -16,7 +16,11 @@ function numbersOf({ notStarted, running, ended }: BusProgress): OfficeToday['bu
 }
 
 /** Unlike a screen's, it has every open flag. */
-export async function readOfficeToday(tx: Queries, evaluation: Evaluation): Promise<OfficeToday> {
+export async function readOfficeToday(
+  tx: Queries,
+  evaluation: Evaluation,
+  alerts: AlertStatus,
+): Promise<OfficeToday> {
   const { school, allClear, obstacles, counts, buses } = await readToday(tx, evaluation);
   const flags: OfficeToday['flags'] = [];
   const missing: (OfficeToday['unaccounted'][number] & { id: string })[] = [];
@@ -55,6 +59,7 @@ export async function readOfficeToday(tx: Queries, evaluation: Evaluation): Prom
     school: school.code,
     date: school.today,
     all_clear: allClear,
+    alerts: { set_up: alerts.setUp, failing_since: alerts.failingSince },
     obstacles,
     unaccounted: uniqBy(missing, ({ id }) => id).map(({ id, ...child }) => child),
     children: { rode_in: rodeIn, on_bus: onBus, did_not_board: didNotBoard, ...others },

@@ -38,6 +38,7 @@ export async function schoolWithAlerts(env: object) {
     api,
     school,
     token,
+    phones,
     email: school.transporter.email,
     openFlags: () => api.database.db.select().from(flags).where(isNull(flags.closedAt)),
     /** Everyone boards, and the trip ends. */

@@ -173,7 +173,7 @@ export interface WantedFlag extends Omit<Run, 'busNumber'>, Pick<Flag, 'since'> 
 export interface StoredFlag
   extends WantedFlag, Pick<Flag, 'id' | 'busNumber' | 'openedAt' | 'acknowledged'> {
   closed: { at: string; by: string | null; why: ClosedWhy } | null;
-  /** The driver's, where a call for help gave them. */
+  /** Whom to phone, where more is known than the trip says. */
   caller?: Pick<Flag, 'driverName' | 'driverPhone'>;
 }
 

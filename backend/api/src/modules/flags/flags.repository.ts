@@ -15,6 +15,11 @@ import { hasIdIn, isOpen } from './flag-writes.repository';
 const acknowledger = alias(transporters, 'acknowledger');
 const closer = alias(transporters, 'closer');
 
+/** The number that the driver gave, else the bus's own, else one given on its other trip that day. */
+const DRIVER_PHONE = sql<string | null>`coalesce(
+  ${helpRequests.driverPhone}, ${trips.driverPhone}, nullif(${buses.phone}, ''),
+  (select max(driver_phone) from trips t where t.bus_id = ${flags.busId} and t.date = ${flags.date}))`;
+
 export function isOpenAt(schoolId: string, ...also: (SQL | undefined)[]): SQL | undefined {
   return and(eq(flags.schoolId, schoolId), isOpen, ...also);
 }
@@ -64,7 +69,8 @@ export async function readFlags({ db }: Queries, where: SQL | undefined): Promis
       closedAt: flags.closedAt,
       closedBy: closer.email,
       why: flags.closedWhy,
-      caller: { driverName: helpRequests.driverName, driverPhone: helpRequests.driverPhone },
+      driverName: helpRequests.driverName,
+      driverPhone: DRIVER_PHONE,
     })
     .from(flags)
     .innerJoin(buses, eq(buses.id, busId))
@@ -83,12 +89,21 @@ export async function readFlags({ db }: Queries, where: SQL | undefined): Promis
     .orderBy(key);
   return rows
     .map(
-      ({ flag, busNumber, acknowledgedAt, acknowledgedBy, closedAt, closedBy, why, caller }) => ({
+      ({
+        flag,
+        busNumber,
+        acknowledgedAt,
+        acknowledgedBy,
+        closedAt,
+        closedBy,
+        why,
+        ...caller
+      }) => ({
         ...flag,
         busNumber,
         acknowledged: acknowledgedAt ? { at: acknowledgedAt, by: acknowledgedBy ?? '' } : null,
         closed: closedAt && why ? { at: closedAt, by: closedBy, why } : null,
-        caller: caller ?? undefined,
+        caller,
       }),
     )
     .sort(byUrgency);

@@ -1,11 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import { officeRoleSchema } from '@school-transport/types';
 import { TOTP } from 'otpauth';
-import { startCli } from '../scripts/lib/built-cli';
+import { printed, startCli } from '../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
 import { expect, signIn, test as browserTest } from './support';
 import { readTour } from './support/demo';
 import { Driver } from './support/driver';
+import { submitPassword } from './support/entry';
 import { SCHOOL_ZONE } from './support/morning';
 
 const test = browserTest.extend({
@@ -29,7 +30,8 @@ const test = browserTest.extend({
         cwd: folder,
         env: { TZ: SCHOOL_ZONE, ...env },
       });
-      return readTour(program);
+      const link = printed(program, /http\S+&flag=\S+(?=\n)/).catch(() => []);
+      return { ...(await readTour(program)), link };
     });
     await stop();
   },
@@ -63,6 +65,19 @@ test('the demo loads two schools, and a driver can scan the saved picture', asyn
   await phone.tap('Scan from a photo');
   await (await chooser).setFiles(picture);
   await phone.see('Bus 7');
+});
+
+test('the link in an alert that it prints opens that flag, after sign-in', async ({
+  runDemo,
+  openPhone,
+}) => {
+  const { url, email, password, link } = await runDemo();
+  const phone = await openPhone({ server: { url } });
+  await phone.page.goto((await link)[0]);
+  await submitPassword(phone, { email, password });
+  await phone.see('Call the driver: 07700 900012');
+  expect(await phone.page.getByTestId('bus-row').filter({ visible: true }).count()).toBe(0);
+  await phone.screenshot('demo-flag');
 });
 
 test('running it again keeps the marks, the code and the sign-in', async ({ runDemo }) => {

@@ -2,6 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import { BusScannerScreen } from '../screens/entry/scanner/BusScannerScreen';
 import { stepAfterRole } from '../screens/entry/step-after-role';
 import { WelcomeScreen } from '../screens/entry/welcome/WelcomeScreen';
+import { useFlagLink } from '../store/flag-link.store';
 import { areaOf, chooseRole, type Session } from '../store/session.store';
 import { screenOf } from './screen-of';
 import { Stack } from './stack';
@@ -39,8 +40,13 @@ export const linkingRoutes = (
   </Stack.Group>
 );
 
-/** A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. */
+/**
+ * A relaunch between choosing a role and getting in resumes that step, with Welcome behind it. An
+ * alert's link has already chosen the role and the school.
+ */
 export function resumedEntry(session: Session): InitialState | undefined {
-  if (areaOf(session) !== 'entry' || !session.role) return undefined;
+  if (areaOf(session) !== 'entry') return undefined;
+  if (useFlagLink.getState().link) return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+  if (!session.role) return undefined;
   return { routes: [{ name: 'Welcome' }, { name: stepAfterRole(session.role, session.school) }] };
 }

@@ -4,7 +4,7 @@ import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { device } from '../device';
 import { launchApp } from '../launch';
-import { see, signIn, tap, type } from '../user';
+import { see, submitPassword, tap, type } from '../user';
 import { colleague, drive, hint, level, pass, setScene, twoNotDropped } from './scene';
 
 const banner = () => screen.queryByTestId('act-now-banner');
@@ -103,7 +103,7 @@ it('opens the flag of an alert’s link after sign-in, once, even if it has clos
   const link = `https://server.test/?school=${school.id}&flag=${flagId}`;
   jest.mocked(getLinkingURL).mockReturnValueOnce(link);
   await launchApp(fake);
-  await signIn(user);
+  await submitPassword(user);
 
   await see('Rode home and was dropped · By colleague@example.org, 07:30');
   expect(screen.getByRole('heading', { name: 'Child 3' })).toBeVisible();

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useAccount } from '@school-transport/api-client';
 import { IconButton, Screen } from '@school-transport/ui';
 import { useLayoutEffect, type ReactElement } from 'react';
+import { useFlagLink } from '../../../store/flag-link.store';
 import { openSchool, useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { SignOutButton } from '../../transporter/account/SignOutButton';
@@ -12,7 +13,8 @@ export function OwnSchoolStep(): ReactElement {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { data: account } = useAccount();
-  const chosenId = useSession((session) => session.school?.id);
+  const linkedId = useFlagLink(({ link }) => link?.school);
+  const chosenId = useSession((session) => linkedId ?? session.school?.id);
 
   useLayoutEffect(() => {
     const school = account?.schools.find(({ id }) => id === chosenId);

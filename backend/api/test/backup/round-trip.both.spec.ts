@@ -88,7 +88,10 @@ describe('a backup of a running server', () => {
     const copy = await restored();
     const before = await contents(api);
     const lifted = before.buses!.map((bus) => ({ ...bus, version: expect.any(Number) }));
-    expect(await contents(copy)).toEqual({ ...before, buses: lifted });
+    const alert_rounds = expect.arrayContaining([
+      expect.objectContaining({ restored_at: expect.anything() }),
+    ]);
+    expect(await contents(copy)).toEqual({ ...before, buses: lifted, alert_rounds });
     expect(await structure(copy)).toEqual(await structure(api));
   });
 

@@ -81,7 +81,9 @@ export async function useEverything(api: TestApi) {
     subject: 'Check',
     body: 'A\n\nB',
   } as const;
-  const waiting = { whileOpen: [randomUUID()], createdAt: named.at, dueAt: named.at };
+  // A restore goes by the real time, and keeps only the last day's messages.
+  const createdAt = new Date().toISOString();
+  const waiting = { whileOpen: [randomUUID()], createdAt, dueAt: named.at };
   await api.database.db
     .insert(outbox)
     .values({ id: randomUUID(), schoolId: school.id, ...mail, ...waiting });

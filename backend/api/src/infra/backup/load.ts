@@ -4,6 +4,7 @@ import { MIGRATION_LOCK } from '../database/migration-lock';
 import { FORMAT_VERSION } from '../database/prepare';
 import { guesses, storeInfo } from '../database/schema';
 import type { Header } from './archive';
+import { forgetOldAlerts } from './forget-old-alerts';
 import { forgetSecrets, type Forgotten } from './forget-secrets';
 import { loadRows } from './load-rows';
 import {
@@ -66,6 +67,7 @@ export function load(
     await migrateBetween(tx, header.schema, LATEST_STEP);
     await tx.db.update(storeInfo).set({ formatVersion: FORMAT_VERSION });
     await tx.runOnce(LIFT_VERSIONS, [Date.now()]);
+    await forgetOldAlerts(tx, Date.now());
     return hasSecret ? { rows } : { rows, forgotten: await forgetSecrets(tx) };
   });
 }

@@ -71,16 +71,25 @@ export async function flagsToLookAt(
   schoolId: string,
   lastRound: string,
 ): Promise<WatchedFlag[]> {
+  const isFromBackup = sql<
+    boolean | null
+  >`${flags.since} < ${alertRounds.restoredAt} - interval '1 day'`;
   const waits = isNotNull(flagAlerts.nextMailAt);
   const rows = await db
-    .select({ flag: flags, bus: buses.number, told: flagAlerts })
+    .select({ flag: flags, bus: buses.number, told: flagAlerts, isFromBackup })
     .from(flags)
     .innerJoin(buses, eq(buses.id, flags.busId))
+    .innerJoin(alertRounds, eq(alertRounds.schoolId, flags.schoolId))
     .leftJoin(flagAlerts, eq(flagAlerts.flagId, flags.id))
     .where(and(eq(flags.schoolId, schoolId), needsLook(sql`${lastRound}::timestamptz`, waits)))
     .orderBy(flags.since);
-  return rows.map(({ flag, bus, told }) => ({
-    flag: { ...flag, bus, aboutChild: flag.riderId !== null },
+  return rows.map(({ flag, bus, told, isFromBackup }) => ({
+    flag: {
+      ...flag,
+      bus,
+      aboutChild: flag.riderId !== null,
+      carriedOver: flag.carriedOver || isFromBackup === true,
+    },
     told,
   }));
 }

@@ -13,6 +13,8 @@ const schoolId = () =>
 export const alertRounds = pgTable('alert_rounds', {
   schoolId: schoolId().primaryKey(),
   at: instant().notNull(),
+  /** When the database was last put back from a backup. */
+  restoredAt: instant(),
 });
 
 /** What has been put in the outbox about a flag, since it opened or its level last rose. */

@@ -1,0 +1,1 @@
+ALTER TABLE "alert_rounds" ADD COLUMN "restored_at" timestamp (3) with time zone;

@@ -234,6 +234,25 @@ export function falseAllClearsContract(world: World) {
     await expectRefusal(asGuest(trip, 'Asha'), 'already_on_trip');
   });
 
+  it('matches a guest to the child whom a transporter has put on that bus, as one ride', async () => {
+    const { api, one, two, three, id, flag, flags, resolve, history } = await afternoon(world);
+    await three.run('from_school');
+    const [other, guest] = [await two.start('from_school'), world.guest('Asha')];
+    await other.send(guest);
+    await one.run('from_school', ['Ben', 'Chen']);
+    await resolve('no_ride_home', 'arrived', ['Asha'], { otherBusId: two.id, dropped: false });
+    expect((await flag('guest_unmatched')).children[0]!.suggestedMatch?.id).toBe(id('Asha'));
+
+    const match = { tripId: other.trip.id, guestId: guest.id, childId: id('Asha') };
+    await api.today.matchGuest(two.id, { id: randomUUID(), ...match });
+    await other.board('Dev', 'Eli');
+    await other.drop('Dev', 'Eli');
+    await other.send(world.mark(guest.id, 'dropped'));
+    await other.end();
+    expect(await flags()).toEqual([]);
+    expect((await history('Asha')).whereabouts).toMatchObject({ place: 'dropped', busNumber: '2' });
+  });
+
   it('offers for a guest only the answers that it takes', async () => {
     const { one, flag } = await oneBus();
     const trip = await one.start('from_school');

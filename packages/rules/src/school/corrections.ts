@@ -7,7 +7,7 @@ import type { CorrectionLine, Excerpt, TripFacts } from './facts';
 import { choicesFor, firstDayKept, mayHaveRun } from './findings';
 import { reopenable } from './lines';
 import type { CorrectionRuling } from './resolutions';
-import { answersOf, rideOnRun, ridesIn, runOfTrip, tripOfRun } from './rides';
+import { answersOf, isTappedAboard, rideOnRun, ridesIn, runOfTrip, tripOfRun } from './rides';
 
 /** One bus's whole day, with the children whom it or the request names. */
 export interface BusExcerpt extends Excerpt {
@@ -82,15 +82,17 @@ export function matchGuest(
   // A match is taken back before another is made, so that two transporters cannot cross.
   if (!hasBoarded(ride.recorded) || Boolean(ride.childId) === Boolean(childId))
     return { refused: 'record_changed' };
-  if (childId && rides.some((other) => other.childId === childId && hasBoarded(other.recorded))) {
-    return { refused: 'already_on_trip' };
-  }
+  const own = rides.find((it) => childId && it.childId === childId && hasBoarded(it.recorded));
+  if (own && isTappedAboard(own)) return { refused: 'already_on_trip' };
   const said = student
     ? { finding: 'matched' as const, childId, childName: student.name }
     : { finding: 'unmatched' as const };
+  const lines = [lineFor(author, ride, children, said)];
+  // A transporter had put the child on this trip. The guest's taps now tell of that one ride.
+  if (own) lines.push(lineFor(author, own, children, { finding: 'not_marked' }));
   return {
-    ...noAmendment(tripId),
-    lines: [lineFor(author, ride, children, said)],
+    ...(own ? withStatus(author, own, children, 'not_marked') : noAmendment(tripId)),
+    lines,
     match: { guestId, childId },
   };
 }

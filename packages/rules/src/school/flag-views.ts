@@ -8,7 +8,6 @@ import type {
   WhereaboutsView,
 } from '@school-transport/types';
 import { uniq } from 'es-toolkit';
-import { hasBoarded } from '../child-state';
 import { byBusNumber, byName, searchKey } from '../names';
 import { decidingRecord } from '../records';
 import { toInstant } from '../time';
@@ -20,6 +19,7 @@ import {
   awaitsReview,
   isAboutWhereabouts,
   isLateAction,
+  isTappedAboard,
   rideOnRun,
   ridesIn,
   tappedOf,
@@ -118,9 +118,7 @@ function suggestionFor(
     ({ name, onRoster }) => onRoster && keys.includes(searchKey(name)),
   );
   const rides = ridesIn({ trips: trip ? [trip] : [], lines: [] });
-  const isAboard = rides.some(
-    ({ childId, recorded }) => childId === only?.id && hasBoarded(recorded),
-  );
+  const isAboard = rides.some((ride) => ride.childId === only?.id && isTappedAboard(ride));
   return another || isAboard ? undefined : only;
 }
 

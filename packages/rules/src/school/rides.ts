@@ -58,6 +58,11 @@ export function isLateAction({ reason, review }: RefusalFacts): boolean {
   return !review && LATE_REFUSALS.includes(reason);
 }
 
+/** A driver has boarded the child, and not just a transporter's word. */
+export function isTappedAboard({ standing: { boarding } }: DayRide): boolean {
+  return boarding !== undefined && !boarding.untimed;
+}
+
 /** The answers that left the record as it was. A later correction of the ride takes them back. */
 export function answersOf({ lines }: DayRide): CorrectionLine[] {
   let answers: CorrectionLine[] = [];

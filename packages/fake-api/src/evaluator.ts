@@ -84,7 +84,9 @@ export function evaluate(state: FakeState, school: FakeSchool): Evaluation {
   const helped = buses
     .flatMap(({ helpRequests }) => helpRequests)
     .map(({ receivedAt }) => clockedSchool(school, Date.parse(receivedAt)).today);
-  const dates = uniq([today, ...[...trips, ...lines].map(({ date }) => date), ...helped]);
+  const held = buses.flatMap(({ phones }) => [...phones.values()].flatMap((it) => it.held));
+  const past = [...trips, ...lines, ...held, ...openFlags(state, school)].map(({ date }) => date);
+  const dates = uniq([today, ...past, ...helped]).filter((date) => date <= today);
   const read = dates.map((date) => readDay(dayFacts(state, school, excerpt, date)));
   for (const day of read) storeFlags(state, school, day);
   settleLevels(openFlags(state, school), excerpt);

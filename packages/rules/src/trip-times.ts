@@ -50,7 +50,7 @@ export function busChecksOf({ busCheckedAt, otherBusChecks = [] }: Checked): str
 }
 
 /** When a child last got on or off, if that is known. */
-function lastDoorTime(records: readonly Timed[]): number | undefined {
+export function lastDoorTime(records: readonly Timed[]): number | undefined {
   const times = records
     .filter(({ kind, undone, untimed }) => !undone && !untimed && PART_OF[kind] !== 'excuse')
     .map(({ markedAt }) => Date.parse(markedAt));

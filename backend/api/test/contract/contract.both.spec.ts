@@ -10,6 +10,7 @@ import { feedbackContract } from './feedback.contract';
 import { explainingContract } from './explaining.contract';
 import { flagsContract } from './flags.contract';
 import { fleetContract } from './fleet.contract';
+import { lateNewsContract } from './late-news.contract';
 import { lookupContract } from './lookup.contract';
 import { markingContract } from './marking.contract';
 import { ordinaryDaysContract } from './ordinary-days.contract';
@@ -41,6 +42,7 @@ function keepsTheContract(backend: Backend) {
   describe('fleet', () => fleetContract(world));
   describe('Today', () => todayContract(world));
   describe('days that must not be all clear', () => falseAllClearsContract(world));
+  describe('what is learned late', () => lateNewsContract(world));
   describe('ordinary days', () => ordinaryDaysContract(world));
   describe('flags', () => flagsContract(world));
   describe('riding in', () => ridingInContract(world));

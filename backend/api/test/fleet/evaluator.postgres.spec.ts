@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS } from '@school-transport/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
 import { firstValueFrom } from 'rxjs';
 import { expect, it, onTestFinished } from 'vitest';
 import { flags, trips } from '../../src/infra/database/schema';
 import { Evaluator } from '../../src/modules/flags/evaluator';
-import { useApi } from '../support';
+import { startOwn, useApi } from '../support';
 import { managedSchool, runTrip } from './support';
 
 const api = useApi();
@@ -45,6 +45,15 @@ it('opens each flag once on two instances, and each sees what the other closes',
     null,
     'recorded',
   ]);
+});
+
+it('does not take back a flag on an instance whose clock is a moment behind', async () => {
+  const behind = await startOwn(api.settings);
+  const { school, stored } = await boarded();
+  api.clock.advance(90 * MINUTE_MS);
+  behind.clock.set(api.clock.now() - 1000);
+  for (const { app } of [api, behind]) await app.get(Evaluator).evaluate(school.id);
+  expect(await stored()).toMatchObject(Array(3).fill({ kind: 'aboard_overdue', closedAt: null }));
 });
 
 it('stops evaluating a day that is over, until one of its trips changes', async () => {

@@ -83,7 +83,7 @@ export function readDay(facts: DayFacts, earlier?: SchoolDay): SchoolDay {
   );
   const isHeld = held.some(
     ({ busId, direction }) =>
-      !runs.buses.get(busId)?.answers.has(heldKey(runs.runOf(busId, direction).tripId)),
+      !runs.buses.get(busId)?.answers.has(heldKey(runs.runOf(busId, direction))),
   );
   const obstacles = {
     taps_held: isHeld,

@@ -2,7 +2,7 @@ import type { Direction, FlagKind, FlagLevel } from '@school-transport/types';
 import { PART_OF } from '../records';
 import { DISPUTES } from '../refusals';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '../time';
-import { isBusChecked } from '../trip-times';
+import { isBusChecked, lastDoorTime } from '../trip-times';
 import type { DayFacts, RefusalFacts, TripFacts, WantedFlag } from './facts';
 import { wouldChangeRecord } from './late-marks';
 import { awaitsReview, isLateAction, tappedOf, type DayRide } from './rides';
@@ -24,7 +24,8 @@ function doorTaps({ records, refusals }: TripFacts): Parameters<typeof isBusChec
     const isRepeat = records.some(
       (it) => it.studentId === tap.studentId && it.kind === kind && !it.undone,
     );
-    return kind === 'undo' || isRepeat ? [] : { kind, markedAt: tap.tappedAt, undone: false };
+    const markedAt = tap.tappedAt < tap.receivedAt ? tap.tappedAt : tap.receivedAt;
+    return kind === 'undo' || isRepeat ? [] : { kind, markedAt, undone: false };
   });
   return [...records, ...refused].filter(
     ({ kind, undone }) => !undone && PART_OF[kind] !== 'excuse',
@@ -34,6 +35,8 @@ function doorTaps({ records, refusals }: TripFacts): Parameters<typeof isBusChec
 interface TripTaps {
   carriedAnyone: boolean;
   isChecked: boolean;
+  /** When a child last got on or off, or 0. */
+  lastAt: number;
   /** Its late taps, if counting them would change the record. */
   late: RefusalFacts[];
 }
@@ -49,6 +52,7 @@ function tapsOf(trip: TripFacts): TripTaps {
     taps = {
       carriedAnyone: atDoor.length > 0,
       isChecked: isBusChecked(trip, atDoor),
+      lastAt: lastDoorTime(atDoor) ?? 0,
       late: isNews ? late : [],
     };
     tapsOfTrips.set(trip, taps);
@@ -134,11 +138,13 @@ export class FlagList {
     const since = this.runs.missedAt(run.busId, run.direction);
     const key = notStartedKey(run.busId, this.facts.date, run.direction);
     if (since !== undefined) this.raise(key, 'bus_not_started', 'check', run, since);
+    const midnight = this.facts.startsAt + DAY_MS;
+    if (this.facts.now >= midnight) this.ofHeldTaps(run, midnight);
   }
 
   private ofTrip(run: BusRun, trip: TripFacts): void {
-    const { now, startsAt, held, carriedOverAt = 0 } = this.facts;
-    const { busId, direction, overdueAt, endedAt = 0 } = run;
+    const { now, startsAt, carriedOverAt = 0 } = this.facts;
+    const { direction, overdueAt, endedAt = 0 } = run;
     if (overdueAt !== undefined) {
       const isUnnamed = !this.searched.has(trip.id) || now >= startsAt + DAY_MS;
       if (overdueAt <= now && isUnnamed)
@@ -151,19 +157,20 @@ export class FlagList {
         );
       return;
     }
-    const { carriedAnyone, isChecked } = tapsOf(trip);
+    const { carriedAnyone, isChecked, lastAt } = tapsOf(trip);
     if ((carriedAnyone || endedAt < carriedOverAt) && !isChecked) {
       const isUrgent =
         direction === 'to_school' && carriedAnyone && now >= endedAt + BUS_CHECK_GRACE_MS;
       const level = isUrgent ? 'act_now' : 'check';
-      this.raise(`no_bus_check ${trip.id} ${trip.endedAt}`, 'no_bus_check', level, run, endedAt);
+      const key = `no_bus_check ${trip.id} ${trip.endedAt}`;
+      this.raise(key, 'no_bus_check', level, run, Math.max(endedAt, lastAt));
     }
-    if (
-      now >= endedAt + HELD_GRACE_MS &&
-      held.some((it) => it.busId === busId && it.direction === direction)
-    ) {
-      this.raise(heldKey(trip.id), 'taps_held', 'check', run, endedAt);
-    }
+    if (now >= endedAt + HELD_GRACE_MS) this.ofHeldTaps(run, endedAt);
+  }
+
+  private ofHeldTaps(run: BusRun, since: number): void {
+    if (this.facts.held.some((it) => it.busId === run.busId && it.direction === run.direction))
+      this.raise(heldKey(run), 'taps_held', 'check', run, since);
   }
 
   private ofLateActions(trip: TripFacts): void {
@@ -187,7 +194,9 @@ export class FlagList {
     const { busId, direction, tripId } = run;
     const { bus, answers } = this.runs.buses.get(busId) ?? {};
     // An answer about where a child is has no key: it is one of the words that `whereabouts` reads.
-    if (answers?.size && (answers.get(key)?.finding ?? 'running_late') !== 'running_late') return;
+    const answer = answers?.size ? answers.get(key) : undefined;
+    const isTooEarly = answer && kind === 'no_bus_check' && Date.parse(answer.at) < since;
+    if (answer && answer.finding !== 'running_late' && !isTooEarly) return;
     const { riderId = null, childId = null } = whom ?? {};
     const flag = {
       key,
@@ -207,6 +216,6 @@ export class FlagList {
   }
 }
 
-export function heldKey(tripId: string | null): string {
-  return `taps_held ${tripId}`;
+export function heldKey({ tripId, busId, direction }: OnRun): string {
+  return `taps_held ${tripId ?? `${busId} ${direction}`}`;
 }

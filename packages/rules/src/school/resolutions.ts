@@ -1,4 +1,4 @@
-import type { ErrorCode, Finding, Resolution } from '@school-transport/types';
+import type { ErrorCode, Finding, FlagKind, Resolution } from '@school-transport/types';
 import { aboardStatus } from '../child-state';
 import {
   amendmentFor,
@@ -24,6 +24,9 @@ import {
 } from './rides';
 
 export type CorrectionRuling = Amendment | { refused: ErrorCode };
+
+/** Any other flag about a run with no trip is closed or replaced when its trip arrives. */
+const OUTLAST_A_START: readonly FlagKind[] = ['need_help', 'ride_changed'];
 
 /** An answer about where a child is needs no key, since `whereabouts` reads it. */
 function answerTo(
@@ -94,14 +97,16 @@ function resolveOnOtherBus(
 /** The excerpt must hold the whole of that day for the flag's bus, and for any other that is named. */
 export function applyResolution(
   excerpt: Excerpt,
-  flag: StoredFlag,
+  stored: StoredFlag,
   request: Resolution,
   author: Author,
 ): CorrectionRuling {
   const { finding } = request;
   const { children } = excerpt;
-  const hasStarted = !flag.tripId && flag.kind !== 'need_help' && tripOfRun(excerpt.trips, flag);
-  if (flag.closed || hasStarted) return { refused: 'flag_changed' };
+  const startedSince = stored.tripId ? undefined : tripOfRun(excerpt.trips, stored);
+  if (stored.closed || (startedSince && !OUTLAST_A_START.includes(stored.kind)))
+    return { refused: 'flag_changed' };
+  const flag = { ...stored, tripId: startedSince?.id ?? stored.tripId };
   const ride = flag.riderId ? rideOnRun(excerpt, flag, flag.riderId) : undefined;
   if (!findingsFor(flag, ride, excerpt).includes(finding))
     return { refused: 'finding_does_not_fit' };

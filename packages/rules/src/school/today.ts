@@ -145,10 +145,9 @@ export function todayOf(
   eachMember(days, (group) => counts[group]++);
   const obstacles = new Set<Obstacle>();
   if (stored.levels.act_now + stored.levels.check > 0) obstacles.add('flags');
-  for (const obstacle of ['taps_held', 'trips_running'] as const) {
+  for (const obstacle of ['taps_held', 'trips_running', 'runs_to_come'] as const) {
     if (days.some((day) => day.obstacles.includes(obstacle))) obstacles.add(obstacle);
   }
-  if (today.obstacles.includes('runs_to_come')) obstacles.add('runs_to_come');
   const home = progressOf(days, 'from_school');
   const { now } = today.facts;
   return {

@@ -149,9 +149,9 @@ describe('whereabouts', () => {
       'check no_ride_home A',
     ],
     [
-      'a plan ended that evening',
+      'a plan taken back after her bus has left',
       [{ ...ON_A, reason: 'staying' as const }, from('16:30', {})],
-      'with_school',
+      'check no_ride_home A',
     ],
     ['a removal', [ON_A, from('11:00', { busId: null })], 'check no_ride_home A'],
     ['a move in good time', [ON_A, from('11:00', { busId: 'B' })], 'check no_ride_home B'],

@@ -136,7 +136,7 @@ function rideHome(
       (waitingFor &&
         isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
       (next.busId
-        ? isBefore(buses.leftAt(next.busId, 'from_school'), next)
+        ? next.busId !== booking?.busId && isBefore(buses.leftAt(next.busId, 'from_school'), next)
         : isBefore(rodeIn?.run.startedAt, next));
     const isBreakdown = next.plan?.kind === 'moved' && next.busId !== booking?.busId;
     const isFirstKnown = isNew && rodeIn && !booking?.busId;
@@ -184,7 +184,7 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
     (wayIn.aboard.length === 0 &&
       (wayHome.last?.at ?? 0) > (wayIn.last?.at ?? 0) &&
       wayHome.last?.said !== 'absent');
-  if (isOnWayIn && !isSeenSince && !afternoon?.alarm) {
+  if (isOnWayIn && !isSeenSince && !(afternoon?.alarm && riskOf(afternoon) > riskOf(morning))) {
     return { ...morning, rodeIn: morning.place === 'unknown' ? rodeIn : undefined };
   }
   if (afternoon) return { ...afternoon, rodeIn };

@@ -1,12 +1,14 @@
-import { toInstant, type DayFacts, type DaySpan } from '@school-transport/rules';
+import { DAY_MS, toInstant, type DayFacts, type DaySpan } from '@school-transport/rules';
 import type { Direction } from '@school-transport/types';
-import { and, between, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { differenceWith, isEqual } from 'es-toolkit';
 import type { StoredSchool } from '../../common/clocked-school';
 import type { Queries } from '../../infra/database/database';
 import {
   buses,
   busPhones,
   carryOvers,
+  flags,
   helpRequests,
   schools,
   trips,
@@ -72,21 +74,39 @@ export async function endCarryOver({ db }: Queries, schoolId: string, at: string
     .where(and(eq(carryOvers.schoolId, schoolId), isNull(carryOvers.at)));
 }
 
-/** The other dates that have a trip which the stored flags may not yet reflect, latest first. */
-export async function staleDates(
-  { db }: Queries,
-  schoolId: string,
-  today: string,
-): Promise<string[]> {
-  const rows = await db
+/** Earlier days of which a phone has lately said that it holds taps, with no flag for that yet. */
+async function newlyHeldDates(tx: Queries, schoolId: string, today: string): Promise<string[]> {
+  const lately = toInstant(Date.parse(today) - DAY_MS);
+  const heard = await heldRuns(tx, schoolId, lately);
+  const held = heard.filter(({ date }) => date < today);
+  if (held.length === 0) return [];
+  const { busId, date, direction } = flags;
+  const flagged = await tx.db
+    .select({ busId, date, direction })
+    .from(flags)
+    .where(
+      and(
+        eq(flags.schoolId, schoolId),
+        inArray(
+          date,
+          held.map((run) => run.date),
+        ),
+        eq(flags.kind, 'taps_held'),
+        or(isNull(flags.closedAt), gte(flags.closedAt, lately)),
+      ),
+    );
+  return differenceWith(held, flagged, isEqual).map((run) => run.date);
+}
+
+/** The other dates that have something which the stored flags may not yet reflect, latest first. */
+export async function staleDates(tx: Queries, schoolId: string, today: string): Promise<string[]> {
+  const rows = await tx.db
     .selectDistinct({ date: trips.date })
     .from(trips)
     .innerJoin(buses, eq(buses.id, trips.busId))
     .where(and(eq(buses.schoolId, schoolId), sql`${trips.flagsStale}`, ne(trips.date, today)));
-  return rows
-    .map(({ date }) => date)
-    .sort()
-    .reverse();
+  const held = await newlyHeldDates(tx, schoolId, today);
+  return [...rows.map(({ date }) => date), ...held].sort().reverse();
 }
 
 export async function markEvaluated(tx: Queries, seen: BusVersion[], date: string): Promise<void> {
@@ -128,12 +148,19 @@ export function helpRequestsOn(
 export async function heldRuns(
   { db }: Queries,
   schoolId: string,
+  heardSince?: string,
 ): Promise<{ busId: string; date: string; direction: Direction }[]> {
   const phones = await db
     .select({ busId: busPhones.busId, held: busPhones.held })
     .from(busPhones)
     .innerJoin(buses, eq(buses.id, busPhones.busId))
-    .where(and(eq(buses.schoolId, schoolId), isNotNull(busPhones.held)));
+    .where(
+      and(
+        eq(buses.schoolId, schoolId),
+        isNotNull(busPhones.held),
+        heardSince ? gte(busPhones.heardAt, heardSince) : undefined,
+      ),
+    );
   return phones.flatMap(({ busId, held }) =>
     (held ?? []).map(({ date, direction }) => ({ busId, date, direction })),
   );

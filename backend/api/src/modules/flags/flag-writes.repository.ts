@@ -1,6 +1,6 @@
 import { isHigher, levelOf, type FlagChanges, type OpenFlag } from '@school-transport/rules';
 import type { ClosedWhy, FlagLevel } from '@school-transport/types';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Queries } from '../../infra/database/database';
@@ -62,11 +62,12 @@ export async function closeFlags(
   { db }: Queries,
   ids: string[],
   { at, by, why }: Closing,
+  only?: SQL,
 ): Promise<string[]> {
   const closed = await db
     .update(flags)
     .set({ closedAt: at, closedBy: by, closedWhy: why })
-    .where(and(hasIdIn(ids), isOpen))
+    .where(and(hasIdIn(ids), isOpen, only))
     .returning({ busId: flags.busId });
   return closed.map(({ busId }) => busId);
 }
@@ -156,6 +157,8 @@ export async function storeChanges(
   stamp: Stamp,
 ): Promise<string[]> {
   const { schoolId, today, at, carriedOver } = stamp;
+  // Another instance has read the day at a later moment, when more was overdue.
+  const isNoNewer = lte(flags.raisedAt, at);
   const busIds: string[] = [];
   const unsettled = releveled.map(({ id }) => id);
   for (const [why, some] of Object.entries(groupBy(closed, (flag) => flag.why))) {
@@ -164,6 +167,7 @@ export async function storeChanges(
         tx,
         some.map(({ id }) => id),
         { at, why: why as ClosedWhy },
+        isNoNewer,
       )),
     );
   }
@@ -187,7 +191,7 @@ export async function storeChanges(
     await tx.db
       .update(flags)
       .set({ dayLevel: dayLevel as FlagLevel })
-      .where(hasIdIn(some.map(({ id }) => id)));
+      .where(and(hasIdIn(some.map(({ id }) => id)), isNoNewer));
   }
   return [...busIds, ...(await settleLevels(tx, unsettled, today, at))];
 }

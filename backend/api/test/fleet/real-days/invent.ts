@@ -185,8 +185,8 @@ export function inventDay(seed: number): Story {
     const own = journeyOf(bus, 'from_school');
     if (goesWrong()) {
       if (own && !isPlanned && dice.chance(0.3)) {
-        // The gate taps the wrong name, and takes it back.
-        const [at, until] = [homeTime - 5, homeTime + dice.pick([1, 45, 100])];
+        // The gate taps the wrong name, and takes it back while that day's plans can be changed.
+        const [at, until] = [homeTime - 5, Math.min(homeTime + dice.pick([1, 45, 100]), 1439)];
         office.push({ at, type: 'plan', child: child.name, reason: 'collected' });
         office.push({ at: until, type: 'end_plan', child: child.name });
         story.slips.push([at, until]);

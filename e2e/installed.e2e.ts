@@ -1,9 +1,9 @@
 import { onTestFinished } from 'vitest';
+import storedBySecondRelease from '../apps/mobile/test/trip-queue/whole-app-0.2.0.json';
 import { expect, seedSchool, test, type Phone } from './support';
 import { seeBusList, seeWelcome, signIn, step } from './support/entry';
 import { exported } from './support/register';
 import { UpgradableServer } from './support/release';
-import { database } from './support/storage';
 import { TripBoard } from './support/trip-board';
 
 const release = ({ page }: Phone) => page.locator('html').getAttribute('data-release');
@@ -111,25 +111,23 @@ test('a transporter’s installed app opens with no server, and leaves other pat
 });
 
 test('what 0.2.0 left in localStorage opens on the board with no network', async ({
-  server,
   openPhone,
 }) => {
-  const school = await seedSchool(server, { buses: [{ number: '7', students: 2 }] });
-  const old = await openPhone();
-  const board = await TripBoard.open(old, await school.driverCode('7'));
-  await old.setOffline(true);
-  await board.start('to_school');
-  await board.tap((await school.children('7')).slice(1));
-  await board.seeCount('1/2');
-
-  // That release used the same keys.
-  const phone = await openPhone();
+  const phone = await openPhone({ steerableClock: true });
   await seeWelcome(phone);
-  await phone.page.evaluate((items) => Object.assign(localStorage, items), await database(old));
+  await phone.page.evaluate((items) => Object.assign(localStorage, items), storedBySecondRelease);
   await phone.page.evaluate(() => void indexedDB.deleteDatabase('school-transport'));
   await phone.setOffline(true);
+  await phone.context.clock.setSystemTime('2027-03-01T15:40:00Z');
   await phone.page.reload();
-  await new TripBoard(phone).seeCount('1/2');
+
+  const board = new TripBoard(phone);
+  await board.seeCount('1/4');
+  await phone.see('1 not saved · 5 waiting');
+  await phone.page.getByRole('radio', { name: 'Drop-off', checked: true }).waitFor();
+  await board.seeState({ name: 'Child 1' }, 'Dropped 15:35');
+  await board.seeState({ name: 'Ola' }, 'On the bus');
+  await board.seeState({ name: 'Child 6' }, 'Absent');
   expect(await phone.page.evaluate(() => localStorage.length)).toBe(0);
 });
 

@@ -1,6 +1,7 @@
 import { atDepot, expectAgreement, pass } from './handset';
 import first from './stored-by-0.1.0.json';
 import second from './stored-by-0.2.0.json';
+import wholeApp from './whole-app-0.2.0.json';
 
 const NOW = Date.parse('2027-03-01T15:40:00Z');
 const boardIn = (stored) => JSON.parse(stored['register/board']).value;
@@ -10,7 +11,7 @@ async function updatedPhone(stored = first) {
   const board = boardIn(stored);
   const { fake, bus, phone } = await atDepot({ now: NOW });
   const trip = { ...board.trip, resumedAt: null };
-  const record = { trip, riders: board.students, marks: board.marks, log: [], openings: [] };
+  const record = { trip, riders: board.students, marks: [...board.marks, ...(board.explanations ?? [])], log: [], openings: [] };
   fake.state.buses.delete(bus.id);
   Object.assign(bus, board.bus, { students: board.students, version: board.version, code: null });
   bus.trips = [record];
@@ -71,5 +72,16 @@ it('shows and sends what release 0.2.0 stored, with the trip that it had given u
     trip: { date: '2027-02-19', state: 'completed' },
     marks: [{ markedAt: '2027-02-19T15:01:00.000Z' }],
   });
+  expectAgreement(phone, record);
+});
+
+it('sends every tap of an afternoon that the whole app of 0.2.0 stored', async () => {
+  const { phone, record } = await updatedPhone(wholeApp);
+  await phone.reconnect();
+  await phone.tap('sendNotSaved');
+  await pass();
+  expect(record.log.map(({ action, result }) => `${action.type} ${result.outcome}`).sort()).toEqual(
+    ['explain', 'guest', 'mark', 'mark', 'mark', 'undo'].map((type) => `${type} applied`),
+  );
   expectAgreement(phone, record);
 });

@@ -39,8 +39,9 @@ function unwrap<T>(
   schema: z.ZodType<T>,
   upgrade: (value: unknown, format: number) => unknown = (value) => value,
 ): T | null {
+  if (json === null) return null;
   try {
-    const { format, value } = envelopeSchema.parse(JSON.parse(json ?? ''));
+    const { format, value } = envelopeSchema.parse(JSON.parse(json));
     if (format > STORED_FORMAT) throw new NewerFormatError();
     return schema.parse(format < STORED_FORMAT ? upgrade(value, format) : value);
   } catch (error) {

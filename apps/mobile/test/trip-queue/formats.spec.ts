@@ -11,7 +11,13 @@ async function updatedPhone(stored = first) {
   const board = boardIn(stored);
   const { fake, bus, phone } = await atDepot({ now: NOW });
   const trip = { ...board.trip, resumedAt: null };
-  const record = { trip, riders: board.students, marks: [...board.marks, ...(board.explanations ?? [])], log: [], openings: [] };
+  const record = {
+    trip,
+    riders: board.students,
+    marks: [...board.marks, ...(board.explanations ?? [])],
+    log: [],
+    openings: [],
+  };
   fake.state.buses.delete(bus.id);
   Object.assign(bus, board.bus, { students: board.students, version: board.version, code: null });
   bus.trips = [record];

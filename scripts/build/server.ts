@@ -1,6 +1,6 @@
-import { chmod, cp } from 'node:fs/promises';
+import { chmod, cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { build, transform, type Plugin } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../../package.json';
 import { BACKEND, BUILT_CLI, DIST, WORK } from '../lib/paths';
@@ -20,6 +20,21 @@ async function compile(): Promise<void> {
   await tool('tsc', ['--project', BACKEND, '--noEmit', 'false', '--noCheck', ...folders]);
 }
 
+/**
+ * Bundling renames classes, and Nest's logs and OpenAPI ids use the names. Keeping every name would
+ * cost a call for each function that the rules make, so only Nest's files keep theirs.
+ */
+const keepNestNames: Plugin = {
+  name: 'keep-nest-names',
+  setup(bundler) {
+    bundler.onLoad({ filter: /\.js$/ }, async ({ path }) => {
+      const source = await readFile(path, 'utf8');
+      if (!source.includes('__decorate')) return undefined;
+      return { contents: (await transform(source, { keepNames: true })).code };
+    });
+  },
+};
+
 /** Split at each dynamic import, so that a command loads only its own code. */
 async function bundle(): Promise<void> {
   await build({
@@ -32,8 +47,7 @@ async function bundle(): Promise<void> {
     target: 'node20',
     banner: { js: '#!/usr/bin/env node' },
     external: Object.keys(manifest.dependencies),
-    // Bundling renames classes that share a name, and Nest's logs and OpenAPI ids use the names.
-    keepNames: true,
+    plugins: [keepNestNames],
   });
   await chmod(BUILT_CLI, 0o755);
 }

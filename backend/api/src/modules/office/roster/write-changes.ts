@@ -5,13 +5,14 @@ import type { Queries } from '../../../infra/database/database';
 import { lockBuses } from '../../boards/versions.repository';
 import { replaceRides, type Author } from '../../rides/rides.repository';
 import { publishRosterChange } from '../../trips/riders.repository';
-import { ridesAlike, type Changes, type Difference, type ListedBus, type Stored } from '../rules';
+import { PERSON_FIELDS, ridesAlike } from '../rules';
+import type { Changes, Difference, ListedBus, Stored } from '../rules';
 import { plannedBuses, storeBuses, storeChildren, type Entry } from './roster.repository';
 
 /** What is to be stored: the records never seen before, and those that exist, with what they were. */
 function entriesOf<Listed>({ added, changed, removed }: Difference<Listed>): {
   fresh: Entry<Listed>[];
-  known: (Entry<Listed> & { was: Listed })[];
+  known: (Entry<Listed> & { was: Stored<Listed> })[];
 } {
   const fresh: Entry<Listed>[] = [];
   const known = removed.map((was) => ({ id: was.id, active: false, record: was as Listed, was }));
@@ -47,6 +48,10 @@ export async function writeChanges(
   const moved = children.known.filter(
     ({ active, was, record }) => !active || !ridesAlike(was.rides, record.rides),
   );
+  const edited = children.known.filter(
+    ({ active, was, record }) =>
+      active !== was.active || PERSON_FIELDS.some(([, name]) => was[name] !== record[name]),
+  );
   const rides = [...children.fresh, ...moved].map(({ id, active, record }) => ({
     studentId: id,
     rides: (active ? record.rides : []).map(({ bus, ...ride }) => ({
@@ -61,7 +66,7 @@ export async function writeChanges(
   await lockBuses(tx, [...touched]);
   await replaceRides(tx, author, rides);
   await storeBuses(tx, schoolId, buses.known);
-  await storeChildren(tx, schoolId, 'update', children.known);
+  await storeChildren(tx, schoolId, 'update', edited);
   await publishRosterChange(tx, [...touched], now);
   return [...touched];
 }

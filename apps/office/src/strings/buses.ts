@@ -19,7 +19,7 @@ export const buses = {
 
   listsTitle: (school: string): string => `Paper lists: ${school}`,
   listAbout: (school: string, day: string, isHome: boolean): string =>
-    `${school}. The usual riders as of ${day}, without plans for single days. ${isHome ? 'Tick the first box as a child boards, and the second as they leave.' : 'Tick each child who boards.'} Week of: ______________`,
+    `${school}. The usual riders as of ${day}. Plans are NOT on this list: ask the office who is absent, collected or on another bus. ${isHome ? 'Tick the first box as a child boards, and the second as they leave.' : 'Tick each child who boards.'} Week of: ______________`,
   notes: 'Notes',
   medical: (note: string): string => `MEDICAL: ${note}`,
   metBy: (names: string[]): string => `Must be met by ${names.join(' or ') || 'an adult'}`,

@@ -2,6 +2,7 @@ import { ApiFailure } from '@school-transport/api-client';
 import { FIELD_LABELS, nameOfPlace, type FileSummary } from '@school-transport/roster';
 import {
   importRefusalSchema,
+  MAX_ROSTER_FILE_BYTES,
   type ImportReport,
   type RosterProblem,
 } from '@school-transport/types';
@@ -114,7 +115,9 @@ export function ChosenFile({ file, onImported }: ChosenFileProps): ReactElement 
           <Confirm report={report} confirm={confirm} />
         </Changes>
       )}
-      {(understood || !failure) && <HowRead understood={understood} onAnswer={answer} />}
+      {(understood || (!failure && file.size <= MAX_ROSTER_FILE_BYTES)) && (
+        <HowRead understood={understood} onAnswer={answer} />
+      )}
     </>
   );
 }

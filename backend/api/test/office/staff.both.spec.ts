@@ -93,6 +93,8 @@ describe('staff', () => {
       .post('/office/transporters/unlink', { email: further[2]!.email, schools }, token)
       .expect(200);
     expect(await codesOf(further[1]!.token)).toEqual([other.code]);
+    const stranger = { email: (await api.seed.transporter([other.id])).email, schools };
+    await api.post('/office/transporters/unlink', stranger, token).expect(404);
   });
 
   it.each(['staff', 'transporters'])(

@@ -45,10 +45,15 @@ export class OfficeAccess {
     const isOwn = (id: string | null): boolean => id !== null && schoolIds.includes(id);
     const input = inputOf(request, spec);
     const named = await this.schoolsNamed(input);
-    const theirs = spec.scope === 'named schools' ? [] : await this.schoolsOfPerson(input);
+    const ofPerson = await this.schoolsOfPerson(input);
+    const theirs = spec.scope === 'named schools' ? [] : ofPerson;
     if (!named.every(isOwn) || ![...named, ...theirs].some(isOwn))
       throw new ApiError('other_school');
     if (!theirs.every(isOwn)) throw new ApiError('other_school', WORKS_ELSEWHERE);
+    // The reply describes the person, so they must be a colleague.
+    if (spec.scope === 'named schools' && !ofPerson.some((id) => id === null || isOwn(id))) {
+      throw new ApiError('not_found', 'Nobody at your schools has this email.');
+    }
   }
 
   async schoolsNamed({ code, school, schools: many = [], allSchools }: Named): Promise<SchoolIds> {

@@ -50,7 +50,7 @@ function holdReason(before: Schedule, after: Schedule, editor: Editor): Plan[] {
   const boarding = boardingHome(progress, after.studentId);
   if (!reason) {
     // Ending a club does not take back today's. Ending a plan for today alone does.
-    const isDone = !boarding && hasLeftSchool(progress, was.stop?.busId);
+    const isDone = !boarding && hasLeftSchool(progress, (stop ?? was.stop)?.busId);
     if (!was.reason || !isDone || was.reason.firstDay === was.reason.lastDay) return [];
     const todays = pick(was.reason, ['kind', 'direction', 'stop', 'madeBy', 'madeAt']);
     return [planForToday(after, editor, todays)];

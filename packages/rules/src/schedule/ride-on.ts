@@ -77,8 +77,9 @@ function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
   const { stop, usual } = ride;
   const changed = { ...ride, stop: plan.stop, change: plan };
   if (plan.kind === 'assigned') return { ...changed, reason: null, leaves: usual ? [usual] : [] };
+  // Only a child who is riding is moved, whatever was planned before.
   if (plan.kind === 'moved')
-    return { ...changed, leaves: [...ride.leaves, ...(stop ? [stop] : [])] };
+    return { ...changed, reason: null, leaves: [...ride.leaves, ...(stop ? [stop] : [])] };
   if (isSameStop(stop, plan.stop)) return ride;
   // The bus that a late change asked for must not learn of the child.
   const wantedBusId = (plan.lateChange?.wanted ?? stop)?.busId;

@@ -1,4 +1,4 @@
-import type { NamedSchedule, PlanChange } from '@school-transport/rules';
+import { busesOf, type NamedSchedule, type PlanChange } from '@school-transport/rules';
 import type { Bus, OfficePlan, Plan } from '@school-transport/types';
 import { and, eq, inArray, isNull, lt, min, or, sql, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
@@ -14,7 +14,7 @@ import {
   transporters,
 } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
-import { PLAN_JSON, scheduleSql, type Since } from './schedules.repository';
+import { PLAN_JSON, scheduleSql, schedulesOfChildren, type Since } from './schedules.repository';
 import { startOfDay } from './school-today';
 
 const PLANS_PER_STATEMENT = 1000;
@@ -116,10 +116,11 @@ export async function storePlans(
 
 /** Ends the plans for any of these buses that has left the roster, and gives their children's buses. */
 export async function endPlansOfRemovedBuses(
-  { db }: Queries,
+  queries: Queries,
   busIds: string[],
   now: string,
 ): Promise<string[]> {
+  const { db } = queries;
   const removed = db
     .select({ id: buses.id })
     .from(buses)
@@ -130,19 +131,9 @@ export async function endPlansOfRemovedBuses(
     .where(and(inArray(plans.busId, removed), eq(plans.kind, 'assigned'), isNull(plans.endedAt)))
     .returning({ studentId: plans.studentId });
   if (ended.length === 0) return [];
-  const own = await db
-    .selectDistinct({ busId: rides.busId })
-    .from(rides)
-    .where(
-      and(
-        inArray(
-          rides.studentId,
-          ended.map(({ studentId }) => studentId),
-        ),
-        isNull(rides.endedAt),
-      ),
-    );
-  return own.map(({ busId }) => busId);
+  const ids = ended.map(({ studentId }) => studentId);
+  const schedules = await schedulesOfChildren(queries, ids, { at: 'infinity', date: '-infinity' });
+  return schedules.flatMap(busesOf);
 }
 
 /** Deletes the rides and plans that were over before a date, and before any day with an open flag. */

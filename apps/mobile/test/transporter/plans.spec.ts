@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { see, tap, type } from '../user';
-import { choose, drive, pass, press, row, setScene } from './scene';
+import { choose, colleague, drive, pass, press, row, setScene } from './scene';
 
 const chip = async (name: string) => press(await screen.findByLabelText(name));
 
@@ -61,6 +61,24 @@ it('keeps the gate list’s rows in place while children board, and undoes a tap
   await driver.mark(bus.students.slice(0, 1), 'dropped');
   await pass(10_000);
   await see('The bus has left');
+});
+
+it('takes a second Collected at the gate after the first was ended elsewhere', async () => {
+  const { fake, school, open } = setScene();
+  await open();
+  await tap('Gate list');
+  await see('4 children still due');
+  const collect = () =>
+    press(row('gate-row', 'Child 2').getByRole('button', { name: 'Collected' }));
+  await collect();
+  await see('3 children still due');
+
+  const { plans } = colleague(fake, school);
+  await plans.end(school.id, (await plans.gateList(school.id)).children[1]!.plan!.id);
+  await pass(10_000);
+  await see('4 children still due');
+  await collect();
+  await see('3 children still due');
 });
 
 it('moves only the chosen children, and warns of too few seats', async () => {

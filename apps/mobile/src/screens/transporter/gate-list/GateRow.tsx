@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAddPlan, useEndPlan } from '@school-transport/api-client';
 import type { PlanReason, PlanWarnings } from '@school-transport/types';
 import { Badge, Button, Card, Notice, sizes, space, Text } from '@school-transport/ui';
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../services/ids';
 import { strings } from '../../../strings/english';
@@ -32,6 +32,10 @@ export const GateRow = memo(function GateRow({
   // A tap whose reply was lost keeps its id, so that a second try makes no second plan.
   const ids = useRef<Partial<Record<PlanReason, string>>>({});
   const { id: childId, name, plan } = child;
+  // That id is spent once its plan shows, wherever the plan is ended later.
+  useEffect(() => {
+    ids.current = {};
+  }, [plan?.id, today]);
   const disabled = readOnly || add.isPending || end.isPending;
 
   const outcome = {
@@ -44,11 +48,6 @@ export const GateRow = memo(function GateRow({
   function say(reason: PlanReason): void {
     const id = (ids.current[reason] ??= newId());
     add.mutate({ id, reason, from: today, onOverlap: 'new' }, outcome);
-  }
-
-  function undo(planId: string): void {
-    ids.current = {};
-    end.mutate(planId, outcome);
   }
 
   function choices(): ReactElement | ReactElement[] {
@@ -76,7 +75,7 @@ export const GateRow = memo(function GateRow({
           label={words.undo}
           busy={end.isPending}
           disabled={readOnly}
-          onPress={() => undo(plan.id)}
+          onPress={() => end.mutate(plan.id, outcome)}
         />
       );
       const icon = plan.reason === 'collected' ? 'adult' : 'school';

@@ -174,6 +174,36 @@ export function plansContract(world: World) {
     expect((await api.fleet.buses(school.id))[1]!.studentCount).toBe(5);
   });
 
+  it('has the rescuer board a child who was planned absent and rode after all', async () => {
+    const { school, bus, asha, line, plans, plan } = await depot();
+    const spare = await world.bus(school, { number: '4', names: ['Dev'] });
+    await plan(asha, {});
+    await (await world.start(line, 'to_school')).send(world.mark(asha));
+    const move = { id: randomUUID(), date: MONDAY, toBusId: spare.id, childIds: [asha] };
+    await plans.move(bus.id, { ...move, direction: 'to_school' });
+
+    const { line: rescuer } = await world.driver(spare);
+    expect(statuses(await rescuer.startTrip('to_school'))).toEqual(['not_marked', 'not_marked']);
+  });
+
+  it('keeps looking for a child whom the bus left behind before it broke down', async () => {
+    const { api, one, two, today } = await schoolDay(world);
+    const morning = await one.start('to_school');
+    await morning.board('Asha', 'Ben', 'Chen');
+    await morning.end();
+    world.wait(8 * 60);
+    const broken = await one.start('from_school');
+    await broken.board('Asha', 'Ben');
+    await broken.drop('Asha');
+    world.wait(5);
+    const move = { id: randomUUID(), date: MONDAY, toBusId: two.id, childIds: one.childIds };
+    await two.start('from_school');
+    await api.plans.move(one.id, { ...move, direction: 'from_school' });
+
+    const flagged = (await today()).flags.filter(({ kind }) => kind === 'no_ride_home');
+    expect(flagged).toMatchObject([{ children: [{ name: 'Chen' }] }]);
+  });
+
   it('flags a change that comes after the child has boarded', async () => {
     const { id, one, two, today } = await schoolDay(world);
     await (await one.start('from_school')).board('Asha');

@@ -111,6 +111,40 @@ describe('a pass for another bus', () => {
     await load(ROWS.slice(0, 2), { allowRemovals: true });
     expect(home(await seven.board(), THURSDAY)).toContainEqual(['Nora Vale', 'Gate', undefined]);
   });
+
+  it('gives way then to the pass beneath it, on that driver’s phone too', async () => {
+    const { pass, load, phoneOn } = await twoBuses();
+    const onFive = child(4, { ...onFour, bus: '5' });
+    await load([...ROWS, onFive]);
+    const five = await phoneOn('5');
+    await pass({ from: THURSDAY, bus: '5' });
+    await pass({ from: THURSDAY, onOverlap: 'new' });
+    expect(home(await five.board(), THURSDAY)).toHaveLength(1);
+    await load([...ROWS.slice(0, 2), onFive], { allowRemovals: true });
+    expect(home(await five.board(), THURSDAY)).toHaveLength(2);
+  });
+
+  it.each([
+    ['takes her out of a club', { reason: 'staying', days: ['mon'] }, []],
+    ['closes no flag', { reason: 'absent' }, ['Nora Vale']],
+  ])('made after her own bus has left, %s', async (_what, planned, lookedFor) => {
+    const { id, transporter, seven, four, nora, plan, pass } = await twoBuses();
+    await plan(planned);
+    await seven.start('to_school');
+    await seven.send(seven.mark(nora));
+    await seven.end();
+    api.clock.advance(3 * 60_000);
+    const [other] = (await seven.start('from_school')).students;
+    await seven.send(seven.mark(other!), seven.mark(other!, 'dropped'));
+    api.clock.advance(60_000);
+    await pass({ onOverlap: 'new' });
+
+    const { students } = await four.start('from_school');
+    expect(students.find((it) => it.id === nora.id)!.plan).toEqual({ fromBus: '7' });
+    const { body } = await api.get(`/schools/${id}/today`, transporter.token).expect(200);
+    const missed = body.flags.filter(({ kind }) => kind === 'no_ride_home');
+    expect(missed.flatMap(({ children }) => children.map(({ name }) => name))).toEqual(lookedFor);
+  });
 });
 
 describe('a change to the ride home that comes too late', () => {

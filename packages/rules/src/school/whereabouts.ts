@@ -131,14 +131,18 @@ function rideHome(
   const isBefore = (at: number | undefined, { since }: Booking): boolean =>
     at !== undefined && at <= since;
   for (const next of changes) {
-    const waitingFor = booking?.reason ? undefined : booking?.busId;
+    const isExcused = booking?.reason && !(booking.reason === 'absent' && rodeIn);
+    const waitingFor = isExcused ? undefined : booking?.busId;
+    const wasLeftBehind =
+      rodeIn && waitingFor && isBefore(buses.leftAt(waitingFor, 'from_school'), next);
     const isTooLate =
       (waitingFor &&
         isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
       (next.busId
         ? next.busId !== booking?.busId && isBefore(buses.leftAt(next.busId, 'from_school'), next)
         : isBefore(rodeIn?.run.startedAt, next));
-    const isBreakdown = next.plan?.kind === 'moved' && next.busId !== booking?.busId;
+    const isBreakdown =
+      next.plan?.kind === 'moved' && next.busId !== booking?.busId && !wasLeftBehind;
     const isFirstKnown = isNew && rodeIn && !booking?.busId;
     if (isBreakdown || isFirstKnown || !isTooLate) booking = next;
   }

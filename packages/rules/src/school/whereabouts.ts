@@ -139,12 +139,14 @@ function rideHome(
       (waitingFor &&
         isBefore(buses.missedAt(waitingFor, 'from_school', rodeIn !== undefined), next)) ||
       (next.busId
-        ? next.busId !== booking?.busId && isBefore(buses.leftAt(next.busId, 'from_school'), next)
+        ? isBefore(buses.leftAt(next.busId, 'from_school'), next)
         : isBefore(rodeIn?.run.startedAt, next));
     const isBreakdown =
       next.plan?.kind === 'moved' && next.busId !== booking?.busId && !wasLeftBehind;
     const isFirstKnown = isNew && rodeIn && !booking?.busId;
     if (isBreakdown || isFirstKnown || !isTooLate) booking = next;
+    // A reason that is taken back never stands.
+    else if (booking?.reason && !next.reason) booking = { ...booking, reason: undefined };
   }
   return booking;
 }

@@ -13,7 +13,7 @@ export type SuiteName = (typeof SUITE_NAMES)[number];
 // Beyond four, the servers and browsers that the workers start use up a laptop's memory.
 const WORKERS = Math.min(4, availableParallelism());
 
-interface Run {
+interface Runner {
   program: 'jest' | 'vitest';
   options: string[];
   cwd?: string;
@@ -21,7 +21,7 @@ interface Run {
   printAfter?: Promise<unknown>;
 }
 
-async function run({ program, options, cwd, printAfter }: Run): Promise<Totals> {
+async function run({ program, options, cwd, printAfter }: Runner): Promise<Totals> {
   const file = join(WORK, `${program}-report.json`);
   await mkdir(WORK, { recursive: true });
   await rm(file, { force: true });

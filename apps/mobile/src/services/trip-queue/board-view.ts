@@ -19,7 +19,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { dayLists, expectingRodeIn } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry } from './entry';
 import { isMadeGood, splitUnsent } from './queue';
-import { recordsOf, type Replay, type Run } from './replay';
+import { recordsOf, type Replay, type ReplayedTrip } from './replay';
 import { choicesFor, questionsOf, type Questions, type TripChoices } from './trip-view';
 
 /** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
@@ -80,7 +80,7 @@ function keepParts<T extends object>(earlier: T | null | undefined, value: T): T
 
 /** `expectedIds` rode in today, so an Absent from a phone that did not know settles none of them. */
 function statesOf(
-  run: Run | undefined,
+  run: ReplayedTrip | undefined,
   students: Student[],
   expectedIds: readonly string[],
 ): Map<string, State> {
@@ -93,7 +93,7 @@ function statesOf(
 
 function viewOf(
   replay: Replay,
-  run: Run | undefined,
+  run: ReplayedTrip | undefined,
   students: Student[],
   expectedIds: readonly string[],
   entries: readonly Entry[],

@@ -24,7 +24,7 @@ import { isAboutChild, type ChildEntry, type Entry, type TripAction } from './en
 import { needsReplay } from './queue';
 
 /** One trip as this phone knows it. */
-export interface Run {
+export interface ReplayedTrip {
   trip: Trip;
   /** The id that new taps name: that of an unsent Start, which they must follow, else the trip's. */
   sendAs: string;
@@ -49,7 +49,7 @@ function ridersIn({ trip, students, justEnded }: Board, tripId: string): Student
   return tripId === justEnded?.tripId ? justEnded.riders : undefined;
 }
 
-export function recordsOf({ records }: Run): ChildRecord[] {
+export function recordsOf({ records }: ReplayedTrip): ChildRecord[] {
   return [...records.values()].flat();
 }
 
@@ -60,7 +60,7 @@ export function recordsOf({ records }: Run): ChildRecord[] {
 export class Replay {
   /** What the rules made of each replayed action of a child's. */
   readonly results = new Map<string, ActionResult>();
-  private readonly runs = new Map<string, Run>();
+  private readonly runs = new Map<string, ReplayedTrip>();
   private readonly aliases: Map<string, string>;
 
   constructor(
@@ -97,11 +97,11 @@ export class Replay {
     return schoolDay(at, this.snapshot.school.utcOffsetMinutes);
   }
 
-  runOf(tripId: string): Run | undefined {
+  runOf(tripId: string): ReplayedTrip | undefined {
     return this.runs.get(this.aliases.get(tripId) ?? tripId);
   }
 
-  shownAt(now: number): Run | undefined {
+  shownAt(now: number): ReplayedTrip | undefined {
     const { showable } = this;
     const today = this.dayOf(now);
     const trip = currentTrip(showable, today) ?? justEndedTrip(showable, today, now);
@@ -109,7 +109,7 @@ export class Replay {
   }
 
   /** What the rules would make of an action about this child. It changes nothing. */
-  settle(run: Run, studentId: string, action: Action): Settlement {
+  settle(run: ReplayedTrip, studentId: string, action: Action): Settlement {
     const { trip, isShowable, riders, records } = run;
     const isRider = isShowable
       ? riders.some(({ id }) => id === studentId)
@@ -125,7 +125,7 @@ export class Replay {
   }
 
   /** What the rules would make of a Start, an End or the like. It changes nothing. */
-  decide(run: Run | undefined, action: TripAction): TripDecision {
+  decide(run: ReplayedTrip | undefined, action: TripAction): TripDecision {
     if (action.type === 'help') return {};
     const { id, at } = action;
     const now = Date.parse(at);
@@ -145,7 +145,7 @@ export class Replay {
     if (change) this.store(change, entry.action);
   }
 
-  private applyToChild(run: Run, { studentId, action }: ChildEntry): void {
+  private applyToChild(run: ReplayedTrip, { studentId, action }: ChildEntry): void {
     const isBoarding = action.type === 'mark' && action.kind === 'boarded';
     if (isBoarding && !run.trip.endedAt && !run.riders.some(({ id }) => id === studentId)) {
       run.riders = [
@@ -161,7 +161,7 @@ export class Replay {
 
   private store({ event, trip, undone = [] }: TripChange, { id, type }: TripAction): void {
     const blank = { sendAs: id, isShowable: true, riders: [], records: new Map() };
-    const run: Run = Object.assign(this.runs.get(trip.id) ?? blank, { trip });
+    const run: ReplayedTrip = Object.assign(this.runs.get(trip.id) ?? blank, { trip });
     this.runs.set(trip.id, run);
     if (type === 'start') {
       run.sendAs = id;

@@ -19,7 +19,7 @@ import type {
 } from '@school-transport/types';
 import type { ShownBoard } from './board-view';
 import { isAboutChild, isHelp, type Draft, type Entry, type TripAction } from './entry';
-import { recordsOf, type Replay, type Run } from './replay';
+import { recordsOf, type Replay, type ReplayedTrip } from './replay';
 
 export type ChildTap =
   | { type: 'mark'; studentId: string; kind: MarkKind; metBy?: string }
@@ -54,7 +54,7 @@ export interface Scene {
   board: ShownBoard;
   entries: readonly Entry[];
   /** The trip that was under the finger, if it is still the one shown. */
-  run: Run | undefined;
+  run: ReplayedTrip | undefined;
   stamp: Pick<Action, 'id' | 'at' | 'driverName'>;
 }
 
@@ -72,7 +72,12 @@ export function ownClaims(
     .filter(({ tripId }) => replay.runOf(tripId) === run);
 }
 
-function judgeAction(scene: Scene, run: Run, studentId: string, action: Action): Judged<Refusal> {
+function judgeAction(
+  scene: Scene,
+  run: ReplayedTrip,
+  studentId: string,
+  action: Action,
+): Judged<Refusal> {
   const [result] = scene.replay.settle(run, studentId, action).results;
   const reason = result?.reason;
   if (reason) return { outcome: 'refused', reason };

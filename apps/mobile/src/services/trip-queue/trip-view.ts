@@ -11,7 +11,7 @@ import type { Direction, ErrorCode } from '@school-transport/types';
 import { range } from 'es-toolkit';
 import { isHelp, isUnsent, type Entry } from './entry';
 import { HELP_SHOWN_MS } from './queue';
-import { recordsOf, type Replay, type Run } from './replay';
+import { recordsOf, type Replay, type ReplayedTrip } from './replay';
 import { startInQuestion } from './true-times';
 
 /** What can be done with the shown trip. */
@@ -40,7 +40,11 @@ export function otherDirection(direction: Direction): Direction {
   return direction === 'to_school' ? 'from_school' : 'to_school';
 }
 
-export function choicesFor(replay: Replay, run: Run | undefined, now: number): TripChoices {
+export function choicesFor(
+  replay: Replay,
+  run: ReplayedTrip | undefined,
+  now: number,
+): TripChoices {
   const none = { canCancel: false, askAt: null, resumeUntil: null, busCheckDue: false };
   const closed = { ...none, switchRefusal: 'trip_closed' } as const;
   if (!run) return closed;

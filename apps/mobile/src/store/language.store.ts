@@ -1,6 +1,6 @@
 import type { Messages } from '@lingui/core';
-import { getLocales } from 'expo-localization';
 import { LANGUAGES, type Language } from '../languages/languages';
+import { phoneLanguages } from '../languages/phone-languages';
 import { showEnglish, showLanguage } from '../languages/shown-language';
 import { storage } from '../services/storage';
 import { isTransporter, useSession } from './session.state';
@@ -26,8 +26,8 @@ useSession.subscribe((session, before) => {
 /** The language last chosen, or else the first of the phone's own that the app has. */
 export async function restoreLanguage(): Promise<void> {
   const chosen = await storage.getItem(KEY).catch(() => null);
-  const [language] = [chosen, ...getLocales().map(({ languageCode }) => languageCode)].flatMap(
-    (wanted) => LANGUAGES.filter(({ code }) => code === wanted),
+  const [language] = [chosen, ...phoneLanguages()].flatMap((wanted) =>
+    LANGUAGES.filter(({ code }) => code === wanted),
   );
   if (language) await load(language).catch(showEnglish);
 }

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit';
 import { groupBy } from '../group-by';
 import type { DayFacts, Due, WantedFlag } from './facts';
 import type { DayRide } from './rides';
@@ -12,10 +11,8 @@ export interface ChildDay extends Whereabouts {
   childId: string | null;
   rides: RideWords[];
   due?: Due;
-  /** Whose runs it turns on. Null if it may turn on any. */
-  busIds: string[] | null;
-  /** Theirs, once they have been worked out. */
-  flags?: WantedFlag[];
+  /** Theirs, once they have been worked out. Null if there are none. */
+  flags?: WantedFlag[] | null;
 }
 
 /** By `personKey`. */
@@ -56,26 +53,38 @@ function saidOf(childId: string, rides: RideWords[], due: Due | undefined): Said
 
 function dayOf(key: string, rides: RideWords[], due: Due | undefined, runs: Runs): ChildDay {
   const { place, word, alarm, rodeIn, awaits } = whereabouts(saidOf(key, rides, due), runs);
+  const childId = rides[0] ? rides[0].ride.childId : key;
+  return { place, word, alarm, rodeIn, awaits, childId, rides, due, flags: undefined };
+}
+
+const ANY_BUS = 'any';
+
+/** The buses whose runs a child's day turns on. */
+function busesOf(day: ChildDay): string[] {
+  const { rides, due } = day;
   const isElsewhere = rides.some(
     ({ refused, words }) =>
       refused ?? words.some(({ said }) => said === 'transferred' || said === 'other_bus'),
   );
-  const booked = due ? [due.toSchool, ...due.home, ...due.lateChanges] : [];
-  const busIds = isElsewhere
-    ? null
-    : uniq([...rides.map(({ ride }) => ride.run), ...booked].flatMap(({ busId }) => busId ?? []));
-  const childId = rides[0] ? rides[0].ride.childId : key;
-  return { place, word, alarm, rodeIn, awaits, childId, rides, due, busIds, flags: undefined };
+  const busIds = rides.map(({ ride }) => ride.run.busId);
+  for (const { busId } of due ? [due.toSchool, ...due.home, ...due.lateChanges] : [])
+    if (busId) busIds.push(busId);
+  return isElsewhere || ridesOnlyHome(day) ? [ANY_BUS, ...busIds] : busIds;
 }
 
+/** By bus, everyone whose day has turned on it. It only grows, since one too many does no harm. */
+type ChildrenByBus = Map<string, Set<string>>;
+
+const indexes = new WeakMap<ChildDays, ChildrenByBus>();
+
 /**
- * Where each child is. `earlier` changes nothing in the answer. It saves working out again the
+ * Where each child is. `earlier` changes nothing in the answer. It saves looking again at the
  * children whose buses are as they were, which in a city is nearly all.
  */
 export function childDays(
   { due }: DayFacts,
   runs: Runs,
-  earlier?: { runs: Runs; children: ChildDays },
+  earlier?: { facts: DayFacts; runs: Runs; children: ChildDays },
 ): ChildDays {
   const changed = runs.changedSince(earlier?.runs);
   const told = groupBy(
@@ -83,22 +92,35 @@ export function childDays(
     ({ ride }) => personKey(ride),
   );
   const days = new Map(earlier?.children);
+  const byBus: ChildrenByBus = (earlier && indexes.get(earlier.children)) ?? new Map();
+  indexes.set(days, byBus);
+  const mayBeAwaited = new Set(earlier?.runs.awaited);
   const enter = (key: string): void => {
     const kept = days.get(key)?.rides.filter(({ ride }) => !changed.has(ride.run.busId)) ?? [];
     const rides = runs.inOrder([...kept, ...(told.get(key) ?? [])]);
-    if (rides.length > 0 || due.has(key)) days.set(key, dayOf(key, rides, due.get(key), runs));
-    else days.delete(key);
+    if (rides.length === 0 && !due.has(key)) return void days.delete(key);
+    const day = dayOf(key, rides, due.get(key), runs);
+    days.set(key, day);
+    for (const busId of busesOf(day)) byBus.set(busId, (byBus.get(busId) ?? new Set()).add(key));
+    if (day.awaits) mayBeAwaited.add(day.awaits);
   };
   const stale = new Set(told.keys());
-  const isChanged = (busId: string): boolean => changed.has(busId);
-  days.forEach((was, key) => {
-    if (!was.busIds || was.busIds.some(isChanged) || ridesOnlyHome(was)) stale.add(key);
-  });
-  due.forEach((planned, key) => days.get(key)?.due !== planned && stale.add(key));
+  for (const busId of [ANY_BUS, ...changed]) byBus.get(busId)?.forEach((key) => stale.add(key));
+  if (due !== earlier?.facts.due) {
+    for (const key of [...due.keys(), ...days.keys()])
+      if (days.get(key)?.due !== due.get(key)) stale.add(key);
+  }
   stale.forEach(enter);
 
   // Someone who rides only home is missed once a child who rode in shows that their bus should run.
-  for (const { awaits, rodeIn } of days.values()) if (awaits && rodeIn) runs.awaited.add(awaits);
+  for (const busId of mayBeAwaited) {
+    for (const key of byBus.get(busId) ?? []) {
+      const day = days.get(key);
+      if (day?.awaits !== busId || !day.rodeIn) continue;
+      runs.awaited.add(busId);
+      break;
+    }
+  }
   for (const key of stale) if (ridesOnlyHome(days.get(key))) enter(key);
   return days;
 }

@@ -32,7 +32,7 @@ function overtakenPlan({ rides }: ChildDay, { home }: Due): Due['lateChanges'] {
   return boarded ? [{ id: plan.id, busId: boarded.ride.run.busId, at: plan.madeAt }] : [];
 }
 
-function flagsOfChild(day: ChildDay, facts: DayFacts, runs: Runs): WantedFlag[] {
+function flagsOfChild(day: ChildDay, facts: DayFacts, runs: Runs): WantedFlag[] | null {
   const { alarm, childId, rides, due } = day;
   const list = new FlagList(facts, runs);
   if (alarm) list.ofChild(alarm, childId);
@@ -44,14 +44,14 @@ function flagsOfChild(day: ChildDay, facts: DayFacts, runs: Runs): WantedFlag[] 
       list.ofLateChange(id, runs.runOf(busId, 'from_school'), at, childId);
     }
   }
-  return list.flags;
+  return list.flags.length > 0 ? list.flags : null;
 }
 
 function flagsOf(facts: DayFacts, runs: Runs, children: ChildDays): WantedFlag[] {
   const list = new FlagList(facts, runs);
   for (const day of children.values()) {
-    day.flags ??= flagsOfChild(day, facts, runs);
-    for (const flag of day.flags) list.add(flag);
+    if (day.flags === undefined) day.flags = flagsOfChild(day, facts, runs);
+    if (day.flags) for (const flag of day.flags) list.add(flag);
   }
   for (const bus of runs.buses.values()) list.ofBus(bus);
   list.ofHelpRequests();

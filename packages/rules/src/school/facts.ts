@@ -26,7 +26,7 @@ export interface DayFacts {
   buses: BusDay[];
   /** By bus. One that is left out has no history. */
   habits: ReadonlyMap<string, Record<Direction, Habit>>;
-  /** By child, for everyone with a ride or a plan that day. */
+  /** By child, for everyone with a ride or a plan that day. It is never changed, only replaced. */
   due: ReadonlyMap<string, Due>;
   helpRequests: { id: string; busId: string; tripId: string | null; receivedAt: string }[];
   /** The runs for which a phone has said that it holds taps. */

@@ -6,7 +6,6 @@ import {
   type BusDay,
   type DayFacts,
   type DaySpan,
-  type Due,
   type TripFacts,
 } from '@school-transport/rules';
 import { groupBy, isEqual } from 'es-toolkit';
@@ -51,7 +50,7 @@ export interface DayRead {
 export class DayReader {
   private readonly span: DaySpan;
   private readonly buses = new Map<string, KeptBus>();
-  private readonly due = new Map<string, Due>();
+  private due: DayFacts['due'] = new Map();
   private habits?: DayFacts['habits'];
 
   constructor(
@@ -140,16 +139,18 @@ export class DayReader {
       at: toInstant(span.startsAt),
       date: span.date,
     });
+    const due = new Map(this.due);
     for (const id of busIds.flatMap((busId) => this.buses.get(busId)?.childIds ?? []))
-      this.due.delete(id);
+      due.delete(id);
     for (const schedule of schedules) {
       const { studentId, rides, plans } = schedule;
-      this.due.set(studentId, dueOn(schedule, span));
+      due.set(studentId, dueOn(schedule, span));
       const theirs = new Set(
         [...rides, ...plans.flatMap(({ stop }) => stop ?? [])].map(({ busId }) => busId),
       );
       for (const busId of theirs) childIds.get(busId)?.push(studentId);
     }
+    this.due = due;
     return childIds;
   }
 

@@ -2,7 +2,6 @@ import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@
 import {
   addDays,
   flagChanges,
-  readDay,
   toInstant,
   type Days,
   type SchoolDay,
@@ -27,6 +26,7 @@ import {
   type OpenByBus,
 } from './flag-writes.repository';
 import { datesWithHeldTaps } from './flags.repository';
+import { readInSteps } from './read-in-steps';
 
 const SWEEP_EVERY_MS = 20_000;
 
@@ -193,9 +193,9 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
       const read = await kept.reader.read(tx, now, thorough);
       kept.open = await openFlagsOn(tx, schoolId, read.facts.date, kept.open);
       const open = [...kept.open.values()].flatMap(({ flags }) => flags);
-      return { ...read, open, earlier: await misleveled(tx, read.reread, today) };
+      return { ...read, open, earlier: await misleveled(tx, schoolId, read.reread, today) };
     });
-    const day = (kept.read = readDay({ ...facts, carriedOverAt }, kept.read));
+    const day = (kept.read = await readInSteps({ ...facts, carriedOverAt }, kept.read));
     const changes = flagChanges(open, day.flags);
     if (earlier.length > 0 || Object.values(changes).some((list) => list.length > 0)) {
       const at = toInstant(now);

@@ -92,11 +92,17 @@ const leveled = (rows: string) =>
       where exists (
         select from marks where (trip_id, student_id, kind) = (r.trip_id, r.student_id, 'boarded')
           and not undone offset 0)) as "boardedSince"
-  from unnest($1::uuid[]) as wanted (id)
-  cross join lateral (select * from flags where ${rows} and closed_at is null offset 0) f`);
+  from ${rows}`);
 
-const OF_FLAGS = leveled('id = wanted.id');
-const OF_CHILDREN = leveled('child_id = wanted.id and date < $2');
+// Statistics say that few flags are open, also just after thousands have opened. So these leave the
+// planner no way to go through the open ones once for each id.
+const OF_FLAGS = leveled(`
+  unnest($1::uuid[]) as wanted (id)
+  cross join lateral (select * from flags where id = wanted.id offset 0) f
+  where f.closed_at is null`);
+const OF_CHILDREN = leveled(`
+  flags f where school_id = $3 and date < $2 and closed_at is null
+    and (child_id in (select unnest($1::uuid[]))) is true`);
 
 const isMisleveled = ({ level, dayLevel, boardedSince }: Leveled): boolean =>
   level !== levelOf(dayLevel, boardedSince);
@@ -104,11 +110,12 @@ const isMisleveled = ({ level, dayLevel, boardedSince }: Leveled): boolean =>
 /** These children's earlier flags whose levels a boarding, or its undoing, has changed. */
 export async function misleveled(
   tx: Queries,
+  schoolId: string,
   childIds: string[],
   today: string,
 ): Promise<Leveled[]> {
   return childIds.length > 0
-    ? (await tx.run(OF_CHILDREN, [childIds, today])).filter(isMisleveled)
+    ? (await tx.run(OF_CHILDREN, [childIds, today, schoolId])).filter(isMisleveled)
     : [];
 }
 

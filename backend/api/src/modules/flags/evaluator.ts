@@ -9,6 +9,7 @@ import {
 import type { ClockedSchool } from '@school-transport/types';
 import AsyncLock from 'async-lock';
 import { uniq } from 'es-toolkit';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Subject } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { clocked } from '../../common/clocked-school';
@@ -29,6 +30,8 @@ import { datesWithHeldTaps } from './flags.repository';
 import { readInSteps } from './read-in-steps';
 
 const SWEEP_EVERY_MS = 20_000;
+const REST_TO_WORK = 3;
+const LONGEST_REST_MS = 500;
 
 /** A school as it is now, with its flags stored. */
 export interface Evaluation {
@@ -68,6 +71,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
   readonly changed = new Subject<string>();
   private readonly queues = new Map<string, (ask: Ask) => Promise<Evaluation>>();
   private readonly turns = new AsyncLock();
+  private readonly soon = new Map<string, (dates: string[]) => Promise<void>>();
   /** By school, then date. */
   private readonly kept = new Map<string, Map<string, KeptDay>>();
   private readonly unawaited = new Set<Promise<unknown>>();
@@ -106,9 +110,20 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     return queue(ask);
   }
 
-  /** For a caller that must not wait. */
-  evaluateSoon(schoolId: string, dates?: string[]): void {
-    if (!this.isClosing) this.inBackground(this.evaluate(schoolId, { dates }));
+  /** For a caller that must not wait. It rests after each, so that a fleet's Ends share a few. */
+  evaluateSoon(schoolId: string, dates: string[] = []): void {
+    if (this.isClosing) return;
+    const queue =
+      this.soon.get(schoolId) ??
+      grouped<string[], void>(async (asked) => {
+        const started = performance.now();
+        await this.evaluate(schoolId, { dates: asked.flat() });
+        const took = performance.now() - started;
+        if (!this.isClosing) await pause(Math.min(took * REST_TO_WORK, LONGEST_REST_MS));
+        return asked.map(() => undefined);
+      });
+    this.soon.set(schoolId, queue);
+    this.inBackground(queue(dates));
   }
 
   /** This instance evaluates none of these schools until `work` is done. */

@@ -115,7 +115,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     if (this.isClosing) return;
     const queue =
       this.soon.get(schoolId) ??
-      grouped<string[], void>(async (asked) => {
+      grouped(async (asked: string[][]) => {
         const started = performance.now();
         await this.evaluate(schoolId, { dates: asked.flat() });
         const took = performance.now() - started;

@@ -50,9 +50,11 @@ async function fetchOk(url: string): Promise<Response> {
 }
 
 async function checkWebApp(url: string, base = ''): Promise<void> {
-  const script = /<script [^>]*src="([^"]+)"/.exec(await (await fetchOk(url + base)).text())?.[1];
-  assert.ok(script, 'The web app has no script.');
-  const code = await (await fetchOk(url + script)).text();
+  const page = await (await fetchOk(url + base)).text();
+  const scripts = page.match(/(?<=(src|href)=")[^"]+\.js(?=")/g);
+  assert.ok(scripts, 'The web app has no script.');
+  let code = '';
+  for (const script of scripts) code += await (await fetchOk(url + script)).text();
   const assets = code.match(/(?<=["`])(\/office)?\/assets\/[^"`]+\.\w+(?=["`])/g);
   assert.ok(assets, 'The web app names no assets.');
   for (const asset of assets) await (await fetchOk(url + asset)).arrayBuffer();

@@ -12,7 +12,7 @@ const storedFor = (schoolId: string) =>
   api.database.db.select().from(feedback).where(eq(feedback.schoolId, schoolId));
 
 describe('feedback', () => {
-  it("is stored with a transporter's school, if that school is linked", async () => {
+  it("is stored with a transporter's school, if it is linked, or else their only one", async () => {
     const [own, other] = [await api.seed.school(), await api.seed.school()];
     const { id, token } = await api.seed.transporter([own.id]);
     await api.post('/feedback', { text, category: 'Idea', schoolId: own.id }, token).expect(204);
@@ -25,6 +25,7 @@ describe('feedback', () => {
     const sender = { role: 'transporter', transporterId: id, busId: null };
     expect(await storedFor(own.id)).toMatchObject([
       { ...sender, text, category: 'Idea', createdAt: MONDAY_MORNING },
+      { ...sender, text, category: null },
     ]);
     expect(await storedFor(other.id)).toEqual([]);
   });

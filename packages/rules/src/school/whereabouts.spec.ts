@@ -158,8 +158,13 @@ describe('whereabouts', () => {
     ['a move once she is missed', [ON_A, from('15:30', { busId: 'C' })], 'check no_ride_home A'],
     [
       'a move after a breakdown',
-      [ON_A, from('15:30', { busId: 'B', plan: moved })],
+      [ON_A, from('15:10', { busId: 'B', plan: moved })],
       'check no_ride_home B',
+    ],
+    [
+      'a breakdown after her bus had left without her',
+      [ON_A, from('15:30', { busId: 'B', plan: moved })],
+      'check no_ride_home A',
     ],
     ['a ride home added that evening', [NO_RIDE, from('16:30', {})], 'rode_in'],
   ])('of a child who rode in, with %s', (_, home, expected) => {

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { alertChannelSchema } from '@school-transport/types';
-import { Mutex } from 'es-toolkit';
+import AsyncLock from 'async-lock';
 import { Clock } from '../../common/clock';
 import { log, logFault } from '../../common/log';
 import { Settings } from '../../config/settings';
@@ -32,7 +32,7 @@ interface Sending {
 @Injectable()
 export class AlertSender {
   private readonly sending = new Map<string, Sending>();
-  private readonly claiming = new Mutex();
+  private readonly claiming = new AsyncLock({ maxPending: Infinity });
   private stopped = false;
 
   constructor(
@@ -42,13 +42,10 @@ export class AlertSender {
   ) {}
 
   /** Begins to send all that is due, and does not wait for it. */
-  async sendDue(): Promise<void> {
-    await this.claiming.acquire();
-    try {
+  sendDue(): Promise<void> {
+    return this.claiming.acquire('outbox', async () => {
       for (let message; !this.stopped && (message = await this.claim());) this.begin(message);
-    } finally {
-      this.claiming.release();
-    }
+    });
   }
 
   /** Resolves once nothing is being sent. */

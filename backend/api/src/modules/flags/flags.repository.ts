@@ -8,6 +8,7 @@ import {
 import { flagKindSchema, flagLevelSchema, FLAGS_PER_PAGE } from '@school-transport/types';
 import { and, count, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
 import type { Queries } from '../../infra/database/database';
 import { buses, flags, helpRequests, transporters, trips } from '../../infra/database/schema';
 import { hasIdIn, isOpen } from './flag-writes.repository';
@@ -33,36 +34,23 @@ export function isAbout(ids: string[], guestIds: string[] = []): SQL | undefined
 
 /** Most urgent first. */
 export async function readFlags({ db }: Queries, where: SQL | undefined): Promise<StoredFlag[]> {
-  const {
-    id,
-    key,
-    kind,
-    level,
-    date,
-    busId,
-    direction,
-    tripId,
-    riderId,
-    childId,
-    since,
-    openedAt,
-  } = flags;
+  const { key, kind, busId, tripId } = flags;
   const rows = await db
     .select({
-      flag: {
-        id,
-        key,
-        kind,
-        level,
-        date,
-        busId,
-        direction,
-        tripId,
-        riderId,
-        childId,
-        since,
-        openedAt,
-      },
+      flag: pick(flags, [
+        'id',
+        'key',
+        'kind',
+        'level',
+        'date',
+        'busId',
+        'direction',
+        'tripId',
+        'riderId',
+        'childId',
+        'since',
+        'openedAt',
+      ]),
       busNumber: sql<string>`coalesce(${trips.busNumber}, ${buses.number})`,
       acknowledgedAt: flags.acknowledgedAt,
       acknowledgedBy: acknowledger.email,

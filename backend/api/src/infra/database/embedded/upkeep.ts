@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import AsyncLock from 'async-lock';
 import type pg from 'pg';
 import { logFault } from '../../../common/log';
 import { isBeingCopied } from './live-copy';
@@ -37,11 +37,8 @@ interface Upkeep {
 
 /** Tidies every minute. A failed round waits for the next. */
 export function startUpkeep(pool: pg.Pool, dataDir: string): Upkeep {
-  const turn = new Mutex();
-  async function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    await turn.acquire();
-    return work().finally(() => turn.release());
-  }
+  const turns = new AsyncLock({ maxPending: Infinity });
+  const inTurn = <T>(work: () => Promise<T>): Promise<T> => turns.acquire(dataDir, work);
   async function round(): Promise<void> {
     if (isBeingCopied(dataDir)) return;
     await scrubIfDue(pool, dataDir);

@@ -53,7 +53,8 @@ export class AlertSender {
     do {
       await Promise.all([...this.sending.values()].map(({ done }) => done));
       await this.sendDue();
-    } while (this.sending.size > 0);
+      // A send that has just ended may still be waiting its turn to claim the next.
+    } while (this.sending.size > 0 || this.claiming.isBusy());
   }
 
   /** What is cut short stays in the outbox. */

@@ -8,7 +8,7 @@ import { pickSchool } from './support/entry';
 import { SCHOOL_ZONE } from './support/morning';
 import { TripBoard } from './support/trip-board';
 
-const guide = await readFile(join(ROOT, 'docs/office.md'), 'utf8');
+const guide = await readFile(join(ROOT, 'docs/commands.md'), 'utf8');
 const block = (language: string) => guide.split(`\`\`\`${language}\n`)[1]!.split('```')[0]!;
 const argumentsOf = (command: string) =>
   [...command.matchAll(/"([^"]*)"|\S+/g)].map(([word, quoted]) => quoted ?? word).slice(1);

@@ -7,6 +7,7 @@ const UNCOMPILED_LIBRARIES = [
   '@expo',
   'phosphor-react-native',
   'standard-navigation',
+  'uuid',
 ];
 
 /** The queue touches no React Native, so it is tested once, without loading any. */

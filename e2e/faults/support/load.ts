@@ -57,7 +57,7 @@ export class BusyPhone {
     expect(board.version - this.start.version).toBe(this.acknowledged.length);
   }
 
-  /** As the app does: the same batch again, until our server gives a verdict. */
+  /** As the app does: the same batch again, until our server gives a definite answer. */
   private async send(batch: Action[], abandoned: AbortSignal): Promise<ActionReply> {
     const url = this.urls[this.sent++ % this.urls.length]!;
     try {

@@ -8,13 +8,13 @@ import type {
   Student,
   Trip,
 } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import {
   decidingRecord,
   fitsDirection,
   isExplanation,
   kindsOfPart,
-  recordsByChild,
-  standingOf,
+  standingRecords,
   type RidePart,
   type StatedRecord,
 } from './records';
@@ -61,13 +61,13 @@ function timeOf(record: StatedRecord | undefined): string | null {
   return record && !record.untimed ? record.markedAt : null;
 }
 
-/** The one reading of a child's records on a trip. Every screen, count, flag and export uses it. */
+/** A child's status on a trip, from their records. Every screen, count, flag and export uses it. */
 export function childState(
   trip: TripPhase,
   ofChild: readonly StatedRecord[] = [],
   plan?: RiderPlan,
 ): ChildState {
-  const standing = standingOf(ofChild);
+  const standing = standingRecords(ofChild);
   const deciding = decidingRecord(standing);
   const status = statusOf(trip, deciding, plan);
   return {
@@ -85,12 +85,12 @@ export function childState(
 export function childStates(
   trip: TripPhase,
   riders: readonly Pick<Student, 'id' | 'guest' | 'plan'>[],
-  records: Iterable<ChildRecord>,
+  records: readonly ChildRecord[],
 ): Map<string, ChildState> {
-  const byChild = recordsByChild(records);
+  const byChild = groupBy(records, ({ studentId }) => studentId);
   const states = new Map<string, ChildState>();
   for (const { id, guest, plan } of riders) {
-    const state = childState(trip, byChild.get(id), plan);
+    const state = childState(trip, byChild[id], plan);
     if (!guest || state.status !== 'not_marked') states.set(id, state);
   }
   return states;

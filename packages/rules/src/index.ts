@@ -2,7 +2,6 @@ export * from './app-version';
 export * from './board';
 export * from './child-state';
 export * from './counts';
-export * from './group-by';
 export * from './lifecycle';
 export * from './lifetimes';
 export * from './lockout';

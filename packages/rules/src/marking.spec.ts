@@ -28,29 +28,29 @@ function ledger(trip = {}, rest = {}) {
   };
 }
 
-const verdicts = (actions, trip = {}, receivedAt = minute(60)) =>
+const outcomes = (actions, trip = {}, receivedAt = minute(60)) =>
   settle(ledger(trip), actions, receivedAt).results.map((r) => r.reason ?? r.outcome);
 
 describe('marking', () => {
   it('marks a child once', () => {
-    expect(verdicts([mark('1', 'ada'), mark('2', 'ada')])).toEqual(['applied', 'duplicate']);
+    expect(outcomes([mark('1', 'ada'), mark('2', 'ada')])).toEqual(['applied', 'duplicate']);
   });
 
   it('drops only a child who has boarded, and only from school', () => {
     const actions = [mark('1', 'ada', 'dropped'), mark('2', 'ada'), mark('3', 'ada', 'dropped')];
-    expect(verdicts(actions)).toEqual(['not_boarded', 'applied', 'applied']);
-    expect(verdicts(actions, { direction: 'to_school' })[2]).toBe('no_drops_to_school');
+    expect(outcomes(actions)).toEqual(['not_boarded', 'applied', 'applied']);
+    expect(outcomes(actions, { direction: 'to_school' })[2]).toBe('no_drops_to_school');
   });
 
   it('refuses a child who is not a rider without blocking the rest', () => {
-    expect(verdicts([mark('1', 'cy'), mark('2', 'bo')])).toEqual(['not_on_this_bus', 'applied']);
+    expect(outcomes([mark('1', 'cy'), mark('2', 'bo')])).toEqual(['not_on_this_bus', 'applied']);
   });
 
   it.each([
     ['completed', 'trip_ended'],
     ['void', 'trip_cancelled'],
   ])('refuses anything new on a %s trip', (state, reason) => {
-    expect(verdicts([mark('1', 'ada'), undo('2', '1')], { state })).toEqual([reason, reason]);
+    expect(outcomes([mark('1', 'ada'), undo('2', '1')], { state })).toEqual([reason, reason]);
   });
 
   it.each([
@@ -78,9 +78,9 @@ describe('undo', () => {
     [11, 'applied'],
     [11.01, 'undo_too_late'],
     [-20, 'applied'],
-  ])('of a minute-1 mark at minute %d is %s, whenever both arrive', (at, verdict) => {
+  ])('of a minute-1 mark at minute %d is %s, whenever both arrive', (at, outcome) => {
     for (const receivedAt of [minute(0), minute(90)]) {
-      expect(verdicts([mark('1', 'ada'), undo('2', '1', at)], {}, receivedAt)[1]).toBe(verdict);
+      expect(outcomes([mark('1', 'ada'), undo('2', '1', at)], {}, receivedAt)[1]).toBe(outcome);
     }
   });
 
@@ -94,12 +94,12 @@ describe('undo', () => {
   it('keeps a boarding while its drop stands', () => {
     const marks = [mark('1', 'ada'), mark('2', 'ada', 'dropped')];
     const undos = [undo('3', '1'), undo('4', '2'), undo('5', '1')];
-    expect(verdicts([...marks, ...undos]).slice(2)).toEqual(['drop_stands', 'applied', 'applied']);
+    expect(outcomes([...marks, ...undos]).slice(2)).toEqual(['drop_stands', 'applied', 'applied']);
   });
 
   it('tells a duplicate from a mark it has never seen', () => {
     const actions = [mark('1', 'ada'), mark('2', 'ada'), undo('3', '2'), undo('4', '9')];
-    expect(verdicts(actions).slice(2)).toEqual(['marked_on_another_phone', 'unknown_mark']);
+    expect(outcomes(actions).slice(2)).toEqual(['marked_on_another_phone', 'unknown_mark']);
   });
 });
 

@@ -9,7 +9,7 @@ import type {
   Trip,
   UndoAction,
 } from '@school-transport/types';
-import { fitsDirection, PART_OF, type Standing } from './records';
+import { fitsDirection, PART_OF, type RecordsByPart } from './records';
 import { MINUTE_MS, toInstant } from './time';
 
 export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
@@ -71,7 +71,7 @@ export function guestOf({ id, name }: Pick<GuestAction, 'id' | 'name'>): Student
 }
 
 /** Why a record of this kind does not fit what already stands for the child. */
-function misfit(kind: RecordKind, { boarding, leaving }: Standing): Refusal | undefined {
+function misfit(kind: RecordKind, { boarding, leaving }: RecordsByPart): Refusal | undefined {
   if (PART_OF[kind] === 'excuse') return boarding && 'already_boarded';
   if (PART_OF[kind] === 'boarding') return undefined;
   if (!boarding) return 'not_boarded';
@@ -84,7 +84,7 @@ class RecordBook {
   readonly records = new Map<string, ChildRecord>();
   readonly results = new Map<string, ActionResult>();
   readonly guests: Student[] = [];
-  private readonly standing = new Map<string, Standing>();
+  private readonly standing = new Map<string, RecordsByPart>();
   private readonly riders: Set<string>;
   private readonly seconded: Set<string>;
   /** The phones whose taps, among these actions, were duplicates of each boarding. */

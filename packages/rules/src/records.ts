@@ -7,7 +7,6 @@ import type {
   RecordKind,
   SortedRecords,
 } from '@school-transport/types';
-import { groupBy } from './group-by';
 
 /** A child has at most one standing record of each part of a ride. */
 export type RidePart = 'excuse' | 'boarding' | 'leaving';
@@ -41,10 +40,12 @@ export function isExplanation(kind: string): kind is Explanation {
 export type StatedRecord = Omit<ChildRecord, 'id' | 'tripId' | 'studentId' | 'tappedAt'>;
 
 /** One child's standing records. */
-export type Standing<Item = ChildRecord> = Partial<Record<RidePart, Item>>;
+export type RecordsByPart<Item = ChildRecord> = Partial<Record<RidePart, Item>>;
 
-export function standingOf<Item extends StatedRecord>(ofChild: Iterable<Item>): Standing<Item> {
-  const standing: Standing<Item> = {};
+export function standingRecords<Item extends StatedRecord>(
+  ofChild: Iterable<Item>,
+): RecordsByPart<Item> {
+  const standing: RecordsByPart<Item> = {};
   for (const record of ofChild) if (!record.undone) standing[PART_OF[record.kind]] = record;
   return standing;
 }
@@ -54,14 +55,8 @@ export function decidingRecord<Item>({
   excuse,
   boarding,
   leaving,
-}: Standing<Item>): Item | undefined {
+}: RecordsByPart<Item>): Item | undefined {
   return leaving ?? boarding ?? excuse;
-}
-
-export function recordsByChild<Item extends ChildRecord>(
-  records: Iterable<Item>,
-): Map<string, Item[]> {
-  return groupBy(records, ({ studentId }) => studentId);
 }
 
 export function sortRecords(records: readonly ChildRecord[]): SortedRecords {

@@ -26,7 +26,7 @@ export { Touchable } from './components/Touchable';
 export type { IconName } from './icons/glyphs';
 export { Icon } from './icons/Icon';
 export { IconTile } from './icons/IconTile';
-export { SchoolRunScene } from './icons/SchoolRunScene';
+export { BusScene } from './icons/BusScene';
 export { fontAssets } from './theme/fonts';
 export { radii, sizes, space } from './theme/metrics';
 export type { Tone } from './theme/palette';

@@ -31,12 +31,12 @@ export interface Submission {
 }
 
 export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Values>, Submission {
-  /** A try got no answer, and the server has given no verdict since. */
+  /** A try got no answer, and the server has given no definite one since. */
   inDoubt: boolean;
 }
 
 /** A lock turns a request away unread, so it tells nothing of an earlier try. */
-function isVerdict(failure: ApiFailure | undefined): boolean {
+function isDefinite(failure: ApiFailure | undefined): boolean {
   return failure?.kind === 'refused' && !hasCode(failure, 'account_locked');
 }
 
@@ -62,7 +62,7 @@ export function useServerForm<Values extends FieldValues>({
     const failure = error instanceof ApiFailure ? error : undefined;
     // Welcome says that the session is over.
     if (failure?.kind === 'unauthorized' && !shown.current) return;
-    const unsure = failure?.leavesDoubt || (inDoubt && !isVerdict(failure)) ? doubt : undefined;
+    const unsure = failure?.leavesDoubt || (inDoubt && !isDefinite(failure)) ? doubt : undefined;
     // The user left before the answer, perhaps believing that the change was made.
     if (!shown.current) return doubt ? toast(unsure ?? failureMessage(error)) : undefined;
     setInDoubt(unsure !== undefined);

@@ -14,7 +14,7 @@ const RETRY_MS = 30_000;
 const unreported = new Set<string>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Any verdict will do: a session that the server refuses is over too. */
+/** Any answer will do: a session that the server refuses is over too. */
 async function isHeard(call: Promise<void>): Promise<boolean> {
   const failure = await call.catch((error: unknown) => error);
   return !(failure instanceof ApiFailure && failure.kind === 'unreachable');
@@ -57,7 +57,7 @@ export async function seeEnded(
   if (endKey) await settle(endKey, heard);
 }
 
-/** Takes up what earlier runs left unreported, and tries at every sign of a connection. */
+/** Takes up what earlier launches left unreported, and tries at every sign of a connection. */
 export async function reportEndedSessions(): Promise<void> {
   watchConnection((connected) => connected && reportAgain());
   watchForeground((inFront) => inFront && reportAgain());

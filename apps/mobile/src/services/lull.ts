@@ -12,7 +12,7 @@ function holdBack(ms: number): void {
   clearTimeout(touching);
   touching = setTimeout(() => {
     touching = undefined;
-    waiting.forEach((run) => run());
+    waiting.forEach((release) => release());
   }, ms);
 }
 
@@ -27,12 +27,12 @@ export function fingerUp(): void {
 /** Does the work now or, if a tap is being made, once that has been shown. */
 export function inLull(work: () => void): void {
   if (touching === undefined) return work();
-  const deadline = setTimeout(run, LONGEST_WAIT_MS);
-  waiting.add(run);
+  const deadline = setTimeout(release, LONGEST_WAIT_MS);
+  waiting.add(release);
 
-  function run(): void {
+  function release(): void {
     clearTimeout(deadline);
-    waiting.delete(run);
+    waiting.delete(release);
     work();
   }
 }

@@ -15,7 +15,8 @@ const kinds = {
 };
 
 /** What a transporter can say happened, and the other ways in which a flag closes. */
-const findings: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
+/** A label for each finding, kind of correction and reason for closing a flag. */
+const whatHappened: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
   not_marked: 'Marked by mistake',
   on_bus: 'Is on the bus',
   boarded: 'Rode to school',
@@ -49,7 +50,7 @@ const findings: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
 export const flags = {
   kinds,
   levels: { ...LEVEL_NAMES, unknown: 'Unknown level' },
-  findings,
+  whatHappened,
   title: 'Flag',
   all: 'Flags',
   atLevel: (level: string, count: number): string => `${level}: ${count}`,

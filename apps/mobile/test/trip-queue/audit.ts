@@ -61,7 +61,7 @@ export class Audit {
     if (phone.revoked) return;
     const held = journalOf(phone).entries.filter((it) => isUnsent(it) && !isHelp(it));
     const { held: known } = this.bus.phones.get(phone.deviceId);
-    const placed = held.filter((it) => this.tripOf(it) || journalOf(phone).replay.runOf(it.tripId));
+    const placed = held.filter((it) => this.tripOf(it) || journalOf(phone).replay.find(it.tripId));
     check(sumBy(known, ({ count }) => count) === placed.length, 'Held taps are not known.', known);
   }
 
@@ -107,19 +107,21 @@ export class Audit {
       if (!view) continue;
       for (const { action } of view.refusals) this.shownAsRefused.add(action.id);
       if (!board.trip) continue;
-      const run = replay.runOf(board.trip.id);
-      for (const { id, studentId, undone } of [...run.records.values()].flat()) {
+      const replayed = replay.find(board.trip.id);
+      for (const { id, studentId, undone } of [...replayed.records.values()].flat()) {
         const looksSaved = !undone && view.children.get(studentId)?.delivery === 'saved';
         check(!looksSaved || this.everAccepted.has(id), 'A row shows an unsent tap as saved.', id);
       }
-      if (!board.trip.endedAt && !board.trip.resumedAt) this.seeBoarded(phone, run);
+      if (!board.trip.endedAt && !board.trip.resumedAt) this.seeBoarded(phone, replayed);
     }
   }
 
   /** A child whose last unsent tap is a boarding is on that phone's board, and counted. */
-  private seeBoarded(phone, run) {
+  private seeBoarded(phone, replayed) {
     const { replay, entries, snapshot } = journalOf(phone);
-    const onTrip = entries.filter((entry) => isUnsent(entry) && replay.runOf(entry.tripId) === run);
+    const onTrip = entries.filter(
+      (entry) => isUnsent(entry) && replay.find(entry.tripId) === replayed,
+    );
     for (const entry of new Map(onTrip.map((it) => [it.studentId, it])).values()) {
       const { studentId, action } = entry;
       if (!isBoarding(entry) || snapshot.marks.some(({ id }) => id === action.id)) continue;

@@ -6,8 +6,9 @@ import {
 } from '@school-transport/types';
 
 /**
- * `unreachable`: worth trying again, perhaps after an update, since our server gave no verdict. `unauthorized`: the session
- * that made the request is over. `refused`: the server said no, and `message` says why.
+ * - `unreachable`: our server gave no definite answer, so try again, perhaps after an update.
+ * - `unauthorized`: the session that made the request is over.
+ * - `refused`: the server said no, and `message` says why.
  */
 export type FailureKind = 'unreachable' | 'unauthorized' | 'refused';
 

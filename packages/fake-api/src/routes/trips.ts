@@ -88,7 +88,7 @@ function store(
   if (event === 'started' || event === 'switched') carryOverExplanations(state, stored);
 }
 
-function run(call: Call, request: Request, tripId = call.ids[1]): Board {
+function perform(call: Call, request: Request, tripId = call.ids[1]): Board {
   const { state } = call;
   const session = writer(call);
   const { bus } = session;
@@ -120,7 +120,7 @@ function start(call: Call): Board {
   const { id: sessionId, bus } = writer(call);
   const request = valid(startTripSchema, call.input);
   const date = schoolDay(tapTime(request.at, call.state.now()), bus.school.utcOffsetMinutes);
-  return run(call, { ...request, type: 'start', busId: bus.id, date, sessionId }, request.id);
+  return perform(call, { ...request, type: 'start', busId: bus.id, date, sessionId }, request.id);
 }
 
 function sentBy(bus: FakeBus, stored: FakeTrip, now: number): Sent {
@@ -165,18 +165,18 @@ function sendActions(call: Call): ActionReply {
 
 function end(call: Call): Board {
   writer(call);
-  return run(call, { ...valid(endTripSchema, call.input), type: 'end' });
+  return perform(call, { ...valid(endTripSchema, call.input), type: 'end' });
 }
 
 function switchDirection(call: Call): Board {
   writer(call);
-  return run(call, { ...valid(switchTripSchema, call.input), type: 'switch' });
+  return perform(call, { ...valid(switchTripSchema, call.input), type: 'switch' });
 }
 
 const momentary =
   (type: 'cancel' | 'resume' | 'still_driving') =>
   (call: Call): Board =>
-    run(call, { ...valid(tripMomentSchema, call.input), type });
+    perform(call, { ...valid(tripMomentSchema, call.input), type });
 
 export const tripRoutes = {
   startTrip: ['POST /buses/:id/trips', start],

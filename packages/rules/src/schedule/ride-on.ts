@@ -86,7 +86,7 @@ function withPlan(ride: PlannedRide, plan: Plan): PlannedRide {
   return { ...changed, leaves: ride.leaves.filter(({ busId }) => busId !== wantedBusId) };
 }
 
-/** The one reading of a child's rides and plans. */
+/** Which bus takes a child on a date, from their rides and plans. */
 export function rideOn({ rides, plans }: Schedule, query: RideQuery): PlannedRide {
   const usual = rides.find((ride) => applies(ride, query)) ?? null;
   const unplanned = { stop: usual, usual, change: null, reason: null, leaves: [] };

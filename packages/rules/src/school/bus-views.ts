@@ -8,9 +8,9 @@ import {
   type Roster,
   type Student,
 } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import { childStates } from '../child-state';
 import { tally } from '../counts';
-import { groupBy } from '../group-by';
 import { byStopThenName } from '../names';
 import { isExplanation } from '../records';
 import { toInstant } from '../time';
@@ -87,7 +87,7 @@ export function busListOf(fleet: Fleet, openEarlier: TripFacts[]): BusOverview[]
   const tripsOf = groupBy(trips, ({ busId }) => busId);
   const countsOf = groupBy(fleet.flagCounts, ({ busId }) => busId);
   return fleet.buses.flatMap((bus) => {
-    const overview = overviewOf(fleet, bus, tripsOf.get(bus.id) ?? [], countsOf.get(bus.id) ?? []);
+    const overview = overviewOf(fleet, bus, tripsOf[bus.id] ?? [], countsOf[bus.id] ?? []);
     return bus.active || overview.trip || overview.firstFlag ? overview : [];
   });
 }

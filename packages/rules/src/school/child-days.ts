@@ -1,4 +1,4 @@
-import { groupBy } from '../group-by';
+import { groupBy } from 'es-toolkit';
 import type { DayFacts, Due, WantedFlag } from './facts';
 import type { DayRide } from './rides';
 import type { Runs } from './runs';
@@ -97,14 +97,14 @@ export function childDays(
   const mayBeAwaited = new Set(earlier?.runs.awaited);
   const enter = (key: string): void => {
     const kept = days.get(key)?.rides.filter(({ ride }) => !changed.has(ride.run.busId)) ?? [];
-    const rides = runs.inOrder([...kept, ...(told.get(key) ?? [])]);
+    const rides = runs.inOrder([...kept, ...(told[key] ?? [])]);
     if (rides.length === 0 && !due.has(key)) return void days.delete(key);
     const day = dayOf(key, rides, due.get(key), runs);
     days.set(key, day);
     for (const busId of busesOf(day)) byBus.set(busId, (byBus.get(busId) ?? new Set()).add(key));
     if (day.awaits) mayBeAwaited.add(day.awaits);
   };
-  const stale = new Set(told.keys());
+  const stale = new Set(Object.keys(told));
   for (const busId of [ANY_BUS, ...changed]) byBus.get(busId)?.forEach((key) => stale.add(key));
   if (due !== earlier?.facts.due) {
     for (const key of [...due.keys(), ...days.keys()])

@@ -4,12 +4,12 @@ import {
   type FoundChild,
   type PastRide,
 } from '@school-transport/types';
-import { groupBy } from '../group-by';
+import { groupBy } from 'es-toolkit';
 import { toInstant } from '../time';
 import { listingOf, type Fleet } from './bus-views';
 import { personKey } from './child-days';
 import type { ChildFacts, Excerpt, RecordFacts, StoredFlag } from './facts';
-import { choicesFor, firstDayKept, mayHaveRun, takenBack } from './findings';
+import { choicesFor, firstDayKept, mayHaveRun, takenBack } from './choices';
 import { childOf, flagView, refOf, rideView, whereaboutsView } from './flag-views';
 import { correctionViews } from './lines';
 import { blankRide, byRideOrder, rideOnRun, ridesIn, tappedOf, type DayRide } from './rides';
@@ -155,7 +155,7 @@ export function historyOf(of: School, excerpt: ChildExcerpt, id: string): ChildH
     whereabouts: whereaboutsView(days, student ? id : personKey(rides[0] as DayRide)),
     school,
     flags: open.map((flag) => flagView(flag, excerpt)),
-    days: [...groupBy(shown, ({ date }) => date)]
+    days: Object.entries(groupBy(shown, ({ date }) => date))
       .map(([date, rides]) => ({ date, rides }))
       .reverse(),
     serverTime: toInstant(days[0].facts.now),

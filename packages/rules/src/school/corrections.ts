@@ -4,7 +4,7 @@ import { toInstant } from '../time';
 import { lineFor, lineOf, noAmendment, withStatus, type Author } from './amendment';
 import type { SchoolDay } from './day';
 import type { CorrectionLine, Excerpt, TripFacts } from './facts';
-import { choicesFor, firstDayKept, mayHaveRun } from './findings';
+import { choicesFor, firstDayKept, mayHaveRun } from './choices';
 import { reopenable } from './lines';
 import type { CorrectionRuling } from './resolutions';
 import { answersOf, isTappedAboard, rideOnRun, ridesIn, runOfTrip, tripOfRun } from './rides';

@@ -59,8 +59,8 @@ function flagsOf(facts: DayFacts, runs: Runs, children: ChildDays): WantedFlag[]
 }
 
 /**
- * Reads one school's day: where each child is, and which flags that calls for. An `earlier` reading
- * of the same day only saves work.
+ * Reads one school's day: where each child is, and which flags that calls for. An `earlier` result
+ * for the same day only saves work.
  */
 export function readDay(facts: DayFacts, earlier?: SchoolDay): SchoolDay {
   const { date, startsAt, now, held } = facts;

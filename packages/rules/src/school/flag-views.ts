@@ -13,7 +13,7 @@ import { decidingRecord } from '../records';
 import { toInstant } from '../time';
 import type { SchoolDay } from './day';
 import type { ChildFacts, Children, Excerpt, StoredFlag } from './facts';
-import { findingsFor } from './findings';
+import { findingsFor } from './choices';
 import {
   answersOf,
   awaitsReview,

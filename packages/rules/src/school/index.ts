@@ -6,7 +6,7 @@ export * from './corrections';
 export * from './day';
 export * from './due';
 export * from './facts';
-export { firstDayKept } from './findings';
+export { firstDayKept } from './choices';
 export * from './flag-changes';
 export * from './flag-views';
 export * from './habits';

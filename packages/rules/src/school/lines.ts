@@ -1,6 +1,6 @@
 import { MOST_CHILDREN_NAMED, type ChildStatus, type Correction } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import { PLACE_OF } from '../child-state';
-import { groupBy } from '../group-by';
 import { byName } from '../names';
 import { DAY_MS } from '../time';
 import type { CorrectionLine } from './facts';
@@ -29,7 +29,7 @@ export function statedWithNoTrip<Line extends CorrectionLine>(
     oldestFirst.filter(({ tripId, childId }) => !tripId && childId),
     ({ busId, date, direction, childId }) => [busId, date, direction, childId].join(),
   );
-  return [...byRide.values()].map((lines) => {
+  return Object.values(byRide).map((lines) => {
     const line = (lines.filter(({ finding }) => isStatus(finding)).at(-1) ?? lines[0]) as Line;
     return { status: isStatus(line.finding) ? line.finding : 'not_marked', line, lines };
   });
@@ -55,24 +55,26 @@ export function reopenable(oldestFirst: readonly CorrectionLine[]): CorrectionLi
 
 /** Lines as the corrections that they are part of, newest first. */
 export function correctionViews(oldestFirst: readonly CorrectionLine[]): Correction[] {
-  return [...groupBy(oldestFirst, ({ id }) => id).values()].reverse().map((lines) => {
-    const { riderId, childId, childName, was, closes, ...shared } = lines[0] as CorrectionLine;
-    const named = lines.flatMap(({ riderId, childId, childName, was }) =>
-      riderId ? { id: childId ?? riderId, name: childName ?? '', was } : [],
-    );
-    const children = [...new Map(named.map((child) => [child.id, child])).values()];
-    return {
-      ...shared,
-      childCount: children.length,
-      children: children.slice(0, MOST_CHILDREN_NAMED).sort(byName),
-    };
-  });
+  return Object.values(groupBy(oldestFirst, ({ id }) => id))
+    .reverse()
+    .map((lines) => {
+      const { riderId, childId, childName, was, closes, ...shared } = lines[0] as CorrectionLine;
+      const named = lines.flatMap(({ riderId, childId, childName, was }) =>
+        riderId ? { id: childId ?? riderId, name: childName ?? '', was } : [],
+      );
+      const children = [...new Map(named.map((child) => [child.id, child])).values()];
+      return {
+        ...shared,
+        childCount: children.length,
+        children: children.slice(0, MOST_CHILDREN_NAMED).sort(byName),
+      };
+    });
 }
 
 /** What colleagues are shown of the latest lines. */
 export function correctionsShown(lately: readonly CorrectionLine[]): Correction[] {
-  const standing = new Set(reopenable(lately).map(({ id }) => id));
+  const reopenableIds = new Set(reopenable(lately).map(({ id }) => id));
   return correctionViews(lately)
     .slice(0, MOST_CORRECTIONS_SHOWN)
-    .map((view) => (standing.has(view.id) ? { ...view, reopenable: true } : view));
+    .map((view) => (reopenableIds.has(view.id) ? { ...view, reopenable: true } : view));
 }

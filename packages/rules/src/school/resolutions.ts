@@ -10,7 +10,7 @@ import {
   type Author,
 } from './amendment';
 import type { CorrectionLine, Excerpt, StoredFlag, TripFacts } from './facts';
-import { findingsFor } from './findings';
+import { findingsFor } from './choices';
 import { countLateActions } from './late-marks';
 import { isStatus } from './lines';
 import {

@@ -1,7 +1,7 @@
 import type { ChildState, ChildStatus, FlagKind, Run, Tapped } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import { childState, hasBoarded } from '../child-state';
-import { groupBy } from '../group-by';
-import { recordsByChild, standingOf, type Standing } from '../records';
+import { standingRecords, type RecordsByPart } from '../records';
 import { LATE_REFUSALS } from '../refusals';
 import type {
   CorrectionLine,
@@ -27,7 +27,7 @@ export interface DayRide {
   /** With nothing recorded, its status is what a plan says. */
   state: ChildState;
   recorded: ChildStatus;
-  standing: Standing<RecordFacts>;
+  standing: RecordsByPart<RecordFacts>;
   refusals: RefusalFacts[];
   lines: CorrectionLine[];
 }
@@ -82,14 +82,12 @@ export function blankRide(run: Run, childId: string, trip?: TripFacts): DayRide 
 
 function ridesOfTrip(trip: TripFacts, lines: readonly CorrectionLine[]): DayRide[] {
   const run = runOfTrip(trip);
-  const records = recordsByChild(trip.records);
-  const refusals = groupBy(trip.refusals, ({ studentId }) => studentId);
-  const linesOf = groupBy(lines, ({ riderId }) => riderId);
+  const records = groupBy(trip.records, ({ studentId }) => studentId);
+  const refusals = groupBy(trip.refusals, ({ studentId }) => studentId ?? '');
+  const linesOf = groupBy(lines, ({ riderId }) => riderId ?? '');
   const rides = trip.riders.map((rider): DayRide => {
-    const ofRider = records.get(rider.id);
+    const ofRider = records[rider.id];
     const state = childState(trip, ofRider, rider.plan);
-    const taps = refusals.get(rider.id) ?? [];
-    refusals.delete(rider.id);
     return {
       run,
       trip,
@@ -100,12 +98,13 @@ function ridesOfTrip(trip: TripFacts, lines: readonly CorrectionLine[]): DayRide
       guestName: rider.guest ? rider.name : undefined,
       state,
       recorded: rider.plan ? childState(trip, ofRider).status : state.status,
-      standing: standingOf(ofRider ?? []),
-      refusals: taps,
-      lines: linesOf.get(rider.id) ?? [],
+      standing: standingRecords(ofRider ?? []),
+      refusals: refusals[rider.id] ?? [],
+      lines: linesOf[rider.id] ?? [],
     };
   });
-  for (const [id = '', taps] of refusals) {
+  for (const [id, taps] of Object.entries(refusals)) {
+    if (trip.riders.some((rider) => rider.id === id)) continue;
     const guestName = taps.find((tap) => tap.guestName)?.guestName;
     if (!guestName && !taps.some(({ isStudent }) => isStudent)) continue;
     const whom = { childId: guestName ? null : id, guestName };
@@ -113,7 +112,7 @@ function ridesOfTrip(trip: TripFacts, lines: readonly CorrectionLine[]): DayRide
       ...blankRide(run, id, trip),
       ...whom,
       refusals: taps,
-      lines: linesOf.get(id) ?? [],
+      lines: linesOf[id] ?? [],
     });
   }
   return rides;
@@ -130,10 +129,10 @@ function ridesWithNoTrip(all: readonly CorrectionLine[]): DayRide[] {
 
 /** A ride for each rider, and for anyone else whom a refused tap or a correction names. */
 export function ridesIn({ trips, lines }: Pick<Excerpt, 'trips' | 'lines'>): DayRide[] {
-  const linesOf = groupBy(lines, ({ tripId }) => tripId);
+  const linesOf = groupBy(lines, ({ tripId }) => tripId ?? 'no trip');
   return [
-    ...trips.flatMap((trip) => ridesOfTrip(trip, linesOf.get(trip.id) ?? [])),
-    ...ridesWithNoTrip(linesOf.get(null) ?? []),
+    ...trips.flatMap((trip) => ridesOfTrip(trip, linesOf[trip.id] ?? [])),
+    ...ridesWithNoTrip(linesOf['no trip'] ?? []),
   ];
 }
 

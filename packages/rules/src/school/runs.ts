@@ -155,7 +155,7 @@ export class Runs implements Buses {
     return Math.min(this.halfEndedAt, startsAt + LATEST_START_HOME_MS);
   }
 
-  /** The buses whose facts, or what time has made of them, differ from those of an earlier reading. */
+  /** The buses that differ from `earlier`: in their facts, or because a deadline has passed since. */
   changedSince(earlier: Runs | undefined): Set<string> {
     const ids = [...this.buses.keys(), ...(earlier?.buses.keys() ?? [])];
     const isSame = (id: string): boolean =>

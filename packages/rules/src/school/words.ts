@@ -1,6 +1,6 @@
 import type { Closing, RecordKind } from '@school-transport/types';
 import { hasBoarded } from '../child-state';
-import { PART_OF, type Standing } from '../records';
+import { PART_OF, type RecordsByPart } from '../records';
 import { kindsOf } from './amendment';
 import type { RecordFacts } from './facts';
 import { isStatus } from './lines';
@@ -20,7 +20,7 @@ type Timed = Pick<Word, 'said' | 'by' | 'at'>;
  * A transporter's record has no time of its own. That a child is home, or is not riding, is true as
  * of when they say it. A move comes straight after its boarding, and the rest fall within the trip.
  */
-function timeOf(record: RecordFacts, { boarding, leaving }: Standing<RecordFacts>): number {
+function timeOf(record: RecordFacts, { boarding, leaving }: RecordsByPart<RecordFacts>): number {
   const { kind, untimed, markedAt, tappedAt } = record;
   if (!untimed) return Date.parse(markedAt);
   if (kind === 'transferred') return Date.parse(boarding?.markedAt ?? markedAt);
@@ -28,7 +28,7 @@ function timeOf(record: RecordFacts, { boarding, leaving }: Standing<RecordFacts
   return Date.parse(isHome || PART_OF[kind] === 'excuse' ? tappedAt : markedAt);
 }
 
-function recorded(standing: Standing<RecordFacts>): Timed[] {
+function recorded(standing: RecordsByPart<RecordFacts>): Timed[] {
   const { excuse, boarding, leaving } = standing;
   return (boarding ? [boarding, leaving] : [excuse, leaving]).flatMap((record) =>
     record

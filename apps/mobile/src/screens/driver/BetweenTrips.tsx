@@ -107,11 +107,11 @@ function StartTrip({ usual, now }: { usual: Direction; now: number }): ReactElem
   const directionsRun = useBoard(({ board }) => board.directionsRun);
   const start = useTripCommand(() => rememberStep(null));
   const direction = chosen ?? usual;
-  const run = directionsRun.includes(direction);
+  const isDone = directionsRun.includes(direction);
 
   function go(): void {
     setAsking(false);
-    start.run(tripQueue.start(direction));
+    start.follow(tripQueue.start(direction));
   }
 
   if (directionSchema.options.every((option) => directionsRun.includes(option))) {
@@ -130,9 +130,9 @@ function StartTrip({ usual, now }: { usual: Direction; now: number }): ReactElem
         onChange={setChosen}
       />
       <Button
-        icon={run ? 'check' : 'start'}
-        label={run ? words.alreadyRun[direction] : words.start}
-        disabled={run}
+        icon={isDone ? 'check' : 'start'}
+        label={isDone ? words.alreadyRun[direction] : words.start}
+        disabled={isDone}
         onPress={direction === usual ? go : () => setAsking(true)}
       />
       <ConfirmDialog

@@ -71,7 +71,7 @@ export function OverdueQuestion({ trip, now, otherDay }: OverdueQuestionProps): 
           <Button
             variant="secondary"
             label={words.stillDriving}
-            onPress={() => stillDriving.run(tripQueue.stillDriving())}
+            onPress={() => stillDriving.follow(tripQueue.stillDriving())}
           />
         )}
       </Dock>

@@ -11,7 +11,7 @@ import { TripHero } from './hero/TripHero';
 import { ChildList } from './list/ChildList';
 import { PastStopCue } from './PastStopCue';
 import { StatusStrip, useStripHeight } from './StatusStrip';
-import { isBehind, runOf } from './step';
+import { isBehind, runKey } from './step';
 import { StepSwitch } from './StepSwitch';
 import { offerDropOff, onRecord, type Message } from './taps/feedback.store';
 import { flashAbout } from './taps/row-taps';
@@ -48,7 +48,7 @@ export const RunningTrip = memo(function RunningTrip({
 
   function chooseStep(next: MarkKind): void {
     setStep(next);
-    rememberStep({ run: runOf(trip), step: next });
+    rememberStep({ run: runKey(trip), step: next });
   }
 
   return (

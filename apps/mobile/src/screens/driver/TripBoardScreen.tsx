@@ -13,7 +13,7 @@ import { BoardDialogs } from './dialogs/BoardDialogs';
 import { loadHabits, useHabits } from './habits.store';
 import { OverdueQuestion } from './OverdueQuestion';
 import { RunningTrip } from './RunningTrip';
-import { runOf } from './step';
+import { runKey } from './step';
 import { useTapFeedback } from './taps/use-tap-feedback';
 import { useFingers } from './touch/TouchArea';
 import { isOpen, useBoard } from './use-board';
@@ -39,7 +39,7 @@ function TripBoard(): ReactElement {
   const trip = useBoard(({ board }) => board.trip);
   const offset = useBoard(({ board }) => board.school.utcOffsetMinutes);
   const askAt = useBoard(({ view }) => view.askAt);
-  const run = trip ? runOf(trip) : undefined;
+  const run = trip ? runKey(trip) : undefined;
   const running = trip?.state === 'in_progress';
   const inDoubt = running && askAt !== null && now >= askAt;
   const otherDay = trip !== null && trip.date !== schoolDay(now, offset);

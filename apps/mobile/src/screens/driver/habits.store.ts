@@ -2,7 +2,7 @@ import { markKindSchema, type Direction, type MarkKind, type Trip } from '@schoo
 import { z } from 'zod';
 import { create } from 'zustand';
 import { storage } from '../../services/storage';
-import { runOf } from './step';
+import { runKey } from './step';
 
 const KEY = 'board-habits';
 /** After so many marks at a step, its hint has been learnt. */
@@ -43,7 +43,7 @@ export function rememberStep(chosen: Habits['chosen']): void {
 
 export function chosenStep(trip: Trip): MarkKind | undefined {
   const { chosen } = useHabits.getState();
-  return chosen?.run === runOf(trip) ? chosen.step : undefined;
+  return chosen?.run === runKey(trip) ? chosen.step : undefined;
 }
 
 export function useAlphabetical(

@@ -16,7 +16,7 @@ export function isMarking(step: Step): step is MarkKind {
 }
 
 /** A bus has one trip for each of these. Unlike its id, it holds when two phones' Starts merge. */
-export function runOf({ busId, date, direction }: Trip): string {
+export function runKey({ busId, date, direction }: Trip): string {
   return `${busId}/${date}/${direction}`;
 }
 

@@ -123,8 +123,8 @@ describe('a wrong direction', () => {
     reconnect();
     await hint();
     await seeCount('2/6 on board');
-    const standing = bus.trips.filter(({ trip }) => trip.state !== 'void');
-    expect(standing).toMatchObject([
+    const notVoid = bus.trips.filter(({ trip }) => trip.state !== 'void');
+    expect(notVoid).toMatchObject([
       { trip: { direction: 'to_school' }, marks: [{ undone: false }, { undone: false }] },
     ]);
   });

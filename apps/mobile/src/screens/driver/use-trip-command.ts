@@ -6,7 +6,7 @@ import { strings } from '../../strings';
 interface TripCommand {
   /** Why the last try did nothing. */
   failure: string | undefined;
-  run(command: Promise<TripResult>): void;
+  follow(command: Promise<TripResult>): void;
 }
 
 /** Follows a Start, an End or the like, which waits only for this phone's storage. */
@@ -21,5 +21,5 @@ export function useTripCommand(onDone?: () => void): TripCommand {
     );
   }
 
-  return { failure, run: (command) => void command.then(finish) };
+  return { failure, follow: (command) => void command.then(finish) };
 }

@@ -3,7 +3,7 @@ import {
   childStates,
   directionsRun,
   eitherList,
-  standingOf,
+  standingRecords,
   tally,
   tripsInView,
   type DayLists,
@@ -80,20 +80,20 @@ function keepParts<T extends object>(earlier: T | null | undefined, value: T): T
 
 /** `expectedIds` rode in today, so an Absent from a phone that did not know settles none of them. */
 function statesOf(
-  run: ReplayedTrip | undefined,
+  replayed: ReplayedTrip | undefined,
   students: Student[],
   expectedIds: readonly string[],
 ): Map<string, State> {
   const stands = ({ kind, studentId }: ChildRecord): boolean =>
     kind !== 'absent' || !expectedIds.includes(studentId);
-  if (run) return childStates(run.trip, students, recordsOf(run).filter(stands));
+  if (replayed) return childStates(replayed.trip, students, recordsOf(replayed).filter(stands));
   const unmarked = childState({ direction: 'to_school', state: 'void' });
   return new Map(students.map(({ id }) => [id, unmarked]));
 }
 
 function viewOf(
   replay: Replay,
-  run: ReplayedTrip | undefined,
+  replayed: ReplayedTrip | undefined,
   students: Student[],
   expectedIds: readonly string[],
   entries: readonly Entry[],
@@ -103,21 +103,21 @@ function viewOf(
   const { waiting, notSaved } = splitUnsent(entries);
   const isSettled = (entry: Entry): boolean =>
     isAboutChild(entry) &&
-    isMadeGood(entry, replay.runOf(entry.tripId)?.records.get(entry.studentId));
+    isMadeGood(entry, replay.find(entry.tripId)?.records.get(entry.studentId));
   const refusals = entries.filter((entry) => entry.status === 'refused' && !isSettled(entry));
 
   // Later assignments win.
   const deliveries = new Map<string, ChildState['delivery']>();
-  if (run) {
+  if (replayed) {
     const onTrip = (some: Entry[]): ChildEntry[] =>
-      some.filter(isAboutChild).filter(({ tripId }) => replay.runOf(tripId) === run);
+      some.filter(isAboutChild).filter(({ tripId }) => replay.find(tripId) === replayed);
     for (const { studentId } of onTrip(refusals)) deliveries.set(studentId, 'refused');
     for (const { studentId } of onTrip(waiting)) deliveries.set(studentId, 'waiting');
     for (const { studentId } of onTrip(notSaved)) deliveries.set(studentId, 'not_saved');
   }
 
   const children = new Map<string, ChildState>();
-  for (const [id, state] of statesOf(run, students, expectedIds)) {
+  for (const [id, state] of statesOf(replayed, students, expectedIds)) {
     const child = { ...state, delivery: deliveries.get(id) ?? 'saved' };
     const before = earlier?.children.get(id);
     const keys = Object.keys(child) as (keyof ChildState)[];
@@ -126,7 +126,7 @@ function viewOf(
   return {
     children,
     counts: tally(children.values()),
-    ...choicesFor(replay, run, now),
+    ...choicesFor(replay, replayed, now),
     ...questionsOf(replay, entries, now, earlier),
     waiting: waiting.length,
     notSaved: notSaved.length,
@@ -144,8 +144,8 @@ function rodeIn(replay: Replay, today: string): string[] {
     ({ date, direction, state }) =>
       date === today && direction === 'to_school' && state === 'completed',
   );
-  for (const [id, records] of (morning && replay.runOf(morning.id)?.records) ?? []) {
-    if (standingOf(records).boarding) ids.add(id);
+  for (const [id, records] of (morning && replay.find(morning.id)?.records) ?? []) {
+    if (standingRecords(records).boarding) ids.add(id);
     else if (records.some(({ kind }) => kind === 'boarded')) ids.delete(id);
   }
   return [...ids];
@@ -160,19 +160,19 @@ export function show(
 ): Shown {
   const { bus, school, serverTime, otherPhones } = replay.snapshot;
   const today = replay.dayOf(now);
-  const run = replay.shownAt(now);
+  const replayed = replay.shownAt(now);
   const lists = dayLists(replay.snapshot, today);
   const rodeInIds = rodeIn(replay, today);
-  const expectedIds = run?.trip.direction === 'from_school' ? rodeInIds : [];
-  const students = run ? expectingRodeIn(run.riders, expectedIds) : eitherList(lists);
-  const view = viewOf(replay, run, students, expectedIds, entries, now, earlier.view);
+  const expectedIds = replayed?.trip.direction === 'from_school' ? rodeInIds : [];
+  const students = replayed ? expectingRodeIn(replayed.riders, expectedIds) : eitherList(lists);
+  const view = viewOf(replay, replayed, students, expectedIds, entries, now, earlier.view);
   const ran = school.today === today ? replay.snapshot.directionsRun : [];
   const trips = tripsInView(replay.trips, today);
   const reopened = new Set(trips.map(({ direction }) => direction));
   const board = {
     bus,
     school: { ...school, today },
-    trip: run?.trip ?? null,
+    trip: replayed?.trip ?? null,
     students: students.filter(({ id }) => view.children.has(id)),
     lists,
     trips,

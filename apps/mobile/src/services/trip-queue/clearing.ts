@@ -17,7 +17,7 @@ export async function clearWayFor(journal: Journal, entry: Entry, scene: Scene):
       ({ status, studentId, tripId }) =>
         status === 'refused' &&
         studentId === entry.studentId &&
-        scene.replay.runOf(tripId) === scene.run,
+        scene.replay.find(tripId) === scene.replayed,
     );
     await journal.remove([...earlier.filter(({ status }) => status === 'duplicate'), ...refused]);
   }

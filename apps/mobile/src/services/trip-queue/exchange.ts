@@ -85,7 +85,7 @@ function hasFoundItsTrip({ action, tripId }: Entry, entries: readonly Entry[]): 
 
 /**
  * One session's requests, each with what its reply does to the journal. A method rejects if the
- * server gave no verdict, and is then safe to call again.
+ * server gave no definite answer, and is then safe to call again.
  */
 export class Exchange {
   /** The highest version that the bus is known to have reached. Infinity if it changed unseen. */

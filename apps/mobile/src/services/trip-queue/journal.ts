@@ -93,7 +93,7 @@ export class Journal {
   held(sending: readonly Entry[] = []): HeldReport {
     const ids = new Set(sending.map(({ action }) => action.id));
     const rest = this.entries.filter(({ action }) => !ids.has(action.id));
-    return heldReport(rest, (tripId) => this.replay?.runOf(tripId)?.trip);
+    return heldReport(rest, (tripId) => this.replay?.find(tripId)?.trip);
   }
 
   /** Runs `change` after all earlier ones, and never before the stored queue has been read. */

@@ -1,6 +1,6 @@
 /**
- * Wraps a job so that it never overlaps itself. Calls made while it runs share one further run, so
- * each caller's promise is for a run that began after its call.
+ * Wraps a job so that it never overlaps itself. Calls made while it runs share one more turn, so
+ * each caller's promise is for a turn that began after its call.
  */
 export function oneAtATime(job: () => Promise<void>): () => Promise<void> {
   let running: Promise<void> = Promise.resolve();

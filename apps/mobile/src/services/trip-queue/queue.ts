@@ -3,8 +3,7 @@ import {
   claimOf,
   HOUR_MS,
   MINUTE_MS,
-  recordsByChild,
-  standingOf,
+  standingRecords,
 } from '@school-transport/rules';
 import {
   MAX_HELD_TRIPS,
@@ -110,7 +109,7 @@ export function needsReplay(entry: Entry, snapshot: Board): boolean {
 export function isMadeGood({ action }: ChildEntry, ofChild: readonly ChildRecord[] = []): boolean {
   if (action.type === 'undo')
     return ofChild.some(({ id, undone }) => id === action.markId && undone);
-  return Object.values(standingOf(ofChild)).some(({ kind }) => kind === claimOf(action).kind);
+  return Object.values(standingRecords(ofChild)).some(({ kind }) => kind === claimOf(action).kind);
 }
 
 /**
@@ -124,7 +123,10 @@ export function absorbedBy(snapshot: Board, entries: readonly Entry[]): Entry[] 
     if (ids.has(entry.action.id)) return true;
     if (entry.status === 'refused' && isAboutChild(entry)) {
       const onTrip = records.filter(({ tripId }) => tripId === entry.tripId);
-      return isMadeGood(entry, recordsByChild(onTrip).get(entry.studentId));
+      return isMadeGood(
+        entry,
+        onTrip.filter(({ studentId }) => studentId === entry.studentId),
+      );
     }
     if (!isAccepted(entry) || needsReplay(entry, snapshot)) return false;
     if (isHelp(entry)) return Date.parse(snapshot.serverTime) - entry.queuedAt > HELP_SHOWN_MS;

@@ -4,7 +4,6 @@ import {
   currentTrip,
   decideTrip,
   justEndedTrip,
-  recordsByChild,
   schoolDay,
   settle,
   type Settlement,
@@ -19,6 +18,7 @@ import type {
   Student,
   Trip,
 } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import { dayLists } from './day-lists';
 import { isAboutChild, type ChildEntry, type Entry, type TripAction } from './entry';
 import { needsReplay } from './queue';
@@ -49,18 +49,22 @@ function ridersIn({ trip, students, justEnded }: Board, tripId: string): Student
   return tripId === justEnded?.tripId ? justEnded.riders : undefined;
 }
 
+function recordsByChild(records: ChildRecord[]): ReplayedTrip['records'] {
+  return new Map(Object.entries(groupBy(records, ({ studentId }) => studentId)));
+}
+
 export function recordsOf({ records }: ReplayedTrip): ChildRecord[] {
   return [...records.values()].flat();
 }
 
 /**
- * A snapshot with the queue run over it, through the same rules as the server will use. One more
+ * A snapshot with the queue applied to it, through the same rules as the server will use. One more
  * entry costs only its own child's records, however long the queue is.
  */
 export class Replay {
   /** What the rules made of each replayed action of a child's. */
   readonly results = new Map<string, ActionResult>();
-  private readonly runs = new Map<string, ReplayedTrip>();
+  private readonly byId = new Map<string, ReplayedTrip>();
   private readonly aliases: Map<string, string>;
 
   constructor(
@@ -73,7 +77,7 @@ export class Replay {
     for (const trip of snapshot.trips) {
       const riders = ridersIn(snapshot, trip.id);
       const records = recordsByChild(stored.filter(({ tripId }) => tripId === trip.id));
-      this.runs.set(trip.id, {
+      this.byId.set(trip.id, {
         trip,
         sendAs: trip.id,
         isShowable: !!riders,
@@ -85,32 +89,32 @@ export class Replay {
   }
 
   get trips(): Trip[] {
-    return [...this.runs.values()].map(({ trip }) => trip);
+    return [...this.byId.values()].map(({ trip }) => trip);
   }
 
   /** The trips that the board can show. */
   get showable(): Trip[] {
-    return [...this.runs.values()].flatMap(({ trip, isShowable }) => (isShowable ? trip : []));
+    return [...this.byId.values()].flatMap(({ trip, isShowable }) => (isShowable ? trip : []));
   }
 
   dayOf(at: number): string {
     return schoolDay(at, this.snapshot.school.utcOffsetMinutes);
   }
 
-  runOf(tripId: string): ReplayedTrip | undefined {
-    return this.runs.get(this.aliases.get(tripId) ?? tripId);
+  find(tripId: string): ReplayedTrip | undefined {
+    return this.byId.get(this.aliases.get(tripId) ?? tripId);
   }
 
   shownAt(now: number): ReplayedTrip | undefined {
     const { showable } = this;
     const today = this.dayOf(now);
     const trip = currentTrip(showable, today) ?? justEndedTrip(showable, today, now);
-    return trip ? this.runs.get(trip.id) : undefined;
+    return trip ? this.byId.get(trip.id) : undefined;
   }
 
   /** What the rules would make of an action about this child. It changes nothing. */
-  settle(run: ReplayedTrip, studentId: string, action: Action): Settlement {
-    const { trip, isShowable, riders, records } = run;
+  settle(replayed: ReplayedTrip, studentId: string, action: Action): Settlement {
+    const { trip, isShowable, riders, records } = replayed;
     const isRider = isShowable
       ? riders.some(({ id }) => id === studentId)
       : action.type !== 'guest';
@@ -125,13 +129,13 @@ export class Replay {
   }
 
   /** What the rules would make of a Start, an End or the like. It changes nothing. */
-  decide(run: ReplayedTrip | undefined, action: TripAction): TripDecision {
+  decide(replayed: ReplayedTrip | undefined, action: TripAction): TripDecision {
     if (action.type === 'help') return {};
     const { id, at } = action;
     const now = Date.parse(at);
     // Only the server knows who tapped what, and what the bus has sent lately.
     const unknown = { otherPhonesRecords: [], openings: [] };
-    const named = run && { trip: run.trip, records: recordsOf(run), ...unknown };
+    const named = replayed && { trip: replayed.trip, records: recordsOf(replayed), ...unknown };
     const facts = { now, trips: this.trips, named, recentOpenings: 0, newId: () => id };
     if (action.type !== 'start') return decideTrip(facts, action);
     const where = { busId: this.snapshot.bus.id, date: this.dayOf(now), sessionId: id };
@@ -139,43 +143,50 @@ export class Replay {
   }
 
   apply(entry: Entry): void {
-    const run = this.runOf(entry.tripId);
-    if (isAboutChild(entry)) return run && this.applyToChild(run, entry);
-    const { change } = this.decide(run, entry.action);
+    const replayed = this.find(entry.tripId);
+    if (isAboutChild(entry)) return replayed && this.applyToChild(replayed, entry);
+    const { change } = this.decide(replayed, entry.action);
     if (change) this.store(change, entry.action);
   }
 
-  private applyToChild(run: ReplayedTrip, { studentId, action }: ChildEntry): void {
+  private applyToChild(replayed: ReplayedTrip, { studentId, action }: ChildEntry): void {
     const isBoarding = action.type === 'mark' && action.kind === 'boarded';
-    if (isBoarding && !run.trip.endedAt && !run.riders.some(({ id }) => id === studentId)) {
-      run.riders = [
-        ...run.riders,
+    if (
+      isBoarding &&
+      !replayed.trip.endedAt &&
+      !replayed.riders.some(({ id }) => id === studentId)
+    ) {
+      replayed.riders = [
+        ...replayed.riders,
         { id: studentId, classSection: '', stopOrder: 0, ...this.unlisted() },
       ];
     }
-    const { results, records, guests } = this.settle(run, studentId, action);
+    const { results, records, guests } = this.settle(replayed, studentId, action);
     for (const result of results) this.results.set(result.id, result);
-    run.records.set(studentId, records);
-    if (guests.length > 0) run.riders = withChildren(run.riders, guests);
+    replayed.records.set(studentId, records);
+    if (guests.length > 0) replayed.riders = withChildren(replayed.riders, guests);
   }
 
   private store({ event, trip, undone = [] }: TripChange, { id, type }: TripAction): void {
     const blank = { sendAs: id, isShowable: true, riders: [], records: new Map() };
-    const run: ReplayedTrip = Object.assign(this.runs.get(trip.id) ?? blank, { trip });
-    this.runs.set(trip.id, run);
+    const replayed: ReplayedTrip = Object.assign(this.byId.get(trip.id) ?? blank, { trip });
+    this.byId.set(trip.id, replayed);
     if (type === 'start') {
-      run.sendAs = id;
+      replayed.sendAs = id;
       this.aliases.set(id, trip.id);
     }
     if (event === 'switched') {
       const undo = (it: ChildRecord): ChildRecord =>
         undone.includes(it.id) ? { ...it, undone: true } : it;
-      run.records = recordsByChild(recordsOf(run).map(undo));
-      run.riders = run.riders.filter((rider) => run.records.has(rider.id));
+      replayed.records = recordsByChild(recordsOf(replayed).map(undo));
+      replayed.riders = replayed.riders.filter((rider) => replayed.records.has(rider.id));
     }
     if (event === 'started' || event === 'joined' || event === 'switched') {
-      run.isShowable = true;
-      run.riders = withChildren(dayLists(this.snapshot, trip.date)[trip.direction], run.riders);
+      replayed.isShowable = true;
+      replayed.riders = withChildren(
+        dayLists(this.snapshot, trip.date)[trip.direction],
+        replayed.riders,
+      );
     }
   }
 }

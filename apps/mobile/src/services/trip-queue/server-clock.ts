@@ -26,7 +26,7 @@ interface Listener {
   onContact(contact: Contact): void;
 }
 
-/** Two clocks that drift apart by more than this between readings were not both just ticking. */
+/** Two clocks that drift apart by more than this between two looks were not both just ticking. */
 const JUMP_MS = 2000;
 /** A clock that is out by less is not worth correcting a tap for. */
 export const CLOSE_ENOUGH_MS = MINUTE_MS;
@@ -54,13 +54,13 @@ export class ServerClock {
   }
 
   now(): number {
-    const reading = { wall: this.phone.wall(), steady: this.phone.steady() };
-    const jump = reading.wall - this.last.wall - (reading.steady - this.last.steady);
-    this.last = reading;
+    const clocks = { wall: this.phone.wall(), steady: this.phone.steady() };
+    const jump = clocks.wall - this.last.wall - (clocks.steady - this.last.steady);
+    this.last = clocks;
     // In the background a jump forward looks just like sleep, which is far more common.
     if (jump > JUMP_MS && !this.awake) this.isChecked = false;
     else if (Math.abs(jump) > JUMP_MS) this.shift(-jump);
-    return reading.wall + this.offset;
+    return clocks.wall + this.offset;
   }
 
   /** Takes up a stored setting. It cannot be earlier now than the last contact or the last tap. */

@@ -4,7 +4,7 @@ import {
   closingBusCheck,
   MINUTE_MS,
   PART_OF,
-  standingOf,
+  standingRecords,
   startBlockedBy,
   toInstant,
 } from '@school-transport/rules';
@@ -54,7 +54,7 @@ export interface Scene {
   board: ShownBoard;
   entries: readonly Entry[];
   /** The trip that was under the finger, if it is still the one shown. */
-  run: ReplayedTrip | undefined;
+  replayed: ReplayedTrip | undefined;
   stamp: Pick<Action, 'id' | 'at' | 'driverName'>;
 }
 
@@ -62,43 +62,43 @@ const NO_EFFECT = { outcome: 'no_effect' } as const;
 
 /** This phone's entries that said this of the child on that trip. */
 export function ownClaims(
-  { replay, entries, run }: Scene,
+  { replay, entries, replayed }: Scene,
   claim: ReturnType<typeof claimOf>,
 ): Entry[] {
   return entries
     .filter(isAboutChild)
     .filter(({ studentId }) => studentId === claim.studentId)
     .filter(({ action }) => action.type !== 'undo' && claimOf(action).kind === claim.kind)
-    .filter(({ tripId }) => replay.runOf(tripId) === run);
+    .filter(({ tripId }) => replay.find(tripId) === replayed);
 }
 
 function judgeAction(
   scene: Scene,
-  run: ReplayedTrip,
+  replayed: ReplayedTrip,
   studentId: string,
   action: Action,
 ): Judged<Refusal> {
-  const [result] = scene.replay.settle(run, studentId, action).results;
+  const [result] = scene.replay.settle(replayed, studentId, action).results;
   const reason = result?.reason;
   if (reason) return { outcome: 'refused', reason };
-  return result?.outcome === 'applied' ? { tripId: run.sendAs, studentId, action } : NO_EFFECT;
+  return result?.outcome === 'applied' ? { tripId: replayed.sendAs, studentId, action } : NO_EFFECT;
 }
 
 /** The action that a tap stands for, if the rules would apply it to the board as it is shown. */
 export function judgeChildTap(scene: Scene, tap: ChildTap): Judged<Refusal> {
-  const { replay, run, stamp } = scene;
-  if (!run) return { outcome: 'refused', reason: 'trip_ended' };
+  const { replay, replayed, stamp } = scene;
+  if (!replayed) return { outcome: 'refused', reason: 'trip_ended' };
   const studentId = tap.type === 'guest' ? stamp.id : tap.studentId;
-  if (tap.type !== 'undo') return judgeAction(scene, run, studentId, { ...stamp, ...tap });
+  if (tap.type !== 'undo') return judgeAction(scene, replayed, studentId, { ...stamp, ...tap });
 
-  const standing = standingOf(run.records.get(studentId) ?? []);
+  const standing = standingRecords(replayed.records.get(studentId) ?? []);
   const record = tap.kind ? standing[PART_OF[tap.kind]] : decidingRecord(standing);
   if (!record || record.kind !== (tap.kind ?? record.kind)) return NO_EFFECT;
   const own = ownClaims(scene, record).at(-1);
   if (own && [own.status, replay.results.get(own.action.id)?.outcome].includes('duplicate')) {
     return { outcome: 'refused', reason: 'marked_on_another_phone' };
   }
-  return judgeAction(scene, run, studentId, { ...stamp, type: 'undo', markId: record.id });
+  return judgeAction(scene, replayed, studentId, { ...stamp, type: 'undo', markId: record.id });
 }
 
 function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Judged<ErrorCode> {
@@ -112,29 +112,30 @@ function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Judg
 }
 
 /** A second call within a minute is the same one. */
-function judgeHelp({ entries, run, stamp }: Scene): Judged<ErrorCode> {
+function judgeHelp({ entries, replayed, stamp }: Scene): Judged<ErrorCode> {
   const isSame = (entry: Entry): boolean =>
     entry.status === 'waiting' ||
     (entry.status === 'applied' && Date.parse(stamp.at) - entry.queuedAt < MINUTE_MS);
   if (entries.filter(isHelp).some(isSame)) return NO_EFFECT;
-  const tripId = run && !run.trip.endedAt ? run.sendAs : '';
+  const tripId = replayed && !replayed.trip.endedAt ? replayed.sendAs : '';
   return { tripId, action: { ...stamp, type: 'help' } };
 }
 
 export function judgeTripTap(scene: Scene, tap: TripTap): Judged<ErrorCode> {
-  const { replay, run, stamp } = scene;
+  const { replay, replayed, stamp } = scene;
   if (tap.type === 'help') return judgeHelp(scene);
   if (tap.type === 'start') return judgeStart(scene, tap.direction);
-  if (!run) return { outcome: 'refused', reason: 'trip_closed' };
-  const { trip } = run;
-  if (tap.type === 'end' && trip.endedAt && closingBusCheck(trip, recordsOf(run))) return NO_EFFECT;
+  if (!replayed) return { outcome: 'refused', reason: 'trip_closed' };
+  const { trip } = replayed;
+  if (tap.type === 'end' && trip.endedAt && closingBusCheck(trip, recordsOf(replayed)))
+    return NO_EFFECT;
   // Times tell the server which End a Resume undoes, so each is later than those that it answers.
   const answered = [trip.endedAt, trip.resumedAt, trip.switchedAt].map((at) =>
     at ? Date.parse(at) + 1 : 0,
   );
   const at = toInstant(Math.max(Date.parse(stamp.at), ...answered));
   const action: TripAction = { ...stamp, ...tap, at };
-  const { change, refused } = replay.decide(run, action);
+  const { change, refused } = replay.decide(replayed, action);
   if (refused) return { outcome: 'refused', reason: refused };
-  return change ? { tripId: run.sendAs, action } : NO_EFFECT;
+  return change ? { tripId: replayed.sendAs, action } : NO_EFFECT;
 }

@@ -11,6 +11,7 @@ import {
   type MarkKind,
   type RecordKind,
 } from '@school-transport/types';
+import { parse as bytesOf, v7 as timeOrderedId } from 'uuid';
 import { clearWayFor, discardBeforeScan } from './clearing';
 import { Disk, type KeyValueStore } from './disk';
 import { isAccepted, isUnsent, type Entry } from './entry';
@@ -30,7 +31,6 @@ import {
   type TripTap,
   type Judged,
 } from './taps';
-import { timeOrderedId } from './time-ordered-id';
 import { otherDirection } from './trip-view';
 import { movedToDay } from './true-times';
 
@@ -261,7 +261,9 @@ export class TripQueue {
   }
 
   private tapTrip(tap: TripTap): Promise<TripResult> {
-    const id = timeOrderedId(this.now(), this.phone.newId());
+    // Ids that rise with time keep a day's marks together in the server's indexes. Hermes has no
+    // `crypto`, so uuid is given its random bytes.
+    const id = timeOrderedId({ msecs: this.now(), random: bytesOf(this.phone.newId()) });
     return this.enqueue(id, (scene) => judgeTripTap(scene, tap));
   }
 
@@ -280,13 +282,13 @@ export class TripQueue {
         const { replay, entries } = journal;
         const { board, driverName } = this.state.getState();
         if (!replay || !board) return { outcome: 'not_stored' };
-        const shown = board.trip ? replay.runOf(board.trip.id) : undefined;
-        const run = !tripId || replay.runOf(tripId) === shown ? shown : undefined;
+        const shown = board.trip ? replay.find(board.trip.id) : undefined;
+        const replayed = !tripId || replay.find(tripId) === shown ? shown : undefined;
         const stamp = { id, at, ...(driverName && { driverName }) };
-        const scene = { replay, board, entries, run, stamp };
-        const verdict = judge(scene);
-        if ('outcome' in verdict) return verdict;
-        await clearWayFor(journal, await journal.append({ ...verdict, doubt }), scene);
+        const scene = { replay, board, entries, replayed, stamp };
+        const judged = judge(scene);
+        if ('outcome' in judged) return judged;
+        await clearWayFor(journal, await journal.append({ ...judged, doubt }), scene);
         return { outcome: 'queued' };
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));

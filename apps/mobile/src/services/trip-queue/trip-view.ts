@@ -42,16 +42,16 @@ export function otherDirection(direction: Direction): Direction {
 
 export function choicesFor(
   replay: Replay,
-  run: ReplayedTrip | undefined,
+  replayed: ReplayedTrip | undefined,
   now: number,
 ): TripChoices {
   const none = { canCancel: false, askAt: null, resumeUntil: null, busCheckDue: false };
   const closed = { ...none, switchRefusal: 'trip_closed' } as const;
-  if (!run) return closed;
-  const { trip } = run;
-  const records = recordsOf(run);
+  if (!replayed) return closed;
+  const { trip } = replayed;
+  const records = recordsOf(replayed);
   if (trip.endedAt) {
-    const { refused } = replay.decide(run, {
+    const { refused } = replay.decide(replayed, {
       id: '',
       type: 'resume',
       at: toInstant(resumeDeadline(trip)),
@@ -66,8 +66,8 @@ export function choicesFor(
   const direction = otherDirection(trip.direction);
   return {
     ...none,
-    canCancel: !replay.decide(run, { ...stamp, type: 'cancel' }).refused,
-    switchRefusal: replay.decide(run, { ...stamp, type: 'switch', direction }).refused ?? null,
+    canCancel: !replay.decide(replayed, { ...stamp, type: 'cancel' }).refused,
+    switchRefusal: replay.decide(replayed, { ...stamp, type: 'switch', direction }).refused ?? null,
     askAt: overdueAt(trip, records, replay.snapshot.usualMinutes[trip.direction]) - ASK_SOONER_MS,
   };
 }

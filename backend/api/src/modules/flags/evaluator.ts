@@ -103,7 +103,9 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
       grouped(async (asks: Ask[]) => {
         const dates = asks.flatMap((each) => each.dates ?? []);
         const thorough = asks.some((each) => each.thorough);
-        const evaluation = await this.turns.acquire(id, () => this.run(id, dates, thorough));
+        const evaluation = await this.turns.acquire(id, () =>
+          this.evaluateSchool(id, dates, thorough),
+        );
         return asks.map(() => evaluation);
       });
     this.queues.set(id, queue);
@@ -156,7 +158,11 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     this.unawaited.add(done);
   }
 
-  private async run(schoolId: string, asked: string[], thorough: boolean): Promise<Evaluation> {
+  private async evaluateSchool(
+    schoolId: string,
+    asked: string[],
+    thorough: boolean,
+  ): Promise<Evaluation> {
     const { database } = this;
     const { school: stored, carryOver } = await readSchool(database, schoolId);
     const now = this.clock.now();

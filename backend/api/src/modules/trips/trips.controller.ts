@@ -71,7 +71,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: EndTrip,
   ): Promise<Board> {
-    return this.run(driver, tripId, { ...request, type: 'end' });
+    return this.perform(driver, tripId, { ...request, type: 'end' });
   }
 
   @Post(':tripId/cancel')
@@ -86,7 +86,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
-    return this.run(driver, tripId, { ...request, type: 'cancel' });
+    return this.perform(driver, tripId, { ...request, type: 'cancel' });
   }
 
   @Post(':tripId/resume')
@@ -101,7 +101,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
-    return this.run(driver, tripId, { ...request, type: 'resume' });
+    return this.perform(driver, tripId, { ...request, type: 'resume' });
   }
 
   @Post(':tripId/switch')
@@ -116,7 +116,7 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: SwitchTrip,
   ): Promise<Board> {
-    return this.run(driver, tripId, { ...request, type: 'switch' });
+    return this.perform(driver, tripId, { ...request, type: 'switch' });
   }
 
   @Post(':tripId/still-driving')
@@ -131,15 +131,15 @@ export class TripsController {
     @Param('tripId') tripId: string,
     @Body() request: TripMoment,
   ): Promise<Board> {
-    return this.run(driver, tripId, { ...request, type: 'still_driving' });
+    return this.perform(driver, tripId, { ...request, type: 'still_driving' });
   }
 
-  private run(
+  private perform(
     driver: DriverCaller,
     tripId: string,
     request: TripRequest & TripWrite,
   ): Promise<Board> {
     refuseIfRestored(driver, request);
-    return this.trips.run(driver, tripId, request);
+    return this.trips.perform(driver, tripId, request);
   }
 }

@@ -59,10 +59,10 @@ export class TripsService {
   start(driver: DriverCaller, request: StartTrip): Promise<Board> {
     const { busId, sessionId, timezone } = driver;
     const date = schoolClock(timezone, tapTime(request.at, this.clock.now())).today;
-    return this.run(driver, request.id, { ...request, type: 'start', busId, sessionId, date });
+    return this.perform(driver, request.id, { ...request, type: 'start', busId, sessionId, date });
   }
 
-  async run(
+  async perform(
     driver: DriverCaller,
     tripId: string | undefined,
     request: TripRequest,

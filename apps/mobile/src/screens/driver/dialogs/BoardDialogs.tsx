@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { tripQueue } from '../../../store/trip-queue.store';
 import { LanguageSheet } from '../../app/LanguageChoice';
 import { AlertsSheet } from '../alerts/AlertsSheet';
-import { runOf } from '../step';
+import { runKey } from '../step';
 import { useBoard } from '../use-board';
 import { BoardMenu } from './BoardMenu';
 import { ChildChoices } from './ChildChoices';
@@ -47,7 +47,7 @@ export function BoardDialogs({ trip, inDoubt, children }: BoardDialogsProps): Re
   const marking = trip !== null && running(trip) && !inDoubt;
 
   // A question about one trip must not stay up for the next, whichever phone closed it.
-  const run = trip && runOf(trip);
+  const run = trip && runKey(trip);
   const [askedOn, setAskedOn] = useState(run);
   if (askedOn !== run) setAskedOn(run);
   const checkDue = useBoard(({ view }) => view.busCheckDue);

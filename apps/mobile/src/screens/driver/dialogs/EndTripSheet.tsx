@@ -72,7 +72,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
           label={ended ? words.recordCheck : words.confirm}
           variant={ended ? 'primary' : variant}
           disabled={ended && !busChecked}
-          onPress={() => end.run(tripQueue.end(busChecked))}
+          onPress={() => end.follow(tripQueue.end(busChecked))}
           style={styles.answer}
         />
         <Button

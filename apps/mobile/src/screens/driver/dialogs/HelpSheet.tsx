@@ -33,7 +33,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
         icon="warning"
         label={help ? words.askAgain : words.ask}
         disabled={help?.state === 'unsent'}
-        onPress={() => ask.run(tripQueue.needHelp())}
+        onPress={() => ask.follow(tripQueue.needHelp())}
       />
       {officePhone && (
         <Button

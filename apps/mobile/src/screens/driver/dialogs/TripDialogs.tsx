@@ -21,14 +21,14 @@ interface TripDialogProps extends DialogProps {
 }
 
 function TripDialog({ words, danger, command, onClose, children }: TripDialogProps): ReactElement {
-  const { failure, run } = useTripCommand(onClose);
+  const { failure, follow } = useTripCommand(onClose);
   return (
     <ConfirmDialog
       visible
       danger={danger}
       title={words.title}
       message={words.message}
-      confirm={{ label: words.confirm, onPress: () => run(command()) }}
+      confirm={{ label: words.confirm, onPress: () => follow(command()) }}
       cancel={{ label: words.keep, onPress: onClose }}
     >
       {children}

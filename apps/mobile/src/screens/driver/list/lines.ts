@@ -39,7 +39,7 @@ function groupOf({ student, aside }: Seat, ungrouped: boolean): Group {
   return guest ? { kind: 'guests' } : { kind: 'stop', stopName, stopOrder };
 }
 
-/** The rows, with a header above each run of neighbours who share a group. */
+/** The rows, with a header above each series of neighbours who share a group. */
 export function linesOf(seats: readonly Seat[], ungrouped: boolean): Line[] {
   const lines: Line[] = [];
   // A list that is not by stop opens with no header.

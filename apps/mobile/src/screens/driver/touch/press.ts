@@ -27,7 +27,7 @@ export interface TouchTarget {
   onHold?: () => void;
 }
 
-/** Knows whether the list is moving from a finger's push, rather than standing still. */
+/** Knows whether the list is moving from a finger's push, rather than at rest. */
 export class ListMotion {
   pushedAt = -Infinity;
   /** When the list last began to follow a finger. A browser does not say. */

@@ -1,4 +1,4 @@
-import { HeroCard, SchoolRunScene, space, Text } from '@school-transport/ui';
+import { HeroCard, BusScene, space, Text } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings';
@@ -19,7 +19,7 @@ export function WelcomeHero({ brief }: { brief: boolean }): ReactElement {
         {!brief && <Text ink="onHeroQuiet">{strings.entry.welcome.tagline}</Text>}
       </View>
       <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-        {hasScene && <SchoolRunScene style={StyleSheet.absoluteFill} />}
+        {hasScene && <BusScene style={StyleSheet.absoluteFill} />}
       </View>
     </HeroCard>
   );

@@ -28,7 +28,7 @@ export function correctionChoices(ride: PastRide, calendar: Calendar): Choice[] 
     if (!isKnown(status)) return [];
     if (status === ride.status) return [{ finding: status, label: words.reopenChoice }];
     const willSay = words.willSay(rides.status(status));
-    const label = flags.findings[status];
+    const label = flags.whatHappened[status];
     if (!takesBack) return [{ finding: status, label, result: willSay }];
 
     const tap = rides.record(takesBack.kind, takesBack.at && timeOf(takesBack.at, calendar));
@@ -46,7 +46,7 @@ export function correctionChoices(ride: PastRide, calendar: Calendar): Choice[] 
 
 /** An answer that sets a status replaces the child's last tap, unless it follows on from a boarding. */
 function statusChoice(finding: ChildStatus, child: FlaggedChild, calendar: Calendar): Choice {
-  const label = flags.findings[finding];
+  const label = flags.whatHappened[finding];
   const was = isKnown(child.status) ? PLACE_OF[child.status] : undefined;
   const hasLeft = was === 'dropped' || was === 'left_early';
   // "Marked by mistake" takes back that one tap, so a boarding before it stands.
@@ -70,6 +70,6 @@ export function answerChoices({ findings, children }: Flag, calendar: Calendar):
     const status = childStatusSchema.safeParse(finding).data;
     return status && child
       ? statusChoice(status, child, calendar)
-      : { finding, label: flags.findings[finding] };
+      : { finding, label: flags.whatHappened[finding] };
   });
 }

@@ -27,7 +27,7 @@ export function CorrectionLines({
   const flagLine = finding === 'reopened' ? words.reopenedFlag : words.resolvedFlag;
   return (
     <View accessible>
-      <Text variant="label">{words.findings[finding]}</Text>
+      <Text variant="label">{words.whatHappened[finding]}</Text>
       <Captions
         lines={[
           flag && flagLine(words.kinds[flag].title),
@@ -61,7 +61,7 @@ export const CorrectionCard = memo(function CorrectionCard({
           <AskingButton
             label={correcting.reopen}
             title={correcting.reopenQuestion(bus)}
-            message={correcting.reopenWarning(words.findings[finding])}
+            message={correcting.reopenWarning(words.whatHappened[finding])}
             confirm={correcting.reopenConfirm}
             disabled={readOnly}
             send={(today, id) => today.reopen(busId, { id, resolutionId, tripId })}

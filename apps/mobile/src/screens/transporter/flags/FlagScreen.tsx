@@ -94,6 +94,6 @@ interface ClosedProps {
 
 function Closed({ closed: { at, by, why }, calendar }: ClosedProps): ReactElement {
   const time = timeOf(at, calendar);
-  const message = dotted(words.findings[why], by ? words.byAt(by, time) : words.closedAt(time));
+  const message = dotted(words.whatHappened[why], by ? words.byAt(by, time) : words.closedAt(time));
   return <Notice title={words.closed} message={message} />;
 }

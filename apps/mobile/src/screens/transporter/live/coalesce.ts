@@ -5,13 +5,13 @@ export interface Coalesced {
 
 /**
  * Runs `task` at once when asked. However many requests come while it runs, or during the rest
- * after it, they make exactly one more run, so the last change is never missed.
+ * after it, it is repeated exactly once, so the last change is never missed.
  */
 export function coalesce(task: () => Promise<unknown>, restMs: number): Coalesced {
   let state: 'idle' | 'busy' | 'owed' | 'stopped' = 'idle';
   let rest: ReturnType<typeof setTimeout> | undefined;
 
-  function run(): void {
+  function start(): void {
     state = 'busy';
     void task().finally(() => {
       if (state !== 'stopped') rest = setTimeout(wake, restMs);
@@ -19,13 +19,13 @@ export function coalesce(task: () => Promise<unknown>, restMs: number): Coalesce
   }
 
   function wake(): void {
-    if (state === 'owed') run();
+    if (state === 'owed') start();
     else state = 'idle';
   }
 
   return {
     request() {
-      if (state === 'idle') run();
+      if (state === 'idle') start();
       else if (state === 'busy') state = 'owed';
     },
     stop() {

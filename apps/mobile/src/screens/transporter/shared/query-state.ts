@@ -1,7 +1,7 @@
 import type { ApiQuery } from '@school-transport/api-client';
 import { MINUTE_MS } from '@school-transport/rules';
 
-/** The last call got no verdict: the phone is offline, or the server is in trouble. */
+/** The last call got no answer: the phone is offline, or the server is in trouble. */
 export function isOutOfReach(query: ApiQuery<unknown>): boolean {
   return query.error?.kind === 'unreachable';
 }

@@ -4,7 +4,6 @@ import {
   byStopThenName,
   childState,
   DAY_MS,
-  groupBy,
   isExplanation,
   MINUTE_MS,
   statedWithNoTrip,
@@ -15,6 +14,7 @@ import {
   type Direction,
   type RegisterRow,
 } from '@school-transport/types';
+import { groupBy } from 'es-toolkit';
 import { LocalTime } from './local-time';
 import {
   describeCorrection,
@@ -107,7 +107,7 @@ export function registerRows(trip: RecordedTrip, studentId?: string): RegisterRo
   const marksOf = groupBy(trip.marks, (mark) => mark.studentId);
 
   return entriesOf(trip).flatMap(({ child, isRider, refusals }) => {
-    const marks = marksOf.get(child.id) ?? [];
+    const marks = marksOf[child.id] ?? [];
     if (studentId && studentId !== (child.guest ? child.matchedTo : child.id)) return [];
     if (state === 'void' && marks.length + refusals.length === 0) return [];
     const { status, boardedAt, droppedAt } = childState(trip, marks, child.plan);

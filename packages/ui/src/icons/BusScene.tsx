@@ -7,7 +7,7 @@ const SEATS = [0, 1, 2] as const;
 const SEAT_WIDTH = 29;
 
 /** A bus on its way from home to school, with a tick over each child. It fills any box. */
-export function SchoolRunScene({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export function BusScene({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   return (
     <View aria-hidden style={style}>
       <Svg

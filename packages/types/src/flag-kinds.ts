@@ -17,7 +17,7 @@ export const LEVEL_NAMES: Record<FlagLevel, string> = {
 export const FLAG_KINDS = {
   aboard_overdue: {
     title: 'On a bus that is overdue',
-    advice: 'Phone the driver now, and have the bus searched to the back seat.',
+    advice: 'Contact the driver now, and have the bus searched to the back seat.',
   },
   child_not_dropped: {
     title: 'Boarded, and not dropped',
@@ -25,7 +25,7 @@ export const FLAG_KINDS = {
   },
   need_help: {
     title: 'The driver needs help',
-    advice: 'Phone the driver now.',
+    advice: 'Contact the driver now.',
   },
   brought_back: {
     title: 'Brought back to school',
@@ -33,7 +33,7 @@ export const FLAG_KINDS = {
   },
   moved_not_found: {
     title: 'Moved to another bus, and not found on one',
-    advice: 'Phone the driver, and ask which bus took the child.',
+    advice: 'Contact the driver, and ask which bus took the child.',
   },
   phones_disagree: {
     title: 'The accounts of this child do not agree',
@@ -57,7 +57,7 @@ export const FLAG_KINDS = {
   },
   bus_not_started: {
     title: 'The bus has not started',
-    advice: 'Phone the driver, and ask if the bus is running.',
+    advice: 'Contact the driver, and ask if the bus is running.',
   },
   open_too_long: {
     title: 'The trip is overdue',

@@ -10,11 +10,10 @@ const kinds = {
   ...FLAG_KINDS,
   unknown: {
     title: 'A flag that this app is too old to explain',
-    advice: 'Phone the driver and find out what is wrong. Then update the app.',
+    advice: 'Contact the driver and find out what is wrong. Then update the app.',
   },
 };
 
-/** What a transporter can say happened, and the other ways in which a flag closes. */
 /** A label for each finding, kind of correction and reason for closing a flag. */
 const whatHappened: Record<CorrectionKind | ClosedWhy | 'unknown', string> = {
   not_marked: 'Marked by mistake',
@@ -61,6 +60,7 @@ export const flags = {
   showAllFlags: (count: number): string => `Show all ${count} flags`,
   none: 'No flag is open here',
   callDriver: (phone: string): string => `Call the driver: ${phone}`,
+  noDriverPhone: 'The app has no number for this driver.',
   callGuardian: (phone: string): string => `Call home: ${phone}`,
   onIt: 'I’m on it',
   heldBy: (email: string, time: string): string => `${email} is on it, since ${time}`,

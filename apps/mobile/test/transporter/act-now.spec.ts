@@ -32,6 +32,7 @@ it('calls out a child on every screen, with sound, until someone is on it', asyn
 
   await tap(/^Act now: Child 1/);
   await see(/Have the bus searched now/);
+  await see('The app has no number for this driver.');
   await tap('I’m on it');
   await see(`${user.email} is on it, since 07:32`);
   expect(await ringsIn(MINUTE_MS)).toBe(0);
@@ -67,6 +68,7 @@ it('keeps the banner and the calls offline, where the alarm could not be stopped
   expect(await ringsIn(MINUTE_MS)).toBe(0);
 
   await tap(/^Act now: Child 1/);
+  expect(screen.queryByText(/no number for this driver/)).toBeNull();
   await tap('Call the driver: 0113 496 0000');
   await tap('Call home: +44 7700 900123');
   expect(dial.mock.calls.flat()).toEqual(['tel:01134960000', 'tel:+447700900123']);

@@ -66,9 +66,16 @@ export function packLists(
   return withEntries({ students, lists: { firstDay, others: [], groups: [] } }, entries);
 }
 
+/** A group in which the child has the stop that the roster gives them. */
+function usualGroup(groups: ListGroup[], id: string, direction: Direction): ListGroup | undefined {
+  return groups.find(
+    (group) => group.ids.includes(id) && group[direction].length > 0 && !group.plan?.otherStop,
+  );
+}
+
 /**
  * Who would ride a trip on this date. Beyond the week that the board holds it is that weekday's
- * list with no plans, so that nobody is shown as accounted for by a plan that may be over.
+ * list with no plans, since they may be over: no reason, no visitor and no planned stop.
  */
 export function listOn(board: Listed, date: string, direction: Direction): Student[] {
   const { firstDay, groups } = board.lists;
@@ -78,11 +85,14 @@ export function listOn(board: Listed, date: string, direction: Direction): Stude
   const list = new Map<string, Student>();
   for (const { ids, stop, plan, [direction]: days } of groups) {
     const isHeld = days.includes(day);
-    if (!isHeld && !days.includes(weekday)) continue;
+    const isRepeated = days.includes(weekday) && plan?.fromBus === undefined;
+    if (!isHeld && !isRepeated) continue;
     for (const id of ids) {
       const child = known.get(id);
-      if (child)
-        list.set(id, { ...omit(child, ['plan']), ...stop, ...(isHeld && plan && { plan }) });
+      if (!child) continue;
+      const usual = isHeld || !plan?.otherStop ? undefined : usualGroup(groups, id, direction);
+      const place = usual ? usual.stop : stop;
+      list.set(id, { ...omit(child, ['plan']), ...place, ...(isHeld && plan && { plan }) });
     }
   }
   return [...list.values()].sort(byStopThenName);

@@ -20,7 +20,10 @@ export const ChildNotes = memo(function ChildNotes({
           key={index}
           variant="compact"
           ink={tone}
-          style={[styles.note, { backgroundColor: tones[tone].fill }]}
+          style={[
+            styles.note,
+            { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
+          ]}
         >
           {text}
         </Text>
@@ -34,7 +37,8 @@ const styles = StyleSheet.create({
   note: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,
-    paddingVertical: 1,
+    // The row behind it may have the same tint.
+    borderWidth: 1,
     borderRadius: space.sm,
     overflow: 'hidden',
   },

@@ -88,6 +88,11 @@ describe('after a breakdown', () => {
     expect(row(1)).toHaveAccessibleName('Child 1, 4A, Boarded 07:30, Moved to Bus 4');
     await explain(1, 'Moved to another bus');
     await see('1 left the bus · 1 to go');
+    // The row and its note are now both blue.
+    expect(screen.getByText('Moved to Bus 4')).toHaveStyle({
+      borderWidth: 1,
+      borderColor: '#1E3A8A',
+    });
   });
 
   it('a driver who has ended is told to resume, and finds the child with their notes', async () => {

@@ -7,6 +7,7 @@ import { ChangeButton } from '../correcting/ChangeButton';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 import type { Calendar } from '../shared/calendar';
 import { CallButton } from '../shared/CallButton';
+import { Captions } from '../shared/Captions';
 import { childOf } from './FlagSummary';
 
 const { flags: words, correcting } = strings.transporter;
@@ -30,6 +31,7 @@ export function FlagActions(props: FlagProps): ReactElement {
   return (
     <>
       {atRisk && <CallButton phone={flag.driverPhone} label={words.callDriver} />}
+      {atRisk && !flag.driverPhone && <Captions lines={[words.noDriverPhone]} />}
       {atRisk && <CallButton phone={child?.guardianPhone} label={words.callGuardian} />}
       <ButtonPair>
         {flag.kind === 'guest_unmatched' && child && <MatchButtons {...props} guest={child} />}

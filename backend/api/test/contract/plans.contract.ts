@@ -107,8 +107,12 @@ export function plansContract(world: World) {
 
     const { send } = await world.start(line, 'from_school');
     await send(world.mark(asha));
-    const { warnings } = await plan(asha, { reason: 'collected' });
-    expect(warnings).toEqual([expect.stringContaining('already boarded')]);
+    const late = await plan(asha, { reason: 'collected' });
+    expect(late.warnings).toEqual([expect.stringContaining('already boarded')]);
+    world.wait(1);
+    expect((await plan(asha, { id: late.id, reason: 'collected' })).warnings).toEqual(
+      late.warnings,
+    );
     await send(world.mark(asha, 'dropped'));
     expect(await gate()).toMatchObject([{ name: 'Ben', hasBusLeft: true }]);
   });
@@ -138,8 +142,9 @@ export function plansContract(world: World) {
       toBusId: spare.id,
       childIds: [asha, ben, chen],
     };
-    expect((await plans.move(bus.id, request)).warnings).toEqual([expect.stringContaining('Ben')]);
-    await plans.move(bus.id, request);
+    const { warnings } = await plans.move(bus.id, request);
+    expect(warnings).toEqual([expect.stringContaining('Ben')]);
+    expect(await plans.move(bus.id, request)).toEqual({ warnings });
     await expectRefusal(plans.move(bus.id, { ...request, id: randomUUID() }), 'list_changed');
 
     const broken = await line.board();

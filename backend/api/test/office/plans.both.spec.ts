@@ -102,6 +102,7 @@ describe('a pass for another bus', () => {
     await expect(plan({})).rejects.toThrow('either a reason, or a bus');
     const made = await pass({ stop: 'Quay' });
     expect(made.warnings).toContain('Bus 4 does not usually stop at Quay. It is listed last.');
+    expect(await pass({ id: made.plan.id, stop: 'Quay' })).toEqual(made);
     await api.delete(`/schools/${id}/plans/${made.plan.id}`, transporter.token).expect(403);
   });
 

@@ -8,6 +8,7 @@ import {
   moveChildren,
   moveOptionsOf,
   nextDayOf,
+  repeatedChange,
   toInstant,
 } from '@school-transport/rules';
 import { moveRequestSchema, planRequestSchema } from '@school-transport/types';
@@ -37,9 +38,12 @@ function listPlans(call: Call): ChildPlans {
 function add(call: Call): PlanWarnings {
   const child = namedChild(call);
   const request = valid(planRequestSchema, call.input);
-  if (child.plans.some(({ id }) => id === request.id)) return { warnings: [] };
-  if (child.rides.every(({ endedAt }) => endedAt)) refuse('unknown_child');
   const editor = editorOf(call.state, child.school, emailOf(call));
+  const earlier = child.plans.find(({ id }) => id === request.id);
+  if (earlier) {
+    return { warnings: repeatedChange(child, earlier.madeAt, editor.progress.today).warnings };
+  }
+  if (child.rides.every(({ endedAt }) => endedAt)) refuse('unknown_child');
   return { warnings: storePlans(call.state, editor, addPlan(child, request, editor)) };
 }
 

@@ -113,6 +113,14 @@ export function moveOptionsOf(
   return { busNumber: from.number, today, runs: sortBy(runs, [place]) };
 }
 
+function notMovedWarnings(children: readonly NamedSchedule[]): string[] {
+  const names = children
+    .map(({ name }) => name)
+    .sort()
+    .join(', ');
+  return names ? [`Not moved, since they are no longer due on this bus: ${names}.`] : [];
+}
+
 /**
  * One plan for each child. Those who have been dropped or moved since the screen was read are left
  * out, so that an emergency is not sent back to be done again.
@@ -127,13 +135,13 @@ export function moveChildren(
   const { from, to } = buses;
   // The same request makes the same ids, which is how a repeat is known.
   const planIdOf = (studentId: string): string => request.id.slice(0, 19) + studentId.slice(19);
-  if (children.some(({ studentId, plans }) => plans.some(({ id }) => id === planIdOf(studentId)))) {
-    return NO_CHANGE;
-  }
-  if (from.id === to.id) return { refused: 'invalid_request', message: 'Choose another bus.' };
-  const moving = movable(children, from.id, direction, editor.progress).filter(({ child }) =>
-    childIds.includes(child.studentId),
+  const asked = children.filter(({ studentId }) => childIds.includes(studentId));
+  const unmoved = asked.filter(
+    ({ studentId, plans }) => !plans.some(({ id }) => id === planIdOf(studentId)),
   );
+  if (unmoved.length < asked.length) return { ...NO_CHANGE, warnings: notMovedWarnings(unmoved) };
+  if (from.id === to.id) return { refused: 'invalid_request', message: 'Choose another bus.' };
+  const moving = movable(asked, from.id, direction, editor.progress);
   if (request.date !== editor.progress.today || moving.length === 0)
     return { refused: 'list_changed' };
 
@@ -151,11 +159,6 @@ export function moveChildren(
       stop,
     });
   });
-  const left = children.filter(
-    ({ studentId }) =>
-      childIds.includes(studentId) && !added.some((it) => it.studentId === studentId),
-  );
-  const names = left.map(({ name }) => name).join(', ');
-  const warnings = names ? [`Not moved, since they are no longer due on this bus: ${names}.`] : [];
-  return { added, endedIds: [], warnings };
+  const left = asked.filter(({ studentId }) => !added.some((it) => it.studentId === studentId));
+  return { added, endedIds: [], warnings: notMovedWarnings(left) };
 }

@@ -16,7 +16,7 @@ import {
   type Progress,
 } from './progress';
 import { rideOn, type Schedule } from './ride-on';
-import type { SeatedBus } from './seats';
+import { servedStop, type SeatedBus } from './seats';
 
 export const MAX_PLANS_OF_CHILD = 100;
 const MAX_DAYS_AHEAD = 730;
@@ -75,6 +75,16 @@ export function busesOf({ rides, plans }: Schedule): string[] {
   return uniq([...rides, ...plans.flatMap(({ stop }) => stop ?? [])].map(({ busId }) => busId));
 }
 
+function lateWarnings(plans: readonly Plan[]): string[] {
+  return plans.flatMap(({ lateChange }) => (lateChange ? describeLateChange(lateChange) : []));
+}
+
+/** A change that was made `at` is sent again. Its reply may have been lost, so it warns again. */
+export function repeatedChange({ plans }: Schedule, at: string | null, today: string): PlanChange {
+  const madeWithIt = plans.filter(({ madeAt, lastDay }) => madeAt === at && lastDay === today);
+  return { ...NO_CHANGE, warnings: lateWarnings(madeWithIt) };
+}
+
 function changeOf(
   before: Schedule,
   plans: Plan[],
@@ -82,10 +92,7 @@ function changeOf(
   kind: ChangeKind,
 ): Omit<PlanChange, 'endedIds'> {
   const added = holdLateChange(before, { ...before, plans }, editor, kind);
-  return {
-    added,
-    warnings: added.flatMap(({ lateChange }) => (lateChange ? describeLateChange(lateChange) : [])),
-  };
+  return { added, warnings: lateWarnings(added) };
 }
 
 export function addPlan(
@@ -125,10 +132,11 @@ export function addPlan(
 
 /** Ending a plan that is already over changes nothing. */
 export function endPlan(schedule: Schedule, planId: string, editor: Editor): PlanChange {
-  const isComing = comingPlans(schedule.plans, editor.progress.today).some(
-    ({ id }) => id === planId,
-  );
-  if (!isComing) return NO_CHANGE;
+  const { today } = editor.progress;
+  if (!comingPlans(schedule.plans, today).some(({ id }) => id === planId)) {
+    const endedAt = schedule.plans.find(({ id }) => id === planId)?.endedAt ?? null;
+    return repeatedChange(schedule, endedAt, today);
+  }
   const plans = schedule.plans.map((it) =>
     it.id === planId ? { ...it, endedAt: editor.now } : it,
   );
@@ -156,7 +164,7 @@ export function assignedStop(
   named: string | undefined,
   own: readonly BusStop[],
   ofBus: readonly Schedule[],
-): { stop: BusStop; warnings: string[] } | PlanRefusal {
+): BusStop | PlanRefusal {
   const names = named
     ? [named]
     : uniqBy(
@@ -166,17 +174,6 @@ export function assignedStop(
   const [wanted] = names;
   if (!wanted) return invalid('The child has no stop of their own on those days. Name the stop.');
   if (names.length > 1) return invalid(`The child uses ${names.join(' and ')}. Name the stop.`);
-  const served = ofBus
-    .flatMap(({ rides }) => rides)
-    .find(
-      (ride) =>
-        ride.busId === bus.id && !ride.endedAt && searchKey(ride.stopName) === searchKey(wanted),
-    );
-  const stopName = served?.stopName ?? wanted;
-  return {
-    stop: { busId: bus.id, busNumber: bus.number, stopName, stopOrder: EXTRA_STOP_ORDER },
-    warnings: served
-      ? []
-      : [`Bus ${bus.number} does not usually stop at ${stopName}. It is listed last.`],
-  };
+  const stopName = servedStop(ofBus, bus.id, wanted)?.stopName ?? wanted;
+  return { busId: bus.id, busNumber: bus.number, stopName, stopOrder: EXTRA_STOP_ORDER };
 }

@@ -77,6 +77,17 @@ describe('a child’s ride', () => {
   });
 });
 
+it('warns again when the end of a plan, which came too late, is sent again', () => {
+  const child: Schedule = { studentId: 'a', rides: [ride('7')], plans: [] };
+  const [made, ended, again] = ['08', '16', '17'].map((hour) => `${MONDAY}T${hour}:00:00.000Z`);
+  const pass = { id: 'pass', stop: stop('4'), from: MONDAY };
+  const planned = stored(child, addPlan(child, pass, editor(made)), made);
+  const change = endPlan(planned, 'pass', editor(ended, true));
+  expect(change.warnings).toEqual([expect.stringContaining('Bus 7 has already left')]);
+  const repeat = endPlan(stored(planned, change, ended), 'pass', editor(again, true));
+  expect(repeat).toEqual({ added: [], endedIds: [], warnings: change.warnings });
+});
+
 describe('a week of lists', () => {
   const entry = fc.record(
     {
@@ -93,6 +104,16 @@ describe('a week of lists', () => {
         .map((it) => ({ ...it, name: it.id, classSection: '1', stopName: `Stop ${it.stopOrder}` }))
         .sort(byStopThenName),
     );
+
+  it('repeats neither a visitor nor a planned stop after that week', () => {
+    const ada = { id: 'a', name: 'Ada', classSection: '1', stopName: 'Mill', stopOrder: 1 };
+    const monday = [
+      { ...ada, stopName: 'Quay', stopOrder: 2, plan: { otherStop: true } },
+      { ...ada, id: 'v', name: 'Vic', plan: { fromBus: '4' } },
+    ];
+    const lists = packLists(monday, MONDAY, (day) => (day === 0 ? monday : [ada]));
+    expect(listOn({ students: monday, lists }, addDays(MONDAY, 7), 'from_school')).toEqual([ada]);
+  });
 
   it('unpacks to what was packed, and after that week keeps the children but no plan', () => {
     const property = fc.property(

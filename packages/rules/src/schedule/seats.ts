@@ -1,4 +1,5 @@
-import type { Bus, Direction, Plan } from '@school-transport/types';
+import type { Bus, BusStop, Direction, Plan } from '@school-transport/types';
+import { searchKey } from '../names';
 import { firstWeekOf } from './days';
 import { describeDay } from './plan-words';
 import { busList, type Schedule } from './ride-on';
@@ -6,7 +7,7 @@ import { busList, type Schedule } from './ride-on';
 export type SeatedBus = Pick<Bus, 'id' | 'number' | 'capacity'>;
 
 /** How many are expected on a bus: its list, less those who are planned not to ride it. */
-export function seatsTaken(
+function seatsTaken(
   schedules: readonly Schedule[],
   busId: string,
   date: string,
@@ -16,8 +17,7 @@ export function seatsTaken(
   return list.filter(({ plan }) => !plan?.reason && plan?.toBus === undefined).length;
 }
 
-/** `schedules` are those of the bus's children, with the plan among them. */
-export function capacityWarnings(
+function capacityWarnings(
   plan: Plan,
   bus: SeatedBus,
   schedules: readonly Schedule[],
@@ -33,4 +33,34 @@ export function capacityWarnings(
     }
   }
   return [];
+}
+
+/** The stop of that name, if the roster has the bus stop there. */
+export function servedStop(
+  schedules: readonly Schedule[],
+  busId: string,
+  name: string,
+): BusStop | undefined {
+  return schedules
+    .flatMap(({ rides }) => rides)
+    .find(
+      (ride) =>
+        ride.busId === busId && !ride.endedAt && searchKey(ride.stopName) === searchKey(name),
+    );
+}
+
+/** For a plan that puts a child on this bus. `schedules` are the bus's, with that plan in them. */
+export function assignmentWarnings(
+  plan: Plan,
+  bus: SeatedBus,
+  schedules: readonly Schedule[],
+  today: string,
+): string[] {
+  const warnings = capacityWarnings(plan, bus, schedules, today);
+  const stopName = plan.stop?.stopName ?? '';
+  if (servedStop(schedules, bus.id, stopName)) return warnings;
+  return [
+    ...warnings,
+    `Bus ${bus.number} does not usually stop at ${stopName}. It is listed last.`,
+  ];
 }

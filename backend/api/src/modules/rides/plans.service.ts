@@ -2,13 +2,14 @@ import { Injectable } from '@nestjs/common';
 import {
   addPlan,
   assignedStop,
-  capacityWarnings,
+  assignmentWarnings,
   comingPlans,
   daysOfPlan,
   endPlan,
   gateListOf,
   nextDayOf,
   NO_CHANGE,
+  repeatedChange,
   searchKey,
   usualStops,
   type PlanChange,
@@ -74,17 +75,11 @@ async function assign(
   }
   const bus = busNamed(fleet, number);
   const ofBus = await schedulesOfBuses(tx, [bus.id], since);
-  const { stop, warnings } = unlessRefused(assignedStop(bus, request.stop, own, ofBus));
+  const stop = unlessRefused(assignedStop(bus, request.stop, own, ofBus));
   const { id, from, to, days, direction, onOverlap } = request;
-  const change = unlessRefused(
+  return unlessRefused(
     addPlan(schedule, { id, from, to, days, direction, onOverlap, stop }, editor),
   );
-  const others = ofBus.filter(({ studentId }) => studentId !== schedule.studentId);
-  const seated = [...others, { ...schedule, plans: [...schedule.plans, ...change.added] }];
-  const crowding = change.added
-    .slice(0, 1)
-    .flatMap((plan) => capacityWarnings(plan, bus, seated, since.date));
-  return { ...change, warnings: [...change.warnings, ...crowding, ...warnings] };
 }
 
 @Injectable()
@@ -136,7 +131,8 @@ export class PlansService {
     const { warnings } = reason
       ? await this.addReason(planner, studentId, { ...request, id, reason })
       : { warnings: await this.addRide(planner, studentId, { ...request, id }) };
-    return { plan: (await stored.findPlan(this.database, schoolId, id)) as OfficePlan, warnings };
+    const plan = (await stored.findPlan(this.database, schoolId, id)) as OfficePlan;
+    return { plan, warnings: [...warnings, ...(await this.busWarnings(schoolId, plan))] };
   }
 
   async end({ schoolId, by, isOffice }: Planner, planId: string): Promise<PlanWarnings> {
@@ -151,6 +147,17 @@ export class PlansService {
       schedule ? endPlan(schedule, id, editor) : NO_CHANGE,
     );
     return { warnings };
+  }
+
+  /** They are read from what is stored, so a repeated request gets them too. */
+  private async busWarnings(schoolId: string, plan: OfficePlan): Promise<string[]> {
+    const { database } = this;
+    const fleet = await stored.activeBuses(database, schoolId);
+    const bus = fleet.find(({ id }) => id === plan.stop?.busId);
+    if (!bus) return [];
+    const since = await schoolToday(database, schoolId, this.clock.now());
+    const schedules = await schedulesOfBuses(database, [bus.id], since);
+    return assignmentWarnings(plan, bus, schedules, since.date);
   }
 
   private async addRide(
@@ -176,9 +183,11 @@ export class PlansService {
     return this.writer.write(
       { schoolId, by, studentIds: [studentId], toBusId },
       async (context) => {
-        const { tx } = context;
-        if ((await stored.findPlan(tx, schoolId, planId))?.studentId === studentId)
-          return NO_CHANGE;
+        const { tx, schedules, since } = context;
+        const earlier = await stored.findPlan(tx, schoolId, planId);
+        if (earlier?.studentId === studentId) {
+          return repeatedChange(schedules[0] as Schedule, earlier.madeAt, since.date);
+        }
         if (await stored.isPlanStored(tx, planId)) throw new ApiError('conflict');
         if (!(await stored.findStudent(tx, schoolId, 'id', studentId))?.active) {
           throw new ApiError('unknown_child', 'This child is no longer on the roster.');

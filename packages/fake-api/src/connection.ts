@@ -21,7 +21,7 @@ type Adapter = <Request extends AdapterRequest>(
   config: Request,
 ) => Promise<Reply & { statusText: string; headers: Record<string, string>; config: Request }>;
 
-/** One phone's way to the fake, with its own faults. */
+/** One phone's connection to the fake, with its own faults. */
 export interface Connection {
   /** For `createApi`. */
   adapter: Adapter;
@@ -71,7 +71,7 @@ function serve(
   return answer(route, call);
 }
 
-function abandonment({ signal }: AdapterRequest): Promise<never> {
+function untilAborted({ signal }: AdapterRequest): Promise<never> {
   return new Promise((_, reject) => {
     signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
   });
@@ -91,12 +91,12 @@ export function connect(state: FakeState): Connection {
     const call = { state, token, ids, input };
     requests.push({ route, ids, input });
 
-    const { fault, lifted } = faults.trip(route) ?? {};
+    const { fault, lifted } = faults.take(route) ?? {};
     if (fault === 'offline') throw new Error('Network Error');
-    if (fault === 'timeout') return abandonment(request);
+    if (fault === 'timeout') return untilAborted(request);
     const reply = cannedReply(fault, call) ?? serve(route, call, request, fault === 426);
     if (fault === 'lost_reply') throw new Error('Connection reset');
-    if (fault === 'held') await Promise.race([lifted, abandonment(request)]);
+    if (fault === 'held') await Promise.race([lifted, untilAborted(request)]);
     return reply;
   }
 
@@ -109,7 +109,7 @@ export function connect(state: FakeState): Connection {
   return { adapter, faults, requests };
 }
 
-/** As after a trip through an address: every value is text, and an undefined one is left out. */
+/** As the server reads a query string: every value is text, and an undefined one is left out. */
 function asQuery(params: unknown): Record<string, string> | undefined {
   if (!params) return undefined;
   const given = Object.entries(params).filter(([, value]) => value !== undefined);

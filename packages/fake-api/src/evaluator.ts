@@ -17,15 +17,15 @@ import {
   type WantedFlag,
 } from '@school-transport/rules';
 import { uniq } from 'es-toolkit';
-import { busesOf, busFacts, dayFacts, excerptOf } from './school-facts';
+import { busFacts, dayFacts, excerptOf } from './school-facts';
 import type { FakeBus, FakeFlag, FakeSchool, FakeState } from './state';
-import { clockedSchool } from './views';
+import { clockedSchool, fleetOf } from './views';
 
 export interface Evaluation {
   fleet: Fleet;
   /** The whole school's, with its open flags most urgent first. */
   excerpt: ChildExcerpt;
-  /** The lines that are still shown to colleagues. */
+  /** The recent corrections, which Today shows. */
   corrections: CorrectionLine[];
 }
 
@@ -80,7 +80,7 @@ function settleLevels(open: FakeFlag[], excerpt: Excerpt): void {
 export function evaluate(state: FakeState, school: FakeSchool): Evaluation {
   const excerpt = excerptOf(state, school);
   const { today, trips, lines } = excerpt;
-  const buses = busesOf(state, school);
+  const buses = fleetOf(state, school);
   const helped = buses
     .flatMap(({ helpRequests }) => helpRequests)
     .map(({ receivedAt }) => clockedSchool(school, Date.parse(receivedAt)).today);

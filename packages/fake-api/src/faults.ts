@@ -31,11 +31,11 @@ export class Faults {
     for (const lift of this.lifts) lift();
   }
 
-  /** The switch that a request to this route trips, if any. */
-  trip(route: RouteName): Pick<Switch, 'fault' | 'lifted'> | undefined {
-    const tripped = [...this.switches].find((set) => (set.route ?? route) === route);
-    if (tripped?.once) this.switches.delete(tripped);
-    return tripped;
+  /** The fault that a request to this route meets, if any. A `once` fault is then used up. */
+  take(route: RouteName): Pick<Switch, 'fault' | 'lifted'> | undefined {
+    const met = [...this.switches].find((set) => (set.route ?? route) === route);
+    if (met?.once) this.switches.delete(met);
+    return met;
   }
 
   private set(fault: Fault, route: RouteName | undefined, once: boolean): () => void {

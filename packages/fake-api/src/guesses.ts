@@ -1,6 +1,6 @@
 import { admitGuess, isLocked, minutesLocked } from '@school-transport/rules';
 import { CODE_JUST_USED, lockedFor, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
-import { Refusal } from './refusal';
+import { refuse } from './refusal';
 import type { FakeState, FakeTransporter } from './state';
 
 /** Checks a password or a code under the lock. Only a wrong one counts toward it. */
@@ -12,15 +12,14 @@ export function guess(
 ): void {
   const failures = state.failures.get(email) ?? [];
   const counted = admitGuess(failures, state.now());
-  if (!counted)
-    throw new Refusal('account_locked', lockedFor(minutesLocked(failures, state.now())));
+  if (!counted) return refuse('account_locked', lockedFor(minutesLocked(failures, state.now())));
   if (isRight()) return;
   state.failures.set(email, counted);
-  throw new Refusal(whenWrong, isLocked(counted, state.now()) ? NOW_LOCKED : undefined);
+  return refuse(whenWrong, isLocked(counted, state.now()) ? NOW_LOCKED : undefined);
 }
 
 export function spendCode({ usedCodes }: FakeTransporter, code: string): void {
-  if (usedCodes.has(code)) throw new Refusal('wrong_code', CODE_JUST_USED);
+  if (usedCodes.has(code)) return refuse('wrong_code', CODE_JUST_USED);
   usedCodes.add(code);
 }
 

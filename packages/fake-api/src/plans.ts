@@ -10,24 +10,21 @@ import {
   type PlanRefusal,
   type Progress,
 } from '@school-transport/rules';
-import { Refusal } from './refusal';
+import { refuse } from './refusal';
 import { publishRosterChange } from './riders';
-import type { FakeBus, FakeSchool, FakeState } from './state';
-
-export function fleetOf(state: FakeState, school: FakeSchool): FakeBus[] {
-  return [...state.buses.values()].filter((bus) => bus.school === school);
-}
+import type { FakeSchool, FakeState } from './state';
+import { fleetOf, childrenOf } from './views';
 
 export function namedSchedules(state: FakeState, school: FakeSchool): NamedSchedule[] {
-  return [...state.children.values()]
-    .filter((child) => child.school === school)
-    .map(({ studentId, rides, plans, student: { name, classSection } }) => ({
+  return childrenOf(state, school).map(
+    ({ studentId, rides, plans, student: { name, classSection } }) => ({
       studentId,
       rides,
       plans,
       name,
       classSection,
-    }));
+    }),
+  );
 }
 
 export function progressOf(state: FakeState, school: FakeSchool): Progress {
@@ -68,7 +65,7 @@ export function storePlans(
   { now, by }: Editor,
   change: PlanChange | PlanRefusal,
 ): string[] {
-  if ('refused' in change) throw new Refusal(change.refused, change.message);
+  if ('refused' in change) return refuse(change.refused, change.message);
   const busIds = new Set<string>();
   for (const child of state.children.values()) {
     const added = change.added.filter(({ studentId }) => studentId === child.studentId);

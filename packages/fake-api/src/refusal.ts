@@ -19,8 +19,8 @@ export class Refusal extends Error {
   }
 }
 
-export function refuse(code: ErrorCode): never {
-  throw new Refusal(code);
+export function refuse(code: ErrorCode, message?: string): never {
+  throw new Refusal(code, message);
 }
 
 interface Schema<Value> {
@@ -32,5 +32,5 @@ interface Schema<Value> {
 export function valid<Value>(schema: Schema<Value>, input: unknown): Value {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  throw new Refusal('invalid_request', parsed.error.issues[0]?.message);
+  return refuse('invalid_request', parsed.error.issues[0]?.message);
 }

@@ -53,7 +53,7 @@ function updateRiders(
   stored.riders = [...byId.values()];
 }
 
-/** At Start and Resume. */
+/** Puts the bus's list on a trip, at Start and Resume. */
 export function addRiders(
   state: FakeState,
   { bus, scannedAt }: DriverSession,
@@ -66,7 +66,7 @@ export function addRiders(
   updateRiders(state, stored, childrenOfBus(state, bus), { from, to });
 }
 
-/** At End. */
+/** At End, takes off the children who were listed only after the End was tapped. */
 export function removeNewcomers(state: FakeState, bus: FakeBus, stored: FakeTrip): void {
   const { startedAt, endedAt } = stored.trip;
   if (!endedAt) return;
@@ -83,7 +83,7 @@ export function removeNewcomers(state: FakeState, bus: FakeBus, stored: FakeTrip
   updateRiders(state, stored, onTrip, ran);
 }
 
-/** The last step of a change to the bus's children or their plans. */
+/** Call it after any change to the bus's children or their plans. It updates running trips. */
 export function publishRosterChange(state: FakeState, bus: FakeBus): void {
   const now = state.now();
   bus.listChanges = [...bus.listChanges, { version: bus.version++, at: now }];

@@ -1,6 +1,5 @@
 import {
   addDays,
-  byBusNumber,
   claimOf,
   DAY_MS,
   dueOn,
@@ -22,16 +21,8 @@ import {
 } from '@school-transport/rules';
 import type { Direction } from '@school-transport/types';
 import { secondedIds } from './seconded';
-import type { FakeBus, FakeChild, FakeSchool, FakeState, FakeTrip } from './state';
-import { busView, clockedSchool } from './views';
-
-export function busesOf(state: FakeState, school: FakeSchool): FakeBus[] {
-  return [...state.buses.values()].filter((bus) => bus.school === school).sort(byBusNumber);
-}
-
-function childrenOf(state: FakeState, school: FakeSchool): FakeChild[] {
-  return [...state.children.values()].filter((child) => child.school === school);
-}
+import type { FakeBus, FakeSchool, FakeState, FakeTrip } from './state';
+import { busView, childrenOf, clockedSchool, fleetOf } from './views';
 
 function spanOf({ utcOffsetMinutes }: FakeSchool, date: string): DaySpan {
   return {
@@ -165,7 +156,7 @@ export function excerptOf(state: FakeState, school: FakeSchool): Excerpt {
   });
   return {
     today,
-    trips: busesOf(state, school).flatMap((bus) =>
+    trips: fleetOf(state, school).flatMap((bus) =>
       bus.trips.map((stored) => tripFacts(state, bus, stored)),
     ),
     lines: state.corrections.filter(({ busId }) => state.buses.get(busId)?.school === school),
@@ -180,7 +171,7 @@ export function dayFacts(
   date: string,
 ): DayFacts {
   const span = spanOf(school, date);
-  const fleet = busesOf(state, school);
+  const fleet = fleetOf(state, school);
   const due = new Map(
     childrenOf(state, school).map((child) => [child.studentId, dueOn(child, span)]),
   );

@@ -1,6 +1,6 @@
 import type { FakeTrip } from './state';
 
-/** The boardings that a phone other than the sender has also tapped, in time or counted later. */
+/** The boardings that another phone has tapped too, so that the sender may not undo them. */
 export function secondedIds({ log, marks }: FakeTrip, senderId: string): string[] {
   const recorded = new Set(marks.map(({ id }) => id));
   const lastBoarding = new Map<string, string>();

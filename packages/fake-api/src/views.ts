@@ -1,6 +1,6 @@
-import { schoolDay } from '@school-transport/rules';
+import { byBusNumber, schoolDay } from '@school-transport/rules';
 import type { Bus, ClockedSchool, School, Trip } from '@school-transport/types';
-import type { FakeBus, FakeSchool, FakeTrip } from './state';
+import type { FakeBus, FakeChild, FakeSchool, FakeState, FakeTrip } from './state';
 
 export function schoolView({ id, name, code, city }: FakeSchool): School {
   return { id, name, code, city };
@@ -23,4 +23,13 @@ export function tripsOf(bus: FakeBus): Trip[] {
 /** The bus's trip that an id names: the trip's own, or that of a Start that joined it. */
 export function findTrip({ trips }: FakeBus, id = ''): FakeTrip | undefined {
   return trips.find(({ trip, openings }) => [trip, ...openings].some((it) => it.id === id));
+}
+
+export function fleetOf(state: FakeState, school: FakeSchool): FakeBus[] {
+  return [...state.buses.values()].filter((bus) => bus.school === school).sort(byBusNumber);
+}
+
+/** Everyone whom the school has or had. */
+export function childrenOf(state: FakeState, school: FakeSchool): FakeChild[] {
+  return [...state.children.values()].filter((child) => child.school === school);
 }

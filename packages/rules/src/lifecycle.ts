@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS, toInstant } from './time';
 import { busChecksOf, closingBusCheck, FORGOTTEN_AFTER_MS, mayStillDrive } from './trip-times';
 import { startBlockedBy } from './trips-in-view';
 
-export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
+const RESUME_WINDOW_MS = 30 * MINUTE_MS;
 const OLDEST_START_MS = 90 * DAY_MS;
 /** Starts, Resumes and changes of direction in 24 hours. A week with no signal needs about 20. */
 export const MAX_DAILY_STARTS = 100;

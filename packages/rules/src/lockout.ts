@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './time';
 
-export const MAX_FAILURES = 5;
+const MAX_FAILURES = 5;
 /** Both how far back failures count and how long the lock lasts. */
 export const LOCK_WINDOW_MS = 15 * MINUTE_MS;
 

@@ -12,7 +12,7 @@ import type {
 import { fitsDirection, PART_OF, type RecordsByPart } from './records';
 import { MINUTE_MS, toInstant } from './time';
 
-export const UNDO_WINDOW_MS = 10 * MINUTE_MS;
+const UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 /** A full bus, marked twice over on three phones with every tap undone, stays under half of it. */
 export const MAX_TRIP_ACTIONS = 3000;

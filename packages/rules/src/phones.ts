@@ -3,7 +3,7 @@ import { MINUTE_MS } from './time';
 
 /** A phone that only reads is noted this often. */
 export const HEARD_EVERY_MS = 30_000;
-export const OTHER_PHONE_SILENT_MS = 2 * MINUTE_MS;
+const OTHER_PHONE_SILENT_MS = 2 * MINUTE_MS;
 /** "Need help" requests that a bus may send in 24 hours. */
 export const MAX_DAILY_HELP = 50;
 
@@ -21,10 +21,7 @@ export function heldByRun(
 }
 
 /** How many of these taps are the trip's. A phone may not have heard that its direction changed. */
-export function heldOn(
-  trip: DatedRun & Pick<Trip, 'switchedAt'>,
-  held: readonly HeldTaps[],
-): number {
+function heldOn(trip: DatedRun & Pick<Trip, 'switchedAt'>, held: readonly HeldTaps[]): number {
   return held
     .filter(
       ({ date, direction }) =>

@@ -3,7 +3,7 @@ import { BUS_CHECK_WITHIN_MS, isForgotten } from './trip-times';
 
 type Timed = Pick<Trip, 'state' | 'startedAt'>;
 
-export function byStart(a: Timed, b: Timed): number {
+function byStart(a: Timed, b: Timed): number {
   return Date.parse(a.startedAt) - Date.parse(b.startedAt);
 }
 

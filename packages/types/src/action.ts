@@ -12,27 +12,25 @@ const tap = z.object({
   driverName: typedNameSchema.optional(),
 });
 
-export const markActionSchema = tap.extend({
+const markActionSchema = tap.extend({
   type: z.literal('mark'),
   studentId: idSchema,
   kind: markKindSchema,
   /** Who met the child. It is stored only with a drop. */
   metBy: typedNameSchema.optional(),
 });
-export type MarkAction = z.infer<typeof markActionSchema>;
 
-export const explainActionSchema = tap.extend({
+const explainActionSchema = tap.extend({
   type: z.literal('explain'),
   studentId: idSchema,
   explanation: explanationSchema,
 });
-export type ExplainAction = z.infer<typeof explainActionSchema>;
 
 /** Adds a rider who has boarded. The action's id is both their student id and their mark's. */
-export const guestActionSchema = tap.extend({ type: z.literal('guest'), name: typedNameSchema });
+const guestActionSchema = tap.extend({ type: z.literal('guest'), name: typedNameSchema });
 export type GuestAction = z.infer<typeof guestActionSchema>;
 
-export const undoActionSchema = tap.extend({ type: z.literal('undo'), markId: idSchema });
+const undoActionSchema = tap.extend({ type: z.literal('undo'), markId: idSchema });
 export type UndoAction = z.infer<typeof undoActionSchema>;
 
 /** One tap. Its id is made on the phone, and a record's id is its action's id. */
@@ -79,7 +77,7 @@ export type Refusal = z.infer<typeof refusalSchema>;
 export const outcomeSchema = z.enum(['applied', 'duplicate', 'refused']);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const actionResultSchema = z.object({
+const actionResultSchema = z.object({
   id: idSchema,
   outcome: outcomeSchema,
   reason: refusalSchema.optional(),

@@ -12,7 +12,7 @@ import { flagKindSchema } from './flag-kinds';
 import { childStatusSchema } from './record';
 import { directionSchema } from './trip';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 /** Of the children of one correction. */
 export const MOST_CHILDREN_NAMED = 10;
 
@@ -72,7 +72,7 @@ export const reopeningSchema = request.extend({
 });
 export type Reopening = z.infer<typeof reopeningSchema>;
 
-export const correctionKindSchema = z.enum([
+const correctionKindSchema = z.enum([
   ...findingSchema.options,
   'matched',
   'unmatched',

@@ -5,7 +5,7 @@ import { childStatusSchema, recordKindSchema } from './record';
 import { directionSchema } from './trip';
 
 /** What a transporter can say that closes a flag and sets no child's status. */
-export const closingSchema = z.enum([
+const closingSchema = z.enum([
   /** Seen or confirmed safe, in some way that no status tells. */
   'confirmed_safe',
   /** An adult took the child who was brought back or moved. */
@@ -58,7 +58,7 @@ export type Run = z.infer<typeof runSchema>;
 export const tappedSchema = z.enum([...recordKindSchema.options, 'undo']);
 export type Tapped = z.infer<typeof tappedSchema>;
 
-export const flaggedChildSchema = childRefSchema.extend({
+const flaggedChildSchema = childRefSchema.extend({
   status: orUnknown(childStatusSchema),
   /** When what gave them that status happened, if it is known. */
   at: instantSchema.nullable(),
@@ -71,7 +71,7 @@ export const flaggedChildSchema = childRefSchema.extend({
 export type FlaggedChild = z.infer<typeof flaggedChildSchema>;
 
 /** Why a flag closed: an answer, a guest's match, the record, or another flag in its place. */
-export const closedWhySchema = z.enum([
+const closedWhySchema = z.enum([
   ...findingSchema.options,
   'matched',
   'voided',

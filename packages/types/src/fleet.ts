@@ -10,14 +10,14 @@ import { listingSchema, rideSchema, whereaboutsSchema } from './ride';
 import { clockedSchoolSchema } from './school';
 import { directionSchema, tripSchema } from './trip';
 
-export const countedTripSchema = tripSchema.extend({
+const countedTripSchema = tripSchema.extend({
   ...tallySchema.shape,
   driverName: z.string().nullable(),
   busCheckedBy: z.string().nullable(),
 });
 export type CountedTrip = z.infer<typeof countedTripSchema>;
 
-export const busOverviewSchema = busSchema.extend({
+const busOverviewSchema = busSchema.extend({
   /** Of its fuller direction. */
   studentCount: z.int(),
   hasDriverCode: z.boolean(),
@@ -34,7 +34,7 @@ export type BusOverview = z.infer<typeof busOverviewSchema>;
 
 export const busListSchema = z.array(busOverviewSchema);
 
-export const refusedActionSchema = z.object({
+const refusedActionSchema = z.object({
   id: idSchema,
   tripId: idSchema,
   direction: directionSchema,
@@ -45,7 +45,7 @@ export const refusedActionSchema = z.object({
 export type RefusedAction = z.infer<typeof refusedActionSchema>;
 
 /** A guest has an entry of their own, under the name that the driver typed. */
-export const rosterEntrySchema = studentSchema.extend({
+const rosterEntrySchema = studentSchema.extend({
   /** On the roster's `trips`, and what a transporter recorded today of a run with no trip. */
   rides: z.array(rideSchema),
   listing: listingSchema,
@@ -83,7 +83,7 @@ export const MOST_CHILDREN_FOUND = 50;
 export const childSearchSchema = z.object({ q: text(100, 'Type a name.') });
 export type ChildSearch = z.infer<typeof childSearchSchema>;
 
-export const foundChildSchema = studentSchema.extend({
+const foundChildSchema = studentSchema.extend({
   school: clockedSchoolSchema,
   /** The bus of their ride to school, else of their ride home, else the one they last rode. */
   bus: busSchema,

@@ -5,7 +5,7 @@ import { directionSchema } from './trip';
 export const MAX_HELD_TRIPS = 20;
 
 /** How many taps of one run a phone has not sent. */
-export const heldTapsSchema = z.object({
+const heldTapsSchema = z.object({
   date: daySchema,
   direction: directionSchema,
   count: z.int().positive(),

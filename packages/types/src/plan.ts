@@ -8,14 +8,14 @@ export const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', '
 export type Weekday = z.infer<typeof weekdaySchema>;
 
 /** The days that a ride or a plan covers. Null sets no limit. */
-export const daysSchema = z.object({
+const daysSchema = z.object({
   firstDay: daySchema.nullable(),
   lastDay: daySchema.nullable(),
   weekdays: z.array(weekdaySchema).nullable(),
 });
 export type Days = z.infer<typeof daysSchema>;
 
-export const busStopSchema = z.object({
+const busStopSchema = z.object({
   busId: idSchema,
   busNumber: z.string(),
   stopName: z.string(),
@@ -32,11 +32,11 @@ export type PlanReason = z.infer<typeof planReasonSchema>;
  * `assigned` is the office's other bus or stop, and `moved` a transporter's after a breakdown.
  * `kept` is made by the server: it holds a child to today's ride home when a change came too late.
  */
-export const planKindSchema = z.enum([...planReasonSchema.options, 'assigned', 'moved', 'kept']);
+const planKindSchema = z.enum([...planReasonSchema.options, 'assigned', 'moved', 'kept']);
 export type PlanKind = z.infer<typeof planKindSchema>;
 
 /** Why a change to today's ride home could not be made, and what it asked for. */
-export const lateChangeSchema = z.object({
+const lateChangeSchema = z.object({
   cause: z.enum(['boarded', 'bus_left']),
   wanted: busStopSchema.nullable(),
   reason: planReasonSchema.nullable(),
@@ -44,7 +44,7 @@ export const lateChangeSchema = z.object({
 export type LateChange = z.infer<typeof lateChangeSchema>;
 
 /** What the school knows ahead about one child. It is never edited, only ended. */
-export const planSchema = daysSchema.extend({
+const planSchema = daysSchema.extend({
   id: idSchema,
   studentId: idSchema,
   kind: planKindSchema,
@@ -110,7 +110,7 @@ export const childPlansSchema = z.object({
 });
 export type ChildPlans = z.infer<typeof childPlansSchema>;
 
-export const officePlanSchema = planSchema.extend({
+const officePlanSchema = planSchema.extend({
   externalId: z.string(),
   studentName: z.string(),
   classSection: z.string(),

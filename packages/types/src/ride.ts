@@ -12,7 +12,7 @@ export const HISTORY_DAYS = 30;
 /** Of one child on one trip, so many records, refusals and corrections are shown: the latest. */
 export const MOST_EVENTS_SHOWN = 20;
 
-export const whereaboutsPlaceSchema = z.enum([
+const whereaboutsPlaceSchema = z.enum([
   'not_seen',
   'on_bus',
   'rode_in',
@@ -65,7 +65,7 @@ export const listingSchema = z.record(
 );
 export type Listing = z.infer<typeof listingSchema>;
 
-export const pastRideSchema = rideSchema.extend({
+const pastRideSchema = rideSchema.extend({
   /** The school's, when the trip ran. */
   utcOffsetMinutes: z.int(),
   driverName: z.string().nullable(),

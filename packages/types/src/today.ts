@@ -12,13 +12,13 @@ export const childGroupSchema = z.enum(['rodeIn', 'onBus', 'dropped', 'explained
 export type ChildGroup = z.infer<typeof childGroupSchema>;
 
 /** A child, with the ride that puts them in a group. */
-export const namedChildSchema = childRefSchema.extend({ ride: rideSchema });
+const namedChildSchema = childRefSchema.extend({ ride: rideSchema });
 export type NamedChild = z.infer<typeof namedChildSchema>;
 
 const busRefs = z.array(z.object({ id: idSchema, number: z.string() }));
 
 /** `notStarted` have riders and no trip. Those that are late also have a flag. */
-export const busProgressSchema = z.object({
+const busProgressSchema = z.object({
   notStarted: busRefs,
   running: busRefs,
   ended: busRefs,
@@ -26,7 +26,7 @@ export const busProgressSchema = z.object({
 export type BusProgress = z.infer<typeof busProgressSchema>;
 
 /** What stands in the way of an all-clear, most serious first. */
-export const obstacleSchema = z.enum([
+const obstacleSchema = z.enum([
   'flags',
   'taps_held',
   'trips_running',

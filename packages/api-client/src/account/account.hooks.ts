@@ -14,7 +14,7 @@ export function useAccount(): ApiQuery<Account> {
   return useQuery({ queryKey: queryKeys.account, queryFn: useApi().account.read, ...PERSISTED });
 }
 
-/** The account is read again after a failure too, since a change can outlive its reply. */
+/** The account is read again after a failure too, since the change may be made and its reply lost. */
 function useAccountChange<Input>(
   mutationFn: (input: Input) => Promise<void>,
   effect: Partial<Account>,

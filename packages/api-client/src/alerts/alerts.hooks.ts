@@ -18,7 +18,7 @@ export function useCheckMail(): ApiQuery<CheckMail> {
   return useQuery({ queryKey: queryKeys.checkMail, queryFn: alerts.checkMail, ...PERSISTED });
 }
 
-/** It is pending until the choice has been read again, since a change can outlive its reply. */
+/** After a failure it stays pending until the choice is read again, since it may have been saved. */
 export function useSetCheckMail(): ApiMutation<CheckMail, CheckMail> {
   const client = useQueryClient();
   return useMutation({

@@ -26,7 +26,7 @@ function useCodeIssue(
     mutationFn: () => issue(busId),
     onSuccess: async (code) => {
       await client.cancelQueries({ queryKey });
-      // With no screen showing the code there is no query, and none is made to hold the secret.
+      // This updates only a query that exists, so the secret is not cached unless it is on screen.
       client.setQueriesData({ queryKey }, code);
     },
     // The server may have revoked the code on screen although its reply was lost.
@@ -48,8 +48,8 @@ export type Regeneration = ApiMutation<void, DriverCode> & {
 };
 
 /**
- * One decision to regenerate, however many tries it takes. A try with no answer has worked if the
- * bus's code is no longer the one that it set out to replace. Mount it afresh for each decision.
+ * Regenerates a code once, however often it is retried. After a lost reply it first looks whether
+ * the code has changed already. Mount it afresh each time that the user is asked.
  */
 export function useRegenerateCode(busId: string): Regeneration {
   const { fleet } = useApi();

@@ -4,7 +4,7 @@ import { useApi } from '../query/api-context';
 import type { ApiMutation } from '../query/query-client';
 import { hasCode } from '../transport/failure';
 
-/** A transporter who is no longer linked to the school named still reaches the office, without it. */
+/** If the transporter is no longer linked to the school named, it is sent again with no school. */
 export function useSendFeedback(driverToken?: string): ApiMutation<Feedback> {
   const { feedback } = useApi();
   return useMutation({

@@ -12,7 +12,12 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../query/api-context';
 import { queryKeys } from '../query/keys';
 import { usePaged, type PagedQuery } from '../query/paged';
-import { PERSISTED, type ApiMutation, type ApiQuery } from '../query/query-client';
+import {
+  PERSISTED,
+  refetchSchoolDays,
+  type ApiMutation,
+  type ApiQuery,
+} from '../query/query-client';
 import type { TodayApi } from './today.api';
 
 export function useToday(schoolId: string): ApiQuery<Today> {
@@ -75,8 +80,6 @@ export function useFlagCounts(): ApiQuery<FlagCounts> {
   });
 }
 
-const { schoolDays, busLists, rosters, childSearches, flagCounts } = queryKeys;
-
 /** Any change to a school's day. A refusal or a lost reply also leaves the screen out of date. */
 export function useDayChange<Request = void>(
   send: (today: TodayApi, request: Request) => Promise<void>,
@@ -85,10 +88,6 @@ export function useDayChange<Request = void>(
   const client = useQueryClient();
   return useMutation({
     mutationFn: (request) => send(today, request),
-    onSettled: () => {
-      for (const queryKey of [schoolDays, busLists, rosters, childSearches, flagCounts]) {
-        void client.invalidateQueries({ queryKey });
-      }
-    },
+    onSettled: () => refetchSchoolDays(client),
   });
 }

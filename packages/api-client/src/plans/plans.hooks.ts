@@ -8,8 +8,7 @@ import type {
 } from '@school-transport/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../query/api-context';
-import { queryKeys } from '../query/keys';
-import type { ApiMutation, ApiQuery } from '../query/query-client';
+import { refetchSchoolDays, type ApiMutation, type ApiQuery } from '../query/query-client';
 
 /** These read a whole school, so they are asked for on a timer and not at each boarding. */
 const REFRESH_MS = 10_000;
@@ -48,13 +47,11 @@ function usePlanChange<Request>(
   send: (request: Request) => Promise<PlanWarnings>,
 ): ApiMutation<Request, PlanWarnings> {
   const client = useQueryClient();
-  const { schoolDays, busLists, rosters, childSearches, flagCounts } = queryKeys;
+
   return useMutation({
     mutationFn: send,
     onSettled: () => {
-      for (const queryKey of [schoolDays, busLists, rosters, childSearches, flagCounts]) {
-        void client.invalidateQueries({ queryKey });
-      }
+      refetchSchoolDays(client);
       return client.invalidateQueries({ queryKey: plansKey });
     },
   });

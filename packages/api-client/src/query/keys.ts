@@ -14,9 +14,8 @@ export const queryKeys = {
   schoolSearch: (q: string) => ['school-search', q] as const,
   childSearches,
   childSearch: (q: string) => [...childSearches, q] as const,
+  /** Covers each school's Today, the names behind it, its flags and its children's histories. */
   schoolDays,
-  /** Covers a school's Today, the names behind it, its flags and its children's histories. */
-  schoolDay: (schoolId: string) => [...schoolDays, schoolId] as const,
   today: (schoolId: string) => [...schoolDays, schoolId, 'today'] as const,
   groupNames: (schoolId: string, group: string) => [...schoolDays, schoolId, group] as const,
   flags: (schoolId: string, filter: object) => [...schoolDays, schoolId, 'flags', filter] as const,

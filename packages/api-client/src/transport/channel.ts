@@ -61,7 +61,7 @@ export class Channel {
     return this.ask({ method: 'post', url, data }, schema);
   }
 
-  /** For the routes that have nothing to say. */
+  /** For the routes that answer 204, with no body. */
   async tell(method: 'post' | 'delete', url: string, data?: object): Promise<void> {
     const response = await this.exchange({ method, url, data });
     if (response.status !== 204) throw failureOf(response);

@@ -5,7 +5,7 @@ import { ApiFailure, failureOf, hasCode } from './failure';
 
 /** Where the app keeps a transporter's tokens. */
 export interface CredentialStore {
-  /** From memory, so that nobody can sign in or out between this and a `save`. */
+  /** Must not be async, or a sign-in or sign-out could come between this and a `save`. */
   read(): TokenPair | null;
   /** Takes a refreshed pair. `read` must give it at once, even while it is still being written. */
   save(tokens: TokenPair): void | Promise<void>;
@@ -21,7 +21,7 @@ function sessionOver(): ApiFailure {
 /** Keeps a transporter signed in, and keeps one sign-in's late replies away from the next. */
 export class TransporterSession {
   /** The Authorization headers of one sign-in: its first, and those that refreshing led to. */
-  private lineage = new Set<string>();
+  private ownHeaders = new Set<string>();
   private renewal: { of: string; done: Promise<void> } | null = null;
 
   constructor(
@@ -63,7 +63,8 @@ export class TransporterSession {
     const tokens = this.store.read();
     if (!tokens) throw sessionOver();
     const present = bearer(tokens.accessToken);
-    if (present === sent || (this.lineage.has(sent) && this.lineage.has(present))) return tokens;
+    if (present === sent || (this.ownHeaders.has(sent) && this.ownHeaders.has(present)))
+      return tokens;
     throw sessionOver();
   }
 
@@ -85,8 +86,8 @@ export class TransporterSession {
       await this.store.onSessionEnded();
       throw sessionOver();
     }
-    if (!this.lineage.has(sent)) this.lineage = new Set([sent]);
-    this.lineage.add(bearer(outcome.accessToken));
+    if (!this.ownHeaders.has(sent)) this.ownHeaders = new Set([sent]);
+    this.ownHeaders.add(bearer(outcome.accessToken));
     await this.store.save(outcome);
   }
 }

@@ -10,7 +10,7 @@ import {
 } from '@school-transport/types';
 import { transporterSession, type Call, type Route } from '../access';
 import { guess, proveCode, spendCode } from '../guesses';
-import { Refusal, refuse, valid } from '../refusal';
+import { refuse, valid } from '../refusal';
 import type { FakeState, FakeTransporter, TransporterSession } from '../state';
 import { schoolView } from '../views';
 
@@ -25,15 +25,15 @@ function account(call: Call): Account {
   return { id, email, twoFactorEnabled, schools, canSetPassword, needsPassword: password === null };
 }
 
-/** Refuses a change unless it proves the password, needs none, or repeats this session's last. */
-function judge(
+/** Refuses a change that lacks the current password, unless it needs none or is a repeat. */
+function checkCurrentPassword(
   state: FakeState,
   { user, canSetPassword, lastPasswordChange: last }: TransporterSession,
   { current, next }: PasswordChange,
 ): 'allowed' | 'already made' {
   if (canSetPassword) return 'allowed';
   if (current === undefined && !last) {
-    throw new Refusal('wrong_password', 'Enter your current password.');
+    return refuse('wrong_password', 'Enter your current password.');
   }
   const repeat = last?.next === next && last.current === current;
   guess(state, user.email, () => repeat || current === user.password, 'wrong_password');
@@ -47,7 +47,7 @@ function changePassword(call: Call): void {
   const change = valid(passwordChangeSchema, call.input);
   const fault = passwordFault(change.next, change.current);
   if (fault) refuse(fault);
-  if (judge(state, session, change) === 'already made') return;
+  if (checkCurrentPassword(state, session, change) === 'already made') return;
   if (change.next === user.password) refuse('same_password');
   user.password = change.next;
   if (user.twoFactor === 'unconfirmed') user.twoFactor = 'off';
@@ -85,7 +85,7 @@ function confirmTwoFactor(call: Call): void {
   const { code } = valid(twoFactorConfirmSchema, call.input);
   checkCanTurnOn(user);
   if (user.twoFactor === 'off') refuse('two_factor_not_set_up');
-  if (!user.codes.has(code)) throw new Refusal('wrong_code', CODE_OF_OTHER_KEY);
+  if (!user.codes.has(code)) return refuse('wrong_code', CODE_OF_OTHER_KEY);
   spendCode(user, code);
   user.twoFactor = 'on';
 }

@@ -83,7 +83,7 @@ function enrol({ state, input }: Call): SignInReply {
   return afterFirstFactor(state, enrolment.user, enrolment);
 }
 
-function stands(state: FakeState, { session, expiresAt, enrolment }: FakeChallenge): boolean {
+function isValid(state: FakeState, { session, expiresAt, enrolment }: FakeChallenge): boolean {
   return (
     state.now() < expiresAt && (!enrolment || state.enrolments.get(session.user) === enrolment)
   );
@@ -92,11 +92,11 @@ function stands(state: FakeState, { session, expiresAt, enrolment }: FakeChallen
 function answerChallenge({ state, input }: Call): TokenPair {
   const { challenge, code, id } = valid(challengeAnswerSchema, input);
   const earlier = state.answered.get(`${id} ${challenge}`);
-  if (earlier && stands(state, earlier) && state.signedIn.has(earlier.session.refreshToken)) {
+  if (earlier && isValid(state, earlier) && state.signedIn.has(earlier.session.refreshToken)) {
     return issueTokens(state, earlier.session);
   }
   const pending = state.challenges.get(challenge);
-  if (!pending || !stands(state, pending)) return refuse('challenge_expired');
+  if (!pending || !isValid(state, pending)) return refuse('challenge_expired');
   const { session } = pending;
   proveCode(state, session.user, code);
   state.challenges.delete(challenge);

@@ -2,13 +2,13 @@ import {
   applyResolution,
   correctRide,
   matchGuest,
+  noAmendment,
   noBusesLine,
   notFollowedUp,
   reopenResolution,
   toInstant,
   voidTrip,
   type Author,
-  type CorrectionLine,
   type CorrectionRule,
   type CorrectionRuling,
 } from '@school-transport/rules';
@@ -34,7 +34,7 @@ interface Request {
   note?: string;
 }
 
-type Decide = (evaluation: Evaluation, author: Author) => CorrectionRuling | CorrectionLine[];
+type Decide = (evaluation: Evaluation, author: Author) => CorrectionRuling;
 
 function store(call: Call, school: FakeSchool, { id, note }: Request, decide: Decide): void {
   const { state } = call;
@@ -43,11 +43,11 @@ function store(call: Call, school: FakeSchool, { id, note }: Request, decide: De
   const by = transporterSession(call).user.email;
   const ruling = decide(evaluation, { id, note, by, now: state.now(), newId: () => state.newId() });
   if ('refused' in ruling) return refuse(ruling.refused);
-  const lines = Array.isArray(ruling) ? ruling : ruling.lines;
+  const { lines } = ruling;
   state.corrections.push(...lines);
   const buses = uniq(lines.map(({ busId }) => state.buses.get(busId) as FakeBus));
   for (const bus of buses) bus.version++;
-  if (Array.isArray(ruling)) return;
+
   const stored = buses.flatMap(({ trips }) => trips).find(({ trip }) => trip.id === ruling.tripId);
   if (stored) amend(stored, ruling);
   if (stored && ruling.voidedAt) takeBackExplanations(state, stored);
@@ -100,20 +100,22 @@ function closePaperwork(call: Call): void {
       'not_followed_up',
     );
     const riders = trips.flatMap((trip) => trip.riders);
-    return flags.map((flag) => {
+    const lines = flags.map((flag) => {
       const child =
         children.get(flag.childId ?? '') ?? riders.find(({ id }) => id === flag.riderId);
       return notFollowedUp(flag, child?.name ?? null, author);
     });
+    return { ...noAmendment(null), lines };
   });
 }
 
 function noBuses(call: Call): void {
   const school = linkedSchool(call, call.ids[0]);
   const request = valid(noBusesSchema, call.input);
-  store(call, school, request, ({ fleet }, author) => [
-    noBusesLine(fleet.days[0], request.date, author) ?? refuse('flag_changed'),
-  ]);
+  store(call, school, request, ({ fleet }, author) => {
+    const line = noBusesLine(fleet.days[0], request.date, author) ?? refuse('flag_changed');
+    return { ...noAmendment(null), lines: [line] };
+  });
 }
 
 export const correctionRoutes = {

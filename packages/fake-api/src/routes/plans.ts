@@ -14,9 +14,10 @@ import {
 import { moveRequestSchema, planRequestSchema } from '@school-transport/types';
 import type { ChildPlans, GateList, MoveOptions, PlanWarnings } from '@school-transport/types';
 import { linkedSchool, managedBus, transporterSession, type Call, type Route } from '../access';
-import { editorOf, fleetOf, namedSchedules, progressOf, storePlans } from '../plans';
+import { editorOf, namedSchedules, progressOf, storePlans } from '../plans';
 import { refuse, valid } from '../refusal';
 import type { FakeChild } from '../state';
+import { fleetOf } from '../views';
 
 function namedChild(call: Call): FakeChild {
   const school = linkedSchool(call, call.ids[0]);

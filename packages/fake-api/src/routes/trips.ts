@@ -88,9 +88,13 @@ function store(
   if (event === 'started' || event === 'switched') carryOverExplanations(state, stored);
 }
 
-function perform(call: Call, request: Request, tripId = call.ids[1]): Board {
+function perform(
+  call: Call,
+  session: DriverSession,
+  request: Request,
+  tripId = call.ids[1],
+): Board {
   const { state } = call;
-  const session = writer(call);
   const { bus } = session;
   const now = state.now();
   const found = findTrip(bus, tripId);
@@ -117,10 +121,16 @@ function nameDriver(stored: FakeTrip, given: Pick<Request, 'driverName' | 'drive
 }
 
 function start(call: Call): Board {
-  const { id: sessionId, bus } = writer(call);
+  const session = writer(call);
+  const { id: sessionId, bus } = session;
   const request = valid(startTripSchema, call.input);
   const date = schoolDay(tapTime(request.at, call.state.now()), bus.school.utcOffsetMinutes);
-  return perform(call, { ...request, type: 'start', busId: bus.id, date, sessionId }, request.id);
+  return perform(
+    call,
+    session,
+    { ...request, type: 'start', busId: bus.id, date, sessionId },
+    request.id,
+  );
 }
 
 function sentBy(bus: FakeBus, stored: FakeTrip, now: number): Sent {
@@ -163,27 +173,25 @@ function sendActions(call: Call): ActionReply {
   return { results, version: ++bus.version, changes: changesOf(settlement) };
 }
 
-function end(call: Call): Board {
-  writer(call);
-  return perform(call, { ...valid(endTripSchema, call.input), type: 'end' });
+/** A route for a tap on a trip that has been started. */
+function tapOnTrip(read: (input: unknown) => Request): Route[1] {
+  return (call) => perform(call, writer(call), read(call.input));
 }
 
-function switchDirection(call: Call): Board {
-  writer(call);
-  return perform(call, { ...valid(switchTripSchema, call.input), type: 'switch' });
-}
-
-const momentary =
-  (type: 'cancel' | 'resume' | 'still_driving') =>
-  (call: Call): Board =>
-    perform(call, { ...valid(tripMomentSchema, call.input), type });
+const end = tapOnTrip((input) => ({ ...valid(endTripSchema, input), type: 'end' }));
+const switchDirection = tapOnTrip((input) => ({
+  ...valid(switchTripSchema, input),
+  type: 'switch',
+}));
+const plainTap = (type: 'cancel' | 'resume' | 'still_driving'): Route[1] =>
+  tapOnTrip((input) => ({ ...valid(tripMomentSchema, input), type }));
 
 export const tripRoutes = {
   startTrip: ['POST /buses/:id/trips', start],
   sendActions: ['POST /buses/:id/trips/:id/actions', sendActions],
   endTrip: ['POST /buses/:id/trips/:id/end', end],
-  cancelTrip: ['POST /buses/:id/trips/:id/cancel', momentary('cancel')],
-  resumeTrip: ['POST /buses/:id/trips/:id/resume', momentary('resume')],
+  cancelTrip: ['POST /buses/:id/trips/:id/cancel', plainTap('cancel')],
+  resumeTrip: ['POST /buses/:id/trips/:id/resume', plainTap('resume')],
   switchTrip: ['POST /buses/:id/trips/:id/switch', switchDirection],
-  stillDriving: ['POST /buses/:id/trips/:id/still-driving', momentary('still_driving')],
+  stillDriving: ['POST /buses/:id/trips/:id/still-driving', plainTap('still_driving')],
 } satisfies Record<string, Route>;

@@ -18,7 +18,7 @@ import {
 import { rideOn, type Schedule } from './ride-on';
 import { servedStop, type SeatedBus } from './seats';
 
-export const MAX_PLANS_OF_CHILD = 100;
+const MAX_PLANS_OF_CHILD = 100;
 const MAX_DAYS_AHEAD = 730;
 
 /** A stop that a bus does not usually make comes after those that it does. */

@@ -1,4 +1,4 @@
-export { carryOver, staysOnCancelled, type Amendment, type Author } from './amendment';
+export { carryOver, noAmendment, staysOnCancelled, type Amendment, type Author } from './amendment';
 export * from './bus-views';
 export type { ChildDay } from './child-days';
 export * from './child-views';

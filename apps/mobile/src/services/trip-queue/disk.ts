@@ -18,7 +18,7 @@ export interface KeyValueStore {
 }
 
 /** Raise this, and add a tested migration, whenever a stored shape changes. */
-export const STORED_FORMAT = 3;
+const STORED_FORMAT = 3;
 
 // Every format uses the same keys, so that an older app sees what it must not touch.
 const BOARD_KEY = 'register/board';

@@ -29,7 +29,7 @@ const tripActionSchema = z.discriminatedUnion('type', [
 export type TripAction = z.infer<typeof tripActionSchema>;
 
 /** What was known of the phone's clock at a tap that the server has not yet been heard after. */
-export const clockDoubtSchema = z.object({
+const clockDoubtSchema = z.object({
   /** When the server last spoke. The tap was later. */
   after: z.number(),
   /** How often since then the clock is known to have been wrong. */

@@ -23,7 +23,7 @@ import {
   type TripEntry,
 } from './entry';
 
-export const HOLD_AFTER_MS = 30 * MINUTE_MS;
+const HOLD_AFTER_MS = 30 * MINUTE_MS;
 /** How long the board says that a call for help was sent. */
 export const HELP_SHOWN_MS = 2 * HOUR_MS;
 

@@ -35,7 +35,7 @@ export interface ReplayedTrip {
   records: Map<string, ChildRecord[]>;
 }
 
-export function withChildren(list: Student[], more: readonly Student[]): Student[] {
+function withChildren(list: Student[], more: readonly Student[]): Student[] {
   const listed = new Set(list.map(({ id }) => id));
   const added = more.filter(({ id }) => !listed.has(id));
   return added.length === 0 ? list : [...list, ...added].sort(byStopThenName);

@@ -3,7 +3,6 @@ import { Clock } from '../../common/clock';
 import { FlagsModule } from '../flags/flags.module';
 import { TripChanges } from '../trips/trip-changes';
 import { TripsModule } from '../trips/trips.module';
-import { recordsOfTrip } from '../trips/trips.repository';
 import { carryOverExplanations, takeBackExplanations } from './carry-over.repository';
 import { CorrectionsController } from './corrections.controller';
 import { CorrectionsService } from './corrections.service';
@@ -19,7 +18,7 @@ export class CorrectionsModule {
       if (event === 'started' || event === 'switched') {
         await carryOverExplanations(tx, trip, clock.now());
       } else if (event === 'cancelled') {
-        await takeBackExplanations(tx, trip.id, await recordsOfTrip(tx, trip.id));
+        await takeBackExplanations(tx, trip.id);
       }
     });
   }

@@ -3,19 +3,20 @@ import {
   applyResolution,
   correctRide,
   matchGuest,
+  noAmendment,
   noBusesLine,
   notFollowedUp,
   reopenResolution,
   toInstant,
   voidTrip,
   type Author,
-  type CorrectionLine,
   type CorrectionRule,
   type CorrectionRuling,
 } from '@school-transport/rules';
 import type {
   ClosePaperwork,
   CorrectRide,
+  Finding,
   MatchGuest,
   NoBuses,
   Reopening,
@@ -37,7 +38,6 @@ import { excerptOfBuses } from '../flags/excerpts.repository';
 import { closeFlags } from '../flags/flag-writes.repository';
 import { isOpenAt, readFlag, readFlags } from '../flags/flags.repository';
 import { isStored } from '../flags/lines.repository';
-import { recordsOfTrip } from '../trips/trips.repository';
 import { addLines, amendTrip } from './amendments.repository';
 import { takeBackExplanations } from './carry-over.repository';
 
@@ -51,15 +51,21 @@ interface Request {
   note?: string;
 }
 
-/** Decides a correction, and makes any change but to its trip. It locks the buses that it reads. */
-type Decide = (
-  tx: Queries,
-  evaluation: Evaluation,
-  author: Author,
-) => Promise<CorrectionRuling | CorrectionLine[]>;
+/** Locks the buses that it reads, and decides a correction. It may also close flags. */
+type Decide = (tx: Queries, evaluation: Evaluation, author: Author) => Promise<CorrectionRuling>;
 
 async function dateOfTrip({ db }: Queries, tripId: string): Promise<string | undefined> {
   return (await db.select({ date: trips.date }).from(trips).where(eq(trips.id, tripId)))[0]?.date;
+}
+
+function close(
+  tx: Queries,
+  open: { id: string }[],
+  { now, by }: Author,
+  why: Finding,
+): Promise<unknown> {
+  const ids = open.map(({ id }) => id);
+  return closeFlags(tx, ids, { at: toInstant(now), by, why });
 }
 
 @Injectable()
@@ -85,9 +91,9 @@ export class CorrectionsService {
         date: flag.date,
         childIds: flag.childId ? [flag.childId] : [],
       });
-      const closing = { at: toInstant(author.now), by: caller.transporterId, why: request.finding };
+
       const ruling = applyResolution(excerpt, flag, request, author);
-      await closeFlags(tx, [flag.id], closing);
+      await close(tx, [flag], author, request.finding);
       return ruling;
     });
   }
@@ -133,17 +139,8 @@ export class CorrectionsService {
         isOpenAt(schoolId, eq(flags.level, 'paperwork'), lte(flags.openedAt, request.openedBy)),
       );
       await lockBuses(tx, uniq(open.map(({ busId }) => busId)));
-      const closing = {
-        at: toInstant(author.now),
-        by: caller.transporterId,
-        why: 'not_followed_up' as const,
-      };
-      await closeFlags(
-        tx,
-        open.map(({ id }) => id),
-        closing,
-      );
-      return open.map((flag) => notFollowedUp(flag, null, author));
+      await close(tx, open, author, 'not_followed_up');
+      return { ...noAmendment(null), lines: open.map((flag) => notFollowedUp(flag, null, author)) };
     });
   }
 
@@ -152,7 +149,7 @@ export class CorrectionsService {
       const line = noBusesLine(today, request.date, author);
       if (!line) return { refused: 'flag_changed' };
       await lockBuses(tx, [line.busId]);
-      return [line];
+      return { ...noAmendment(null), lines: [line] };
     });
   }
 
@@ -177,7 +174,7 @@ export class CorrectionsService {
     });
   }
 
-  /** With its buses locked, so that no mark or colleague comes between a rule and its effect. */
+  /** Decides and stores under one lock, so that no mark or colleague comes between the two. */
   private async store(
     { transporterId }: TransporterCaller,
     named: string,
@@ -198,14 +195,11 @@ export class CorrectionsService {
         newId: () => timeOrderedId(),
       });
       if ('refused' in ruling) throw new ApiError(ruling.refused);
-      const made = Array.isArray(ruling) ? ruling : ruling.lines;
-      await raiseVersions(tx, uniq(made.map(({ busId }) => busId)));
-      await addLines(tx, { schoolId, transporterId }, made);
-      if (Array.isArray(ruling) || !ruling.tripId) return made;
+      await raiseVersions(tx, uniq(ruling.lines.map(({ busId }) => busId)));
+      await addLines(tx, { schoolId, transporterId }, ruling.lines);
       await amendTrip(tx, ruling, now);
-      if (ruling.voidedAt)
-        await takeBackExplanations(tx, ruling.tripId, await recordsOfTrip(tx, ruling.tripId));
-      return made;
+      if (ruling.tripId && ruling.voidedAt) await takeBackExplanations(tx, ruling.tripId);
+      return ruling.lines;
     });
     this.evaluator.announce(
       schoolId,

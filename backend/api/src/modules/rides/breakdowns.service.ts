@@ -75,7 +75,7 @@ export class BreakdownsService {
     return { warnings };
   }
 
-  /** The guard has checked that it is the caller's. */
+  /** The guard has already checked that the caller may manage this bus. */
   private async bus(busId: string): Promise<Bus & { schoolId: string }> {
     const [bus] = await this.database.db.select().from(buses).where(eq(buses.id, busId));
     if (!bus) throw new ApiError('unknown_bus');

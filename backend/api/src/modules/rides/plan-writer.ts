@@ -48,7 +48,7 @@ export class PlanWriter {
     private readonly hints: Hints,
   ) {}
 
-  /** The buses are locked first, so no boarding comes between the rule and its effect. */
+  /** Applies `rule` and stores its result. The buses are locked first, so no boarding comes between. */
   async write(
     { schoolId, by, studentIds, toBusId }: PlanEdit,
     rule: (context: PlanContext) => Promise<PlanChange>,

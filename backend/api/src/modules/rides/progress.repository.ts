@@ -10,7 +10,8 @@ import { buses, marks, RIDER_CHILD, trips } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { RECORD_JSON } from '../boards/json-shapes';
 
-// Each step is a look-up by index, whatever the planner believes of today's rows.
+// Raw SQL: the lateral join and `offset 0` force one index look-up for each child. The planner has
+// no statistics for today's rows, and would otherwise scan them.
 const RECORDS = statement<{ studentId: string; tripId: string; records: StatedRecord[] }>(`
   select child as "studentId", r.trip_id as "tripId", array_to_json(array(
     select ${RECORD_JSON} from marks m

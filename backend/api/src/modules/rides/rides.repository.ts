@@ -34,8 +34,8 @@ export interface Author {
 
 const RIDE = 'student_id, direction, bus_id, stop_name, stop_order, first_day, last_day, weekdays';
 
-// The builder takes several times as long over a district's 40,000 rows. Rides are compared as
-// text, since that is hashed whatever the planner believes, and holds two nulls to be alike.
+// Raw SQL: the builder takes several times as long over a district's 40,000 rows. Rides are
+// compared as text, because PostgreSQL then always uses a hash, and two nulls count as equal.
 const REPLACE = statement(`
   with given as (
     select * from json_to_recordset($2) as given ("studentId" uuid, direction text, "busId" uuid,

@@ -1,6 +1,7 @@
 import type { Student } from '@school-transport/types';
+import { uniq } from 'es-toolkit';
 
-/** Letters that carry their accent inside, so that decomposing leaves them as they are. */
+/** Letters that Unicode does not split into a plain letter and an accent. */
 const PLAIN: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -33,13 +34,11 @@ export function searchKey(name: string): string {
 
 /** The words of a search. A name matches if its key holds them all, in any order. */
 export function searchWords(typed: string): string[] {
-  return [
-    ...new Set(
-      folded(typed)
-        .replace(PUNCTUATION, ' ')
-        .match(/[^ ,]+/g),
-    ),
-  ];
+  return uniq(
+    folded(typed)
+      .replace(PUNCTUATION, ' ')
+      .match(/[^ ,]+/g) ?? [],
+  );
 }
 
 /** A test of names against what was typed. A search with no words finds nothing. */

@@ -1,7 +1,8 @@
 import type { BusPhone, HeldReport, HeldTaps, Trip } from '@school-transport/types';
+import { sumBy } from 'es-toolkit';
 import { MINUTE_MS } from './time';
 
-/** A phone that only reads is noted this often. */
+/** How often the server stores that it has heard from a phone that only polls. */
 export const HEARD_EVERY_MS = 30_000;
 const OTHER_PHONE_SILENT_MS = 2 * MINUTE_MS;
 /** "Need help" requests that a bus may send in 24 hours. */
@@ -9,7 +10,7 @@ export const MAX_DAILY_HELP = 50;
 
 type DatedRun = Pick<Trip, 'date' | 'direction'>;
 
-/** A phone's report by run. `stored` gives a trip that the server has; its word comes first. */
+/** A phone's unsent taps by run. A trip's `stored` date and direction override the phone's. */
 export function heldByRun(
   report: HeldReport,
   stored: (tripId: string) => DatedRun | undefined,
@@ -22,12 +23,9 @@ export function heldByRun(
 
 /** How many of these taps are the trip's. A phone may not have heard that its direction changed. */
 function heldOn(trip: DatedRun & Pick<Trip, 'switchedAt'>, held: readonly HeldTaps[]): number {
-  return held
-    .filter(
-      ({ date, direction }) =>
-        date === trip.date && (direction === trip.direction || trip.switchedAt),
-    )
-    .reduce((sum, { count }) => sum + count, 0);
+  const isOfTrip = ({ date, direction }: HeldTaps): boolean =>
+    date === trip.date && (direction === trip.direction || Boolean(trip.switchedAt));
+  return sumBy(held.filter(isOfTrip), ({ count }) => count);
 }
 
 /** What the bus's other phones hold of this trip, and whether one that has seen it has gone quiet. */

@@ -1,4 +1,5 @@
 import { qrPayloadSchema, type QrPayload } from '@school-transport/types';
+import { attempt } from 'es-toolkit';
 
 export function writeQr(payload: QrPayload): string {
   return JSON.stringify(payload);
@@ -11,9 +12,6 @@ export function staffQr(code: string): string {
 
 /** What a scanned text says, or null if it is not one of our codes. */
 export function readQr(scanned: string): QrPayload | null {
-  try {
-    return qrPayloadSchema.parse(JSON.parse(scanned));
-  } catch {
-    return null;
-  }
+  const [, payload] = attempt(() => qrPayloadSchema.parse(JSON.parse(scanned)));
+  return payload;
 }

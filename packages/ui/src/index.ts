@@ -5,7 +5,7 @@ export { Card, HeroCard } from './components/Card';
 export { CheckRow } from './components/CheckRow';
 export { ConfirmDialog } from './components/ConfirmDialog';
 export { EmptyState } from './components/EmptyState';
-export { FilterChip } from './components/FilterChip';
+export { Chips, FilterChip } from './components/FilterChip';
 export { IconButton } from './components/IconButton';
 export { ListRow } from './components/ListRow';
 export { useReducedMotion } from './components/motion';

@@ -1,4 +1,5 @@
 import { listenForHints } from '@school-transport/api-client';
+import { limitAsync } from 'es-toolkit';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { watchConnection } from './connectivity';
 import { isInFront, watchForeground } from './foreground';
@@ -10,13 +11,12 @@ const AWAKE_TAG = 'trip';
 /** A locked phone stops the app's timers, so the screen stays on during a trip and while taps wait. */
 function stayAwakeWhileNeeded({ state }: TripQueue): () => void {
   let awake = false;
-  // In a browser, a lock that is let go before it has been granted would be held for good.
-  let lastChange = Promise.resolve();
+  // One at a time: a browser never releases a lock if it is asked to before granting it.
+  const inTurn = limitAsync((change: (tag: string) => Promise<void>) => change(AWAKE_TAG), 1);
   const setAwake = (wanted: boolean): void => {
     if (wanted === awake) return;
     awake = wanted;
-    const change = wanted ? activateKeepAwakeAsync : deactivateKeepAwake;
-    lastChange = lastChange.then(() => change(AWAKE_TAG)).catch(() => undefined);
+    inTurn(wanted ? activateKeepAwakeAsync : deactivateKeepAwake).catch(() => undefined);
   };
   const follow = (): void => {
     const { board, view } = state.getState();

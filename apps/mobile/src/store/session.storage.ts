@@ -1,4 +1,5 @@
 import { endKeySchema, schoolSchema, tokenPairSchema } from '@school-transport/types';
+import { attempt, limitAsync } from 'es-toolkit';
 import { z } from 'zod';
 import { secrets } from '../services/secrets';
 import { storage } from '../services/storage';
@@ -41,11 +42,8 @@ export const NO_SESSION: Session = {
 };
 
 function parseAs<T>(schema: z.ZodType<T>, stored: string | null): T | null {
-  try {
-    return schema.parse(JSON.parse(stored ?? ''));
-  } catch {
-    return null;
-  }
+  const [, value] = attempt(() => schema.parse(JSON.parse(stored ?? '')));
+  return value;
 }
 
 export interface Restored {
@@ -87,13 +85,11 @@ async function write(session: Session): Promise<void> {
   await storage.setItem(CHOICES_KEY, JSON.stringify(record));
 }
 
-let lastWrite = Promise.resolve();
-
 /**
  * Writes land in the order asked. One that fails does not stop a driver at the bus door: the
  * session goes on in memory, and costs at worst another scan or sign-in after a relaunch.
  */
-export function writeSession(session: Session): Promise<void> {
-  lastWrite = lastWrite.then(() => write(session)).catch(() => undefined);
-  return lastWrite;
-}
+export const writeSession = limitAsync(
+  (session: Session): Promise<void> => write(session).catch(() => undefined),
+  1,
+);

@@ -1,7 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 import { API_ERRORS } from '@school-transport/types';
 import { common } from './common';
-import { dotted, isolated } from './dotted';
+import { isolated } from './dotted';
 import { translated } from './translated';
 
 export const entry = translated({
@@ -38,7 +38,7 @@ export const entry = translated({
     searching: msg`Searching for schools`,
     noMatch: (typed: string) => t`No school matches “${{ typed: isolated(typed) }}”`,
     noMatchHelp: msg`Check the spelling, or ask your transport office for the school’s code.`,
-    place: (city: string, code: string) => dotted(city, code),
+
     linked: 'Your schools',
     loading: 'Loading your schools',
     active: 'Active',
@@ -54,7 +54,7 @@ export const entry = translated({
     scanQr: 'Scan school QR',
     qrHelp: 'New here, or forgot your password? Your transport office can give you a school QR.',
     twoFactor: 'Two-factor code',
-    code: '6-digit code',
+
     codeHint: 'Your authenticator app shows it.',
     codeHelp: 'Lost your authenticator? Your transport office can turn two-factor off for you.',
     verify: 'Verify',

@@ -29,7 +29,6 @@ interface ButtonProps extends Offer {
   small?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({

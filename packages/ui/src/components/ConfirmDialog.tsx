@@ -13,7 +13,10 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirm: Offer;
-  /** Also what the Back key and a tap outside do. */
+  /**
+   * Also what the Back key and a tap outside do. It does nothing while `confirm` is busy: the
+   * request cannot be called back, so its outcome must be seen.
+   */
   cancel: Offer;
   danger?: boolean;
   /** Shown under the message: a refusal, say. */
@@ -32,9 +35,12 @@ export function ConfirmDialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+  const leave = (): void => {
+    if (!confirm.busy) cancel.onPress();
+  };
   const clearance = { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg };
   return (
-    <Overlay label={title} onClose={cancel.onPress} style={styles.place}>
+    <Overlay label={title} onClose={leave} style={styles.place}>
       <Rise style={[styles.dialog, clearance]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text variant="title" role="heading">
@@ -44,7 +50,7 @@ export function ConfirmDialog({
           {children}
           <View style={styles.actions}>
             <Button {...confirm} variant={danger ? 'danger' : 'primary'} />
-            <Button {...cancel} variant="secondary" />
+            <Button {...cancel} onPress={leave} variant="secondary" />
           </View>
         </ScrollView>
       </Rise>

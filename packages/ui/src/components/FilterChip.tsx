@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '../icons/glyphs';
+import { View } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { radii, sizes, space } from '../theme/metrics';
-import type { Tone } from '../theme/palette';
-import { themedStyles, useTheme } from '../theme/theme';
+import { themedStyles } from '../theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,32 +10,20 @@ interface FilterChipProps {
   label: string;
   selected: boolean;
   onChange: (selected: boolean) => void;
-  icon?: IconName;
-  /** Tints the chip while it is not selected, to draw the eye. */
-  tone?: Tone;
 }
 
-export function FilterChip({
-  label,
-  selected,
-  onChange,
-  icon,
-  tone,
-}: FilterChipProps): ReactElement {
+export function FilterChip({ label, selected, onChange }: FilterChipProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme().colors;
-  const tint = tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].text };
-  const ink = selected ? 'onHero' : (tone ?? 'text');
-  const shownIcon = selected ? 'check' : icon;
+  const ink = selected ? 'onHero' : 'text';
   return (
     <Touchable
       role="checkbox"
       aria-checked={selected}
       aria-label={label}
       onPress={() => onChange(!selected)}
-      style={[styles.chip, selected ? styles.selected : tint]}
+      style={[styles.chip, selected && styles.selected]}
     >
-      {shownIcon && <Icon name={shownIcon} ink={ink} size={18} />}
+      {selected && <Icon name="check" ink={ink} size={18} />}
       <Text variant="compact" ink={ink} style={styles.label}>
         {label}
       </Text>
@@ -44,7 +31,24 @@ export function FilterChip({
   );
 }
 
+/** A labelled group of chips. */
+export function Chips({ label, chips }: { label: string; chips: FilterChipProps[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      <Text variant="label">{label}</Text>
+      <View style={styles.chips}>
+        {chips.map((chip, index) => (
+          <FilterChip key={index} {...chip} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
+  group: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
     minHeight: sizes.target,
     flexShrink: 1,

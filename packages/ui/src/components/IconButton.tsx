@@ -11,7 +11,6 @@ import { Touchable } from './Touchable';
 interface IconButtonProps extends Offer {
   icon: IconName;
   ink?: Ink;
-  repeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,7 +19,6 @@ export function IconButton({
   onPress,
   busy = false,
   ink = 'text',
-  repeatable,
 }: IconButtonProps): ReactElement {
   const { inks } = useTheme();
   return (
@@ -28,7 +26,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={busy}
       disabled={busy}
-      repeatable={repeatable}
+
       onPress={onPress}
       style={styles.button}
     >

@@ -22,7 +22,6 @@ export interface ListRowProps {
   /** Draws a hairline above the row. */
   divided?: boolean;
   onPress?: () => void;
-  testID?: string;
 }
 
 /** A row for a flush `Card` or a sheet. Large text takes the icon's place. */
@@ -35,11 +34,10 @@ export function ListRow({
   children,
   divided,
   onPress,
-  testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const largeText = useLargeText();
-  const frame = { style: [styles.row, divided && styles.divided], testID };
+  const style = [styles.row, divided && styles.divided];
   const content = (
     <>
       {icon && !largeText && <IconTile name={icon} tone={tone} size={40} />}
@@ -56,11 +54,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} {...frame}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View {...frame}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { radii, sizes, space } from '../theme/metrics';
@@ -27,8 +27,6 @@ interface NoticeProps {
   icon?: IconName;
   action?: Offer;
   dismiss?: Offer;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** A tinted banner, read out when it appears. */
@@ -39,8 +37,6 @@ export function Notice({
   icon = ICONS[tone],
   action,
   dismiss,
-  style,
-  testID,
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors.tones[tone].fill;
   const largeText = useLargeText();
@@ -48,8 +44,8 @@ export function Notice({
     <Announced
       role={tone === 'danger' ? 'alert' : 'status'}
       message={title ? `${title}. ${message}` : message}
-      testID={testID}
-      style={[styles.notice, { backgroundColor }, style]}
+
+      style={[styles.notice, { backgroundColor }]}
     >
       {!largeText && (
         <View style={styles.icon}>

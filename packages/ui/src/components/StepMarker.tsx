@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../icons/Icon';
 import { radii, space } from '../theme/metrics';
-import type { Ink } from '../theme/palette';
 import { themedStyles } from '../theme/theme';
 import { Text } from './Text';
 
@@ -11,10 +10,9 @@ interface StepMarkerProps {
   label: string;
   /** Swaps the number for a tick. */
   done?: boolean;
-  ink?: Ink;
 }
 
-export function StepMarker({ step, label, done, ink }: StepMarkerProps): ReactElement {
+export function StepMarker({ step, label, done }: StepMarkerProps): ReactElement {
   const styles = useStyles();
   return (
     <View
@@ -33,7 +31,7 @@ export function StepMarker({ step, label, done, ink }: StepMarkerProps): ReactEl
           </Text>
         )}
       </View>
-      <Text variant="heading" ink={ink} style={styles.label}>
+      <Text variant="heading" style={styles.label}>
         {label}
       </Text>
     </View>

@@ -1,16 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, Pressable } from 'react-native';
-import {
-  Button,
-  CheckRow,
-  ConfirmDialog,
-  IconButton,
-  Screen,
-  Sheet,
-  TapGuard,
-  ToggleRow,
-} from '..';
+import { Button, CheckRow, ConfirmDialog, Screen, Sheet, TapGuard, ToggleRow, Touchable } from '..';
 
 const nothing = () => {};
 const covers = () => screen.queryAllByTestId('tap-cover', { includeHiddenElements: true });
@@ -47,7 +38,7 @@ it.each([
 
 it.each([
   ['a checkbox', <CheckRow label="It" checked={false} onChange={nothing} />],
-  ['a repeatable button', <IconButton repeatable icon="back" label="It" onPress={nothing} />],
+  ['a repeatable button', <Touchable repeatable aria-label="It" onPress={nothing} />],
 ])('%s takes every tap', (_, control) => {
   render(<TapGuard>{control}</TapGuard>);
   touch('It');

@@ -37,7 +37,3 @@ export function useBoard<T>(select: (state: OpenBoard) => T): T {
 export function useBoardAfterFrame<T>(select: (state: OpenBoard) => T): T {
   return useTripQueueAfterFrame(useSteady(select));
 }
-
-export function countUnsent({ view }: OpenBoard): number {
-  return view.waiting + view.notSaved;
-}

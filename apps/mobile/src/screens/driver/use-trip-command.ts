@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { TripResult } from '../../services/trip-queue';
+import { hasFailed, type TripResult } from '../../services/trip-queue';
 import { vibrate } from '../../services/vibration';
 import { strings } from '../../strings';
 
@@ -14,7 +14,7 @@ export function useTripCommand(onDone?: () => void): TripCommand {
   const [failure, setFailure] = useState<string>();
 
   function finish(result: TripResult): void {
-    if (result.outcome === 'queued' || result.outcome === 'no_effect') return onDone?.();
+    if (!hasFailed(result)) return onDone?.();
     vibrate('refused');
     setFailure(
       result.outcome === 'refused' ? strings.refusal(result.reason) : strings.driver.notStored,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasCode, useSendFeedback } from '@school-transport/api-client';
 import { FEEDBACK_LENGTH, feedbackSchema, type School } from '@school-transport/types';
-import { Screen, Text, useToast } from '@school-transport/ui';
+import { Chips, Screen, Text, useToast } from '@school-transport/ui';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { DiscardGuard } from '../../forms/DiscardGuard';
@@ -14,14 +14,13 @@ import { useFeedbackDraft, type FeedbackDraft } from '../../store/feedback-draft
 import { useSession } from '../../store/session.store';
 import { tripQueue } from '../../store/trip-queue.store';
 import { strings } from '../../strings';
-import { Chips } from './Chips';
 
 const words = strings.feedback;
 
 interface FeedbackFormProps {
   author: FeedbackDraft['author'];
   driverToken?: string;
-  /** Those that a transporter's message may be about. */
+  /** The schools that a transporter's message may be about. */
   schools?: School[];
 }
 
@@ -32,7 +31,7 @@ function firstDraft(author: FeedbackDraft['author']): FeedbackDraft {
     : { author, id: newId(), text: '', category: null };
 }
 
-/** The schema's own messages are in English. */
+/** In the driver's language: the schema's own messages are only in English. */
 function faultOf(typed: number): string {
   const { min, max } = FEEDBACK_LENGTH;
   if (typed < min) return words.tooShort(min);
@@ -60,7 +59,7 @@ export function FeedbackForm({
   const typed = [...useWatch({ control: form.control, name: 'text' }).trim()].length;
   const unsent = typed > 0 && !sent;
 
-  // The end of a session closes this screen without a question.
+  // The end of a session closes this screen with no Discard question, so the draft is kept.
   const keepDraft = useEffectEvent(() => {
     if (unsent) useFeedbackDraft.setState({ draft: { ...form.getValues(), id, author } });
   });
@@ -68,11 +67,11 @@ export function FeedbackForm({
     useFeedbackDraft.setState({ draft: null });
     return useSession.subscribe(({ notice }) => notice && keepDraft());
   }, []);
-  // Leaving waits for the render that lifts the guard.
+  // In an effect, so that `DiscardGuard` has been switched off by the time the screen is left.
   useEffect(() => {
     if (sent) navigation.goBack();
   }, [sent, navigation]);
-  // It is the queue that ends a driver's session, once it is refused too.
+  // Only the queue ends a driver's session. A sync makes it meet the same refusal.
   useEffect(() => {
     if (hasCode(error, 'access_revoked')) tripQueue.sync();
   }, [error]);
@@ -94,9 +93,11 @@ export function FeedbackForm({
       {schools.length > 1 && (
         <Chips
           label={words.school}
-          options={schools.map((school) => [school.id, school.name])}
-          value={schoolId}
-          onChange={(chosen) => chosen && chooseSchool(chosen)}
+          chips={schools.map((school) => ({
+            label: school.name,
+            selected: school.id === schoolId,
+            onChange: () => chooseSchool(school.id),
+          }))}
         />
       )}
       <Controller
@@ -105,9 +106,11 @@ export function FeedbackForm({
         render={({ field }) => (
           <Chips
             label={words.category}
-            options={Object.entries(words.categories)}
-            value={field.value}
-            onChange={field.onChange}
+            chips={Object.entries(words.categories).map(([value, label]) => ({
+              label,
+              selected: value === field.value,
+              onChange: (on) => field.onChange(on ? value : null),
+            }))}
           />
         )}
       />

@@ -42,6 +42,13 @@ export type TapResult<Reason = Refusal> =
   /** The phone could not write it, so nothing changed. */
   | { outcome: 'not_stored' };
 
+/** The tap should have been recorded, and was not. */
+export function hasFailed<Reason>(
+  result: TapResult<Reason>,
+): result is Extract<TapResult<Reason>, { outcome: 'refused' | 'not_stored' }> {
+  return result.outcome === 'refused' || result.outcome === 'not_stored';
+}
+
 export type TripResult = TapResult<ErrorCode>;
 
 /** What to queue, or why there is nothing to. */

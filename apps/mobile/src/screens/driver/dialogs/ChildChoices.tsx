@@ -9,14 +9,14 @@ import {
 import { ListRow, Sheet, space, Text } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TapResult } from '../../../services/trip-queue';
+import { hasFailed, type TapResult } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import { dotted } from '../../../strings/dotted';
 import { tagOf } from '../child-words';
 import { ChildNotes } from '../ChildNotes';
 import { STATUS_LOOKS } from '../list/row-look';
 import { dutyAt, isPlanned, KIND_BEHIND } from '../step';
-import { FailureNotice } from '../taps/FailureNotice';
+import { TapFailure } from '../taps/TapFailure';
 import { askWhoMet, closeChoices, useFeedback, type Failure } from '../taps/feedback.store';
 import { needsMeeting, recordChild, undoChild } from '../taps/row-taps';
 import { useBoard } from '../use-board';
@@ -61,7 +61,7 @@ function ChoicesSheet({ student, direction, failure }: ChoicesSheetProps): React
 
   async function finish(action: Promise<TapResult>): Promise<void> {
     const result = await action;
-    if (result.outcome === 'queued' || result.outcome === 'no_effect') return closeChoices();
+    if (!hasFailed(result)) return closeChoices();
     setSeen({ status, planned, rodeIn, failure: result });
   }
 
@@ -88,7 +88,7 @@ function ChoicesSheet({ student, direction, failure }: ChoicesSheetProps): React
           )}
         </Text>
         <ChildNotes student={student} />
-        {seen.failure && <FailureNotice failure={seen.failure} />}
+        {seen.failure && <TapFailure failure={seen.failure} />}
       </View>
       {choicesFor(direction, seen.status, seen.rodeIn).map((kind) => (
         <ListRow

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { exitDriverMode } from '../../../store/session.store';
 import { strings } from '../../../strings';
 import { countDuties } from '../step';
-import { countUnsent, useBoard, type OpenBoard } from '../use-board';
+import { useBoard, type OpenBoard } from '../use-board';
 
 const words = strings.driver.exit;
 
 /** What the driver would leave behind. With none, Exit asks nothing. */
-export function exitWarnings(state: OpenBoard): string[] {
-  const { board, view } = state;
-  const unsent = countUnsent(state);
+export function exitWarnings({ board, view }: OpenBoard): string[] {
+  const unsent = view.waiting + view.notSaved;
   const aboard = countDuties('dropped', view.children.values()).due;
   const running = board.trip?.state === 'in_progress';
   return [

@@ -1,11 +1,12 @@
 import { typedNameSchema } from '@school-transport/types';
 import { Button, Sheet } from '@school-transport/ui';
 import { useRef, useState, type ReactElement } from 'react';
+import { hasFailed } from '../../../services/trip-queue';
 import { vibrate } from '../../../services/vibration';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
 import { searchChildren } from '../list/search';
-import { FailureNotice } from '../taps/FailureNotice';
+import { TapFailure } from '../taps/TapFailure';
 import { flash, tellOfRecord, useFeedback, type Failure } from '../taps/feedback.store';
 import { useBoard } from '../use-board';
 import { NameField } from './NameField';
@@ -41,7 +42,7 @@ export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
     if (!name || adding.current) return;
     adding.current = true;
     const result = await tripQueue.addGuest(name);
-    if (result.outcome === 'refused' || result.outcome === 'not_stored') {
+    if (hasFailed(result)) {
       adding.current = false;
       vibrate('refused');
       return setFailure(result);
@@ -60,7 +61,7 @@ export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
       onClose={() => close(text)}
       footer={
         <>
-          {failure && <FailureNotice failure={failure} />}
+          {failure && <TapFailure failure={failure} />}
           <Button label={words.submit} onPress={() => void add()} />
         </>
       }

@@ -2,10 +2,10 @@ import type { Student } from '@school-transport/types';
 import { ListRow, Sheet, space, Text } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TapResult } from '../../../services/trip-queue';
+import { hasFailed, type TapResult } from '../../../services/trip-queue';
 import { strings } from '../../../strings';
 import { ChildNotes } from '../ChildNotes';
-import { FailureNotice } from '../taps/FailureNotice';
+import { TapFailure } from '../taps/TapFailure';
 import { closeChoices, useFeedback, type Failure } from '../taps/feedback.store';
 import { recordChild } from '../taps/row-taps';
 
@@ -33,7 +33,7 @@ function WhoMet({ student }: { student: Student }): ReactElement {
 
   async function finish(action: Promise<TapResult>): Promise<void> {
     const result = await action;
-    if (result.outcome === 'queued' || result.outcome === 'no_effect') closeChoices();
+    if (!hasFailed(result)) closeChoices();
     else setFailure(result);
   }
 
@@ -50,7 +50,7 @@ function WhoMet({ student }: { student: Student }): ReactElement {
         <Text variant="caption" ink="quiet">
           {words.nobody}
         </Text>
-        {failure && <FailureNotice failure={failure} />}
+        {failure && <TapFailure failure={failure} />}
       </View>
       {people.map(({ title, metBy }, index) => (
         <ListRow

@@ -1,4 +1,5 @@
 import { searchKey, searchWords } from '@school-transport/rules';
+import { sumBy } from 'es-toolkit';
 
 /** What one typed word costs a name: less is a better match. */
 const COST = { startOfName: 0, startOfWord: 1, inside: 10, slip: 100 };
@@ -37,7 +38,7 @@ export function searchChildren<Child extends { name: string }>(
   const words = searchWords(typed);
   if (words.length === 0) return [];
   return children
-    .map((child) => ({ child, cost: words.reduce((sum, it) => sum + costOf(child.name, it), 0) }))
+    .map((child) => ({ child, cost: sumBy(words, (word) => costOf(child.name, word)) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => a.cost - b.cost)
     .map(({ child }) => child);

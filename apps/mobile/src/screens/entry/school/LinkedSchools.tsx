@@ -3,7 +3,7 @@ import { EmptyState, Notice, SkeletonList } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { openSchool, useSession } from '../../../store/session.store';
 import { strings } from '../../../strings';
-import { useLiveFlagCounts } from '../../transporter/flags/use-live-flag-counts';
+import { useLiveFlagCounts } from '../../transporter/live/live-queries';
 import { Freshness } from '../../transporter/shared/Freshness';
 import { shownData } from '../../transporter/shared/query-state';
 import { FailureNotice } from '../FailureNotice';

@@ -3,6 +3,7 @@ import { Badge, Card, ListRow, sizes } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { strings } from '../../../strings';
+import { dotted } from '../../../strings/dotted';
 import { SchoolFlags } from '../../transporter/flags/SchoolFlags';
 
 interface SchoolListProps {
@@ -26,7 +27,7 @@ export function SchoolList({
       key={school.id}
       icon="school"
       title={school.name}
-      subtitle={strings.entry.school.place(school.city, school.code)}
+      subtitle={dotted(school.city, school.code)}
       divided={index > 0}
       onPress={() => onChoose(school)}
     >

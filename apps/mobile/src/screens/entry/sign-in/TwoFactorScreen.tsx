@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../routes';
 import { newId } from '../../../services/ids';
 import { keepTokens } from '../../../store/session.store';
 import { strings } from '../../../strings';
+import { oneTimeCodeField } from '../../transporter/account/one-time-code';
 import { SlowNote } from '../SlowNote';
 import { StepScreen } from '../StepScreen';
 
@@ -43,14 +44,11 @@ export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>)
       }
     >
       <FormTextField
+        {...oneTimeCodeField}
         control={form.control}
-        name="code"
-        label={words.code}
-        hint={words.codeHint}
         autoFocus
         selectTextOnFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
+
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

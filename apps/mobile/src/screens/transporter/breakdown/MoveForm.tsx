@@ -1,5 +1,10 @@
 import { useMoveChildren } from '@school-transport/api-client';
-import type { Direction, MoveOptions, MoveRun } from '@school-transport/types';
+import {
+  directionSchema,
+  type Direction,
+  type MoveOptions,
+  type MoveRun,
+} from '@school-transport/types';
 import {
   Button,
   Card,
@@ -53,7 +58,7 @@ export function MoveForm({
   const { mutate, isPending } = useMoveChildren(busId);
   const { withId } = useRequestIds();
 
-  // A run that has gone is not swapped for the other, which the user has not chosen.
+  // If the chosen run is over by now, nobody is listed: the other is never picked for the user.
   const { children = [], buses = [] } = runs.find((run) => run.direction === direction) ?? {};
   const everyone = children.map(({ id }) => id);
   const childIds = everyone.filter((id) => !stayingIds.includes(id));
@@ -91,7 +96,7 @@ export function MoveForm({
         <Segments
           label={words.run}
           value={direction}
-          options={(['to_school', 'from_school'] as const).map((value) => ({
+          options={directionSchema.options.map((value) => ({
             value,
             label: directionWords[value],
           }))}

@@ -1,27 +1,25 @@
 import type { Correction, RosterEntry } from '@school-transport/types';
-import { EmptyState, IconButton, Screen, space } from '@school-transport/ui';
+import { EmptyState, IconButton, space } from '@school-transport/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { CorrectionCard } from '../flags/CorrectionLines';
-import type { Calendar } from '../shared/calendar';
-import { Freshness } from '../shared/Freshness';
+import { useLiveRoster } from '../live/live-queries';
+import { useCalendar, type Calendar } from '../shared/calendar';
 import { Heading } from '../shared/Heading';
+import { ListScreen } from '../shared/ListScreen';
 import { newerInList } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { SplitList } from '../shared/SplitList';
-import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { CodeButtons } from './CodeButtons';
 import { entryStatuses } from './entry-statuses';
 import { RosterHeader } from './RosterHeader';
 import { StudentRow } from './StudentRow';
-import { useLiveRoster } from './use-live-roster';
 
 const { busDetail: words, flags } = strings.transporter;
 
@@ -32,17 +30,16 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
   const refresh = useRefresh(query);
   const roster = shownData(query);
   const readOnly = isOutOfReach(query);
-  const calendar = useCalendar(roster?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(roster?.school, query);
 
   return (
-    <Screen
-      wide
-      scroll={false}
+    <ListScreen
+      query={query}
       title={strings.common.busName(busNumber)}
       subtitle={roster && dotted(roster.school.name, roster.bus.routeName)}
-      back={useBack()}
+
       actions={<IconButton {...refresh} ink="quiet" />}
-      pinned={<Freshness query={query} />}
+
       footer={roster && <CodeButtons roster={roster} readOnly={readOnly} />}
     >
       <SplitList<RosterEntry>
@@ -82,7 +79,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
           )
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

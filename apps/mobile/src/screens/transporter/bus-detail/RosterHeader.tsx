@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
-import { BreakdownButton } from '../breakdown/BreakdownButton';
 import { FlagCard } from '../flags/FlagCard';
 import { childOf } from '../flags/FlagSummary';
 import { flagTotal, levelBadges } from '../flags/levels';
@@ -20,7 +19,7 @@ import { VoidButton } from './VoidButton';
 
 const { busDetail: words, flags: flagWords } = strings.transporter;
 
-/** Flags last until they are answered, and a pile of them would bury the trips and the names. */
+/** More flags would push the trips and the children off the screen. */
 const FLAGS_AT_FIRST = 3;
 
 interface RosterHeaderProps {
@@ -82,7 +81,14 @@ export function RosterHeader({
           <VoidButton bus={bus} trip={trip} disabled={readOnly} />
         </View>
       ))}
-      <BreakdownButton bus={bus} readOnly={readOnly} />
+      <Button
+        small
+        variant="secondary"
+        icon="switch"
+        label={strings.plans.breakdown.button}
+        disabled={readOnly}
+        onPress={() => navigation.navigate('Breakdown', { busId: bus.id, busNumber: bus.number })}
+      />
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
     </View>
   );

@@ -7,18 +7,17 @@ import type { ReactElement } from 'react';
 import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings/english';
 import { useOpenLinkedFlag } from '../flags/use-open-linked-flag';
-import { GateListButton } from '../gate-list/GateListButton';
-import { useLive } from '../live/use-live';
+import { useLiveToday } from '../live/live-queries';
+import { ofSchool, useLive } from '../live/use-live';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
+import { useCalendar } from '../shared/calendar';
 import { Freshness } from '../shared/Freshness';
 import { withNewerRosters } from '../shared/newest-news';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
 import { SplitList } from '../shared/SplitList';
-import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { TodaySummary } from '../today/TodaySummary';
-import { useLiveToday } from '../today/use-live-today';
 import { BusRow } from './BusRow';
 import { SwitchButton } from './SwitchButton';
 
@@ -35,13 +34,13 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
   const navigation = useNavigation();
   const client = useQueryClient();
   const query = useBusList(school.id);
-  useLive(queryKeys.busList(school.id), { affectedBy: (hint) => hint.schoolId === school.id });
+  useLive(queryKeys.busList(school.id), ofSchool(school.id));
   const today = useLiveToday(school.id);
   const refresh = useRefresh(query, today);
 
   const listed = shownData(query);
   const buses = listed && withNewerRosters(client, listed, query.dataUpdatedAt);
-  const calendar = useCalendar(buses?.[0]?.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(buses?.[0], query);
   // A flag must show even if the buses cannot be loaded, or have all been removed.
   const hasNews = Boolean(buses?.length) || Boolean(shownData(today)?.flags.length);
 
@@ -71,7 +70,12 @@ function SchoolBuses({ school }: { school: School }): ReactElement {
             onPress={() => navigation.navigate('FindChild')}
             style={inPair}
           />
-          <GateListButton schoolId={school.id} />
+          <Button
+            variant="secondary"
+            label={strings.plans.gate.title}
+            onPress={() => navigation.navigate('GateList', { schoolId: school.id })}
+            style={inPair}
+          />
         </ButtonPair>
       }
     >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFlagCounts } from '@school-transport/api-client';
 import { IconButton, radii, space, Text, useTheme } from '@school-transport/ui';
+import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings/english';
@@ -18,7 +19,7 @@ export function SwitchButton({ schoolId }: { schoolId: string }): ReactElement {
   const others = shownData(useFlagCounts())?.filter((each) => each.schoolId !== schoolId) ?? [];
   const urgent = others.some(({ levels }) => levels.act_now > 0);
   const level = urgent ? 'act_now' : 'check';
-  const count = others.reduce((sum, { levels }) => sum + levels[level], 0);
+  const count = sumBy(others, ({ levels }) => levels[level]);
   const backgroundColor = urgent ? destructive.fill : tones.warning.fill;
   return (
     <View>

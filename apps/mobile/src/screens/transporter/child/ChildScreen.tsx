@@ -1,24 +1,22 @@
 import { HISTORY_DAYS, type ChildHistory } from '@school-transport/types';
-import { EmptyState, IconButton, Screen, space } from '@school-transport/ui';
+import { EmptyState, IconButton, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { FlagCard } from '../flags/FlagCard';
+import { useLiveHistory } from '../live/live-queries';
 import { ChildPlans } from '../plans/ChildPlans';
-import { otherDay } from '../shared/calendar';
-import { Freshness } from '../shared/Freshness';
+import { otherDay, useCalendar } from '../shared/calendar';
 import { Heading } from '../shared/Heading';
+import { ListScreen } from '../shared/ListScreen';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { SplitList } from '../shared/SplitList';
-import { useCalendar } from '../shared/use-calendar';
 import { useRefresh } from '../shared/use-refresh';
 import { ListedRides } from './ListedRides';
 import { RideCard } from './RideCard';
-import { useLiveHistory } from './use-live-history';
 import { WhereaboutsCard } from './WhereaboutsCard';
 
 const { guest, history: words } = strings.transporter.rides;
@@ -31,19 +29,17 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
   const query = useLiveHistory(schoolId, childId);
   const refresh = useRefresh(query);
   const history = shownData(query);
-  const calendar = useCalendar(history?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(history?.school, query);
   const shared = { schoolId, calendar, readOnly: isOutOfReach(query) };
   const child = history?.child;
 
   return (
-    <Screen
-      wide
-      scroll={false}
+    <ListScreen
+      query={query}
       title={child?.name ?? name}
       subtitle={history && dotted(child?.guest ? guest : child?.classSection, history.school.name)}
-      back={useBack()}
+
       actions={<IconButton {...refresh} ink="quiet" />}
-      pinned={<Freshness query={query} />}
     >
       <SplitList<Day>
         data={history?.days.map((day) => ({ ...day, id: day.date }))}
@@ -97,7 +93,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
           )
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

@@ -38,17 +38,12 @@ export function ChangeDialog({
     );
   }
 
-  // A request that has left cannot be called back, so its outcome must be seen.
-  function leave(): void {
-    if (!busy) onCancel();
-  }
-
   return (
     <ConfirmDialog
       visible
       {...words}
       confirm={{ label: confirm, busy, onPress: save }}
-      cancel={{ label: strings.common.cancel, onPress: leave }}
+      cancel={{ label: strings.common.cancel, onPress: onCancel }}
     >
       {refusal && <Notice tone="danger" message={refusal} />}
     </ConfirmDialog>
@@ -62,8 +57,8 @@ interface AskingButtonProps extends Question {
 }
 
 /**
- * A button that asks first. The question is fixed at the tap, so what is confirmed is what was
- * read. If a reply is lost, the dialog goes with its button once the change is seen to be made.
+ * A button that asks first. The question is copied at the tap, so a live update cannot change what
+ * is being confirmed.
  */
 export function AskingButton({
   label,

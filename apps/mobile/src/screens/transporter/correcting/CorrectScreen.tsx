@@ -4,12 +4,12 @@ import { Badge, Card, Notice, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
-import { useLiveHistory } from '../child/use-live-history';
+import { useLiveHistory } from '../live/live-queries';
+import { useCalendar } from '../shared/calendar';
 import { Captions } from '../shared/Captions';
 import { Freshness } from '../shared/Freshness';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { rideLine, rideStatus } from '../shared/status-words';
-import { useCalendar } from '../shared/use-calendar';
 import { useAnswerForm } from './answer-form';
 import { AnswerScreen } from './AnswerScreen';
 import { correctionChoices } from './choices';
@@ -31,7 +31,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
   const rides = shownData(query)?.days.flatMap((day) => day.rides);
   const ride = rides?.find((each) => isSameRide(opened, each)) ?? opened;
   const { date, direction, tripId, riderId, status: was } = ride;
-  const calendar = useCalendar(ride.utcOffsetMinutes, query.dataUpdatedAt);
+  const calendar = useCalendar(ride, query);
   const { mutateAsync, isSuccess } = useDayChange((today, request: CorrectRide) =>
     today.correct(ride.busId, request),
   );

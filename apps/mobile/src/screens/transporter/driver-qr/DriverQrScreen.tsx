@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../routes';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
-import { useLive } from '../live/use-live';
+import { ofBus, useLive } from '../live/use-live';
 import { ButtonPair, inPair } from '../shared/ButtonPair';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
@@ -22,9 +22,7 @@ export function DriverQrScreen({ route }: ScreenProps<'DriverQr'>): ReactElement
   const { busId, ...labels } = route.params;
   const query = useDriverCode(busId);
   // A colleague may regenerate the code that is on show.
-  useLive(queryKeys.driverCode(busId), {
-    affectedBy: (hint) => hint.busIds.includes(busId),
-  });
+  useLive(queryKeys.driverCode(busId), ofBus(busId));
   const code = shownData(query);
   const generate = useGenerateCode(busId);
   const { card, share, busy, setback } = useShare(query, words.picture(busName(labels.busNumber)));

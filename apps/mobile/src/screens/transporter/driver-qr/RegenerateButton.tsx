@@ -47,11 +47,6 @@ interface RegenerateDialogProps {
 function RegenerateDialog({ bus, onDone, onCancel }: RegenerateDialogProps): ReactElement {
   const { mutate, isPending, error, inDoubt } = useRegenerateCode(bus.busId);
 
-  // A request that has left cannot be called back, so its outcome must be seen.
-  function leave(): void {
-    if (!isPending) onCancel();
-  }
-
   return (
     <ConfirmDialog
       visible
@@ -63,7 +58,7 @@ function RegenerateDialog({ bus, onDone, onCancel }: RegenerateDialogProps): Rea
         busy: isPending,
         onPress: () => mutate(undefined, { onSuccess: onDone }),
       }}
-      cancel={{ label: inDoubt ? common.close : common.cancel, onPress: leave }}
+      cancel={{ label: inDoubt ? common.close : common.cancel, onPress: onCancel }}
     >
       {error && (
         <Notice

@@ -3,11 +3,11 @@ import { EmptyState, Notice, Screen, SearchField } from '@school-transport/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import { strings } from '../../../strings/english';
+import { useNameSearch } from '../live/live-queries';
 import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
-import { useNameSearch } from './use-name-search';
 
 const words = strings.transporter.findChild;
 

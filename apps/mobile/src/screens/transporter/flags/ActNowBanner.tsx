@@ -11,15 +11,16 @@ import {
   themedStyles,
   Touchable,
 } from '@school-transport/ui';
+import { sumBy } from 'es-toolkit';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { RouteParams } from '../../../routes';
 import { prepareRinger, startAlarm } from '../../../services/alarm/alarm';
 import { useSession } from '../../../store/session.store';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
+import { useLiveFlagCounts } from '../live/live-queries';
 import { useIsLive } from '../live/use-is-live';
 import { shownData } from '../shared/query-state';
-import { useLiveFlagCounts } from './use-live-flag-counts';
 
 const words = strings.transporter.flags;
 
@@ -43,7 +44,7 @@ function ActNowBanner(): ReactElement | null {
   const first = school?.urgent[0];
   if (!school || !first) return null;
 
-  const total = waiting.reduce((sum, { unacknowledged }) => sum + unacknowledged, 0);
+  const total = sumBy(waiting, ({ unacknowledged }) => unacknowledged);
   const what = dotted(
     first.name ?? words.kinds[first.kind].title,
     strings.common.busName(first.busNumber),

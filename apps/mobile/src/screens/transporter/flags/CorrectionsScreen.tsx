@@ -1,14 +1,13 @@
-import { EmptyState, Screen } from '@school-transport/ui';
+import { EmptyState } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
+import { useLiveToday } from '../live/live-queries';
+import { useCalendar } from '../shared/calendar';
 import { CardGrid } from '../shared/CardGrid';
-import { Freshness } from '../shared/Freshness';
+import { ListScreen } from '../shared/ListScreen';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
-import { useCalendar } from '../shared/use-calendar';
-import { useLiveToday } from '../today/use-live-today';
 import { CorrectionCard } from './CorrectionLines';
 
 const words = strings.transporter.flags;
@@ -17,17 +16,10 @@ const words = strings.transporter.flags;
 export function CorrectionsScreen({ route }: ScreenProps<'Corrections'>): ReactElement {
   const query = useLiveToday(route.params.schoolId);
   const today = shownData(query);
-  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(today?.school, query);
   const readOnly = isOutOfReach(query);
   return (
-    <Screen
-      wide
-      scroll={false}
-      title={words.lately}
-      subtitle={today?.school.name}
-      back={useBack()}
-      pinned={<Freshness query={query} />}
-    >
+    <ListScreen query={query} title={words.lately} subtitle={today?.school.name}>
       <CardGrid
         data={today?.corrections}
         renderCard={(correction) => (
@@ -41,6 +33,6 @@ export function CorrectionsScreen({ route }: ScreenProps<'Corrections'>): ReactE
           )
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

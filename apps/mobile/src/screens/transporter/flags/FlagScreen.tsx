@@ -11,12 +11,11 @@ import { AnswerScreen } from '../correcting/AnswerScreen';
 import { answerChoices } from '../correcting/choices';
 import { OtherBusQuestions } from '../correcting/OtherBusQuestions';
 import { useRequestIds } from '../correcting/requests';
-import { useLive } from '../live/use-live';
-import { timeOf, type Calendar } from '../shared/calendar';
+import { ofSchool, useLive } from '../live/use-live';
+import { timeOf, useCalendar, type Calendar } from '../shared/calendar';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
-import { useCalendar } from '../shared/use-calendar';
 import { FlagCard } from './FlagCard';
 import { subjectOf } from './FlagSummary';
 
@@ -26,11 +25,11 @@ const words = strings.transporter.flags;
 export function FlagScreen({ route }: ScreenProps<'Flag'>): ReactElement {
   const { schoolId, flagId } = route.params;
   const query = useFlag(schoolId, flagId);
-  useLive(queryKeys.flag(schoolId, flagId), { affectedBy: (hint) => hint.schoolId === schoolId });
+  useLive(queryKeys.flag(schoolId, flagId), ofSchool(schoolId));
   // Today has the school's clock, its latest answers, and a copy of the flag that outlasts the signal.
   const todayQuery = useToday(schoolId);
   const today = shownData(todayQuery);
-  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(today?.school, query);
   const detail = today && shownData(query);
   const offline = isOutOfReach(query);
   const flag = detail ?? (offline ? today?.flags.find(({ id }) => id === flagId) : undefined);

@@ -1,4 +1,5 @@
 import { flagLevelSchema, type Flag, type LevelCounts } from '@school-transport/types';
+import { sumBy } from 'es-toolkit';
 import { strings } from '../../../strings/english';
 import type { Status } from '../shared/status-words';
 
@@ -15,7 +16,7 @@ export const LEVEL_LOOKS: Record<Flag['level'] | 'unknown', Omit<Status, 'label'
 };
 
 export function flagTotal(levels: LevelCounts): number {
-  return LEVELS.reduce((sum, level) => sum + levels[level], 0);
+  return sumBy(LEVELS, (level) => levels[level]);
 }
 
 /** The most urgent level that has a flag. */

@@ -11,7 +11,7 @@ import { NotLoaded } from '../shared/NotLoaded';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useRefresh } from '../shared/use-refresh';
 import { GateRow } from './GateRow';
-import { useSteadyRows, type GateRowData } from './use-steady-rows';
+import { useGateRows, type GateRowData } from './use-gate-rows';
 
 const words = strings.plans.gate;
 
@@ -22,7 +22,7 @@ export function GateListScreen({ route }: ScreenProps<'GateList'>): ReactElement
   const list = shownData(query);
   const [typed, setTyped] = useState('');
   const refresh = useRefresh(query);
-  const rows = useSteadyRows(list?.children, `${typed} ${refresh.busy}`);
+  const rows = useGateRows(list?.children, `${typed} ${refresh.busy}`);
   const isSearching = typed.trim() !== '';
   const matches = nameSearch(typed);
 

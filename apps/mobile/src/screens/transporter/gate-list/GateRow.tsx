@@ -8,7 +8,7 @@ import { newId } from '../../../services/ids';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
 import { unsavedMessage } from '../correcting/requests';
-import type { GateRowData } from './use-steady-rows';
+import type { GateRowData } from './use-gate-rows';
 
 const words = strings.plans.gate;
 

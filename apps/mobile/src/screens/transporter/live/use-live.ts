@@ -6,33 +6,40 @@ import { coalesce, type Coalesced } from './coalesce';
 import { watchFleet } from './fleet-hints';
 
 /**
- * Covers for a lost hint, and brings what no hint announces, such as a phone falling silent. It is
- * also how a screen learns that its connection has stalled without closing.
+ * Polling catches a lost hint, changes that send no hint (such as a phone falling silent), and a
+ * connection that has stalled without closing.
  */
 export const POLL_MS = 10_000;
 const DEFAULT_REST_MS = 1500;
 
-interface Liveness {
-  /** Which hints bear on the query. By default none do. */
-  affectedBy?: (hint: BusHint) => boolean;
-  /** The least time between one refetch and the next, however many buses are marking. */
-  restMs?: number;
+type HintFilter = (hint: BusHint) => boolean;
+
+export function ofSchool(schoolId: string): HintFilter {
+  return (hint) => hint.schoolId === schoolId;
+}
+
+export function ofBus(busId: string): HintFilter {
+  return (hint) => hint.busIds.includes(busId);
 }
 
 function joinOrFetch(client: QueryClient, queryKey: QueryKey): Promise<void> {
   return client.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
 }
 
-/** A request that is already under way may have been answered before the change. */
+/** Waits for any request that is under way, which may predate the change, and then fetches again. */
 async function fetchAfresh(client: QueryClient, queryKey: QueryKey): Promise<void> {
   if (client.isFetching({ queryKey })) await joinOrFetch(client, queryKey);
   await joinOrFetch(client, queryKey);
 }
 
-/** Keeps a query up to date while its screen is in front, and catches up on return to it. */
+/**
+ * Keeps a query up to date while its screen is in front: by polling, and at each hint that it is
+ * `affectedBy`. `restMs` is the least time between two fetches, however many buses are marking.
+ */
 export function useLive(
   queryKey: QueryKey,
-  { affectedBy, restMs = DEFAULT_REST_MS }: Liveness = {},
+  affectedBy?: HintFilter,
+  restMs = DEFAULT_REST_MS,
 ): void {
   const client = useQueryClient();
   const inFront = useIsFocused();

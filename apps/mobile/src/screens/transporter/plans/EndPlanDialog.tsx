@@ -36,7 +36,7 @@ export function EndPlanDialog({ schoolId, plan, onClose }: EndPlanDialogProps): 
         busy: isPending,
         onPress: () => mutate(plan.id, { onSuccess }),
       }}
-      cancel={{ label: strings.common.cancel, onPress: () => !isPending && onClose() }}
+      cancel={{ label: strings.common.cancel, onPress: onClose }}
     >
       {error && <Notice tone="danger" message={unsavedMessage(error)} />}
     </ConfirmDialog>

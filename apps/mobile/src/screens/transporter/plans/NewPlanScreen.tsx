@@ -3,6 +3,7 @@ import { planReasonSchema, type PlanRequest } from '@school-transport/types';
 import {
   Button,
   CheckRow,
+  Chips,
   Notice,
   Screen,
   Sheet,
@@ -20,7 +21,6 @@ import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { useRequestIds } from '../correcting/requests';
 import { Heading } from '../shared/Heading';
-import { Chips } from './Chips';
 import { planFormSchema, requestOf, type PlanForm } from './plan-form';
 import { PlanDays } from './PlanDays';
 import { WarningSheet } from './WarningSheet';

@@ -1,9 +1,9 @@
 import { addDays, WEEKDAYS } from '@school-transport/rules';
-import { Button, Card, ListRow, Segments, Sheet } from '@school-transport/ui';
+import { Button, Card, Chips, ListRow, Segments, Sheet } from '@school-transport/ui';
+import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { dayName } from '../../../services/school-time';
 import { strings } from '../../../strings/english';
-import { Chips } from './Chips';
 import type { PlanForm } from './plan-form';
 
 const words = strings.plans.form;
@@ -30,7 +30,7 @@ export function PlanDays({ today, values, onChange }: PlanDaysProps): ReactEleme
   const isWeekly = repeat === 'weekly';
   const lastDay = to ?? (isWeekly ? null : from);
   const atHand = isWeekly ? [null] : daysFrom(from, DAYS_AT_HAND);
-  const lastDays = [...new Set([...atHand, lastDay])];
+  const lastDays = uniq([...atHand, lastDay]);
 
   function pick(day: string): void {
     onChange(picking === 'lastDay' ? { to: day } : { from: day, to: to && to >= day ? to : null });

@@ -8,8 +8,7 @@ import { useDebounced } from '../../../hooks/use-debounced';
 import { useNow } from '../../../hooks/use-now';
 import { SLOW_AFTER_MS, useSlow } from '../../../hooks/use-slow';
 import { strings } from '../../../strings/english';
-import { outageOf } from './outage';
-import { isOutOfReach, isOld, shownData } from './query-state';
+import { isOld, isOutOfReach, outageOf, shownData } from './query-state';
 
 dayjs.extend(relativeTime);
 

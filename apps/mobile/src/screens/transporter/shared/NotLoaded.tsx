@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSlow } from '../../../hooks/use-slow';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings/english';
-import { outageOf } from './outage';
+import { outageOf } from './query-state';
 
 const words = strings.transporter.freshness;
 

@@ -1,11 +1,13 @@
 import { schoolDay } from '@school-transport/rules';
+import { useMemo } from 'react';
+import { useNow } from '../../../hooks/use-now';
 import { dayName, timeSeenOn } from '../../../services/school-time';
 
-/** The school's days, as they stand for one reply. */
+/** What it takes to write a reply's times and days on the school's clock. */
 export interface Calendar {
   utcOffsetMinutes: number;
   today: string;
-  /** The day on which the reply arrived. Before `today`, it says nothing about today. */
+  /** The day on which the reply arrived. If that is before `today`, the reply is out of date. */
   fetchedOn: string;
 }
 
@@ -15,6 +17,19 @@ export function calendarOf(utcOffsetMinutes: number, fetchedAt: number, now: num
     today: schoolDay(now, utcOffsetMinutes),
     fetchedOn: schoolDay(fetchedAt, utcOffsetMinutes),
   };
+}
+
+/** The same object until one of its days changes. `clock` is missing until a reply has come. */
+export function useCalendar(
+  clock: { utcOffsetMinutes: number } | undefined,
+  { dataUpdatedAt }: { dataUpdatedAt: number },
+): Calendar {
+  const utcOffsetMinutes = clock?.utcOffsetMinutes ?? 0;
+  const { today, fetchedOn } = calendarOf(utcOffsetMinutes, dataUpdatedAt, useNow());
+  return useMemo(
+    () => ({ utcOffsetMinutes, today, fetchedOn }),
+    [utcOffsetMinutes, today, fetchedOn],
+  );
 }
 
 /** Names a day, unless it is today. */

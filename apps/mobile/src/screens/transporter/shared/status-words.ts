@@ -15,9 +15,9 @@ import { dotted } from '../../../strings/dotted';
 import { LEVEL_LOOKS } from '../flags/levels';
 import { otherDay, timeOf, type Calendar } from './calendar';
 
-// Nothing here claims more than was recorded, and whatever is not today's carries its day.
+// These labels say only what was recorded, and name the day unless it is today.
 
-const { flags, rides, trip: tripWords } = strings.transporter;
+const { flags, rides, today, trip: tripWords } = strings.transporter;
 const { busName, direction: directions } = strings.common;
 
 export type Status = Required<BadgeProps>;
@@ -41,6 +41,12 @@ const LOOKS: Record<ChildStatus | 'unknown', Look> = {
   returned: { tone: 'warning', icon: 'school', at: 'explainedAt' },
   unknown: { tone: 'warning', icon: 'warning' },
 };
+
+/** "Today", unless the reply is from an earlier day. */
+export function dayTitle(calendar: Calendar): string {
+  const day = otherDay(calendar.fetchedOn, calendar);
+  return day ? today.earlierDay(day) : today.title;
+}
 
 export function noTrip(calendar: Calendar, date = calendar.fetchedOn): string {
   const day = otherDay(date, calendar);
@@ -85,7 +91,7 @@ function atLevel(level: keyof typeof LEVEL_LOOKS, label: string): Status {
   return { ...LEVEL_LOOKS[level], label: rides.atLevel(flags.levels[level], label) };
 }
 
-/** Never green, since the last that is known of a child may not be the last that happened. */
+/** Never green, because something may have happened to the child since. */
 export function whereaboutsStatus(whereabouts: WhereaboutsView, calendar: Calendar): Status {
   const { place, level, busNumber, at } = whereabouts;
   const when = at ? timeOf(at, calendar) : otherDay(calendar.fetchedOn, calendar);
@@ -111,7 +117,7 @@ export function rideStatus(ride: Ride, calendar: Calendar): Status {
   );
   if (ride.flag) return atLevel(ride.level ?? 'unknown', label);
   if (lateTaps) return { label, tone: 'warning', icon: 'warning' };
-  // An earlier day's mark loses its green, which at a glance would say "safe today".
+  // An earlier day's mark is grey, because green would be read as "safe today".
   const faded = resolved || nothingYet || (tone === 'done' && date !== calendar.today);
   return { label, tone: faded ? 'neutral' : tone, icon };
 }

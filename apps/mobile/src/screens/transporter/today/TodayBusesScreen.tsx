@@ -5,13 +5,13 @@ import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
+import { useLiveToday } from '../live/live-queries';
+import { useCalendar } from '../shared/calendar';
 import { CardGrid } from '../shared/CardGrid';
 import { Freshness } from '../shared/Freshness';
 import { NotLoaded } from '../shared/NotLoaded';
 import { shownData } from '../shared/query-state';
-import { useCalendar } from '../shared/use-calendar';
-import { dayTitle } from './day-title';
-import { useLiveToday } from './use-live-today';
+import { dayTitle } from '../shared/status-words';
 
 const words = strings.transporter.today;
 const { busName, direction: directions } = strings.common;
@@ -20,7 +20,7 @@ export function TodayBusesScreen({ route, navigation }: ScreenProps<'TodayBuses'
   const { schoolId, progress } = route.params;
   const query = useLiveToday(schoolId);
   const today = shownData(query);
-  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(today?.school, query);
   const [direction, setDirection] = useState<Direction>(today?.direction ?? 'to_school');
   const { title, none } = words.progress[progress];
   return (

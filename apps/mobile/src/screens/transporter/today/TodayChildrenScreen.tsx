@@ -1,20 +1,16 @@
 import { queryKeys, useGroupNames, useToday } from '@school-transport/api-client';
 import type { NamedChild } from '@school-transport/types';
-import { Screen } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
-import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
-import { useLive } from '../live/use-live';
-import type { Calendar } from '../shared/calendar';
+import { ofSchool, useLive } from '../live/use-live';
+import { useCalendar, type Calendar } from '../shared/calendar';
 import { ChildCard } from '../shared/ChildCard';
-import { Freshness } from '../shared/Freshness';
+import { ListScreen } from '../shared/ListScreen';
 import { PagedList } from '../shared/PagedList';
 import { shownData } from '../shared/query-state';
-import { rideLine, rideStatus } from '../shared/status-words';
-import { useCalendar } from '../shared/use-calendar';
-import { dayTitle } from './day-title';
+import { dayTitle, rideLine, rideStatus } from '../shared/status-words';
 
 const { today: words, flags, rides } = strings.transporter;
 
@@ -24,22 +20,16 @@ const REST_MS = 5000;
 export function TodayChildrenScreen({ route }: ScreenProps<'TodayChildren'>): ReactElement {
   const { schoolId, group } = route.params;
   const query = useGroupNames(schoolId, group);
-  useLive(queryKeys.groupNames(schoolId, group), {
-    affectedBy: (hint) => hint.schoolId === schoolId,
-    restMs: REST_MS,
-  });
+  useLive(queryKeys.groupNames(schoolId, group), ofSchool(schoolId), REST_MS);
   const school = useToday(schoolId).data?.school;
-  const calendar = useCalendar(school?.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(school, query);
   const names = shownData(query);
   const { title, none } = words.groups[group];
   return (
-    <Screen
-      wide
-      scroll={false}
+    <ListScreen
+      query={query}
       title={names ? words.withTotal(title, names.total) : title}
       subtitle={names && dotted(dayTitle(calendar), school?.name)}
-      back={useBack()}
-      pinned={<Freshness query={query} />}
     >
       <PagedList
         testID="names"
@@ -47,7 +37,7 @@ export function TodayChildrenScreen({ route }: ScreenProps<'TodayChildren'>): Re
         empty={{ icon: 'child', title: none }}
         renderCard={(child) => <NameRow child={child} schoolId={schoolId} calendar={calendar} />}
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

@@ -17,8 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings/english';
 import { LEVEL_LOOKS, LEVELS } from '../flags/levels';
 import type { Calendar } from '../shared/calendar';
-import type { Status } from '../shared/status-words';
-import { dayTitle } from './day-title';
+import { dayTitle, type Status } from '../shared/status-words';
 
 const { today: words, flags } = strings.transporter;
 

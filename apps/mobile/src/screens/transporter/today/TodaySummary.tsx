@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings/english';
 import { useIsLive } from '../live/use-is-live';
+import { useCalendar } from '../shared/calendar';
 import { isOutOfReach, shownData } from '../shared/query-state';
 import { useTwoColumns } from '../shared/SplitList';
-import { useCalendar } from '../shared/use-calendar';
 import { AlertTrouble } from './AlertTrouble';
 import { NoBusesToday } from './NoBusesToday';
 import { TodayFigures } from './TodayFigures';
@@ -29,7 +29,7 @@ export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElemen
   const today = shownData(query);
   const live = useIsLive(query);
   const roomy = useTwoColumns();
-  const calendar = useCalendar(today?.school.utcOffsetMinutes ?? 0, query.dataUpdatedAt);
+  const calendar = useCalendar(today?.school, query);
   if (!today) {
     if (!query.error) return <SkeletonList label={words.loading} rows={1} />;
     const retry = { label: strings.common.tryAgain, onPress: () => void query.refetch() };

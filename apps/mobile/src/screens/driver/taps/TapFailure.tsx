@@ -6,7 +6,7 @@ import type { Failure } from './feedback.store';
 const { refusals, afterRefusal } = strings.driver;
 
 /** Why a tap recorded nothing, with what to do about it: a sheet has the room. */
-export function FailureNotice({ failure }: { failure: Failure }): ReactElement {
+export function TapFailure({ failure }: { failure: Failure }): ReactElement {
   if (failure.outcome === 'not_stored')
     return <Notice tone="danger" message={strings.driver.notStored} />;
   const [refusal, advice] = [refusals[failure.reason], afterRefusal[failure.reason]];

@@ -19,7 +19,7 @@ function merged(rows: GateRowData[], children: GateChild[]): GateRowData[] {
  * A row that moved under a finger would have the wrong child collected. So rows keep their places
  * until `view` changes, which only the user does.
  */
-export function useSteadyRows(children: GateChild[] | undefined, view: string): GateRowData[] {
+export function useGateRows(children: GateChild[] | undefined, view: string): GateRowData[] {
   const [last, setLast] = useState({ children, view, rows: (children ?? []) as GateRowData[] });
   if (last.children === children && last.view === view) return last.rows;
   const rows = children ? merged(last.view === view ? last.rows : [], children) : [];

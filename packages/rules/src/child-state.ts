@@ -21,7 +21,7 @@ import {
 
 type TripPhase = Pick<Trip, 'direction' | 'state'>;
 
-/** Where a status leaves a child, for counts and lists. To school, `aboard` is the end of it. */
+/** Statuses grouped for counts and lists. To school, `aboard` is final: nobody is dropped. */
 export type Place = 'to_board' | 'not_riding' | 'aboard' | 'left_early' | 'dropped';
 
 export const PLACE_OF = {

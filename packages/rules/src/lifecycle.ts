@@ -10,10 +10,10 @@ const OLDEST_START_MS = 90 * DAY_MS;
 export const MAX_DAILY_STARTS = 100;
 const MAX_OTHER_BUS_CHECKS = 20;
 
-/** For two phones' clocks, and a last tap on one while the other ends the trip. */
+/** Allows for two phones' clocks, and for a last tap on one while the other ends the trip. */
 const OVERLAP_MS = 2 * MINUTE_MS;
 
-/** A tap that moves a trip on. One with a time was tapped earlier, and has already happened. */
+/** A Start, an End or the like. With `at`, it was tapped earlier and is only being reported. */
 export type TripCommand = { at?: string } & (
   | ({ type: 'start'; id?: string } & Pick<Trip, 'busId' | 'date' | 'direction' | 'sessionId'>)
   | { type: 'end'; busChecked: boolean }
@@ -55,7 +55,7 @@ export interface TripChange {
   /** Absent for a new trip. */
   was?: Trip;
   opening?: Opening;
-  /** What stays on record of the run that a switched trip was started as. */
+  /** After a switch: a void trip that records the direction in which it was started. */
   voided?: Trip;
   /** The ids of the records that no longer stand. */
   undone?: string[];
@@ -82,7 +82,7 @@ function start(facts: TripFactsAtTap, command: Command<'start'>): TripDecision {
   }
   const at = tapTime(command.at, now);
   if (now - at > OLDEST_START_MS) return { refused: 'start_too_old' };
-  // A trip that was started earlier has run, so it is stored even beside an open one.
+  // A Start with a time has already happened, so it is stored even beside another open trip.
   const blocked = !command.at && startBlockedBy(trips, direction, now);
   if (blocked) return { refused: blocked };
 
@@ -128,7 +128,7 @@ function end(named: NamedTrip, command: Command<'end'>, at: string): TripDecisio
   const isResumedSince = was.resumedAt !== null && at < was.resumedAt;
   if (isResumedSince || (was.endedAt && !isNewCheck)) return onlyCheck;
 
-  // It would shut out a phone that has gone on marking, and vouch for a bus with children on it.
+  // Another phone marked a child after this End, so the trip goes on and the bus was not empty.
   const isOvertaken = otherPhonesRecords.some(
     ({ undone, kind, markedAt }) =>
       !undone && !isExplanation(kind) && Date.parse(markedAt) - Date.parse(at) > OVERLAP_MS,
@@ -143,19 +143,19 @@ function end(named: NamedTrip, command: Command<'end'>, at: string): TripDecisio
   return { change: { event: 'ended', trip: { ...trip, state: 'completed', endedAt: at }, was } };
 }
 
-/** A transporter's explanation alone does not make it a trip that ran. */
+/** Whether a record prevents a Cancel. A transporter's explanation does not. */
 function bindsTrip({ undone, kind, correctionId }: ChildRecord): boolean {
   return !undone && (kind === 'boarded' || !correctionId);
 }
 
-/** A running trip of which a driver has said nothing can be cancelled, which frees its run. */
+/** A running trip with no driver's record can be cancelled, which frees its run. */
 function cancel(
   { trip: was, records, openings }: NamedTrip,
   tapped: string,
   at: string,
 ): TripDecision {
   const binding = records.filter(bindsTrip);
-  // Arriving after another phone's later Start, it takes back only the Starts before it.
+  // If another phone tapped Start after this Cancel, the trip stays, with that start time.
   const [startedAt] = openings
     .filter(
       ({ kind, tappedAt }) => (kind === 'start' || kind === 'late_start') && tappedAt > tapped,
@@ -179,7 +179,7 @@ export function resumeDeadline({ endedAt, busCheckedAt, resumeUntil }: Trip): nu
   return Math.max(lastEnd + RESUME_WINDOW_MS, timeOf(resumeUntil));
 }
 
-/** Undoes an End and withdraws its check. One from before the End withdraws only earlier checks. */
+/** Undoes an End and its bus check. If tapped before the End, it withdraws only earlier checks. */
 function resume({ trips, newId }: TripFactsAtTap, was: Trip, at: string): TripDecision {
   if (!was.endedAt) return {};
   const unchecked = { ...withBusChecks(was, busChecksOf(was), null), resumedAt: at };

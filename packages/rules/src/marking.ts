@@ -28,7 +28,7 @@ export interface Ledger {
   records: Iterable<ChildRecord>;
   /** Earlier outcomes: at least those of the actions' own ids and of the records they undo. */
   results: Iterable<ActionResult>;
-  /** The boardings that a phone other than the sender has also tapped, and been told `duplicate`. */
+  /** The boardings that another phone has tapped too, as a `duplicate`. They cannot be undone. */
   secondedIds?: Iterable<string>;
   /** Which phone sent each action, where they are not all from one. */
   senders?: ReadonlyMap<string, string | undefined>;
@@ -222,14 +222,17 @@ export function changedRecords(decisions: readonly Decision[]): ChildRecord[] {
   return [...new Map(changed.map((record) => [record.id, record])).values()];
 }
 
-/** Marks that apply are always taken: without undos and guests, a rider has at most two. */
+/** Whether any counts toward the limits. A mark that applies never does: a rider has only two. */
 export function isLimited(decisions: readonly Decision[]): boolean {
   return decisions.some(
     ({ action, result }) => action.type !== 'mark' || result.outcome !== 'applied',
   );
 }
 
-/** What the limits count: a trip's actions, and in 24 hours the bus's guests and fruitless taps. */
+/**
+ * What the limits count: a trip's actions, and in 24 hours the bus's guests and `fruitless` taps,
+ * which left no standing record.
+ */
 export type Sent = typeof MAX_DAILY & { onTrip: number };
 
 /** Whether these actions would take the bus past a limit, and must be settled as `isFlooded`. */

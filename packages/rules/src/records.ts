@@ -36,7 +36,7 @@ export function isExplanation(kind: string): kind is Explanation {
   return Object.hasOwn(PART_OF, kind) && kind !== 'boarded' && kind !== 'dropped';
 }
 
-/** As much of a record as decides a child's state. */
+/** The fields of a record that decide a child's state. */
 export type StatedRecord = Omit<ChildRecord, 'id' | 'tripId' | 'studentId' | 'tappedAt'>;
 
 /** One child's standing records. */

@@ -2,7 +2,7 @@ import type { ChildRecord, Direction, Trip } from '@school-transport/types';
 import { PART_OF } from './records';
 import { HOUR_MS, MINUTE_MS } from './time';
 
-/** Until a bus has made enough trips to show its own. */
+/** A trip's usual length, until a bus has made enough trips to show its own. */
 export const USUAL_MINUTES: Record<Direction, number> = { to_school: 90, from_school: 90 };
 
 export const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;

@@ -8,7 +8,7 @@ import { sortedRecordsSchema } from './record';
 import { clockedSchoolSchema, schoolClockSchema } from './school';
 import { directionSchema, tripSchema } from './trip';
 
-/** The part of a board that moves on while its version stays. */
+/** The part of a board that every poll returns, even if the version has not changed. */
 const boardPulseSchema = z.object({
   /** Rises with every change to the bus's board. */
   version: z.int(),

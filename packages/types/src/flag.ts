@@ -62,7 +62,7 @@ const flaggedChildSchema = childRefSchema.extend({
   status: orUnknown(childStatusSchema),
   /** When what gave them that status happened, if it is known. */
   at: instantSchema.nullable(),
-  /** What a phone said of them that is not on the record: late, or against another phone. */
+  /** Their taps that are not on the record: late ones, or ones that contradict another phone. */
   tapped: z.array(orUnknown(tappedSchema)).optional(),
   guardianPhone: z.string().optional(),
   /** For a guest: the one child of the school who has this name, and has not boarded this trip. */
@@ -85,7 +85,7 @@ export const flagSchema = runSchema.extend({
   id: idSchema,
   kind: orUnknown(flagKindSchema),
   level: orUnknown(flagLevelSchema),
-  /** When what it tells of began. For a child who may be on a bus, when they boarded. */
+  /** When its cause began. For a child who may be on a bus, when they boarded. */
   since: instantSchema,
   openedAt: instantSchema,
   /** `by` is the transporter's email address. */

@@ -33,7 +33,7 @@ export type WhereaboutsPlace = z.infer<typeof whereaboutsPlaceSchema>;
 export const whereaboutsSchema = z.object({
   place: orUnknown(whereaboutsPlaceSchema),
   level: orUnknown(flagLevelSchema).nullable(),
-  /** The bus and the time of the word that says so, where it has them. */
+  /** The bus and the time of the record or answer that says so, where it has them. */
   busNumber: z.string().nullable(),
   at: instantSchema.nullable(),
 });
@@ -53,7 +53,7 @@ export const rideSchema = runSchema.extend({
   level: orUnknown(flagLevelSchema).nullable(),
   /** A transporter has closed such a flag without changing the status. */
   resolved: z.boolean(),
-  /** A late tap about the child has not been weighed, so the status may not be the last word. */
+  /** A late tap about the child awaits review, so the status may yet change. */
   lateTaps: z.boolean().optional(),
 });
 export type Ride = z.infer<typeof rideSchema>;

@@ -45,7 +45,7 @@ export const tripSchema = z.object({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
-/** The time of the tap. A request that gives it tells of something that has already happened. */
+/** The time of the tap. A request that gives it reports something that has already happened. */
 const tappedAt = instantInputSchema.optional();
 
 /** What every request that changes a trip may carry. */

@@ -35,7 +35,7 @@ export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Va
   inDoubt: boolean;
 }
 
-/** A lock turns a request away unread, so it tells nothing of an earlier try. */
+/** A locked account refuses every request, so that refusal says nothing of an earlier try. */
 function isDefinite(failure: ApiFailure | undefined): boolean {
   return failure?.kind === 'refused' && !hasCode(failure, 'account_locked');
 }

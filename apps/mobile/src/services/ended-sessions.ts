@@ -42,9 +42,9 @@ function reportAgain(): void {
 }
 
 /**
- * Follows up `call`, which ends a session on the server, until the server has heard. The tokens can
- * be deleted at once, because later tries need only the end key. With no key there is only one try.
- * `held` is a driver's unsent taps, which the server must still learn of.
+ * Repeats `call`, which ends a session, until the server has answered. Later tries use only the end
+ * key, so the tokens can be deleted at once. With no key there is one try. `held` is a driver's
+ * unsent taps, which the server must be told of.
  */
 export async function seeEnded(
   call: Promise<void>,
@@ -57,7 +57,7 @@ export async function seeEnded(
   if (endKey) await settle(endKey, heard);
 }
 
-/** Takes up what earlier launches left unreported, and tries at every sign of a connection. */
+/** Reports the sessions that earlier launches could not, now and at every sign of a connection. */
 export async function reportEndedSessions(): Promise<void> {
   watchConnection((connected) => connected && reportAgain());
   watchForeground((inFront) => inFront && reportAgain());

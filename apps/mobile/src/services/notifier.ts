@@ -10,7 +10,7 @@ export interface Notifier {
   onMessage(handler: (message: NotifierMessage) => void): () => void;
 }
 
-/** Has no vendor and no server behind it: it delivers only what the app itself raises. */
+/** A notifier with no push service: it delivers only the messages that the app itself raises. */
 export class LocalNotifier implements Notifier {
   private readonly handlers = new Set<(message: NotifierMessage) => void>();
 

@@ -29,8 +29,8 @@ function isRoster({ queryKey }: Stored): number {
 }
 
 /**
- * Keeps what fits: the lists, then the newest rosters. A failure is left out, since the next launch
- * tries for itself.
+ * Keeps what fits: the lists, then the newest rosters. Errors are not stored, since the next launch
+ * fetches again.
  */
 function serialize(client: PersistedClient): string {
   let room = MOST_CHARACTERS;

@@ -28,8 +28,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 /**
- * A read that failed may work at the next launch, and a driver on the road may have no code to scan.
- * So the roster stays as long as the stored secret does: until the session next changes.
+ * The session could not be read, but may be at the next launch, and a driver on the road may have
+ * no code to scan. So the roster is kept until the session next changes.
  */
 function wipeRosterOnMovingOn(): void {
   const stop = useSession.subscribe(({ driverToken }) => {

@@ -18,20 +18,20 @@ export function useTripQueue<T>(select: (state: TripQueueState) => T): T {
   return useStore(tripQueue.state, select);
 }
 
-/** Hears of the queue's changes only once they have had time to be drawn. */
-const echo = createStore(tripQueue.state.getState);
-let echoing: ReturnType<typeof setTimeout> | undefined;
+/** A copy of the queue's state that is updated once a tap has had time to be drawn. */
+const delayed = createStore(tripQueue.state.getState);
+let timer: ReturnType<typeof setTimeout> | undefined;
 
-function repeat(): void {
-  echoing = undefined;
-  echo.setState(tripQueue.state.getState());
+function catchUp(): void {
+  timer = undefined;
+  delayed.setState(tripQueue.state.getState());
 }
 
 tripQueue.state.subscribe(() => {
-  echoing ??= setTimeout(() => inLull(repeat), DRAWING_MS);
+  timer ??= setTimeout(() => inLull(catchUp), DRAWING_MS);
 });
 
-const trailing = { ...tripQueue.state, subscribe: echo.subscribe };
+const trailing = { ...tripQueue.state, subscribe: delayed.subscribe };
 
 /** Reads the same state, but a change renders it after a tap's own frame, and not within it. */
 export function useTripQueueAfterFrame<T>(select: (state: TripQueueState) => T): T {

@@ -5,7 +5,7 @@ import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 're
 const DOUBLE_TAP_MS = 600;
 /** How far from the first tap the second may land. Less than a row, so the next row stays live. */
 const REACH = 48;
-/** A change can wait this long for the server. One that comes later was not the touch's doing. */
+/** A touch can change the screen this much later, if it waits for the server. */
 const RECENT_MS = 16_000;
 
 interface Spot {
@@ -28,10 +28,7 @@ function watch(watcher: () => void): () => void {
   return () => watchers.delete(watcher);
 }
 
-/**
- * A phone picks a touch's target without waiting for JavaScript, so while the next screen is being
- * drawn there is no cover to hit.
- */
+/** Swallows a second tap in JavaScript too, since it may land before the cover has been drawn. */
 function claimsTouch({ nativeEvent }: GestureResponderEvent): boolean {
   return isSecondTap(nativeEvent.pageX, nativeEvent.pageY);
 }
@@ -77,7 +74,7 @@ export function TapGuard({ children, ...rest }: Omit<ViewProps, 'style'>): React
   );
 }
 
-/** Stops what takes touches by itself: a field, a switch, and in a browser any click. */
+/** Blocks what handles touches natively: a field, a switch, and in a browser any click. */
 function Cover(): ReactElement | null {
   const spot = useSyncExternalStore(watch, () => covered);
   if (!spot) return null;

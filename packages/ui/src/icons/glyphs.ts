@@ -135,5 +135,5 @@ export const STROKE_ONLY: ReadonlySet<IconName> = new Set([
   'undo',
 ]);
 
-/** These point along the line, and so turn round when it runs right to left. */
+/** Arrows and the like, which are mirrored in a right-to-left language. */
 export const POINTING: ReadonlySet<IconName> = new Set(['back', 'exit', 'forward', 'send', 'undo']);

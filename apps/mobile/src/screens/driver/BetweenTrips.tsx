@@ -61,8 +61,8 @@ export function BetweenTrips({ trip, usual, now, otherDay }: BetweenTripsProps):
       <ChildList step={step} direction={trip?.direction ?? usual} />
       <Dock>
         <StatusStrip idle={idle} />
-        {trip && <SecondThoughts now={now} />}
-        <DoubtedDay />
+        {trip && <AfterEnd now={now} />}
+        <WrongDayButton />
         <StartTrip usual={usual} now={now} />
         <OfflineReadiness />
       </Dock>
@@ -70,8 +70,8 @@ export function BetweenTrips({ trip, usual, now, otherDay }: BetweenTripsProps):
   );
 }
 
-/** What can still be put right once a trip has ended. */
-function SecondThoughts({ now }: { now: number }): ReactElement | null {
+/** "Check bus" and "Resume", for a trip that has ended. */
+function AfterEnd({ now }: { now: number }): ReactElement | null {
   const show = useShowDialog();
   const resumable = useBoard(({ view }) => view.resumeUntil !== null && now <= view.resumeUntil);
   const checkDue = useBoard(({ view }) => view.busCheckDue);
@@ -90,7 +90,7 @@ function SecondThoughts({ now }: { now: number }): ReactElement | null {
 }
 
 /** With no signal nothing can check the phone's clock, and a wrong one would misdate the trip. */
-function DoubtedDay(): ReactElement | null {
+function WrongDayButton(): ReactElement | null {
   const show = useShowDialog();
   const today = useBoard(
     ({ board, clockUnchecked, offline }) => clockUnchecked && offline && board.school.today,

@@ -27,8 +27,8 @@ interface OverdueQuestionProps {
 }
 
 /**
- * Takes the board's place, so that an old trip's count and rows cannot pass for the current ones.
- * It rings until it is answered, since a child may be asleep on a parked bus.
+ * Asks whether an overdue trip is still running. It replaces the board, so that an old trip's rows
+ * are not taken for today's. It rings until answered, since a child may be asleep on a parked bus.
  */
 export function OverdueQuestion({ trip, now, otherDay }: OverdueQuestionProps): ReactElement {
   const show = useShowDialog();

@@ -14,7 +14,7 @@ const words = strings.driver.pastStop;
 /** More names would cover the rows. A tap lists them all. */
 const MOST_NAMED = 2;
 
-/** It has a line of its own, so that no word about the connection can hide it. */
+/** Names the children still aboard after their stop, on a line that no other message can take. */
 export function PastStopCue(): ReactElement | null {
   const [ridingOn, setRidingOn] = useState<string[]>([]);
   const [open, setOpen] = useState(false);

@@ -20,7 +20,7 @@ import { useBoard } from './use-board';
 
 const { hints } = strings.driver;
 
-/** Only the driver changes it from then on: a drop on another phone must not change what a tap does. */
+/** The step that the board opens in. After that only the driver changes it, never another phone. */
 function openingStep(trip: Trip): MarkKind {
   const counts = tripQueue.state.getState().view?.counts;
   if (!counts?.boarded) return 'boarded';
@@ -41,7 +41,7 @@ export const RunningTrip = memo(function RunningTrip({
   const [remainingOnly, setRemainingOnly] = useState(false);
   const [alphabetical, setAlphabetical] = useAlphabetical(trip.direction, step);
   const goingHome = trip.direction === 'from_school';
-  // It never shrinks, since that would move the rows at the end of the list.
+  // Room under the list for messages. It never shrinks, since that would move the last rows.
   const [tallestMessages, setTallestMessages] = useState(useStripHeight());
   const searching = search !== null;
   useClearedByRecord(Boolean(search), setSearch);
@@ -90,7 +90,7 @@ export const RunningTrip = memo(function RunningTrip({
   );
 });
 
-/** The child's row goes with the search, so the strip says what was recorded. */
+/** Clears the search once a child is marked. The row goes, so the strip says what was recorded. */
 function useClearedByRecord(typed: boolean, setSearch: (search: string) => void): void {
   useEffect(() => {
     if (!typed) return undefined;

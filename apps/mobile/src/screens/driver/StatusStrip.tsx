@@ -32,7 +32,7 @@ function spokenFor({ title, detail }: Message): string {
   return [title, detail].filter(Boolean).join(', ');
 }
 
-/** The board's place for messages: a passing word, else the most urgent alert, else `idle`. */
+/** The board's message line: a brief message, else the most urgent alert, else `idle`. */
 export function StatusStrip({ idle, flush }: StatusStripProps): ReactElement {
   const show = useShowDialog();
   const remedies = useRemedies();

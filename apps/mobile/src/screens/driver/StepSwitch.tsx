@@ -22,7 +22,7 @@ function withdrawOffer(): void {
 
 interface StepSwitchProps {
   step: MarkKind;
-  /** The switch gives its room to the keyboard. Its questions are still asked. */
+  /** Hides the switch while the keyboard is open. Its dialogs still show. */
   hidden: boolean;
   onChange: (step: MarkKind) => void;
 }

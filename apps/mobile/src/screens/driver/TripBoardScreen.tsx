@@ -1,6 +1,6 @@
 import { defaultDirection, schoolDay } from '@school-transport/rules';
 import { Screen } from '@school-transport/ui';
-// A module is run when it is first used, which for this one would be within the first tap.
+// Modules load on first use. This import loads it now, so that the first tap does not wait for it.
 import 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { useNow } from '../../hooks/use-now';

@@ -101,7 +101,7 @@ function Tool({ icon, word, label = word, on, onPress }: ToolProps): ReactElemen
   );
 }
 
-/** It stays quiet until everyone is accounted for. */
+/** It becomes the primary button once everyone is accounted for. */
 function EndButton({ trip }: { trip: Trip }): ReactElement {
   const show = useShowDialog();
   const ready = useBoard(({ view }) => {
@@ -132,7 +132,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.control,
   },
   on: { backgroundColor: colors.hero.fill },
-  // Without padding both looks are as tall as the tools, so a change of look moves nothing.
+  // With no padding both variants are as tall as the tools, so a change of variant moves nothing.
   end: {
     flexGrow: 3,
     flexShrink: 1,

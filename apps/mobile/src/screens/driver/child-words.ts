@@ -22,7 +22,7 @@ function changeOfBus({ toBus, fromBus, moved }: NonNullable<Student['plan']>): s
   return moved && fromBus ? words.movedFrom(busName(fromBus)) : words.hereToday;
 }
 
-/** What the school wants the driver to know. No mark changes it, so a row keeps its height. */
+/** The school's notes for the driver. They do not depend on marks, so a tap never resizes a row. */
 export function notesOf({ medicalNote, metBy, note, plan }: Student): Note[] {
   const notes: [string | false | undefined, Tone][] = [
     [medicalNote && words.medical(medicalNote), 'danger'],

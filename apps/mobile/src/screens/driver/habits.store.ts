@@ -19,7 +19,7 @@ type Habits = z.infer<typeof habitsSchema>;
 
 const FRESH: Habits = { chosen: null, alphabetical: {}, marksMade: { boarded: 0, dropped: 0 } };
 
-/** How this phone's driver likes the board. It names no child, and so outlasts Exit. */
+/** The driver's preferences for the board. They name no child, so Exit keeps them. */
 export const useHabits = create<Habits & { loaded: boolean }>(() => ({ ...FRESH, loaded: false }));
 
 export async function loadHabits(): Promise<void> {

@@ -6,7 +6,7 @@ import type { OpenBoard } from './use-board';
 
 const words = strings.driver.otherPhone;
 
-/** Why the board may lack another phone's taps. While it may, nobody is called accounted for. */
+/** A warning if another phone may hold taps. While it shows, nobody is "accounted for". */
 export function otherPhoneWarning({ board }: OpenBoard): Status | undefined {
   if (!board.trip) return undefined;
   const { heldTaps, isSilent } = otherPhonesOn(board.trip, board.otherPhones, tripQueue.now());

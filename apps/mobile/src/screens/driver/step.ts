@@ -8,14 +8,14 @@ import type {
   Trip,
 } from '@school-transport/types';
 
-/** What the list is for just now: the mark that a tap makes, or why it makes none. */
+/** The mark that a tap on a row makes now, or the reason why it makes none. */
 export type Step = MarkKind | 'no_trip' | 'ended';
 
 export function isMarking(step: Step): step is MarkKind {
   return step === 'boarded' || step === 'dropped';
 }
 
-/** A bus has one trip for each of these. Unlike its id, it holds when two phones' Starts merge. */
+/** Identifies a trip's run. Unlike the trip's id, it is unchanged when two phones' Starts merge. */
 export function runKey({ busId, date, direction }: Trip): string {
   return `${busId}/${date}/${direction}`;
 }

@@ -13,9 +13,8 @@ export function isOpen(state: TripQueueState): state is OpenBoard {
 }
 
 /**
- * Selects plain data from the open queue, and renders again only when its content changes: every
- * snapshot is made of new objects. Once the roster is wiped it keeps its last answer, for the moment
- * until the screen goes.
+ * Wraps a selector so that its result keeps its identity until its content changes, although every
+ * snapshot is made of new objects. After Exit it returns its last result until the screen unmounts.
  */
 function useSteady<T>(select: (state: OpenBoard) => T): (state: TripQueueState) => T {
   const last = useRef<{ selected?: T; kept?: T }>({});
@@ -33,7 +32,7 @@ export function useBoard<T>(select: (state: OpenBoard) => T): T {
   return useTripQueue(useSteady(select));
 }
 
-/** For the details of a tap, which must not hold up its row and the counter. */
+/** Like `useBoard`, but renders after the tap's frame, so it delays neither row nor counter. */
 export function useBoardAfterFrame<T>(select: (state: OpenBoard) => T): T {
   return useTripQueueAfterFrame(useSteady(select));
 }

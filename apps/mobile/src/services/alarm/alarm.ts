@@ -7,8 +7,8 @@ export const RING_EVERY_MS = 10_000;
 let lastRang = -Infinity;
 
 /**
- * Rings now and again, until the returned function is called. An alarm that takes over from another,
- * as the user moves between screens, keeps its rhythm.
+ * Rings every 10 seconds, until the returned function is called. Stopping it and starting it again,
+ * as a change of screen does, causes no extra ring.
  */
 export function startAlarm(): () => void {
   function ringAndRepeat(): void {

@@ -10,7 +10,7 @@ function wakeSpeaker(): void {
   if (speaker.state !== 'running') speaker.resume().catch(() => undefined);
 }
 
-/** A browser keeps a page silent until it is used, and Safari wants the asking done within the tap. */
+/** A browser allows sound only after a tap or a key, and Safari must be asked during one. */
 export function prepareRinger(): void {
   for (const use of ['click', 'keydown']) window.addEventListener(use, wakeSpeaker, true);
 }

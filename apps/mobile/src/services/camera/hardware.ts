@@ -12,7 +12,7 @@ export async function findObstacle(): Promise<Obstacle | null> {
   return null;
 }
 
-/** The picker's copy would keep a code in the app after Exit. Outside the cache, it is no copy. */
+/** Deletes the picker's copy, which holds a bus code. A file outside the cache is the user's. */
 function deleteCopy(uri: string): void {
   try {
     if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();

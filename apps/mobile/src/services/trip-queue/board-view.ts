@@ -24,7 +24,7 @@ import { choicesFor, questionsOf, type Questions, type TripChoices } from './tri
 
 /** What one row shows. It is flat, so a shallow comparison tells whether the row changed. */
 export interface ChildState extends State {
-  /** How this phone's taps for the child stand; `saved` also when it has made none. */
+  /** Whether this phone's taps for the child have reached the server. `saved` if it made none. */
   delivery: 'saved' | 'waiting' | 'not_saved' | 'refused';
 }
 
@@ -48,7 +48,7 @@ export type ShownBoard = Omit<
 export interface BoardView extends TripChoices, Questions {
   children: ReadonlyMap<string, ChildState>;
   counts: Tally;
-  /** Unsent actions for this bus, on any of its trips, that go by themselves. */
+  /** Unsent actions for this bus, on any of its trips, that will be sent automatically. */
   waiting: number;
   /** Unsent actions that need `sendNotSaved`. */
   notSaved: number;
@@ -78,7 +78,7 @@ function keepParts<T extends object>(earlier: T | null | undefined, value: T): T
   return keep(earlier, Object.fromEntries(parts) as T);
 }
 
-/** `expectedIds` rode in today, so an Absent from a phone that did not know settles none of them. */
+/** `expectedIds` rode in today, so an Absent from a phone that did not know is ignored. */
 function statesOf(
   replayed: ReplayedTrip | undefined,
   students: Student[],
@@ -136,7 +136,7 @@ function viewOf(
   };
 }
 
-/** The snapshot's word on who rode in today, with this phone's own marks once that trip is over. */
+/** Who rode in today: the snapshot's list, and this phone's marks on an ended morning trip. */
 function rodeIn(replay: Replay, today: string): string[] {
   const { school, rodeInIds } = replay.snapshot;
   const ids = new Set(school.today === today ? rodeInIds : []);

@@ -2,28 +2,35 @@ import { claimOf } from '@school-transport/rules';
 import { isAboutChild, isHelp, isUnsent, isUnsentStart, type Entry } from './entry';
 import type { Journal } from './journal';
 import { splitUnsent } from './queue';
-import { ownClaims, type Scene } from './taps';
+import { ownClaims, type TapContext } from './taps';
 
-/** What a new tap does to those before it: a trip's action sends them, and a child's replaces some. */
-export async function clearWayFor(journal: Journal, entry: Entry, scene: Scene): Promise<void> {
+/**
+ * Deals with the entries before a new tap. A trip action releases the "Not saved" ones. A child's
+ * tap replaces that child's refused and duplicate ones.
+ */
+export async function updateEarlierTaps(
+  journal: Journal,
+  entry: Entry,
+  context: TapContext,
+): Promise<void> {
   if (isHelp(entry)) return;
   if (!isAboutChild(entry)) {
     const { notSaved } = splitUnsent(journal.entries);
     if (notSaved.includes(entry)) await journal.release(notSaved);
   } else if (entry.action.type !== 'undo') {
     // The child is now this phone's to undo, and this tap replaces any that was refused.
-    const earlier = ownClaims(scene, claimOf(entry.action));
-    const refused = scene.entries.filter(
+    const earlier = ownClaims(context, claimOf(entry.action));
+    const refused = context.entries.filter(
       ({ status, studentId, tripId }) =>
         status === 'refused' &&
         studentId === entry.studentId &&
-        scene.replay.find(tripId) === scene.replayed,
+        context.replay.find(tripId) === context.replayed,
     );
     await journal.remove([...earlier.filter(({ status }) => status === 'duplicate'), ...refused]);
   }
 }
 
-/** A Start that later taps need is kept, and sent. */
+/** Discards the taps from before the last scan. A Start that later taps need is sent instead. */
 export async function discardBeforeScan(journal: Journal): Promise<void> {
   const unsent = journal.entries.filter(isUnsent);
   const declined = unsent.filter(({ status }) => status === 'before_scan');

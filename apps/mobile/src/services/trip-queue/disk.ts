@@ -66,7 +66,7 @@ export interface Stored {
  */
 export class Disk {
   /** Changes to stored entries that have not been written yet, by key. Null removes one. */
-  private readonly overdue = new Map<string, Entry | null>();
+  private readonly unwritten = new Map<string, Entry | null>();
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -138,16 +138,16 @@ export class Disk {
 
   /** Never fails: what the store refuses now is tried again with the queue's next write. */
   private async change(changes: [string, Entry | null][]): Promise<void> {
-    for (const [key, entry] of changes) this.overdue.set(key, entry);
+    for (const [key, entry] of changes) this.unwritten.set(key, entry);
     await this.catchUp().catch(() => undefined);
   }
 
   private async catchUp(): Promise<void> {
-    const changes = [...this.overdue];
+    const changes = [...this.unwritten];
     const removed = changes.flatMap(([key, entry]) => (entry ? [] : key));
     if (removed.length > 0) await this.store.multiRemove(removed);
     await this.write(changes.filter(([, entry]) => entry));
-    this.overdue.clear();
+    this.unwritten.clear();
   }
 
   private async write(pairs: [string, unknown][]): Promise<void> {

@@ -28,9 +28,9 @@ const tripActionSchema = z.discriminatedUnion('type', [
 ]);
 export type TripAction = z.infer<typeof tripActionSchema>;
 
-/** What was known of the phone's clock at a tap that the server has not yet been heard after. */
+/** Kept with a tap made while the phone's clock was unchecked, until the server gives the time. */
 const clockDoubtSchema = z.object({
-  /** When the server last spoke. The tap was later. */
+  /** When the server last gave the time. The tap was later. */
   after: z.number(),
   /** How often since then the clock is known to have been wrong. */
   resets: z.int(),
@@ -48,8 +48,8 @@ const common = z.object({
   /** When it joined the queue, or joined it again, on the server's clock. */
   queuedAt: z.number(),
   /**
-   * `held` waited too long, and `before_scan` was unsent when the bus was scanned again: both need
-   * the driver's word.
+   * `held` waited too long, and `before_scan` was unsent when the bus was scanned again. Neither is
+   * sent until the driver says so.
    */
   status: z.enum(['waiting', 'held', 'before_scan', ...outcomeSchema.options]),
   /** While it has this, its time may be wrong and it is not sent. */

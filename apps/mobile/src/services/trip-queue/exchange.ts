@@ -61,7 +61,7 @@ function requestFor(
   }
 }
 
-/** A child whom the office has moved stays on the list from which an unsent Start was tapped. */
+/** Keeps, on the new board, the children who were listed when an unsent Start was tapped. */
 function keepingLists(earlier: Board, board: Board, entries: readonly Entry[]): Board {
   let kept = board;
   for (const { action, tripId } of entries.filter(isUnsentStart)) {
@@ -88,8 +88,8 @@ function hasFoundItsTrip({ action, tripId }: Entry, entries: readonly Entry[]): 
  * server gave no definite answer, and is then safe to call again.
  */
 export class Exchange {
-  /** The highest version that the bus is known to have reached. Infinity if it changed unseen. */
-  heardOf = 0;
+  /** The highest version that the bus is known to have reached. Infinity forces a fetch. */
+  knownVersion = 0;
   /** A reply that comes after the session has ended must not touch the next one's journal. */
   ended = false;
   /** Whether the last request to be answered said that the phone holds taps. */
@@ -101,7 +101,7 @@ export class Exchange {
   ) {}
 
   get isBehind(): boolean {
-    return this.heardOf > this.version;
+    return this.knownVersion > this.version;
   }
 
   async change<T>(change: (snapshot: Board) => Promise<T>): Promise<T | undefined> {
@@ -186,7 +186,7 @@ export class Exchange {
     const answers = new Map(
       results.map((it) => [it.id, { status: it.outcome, reason: it.reason, version }]),
     );
-    this.heardOf = Math.max(this.heardOf, version);
+    this.knownVersion = Math.max(this.knownVersion, version);
     await this.change(async (snapshot) => {
       await journal.replace(batch, (entry) => ({ ...entry, ...answers.get(entry.action.id) }));
       await journal.take(boardAfter(snapshot, tripId, reply) ?? snapshot);
@@ -221,13 +221,13 @@ export class Exchange {
       if (entries.some((entry) => hasFoundItsTrip(entry, journal.entries))) return;
     }
     const { code } = error;
-    this.heardOf = Infinity;
+    this.knownVersion = Infinity;
     await this.change(() => journal.amend(entries, { status: 'refused', code }));
   }
 
   /**
-   * Takes a whole board unless the one in hand is newer. One that is older than what had been
-   * reached when it was asked for comes from a server whose data has been put back.
+   * Stores a whole board, unless the stored one is newer. A board older than the version `reached`
+   * before the request means that the server was restored from a backup.
    */
   private async adopt(board: Board, reached: number, first?: () => Promise<void>): Promise<void> {
     const { journal, newId } = this.parts;
@@ -246,7 +246,7 @@ export class Exchange {
     });
   }
 
-  /** A board leaves out a trip that is closed as well as one that is lost. An empty batch tells. */
+  /** A trip missing from a board may be closed or lost. An empty batch finds out which. */
   private async lostTrips(board: Board): Promise<Set<string>> {
     const { snapshot, entries } = this.parts.journal;
     const lost = new Set<string>();

@@ -103,7 +103,7 @@ export class Journal {
     return turn;
   }
 
-  /** Tells the screens, unless it is no news. */
+  /** Updates the state that the screens read, if anything has changed. */
   report(change: Partial<TripQueueState>): void {
     const state = this.state.getState();
     if (!shallow(state, { ...state, ...change })) this.state.setState(change);
@@ -155,7 +155,7 @@ export class Journal {
     return this.replace(entries, (entry) => ({ ...entry, ...patch }));
   }
 
-  /** Lets entries go by themselves again, with a fresh 30 minutes. */
+  /** Makes entries `waiting` again, with a fresh 30 minutes. */
   release(entries: readonly Entry[]): Promise<void> {
     return this.amend(entries, { status: 'waiting', queuedAt: this.clock.now() });
   }
@@ -200,7 +200,7 @@ export class Journal {
     await this.disk.removeNames();
   }
 
-  /** Shows the board afresh if time alone has changed it. */
+  /** Updates the board if time alone has changed it, as at midnight. */
   keepDay(): void {
     const { board, clockUnchecked } = this.state.getState();
     const now = this.clock.now();

@@ -30,10 +30,10 @@ export const HELP_SHOWN_MS = 2 * HOUR_MS;
 export type Request = TripEntry | ChildEntry[];
 
 /**
- * Splits the unsent entries into those that go by themselves and those that need the driver's word.
- * An entry waits behind whatever it builds on: a child's action behind that child's and behind its
- * trip's Start or Resume, and a trip action behind its trip's actions and every other trip action.
- * A call for help waits for nothing, and nothing waits for it.
+ * Splits the unsent entries into those that are sent automatically and those that wait for the
+ * driver. An entry waits behind whatever it builds on: a child's action behind that child's and
+ * behind its trip's Start or Resume, and a trip action behind its trip's actions and every other
+ * trip action. A call for help waits for nothing, and nothing waits for it.
  */
 export function splitUnsent(entries: readonly Entry[]): { waiting: Entry[]; notSaved: Entry[] } {
   const waiting: Entry[] = [];
@@ -90,8 +90,8 @@ export function heldReport(
 }
 
 /**
- * The entries that have waited too long to go by themselves. An End is the driver's word for all
- * that is ahead of it, so neither a trip action nor anything before one is ever among them.
+ * The entries that have waited too long to be sent automatically. A trip action, such as End,
+ * confirms all that is ahead of it, so neither it nor anything before it is ever among them.
  */
 export function overdue(entries: readonly Entry[], now: number): Entry[] {
   const waiting = entries.filter((entry) => entry.status === 'waiting' && !isHelp(entry));
@@ -105,7 +105,7 @@ export function needsReplay(entry: Entry, snapshot: Board): boolean {
   return isUnsent(entry) || (isAccepted(entry) && (entry.version ?? 0) > snapshot.version);
 }
 
-/** Whether the child has come to be as a refused tap would have left them. */
+/** Whether the child's records now say what a refused tap tried to say. */
 export function isMadeGood({ action }: ChildEntry, ofChild: readonly ChildRecord[] = []): boolean {
   if (action.type === 'undo')
     return ofChild.some(({ id, undone }) => id === action.markId && undone);

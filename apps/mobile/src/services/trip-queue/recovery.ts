@@ -25,7 +25,7 @@ import { needsReplay } from './queue';
  * snapshot had and a later one lacks is sent again, with its own id and time.
  */
 
-/** An order in which each applies: no excuse while a boarding stands, and no leaving until one does. */
+/** An order in which the rules accept each: excuses before the boarding, leavings after it. */
 const SENDING_ORDER: [part: RidePart, undone: boolean][] = [
   ['excuse', true],
   ['boarding', true],
@@ -74,7 +74,7 @@ function claimFor(record: ChildRecord, board: Board): Action[] {
   return guest ? [{ id, at, type: 'guest', name: guest.name }] : [];
 }
 
-/** A transporter's word is not this phone's to repeat, unless it is what puts a child on the bus. */
+/** A transporter's correction is not sent again, unless it is the child's boarding. */
 function isRepeatable({ kind, untimed }: ChildRecord): boolean {
   return kind === 'boarded' || !untimed;
 }
@@ -146,7 +146,7 @@ function recordsToResend(
   return lostRecords(earlier, { ...now, id: was.id }, recordsOf(board, now.id), newId);
 }
 
-/** The Ends, the second being another phone's bus check, that `now` lacks of `was`. */
+/** The Ends that `was` had and `now` lacks. A second End is another phone's bus check. */
 function lostEnds(was: Trip, now: Trip | undefined, newId: () => string): TripAction[] {
   const { endedAt, busCheckedAt, resumedAt } = was;
   if (!endedAt || (now?.resumedAt ?? '') > (resumedAt ?? '')) return [];
@@ -196,9 +196,9 @@ export function everyTap(snapshot: Board, newId: () => string): Draft[] {
 }
 
 /**
- * The duplicates that must not follow the snapshot's records to a restored server. They would be
- * judged out of their turn: as late marks, or as a new drop where the first has been undone. That of
- * a boarding on a running trip does go, since it keeps the other phone from undoing it.
+ * The duplicates that must not be sent to a restored server. They would be judged out of order: as
+ * late marks, or as a new drop where the first was undone. A duplicate boarding on a running trip
+ * is sent, since it keeps the other phone from undoing that boarding.
  */
 export function spentDuplicates(snapshot: Board, entries: readonly Entry[]): Entry[] {
   const guardsBoarding = ({ action, tripId }: Entry): boolean =>

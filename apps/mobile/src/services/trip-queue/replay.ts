@@ -28,7 +28,7 @@ export interface ReplayedTrip {
   trip: Trip;
   /** The id that new taps name: that of an unsent Start, which they must follow, else the trip's. */
   sendAs: string;
-  /** A snapshot has the riders of one trip. Its others cannot be shown. */
+  /** A snapshot has the riders of only one trip, so its other trips cannot be shown. */
   isShowable: boolean;
   riders: Student[];
   /** By student id. */

@@ -32,7 +32,7 @@ export class Sender {
 
   /** Sends what is waiting, then fetches the board unless it is known to be at `version` already. */
   sync(version = Infinity): void {
-    this.exchange.heardOf = Math.max(this.exchange.heardOf, version);
+    this.exchange.knownVersion = Math.max(this.exchange.knownVersion, version);
     void this.sendThenFetch();
   }
 
@@ -41,7 +41,7 @@ export class Sender {
     clearTimeout(this.timer);
   }
 
-  /** The two take turns apart, so a slow fetch never delays a tap. */
+  /** Fetching has its own turns, so a slow fetch never delays a tap. */
   private readonly sendThenFetch = oneAtATime(async () => {
     await this.sendWaiting();
     if (this.exchange.isBehind || this.isFailing || this.awaitsClock) void this.refresh();
@@ -92,7 +92,7 @@ export class Sender {
   private async fetchBoard(): Promise<void> {
     const { exchange, parts } = this;
     if (exchange.ended) return;
-    exchange.heardOf = 0;
+    exchange.knownVersion = 0;
     const wasInDoubt = !!parts.clock.doubt;
     try {
       const now = parts.clock.phone.wall();
@@ -102,7 +102,7 @@ export class Sender {
       if (wasInDoubt) this.report({ sendFailing: false });
       // The board may have shown the time, or that the server has lost something.
       if (!this.isFailing && nextRequest(parts.journal.entries, 1)) this.sync(0);
-      // This request may have been overtaken by the one that sent those taps.
+      // The server may have got this request's count of held taps after the taps, so tell it again.
       else if (exchange.toldOfHeld && parts.journal.held().length === 0) this.sync();
     } catch (error) {
       this.noticeFailure(error);

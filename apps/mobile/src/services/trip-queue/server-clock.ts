@@ -13,7 +13,7 @@ export interface PhoneClocks {
 export const clockSettingSchema = z.object({ offset: z.number(), resets: z.int() });
 export type ClockSetting = z.infer<typeof clockSettingSchema>;
 
-/** The server has spoken: it is `now`, and the clock had been `error` behind. */
+/** The server has given the time: it is `now`, and the phone's clock was `error` ms behind. */
 export interface Contact {
   now: number;
   error: number;
@@ -26,7 +26,7 @@ interface Listener {
   onContact(contact: Contact): void;
 }
 
-/** Two clocks that drift apart by more than this between two looks were not both just ticking. */
+/** If the wall clock and the steady clock move apart by more than this, the time was changed. */
 const JUMP_MS = 2000;
 /** A clock that is out by less is not worth correcting a tap for. */
 export const CLOSE_ENOUGH_MS = MINUTE_MS;
@@ -36,7 +36,7 @@ export class ServerClock {
   private offset = 0;
   private resets = 0;
   private heardAt = 0;
-  /** The clock has been watched ever since the server last spoke. */
+  /** The clock cannot have changed unnoticed since the server last gave the time. */
   private isChecked = false;
   private awake = true;
   private last: { wall: number; steady: number };
@@ -48,7 +48,7 @@ export class ServerClock {
     this.last = { wall: phone.wall(), steady: phone.steady() };
   }
 
-  /** What a tap made now must carry, until the server next speaks. */
+  /** What to store with a tap made now, if the clock is unchecked. */
   get doubt(): ClockDoubt | undefined {
     return this.isChecked ? undefined : { after: this.heardAt, resets: this.resets };
   }
@@ -63,7 +63,7 @@ export class ServerClock {
     return clocks.wall + this.offset;
   }
 
-  /** Takes up a stored setting. It cannot be earlier now than the last contact or the last tap. */
+  /** Loads a stored setting. It cannot now be earlier than the last contact or the last tap. */
   restore({ offset, resets }: ClockSetting, heardAt: number, lastTapAt: number): void {
     this.offset = offset;
     this.resets = resets;
@@ -102,7 +102,7 @@ export class ServerClock {
     const { resets, isChecked } = this;
     this.isChecked = true;
     this.resets = 0;
-    // The taps are put right first: once the offset is stored, nothing shows that they were wrong.
+    // The taps are corrected first: once the offset is stored, their error is unknown.
     if (!isChecked) this.listener.onContact({ now, error: now - before, resets });
     if (now !== before || resets > 0) this.shift(now - before);
   }

@@ -56,7 +56,7 @@ export type Judged<Reason> =
   Draft | Extract<TapResult<Reason>, { outcome: 'no_effect' | 'refused' }>;
 
 /** What a tap is judged against. */
-export interface Scene {
+export interface TapContext {
   replay: Replay;
   board: ShownBoard;
   entries: readonly Entry[];
@@ -67,9 +67,9 @@ export interface Scene {
 
 const NO_EFFECT = { outcome: 'no_effect' } as const;
 
-/** This phone's entries that said this of the child on that trip. */
+/** This phone's entries for the same child, kind of record and trip. */
 export function ownClaims(
-  { replay, entries, replayed }: Scene,
+  { replay, entries, replayed }: TapContext,
   claim: ReturnType<typeof claimOf>,
 ): Entry[] {
   return entries
@@ -80,35 +80,35 @@ export function ownClaims(
 }
 
 function judgeAction(
-  scene: Scene,
+  context: TapContext,
   replayed: ReplayedTrip,
   studentId: string,
   action: Action,
 ): Judged<Refusal> {
-  const [result] = scene.replay.settle(replayed, studentId, action).results;
+  const [result] = context.replay.settle(replayed, studentId, action).results;
   const reason = result?.reason;
   if (reason) return { outcome: 'refused', reason };
   return result?.outcome === 'applied' ? { tripId: replayed.sendAs, studentId, action } : NO_EFFECT;
 }
 
 /** The action that a tap stands for, if the rules would apply it to the board as it is shown. */
-export function judgeChildTap(scene: Scene, tap: ChildTap): Judged<Refusal> {
-  const { replay, replayed, stamp } = scene;
+export function judgeChildTap(context: TapContext, tap: ChildTap): Judged<Refusal> {
+  const { replay, replayed, stamp } = context;
   if (!replayed) return { outcome: 'refused', reason: 'trip_ended' };
   const studentId = tap.type === 'guest' ? stamp.id : tap.studentId;
-  if (tap.type !== 'undo') return judgeAction(scene, replayed, studentId, { ...stamp, ...tap });
+  if (tap.type !== 'undo') return judgeAction(context, replayed, studentId, { ...stamp, ...tap });
 
   const standing = standingRecords(replayed.records.get(studentId) ?? []);
   const record = tap.kind ? standing[PART_OF[tap.kind]] : decidingRecord(standing);
   if (!record || record.kind !== (tap.kind ?? record.kind)) return NO_EFFECT;
-  const own = ownClaims(scene, record).at(-1);
+  const own = ownClaims(context, record).at(-1);
   if (own && [own.status, replay.results.get(own.action.id)?.outcome].includes('duplicate')) {
     return { outcome: 'refused', reason: 'marked_on_another_phone' };
   }
-  return judgeAction(scene, replayed, studentId, { ...stamp, type: 'undo', markId: record.id });
+  return judgeAction(context, replayed, studentId, { ...stamp, type: 'undo', markId: record.id });
 }
 
-function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Judged<ErrorCode> {
+function judgeStart({ replay, board, stamp }: TapContext, direction: Direction): Judged<ErrorCode> {
   // An open trip that cannot be shown cannot be ended either, so it must not stop the driver.
   const blocked = startBlockedBy(replay.showable, direction, Date.parse(stamp.at));
   const reason = blocked ?? (board.directionsRun.includes(direction) && 'trip_already_run');
@@ -119,7 +119,7 @@ function judgeStart({ replay, board, stamp }: Scene, direction: Direction): Judg
 }
 
 /** A second call within a minute is the same one. */
-function judgeHelp({ entries, replayed, stamp }: Scene): Judged<ErrorCode> {
+function judgeHelp({ entries, replayed, stamp }: TapContext): Judged<ErrorCode> {
   const isSame = (entry: Entry): boolean =>
     entry.status === 'waiting' ||
     (entry.status === 'applied' && Date.parse(stamp.at) - entry.queuedAt < MINUTE_MS);
@@ -128,15 +128,15 @@ function judgeHelp({ entries, replayed, stamp }: Scene): Judged<ErrorCode> {
   return { tripId, action: { ...stamp, type: 'help' } };
 }
 
-export function judgeTripTap(scene: Scene, tap: TripTap): Judged<ErrorCode> {
-  const { replay, replayed, stamp } = scene;
-  if (tap.type === 'help') return judgeHelp(scene);
-  if (tap.type === 'start') return judgeStart(scene, tap.direction);
+export function judgeTripTap(context: TapContext, tap: TripTap): Judged<ErrorCode> {
+  const { replay, replayed, stamp } = context;
+  if (tap.type === 'help') return judgeHelp(context);
+  if (tap.type === 'start') return judgeStart(context, tap.direction);
   if (!replayed) return { outcome: 'refused', reason: 'trip_closed' };
   const { trip } = replayed;
   if (tap.type === 'end' && trip.endedAt && closingBusCheck(trip, recordsOf(replayed)))
     return NO_EFFECT;
-  // Times tell the server which End a Resume undoes, so each is later than those that it answers.
+  // The server orders Ends, Resumes and switches by time, so this one must be later than the last.
   const answered = [trip.endedAt, trip.resumedAt, trip.switchedAt].map((at) =>
     at ? Date.parse(at) + 1 : 0,
   );

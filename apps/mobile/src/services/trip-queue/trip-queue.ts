@@ -12,7 +12,7 @@ import {
   type RecordKind,
 } from '@school-transport/types';
 import { parse as bytesOf, v7 as timeOrderedId } from 'uuid';
-import { clearWayFor, discardBeforeScan } from './clearing';
+import { updateEarlierTaps, discardBeforeScan } from './clearing';
 import { Disk, type KeyValueStore } from './disk';
 import { isAccepted, isUnsent, type Entry } from './entry';
 import type { Parts } from './exchange';
@@ -25,7 +25,7 @@ import {
   judgeChildTap,
   judgeTripTap,
   type ChildTap,
-  type Scene,
+  type TapContext,
   type TapResult,
   type TripResult,
   type TripTap,
@@ -34,7 +34,7 @@ import {
 import { otherDirection } from './trip-view';
 import { movedToDay } from './true-times';
 
-/** A slow phone has shown a tap by now. */
+/** How long a slow phone takes to draw a tap. */
 export const DRAWING_MS = 50;
 
 export interface Phone {
@@ -74,7 +74,7 @@ export class TripQueue {
     return this.quietly(() => undefined);
   }
 
-  /** Begins after a scan. Rejects if the board cannot be stored. */
+  /** Opens a bus after a scan. Rejects if the board cannot be stored. */
   async open(client: BusClient, board: Board): Promise<void> {
     const { journal } = this;
     this.sender?.stop();
@@ -152,7 +152,7 @@ export class TripQueue {
     return true;
   }
 
-  /** The driver's word for today's date, which holds until the server is next heard. */
+  /** Sets today's date as the driver gives it, until the server next gives the time. */
   setToday(day: string): Promise<void> {
     const { journal, clock } = this;
     return this.quietly(() => {
@@ -212,7 +212,7 @@ export class TripQueue {
     return this.tapTrip({ type: 'resume' });
   }
 
-  /** A double tap is one, since both name the direction that the trip under the finger lacked. */
+  /** The new direction is fixed at the tap, so a double tap does not switch back. */
   switchDirection(): Promise<TripResult> {
     const shown = this.state.getState().board?.trip?.direction ?? 'to_school';
     return this.tapTrip({ type: 'switch', direction: otherDirection(shown) });
@@ -251,28 +251,28 @@ export class TripQueue {
     return this.journal.inTurn(() => this.journal.removeUnreadable());
   }
 
-  /** For a change that the next launch or contact makes good if it fails. */
+  /** Ignores a failure. It is for changes that the next launch or reply would make again. */
   private async quietly(change: () => void | Promise<void>): Promise<void> {
     await this.journal.inTurn(change).catch(() => undefined);
   }
 
   private tapChild(tap: ChildTap): Promise<TapResult> {
-    return this.enqueue(this.phone.newId(), (scene) => judgeChildTap(scene, tap));
+    return this.enqueue(this.phone.newId(), (context) => judgeChildTap(context, tap));
   }
 
   private tapTrip(tap: TripTap): Promise<TripResult> {
     // Ids that rise with time keep a day's marks together in the server's indexes. Hermes has no
     // `crypto`, so uuid is given its random bytes.
     const id = timeOrderedId({ msecs: this.now(), random: bytesOf(this.phone.newId()) });
-    return this.enqueue(id, (scene) => judgeTripTap(scene, tap));
+    return this.enqueue(id, (context) => judgeTripTap(context, tap));
   }
 
   private async enqueue<Reason>(
     id: string,
-    judge: (scene: Scene) => Judged<Reason>,
+    judge: (context: TapContext) => Judged<Reason>,
   ): Promise<TapResult<Reason>> {
     const { journal } = this;
-    // A tap belongs to the trip and the moment under the finger, however long its turn takes.
+    // The trip and the time are taken now, since the tap may have to wait for its turn.
     const tripId = this.state.getState().board?.trip?.id;
     const at = toInstant(this.now());
     const { doubt } = this.clock;
@@ -285,10 +285,10 @@ export class TripQueue {
         const shown = board.trip ? replay.find(board.trip.id) : undefined;
         const replayed = !tripId || replay.find(tripId) === shown ? shown : undefined;
         const stamp = { id, at, ...(driverName && { driverName }) };
-        const scene = { replay, board, entries, replayed, stamp };
-        const judged = judge(scene);
+        const context = { replay, board, entries, replayed, stamp };
+        const judged = judge(context);
         if ('outcome' in judged) return judged;
-        await clearWayFor(journal, await journal.append({ ...judged, doubt }), scene);
+        await updateEarlierTaps(journal, await journal.append({ ...judged, doubt }), context);
         return { outcome: 'queued' };
       })
       .catch((): TapResult<Reason> => ({ outcome: 'not_stored' }));

@@ -14,8 +14,8 @@ const MOST_DAYS_OFFERED = 31;
 
 type DayOf = (at: number) => string;
 
-/** Taps made with the clock equally wrong. */
-interface Spell extends ClockDoubt {
+/** Consecutive taps whose times are all wrong by the same amount. */
+interface Stretch extends ClockDoubt {
   entries: Entry[];
   first: number;
   last: number;
@@ -23,49 +23,49 @@ interface Spell extends ClockDoubt {
 
 const timeOf = ({ action }: Entry): number => Date.parse(action.at);
 
-function follows(earlier: Spell, at: number, resets: number): boolean {
+function follows(earlier: Stretch, at: number, resets: number): boolean {
   const gap = at - earlier.last;
   return resets === earlier.resets && gap >= -CLOSE_ENOUGH_MS && gap <= SAME_CLOCK_MS;
 }
 
-function spellsOf(entries: readonly Entry[]): Spell[] {
-  const spells: Spell[] = [];
+function stretchesOf(entries: readonly Entry[]): Stretch[] {
+  const stretches: Stretch[] = [];
   for (const entry of entries) {
     if (!entry.doubt) continue;
     const at = timeOf(entry);
-    const spell = spells.at(-1);
+    const stretch = stretches.at(-1);
     const { after, resets, days } = entry.doubt;
-    if (spell?.after === after && !spell.days === !days && follows(spell, at, resets)) {
-      spell.entries.push(entry);
-      spell.last = at;
+    if (stretch?.after === after && !stretch.days === !days && follows(stretch, at, resets)) {
+      stretch.entries.push(entry);
+      stretch.last = at;
     } else {
-      spells.push({ ...entry.doubt, entries: [entry], first: at, last: at });
+      stretches.push({ ...entry.doubt, entries: [entry], first: at, last: at });
     }
   }
-  return spells;
+  return stretches;
 }
 
-function shifted({ entries }: Spell, by: number): Entry[] {
+function shifted({ entries }: Stretch, by: number): Entry[] {
   return entries.map((entry) => {
     const action = { ...entry.action, at: toInstant(timeOf(entry) + by) };
     return { ...entry, action, queuedAt: entry.queuedAt + by, doubt: undefined } as Entry;
   });
 }
 
-/** The nearest shift that leaves the spell between the last contact and `until`. */
-function keptWithin({ after, first, last }: Spell, by: number, until: number): number {
+/** The nearest shift that leaves the stretch between the last contact and `until`. */
+function keptWithin({ after, first, last }: Stretch, by: number, until: number): number {
   return Math.max(after - first, Math.min(by, until - last));
 }
 
 /** The shifts that could be right, the likeliest first. */
-function possibleShifts(spell: Spell, contact: Contact, until: number): number[] {
+function possibleShifts(stretch: Stretch, contact: Contact, until: number): number[] {
   const error = Math.abs(contact.error) > CLOSE_ENOUGH_MS ? contact.error : 0;
   const fits = (by: number): boolean =>
-    Math.abs(keptWithin(spell, by, until) - by) <= CLOSE_ENOUGH_MS;
-  if (follows(spell, contact.now - contact.error, contact.resets) && fits(error)) return [error];
-  // A clock that had been reset was wrong for certain, and a further reset hides by how much.
-  const asNow = spell.resets === contact.resets && error !== 0 ? [error] : [];
-  return [...(spell.resets === 0 ? [0] : []), ...asNow].filter(fits);
+    Math.abs(keptWithin(stretch, by, until) - by) <= CLOSE_ENOUGH_MS;
+  if (follows(stretch, contact.now - contact.error, contact.resets) && fits(error)) return [error];
+  // After a reset the time was certainly wrong. After a further reset, the error is unknown.
+  const asNow = stretch.resets === contact.resets && error !== 0 ? [error] : [];
+  return [...(stretch.resets === 0 ? [0] : []), ...asNow].filter(fits);
 }
 
 function daysBetween(from: string, to: string): string[] {
@@ -76,22 +76,22 @@ function daysBetween(from: string, to: string): string[] {
 /** The entries in doubt, each with its true time or, if a trip's day is unclear, a question. */
 export function withTrueTimes(entries: readonly Entry[], contact: Contact, dayOf: DayOf): Entry[] {
   let until = contact.now;
-  const spells = spellsOf(entries).filter(({ days }) => !days);
-  return spells.reverse().flatMap((spell) => {
-    const shifts = possibleShifts(spell, contact, until);
-    const start = spell.entries.find(({ action }) => action.type === 'start');
+  const stretches = stretchesOf(entries).filter(({ days }) => !days);
+  return stretches.reverse().flatMap((stretch) => {
+    const shifts = possibleShifts(stretch, contact, until);
+    const start = stretch.entries.find(({ action }) => action.type === 'start');
     const possible = start ? shifts.map((by) => dayOf(timeOf(start) + by)) : [];
     const days =
       start && shifts.length === 0
-        ? daysBetween(dayOf(spell.after), dayOf(until))
+        ? daysBetween(dayOf(stretch.after), dayOf(until))
         : [...new Set(possible)].sort();
     if (days.length > 1) {
-      const doubt = { after: spell.after, resets: spell.resets, days };
-      return spell.entries.map((entry) => ({ ...entry, doubt }));
+      const doubt = { after: stretch.after, resets: stretch.resets, days };
+      return stretch.entries.map((entry) => ({ ...entry, doubt }));
     }
-    const by = shifts[0] ?? keptWithin(spell, 0, until);
-    until = spell.first + by;
-    return shifted(spell, by);
+    const by = shifts[0] ?? keptWithin(stretch, 0, until);
+    until = stretch.first + by;
+    return shifted(stretch, by);
   });
 }
 
@@ -108,8 +108,8 @@ export function movedToDay(
   dayOf: DayOf,
 ): Entry[] {
   const start = startInQuestion(entries);
-  const spell = spellsOf(entries).find((it) => start && it.entries.includes(start));
-  if (!start || !spell?.days?.includes(day)) return [];
+  const stretch = stretchesOf(entries).find((it) => start && it.entries.includes(start));
+  if (!start || !stretch?.days?.includes(day)) return [];
   const days = Math.round((Date.parse(day) - Date.parse(dayOf(timeOf(start)))) / DAY_MS);
-  return shifted(spell, keptWithin(spell, days * DAY_MS, now));
+  return shifted(stretch, keptWithin(stretch, days * DAY_MS, now));
 }

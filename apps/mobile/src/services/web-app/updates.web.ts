@@ -1,7 +1,7 @@
 import { waitingUpdate } from './offline-copy.web';
 
 const LOOK_EVERY_MS = 1000;
-/** A restart must not come between a finger and the button that it is reaching for. */
+/** A restart waits until the screen has been left alone for this long. */
 const UNTOUCHED_MS = 5000;
 
 const FIELDS = 'textarea, input:not([type=checkbox], [type=radio], [type=file])';

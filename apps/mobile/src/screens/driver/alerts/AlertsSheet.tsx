@@ -16,7 +16,7 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
     beforeScan: state.view.beforeScan,
     otherBuses: state.otherBuses,
   }));
-  const [discarding, setDiscarding] = useState<Alert['riddance']>();
+  const [discarding, setDiscarding] = useState<Alert['removal']>();
   const count = discarding === 'discard' ? beforeScan : otherBuses.length;
   const allClear = alerts.length === 0;
   useEffect(() => {
@@ -46,7 +46,7 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
         <AlertDetails
           key={alert.heading ?? alert.help}
           alert={alert}
-          onDiscard={() => setDiscarding(alert.riddance)}
+          onDiscard={() => setDiscarding(alert.removal)}
         />
       ))}
     </Sheet>
@@ -60,7 +60,7 @@ interface AlertDetailsProps {
 
 /** The buttons come before the list, which may be longer than the screen. */
 function AlertDetails({ alert, onDiscard }: AlertDetailsProps): ReactElement {
-  const { tone, icon, title, heading, help, lines = [], taps = [], remedies, riddance } = alert;
+  const { tone, icon, title, heading, help, lines = [], taps = [], remedies, removal } = alert;
   const board = useBoard((state) => state.board);
   const offers = useRemedies();
   const now = tripQueue.now();
@@ -74,10 +74,10 @@ function AlertDetails({ alert, onDiscard }: AlertDetailsProps): ReactElement {
           {...offers[remedy]}
         />
       ))}
-      {riddance && riddance !== 'dismiss' && (
+      {removal && removal !== 'dismiss' && (
         <Button variant="secondary" label={words.discard} onPress={onDiscard} />
       )}
-      {riddance === 'dismiss' && (
+      {removal === 'dismiss' && (
         <Button
           variant="secondary"
           label={strings.common.dismiss}

@@ -22,17 +22,17 @@ export type Remedy =
 export interface Alert extends Status {
   /** What a tap on the strip does, in place of opening the details. */
   oneTap?: Remedy;
-  /** It is not about the trip on the board, so a warning that is takes its place in the strip. */
+  /** It is not about the shown trip, so a warning about that trip replaces it in the strip. */
   canWait?: boolean;
-  /** The details: a title if the strip's will not do, an explanation, and whom it is about. */
+  /** For the details sheet: a title other than the strip's, an explanation, and whom it is about. */
   heading?: string;
   help: string;
   lines?: string[];
   /** Put into words only when the details are open, since there may be hundreds. */
   taps?: Entry[];
   remedies: Remedy[];
-  /** How the driver may be rid of `taps`. */
-  riddance?: 'dismiss' | 'discard' | 'discardOtherBuses';
+  /** The button that removes `taps`. */
+  removal?: 'dismiss' | 'discard' | 'discardOtherBuses';
 }
 
 interface Facts extends OpenBoard {
@@ -40,7 +40,7 @@ interface Facts extends OpenBoard {
   now: number;
 }
 
-/** Several polls: a snapshot this old is from the cache, and no request has failed yet to say so. */
+/** A snapshot this old has missed several polls. The board says so before any request fails. */
 const STALE_AFTER_MS = 2 * MINUTE_MS;
 
 const DANGER = { tone: 'danger', icon: 'error' } as const;
@@ -94,13 +94,13 @@ function isFromEarlierTrip({ tripId, action }: Entry, { board: { trip } }: Facts
   return trip !== null && tripId !== trip.id && action.at <= trip.startedAt;
 }
 
-function refusalDetails(taps: Entry[]): Pick<Alert, 'help' | 'taps' | 'remedies' | 'riddance'> {
+function refusalDetails(taps: Entry[]): Pick<Alert, 'help' | 'taps' | 'remedies' | 'removal'> {
   const isLate = taps.every(
     ({ reason, code }) =>
       reason === 'trip_ended' || reason === 'trip_cancelled' || code === 'trip_already_run',
   );
   const help = isLate ? words.lateHelp : words.refusedHelp;
-  return { help, taps, remedies: [], riddance: 'dismiss' };
+  return { help, taps, remedies: [], removal: 'dismiss' };
 }
 
 function refusedTaps(facts: Facts): Alert | null {
@@ -120,7 +120,7 @@ function refusedTaps(facts: Facts): Alert | null {
   };
 }
 
-/** Its reason, such as "The trip has ended", would be read as news of the trip on the board. */
+/** Kept apart, or a reason such as "The trip has ended" would seem to be about this trip. */
 function refusedEarlier(facts: Facts): Alert | null {
   const taps = facts.view.refusals.filter((entry) => isFromEarlierTrip(entry, facts));
   if (taps.length === 0) return null;
@@ -146,7 +146,7 @@ function otherBusesTaps({ otherBuses }: Facts): Alert | null {
     help: words.otherBusHelp,
     taps: otherBuses,
     remedies: [],
-    riddance: 'discardOtherBuses',
+    removal: 'discardOtherBuses',
   };
 }
 
@@ -170,7 +170,7 @@ function notSavedTaps({ view, offline, sendFailing }: Facts): Alert | null {
       detail: words.beforeScanDetail,
       help: words.beforeScanHelp,
       remedies: ['send'],
-      riddance: 'discard',
+      removal: 'discard',
     };
   }
   return {

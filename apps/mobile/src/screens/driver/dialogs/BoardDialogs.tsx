@@ -24,9 +24,9 @@ function openingDialog(): Dialog | null {
 
 const running = (trip: Trip): boolean => trip.state === 'in_progress';
 
-/** The dialogs that are about a trip, and for how long each makes sense. */
+/** For each dialog that is about a trip: whether it still makes sense. If not, it closes. */
 const FITS: Partial<Record<Dialog['name'], (trip: Trip, checkDue: boolean) => boolean>> = {
-  // Another phone's End without the empty-bus check leaves this phone's check still to be made.
+  // If another phone ends the trip with no empty-bus check, this sheet stays open to take one.
   end: (trip, checkDue) => running(trip) || checkDue,
   cancel: running,
   wrongWay: running,

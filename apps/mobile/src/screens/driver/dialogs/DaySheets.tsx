@@ -19,7 +19,7 @@ interface DaySheetProps extends SheetProps {
   onAnswer: (day: string) => void;
 }
 
-/** It may come up under a finger that is marking, so no single tap answers it. */
+/** It may open while the driver is tapping rows, so it takes two taps: choose, then confirm. */
 function DaySheet({ title, help, days, onAnswer, onClose }: DaySheetProps): ReactElement {
   const [chosen, setChosen] = useState<string>();
   const answer = (): void => void (chosen && onAnswer(chosen));

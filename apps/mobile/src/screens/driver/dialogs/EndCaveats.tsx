@@ -15,7 +15,7 @@ const words = strings.driver.otherPhone;
 /** What the driver should know before trusting the summary. The sheet covers the status strip. */
 export function EndCaveats(): ReactElement {
   const show = useShowDialog();
-  // Ending the trip sends the taps that were only waiting for the driver's word.
+  // "Not saved" taps need no warning, because ending the trip sends them.
   const fault = useAlerts().find(({ tone, oneTap }) => tone === 'danger' && oneTap !== 'send');
   const action = { label: strings.driver.end.details, onPress: () => show({ name: 'alerts' }) };
   return (

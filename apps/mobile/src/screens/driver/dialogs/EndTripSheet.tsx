@@ -53,7 +53,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   useEffect(() => tripQueue.sync(), []);
 
   const variant = stillOnBus > 0 ? 'danger' : neverMarked > 0 ? 'secondary' : 'primary';
-  const waysOut = !ended && <WaysOut />;
+  const mistakeButtons = !ended && <MistakeButtons />;
   const whoIsTold = (
     <Text variant="caption" ink="quiet" centered>
       {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
@@ -96,9 +96,9 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
       >
         <View style={styles.content}>
           {ended ? <Notice tone="warning" message={words.endedUnchecked} /> : <EndCaveats />}
-          {looksMistaken && waysOut}
+          {looksMistaken && mistakeButtons}
           <TripSummary direction={trip.direction} editable={editable} />
-          {!looksMistaken && waysOut}
+          {!looksMistaken && mistakeButtons}
           <Button
             small
             variant="quiet"
@@ -114,14 +114,14 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   );
 }
 
-/** For a trip that should not have been started, which an End would put on record as run. */
-function WaysOut(): ReactElement {
+/** "Wrong direction?" and "Cancel trip". Ending a mistaken trip would record it as one that ran. */
+function MistakeButtons(): ReactElement {
   const styles = useStyles();
   const show = useShowDialog();
   const canCancel = useBoard(({ view }) => view.canCancel);
-  const look = { small: true, variant: 'secondary', style: styles.wayOut } as const;
+  const look = { small: true, variant: 'secondary', style: styles.mistakeButton } as const;
   return (
-    <View style={styles.waysOut}>
+    <View style={styles.mistakeButtons}>
       <Button {...look} label={wrongWay.title} onPress={() => show({ name: 'wrongWay' })} />
       {canCancel && (
         <Button {...look} label={cancel.confirm} onPress={() => show({ name: 'cancel' })} />
@@ -138,8 +138,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.hairline,
   },
   content: { gap: space.xs },
-  waysOut: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  wayOut: { flexGrow: 1, paddingHorizontal: space.sm },
+  mistakeButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  mistakeButton: { flexGrow: 1, paddingHorizontal: space.sm },
   answers: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
   answer: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },

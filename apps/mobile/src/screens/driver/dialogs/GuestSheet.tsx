@@ -14,7 +14,7 @@ import { NameField } from './NameField';
 const words = strings.driver.guest;
 
 /** Fewer letters than this match half the bus. */
-const TELLING_LENGTH = 3;
+const SHORTEST_SEARCH = 3;
 
 interface GuestSheetProps {
   /** What the driver searched for and did not find. */
@@ -29,7 +29,7 @@ export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
   const adding = useRef(false);
   const name = typedNameSchema.safeParse(text).data;
   const namesake = useBoard(
-    ({ board }) => text.length >= TELLING_LENGTH && searchChildren(board.students, text)[0]?.name,
+    ({ board }) => text.length >= SHORTEST_SEARCH && searchChildren(board.students, text)[0]?.name,
   );
 
   function close(guestDraft: string): void {

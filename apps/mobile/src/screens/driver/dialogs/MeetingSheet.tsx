@@ -11,11 +11,11 @@ import { recordChild } from '../taps/row-taps';
 
 const { meeting: words, status } = strings.driver;
 
-/** As the register has them, in whichever language the driver reads. */
+/** Stored in the register in English, whatever the driver's language. */
 const SOMEONE_ELSE = 'Someone else';
 const AN_ADULT = 'An adult';
 
-/** Asks who met a child who must be met, which is what drops them. */
+/** Asks who met a child who must be met. The answer records the drop. */
 export function MeetingSheet(): ReactElement | null {
   const student = useFeedback(({ meeting }) => meeting);
   return student && <WhoMet key={student.id} student={student} />;

@@ -6,7 +6,7 @@ import type { TextInput } from 'react-native';
 /** A sheet's first field, for a person's name. It takes the keyboard as the sheet opens. */
 export function NameField(field: TextFieldProps): ReactElement {
   const input = useRef<TextInput>(null);
-  // Later than `autoFocus`, which loses to the closing sheet as it hands the focus back.
+  // Not `autoFocus`: a sheet that is closing would take the focus back after it.
   useEffect(() => {
     const timer = setTimeout(() => input.current?.focus());
     return () => clearTimeout(timer);

@@ -32,7 +32,7 @@ interface TripHeroProps extends CountProps {
   otherDay?: boolean;
 }
 
-/** Its height depends on no count or word, so the rows beneath it stay where they are. */
+/** The card with the counter. Its height is fixed, so the rows beneath it never move. */
 export function TripHero({ otherDay, ...count }: TripHeroProps): ReactElement {
   const { trip, slim } = count;
   const route = useBoard(({ board }) => board.bus.routeName);
@@ -128,7 +128,7 @@ function Figures({ count, unit, boarded, unsent }: CountParts): ReactElement {
       </View>
     );
   }
-  // The counter moves aside for the figure that is changing, which the eye then meets first.
+  // During boarding, the boarded count goes first, because it is the one that is changing.
   return (
     <View style={[figures, styles.pair]}>
       <View style={styles.counter}>

@@ -15,7 +15,7 @@ export interface HeroWords {
   unit: string;
   /** While children board from school: how many have, such as "6 of 20". */
   boarded?: { figure: string; sentence: string };
-  /** The driver's check: who is left, or that nobody is. */
+  /** How many are left to mark, or that nobody is. */
   caption: string;
   /** The caption for a short line, which must still say who is left. */
   brief?: string;
@@ -63,7 +63,7 @@ function dropOffCheck({ direction }: Trip, counts: Tally, all: AllMarked): Check
 
 function checkOf(trip: Trip, step: Step, state: OpenBoard): Check {
   const { board, view } = state;
-  // Once drops have begun, a full bus is no longer everyone accounted for, whatever the step.
+  // Once drops have begun, "everyone accounted for" needs every drop, even in the Boarding step.
   const isPastBoarding =
     view.counts.dropped > 0 && gapCounts(trip.direction, view.counts).neverMarked === 0;
   const boarding = trip.direction === 'to_school' || (step === 'boarded' && !isPastBoarding);
@@ -73,7 +73,7 @@ function checkOf(trip: Trip, step: Step, state: OpenBoard): Check {
   const ended = { caption, allAccountedFor: false, share: check.share };
   const { stillOnBus } = gapCounts(trip.direction, view.counts);
   if (stillOnBus === 0) return ended;
-  // The strip says so too, but gives way to any alert.
+  // The strip says so too, but an alert may replace it there.
   const gap = words.notDropped(stillOnBus);
   return { ...ended, caption: dotted(caption, gap), brief: dotted(words.ended, gap) };
 }

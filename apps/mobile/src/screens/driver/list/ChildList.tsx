@@ -34,7 +34,7 @@ interface ChildListProps extends Partial<RowChoice> {
   clearance?: number;
 }
 
-/** Only the driver's own choices lay the rows out afresh. */
+/** The rows are ordered again only when the driver changes the step, the search or a filter. */
 export const ChildList = memo(function ChildList({
   step,
   direction,
@@ -43,15 +43,15 @@ export const ChildList = memo(function ChildList({
   alphabetical = false,
   clearance = 0,
 }: ChildListProps): ReactElement {
-  const [tidyings, setTidyings] = useState(0);
+  const [timesTidied, setTimesTidied] = useState(0);
   const place = useRef<KeptPlace>(null);
   const choice = { step, search, remainingOnly, alphabetical };
   return (
     <Rows
-      key={JSON.stringify([choice, tidyings])}
+      key={JSON.stringify([choice, timesTidied])}
       {...{ ...choice, direction, clearance }}
       place={search === '' && !remainingOnly ? place : undefined}
-      onTidy={() => setTidyings(tidyings + 1)}
+      onTidy={() => setTimesTidied(timesTidied + 1)}
     />
   );
 });

@@ -43,7 +43,7 @@ function countOf(
   }
   const count = words.stopCount(done, done + due);
   if (due > 0) return { count };
-  // An ended trip lists children who never boarded under their stop, which is then not settled.
+  // After End, a stop with a child who never boarded is not shown as done.
   const unmarked = step === 'ended' ? countDuties('boarded', children).due : 0;
   return unmarked > 0 ? { count: hero.notMarked(unmarked) } : { count, tone: 'done' };
 }
@@ -74,7 +74,7 @@ export const GroupHeader = memo(function GroupHeader({
   );
 });
 
-/** Apart from its header, so that a tap renders only this. */
+/** A component of its own, so that a tap renders only the count. */
 function Count({ tone, ...tallied }: Tallied & { tone?: Tone }): ReactElement {
   return (
     <Text variant="compact" ink={tone ?? 'quiet'} numberOfLines={1}>

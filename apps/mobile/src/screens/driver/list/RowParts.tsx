@@ -79,7 +79,7 @@ interface DeliveryProps {
   short: boolean;
 }
 
-/** The dearest part of a marked row to draw, so it follows a moment behind the rest. */
+/** "Waiting" or the like. It is the slowest part of a row to draw, so it renders after the rest. */
 const Delivery = memo(function Delivery({ childId, short }: DeliveryProps): ReactElement | null {
   const styles = useStyles();
   const { tones } = useTheme().colors;

@@ -15,7 +15,7 @@ export interface RowChoice {
 
 interface SteadyRows {
   seats: Seat[];
-  /** Some rows are where they are only because moving them would move the others. */
+  /** Some rows are out of order, because rows never move while children are being marked. */
   untidy: boolean;
 }
 

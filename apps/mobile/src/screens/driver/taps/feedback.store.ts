@@ -12,19 +12,19 @@ export type Failure = Extract<TapResult, { outcome: 'refused' | 'not_stored' }>;
 /** What the status strip says, and where a tap on it leads. */
 export interface Message extends Status {
   action?: Offer;
-  /** It goes once this child's state is another. */
+  /** The message is cleared when this child's status changes. */
   about?: { id: string; status: ChildStatus | undefined };
 }
 
-/** What is true only of the board as it stands: while this trip runs, say, or has ended. */
+/** Cleared whenever the trip changes phase: when it ends or becomes overdue, say. */
 interface Passing {
-  /** A passing word on what has just happened. */
+  /** A brief message about what has just happened. */
   flash: Message | null;
   /** The child whose choices are open, with the reason if a hold could not undo. */
   choosing: { student: Student; failure?: Failure } | null;
   /** The child of whom the driver is being asked who met them. */
   meeting: Student | null;
-  /** The driver is being asked whether to follow the drops into Drop-off. */
+  /** The dialog that offers to switch to Drop-off is open. */
   offeringDropOff: boolean;
 }
 

@@ -29,18 +29,18 @@ export function statusOf(id: string): ChildStatus | undefined {
   return tripQueue.state.getState().view?.children.get(id)?.status;
 }
 
-/** Says something of a child, for as long as they are as they are now. */
+/** Shows a brief message about a child, which is cleared if their status changes. */
 export function flashAbout({ id, name }: Child, status: Omit<Message, 'title'>): void {
   flash({ ...status, title: name, about: { id, status: statusOf(id) } });
 }
 
-/** The same, with the way to the child's choices. */
+/** The same, with a button that opens the child's choices. */
 function flashChoices(student: Student, status: Omit<Status, 'title'>, failure?: Failure): void {
   const action = { label: choices.open, onPress: () => openChoices(student, failure) };
   flashAbout(student, { ...status, action });
 }
 
-/** Tells the hand how a tap went, and keeps the list of those that could not be written. */
+/** Vibrates for the tap's result, and keeps the list of taps that could not be stored. */
 function report(child: Child, result: TapResult, success: 'marked' | 'undone'): TapResult {
   if (result.outcome === 'no_effect') return result;
   vibrate(result.outcome === 'queued' ? success : 'refused');
@@ -82,7 +82,7 @@ export function needsMeeting({ id, metBy }: Student, kind: RecordKind): boolean 
   return kind === 'dropped' && metBy !== undefined && statusOf(id) === 'on_bus';
 }
 
-/** The driver did not choose to stay in Boarding, and may think that the phone is in Drop-off. */
+/** Drops have begun and the driver never chose Boarding, so they may take it for Drop-off. */
 function wasLeftBehind(step: Step): boolean {
   const { board, view } = tripQueue.state.getState();
   return isBehind(step, view?.counts) && !!board?.trip && !chosenStep(board.trip);
@@ -116,7 +116,7 @@ export async function holdChild(student: Student, step: Step): Promise<void> {
     flashChoices(student, { ...NO_CHANGE, detail: hints.nothingToUndo });
   if (!status || !holdUndoes(step, status)) return nothingToUndo();
   const kind = KIND_BEHIND[status];
-  // No tap would bring a guest back, so removing one is a choice with its own words.
+  // These undos are confirmed in the choices sheet. A removed guest cannot be tapped back.
   if ((student.guest && kind === 'boarded') || wasLeftBehind(step)) return openChoices(student);
   const result = await undoChild(student, kind);
   if (result.outcome === 'no_effect') nothingToUndo();

@@ -43,8 +43,8 @@ function dropStaleFlashes(): () => void {
 }
 
 /**
- * Runs the board's passing messages. They name children, so none outlives its trip or the screen,
- * and none outlives the `phase` of the trip in which it was true.
+ * Manages the board's brief messages and child sheets. They name children, so they are cleared when
+ * the run or its `phase` changes, and when the screen closes.
  */
 export function useTapFeedback(run: string | undefined, phase: string): void {
   useEffect(() => {

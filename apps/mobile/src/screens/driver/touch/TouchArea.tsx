@@ -89,7 +89,7 @@ function gesturesFor(
   return Gesture.Simultaneous(tap, hold);
 }
 
-/** Apart from its face, because a mark renders the face, and would configure the gestures again. */
+/** Holds the gestures. It is separate from `TouchFace`, so a mark does not rebuild them. */
 export function TouchArea({ target, style, children }: TouchAreaProps): ReactElement {
   const scroll = use(ScrollGesture);
   const [opacity] = useState(() => new Animated.Value(1));
@@ -128,5 +128,5 @@ export function TouchFace({ target, holdLabel, ...view }: TouchFaceProps): React
   );
 }
 
-/** A phone needs nothing more. */
+/** Only the browser has anything to set up. */
 export function useFingers(): void {}

@@ -74,7 +74,7 @@ export class Press {
     return !this.spent && Math.max(this.list.grabbedAt, this.list.movedAt) < this.downAt;
   }
 
-  /** The finger has not moved, and the list was surely still, whatever a busy app has yet to hear. */
+  /** The list was pushed so long ago that it must be at rest, even if scroll events are late. */
   get isStill(): boolean {
     return this.downAt - this.list.pushedAt > FLING_MS;
   }

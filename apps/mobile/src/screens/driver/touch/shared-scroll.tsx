@@ -2,7 +2,7 @@ import { createContext, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { Gesture, GestureDetector, type NativeGesture } from 'react-native-gesture-handler';
 
-/** What a row's gestures run beside. */
+/** The list's scroll gesture, which a row's gestures must be allowed to run alongside. */
 export const ScrollGesture = createContext<NativeGesture | undefined>(undefined);
 
 /**

@@ -7,7 +7,7 @@ import { Sightings } from './sightings';
 
 export type CodeKind = QrPayload['t'];
 
-/** Why the last scan led nowhere. Only `failed` cost a request. */
+/** Why the last scan did not get in. Only `failed` involved the server. */
 export type Setback =
   | { why: 'foreign' | 'otherKind' | 'noCodeInPhoto' | 'unreadablePhoto' }
   | { why: 'failed'; error: unknown; retry: () => void };

@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const largeText = useLargeText();
   const short = useShortScreen();
   const searching = !school && typed !== '';
-  // The hero gives way to whatever else needs the room, so that the role cards stay in view.
+  // The picture is hidden when room is short, so that the role cards stay in view.
   const crowded = searching || (notice ? short || largeText || hasDraft : short && largeText);
 
   function choose(found: School): void {

@@ -7,7 +7,7 @@ import type { PasswordForm } from './use-password-form';
 const words = strings.account.password;
 
 export function PasswordFields({ form }: { form: PasswordForm }): ReactElement {
-  // Were another password tried while one is in doubt, nobody could tell which of them stands.
+  // After a lost reply the fields are locked, or nobody could tell which password had been saved.
   const field = { control: form.control, reveal: strings.common.reveal, readOnly: form.inDoubt };
   const leadingTo = (name: 'next' | 'confirm') =>
     ({

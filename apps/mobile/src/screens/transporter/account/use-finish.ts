@@ -2,8 +2,8 @@ import { useToast } from '@school-transport/ui';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
- * Returns a function that says a change was made and leaves its form, once. The same happens when
- * the change is `seen` in the account, which is how one whose reply was lost comes to light.
+ * Returns a function that shows `message` and leaves the form, once. It is also called when the
+ * change is `seen` in the account, which covers a lost reply.
  */
 export function useFinish(message: string, leave: () => void, seen: boolean): () => void {
   const toast = useToast();

@@ -40,7 +40,7 @@ export function entryStatuses(
   if (statuses.length === 0 && entry.onList)
     statuses.push({ ...plain(noTrip(calendar)), icon: 'clock' });
 
-  // This bus's record may look well while another's leaves the child unaccounted for.
+  // The child may be unaccounted for on another bus, whatever this bus's record says.
   const { level } = entry.whereabouts;
   if (level && !rides.some((ride) => ride.level === level))
     statuses.push(whereaboutsStatus(entry.whereabouts, calendar));

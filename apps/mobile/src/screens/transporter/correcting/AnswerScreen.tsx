@@ -107,7 +107,7 @@ export function AnswerScreen({
   );
 }
 
-/** Leaving waits for the render that lifts the guard on a typed note. */
+/** In an effect, so that `DiscardGuard` has been switched off by the time the screen is left. */
 function useLeaveOnceSaved(saved: boolean): void {
   const navigation = useNavigation();
   const toast = useToast();

@@ -42,7 +42,7 @@ export function CorrectScreen({ route }: ScreenProps<'Correct'>): ReactElement {
     return mutateAsync(correctRideSchema.parse(withId(request)));
   });
 
-  // A choice made against one status must not be saved against another.
+  // If the status changes meanwhile, the user must choose again.
   const { setValue } = form;
   useEffect(() => setValue('finding', null), [was, setValue]);
 

@@ -8,7 +8,7 @@ import { strings } from '../../../strings/english';
 interface RequestIds {
   /** The same request keeps its id, so a second try has no second effect. A changed one gets its own. */
   withId: <Body extends object>(body: Body) => Body & { id: string };
-  /** Whether the last request is on the record, though its reply may never have come. */
+  /** Whether the last request is among these, and so was saved even if its reply was lost. */
   isAmong: (corrections: Correction[] | undefined) => boolean;
 }
 

@@ -24,7 +24,7 @@ import { shownData } from '../shared/query-state';
 
 const words = strings.transporter.flags;
 
-/** Calls out the Act now flags, at any of the account's schools, that nobody is on. */
+/** Shows and rings for the unacknowledged Act now flags of all the account's schools. */
 function ActNowBanner(): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();

@@ -26,7 +26,7 @@ export function FlagScreen({ route }: ScreenProps<'Flag'>): ReactElement {
   const { schoolId, flagId } = route.params;
   const query = useFlag(schoolId, flagId);
   useLive(queryKeys.flag(schoolId, flagId), ofSchool(schoolId));
-  // Today has the school's clock, its latest answers, and a copy of the flag that outlasts the signal.
+  // Today gives the school's clock, the latest answers, and an offline copy of the flag.
   const todayQuery = useToday(schoolId);
   const today = shownData(todayQuery);
   const calendar = useCalendar(today?.school, query);
@@ -50,7 +50,7 @@ export function FlagScreen({ route }: ScreenProps<'Flag'>): ReactElement {
     await mutateAsync(withId(request));
   }, asksForDrop);
 
-  // An answer chosen against one record must not be saved against another.
+  // If the child's status changes meanwhile, the user must choose again.
   const { setValue, control } = form;
   const status = flag?.children[0]?.status;
   useEffect(() => setValue('finding', null), [status, setValue]);

@@ -44,7 +44,7 @@ export function FlagsScreen({ route }: ScreenProps<'Flags'>): ReactElement {
   );
 }
 
-/** Its number and its time come from one reply, so it closes no more than it says. */
+/** The count and the cut-off time come from one reply, so it closes no more flags than it says. */
 function ClosePaperwork({ today, disabled }: { today: Today; disabled: boolean }): ReactElement {
   const { school, levels, serverTime: openedBy } = today;
   const { close, question, warning, confirm } = words.paperwork;

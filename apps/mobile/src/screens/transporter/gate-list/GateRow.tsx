@@ -32,7 +32,7 @@ export const GateRow = memo(function GateRow({
   // A tap whose reply was lost keeps its id, so that a second try makes no second plan.
   const ids = useRef<Partial<Record<PlanReason, string>>>({});
   const { id: childId, name, plan } = child;
-  // That id is spent once its plan shows, wherever the plan is ended later.
+  // Once the plan shows, the next tap is a new plan and needs a new id.
   useEffect(() => {
     ids.current = {};
   }, [plan?.id, today]);
@@ -100,7 +100,7 @@ export const GateRow = memo(function GateRow({
     ));
   }
 
-  // A failure is no longer news once the row shows that the change was made after all.
+  // A failure is hidden once the row shows that the change was made after all.
   const isShown = trouble && (trouble.planId ?? plan?.id ?? '') === (plan?.id ?? '');
   return (
     <Card testID="gate-row" role="group" aria-label={name} style={styles.card}>

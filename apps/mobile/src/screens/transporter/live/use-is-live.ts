@@ -9,7 +9,7 @@ function liveFor(updatedAt: number): number {
   return LIVE_FOR_MS - Math.abs(Date.now() - updatedAt);
 }
 
-/** Whether the last reply is good and the next is not overdue. Only then may all be called well. */
+/** Whether the last fetch worked and the next is not overdue. Only then is "All clear" shown. */
 export function useIsLive({ error, dataUpdatedAt }: ApiQuery<unknown>): boolean {
   const [, lapse] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {

@@ -19,7 +19,7 @@ export const QUICK_REPLY_MS = 400;
 
 interface FreshnessProps {
   query: ApiQuery<unknown>;
-  /** A second query on the same screen. The bar speaks for the worse of the two. */
+  /** A second query on the same screen. The bar describes whichever is more out of date. */
   also?: ApiQuery<unknown>;
 }
 

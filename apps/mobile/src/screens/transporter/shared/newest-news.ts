@@ -2,7 +2,7 @@ import { queryKeys } from '@school-transport/api-client';
 import type { BusOverview, Roster } from '@school-transport/types';
 import type { QueryClient } from '@tanstack/react-query';
 
-// The Bus List and a bus's roster are fetched apart, and either may be the last to have got through.
+// The Bus List and a bus's roster are fetched separately, so either may have the newer data.
 
 /** The list, with each bus as its roster has it if that is newer. */
 export function withNewerRosters(

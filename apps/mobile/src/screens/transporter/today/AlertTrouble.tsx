@@ -13,7 +13,7 @@ interface AlertTroubleProps {
   calendar: Calendar;
 }
 
-/** Says when a flag would reach nobody with the app closed, so that silence does not pass for safety. */
+/** Warns if alerts are not set up or are failing, since no mail might be taken for no flags. */
 export function AlertTrouble({ schoolId, calendar }: AlertTroubleProps): ReactElement | null {
   useLive(queryKeys.alertStatus(schoolId));
   const status = shownData(useAlertStatus(schoolId));

@@ -13,7 +13,7 @@ interface NoBusesTodayProps {
   readOnly: boolean;
 }
 
-/** One quiet question, so that a holiday raises no alarm. */
+/** Asks "No buses today?" when none has started, in place of a flag for each bus. */
 export function NoBusesToday({ today, readOnly }: NoBusesTodayProps): ReactElement | null {
   const { noBusesToday, school, serverTime } = today;
   if (noBusesToday === 'confirmed') return <Notice tone="neutral" message={words.confirmed} />;

@@ -21,7 +21,7 @@ import { dayTitle, type Status } from '../shared/status-words';
 
 const { today: words, flags } = strings.transporter;
 
-/** The only green here is the server's own all-clear, for as long as the screen is live. */
+/** Green only for the server's all-clear, and only while the screen is live. */
 function headline({ allClear, obstacles }: Today, live: boolean): Status {
   if (!live) return { label: words.notLive, tone: 'neutral', icon: 'offline' };
   if (allClear) return { label: words.allClear, tone: 'done', icon: 'done' };

@@ -23,7 +23,7 @@ interface TodaySummaryProps {
   refresh: Required<Offer>;
 }
 
-/** Is every child accounted for? Nothing comes between the three numbers and Act now's names. */
+/** The top of the Bus List: the flag counts, then the Act now flags, then the day's figures. */
 export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElement {
   const navigation = useNavigation();
   const today = shownData(query);

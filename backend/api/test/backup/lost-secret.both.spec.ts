@@ -12,6 +12,7 @@ describe('a restore without SERVER_SECRET', () => {
   it('brings back the rosters and the register, and says what to issue again', async () => {
     const { user: guarded, bus, phone } = await useEverything(api);
     const plain = await member(api);
+    const clerk = await api.seed.staff('all');
     const { qr: oldCode } = await api.seed.driverCode(bus.id);
     const file = newFile();
     await backUp(api.settings, file);
@@ -19,8 +20,15 @@ describe('a restore without SERVER_SECRET', () => {
     const settings = await freshSettings();
     const { forgotten } = await restoreTo(settings, file, '');
     expect(forgotten!.driverCodes).toBeGreaterThan(0);
-    expect(forgotten!.invitations).not.toContain(plain.email);
-    expect(reissueReport(forgotten!).join()).toContain(guarded.email);
+    expect(forgotten!.transporters).not.toContain(plain.email);
+    const [, transporters, staff] = reissueReport(forgotten!)
+      .join()
+      .split(/`office \w+ invite`/);
+    expect([transporters, staff].map((list) => list!.includes(guarded.email))).toEqual([
+      true,
+      false,
+    ]);
+    expect([transporters, staff].map((list) => list!.includes(clerk.email))).toEqual([false, true]);
     const serverSecret = settings.databaseUrl
       ? NEW_SECRET
       : readLocalSecret(settings.dataDir, 'SERVER_SECRET')!;

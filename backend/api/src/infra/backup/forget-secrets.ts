@@ -6,6 +6,7 @@ import {
   driverCodes,
   enrolments,
   sessions,
+  staffRoles,
   storeInfo,
   transporters,
 } from '../database/schema';
@@ -13,8 +14,9 @@ import {
 /** What has to be issued again. */
 export interface Forgotten {
   driverCodes: number;
-  /** The emails of transporters who can get in only by a new invitation. */
-  invitations: string[];
+  /** The emails of those who can get in only by a new invitation. Some may be in both lists. */
+  transporters: string[];
+  staff: string[];
 }
 
 /**
@@ -27,8 +29,10 @@ export async function forgetSecrets({ db }: Queries): Promise<Forgotten> {
     .set({ revokedAt: new Date().toISOString() })
     .where(isNull(driverCodes.revokedAt));
   const invited = db.select({ id: enrolments.transporterId }).from(enrolments);
+  const staff = db.select({ id: staffRoles.accountId }).from(staffRoles);
+  const { email, isTransporter } = transporters;
   const shutOut = await db
-    .select({ email: transporters.email })
+    .select({ email, isTransporter, isStaff: inArray(transporters.id, staff) })
     .from(transporters)
     .where(
       and(
@@ -50,5 +54,9 @@ export async function forgetSecrets({ db }: Queries): Promise<Forgotten> {
     .set({ totpSecret: null, twoFactorEnabled: false, totpUsedSteps: [] });
   for (const table of [sessions, challenges, enrolments]) await db.delete(table);
   await db.update(storeInfo).set({ secretFingerprint: NO_SECRET_YET });
-  return { driverCodes: revoked.rowCount ?? 0, invitations: shutOut.map(({ email }) => email) };
+  return {
+    driverCodes: revoked.rowCount ?? 0,
+    transporters: shutOut.filter((one) => one.isTransporter).map((one) => one.email),
+    staff: shutOut.filter((one) => one.isStaff).map((one) => one.email),
+  };
 }

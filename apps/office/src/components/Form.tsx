@@ -41,7 +41,7 @@ function faultsIn(error: unknown): { field?: string; message: string }[] {
   return [{ field: (error.details as { field?: string } | undefined)?.field, message }];
 }
 
-/** Is sent once, and left as typed if it is refused. Success closes the dialog that holds it. */
+/** A form that ignores a second submit, and keeps its text if refused. Success closes its dialog. */
 export function Form<Values extends FieldValues>(props: FormProps<Values>): ReactElement {
   const { defaults, send, submitLabel, danger, done, children } = props;
   const form = useForm<Values>({ defaultValues: defaults as DefaultValues<Values> });
@@ -67,7 +67,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
         );
       });
     }
-    // After a failure too, since a change can outlive its reply.
+    // After a failure too, since a change may have been saved though its reply was lost.
     void queryClient.invalidateQueries();
   }
 

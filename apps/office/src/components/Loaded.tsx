@@ -8,7 +8,7 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data once it has come. What cannot be read again stays, under a warning. */
+/** Shows a query's data once it has come. If a refetch fails, the old data stays under the error. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactElement {
   const { data, error, refetch } = query;
   const retry = { label: common.tryAgain, onPress: () => void refetch() };

@@ -20,7 +20,7 @@ export function inform(title: string, content: ReactNode): void {
   );
 }
 
-/** Shows what the server had to say of a change that it made, if anything. */
+/** Shows the warnings that came with a saved change, if there are any. */
 export function showWarnings({ warnings }: { warnings: string[] }): void {
   if (warnings.length === 0) return;
   inform(
@@ -33,13 +33,13 @@ interface Confirmation {
   title: string;
   message: string;
   label: string;
-  run: () => Promise<unknown>;
+  onConfirm: () => Promise<unknown>;
 }
 
-export function askFirst({ title, message, label, run }: Confirmation): void {
+export function askFirst({ title, message, label, onConfirm }: Confirmation): void {
   openDialog(
     title,
-    <Form danger defaults={{}} send={run} submitLabel={label}>
+    <Form danger defaults={{}} send={onConfirm} submitLabel={label}>
       <Text>{message}</Text>
     </Form>,
   );
@@ -49,13 +49,13 @@ interface ActionProps {
   label: string;
   icon?: IconName;
   variant?: 'primary' | 'secondary' | 'quiet';
-  run: () => unknown;
+  onPress: () => unknown;
 }
 
-/** A small button. It is busy until what it runs has ended, and says why if that failed. */
-export function Action({ run, variant = 'secondary', ...button }: ActionProps): ReactElement {
+/** A small button. It is busy until `onPress` has finished, and shows the error if it fails. */
+export function Action({ onPress, variant = 'secondary', ...button }: ActionProps): ReactElement {
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => run(),
+    mutationFn: async () => onPress(),
     onError: (error) => inform(button.label, <Notice tone="danger" message={messageOf(error)} />),
   });
   return <Button small variant={variant} busy={isPending} onPress={() => mutate()} {...button} />;

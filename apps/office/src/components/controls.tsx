@@ -17,7 +17,7 @@ export function optionsOf(labels: Record<string, string>): Option[] {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
-/** Dresses the browser's own controls like a `TextField`. */
+/** Styles the browser's own controls like a `TextField`. */
 function useBox(invalid: boolean): CSSProperties {
   const { colors } = useTheme();
   return {

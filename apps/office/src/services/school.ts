@@ -19,7 +19,7 @@ export function useDesk(): Desk {
   return desk;
 }
 
-/** Reads something of the school in view. Every form that is sent has it read again. */
+/** A query about the school in view. It is refetched after any form is sent. */
 export function useRead<Data>(
   key: unknown[],
   read: (desk: Desk) => Promise<Data>,

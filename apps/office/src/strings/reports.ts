@@ -1,7 +1,7 @@
 import { counted } from '@school-transport/roster';
 import { upperFirst } from 'es-toolkit';
 
-/** Those whose codes do not say it well enough. */
+/** Names for the answers whose codes do not read well as words. */
 const ANSWERS: Partial<Record<string, string>> = {
   recorded: "Settled by a driver's record",
   replaced: 'Replaced by another flag',

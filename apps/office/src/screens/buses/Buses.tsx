@@ -83,10 +83,10 @@ export function Buses(): ReactElement {
         <Row>
           <Action
             label={common.change}
-            run={() => openDialog(common.busNumber(bus.number), <BusForm bus={bus} />)}
+            onPress={() => openDialog(common.busNumber(bus.number), <BusForm bus={bus} />)}
           />
-          <Action label={words.card} run={() => printCards(bus.number)} />
-          <Action label={words.list} run={() => printLists(bus.number)} />
+          <Action label={words.card} onPress={() => printCards(bus.number)} />
+          <Action label={words.list} onPress={() => printLists(bus.number)} />
         </Row>
       ),
     },
@@ -97,10 +97,15 @@ export function Buses(): ReactElement {
       title={common.sections.buses}
       actions={
         <>
-          <Action label={words.add} run={() => openDialog(words.add, <BusForm />)} />
-          {hasBuses && <Action label={words.printLists} run={() => printLists()} />}
+          <Action label={words.add} onPress={() => openDialog(words.add, <BusForm />)} />
+          {hasBuses && <Action label={words.printLists} onPress={() => printLists()} />}
           {hasBuses && (
-            <Action variant="primary" icon="qr" label={words.printCards} run={() => printCards()} />
+            <Action
+              variant="primary"
+              icon="qr"
+              label={words.printCards}
+              onPress={() => printCards()}
+            />
           )}
         </>
       }

@@ -25,7 +25,7 @@ const FACTS = [
 
 interface ChildProps {
   studentId: string;
-  /** The child has a new student id, or with none is no longer in view. */
+  /** Called with the child's student id after a save, or with none to go back to the list. */
   onMoved: (studentId?: string) => void;
 }
 
@@ -34,7 +34,7 @@ export function Child({ studentId, onMoved }: ChildProps): ReactElement {
   const query = useRead(['child', studentId], () => calls.child(studentId));
 
   function remove(child: OfficeChild): void {
-    async function run(): Promise<void> {
+    async function onConfirm(): Promise<void> {
       showWarnings(await calls.removeChild(child));
       onMoved();
     }
@@ -42,7 +42,7 @@ export function Child({ studentId, onMoved }: ChildProps): ReactElement {
       title: words.removeTitle(child.name),
       message: words.removeMessage,
       label: common.remove,
-      run,
+      onConfirm,
     });
   }
 
@@ -59,13 +59,15 @@ export function Child({ studentId, onMoved }: ChildProps): ReactElement {
               <>
                 <Action
                   label={words.erase}
-                  run={() => offerErasure(calls, studentId, () => onMoved())}
+                  onPress={() => offerErasure(calls, studentId, () => onMoved())}
                 />
-                <Action label={common.remove} run={() => remove(child)} />
+                <Action label={common.remove} onPress={() => remove(child)} />
                 <Action
                   variant="primary"
                   label={common.change}
-                  run={() => openDialog(child.name, <ChildForm child={child} onSaved={onMoved} />)}
+                  onPress={() =>
+                    openDialog(child.name, <ChildForm child={child} onSaved={onMoved} />)
+                  }
                 />
               </>
             }

@@ -57,12 +57,12 @@ export function Children(): ReactElement {
         <>
           <Action
             label={words.eraseFormer}
-            run={() => openDialog(words.eraseFormer, <EraseById />)}
+            onPress={() => openDialog(words.eraseFormer, <EraseById />)}
           />
           <Action
             variant="primary"
             label={words.add}
-            run={() => openDialog(words.add, <ChildForm />)}
+            onPress={() => openDialog(words.add, <ChildForm />)}
           />
         </>
       }

@@ -38,7 +38,7 @@ export async function offerErasure(
 ): Promise<void> {
   const preview = await calls.erase({ studentId });
   const { name } = preview.child;
-  async function run(): Promise<void> {
+  async function onConfirm(): Promise<void> {
     const { possibleMentions } = await calls.erase({ studentId, confirm: true });
     onErased?.();
     if (possibleMentions.length === 0)
@@ -49,7 +49,7 @@ export async function offerErasure(
     title: words.eraseTitle(name),
     message: words.eraseMessage(preview),
     label: words.eraseForGood,
-    run,
+    onConfirm,
   });
 }
 

@@ -114,7 +114,7 @@ export function Plans({ studentId }: { studentId?: string }): ReactElement {
       title: words.removeTitle(plan.studentName),
       message: describePlan(plan),
       label: common.remove,
-      run: () => calls.removePlan(plan.id).then(showWarnings),
+      onConfirm: () => calls.removePlan(plan.id).then(showWarnings),
     });
   const columns: Column<OfficePlan>[] = [
     { title: words.child, width: 110, text: (plan) => plan.studentName },
@@ -125,7 +125,7 @@ export function Plans({ studentId }: { studentId?: string }): ReactElement {
       width: 100,
       render: (plan) => (
         <Row>
-          <Action label={common.remove} run={() => remove(plan)} />
+          <Action label={common.remove} onPress={() => remove(plan)} />
         </Row>
       ),
     },
@@ -133,7 +133,7 @@ export function Plans({ studentId }: { studentId?: string }): ReactElement {
   const add = studentId && (
     <Action
       label={words.add}
-      run={() => openDialog(words.add, <PlanForm studentId={studentId} />)}
+      onPress={() => openDialog(words.add, <PlanForm studentId={studentId} />)}
     />
   );
   return (

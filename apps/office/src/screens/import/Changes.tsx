@@ -75,7 +75,7 @@ function groupsOf({
   return groups.filter(({ lines }) => lines.length > 0);
 }
 
-/** An import's preview, with what confirms it as `children`, or its result. */
+/** An import's preview or its result. `children` is the form that confirms a preview. */
 export function Changes({
   report,
   children,
@@ -84,8 +84,8 @@ export function Changes({
   children?: ReactNode;
 }): ReactElement {
   const groups = groupsOf(report);
-  // The way on lies past whatever should be read first.
-  const needsReading = groups.some(({ tone }) => tone === 'danger' || tone === 'warning');
+  // If there is anything risky, the form comes after the lists, so that they are seen first.
+  const hasRisks = groups.some(({ tone }) => tone === 'danger' || tone === 'warning');
   return (
     <>
       {report.dryRun && (
@@ -99,7 +99,7 @@ export function Changes({
           {report.warnings.length > 0 && (
             <Notice tone="warning" message={report.warnings.join('\n')} />
           )}
-          {needsReading ? <Text>{words.readFirst}</Text> : children}
+          {hasRisks ? <Text>{words.readFirst}</Text> : children}
         </Panel>
       )}
       {groups.map(({ name, lines }) => (
@@ -107,7 +107,7 @@ export function Changes({
           <Table label={words.groups[name]} columns={COLUMNS} items={lines} step={10} />
         </Panel>
       ))}
-      {needsReading && children && <Card>{children}</Card>}
+      {hasRisks && children && <Card>{children}</Card>}
     </>
   );
 }

@@ -31,7 +31,7 @@ export function InviteTransporter(): ReactElement {
         <QrImage text={qr} label={words.invitationCode} />
         <Text ink="quiet">{words.worksOnce(showMoment(expiresAt, school.timezone))}</Text>
         <Row>
-          <Action label={words.savePicture} run={() => savePicture(qr)} />
+          <Action label={words.savePicture} onPress={() => savePicture(qr)} />
         </Row>
       </>,
     );

@@ -56,10 +56,10 @@ function Actions({ kind, person }: { kind: PeopleKind; person: Person }): ReactE
       title: words.removeTitle(email),
       label: common.remove,
       ...(kind === 'transporters'
-        ? { message: words.removeTransporter(school.name), run: unlink }
+        ? { message: words.removeTransporter(school.name), onConfirm: unlink }
         : {
             message: words.removeStaff(allSchools ? words.everySchool : school.name),
-            run: () => office.removeStaff(allSchools ? { email } : { email, schools }),
+            onConfirm: () => office.removeStaff(allSchools ? { email } : { email, schools }),
           }),
     });
   const unlock = (): Promise<void> =>
@@ -69,16 +69,16 @@ function Actions({ kind, person }: { kind: PeopleKind; person: Person }): ReactE
       title: words.resetTwoFactor,
       message: words.resetMessage(email),
       label: words.resetTwoFactor,
-      run: () => office.mendSignIn(kind, 'reset-two-factor', email),
+      onConfirm: () => office.mendSignIn(kind, 'reset-two-factor', email),
     });
   return (
     <Row>
-      {locked && <Action label={words.unlock} run={unlock} />}
-      {twoFactorEnabled && <Action label={words.resetTwoFactor} run={resetTwoFactor} />}
+      {locked && <Action label={words.unlock} onPress={unlock} />}
+      {twoFactorEnabled && <Action label={words.resetTwoFactor} onPress={resetTwoFactor} />}
       {kind === 'staff' && email === role.email ? (
         <Text ink="quiet">{words.you}</Text>
       ) : (
-        <Action label={common.remove} run={remove} />
+        <Action label={common.remove} onPress={remove} />
       )}
     </Row>
   );
@@ -100,7 +100,7 @@ function List({ kind, form }: { kind: PeopleKind; form: ReactElement }): ReactEl
     <Panel
       title={title}
       about={about}
-      actions={<Action variant="primary" label={invite} run={() => openDialog(invite, form)} />}
+      actions={<Action variant="primary" label={invite} onPress={() => openDialog(invite, form)} />}
     >
       <Loaded query={query}>
         {(people) => <Table label={title} columns={columns} items={people} empty={none} />}

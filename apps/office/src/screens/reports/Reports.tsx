@@ -45,7 +45,7 @@ function Report<Item>({
   const desk = useDesk();
   const { name, row, columns, summary } = kind;
   const { title, none } = words.kinds[name];
-  // Each reading is logged, so coming back to the window does not make one.
+  // Each fetch adds a line to the office's log, so coming back to the window does not refetch.
   const query = useRead([name, range], ({ calls }) => calls.report(name, row, range), {
     refetchOnWindowFocus: false,
   });
@@ -68,9 +68,9 @@ function Report<Item>({
     <>
       <Action
         label={words.saveCsv}
-        run={() => saveCsv(desk, `reports/${name}`, name, { ...range, format: 'csv' })}
+        onPress={() => saveCsv(desk, `reports/${name}`, name, { ...range, format: 'csv' })}
       />
-      <Action variant="primary" label={common.print} run={print} />
+      <Action variant="primary" label={common.print} onPress={print} />
     </>
   );
   return (
@@ -115,7 +115,7 @@ export function Reports(): ReactElement {
         range && (
           <Action
             label={words.register}
-            run={() => saveCsv(desk, 'register/csv', 'register', range)}
+            onPress={() => saveCsv(desk, 'register/csv', 'register', range)}
           />
         )
       }

@@ -29,7 +29,7 @@ export function Settings(): ReactElement {
         role.allSchools && (
           <Action
             label={words.addSchool}
-            run={() => openDialog(words.addSchool, <NewSchoolForm />)}
+            onPress={() => openDialog(words.addSchool, <NewSchoolForm />)}
           />
         )
       }
@@ -40,7 +40,7 @@ export function Settings(): ReactElement {
           <Action
             variant="primary"
             label={words.changeSchool}
-            run={() => openDialog(school.name, <SchoolForm school={school} />)}
+            onPress={() => openDialog(school.name, <SchoolForm school={school} />)}
           />
         }
       >
@@ -58,9 +58,9 @@ export function Settings(): ReactElement {
         <Row>
           <Action
             label={words.changePassword}
-            run={() => openDialog(words.changePassword, <PasswordForm />)}
+            onPress={() => openDialog(words.changePassword, <PasswordForm />)}
           />
-          <Action label={hasTwoFactor ? words.turnOff : words.turnOn} run={switchTwoFactor} />
+          <Action label={hasTwoFactor ? words.turnOff : words.turnOn} onPress={switchTwoFactor} />
         </Row>
       </Panel>
     </Section>

@@ -47,7 +47,7 @@ export function Alerts(): ReactElement {
   return (
     <Panel
       title={start.alerts}
-      actions={query.data?.setUp && <Action icon="mail" label={start.sendTest} run={test} />}
+      actions={query.data?.setUp && <Action icon="mail" label={start.sendTest} onPress={test} />}
     >
       <Loaded query={query}>{(status) => <AlertState {...status} />}</Loaded>
     </Panel>

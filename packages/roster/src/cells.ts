@@ -3,16 +3,16 @@ import type { Direction, Weekday } from '@school-transport/types';
 import { hasDigit, hasLetter, keyOf, wordsIn } from './text';
 import * as words from './words';
 
-/** What a tidy cell says, as far as the tables know. A file and the API are read by these alike. */
+// What a cell's text means, by the word lists. The file reader and the server both use these.
 
-/** How every bus cell that says the child has no ride is sent. */
+/** Sent in a bus cell for a child with no ride, whatever the file's own word was. */
 export const NO_RIDE = 'none';
 /** The status of a row that the office chose not to import. */
 export const LEFT_OUT = 'left out';
 
 export const BUS_FIELDS = ['bus', 'am_bus', 'pm_bus'] as const;
 
-/** The app supplies the word "Bus". */
+/** Taken off a bus's name, since the app adds the word "Bus" itself. */
 const BUS_WORD = /^(bus( ?no\.?| number)?([ -]|(?=[\d#]))#?|# ?(?=\d))(?=.)/i;
 const PLAIN_NUMBER = /^\d{1,4}[ -]?[a-z]?$/i;
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?|#{2,})$/;
@@ -59,7 +59,7 @@ export function isTotal(id: string, name: string, others: readonly string[]): bo
 /** A number without the marks of exports and keyboards: '0012, ="0012", 7.0, 7E+00 and ７. */
 export function bareNumber(text: string): string {
   const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
-  // A long number written this way has lost its last digits.
+  // Only small exponents: a long number written this way has lost digits, and is refused later.
   if (/^\d([.,]\d+)?E\+0?[01]$/i.test(narrow)) return `${Number(narrow.replace(',', '.'))}`;
   const [, ...found] = /^(?:'(\d.*)|="(\w[^"]*)"|(\d+)[.,]00?)$/.exec(narrow) ?? [];
   return found.find(Boolean) ?? narrow;
@@ -71,13 +71,16 @@ export function busKey(number: string): string {
 }
 
 export interface BusCell {
-  /** A `name` may be a bus or not. A `seldom` is mostly no ride, and `some` names no bus. */
-  kind: 'bus' | 'name' | 'seldom' | 'some' | 'none' | 'undecided';
+  /**
+   * `unknown` may or may not be a bus ("Blue"). `probably_none` is a bus in few schools ("Taxi").
+   * `unnamed` says that there is a bus, but not which ("Yes"). `undecided` is such as "TBD".
+   */
+  kind: 'bus' | 'unknown' | 'probably_none' | 'unnamed' | 'none' | 'undecided';
   /** What the bus would be called. */
   number: string;
 }
 
-/** `known` holds the `busKey` of each name that is settled to be a bus. */
+/** `known` holds the `busKey` of each name that is known to be a bus. */
 export function readBus(text: string, known: ReadonlySet<string>): BusCell {
   const bare = bareNumber(text);
   const short = known.has(busKey(bare)) ? bare : bareNumber(bare.replace(BUS_WORD, '').trim());
@@ -85,19 +88,19 @@ export function readBus(text: string, known: ReadonlySet<string>): BusCell {
   const key = keyOf(bare);
   const kindOf = (): BusCell['kind'] => {
     if (known.has(busKey(number))) return 'bus';
-    if (isFormulaError(text)) return 'name';
+    if (isFormulaError(text)) return 'unknown';
     if (words.UNDECIDED.has(key)) return 'undecided';
-    if (words.SELDOM_A_BUS.has(key)) return 'seldom';
-    if (words.SOME_BUS.has(key)) return 'some';
-    // "W" and "TC" could be buses.
+    if (words.PROBABLY_NO_BUS.has(key)) return 'probably_none';
+    if (words.UNNAMED_BUS.has(key)) return 'unnamed';
+    // "W" and "TC" are words for a child who has left, but could be buses.
     const hasLeft = key.length > 2 && words.INACTIVE.has(key);
     if (hasLeft || words.NOTHING.has(key) || says(bare, words.NOT_RIDING)) return 'none';
-    return PLAIN_NUMBER.test(number) || (short !== bare && short.length === 1) ? 'bus' : 'name';
+    return PLAIN_NUMBER.test(number) || (short !== bare && short.length === 1) ? 'bus' : 'unknown';
   };
   return { kind: kindOf(), number };
 }
 
-/** The fault in "7/12" or "7 (AM) 12 (PM)", where one of the two is among `buses`. */
+/** The message for a cell such as "7/12" or "7 (AM) 12 (PM)", if either part is among `buses`. */
 export function twoBusesIn(text: string, buses: ReadonlySet<string>): string | undefined {
   const isBus = (part: string): boolean => buses.has(busKey(part));
   const said = wordsIn(text).filter((word) => !JOINING_WORDS.includes(word));
@@ -109,8 +112,7 @@ export function twoBusesIn(text: string, buses: ReadonlySet<string>): string | u
 }
 
 export function readDirection(text: string): Direction | 'both' | undefined {
-  if (text === '') return 'both';
-  if (isNothing(text)) return 'both';
+  if (text === '' || isNothing(text)) return 'both';
   const key = keyOf(text);
   return (['to_school', 'from_school', 'both'] as const).find((way) =>
     words.DIRECTIONS[way].has(key),

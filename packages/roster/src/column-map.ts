@@ -1,5 +1,5 @@
 import { COLUMN_FIELDS, FIELD_ALIASES, type ColumnField } from './fields';
-import { Refusal } from './interview';
+import { FileRefusal } from './interview';
 import { keyOf } from './text';
 
 /** The heading or position that was chosen for a field. An empty one leaves the field out. */
@@ -15,7 +15,7 @@ export function parseMap(pairs: readonly string[] = []): Mapping[] {
       COLUMN_FIELDS.find((known) => keyOf(known) === keyOf(name)) ??
       Object.entries(FIELD_ALIASES).find(([alias]) => keyOf(alias) === keyOf(name))?.[1];
     if (field && column.length > 0) return { field, column: column.join('=').trim() };
-    throw new Refusal(
+    throw new FileRefusal(
       `--map ${pair} is not FIELD=HEADER. The fields: ${COLUMN_FIELDS.join(', ')}.`,
     );
   });

@@ -1,12 +1,12 @@
 import type { ImportSetup } from '@school-transport/types';
-import { groupBy, minBy } from 'es-toolkit';
+import { groupBy, memoize, minBy } from 'es-toolkit';
 import { readDirection } from './cells';
 import { parseMap, positionIn } from './column-map';
 import { ASKED_ONCE, COLUMN_LABELS, JOINED_BY, type ColumnField } from './fields';
-import { GATES } from './gates';
+import { YES_NO_COLUMNS } from './yes-no-columns';
 import { headingKey, knownHeading, likelyHeading, SCHOOL_HEADINGS, type Meaning } from './headings';
-import { choicesOf, examplesOf, Refusal, type Interview } from './interview';
-import type { Part } from './sheets';
+import { choicesOf, examplesOf, FileRefusal, type Interview } from './interview';
+import type { RosterSheet } from './sheets';
 import { hasDigit, keyOf, tidy } from './text';
 import type { Question } from './types';
 
@@ -19,25 +19,27 @@ export interface Column {
   /** Its heading, or else its position. */
   title: string;
   hidden: boolean;
-  /** Its different values, up to one more than can be chosen among. */
+  /** Its distinct values. Past `MOST_VALUES`, no more are collected. */
   values: string[];
-  /** What its heading is known as, and what it is likely to be. */
+  /** What its heading certainly means, and what it only suggests. */
   known?: Meaning;
   likely?: Meaning;
+  /** Of two columns with one meaning, the lower rank is suggested. */
   rank: number;
+  /** What it is read as, once that is decided. */
   field?: ColumnField;
-  /** The `keyOf` the value whose rows alone are kept. */
+  /** If set, only the rows whose value has this `keyOf` are imported. */
   only?: string;
 }
 
-/** What a column is when its heading is repeated after the bus home. */
+/** A heading that comes again after the bus home's column is about the ride home. */
 const FOR_RIDE_HOME: Partial<Record<Meaning, Meaning>> = {
   stop: 'pm_stop',
   stop_order: 'pm_stop_order',
   pickup_time: 'pm_time',
 };
 
-function valuesAt({ body }: Part, place: number, heading: string): string[] {
+function valuesAt({ body }: RosterSheet, place: number, heading: string): string[] {
   const values = new Set<string>();
   for (const { cells } of body) {
     const text = tidy(cells[place] ?? '');
@@ -50,7 +52,7 @@ function areDirections(values: readonly string[]): boolean {
   return values.length > 1 && values.every((text) => text.length > 1 && readDirection(text));
 }
 
-/** Under "PM" there may be buses in place of ticks, and under "Travel mode" directions. */
+/** The values can belie the heading: "PM" may hold buses, not ticks, and "Travel mode" directions. */
 function otherMeaning(meaning: Meaning, values: readonly string[]): Meaning | undefined {
   const hasBuses = values.some((text) => hasDigit(text) && text !== '0' && text !== '1');
   if (meaning === 'rides_to_school' && hasBuses) return 'am_bus';
@@ -58,7 +60,7 @@ function otherMeaning(meaning: Meaning, values: readonly string[]): Meaning | un
   return meaning === 'mode' && areDirections(values) ? 'direction' : undefined;
 }
 
-function describe(part: Part): Column[] {
+function describe(part: RosterSheet): Column[] {
   const { headings, sheet, body } = part;
   // In a text file, a cell past the header is a fault of its row.
   const width = sheet.name ? body.reduce((most, { cells }) => Math.max(most, cells.length), 0) : 0;
@@ -69,18 +71,18 @@ function describe(part: Part): Column[] {
     const hidden = sheet.hiddenColumns?.includes(place) ?? false;
     const key =
       (headingKey(heading) || `${place + 1}of${headings.length}`) + (hidden ? ':hidden' : '');
-    const turn = (seen.get(key) ?? 0) + 1;
-    seen.set(key, turn);
+    const repeat = (seen.get(key) ?? 0) + 1;
+    seen.set(key, repeat);
     const { meaning, rank = Infinity } = knownHeading(heading) ?? {};
     const values = valuesAt(part, place, heading);
-    const rather = meaning && otherMeaning(meaning, values);
-    const known = (meaning && turn > 1 && isHomeward && FOR_RIDE_HOME[meaning]) || meaning;
+    const byValues = meaning && otherMeaning(meaning, values);
+    const known = (meaning && repeat > 1 && isHomeward && FOR_RIDE_HOME[meaning]) || meaning;
     isHomeward ||= known === 'pm_bus' || known === 'pm_route';
     return {
-      id: `column:${key}${turn > 1 ? `:${turn}` : ''}`,
+      id: `column:${key}${repeat > 1 ? `:${repeat}` : ''}`,
       ...{ place, hidden, values, rank, title: heading || `${place + 1}` },
-      known: rather ? undefined : known,
-      likely: known ? rather : likelyHeading(heading),
+      known: byValues ? undefined : known,
+      likely: known ? byValues : likelyHeading(heading),
     };
   });
 }
@@ -94,10 +96,12 @@ function applyMap(columns: Column[], interview: Interview, isOnlyPart: boolean):
     const column = headed[0] ?? columns[positionIn(choice) ?? -1];
     if (headed.length > 1) {
       const places = headed.map(({ place }) => `--map ${field}=${place + 1}`).join(' or ');
-      throw new Refusal(`Several columns are headed "${choice}". Choose by position: ${places}.`);
+      throw new FileRefusal(
+        `Several columns are headed "${choice}". Choose by position: ${places}.`,
+      );
     }
-    if (!column && isOnlyPart) throw new Refusal(`No column is headed "${choice}".`);
-    // A column that names the bus is the route's name too, where there is no other.
+    if (!column && isOnlyPart) throw new FileRefusal(`No column is headed "${choice}".`);
+    // A column that is mapped to both stays the bus. `readSheet` copies it to the route.
     if (column && !(field === 'route' && chosen.has(column))) chosen.set(column, field);
   }
   const taken = pairs.flatMap(({ field, column }): string[] => {
@@ -114,7 +118,7 @@ function applyMap(columns: Column[], interview: Interview, isOnlyPart: boolean):
 }
 
 /** What a heading means can depend on the other columns. */
-function settleMeanings(columns: Column[], interview: Interview): void {
+function adjustMeanings(columns: Column[], interview: Interview): void {
   const meaningOf = (column: Column): string | undefined =>
     interview.said(column.id) ?? (column.hidden ? undefined : (column.known ?? column.likely));
   const find = (...meanings: Meaning[]): Column | undefined =>
@@ -136,14 +140,17 @@ function settleMeanings(columns: Column[], interview: Interview): void {
   if (!find('bus', 'pm_bus')) change('am_bus', 'bus');
 
   const [whole, first, last] = [find('name'), find('first_name'), find('last_name')];
-  if (!whole || !(first ?? last)) return;
-  const isWithin = (part: Column): boolean =>
-    keyOf(whole.values[0] ?? '').includes(keyOf(part.values[0] ?? ''));
-  if (first && last && isWithin(first) && isWithin(last)) change('name', 'ignore');
-  else if (first && last)
-    for (const part of ['first_name', 'last_name'] as const) change(part, 'ignore', false);
-  else if (isWithin((first ?? last) as Column))
-    change(first ? 'first_name' : 'last_name', 'ignore');
+  const isInWhole = (part: Column): boolean =>
+    keyOf(whole?.values[0] ?? '').includes(keyOf(part.values[0] ?? ''));
+  const onlyPart = first ?? last;
+  if (!whole || !onlyPart) return;
+  if (first && last) {
+    if (isInWhole(first) && isInWhole(last)) return change('name', 'ignore');
+    // They may be a parent's names.
+    change('first_name', 'ignore', false);
+    change('last_name', 'ignore', false);
+  } else if (isInWhole(onlyPart)) change(first ? 'first_name' : 'last_name', 'ignore');
+  // "Name" beside only a first name is likely to be the surname.
   else change('name', first ? 'last_name' : 'first_name', false);
 }
 
@@ -176,58 +183,83 @@ function questionOn(column: Column, suggestion?: string): Question {
 }
 
 const takesMany = (field: string): boolean =>
-  field in GATES || field === 'ignore' || field.startsWith('second_') || field.startsWith(ONLY);
+  field in YES_NO_COLUMNS ||
+  field === 'ignore' ||
+  field.startsWith('second_') ||
+  field.startsWith(ONLY);
 
-/** Gives each column its field, or asks for it. */
-export function readColumns(part: Part, setup: ImportSetup, interview: Interview): Column[] {
-  const columns = describe(part);
-  applyMap(columns, interview, !part.label);
-  settleMeanings(columns, interview);
-  // A column may only now have become a field that was left out.
-  applyMap(columns, interview, !part.label);
-  const filled = columns.filter(({ values }) => values.length > 0);
-  const claims = new Map(
-    columns.map((column) => [column, interview.said(column.id) ?? suggestionFor(column, setup)]),
+const isSensitive = (field?: string): boolean => ASKED_ONCE.some((each) => each === field);
+
+/** The answer that needs no question, if any. `rivals` are the filled columns that seem the same. */
+function obviousField(
+  column: Column,
+  rivals: Column[],
+  setup: ImportSetup,
+  interview: Interview,
+): string | undefined {
+  const { known, hidden, title, values } = column;
+  const isContested = rivals.some(
+    (other) => other !== column && (other.known ?? interview.said(other.id)),
   );
-  for (const column of columns) {
-    const { id, known, hidden, title, values } = column;
-    const claim = claims.get(column);
-    const rivals = filled.filter(
-      (other) => claim && !takesMany(claim) && claims.get(other) === claim,
-    );
-    const best = minBy(rivals, (other) => (interview.said(other.id) ? -1 : other.rank)) ?? column;
-    const isJoined = claim === 'last_name' && !known;
-    const suggestion = best === column || isJoined ? suggestionFor(column, setup) : 'ignore';
-    const question = questionOn(column, suggestion);
-    const isPrivate = ASKED_ONCE.some((field) => field === suggestion);
-    // The school's own export comes back unasked.
-    const isInUse =
-      keyOf(title) === keyOf(known ?? '') && setup.fieldsInUse.some((field) => field === known);
-    const isSole = rivals.every(
-      (other) => other === column || !(other.known ?? interview.said(other.id)),
-    );
-    const isPlain = known === 'ignore' || (known && !hidden && isSole && (!isPrivate || isInUse));
-    const usual = isPlain ? known : values.length === 0 && 'ignore';
-    const mustChoose = SCHOOL_HEADINGS.includes(headingKey(title)) && !suggestion;
-    const accepted = mustChoose ? '' : isPrivate ? 'ignore' : (suggestion ?? 'ignore');
-    let answer: string | undefined;
-    if (usual && !interview.said(id)) {
-      answer = usual;
-      if (values.length > 0) interview.assume(question, usual);
-    } else answer = interview.ask(question, accepted);
-    if (answer?.startsWith(ONLY)) column.only = answer.slice(ONLY.length);
-    else if (values.length > 0 || rivals.length === 0) column.field = answer as ColumnField;
+  // The school's own export can be imported again with no question.
+  const isInUse =
+    keyOf(title) === keyOf(known ?? '') && setup.fieldsInUse.some((field) => field === known);
+  const isClear = !hidden && !isContested && (!isSensitive(known) || isInUse);
+  if (known === 'ignore' || (known && isClear)) return known;
+  return values.length === 0 ? 'ignore' : undefined;
+}
+
+function decide(
+  column: Column,
+  rivals: Column[],
+  setup: ImportSetup,
+  interview: Interview,
+): string | undefined {
+  const { id, known, title, values } = column;
+  const own = suggestionFor(column, setup);
+  const best = minBy(rivals, (other) => (interview.said(other.id) ? -1 : other.rank)) ?? column;
+  // A child may have two surnames, in a column each.
+  const isSurname = (interview.said(id) ?? own) === 'last_name' && !known;
+  const suggestion = best === column || isSurname ? own : 'ignore';
+  const question = questionOn(column, suggestion);
+  const obvious = interview.said(id) ? undefined : obviousField(column, rivals, setup, interview);
+  if (obvious) {
+    if (values.length > 0) interview.assume(question, obvious);
+    return obvious;
   }
+  // `--accept` never guesses which of several schools is meant, nor takes a sensitive field.
+  if (SCHOOL_HEADINGS.includes(headingKey(title)) && !suggestion) return interview.ask(question);
+  return interview.ask(question, isSensitive(suggestion) ? 'ignore' : (suggestion ?? 'ignore'));
+}
+
+function askAgainAboutTwins(filled: Column[], interview: Interview): void {
   for (const [field, same] of Object.entries(groupBy(filled, ({ field }) => field ?? 'ignore'))) {
     if (same.length < 2 || takesMany(field) || field in JOINED_BY) continue;
-    for (const column of same) {
-      const question = questionOn(column);
-      const label = COLUMN_LABELS[field as ColumnField];
-      interview.reopen({
-        ...question,
-        text: `Only one column can be "${label}". ${question.text}`,
-      });
+    const why = `Only one column can be "${COLUMN_LABELS[field as ColumnField]}".`;
+    for (const question of same.map((column) => questionOn(column))) {
+      interview.reopen({ ...question, text: `${why} ${question.text}` });
     }
   }
+}
+
+/** Gives each column its field, or asks for it. */
+export function readColumns(part: RosterSheet, setup: ImportSetup, interview: Interview): Column[] {
+  const columns = describe(part);
+  applyMap(columns, interview, !part.label);
+  adjustMeanings(columns, interview);
+  // Again, since a column may only now have a meaning that `--map` gives to another.
+  applyMap(columns, interview, !part.label);
+  const filled = columns.filter(({ values }) => values.length > 0);
+  const seems = memoize(
+    (column: Column) => interview.said(column.id) ?? suggestionFor(column, setup),
+  );
+  for (const column of columns) {
+    const field = seems(column);
+    const rivals = field && !takesMany(field) ? filled.filter((it) => seems(it) === field) : [];
+    const answer = decide(column, rivals, setup, interview);
+    if (answer?.startsWith(ONLY)) column.only = answer.slice(ONLY.length);
+    else if (column.values.length > 0 || rivals.length === 0) column.field = answer as ColumnField;
+  }
+  askAgainAboutTwins(filled, interview);
   return columns;
 }

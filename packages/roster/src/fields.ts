@@ -58,13 +58,13 @@ export const FIELD_ALIASES: Record<string, ColumnField> = {
   exit_date: 'end_date',
 };
 
-/** These reach a driver or end a ride, so a column is never read as one of them unasked. */
+/** These are private or can end a ride, so a column is read as one of them only after a question. */
 export const ASKED_ONCE: readonly ColumnField[] = [
   ...(['days', 'start_date', 'end_date'] as const),
   ...(['guardian_phone', 'medical_note', 'met_by'] as const),
 ];
 
-/** Where several columns may be chosen for a field, what goes between their cells. */
+/** The fields that can be read from several columns, and what joins those columns' cells. */
 export const JOINED_BY: Partial<Record<ColumnField, string>> = {
   class: '-',
   first_name: ' ',

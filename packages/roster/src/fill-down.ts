@@ -2,9 +2,9 @@ import { choicesOf, examplesOf, type Interview } from './interview';
 import { busOf, type TextRow } from './rows';
 import { counted } from './text';
 
-/** Printed lists often name a bus or a stop only on the first row of its group. */
+// Printed lists often name a bus or a stop only on the first row of its group.
 
-/** The cells that are filled together. Any one of them names the group. */
+/** The cells that are copied down together. */
 const CELLS = { bus: ['bus', 'am_bus', 'pm_bus'], stop: ['stop'] } as const;
 type Field = keyof typeof CELLS;
 
@@ -24,6 +24,7 @@ function fill(rows: readonly TextRow[], field: Field, interview: Interview): voi
     }
   }
   const id = `empty:${field}`;
+  // In a grouped list, empty cells outnumber repeats. Otherwise they mean no bus or no stop.
   const isGrouped = blanks.length > repeats && (blanks.length > 1 || blanks[0]?.[0].stop);
   if (!isGrouped && !interview.given[id]) return;
   const answer = interview.ask({

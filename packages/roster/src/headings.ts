@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit';
 import type { ColumnField } from './fields';
 import { keyOf, spellings, wordsIn } from './text';
 import { AFTERNOON_WORDS as PM, MORNING_WORDS as AM } from './words';
 
-/** A route names the bus in a file that has no column for one. */
+/** What a heading says. The three kinds of route become the bus in a file with no bus column. */
 export type Meaning = ColumnField | 'route_number' | 'am_route' | 'pm_route';
 
 const CHILD = 'student|students|pupil|pupils|child|childs|learner';
@@ -19,7 +20,7 @@ const oneWay = (way: string, thing: string): string[] => [`${way} ${thing}`, `${
 const ticks = (way: string): string =>
   `|ride|rides|transport ${way} |rider|transport|transportation`;
 
-/** Written as `spellings` takes them. Of two columns for one field, the earlier is suggested. */
+/** Patterns for `spellings`. If two columns have one meaning, the one listed first is suggested. */
 const KNOWN: Partial<Record<Meaning, string[]>> = {
   student_id: [
     `${CHILD}|studentid|admission|admissions|adm|admn|ad|enrolment|enrollment ${NO}`,
@@ -64,7 +65,7 @@ const KNOWN: Partial<Record<Meaning, string[]>> = {
     'ampm|amorpm|fromto|tofrom|triptype',
     'pickup |or drop |off',
   ],
-  // Only its own heading, so that no other note reaches a driver unasked.
+  // Only this exact heading, so that no other notes column reaches a driver without a question.
   driver_note: ['drivernote'],
   status: [`|${CHILD}|enrolment|enrollment|current|transport|rider status`, 'activeinactive'],
   active: ['|is active|enrolled'],
@@ -101,7 +102,7 @@ const KNOWN: Partial<Record<Meaning, string[]>> = {
   ],
 };
 
-/** Never read unasked: these only give a question its suggestion. */
+/** A column with one of these headings is always asked about, with this as the suggestion. */
 const LIKELY: Partial<Record<Meaning, string[]>> = {
   student_id: ['matricula|matricule|noidescolar|schulernummer'],
   name: ['aluno|aluna|nome|nomedoaluno|alumno|alumna|alumnoa|eleve'],
@@ -131,18 +132,20 @@ const TABLE_NAME = /^(\[\w+\]|(students?|transportation|metadata(\.\w+)?)[._])(?
 /** Such as "(optional)", "(Y/N)" or "(if different)". */
 const HINT = /\((optional|required|mandatory|y(es)?\/no?|hh:mm|if .*)\)$|if different$/i;
 
-interface Entry {
+interface Match {
   meaning: Meaning;
   rank: number;
 }
 
-function lookUpIn(table: Partial<Record<Meaning, string[]>>): (text: string) => Entry | undefined {
-  let entries: Map<string, Entry> | undefined;
-  const list = (): [string, Entry][] =>
-    (Object.entries(table) as [Meaning, string[]][]).flatMap(([meaning, written]) =>
-      spellings(...written).map((key, rank): [string, Entry] => [key, { meaning, rank }]),
+function lookUpIn(table: Partial<Record<Meaning, string[]>>): (text: string) => Match | undefined {
+  // Thousands of spellings, so they are listed only when a file is read. The first one wins.
+  const matches = once(() => {
+    const all = (Object.entries(table) as [Meaning, string[]][]).flatMap(([meaning, written]) =>
+      spellings(...written).map((key, rank) => [key, { meaning, rank }] as const),
     );
-  return (text) => (entries ??= new Map(list().reverse())).get(headingKey(text));
+    return new Map(all.reverse());
+  });
+  return (text) => matches().get(headingKey(text));
 }
 
 const [inKnown, inLikely] = [lookUpIn(KNOWN), lookUpIn(LIKELY)];
@@ -151,7 +154,7 @@ export function headingKey(heading: string): string {
   return keyOf(heading.replaceAll('#', 'no')).slice(0, 120);
 }
 
-export function knownHeading(heading: string): Entry | undefined {
+export function knownHeading(heading: string): Match | undefined {
   const bare = heading.slice(0, 200).replace(HINT, '');
   return inKnown(bare) ?? inKnown(bare.replace(TABLE_NAME, ''));
 }
@@ -159,7 +162,7 @@ export function knownHeading(heading: string): Entry | undefined {
 export function likelyHeading(heading: string): Meaning | undefined {
   const said = wordsIn(heading);
   const telling = Object.keys(TELLING_WORDS).find((word) => said.includes(word));
-  // "Bus 2026-27"
+  // A known heading with a year in it, such as "Bus 2026-27".
   const dated = inKnown(said.filter((word) => !Number(word)).join(''));
   return telling ? TELLING_WORDS[telling] : (inLikely(heading) ?? dated)?.meaning;
 }

@@ -1,5 +1,6 @@
 import type { ImportAnswers, RosterProblem } from '@school-transport/types';
 import { MAX_LISTED_FAULTS } from '@school-transport/types';
+import { compact } from 'es-toolkit';
 import { isNumber } from './text';
 import type { Choice, ImportChoices, Question } from './types';
 
@@ -29,17 +30,17 @@ export function isAnswerTo({ choices, range }: Question, answer: string): boolea
   return choices.some(({ value }) => value === answer);
 }
 
-/** A file that cannot be imported as it is, for a cause that is on no one line. */
-export class Refusal extends Error {}
+/** The whole file cannot be imported, as opposed to a fault on one of its lines. */
+export class FileRefusal extends Error {}
 
-/** The questions and faults that one pass over a file comes to. */
+/** Collects the questions and faults of one pass over a file, and looks up the answers so far. */
 export class Interview {
   readonly open = new Map<string, Question>();
   readonly answered = new Map<string, Question>();
-  /** What the school is to remember. */
+  /** The answers that were needed, which the server remembers for the next file. */
   readonly used: ImportAnswers = {};
   readonly problems: RosterProblem[] = [];
-  /** Answers given this time, to which the command's options add. */
+  /** Answers given this time. `--map` and `--sheet` are turned into more of them. */
   readonly given: ImportAnswers;
 
   constructor(
@@ -49,21 +50,25 @@ export class Interview {
     this.given = { ...choices.answers };
   }
 
+  /** This time's answer, or else the remembered one. */
   said(id: string): string | undefined {
     return this.given[id] ?? this.remembered[id];
   }
 
-  /** The answer, if there is one. `accepted` is what accepting every suggestion makes it. */
+  /** Returns the answer, or else leaves the question open. `accepted` is the answer under `--accept`. */
   ask(question: Question, accepted = question.suggestion ?? ''): string | undefined {
-    const answer = [this.said(question.id), this.choices.accept && accepted].find(
-      (value): value is string => Boolean(value) && isAnswerTo(question, value || ''),
-    );
-    if (answer === undefined) this.reopen(question);
-    else this.assume(question, (this.used[question.id] = answer));
+    const candidates = compact([this.said(question.id), this.choices.accept && accepted]);
+    const answer = candidates.find((value) => isAnswerTo(question, value));
+    if (answer === undefined) {
+      this.reopen(question);
+      return undefined;
+    }
+    this.used[question.id] = answer;
+    this.assume(question, answer);
     return answer;
   }
 
-  /** Lists what needed no asking, so that it can still be changed. */
+  /** Lists a question as answered, even if it was never asked, so that the office can change it. */
   assume(question: Question, answer: string): void {
     if (!this.open.has(question.id)) this.answered.set(question.id, { ...question, answer });
   }

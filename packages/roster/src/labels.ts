@@ -4,14 +4,14 @@ import { busNamedBy, widthOf } from './sheets';
 import { idOf } from './text';
 import type { TableRow } from './types';
 
-/** What the lone labels above a row have said of it. */
+/** What labels such as "Bus 7" or "Waiting list", each alone on a line, say of the rows below. */
 export interface Section {
   bus?: string;
   stop?: string;
   skip?: string;
 }
 
-/** Alone in the bus's column, a number is a bus with nobody on it, unless the rows under it lack one. */
+/** A number alone in the bus column is a bus with no children, if the next rows have their own. */
 export function isEmptyBus(label: string, next: TableRow[], busPlace: number): boolean {
   const haveBuses = next.every((row) => widthOf(row) < 2 || row.cells[busPlace]);
   return haveBuses && readBus(label, new Set()).kind === 'bus';

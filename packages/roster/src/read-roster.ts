@@ -11,21 +11,23 @@ import { busKey, readBus } from './cells';
 import { readColumns, type Column } from './columns';
 import { tooManyRows } from './file/limits';
 import { fillDown } from './fill-down';
-import { applyGate, GATES } from './gates';
+import { applyYesNoColumn, YES_NO_COLUMNS } from './yes-no-columns';
 import { knownHeading } from './headings';
-import { Interview, Refusal } from './interview';
+import { Interview, FileRefusal } from './interview';
 import { busOf, readRows, sourcesOf, type TextRow } from './rows';
 import { readDates, readDirections, readWeekdays } from './schedule';
-import { findParts, type Part } from './sheets';
+import { findRosterSheets, type RosterSheet } from './sheets';
 import type { FileResult, FileSummary, ImportChoices, Table } from './types';
 
 const NAMES_SHOWN = 5;
-/** More than this at once is a wrong column, and no form could show them. */
+/** More questions than this mean a misread column, and no form could show them. */
 const QUESTIONS_AT_ONCE = 200;
+
+type SheetWithColumns = RosterSheet & { columns: Column[] };
 
 /** What is known of a file so far. */
 interface Progress {
-  parts: (Part & { columns: Column[] })[];
+  parts: SheetWithColumns[];
   rows: TextRow[];
 }
 
@@ -34,7 +36,7 @@ function titleOf({ parts }: Progress, field: RosterField): string {
   return found.map(({ title }) => title).join(' ');
 }
 
-function refuseIfLacking({ columns, headings }: Progress['parts'][number], hasBus: boolean): void {
+function refuseIfLacking({ columns, headings }: SheetWithColumns, hasBus: boolean): void {
   const sources = sourcesOf(columns);
   const advice = [
     !sources.has('student_id') &&
@@ -43,48 +45,45 @@ function refuseIfLacking({ columns, headings }: Progress['parts'][number], hasBu
     !hasBus && 'No column for bus. Add one, or say which it is (--map bus=HEADER).',
   ].filter(Boolean);
   const header = `The header has: ${headings.filter(Boolean).join(', ')}.`;
-  if (advice.length > 0) throw new Refusal([...advice, header].join('\n'));
+  if (advice.length > 0) throw new FileRefusal([...advice, header].join('\n'));
 }
 
-function readPart(
-  part: Progress['parts'][number],
-  setup: ImportSetup,
-  interview: Interview,
-): TextRow[] {
+function readSheet(part: SheetWithColumns, setup: ImportSetup, interview: Interview): TextRow[] {
   const { columns } = part;
+  // A label may yet name the bus, so that is checked once the rows are read.
   refuseIfLacking(part, true);
-  const entries = readRows(part, columns, interview);
-  const rows = entries.map(({ row }) => row);
+  const sourced = readRows(part, columns, interview);
+  const rows = sourced.map(({ row }) => row);
   const hasBus = columns.some(({ field }) => field === 'bus' || field === 'am_bus');
   if (interview.open.size === 0) refuseIfLacking(part, hasBus || rows.some(busOf));
   fillDown(rows, interview);
   const known = new Set(setup.buses.map(busKey));
   const isRide = memoize((text?: string) => text && readBus(text, known).kind !== 'none');
   for (const column of columns) {
-    const gate = column.field && GATES[column.field];
-    if (!gate) continue;
-    const riders = entries.filter(
+    const meaning = column.field && YES_NO_COLUMNS[column.field];
+    if (!meaning) continue;
+    const riders = sourced.filter(
       ({ row }) =>
         !row.status && row.name && [row.bus, row.am_bus, row.pm_bus].some((bus) => isRide(bus)),
     );
-    applyGate(column, gate, riders, interview);
+    applyYesNoColumn(column, meaning, riders, interview);
   }
-  // A route that names the bus is its route too.
+  // A route column that stands in for the bus also gives the route's name.
   const routed = columns.find(({ field }) => field === 'bus' || field === 'am_bus');
   const isRoute = knownHeading(routed?.title ?? '')?.meaning.includes('route');
   if (routed && isRoute && !sourcesOf(columns).has('route')) {
-    for (const { row, cells } of entries)
+    for (const { row, cells } of sourced)
       if (isRide(row.am_bus ?? row.bus)) row.route = cells[routed.place];
   }
   return rows;
 }
 
-/** The fields that the file speaks of, even where it leaves them empty. */
+/** The fields that the file has, even where it leaves them empty. */
 function fieldsOf({ parts, rows }: Progress): RosterField[] {
   const fields = new Set(parts.flatMap(({ columns }) => [...sourcesOf(columns).keys()]));
   for (const { field } of parts.flatMap(({ columns }) => columns)) {
-    const closes = field && GATES[field]?.closes;
-    if (closes === 'am_bus' || closes === 'pm_bus') fields.add(closes);
+    const removes = field && YES_NO_COLUMNS[field]?.removes;
+    if (removes === 'am_bus' || removes === 'pm_bus') fields.add(removes);
   }
   const implied = (['bus', 'route', 'stop', 'direction'] as const).filter((field) =>
     rows.some((row) => row[field]),
@@ -92,29 +91,29 @@ function fieldsOf({ parts, rows }: Progress): RosterField[] {
   return uniq([...fields, ...implied]);
 }
 
-/** Goes as far as the answers allow. Each step's questions are asked together. */
+/** Reads the sheets, the columns, the rows and then their values, stopping at a step with questions. */
 function interpret(
   table: Table,
   setup: ImportSetup,
   interview: Interview,
   progress: Progress,
 ): RosterImport | undefined {
-  const isHeld = (): boolean => interview.open.size > 0;
-  const parts = findParts(table, interview);
+  const hasQuestions = (): boolean => interview.open.size > 0;
+  const parts = findRosterSheets(table, interview);
   if (parts.reduce((sum, { body }) => sum + body.length, 0) > MAX_ROSTER_ROWS) throw tooManyRows();
-  if (isHeld()) return undefined;
+  if (hasQuestions()) return undefined;
   progress.parts = parts.map((part) => ({ ...part, columns: readColumns(part, setup, interview) }));
-  if (isHeld()) return undefined;
-  progress.rows = progress.parts.flatMap((part) => readPart(part, setup, interview));
-  if (isHeld()) return undefined;
+  if (hasQuestions()) return undefined;
+  progress.rows = progress.parts.flatMap((part) => readSheet(part, setup, interview));
+  if (hasQuestions()) return undefined;
   const current = progress.rows.filter(({ status }) => !status);
   readDirections(current, titleOf(progress, 'direction'), interview);
   readWeekdays(current, interview);
   readDates(current, interview);
   readBuses(current, setup, interview);
   const children = current.filter((row) => row.student_id && row.name);
-  if (!isHeld() && children.length > 1 && !children.some(busOf)) {
-    throw new Refusal(
+  if (!hasQuestions() && children.length > 1 && !children.some(busOf)) {
+    throw new FileRefusal(
       "No child in this file has a bus. Write each rider's bus on their row, or say which column holds it (--map bus=HEADER).",
     );
   }
@@ -167,24 +166,17 @@ export function readRoster(
   try {
     roster = interpret(table, setup, interview, progress);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof FileRefusal)) throw error;
     message = error.message;
   }
   const { open, answered, problems } = interview;
   const common = { summary: summaryOf(table, progress), answered: [...answered.values()] };
   if (message) return { ...common, state: 'refused', message, problems: [] };
-  if (!roster || (open.size > 0 && problems.length === 0)) {
-    return {
-      ...common,
-      state: 'questions',
-      questions: [...open.values()].slice(0, QUESTIONS_AT_ONCE),
-    };
+  if (roster && problems.length > 0) {
+    const message = 'The file has faults, so nothing was imported.';
+    return { ...common, state: 'refused', message, problems };
   }
-  if (problems.length === 0) return { ...common, state: 'ready', roster };
-  return {
-    ...common,
-    state: 'refused',
-    message: 'The file has faults, so nothing was imported.',
-    problems,
-  };
+  if (roster && open.size === 0) return { ...common, state: 'ready', roster };
+  const questions = [...open.values()].slice(0, QUESTIONS_AT_ONCE);
+  return { ...common, state: 'questions', questions };
 }

@@ -8,9 +8,9 @@ import { memoize } from 'es-toolkit';
 import { isDitto, isNothing, isTotal, LEFT_OUT } from './cells';
 import type { Column } from './columns';
 import { JOINED_BY, type ColumnField } from './fields';
-import { choicesOf, examplesOf, Refusal, rowText, type Interview } from './interview';
+import { choicesOf, examplesOf, FileRefusal, rowText, type Interview } from './interview';
 import { isEmptyBus, sectionUnder, type Section } from './labels';
-import { namedBy, namesChildren, widthOf, type Part } from './sheets';
+import { fieldsNamedBy, headsChildren, widthOf, type RosterSheet } from './sheets';
 import { fromSpreadsheetCell } from './spreadsheet-cell';
 import { counted, hasDigit, keyOf, tidy } from './text';
 import type { TableRow } from './types';
@@ -20,24 +20,24 @@ export const UNCALCULATED = '#UNSAVED!';
 
 export type TextRow = RosterPlace & Partial<Record<RosterField, string>>;
 
-/** A row in the roster's own columns, beside the file's. */
-export interface Entry {
+/** A row in the roster's own columns, and the file's cells that it was made from. */
+export interface SourcedRow {
   row: TextRow;
   cells: string[];
 }
 
 type Sources = Map<RosterField, Column[]>;
 
-/** Any of these cells names a row's group. */
 export const busOf = (row: TextRow): string | undefined => row.bus ?? row.am_bus ?? row.pm_bus;
 
 const IN_ONE_CELL = 'This whole row is in one cell. Split it into columns, as the header is.';
 const SECOND_HEADER = 'This is a second header. Give both lists the same columns.';
 const MADE_OF: Partial<Record<RosterField, ColumnField[]>> = {
   class: ['class', 'section'],
+  // `applyYesNoColumn` sets it.
   status: [],
 };
-/** There "Do" is a name, and "same" is the morning's. */
+/** In these columns "Do" is a name, and "same" means the same as the morning. */
 const NO_DITTO_WORDS: readonly unknown[] = ['name', 'first_name', 'last_name', 'pm_bus', 'pm_stop'];
 const TWO_NAMES = /^[\p{L}\p{M} .,'’-]+(&|;| and | [+/] )[\p{L}\p{M} .,'’&;-]+$/iu;
 const TWO_IDS = /\d( ?[&+;] ?| and |, | \/ )\w*\d/i;
@@ -89,7 +89,11 @@ function dittoReader(columns: readonly Column[]): (cells: string[]) => void {
 }
 
 /** Why a row cannot be read as one child under the header. */
-function faultOf({ row, cells }: Entry, part: Part, second: Column[]): string | undefined {
+function faultOf(
+  { row, cells }: SourcedRow,
+  part: RosterSheet,
+  second: Column[],
+): string | undefined {
   const width = part.headings.length;
   if (!part.sheet.name && cells.length > width && cells.slice(width).some(Boolean)) {
     return `This has ${cells.length} cells under a header of ${width}. Put quotation marks around a value that holds the separator.`;
@@ -109,20 +113,20 @@ function textIn(text = ''): string {
   return text === 'NULL' ? '' : fromSpreadsheetCell(tidy(text));
 }
 
-/** "Na" is a name. */
-const isPart = (text: string): boolean => text === 'Na' || (text !== '' && !isNothing(text));
+/** False for a filler such as "-" or "N/A", though "Na" is a name. */
+const isFilled = (text: string): boolean => text === 'Na' || (text !== '' && !isNothing(text));
 
 function rowOf(cells: string[], sources: Sources, row: TextRow): TextRow {
   for (const [field, columns] of sources) {
     const texts = columns.map(({ place }) => cells[place] ?? '');
-    const text = texts.length > 1 ? texts.filter(isPart).join(JOINED_BY[field] ?? ' ') : texts[0];
+    const text = texts.length > 1 ? texts.filter(isFilled).join(JOINED_BY[field] ?? ' ') : texts[0];
     if (text) row[field] = text;
   }
   return row;
 }
 
 /** A sheet's rows in the roster's own columns, without its labels and repeated headers. */
-export function readRows(part: Part, columns: Column[], interview: Interview): Entry[] {
+export function readRows(part: RosterSheet, columns: Column[], interview: Interview): SourcedRow[] {
   const { body, top, label: sheet } = part;
   const sources = sourcesOf(columns);
   const used = columns.filter(({ field }) => field !== 'ignore');
@@ -137,11 +141,11 @@ export function readRows(part: Part, columns: Column[], interview: Interview): E
   const headerRows = new Set(top.map((row) => keyOf(rowText(row))));
   const busPlace = sources.get('bus')?.[0]?.place ?? -1;
   const hasBusColumn = sources.has('bus') || sources.has('am_bus');
-  // With nothing else to name the bus, the title over the header may.
+  // If nothing else names the bus, a title above the header may, so it is read as a label.
   const title = hasBusColumn || part.bus ? undefined : top.findLast((row) => widthOf(row) === 1);
   let section: Section = {};
 
-  return (title ? [title, ...body] : body).flatMap((source, index, rows): Entry | [] => {
+  return (title ? [title, ...body] : body).flatMap((source, index, rows): SourcedRow | [] => {
     const { line, hidden, unstruck } = source;
     const fault = (message: string): [] => {
       interview.fault({ line, sheet, column: null, message });
@@ -163,19 +167,19 @@ export function readRows(part: Part, columns: Column[], interview: Interview): E
         return [];
       }
     }
-    if (other && namesChildren(namedBy(whole, interview))) return fault(SECOND_HEADER);
+    if (other && headsChildren(fieldsNamedBy(whole, interview))) return fault(SECOND_HEADER);
 
     const cells = skipsStruck && unstruck ? unstruck.map(textIn) : whole;
     if (used.some(({ place }) => cells[place] === UNCALCULATED)) {
-      throw new Refusal(
+      throw new FileRefusal(
         `The workbook's formulas have no saved values, as on line ${line}. Open it in a spreadsheet program, save it, and import it again.`,
       );
     }
     readDittos(cells);
     const row = rowOf(cells, sources, { line, sheet });
-    const isGone = (student_id && !row.student_id) || (name && !row.name);
-    const isOther = filters.some(({ place, only }) => keyFor(cells[place] ?? '') !== only);
-    if (isGone || isOther || section.skip || (hidden && skipsHidden)) {
+    const isStruckOut = (student_id && !row.student_id) || (name && !row.name);
+    const isFilteredOut = filters.some(({ place, only }) => keyFor(cells[place] ?? '') !== only);
+    if (isStruckOut || isFilteredOut || section.skip || (hidden && skipsHidden)) {
       return { row: { ...row, student_id, name, status: LEFT_OUT }, cells };
     }
     if (student_id ?? name) {

@@ -78,7 +78,7 @@ export function readWeekdays(rows: readonly TextRow[], interview: Interview): vo
   }
 }
 
-/** The date as YYYY-MM-DD, were its day first and were its month. */
+/** The date as YYYY-MM-DD, read once with the day first and once with the month first. */
 function datesIn(text: string): Record<keyof typeof FORMATS, string | undefined> {
   const parts = (text.slice(0, 60).match(/\d+|[a-z]{3,}/gi) ?? []).filter(
     (part) => !part.toLowerCase().endsWith('day'),
@@ -97,7 +97,7 @@ function datesIn(text: string): Record<keyof typeof FORMATS, string | undefined>
   return { day: by(FORMATS.day), month: by(FORMATS.month) };
 }
 
-/** One date such as 26/06/2026 shows the order of them all. With none, it is asked. */
+/** Rewrites dates as YYYY-MM-DD. It asks for the order unless a date such as 26/06/2026 shows it. */
 export function readDates(rows: readonly TextRow[], interview: Interview): void {
   const read = memoize(datesIn);
   const texts = [

@@ -3,7 +3,7 @@ import { compact, maxBy } from 'es-toolkit';
 import { readBus, readDirection } from './cells';
 import { parseMap, positionIn } from './column-map';
 import { headingKey, knownHeading, likelyHeading } from './headings';
-import { choicesOf, examplesOf, Refusal, rowText, type Interview } from './interview';
+import { choicesOf, examplesOf, FileRefusal, rowText, type Interview } from './interview';
 import { hasDigit, isNumber, keyOf, tidy } from './text';
 import type { Sheet, Table, TableRow } from './types';
 
@@ -12,7 +12,7 @@ export const TOP_ROWS = 50;
 const HEADER_CHOICES = 5;
 
 /** A sheet that holds the roster, or a part of it. */
-export interface Part {
+export interface RosterSheet {
   sheet: Sheet;
   /** What a report calls it, where there is more than one. */
   label?: string;
@@ -26,8 +26,8 @@ export interface Part {
   direction?: Direction;
 }
 
-/** What these cells would name, were they the header. */
-export function namedBy(cells: readonly string[], interview: Interview): Set<string> {
+/** The fields that these cells would name if they were the header. */
+export function fieldsNamedBy(cells: readonly string[], interview: Interview): Set<string> {
   const mapped = parseMap(interview.choices.map);
   const nameOf = (cell: string): string | undefined => {
     const key = headingKey(cell);
@@ -42,26 +42,29 @@ export function namedBy(cells: readonly string[], interview: Interview): Set<str
   return new Set(compact(cells.map((cell) => cell && !isNumber(cell) && nameOf(tidy(cell)))));
 }
 
-export function namesChildren(named: ReadonlySet<string>): boolean {
+export function headsChildren(named: ReadonlySet<string>): boolean {
   return named.has('student_id') && (named.has('name') || named.has('last_name'));
 }
 
-/** The first row that heads a list of children, or else the one that names the most. */
+/** The first row with headings for an id and a name, or else the one with the most known headings. */
 function findHeader({ rows }: Sheet, interview: Interview): TableRow | undefined {
-  const top = rows.slice(0, TOP_ROWS).map((row) => ({ row, named: namedBy(row.cells, interview) }));
+  const top = rows
+    .slice(0, TOP_ROWS)
+    .map((row) => ({ row, named: fieldsNamedBy(row.cells, interview) }));
   const worded = top.filter(({ row, named }) => named.size > 1 && !row.cells.some(isNumber));
-  const ofChildren = top.filter(({ named }) => namesChildren(named));
+  const ofChildren = top.filter(({ named }) => headsChildren(named));
   const first = ofChildren.find(({ named }) => named.size > 2) ?? ofChildren[0];
   return (first ?? maxBy(worded, ({ named }) => named.size))?.row;
 }
 
 export const widthOf = ({ cells }: TableRow): number => cells.filter(Boolean).length;
 
-/** Null where the list has no header. */
+/** Null if the list has no header, and undefined while the question is open. */
 function askForHeader({ rows }: Sheet, interview: Interview): TableRow | null | undefined {
   const top = rows.slice(0, TOP_ROWS).filter((row) => widthOf(row) > 1);
   const [first] = top.filter((row) => widthOf(row) > 2);
-  if (!first) throw new Refusal('No list of children was found: it needs an id, a name and a bus.');
+  if (!first)
+    throw new FileRefusal('No list of children was found: it needs an id, a name and a bus.');
   const id = parseMap(interview.choices.map).find(({ field }) => field === 'student_id');
   const place = positionIn(id?.column);
   const isChild =
@@ -92,35 +95,49 @@ function joinRows(upper: TableRow, lower: TableRow): string[] {
   });
 }
 
-function partUnder(sheet: Sheet, header: TableRow, interview: Interview): Part | undefined {
-  const at = sheet.rows.indexOf(header);
-  const [above, below] = [sheet.rows[at - 1], sheet.rows[at + 1]];
+/** The header and the row below or above it, if the headings seem to take both. */
+function headerPair(
+  { rows }: Sheet,
+  header: TableRow,
+  interview: Interview,
+): [TableRow, TableRow] | undefined {
+  const at = rows.indexOf(header);
+  const [above, below] = [rows[at - 1], rows[at + 1]];
   const isWords = (row?: TableRow): row is TableRow =>
     row !== undefined && widthOf(row) > 1 && !row.cells.some(hasDigit);
+  const goesOn = isWords(below) && fieldsNamedBy(below.cells, interview).size > 1;
+  if (goesOn && rowText(below) !== rowText(header)) return [header, below];
   const keys = compact(header.cells).map(headingKey);
-  const goesOn = isWords(below) && namedBy(below.cells, interview).size > 1;
-  const goesBack = isWords(above) && new Set(keys).size < keys.length;
-  const isRepeat = below && rowText(below) === rowText(header);
-  const pair =
-    goesOn && !isRepeat ? ([header, below] as const) : goesBack && ([above, header] as const);
-  const rows =
-    pair &&
-    interview.ask({
-      id: 'header-rows',
-      text: `Do the headings take two rows, lines ${pair[0].line} and ${pair[1].line}?`,
-      examples: pair.map(rowText),
-      choices: choicesOf({ 2: 'Yes, read the two together', 1: `No, only line ${header.line}` }),
-      suggestion: '2',
-    });
-  if (rows === undefined) return undefined;
-  const isPair = pair && rows === '2';
-  const start = sheet.rows.indexOf(isPair ? pair[1] : header) + 1;
-  const headings = isPair ? joinRows(...pair) : header.cells.map(tidy);
-  return { sheet, headings, top: sheet.rows.slice(0, start), body: sheet.rows.slice(start) };
+  return isWords(above) && new Set(keys).size < keys.length ? [above, header] : undefined;
 }
 
-/** With no header of its own, a sheet has the columns of `like`, or else only positions. */
-function partWithoutHeader(sheet: Sheet, like?: Part): Part {
+/** Undefined while a question is open. */
+function partUnder(sheet: Sheet, header: TableRow, interview: Interview): RosterSheet | undefined {
+  const under = (last: TableRow, headings: string[]): RosterSheet => {
+    const start = sheet.rows.indexOf(last) + 1;
+    return { sheet, headings, top: sheet.rows.slice(0, start), body: sheet.rows.slice(start) };
+  };
+  const pair = headerPair(sheet, header, interview);
+  if (!pair) return under(header, header.cells.map(tidy));
+  const answer = interview.ask({
+    id: 'header-rows',
+    text: `Do the headings take two rows, lines ${pair[0].line} and ${pair[1].line}?`,
+    examples: pair.map(rowText),
+    choices: choicesOf({ 2: 'Yes, read the two together', 1: `No, only line ${header.line}` }),
+    suggestion: '2',
+  });
+  if (answer === undefined) return undefined;
+  return answer === '2' ? under(pair[1], joinRows(...pair)) : under(header, header.cells.map(tidy));
+}
+
+/** Such a sheet takes the headings of `like`, another sheet. With none, the office is asked. */
+function partWithNoKnownHeader(
+  sheet: Sheet,
+  like: RosterSheet | undefined,
+  interview: Interview,
+): RosterSheet | undefined {
+  const header = like ? null : askForHeader(sheet, interview);
+  if (header !== null) return header && partUnder(sheet, header, interview);
   const start = sheet.rows.findIndex((row) => widthOf(row) > 2);
   const [top, body] = [sheet.rows.slice(0, start), sheet.rows.slice(start)];
   const width = Math.max(...body.slice(0, TOP_ROWS).map(({ cells }) => cells.length));
@@ -132,7 +149,7 @@ export function busNamedBy(text: string): string | undefined {
   return kind === 'bus' && keyOf(text).startsWith('bus') ? number : undefined;
 }
 
-/** What to do with each sheet. A workbook's only list, and one named for a bus, are simply read. */
+/** What to do with each sheet. A workbook's only list, and a sheet named for a bus, need no question. */
 function useOf(
   sheet: Sheet,
   hasHeader: boolean,
@@ -166,13 +183,15 @@ function useOf(
 }
 
 /** The sheets to read, each under its header. */
-export function findParts({ sheets }: Table, interview: Interview): Part[] {
+export function findRosterSheets({ sheets }: Table, interview: Interview): RosterSheet[] {
   const names = sheets.map(({ name }) => name);
   const unknown = names[0] && interview.choices.sheets?.find((name) => !names.includes(name));
   if (unknown)
-    throw new Refusal(`There is no sheet "${unknown}". The workbook has "${names.join('", "')}".`);
+    throw new FileRefusal(
+      `There is no sheet "${unknown}". The workbook has "${names.join('", "')}".`,
+    );
   const filled = sheets.filter(({ rows }) => rows.length > 0);
-  if (filled.length === 0) throw new Refusal('The file is empty.');
+  if (filled.length === 0) throw new FileRefusal('The file is empty.');
   const lists = filled.filter(
     ({ hidden, rows }) => !hidden && rows.some((row) => widthOf(row) > 2),
   );
@@ -184,17 +203,11 @@ export function findParts({ sheets }: Table, interview: Interview): Part[] {
     return use === 'skip' ? [] : [{ sheet, header, direction } as const];
   });
   if (interview.open.size > 0) return [];
-  if (wanted.length === 0) throw new Refusal('Every sheet is left out. Choose one to read.');
+  if (wanted.length === 0) throw new FileRefusal('Every sheet is left out. Choose one to read.');
   const headed = wanted.map(({ sheet, header }) => header && partUnder(sheet, header, interview));
   let like = headed.find(Boolean);
   return wanted.flatMap(({ sheet, header, direction }, index) => {
-    const asked = header || like ? null : askForHeader(sheet, interview);
-    if (asked === undefined) return [];
-    const part = header
-      ? headed[index]
-      : asked
-        ? partUnder(sheet, asked, interview)
-        : partWithoutHeader(sheet, like);
+    const part = header ? headed[index] : partWithNoKnownHeader(sheet, like, interview);
     like ??= part;
     const label = wanted.length > 1 ? sheet.name : undefined;
     return part ? { ...part, label, direction, bus: busNamedBy(sheet.name) } : [];

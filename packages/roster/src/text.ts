@@ -14,20 +14,20 @@ export function tidy(text: string): string {
   return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** The runs of letters and digits, in lower case and without accents. */
+/** The words and numbers, in lower case and without accents. */
 export function wordsIn(text: string): string[] {
   const key = searchKey(text.slice(0, MAX_CELL_LENGTH).replaceAll('-', ' '));
   return key.normalize('NFC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
-/** Equal for texts that differ only in case, accents, spacing or punctuation. A sign is itself. */
+/** Equal for texts that differ only in case, accents, spacing or punctuation. "✓" stays "✓". */
 export function keyOf(text: string): string {
-  // Every id and name passes here several times.
+  // A shortcut for speed, since every id and name passes here several times.
   if (SIMPLE.test(text)) return text.toLowerCase().replaceAll(' ', '');
   return wordsIn(text).join('') || text.slice(0, MAX_CELL_LENGTH).trim().replaceAll('=', '-');
 }
 
-/** A cell as a part of a question's id. Its words stay apart, so that a name can be found in it. */
+/** A cell as a part of a question's id. It keeps its spaces, so that erasure can find a name in it. */
 export function idOf(text: string): string {
   return (wordsIn(text).join(' ') || keyOf(text)).slice(0, ID_LENGTH);
 }
@@ -53,10 +53,10 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 }
 
-/** Every spelling of some entries. "bus|coach no|" is busno, bus, coachno and coach. */
-export function spellings(...entries: string[]): string[] {
-  return entries.flatMap((entry) =>
-    entry
+/** Expands patterns: a bar parts choices, and a space joins. "bus|coach no|" is busno, bus, coachno, coach. */
+export function spellings(...patterns: string[]): string[] {
+  return patterns.flatMap((pattern) =>
+    pattern
       .split(' ')
       .reduce(
         (starts, part) => starts.flatMap((start) => part.split('|').map((end) => start + end)),

@@ -45,13 +45,13 @@ export interface Question {
   /** Empty where the answer is a whole number in `range`. */
   choices: Choice[];
   range?: { min: number; max: number };
-  /** The value that the file gives evidence for. */
+  /** The likely answer, if the file gives evidence for one. */
   suggestion?: string;
   /** The value in force. An open question has none. */
   answer?: string;
 }
 
-/** What the person importing has said this time. It goes before what the school remembers. */
+/** What the person importing has said this time. It overrides the remembered answers. */
 export interface ImportChoices {
   answers?: ImportAnswers;
   /** Take each suggestion, and ignore unread columns and those for private fields. */

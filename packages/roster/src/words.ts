@@ -1,11 +1,11 @@
 import type { Weekday } from '@school-transport/types';
 import { spellings } from './text';
 
-/** The usual English words that offices write in a cell, each as `keyOf` gives it. */
+// The usual English words that offices write in a cell, each as `keyOf` gives it.
 
 const table = (...entries: string[]): ReadonlySet<string> => new Set(spellings(...entries));
 
-/** A cell says this if it has one of the `main` words, and no others but those `beside` them. */
+/** A cell matches if it has one of the `main` words, and all its other words are in `beside`. */
 export interface Phrase {
   main: ReadonlySet<string>;
   beside: ReadonlySet<string>;
@@ -41,25 +41,25 @@ export const UNDECIDED = table(
   'awaiting',
 );
 
-/** These mean no ride in most schools, and are what a few call a bus. */
-export const SELDOM_A_BUS = table(
+/** These mean no ride in most schools, but a few schools call a bus by one of them. */
+export const PROBABLY_NO_BUS = table(
   'n|x|×|✗|✘|❌|0|00|taxi',
   'taxi|hostel|daycare|aftercare|afterschool|afterschoolclub|pickup|drop|dropoff bus|van',
 );
 
 /** In a bus's cell, these say that the child rides but not on what. */
-export const SOME_BUS = table('y|yes|true|✓|✔|✅', '|school bus |rider');
+export const UNNAMED_BUS = table('y|yes|true|✓|✔|✅', '|school bus |rider');
 
 export const AS_MORNING = table('same |bus|stop |asam|asmorning|aspickup');
 
-/** Places where a bus can stop, though as a bus they would mean no ride. */
+/** These mean no ride in a bus column, but are real places in a stop column. */
 export const PLACES = table('care|daycare|aftercare|after|afterschool|hostel|club|train|home');
 
 export const DITTO_MARKS = table(
   '"|""|“|”|„|″|〃|\'\'|’’|``|,,|-"-|-//-|^|↑|↓',
   'ditto|idem|asabove|sameasabove|sameasprevious',
 );
-/** "Do" is also a name, and "same" can be the morning's. */
+/** Not dittos everywhere: "Do" is also a name, and "same" can mean the same as the morning. */
 export const DITTO_WORDS = table('do|same');
 
 export const TOTAL: Phrase = {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import { AccountAdmin } from '../../src/modules/auth/account-admin';
+import { AccountLock } from '../../src/modules/auth/account-lock';
 import { passwordMatches } from '../../src/modules/auth/password-hash';
 import { useApi } from '../support';
 import {
@@ -135,11 +135,11 @@ describe('the account lock', () => {
     await fail(email, 5);
     await fail(other.email, 4);
     await api.restart();
-    const admin = api.app.get(AccountAdmin);
+    const lock = api.app.get(AccountLock);
 
     await signIn(api, email).expect(423);
-    expect(await admin.lockedEmails([email, other.email])).toEqual(new Set([email]));
-    await admin.unlock(email);
+    expect(await lock.lockedAmong([email, other.email])).toEqual(new Set([email]));
+    await lock.unlock(email);
     await signIn(api, email).expect(200);
   });
 

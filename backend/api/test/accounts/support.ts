@@ -1,5 +1,5 @@
 import { TOTP } from 'otpauth';
-import { AccountAdmin } from '../../src/modules/auth/account-admin';
+import { EnrolmentsService } from '../../src/modules/auth/enrolments.service';
 import { hashPassword } from '../../src/modules/auth/password-hash';
 import type { TestApi } from '../support';
 
@@ -37,8 +37,8 @@ export async function member(api: TestApi) {
   const school = await api.seed.school();
   const user = await api.seed.transporter([school.id], { passwordHash });
   const invite = async () => {
-    const admin = api.app.get(AccountAdmin);
-    const issued = api.database.transaction((tx) => admin.issueEnrolment(tx, user.id, school.id));
+    const enrolments = api.app.get(EnrolmentsService);
+    const issued = api.database.transaction((tx) => enrolments.issue(tx, user.id, school.id));
     return (await issued).qr;
   };
   return { ...user, school, invite };

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@school-transport/rules';
 import { describe, expect, it } from 'vitest';
-import { AccountAdmin } from '../../src/modules/auth/account-admin';
-import { useApi } from '../support';
+import { OFFICE_KEY, useApi } from '../support';
 import {
   answer,
   atOnce,
@@ -128,16 +127,16 @@ describe('signing in with two-factor on', () => {
     expect(account.body).toMatchObject({ canSetPassword: true, twoFactorEnabled: true });
   });
 
-  const asOffice = (act: 'endAccess' | 'resetTwoFactor') => (user: Guarded) =>
-    api.database.transaction((tx) => api.app.get(AccountAdmin)[act](tx, user.id));
+  const asOffice = (route: string) => (user: Guarded) =>
+    api.post(`/office/transporters/${route}`, { email: user.email }, OFFICE_KEY).expect(200);
   const newPassword = { current: PASSWORD, next: 'green bus 43' };
 
   it.each<[string, (user: Guarded) => unknown]>([
     ['five minutes', () => api.clock.advance(5 * MINUTE_MS)],
     ['a password change', ({ token }) => api.post('/account/password', newPassword, token)],
     ['turning two-factor off', ({ token, code }) => disable(token, PASSWORD, code(-1))],
-    ["the office's reset", asOffice('resetTwoFactor')],
-    ['the office disabling the account', asOffice('endAccess')],
+    ["the office's reset", asOffice('reset-two-factor')],
+    ['the office disabling the account', asOffice('disable')],
   ])('refuses a challenge after %s', async (_, happen) => {
     const user = await guardedMember(api);
     const challenge = await user.challenge();

@@ -4,7 +4,7 @@ import type { School } from '@school-transport/types';
 import { and, eq } from 'drizzle-orm';
 import { TOTP } from 'otpauth';
 import * as tables from '../../src/infra/database/schema';
-import { AccountAdmin } from '../../src/modules/auth/account-admin';
+import { EnrolmentsService } from '../../src/modules/auth/enrolments.service';
 import { hashPassword } from '../../src/modules/auth/password-hash';
 import type { TestApi, TestClock } from '../support';
 
@@ -112,7 +112,7 @@ export function realBackend(api: TestApi): Backend {
     },
     async enrolmentQr(email, school) {
       const { qr } = await api.database.transaction((tx) =>
-        api.app.get(AccountAdmin).issueEnrolment(tx, transporterIds.get(email)!, school.id),
+        api.app.get(EnrolmentsService).issue(tx, transporterIds.get(email)!, school.id),
       );
       return qr;
     },

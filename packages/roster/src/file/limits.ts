@@ -1,13 +1,15 @@
 import { MAX_ROSTER_FILE_BYTES, MAX_ROSTER_ROWS } from '@school-transport/types';
-import { Refusal } from '../interview';
+import { FileRefusal } from '../interview';
 
 export const MAX_COLUMNS = 1000;
 
 export function tooManyRows(): Error {
-  return new Refusal(`The file has over ${MAX_ROSTER_ROWS.toLocaleString('en')} rows, the limit.`);
+  return new FileRefusal(
+    `The file has over ${MAX_ROSTER_ROWS.toLocaleString('en')} rows, the limit.`,
+  );
 }
 
 export function checkSize(bytes: number, what: string): void {
   if (bytes <= MAX_ROSTER_FILE_BYTES) return;
-  throw new Refusal(`${what} is over ${MAX_ROSTER_FILE_BYTES / 2 ** 20} MB, the limit.`);
+  throw new FileRefusal(`${what} is over ${MAX_ROSTER_FILE_BYTES / 2 ** 20} MB, the limit.`);
 }

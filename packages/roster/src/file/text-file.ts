@@ -21,7 +21,7 @@ function detect(bytes: Uint8Array, { timezone, answers }: School): string | null
   return chardet.detect(bytes, options).encoding;
 }
 
-/** The one that makes the most known headings, and then the most columns on a usual line. */
+/** The delimiter that gives the most known headings, and then the most columns on a typical line. */
 function findDelimiter(text: string): string {
   const lines = text.slice(0, TOP_CHARACTERS).split('\n').filter(Boolean).slice(0, TOP_ROWS);
   const scoreOf = (delimiter: string): number => {
@@ -90,7 +90,7 @@ export function readTextFile(bytes: Uint8Array, school: School, chosen?: string)
   // The parser is slow on every row that is not as wide as its first, so the titles are read apart.
   const top = parseRows(text, delimiter, 1, TOP_ROWS);
   const start = top.find(({ cells }) => cells.filter(Boolean).length > 2)?.line ?? 1;
-  // More rows than are allowed, to tell that there are too many.
+  // One row past the limit, so that a file with too many can be refused.
   const rest = parseRows(text, delimiter, start, TOP_ROWS + MAX_ROSTER_ROWS + 1);
   const rows = [...top.filter(({ line }) => line < start), ...rest];
   return { sheets: [{ name: '', rows }], encoding };

@@ -37,7 +37,7 @@ function dateFormatFor(days: number): string {
   return Number.isInteger(days) ? 'd-mmm-yyyy' : 'd-mmm-yyyy h:mm';
 }
 
-/** A cell as the office sees it. What a spreadsheet has spoilt is spelt so that the rules see it. */
+/** A cell's text. Dates and over-long numbers get one form, so that the server can spot them in an id. */
 function textOf(cell: CellObject | undefined, date1904?: boolean): string {
   const { t: type, v: value, w: shown, z: format, f: formula } = cell ?? { t: 'z' };
   if (type === 'e') return shown ?? '#N/A';
@@ -73,7 +73,7 @@ function struckCells(book: Book, parts: Unzipped, index: number): Set<string | u
   return new Set(cells.filter(({ s = 0 }) => isStruck[Number(s)]).map(({ r }) => r));
 }
 
-/** A cell's text without the runs that are struck through. */
+/** A cell's text without the parts that are struck through. */
 function unstruckText(text: string, { r: runs }: Partial<CellObject> = {}): string {
   if (typeof runs !== 'string' || !runs.includes('strike')) return text;
   const kept = runs.split('</r>').filter((run) => !/<strike(\/| \/| val="(1|true)")/.test(run));

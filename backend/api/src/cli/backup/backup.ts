@@ -8,6 +8,7 @@ import type { Database } from '../../infra/database/database';
 import { withLiveCopy } from '../../infra/database/embedded/live-copy';
 import { connectDatabase } from '../../infra/database/open';
 import { readStoreInfo } from '../../infra/database/prepare';
+import { schools } from '../../infra/database/schema';
 
 const CHECK_PLACE = 'Check --data and DATABASE_URL';
 
@@ -18,11 +19,11 @@ async function refuseWrongDatabase(
   atStake: string[],
 ): Promise<void> {
   const isOurs = await readStoreInfo(database);
-  const schools = isOurs ? await database.runOnce<{ id: string }>('select id from schools') : [];
-  if (schools.length === 0) {
+  const found = isOurs ? await database.db.select({ id: schools.id }).from(schools) : [];
+  if (found.length === 0) {
     throw new Error(`This database has no school, so there is nothing to back up. ${CHECK_PLACE}.`);
   }
-  const ids = new Set(schools.map(({ id }) => id));
+  const ids = new Set(found.map(({ id }) => id));
   if (atStake.every((id) => ids.has(id))) return;
   throw new Error(
     `${file} is a backup of schools that this database does not have, so it was kept. ` +

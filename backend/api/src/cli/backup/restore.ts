@@ -8,8 +8,8 @@ import { LATEST_STEP } from '../../infra/backup/schema-steps';
 import { connectDatabase } from '../../infra/database/open';
 import { NO_SECRET_YET } from '../../infra/database/prepare';
 
-/** Whether the backup's secret is at hand. Another one is refused, since it may be only a slip. */
-function findSecret(
+/** Whether the backup's secret was given. A different secret is refused, since it may be a typo. */
+function isSecretGiven(
   header: Header,
   { databaseUrl, dataDir }: Place,
   env: NodeJS.ProcessEnv,
@@ -37,7 +37,7 @@ export async function restore(
   try {
     const header = await takeHeader(lines);
     if (header.schema > LATEST_STEP) throw new NewerBackup();
-    const hasSecret = findSecret(header, place, env);
+    const hasSecret = isSecretGiven(header, place, env);
     const database = await connectDatabase(place);
     const loaded = await load(database, header, lines, { hasSecret }).finally(() =>
       database.close(),

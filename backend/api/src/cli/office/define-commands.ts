@@ -1,12 +1,16 @@
 import type { Command } from 'commander';
+import { printable } from '../../common/printable';
 import { DEFAULT_DATA_DIR } from '../../config/local-secrets';
-import { printable } from './terminal';
+import type { Role } from './office-client';
 
 type Commands = typeof import('./commands');
 
 function collect(value: string, earlier: string[] = []): string[] {
   return [...earlier, value];
 }
+
+const SCHOOL = ['--school <code>', "the school's code"] as const;
+const SCHOOLS = ['--school <code>', "a school's code (repeatable)", collect] as const;
 
 /** Adds a command that calls the server. Its code is loaded only when it runs. */
 function add(parent: Command, usage: string, description: string, name: keyof Commands): Command {
@@ -16,7 +20,7 @@ function add(parent: Command, usage: string, description: string, name: keyof Co
     .action(async function (this: Command) {
       const run = (await import('./commands'))[name] as (...given: unknown[]) => Promise<void>;
       await run(...this.args, this.optsWithGlobals()).catch((cause: NodeJS.ErrnoException) => {
-        // A reader such as `head` has had enough.
+        // The output was piped to a reader, such as `head`, that has stopped reading.
         if (cause.code === 'EPIPE') process.exit(1);
         throw new Error(cause.message.split('\n').map(printable).join('\n'), { cause });
       });
@@ -42,10 +46,9 @@ function addSchoolCommands(office: Command): void {
 }
 
 function addRecordCommands(office: Command): void {
-  const school = ['--school <code>', "the school's code"] as const;
   const out = ['--out <file>', 'write a file, which appears only once it is whole'] as const;
   add(office, 'import <file>', "make a CSV, TSV or XLSX file the school's roster", 'importRoster')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .option('--dry-run', 'only report what would change')
     .option('--accept', "take each question's suggestion, and ignore unread columns")
     .option('--answer <id=value>', 'answer a question, or change a remembered answer', collect)
@@ -57,22 +60,22 @@ function addRecordCommands(office: Command): void {
     .option('--encoding <name>', "a text file's encoding, such as windows-1252")
     .option('--sheet <name>', 'read only this sheet of a workbook (repeatable)', collect);
   add(office, 'roster', "print the roster as CSV, in the import's own columns", 'printRoster')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .option(...out);
   add(office, 'export', 'print the register as CSV: each child on each trip', 'exportRegister')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .option('--from <date>', 'the first day, as YYYY-MM-DD')
     .option('--to <date>', 'the last day')
     .option('--student <id>', 'only this child; then the dates may be left out')
     .option(...out);
   add(office, 'today', "who is unaccounted for, and the day's flags", 'printToday').requiredOption(
-    ...school,
+    ...SCHOOL,
   );
   add(office, 'alert-test', 'send a test by mail and webhook', 'testAlerts').requiredOption(
-    ...school,
+    ...SCHOOL,
   );
   add(office, 'codes', "save a printable page of every bus's Driver QR code", 'saveDriverCodes')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .requiredOption('--out <file>', 'the HTML file to write, which only you can read');
   add(office, 'feedback', 'read feedback from the app, newest first', 'readFeedback')
     .option('--school <code>', 'from this school only')
@@ -81,9 +84,8 @@ function addRecordCommands(office: Command): void {
 
 function addPlanCommands(office: Command): void {
   const plan = office.command('plan').description('say what is known ahead about a child');
-  const school = ['--school <code>', "the school's code"] as const;
   add(plan, 'add', 'plan an absence, a collection, or another bus or stop', 'addPlan')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .requiredOption('--student <id>', "the child's student_id")
     .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
     .option('--to <date>', 'the last day (default: the first, or with --days no end)')
@@ -94,46 +96,54 @@ function addPlanCommands(office: Command): void {
     .option('--stop <name>', "the stop (default: the child's own)")
     .option('--on-overlap <plan>', 'which plan stands where two overlap: new or old');
   add(plan, 'list', 'list the plans for today and later', 'listPlans')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .option('--student <id>', 'only this child');
-  add(plan, 'remove <id>', 'end a plan', 'removePlan').requiredOption(...school);
+  add(plan, 'remove <id>', 'end a plan', 'removePlan').requiredOption(...SCHOOL);
 }
 
 function addDeletionCommands(office: Command): void {
-  const school = ['--school <code>', "the school's code"] as const;
   const yes = ['--yes', 'delete; without it, only say what would be deleted'] as const;
   add(office, 'erase', 'delete everything that is stored of one child', 'erase')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .requiredOption('--student <id>', "the child's student_id")
     .option(...yes);
   add(office, 'mentions', 'find part of a name in notes, feedback and names of guests', 'mentions')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .requiredOption('--name <name>', "the child's name")
     .option('--clear <id>', 'take the name out of this mention (repeatable)', collect);
   add(office, 'purge', 'delete the trips before a date', 'purge')
-    .requiredOption(...school)
+    .requiredOption(...SCHOOL)
     .requiredOption('--before <date>', 'the first day to keep, as YYYY-MM-DD')
     .option(...yes);
 }
 
+function addSignInCommands(parent: Command, role: Role): void {
+  parent.setOptionValue('role', role);
+  add(parent, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlock');
+  add(parent, 'reset-two-factor <email>', 'turn two-factor off', 'resetTwoFactor');
+}
+
 function addTransporterCommands(office: Command): void {
   const transporter = office.command('transporter').description("manage transporters' accounts");
-  const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
   const keepCodes = ['--keep-codes', 'do not replace the driver codes they have seen'] as const;
   const regenerate = ['--regenerate', 'replace the codes that were kept before'] as const;
-  add(transporter, 'invite <email>', 'link to schools and print a sign-in QR code', 'invite')
-    .requiredOption(...schools)
+  add(
+    transporter,
+    'invite <email>',
+    'link to schools and print a sign-in QR code',
+    'inviteTransporter',
+  )
+    .requiredOption(...SCHOOLS)
     .option('--png <file>', 'save the code as a picture');
   add(transporter, 'list', 'list the transporters', 'listTransporters').option(
     '--school <code>',
     'of this school only',
   );
   add(transporter, 'unlink <email>', 'take schools away', 'unlink')
-    .requiredOption(...schools)
+    .requiredOption(...SCHOOLS)
     .option(...keepCodes)
     .option(...regenerate);
-  add(transporter, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlock');
-  add(transporter, 'reset-two-factor <email>', 'turn two-factor off', 'resetTwoFactor');
+  addSignInCommands(transporter, 'transporters');
   add(transporter, 'disable <email>', 'end all access', 'disable')
     .option(...keepCodes)
     .option(...regenerate);
@@ -141,9 +151,8 @@ function addTransporterCommands(office: Command): void {
 
 function addStaffCommands(office: Command): void {
   const staff = office.command('staff').description("manage who may use the office's page");
-  const schools = ['--school <code>', "a school's code (repeatable)", collect] as const;
   add(staff, 'invite <email>', "print a link into the office's page", 'inviteStaff')
-    .option(...schools)
+    .option(...SCHOOLS)
     .option('--all-schools', 'every school, and the right to add schools');
   add(staff, 'list', 'list the staff', 'listStaff').option(
     '--school <code>',
@@ -154,9 +163,8 @@ function addStaffCommands(office: Command): void {
     'remove <email>',
     'take the office role away, or only for some schools',
     'removeStaff',
-  ).option(...schools);
-  add(staff, 'unlock <email>', 'lift the lock after failed sign-ins', 'unlockStaff');
-  add(staff, 'reset-two-factor <email>', 'turn two-factor off', 'resetStaffTwoFactor');
+  ).option(...SCHOOLS);
+  addSignInCommands(staff, 'staff');
 }
 
 export function defineOfficeCommands(program: Command): void {

@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { getSystemErrorMap } from 'node:util';
 import { writeWhole } from '../../infra/whole-file';
 
-/** Words a refusal by the file system, and leaves any other error as it is. */
+/** Puts a file system error in plain words, and leaves any other error as it is. */
 function explain(error: unknown, failure: string): unknown {
   const [, reason] = getSystemErrorMap().get((error as NodeJS.ErrnoException).errno ?? 0) ?? [];
   return reason ? new Error(`${failure}: ${reason}.`, { cause: error }) : error;

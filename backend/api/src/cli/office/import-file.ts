@@ -33,7 +33,7 @@ export interface FileReport extends ImportReport {
   file: FileSummary & { answers: ImportAnswers };
 }
 
-/** The refusals that a person can overrule, and how. */
+/** The refusals that a person at a terminal can overrule: the option to send, and what to ask. */
 const OVERRULED_BY: Record<string, [option: keyof RosterImport, invitation: string] | undefined> = {
   ids_reused: ['allowRenames', 'Are these the same children? [y/N]: '],
   too_many_removals: ['allowRemovals', 'Have they all stopped riding? [y/N]: '],
@@ -63,7 +63,7 @@ function answersIn({ answer = [], capacity, encoding, fillDown }: ImportOptions)
   return answers;
 }
 
-async function settle(
+async function answerQuestions(
   table: Table,
   setup: ImportSetup,
   options: ImportOptions,
@@ -80,7 +80,7 @@ async function settle(
       throw explainRefusal(new OfficeRefusal('invalid_roster', message, { problems }), summary);
     }
     const { questions } = result;
-    // An option that contradicts itself would be asked about for ever.
+    // `--map` overrides typed answers, so a conflict within it would be asked about for ever.
     const isStuck = questions.every(({ id }) => id in answers) && map !== undefined;
     if (!prompt || isStuck) {
       throw new OfficeRefusal('open_questions', describeQuestions(questions).join('\n'), {
@@ -103,7 +103,7 @@ export async function importFile(
     office.importSetup(school),
     readAtMost(path, MAX_ROSTER_FILE_BYTES + 1),
   ]);
-  const { roster, summary } = await settle(
+  const { roster, summary } = await answerQuestions(
     await openTable(bytes, setup, options),
     setup,
     options,

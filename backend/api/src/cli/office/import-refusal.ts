@@ -5,7 +5,7 @@ import { OfficeRefusal } from './office-connection';
 
 type Cause = NonNullable<RosterProblem['cause']>;
 
-/** The way on that an option gives, by the cause of a fault. */
+/** What to do about each cause of a fault. */
 const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
   no_capacity:
     'To give every new bus the same number of seats, add --capacity 40, or another number.',
@@ -17,7 +17,7 @@ const ADVICE: Record<Exclude<Cause, 'two_runs'>, string> = {
 
 function adviceOn(cause: Cause, { columns }: FileSummary): string | string[] {
   if (cause !== 'two_runs') return ADVICE[cause];
-  // A route that names the bus cannot be left out.
+  // A route column that stands in for the bus cannot be left out.
   const options = (['route', 'run'] as const)
     .filter((field) => columns[field] && ![columns.bus, columns.am_bus].includes(columns[field]))
     .map((field) => `--map ${field}=`);
@@ -60,7 +60,7 @@ function describeRenames({ renames = [], renameCount }: ImportRefusal): string[]
   ];
 }
 
-/** The server's refusal in the file's own headings, with the ways on that the command offers. */
+/** The server's refusal in the file's own headings, with the options that would get past it. */
 export function explainRefusal(refusal: OfficeRefusal, file: FileSummary): OfficeRefusal {
   const { code, message, details } = refusal;
   const told = (lines: string[]): OfficeRefusal =>

@@ -102,7 +102,7 @@ function summary({ dryRun, children, buses, skipped }: ImportReport): string {
   return `${dryRun ? 'Dry run, nothing saved. The file has' : 'Imported'} ${size}: ${counts.join(', ')}.`;
 }
 
-/** What somebody must look at, so it comes last. */
+/** Printed last, where it will be seen. */
 function describeRisks({ lost, undone, noRideHome }: ImportReport): string[] {
   return [
     ...section(

@@ -11,7 +11,7 @@ export interface OfficeAddress {
   key: string;
 }
 
-/** A refusal in the API's own terms. */
+/** A refusal with one of the API's error codes. */
 export class OfficeRefusal extends Error {
   constructor(
     readonly code: string,
@@ -26,7 +26,7 @@ const refusalSchema = z.object({
   error: errorReplySchema.shape.error.extend(importRefusalSchema.shape),
 });
 
-/** Requests to /api/v1/office. Anything but a reply of ours is an error that names the cause. */
+/** Requests to /api/v1/office. A missing or unrecognised reply becomes an error that says why. */
 export class OfficeConnection {
   private readonly origin: string;
 

@@ -1,6 +1,6 @@
 import { counted, isAnswerTo, type Question } from '@school-transport/roster';
 import { createInterface } from 'node:readline/promises';
-import { printable } from './terminal';
+import { printable } from '../../common/printable';
 
 /** Past this many, a question's choices are listed by their values alone. */
 const FEW_CHOICES = 8;
@@ -44,7 +44,7 @@ function optionsFor({ id, choices, suggestion, heading }: Question): string {
   return `Add ${options.join(' or ')}${suggestion ? ` (suggested: ${suggestion})` : ''}`;
 }
 
-/** What is printed where nobody is there to be asked. */
+/** The open questions, each with the option that answers it, for when there is no terminal. */
 export function describeQuestions(questions: readonly Question[]): string[] {
   return [
     `Nothing was imported: the file raises ${counted(questions.length, 'question')}. Each is asked only once.`,
@@ -59,7 +59,7 @@ export function describeQuestions(questions: readonly Question[]): string[] {
   ];
 }
 
-/** Shows the lines, and answers with what the person types. */
+/** Shows the lines, and returns what the person types. */
 export type Prompt = (lines: string[], invitation: string) => Promise<string>;
 
 /** Undefined where there is no terminal. It writes to standard error, to keep the report apart. */

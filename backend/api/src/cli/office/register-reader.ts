@@ -12,7 +12,7 @@ async function* linesOf(body: Readable): AsyncGenerator<string[]> {
   }
 }
 
-/** The register's rows as they arrive. It throws unless the server's last line vouches for them. */
+/** The register's rows as they arrive. It throws at the end unless the last line confirms their number. */
 export async function* readRegister(body: Readable): AsyncGenerator<RegisterRow[]> {
   let received = 0;
   let end: RegisterEnd | undefined;

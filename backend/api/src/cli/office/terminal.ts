@@ -1,12 +1,10 @@
 import { printable, UNPRINTABLE } from '../../common/printable';
 
-export { printable };
-
 export function printLines(lines: readonly string[]): void {
   if (lines.length > 0) console.log(lines.map(printable).join('\n'));
 }
 
-/** JSON leaves some of those characters as they are, so they are escaped here. */
+/** `JSON.stringify` leaves some unprintable characters as they are, so they are escaped here. */
 export function printableJson(value: unknown): string {
   const escape = (character: string): string =>
     `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;

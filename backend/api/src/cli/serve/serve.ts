@@ -14,7 +14,7 @@ function crash(error: unknown): never {
   process.exit(1);
 }
 
-/** Nothing is lost by it: a mark is on disk before it is acknowledged. */
+/** Exiting loses nothing: a mark is on disk before it is acknowledged. */
 function giveUpStopping(): never {
   log.error('the database did not close in time');
   process.exit(1);
@@ -35,7 +35,7 @@ export async function runUntilStopped(server: RunningServer): Promise<void> {
   await server.close();
   clearTimeout(deadline);
   log.info('stopped');
-  // Lines that nothing is reading would keep the process alive.
+  // Log lines that nothing is reading would otherwise keep the process alive.
   setTimeout(() => process.exit(), LOG_FLUSH_MS).unref();
 }
 

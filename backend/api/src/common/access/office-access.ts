@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { schoolCodeSchema } from '@school-transport/types';
 import { eq, inArray, sql } from 'drizzle-orm';
-import { Database } from '../../infra/database/database';
+import { Database, type Queries } from '../../infra/database/database';
 import { schools, staffRoles, transporters, transporterSchools } from '../../infra/database/schema';
 import { ApiError } from '../api-error';
 import type { ApiRequest, OfficeCaller } from './caller';
@@ -27,6 +27,26 @@ export function inputOf({ params, query, body }: ApiRequest, spec: EndpointSpec)
   return { ...(spec.query && (query as object)), ...(spec.body && (body as object)), ...params };
 }
 
+/** The schools of the account with this email, as a transporter or as staff. */
+export async function schoolsOfPerson({ db }: Queries, email?: string): Promise<SchoolIds> {
+  if (email === undefined) return [];
+  const person = db
+    .select({ id: transporters.id })
+    .from(transporters)
+    .where(eq(transporters.email, email));
+  const links = await db
+    .select({ id: staffRoles.schoolId })
+    .from(staffRoles)
+    .where(inArray(staffRoles.accountId, person))
+    .union(
+      db
+        .select({ id: transporterSchools.schoolId })
+        .from(transporterSchools)
+        .where(inArray(transporterSchools.transporterId, person)),
+    );
+  return links.map(({ id }) => id);
+}
+
 /**
  * The one rule for every office route: staff must have each school that a request names, and each
  * school of the person that it names, because an invitation opens that person's whole account.
@@ -45,7 +65,7 @@ export class OfficeAccess {
     const isOwn = (id: string | null): boolean => id !== null && schoolIds.includes(id);
     const input = inputOf(request, spec);
     const named = await this.schoolsNamed(input);
-    const ofPerson = await this.schoolsOfPerson(input);
+    const ofPerson = await schoolsOfPerson(this.database, input.email);
     const theirs = spec.scope === 'named schools' ? [] : ofPerson;
     if (!named.every(isOwn) || ![...named, ...theirs].some(isOwn))
       throw new ApiError('other_school');
@@ -61,26 +81,6 @@ export class OfficeAccess {
     const found: SchoolIds = allSchools ? [null] : [];
     for (const each of codes) found.push(await this.idOf(each));
     return found;
-  }
-
-  async schoolsOfPerson({ email }: Named): Promise<SchoolIds> {
-    if (email === undefined) return [];
-    const { db } = this.database;
-    const person = db
-      .select({ id: transporters.id })
-      .from(transporters)
-      .where(eq(transporters.email, email));
-    const links = await db
-      .select({ id: staffRoles.schoolId })
-      .from(staffRoles)
-      .where(inArray(staffRoles.accountId, person))
-      .union(
-        db
-          .select({ id: transporterSchools.schoolId })
-          .from(transporterSchools)
-          .where(inArray(transporterSchools.transporterId, person)),
-      );
-    return links.map(({ id }) => id);
   }
 
   private async idOf(code: string): Promise<string | null> {

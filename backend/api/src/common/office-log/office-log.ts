@@ -4,7 +4,7 @@ import { and, desc, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import { v7 as timeOrderedId } from 'uuid';
 import type { OfficeCaller } from '../access/caller';
-import { OfficeAccess, type Named } from '../access/office-access';
+import { OfficeAccess, schoolsOfPerson, type Named } from '../access/office-access';
 import { Clock } from '../clock';
 import { Database } from '../../infra/database/database';
 import { officeLog, schools, students, transporters } from '../../infra/database/schema';
@@ -41,7 +41,7 @@ export class OfficeLog {
     input: Logged,
   ): Promise<() => Promise<void>> {
     // Read first, because the request may take these schools from the person.
-    const theirs = await this.access.schoolsOfPerson(input);
+    const theirs = await schoolsOfPerson(this.database, input.email);
     return async () => {
       const named = await this.access.schoolsNamed(input);
       const concerned = uniq([named, theirs].find((ids) => ids.length > 0) ?? [null]);

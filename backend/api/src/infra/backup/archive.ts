@@ -24,11 +24,12 @@ const headerSchema = labelSchema.extend({
 });
 export type Header = z.infer<typeof headerSchema>;
 
-export const landmarkSchema = z.union([
+/** The line that starts a table, or the one that ends the backup. */
+export const markerSchema = z.union([
   z.object({ table: z.string(), columns: z.array(z.string()) }),
   z.object({ end: z.literal(true), rows: z.int() }),
 ]);
-export type Landmark = z.infer<typeof landmarkSchema>;
+export type Marker = z.infer<typeof markerSchema>;
 
 export class DamagedBackup extends Error {
   constructor() {

@@ -1,6 +1,6 @@
 import type { Database, Queries } from '../database/database';
 import { readStoreInfo } from '../database/prepare';
-import { ARCHIVE_FORMAT, ARCHIVE_KIND, writeArchive, type Header, type Landmark } from './archive';
+import { ARCHIVE_FORMAT, ARCHIVE_KIND, writeArchive, type Header, type Marker } from './archive';
 import { backedUpAt, quoted, stepOf, type Table } from './schema-steps';
 
 const ROWS_PER_BATCH = 1000;
@@ -40,14 +40,14 @@ export function dump(database: Database, file: string): Promise<number> {
     async function* lines(): AsyncGenerator<string> {
       yield JSON.stringify(header);
       for (const table of backedUpAt(header.schema)) {
-        const heading: Landmark = { table: table.name, columns: Object.keys(table.columns) };
+        const heading: Marker = { table: table.name, columns: Object.keys(table.columns) };
         yield JSON.stringify(heading);
         for await (const batch of batchesOf(tx, table)) {
           rows += batch.length;
           yield `[${batch.join()}]`;
         }
       }
-      yield JSON.stringify({ end: true, rows } satisfies Landmark);
+      yield JSON.stringify({ end: true, rows } satisfies Marker);
     }
     await writeArchive(file, lines());
     return rows;

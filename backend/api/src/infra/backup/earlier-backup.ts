@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { z } from 'zod';
-import { DamagedBackup, landmarkSchema, parseLine, readLines, takeHeader } from './archive';
+import { DamagedBackup, markerSchema, parseLine, readLines, takeHeader } from './archive';
 
 const batchSchema = z.array(z.array(z.string().nullable()));
 
@@ -14,9 +14,9 @@ async function schoolIdsIn(lines: AsyncIterable<string>): Promise<string[]> {
       continue;
     }
     if (idColumn !== undefined) break;
-    const landmark = parseLine(landmarkSchema, line);
-    if ('table' in landmark && landmark.table === 'schools') {
-      idColumn = landmark.columns.indexOf('id');
+    const marker = parseLine(markerSchema, line);
+    if ('table' in marker && marker.table === 'schools') {
+      idColumn = marker.columns.indexOf('id');
     }
   }
   return ids;

@@ -3,7 +3,7 @@ import { lt } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { alertRounds, flagAlerts, outbox, schools } from '../database/schema';
 
-/** What a backup had still to say of an earlier day has been dealt with since, or is no longer news. */
+/** After a restore, alerts that are over a day old are not sent: they are dealt with, or stale. */
 export async function forgetOldAlerts({ db }: Queries, now: number): Promise<void> {
   const [restoredAt, dayBefore] = [toInstant(now), toInstant(now - DAY_MS)];
   await db.delete(outbox).where(lt(outbox.createdAt, dayBefore));

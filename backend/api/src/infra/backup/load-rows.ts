@@ -1,6 +1,6 @@
 import type { Queries } from '../database/database';
 import { isInvalidRow } from '../database/failures';
-import { DamagedBackup, landmarkSchema, parseLine } from './archive';
+import { DamagedBackup, markerSchema, parseLine } from './archive';
 import { quoted, type Table } from './schema-steps';
 
 /** How to drop and remake the foreign keys and indexes. Primary and unique keys stay. */
@@ -40,12 +40,12 @@ async function insertAll(
       rows += batch?.count ?? 0;
       continue;
     }
-    const landmark = parseLine(landmarkSchema, line);
-    if ('end' in landmark) promised = landmark.rows;
+    const marker = parseLine(markerSchema, line);
+    if ('end' in marker) promised = marker.rows;
     else
       insert = insertInto(
-        tables.find(({ name }) => name === landmark.table),
-        landmark.columns,
+        tables.find(({ name }) => name === marker.table),
+        marker.columns,
       );
   }
   if (rows !== promised) throw new DamagedBackup();

@@ -1,8 +1,8 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import type { Database, Queries } from '../database/database';
 import { MIGRATION_LOCK } from '../database/migration-lock';
 import { FORMAT_VERSION } from '../database/prepare';
-import { guesses, storeInfo } from '../database/schema';
+import { buses, guesses, storeInfo } from '../database/schema';
 import type { Header } from './archive';
 import { forgetOldAlerts } from './forget-old-alerts';
 import { forgetSecrets, type Forgotten } from './forget-secrets';
@@ -16,18 +16,22 @@ import {
   stepOf,
 } from './schema-steps';
 
-/** A server that was only started, and tried, has rows in these. */
+/** A server that was only started, or had a failed sign-in, has rows in these. */
 const NOT_DATA: string[] = [storeInfo, guesses].map(getTableName);
 
-/** Each instance listens for the others' hints. */
+/** A running server shows as a connection that listens for other instances' hints. */
 const RUNNING_SERVERS = `
   select from pg_stat_activity where datname = current_database() and query ilike 'listen %'`;
 
 /**
- * A phone ignores a board older than the one it has, and that may come from after the backup, or
- * after an earlier restore of it. No bus changes once a millisecond, so the clock is past both.
+ * A phone ignores a board with a lower version than its own, which may date from after the backup
+ * or after an earlier restore. The time in milliseconds is above both: no bus changes that often.
  */
-const LIFT_VERSIONS = 'update buses set version = greatest(version + 1000000, $1)';
+function liftVersions({ db }: Queries): Promise<unknown> {
+  return db
+    .update(buses)
+    .set({ version: sql`greatest(${buses.version} + 1000000, ${Date.now()})` });
+}
 
 async function refuseUnlessEmpty(tx: Queries, step: number): Promise<void> {
   for (const { name } of backedUpAt(step).filter((table) => !NOT_DATA.includes(table.name))) {
@@ -66,7 +70,7 @@ export function load(
     const rows = await loadRows(tx, backedUpAt(header.schema), lines);
     await migrateBetween(tx, header.schema, LATEST_STEP);
     await tx.db.update(storeInfo).set({ formatVersion: FORMAT_VERSION });
-    await tx.runOnce(LIFT_VERSIONS, [Date.now()]);
+    await liftVersions(tx);
     await forgetOldAlerts(tx, Date.now());
     return hasSecret ? { rows } : { rows, forgotten: await forgetSecrets(tx) };
   });

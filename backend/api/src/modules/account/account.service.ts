@@ -23,7 +23,7 @@ import {
 } from '../auth/sessions.repository';
 import { schoolsByIds } from '../schools/schools.repository';
 
-/** Both passwords together, so that recognising a repeat is no second guess at the new one. */
+/** What is hashed to recognise a repeat. With both passwords in it, it cannot be used to guess one. */
 function asText({ current, next }: PasswordChange): string {
   return JSON.stringify([current, next]);
 }
@@ -55,7 +55,7 @@ export class AccountService {
     const fault = passwordFault(change.next, change.current);
     if (fault) throw new ApiError(fault);
     const holder = await this.holderOf(caller);
-    if ((await this.judge(holder, change)) === 'already made') return;
+    if ((await this.authorise(holder, change)) === 'already made') return;
     const { account } = holder;
     const [unchanged, passwordHash, changeHash] = await Promise.all([
       passwordMatches(account.passwordHash, change.next),
@@ -65,7 +65,7 @@ export class AccountService {
     const made = await this.database.transaction(async (tx) => {
       const held = await holdAccount(tx, account.id);
       if (held?.passwordHash !== account.passwordHash) return false;
-      // Said only now, or parallel requests of an enrolled session could guess the old password.
+      // Checked only under the lock, or an enrolled session could guess the old password in parallel.
       if (unchanged) throw new ApiError('same_password');
       // The sessions that end here may have seen a two-factor secret that is still unconfirmed.
       const totpSecret = held.twoFactorEnabled ? undefined : null;
@@ -104,7 +104,7 @@ export class AccountService {
   }
 
   /** Refuses a change unless it proves the password, needs none, or repeats this session's last. */
-  private async judge(
+  private async authorise(
     holder: SessionHolder,
     change: PasswordChange,
   ): Promise<'allowed' | 'already made'> {

@@ -7,42 +7,43 @@ import { Settings } from '../../config/settings';
 import { Database, type Queries } from '../../infra/database/database';
 import { audienceOf, type Audience } from './audience.repository';
 import { WEBHOOK_RECIPIENT } from './channels';
-import { mailAbout, webhookEvent, type Sender } from './messages';
+import { mailAbout, webhookEvent, type Origin } from './messages';
 import { enqueue, type Queued } from './outbox.repository';
-import { beginRound, flagsToLookAt, saveTold, schoolsWithNews } from './rounds.repository';
+import { beginRound, changedFlags, saveStates, schoolsWithNews } from './rounds.repository';
 import type { WatchedFlag } from './rounds.repository';
 import { FIRST_ESCALATED_MAIL, nextStep, type MailReason, type Step } from './timetable';
 
 const FLAGS_PER_EVENT = 200;
 
-type Planned = Step & { flag: WatchedFlag['flag'] };
+type FlagStep = Step & { flag: WatchedFlag['flag'] };
 type Draft = Pick<Queued, 'channel' | 'recipient' | 'subject' | 'body' | 'whileOpen'>;
 
 /** With no transporter to tell, the escalation addresses hear at once. */
-function recipientsOf(audience: Audience, reason: MailReason, about: Planned[]): string[] {
+function recipientsOf(audience: Audience, reason: MailReason, about: FlagStep[]): string[] {
   const { transporters, escalation } = audience;
   const wanting = transporters.filter(({ checkMail }) => checkMail || reason !== 'check');
   const escalates =
-    transporters.length === 0 || about.some(({ told }) => told.actNowMails >= FIRST_ESCALATED_MAIL);
+    transporters.length === 0 ||
+    about.some(({ state }) => state.actNowMails >= FIRST_ESCALATED_MAIL);
   return uniq([...wanting.map(({ email }) => email), ...(escalates ? escalation : [])]);
 }
 
-function mailsFor(sender: Sender, audience: Audience, steps: Planned[]): Draft[] {
+function mailsFor(origin: Origin, audience: Audience, steps: FlagStep[]): Draft[] {
   return uniq(steps.flatMap(({ mail }) => mail ?? [])).flatMap((reason) => {
     const about = steps.filter(({ mail }) => mail === reason);
     const flags = about.map(({ flag }) => flag);
     const whileOpen = reason === 'closed' ? null : flags.map(({ id }) => id);
-    const mail = { channel: 'mail', ...mailAbout(sender, reason, flags), whileOpen } as const;
+    const mail = { channel: 'mail', ...mailAbout(origin, reason, flags), whileOpen } as const;
     return recipientsOf(audience, reason, about).map((recipient) => ({ ...mail, recipient }));
   });
 }
 
-function eventsFor(sender: Sender, steps: Planned[], now: string): Draft[] {
+function eventsFor(origin: Origin, steps: FlagStep[], now: string): Draft[] {
   const toWebhook = { channel: 'webhook', recipient: WEBHOOK_RECIPIENT, whileOpen: null } as const;
   return (['opened', 'acknowledged', 'closed'] as const).flatMap((event) => {
     const flags = steps.filter(({ events }) => events.includes(event)).map(({ flag }) => flag);
     const texts = chunk(flags, FLAGS_PER_EVENT).map((some) =>
-      webhookEvent(sender, event, some, now),
+      webhookEvent(origin, event, some, now),
     );
     return texts.map((text) => ({ ...toWebhook, ...text }));
   });
@@ -50,7 +51,7 @@ function eventsFor(sender: Sender, steps: Planned[], now: string): Draft[] {
 
 /**
  * Compares the stored flags with what has been said of them, and puts the difference in the outbox.
- * Both are written in one transaction, so nothing is said twice or never, whatever stops.
+ * Both are written in one transaction, so a crash neither repeats nor loses a message.
  */
 @Injectable()
 export class AlertPlanner {
@@ -71,26 +72,26 @@ export class AlertPlanner {
     const now = this.clock.instant();
     const lastRound = await beginRound(tx, schoolId, now);
     if (!lastRound) return;
-    const watched = await flagsToLookAt(tx, schoolId, lastRound);
+    const watched = await changedFlags(tx, schoolId, lastRound);
     const gathering = watched.some(
-      ({ flag, told }) => nextStep(flag, told, now, false).mail === 'check',
+      ({ flag, state }) => nextStep(flag, state, now, false).mail === 'check',
     );
-    const steps = watched.map(({ flag, told }) => ({
+    const steps = watched.map(({ flag, state }) => ({
       flag,
-      ...nextStep(flag, told, now, gathering),
+      ...nextStep(flag, state, now, gathering),
     }));
-    const changed = steps.filter(({ told }, index) => !isEqual(told, watched[index]?.told));
-    await saveTold(
+    const changed = steps.filter(({ state }, index) => !isEqual(state, watched[index]?.state));
+    await saveStates(
       tx,
-      changed.map(({ flag, told }) => ({ ...told, flagId: flag.id })),
+      changed.map(({ flag, state }) => ({ ...state, flagId: flag.id })),
     );
 
     const { publicUrl = '', mail, webhook } = this.settings;
     const audience = await audienceOf(tx, schoolId);
-    const sender = { school: audience.school, publicUrl };
+    const origin = { school: audience.school, publicUrl };
     const drafts = [
-      ...(mail ? mailsFor(sender, audience, steps) : []),
-      ...(webhook ? eventsFor(sender, steps, now) : []),
+      ...(mail ? mailsFor(origin, audience, steps) : []),
+      ...(webhook ? eventsFor(origin, steps, now) : []),
     ];
     for (const draft of drafts) {
       await enqueue(tx, { ...draft, id: timeOrderedId(), schoolId, createdAt: now, dueAt: now });

@@ -4,8 +4,9 @@ import type { AlertStatus, CheckMail } from '@school-transport/types';
 import { Who, type TransporterCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { Database } from '../../infra/database/database';
+import { updateAccount } from '../auth/accounts.repository';
 import { AlertsService } from './alerts.service';
-import { setCheckMail, wantsCheckMail } from './audience.repository';
+import { wantsCheckMail } from './audience.repository';
 
 const access = 'transporter';
 
@@ -44,7 +45,7 @@ export class AlertsController {
     @Who() caller: TransporterCaller,
     @Body() { on }: CheckMail,
   ): Promise<CheckMail> {
-    await setCheckMail(this.database, caller.transporterId, on);
+    await updateAccount(this.database, caller.transporterId, { checkMail: on });
     return { on };
   }
 }

@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { Clock } from '../../common/clock';
 import { logFault } from '../../common/log';
+import { repeat, type Repeating } from '../../common/repeat';
 import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
 import { AlertPlanner } from './alert-planner';
@@ -13,15 +14,14 @@ import { deliver, WEBHOOK_RECIPIENT } from './channels';
 import { testMail, webhookEvent } from './messages';
 import { failuresOf, recordDelivery } from './outbox.repository';
 
-/** Flags that open within it make one message. */
+/** Flags that open within one interval share a message. */
 const EVERY_MS = 3000;
 
 type Recipient = Omit<Delivery, 'cause'>;
 
 @Injectable()
 export class AlertsService implements OnApplicationBootstrap, OnModuleDestroy {
-  private timer?: NodeJS.Timeout;
-  private running?: Promise<void>;
+  private job?: Repeating;
 
   constructor(
     private readonly database: Database,
@@ -33,17 +33,14 @@ export class AlertsService implements OnApplicationBootstrap, OnModuleDestroy {
 
   onApplicationBootstrap(): void {
     if (!this.settings.mail && !this.settings.webhook) return;
-    const round = async (): Promise<void> => {
+    this.job = repeat(EVERY_MS, async () => {
       await this.planner.plan().catch(logFault);
-      await this.sender.sendDue().catch(logFault);
-      this.running = undefined;
-    };
-    this.timer = setInterval(() => (this.running ??= round()), EVERY_MS).unref();
+      await this.sender.sendDue();
+    });
   }
 
   async onModuleDestroy(): Promise<void> {
-    clearInterval(this.timer);
-    await this.running;
+    await this.job?.stop();
     await this.sender.stop();
   }
 
@@ -56,14 +53,14 @@ export class AlertsService implements OnApplicationBootstrap, OnModuleDestroy {
     return { setUp: recipients.length > 0, failingSince, channels: this.channels(), failures };
   }
 
-  /** Goes round the outbox, so that each outcome can be told at once. */
+  /** Sends directly, not through the outbox, so that the reply can give each outcome. */
   async test(schoolId: string): Promise<AlertTest> {
     const { database, settings, clock } = this;
     const audience = await audienceOf(database, schoolId);
-    const sender = { school: audience.school, publicUrl: settings.publicUrl ?? '' };
+    const origin = { school: audience.school, publicUrl: settings.publicUrl ?? '' };
     const texts = {
-      mail: testMail(sender),
-      webhook: webhookEvent(sender, 'test', [], clock.instant()),
+      mail: testMail(origin),
+      webhook: webhookEvent(origin, 'test', [], clock.instant()),
     };
     const deliveries = await Promise.all(
       this.recipients(audience).map(async (to) => {

@@ -30,7 +30,3 @@ export async function wantsCheckMail({ db }: Queries, transporterId: string): Pr
   const [found] = await db.select({ checkMail }).from(transporters).where(eq(id, transporterId));
   return found?.checkMail ?? false;
 }
-
-export async function setCheckMail({ db }: Queries, id: string, checkMail: boolean): Promise<void> {
-  await db.update(transporters).set({ checkMail }).where(eq(transporters.id, id));
-}

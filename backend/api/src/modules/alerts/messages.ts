@@ -16,7 +16,8 @@ export interface FlagFacts extends Pick<
   aboutChild: boolean;
 }
 
-export interface Sender {
+/** The school that a message is from, and where its links lead. */
+export interface Origin {
   school: { id: string; code: string; name: string };
   publicUrl: string;
 }
@@ -49,7 +50,7 @@ const WORDS: Record<MailReason, { subject: string; opening: string }> = {
 
 const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
-function linkTo({ school, publicUrl }: Sender, flagId?: string): string {
+function linkTo({ school, publicUrl }: Origin, flagId?: string): string {
   const query = new URLSearchParams({ school: school.id, ...(flagId && { flag: flagId }) });
   return `${publicUrl}/?${query}`;
 }
@@ -59,16 +60,16 @@ function childrenIn(group: FlagFacts[]): string {
   return count === 0 ? '' : `, ${count} ${count === 1 ? 'child' : 'children'}`;
 }
 
-function paragraph(sender: Sender, group: FlagFacts[], withAdvice: boolean): string {
+function paragraph(origin: Origin, group: FlagFacts[], withAdvice: boolean): string {
   const [first] = group as [FlagFacts];
   const { title, advice } = FLAG_KINDS[first.kind];
   const run = `Bus ${oneLine(first.bus)}, ${WAYS[first.direction]}, ${first.date}`;
   const lines = [`${run}${childrenIn(group)}`, `${title}.`, ...(withAdvice ? [advice] : [])];
-  return [...lines, linkTo(sender, first.id)].join('\n');
+  return [...lines, linkTo(origin, first.id)].join('\n');
 }
 
 /** One plain-text mail about all of these flags, the most urgent kind first. */
-export function mailAbout(sender: Sender, reason: MailReason, about: FlagFacts[]): Text {
+export function mailAbout(origin: Origin, reason: MailReason, about: FlagFacts[]): Text {
   const kinds = Object.keys(FLAG_KINDS);
   const sorted = about.toSorted(
     (a, b) =>
@@ -83,40 +84,40 @@ export function mailAbout(sender: Sender, reason: MailReason, about: FlagFacts[]
   const { subject, opening } = WORDS[reason];
   const rest = groups.length - MOST_PARAGRAPHS;
   return {
-    subject: oneLine(`${subject}: ${sender.school.name}, ${where}${childrenIn(about)}`),
+    subject: oneLine(`${subject}: ${origin.school.name}, ${where}${childrenIn(about)}`),
     body: [
-      oneLine(sender.school.name),
+      oneLine(origin.school.name),
       ...groups
         .slice(0, MOST_PARAGRAPHS)
-        .map((group) => paragraph(sender, group, reason !== 'closed')),
-      ...(rest > 0 ? [`And ${rest} more:\n${linkTo(sender)}`] : []),
+        .map((group) => paragraph(origin, group, reason !== 'closed')),
+      ...(rest > 0 ? [`And ${rest} more:\n${linkTo(origin)}`] : []),
       opening,
     ].join('\n\n'),
   };
 }
 
-export function testMail(sender: Sender): Text {
-  const school = oneLine(sender.school.name);
+export function testMail(origin: Origin): Text {
+  const school = oneLine(origin.school.name);
   return {
     subject: `Test: ${school}`,
-    body: `This is a test of the alerts for ${school}. Nothing is wrong.\n\n${linkTo(sender)}`,
+    body: `This is a test of the alerts for ${school}. Nothing is wrong.\n\n${linkTo(origin)}`,
   };
 }
 
 /** The JSON of a Standard Webhooks event. */
 export function webhookEvent(
-  sender: Sender,
+  origin: Origin,
   event: FlagEvent | 'test',
   about: FlagFacts[],
   timestamp: string,
 ): Text {
   const type = `flags.${event}`;
-  const { code, name } = sender.school;
+  const { code, name } = origin.school;
   const listed = about.map((flag) => ({
     ...pick(flag, ['id', 'kind', 'level', 'bus', 'date', 'direction']),
     ...FLAG_KINDS[flag.kind],
     children: Number(flag.aboutChild),
-    link: linkTo(sender, flag.id),
+    link: linkTo(origin, flag.id),
     ...(event === 'closed' && { why: flag.closedWhy }),
   }));
   const data = { school: { code, name }, flags: listed };

@@ -6,7 +6,7 @@ import { deliveryFailures, flags, outbox } from '../../infra/database/schema';
 export type Queued = typeof outbox.$inferSelect;
 export type Failure = typeof deliveryFailures.$inferSelect;
 
-/** A mail that asks for action replaces the undelivered ones that say nothing more than it. */
+/** A mail about open flags replaces the recipient's undelivered mails about only those flags. */
 export async function enqueue({ db }: Queries, message: typeof outbox.$inferInsert): Promise<void> {
   const { recipient, whileOpen } = message;
   if (whileOpen) {

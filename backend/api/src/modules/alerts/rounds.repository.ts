@@ -4,17 +4,17 @@ import { chunk, snakeCase } from 'es-toolkit';
 import type { Queries } from '../../infra/database/database';
 import { alertRounds, buses, flagAlerts, flags, schools } from '../../infra/database/schema';
 import type { FlagFacts } from './messages';
-import type { Flag, Told } from './timetable';
+import type { Flag, AlertState } from './timetable';
 
 const ROWS_PER_STATEMENT = 2000;
 
 const differs = (a: PgColumn, b: PgColumn): SQL => sql`${a} is distinct from ${b}`;
 
 /**
- * The flags that are open, or closed since the school's last round, and have changed since they were
- * looked at. The margin is for instances' clocks, and for a commit that comes after its time is taken.
+ * True of a flag that is open, or has closed since the school's last round, and that differs from
+ * its `flag_alerts` row. The five minutes allow for instances' clocks and for slow commits.
  */
-function needsLook(lastRound: SQL, orElse: SQL): SQL | undefined {
+function hasChanged(lastRound: SQL, orElse: SQL): SQL | undefined {
   return and(
     or(isNull(flags.closedAt), gte(flags.closedAt, sql`${lastRound} - interval '5 minutes'`)),
     or(
@@ -33,7 +33,7 @@ export async function schoolsWithNews({ db }: Queries, now: string): Promise<str
     .from(flags)
     .leftJoin(flagAlerts, eq(flagAlerts.flagId, flags.id))
     .where(
-      and(eq(flags.schoolId, schools.id), needsLook(lastRound, lte(flagAlerts.nextMailAt, now))),
+      and(eq(flags.schoolId, schools.id), hasChanged(lastRound, lte(flagAlerts.nextMailAt, now))),
     );
   const found = await db
     .select({ id: schools.id })
@@ -43,7 +43,7 @@ export async function schoolsWithNews({ db }: Queries, now: string): Promise<str
   return found.map(({ id }) => id);
 }
 
-/** Takes the school's turn and gives the time of its last, or nothing if another instance has it. */
+/** Locks the school for a round of alerts. Returns the last round's time, or nothing if it is locked. */
 export async function beginRound(
   { db }: Queries,
   schoolId: string,
@@ -62,11 +62,11 @@ export async function beginRound(
 
 export interface WatchedFlag {
   flag: Flag & FlagFacts;
-  told: Told | null;
+  state: AlertState | null;
 }
 
-/** Also those that only wait for a mail, since one that is due takes the waiting Checks with it. */
-export async function flagsToLookAt(
+/** Also the unchanged flags that wait for a mail, since a Check mail takes in all waiting Checks. */
+export async function changedFlags(
   { db }: Queries,
   schoolId: string,
   lastRound: string,
@@ -76,31 +76,31 @@ export async function flagsToLookAt(
   >`${flags.since} < ${alertRounds.restoredAt} - interval '1 day'`;
   const waits = isNotNull(flagAlerts.nextMailAt);
   const rows = await db
-    .select({ flag: flags, bus: buses.number, told: flagAlerts, isFromBackup })
+    .select({ flag: flags, bus: buses.number, state: flagAlerts, isFromBackup })
     .from(flags)
     .innerJoin(buses, eq(buses.id, flags.busId))
     .innerJoin(alertRounds, eq(alertRounds.schoolId, flags.schoolId))
     .leftJoin(flagAlerts, eq(flagAlerts.flagId, flags.id))
-    .where(and(eq(flags.schoolId, schoolId), needsLook(sql`${lastRound}::timestamptz`, waits)))
+    .where(and(eq(flags.schoolId, schoolId), hasChanged(sql`${lastRound}::timestamptz`, waits)))
     .orderBy(flags.since);
-  return rows.map(({ flag, bus, told, isFromBackup }) => ({
+  return rows.map(({ flag, bus, state, isFromBackup }) => ({
     flag: {
       ...flag,
       bus,
       aboutChild: flag.riderId !== null,
       carriedOver: flag.carriedOver || isFromBackup === true,
     },
-    told,
+    state,
   }));
 }
 
 const { raisedAt, acknowledgedAt, closedAt, announced, actNowMails, nextMailAt } = flagAlerts;
-const TOLD = { raisedAt, acknowledgedAt, closedAt, announced, actNowMails, nextMailAt };
+const STATE = { raisedAt, acknowledgedAt, closedAt, announced, actNowMails, nextMailAt };
 const AS_GIVEN = Object.fromEntries(
-  Object.keys(TOLD).map((key) => [key, sql`excluded.${sql.identifier(snakeCase(key))}`]),
+  Object.keys(STATE).map((key) => [key, sql`excluded.${sql.identifier(snakeCase(key))}`]),
 );
 
-export async function saveTold(
+export async function saveStates(
   { db }: Queries,
   rows: (typeof flagAlerts.$inferInsert)[],
 ): Promise<void> {

@@ -15,10 +15,10 @@ const flag = (fields: Partial<Flag>): Flag => ({
 
 /** What is said of each state of a flag, in turn. */
 function saidOf(...states: [time: string, fields: Partial<Flag>][]) {
-  let told = null;
+  let state = null;
   return states.map(([time, fields]) => {
-    const step = nextStep(flag(fields), told, at(time), false);
-    told = step.told;
+    const step = nextStep(flag(fields), state, at(time), false);
+    state = step.state;
     return [...step.events, ...(step.mail ? [`mail ${step.mail}`] : [])].join();
   });
 }

@@ -5,8 +5,9 @@ const REPEAT_MS = 10 * MINUTE_MS;
 const MOST_MAILS = 6;
 export const FIRST_ESCALATED_MAIL = 3;
 export const REMINDER_MS = 30 * MINUTE_MS;
-/** Leaves five minutes of the promised fifteen for delivery. */
+/** Check mail is due within fifteen minutes, and this leaves five for delivery. */
 const GATHER_CHECKS_MS = 10 * MINUTE_MS;
+/** A flag that is older than this when first seen is not announced. */
 const NEWS_MS = DAY_MS;
 
 export type Flag = Pick<
@@ -22,13 +23,13 @@ export type Flag = Pick<
 >;
 
 /** What has been put in the outbox about a flag. */
-export type Told = Omit<typeof flagAlerts.$inferSelect, 'flagId'>;
+export type AlertState = Omit<typeof flagAlerts.$inferSelect, 'flagId'>;
 
 export type FlagEvent = 'opened' | 'acknowledged' | 'closed';
 export type MailReason = 'act_now' | 'still_open' | 'closed' | 'check';
 
 export interface Step {
-  told: Told;
+  state: AlertState;
   /** For the webhook. */
   events: FlagEvent[];
   mail?: MailReason;
@@ -36,7 +37,7 @@ export interface Step {
 
 const after = (instant: string, ms: number): string => toInstant(Date.parse(instant) + ms);
 
-function firstSight(flag: Flag, now: string): Told {
+function firstState(flag: Flag, now: string): AlertState {
   const isOld =
     (flag.carriedOver && flag.raisedAt === flag.openedAt) || after(flag.raisedAt, NEWS_MS) < now;
   const announced = flag.level !== 'paperwork' && !isOld;
@@ -49,32 +50,37 @@ function firstSight(flag: Flag, now: string): Told {
  * What is to be said of a flag now, given what has been. With `gathering`, a Check mail is going
  * out anyway, so a Check that is waiting for one joins it.
  */
-export function nextStep(flag: Flag, earlier: Told | null, now: string, gathering: boolean): Step {
+export function nextStep(
+  flag: Flag,
+  earlier: AlertState | null,
+  now: string,
+  gathering: boolean,
+): Step {
   const isRaised = earlier?.raisedAt !== flag.raisedAt;
-  const before = earlier && !isRaised ? earlier : firstSight(flag, now);
+  const before = earlier && !isRaised ? earlier : firstState(flag, now);
   const { acknowledgedAt, closedAt, level } = flag;
-  const told = { ...before, acknowledgedAt, closedAt };
-  if (!told.announced) return { told, events: [] };
+  const state = { ...before, acknowledgedAt, closedAt };
+  if (!state.announced) return { state, events: [] };
 
   const isAcknowledged = acknowledgedAt !== null && acknowledgedAt !== before.acknowledgedAt;
   const isClosed = closedAt !== null && before.closedAt === null;
   const happened = { opened: isRaised, acknowledged: isAcknowledged, closed: isClosed };
   const events = (['opened', 'acknowledged', 'closed'] as const).filter((event) => happened[event]);
   const step = (nextMailAt: string | null, mail?: MailReason): Step => {
-    const actNowMails = told.actNowMails + Number(mail === 'act_now' || mail === 'still_open');
-    return { told: { ...told, actNowMails, nextMailAt }, events, mail };
+    const actNowMails = state.actNowMails + Number(mail === 'act_now' || mail === 'still_open');
+    return { state: { ...state, actNowMails, nextMailAt }, events, mail };
   };
 
   if (closedAt !== null) {
-    // The flag that replaced it has its own mail, and nothing is well yet.
-    const isRelief = isClosed && told.actNowMails > 0 && flag.closedWhy !== 'replaced';
-    return step(null, isRelief ? 'closed' : undefined);
+    // A replaced flag gets no "Closed" mail: the trouble goes on, under the flag that replaced it.
+    const sendsClosed = isClosed && state.actNowMails > 0 && flag.closedWhy !== 'replaced';
+    return step(null, sendsClosed ? 'closed' : undefined);
   }
   if (level === 'paperwork' || (level === 'check' && acknowledgedAt)) return step(null);
-  const dueAt = isAcknowledged ? after(acknowledgedAt, REMINDER_MS) : told.nextMailAt;
+  const dueAt = isAcknowledged ? after(acknowledgedAt, REMINDER_MS) : state.nextMailAt;
   if (dueAt === null) return step(null);
   if (level === 'check') return gathering || dueAt <= now ? step(null, 'check') : step(dueAt);
   if (dueAt > now) return step(dueAt);
   if (acknowledgedAt) return step(null, 'still_open');
-  return step(told.actNowMails + 1 < MOST_MAILS ? after(now, REPEAT_MS) : null, 'act_now');
+  return step(state.actNowMails + 1 < MOST_MAILS ? after(now, REPEAT_MS) : null, 'act_now');
 }

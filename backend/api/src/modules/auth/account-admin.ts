@@ -1,33 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import type { OfficeCaller } from '../../common/access/caller';
+import { schoolsOfPerson } from '../../common/access/office-access';
 import { Clock } from '../../common/clock';
 import type { Queries } from '../../infra/database/database';
-import { AccountLock } from './account-lock';
-import {
-  holdAccount,
-  holdOrOpenAccount,
-  schoolsOfAccount,
-  updateAccount,
-} from './accounts.repository';
+import { holdAccount, holdOrOpenAccount, updateAccount } from './accounts.repository';
 import { deleteChallenges } from './challenges.repository';
 import { deleteEnrolment } from './enrolments.repository';
-import { EnrolmentsService, type IssuedEnrolment } from './enrolments.service';
-import { removeSecondFactor } from './second-factor.repository';
 import { deleteSessions } from './sessions.repository';
 
-/** What the transport office may do to the way an account signs in. */
+/** Opens an account for an invitation, and ends its access. */
 @Injectable()
 export class AccountAdmin {
-  constructor(
-    private readonly lock: AccountLock,
-    private readonly enrolments: EnrolmentsService,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly clock: Clock) {}
 
   /**
-   * The id of the account that is being invited to these schools (null is all), held. A new or
-   * disabled one starts with no role. Whoever issues an invitation can use it, so an account that
-   * a school's own staff have invited loses its sessions and password before it gains a school.
+   * Locks the account that is being invited to these schools (null is all), and returns its id. A
+   * new or disabled one starts with no role. Staff of one school could have used an invitation that
+   * they issued, so such an account loses its sessions and password before it gains another school.
    */
   async open(
     tx: Queries,
@@ -36,7 +25,7 @@ export class AccountAdmin {
     inviter: OfficeCaller,
   ): Promise<string> {
     const id = await holdOrOpenAccount(tx, email, this.clock.instant());
-    const had = await schoolsOfAccount(tx, id);
+    const had = await schoolsOfPerson(tx, email);
     const gainsSchool = schoolIds.some((schoolId) => !had.includes(schoolId));
     if (gainsSchool && (await holdAccount(tx, id))?.invitedBySchool) {
       await this.endAccess(tx, id);
@@ -44,27 +33,6 @@ export class AccountAdmin {
     }
     if (inviter.schoolIds !== 'all') await updateAccount(tx, id, { invitedBySchool: true });
     return id;
-  }
-
-  /** Replaces the account's earlier enrolment QR, if it has one. */
-  issueEnrolment(
-    tx: Queries,
-    transporterId: string,
-    schoolId: string | null,
-  ): Promise<IssuedEnrolment> {
-    return this.enrolments.issue(tx, transporterId, schoolId);
-  }
-
-  unlock(email: string): Promise<void> {
-    return this.lock.unlock(email);
-  }
-
-  lockedEmails(emails: string[]): Promise<Set<string>> {
-    return this.lock.lockedAmong(emails);
-  }
-
-  resetTwoFactor(tx: Queries, transporterId: string): Promise<void> {
-    return removeSecondFactor(tx, transporterId);
   }
 
   /** Ends every session, and every sign-in that has been started or invited. */

@@ -16,7 +16,7 @@ import {
   type Guess,
 } from './guesses.repository';
 
-/** Why a guess is turned away. `undecided`: a guess that fills the count is still being checked. */
+/** Why a guess is refused. `undecided`: some counted guesses are still being checked, and may be right. */
 interface Lock {
   minutes: number;
   undecided: boolean;
@@ -56,7 +56,7 @@ export class AccountLock {
     return proof;
   }
 
-  /** Guesses that are still being checked go on counting. */
+  /** Forgets the wrong guesses. Those that are still being checked go on counting. */
   forgive(tx: Queries, email: string): Promise<void> {
     return deleteGuesses(tx, email, { wrong: true });
   }
@@ -71,7 +71,7 @@ export class AccountLock {
     return new Set(locked.map(({ email }) => email));
   }
 
-  /** Waits while the count is full only of guesses that may yet turn out right. */
+  /** Stores a new guess and returns its id. If undecided guesses fill the count, it waits for them. */
   private async takeTurn(email: string): Promise<string> {
     const id = randomUUID();
     for (let waits = 1; ; waits++) {

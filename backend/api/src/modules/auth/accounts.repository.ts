@@ -39,21 +39,6 @@ export async function updateAccount(
   await db.update(transporters).set(change).where(eq(transporters.id, id));
 }
 
-/** As a transporter or as staff. Null is all schools. */
-export async function schoolsOfAccount({ db }: Queries, id: string): Promise<(string | null)[]> {
-  const links = await db
-    .select({ schoolId: staffRoles.schoolId })
-    .from(staffRoles)
-    .where(eq(staffRoles.accountId, id))
-    .union(
-      db
-        .select({ schoolId: transporterSchools.schoolId })
-        .from(transporterSchools)
-        .where(eq(transporterSchools.transporterId, id)),
-    );
-  return links.map(({ schoolId }) => schoolId);
-}
-
 /** An account that is invited back starts afresh: neither its old password nor its schools return. */
 export async function holdOrOpenAccount(tx: Queries, email: string, now: string): Promise<string> {
   const [{ id, disabledAt }] = (await tx.db

@@ -8,11 +8,11 @@ import { SecondFactor } from './second-factor';
 import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
 
-const shared = [AccountAdmin, AccountLock, SecondFactor];
+const shared = [AccountAdmin, AccountLock, EnrolmentsService, SecondFactor];
 
 @Module({
   controllers: [AuthController],
-  providers: [...shared, EnrolmentsService, ExpirySweep, SessionsService, SignInService],
+  providers: [...shared, ExpirySweep, SessionsService, SignInService],
   exports: shared,
 })
 export class AuthModule {}

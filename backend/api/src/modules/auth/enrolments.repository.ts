@@ -26,7 +26,7 @@ export async function findEnrolment(
   return found;
 }
 
-/** Until the transaction ends, no request of its session can spend it. */
+/** Locks the enrolment, so that its session cannot spend it until the transaction ends. */
 export async function holdEnrolment(
   { db }: Queries,
   transporterId: string,

@@ -57,7 +57,7 @@ export class EnrolmentsService {
     return { code, qr: writeQr({ t: 'enrol', s: schoolId ?? '', k: code }), expiresAt };
   }
 
-  /** Gives the code's account, held. */
+  /** Returns the code's account, locked until the transaction ends. */
   async scan(tx: Queries, qr: string): Promise<StoredAccount> {
     const payload = readQr(qr);
     if (payload?.t !== 'enrol') throw new ApiError('not_an_enrolment_code');

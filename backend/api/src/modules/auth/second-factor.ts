@@ -9,7 +9,7 @@ import { holdAccount, updateAccount, type StoredAccount } from './accounts.repos
 import { spendStep } from './second-factor.repository';
 import { newTotpSecret, stepOfCode, totpUri } from './totp';
 
-/** Turning it off takes the password, so an account without one could never do that. */
+/** It needs a password first, since turning two-factor off again takes one. */
 function checkCanTurnOn({ twoFactorEnabled, passwordHash }: StoredAccount): void {
   if (twoFactorEnabled) throw new ApiError('two_factor_already_on');
   if (passwordHash === null) throw new ApiError('password_needed');
@@ -38,7 +38,7 @@ export class SecondFactor {
     });
   }
 
-  /** Turns two-factor on. The caller was shown the secret, so a wrong code is no guess at it. */
+  /** Turns two-factor on. The caller was shown the secret, so a wrong code does not count toward the lock. */
   async confirm(account: StoredAccount, code: string): Promise<void> {
     checkCanTurnOn(account);
     const outcome = await this.spend(account, code);

@@ -20,7 +20,7 @@ export async function insertSession(
   await db.insert(sessions).values(session);
 }
 
-/** Puts off the end of a session that still stands, and gives its id. */
+/** Extends a session that has not ended, and returns its id. */
 export async function extendSession(
   { db }: Queries,
   refreshHash: string,

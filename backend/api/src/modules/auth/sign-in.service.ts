@@ -47,7 +47,7 @@ export class SignInService {
   }
 
   async withCode({ challenge, code, id }: ChallengeAnswer): Promise<TokenPair> {
-    // The token follows from the challenge and the caller's own id, so a repeat finds its session.
+    // The token is derived from the challenge and the caller's own id, so a repeat finds its session.
     const refreshToken = id && this.secrets.hash(`answer ${id} ${challenge}`);
     const repeated = refreshToken && (await this.sessions.justOpened(refreshToken));
     if (repeated) return repeated;
@@ -57,9 +57,9 @@ export class SignInService {
     if (!entrant) throw new ApiError('challenge_expired');
     await this.secondFactor.prove(entrant.account, code);
     return this.database.transaction(async (tx) => {
-      const stands =
+      const isValid =
         (await holdAccount(tx, entrant.account.id)) && (await spendChallenge(tx, hash));
-      if (!stands) throw new ApiError('challenge_expired');
+      if (!isValid) throw new ApiError('challenge_expired');
       return this.admit(tx, entrant, refreshToken);
     });
   }

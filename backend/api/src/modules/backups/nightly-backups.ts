@@ -6,7 +6,8 @@ import { access, constants, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Clock } from '../../common/clock';
-import { log, logFault } from '../../common/log';
+import { log } from '../../common/log';
+import { repeat, type Repeating } from '../../common/repeat';
 import { COMMAND_FILE } from '../../config/paths';
 import { Settings } from '../../config/settings';
 import { Database } from '../../infra/database/database';
@@ -30,8 +31,7 @@ async function backupsIn(folder: string): Promise<string[]> {
 @Injectable()
 export class NightlyBackups implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly stop = new AbortController();
-  private timer?: NodeJS.Timeout;
-  private running?: Promise<void>;
+  private job?: Repeating;
 
   constructor(
     private readonly database: Database,
@@ -48,19 +48,13 @@ export class NightlyBackups implements OnApplicationBootstrap, OnModuleDestroy {
     } catch (cause) {
       throw new Error(`--backups names a folder that cannot be written: ${folder}`, { cause });
     }
-    const round = (): void => {
-      this.running ??= this.backUpIfDue(folder)
-        .catch(logFault)
-        .finally(() => (this.running = undefined));
-    };
-    this.timer = setInterval(round, EVERY_MS).unref();
-    round();
+    this.job = repeat(EVERY_MS, () => this.backUpIfDue(folder));
+    void this.job.now();
   }
 
   async onModuleDestroy(): Promise<void> {
-    clearInterval(this.timer);
     this.stop.abort();
-    await this.running;
+    await this.job?.stop();
   }
 
   async lastBackupAt(): Promise<string | null> {

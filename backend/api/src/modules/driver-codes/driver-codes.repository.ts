@@ -1,6 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Queries } from '../../infra/database/database';
-import { driverCodes } from '../../infra/database/schema';
+import { buses, driverCodes, schools } from '../../infra/database/schema';
 
 export type StoredCode = typeof driverCodes.$inferSelect;
 
@@ -15,11 +15,24 @@ export async function findActiveCode(
   return code;
 }
 
+/** The buses of these schools that have an active code. `school` is the school's code. */
+export function busesWithCode(
+  { db }: Queries,
+  schoolIds: string[],
+): Promise<{ id: string; number: string; schoolId: string; school: string }[]> {
+  return db
+    .select({ id: buses.id, number: buses.number, schoolId: schools.id, school: schools.code })
+    .from(buses)
+    .innerJoin(schools, eq(schools.id, buses.schoolId))
+    .innerJoin(driverCodes, eq(driverCodes.busId, buses.id))
+    .where(and(inArray(schools.id, schoolIds), isNull(driverCodes.revokedAt)));
+}
+
 export async function insertCode({ db }: Queries, code: StoredCode): Promise<void> {
   await db.insert(driverCodes).values(code);
 }
 
-/** Its sessions are refused from now on. Each can still be ended, and so say what its phone holds. */
+/** Its sessions are refused from now on. Each can still be ended, to report its phone's unsent taps. */
 export async function revokeCode({ db }: Queries, codeId: string, at: string): Promise<void> {
   await db.update(driverCodes).set({ revokedAt: at }).where(eq(driverCodes.id, codeId));
 }

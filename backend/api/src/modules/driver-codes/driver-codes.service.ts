@@ -36,7 +36,7 @@ export class DriverCodesService {
     return this.change(busId, (tx, active) => this.replace(tx, busId, active, issuedBy));
   }
 
-  /** The office's part of a larger change. The caller tells the buses' phones afterwards. */
+  /** Replaces these buses' codes for the office, within its transaction. The caller sends the hints. */
   async replaceAll(tx: Queries, busIds: string[]): Promise<void> {
     await lockBuses(tx, busIds);
     for (const busId of busIds)
@@ -73,7 +73,7 @@ export class DriverCodesService {
   ): Promise<StoredCode> {
     if (active) {
       await revokeCode(tx, active.id, this.clock.instant());
-      // A batch of actions that was admitted a moment ago now loses its write, and is refused.
+      // A batch of taps that has just passed the guard now fails its version check, and is refused.
       await raiseVersions(tx, [busId]);
     }
     return this.issue(tx, busId, issuedBy);

@@ -11,7 +11,7 @@ export async function insertDriverSession(
   await db.insert(driverSessions).values(session);
 }
 
-/** A session ends once, revoked or not, and that is its last word on the taps that it holds. */
+/** Ends a session, even a revoked one, and records its phone's unsent taps. A repeat does nothing. */
 export async function endDriverSession(
   queries: Queries,
   by: 'id' | 'tokenHash',

@@ -6,14 +6,12 @@ import { FlagsModule } from '../flags/flags.module';
 import { OfficeAlertsController } from './alerts/office-alerts.controller';
 import { RidesModule } from '../rides/rides.module';
 import { OfficeCodesController } from './codes/office-codes.controller';
-import { OfficeCodesService } from './codes/office-codes.service';
 import { BoardChanges } from './deletion/board-changes';
 import { DeletionController } from './deletion/deletion.controller';
 import { EraseService } from './deletion/erase.service';
 import { MentionsService } from './deletion/mentions.service';
 import { PurgeService } from './deletion/purge.service';
 import { OfficeFeedbackController } from './feedback/office-feedback.controller';
-import { OfficeFeedbackService } from './feedback/office-feedback.service';
 import { OfficeLogController } from './log/office-log.controller';
 import { OfficePlansController } from './plans/office-plans.controller';
 import { RegisterController } from './register/register.controller';
@@ -23,16 +21,17 @@ import { ReportsService } from './reports/reports.service';
 import { OfficeBusesService } from './roster/buses.service';
 import { RosterByHandController } from './roster/by-hand.controller';
 import { ChildrenService } from './roster/children.service';
-import { HandChanges } from './roster/hand-changes';
+import { RosterWriter } from './roster/roster-writer';
 import { RosterController } from './roster/roster.controller';
 import { RosterService } from './roster/roster.service';
 import { OfficeSchoolsController } from './schools/office-schools.controller';
 import { OfficeSchoolsService } from './schools/office-schools.service';
-import { StaffController } from './staff/staff.controller';
-import { StaffService } from './staff/staff.service';
+import { PeopleService } from './people/people.service';
+import { StaffController } from './people/staff.controller';
+import { StaffService } from './people/staff.service';
 import { OfficeTodayController } from './today/office-today.controller';
-import { TransportersController } from './transporters/transporters.controller';
-import { TransportersService } from './transporters/transporters.service';
+import { TransportersController } from './people/transporters.controller';
+import { TransportersService } from './people/transporters.service';
 
 @Module({
   imports: [AlertsModule, AuthModule, DriverCodesModule, FlagsModule, RidesModule],
@@ -57,16 +56,15 @@ import { TransportersService } from './transporters/transporters.service';
     RosterService,
     ChildrenService,
     OfficeBusesService,
-    HandChanges,
-    OfficeCodesService,
+    RosterWriter,
     BoardChanges,
     EraseService,
     MentionsService,
     PurgeService,
     TransportersService,
     RegisterService,
-    OfficeFeedbackService,
     StaffService,
+    PeopleService,
     ReportsService,
   ],
 })

@@ -9,7 +9,7 @@ interface DeletionOptions extends OfficeOptions {
 
 type Deletion = Pick<PurgeReport, 'deleted' | 'records' | 'corrections' | 'mentions'>;
 
-/** Says what was deleted, or else what would be, and fails for want of --yes. */
+/** Says what was deleted. Without --yes it says what would be, and then fails. */
 function report(options: OfficeOptions, reply: Deletion, items: string[], notes: string[]): void {
   const { deleted, records, corrections, mentions } = reply;
   const lines = [

@@ -18,7 +18,7 @@ const USUAL_URL = 'http://127.0.0.1:3000';
 export function connect({ data }: OfficeOptions, env = process.env): OfficeClient {
   const givenKey = env.OFFICE_KEY?.trim();
   const key = givenKey || readLocalSecret(data, 'OFFICE_KEY');
-  // A folder's own key goes to that folder's server, never to whatever holds the usual port.
+  // A key read from the folder is sent only to that folder's server, never to the default port.
   const url = env.OFFICE_URL || readServerUrl(data) || (givenKey && USUAL_URL);
   if (!url) {
     throw new Error(

@@ -1,25 +1,21 @@
-import { Controller, Get, Param, Post } from '@nestjs/common';
-import { alertTestSchema, officeAlertStatusSchema } from '@school-transport/types';
-import type { AlertTest, OfficeAlertStatus } from '@school-transport/types';
+import { Controller, Get, Post } from '@nestjs/common';
+import * as Api from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
 import { AlertsService } from '../../alerts/alerts.service';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { School } from '../schools/school-in-path';
 
 @Controller('office/schools/:code')
 export class OfficeAlertsController {
-  constructor(
-    private readonly schools: OfficeSchoolsService,
-    private readonly alerts: AlertsService,
-  ) {}
+  constructor(private readonly alerts: AlertsService) {}
 
   @Get('alerts')
   @Endpoint({
     access: 'office',
     summary: 'Say whether alerts are set up, and whom they fail to reach',
-    reply: officeAlertStatusSchema,
+    reply: Api.officeAlertStatusSchema,
   })
-  async status(@Param('code') code: string): Promise<OfficeAlertStatus> {
-    return this.alerts.status((await this.schools.byCode(code)).id);
+  status(@School() school: Api.OfficeSchool): Promise<Api.OfficeAlertStatus> {
+    return this.alerts.status(school.id);
   }
 
   @Post('alert-test')
@@ -27,9 +23,9 @@ export class OfficeAlertsController {
     access: 'office',
     summary: 'Send a test by mail and webhook, and say what happened',
     log: 'Sent a test alert',
-    reply: alertTestSchema,
+    reply: Api.alertTestSchema,
   })
-  async test(@Param('code') code: string): Promise<AlertTest> {
-    return this.alerts.test((await this.schools.byCode(code)).id);
+  test(@School() school: Api.OfficeSchool): Promise<Api.AlertTest> {
+    return this.alerts.test(school.id);
   }
 }

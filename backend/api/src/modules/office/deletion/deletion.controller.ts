@@ -1,22 +1,7 @@
-import { Body, Controller, Param, Post } from '@nestjs/common';
-import {
-  eraseSchema,
-  erasureSchema,
-  mentionSearchSchema,
-  mentionsSchema,
-  purgeReportSchema,
-  purgeSchema,
-} from '@school-transport/types';
-import type {
-  Erase,
-  Erasure,
-  MentionSearch,
-  Mentions,
-  Purge,
-  PurgeReport,
-} from '@school-transport/types';
+import { Body, Controller, Post } from '@nestjs/common';
+import * as Api from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { School } from '../schools/school-in-path';
 import { EraseService } from './erase.service';
 import { MentionsService } from './mentions.service';
 import { PurgeService } from './purge.service';
@@ -24,7 +9,6 @@ import { PurgeService } from './purge.service';
 @Controller('office/schools/:code')
 export class DeletionController {
   constructor(
-    private readonly schools: OfficeSchoolsService,
     private readonly children: EraseService,
     private readonly trips: PurgeService,
     private readonly texts: MentionsService,
@@ -34,35 +18,39 @@ export class DeletionController {
   @Endpoint({
     access: 'office',
     summary: 'Delete everything stored of one child, or preview doing so',
-    log: ({ confirm = false }: Erase) => confirm && 'Erased a child',
-    body: eraseSchema,
-    reply: erasureSchema,
+    log: ({ confirm = false }: Api.Erase) => confirm && 'Erased a child',
+    body: Api.eraseSchema,
+    reply: Api.erasureSchema,
   })
-  async erase(@Param('code') code: string, @Body() erase: Erase): Promise<Erasure> {
-    return this.children.erase((await this.schools.byCode(code)).id, erase);
+  erase(@School() school: Api.OfficeSchool, @Body() erase: Api.Erase): Promise<Api.Erasure> {
+    return this.children.erase(school.id, erase);
   }
 
   @Post('mentions')
   @Endpoint({
     access: 'office',
     summary: 'List the typed texts that hold part of a name, or take it out of chosen ones',
-    log: ({ clear }: MentionSearch) => Boolean(clear?.length) && 'Took a name out of typed texts',
-    body: mentionSearchSchema,
-    reply: mentionsSchema,
+    log: ({ clear }: Api.MentionSearch) =>
+      Boolean(clear?.length) && 'Took a name out of typed texts',
+    body: Api.mentionSearchSchema,
+    reply: Api.mentionsSchema,
   })
-  async mentions(@Param('code') code: string, @Body() search: MentionSearch): Promise<Mentions> {
-    return this.texts.search((await this.schools.byCode(code)).id, search);
+  mentions(
+    @School() school: Api.OfficeSchool,
+    @Body() search: Api.MentionSearch,
+  ): Promise<Api.Mentions> {
+    return this.texts.search(school.id, search);
   }
 
   @Post('purge')
   @Endpoint({
     access: 'office',
     summary: "Delete a school's trips before a date, or preview doing so",
-    log: ({ confirm = false }: Purge) => confirm && 'Deleted old trips',
-    body: purgeSchema,
-    reply: purgeReportSchema,
+    log: ({ confirm = false }: Api.Purge) => confirm && 'Deleted old trips',
+    body: Api.purgeSchema,
+    reply: Api.purgeReportSchema,
   })
-  async purge(@Param('code') code: string, @Body() purge: Purge): Promise<PurgeReport> {
-    return this.trips.purge(await this.schools.byCode(code), purge);
+  purge(@School() school: Api.OfficeSchool, @Body() purge: Api.Purge): Promise<Api.PurgeReport> {
+    return this.trips.purge(school, purge);
   }
 }

@@ -1,137 +1,141 @@
+import { and, eq, exists, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { chunk, keyBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
-import { RIDER_CHILD } from '../../../infra/database/schema';
-import { statement } from '../../../infra/database/statement';
+import * as tables from '../../../infra/database/schema';
 
-export interface StoredChild {
-  id: string;
-  name: string;
-  active: boolean;
-  /** The buses that list the child, or did for a phone with an older list. */
-  busIds: string[];
-}
+const { actions, corrections, flags, marks, plans, rides, students, tripRiders, trips } = tables;
 
-/** A place where a trip has the child, or a guest who might be them. */
+const ROWS_PER_STATEMENT = 1000;
+
+/** A trip that lists the child, or a guest who might be them, or that has a tap on either. */
 export interface Trace {
   tripId: string;
+  startedAt: string;
   riderId: string | null;
   name: string | null;
   /** False for a guest who was not matched to the child. */
   isChild: boolean;
 }
 
-const CHILD = statement<StoredChild>(`
-  select id, name, active, array(
-    select bus_id::text from rides where student_id = s.id
-    union select bus_id::text from plans where student_id = s.id and bus_id is not null) as "busIds"
-  from students s where school_id = $1 and external_id = $2`);
-
-const TRACES = statement<Trace>(`
-  select t.id as "tripId", found.* from trips t cross join lateral (
-    select student_id as "riderId", name, coalesce(${RIDER_CHILD} = $2, false) as "isChild"
-    from trip_riders r where r.trip_id = t.id and (student_id = $2 or guest)
-    union
-    select student_id, guest_name, guest_name is null
-    from actions a where a.trip_id = t.id and (student_id = $2 or guest_name is not null)) found
-  where t.bus_id = $1`);
-
-const RUNNING = statement<{ busNumber: string }>(`
-  select bus_number as "busNumber" from trips t
-  where state = 'in_progress' and bus_id = any($1::uuid[]) and (id = any($2::uuid[])
-    or exists (select from trip_riders where trip_id = t.id and student_id = $3))
-  limit 1`);
-
-const RIDERS = 'unnest($1::uuid[], $2::uuid[]) as rider (trip_id, student_id)';
-const OF_RIDER = (table: string): string =>
-  `${table}.trip_id = rider.trip_id and ${table}.student_id = rider.student_id`;
-
-const COUNT_RECORDS = statement<{ count: number }>(`
-  select (select count(*) from marks, ${RIDERS} where ${OF_RIDER('marks')})
-    + (select count(*) from actions, ${RIDERS} where ${OF_RIDER('actions')}) as count`);
-
-const COUNT_CORRECTIONS = statement<{ count: number }>(`
-  select count(*) from corrections where school_id = $1 and $2 in (child_id, rider_id)`);
-
-const deleteFrom = (table: string): string =>
-  `delete from ${table} using ${RIDERS} where ${OF_RIDER(table)}`;
-
-// Each tap leaves only its id, so that a phone which sends it again is answered as for any repeat.
-const eraseTaps = (table: string): string => `
-  with taps as (${deleteFrom(table)} returning rider.trip_id, id)
-  insert into actions (trip_id, id, action, outcome, tapped_at, received_at)
-  select t.id, taps.id, 'erased', 'applied', t.started_at, t.started_at
-  from taps join trips t on t.id = taps.trip_id
-  on conflict do nothing`;
-
-const DELETE_FROM_TRIPS = [
-  `delete from corrections c using ${RIDERS}
-   where c.trip_id = rider.trip_id and c.rider_id = rider.student_id`,
-  ...['actions', 'marks'].map(eraseTaps),
-  deleteFrom('trip_riders'),
-  `update trips set flags_stale = true from ${RIDERS} where id = rider.trip_id`,
-].map((sql) => statement(sql));
-
-const WITHDRAW = statement(`
-  with unlisted as (delete from rides where student_id = $1),
-    unplanned as (delete from plans where student_id = $1)
-  update students set active = false where id = $1`);
-
-const DELETE_CHILD = statement<{ id: string }>(`
-  with corrected as (delete from corrections where school_id = $1 and $2 in (child_id, rider_id))
-  delete from students where id = $2 and not active returning id`);
-
-function ridersOf(traces: readonly Trace[]): unknown[] {
-  return [traces.map(({ tripId }) => tripId), traces.map(({ riderId }) => riderId)];
+/** The buses that list the child, or that once did: a phone may still hold that list. */
+export async function busesListing({ db }: Queries, childId: string): Promise<string[]> {
+  const busesIn = (table: typeof rides | typeof plans) =>
+    db.select({ busId: table.busId }).from(table).where(eq(table.studentId, childId));
+  return (await busesIn(plans).union(busesIn(rides))).flatMap(({ busId }) => busId ?? []);
 }
 
-export async function findChild(
-  queries: Queries,
-  schoolId: string,
-  studentId: string,
-): Promise<StoredChild | undefined> {
-  return (await queries.run(CHILD, [schoolId, studentId]))[0];
+export async function tracesOn({ db }: Queries, busId: string, childId: string): Promise<Trace[]> {
+  const trip = { tripId: trips.id, startedAt: trips.startedAt };
+  const { studentId, name, guest, matchedTo } = tripRiders;
+  const riders = await db
+    .select({ ...trip, riderId: studentId, name, guest, matchedTo })
+    .from(trips)
+    .innerJoin(tripRiders, eq(tripRiders.tripId, trips.id))
+    .where(and(eq(trips.busId, busId), or(eq(studentId, childId), guest)));
+  const taps = await db
+    .selectDistinct({ ...trip, riderId: actions.studentId, name: actions.guestName })
+    .from(trips)
+    .innerJoin(actions, eq(actions.tripId, trips.id))
+    .where(
+      and(eq(trips.busId, busId), or(eq(actions.studentId, childId), isNotNull(actions.guestName))),
+    );
+  return [
+    ...riders.map((rider) => ({ ...rider, isChild: !rider.guest || rider.matchedTo === childId })),
+    ...taps.map((tap) => ({ ...tap, isChild: tap.name === null })),
+  ];
 }
 
-export function tracesOn(queries: Queries, busId: string, childId: string): Promise<Trace[]> {
-  return queries.run(TRACES, [busId, childId]);
-}
-
-/** The number of a bus that is on a trip which lists the child, or has one of these traces. */
+/** The number of a bus whose running trip lists the child, or has one of these traces. */
 export async function runningBus(
-  queries: Queries,
+  { db }: Queries,
   busIds: string[],
   childId: string,
   traces: readonly Trace[] = [],
 ): Promise<string | undefined> {
-  const tripIds = traces.map(({ tripId }) => tripId);
-  return (await queries.run(RUNNING, [busIds, tripIds, childId]))[0]?.busNumber;
+  const listed = db
+    .select()
+    .from(tripRiders)
+    .where(and(eq(tripRiders.tripId, trips.id), eq(tripRiders.studentId, childId)));
+  const running = await db
+    .select({ id: trips.id, number: trips.busNumber, listsChild: exists(listed) })
+    .from(trips)
+    .where(and(inArray(trips.busId, busIds), eq(trips.state, 'in_progress')));
+  return running.find((trip) => trip.listsChild || traces.some(({ tripId }) => tripId === trip.id))
+    ?.number;
 }
 
-export async function countRecords(queries: Queries, traces: readonly Trace[]): Promise<number> {
-  return (await queries.run(COUNT_RECORDS, ridersOf(traces)))[0]?.count ?? 0;
+/** True of the rows whose trip and rider are those of one of these traces. */
+function isTraced(tripId: PgColumn, riderId: PgColumn, traces: readonly Trace[]): SQL {
+  const tripIds = sql.param(traces.map((trace) => trace.tripId));
+  const riderIds = sql.param(traces.map((trace) => trace.riderId));
+  return sql`(${tripId}, ${riderId}) in (select * from unnest(${tripIds}::uuid[], ${riderIds}::uuid[]))`;
 }
 
-export async function countCorrections(
-  queries: Queries,
+function correctionsAbout(schoolId: string, childId: string): SQL | undefined {
+  const isAbout = or(eq(corrections.childId, childId), eq(corrections.riderId, childId));
+  return and(eq(corrections.schoolId, schoolId), isAbout);
+}
+
+/** What an erasure's preview counts. `traces` are the child's own. */
+export async function countStored(
+  { db }: Queries,
   schoolId: string,
   childId: string,
-): Promise<number> {
-  return (await queries.run(COUNT_CORRECTIONS, [schoolId, childId]))[0]?.count ?? 0;
+  traces: readonly Trace[],
+): Promise<{ records: number; corrections: number; openFlags: number }> {
+  const taps = (table: typeof marks | typeof actions): Promise<number> =>
+    db.$count(table, isTraced(table.tripId, table.studentId, traces));
+  return {
+    records: (await taps(marks)) + (await taps(actions)),
+    corrections: await db.$count(corrections, correctionsAbout(schoolId, childId)),
+    openFlags: await db.$count(flags, and(eq(flags.childId, childId), isNull(flags.closedAt))),
+  };
 }
 
-export async function deleteFromTrips(tx: Queries, traces: readonly Trace[]): Promise<void> {
-  for (const sql of DELETE_FROM_TRIPS) await tx.run(sql, ridersOf(traces));
+/** Each tap leaves only its id, so that a phone which sends it again is answered as for any repeat. */
+export async function deleteFromTrips({ db }: Queries, traces: readonly Trace[]): Promise<void> {
+  const tripOf = keyBy(traces, ({ tripId }) => tripId);
+  await db.delete(corrections).where(isTraced(corrections.tripId, corrections.riderId, traces));
+  for (const table of [actions, marks]) {
+    const taps = await db
+      .delete(table)
+      .where(isTraced(table.tripId, table.studentId, traces))
+      .returning({ tripId: table.tripId, id: table.id });
+    const stubs = taps.map((tap) => {
+      const at = (tripOf[tap.tripId] as Trace).startedAt;
+      return {
+        ...tap,
+        action: 'erased',
+        outcome: 'applied',
+        tappedAt: at,
+        receivedAt: at,
+      } as const;
+    });
+    for (const some of chunk(stubs, ROWS_PER_STATEMENT)) {
+      await db.insert(actions).values(some).onConflictDoNothing();
+    }
+  }
+  await db.delete(tripRiders).where(isTraced(tripRiders.tripId, tripRiders.studentId, traces));
+  await db
+    .update(trips)
+    .set({ flagsStale: true })
+    .where(inArray(trips.id, Object.keys(tripOf)));
 }
 
 /** From here on, no trip gains the child. */
-export async function withdrawChild(tx: Queries, childId: string): Promise<void> {
-  await tx.run(WITHDRAW, [childId]);
+export async function withdrawChild({ db }: Queries, childId: string): Promise<void> {
+  for (const table of [rides, plans]) await db.delete(table).where(eq(table.studentId, childId));
+  await db.update(students).set({ active: false }).where(eq(students.id, childId));
 }
 
 /** False if the child is on the roster again. */
 export async function deleteChild(
-  tx: Queries,
+  { db }: Queries,
   schoolId: string,
   childId: string,
 ): Promise<boolean> {
-  return (await tx.run(DELETE_CHILD, [schoolId, childId])).length > 0;
+  await db.delete(corrections).where(correctionsAbout(schoolId, childId));
+  const isWithdrawn = and(eq(students.id, childId), eq(students.active, false));
+  return (await db.delete(students).where(isWithdrawn)).rowCount === 1;
 }

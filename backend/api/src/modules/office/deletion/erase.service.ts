@@ -1,24 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import type { Erase, Erasure } from '@school-transport/types';
-import { and, eq, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
-import { flags } from '../../../infra/database/schema';
+import { findChild, type StoredChild } from '../roster/roster.repository';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
 import * as stored from './erase.repository';
-import type { StoredChild, Trace } from './erase.repository';
+import type { Trace } from './erase.repository';
 import { nameRemover } from './mentions';
 import { ALL_DAYS, MentionsService, type FoundMentions } from './mentions.service';
-import { deleteNotesOn, type TextScope } from './typed-texts.repository';
+import { deleteNotesOn, type TextScope } from './free-text.repository';
 
 /** Everything that is stored of a child, besides their row of the roster. */
 interface Survey extends FoundMentions {
-  /** By bus: the child's own places on its trips, and the guests whose names have theirs in them. */
+  /** By bus: the child's own traces, and those of guests whose names contain the child's. */
   traces: Map<string, Trace[]>;
   scope: TextScope;
 }
+
+const ofChild = (traces: Trace[]): Trace[] => traces.filter(({ isChild }) => isChild);
 
 async function refuseIfRunning(
   queries: Queries,
@@ -48,22 +49,19 @@ export class EraseService {
 
   async erase(schoolId: string, { studentId, confirm = false }: Erase): Promise<Erasure> {
     const { database } = this;
-    const child = await stored.findChild(database, schoolId, studentId);
+    const child = await findChild(database, schoolId, studentId);
     if (!child)
       throw new ApiError('not_found', `This school has no child with the id ${studentId}.`);
     const { traces, certain, possible } = await this.survey(schoolId, child);
     const all = [...traces.values()].flat();
     await refuseIfRunning(database, [...traces.keys()], child.id, all);
-    const own = all.filter(({ isChild }) => isChild);
-    const riders = [...new Map(own.map((trace) => [trace.tripId + trace.riderId, trace])).values()];
-    const isOpen = and(eq(flags.childId, child.id), isNull(flags.closedAt));
-    const flagged = (await database.db.$count(flags, isOpen)) > 0;
+    const own = ofChild(all);
+    const { openFlags, ...counts } = await stored.countStored(database, schoolId, child.id, own);
     const erasure = {
       deleted: confirm,
-      child: { studentId, name: child.name, onRoster: child.active, flagged },
+      child: { studentId, name: child.name, onRoster: child.active, flagged: openFlags > 0 },
       trips: new Set(own.map(({ tripId }) => tripId)).size,
-      records: await stored.countRecords(database, riders),
-      corrections: await stored.countCorrections(database, schoolId, child.id),
+      ...counts,
       mentions: certain.length,
       possibleMentions: possible,
     };
@@ -76,7 +74,7 @@ export class EraseService {
     for (const busId of await busIdsOf(this.database, schoolId)) {
       found.push([busId, await stored.tracesOn(this.database, busId, child.id)]);
     }
-    const own = found.flatMap(([, traces]) => traces.filter(({ isChild }) => isChild));
+    const own = found.flatMap(([, traces]) => ofChild(traces));
     const leaving = uniq([child.id, ...own.flatMap(({ riderId }) => riderId ?? [])]);
     const namesIn = (traces: Trace[]): string[] => uniq(traces.flatMap(({ name }) => name ?? []));
     const names = uniq([child.name, ...namesIn(own.filter(({ riderId }) => riderId === child.id))]);
@@ -92,24 +90,22 @@ export class EraseService {
   }
 
   private async delete(schoolId: string, child: StoredChild): Promise<void> {
-    await this.boards.change(schoolId, child.busIds, async (tx) => {
-      await refuseIfRunning(tx, child.busIds, child.id);
+    const busIds = await stored.busesListing(this.database, child.id);
+    await this.boards.change(schoolId, busIds, async (tx) => {
+      await refuseIfRunning(tx, busIds, child.id);
       await stored.withdrawChild(tx, child.id);
     });
-    // Only now that no trip can gain the child is a survey sure to be whole.
+    // A trip may have gained the child since the preview, so look again now that none can.
     const { traces, scope, certain } = await this.survey(schoolId, child);
     await this.mentions.reword(scope, certain);
     await deleteNotesOn(this.database, scope);
     for (const [busId, found] of traces) {
       await this.boards.change(schoolId, [busId], async (tx) => {
         await refuseIfRunning(tx, [busId], child.id, found);
-        await stored.deleteFromTrips(
-          tx,
-          found.filter(({ isChild }) => isChild),
-        );
+        await stored.deleteFromTrips(tx, ofChild(found));
       });
     }
-    await this.boards.change(schoolId, child.busIds, async (tx) => {
+    await this.boards.change(schoolId, busIds, async (tx) => {
       if (await stored.deleteChild(tx, schoolId, child.id)) return;
       throw new ApiError('conflict', 'The roster changed meanwhile. Erase the child again.');
     });

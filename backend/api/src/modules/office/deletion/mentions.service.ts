@@ -6,30 +6,30 @@ import { Database } from '../../../infra/database/database';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
 import { nameRemover, partRemover } from './mentions';
-import { replaceText, textsIn, TYPED_COLUMNS } from './typed-texts.repository';
-import type { TextScope, TypedColumn } from './typed-texts.repository';
+import { replaceText, textsIn, FREE_TEXT_COLUMNS } from './free-text.repository';
+import type { TextScope, FreeTextColumn } from './free-text.repository';
 
 export const ALL_DAYS = '1970-01-01';
 
-interface TypedText {
-  typed: TypedColumn;
-  /** Empty for a column that is read for the whole school. */
+interface FoundText {
+  source: FreeTextColumn;
+  /** Empty unless the column is read a bus at a time. */
   busId: string;
   text: string;
 }
 
-export interface Rewording extends TypedText {
+export interface Rewording extends FoundText {
   reworded: string;
 }
 
 export interface FoundMentions {
-  /** Texts that hold a whole name. It is taken out with no question. */
+  /** Texts that hold a whole name, which is taken out without asking. */
   certain: Rewording[];
-  /** What may still be about them afterwards. */
+  /** Texts that would still hold part of a name, for a clerk to judge. */
   possible: Mention[];
 }
 
-function mentionOf({ place }: TypedColumn, text: string): Mention {
+function mentionOf({ place }: FreeTextColumn, text: string): Mention {
   const id = createHash('sha256').update(`${place}\n${text}`).digest('hex').slice(0, 8);
   return { id, place, text };
 }
@@ -46,11 +46,11 @@ export class MentionsService {
     const [withoutName, withoutParts] = [nameRemover(names), partRemover([...names, ...nicknames])];
     const texts = (names.length > 0 ? await this.texts(scope) : []).map((found) => ({
       ...found,
-      reworded: found.typed.namesOthers ? found.text : withoutName(found.text),
+      reworded: found.source.namesOthers ? found.text : withoutName(found.text),
     }));
     const possible = texts
       .filter(({ reworded }) => withoutParts(reworded) !== reworded)
-      .map(({ typed, reworded }) => mentionOf(typed, reworded));
+      .map(({ source, reworded }) => mentionOf(source, reworded));
     return {
       certain: texts.filter(({ text, reworded }) => text !== reworded),
       possible: uniqBy(possible, ({ id }) => id),
@@ -64,12 +64,12 @@ export class MentionsService {
     const found = (await this.texts(scope))
       .map((text) => ({ ...text, reworded: withoutParts(text.text) }))
       .filter(({ text, reworded }) => text !== reworded);
-    const isChosen = ({ typed, text }: TypedText): boolean =>
-      clear.includes(mentionOf(typed, text).id);
+    const isChosen = ({ source, text }: FoundText): boolean =>
+      clear.includes(mentionOf(source, text).id);
     const chosen = found.filter(isChosen);
     if (chosen.length > 0) await this.database.forgetting(() => this.reword(scope, chosen));
     const rest = found.filter((text) => !isChosen(text));
-    const mentions = rest.map(({ typed, text }) => mentionOf(typed, text));
+    const mentions = rest.map(({ source, text }) => mentionOf(source, text));
     return { cleared: chosen.length, mentions: uniqBy(mentions, ({ id }) => id) };
   }
 
@@ -77,18 +77,18 @@ export class MentionsService {
     const everyBus = await busIdsOf(this.database, scope.schoolId);
     for (const text of texts) {
       await this.boards.change(scope.schoolId, text.busId ? [text.busId] : everyBus, (tx) =>
-        replaceText(tx, text.typed, scope, text),
+        replaceText(tx, text.source, scope, text),
       );
     }
   }
 
-  private async texts(scope: TextScope): Promise<TypedText[]> {
+  private async texts(scope: TextScope): Promise<FoundText[]> {
     const busIds = await busIdsOf(this.database, scope.schoolId);
-    const found: TypedText[] = [];
-    for (const typed of TYPED_COLUMNS) {
-      for (const busId of typed.byBus ? busIds : ['']) {
-        const texts = await textsIn(this.database, typed, scope, busId);
-        for (const text of texts) found.push({ typed, busId, text });
+    const found: FoundText[] = [];
+    for (const source of FREE_TEXT_COLUMNS) {
+      for (const busId of source.byBus ? busIds : ['']) {
+        const texts = await textsIn(this.database, source, scope, busId);
+        for (const text of texts) found.push({ source, busId, text });
       }
     }
     return found;

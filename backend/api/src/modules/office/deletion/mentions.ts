@@ -46,7 +46,7 @@ export function nameRemover(names: readonly string[]): (text: string) => string 
   };
 }
 
-/** The same for any word of these names but an initial. What it finds may be about someone else. */
+/** Like `nameRemover`, but also for each single word of the names, which may be someone else's. */
 export function partRemover(names: readonly string[]): (text: string) => string {
   const parts = names.flatMap(wordsIn).filter((word) => word.length > 1);
   const remove = nameRemover([...names, ...parts]);

@@ -1,81 +1,47 @@
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  not,
+  notExists,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
-import { flags, RIDER_CHILD } from '../../../infra/database/schema';
-import { statement } from '../../../infra/database/statement';
+import * as tables from '../../../infra/database/schema';
 import { isOpenAt } from '../../flags/flags.repository';
 
-/** What a purge would take from one bus. */
-export interface BusHistory {
-  trips: number;
-  records: number;
-  runningTrips: number;
-  /** Those of the children asked about who are on a trip that stays. */
-  stillRecorded: string[];
-}
+const { actions, buses, corrections, flags, helpRequests, marks, students } = tables;
+const { tripOpenings, tripRiders, trips } = tables;
 
-/** Which days go: those before one, but for any that has an open flag. */
-export interface Cut {
+/** The days that a purge deletes: those before a date, except the days that have an open flag. */
+export interface OldDays {
   before: string;
   spared: string[];
 }
 
-const isCut = (date: string): string => `${date} < $2 and ${date} <> all($3::date[])`;
+function isOld(date: SQLWrapper, { before, spared }: OldDays): SQL {
+  return and(lt(date, before), notInArray(date, spared)) as SQL;
+}
 
-const IS_OLD = `${isCut('t.date')} and t.state <> 'in_progress'`;
-
-const HISTORY = statement<BusHistory>(`
-  select count(*) filter (where ${IS_OLD}) as trips,
-    count(*) filter (where t.date < $2 and t.state = 'in_progress') as "runningTrips",
-    coalesce(sum((select count(*) from marks where trip_id = t.id)
-      + (select count(*) from actions where trip_id = t.id)) filter (where ${IS_OLD}), 0)::int as records,
-    array(
-      select distinct student_id::text from trips t cross join lateral (
-        select ${RIDER_CHILD} as student_id from trip_riders where trip_id = t.id
-        union all select student_id from actions where trip_id = t.id) named
-      where t.bus_id = $1 and not (${IS_OLD})
-        and student_id in (select unnest($4::uuid[]))) as "stillRecorded"
-  from trips t where t.bus_id = $1`);
-
-/** The line of a correction belongs to a trip, or else to a day. */
-const IS_OLD_CORRECTION = `${isCut('c.date')}
-  and not exists (select from trips where id = c.trip_id and state = 'in_progress')`;
-
-const CORRECTIONS = statement<{ count: number; stillRecorded: string[] }>(`
-  select count(*) filter (where ${IS_OLD_CORRECTION}),
-    coalesce(array_agg(distinct child_id::text) filter (where not (${IS_OLD_CORRECTION})), '{}')
-      as "stillRecorded"
-  from corrections c where school_id = $1`);
-
-const FORMER_CHILDREN = statement<{ id: string; name: string }>(`
-  select id, name from students where school_id = $1 and not active`);
-
-const OLD_TRIPS = statement<{ id: string }>(`
-  select id from trips t where t.bus_id = $1 and ${IS_OLD} order by date limit $4`);
-
-const DELETE_TRIPS = [
-  ...['corrections', 'marks', 'actions', 'trip_riders', 'trip_openings'].map(
-    (table) => `delete from ${table} where trip_id = any($1::uuid[])`,
-  ),
-  'delete from trips where id = any($1::uuid[])',
-].map((sql) => statement(sql));
-
-const DELETE_TRIPLESS = statement(`
-  with corrected as (
-    delete from corrections where school_id = $1 and ${isCut('date')} and trip_id is null
-  ), helped as (
-    delete from help_requests h using buses b, schools s
-    where b.id = h.bus_id and s.id = b.school_id and s.id = $1
-      and ${isCut('(h.received_at at time zone s.timezone)::date')})
-  delete from flags where school_id = $1 and ${isCut('date')} and closed_at is not null`);
-
-const DELETE_CHILDREN = statement(`
-  delete from students where id = any($1::uuid[]) and not active`);
+function isOldTrip(days: OldDays): SQL {
+  return and(isOld(trips.date, days), ne(trips.state, 'in_progress')) as SQL;
+}
 
 export function formerChildren(
-  queries: Queries,
+  { db }: Queries,
   schoolId: string,
 ): Promise<{ id: string; name: string }[]> {
-  return queries.run(FORMER_CHILDREN, [schoolId]);
+  return db
+    .select({ id: students.id, name: students.name })
+    .from(students)
+    .where(and(eq(students.schoolId, schoolId), eq(students.active, false)));
 }
 
 /** The days before one that have an open flag, and the children whom any open flag is about. */
@@ -94,44 +60,93 @@ export async function stillFlagged(
   };
 }
 
-export function historyOf(
-  queries: Queries,
+/** How much of one bus a purge would delete, and the children on the trips that would stay. */
+export async function historyOf(
+  { db }: Queries,
   busId: string,
-  { before, spared }: Cut,
-  childIds: string[],
-): Promise<BusHistory[]> {
-  return queries.run(HISTORY, [busId, before, spared, childIds]);
+  days: OldDays,
+): Promise<{ trips: number; records: number; runningTrips: number; stillRecorded: string[] }> {
+  const ofBus = eq(trips.busId, busId);
+  const tripsThat = (which: SQL) =>
+    db.select({ id: trips.id }).from(trips).where(and(ofBus, which));
+  const [old, kept] = [tripsThat(isOldTrip(days)), tripsThat(not(isOldTrip(days)))];
+  const oldRows = (table: typeof marks | typeof actions): Promise<number> =>
+    db.$count(table, inArray(table.tripId, old));
+  const children = await db
+    .select({ id: sql<string | null>`${sql.raw(tables.RIDER_CHILD)}` })
+    .from(tripRiders)
+    .where(inArray(tripRiders.tripId, kept))
+    .union(db.select({ id: actions.studentId }).from(actions).where(inArray(actions.tripId, kept)));
+  const isRunning = and(lt(trips.date, days.before), eq(trips.state, 'in_progress'));
+  return {
+    trips: await db.$count(trips, and(ofBus, isOldTrip(days))),
+    records: (await oldRows(marks)) + (await oldRows(actions)),
+    runningTrips: await db.$count(trips, and(ofBus, isRunning)),
+    stillRecorded: children.flatMap(({ id }) => id ?? []),
+  };
 }
 
+/** How many corrections a purge would delete, and the children of those that would stay. */
 export async function correctionsOf(
-  queries: Queries,
+  { db }: Queries,
   schoolId: string,
-  { before, spared }: Cut,
+  days: OldDays,
 ): Promise<{ count: number; stillRecorded: string[] }> {
-  const [corrections] = await queries.run(CORRECTIONS, [schoolId, before, spared]);
-  return corrections ?? { count: 0, stillRecorded: [] };
+  const running = db
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, corrections.tripId), eq(trips.state, 'in_progress')));
+  const goes = and(isOld(corrections.date, days), notExists(running)) as SQL;
+  const ofSchool = eq(corrections.schoolId, schoolId);
+  const kept = await db
+    .selectDistinct({ id: corrections.childId })
+    .from(corrections)
+    .where(and(ofSchool, not(goes)));
+  return {
+    count: await db.$count(corrections, and(ofSchool, goes)),
+    stillRecorded: kept.flatMap(({ id }) => id ?? []),
+  };
 }
 
-/** Deletes at most `most` of a locked bus's trips, oldest first, and answers with how many. */
+/** Deletes at most `most` of a locked bus's trips, oldest first, and returns how many. */
 export async function deleteOldTrips(
-  tx: Queries,
+  { db }: Queries,
   busId: string,
-  { before, spared }: Cut,
+  days: OldDays,
   most: number,
 ): Promise<number> {
-  const ids = (await tx.run(OLD_TRIPS, [busId, before, spared, most])).map(({ id }) => id);
-  for (const sql of DELETE_TRIPS) await tx.run(sql, [ids]);
+  const old = await db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(and(eq(trips.busId, busId), isOldTrip(days)))
+    .orderBy(trips.date)
+    .limit(most);
+  const ids = old.map(({ id }) => id);
+  for (const table of [corrections, marks, actions, tripRiders, tripOpenings]) {
+    await db.delete(table).where(inArray(table.tripId, ids));
+  }
+  await db.delete(trips).where(inArray(trips.id, ids));
   return ids.length;
 }
 
+/** Deletes what those days hold besides their trips. */
 export async function deleteTripless(
-  tx: Queries,
-  schoolId: string,
-  { before, spared }: Cut,
+  { db }: Queries,
+  school: { id: string; timezone: string },
+  days: OldDays,
 ): Promise<void> {
-  await tx.run(DELETE_TRIPLESS, [schoolId, before, spared]);
+  const [isOurs, hasNoTrip] = [eq(corrections.schoolId, school.id), isNull(corrections.tripId)];
+  await db.delete(corrections).where(and(isOurs, hasNoTrip, isOld(corrections.date, days)));
+  const fleet = db.select({ id: buses.id }).from(buses).where(eq(buses.schoolId, school.id));
+  const askedOn = sql`(${helpRequests.receivedAt} at time zone ${school.timezone})::date`;
+  await db
+    .delete(helpRequests)
+    .where(and(inArray(helpRequests.busId, fleet), isOld(askedOn, days)));
+  await db
+    .delete(flags)
+    .where(and(eq(flags.schoolId, school.id), isNotNull(flags.closedAt), isOld(flags.date, days)));
 }
 
-export async function deleteFormerChildren(tx: Queries, childIds: string[]): Promise<void> {
-  await tx.run(DELETE_CHILDREN, [childIds]);
+export async function deleteFormerChildren({ db }: Queries, childIds: string[]): Promise<void> {
+  await db.delete(students).where(and(inArray(students.id, childIds), eq(students.active, false)));
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { OfficeSchool, Purge, PurgeReport } from '@school-transport/types';
-import { chunk } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { schoolClock } from '../../../common/school-clock';
@@ -9,6 +9,7 @@ import { Evaluator } from '../../flags/evaluator';
 import { deleteOldSchedules } from '../../schedules/plans.repository';
 import { busIdsOf } from '../schools/office-schools.repository';
 import { BoardChanges } from './board-changes';
+import type { TextScope } from './free-text.repository';
 import { MentionsService, type Rewording } from './mentions.service';
 import * as stored from './purge.repository';
 
@@ -19,14 +20,15 @@ const WORK_PER_REQUEST_MS = 20_000;
 
 interface Survey {
   report: Omit<PurgeReport, 'deleted' | 'unfinished'>;
-  cut: stored.Cut;
+  days: stored.OldDays;
   /** The buses with trips to delete. */
   busIds: string[];
-  childIds: string[];
+  /** Its `leaving` are the former children of whom nothing else will be left. */
+  scope: TextScope;
   texts: Rewording[];
 }
 
-/** Deletes in small steps, so that none keeps marks waiting. Asking again finishes one cut short. */
+/** Deletes in small steps, so that none keeps marks waiting. A repeat finishes an unfinished purge. */
 @Injectable()
 export class PurgeService {
   constructor(
@@ -53,55 +55,50 @@ export class PurgeService {
     const { database } = this;
     const former = await stored.formerChildren(database, schoolId);
     const flagged = await stored.stillFlagged(database, schoolId, before);
-    const cut = { before, spared: flagged.days };
-    const corrections = await stored.correctionsOf(database, schoolId, cut);
-    const unrecorded = new Set(former.map(({ id }) => id));
-    for (const id of [...corrections.stillRecorded, ...flagged.childIds]) unrecorded.delete(id);
-    const sums = { trips: 0, records: 0, runningTrips: 0 };
-    const busIds: string[] = [];
+    const days = { before, spared: flagged.days };
+    const corrections = await stored.correctionsOf(database, schoolId, days);
+    const histories = [];
     for (const busId of await busIdsOf(database, schoolId)) {
-      for (const history of await stored.historyOf(database, busId, cut, [...unrecorded])) {
-        sums.trips += history.trips;
-        sums.records += history.records;
-        sums.runningTrips += history.runningTrips;
-        for (const id of history.stillRecorded) unrecorded.delete(id);
-        if (history.trips > 0) busIds.push(busId);
-      }
+      histories.push({ busId, ...(await stored.historyOf(database, busId, days)) });
     }
-    const leaving = former.filter(({ id }) => unrecorded.has(id));
-    const scope = { schoolId, since: cut.spared[0] ?? before, leaving: [...unrecorded] };
-    const { certain: texts } = await this.mentions.find(
-      scope,
-      leaving.map(({ name }) => name),
-    );
-    const rest = {
+    const recorded = [corrections, ...histories].flatMap(({ stillRecorded }) => stillRecorded);
+    const staying = new Set([...recorded, ...flagged.childIds]);
+    const leaving = former.filter(({ id }) => !staying.has(id));
+    const since = days.spared[0] ?? before;
+    const scope = { schoolId, since, leaving: leaving.map(({ id }) => id) };
+    const names = leaving.map(({ name }) => name);
+    const { certain: texts } = await this.mentions.find(scope, names);
+    const report = {
+      trips: sumBy(histories, ({ trips }) => trips),
+      records: sumBy(histories, ({ records }) => records),
+      runningTrips: sumBy(histories, ({ runningTrips }) => runningTrips),
       corrections: corrections.count,
       mentions: texts.length,
-      flaggedDays: cut.spared,
+      flaggedDays: days.spared,
+      formerChildren: leaving.length,
     };
-    const report = { ...sums, ...rest, formerChildren: leaving.length };
-    return { report, cut, busIds, childIds: [...unrecorded], texts };
+    const busIds = histories.filter(({ trips }) => trips > 0).map(({ busId }) => busId);
+    return { report, days, busIds, scope, texts };
   }
 
   /** False if it ran out of time with trips left to delete. */
   private async delete({ id: schoolId, timezone }: OfficeSchool, survey: Survey): Promise<boolean> {
     const { boards, clock } = this;
-    const { cut } = survey;
-    const since = cut.spared[0] ?? cut.before;
+    const { days, scope } = survey;
     const deadline = clock.now() + WORK_PER_REQUEST_MS;
     for (const busId of survey.busIds) {
       let deleted: number;
       do {
         if (clock.now() > deadline) return false;
         deleted = await boards.change(schoolId, [busId], (tx) =>
-          stored.deleteOldTrips(tx, busId, cut, TRIPS_PER_STEP),
+          stored.deleteOldTrips(tx, busId, days, TRIPS_PER_STEP),
         );
       } while (deleted === TRIPS_PER_STEP);
     }
-    await deleteOldSchedules(this.database, { schoolId, timezone }, since);
-    await stored.deleteTripless(this.database, schoolId, cut);
-    await this.mentions.reword({ schoolId, since, leaving: survey.childIds }, survey.texts);
-    for (const childIds of chunk(survey.childIds, CHILDREN_PER_STEP)) {
+    await deleteOldSchedules(this.database, { schoolId, timezone }, scope.since);
+    await stored.deleteTripless(this.database, { id: schoolId, timezone }, days);
+    await this.mentions.reword(scope, survey.texts);
+    for (const childIds of chunk(scope.leaving, CHILDREN_PER_STEP)) {
       await boards.change(schoolId, [], (tx) => stored.deleteFormerChildren(tx, childIds));
     }
     return true;

@@ -1,21 +1,23 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { feedbackQuerySchema, officeFeedbackSchema } from '@school-transport/types';
-import type { FeedbackQuery, OfficeFeedback } from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
-import { OfficeFeedbackService } from './office-feedback.service';
+import { Database } from '../../../infra/database/database';
+import { newestFeedback } from '../../feedback/feedback.repository';
+import { schoolByCode } from '../schools/office-schools.repository';
 
 @Controller('office/feedback')
 export class OfficeFeedbackController {
-  constructor(private readonly feedback: OfficeFeedbackService) {}
+  constructor(private readonly database: Database) {}
 
   @Get()
   @Endpoint({
     access: 'office',
     summary: 'Read feedback, newest first',
-    query: feedbackQuerySchema,
-    reply: officeFeedbackSchema.array(),
+    query: Api.feedbackQuerySchema,
+    reply: Api.officeFeedbackSchema.array(),
   })
-  list(@Query() query: FeedbackQuery): Promise<OfficeFeedback[]> {
-    return this.feedback.list(query);
+  async list(@Query() { school, limit }: Api.FeedbackQuery): Promise<Api.OfficeFeedback[]> {
+    const schoolId = school && (await schoolByCode(this.database, school)).id;
+    return newestFeedback(this.database, limit, schoolId);
   }
 }

@@ -1,15 +1,15 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { logLineSchema, logQuerySchema } from '@school-transport/types';
-import type { LogLine, LogQuery } from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
 import { OfficeLog } from '../../../common/office-log/office-log';
+import { Database } from '../../../infra/database/database';
+import { schoolByCode } from '../schools/office-schools.repository';
 
 @Controller('office/log')
 export class OfficeLogController {
   constructor(
-    private readonly schools: OfficeSchoolsService,
+    private readonly database: Database,
     private readonly log: OfficeLog,
   ) {}
 
@@ -17,13 +17,14 @@ export class OfficeLogController {
   @Endpoint({
     access: 'office',
     summary: 'Read who changed or downloaded what, newest first',
-    query: logQuerySchema,
-    reply: logLineSchema.array(),
+    query: Api.logQuerySchema,
+    reply: Api.logLineSchema.array(),
   })
   async read(
     @Who() caller: OfficeCaller,
-    @Query() { school, before }: LogQuery,
-  ): Promise<LogLine[]> {
-    return this.log.read(caller, school && (await this.schools.byCode(school)).id, before);
+    @Query() { school, before }: Api.LogQuery,
+  ): Promise<Api.LogLine[]> {
+    const schoolId = school && (await schoolByCode(this.database, school)).id;
+    return this.log.read(caller, schoolId, before);
   }
 }

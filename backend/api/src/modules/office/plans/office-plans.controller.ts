@@ -1,40 +1,30 @@
 import { Body, Controller, Delete, Get, Param, Post, Query } from '@nestjs/common';
-import {
-  addedPlanSchema,
-  officePlanFilterSchema,
-  officePlanRequestSchema,
-  officePlansSchema,
-  planWarningsSchema,
-} from '@school-transport/types';
-import type {
-  AddedPlan,
-  OfficePlanFilter,
-  OfficePlanRequest,
-  OfficePlans,
-  PlanWarnings,
-} from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
 import { PlansService, type Planner } from '../../rides/plans.service';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { School } from '../schools/school-in-path';
+
+function planner(school: Api.OfficeSchool, { email }: OfficeCaller): Planner {
+  return { schoolId: school.id, by: email ?? 'the office', isOffice: true };
+}
 
 @Controller('office/schools/:code/plans')
 export class OfficePlansController {
-  constructor(
-    private readonly schools: OfficeSchoolsService,
-    private readonly plans: PlansService,
-  ) {}
+  constructor(private readonly plans: PlansService) {}
 
   @Get()
   @Endpoint({
     access: 'office',
     summary: "A school's plans, or one child's, for today and the days to come",
-    query: officePlanFilterSchema,
-    reply: officePlansSchema,
+    query: Api.officePlanFilterSchema,
+    reply: Api.officePlansSchema,
   })
-  async list(@Param('code') code: string, @Query() filter: OfficePlanFilter): Promise<OfficePlans> {
-    const { id } = await this.schools.byCode(code);
-    return { plans: await this.plans.ofSchool(id, filter.studentId) };
+  async list(
+    @School() school: Api.OfficeSchool,
+    @Query() filter: Api.OfficePlanFilter,
+  ): Promise<Api.OfficePlans> {
+    return { plans: await this.plans.ofSchool(school.id, filter.studentId) };
   }
 
   @Post()
@@ -42,15 +32,15 @@ export class OfficePlansController {
     access: 'office',
     summary: 'Plan that a child does not ride, or rides another bus or to another stop',
     log: 'Made a plan',
-    body: officePlanRequestSchema,
-    reply: addedPlanSchema,
+    body: Api.officePlanRequestSchema,
+    reply: Api.addedPlanSchema,
   })
-  async add(
+  add(
     @Who() caller: OfficeCaller,
-    @Param('code') code: string,
-    @Body() request: OfficePlanRequest,
-  ): Promise<AddedPlan> {
-    return this.plans.addFromOffice(await this.planner(caller, code), request);
+    @School() school: Api.OfficeSchool,
+    @Body() request: Api.OfficePlanRequest,
+  ): Promise<Api.AddedPlan> {
+    return this.plans.addFromOffice(planner(school, caller), request);
   }
 
   @Delete(':planId')
@@ -58,21 +48,13 @@ export class OfficePlansController {
     access: 'office',
     summary: 'End a plan. Past days keep it',
     log: 'Ended a plan',
-    reply: planWarningsSchema,
+    reply: Api.planWarningsSchema,
   })
-  async end(
+  end(
     @Who() caller: OfficeCaller,
-    @Param('code') code: string,
+    @School() school: Api.OfficeSchool,
     @Param('planId') planId: string,
-  ): Promise<PlanWarnings> {
-    return this.plans.end(await this.planner(caller, code), planId);
-  }
-
-  private async planner({ email }: OfficeCaller, code: string): Promise<Planner> {
-    return {
-      schoolId: (await this.schools.byCode(code)).id,
-      by: email ?? 'the office',
-      isOffice: true,
-    };
+  ): Promise<Api.PlanWarnings> {
+    return this.plans.end(planner(school, caller), planId);
   }
 }

@@ -53,17 +53,18 @@ function statusCell(direction: Direction, status: ChildStatus): RegisterRow['sta
   return marked === 'boarded' && direction === 'from_school' ? 'not_dropped' : marked;
 }
 
-interface Entry {
+/** Someone who gets a row. */
+interface Subject {
   child: RecordedChild;
   isRider: boolean;
   refusals: RecordedRefusal[];
 }
 
-/** Every rider, then anyone else for whom a tap was refused. Ids that name nobody share one entry. */
-function entriesOf({ riders, refusals }: RecordedTrip): Entry[] {
-  const entries = new Map<string, Entry>();
+/** Every rider, then anyone else for whom a tap was refused. Ids that name nobody share one subject. */
+function subjectsOf({ riders, refusals }: RecordedTrip): Subject[] {
+  const subjects = new Map<string, Subject>();
   for (const child of riders.toSorted(byStopThenName)) {
-    entries.set(child.id, { child, isRider: true, refusals: [] });
+    subjects.set(child.id, { child, isRider: true, refusals: [] });
   }
   const guests = new Map(
     refusals.flatMap((tap) => (tap.guestName ? [[tap.studentId, tap.guestName]] : [])),
@@ -71,14 +72,14 @@ function entriesOf({ riders, refusals }: RecordedTrip): Entry[] {
   for (const refusal of refusals) {
     const { studentId = '', externalId } = refusal;
     const name = refusal.name ?? guests.get(studentId) ?? '';
-    const id = name || entries.has(studentId) ? studentId : '';
+    const id = name || subjects.has(studentId) ? studentId : '';
     const guest = guests.has(studentId);
     const child = { id, externalId, name, guest, classSection: '', stopName: '', stopOrder: 0 };
-    const entry: Entry = entries.get(id) ?? { child, isRider: false, refusals: [] };
-    entry.refusals.push(refusal);
-    entries.set(id, entry);
+    const subject: Subject = subjects.get(id) ?? { child, isRider: false, refusals: [] };
+    subject.refusals.push(refusal);
+    subjects.set(id, subject);
   }
-  return [...entries.values()];
+  return [...subjects.values()];
 }
 
 function repeatedHourCell(times: Record<string, string | null>, local: LocalTime): string {
@@ -106,7 +107,7 @@ export function registerRows(trip: RecordedTrip, studentId?: string): RegisterRo
   const isNearChange = local.changesNear(Date.parse(startedAt), last + DAY_MS);
   const marksOf = groupBy(trip.marks, (mark) => mark.studentId);
 
-  return entriesOf(trip).flatMap(({ child, isRider, refusals }) => {
+  return subjectsOf(trip).flatMap(({ child, isRider, refusals }) => {
     const marks = marksOf[child.id] ?? [];
     if (studentId && studentId !== (child.guest ? child.matchedTo : child.id)) return [];
     if (state === 'void' && marks.length + refusals.length === 0) return [];

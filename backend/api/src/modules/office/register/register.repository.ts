@@ -4,10 +4,6 @@ import { RIDER_CHILD } from '../../../infra/database/schema/trips';
 import { statement } from '../../../infra/database/statement';
 import { linesSql } from '../../flags/lines.repository';
 
-export const STUDENT_ID = statement<{ id: string }>(
-  'select id from students where school_id = $1 and external_id = $2',
-);
-
 export const DAYS = statement<{ date: string }>(`
   select t.date from buses b join trips t on t.bus_id = b.id
   where b.school_id = $1 and t.date between $2 and $3
@@ -56,7 +52,7 @@ export interface RecordedRefusal extends Pick<
   name?: string;
 }
 
-/** Its moments are ISO 8601 with any offset, which is the quickest for the database to write. */
+/** Its times are ISO 8601 with any offset, which is the quickest for the database to write. */
 export interface RecordedTrip {
   date: string;
   direction: Direction;

@@ -9,13 +9,13 @@ import type {
 import { chunk } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
+import { findChild } from '../roster/roster.repository';
 import { registerRows, rowsWithNoTrip } from './register-rows';
 import {
   CHILD_TRIPS_OF_DAY,
   DAYS,
   LINES_WITH_NO_TRIP,
   RECORDS,
-  STUDENT_ID,
   TRIPS_OF_DAY,
 } from './register.repository';
 
@@ -42,10 +42,10 @@ export class RegisterService {
     return withEnd(await this.batches(school, range));
   }
 
-  /** Reads only as fast as it is read from, and holds no connection between statements. */
+  /** Reads the next batch only when the caller asks for it, and holds no connection meanwhile. */
   async batches(school: OfficeSchool, range: RegisterRange): Promise<AsyncIterable<RegisterRow[]>> {
     if (range.student === undefined) return this.rows(school, range);
-    const [student] = await this.database.run(STUDENT_ID, [school.id, range.student]);
+    const student = await findChild(this.database, school.id, range.student);
     if (!student) throw new ApiError('unknown_child');
     return this.rows(school, range, student.id);
   }

@@ -20,7 +20,7 @@ function byDayAndBus<Row extends { date: string; number: string; direction?: str
   );
 }
 
-/** The flags have judged each check, so one that a flag outlived is not shown as made. */
+/** A check did not count if the trip's "no bus check" flag is open, or a transporter had to close it. */
 function resultOf(trip: stored.CheckedTrip, flag?: stored.AnsweredFlag): Api.BusCheckRow['result'] {
   if (trip.state === 'in_progress') return 'not_ended';
   if (trip.busCheckedAt === null) return 'not_checked';

@@ -1,18 +1,15 @@
 import { Body, Controller, Get, Param, Patch, Post, Put, Query } from '@nestjs/common';
-import * as schemas from '@school-transport/types';
-import type * as Api from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { School } from '../schools/school-in-path';
 import { OfficeBusesService } from './buses.service';
 import { ChildrenService } from './children.service';
-import type { Clerk } from './hand-changes';
 
 /** The roster, one child or one bus at a time. */
 @Controller('office/schools/:code')
 export class RosterByHandController {
   constructor(
-    private readonly schools: OfficeSchoolsService,
     private readonly children: ChildrenService,
     private readonly buses: OfficeBusesService,
   ) {}
@@ -21,23 +18,23 @@ export class RosterByHandController {
   @Endpoint({
     access: 'office',
     summary: "Search a school's children by name or student id",
-    query: schemas.officeChildSearchSchema,
-    reply: schemas.officeChildrenSchema,
+    query: Api.officeChildSearchSchema,
+    reply: Api.officeChildrenSchema,
   })
-  async search(
-    @Param('code') code: string,
+  search(
+    @School() school: Api.OfficeSchool,
     @Query() search: Api.OfficeChildSearch,
   ): Promise<Api.OfficeChildren> {
-    return this.children.search((await this.schools.byCode(code)).id, search);
+    return this.children.search(school.id, search);
   }
 
   @Get('children/:studentId')
-  @Endpoint({ access: 'office', summary: 'Read one child', reply: schemas.officeChildSchema })
-  async child(
-    @Param('code') code: string,
+  @Endpoint({ access: 'office', summary: 'Read one child', reply: Api.officeChildSchema })
+  child(
+    @School() school: Api.OfficeSchool,
     @Param('studentId') studentId: string,
   ): Promise<Api.OfficeChild> {
-    return this.children.read((await this.schools.byCode(code)).id, storable(studentId));
+    return this.children.read(school.id, storable(studentId));
   }
 
   @Post('children')
@@ -45,15 +42,15 @@ export class RosterByHandController {
     access: 'office',
     summary: 'Add one child',
     log: 'Added a child',
-    body: schemas.newChildSchema,
-    reply: schemas.childSavedSchema,
+    body: Api.newChildSchema,
+    reply: Api.childSavedSchema,
   })
-  async addChild(
-    @Param('code') code: string,
-    @Who() caller: OfficeCaller,
+  addChild(
+    @School() school: Api.OfficeSchool,
+    @Who() { email }: OfficeCaller,
     @Body() child: Api.NewChild,
   ): Promise<Api.ChildSaved> {
-    return this.children.add(await this.clerk(code, caller), child);
+    return this.children.add({ school, email }, child);
   }
 
   @Put('children/:studentId')
@@ -61,16 +58,16 @@ export class RosterByHandController {
     access: 'office',
     summary: 'Change one child, unless they have changed since they were read',
     log: 'Changed a child',
-    body: schemas.childEditSchema,
-    reply: schemas.childSavedSchema,
+    body: Api.childEditSchema,
+    reply: Api.childSavedSchema,
   })
-  async changeChild(
-    @Param('code') code: string,
+  changeChild(
+    @School() school: Api.OfficeSchool,
     @Param('studentId') studentId: string,
-    @Who() caller: OfficeCaller,
+    @Who() { email }: OfficeCaller,
     @Body() edit: Api.ChildEdit,
   ): Promise<Api.ChildSaved> {
-    return this.children.change(await this.clerk(code, caller), storable(studentId), edit);
+    return this.children.change({ school, email }, storable(studentId), edit);
   }
 
   @Post('children/:studentId/remove')
@@ -78,29 +75,26 @@ export class RosterByHandController {
     access: 'office',
     summary: 'Take one child off the roster, and keep their history',
     log: 'Removed a child',
-    body: schemas.childRemovalSchema,
-    reply: schemas.childSavedSchema,
+    body: Api.childRemovalSchema,
+    reply: Api.childSavedSchema,
   })
-  async removeChild(
-    @Param('code') code: string,
+  removeChild(
+    @School() school: Api.OfficeSchool,
     @Param('studentId') studentId: string,
-    @Who() caller: OfficeCaller,
+    @Who() { email }: OfficeCaller,
     @Body() removal: Api.ChildRemoval,
   ): Promise<Api.ChildSaved> {
-    return this.children.remove(await this.clerk(code, caller), storable(studentId), removal);
+    return this.children.remove({ school, email }, storable(studentId), removal);
   }
 
   @Get('buses')
   @Endpoint({
     access: 'office',
     summary: "List a school's buses",
-    reply: schemas.officeBusSchema.array(),
+    reply: Api.officeBusSchema.array(),
   })
-  async listBuses(
-    @Param('code') code: string,
-    @Who() caller: OfficeCaller,
-  ): Promise<Api.OfficeBus[]> {
-    return this.buses.list(await this.clerk(code, caller));
+  listBuses(@School() school: Api.OfficeSchool): Promise<Api.OfficeBus[]> {
+    return this.buses.list(school);
   }
 
   @Post('buses')
@@ -108,15 +102,15 @@ export class RosterByHandController {
     access: 'office',
     summary: 'Add a bus',
     log: 'Added a bus',
-    body: schemas.newBusSchema,
-    reply: schemas.officeBusSchema,
+    body: Api.newBusSchema,
+    reply: Api.officeBusSchema,
   })
-  async addBus(
-    @Param('code') code: string,
-    @Who() caller: OfficeCaller,
+  addBus(
+    @School() school: Api.OfficeSchool,
+    @Who() { email }: OfficeCaller,
     @Body() bus: Api.NewBus,
   ): Promise<Api.OfficeBus> {
-    return this.buses.add(await this.clerk(code, caller), bus);
+    return this.buses.add({ school, email }, bus);
   }
 
   @Patch('buses/:number')
@@ -124,24 +118,20 @@ export class RosterByHandController {
     access: 'office',
     summary: "Change a bus's route, seats or phone number, unless it has changed since it was read",
     log: 'Changed a bus',
-    body: schemas.busEditSchema,
-    reply: schemas.officeBusSchema,
+    body: Api.busEditSchema,
+    reply: Api.officeBusSchema,
   })
-  async changeBus(
-    @Param('code') code: string,
+  changeBus(
+    @School() school: Api.OfficeSchool,
     @Param('number') number: string,
-    @Who() caller: OfficeCaller,
+    @Who() { email }: OfficeCaller,
     @Body() edit: Api.BusEdit,
   ): Promise<Api.OfficeBus> {
-    return this.buses.change(await this.clerk(code, caller), number, edit);
-  }
-
-  private async clerk(code: string, { email }: OfficeCaller): Promise<Clerk> {
-    return { school: await this.schools.byCode(code), email };
+    return this.buses.change({ school, email }, number, edit);
   }
 }
 
-/** An id that the database could not hold is nobody's. */
+/** An id that the database could not hold, such as one with a NUL, must simply not be found. */
 function storable(studentId: string): string {
-  return schemas.rawText(schemas.MAX_CELL_LENGTH).safeParse(studentId).data ?? '';
+  return Api.rawText(Api.MAX_CELL_LENGTH).safeParse(studentId).data ?? '';
 }

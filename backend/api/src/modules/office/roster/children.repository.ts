@@ -1,6 +1,6 @@
-import { searchWords } from '@school-transport/rules';
 import { CHILDREN_PER_SEARCH, type OfficeChildSearch } from '@school-transport/types';
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, like, or, sql, type SQL } from 'drizzle-orm';
+import { wordPatterns } from '../../../common/word-patterns';
 import type { Queries } from '../../../infra/database/database';
 import { rides, students } from '../../../infra/database/schema';
 
@@ -10,7 +10,7 @@ export async function searchChildren(
   schoolId: string,
   { q = '', offset = 0 }: OfficeChildSearch,
 ): Promise<{ ids: string[]; total: number }> {
-  const hasWords = searchWords(q).map((word) => sql`strpos(${students.searchKey}, ${word}) > 0`);
+  const hasWords = wordPatterns(q).map((pattern) => like(students.searchKey, pattern));
   const hasId = sql`starts_with(lower(${students.externalId}), lower(${q.trim()}))`;
   const where = and(
     eq(students.schoolId, schoolId),
@@ -27,10 +27,7 @@ export async function searchChildren(
   return { ids: found.map(({ id }) => id), total: await db.$count(students, where) };
 }
 
-/** Conditions for `readRoster`. */
-export const withIds = (ids: string[]): SQL => inArray(students.id, ids);
-export const withStudentIds = (...ids: string[]): SQL => inArray(students.externalId, ids);
-
+/** A condition for `readRoster`: the children who ride any of these buses. */
 export function onBuses({ db }: Queries, busIds: string[]): SQL {
   const isOn = and(inArray(rides.busId, busIds), isNull(rides.endedAt));
   return inArray(students.id, db.select({ id: rides.studentId }).from(rides).where(isOn));

@@ -1,34 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { busKey } from '@school-transport/roster';
 import type * as Api from '@school-transport/types';
-import { union } from 'es-toolkit';
+import { inArray } from 'drizzle-orm';
+import { omit, union } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
 import { students } from '../../../infra/database/schema';
 import * as rules from '../rules';
-import { onBuses, searchChildren, withIds, withStudentIds } from './children.repository';
-import { HandChanges, type Clerk, type Writing } from './hand-changes';
+import { onBuses, searchChildren } from './children.repository';
+import { RosterWriter, type Clerk, type RosterTransaction } from './roster-writer';
 import { refuseIfChanged, revisionOf } from './revision';
-import { readBuses, readRoster, storeHandEdits, whoRodeIn } from './roster.repository';
+import { findChild, readBuses, readRoster, storeHandEdits, whoRodeIn } from './roster.repository';
+import type { StoredChild } from './roster.repository';
 import { idsReused } from './roster.service';
 
-type StoredChild = rules.Stored<rules.ListedChild>;
-
 function shown(child: StoredChild): Api.OfficeChild {
-  const { active: _active, handEdits: _handEdits, ...fields } = child;
-  return { ...fields, revision: revisionOf([child]) };
-}
-
-async function find(
-  tx: Queries,
-  schoolId: string,
-  studentId: string,
-): Promise<StoredChild | undefined> {
-  return (await readRoster(tx, schoolId, withStudentIds(studentId))).children[0];
+  return { ...omit(child, ['active', 'handEdits']), revision: revisionOf([child]) };
 }
 
 async function current(tx: Queries, schoolId: string, studentId: string): Promise<StoredChild> {
-  const child = await find(tx, schoolId, studentId);
+  const child = await findChild(tx, schoolId, studentId);
   if (child?.active) return child;
   throw new ApiError(
     'not_found',
@@ -37,22 +28,14 @@ async function current(tx: Queries, schoolId: string, studentId: string): Promis
 }
 
 async function check(
-  { tx, schoolId, today }: Writing,
+  { tx, schoolId, today }: RosterTransaction,
   given: Api.NewChild,
   was?: StoredChild,
 ): Promise<{ child: rules.ListedChild; warnings: string[] }> {
   const keys = given.rides.map(({ bus }) => busKey(bus));
-  const named = (await readBuses(tx, schoolId)).filter(({ number }) =>
-    keys.includes(busKey(number)),
-  );
-  const { buses, children } = await readRoster(
-    tx,
-    schoolId,
-    onBuses(
-      tx,
-      named.map(({ id }) => id),
-    ),
-  );
+  const fleet = await readBuses(tx, schoolId);
+  const busIds = fleet.filter(({ number }) => keys.includes(busKey(number))).map(({ id }) => id);
+  const { buses, children } = await readRoster(tx, schoolId, onBuses(tx, busIds));
   const others = { buses, children: children.filter(({ id }) => id !== was?.id) };
   const checked = rules.checkChild(given, others, today);
   if ('child' in checked) return checked;
@@ -66,13 +49,13 @@ const taken = (): ApiError => new ApiError('student_id_taken', undefined, { fiel
 export class ChildrenService {
   constructor(
     private readonly database: Database,
-    private readonly changes: HandChanges,
+    private readonly writer: RosterWriter,
   ) {}
 
   search(schoolId: string, search: Api.OfficeChildSearch): Promise<Api.OfficeChildren> {
     return this.database.snapshot(async (tx) => {
       const { ids, total } = await searchChildren(tx, schoolId, search);
-      const { children } = await readRoster(tx, schoolId, withIds(ids));
+      const { children } = await readRoster(tx, schoolId, inArray(students.id, ids));
       children.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
       return { children: children.map(shown), total };
     });
@@ -83,15 +66,13 @@ export class ChildrenService {
   }
 
   add(clerk: Clerk, given: Api.NewChild): Promise<Api.ChildSaved> {
-    return this.changes.make(clerk, async (writing) => {
-      const { tx, schoolId } = writing;
-      const { child: now, warnings } = await check(
-        writing,
-        given,
-        await find(tx, schoolId, given.studentId),
-      );
-      const was = await find(tx, schoolId, now.studentId);
-      // A request that is sent twice finds its own child.
+    return this.writer.byHand(clerk, async (transaction) => {
+      const { tx, schoolId } = transaction;
+      const sameId = await findChild(tx, schoolId, given.studentId);
+      const { child: now, warnings } = await check(transaction, given, sameId);
+      // The check may have respelt the id.
+      const was = await findChild(tx, schoolId, now.studentId);
+      // A repeated request finds the same child already there, which is no conflict.
       if (was?.active && rules.childChanges(was, now).length > 0) throw taken();
       if (was?.active) return { child: shown(was), warnings };
       const children = { ...rules.NO_DIFFERENCE, added: [{ now, was }] };
@@ -103,45 +84,45 @@ export class ChildrenService {
         );
       }
       const filled = rules
-        .childChanges({ ...rules.NOBODY, rides: [] }, now)
+        .childChanges({ ...rules.BLANK_PERSON, rides: [] }, now)
         .map(({ field }) => field);
-      return this.save(writing, children, now, [rules.ADDED_BY_HAND, ...filled], warnings);
+      return this.save(transaction, children, now, [rules.ADDED_BY_HAND, ...filled], warnings);
     });
   }
 
   change(clerk: Clerk, studentId: string, given: Api.ChildEdit): Promise<Api.ChildSaved> {
-    return this.changes.make(clerk, async (writing) => {
-      const { tx, schoolId } = writing;
+    return this.writer.byHand(clerk, async (transaction) => {
+      const { tx, schoolId } = transaction;
       const was = await current(tx, schoolId, studentId);
-      const { child: now, warnings } = await check(writing, given, was);
+      const { child: now, warnings } = await check(transaction, given, was);
       const changes = rules.childChanges(was, now);
       if (changes.length === 0) return { child: shown(was), warnings };
       refuseIfChanged(was, given.revision);
-      if (now.studentId !== was.studentId && (await find(tx, schoolId, now.studentId)))
+      if (now.studentId !== was.studentId && (await findChild(tx, schoolId, now.studentId)))
         throw taken();
       const children = { ...rules.NO_DIFFERENCE, changed: [{ was, now, changes }] };
-      // Under another id, the file would not know the child.
+      // The next file will not have the new id, so to an import the child is one added by hand.
       const edits = changes.map(({ field }) =>
         field === 'student_id' ? rules.ADDED_BY_HAND : field,
       );
-      return this.save(writing, children, now, union(was.handEdits ?? [], edits), warnings);
+      return this.save(transaction, children, now, union(was.handEdits ?? [], edits), warnings);
     });
   }
 
   remove(clerk: Clerk, studentId: string, { revision }: Api.ChildRemoval): Promise<Api.ChildSaved> {
-    return this.changes.make(clerk, async (writing) => {
-      const { tx, schoolId } = writing;
-      if ((await find(tx, schoolId, studentId))?.active === false)
+    return this.writer.byHand(clerk, async (transaction) => {
+      const { tx, schoolId } = transaction;
+      if ((await findChild(tx, schoolId, studentId))?.active === false)
         return { child: null, warnings: [] };
       const was = await current(tx, schoolId, studentId);
       refuseIfChanged(was, revision);
       const children = { ...rules.NO_DIFFERENCE, removed: [was] };
-      return this.save(writing, children, was, [rules.REMOVED_BY_HAND], []);
+      return this.save(transaction, children, was, [rules.REMOVED_BY_HAND], []);
     });
   }
 
   private async save(
-    { tx, schoolId, today, write }: Writing,
+    { tx, schoolId, today, write }: RosterTransaction,
     children: rules.Difference<rules.ListedChild>,
     { studentId }: rules.ListedChild,
     handEdits: string[],
@@ -150,7 +131,7 @@ export class ChildrenService {
     const changes = { buses: rules.NO_DIFFERENCE, children };
     const stranded = await whoRodeIn(tx, rules.losingRideHome(changes, today), today);
     await write(changes);
-    const saved = { ...((await find(tx, schoolId, studentId)) as StoredChild), handEdits };
+    const saved = { ...((await findChild(tx, schoolId, studentId)) as StoredChild), handEdits };
     await storeHandEdits(tx, students, [saved]);
     const alarms = stranded.map(({ name }) => `${name} rode in today, and now has no ride home.`);
     return { child: saved.active ? shown(saved) : null, warnings: [...alarms, ...warnings] };

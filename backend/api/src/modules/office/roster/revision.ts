@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ApiError } from '../../../common/api-error';
 
-/** Changes whenever any of these stored records does, whatever changed it. */
+/** A hash of stored children or buses, by which an edit is refused if they have changed meanwhile. */
 export function revisionOf(records: readonly object[]): string {
   const hash = createHash('sha256');
   for (const record of records) hash.update(JSON.stringify(record));

@@ -1,4 +1,4 @@
-import { searchKey } from '@school-transport/rules';
+import { byBusNumber, searchKey } from '@school-transport/rules';
 import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
@@ -13,9 +13,11 @@ const CHILDREN_PER_PAGE = 5000;
 
 export type StoredBus = Stored<ListedBus> & { phone: string };
 
+export type StoredChild = Stored<ListedChild>;
+
 export interface SchoolRoster {
   buses: StoredBus[];
-  children: Stored<ListedChild>[];
+  children: StoredChild[];
 }
 
 /** Every bus that the school has or had. */
@@ -28,38 +30,30 @@ export function readBuses({ db }: Queries, schoolId: string): Promise<StoredBus[
     .orderBy(number);
 }
 
-const orEmpty = (column: unknown): SQL<string> => sql`coalesce(${column}, '')`;
+export async function currentBuses(queries: Queries, schoolId: string): Promise<StoredBus[]> {
+  return (await readBuses(queries, schoolId)).filter(({ active }) => active).sort(byBusNumber);
+}
 
 async function readPage(
   { db }: Queries,
   where: SQL | undefined,
   numbers: Map<string, string>,
-): Promise<Stored<ListedChild>[]> {
-  const { id, active, handEdits, externalId: studentId, name, classSection, metBy } = students;
+): Promise<StoredChild[]> {
+  const { id, active, handEdits, externalId: studentId, name, classSection } = students;
+  const { metBy, driverNote, guardianPhone, medicalNote } = students;
+  const notes = { metBy, driverNote, guardianPhone, medicalNote };
   const people = await db
-    .select({
-      ...{ id, active, handEdits, studentId, name, classSection, metBy },
-      driverNote: orEmpty(students.driverNote),
-      guardianPhone: orEmpty(students.guardianPhone),
-      medicalNote: orEmpty(students.medicalNote),
-    })
+    .select({ id, active, handEdits, studentId, name, classSection, ...notes })
     .from(students)
     .where(where)
     .orderBy(studentId)
     .limit(CHILDREN_PER_PAGE);
   const { direction, busId, stopName, stopOrder, weekdays, firstDay, lastDay } = rides;
+  const days = { weekdays, firstDay, lastDay };
+  // One array is much quicker than `inArray`'s thousands of parameters.
   const isOfPage = sql`${rides.studentId} = any(${sql.param(people.map(({ id }) => id))}::uuid[])`;
   const current = await db
-    .select({
-      id: rides.studentId,
-      busId,
-      direction,
-      stopName,
-      stopOrder,
-      weekdays,
-      firstDay,
-      lastDay,
-    })
+    .select({ id: rides.studentId, busId, direction, stopName, stopOrder, ...days })
     .from(rides)
     .where(and(isOfPage, isNull(rides.endedAt)));
   const ridesOf = groupBy(current, ({ id }) => id);
@@ -71,6 +65,9 @@ async function readPage(
   return people.map((child) => ({
     ...child,
     metBy: metByText(child.metBy),
+    driverNote: child.driverNote ?? '',
+    guardianPhone: child.guardianPhone ?? '',
+    medicalNote: child.medicalNote ?? '',
     rides: ridesOf[child.id]?.map(listed).sort(byRide) ?? [],
   }));
 }
@@ -83,13 +80,22 @@ export async function readRoster(
 ): Promise<SchoolRoster> {
   const fleet = await readBuses(tx, schoolId);
   const numbers = new Map(fleet.map((bus) => [bus.id, bus.number]));
-  const children: Stored<ListedChild>[] = [];
+  const children: StoredChild[] = [];
   for (;;) {
     const isNext = gt(students.externalId, children.at(-1)?.studentId ?? '');
     const page = await readPage(tx, and(eq(students.schoolId, schoolId), isNext, which), numbers);
     children.push(...page);
     if (page.length < CHILDREN_PER_PAGE) return { buses: fleet, children };
   }
+}
+
+/** The child with the office's student id, whether or not they are still on the roster. */
+export async function findChild(
+  tx: Queries,
+  schoolId: string,
+  studentId: string,
+): Promise<StoredChild | undefined> {
+  return (await readRoster(tx, schoolId, eq(students.externalId, studentId))).children[0];
 }
 
 const RODE_IN = statement<{ id: string }>(`
@@ -121,8 +127,7 @@ export function plannedBuses(
     );
 }
 
-/** A record to store. */
-export interface Entry<Listed> {
+export interface RowToStore<Listed> {
   id: string;
   active: boolean;
   record: Listed;
@@ -131,7 +136,7 @@ export interface Entry<Listed> {
 export async function storeBuses(
   { db }: Queries,
   schoolId: string,
-  entries: Entry<ListedBus>[],
+  records: RowToStore<ListedBus>[],
 ): Promise<void> {
   const given = (column: string): SQL => sql.raw(`excluded.${column}`);
   const set = {
@@ -141,7 +146,7 @@ export async function storeBuses(
     capacity: given('capacity'),
     lastOrderedStopHome: given('last_ordered_stop_home'),
   };
-  for (const some of chunk(entries, ROWS_PER_STATEMENT)) {
+  for (const some of chunk(records, ROWS_PER_STATEMENT)) {
     const rows = some.map(({ id, active, record }) => {
       const { number, routeName, capacity, lastOrderedStopHome } = record;
       return { id, schoolId, active, number, routeName, capacity, lastOrderedStopHome };
@@ -171,9 +176,9 @@ export async function storeChildren(
   tx: Queries,
   schoolId: string,
   write: keyof typeof WRITE_CHILDREN,
-  entries: Entry<ListedChild>[],
+  records: RowToStore<ListedChild>[],
 ): Promise<void> {
-  for (const some of chunk(entries, ROWS_PER_STATEMENT)) {
+  for (const some of chunk(records, ROWS_PER_STATEMENT)) {
     const rows = some.map(({ id, active, record }) => ({
       id,
       active,

@@ -6,15 +6,21 @@ import { lockBuses } from '../../boards/versions.repository';
 import { replaceRides, type Author } from '../../rides/rides.repository';
 import { publishRosterChange } from '../../trips/riders.repository';
 import { PERSON_FIELDS, ridesAlike } from '../rules';
-import type { Changes, Difference, ListedBus, Stored } from '../rules';
-import { plannedBuses, storeBuses, storeChildren, type Entry } from './roster.repository';
+import type { Changes, Difference, Stored } from '../rules';
+import {
+  plannedBuses,
+  readBuses,
+  storeBuses,
+  storeChildren,
+  type RowToStore,
+} from './roster.repository';
 
 /** What is to be stored: the records never seen before, and those that exist, with what they were. */
-function entriesOf<Listed>({ added, changed, removed }: Difference<Listed>): {
-  fresh: Entry<Listed>[];
-  known: (Entry<Listed> & { was: Stored<Listed> })[];
+function rowsOf<Listed>({ added, changed, removed }: Difference<Listed>): {
+  fresh: RowToStore<Listed>[];
+  known: (RowToStore<Listed> & { was: Stored<Listed> })[];
 } {
-  const fresh: Entry<Listed>[] = [];
+  const fresh: RowToStore<Listed>[] = [];
   const known = removed.map((was) => ({ id: was.id, active: false, record: was as Listed, was }));
   for (const { now, was } of [...added, ...changed]) {
     if (was) known.push({ id: was.id, active: true, record: now, was });
@@ -23,16 +29,15 @@ function entriesOf<Listed>({ added, changed, removed }: Difference<Listed>): {
   return { fresh, known };
 }
 
-/** Stores an import's or a clerk's changes, and answers with the buses whose boards they changed. */
+/** Stores an import's or a clerk's changes, and returns the buses whose boards they changed. */
 export async function writeChanges(
   tx: Queries,
   author: Author & { today: string },
-  storedBuses: readonly Stored<ListedBus>[],
   changes: Changes,
 ): Promise<string[]> {
   const { schoolId, now, today } = author;
-  const [buses, children] = [entriesOf(changes.buses), entriesOf(changes.children)];
-  const ids = new Map(storedBuses.map((bus) => [busKey(bus.number), bus.id]));
+  const [buses, children] = [rowsOf(changes.buses), rowsOf(changes.children)];
+  const ids = new Map((await readBuses(tx, schoolId)).map((bus) => [busKey(bus.number), bus.id]));
   for (const { id, record } of buses.fresh) ids.set(busKey(record.number), id);
   const busIdOf = memoize((number: string) => ids.get(busKey(number)) as string);
 
@@ -62,7 +67,7 @@ export async function writeChanges(
 
   await storeBuses(tx, schoolId, buses.fresh);
   await storeChildren(tx, schoolId, 'insert', children.fresh);
-  // A Start holds its bus and then needs its children, so taking them the other way could deadlock.
+  // A Start locks its bus and then its children, so locking in the other order could deadlock.
   await lockBuses(tx, [...touched]);
   await replaceRides(tx, author, rides);
   await storeBuses(tx, schoolId, buses.known);

@@ -26,7 +26,7 @@ const SHORT_DATE = new RegExp(
   `^(\\d\\d?[- ]${MONTH}(-\\d\\d)?|${MONTH}-\\d\\d|\\d\\d?[/.]\\d\\d?[/.]\\d{4}|\\d{4}-\\d\\d-\\d\\d.*|\\d\\d?:\\d\\d.*)$`,
 );
 const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
-/** What no name has inside a word: a sign, or after small Latin letters an accented capital or another alphabet. */
+/** Signs of a wrong encoding inside a word: a symbol, an accented capital, or a change of alphabet. */
 const GARBLED =
   /\p{L}[¡-©¬¯±-³µ¶¸¹¼-¿÷ˆ˜‡‰√]|[£¥³¯]\p{Ll}|(?<!\p{L})[A-Z](?:[a-z][ά-ώа-я]|[ά-ώа-я][a-z])|[a-z]{2}(?<!\bMac)[À-Þ\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thai}]/u;
 const AS_TEXT = 'Format the column as text and enter it again.';
@@ -76,7 +76,7 @@ const DAY: Rule[] = [
 ];
 const ORDER = [between(0, MAX_STOP_ORDER)];
 
-/** Fields that are not stored, and can do no harm, have no entry. */
+/** A field that is not listed is never stored, so it is not checked. */
 const RULES: Partial<Record<RosterField, Rule[]>> = {
   student_id: [spoilt, time, ditto],
   name: [

@@ -8,10 +8,10 @@ import {
 } from '@school-transport/roster';
 import { MAX_CELL_LENGTH, type RosterField } from '@school-transport/types';
 
-/** A row in its one clean spelling. */
+/** A row whose cells have all been through `cleanCell`. */
 export type CleanRow = Record<RosterField, string>;
 
-/** As the stop home, these name none: "School" is where the morning's ride drops the child. */
+/** In the stop home's column these name no stop. "School" is the morning's drop-off point. */
 const NO_OTHER_STOP = ['y', 'yes', 'school'];
 const ANYONE = ['y', 'yes', 'true', '1', 'x', 'any', 'anyone', 'adult', 'anadult', 'anyadult'];
 const NOBODY = ['n', 'no', 'false', '0', 'nobody', 'noone'];
@@ -62,7 +62,7 @@ const SPELLINGS: Partial<Record<RosterField, (text: string) => string>> = {
   met_by: (text) => metByText(namesIn(text)),
 };
 
-/** Repeats until nothing changes, so that a stored value is read again as itself. */
+/** A cell in its stored form. It repeats until nothing changes, so that an export imports unchanged. */
 export function cleanCell(field: RosterField, given: string): string {
   const text = tidy(given);
   const next = text.length > MAX_CELL_LENGTH ? text : (SPELLINGS[field]?.(text) ?? text);

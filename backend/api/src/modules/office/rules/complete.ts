@@ -1,16 +1,13 @@
-import { busKey } from '@school-transport/roster';
+import { busKey, groupByText } from '@school-transport/roster';
 import type { RosterProblem, SkippedRow } from '@school-transport/types';
-import { groupBy } from 'es-toolkit';
 import type { ChildDraft, RosterChecker } from './check';
 import { someOf, type Faults } from './faults';
 import type { BusDraft } from './fleet';
 import { keepMissing, type Fields } from './keep';
-import { CHILD_KEYS, pair } from './plan';
-import { byRide, isOver, overCapacity, ridesGoing, seatsNeeded } from './roster';
+import { CHILD_KEYS, pair } from './compare';
+import { byRide, capacityWarning, isOver, ridesGoing } from './roster';
 import type { ListedBus, ListedChild, ListedRide, StoredRoster } from './roster';
-import { lastOrderedStop, orderStops, type Seat } from './stops';
-
-export { fieldsIn } from './keep';
+import { lastOrderedStop, orderStops, type RideDraft } from './stops';
 
 /** What a school's rows say. It may be used only when there are no problems. */
 export interface CheckedRoster {
@@ -23,9 +20,9 @@ export interface CheckedRoster {
   problemCount: number;
 }
 
-export interface Circumstances {
+export interface ImportContext {
   stored: StoredRoster;
-  /** Those that the rows' source has. */
+  /** The columns that the file or the platform has. */
   fields: Fields;
   today: string;
   /** For new buses whose rows give none. */
@@ -33,27 +30,27 @@ export interface Circumstances {
 }
 
 /** A child with no stop home gets off where they got on. */
-function defaultStopsHome({ seats }: ChildDraft): void {
-  const morning = seats.find(({ direction }) => direction === 'to_school');
-  for (const seat of seats) {
-    if (!morning || seat.direction === 'to_school' || seat.stopName) continue;
-    seat.stopName = morning.stopName;
-    if (!morning.stopName && morning.bus === seat.bus) seat.givenOrder ||= morning.givenOrder;
+function defaultStopsHome({ rides }: ChildDraft): void {
+  const morning = rides.find(({ direction }) => direction === 'to_school');
+  for (const ride of rides) {
+    if (!morning || ride.direction === 'to_school' || ride.stopName) continue;
+    ride.stopName = morning.stopName;
+    if (!morning.stopName && morning.bus === ride.bus) ride.givenOrder ||= morning.givenOrder;
   }
 }
 
-/** A ride that is over is not taken on, though one that has run out since stays until it is changed. */
+/** Drops the rides whose last day has passed, but not stored ones, so that the same file changes nothing. */
 function dropEnded(draft: ChildDraft, was: ListedChild | undefined, today: string): void {
-  if (!draft.seats.some((seat) => isOver(seat, today))) return;
+  if (!draft.rides.some((ride) => isOver(ride, today))) return;
   const stored = was?.rides.map(({ lastDay }) => lastDay) ?? [];
-  draft.seats = draft.seats.filter((seat) => !isOver(seat, today) || stored.includes(seat.lastDay));
+  draft.rides = draft.rides.filter((ride) => !isOver(ride, today) || stored.includes(ride.lastDay));
   draft.reason = 'ended';
 }
 
 function childOf(draft: ChildDraft): ListedChild {
   const { studentId, name, classSection, driverNote, guardianPhone, medicalNote, metBy } = draft;
-  const rides = draft.seats.map((seat): ListedRide => {
-    const { direction, bus, stopName, stopOrder, weekdays, firstDay, lastDay } = seat;
+  const rides = draft.rides.map((ride): ListedRide => {
+    const { direction, bus, stopName, stopOrder, weekdays, firstDay, lastDay } = ride;
     return { direction, bus, stopName, stopOrder, weekdays, firstDay, lastDay };
   });
   rides.sort(byRide);
@@ -61,8 +58,8 @@ function childOf(draft: ChildDraft): ListedChild {
 }
 
 /** Orders a bus's stops both ways, and gives its `lastOrderedStopHome`. */
-function orderRuns(
-  seats: Seat[],
+function orderBothWays(
+  rides: RideDraft[],
   { former, lastOrdered }: { former: ListedRide[]; lastOrdered: number },
   fields: Fields,
   faults: Faults,
@@ -70,16 +67,16 @@ function orderRuns(
   const saysOrder = fields.has('stop_order') || fields.has('pickup_time');
   const [to, home] = [ridesGoing(former, 'to_school'), ridesGoing(former, 'from_school')];
   const morning = orderStops(
-    ridesGoing(seats, 'to_school'),
+    ridesGoing(rides, 'to_school'),
     faults,
     saysOrder ? {} : { former: to },
   );
-  // An order home that only followed the morning's goes on following it.
+  // A stop whose stored order home was only a copy of the morning's takes the new morning's.
   const followed = new Set(to.map(({ stopName, stopOrder }) => `${stopOrder} ${stopName}`));
   const own = home.filter(({ stopName, stopOrder }) => !followed.has(`${stopOrder} ${stopName}`));
   const saysOrderHome =
     fields.has('pm_stop_order') || fields.has('pm_time') || (saysOrder && fields.has('direction'));
-  const homeward = ridesGoing(seats, 'from_school');
+  const homeward = ridesGoing(rides, 'from_school');
   if (!saysOrderHome && lastOrdered > 0 && !homeward.some(({ givenOrder }) => givenOrder)) {
     orderStops(homeward, faults, { morning, former: home, lastOrdered });
     return lastOrdered;
@@ -91,11 +88,11 @@ function orderRuns(
 function busOf(
   draft: BusDraft,
   was: ListedBus | undefined,
-  given: Circumstances,
+  context: ImportContext,
   faults: Faults,
 ): Omit<ListedBus, 'lastOrderedStopHome'> {
   const { number, spellings } = draft;
-  const capacity = Number(draft.facts.capacity?.value ?? was?.capacity ?? given.capacity);
+  const capacity = Number(draft.facts.capacity?.value ?? was?.capacity ?? context.capacity);
   if (!draft.mentionsCapacity && !capacity) {
     const message = `Bus ${number} is new, and has no capacity on any of its rows.`;
     faults.add(draft.place, 'capacity', message, 'no_capacity');
@@ -104,51 +101,52 @@ function busOf(
     const quoted = [...spellings].map((text) => `"${text}"`);
     faults.warn(`${someOf(quoted, ' and ')} were read as one bus, ${number}.`);
   }
-  const saysRoute = given.fields.has('route') && draft.hasRow;
+  const saysRoute = context.fields.has('route') && draft.hasRow;
   return { number, routeName: saysRoute ? draft.routeName : (was?.routeName ?? ''), capacity };
 }
 
-/** Makes a whole roster of the rows that were read, with what is stored for all that they lack. */
+function ridesByBus<Ride extends ListedRide>(
+  children: readonly { rides: Ride[] }[],
+): Map<string, Ride[]> {
+  const rides = children.flatMap((child) => child.rides);
+  return new Map(groupByText(rides, ({ bus }) => bus));
+}
+
+/** Makes a whole roster of the rows that were read, taking what they lack from the stored one. */
 export function completeRoster(
   { drafts, fleet, faults }: RosterChecker,
-  given: Circumstances,
+  context: ImportContext,
 ): CheckedRoster {
-  const { stored, fields, today } = given;
-  const listed = drafts.filter(({ scopes }) => scopes.length > 0);
+  const { stored, fields, today } = context;
+  const listed = drafts.filter(({ covered }) => covered.length > 0);
   const { found } = pair(CHILD_KEYS, stored.children, listed);
   for (const draft of listed) {
     const was = found.get(draft);
     if (was) keepMissing(draft, was, fields);
     dropEnded(draft, was, today);
     defaultStopsHome(draft);
-    for (const seat of draft.seats) seat.bus = fleet.busOf(seat.bus, seat.place, 'bus').number;
+    for (const ride of draft.rides) ride.bus = fleet.busOf(ride.bus, ride.place).number;
   }
-  const seatsOn = groupBy(
-    drafts.flatMap(({ seats }) => seats),
-    ({ bus }) => `#${bus}`,
-  );
-  const formerOn = groupBy(
-    stored.children.flatMap(({ rides }) => rides),
-    ({ bus }) => `#${bus}`,
-  );
+  const [ridesOn, formerOn] = [ridesByBus(drafts), ridesByBus(stored.children)];
   const known = new Map(stored.buses.map((bus) => [busKey(bus.number), bus]));
   const buses = [...fleet.byKey].map(([key, draft]) => {
-    const [was, seats = []] = [known.get(key), seatsOn[`#${draft.number}`]];
-    const bus = busOf(draft, was, given, faults);
-    for (const warning of overCapacity(bus, seatsNeeded(seats, today))) faults.warn(warning);
-    const former = (was && formerOn[`#${was.number}`]) ?? [];
+    const [was, rides = []] = [known.get(key), ridesOn.get(draft.number)];
+    const bus = busOf(draft, was, context, faults);
+    const tooFull = capacityWarning(bus, rides, today);
+    if (tooFull) faults.warn(tooFull);
+    const former = (was && formerOn.get(was.number)) ?? [];
     const lastOrdered = was?.lastOrderedStopHome ?? 0;
     return {
       ...bus,
-      lastOrderedStopHome: orderRuns(seats, { former, lastOrdered }, fields, faults),
+      lastOrderedStopHome: orderBothWays(rides, { former, lastOrdered }, fields, faults),
     };
   });
-  const children = drafts.filter(({ seats }) => seats.length > 0).map(childOf);
+  const children = drafts.filter(({ rides }) => rides.length > 0).map(childOf);
   const skipped = drafts
-    .filter(({ seats }) => seats.length === 0)
-    .map(({ place: { line, sheet }, studentId, name, reason }) => ({
-      line,
-      sheet,
+    .filter(({ rides }) => rides.length === 0)
+    .map(({ place, studentId, name, reason }) => ({
+      line: place.line,
+      sheet: place.sheet,
       studentId,
       name,
       reason,

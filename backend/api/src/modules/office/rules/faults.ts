@@ -6,9 +6,9 @@ import {
   type RosterProblem,
 } from '@school-transport/types';
 
-/** Where a row is in the office's file, and its `turn` among the rows that were sent. */
+/** Where a row is in the office's file, and its `index` among the rows that were sent. */
 export interface Place extends RosterPlace {
-  turn: number;
+  index: number;
 }
 
 /** The first few of a list that a faulty roster could make very long. */
@@ -17,32 +17,32 @@ export function someOf(items: Iterable<string>, separator = ', '): string {
   return all.slice(0, 5).join(separator) + (all.length > 5 ? ` and ${all.length - 5} more` : '');
 }
 
-/** A fact, and the row that first gave it. */
-export interface Given {
+/** A value, and the row that first gave it. */
+export interface StatedValue {
   value: string;
   place: Place;
 }
 
-/** Whether two cells say one thing. */
+/** Whether two cells are the same text but for case, or the same number. */
 export function agree(a: string, b: string): boolean {
   return a === b || a.toLowerCase() === b.toLowerCase() || Number(a) === Number(b);
 }
 
-export function disagreement(value: string, first: Given): string {
+export function disagreement(value: string, first: StatedValue): string {
   return `${value} here and ${first.value} on ${nameOfPlace(first.place)}`;
 }
 
-/** A roster's faults and warnings. It keeps the first of each, and counts the rest. */
+/** A roster's faults and warnings. Only the first few hundred are kept, and the rest counted. */
 export class Faults {
   problemCount = 0;
-  private readonly found: { turn: number; problem: RosterProblem }[] = [];
+  private readonly found: { index: number; problem: RosterProblem }[] = [];
   private readonly warned: string[] = [];
   private warningCount = 0;
 
   add(place: Place, column: RosterField, message: string, cause?: RosterProblem['cause']): void {
-    const { turn, ...where } = place;
+    const { index, ...where } = place;
     this.problemCount += 1;
-    this.found.push({ turn, problem: { ...where, column, message, cause } });
+    this.found.push({ index, problem: { ...where, column, message, cause } });
     if (this.found.length > 2 * MAX_LISTED_FAULTS) this.keepFirst();
   }
 
@@ -61,6 +61,6 @@ export class Faults {
   }
 
   private keepFirst(): void {
-    this.found.sort((a, b) => a.turn - b.turn).splice(MAX_LISTED_FAULTS);
+    this.found.sort((a, b) => a.index - b.index).splice(MAX_LISTED_FAULTS);
   }
 }

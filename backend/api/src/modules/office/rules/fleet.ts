@@ -1,29 +1,29 @@
 import { busKey, readBus } from '@school-transport/roster';
-import type { Direction, RosterField } from '@school-transport/types';
+import type { Direction } from '@school-transport/types';
+import { memoize } from 'es-toolkit';
 import { optional } from './cells';
-import { agree, disagreement, type Faults, type Given, type Place } from './faults';
+import { agree, disagreement, type Faults, type StatedValue, type Place } from './faults';
 
-/** A cell at fault is null, so that it is reported only once. */
+/** Null for a cell whose fault is already reported. */
 export type BusCells = Record<'route' | 'run' | 'capacity', string | null>;
 
-/** The way home may have a route and a run of its own, on rows of its own. */
+/** `run` is the roster's column of that name. Rows for the ride home may give their own. */
 type Fact = 'capacity' | `${'route' | 'run'} ${Direction}`;
 
 /** Gathers what a bus's rows say of it. A fact may be given once or often, but never differently. */
 export class BusDraft {
   readonly spellings = new Set<string>();
-  readonly facts: Partial<Record<Fact, Given>> = {};
+  readonly facts: Partial<Record<Fact, StatedValue>> = {};
   mentionsCapacity = false;
-  /** False for a bus that is only named as a ride home, whose rows give the route of another. */
+  /** False for a bus that is only named as a bus home: those rows' routes are the morning bus's. */
   hasRow = false;
-  /** Such as a dash, which gives way to any row's real route. */
+  /** A filler such as a dash, used only if no row gives a real route. */
   private noRoute = '';
 
   constructor(
     readonly number: string,
-    /** The cell that first named it. */
+    /** The row that first named it. */
     readonly place: Place,
-    readonly column: RosterField,
   ) {}
 
   get routeName(): string {
@@ -47,11 +47,11 @@ export class BusDraft {
     this.mentionsCapacity ||= cells.capacity !== '';
   }
 
-  /** Answers with the disagreement, if there is one. */
+  /** Records the value, and returns how it differs from an earlier row's, if it does. */
   private learn(fact: Fact, value: string | null, place: Place): string | undefined {
     if (!value || value === this.facts[fact]?.value || !optional(value)) return undefined;
     const first = (this.facts[fact] ??= { value, place });
-    // Where the route names the bus, it is spelt in as many ways.
+    // A route column that stands in for the bus may say "7" on one row and "Bus 07" on another.
     const isOwnName = (text: string): boolean =>
       busKey(readBus(text, new Set()).number) === busKey(this.number);
     const isSame = agree(first.value, value) || (isOwnName(first.value) && isOwnName(value));
@@ -62,15 +62,13 @@ export class BusDraft {
 /** The buses that a roster's rows name, each under the first of its spellings. */
 export class Fleet {
   readonly byKey = new Map<string, BusDraft>();
-  private readonly bySpelling = new Map<string, BusDraft>();
+  private readonly keyOf = memoize(busKey);
 
-  busOf(number: string, place: Place, column: RosterField): BusDraft {
-    const met = this.bySpelling.get(number);
-    if (met) return met;
-    const bus = this.byKey.get(busKey(number)) ?? new BusDraft(number, place, column);
+  busOf(number: string, place: Place): BusDraft {
+    const key = this.keyOf(number);
+    const bus = this.byKey.get(key) ?? new BusDraft(number, place);
+    this.byKey.set(key, bus);
     bus.spellings.add(number);
-    this.byKey.set(busKey(number), bus);
-    this.bySpelling.set(number, bus);
     return bus;
   }
 }

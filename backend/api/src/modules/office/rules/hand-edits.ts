@@ -1,10 +1,10 @@
 import { FIELD_LABELS } from '@school-transport/roster';
 import type { ImportReport, RosterField } from '@school-transport/types';
 import type { Fields } from './keep';
-import type { Changes, Difference } from './plan';
+import type { Changes, Difference } from './compare';
 import type { Stored } from './roster';
 
-/** A record's `handEdits` are the fields that were changed by hand, and these. */
+/** `handEdits` lists the fields of a child or bus that were changed by hand, and may hold these too. */
 export const ADDED_BY_HAND = 'added';
 export const REMOVED_BY_HAND = 'removed';
 
@@ -41,7 +41,7 @@ export function undoneBy({ children, buses }: Changes): Undone {
   ];
 }
 
-/** After an import, only the edits of fields that it neither gave nor changed are still by hand. */
+/** The `handEdits` to store after an import: only the fields that it neither had nor changed. */
 export function editsLeft<Listed>(
   stored: readonly Stored<Listed>[],
   { changed }: Difference<Listed>,

@@ -34,7 +34,7 @@ function isRide({ bus }: Leg): boolean {
   return bus !== '' && bus !== NO_RIDE;
 }
 
-/** The rides that a row gives. On a row with no morning ride, the plain columns are the afternoon's. */
+/** The rides that a row gives. If it has no morning ride, `stop` and `stop_order` are the ride home's. */
 export function legsOf(row: CleanRow, covers: Direction | 'both'): Leg[] {
   const morning = morningOf(row);
   const legs = covers !== 'from_school' && isRide(morning) ? [morning] : [];

@@ -36,7 +36,7 @@ export function rowPerRide(child: Person, rides: readonly OfficeRide[]): RosterR
   return rides.map((ride) => ({ ...rowOf(child, ride), direction: ride.direction }));
 }
 
-/** Such a child needs none of the afternoon's columns. */
+/** True of a child with one ride each way, on the same bus and at the same stop. */
 export function ridesHomeAsTheyCame({ rides: [first, second, third] }: ListedChild): boolean {
   return (
     !third &&
@@ -47,7 +47,7 @@ export function ridesHomeAsTheyCame({ rides: [first, second, third] }: ListedChi
   );
 }
 
-/** One row, unless the child's rides are on different days. Each comes with its first ride. */
+/** One row, or one for each ride if their days differ. Each is paired with the ride to sort it by. */
 function rowsOf(child: ListedChild, orderedHome: ReadonlySet<string>): [ListedRide, RosterRow][] {
   const { rides } = child;
   const [first, last] = [rides[0], rides.at(-1)];

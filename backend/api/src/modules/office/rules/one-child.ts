@@ -3,17 +3,11 @@ import { ALL_ROSTER_FIELDS, type NewChild, type RosterProblem } from '@school-tr
 import { RosterChecker } from './check';
 import { completeRoster } from './complete';
 import { rowPerRide } from './list';
-import {
-  overCapacity,
-  PERSON_FIELDS,
-  seatsNeeded,
-  type ListedChild,
-  type StoredRoster,
-} from './roster';
+import { capacityWarning, PERSON_FIELDS, type ListedChild, type StoredRoster } from './roster';
 
 export type CheckedChild =
   | { child: ListedChild; warnings: string[] }
-  /** `field` is the place in the request. */
+  /** `field` is a path in the request, such as `rides.0.bus`. */
   | { fault: { field: string; message: string } };
 
 const FIELDS = new Set(
@@ -26,7 +20,7 @@ const RIDE_PROPERTIES: Record<string, string> = {
 };
 
 function faultOf({ line, column, message }: RosterProblem): CheckedChild {
-  // Each ride was a row.
+  // Each ride was checked as a row, so line 1 is the first ride.
   const isClash = message.includes('here and on line');
   const property = !isClash && PERSON_FIELDS.find(([field]) => field === column)?.[1];
   const field = property || `rides.${line - 1}.${RIDE_PROPERTIES[column ?? ''] ?? 'bus'}`;
@@ -45,7 +39,7 @@ export function checkChild(given: NewChild, others: StoredRoster, today: string)
       return {
         fault: { field: `rides.${index}.bus`, message: `The school has no Bus ${ride.bus}.` },
       };
-    // A stop has one name and one place on its bus's run.
+    // A stop that other children use keeps their spelling and order.
     const { stopName, stopOrder } =
       theirRides.find(
         (other) =>
@@ -83,7 +77,8 @@ export function checkChild(given: NewChild, others: StoredRoster, today: string)
   }
   for (const bus of buses.filter(({ number }) => child.rides.some((ride) => ride.bus === number))) {
     const riders = [...theirRides, ...child.rides].filter((ride) => ride.bus === bus.number);
-    for (const warning of overCapacity(bus, seatsNeeded(riders, today))) warnings.add(warning);
+    const tooFull = capacityWarning(bus, riders, today);
+    if (tooFull) warnings.add(tooFull);
   }
   return { child, warnings: [...warnings] };
 }

@@ -6,7 +6,7 @@ import { distance } from 'fastest-levenshtein';
 const MAX_WORDS = 8;
 const LONG_NAME = 12;
 const LONG_WORD = 6;
-/** More new surnames than this at once, in over a fifth of the school, are not weddings. */
+/** More new surnames than this, in over a fifth of the school, suggest renumbered children. */
 const FEW_SURNAMES = 3;
 
 /** A name's words, the given name first: "Vale, Nora" is nora, vale. */
@@ -63,10 +63,9 @@ function likeness(from: string, to: string, isStrict: boolean): 'same' | 'new_su
 }
 
 /**
- * Of the ids whose names changed, those that seem to name another child. Besides a name that is
- * unlike the old one, a name that has passed from one id to another tells of renumbering, however
- * alike the two children's names are. A person can be asked about every new name, so a file is read
- * strictly; a platform cannot.
+ * The changed names that seem to be another child's: one that is unlike the old name, or one that
+ * has moved from one id to another, which shows renumbering however alike the names are. Files are
+ * judged strictly, since a person can confirm each name. A platform's nightly feed cannot.
  */
 export function suspectRenames(
   changed: readonly Rename[],

@@ -3,7 +3,7 @@ import type { ImportReport, RosterChange, RosterField } from '@school-transport/
 import type { CheckedRoster } from './complete';
 import { undoneBy } from './hand-edits';
 import { ridesHomeAsTheyCame } from './list';
-import type { Changes, RosterPlan } from './plan';
+import type { Changes, Comparison } from './compare';
 import { ridesGoing, type ListedChild, type Stored } from './roster';
 
 type Children = ImportReport['children'];
@@ -34,15 +34,15 @@ export function losingRideHome({ children }: Changes, today: string): Stored<Lis
 
 export function reportImport(
   roster: CheckedRoster,
-  plan: RosterPlan,
+  comparison: Comparison,
   stranded: readonly ListedChild[],
 ): Omit<ImportReport, 'dryRun'> {
-  const { buses, children, needsAllowRemovals, renames } = plan;
+  const { buses, children, needsAllowRemovals, renames } = comparison;
   const altered = children.changed.map(({ was, now, changes }) => {
-    // A ride home that only follows the morning's is no news.
+    // If the ride home is the same as the morning's, its changes are not listed a second time.
     const follows = ridesHomeAsTheyCame(was) && ridesHomeAsTheyCame(now);
-    const news = follows ? changes.filter(({ field }) => !field.startsWith('pm_')) : changes;
-    return Object.assign(named(now), { changes: news });
+    const shown = follows ? changes.filter(({ field }) => !field.startsWith('pm_')) : changes;
+    return Object.assign(named(now), { changes: shown });
   });
   const isMove = ({ changes }: Children['moved'][number]): boolean =>
     changes.some(({ field }) => field === 'bus' || field === 'pm_bus');
@@ -79,7 +79,7 @@ export function reportImport(
       .filter(({ changes }) => changes.some(isLoss))
       .map((child) => ({ ...child, changes: child.changes.filter(isLoss) })),
     noRideHome: stranded.map(named),
-    undone: undoneBy(plan),
+    undone: undoneBy(comparison),
     warnings: roster.warnings,
   };
 }

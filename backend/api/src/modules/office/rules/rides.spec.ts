@@ -1,6 +1,6 @@
 import type { RosterField, RosterRow } from '@school-transport/types';
 import { describe, expect, it } from 'vitest';
-import { planRoster, reportImport, type CheckedRoster } from '.';
+import { compareRosters, reportImport, type CheckedRoster } from '.';
 import { checkRoster, store } from '../../../../test/office/roster-rules';
 
 const ana = (cells: RosterRow = {}) => ({
@@ -97,7 +97,7 @@ describe('a field that the file lacks', () => {
   ])('is left as it is in %j', (rows) => {
     const stored = store(rows.map(ana));
     const same = { added: [], changed: [], removed: [] };
-    expect(planRoster(stored, checkRoster([plain], { stored, fields }))).toMatchObject({
+    expect(compareRosters(stored, checkRoster([plain], { stored, fields }))).toMatchObject({
       buses: same,
       children: same,
     });
@@ -128,7 +128,7 @@ describe('a field that the file lacks', () => {
   it('is not one whose column is empty, and that loss is named', () => {
     const stored = store([ana({ medical_note: 'EpiPen' })]);
     const roster = checkRoster([plain], { stored, fields: [...fields, 'medical_note'] });
-    expect(reportImport(roster, planRoster(stored, roster), []).lost).toMatchObject([
+    expect(reportImport(roster, compareRosters(stored, roster), []).lost).toMatchObject([
       { name: 'Ana', changes: [{ field: 'medical_note', from: 'EpiPen' }] },
     ]);
   });

@@ -1,5 +1,6 @@
+import { counted } from '@school-transport/roster';
 import { WEEKDAYS } from '@school-transport/rules';
-import type { Days, Direction } from '@school-transport/types';
+import { directionSchema, type Days, type Direction } from '@school-transport/types';
 
 export interface ListedBus {
   number: string;
@@ -30,14 +31,16 @@ export const PERSON_FIELDS = [
 
 export type Person = Record<(typeof PERSON_FIELDS)[number][1], string>;
 
-export const NOBODY = Object.fromEntries(PERSON_FIELDS.map(([, name]) => [name, ''])) as Person;
+export const BLANK_PERSON = Object.fromEntries(
+  PERSON_FIELDS.map(([, name]) => [name, '']),
+) as Person;
 
 export interface ListedChild extends Person {
   /** In the order of `byRide`. */
   rides: ListedRide[];
 }
 
-/** What has left the roster stays stored, inactive, and is the same record if it returns. */
+/** A child or bus that leaves the roster stays stored as inactive, and keeps its id if it returns. */
 export type Stored<Listed> = Listed & { id: string; active: boolean; handEdits: string[] | null };
 
 export interface StoredRoster {
@@ -67,22 +70,21 @@ export function isOver({ lastDay }: Days, today: string): boolean {
   return lastDay !== null && lastDay < today;
 }
 
-/** How many seats these rides of one bus need, on its fullest run of the week. */
-export function seatsNeeded(rides: readonly ListedRide[], today: string): number {
-  const current = rides.filter((ride) => !isOver(ride, today));
-  const runs = (['to_school', 'from_school'] as const).map((way) => ridesGoing(current, way));
-  const counts = runs.flatMap((run) =>
-    WEEKDAYS.map((day) => run.filter(({ weekdays }) => weekdays?.includes(day) ?? true).length),
-  );
-  return Math.max(...counts);
-}
-
-export function overCapacity(
+/** The warning for a bus whose rides need more seats than it has, on any weekday in either direction. */
+export function capacityWarning(
   { number, capacity }: Pick<ListedBus, 'number' | 'capacity'>,
-  needed: number,
-): string[] {
-  const room = capacity === 1 ? '1 seat' : `${capacity} seats`;
+  rides: readonly ListedRide[],
+  today: string,
+): string | undefined {
+  const current = rides.filter((ride) => !isOver(ride, today));
+  const loads = directionSchema.options.flatMap((way) => {
+    const going = ridesGoing(current, way);
+    return WEEKDAYS.map(
+      (day) => going.filter(({ weekdays }) => weekdays?.includes(day) ?? true).length,
+    );
+  });
+  const needed = Math.max(...loads);
   return needed > capacity
-    ? [`Bus ${number} is over capacity: ${needed} children for ${room}.`]
-    : [];
+    ? `Bus ${number} is over capacity: ${needed} children for ${counted(capacity, 'seat')}.`
+    : undefined;
 }

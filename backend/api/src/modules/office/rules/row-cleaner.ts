@@ -30,10 +30,11 @@ export class RowCleaner {
   private readonly cells = new Map(
     ALL_ROSTER_FIELDS.map((field) => [field, new Map<unknown, Cell>()]),
   );
+  /** The keys of the names that are certainly buses, and of all the names in the bus columns. */
   private readonly known: Set<string>;
   private readonly named: Set<string>;
 
-  /** `buses` are the names that are settled to be buses, whatever else they could mean. */
+  /** `buses` are the names that are known to be buses, whatever else they could mean. */
   constructor(rows: readonly RosterRow[], buses: readonly string[]) {
     this.known = new Set(buses.map(busKey));
     const [named, seated] = [new Set<unknown>(), new Set<unknown>()];
@@ -43,18 +44,19 @@ export class RowCleaner {
     }
     const read = (cells: Set<unknown>): ReturnType<typeof readBus>[] =>
       [...cells].filter(Boolean).map((cell) => readBus(cleanCell('bus', String(cell)), this.known));
+    // A name such as "Taxi" is a bus if a row gives it seats and a stop.
     for (const { kind, number } of read(seated))
-      if (kind === 'seldom') this.known.add(busKey(number));
+      if (kind === 'probably_none') this.known.add(busKey(number));
     this.named = new Set([...this.known, ...read(named).map(({ number }) => busKey(number))]);
   }
 
   clean(given: RosterRow): Cleaned {
     const cleaned: Cleaned = { row: { ...BLANK }, faulty: [], saysNoRide: false };
-    for (const [field, met] of this.cells) {
+    for (const [field, cache] of this.cells) {
       const value = given[field] ?? '';
       if (value === '') continue;
-      const cell = met.get(value) ?? this.read(field, cleanCell(field, String(value)));
-      if (field !== 'student_id' && field !== 'name') met.set(value, cell);
+      const cell = cache.get(value) ?? this.read(field, cleanCell(field, String(value)));
+      if (field !== 'student_id' && field !== 'name') cache.set(value, cell);
       cleaned.row[field] = cell.text;
       if (cell.fault) cleaned.faulty.push([field, cell.fault]);
       cleaned.saysNoRide ||= cell.text === NO_RIDE && field.endsWith('bus') && !cell.isUndecided;
@@ -68,14 +70,14 @@ export class RowCleaner {
       return { text, fault };
     }
     const { kind, number } = readBus(text, this.known);
-    if (kind === 'some') {
+    if (kind === 'unnamed') {
       const message = `"${text}" does not say which bus. Write the bus's number.`;
       return field === 'pm_bus' ? { text: 'same' } : { text, fault: [message] };
     }
     if (kind === 'undecided') return { text: NO_RIDE, isUndecided: true };
     if (fault) return { text, fault };
-    if (kind === 'none' || kind === 'seldom') return { text: NO_RIDE };
-    const two = kind === 'name' && twoBusesIn(text, this.named);
+    if (kind === 'none' || kind === 'probably_none') return { text: NO_RIDE };
+    const two = kind === 'unknown' && twoBusesIn(text, this.named);
     return { text: number, fault: two ? [two] : false };
   }
 }

@@ -1,9 +1,9 @@
 import type { RosterField } from '@school-transport/types';
-import { agree, disagreement, someOf, type Faults, type Given, type Place } from './faults';
+import { agree, disagreement, someOf, type Faults, type StatedValue, type Place } from './faults';
 import type { ListedRide } from './roster';
 
-/** A child's place on one run of a bus. `stopName` and `stopOrder` are final once it is ordered. */
-export interface Seat extends ListedRide {
+/** A ride as a row gives it. `orderStops` then sets its `stopName` and `stopOrder`. */
+export interface RideDraft extends ListedRide {
   readonly place: Place;
   readonly orderColumn: RosterField;
   readonly minutes?: number;
@@ -12,21 +12,21 @@ export interface Seat extends ListedRide {
 
 interface Stop {
   name: string;
-  seats: Seat[];
-  given?: Given;
+  rides: RideDraft[];
+  given?: StatedValue;
   order?: number;
   /** Its order is the morning's or a stored one. */
   isBorrowed?: boolean;
   minutes: number;
 }
 
-/** A run's stops, by what is equal for every way of writing one. */
+/** A bus's stops in one direction, by their names in lower case. */
 export type Stops = ReadonlyMap<string, Stop>;
 
 /** Where a stop with no order of its own can take one from. */
-interface Earlier {
+interface Fallbacks {
   morning?: Stops;
-  /** The run's stored rides, where the file has no column for their order. */
+  /** The stored rides, where the file has no column for their order. */
   former?: readonly ListedRide[];
   /** If the stored order was given up to this stop, any new stop follows it. */
   lastOrdered?: number;
@@ -34,37 +34,37 @@ interface Earlier {
 
 const UNTIMED = Number.MAX_SAFE_INTEGER;
 
-function gather(seats: readonly Seat[], faults: Faults): Map<string, Stop> {
+function gather(rides: readonly RideDraft[], faults: Faults): Map<string, Stop> {
   const stops = new Map<string, Stop>();
-  for (const seat of seats) {
-    const { bus, place, stopName: name, givenOrder: value } = seat;
+  for (const ride of rides) {
+    const { bus, place, stopName: name, givenOrder: value } = ride;
     // Stops with no name can be told apart only by their order.
     const key = name ? name.toLowerCase() : `\n${value && Number(value)}`;
-    const stop = stops.get(key) ?? { name, seats: [], minutes: UNTIMED };
+    const stop = stops.get(key) ?? { name, rides: [], minutes: UNTIMED };
     stops.set(key, stop);
-    stop.seats.push(seat);
-    if (name) stop.minutes = Math.min(stop.minutes, seat.minutes ?? UNTIMED);
+    stop.rides.push(ride);
+    if (name) stop.minutes = Math.min(stop.minutes, ride.minutes ?? UNTIMED);
     if (!value) continue;
     stop.given ??= { value, place };
     stop.order = Number(stop.given.value);
     if (agree(stop.given.value, value)) continue;
     const message = `Bus ${bus} has two places for the stop ${name}: ${disagreement(value, stop.given)}. If it stops there twice, name the two stops differently.`;
-    faults.add(place, seat.orderColumn, message);
+    faults.add(place, ride.orderColumn, message);
   }
   return stops;
 }
 
 /**
- * Gives each seat its stop's spelling and order. Stops without an order follow the others, by their
- * times and then as they first appear. Unless it has times of its own, a run keeps its former
+ * Gives each ride its stop's spelling and order. Stops without an order follow the others, by their
+ * times and then as they first appear. Unless it has times of its own, a bus keeps its former
  * order, and the way home takes the morning's for the stops that they share.
  */
 export function orderStops(
-  seats: readonly Seat[],
+  rides: readonly RideDraft[],
   faults: Faults,
-  { morning, former, lastOrdered = 0 }: Earlier,
+  { morning, former, lastOrdered = 0 }: Fallbacks,
 ): Stops {
-  const stops = gather(seats, faults);
+  const stops = gather(rides, faults);
   const all = [...stops.values()];
   const isTimed = all.every(({ order, minutes }) => order !== undefined || minutes !== UNTIMED);
   const stored = new Map(former?.map((ride) => [ride.stopName.toLowerCase(), ride.stopOrder]));
@@ -82,13 +82,13 @@ export function orderStops(
   const open = all.filter(({ order }) => order === undefined).sort((a, b) => a.minutes - b.minutes);
   for (const stop of open) stop.order = ++last;
   for (const stop of all) {
-    for (const seat of stop.seats) [seat.stopName, seat.stopOrder] = [stop.name, stop.order ?? 0];
+    for (const ride of stop.rides) [ride.stopName, ride.stopOrder] = [stop.name, stop.order ?? 0];
   }
-  const strays = open.filter(({ minutes }) => open.length < all.length || minutes === UNTIMED);
-  const names = strays.map(({ name }) => name).filter(Boolean);
-  if (names.length > 0 && strays.length < all.length) {
-    const run = morning ? ' on the way home' : '';
-    faults.warn(`Bus ${seats[0]?.bus}: put last${run} for want of a stop order: ${someOf(names)}.`);
+  const unordered = open.filter(({ minutes }) => open.length < all.length || minutes === UNTIMED);
+  const names = unordered.map(({ name }) => name).filter(Boolean);
+  if (names.length > 0 && unordered.length < all.length) {
+    const way = morning ? ' on the way home' : '';
+    faults.warn(`Bus ${rides[0]?.bus}: put last${way} for want of a stop order: ${someOf(names)}.`);
   }
   return stops;
 }

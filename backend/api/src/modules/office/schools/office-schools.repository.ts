@@ -1,5 +1,6 @@
 import type { NewSchool, OfficeSchool } from '@school-transport/types';
 import { eq, sql } from 'drizzle-orm';
+import { ApiError } from '../../../common/api-error';
 import type { Queries } from '../../../infra/database/database';
 import { buses, schools } from '../../../infra/database/schema';
 
@@ -33,18 +34,22 @@ export function listSchools({ db }: Queries): Promise<OfficeSchool[]> {
   return db.select(SCHOOL).from(schools).orderBy(code);
 }
 
-export async function findSchool(
-  { db }: Queries,
-  wanted: string,
-): Promise<OfficeSchool | undefined> {
+export async function schoolByCode({ db }: Queries, wanted: string): Promise<OfficeSchool> {
   const [school] = await db
     .select(SCHOOL)
     .from(schools)
-    .where(sql`lower(${code}) = lower(${wanted})`);
-  return school;
+    .where(sql`lower(${code}) = lower(${wanted.trim()})`);
+  if (school) return school;
+  throw new ApiError('not_found', `No school has the code ${wanted.slice(0, 40)}.`);
 }
 
-/** Also those that have left the roster. */
+export async function schoolIdsOf(queries: Queries, codes: string[]): Promise<string[]> {
+  const ids = [];
+  for (const each of codes) ids.push((await schoolByCode(queries, each)).id);
+  return ids;
+}
+
+/** Every bus that the school has or had. */
 export async function busIdsOf({ db }: Queries, schoolId: string): Promise<string[]> {
   const fleet = await db.select({ id: buses.id }).from(buses).where(eq(buses.schoolId, schoolId));
   return fleet.map((bus) => bus.id);

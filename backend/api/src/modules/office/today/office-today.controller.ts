@@ -1,16 +1,15 @@
-import { Controller, Get, Param } from '@nestjs/common';
-import { officeTodaySchema, type OfficeToday } from '@school-transport/types';
+import { Controller, Get } from '@nestjs/common';
+import * as Api from '@school-transport/types';
 import { Endpoint } from '../../../common/access/endpoint';
 import { Database } from '../../../infra/database/database';
 import { AlertsService } from '../../alerts/alerts.service';
 import { Evaluator } from '../../flags/evaluator';
-import { OfficeSchoolsService } from '../schools/office-schools.service';
+import { School } from '../schools/school-in-path';
 import { readOfficeToday } from './office-today';
 
 @Controller('office/schools/:code/today')
 export class OfficeTodayController {
   constructor(
-    private readonly schools: OfficeSchoolsService,
     private readonly database: Database,
     private readonly evaluator: Evaluator,
     private readonly alerts: AlertsService,
@@ -20,12 +19,11 @@ export class OfficeTodayController {
   @Endpoint({
     access: 'office',
     summary: "Read a school's day: who is unaccounted for, its counts and its flags",
-    reply: officeTodaySchema,
+    reply: Api.officeTodaySchema,
   })
-  async read(@Param('code') code: string): Promise<OfficeToday> {
-    const { id } = await this.schools.byCode(code);
-    const evaluation = await this.evaluator.evaluate(id);
-    const alerts = await this.alerts.status(id);
+  async read(@School() school: Api.OfficeSchool): Promise<Api.OfficeToday> {
+    const evaluation = await this.evaluator.evaluate(school.id);
+    const alerts = await this.alerts.status(school.id);
     return this.database.snapshot((tx) => readOfficeToday(tx, evaluation, alerts));
   }
 }

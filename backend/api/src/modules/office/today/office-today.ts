@@ -15,7 +15,7 @@ function numbersOf({ notStarted, running, ended }: BusProgress): OfficeToday['bu
   return { not_started: numbers(notStarted), running: numbers(running), ended: numbers(ended) };
 }
 
-/** Unlike a screen's, it has every open flag. */
+/** Today for the `office today` command. Unlike the app's, it lists every open flag. */
 export async function readOfficeToday(
   tx: Queries,
   evaluation: Evaluation,

@@ -1,33 +1,29 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import {
-  officeRoleSchema,
-  schoolFilterSchema,
-  staffInvitationSchema,
-  staffInviteSchema,
-  staffMemberSchema,
-  staffRemovalSchema,
-  transporterRefSchema,
-} from '@school-transport/types';
-import type * as Api from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
+import { STAFF } from './people.repository';
+import { PeopleService } from './people.service';
 import { StaffService } from './staff.service';
 
 const access = 'office';
 
 @Controller('office/staff')
 export class StaffController {
-  constructor(private readonly staff: StaffService) {}
+  constructor(
+    private readonly people: PeopleService,
+    private readonly staff: StaffService,
+  ) {}
 
   @Get()
   @Endpoint({
     access,
     summary: 'List the staff',
-    query: schoolFilterSchema,
-    reply: staffMemberSchema.array(),
+    query: Api.schoolFilterSchema,
+    reply: Api.staffMemberSchema.array(),
   })
   list(@Query() { school }: Api.SchoolFilter): Promise<Api.StaffMember[]> {
-    return this.staff.list(school);
+    return this.people.list(STAFF, school);
   }
 
   @Get('me')
@@ -35,7 +31,7 @@ export class StaffController {
     access,
     scope: 'any staff',
     summary: "Read the caller's office role",
-    reply: officeRoleSchema,
+    reply: Api.officeRoleSchema,
   })
   role(@Who() { email, schoolIds }: OfficeCaller): Api.OfficeRole {
     return { email, allSchools: schoolIds === 'all' };
@@ -47,8 +43,8 @@ export class StaffController {
     summary:
       "Give a new or existing account the office role, and issue a link into the office's page",
     log: 'Invited a member of staff',
-    body: staffInviteSchema,
-    reply: staffInvitationSchema,
+    body: Api.staffInviteSchema,
+    reply: Api.staffInvitationSchema,
   })
   invite(
     @Who() caller: OfficeCaller,
@@ -63,8 +59,8 @@ export class StaffController {
     scope: 'named schools',
     summary: 'Take the office role away, for some schools or altogether',
     log: 'Removed a member of staff',
-    body: staffRemovalSchema,
-    reply: staffMemberSchema,
+    body: Api.staffRemovalSchema,
+    reply: Api.staffMemberSchema,
   })
   remove(@Body() removal: Api.StaffRemoval): Promise<Api.StaffMember> {
     return this.staff.remove(removal);
@@ -75,11 +71,11 @@ export class StaffController {
     access,
     summary: 'Lift the lock after failed sign-ins',
     log: 'Unlocked an account',
-    body: transporterRefSchema,
-    reply: staffMemberSchema,
+    body: Api.transporterRefSchema,
+    reply: Api.staffMemberSchema,
   })
   unlock(@Body() { email }: Api.TransporterRef): Promise<Api.StaffMember> {
-    return this.staff.unlock(email);
+    return this.people.unlock(STAFF, email);
   }
 
   @Post('reset-two-factor')
@@ -87,10 +83,10 @@ export class StaffController {
     access,
     summary: "Turn a member of staff's two-factor off",
     log: 'Turned two-factor off',
-    body: transporterRefSchema,
-    reply: staffMemberSchema,
+    body: Api.transporterRefSchema,
+    reply: Api.staffMemberSchema,
   })
   resetTwoFactor(@Body() { email }: Api.TransporterRef): Promise<Api.StaffMember> {
-    return this.staff.resetTwoFactor(email);
+    return this.people.resetTwoFactor(STAFF, email);
   }
 }

@@ -2,7 +2,7 @@ import type { RosterRow } from '@school-transport/types';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { fromSpreadsheetCell, toSpreadsheetCell } from '@school-transport/roster';
-import { listRoster, planRoster, reportImport } from '.';
+import { listRoster, compareRosters, reportImport } from '.';
 import { checkRoster, store } from '../../../../test/office/roster-rules';
 
 const child = (id: string | number, cells: RosterRow = {}): RosterRow => ({
@@ -12,7 +12,7 @@ const child = (id: string | number, cells: RosterRow = {}): RosterRow => ({
 
 function report(before: RosterRow[], after: RosterRow[]) {
   const roster = checkRoster(after);
-  return reportImport(roster, planRoster(store(before), roster), []);
+  return reportImport(roster, compareRosters(store(before), roster), []);
 }
 
 describe('the plan', () => {
@@ -96,7 +96,7 @@ describe('the plan', () => {
         expect(bus.lastOrderedStopHome).toBeGreaterThanOrEqual(lastOrderedStopHome);
         return { ...bus, lastOrderedStopHome };
       });
-      expect(planRoster(stored, { ...again, buses })).toMatchObject({
+      expect(compareRosters(stored, { ...again, buses })).toMatchObject({
         buses: same,
         children: same,
       });
@@ -160,7 +160,7 @@ describe('an id with another name', () => {
   ])('is the same child from %s to %s', (from, to) => {
     const stored = store(named(['Anyone']));
     stored.children[0]!.name = from;
-    expect(planRoster(stored, checkRoster(named([to]))).renames).toEqual([]);
+    expect(compareRosters(stored, checkRoster(named([to]))).renames).toEqual([]);
   });
 
   it.each([
@@ -199,14 +199,14 @@ describe('an id with another name', () => {
     ['Sam Lee', 'Samuel Lee', 1],
     ['김가온', '김다온', 1],
   ])('in a file, from %s to %s, raises %i question', (from, to, count) => {
-    expect(planRoster(store(named([from])), checkRoster(named([to])), true).renames).toHaveLength(
-      count,
-    );
+    expect(
+      compareRosters(store(named([from])), checkRoster(named([to])), true).renames,
+    ).toHaveLength(count);
   });
 
   it('is another child when it was a leaver’s', () => {
     const stored = store(named(['Lena Hart']));
     stored.children[0]!.active = false;
-    expect(planRoster(stored, checkRoster(named(['Omar Aziz']))).renames).toHaveLength(1);
+    expect(compareRosters(stored, checkRoster(named(['Omar Aziz']))).renames).toHaveLength(1);
   });
 });

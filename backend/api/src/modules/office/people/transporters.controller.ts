@@ -1,17 +1,9 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import {
-  disableSchema,
-  invitationSchema,
-  inviteSchema,
-  officeTransporterSchema,
-  schoolFilterSchema,
-  transporterRefSchema,
-  unlinkSchema,
-  withdrawalSchema,
-} from '@school-transport/types';
-import type * as Api from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type OfficeCaller } from '../../../common/access/caller';
 import { Endpoint } from '../../../common/access/endpoint';
+import { TRANSPORTER } from './people.repository';
+import { PeopleService } from './people.service';
 import { TransportersService } from './transporters.service';
 
 const access = 'office';
@@ -19,17 +11,20 @@ const access = 'office';
 /** Emails travel in bodies, never in addresses, which proxies log. */
 @Controller('office/transporters')
 export class TransportersController {
-  constructor(private readonly transporters: TransportersService) {}
+  constructor(
+    private readonly people: PeopleService,
+    private readonly transporters: TransportersService,
+  ) {}
 
   @Get()
   @Endpoint({
     access,
     summary: 'List the transporters',
-    query: schoolFilterSchema,
-    reply: officeTransporterSchema.array(),
+    query: Api.schoolFilterSchema,
+    reply: Api.officeTransporterSchema.array(),
   })
   list(@Query() { school }: Api.SchoolFilter): Promise<Api.OfficeTransporter[]> {
-    return this.transporters.list(school);
+    return this.people.list(TRANSPORTER, school);
   }
 
   @Post('invite')
@@ -37,8 +32,8 @@ export class TransportersController {
     access,
     summary: 'Link a new or existing transporter to schools, and issue an enrolment QR code',
     log: 'Invited a transporter',
-    body: inviteSchema,
-    reply: invitationSchema,
+    body: Api.inviteSchema,
+    reply: Api.invitationSchema,
   })
   invite(@Who() caller: OfficeCaller, @Body() invite: Api.Invite): Promise<Api.Invitation> {
     return this.transporters.invite(invite, caller);
@@ -50,8 +45,8 @@ export class TransportersController {
     summary: 'Take schools away from a transporter',
     scope: 'named schools',
     log: 'Removed a transporter',
-    body: unlinkSchema,
-    reply: withdrawalSchema,
+    body: Api.unlinkSchema,
+    reply: Api.withdrawalSchema,
   })
   unlink(@Body() unlink: Api.Unlink): Promise<Api.Withdrawal> {
     return this.transporters.unlink(unlink);
@@ -62,8 +57,8 @@ export class TransportersController {
     access,
     summary: "End all of a transporter's access",
     log: "Disabled a transporter's account",
-    body: disableSchema,
-    reply: withdrawalSchema,
+    body: Api.disableSchema,
+    reply: Api.withdrawalSchema,
   })
   disable(@Body() disable: Api.Disable): Promise<Api.Withdrawal> {
     return this.transporters.disable(disable);
@@ -74,11 +69,11 @@ export class TransportersController {
     access,
     summary: 'Lift the lock after failed sign-ins',
     log: 'Unlocked an account',
-    body: transporterRefSchema,
-    reply: officeTransporterSchema,
+    body: Api.transporterRefSchema,
+    reply: Api.officeTransporterSchema,
   })
   unlock(@Body() { email }: Api.TransporterRef): Promise<Api.OfficeTransporter> {
-    return this.transporters.unlock(email);
+    return this.people.unlock(TRANSPORTER, email);
   }
 
   @Post('reset-two-factor')
@@ -86,10 +81,10 @@ export class TransportersController {
     access,
     summary: "Turn a transporter's two-factor off",
     log: 'Turned two-factor off',
-    body: transporterRefSchema,
-    reply: officeTransporterSchema,
+    body: Api.transporterRefSchema,
+    reply: Api.officeTransporterSchema,
   })
   resetTwoFactor(@Body() { email }: Api.TransporterRef): Promise<Api.OfficeTransporter> {
-    return this.transporters.resetTwoFactor(email);
+    return this.people.resetTwoFactor(TRANSPORTER, email);
   }
 }

@@ -18,16 +18,16 @@ export interface TextScope {
 }
 
 /** A column that people type into, and so could name a child in. */
-export interface TypedColumn {
+export interface FreeTextColumn {
   /** What a clerk would call it. */
   place: string;
   column: PgColumn;
   /** `busId` is given if the column is read a bus at a time, as the long tables are. */
   rows(scope: TextScope, busId: string): SQL | undefined;
   byBus?: boolean;
-  /** It is meant to name someone else, who may have the child's name, so a person must judge. */
+  /** It usually names another person or a place, so a match is only listed for a clerk to judge. */
   namesOthers?: boolean;
-  /** Its row means nothing once reworded, so it is deleted. */
+  /** A row that holds the name is deleted, since it would be useless reworded. */
   isDeleted?: boolean;
 }
 
@@ -42,7 +42,7 @@ function endedTrips({ since }: TextScope, busId: string): SQL | undefined {
   return and(eq(trips.busId, busId), gte(trips.date, since), ne(trips.state, 'in_progress'));
 }
 
-function ofTrips(table: typeof marks | typeof actions | typeof tripRiders): TypedColumn['rows'] {
+function ofTrips(table: typeof marks | typeof actions | typeof tripRiders): FreeTextColumn['rows'] {
   return (scope, busId) =>
     and(
       inArray(
@@ -63,7 +63,7 @@ function isCorrectionOf({ schoolId, leaving }: Omit<TextScope, 'since'>): SQL {
   return inArray(corrections.id, about);
 }
 
-const ofCorrections: TypedColumn['rows'] = (scope) =>
+const ofCorrections: FreeTextColumn['rows'] = (scope) =>
   and(
     eq(corrections.schoolId, scope.schoolId),
     gte(corrections.date, scope.since),
@@ -71,7 +71,7 @@ const ofCorrections: TypedColumn['rows'] = (scope) =>
   );
 
 /** A transporter's feedback may name no school, or another of theirs. */
-const ofFeedback: TypedColumn['rows'] = ({ schoolId }) => {
+const ofFeedback: FreeTextColumn['rows'] = ({ schoolId }) => {
   const links = tables.transporterSchools;
   const linked = query.select({ id: links.transporterId }).from(links);
   return or(
@@ -81,17 +81,17 @@ const ofFeedback: TypedColumn['rows'] = ({ schoolId }) => {
   );
 };
 
-const ofStudents: TypedColumn['rows'] = ({ schoolId, leaving }) =>
+const ofStudents: FreeTextColumn['rows'] = ({ schoolId, leaving }) =>
   and(eq(students.schoolId, schoolId), isNotAmong(students.id, leaving));
 
-const ofGuests: TypedColumn['rows'] = (scope, busId) =>
+const ofGuests: FreeTextColumn['rows'] = (scope, busId) =>
   and(ofTrips(tripRiders)(scope, busId), eq(tripRiders.guest, true), isNull(tripRiders.matchedTo));
 
-const ofBuses: TypedColumn['rows'] = ({ schoolId }) => eq(buses.schoolId, schoolId);
+const ofBuses: FreeTextColumn['rows'] = ({ schoolId }) => eq(buses.schoolId, schoolId);
 
-const ofAnswers: TypedColumn['rows'] = ({ schoolId }) => eq(importAnswers.schoolId, schoolId);
+const ofAnswers: FreeTextColumn['rows'] = ({ schoolId }) => eq(importAnswers.schoolId, schoolId);
 
-function ofChildren(table: typeof tables.rides | typeof tables.plans): TypedColumn['rows'] {
+function ofChildren(table: typeof tables.rides | typeof tables.plans): FreeTextColumn['rows'] {
   return (scope, busId) =>
     inArray(
       table.studentId,
@@ -99,7 +99,7 @@ function ofChildren(table: typeof tables.rides | typeof tables.plans): TypedColu
     );
 }
 
-const ofHelp: TypedColumn['rows'] = (_, busId) => eq(tables.helpRequests.busId, busId);
+const ofHelp: FreeTextColumn['rows'] = (_, busId) => eq(tables.helpRequests.busId, busId);
 
 const byBus = true;
 const MET = { place: 'who meets another child', namesOthers: true };
@@ -108,8 +108,8 @@ const STOP = { place: "a stop's name", namesOthers: true };
 const ANSWER = { place: 'an answer about roster files', rows: ofAnswers, isDeleted: true };
 const ROUTE = { place: "a route's name", namesOthers: true };
 
-/** A test fails when a text column is added that is neither here nor known to hold no typing. */
-export const TYPED_COLUMNS: readonly TypedColumn[] = [
+/** A test fails if a new text column is neither listed here nor declared to hold no free text. */
+export const FREE_TEXT_COLUMNS: readonly FreeTextColumn[] = [
   { place: "a transporter's note", column: corrections.note, rows: ofCorrections },
   { place: 'feedback', column: feedback.text, rows: ofFeedback },
   { place: 'feedback', column: feedback.category, rows: ofFeedback },
@@ -134,10 +134,10 @@ export const TYPED_COLUMNS: readonly TypedColumn[] = [
   { ...ROUTE, column: trips.routeName, rows: endedTrips, byBus },
 ];
 
-/** Each different value once. */
+/** The column's distinct values. */
 export async function textsIn(
   { db }: Queries,
-  { column, rows }: TypedColumn,
+  { column, rows }: FreeTextColumn,
   scope: TextScope,
   busId: string,
 ): Promise<string[]> {
@@ -150,7 +150,7 @@ export async function textsIn(
 
 export async function replaceText(
   { db }: Queries,
-  { column, rows, isDeleted }: TypedColumn,
+  { column, rows, isDeleted }: FreeTextColumn,
   scope: TextScope,
   { busId, text, reworded }: { busId: string; text: string; reworded: string },
 ): Promise<void> {

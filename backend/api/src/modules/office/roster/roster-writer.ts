@@ -5,44 +5,51 @@ import { schoolClock } from '../../../common/school-clock';
 import { Database, type Queries } from '../../../infra/database/database';
 import { Hints } from '../../hints/hints';
 import type { Changes } from '../rules';
-import { readBuses } from './roster.repository';
 import { writeChanges } from './write-changes';
 
-/** Who changes a school's roster. The office key has no email. */
+/** Who changes a school's roster by hand. The office key has no email. */
 export interface Clerk {
   school: OfficeSchool;
   email: string | null;
 }
 
-export interface Writing {
+export interface RosterTransaction {
   tx: Queries;
   schoolId: string;
+  now: string;
   today: string;
   write: (changes: Changes) => Promise<void>;
 }
 
-/** Runs a change by hand as an import runs: holding the school, and telling its buses afterwards. */
+type Work<Reply> = (transaction: RosterTransaction) => Promise<Reply>;
+
+/** Changes a roster with the school locked, and then tells the phones of the buses that changed. */
 @Injectable()
-export class HandChanges {
+export class RosterWriter {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly hints: Hints,
   ) {}
 
-  async make<Reply>(
-    { school, email }: Clerk,
-    work: (writing: Writing) => Promise<Reply>,
+  byHand<Reply>({ school, email }: Clerk, work: Work<Reply>): Promise<Reply> {
+    return this.change(school, email ?? 'office', work);
+  }
+
+  /** `by` is recorded on the plans that the change makes or ends. */
+  async change<Reply>(
+    { id: schoolId, timezone }: OfficeSchool,
+    by: string,
+    work: Work<Reply>,
   ): Promise<Reply> {
-    const { id: schoolId, timezone } = school;
     let busIds: string[] = [];
     const reply = await this.database.holding('school', schoolId, (tx) => {
       const { today } = schoolClock(timezone, this.clock.now());
-      const author = { schoolId, today, now: this.clock.instant(), by: email ?? 'office' };
+      const author = { schoolId, today, now: this.clock.instant(), by };
       const write = async (changes: Changes): Promise<void> => {
-        busIds = await writeChanges(tx, author, await readBuses(tx, schoolId), changes);
+        busIds = await writeChanges(tx, author, changes);
       };
-      return work({ tx, schoolId, today, write });
+      return work({ ...author, tx, write });
     });
     this.hints.busesChanged(schoolId, busIds);
     return reply;

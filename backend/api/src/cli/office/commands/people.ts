@@ -1,8 +1,15 @@
-import type { OfficeTransporter, SchoolFilter, Withdrawal } from '@school-transport/types';
+import type {
+  OfficeTransporter,
+  SchoolFilter,
+  StaffMember,
+  Withdrawal,
+} from '@school-transport/types';
+import type { Role } from '../office-client';
 import { alignColumns } from '../terminal';
 import { connect, show, type OfficeOptions } from './shared';
 
 type WithSchools = OfficeOptions & { school: string[] };
+type WithRole = OfficeOptions & { role: Role };
 type WithRegenerate = OfficeOptions & { regenerate?: boolean; keepCodes?: boolean };
 
 function wantsNewCodes({ regenerate, keepCodes }: WithRegenerate): boolean | undefined {
@@ -10,7 +17,7 @@ function wantsNewCodes({ regenerate, keepCodes }: WithRegenerate): boolean | und
   return keepCodes ? false : regenerate;
 }
 
-export async function invite(
+export async function inviteTransporter(
   email: string,
   options: WithSchools & { png?: string },
 ): Promise<void> {
@@ -27,22 +34,29 @@ export async function invite(
   ]);
 }
 
-export function statusOf({ disabled, locked, hasPassword }: OfficeTransporter): string {
+function statusOf({ disabled, locked, hasPassword }: OfficeTransporter): string {
   if (disabled) return 'disabled';
   if (locked) return 'locked';
   return hasPassword ? 'active' : 'no password yet';
 }
 
+function tableOf<Person extends OfficeTransporter>(
+  people: Person[],
+  schoolsOf: (person: Person) => string,
+): string[] {
+  const rows = people.map((one) => [
+    one.email,
+    statusOf(one),
+    one.twoFactorEnabled ? 'on' : 'off',
+    schoolsOf(one),
+  ]);
+  return alignColumns([['Email', 'Status', 'Two-factor', 'Schools'], ...rows]);
+}
+
 export async function listTransporters(options: OfficeOptions & SchoolFilter): Promise<void> {
   const transporters = await connect(options).transporters(options);
-  const rows = transporters.map((transporter) => [
-    transporter.email,
-    statusOf(transporter),
-    transporter.twoFactorEnabled ? 'on' : 'off',
-    transporter.schools.join(', ') || 'none',
-  ]);
-  const table = alignColumns([['Email', 'Status', 'Two-factor', 'Schools'], ...rows]);
-  show(options, transporters, rows.length > 0 ? table : ['No transporters yet.']);
+  const table = tableOf(transporters, ({ schools }) => schools.join(', ') || 'none');
+  show(options, transporters, transporters.length > 0 ? table : ['No transporters yet.']);
 }
 
 function describeCodes({ buses, regenerated }: Withdrawal): string[] {
@@ -73,12 +87,43 @@ export async function disable(email: string, options: WithRegenerate): Promise<v
   show(options, done, [`Disabled ${done.email}.`, ...describeCodes(done)]);
 }
 
-export async function unlock(email: string, options: OfficeOptions): Promise<void> {
-  const transporter = await connect(options).unlock(email);
-  show(options, transporter, [`Unlocked ${transporter.email}.`]);
+function officesOf({ allSchools, schools }: StaffMember): string {
+  return allSchools ? 'all schools' : schools.join(', ') || 'no school';
 }
 
-export async function resetTwoFactor(email: string, options: OfficeOptions): Promise<void> {
-  const transporter = await connect(options).resetTwoFactor(email);
-  show(options, transporter, [`Two-factor is off for ${transporter.email}.`]);
+export async function inviteStaff(
+  email: string,
+  options: OfficeOptions & { school?: string[]; allSchools?: boolean },
+): Promise<void> {
+  const { school: schools, allSchools = false } = options;
+  if (allSchools === Boolean(schools)) throw new Error('Give either --school or --all-schools.');
+  const invitation = await connect(options).inviteStaff({ email, schools, allSchools });
+  show(options, invitation, [
+    `Invited ${invitation.email} to the office of ${officesOf(invitation)}. Give them this link:`,
+    invitation.link,
+    `It works once, until ${new Date(invitation.expiresAt).toUTCString()}.`,
+  ]);
+}
+
+export async function listStaff(options: OfficeOptions & SchoolFilter): Promise<void> {
+  const staff = await connect(options).staff(options);
+  show(options, staff, staff.length > 0 ? tableOf(staff, officesOf) : ['No staff yet.']);
+}
+
+export async function removeStaff(
+  email: string,
+  options: OfficeOptions & { school?: string[] },
+): Promise<void> {
+  const member = await connect(options).removeStaff({ email, schools: options.school });
+  show(options, member, [`${member.email} now has the office role for ${officesOf(member)}.`]);
+}
+
+export async function unlock(email: string, options: WithRole): Promise<void> {
+  const person = await connect(options).unlock(email, options.role);
+  show(options, person, [`Unlocked ${person.email}.`]);
+}
+
+export async function resetTwoFactor(email: string, options: WithRole): Promise<void> {
+  const person = await connect(options).resetTwoFactor(email, options.role);
+  show(options, person, [`Two-factor is off for ${person.email}.`]);
 }

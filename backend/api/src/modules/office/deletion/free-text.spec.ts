@@ -2,7 +2,7 @@ import { is } from 'drizzle-orm';
 import { getTableConfig, PgTable } from 'drizzle-orm/pg-core';
 import { expect, it } from 'vitest';
 import * as schema from '../../../infra/database/schema';
-import { TYPED_COLUMNS } from './typed-texts.repository';
+import { FREE_TEXT_COLUMNS } from './free-text.repository';
 
 /** Tables with nothing in them that is about a child. */
 const NO_CHILDREN = `
@@ -25,7 +25,7 @@ const NOT_TYPED: Record<string, string> = {
 };
 
 it('erasure looks in every column where a name could be typed', () => {
-  const searched = new Set(TYPED_COLUMNS.map(({ column }) => column));
+  const searched = new Set(FREE_TEXT_COLUMNS.map(({ column }) => column));
   const missed = Object.values(schema)
     .flatMap((table) => (is(table, PgTable) ? getTableConfig(table) : []))
     .filter(({ name }) => !NO_CHILDREN.split(/\s+/).includes(name))

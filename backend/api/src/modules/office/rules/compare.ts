@@ -22,15 +22,15 @@ export interface Changes {
   children: Difference<ListedChild>;
 }
 
-export interface RosterPlan extends Changes {
+export interface Comparison extends Changes {
   /** Over a fifth of the school's children would leave. */
   needsAllowRemovals: boolean;
   /** Ids that seem to have passed to other children. */
   renames: Rename[];
 }
 
-/** Tried in turn; a record found by an earlier key is not offered to a later one. */
-type Keys<Record> = ((record: Record) => string)[];
+/** Ways to match a listed item with a stored one, tried in turn on those still unmatched. */
+type Keys<Item> = ((item: Item) => string)[];
 
 const BUS_KEYS: Keys<ListedBus> = [({ number }) => busKey(number)];
 
@@ -41,8 +41,9 @@ export const CHILD_KEYS: Keys<Person> = [
     `${studentId.replace(/^0+|[ ,.]/g, '')}\n${name}`.toLowerCase(),
 ];
 
-export function pair<Record, Was extends Record, Now extends Record>(
-  keys: Keys<Record>,
+/** Finds the stored twin of each listed item. `left` are the stored ones that have none. */
+export function pair<Item, Was extends Item, Now extends Item>(
+  keys: Keys<Item>,
   stored: readonly Was[],
   listed: readonly Now[],
 ): { found: Map<Now, Was>; left: Set<Was> } {
@@ -59,10 +60,10 @@ export function pair<Record, Was extends Record, Now extends Record>(
   return { found, left };
 }
 
-function changesIn<Record>(
-  fields: readonly (readonly [RosterField, keyof Record])[],
-  was: Record,
-  now: Record,
+function changesIn<Item>(
+  fields: readonly (readonly [RosterField, keyof Item])[],
+  was: Item,
+  now: Item,
 ): RosterChange[] {
   return fields
     .filter(([, property]) => was[property] !== now[property])
@@ -101,7 +102,7 @@ export function ridesAlike(was: readonly ListedRide[], now: readonly ListedRide[
   return was.length === now.length && was.every((ride, index) => isSameRide(ride, now[index]));
 }
 
-/** A child's rides as one cell for each field. Several rides have their values in turn. */
+/** A child's rides as one cell for each field. Differing values are joined by slashes. */
 function rideCells(rides: readonly ListedRide[]): Partial<Record<RosterField, string>> {
   const [morning, home] = [ridesGoing(rides, 'to_school'), ridesGoing(rides, 'from_school')];
   const cell = (of: readonly ListedRide[], property: keyof ListedRide, none = ''): string => {
@@ -126,9 +127,9 @@ export function childChanges(was: ListedChild, now: ListedChild): RosterChange[]
   if (ridesAlike(was.rides, now.rides)) return changes;
   const [before, after] = [rideCells(was.rides), rideCells(now.rides)];
   const fields = (Object.keys(after) as RosterField[]).map((field) => [field, field] as const);
-  const isNews = ({ field, from, to }: RosterChange): boolean =>
+  const isRealChange = ({ field, from, to }: RosterChange): boolean =>
     !field.endsWith('bus') || busKey(from) !== busKey(to);
-  return [...changes, ...changesIn(fields, before, after).filter(isNews)];
+  return [...changes, ...changesIn(fields, before, after).filter(isRealChange)];
 }
 
 function differ<Listed>(
@@ -150,7 +151,7 @@ function differ<Listed>(
   return difference;
 }
 
-/** A child who has left counts too, since a newcomer given their id would be given their marks. */
+/** Ids that seem to name another child. Former children count, as a newcomer would get their marks. */
 export function renamesIn(
   { added, changed, removed, unchanged }: Difference<ListedChild>,
   isStrict: boolean,
@@ -169,11 +170,11 @@ export function renamesIn(
 }
 
 /** What must change for the stored roster to become the listed one. */
-export function planRoster(
+export function compareRosters(
   stored: StoredRoster,
   listed: { buses: readonly ListedBus[]; children: readonly ListedChild[] },
   strictNames = false,
-): RosterPlan {
+): Comparison {
   const children = differ<ListedChild>(CHILD_KEYS, childChanges, stored.children, listed.children);
   const before = children.removed.length + children.changed.length + children.unchanged;
   return {

@@ -1,0 +1,24 @@
+import { Injectable, Param, type PipeTransform } from '@nestjs/common';
+import { ApiParam } from '@nestjs/swagger';
+import type { OfficeSchool } from '@school-transport/types';
+import { Database } from '../../../infra/database/database';
+import { schoolByCode } from './office-schools.repository';
+
+@Injectable()
+class SchoolByCode implements PipeTransform<string> {
+  constructor(private readonly database: Database) {}
+
+  transform(code: string): Promise<OfficeSchool> {
+    return schoolByCode(this.database, code);
+  }
+}
+
+/** Gives a handler the school that the path's `:code` names. An unknown code is a 404. */
+export function School(): ParameterDecorator {
+  return (controller, method = '', index) => {
+    Param('code', SchoolByCode)(controller, method, index);
+    // Swagger leaves out a parameter whose type is an interface.
+    const handler = Object.getOwnPropertyDescriptor(controller, method) ?? {};
+    ApiParam({ name: 'code', type: String })(controller, method, handler);
+  };
+}

@@ -1,4 +1,4 @@
-import { boardOf, toInstant, weekOf } from '@school-transport/rules';
+import { boardOf, toInstant } from '@school-transport/rules';
 import type { Board } from '@school-transport/types';
 import { mapValues } from 'es-toolkit';
 import { otherPhones } from './phones';
@@ -14,7 +14,7 @@ export function boardView(state: FakeState, session: DriverSession): Board {
   return boardOf({
     bus: { ...busView(bus), lastOrderedStopHome: bus.lastOrderedStopHome },
     school: { ...school, officePhone: bus.school.officePhone },
-    week: weekOf(children, bus.id, school.today),
+    children,
     trips: bus.trips.map(({ trip, riders, marks, openings }) => ({
       trip,
       riders,

@@ -8,13 +8,12 @@ import type {
   Trip,
   UnchangedBoard,
 } from '@school-transport/types';
-import { countBy, range, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { childStates } from './child-state';
 import { changedRecords, type Settlement } from './marking';
 import { byStopThenName } from './names';
 import { allRecords, sortRecords } from './records';
-import { busList, DAYS_HELD, packLists, type Schedule } from './schedule';
-import { addDays } from './school-day';
+import { listedInWeek, noLists, packLists, type ListedChild } from './schedule';
 import { currentTrip, directionsRun, justEndedTrip, tripsInView } from './trips-in-view';
 
 /** A restore lifts a version by more than this, which is more than a bus makes in half a year. */
@@ -32,62 +31,28 @@ export interface TripContents {
 
 type Given = 'bus' | 'school' | 'usualMinutes' | 'version' | 'serverTime' | 'otherPhones';
 
-export interface ListedChild extends Schedule {
-  student: Omit<Student, 'stopName' | 'stopOrder'>;
-}
-
 export type DayLists = Record<Direction, Student[]>;
-
-/** A bus's lists from today on, and everyone who is on any of them. */
-export interface Week {
-  days: DayLists[];
-  listed: Student[];
-}
 
 export interface BoardSources extends Pick<Board, Given> {
   /** At least the open trips, today's, and the last of an earlier day. */
   trips: TripContents[];
-  week: Week;
+  /** Everyone with a ride or a plan on the bus, from today on. */
+  children: ListedChild[];
   /** At least those listed who boarded another bus to school today. */
   rodeInElsewhere: string[];
 }
 
 /** Takes the school's id off each child, unless a driver needs it to tell two of these apart. */
 function idHider(children: readonly Student[]): (child: Student) => Student {
-  const keyOf = ({ name, classSection }: Student): string =>
-    `${name}\n${classSection}`.toLowerCase();
-  const sharing = countBy(
-    uniqBy(children, ({ id }) => id),
-    keyOf,
-  );
-  return ({ externalId, ...child }) =>
-    externalId && sharing[keyOf(child)] !== 1 ? { ...child, externalId } : child;
-}
-
-export function weekOf(children: ListedChild[], busId: string, today: string): Week {
-  const byId = new Map(children.map(({ studentId, student }) => [studentId, student]));
-  const lastMade = new Map<string, Student>();
-  const days = range(DAYS_HELD).map((day) => {
-    const date = addDays(today, day);
-    const list = (direction: Direction): Student[] =>
-      busList(children, busId, { date, direction, at: Infinity }).map((entry) => {
-        const { studentId, stopName, stopOrder, plan } = entry;
-        // The same object serves for each list that has a child in the same way, which is most.
-        const last = lastMade.get(studentId);
-        if (last?.stopName === stopName && last.stopOrder === stopOrder && last.plan === plan)
-          return last;
-        const made = {
-          ...byId.get(studentId),
-          stopName,
-          stopOrder,
-          ...(plan && { plan }),
-        } as Student;
-        lastMade.set(studentId, made);
-        return made;
-      });
-    return { to_school: list('to_school'), from_school: list('from_school') };
-  });
-  return { days, listed: uniqBy(days.flatMap(eitherList), ({ id }) => id) };
+  const firstWithName = new Map<string, string>();
+  const namesakes = new Set<string>();
+  for (const { id, name, classSection } of uniqBy(children, (child) => child.id)) {
+    const key = `${name}\n${classSection}`.toLowerCase();
+    const first = firstWithName.get(key);
+    if (first) namesakes.add(first).add(id);
+    else firstWithName.set(key, id);
+  }
+  return (child) => (namesakes.has(child.id) ? child : { ...child, externalId: undefined });
 }
 
 function withoutLeavers(contents: TripContents, listed: Student[]): TripContents {
@@ -108,11 +73,13 @@ export function eitherList({ to_school, from_school }: DayLists): Student[] {
 
 export function boardOf({
   trips: stored,
-  week: { days: week, listed },
+  children,
   rodeInElsewhere,
   ...given
 }: BoardSources): Board {
   const { today } = given.school;
+  const week = listedInWeek(children, given.bus.id, today);
+  const listed = week.map(({ child }) => child);
   const contents = stored.map((each) => withoutLeavers(each, listed));
   const known = contents.map(({ trip }) => trip);
   const ended = justEndedTrip(known, today, Date.parse(given.serverTime));
@@ -125,15 +92,13 @@ export function boardOf({
     .filter((each) => each.trip.date === today && each.trip.direction === 'to_school')
     .flatMap(({ records }) => records.filter(({ kind, undone }) => kind === 'boarded' && !undone))
     .map(({ studentId }) => studentId);
-  const todays = week[0] as DayLists;
+  const listToday = (direction: Direction): Student[] =>
+    week.filter((each) => each[direction].includes(0)).map(({ child }) => child);
+  const todays = { to_school: listToday('to_school'), from_school: listToday('from_school') };
   const riders = shown ? ridersOf(shown) : eitherList(todays);
   const hideId = idHider([...inView.flatMap(ridersOf), ...listed]);
   const students = riders.map(hideId).sort(byStopThenName);
-  const { others: unseen, ...lists } = packLists(
-    students,
-    today,
-    (day, way) => week[day]?.[way] ?? [],
-  );
+  const { others: unseen, ...lists } = packLists({ students, lists: noLists(today) }, week);
   const homeward = new Set(todays.from_school.map(({ id }) => id));
   return {
     ...given,

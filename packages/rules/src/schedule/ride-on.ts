@@ -135,23 +135,27 @@ export function inRouteOrder(
   return usual ? { ...entry, stopOrder: usual.stopOrder } : entry;
 }
 
-/** A bus's list. It includes those whom a plan has put on another bus, with `plan.toBus`. */
+/** A child's place on a bus's list. One whom a plan has put on another bus has `plan.toBus`. */
+export function entryOn(
+  schedule: Schedule,
+  busId: string,
+  query: RideQuery,
+): ListEntry | undefined {
+  const ride = rideOn(schedule, query);
+  const { stop, leaves } = ride;
+  const here = stop && (stop.busId === busId ? stop : leaves.find((left) => left.busId === busId));
+  if (!here) return undefined;
+  const { stopName, stopOrder } = here;
+  return { studentId: schedule.studentId, stopName, stopOrder, plan: riderPlan(ride, busId) };
+}
+
 export function busList(
   schedules: readonly Schedule[],
   busId: string,
   query: RideQuery,
 ): ListEntry[] {
-  const list = schedules.flatMap((schedule): ListEntry | [] => {
-    const ride = rideOn(schedule, query);
-    const here = ride.stop && [ride.stop, ...ride.leaves].find((stop) => stop.busId === busId);
-    if (!here) return [];
-    const entry = {
-      studentId: schedule.studentId,
-      stopName: here.stopName,
-      stopOrder: here.stopOrder,
-    };
-    const plan = riderPlan(ride, busId);
-    return plan ? { ...entry, plan } : entry;
+  return schedules.flatMap((schedule) => {
+    const entry = entryOn(schedule, busId, query);
+    return entry ? inRouteOrder(entry, schedules, busId, query.direction) : [];
   });
-  return list.map((entry) => inRouteOrder(entry, schedules, busId, query.direction));
 }

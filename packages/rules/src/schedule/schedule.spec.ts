@@ -8,6 +8,8 @@ import {
   endPlan,
   EVERY_DAY,
   listOn,
+  listedOnDays,
+  noLists,
   packLists,
   rideOn,
   type Editor,
@@ -122,7 +124,10 @@ describe('a week of lists', () => {
       (students, week) => {
         const listFor = (day: number, way: Direction) =>
           week[day * 2 + Number(way === 'to_school')]!;
-        const board = { students, lists: packLists(students, MONDAY, listFor) };
+        const listed = week.flatMap((children, at) =>
+          listedOnDays(children, at % 2 ? 'to_school' : 'from_school', [Math.floor(at / 2)]),
+        );
+        const board = { students, lists: packLists({ students, lists: noLists(MONDAY) }, listed) };
         for (const day of [0, 3, 6]) {
           for (const way of ['to_school', 'from_school'] as const) {
             expect(listOn(board, addDays(MONDAY, day), way)).toEqual(listFor(day, way));

@@ -1,69 +1,91 @@
 import type { Board, Direction, ListGroup, Student, WeekLists } from '@school-transport/types';
-import { omit, range } from 'es-toolkit';
+import { isEqual, omit, range } from 'es-toolkit';
 import { byStopThenName } from '../names';
+import { addDays } from '../school-day';
 import { DAY_MS } from '../time';
+import { entryOn, inRouteOrder, type Schedule } from './ride-on';
 
 export const DAYS_HELD = 7;
 
 const BOTH_WAYS: readonly Direction[] = ['to_school', 'from_school'];
 
-type Listed = Pick<Board, 'students' | 'lists'>;
+type WithLists = Pick<Board, 'students' | 'lists'>;
 
-function ownChildren({ students, lists }: Listed): Map<string, Student> {
+function ownChildren({ students, lists }: WithLists): Map<string, Student> {
   const children = [...students, ...lists.others].filter(({ guest }) => !guest);
   return new Map(children.map((child) => [child.id, child]));
+}
+
+export interface ListedChild extends Schedule {
+  student: Omit<Student, 'stopName' | 'stopOrder'>;
 }
 
 function daysAfter(firstDay: string, date: string): number {
   return (Date.parse(date) - Date.parse(firstDay)) / DAY_MS;
 }
 
+/** A child at one stop and with one plan, and the days of the week on which they are listed so. */
+export interface Listed extends Pick<ListGroup, Direction> {
+  child: Student;
+}
+
+/** Each way in which each child is on a bus's lists, in the week from `firstDay`. */
+export function listedInWeek(children: ListedChild[], busId: string, firstDay: string): Listed[] {
+  const queries = range(DAYS_HELD).flatMap((day) => {
+    const date = addDays(firstDay, day);
+    return BOTH_WAYS.map((direction) => ({ day, date, direction, at: Infinity }));
+  });
+  return children.flatMap((schedule) => {
+    const ways: Listed[] = [];
+    for (const query of queries) {
+      const entry = entryOn(schedule, busId, query);
+      if (!entry) continue;
+      const { stopName, stopOrder, plan } = inRouteOrder(entry, children, busId, query.direction);
+      let way = ways.find(
+        ({ child }) =>
+          child.stopName === stopName &&
+          child.stopOrder === stopOrder &&
+          (child.plan === plan || isEqual(child.plan, plan)),
+      );
+      if (!way) {
+        const child = { stopName, stopOrder, plan, ...schedule.student };
+        ways.push((way = { child, to_school: [], from_school: [] }));
+      }
+      way[query.direction].push(query.day);
+    }
+    return ways;
+  });
+}
+
 /** The lists with these children added. Each child is written out once, and is an id after that. */
-function withEntries(board: Listed, entries: [number, Direction, Student[]][]): WeekLists {
+export function packLists(board: WithLists, listed: Listed[]): WeekLists {
   const known = ownChildren(board);
   const others = [...board.lists.others];
-  // A child's days are gathered first, so that children who have the same days share a group.
-  const lines = new Map<string, ListGroup>();
-  for (const [day, direction, children] of entries) {
-    for (const child of children) {
-      const { id, stopName, stopOrder, plan } = child;
-      let written = known.get(id);
-      if (!written) {
-        known.set(id, (written = omit(child, ['plan'])));
-        others.push(written);
-      }
-      const isSameStop = written.stopName === stopName && written.stopOrder === stopOrder;
-      const stop = isSameStop ? undefined : { stopName, stopOrder };
-      const key = stop || plan ? JSON.stringify([id, stop, plan]) : id;
-      const line = lines.get(key) ?? {
-        ids: [id],
-        to_school: [],
-        from_school: [],
-        ...(stop && { stop }),
-        ...(plan && { plan }),
-      };
-      line[direction].push(day);
-      lines.set(key, line);
-    }
-  }
   const groups = new Map<string, ListGroup>();
-  for (const line of lines.values()) {
-    const key = JSON.stringify({ ...line, ids: undefined });
-    groups.set(key, { ...line, ids: [...(groups.get(key)?.ids ?? []), ...line.ids] });
+  for (const { child, to_school, from_school } of listed) {
+    const { id, stopName, stopOrder, plan } = child;
+    let written = known.get(id);
+    if (!written) {
+      known.set(id, (written = omit(child, ['plan'])));
+      others.push(written);
+    }
+    const isSameStop = written.stopName === stopName && written.stopOrder === stopOrder;
+    const stop = isSameStop ? undefined : { stopName, stopOrder };
+    const key = JSON.stringify([to_school, from_school, stop, plan]);
+    const group = groups.get(key) ?? { ids: [], to_school, from_school, stop, plan };
+    group.ids.push(id);
+    groups.set(key, group);
   }
   return { ...board.lists, others, groups: [...board.lists.groups, ...groups.values()] };
 }
 
-/** A week's lists, for a board that has these `students`. `listFor` counts days from `firstDay`. */
-export function packLists(
-  students: Student[],
-  firstDay: string,
-  listFor: (day: number, direction: Direction) => Student[],
-): WeekLists {
-  const entries = range(DAYS_HELD).flatMap((day) =>
-    BOTH_WAYS.map((way): [number, Direction, Student[]] => [day, way, listFor(day, way)]),
-  );
-  return withEntries({ students, lists: { firstDay, others: [], groups: [] } }, entries);
+export function noLists(firstDay: string): WeekLists {
+  return { firstDay, others: [], groups: [] };
+}
+
+/** These children, in one direction on some days. */
+export function listedOnDays(children: Student[], direction: Direction, days: number[]): Listed[] {
+  return children.map((child) => ({ child, to_school: [], from_school: [], [direction]: days }));
 }
 
 /** A group in which the child has the stop that the roster gives them. */
@@ -77,7 +99,7 @@ function usualGroup(groups: ListGroup[], id: string, direction: Direction): List
  * Who would ride a trip on this date. Beyond the week that the board holds it is that weekday's
  * list with no plans, since they may be over: no reason, no visitor and no planned stop.
  */
-export function listOn(board: Listed, date: string, direction: Direction): Student[] {
+export function listOn(board: WithLists, date: string, direction: Direction): Student[] {
   const { firstDay, groups } = board.lists;
   const day = daysAfter(firstDay, date);
   const weekday = ((day % DAYS_HELD) + DAYS_HELD) % DAYS_HELD;
@@ -100,12 +122,13 @@ export function listOn(board: Listed, date: string, direction: Direction): Stude
 
 /** The board's lists, with any of these children that one of them lacks. */
 export function withListed(
-  board: Listed,
+  board: WithLists,
   date: string,
   direction: Direction,
   children: Student[],
 ): WeekLists {
   const listed = new Set(listOn(board, date, direction).map(({ id }) => id));
   const missing = children.filter(({ id, guest }) => !guest && !listed.has(id));
-  return withEntries(board, [[daysAfter(board.lists.firstDay, date), direction, missing]]);
+  const day = daysAfter(board.lists.firstDay, date);
+  return packLists(board, listedOnDays(missing, direction, [day]));
 }

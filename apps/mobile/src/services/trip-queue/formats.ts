@@ -1,5 +1,12 @@
-import { packLists, USUAL_MINUTES } from '@school-transport/rules';
+import {
+  DAYS_HELD,
+  listedOnDays,
+  noLists,
+  packLists,
+  USUAL_MINUTES,
+} from '@school-transport/rules';
 import { directionSchema, studentSchema } from '@school-transport/types';
+import { range } from 'es-toolkit';
 import { z } from 'zod';
 
 /* What earlier releases stored, turned into today's shapes. The caller checks the result. */
@@ -34,9 +41,12 @@ const secondBoardSchema = z.looseObject({
 function boardFromFormat2(stored: unknown): unknown {
   const board = secondBoardSchema.parse(stored);
   const { students, school, lists } = board;
+  const listed = directionSchema.options.flatMap((way) =>
+    listedOnDays(lists[way], way, range(DAYS_HELD)),
+  );
   return {
     ...board,
-    lists: packLists(students, school.today, (_day, way) => lists[way]),
+    lists: packLists({ students, lists: noLists(school.today) }, listed),
     otherPhones: board.otherPhonesHeardAt.map((heardAt) => ({ heardAt, left: false, held: [] })),
     usualMinutes: USUAL_MINUTES,
   };

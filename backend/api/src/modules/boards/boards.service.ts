@@ -5,8 +5,6 @@ import {
   DAY_MS,
   toInstant,
   usualMinutes,
-  weekOf,
-  type Week,
 } from '@school-transport/rules';
 import type { Board, UnchangedBoard } from '@school-transport/types';
 import type { DriverCaller } from '../../common/access/caller';
@@ -14,24 +12,11 @@ import { Clock } from '../../common/clock';
 import { schoolClock } from '../../common/school-clock';
 import { Database } from '../../infra/database/database';
 import { grouped } from '../../infra/database/grouped';
-import type { Lengths } from '../habits/habits.repository';
-import { readBoard, type StoredBoard } from './boards.repository';
+import { readBoard } from './boards.repository';
 import { readOtherPhones } from './other-phones.repository';
-
-/** The part of a board that is slow to work out and that no tap changes. */
-interface Steady extends Pick<Lengths, 'lengths'> {
-  rosterVersion: number;
-  week: Week;
-}
-
-/** About 10 kB each. */
-const MOST_REMEMBERED = 6000;
 
 @Injectable()
 export class BoardsService {
-  /** By bus and day. The database says at every read whether one is still right. */
-  private readonly remembered = new Map<string, Steady>();
-  private latestDay = '';
   private readonly otherPhones = grouped((drivers: DriverCaller[]) =>
     readOtherPhones(this.database, drivers, this.clock.instant(-DAY_MS)),
   );
@@ -47,20 +32,18 @@ export class BoardsService {
     const scan = { at: scannedAt, date: schoolClock(timezone, Date.parse(scannedAt)).today };
     const { today } = clock;
     const endedAfter = this.clock.instant(-BUS_CHECK_WITHIN_MS);
-    const known = this.remembered.get(busId + today);
-    const query = { busId, today, scan, endedAfter, knownRosterVersion: known?.rosterVersion };
     const [stored, otherPhones] = await Promise.all([
-      readBoard(this.database, query),
+      readBoard(this.database, { busId, today, scan, endedAfter }),
       this.otherPhones(driver),
     ]);
-    const { week, lengths } = this.remember(stored, today) ?? (known as Steady);
-    const { bus, version, trips, rodeInElsewhere, officePhone, longest } = stored;
+    const { bus, version, trips, children, rodeInElsewhere, officePhone, lengths, longest } =
+      stored;
     return boardOf({
       bus,
       version,
       trips,
       rodeInElsewhere,
-      week,
+      children,
       school: { ...stored.school, ...clock, ...(officePhone && { officePhone }) },
       usualMinutes: {
         to_school: usualMinutes('to_school', lengths.to_school, longest),
@@ -78,15 +61,5 @@ export class BoardsService {
     const { today, utcOffsetMinutes } = schoolClock(timezone, now);
     const serverTime = toInstant(now);
     return { unchanged: true, version, today, utcOffsetMinutes, serverTime, otherPhones };
-  }
-
-  private remember({ bus, rosterVersion, steady }: StoredBoard, today: string): Steady | undefined {
-    if (!steady) return undefined;
-    const { children, lengths } = steady;
-    const fresh = { rosterVersion, lengths, week: weekOf(children, bus.id, today) };
-    if (today > this.latestDay || this.remembered.size >= MOST_REMEMBERED) this.remembered.clear();
-    if (today > this.latestDay) this.latestDay = today;
-    this.remembered.set(bus.id + today, fresh);
-    return fresh;
   }
 }

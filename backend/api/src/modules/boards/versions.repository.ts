@@ -7,7 +7,7 @@ const LOCK = statement<{ schoolId: string }>(`
   order by id for no key update`);
 
 const RAISE = statement(`
-  update buses set version = version + 1, roster_version = version + 1 where id = any($1::uuid[])`);
+  update buses set version = version + 1 where id = any($1::uuid[])`);
 
 /**
  * Until the transaction ends, nothing else changes these buses' boards or codes. It waits with its

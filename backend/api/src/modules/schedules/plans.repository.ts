@@ -1,7 +1,7 @@
 import { busesOf, type NamedSchedule, type PlanChange } from '@school-transport/rules';
 import type { Bus, OfficePlan, Plan } from '@school-transport/types';
 import { and, eq, inArray, isNull, lt, min, or, sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, keyBy } from 'es-toolkit';
 import { utcOffsetMinutes } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
 import {
@@ -13,23 +13,31 @@ import {
   students,
   transporters,
 } from '../../infra/database/schema';
-import { statement } from '../../infra/database/statement';
-import { PLAN_JSON, scheduleSql, schedulesOfChildren, type Since } from './schedules.repository';
+import {
+  PLAN_JSON,
+  schedulesOfChildren,
+  schedulesOfSchool,
+  type Since,
+} from './schedules.repository';
 import { startOfDay } from './school-today';
 
 const PLANS_PER_STATEMENT = 1000;
 
-const NAMED_SCHEDULES = statement<NamedSchedule>(`
-  select ${scheduleSql({ at: '$2::timestamptz', date: '$3::date' })}, name,
-    class_section as "classSection"
-  from students s where school_id = $1`);
-
-export function namedSchedules(
+export async function namedSchedules(
   queries: Queries,
   schoolId: string,
-  { at, date }: Since,
+  since: Since,
 ): Promise<NamedSchedule[]> {
-  return queries.run(NAMED_SCHEDULES, [schoolId, at, date]);
+  const { id, name, classSection } = students;
+  const children = await queries.db
+    .select({ id, name, classSection })
+    .from(students)
+    .where(eq(students.schoolId, schoolId));
+  const named = keyBy(children, (child) => child.id);
+  return (await schedulesOfSchool(queries, schoolId, since)).flatMap((schedule) => {
+    const child = named[schedule.studentId];
+    return child ? { name: child.name, classSection: child.classSection, ...schedule } : [];
+  });
 }
 
 export function activeBuses({ db }: Queries, schoolId: string): Promise<Bus[]> {

@@ -1,4 +1,5 @@
-import type { Schedule } from '@school-transport/rules';
+import type { RosterRide, Schedule } from '@school-transport/rules';
+import type { Plan } from '@school-transport/types';
 import type { Queries } from '../../infra/database/database';
 import { isoText, statement } from '../../infra/database/statement';
 
@@ -24,13 +25,34 @@ export const PLAN_JSON = `json_build_object(
 const isRecent = ({ at, date }: Since): string =>
   `coalesce(x.ended_at, 'infinity') >= ${at} and coalesce(x.last_day, 'infinity') >= ${date}`;
 
-/** SQL for the columns of a Schedule, given a row of `students` named s. */
-export const scheduleSql = (since: Since): string => `s.id as "studentId",
-  array_to_json(array(
-    select json_build_object(${STOP}, ${WHEN}) from rides x
-    where student_id = s.id and ${isRecent(since)})) as rides,
-  array_to_json(array(
-    select ${PLAN_JSON} from plans x where student_id = s.id and ${isRecent(since)})) as plans`;
+/** Some children's rides and plans. Children who have the same ride share one entry. */
+export interface StoredSchedules {
+  ids: string[];
+  rides: { ride: RosterRide; studentIds: string[] }[];
+  plans: Plan[];
+}
+
+/** SQL for `StoredSchedules`, given an array of children's ids. */
+export const schedulesSql = (ids: string, since: Since): string => `json_build_object(
+  'ids', ${ids},
+  'rides', array(
+    select json_build_object(
+      'ride', json_build_object(${STOP}, ${WHEN}), 'studentIds', array_agg(student_id))
+    from rides x where student_id = any(${ids}) and ${isRecent(since)}
+    group by stop_order, direction, bus_id, stop_name, first_day, last_day, weekdays, made_at, ended_at),
+  'plans', array(
+    select ${PLAN_JSON} from plans x where student_id = any(${ids}) and ${isRecent(since)}))`;
+
+export function toSchedules({ ids, rides, plans }: StoredSchedules): Schedule[] {
+  const byId = new Map<string, Schedule>(
+    ids.map((studentId) => [studentId, { studentId, rides: [], plans: [] }]),
+  );
+  for (const { ride, studentIds } of rides) {
+    for (const id of studentIds) byId.get(id)?.rides.push(ride);
+  }
+  for (const plan of plans) byId.get(plan.studentId)?.plans.push(plan);
+  return [...byId.values()];
+}
 
 /** SQL for the ids of the children whom a ride or a plan puts on a bus that `isBus` accepts. */
 export const childrenOfBusSql = (isBus: string, since: Since): string => `
@@ -39,38 +61,25 @@ export const childrenOfBusSql = (isBus: string, since: Since): string => `
 
 const SINCE = { at: '$2::timestamptz', date: '$3::date' };
 
-// Every Start reads these, and Today reads a whole school's, so they are prepared.
-const schedulesWhere = (condition: string) =>
-  statement<Schedule>(`select ${scheduleSql(SINCE)} from students s where ${condition}`);
+type Reader<Which> = (queries: Queries, which: Which, since: Since) => Promise<Schedule[]>;
 
-const OF_CHILDREN = schedulesWhere('s.id = any($1::uuid[])');
-const OF_SCHOOL = schedulesWhere('s.school_id = $1');
-const OF_BUSES = schedulesWhere(
-  `s.id = any(array(${childrenOfBusSql('= any($1::uuid[])', SINCE)}))`,
+/** `children` selects their ids by $1. Every Start reads schedules, so the statement is prepared. */
+function schedulesOf<Which>(children: string): Reader<Which> {
+  const read = statement<{ stored: StoredSchedules }>(`
+    select ${schedulesSql('chosen.ids', SINCE)} as stored
+    from (select array(${children}) as ids offset 0) chosen`);
+  return async (queries, which, { at, date }) =>
+    (await queries.run(read, [which, at, date])).flatMap(({ stored }) => toSchedules(stored));
+}
+
+export const schedulesOfChildren = schedulesOf<string[]>(
+  'select id from students where id = any($1::uuid[])',
 );
 
-export function schedulesOfChildren(
-  queries: Queries,
-  ids: string[],
-  since: Since,
-): Promise<Schedule[]> {
-  return queries.run(OF_CHILDREN, [ids, since.at, since.date]);
-}
-
 /** Everyone whom the school has or had. */
-export function schedulesOfSchool(
-  queries: Queries,
-  schoolId: string,
-  since: Since,
-): Promise<Schedule[]> {
-  return queries.run(OF_SCHOOL, [schoolId, since.at, since.date]);
-}
+export const schedulesOfSchool = schedulesOf<string>(
+  'select id from students where school_id = $1',
+);
 
 /** The whole schedule of each child who has a ride or a plan on one of these buses. */
-export function schedulesOfBuses(
-  queries: Queries,
-  busIds: string[],
-  since: Since,
-): Promise<Schedule[]> {
-  return queries.run(OF_BUSES, [busIds, since.at, since.date]);
-}
+export const schedulesOfBuses = schedulesOf<string[]>(childrenOfBusSql('= any($1::uuid[])', SINCE));

@@ -39,8 +39,6 @@ export const buses = pgTable(
     active: boolean().notNull().default(true),
     /** Raised by every transaction that changes the bus's board; its row lock orders them. */
     version: bigint({ mode: 'number' }).notNull().default(0),
-    /** The `version` of the last change that was not a batch of taps, which never alters a list. */
-    rosterVersion: bigint({ mode: 'number' }).notNull().default(0),
     lastHeardAt: instant(),
   },
   (table) => [uniqueIndex('buses_number').on(table.schoolId, table.number)],

@@ -1,4 +1,5 @@
 import {
+  atOnce,
   byUrgency,
   CORRECTIONS_SHOWN_MS,
   flagChanges,
@@ -87,7 +88,7 @@ export function evaluate(state: FakeState, school: FakeSchool): Evaluation {
   const held = buses.flatMap(({ phones }) => [...phones.values()].flatMap((it) => it.held));
   const past = [...trips, ...lines, ...held, ...openFlags(state, school)].map(({ date }) => date);
   const dates = uniq([today, ...past, ...helped]).filter((date) => date <= today);
-  const read = dates.map((date) => readDay(dayFacts(state, school, excerpt, date)));
+  const read = dates.map((date) => atOnce(readDay(dayFacts(state, school, excerpt, date))));
   for (const day of read) storeFlags(state, school, day);
   settleLevels(openFlags(state, school), excerpt);
   const open = openFlags(state, school)

@@ -16,6 +16,7 @@ export * from './schedule';
 export * from './school-day';
 export * from './school';
 export * from './school-search';
+export * from './steps';
 export * from './time';
 export * from './trip-times';
 export * from './trips-in-view';

@@ -1,6 +1,7 @@
 import type { Direction } from '@school-transport/types';
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS, toInstant } from './time';
 
 dayjs.extend(utc);
 
@@ -22,7 +23,7 @@ export function endOfDay(day: string, utcOffsetMinutes: number): number {
 }
 
 export function addDays(day: string, days: number): string {
-  return dayjs.utc(day).add(days, 'day').format('YYYY-MM-DD');
+  return toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
 }
 
 export function defaultDirection(now: number, utcOffsetMinutes: number): Direction {

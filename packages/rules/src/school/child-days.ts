@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import type { Steps } from '../steps';
 import type { DayFacts, Due, WantedFlag } from './facts';
 import type { DayRide } from './rides';
 import type { Runs } from './runs';
@@ -81,11 +82,11 @@ const indexes = new WeakMap<ChildDays, ChildrenByBus>();
  * Where each child is. `earlier` changes nothing in the answer. It saves looking again at the
  * children whose buses are as they were, which in a city is nearly all.
  */
-export function childDays(
+export function* childDays(
   { due }: DayFacts,
   runs: Runs,
   earlier?: { facts: DayFacts; runs: Runs; children: ChildDays },
-): ChildDays {
+): Steps<ChildDays> {
   const changed = runs.changedSince(earlier?.runs);
   const told = groupBy(
     [...changed].flatMap((id) => runs.buses.get(id)?.rides ?? []),
@@ -97,7 +98,7 @@ export function childDays(
   const mayBeAwaited = new Set(earlier?.runs.awaited);
   const enter = (key: string): void => {
     const kept = days.get(key)?.rides.filter(({ ride }) => !changed.has(ride.run.busId)) ?? [];
-    const rides = runs.inOrder([...kept, ...(told[key] ?? [])]);
+    const rides = runs.inOrder(kept.concat(told[key] ?? []));
     if (rides.length === 0 && !due.has(key)) return void days.delete(key);
     const day = dayOf(key, rides, due.get(key), runs);
     days.set(key, day);
@@ -110,7 +111,7 @@ export function childDays(
     for (const key of [...due.keys(), ...days.keys()])
       if (days.get(key)?.due !== due.get(key)) stale.add(key);
   }
-  stale.forEach(enter);
+  for (const key of stale) yield enter(key);
 
   // Someone who rides only home is missed once a child who rode in shows that their bus should run.
   for (const busId of mayBeAwaited) {

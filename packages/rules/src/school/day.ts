@@ -1,9 +1,10 @@
 import type { Obstacle, Today } from '@school-transport/types';
+import type { Steps } from '../steps';
 import { DAY_MS, HOUR_MS } from '../time';
 import { childDays, type ChildDay, type ChildDays } from './child-days';
 import type { DayFacts, Due, WantedFlag } from './facts';
 import { FlagList, heldKey } from './flags';
-import { DIRECTIONS, notStartedKey, Runs } from './runs';
+import { DIRECTIONS, notStartedKey, parseBus, Runs } from './runs';
 
 /** What a day's facts come to, at their moment. */
 export interface SchoolDay {
@@ -47,13 +48,16 @@ function flagsOfChild(day: ChildDay, facts: DayFacts, runs: Runs): WantedFlag[] 
   return list.flags.length > 0 ? list.flags : null;
 }
 
-function flagsOf(facts: DayFacts, runs: Runs, children: ChildDays): WantedFlag[] {
+function* flagsOf(facts: DayFacts, runs: Runs, children: ChildDays): Steps<WantedFlag[]> {
   const list = new FlagList(facts, runs);
   for (const day of children.values()) {
-    if (day.flags === undefined) day.flags = flagsOfChild(day, facts, runs);
+    if (day.flags === undefined) {
+      day.flags = flagsOfChild(day, facts, runs);
+      yield;
+    }
     if (day.flags) for (const flag of day.flags) list.add(flag);
   }
-  for (const bus of runs.buses.values()) list.ofBus(bus);
+  for (const bus of runs.buses.values()) yield list.ofBus(bus);
   list.ofHelpRequests();
   return list.flags;
 }
@@ -62,10 +66,15 @@ function flagsOf(facts: DayFacts, runs: Runs, children: ChildDays): WantedFlag[]
  * Reads one school's day: where each child is, and which flags that calls for. An `earlier` result
  * for the same day only saves work.
  */
-export function readDay(facts: DayFacts, earlier?: SchoolDay): SchoolDay {
+export function* readDay(facts: DayFacts, earlier?: SchoolDay): Steps<SchoolDay> {
   const { date, startsAt, now, held } = facts;
+  for (const bus of facts.buses) {
+    // `Runs` then finds each bus already parsed.
+    parseBus(bus, facts);
+    yield;
+  }
   const runs = new Runs(facts);
-  const children = childDays(facts, runs, earlier);
+  const children = yield* childDays(facts, runs, earlier);
 
   const all = [...runs.buses.values()].flatMap(({ runs, answers }) =>
     DIRECTIONS.map((direction) => ({ ...runs[direction], answers })),
@@ -101,7 +110,7 @@ export function readDay(facts: DayFacts, earlier?: SchoolDay): SchoolDay {
     facts,
     runs,
     children,
-    flags: flagsOf(facts, runs, children),
+    flags: yield* flagsOf(facts, runs, children),
     obstacles: (Object.keys(obstacles) as (keyof typeof obstacles)[]).filter((it) => obstacles[it]),
     noBusesToday: isClosed ? 'confirmed' : isUnheardOf ? 'ask' : null,
     isOver: now >= lastMoment,

@@ -54,7 +54,7 @@ function runOf(trip: TripFacts, habits: ParsedBus['habits']): BusRun {
 /** A city's day is read again and again, and few of its buses change in between. */
 const parsed = new WeakMap<BusDay, ParsedBus>();
 
-function parse(bus: BusDay, facts: DayFacts): ParsedBus {
+export function parseBus(bus: BusDay, facts: DayFacts): ParsedBus {
   const habits = facts.habits.get(bus.id);
   const kept = parsed.get(bus);
   if (kept && kept.habits === habits) return kept;
@@ -103,7 +103,7 @@ export class Runs implements Buses {
 
   constructor(private readonly facts: DayFacts) {
     this.now = facts.now;
-    this.buses = new Map(facts.buses.map((bus) => [bus.id, parse(bus, facts)]));
+    this.buses = new Map(facts.buses.map((bus) => [bus.id, parseBus(bus, facts)]));
     const all = [...this.buses.values()];
     const [morning = [], home = []] = DIRECTIONS.map((direction) =>
       all.map(({ runs }) => runs[direction]).filter(({ trip }) => trip),

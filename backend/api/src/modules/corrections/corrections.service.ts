@@ -38,6 +38,7 @@ import { excerptOfBuses } from '../flags/excerpts.repository';
 import { closeFlags } from '../flags/flag-writes.repository';
 import { isOpenAt, readFlag, readFlags } from '../flags/flags.repository';
 import { isStored } from '../flags/lines.repository';
+import { Hints } from '../hints/hints';
 import { addLines, amendTrip } from './amendments.repository';
 import { takeBackExplanations } from './carry-over.repository';
 
@@ -74,6 +75,7 @@ export class CorrectionsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly evaluator: Evaluator,
+    private readonly hints: Hints,
   ) {}
 
   async resolve({ caller, busId: named }: Sender, request: Resolution): Promise<void> {
@@ -201,7 +203,7 @@ export class CorrectionsService {
       if (ruling.tripId && ruling.voidedAt) await takeBackExplanations(tx, ruling.tripId);
       return ruling.lines;
     });
-    this.evaluator.announce(
+    this.hints.busesChanged(
       schoolId,
       lines.map(({ busId }) => busId),
     );

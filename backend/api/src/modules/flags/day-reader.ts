@@ -6,9 +6,10 @@ import {
   type BusDay,
   type DayFacts,
   type DaySpan,
+  type Due,
   type TripFacts,
 } from '@school-transport/rules';
-import { groupBy, isEqual } from 'es-toolkit';
+import { groupBy, isEqual, memoize } from 'es-toolkit';
 import type { StoredSchool } from '../../common/clocked-school';
 import { daySpan } from '../../common/school-clock';
 import type { Queries } from '../../infra/database/database';
@@ -142,9 +143,11 @@ export class DayReader {
     const due = new Map(this.due);
     for (const id of busIds.flatMap((busId) => this.buses.get(busId)?.childIds ?? []))
       due.delete(id);
+    // Most of a bus's children are due alike, so they share one object.
+    const shared = memoize((each: Due) => each, { getCacheKey: (each) => JSON.stringify(each) });
     for (const schedule of schedules) {
       const { studentId, rides, plans } = schedule;
-      due.set(studentId, dueOn(schedule, span));
+      due.set(studentId, shared(dueOn(schedule, span)));
       const theirs = new Set(
         [...rides, ...plans.flatMap(({ stop }) => stop ?? [])].map(({ busId }) => busId),
       );

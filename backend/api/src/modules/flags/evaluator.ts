@@ -2,6 +2,7 @@ import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@
 import {
   addDays,
   flagChanges,
+  readDay,
   toInstant,
   type Days,
   type SchoolDay,
@@ -10,7 +11,6 @@ import type { ClockedSchool } from '@school-transport/types';
 import AsyncLock from 'async-lock';
 import { uniq } from 'es-toolkit';
 import { setTimeout as pause } from 'node:timers/promises';
-import { Subject } from 'rxjs';
 import { Clock } from '../../common/clock';
 import { clocked } from '../../common/clocked-school';
 import { logFault } from '../../common/log';
@@ -27,7 +27,7 @@ import {
   type OpenByBus,
 } from './flag-writes.repository';
 import { datesWithHeldTaps } from './flags.repository';
-import { readInSteps } from './read-in-steps';
+import { inSlices } from './in-slices';
 
 const SWEEP_EVERY_MS = 20_000;
 const REST_TO_WORK = 3;
@@ -52,6 +52,13 @@ interface KeptDay {
   open?: OpenByBus;
 }
 
+interface KeptSchool {
+  /** By date: today, any other day that is not over, and yesterday while it has flags. */
+  days: Map<string, KeptDay>;
+  /** Yesterday, once it has been found to be over with no flags. Sweeps then leave it alone. */
+  cleared?: string;
+}
+
 interface Pass {
   school: ClockedSchool;
   now: number;
@@ -67,13 +74,10 @@ interface Pass {
  */
 @Injectable()
 export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
-  /** The id of a school whose flags this instance has just changed. */
-  readonly changed = new Subject<string>();
   private readonly queues = new Map<string, (ask: Ask) => Promise<Evaluation>>();
   private readonly turns = new AsyncLock();
   private readonly soon = new Map<string, (dates: string[]) => Promise<void>>();
-  /** By school, then date. */
-  private readonly kept = new Map<string, Map<string, KeptDay>>();
+  private readonly kept = new Map<string, KeptSchool>();
   private readonly unawaited = new Set<Promise<unknown>>();
   private timer?: NodeJS.Timeout;
   private isSweeping = false;
@@ -146,13 +150,6 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     }
   }
 
-  /** Call it once a change to these buses' flags is committed. */
-  announce(schoolId: string, busIds: string[]): void {
-    if (busIds.length === 0) return;
-    this.hints.busesChanged(schoolId, uniq(busIds));
-    this.changed.next(schoolId);
-  }
-
   private inBackground(work: Promise<unknown>): void {
     const done: Promise<unknown> = work.catch(logFault).finally(() => this.unawaited.delete(done));
     this.unawaited.add(done);
@@ -164,6 +161,9 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     thorough: boolean,
   ): Promise<Evaluation> {
     const { database } = this;
+    // It is put back only on success, so that nothing half read is kept.
+    const kept = this.kept.get(schoolId) ?? { days: new Map<string, KeptDay>() };
+    this.kept.delete(schoolId);
     const { school: stored, carryOver } = await readSchool(database, schoolId);
     const now = this.clock.now();
     const school = clocked(stored, now);
@@ -171,31 +171,29 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     const carriedOverAt = carriedOver ? now : carryOver?.at ? Date.parse(carryOver.at) : undefined;
     const pass = { school, now, thorough, carriedOverAt, carriedOver };
     const yesterday = addDays(school.today, -1);
-    const others = [
-      ...(await staleDates(database, schoolId, school.today)),
-      ...asked,
-      ...(thorough || carriedOver
-        ? [yesterday, ...(await datesWithHeldTaps(database, schoolId))]
-        : []),
-    ];
+    const others = [...(await staleDates(database, schoolId, school.today)), ...asked];
+    if (thorough || carriedOver) {
+      if (kept.cleared !== yesterday) others.push(yesterday);
+      others.push(...(await datesWithHeldTaps(database, schoolId)));
+    }
 
-    // It is put back only on success, so that nothing half read is kept.
-    const kept = this.kept.get(schoolId) ?? new Map<string, KeptDay>();
-    this.kept.delete(schoolId);
     const days: SchoolDay[] = [];
     for (const date of uniq([school.today, ...others])) {
-      const known = kept.get(date);
+      const known = kept.days.get(date);
       const day =
         known?.reader.school.timezone === school.timezone
           ? known
           : { reader: new DayReader(stored, date) };
       const read = await this.evaluateDay(pass, day);
       if (date === school.today || !read.isOver) days.push(read);
-      if (date >= yesterday || !read.isOver) kept.set(date, day);
+      if (date >= yesterday || !read.isOver) kept.days.set(date, day);
+      if (date === yesterday) kept.cleared = read.isOver && !read.flags[0] ? date : undefined;
     }
-    const isInUse = (date: string): boolean =>
-      date >= yesterday || days.some(({ facts }) => facts.date === date);
-    this.kept.set(schoolId, new Map([...kept].filter(([date]) => isInUse(date))));
+    for (const date of kept.days.keys()) {
+      const isInUse = days.some(({ facts }) => facts.date === date);
+      if (date === kept.cleared || (date < yesterday && !isInUse)) kept.days.delete(date);
+    }
+    this.kept.set(schoolId, kept);
     if (carriedOver) await endCarryOver(database, schoolId, toInstant(now));
     return { school, days: days as unknown as Days };
   }
@@ -216,7 +214,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
       const open = [...kept.open.values()].flatMap(({ flags }) => flags);
       return { ...read, open, earlier: await misleveled(tx, schoolId, read.reread, today) };
     });
-    const day = (kept.read = await readInSteps({ ...facts, carriedOverAt }, kept.read));
+    const day = (kept.read = await inSlices(readDay({ ...facts, carriedOverAt }, kept.read)));
     const changes = flagChanges(open, day.flags);
     if (earlier.length > 0 || Object.values(changes).some((list) => list.length > 0)) {
       const at = toInstant(now);
@@ -232,7 +230,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
           )),
         ];
       });
-      this.announce(schoolId, busIds);
+      this.hints.busesChanged(schoolId, busIds);
     }
     const hasTrips = facts.buses.some(({ trips }) => trips.length > 0);
     if (day.isOver && hasTrips) await markEvaluated(database, versions, facts.date);

@@ -21,6 +21,7 @@ import { Clock } from '../../common/clock';
 import { asId } from '../../common/validation';
 import { Database, type Queries } from '../../infra/database/database';
 import { buses, flags, trips } from '../../infra/database/schema';
+import { Hints } from '../hints/hints';
 import { Evaluator } from './evaluator';
 import { excerptOfFlags } from './excerpts.repository';
 import {
@@ -55,6 +56,7 @@ export class FlagsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly evaluator: Evaluator,
+    private readonly hints: Hints,
   ) {}
 
   async list(schoolId: string, { level, busId, offset = 0 }: FlagQuery): Promise<FlagPage> {
@@ -129,6 +131,6 @@ export class FlagsService {
     const flag = await namedFlag(this.database, schoolId, id);
     if (flag.closed) return;
     await acknowledge(this.database, schoolId, flag, transporterId, this.clock.instant());
-    this.evaluator.announce(schoolId.toLowerCase(), [flag.busId]);
+    this.hints.busesChanged(schoolId.toLowerCase(), [flag.busId]);
   }
 }

@@ -8,12 +8,12 @@ import { counted } from './text';
 const CELLS = { bus: ['bus', 'am_bus', 'pm_bus'], stop: ['stop'] } as const;
 type Field = keyof typeof CELLS;
 
-function fill(rows: readonly TextRow[], field: Field, interview: Interview): void {
+export function fillDown(rows: readonly TextRow[], field: Field, interview: Interview): void {
   const valueOf = field === 'bus' ? busOf : (row: TextRow): string | undefined => row.stop;
   const blanks: [row: TextRow, above: TextRow][] = [];
   let above: TextRow | undefined;
   let repeats = 0;
-  for (const row of rows) {
+  for (const row of rows.filter(({ status }) => status !== 'total')) {
     // A stop is not carried to another bus.
     if (field === 'stop' && above && busOf(row) !== busOf(above)) above = undefined;
     if (valueOf(row)) {
@@ -35,10 +35,4 @@ function fill(rows: readonly TextRow[], field: Field, interview: Interview): voi
   });
   if (answer !== 'above') return;
   for (const [row, over] of blanks) for (const cell of CELLS[field]) row[cell] = over[cell];
-}
-
-export function fillDown(rows: readonly TextRow[], interview: Interview): void {
-  const listed = rows.filter(({ status }) => status !== 'total');
-  fill(listed, 'bus', interview);
-  fill(listed, 'stop', interview);
 }

@@ -9,7 +9,6 @@ import { memoize, uniq } from 'es-toolkit';
 import { readBuses } from './buses';
 import { busKey, readBus } from './cells';
 import { readColumns, type Column } from './columns';
-import { tooManyRows } from './file/limits';
 import { fillDown } from './fill-down';
 import { applyYesNoColumn, YES_NO_COLUMNS } from './yes-no-columns';
 import { knownHeading } from './headings';
@@ -17,6 +16,7 @@ import { Interview, FileRefusal } from './interview';
 import { busOf, readRows, sourcesOf, type TextRow } from './rows';
 import { readDates, readDirections, readWeekdays } from './schedule';
 import { findRosterSheets, type RosterSheet } from './sheets';
+import { counted } from './text';
 import type { FileResult, FileSummary, ImportChoices, Table } from './types';
 
 const NAMES_SHOWN = 5;
@@ -56,7 +56,8 @@ function readSheet(part: SheetWithColumns, setup: ImportSetup, interview: Interv
   const rows = sourced.map(({ row }) => row);
   const hasBus = columns.some(({ field }) => field === 'bus' || field === 'am_bus');
   if (interview.open.size === 0) refuseIfLacking(part, hasBus || rows.some(busOf));
-  fillDown(rows, interview);
+  fillDown(rows, 'bus', interview);
+  fillDown(rows, 'stop', interview);
   const known = new Set(setup.buses.map(busKey));
   const isRide = memoize((text?: string) => text && readBus(text, known).kind !== 'none');
   for (const column of columns) {
@@ -100,7 +101,9 @@ function interpret(
 ): RosterImport | undefined {
   const hasQuestions = (): boolean => interview.open.size > 0;
   const parts = findRosterSheets(table, interview);
-  if (parts.reduce((sum, { body }) => sum + body.length, 0) > MAX_ROSTER_ROWS) throw tooManyRows();
+  if (parts.reduce((sum, { body }) => sum + body.length, 0) > MAX_ROSTER_ROWS) {
+    throw new FileRefusal(`The file has over ${counted(MAX_ROSTER_ROWS, 'row')}, the limit.`);
+  }
   if (hasQuestions()) return undefined;
   progress.parts = parts.map((part) => ({ ...part, columns: readColumns(part, setup, interview) }));
   if (hasQuestions()) return undefined;

@@ -70,10 +70,7 @@ export class SchoolCalls {
   }
 
   testAlerts(): Promise<Api.AlertTest> {
-    return server.ask(
-      { ...SLOW, method: 'post', url: `${this.base}/alert-test` },
-      Api.alertTestSchema,
-    );
+    return this.slowPost('alert-test', Api.alertTestSchema);
   }
 
   children(search: Api.OfficeChildSearch): Promise<Api.OfficeChildren> {
@@ -100,17 +97,11 @@ export class SchoolCalls {
   }
 
   erase(data: Api.Erase): Promise<Api.Erasure> {
-    return server.ask(
-      { ...SLOW, method: 'post', url: `${this.base}/erase`, data },
-      Api.erasureSchema,
-    );
+    return this.slowPost('erase', Api.erasureSchema, data);
   }
 
   mentions(data: Api.MentionSearch): Promise<Api.Mentions> {
-    return server.ask(
-      { ...SLOW, method: 'post', url: `${this.base}/mentions`, data },
-      Api.mentionsSchema,
-    );
+    return this.slowPost('mentions', Api.mentionsSchema, data);
   }
 
   plans(studentId?: string): Promise<Api.OfficePlans> {
@@ -157,10 +148,7 @@ export class SchoolCalls {
   }
 
   driverCodes(): Promise<Api.SchoolDriverCodes> {
-    return server.ask(
-      { ...SLOW, method: 'post', url: `${this.base}/driver-codes` },
-      Api.schoolDriverCodesSchema,
-    );
+    return this.slowPost('driver-codes', Api.schoolDriverCodesSchema);
   }
 
   paperLists(number?: string): Promise<Api.PaperList[]> {
@@ -176,6 +164,10 @@ export class SchoolCalls {
       { url: `${this.base}/${route}`, params, responseType: 'blob', timeout: 0 },
       z.instanceof(Blob),
     );
+  }
+
+  private slowPost<Reply>(route: string, reply: z.ZodType<Reply>, data?: object): Promise<Reply> {
+    return server.ask({ ...SLOW, method: 'post', url: `${this.base}/${route}`, data }, reply);
   }
 
   private childPath(studentId: string): string {

@@ -25,7 +25,7 @@ export interface Table {
 }
 
 /** From Drizzle's snapshot, so a new table or column is included, and other people's are not. */
-export function tablesAt(step: number): Table[] {
+function tablesAt(step: number): Table[] {
   if (step === 0) return [];
   const file = join(MIGRATIONS_DIR, 'meta', `${String(step - 1).padStart(4, '0')}_snapshot.json`);
   const { tables } = JSON.parse(readFileSync(file, 'utf8')) as { tables: Record<string, Table> };

@@ -1,16 +1,5 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
-import {
-  accountSchema,
-  passwordChangeSchema,
-  twoFactorConfirmSchema,
-  twoFactorDisableSchema,
-  twoFactorSetupSchema,
-  type Account,
-  type PasswordChange,
-  type TwoFactorConfirm,
-  type TwoFactorDisable,
-  type TwoFactorSetup,
-} from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Who, type AccountCaller } from '../../common/access/caller';
 import { Endpoint } from '../../common/access/endpoint';
 import { AccountService } from './account.service';
@@ -20,8 +9,8 @@ export class AccountController {
   constructor(private readonly account: AccountService) {}
 
   @Get()
-  @Endpoint({ access: 'account', summary: 'Read the account', reply: accountSchema })
-  read(@Who() caller: AccountCaller): Promise<Account> {
+  @Endpoint({ access: 'account', summary: 'Read the account', reply: Api.accountSchema })
+  read(@Who() caller: AccountCaller): Promise<Api.Account> {
     return this.account.read(caller);
   }
 
@@ -29,9 +18,9 @@ export class AccountController {
   @Endpoint({
     access: 'account',
     summary: 'Change the password, and end the other sessions',
-    body: passwordChangeSchema,
+    body: Api.passwordChangeSchema,
   })
-  changePassword(@Who() caller: AccountCaller, @Body() change: PasswordChange): Promise<void> {
+  changePassword(@Who() caller: AccountCaller, @Body() change: Api.PasswordChange): Promise<void> {
     return this.account.changePassword(caller, change);
   }
 
@@ -48,9 +37,9 @@ export class AccountController {
   @Endpoint({
     access: 'account',
     summary: 'Get a secret for an authenticator app',
-    reply: twoFactorSetupSchema,
+    reply: Api.twoFactorSetupSchema,
   })
-  setUpTwoFactor(@Who() caller: AccountCaller): Promise<TwoFactorSetup> {
+  setUpTwoFactor(@Who() caller: AccountCaller): Promise<Api.TwoFactorSetup> {
     return this.account.setUpTwoFactor(caller);
   }
 
@@ -58,11 +47,11 @@ export class AccountController {
   @Endpoint({
     access: 'account',
     summary: 'Turn two-factor on with a code from that app',
-    body: twoFactorConfirmSchema,
+    body: Api.twoFactorConfirmSchema,
   })
   confirmTwoFactor(
     @Who() caller: AccountCaller,
-    @Body() { code }: TwoFactorConfirm,
+    @Body() { code }: Api.TwoFactorConfirm,
   ): Promise<void> {
     return this.account.confirmTwoFactor(caller, code);
   }
@@ -71,9 +60,12 @@ export class AccountController {
   @Endpoint({
     access: 'account',
     summary: 'Turn two-factor off with the password and a code',
-    body: twoFactorDisableSchema,
+    body: Api.twoFactorDisableSchema,
   })
-  disableTwoFactor(@Who() caller: AccountCaller, @Body() proof: TwoFactorDisable): Promise<void> {
+  disableTwoFactor(
+    @Who() caller: AccountCaller,
+    @Body() proof: Api.TwoFactorDisable,
+  ): Promise<void> {
     return this.account.disableTwoFactor(caller, proof);
   }
 }

@@ -14,7 +14,6 @@ import { holdAccount, updateAccount } from '../auth/accounts.repository';
 import { deleteChallenges } from '../auth/challenges.repository';
 import { hashPassword, passwordMatches } from '../auth/password-hash';
 import { SecondFactor } from '../auth/second-factor';
-import { removeSecondFactor } from '../auth/second-factor.repository';
 import {
   findHolder,
   recordPasswordChange,
@@ -100,7 +99,7 @@ export class AccountService {
       passwordMatches(account.passwordHash, proof.password),
     );
     await this.secondFactor.prove(account, proof.code);
-    await this.database.transaction((tx) => removeSecondFactor(tx, account.id));
+    await this.secondFactor.turnOff(account.id);
   }
 
   /** Refuses a change unless it proves the password, needs none, or repeats this session's last. */

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
 import type { OfficeCaller } from '../../common/access/caller';
 import { schoolsOfPerson } from '../../common/access/office-access';
 import { Clock } from '../../common/clock';
 import type { Queries } from '../../infra/database/database';
+import { enrolments } from '../../infra/database/schema';
 import { holdAccount, holdOrOpenAccount, updateAccount } from './accounts.repository';
 import { deleteChallenges } from './challenges.repository';
-import { deleteEnrolment } from './enrolments.repository';
 import { deleteSessions } from './sessions.repository';
 
 /** Opens an account for an invitation, and ends its access. */
@@ -40,6 +41,6 @@ export class AccountAdmin {
     await holdAccount(tx, transporterId);
     await deleteSessions(tx, 'transporterId', transporterId);
     await deleteChallenges(tx, transporterId);
-    await deleteEnrolment(tx, transporterId);
+    await tx.db.delete(enrolments).where(eq(enrolments.transporterId, transporterId));
   }
 }

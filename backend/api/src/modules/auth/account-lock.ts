@@ -1,20 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { admitGuess, isLocked, minutesLocked, toInstant } from '@school-transport/rules';
 import { lockedFor, NOW_LOCKED, type ErrorCode } from '@school-transport/types';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database, type Queries } from '../../infra/database/database';
-import {
-  deleteGuess,
-  deleteGuesses,
-  guessTimes,
-  holdGuesses,
-  insertGuess,
-  markGuessWrong,
-  type Guess,
-} from './guesses.repository';
+import { guesses } from '../../infra/database/schema';
+
+type Guess = typeof guesses.$inferSelect;
 
 /** Why a guess is refused. `undecided`: some counted guesses are still being checked, and may be right. */
 interface Lock {
@@ -27,6 +22,12 @@ const WAIT = { ms: 50, times: 200 };
 
 function timesOf(made: Guess[]): number[] {
   return made.map(({ at }) => Date.parse(at));
+}
+
+/** An email's guesses, locked until the transaction ends. It may have no row, so the lock is advisory. */
+async function holdGuesses({ db }: Queries, email: string): Promise<Guess[]> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('guesses'), hashtext(${email}))`);
+  return db.select().from(guesses).where(eq(guesses.email, email));
 }
 
 /** Counts wrong passwords and wrong codes together, by email, for every instance at once. */
@@ -52,23 +53,23 @@ export class AccountLock {
       const locked = await this.database.transaction((tx) => this.countWrong(tx, email, id));
       throw new ApiError(whenWrong, locked ? NOW_LOCKED : undefined);
     }
-    await deleteGuess(this.database, id);
+    await this.database.db.delete(guesses).where(eq(guesses.id, id));
     return proof;
   }
 
   /** Forgets the wrong guesses. Those that are still being checked go on counting. */
-  forgive(tx: Queries, email: string): Promise<void> {
-    return deleteGuesses(tx, email, { wrong: true });
+  async forgive({ db }: Queries, email: string): Promise<void> {
+    await db.delete(guesses).where(and(eq(guesses.email, email), guesses.wrong));
   }
 
-  unlock(email: string): Promise<void> {
-    return deleteGuesses(this.database, email);
+  async unlock(email: string): Promise<void> {
+    await this.database.db.delete(guesses).where(eq(guesses.email, email));
   }
 
   async lockedAmong(emails: string[]): Promise<Set<string>> {
-    const made = await guessTimes(this.database, emails);
-    const locked = made.filter(({ times }) => isLocked(times.map(Date.parse), this.clock.now()));
-    return new Set(locked.map(({ email }) => email));
+    const all = await this.database.db.select().from(guesses).where(inArray(guesses.email, emails));
+    const timesFor = (email: string): number[] => timesOf(all.filter((it) => it.email === email));
+    return new Set(emails.filter((email) => isLocked(timesFor(email), this.clock.now())));
   }
 
   /** Stores a new guess and returns its id. If undecided guesses fill the count, it waits for them. */
@@ -92,16 +93,17 @@ export class AccountLock {
       return { minutes: minutesLocked(timesOf(made), now), undecided };
     }
     if (counted.length <= made.length) {
-      await deleteGuesses(tx, email, { before: toInstant(Math.min(...counted)) });
+      const isStale = lt(guesses.at, toInstant(Math.min(...counted)));
+      await tx.db.delete(guesses).where(and(eq(guesses.email, email), isStale));
     }
-    await insertGuess(tx, { id, email, at: toInstant(now) });
+    await tx.db.insert(guesses).values({ id, email, at: toInstant(now) });
     return null;
   }
 
   /** True if this is the guess that locks the account. */
   private async countWrong(tx: Queries, email: string, id: string): Promise<boolean> {
     const failures = (await holdGuesses(tx, email)).filter((made) => made.wrong || made.id === id);
-    await markGuessWrong(tx, id);
+    await tx.db.update(guesses).set({ wrong: true }).where(eq(guesses.id, id));
     return isLocked(timesOf(failures), this.clock.now());
   }
 }

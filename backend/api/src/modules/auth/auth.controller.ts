@@ -1,20 +1,5 @@
 import { Body, Controller, Post, UseInterceptors } from '@nestjs/common';
-import {
-  challengeAnswerSchema,
-  credentialsSchema,
-  endRequestSchema,
-  enrolmentSchema,
-  refreshRequestSchema,
-  signInReplySchema,
-  tokenPairSchema,
-  type ChallengeAnswer,
-  type Credentials,
-  type EndRequest,
-  type Enrolment,
-  type RefreshRequest,
-  type SignInReply,
-  type TokenPair,
-} from '@school-transport/types';
+import * as Api from '@school-transport/types';
 import { Endpoint } from '../../common/access/endpoint';
 import { PasswordLimit } from '../../common/limits/password-limit';
 import { SecretLimit } from '../../common/limits/secret-limit';
@@ -33,10 +18,10 @@ export class AuthController {
   @Endpoint({
     access: 'anyone',
     summary: 'Sign in with an email and a password',
-    body: credentialsSchema,
-    reply: signInReplySchema,
+    body: Api.credentialsSchema,
+    reply: Api.signInReplySchema,
   })
-  signIn(@Body() credentials: Credentials): Promise<SignInReply> {
+  signIn(@Body() credentials: Api.Credentials): Promise<Api.SignInReply> {
     return this.signIns.withPassword(credentials);
   }
 
@@ -45,10 +30,10 @@ export class AuthController {
   @Endpoint({
     access: 'anyone',
     summary: 'Sign in with an enrolment QR, which is spent once its session is used',
-    body: enrolmentSchema,
-    reply: signInReplySchema,
+    body: Api.enrolmentSchema,
+    reply: Api.signInReplySchema,
   })
-  enrol(@Body() { qr }: Enrolment): Promise<SignInReply> {
+  enrol(@Body() { qr }: Api.Enrolment): Promise<Api.SignInReply> {
     return this.signIns.withEnrolment(qr);
   }
 
@@ -57,10 +42,10 @@ export class AuthController {
   @Endpoint({
     access: 'anyone',
     summary: "Answer a sign-in's challenge with a 6-digit code",
-    body: challengeAnswerSchema,
-    reply: tokenPairSchema,
+    body: Api.challengeAnswerSchema,
+    reply: Api.tokenPairSchema,
   })
-  answerChallenge(@Body() answer: ChallengeAnswer): Promise<TokenPair> {
+  answerChallenge(@Body() answer: Api.ChallengeAnswer): Promise<Api.TokenPair> {
     return this.signIns.withCode(answer);
   }
 
@@ -69,16 +54,16 @@ export class AuthController {
   @Endpoint({
     access: 'anyone',
     summary: 'Get a new access token; a session ends after 30 days without one',
-    body: refreshRequestSchema,
-    reply: tokenPairSchema,
+    body: Api.refreshRequestSchema,
+    reply: Api.tokenPairSchema,
   })
-  refresh(@Body() { refreshToken }: RefreshRequest): Promise<TokenPair> {
+  refresh(@Body() { refreshToken }: Api.RefreshRequest): Promise<Api.TokenPair> {
     return this.sessions.refresh(refreshToken);
   }
 
   @Post('sign-out')
-  @Endpoint({ access: 'anyone', summary: 'End a session', body: refreshRequestSchema })
-  signOut(@Body() { refreshToken }: RefreshRequest): Promise<void> {
+  @Endpoint({ access: 'anyone', summary: 'End a session', body: Api.refreshRequestSchema })
+  signOut(@Body() { refreshToken }: Api.RefreshRequest): Promise<void> {
     return this.sessions.close(refreshToken);
   }
 
@@ -86,9 +71,9 @@ export class AuthController {
   @Endpoint({
     access: 'anyone',
     summary: "End a transporter's or a driver's session whose tokens are no longer at hand",
-    body: endRequestSchema,
+    body: Api.endRequestSchema,
   })
-  endSession(@Body() request: EndRequest): Promise<void> {
+  endSession(@Body() request: Api.EndRequest): Promise<void> {
     return this.sessions.closeByKey(request);
   }
 }

@@ -3,13 +3,6 @@ import type { Queries } from '../../infra/database/database';
 import { challenges, transporters } from '../../infra/database/schema';
 import type { Entrant } from './sessions.repository';
 
-export async function insertChallenge(
-  { db }: Queries,
-  challenge: typeof challenges.$inferInsert,
-): Promise<void> {
-  await db.insert(challenges).values(challenge);
-}
-
 export async function findChallenged(
   { db }: Queries,
   hash: string,

@@ -1,19 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { ENROLMENT_LIFE_MS, readQr, writeQr } from '@school-transport/rules';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { asId } from '../../common/validation';
 import type { Queries } from '../../infra/database/database';
+import { enrolments } from '../../infra/database/schema';
 import { AccountLock } from './account-lock';
 import { holdAccount, type StoredAccount } from './accounts.repository';
 import { deleteChallenges } from './challenges.repository';
-import {
-  findEnrolment,
-  holdEnrolment,
-  putEnrolment,
-  updateEnrolment,
-} from './enrolments.repository';
 import { deleteSessions } from './sessions.repository';
 
 export interface IssuedEnrolment {
@@ -21,6 +17,16 @@ export interface IssuedEnrolment {
   code: string;
   qr: string;
   expiresAt: string;
+}
+
+const ofAccount = (id: string): SQL => eq(enrolments.transporterId, id);
+
+/** Locks the account's enrolment, so that its session cannot spend it until the transaction ends. */
+async function holdEnrolment(
+  { db }: Queries,
+  id: string,
+): Promise<typeof enrolments.$inferSelect | undefined> {
+  return (await db.select().from(enrolments).where(ofAccount(id)).for('update'))[0];
 }
 
 /**
@@ -46,14 +52,9 @@ export class EnrolmentsService {
     await holdAccount(tx, transporterId);
     await this.passTo(tx, transporterId, null);
     await deleteChallenges(tx, transporterId, { canSetPassword: true });
-    await putEnrolment(tx, {
-      transporterId,
-      schoolId,
-      codeHash: this.secrets.hash(code),
-      expiresAt,
-      scanned: false,
-      sessionId: null,
-    });
+    await tx.db.delete(enrolments).where(ofAccount(transporterId));
+    const codeHash = this.secrets.hash(code);
+    await tx.db.insert(enrolments).values({ transporterId, schoolId, codeHash, expiresAt });
     return { code, qr: writeQr({ t: 'enrol', s: schoolId ?? '', k: code }), expiresAt };
   }
 
@@ -62,7 +63,11 @@ export class EnrolmentsService {
     const payload = readQr(qr);
     if (payload?.t !== 'enrol') throw new ApiError('not_an_enrolment_code');
     const codeHash = this.secrets.hash(payload.k);
-    const found = await findEnrolment(tx, codeHash, this.clock.instant());
+    const isCurrent = gt(enrolments.expiresAt, this.clock.instant());
+    const [found] = await tx.db
+      .select()
+      .from(enrolments)
+      .where(and(eq(enrolments.codeHash, codeHash), isCurrent));
     const genuine = found !== undefined && found.schoolId === asId(payload.s);
     const account = genuine && (await holdAccount(tx, found.transporterId));
     const held = account ? await holdEnrolment(tx, account.id) : undefined;
@@ -71,7 +76,7 @@ export class EnrolmentsService {
     // give the code's holder endless guesses at the second factor.
     if (!held.scanned) {
       await this.lock.forgive(tx, account.email);
-      await updateEnrolment(tx, account.id, { scanned: true });
+      await tx.db.update(enrolments).set({ scanned: true }).where(ofAccount(account.id));
     }
     return account;
   }
@@ -84,7 +89,7 @@ export class EnrolmentsService {
     const held = await holdEnrolment(tx, transporterId);
     if (!held) return false;
     if (held.sessionId) await deleteSessions(tx, 'id', held.sessionId);
-    await updateEnrolment(tx, transporterId, { sessionId });
+    await tx.db.update(enrolments).set({ sessionId }).where(ofAccount(transporterId));
     return true;
   }
 }

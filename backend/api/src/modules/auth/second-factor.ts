@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { CODE_JUST_USED, CODE_OF_OTHER_KEY, type TwoFactorSetup } from '@school-transport/types';
+import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
 import { Database } from '../../infra/database/database';
+import { transporters } from '../../infra/database/schema';
 import { AccountLock } from './account-lock';
 import { holdAccount, updateAccount, type StoredAccount } from './accounts.repository';
-import { spendStep } from './second-factor.repository';
-import { newTotpSecret, stepOfCode, totpUri } from './totp';
+import { deleteChallenges } from './challenges.repository';
+import { newTotpSecret, OVERLAPPING_STEPS, stepOfCode, totpUri } from './totp';
 
 /** It needs a password first, since turning two-factor off again takes one. */
 function checkCanTurnOn({ twoFactorEnabled, passwordHash }: StoredAccount): void {
@@ -53,6 +55,14 @@ export class SecondFactor {
     if (outcome === 'used') throw new ApiError('wrong_code', CODE_JUST_USED);
   }
 
+  turnOff(transporterId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await updateAccount(tx, transporterId, { twoFactorEnabled: false, totpSecret: null });
+      await deleteChallenges(tx, transporterId);
+    });
+  }
+
+  /** A right code works once, and turns two-factor on if it is not yet. */
   private async spend(
     { id, totpSecret }: StoredAccount,
     code: string,
@@ -60,6 +70,13 @@ export class SecondFactor {
     if (totpSecret === null) throw new ApiError('two_factor_not_set_up');
     const step = stepOfCode(this.secrets.decrypt(totpSecret), code, this.clock.now());
     if (step === null) return false;
-    return (await spendStep(this.database, { id, totpSecret }, step)) ? 'spent' : 'used';
+    const { totpUsedSteps: used } = transporters;
+    const isUnchanged = and(eq(transporters.id, id), eq(transporters.totpSecret, totpSecret));
+    const totpUsedSteps = sql`(${step}::integer || ${used})[1:${OVERLAPPING_STEPS}]`;
+    const { rowCount } = await this.database.db
+      .update(transporters)
+      .set({ totpUsedSteps, twoFactorEnabled: true })
+      .where(and(isUnchanged, not(arrayContains(used, [step]))));
+    return rowCount === 1 ? 'spent' : 'used';
   }
 }

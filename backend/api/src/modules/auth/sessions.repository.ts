@@ -13,13 +13,6 @@ export interface SessionHolder extends Entrant {
   lastPasswordChange: string | null;
 }
 
-export async function insertSession(
-  { db }: Queries,
-  session: typeof sessions.$inferInsert,
-): Promise<void> {
-  await db.insert(sessions).values(session);
-}
-
 /** Extends a session that has not ended, and returns its id. */
 export async function extendSession(
   { db }: Queries,

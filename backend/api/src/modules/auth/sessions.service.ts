@@ -8,8 +8,9 @@ import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
+import { sessions } from '../../infra/database/schema';
 import { endDriverSession } from '../driver-sessions/driver-sessions.repository';
-import { deleteSessions, extendSession, insertSession, type Entrant } from './sessions.repository';
+import { deleteSessions, extendSession, type Entrant } from './sessions.repository';
 
 /** A session ends when it has not been refreshed for this long. */
 const SESSION_IDLE_MS = 30 * DAY_MS;
@@ -29,7 +30,7 @@ export class SessionsService {
     refreshToken = randomSecret(),
   ): Promise<{ id: string; tokens: TokenPair }> {
     const id = randomUUID();
-    await insertSession(tx, {
+    await tx.db.insert(sessions).values({
       id,
       transporterId: account.id,
       refreshHash: this.secrets.hash(refreshToken),

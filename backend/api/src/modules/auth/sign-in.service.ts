@@ -5,9 +5,10 @@ import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
+import { challenges } from '../../infra/database/schema';
 import { AccountLock } from './account-lock';
 import { accountByEmail, holdAccount } from './accounts.repository';
-import { findChallenged, insertChallenge, spendChallenge } from './challenges.repository';
+import { findChallenged, spendChallenge } from './challenges.repository';
 import { EnrolmentsService } from './enrolments.service';
 import { passwordMatches } from './password-hash';
 import { SecondFactor } from './second-factor';
@@ -68,7 +69,7 @@ export class SignInService {
     const { account, canSetPassword } = entrant;
     if (!account.twoFactorEnabled) return this.admit(tx, entrant);
     const challenge = randomSecret();
-    await insertChallenge(tx, {
+    await tx.db.insert(challenges).values({
       hash: this.secrets.hash(challenge),
       transporterId: account.id,
       canSetPassword,

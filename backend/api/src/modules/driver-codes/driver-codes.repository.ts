@@ -27,12 +27,3 @@ export function busesWithCode(
     .innerJoin(driverCodes, eq(driverCodes.busId, buses.id))
     .where(and(inArray(schools.id, schoolIds), isNull(driverCodes.revokedAt)));
 }
-
-export async function insertCode({ db }: Queries, code: StoredCode): Promise<void> {
-  await db.insert(driverCodes).values(code);
-}
-
-/** Its sessions are refused from now on. Each can still be ended, to report its phone's unsent taps. */
-export async function revokeCode({ db }: Queries, codeId: string, at: string): Promise<void> {
-  await db.update(driverCodes).set({ revokedAt: at }).where(eq(driverCodes.id, codeId));
-}

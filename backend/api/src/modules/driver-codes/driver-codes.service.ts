@@ -1,14 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { writeQr } from '@school-transport/rules';
 import type { DriverCode } from '@school-transport/types';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { randomSecret, Secrets } from '../../common/secrets';
 import { Database, type Queries } from '../../infra/database/database';
+import { driverCodes } from '../../infra/database/schema';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
 import { Hints } from '../hints/hints';
-import { findActiveCode, insertCode, revokeCode, type StoredCode } from './driver-codes.repository';
+import { findActiveCode, type StoredCode } from './driver-codes.repository';
 
 /** `issuedBy` is a transporter's id, or null for the office. */
 @Injectable()
@@ -72,7 +74,8 @@ export class DriverCodesService {
     issuedBy: string | null,
   ): Promise<StoredCode> {
     if (active) {
-      await revokeCode(tx, active.id, this.clock.instant());
+      const revokedAt = this.clock.instant();
+      await tx.db.update(driverCodes).set({ revokedAt }).where(eq(driverCodes.id, active.id));
       // A batch of taps that has just passed the guard now fails its version check, and is refused.
       await raiseVersions(tx, [busId]);
     }
@@ -88,7 +91,7 @@ export class DriverCodesService {
       issuedAt: this.clock.instant(),
       revokedAt: null,
     };
-    await insertCode(tx, code);
+    await tx.db.insert(driverCodes).values(code);
     return code;
   }
 

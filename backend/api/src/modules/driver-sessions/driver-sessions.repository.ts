@@ -4,13 +4,6 @@ import { noteHeld, noteLeft } from '../../common/access/bus-phones.repository';
 import type { Queries } from '../../infra/database/database';
 import { driverCodes, driverSessions } from '../../infra/database/schema';
 
-export async function insertDriverSession(
-  { db }: Queries,
-  session: typeof driverSessions.$inferInsert,
-): Promise<void> {
-  await db.insert(driverSessions).values(session);
-}
-
 /** Ends a session, even a revoked one, and records its phone's unsent taps. A repeat does nothing. */
 export async function endDriverSession(
   queries: Queries,

@@ -9,9 +9,10 @@ import { Clock } from '../../common/clock';
 import { Secrets } from '../../common/secrets';
 import { asId } from '../../common/validation';
 import { Database } from '../../infra/database/database';
+import { driverSessions } from '../../infra/database/schema';
 import { BoardsService } from '../boards/boards.service';
 import { DriverCodesService } from '../driver-codes/driver-codes.service';
-import { endDriverSession, insertDriverSession } from './driver-sessions.repository';
+import { endDriverSession } from './driver-sessions.repository';
 
 @Injectable()
 export class DriverSessionsService {
@@ -35,7 +36,9 @@ export class DriverSessionsService {
     const token = newDriverToken();
     const tokenHash = this.secrets.hash(token);
     const startedAt = this.clock.instant();
-    await insertDriverSession(this.database, { codeId, deviceId, tokenHash, startedAt });
+    await this.database.db
+      .insert(driverSessions)
+      .values({ codeId, deviceId, tokenHash, startedAt });
     const driver = await this.drivers.identify(token).catch((error: unknown) => {
       const isRevoked = error instanceof ApiError && error.code === 'access_revoked';
       throw isRevoked ? new ApiError('bus_code_invalid') : error;

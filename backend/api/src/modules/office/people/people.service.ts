@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
 import { AccountLock } from '../../auth/account-lock';
-import { removeSecondFactor } from '../../auth/second-factor.repository';
+import { SecondFactor } from '../../auth/second-factor';
 import { schoolByCode } from '../schools/office-schools.repository';
 import { findPeople, type Person, type Role } from './people.repository';
 
@@ -22,6 +22,7 @@ export class PeopleService {
   constructor(
     private readonly database: Database,
     private readonly lock: AccountLock,
+    private readonly secondFactor: SecondFactor,
   ) {}
 
   async list<Shown>(role: Role<Shown>, school?: string): Promise<Shown[]> {
@@ -45,7 +46,7 @@ export class PeopleService {
 
   async resetTwoFactor<Shown>(role: Role<Shown>, email: string): Promise<Shown> {
     const { id } = await findPerson(this.database, role, email);
-    await this.database.transaction((tx) => removeSecondFactor(tx, id));
+    await this.secondFactor.turnOff(id);
     return this.read(role, email);
   }
 }

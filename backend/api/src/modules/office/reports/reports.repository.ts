@@ -1,45 +1,29 @@
-import type { ReportRange } from '@school-transport/types';
+import type { ReportRange, RidersRow } from '@school-transport/types';
 import { and, between, desc, eq, getTableColumns, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queries } from '../../../infra/database/database';
-import {
-  buses,
-  corrections,
-  flags,
-  marks,
-  students,
-  transporters,
-  tripRiders,
-  trips,
-} from '../../../infra/database/schema';
+import * as tables from '../../../infra/database/schema';
 
-export type Scope = Pick<ReportRange, 'from' | 'to'> & { schoolId: string };
+const { buses, corrections, flags, marks, students, transporters, tripRiders, trips } = tables;
+
+type Scope = Pick<ReportRange, 'from' | 'to'> & { schoolId: string };
 
 function madeIn({ schoolId, from, to }: Scope): SQL | undefined {
   return and(eq(buses.schoolId, schoolId), between(trips.date, from, to), ne(trips.state, 'void'));
 }
 
-export interface BusDay {
-  date: string;
-  number: string;
-  route: string;
-  seats: number;
-  toSchool: number | null;
-  fromSchool: number | null;
-}
-
-export function boardingsByDay({ db }: Queries, scope: Scope): Promise<BusDay[]> {
+export function boardingsByDay({ db }: Queries, scope: Scope): Promise<RidersRow[]> {
   const standing = and(eq(marks.tripId, trips.id), eq(marks.kind, 'boarded'), not(marks.undone));
   const going = (direction: string): SQL<number | null> =>
     sql`max(${db.$count(marks, standing)}) filter (where ${trips.direction} = ${direction})`;
   return db
     .select({
       date: trips.date,
-      number: buses.number,
+      bus: buses.number,
       route: buses.routeName,
       seats: buses.capacity,
-      toSchool: going('to_school'),
-      fromSchool: going('from_school'),
+      to_school: going('to_school'),
+      from_school: going('from_school'),
     })
     .from(trips)
     .innerJoin(buses, eq(buses.id, trips.busId))
@@ -50,29 +34,20 @@ export function boardingsByDay({ db }: Queries, scope: Scope): Promise<BusDay[]>
 export type CheckedTrip = Pick<
   typeof trips.$inferSelect,
   'date' | 'direction' | 'timezone' | 'endedAt' | 'busCheckedAt' | 'busCheckedBy' | 'state' | 'id'
-> & { number: string };
+> & { bus: string };
 
 export function tripChecks({ db }: Queries, scope: Scope): Promise<CheckedTrip[]> {
   const { id, date, direction, state, timezone, endedAt, busCheckedAt, busCheckedBy } = trips;
+  const check = { busCheckedAt, busCheckedBy };
   return db
-    .select({
-      id,
-      date,
-      direction,
-      state,
-      timezone,
-      endedAt,
-      busCheckedAt,
-      busCheckedBy,
-      number: buses.number,
-    })
+    .select({ id, date, direction, state, timezone, endedAt, ...check, bus: buses.number })
     .from(trips)
     .innerJoin(buses, eq(buses.id, trips.busId))
     .where(madeIn(scope));
 }
 
 export type AnsweredFlag = typeof flags.$inferSelect & {
-  number: string;
+  bus: string;
   child: string | null;
   acknowledger: string | null;
   closer: string | null;
@@ -103,7 +78,7 @@ export async function flagsAndAnswers(
   return db
     .select({
       ...getTableColumns(flags),
-      number: buses.number,
+      bus: buses.number,
       child: sql<string | null>`coalesce(${students.name}, ${tripRiders.name})`,
       acknowledger: acknowledger.email,
       closer: closer.email,

@@ -8,13 +8,13 @@ import { LocalTime } from '../register/local-time';
 import * as stored from './reports.repository';
 
 /** Few buses have many rows, so their numbers are compared once and not for each row. */
-function byDayAndBus<Row extends { date: string; number: string; direction?: string }>(
+function byDayAndBus<Row extends { date: string; bus: string; direction?: string }>(
   rows: Row[],
 ): Row[] {
-  const fleet = uniqBy(rows, (row) => row.number).sort(byBusNumber);
-  const place = new Map(fleet.map(({ number }, index) => [number, index]));
-  const rankOf = ({ number, direction }: Row): number =>
-    2 * (place.get(number) ?? 0) + Number(direction === 'from_school');
+  const fleet = uniqBy(rows, ({ bus }) => bus).map(({ bus }) => ({ number: bus }));
+  const place = new Map(fleet.sort(byBusNumber).map(({ number }, index) => [number, index]));
+  const rankOf = ({ bus, direction }: Row): number =>
+    2 * (place.get(bus) ?? 0) + Number(direction === 'from_school');
   return rows.sort((a, b) =>
     a.date === b.date ? rankOf(a) - rankOf(b) : a.date < b.date ? -1 : 1,
   );
@@ -32,22 +32,13 @@ export class ReportsService {
   constructor(private readonly database: Database) {}
 
   async riders({ id }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.RidersRow[]> {
-    const days: stored.BusDay[] = [];
+    const days: Api.RidersRow[][] = [];
     // A day at a time, so that marks can reach the embedded database in between.
     for (let at = Date.parse(range.from); at <= Date.parse(range.to); at += DAY_MS) {
       const day = schoolDay(at, 0);
-      days.push(
-        ...(await stored.boardingsByDay(this.database, { schoolId: id, from: day, to: day })),
-      );
+      days.push(await stored.boardingsByDay(this.database, { schoolId: id, from: day, to: day }));
     }
-    return byDayAndBus(days).map(({ date, number, route, seats, toSchool, fromSchool }) => ({
-      date,
-      bus: number,
-      route,
-      seats,
-      to_school: toSchool,
-      from_school: fromSchool,
-    }));
+    return byDayAndBus(days.flat());
   }
 
   async busChecks({ id }: Api.OfficeSchool, range: Api.ReportRange): Promise<Api.BusCheckRow[]> {
@@ -61,7 +52,7 @@ export class ReportsService {
       const flag = flagOfEnd[`${trip.id} ${trip.endedAt}`];
       return {
         date: trip.date,
-        bus: trip.number,
+        bus: trip.bus,
         direction: trip.direction,
         result: resultOf(trip, flag),
         ended_at: time.of(trip.endedAt),
@@ -77,7 +68,7 @@ export class ReportsService {
     const flags = await stored.flagsAndAnswers(this.database, { ...range, schoolId: id });
     return flags.map((flag) => ({
       date: flag.date,
-      bus: flag.number,
+      bus: flag.bus,
       direction: flag.direction,
       level: flag.dayLevel,
       flag: FLAG_KINDS[flag.kind].title,

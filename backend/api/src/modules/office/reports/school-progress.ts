@@ -1,15 +1,9 @@
 import type { SchoolProgress } from '@school-transport/types';
 import { and, eq, exists, inArray, isNull } from 'drizzle-orm';
 import type { Queries } from '../../../infra/database/database';
-import {
-  buses,
-  driverCodes,
-  marks,
-  students,
-  transporters,
-  transporterSchools,
-  trips,
-} from '../../../infra/database/schema';
+import * as tables from '../../../infra/database/schema';
+
+const { buses, driverCodes, marks, students, transporters, transporterSchools, trips } = tables;
 
 export async function schoolProgress({ db }: Queries, schoolId: string): Promise<SchoolProgress> {
   const ofSchool = eq(buses.schoolId, schoolId);

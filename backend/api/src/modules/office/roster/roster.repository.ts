@@ -15,11 +15,6 @@ export type StoredBus = Stored<ListedBus> & { phone: string };
 
 export type StoredChild = Stored<ListedChild>;
 
-export interface SchoolRoster {
-  buses: StoredBus[];
-  children: StoredChild[];
-}
-
 /** Every bus that the school has or had. */
 export function readBuses({ db }: Queries, schoolId: string): Promise<StoredBus[]> {
   const { id, active, handEdits, number, routeName, capacity, lastOrderedStopHome, phone } = buses;
@@ -77,7 +72,7 @@ export async function readRoster(
   tx: Queries,
   schoolId: string,
   which?: SQL,
-): Promise<SchoolRoster> {
+): Promise<{ buses: StoredBus[]; children: StoredChild[] }> {
   const fleet = await readBuses(tx, schoolId);
   const numbers = new Map(fleet.map((bus) => [bus.id, bus.number]));
   const children: StoredChild[] = [];

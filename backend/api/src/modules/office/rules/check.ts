@@ -107,11 +107,11 @@ export class RosterChecker {
         const cells = { route: cell('route'), run: cell('run'), capacity: cell('capacity') };
         bus.read(cells, way === 'both' ? 'to_school' : way, place, this.faults);
       }
-      const { direction, orderColumn, time } = leg;
+      const { direction, stopName, orderColumn, time } = leg;
       child?.rides.push({
         direction,
         bus: bus.number,
-        stopName: leg.stop,
+        stopName,
         stopOrder: 0,
         firstDay,
         lastDay,

@@ -4,15 +4,9 @@ import { suspectRenames } from './renames';
 import { PERSON_FIELDS, ridesGoing } from './roster';
 import type { ListedBus, ListedChild, ListedRide, Person, Stored, StoredRoster } from './roster';
 
-export interface Changed<Listed> {
-  now: Listed;
-  was: Stored<Listed>;
-  changes: RosterChange[];
-}
-
 export interface Difference<Listed> {
   added: { now: Listed; was?: Stored<Listed> }[];
-  changed: Changed<Listed>[];
+  changed: { now: Listed; was: Stored<Listed>; changes: RosterChange[] }[];
   removed: Stored<Listed>[];
   unchanged: number;
 }
@@ -31,8 +25,6 @@ export interface Comparison extends Changes {
 
 /** Ways to match a listed item with a stored one, tried in turn on those still unmatched. */
 type Keys<Item> = ((item: Item) => string)[];
-
-const BUS_KEYS: Keys<ListedBus> = [({ number }) => busKey(number)];
 
 export const CHILD_KEYS: Keys<Person> = [
   ({ studentId }: Person): string => studentId,
@@ -178,7 +170,12 @@ export function compareRosters(
   const children = differ<ListedChild>(CHILD_KEYS, childChanges, stored.children, listed.children);
   const before = children.removed.length + children.changed.length + children.unchanged;
   return {
-    buses: differ(BUS_KEYS, busChanges, stored.buses, listed.buses),
+    buses: differ<ListedBus>(
+      [({ number }) => busKey(number)],
+      busChanges,
+      stored.buses,
+      listed.buses,
+    ),
     children,
     needsAllowRemovals: children.removed.length * 5 > before,
     renames: renamesIn(children, strictNames),

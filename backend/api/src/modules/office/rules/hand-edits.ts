@@ -47,9 +47,7 @@ export function editsLeft<Listed>(
   { changed }: Difference<Listed>,
   fields: Fields,
 ): { id: string; handEdits: string[] | null }[] {
-  const changesOf = new Map(
-    changed.filter(({ was }) => was.handEdits).map(({ was, changes }) => [was, changes]),
-  );
+  const changesOf = new Map(changed.map(({ was, changes }) => [was, changes]));
   return stored.flatMap((was) => {
     const isOver = (edit: string): boolean =>
       [ADDED_BY_HAND, REMOVED_BY_HAND].includes(edit) ||

@@ -8,21 +8,9 @@ export interface Leg {
   bus: string;
   busColumn: RosterField;
   /** Empty when the row names none for this direction. */
-  stop: string;
+  stopName: string;
   orderColumn: RosterField;
   time: string;
-}
-
-function morningOf(row: CleanRow): Leg {
-  const busColumn = row.am_bus ? 'am_bus' : 'bus';
-  return {
-    direction: 'to_school',
-    bus: row[busColumn],
-    busColumn,
-    stop: row.stop,
-    orderColumn: 'stop_order',
-    time: row.pickup_time,
-  };
 }
 
 function busHome(row: CleanRow, morning: Leg): string {
@@ -36,16 +24,23 @@ function isRide({ bus }: Leg): boolean {
 
 /** The rides that a row gives. If it has no morning ride, `stop` and `stop_order` are the ride home's. */
 export function legsOf(row: CleanRow, covers: Direction | 'both'): Leg[] {
-  const morning = morningOf(row);
+  const busColumn = row.am_bus ? 'am_bus' : 'bus';
+  const morning: Leg = {
+    direction: 'to_school',
+    bus: row[busColumn],
+    busColumn,
+    stopName: row.stop,
+    orderColumn: 'stop_order',
+    time: row.pickup_time,
+  };
   const legs = covers !== 'from_school' && isRide(morning) ? [morning] : [];
   if (covers === 'to_school') return legs;
-  const isAlone = legs.length === 0;
-  const ownsPlainStop = isAlone && !row.pm_stop;
+  const ownsPlainStop = legs.length === 0 && !row.pm_stop;
   const afternoon: Leg = {
     direction: 'from_school',
     bus: busHome(row, morning),
     busColumn: row.pm_bus ? 'pm_bus' : 'bus',
-    stop: ownsPlainStop ? stopHome(row.stop) : row.pm_stop,
+    stopName: ownsPlainStop ? stopHome(row.stop) : row.pm_stop,
     orderColumn: ownsPlainStop && !row.pm_stop_order ? 'stop_order' : 'pm_stop_order',
     time: row.pm_time || (covers === 'from_school' ? row.pickup_time : ''),
   };

@@ -84,12 +84,8 @@ export function listRoster({ buses, children }: StoredRoster): RosterRow[] {
     }
   }
   return listed.flatMap(({ number: bus, routeName: route, capacity }) => {
-    const riders =
-      onBus
-        .get(bus)
-        ?.sort(byStopThenName)
-        .map(({ row }) => row) ?? [];
-    const rows = riders.length > 0 ? riders : [{ ...NO_CHILD, bus }];
+    const lines = onBus.get(bus)?.sort(byStopThenName) ?? [];
+    const rows = lines.length > 0 ? lines.map(({ row }) => row) : [{ ...NO_CHILD, bus }];
     return rows.map((cells) => Object.assign(cells, { route, capacity }));
   });
 }

@@ -19,12 +19,14 @@ const RIDE_PROPERTIES: Record<string, string> = {
   end_date: 'lastDay',
 };
 
+const faultAt = (field: string, message: string): CheckedChild => ({ fault: { field, message } });
+
 function faultOf({ line, column, message }: RosterProblem): CheckedChild {
   // Each ride was checked as a row, so line 1 is the first ride.
   const isClash = message.includes('here and on line');
   const property = !isClash && PERSON_FIELDS.find(([field]) => field === column)?.[1];
   const field = property || `rides.${line - 1}.${RIDE_PROPERTIES[column ?? ''] ?? 'bus'}`;
-  return { fault: { field, message: message.replace('on line', 'in ride') } };
+  return faultAt(field, message.replace('on line', 'in ride'));
 }
 
 /** Puts a child through an import's checks. `others` holds everyone else on the child's buses. */
@@ -35,10 +37,7 @@ export function checkChild(given: NewChild, others: StoredRoster, today: string)
   const rides = [];
   for (const [index, ride] of given.rides.entries()) {
     const bus = buses.find(({ number }) => busKey(number) === busKey(ride.bus))?.number;
-    if (!bus)
-      return {
-        fault: { field: `rides.${index}.bus`, message: `The school has no Bus ${ride.bus}.` },
-      };
+    if (!bus) return faultAt(`rides.${index}.bus`, `The school has no Bus ${ride.bus}.`);
     // A stop that other children use keeps their spelling and order.
     const { stopName, stopOrder } =
       theirRides.find(
@@ -56,25 +55,17 @@ export function checkChild(given: NewChild, others: StoredRoster, today: string)
     rides.push({ ...ride, bus, stopName, stopOrder });
   }
   const rows = rowPerRide(given, rides);
-  const checker = new RosterChecker(
-    rows,
-    buses.map(({ number }) => number),
-  );
+  const numbers = buses.map(({ number }) => number);
+  const checker = new RosterChecker(rows, numbers);
   for (const row of rows) checker.read(row);
-  const { children, problems, skipped } = completeRoster(checker, {
-    stored: others,
-    fields: FIELDS,
-    today,
-  });
+  const context = { stored: others, fields: FIELDS, today };
+  const { children, problems, skipped } = completeRoster(checker, context);
   const [[child], [problem]] = [children, problems];
   if (problem) return faultOf(problem);
-  if (!child) {
-    const hasEnded = skipped[0]?.reason === 'ended';
-    const message = hasEnded
-      ? 'This day has passed. Remove the child instead.'
-      : 'This is not a name.';
-    return { fault: { field: hasEnded ? 'rides.0.lastDay' : 'name', message } };
+  if (skipped[0]?.reason === 'ended' && !child) {
+    return faultAt('rides.0.lastDay', 'This day has passed. Remove the child instead.');
   }
+  if (!child) return faultAt('name', 'This is not a name.');
   for (const bus of buses.filter(({ number }) => child.rides.some((ride) => ride.bus === number))) {
     const riders = [...theirRides, ...child.rides].filter((ride) => ride.bus === bus.number);
     const tooFull = capacityWarning(bus, riders, today);

@@ -1,4 +1,15 @@
-import { and, eq, exists, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { chunk, keyBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
@@ -28,11 +39,14 @@ export async function busesListing({ db }: Queries, childId: string): Promise<st
 export async function tracesOn({ db }: Queries, busId: string, childId: string): Promise<Trace[]> {
   const trip = { tripId: trips.id, startedAt: trips.startedAt };
   const { studentId, name, guest, matchedTo } = tripRiders;
-  const riders = await db
-    .select({ ...trip, riderId: studentId, name, guest, matchedTo })
-    .from(trips)
-    .innerJoin(tripRiders, eq(tripRiders.tripId, trips.id))
-    .where(and(eq(trips.busId, busId), or(eq(studentId, childId), guest)));
+  const ridersWhere = (which: SQLWrapper) =>
+    db
+      .select({ ...trip, riderId: studentId, name, guest, matchedTo })
+      .from(trips)
+      .innerJoin(tripRiders, eq(tripRiders.tripId, trips.id))
+      .where(and(eq(trips.busId, busId), which));
+  // Each half has an index of its own. With `or`, every rider of every trip would be read.
+  const riders = await ridersWhere(eq(studentId, childId)).union(ridersWhere(guest));
   const taps = await db
     .selectDistinct({ ...trip, riderId: actions.studentId, name: actions.guestName })
     .from(trips)

@@ -1,5 +1,5 @@
 import { ApiContext } from '@school-transport/api-client';
-import { ScriptRoot, TapGuard, ToastProvider } from '@school-transport/ui';
+import { CloseLabel, ScriptRoot, TapGuard, ToastProvider } from '@school-transport/ui';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ import { GestureRoot } from './screens/app/GestureRoot';
 import { UsableBuild } from './screens/app/UsableBuild';
 import { api } from './services/api';
 import { queryClient } from './services/query-client';
+import { strings } from './strings';
 
 export function App(): ReactElement | null {
   const language = useLanguage();
@@ -29,7 +30,9 @@ export function App(): ReactElement | null {
                 <ToastProvider>
                   <UsableBuild>
                     <TapGuard>
-                      <Navigation />
+                      <CloseLabel value={strings.common.close}>
+                        <Navigation />
+                      </CloseLabel>
                     </TapGuard>
                   </UsableBuild>
                 </ToastProvider>

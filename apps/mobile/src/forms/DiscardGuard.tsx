@@ -12,19 +12,20 @@ interface DiscardGuardProps {
 }
 
 /** Asks before the screen is left, by any route, with typed text unsent. */
-export function DiscardGuard({ unsent, title, message }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ unsent, title, message }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsent, ({ data }) => setLeaving(data.action));
 
-  function discard(): void {
+  if (!leaving) return null;
+
+  const discard = (): void => {
     setLeaving(undefined);
-    if (leaving) navigation.dispatch(leaving);
-  }
+    navigation.dispatch(leaving);
+  };
 
   return (
     <ConfirmDialog
-      visible={leaving !== undefined}
       danger
       title={title}
       message={message}

@@ -38,7 +38,6 @@ export const entry = translated({
     searching: msg`Searching for schools`,
     noMatch: (typed: string) => t`No school matches “${{ typed: isolated(typed) }}”`,
     noMatchHelp: msg`Check the spelling, or ask your transport office for the school’s code.`,
-
     linked: 'Your schools',
     loading: 'Loading your schools',
     active: 'Active',
@@ -54,7 +53,6 @@ export const entry = translated({
     scanQr: 'Scan school QR',
     qrHelp: 'New here, or forgot your password? Your transport office can give you a school QR.',
     twoFactor: 'Two-factor code',
-
     codeHint: 'Your authenticator app shows it.',
     codeHelp: 'Lost your authenticator? Your transport office can turn two-factor off for you.',
     verify: 'Verify',

@@ -47,7 +47,6 @@ function usePlanChange<Request>(
   send: (request: Request) => Promise<PlanWarnings>,
 ): ApiMutation<Request, PlanWarnings> {
   const client = useQueryClient();
-
   return useMutation({
     mutationFn: send,
     onSettled: () => {

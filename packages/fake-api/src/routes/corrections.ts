@@ -47,7 +47,6 @@ function store(call: Call, school: FakeSchool, { id, note }: Request, decide: De
   state.corrections.push(...lines);
   const buses = uniq(lines.map(({ busId }) => state.buses.get(busId) as FakeBus));
   for (const bus of buses) bus.version++;
-
   const stored = buses.flatMap(({ trips }) => trips).find(({ trip }) => trip.id === ruling.tripId);
   if (stored) amend(stored, ruling);
   if (stored && ruling.voidedAt) takeBackExplanations(state, stored);

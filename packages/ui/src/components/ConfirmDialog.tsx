@@ -9,7 +9,6 @@ import { Rise } from './motion';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
-  visible: boolean;
   title: string;
   message: string;
   confirm: Offer;
@@ -24,17 +23,15 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog({
-  visible,
   title,
   message,
   confirm,
   cancel,
   danger,
   children,
-}: ConfirmDialogProps): ReactElement | null {
+}: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   const leave = (): void => {
     if (!confirm.busy) cancel.onPress();
   };

@@ -26,7 +26,6 @@ export function IconButton({
       aria-label={label}
       aria-busy={busy}
       disabled={busy}
-
       onPress={onPress}
       style={styles.button}
     >

@@ -44,7 +44,6 @@ export function Notice({
     <Announced
       role={tone === 'danger' ? 'alert' : 'status'}
       message={title ? `${title}. ${message}` : message}
-
       style={[styles.notice, { backgroundColor }]}
     >
       {!largeText && (

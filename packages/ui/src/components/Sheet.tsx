@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, space } from '../theme/metrics';
@@ -9,10 +9,11 @@ import { Overlay } from './Overlay';
 import { Rise } from './motion';
 import { TitleBar } from './TitleBar';
 
+/** The name of every sheet's close button, in the screen's language. */
+export const CloseLabel = createContext('Close');
+
 interface SheetProps {
-  visible: boolean;
   title: string;
-  closeLabel: string;
   onClose: () => void;
   /** No side padding, for a menu of `ListRow`s. */
   flush?: boolean;
@@ -21,19 +22,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
-  visible,
-  title,
-  closeLabel,
-  onClose,
-  flush,
-  footer,
-  children,
-}: SheetProps): ReactElement | null {
+export function Sheet({ title, onClose, flush, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const largeText = useLargeText();
-  if (!visible) return null;
   const actions = footer ? <View style={styles.footer}>{footer}</View> : null;
   return (
     <Overlay
@@ -44,7 +36,7 @@ export function Sheet({
       <Rise style={[styles.sheet, { paddingBottom: insets.bottom + space.xs }]}>
         <TitleBar
           title={title}
-          actions={<IconButton icon="close" label={closeLabel} onPress={onClose} />}
+          actions={<IconButton icon="close" label={use(CloseLabel)} onPress={onClose} />}
         />
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <View style={!flush && styles.content}>{children}</View>

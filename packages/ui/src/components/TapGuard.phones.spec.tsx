@@ -64,9 +64,11 @@ it('stops a second tap that came before the cover was drawn, and no tap a row aw
 it('covers nothing when a sheet closes long after the last touch', () => {
   const sheet = (visible: boolean) => (
     <TapGuard>
-      <Sheet visible={visible} title="End" closeLabel="Close" onClose={nothing}>
-        <CheckRow label="Empty" checked={false} onChange={nothing} />
-      </Sheet>
+      {visible && (
+        <Sheet title="End" onClose={nothing}>
+          <CheckRow label="Empty" checked={false} onChange={nothing} />
+        </Sheet>
+      )}
     </TapGuard>
   );
   render(sheet(true));
@@ -108,16 +110,19 @@ function SheetThenDialog() {
   return (
     <TapGuard>
       <Pressable aria-label="Row" onPress={() => show('sheet')} />
-      <Sheet visible={shown === 'sheet'} title="Menu" closeLabel="Close" onClose={close.onPress}>
-        <Button label="Next" onPress={() => show('dialog')} />
-      </Sheet>
-      <ConfirmDialog
-        visible={shown === 'dialog'}
-        title="Sure?"
-        message="Quite sure?"
-        confirm={{ label: 'Yes', onPress: nothing }}
-        cancel={close}
-      />
+      {shown === 'sheet' && (
+        <Sheet title="Menu" onClose={close.onPress}>
+          <Button label="Next" onPress={() => show('dialog')} />
+        </Sheet>
+      )}
+      {shown === 'dialog' && (
+        <ConfirmDialog
+          title="Sure?"
+          message="Quite sure?"
+          confirm={{ label: 'Yes', onPress: nothing }}
+          cancel={close}
+        />
+      )}
     </TapGuard>
   );
 }

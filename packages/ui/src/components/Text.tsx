@@ -38,6 +38,11 @@ export function Text({
   );
 }
 
+/** Small, grey text, for a detail or a hint. */
+export function Caption(text: Omit<TextProps, 'variant' | 'ink'>): ReactElement {
+  return <Text variant="caption" ink="quiet" {...text} />;
+}
+
 const stylesOf = (adapt: (face: Face) => Face) =>
   StyleSheet.create(
     Object.fromEntries(

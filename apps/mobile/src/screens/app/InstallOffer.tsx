@@ -30,18 +30,15 @@ export function InstallOffer({ beforeScan }: InstallOfferProps): ReactElement | 
       ) : (
         <Button small variant="quiet" icon="install" {...offer} />
       )}
-      <Sheet
-        visible={explaining}
-        title={words.offer}
-        closeLabel={strings.common.close}
-        onClose={() => setExplaining(false)}
-      >
-        <Text ink="quiet">{words.why}</Text>
-        {way === 'share' && hasUnsent && <Notice tone="warning" message={words.sendFirst} />}
-        {words.steps[way === 'share' ? 'share' : 'menu'].map((label, index) => (
-          <StepMarker key={label} step={index + 1} label={label} />
-        ))}
-      </Sheet>
+      {explaining && (
+        <Sheet title={words.offer} onClose={() => setExplaining(false)}>
+          <Text ink="quiet">{words.why}</Text>
+          {way === 'share' && hasUnsent && <Notice tone="warning" message={words.sendFirst} />}
+          {words.steps[way === 'share' ? 'share' : 'menu'].map((label, index) => (
+            <StepMarker key={label} step={index + 1} label={label} />
+          ))}
+        </Sheet>
+      )}
     </>
   );
 }

@@ -53,7 +53,7 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
   const choose = (language: Language) => (): void =>
     void chooseLanguage(language).then(onClose, () => setFailed(true));
   return (
-    <Sheet visible title={words.language} closeLabel={words.close} onClose={onClose}>
+    <Sheet title={words.language} onClose={onClose}>
       {failed && <Notice tone="warning" icon="offline" message={words.noConnection} />}
       <View role="radiogroup" aria-label={words.language} style={styles.choices}>
         {LANGUAGES.map((language) => (

@@ -135,13 +135,14 @@ function StartTrip({ usual, now }: { usual: Direction; now: number }): ReactElem
         disabled={isDone}
         onPress={direction === usual ? go : () => setAsking(true)}
       />
-      <ConfirmDialog
-        visible={asking}
-        title={oddStart.title[direction]}
-        message={oddStart.message(time)}
-        confirm={{ label: oddStart.confirm[direction], onPress: go }}
-        cancel={{ label: oddStart.keep, onPress: () => setAsking(false) }}
-      />
+      {asking && (
+        <ConfirmDialog
+          title={oddStart.title[direction]}
+          message={oddStart.message(time)}
+          confirm={{ label: oddStart.confirm[direction], onPress: go }}
+          cancel={{ label: oddStart.keep, onPress: () => setAsking(false) }}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Student } from '@school-transport/types';
 import {
   Badge,
+  Caption,
   Icon,
   sizes,
   space,
@@ -55,9 +56,7 @@ function Name({ student }: { student: Student }): ReactElement {
   return (
     <View style={useStyles().name}>
       <Text variant="strong">{student.name}</Text>
-      <Text variant="caption" ink="quiet">
-        {dotted(tagOf(student), student.stopName)}
-      </Text>
+      <Caption>{dotted(tagOf(student), student.stopName)}</Caption>
       <ChildNotes student={student} />
     </View>
   );

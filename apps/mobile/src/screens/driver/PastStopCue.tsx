@@ -1,4 +1,4 @@
-import { Button, Sheet, Text } from '@school-transport/ui';
+import { Button, Caption, Sheet } from '@school-transport/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { vibrate } from '../../services/vibration';
 import { strings } from '../../strings';
@@ -34,18 +34,16 @@ export function PastStopCue(): ReactElement | null {
   return (
     <>
       <SpokenStrip flush wraps message={{ tone: 'warning', icon: 'stop', title, detail, action }} />
-      <Sheet
-        visible={open}
-        title={words.title}
-        closeLabel={strings.common.close}
-        onClose={() => setOpen(false)}
-        footer={<Button variant="secondary" label={words.ridingOn} onPress={rideOn} />}
-      >
-        <Text variant="caption" ink="quiet">
-          {words.help}
-        </Text>
-        <NameList title={words.names} tone="warning" students={students} onChoose={openChoices} />
-      </Sheet>
+      {open && (
+        <Sheet
+          title={words.title}
+          onClose={() => setOpen(false)}
+          footer={<Button variant="secondary" label={words.ridingOn} onPress={rideOn} />}
+        >
+          <Caption>{words.help}</Caption>
+          <NameList title={words.names} tone="warning" students={students} onChoose={openChoices} />
+        </Sheet>
+      )}
     </>
   );
 }

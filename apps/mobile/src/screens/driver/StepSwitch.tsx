@@ -57,16 +57,17 @@ export function StepSwitch({ step, hidden, onChange }: StepSwitchProps): ReactEl
         />
       )}
       {checking && <DropOffCheck onAnswer={answer} />}
-      <ConfirmDialog
-        visible={offering}
-        title={hints.dropOffBegun}
-        message={words.begun}
-        confirm={{ label: words.goOn, onPress: () => answer('dropped') }}
-        cancel={{
-          label: words.keepBoarding,
-          onPress: withdrawOffer,
-        }}
-      />
+      {offering && (
+        <ConfirmDialog
+          title={hints.dropOffBegun}
+          message={words.begun}
+          confirm={{ label: words.goOn, onPress: () => answer('dropped') }}
+          cancel={{
+            label: words.keepBoarding,
+            onPress: withdrawOffer,
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -77,9 +78,7 @@ function DropOffCheck({ onAnswer }: { onAnswer: (step: MarkKind) => void }): Rea
   const keepBoarding = (): void => onAnswer('boarded');
   return (
     <Sheet
-      visible
       title={words.title}
-      closeLabel={strings.common.close}
       onClose={keepBoarding}
       footer={
         <>

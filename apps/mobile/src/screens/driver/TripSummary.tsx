@@ -1,6 +1,6 @@
 import { gaps } from '@school-transport/rules';
 import type { Direction } from '@school-transport/types';
-import { Notice, Text } from '@school-transport/ui';
+import { Caption, Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { strings } from '../../strings';
 import { dotted } from '../../strings/dotted';
@@ -42,9 +42,7 @@ export function TripSummary({ direction, editable }: TripSummaryProps): ReactEle
         students={neverMarked}
         onChoose={onChoose}
       />
-      <Text variant="caption" ink="quiet">
-        {editable ? words.tapAName : words.askTransporter}
-      </Text>
+      <Caption>{editable ? words.tapAName : words.askTransporter}</Caption>
     </>
   );
 }

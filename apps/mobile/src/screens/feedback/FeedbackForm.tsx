@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasCode, useSendFeedback } from '@school-transport/api-client';
 import { FEEDBACK_LENGTH, feedbackSchema, type School } from '@school-transport/types';
-import { Chips, Screen, Text, useToast } from '@school-transport/ui';
+import { Caption, Chips, Screen, useToast } from '@school-transport/ui';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { DiscardGuard } from '../../forms/DiscardGuard';
@@ -114,9 +114,7 @@ export function FeedbackForm({
           />
         )}
       />
-      <Text variant="caption" ink="quiet">
-        {words.notForEmergencies}
-      </Text>
+      <Caption>{words.notForEmergencies}</Caption>
       <DiscardGuard
         unsent={unsent}
         title={words.discard.title}

@@ -93,7 +93,6 @@ export class CorrectionsService {
         date: flag.date,
         childIds: flag.childId ? [flag.childId] : [],
       });
-
       const ruling = applyResolution(excerpt, flag, request, author);
       await close(tx, [flag], author, request.finding);
       return ruling;

@@ -31,7 +31,6 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
   if (discarding && count > 0) {
     return (
       <ConfirmDialog
-        visible
         danger
         title={words.discardTitle(count)}
         message={words.discardHelp}
@@ -41,7 +40,7 @@ export function AlertsSheet({ onClose }: { onClose: () => void }): ReactElement 
     );
   }
   return (
-    <Sheet visible title={words.title} closeLabel={strings.common.close} onClose={onClose}>
+    <Sheet title={words.title} onClose={onClose}>
       {alerts.map((alert) => (
         <AlertDetails
           key={alert.heading ?? alert.help}

@@ -47,7 +47,7 @@ export function BoardMenu({ marking, onClose }: BoardMenuProps): ReactElement {
   }
 
   return (
-    <Sheet visible flush title={words.open} closeLabel={strings.common.close} onClose={onClose}>
+    <Sheet flush title={words.open} onClose={onClose}>
       <ListRow icon="warning" tone="danger" title={help.title} onPress={open('help')} />
       {officePhone && (
         <ListRow

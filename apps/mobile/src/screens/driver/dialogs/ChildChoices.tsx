@@ -71,13 +71,7 @@ function ChoicesSheet({ student, direction, failure }: ChoicesSheetProps): React
   }
 
   return (
-    <Sheet
-      visible
-      flush
-      title={student.name}
-      closeLabel={strings.common.close}
-      onClose={closeChoices}
-    >
+    <Sheet flush title={student.name} onClose={closeChoices}>
       <View style={styles.about}>
         <Text variant="label" ink="quiet">
           {dotted(

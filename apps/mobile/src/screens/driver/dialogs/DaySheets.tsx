@@ -1,6 +1,5 @@
-import { Button, CheckRow, Sheet, space, Text } from '@school-transport/ui';
+import { Button, CheckRow, Column, Sheet, Text } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { dayName } from '../../../services/school-time';
 import { tripQueue } from '../../../store/trip-queue.store';
 import { strings } from '../../../strings';
@@ -25,14 +24,12 @@ function DaySheet({ title, help, days, onAnswer, onClose }: DaySheetProps): Reac
   const answer = (): void => void (chosen && onAnswer(chosen));
   return (
     <Sheet
-      visible
       title={title}
-      closeLabel={strings.common.close}
       onClose={onClose}
       footer={<Button label={words.confirm} disabled={!chosen} onPress={answer} />}
     >
       <Text ink="quiet">{help}</Text>
-      <View role="radiogroup" aria-label={title} style={styles.days}>
+      <Column role="radiogroup" aria-label={title}>
         {days.map((day) => (
           <CheckRow
             key={day}
@@ -42,7 +39,7 @@ function DaySheet({ title, help, days, onAnswer, onClose }: DaySheetProps): Reac
             onChange={() => setChosen(day)}
           />
         ))}
-      </View>
+      </Column>
     </Sheet>
   );
 }
@@ -68,5 +65,3 @@ export function TripDaySheet({ onClose }: SheetProps): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({ days: { gap: space.sm } });

@@ -21,9 +21,7 @@ export function DetailsSheet({ onClose }: { onClose: () => void }): ReactElement
   const submit = (): void => void save();
   return (
     <Sheet
-      visible
       title={words.title}
-      closeLabel={strings.common.close}
       onClose={onClose}
       footer={<Button label={words.submit} onPress={submit} />}
     >

@@ -2,11 +2,11 @@ import { defaultDirection, gapCounts } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import {
   Button,
+  Caption,
   CheckRow,
   Notice,
   Sheet,
   space,
-  Text,
   themedStyles,
   useLargeText,
 } from '@school-transport/ui';
@@ -55,9 +55,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   const variant = stillOnBus > 0 ? 'danger' : neverMarked > 0 ? 'secondary' : 'primary';
   const mistakeButtons = !ended && <MistakeButtons />;
   const whoIsTold = (
-    <Text variant="caption" ink="quiet" centered>
-      {stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}
-    </Text>
+    <Caption centered>{stillOnBus > 0 ? words.flaggedForChild : words.flaggedWithoutCheck}</Caption>
   );
   const footer = (
     <>
@@ -87,13 +85,7 @@ export function EndTripSheet({ trip, editable, onClose }: EndTripSheetProps): Re
   );
   return (
     <>
-      <Sheet
-        visible
-        title={ended ? words.titleWhenEnded : words.title}
-        closeLabel={strings.common.close}
-        onClose={onClose}
-        footer={footer}
-      >
+      <Sheet title={ended ? words.titleWhenEnded : words.title} onClose={onClose} footer={footer}>
         <View style={styles.content}>
           {ended ? <Notice tone="warning" message={words.endedUnchecked} /> : <EndCaveats />}
           {looksMistaken && mistakeButtons}

@@ -29,7 +29,6 @@ export function ExitDialog({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <ConfirmDialog
-      visible
       danger={warnings.length > 0}
       title={words.title}
       message={warnings.join('\n\n') || words.allSent}

@@ -55,9 +55,7 @@ export function GuestSheet({ typed, onClose }: GuestSheetProps): ReactElement {
 
   return (
     <Sheet
-      visible
       title={words.title}
-      closeLabel={strings.common.close}
       onClose={() => close(text)}
       footer={
         <>

@@ -15,7 +15,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   const help = useBoard(({ view }) => view.help);
   const { officePhone, utcOffsetMinutes } = useBoard(({ board }) => board.school);
   return (
-    <Sheet visible title={words.title} closeLabel={strings.common.close} onClose={onClose}>
+    <Sheet title={words.title} onClose={onClose}>
       {ask.failure && <Notice tone="danger" title={words.unsent} message={ask.failure} />}
       {!help && <Text ink="quiet">{words.about}</Text>}
       {help?.state === 'sent' && (

@@ -1,5 +1,5 @@
 import type { Student } from '@school-transport/types';
-import { ListRow, Sheet, space, Text } from '@school-transport/ui';
+import { Caption, ListRow, Sheet, space } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasFailed, type TapResult } from '../../../services/trip-queue';
@@ -38,18 +38,10 @@ function WhoMet({ student }: { student: Student }): ReactElement {
   }
 
   return (
-    <Sheet
-      visible
-      flush
-      title={words.title(student.name)}
-      closeLabel={strings.common.close}
-      onClose={closeChoices}
-    >
+    <Sheet flush title={words.title(student.name)} onClose={closeChoices}>
       <View style={styles.about}>
         <ChildNotes student={student} />
-        <Text variant="caption" ink="quiet">
-          {words.nobody}
-        </Text>
+        <Caption>{words.nobody}</Caption>
         {failure && <TapFailure failure={failure} />}
       </View>
       {people.map(({ title, metBy }, index) => (

@@ -24,7 +24,6 @@ function TripDialog({ words, danger, command, onClose, children }: TripDialogPro
   const { failure, follow } = useTripCommand(onClose);
   return (
     <ConfirmDialog
-      visible
       danger={danger}
       title={words.title}
       message={words.message}
@@ -53,7 +52,7 @@ export function WrongWayDialog({ trip, onClose }: DialogProps & { trip: Trip }):
   useEffect(() => tripQueue.sync(), []);
   if (refusal) {
     return (
-      <Sheet visible title={wrongWay.title} closeLabel={strings.common.close} onClose={onClose}>
+      <Sheet title={wrongWay.title} onClose={onClose}>
         <Notice tone="warning" message={strings.refusal(refusal)} />
       </Sheet>
     );

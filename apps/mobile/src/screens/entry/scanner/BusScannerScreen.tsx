@@ -41,7 +41,6 @@ export function BusScannerScreen({ navigation }: ScreenProps<'BusScanner'>): Rea
       <Scanner kind="driver" redeem={redeem} waitingOnUser={question !== null} />
       {question && (
         <ConfirmDialog
-          visible
           title={words.title}
           message={question.message}
           confirm={{ label: words.confirm, onPress: () => question.answer(true) }}

@@ -1,8 +1,14 @@
 import { useSchoolSearch } from '@school-transport/api-client';
 import { SEARCH_MIN_LENGTH, type School } from '@school-transport/types';
-import { EmptyState, Notice, SearchField, SkeletonList, space, Text } from '@school-transport/ui';
+import {
+  Caption,
+  Column,
+  EmptyState,
+  Notice,
+  SearchField,
+  SkeletonList,
+} from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings';
 import { FailureNotice } from '../FailureNotice';
@@ -26,7 +32,7 @@ interface SchoolSearchProps extends MatchesProps {
 export function SchoolSearch({ onType, ...matches }: SchoolSearchProps): ReactElement {
   const { typed, compact } = matches;
   return (
-    <View style={styles.search}>
+    <Column>
       <SearchField
         label={words.search}
         clearLabel={strings.common.clear}
@@ -35,7 +41,7 @@ export function SchoolSearch({ onType, ...matches }: SchoolSearchProps): ReactEl
         autoFocus={!compact}
       />
       {typed.trim().length >= SEARCH_MIN_LENGTH ? <Matches {...matches} /> : <Hint {...matches} />}
-    </View>
+    </Column>
   );
 }
 
@@ -43,11 +49,7 @@ function Hint({ typed, compact }: MatchesProps): ReactElement | null {
   if (!compact)
     return <EmptyState icon="school" title={words.find} message={words.hint(SEARCH_MIN_LENGTH)} />;
   if (typed === '') return null;
-  return (
-    <Text variant="caption" ink="quiet">
-      {words.hint(SEARCH_MIN_LENGTH)}
-    </Text>
-  );
+  return <Caption>{words.hint(SEARCH_MIN_LENGTH)}</Caption>;
 }
 
 function Matches({ typed, ...list }: MatchesProps): ReactElement {
@@ -66,5 +68,3 @@ function Matches({ typed, ...list }: MatchesProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { gap: space.sm } });

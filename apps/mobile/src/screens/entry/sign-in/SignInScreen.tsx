@@ -1,6 +1,6 @@
 import { useSignIn } from '@school-transport/api-client';
 import { credentialsSchema } from '@school-transport/types';
-import { Button, Notice, space, Text } from '@school-transport/ui';
+import { Button, Caption, Notice, space } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../forms/FormTextField';
@@ -69,9 +69,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           label={words.scanQr}
           onPress={() => navigation.navigate('SchoolScanner')}
         />
-        <Text variant="caption" ink="quiet" centered>
-          {words.qrHelp}
-        </Text>
+        <Caption centered>{words.qrHelp}</Caption>
       </View>
     </StepScreen>
   );

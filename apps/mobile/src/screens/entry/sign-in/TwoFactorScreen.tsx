@@ -1,6 +1,6 @@
 import { hasCode, useAnswerChallenge } from '@school-transport/api-client';
 import { challengeAnswerSchema } from '@school-transport/types';
-import { Text } from '@school-transport/ui';
+import { Caption } from '@school-transport/ui';
 import { useState, type ReactElement } from 'react';
 import { FormTextField } from '../../../forms/FormTextField';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
@@ -48,13 +48,10 @@ export function TwoFactorScreen({ navigation, route }: ScreenProps<'TwoFactor'>)
         control={form.control}
         autoFocus
         selectTextOnFocus
-
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <Text variant="caption" ink="quiet">
-        {words.codeHelp}
-      </Text>
+      <Caption>{words.codeHelp}</Caption>
     </StepScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { Screen, Text } from '@school-transport/ui';
+import { Caption, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useBack } from '../../../hooks/use-back';
@@ -18,9 +18,7 @@ export function PasswordScreen(): ReactElement {
       footer={<SubmitFooter form={form} label={words.save} />}
     >
       <PasswordFields form={form} />
-      <Text variant="caption" ink="quiet">
-        {words.otherDevices}
-      </Text>
+      <Caption>{words.otherDevices}</Caption>
     </Screen>
   );
 }

@@ -19,13 +19,14 @@ export function SignOutButton({ quiet }: { quiet?: boolean }): ReactElement {
         label={strings.common.signOut}
         onPress={() => (knowsPassword ? void signOut() : setAsking(true))}
       />
-      <ConfirmDialog
-        visible={asking}
-        danger
-        {...(account?.needsPassword ? words.noPassword : words.unsure)}
-        confirm={{ label: words.confirm, onPress: () => void signOut() }}
-        cancel={{ label: words.cancel, onPress: () => setAsking(false) }}
-      />
+      {asking && (
+        <ConfirmDialog
+          danger
+          {...(account?.needsPassword ? words.noPassword : words.unsure)}
+          confirm={{ label: words.confirm, onPress: () => void signOut() }}
+          cancel={{ label: words.cancel, onPress: () => setAsking(false) }}
+        />
+      )}
     </>
   );
 }

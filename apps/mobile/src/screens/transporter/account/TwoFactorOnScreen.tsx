@@ -1,6 +1,6 @@
 import { useAccount, useConfirmTwoFactor, useSetUpTwoFactor } from '@school-transport/api-client';
 import { twoFactorConfirmSchema } from '@school-transport/types';
-import { Card, Screen, StepMarker, Text } from '@school-transport/ui';
+import { Caption, Card, Screen, StepMarker, Text } from '@school-transport/ui';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../forms/FormTextField';
@@ -50,9 +50,7 @@ export function TwoFactorOnScreen(): ReactElement {
               <QrPicture text={setup.uri} size={QR_SIZE} label={words.picture} />
             </View>
             <View>
-              <Text variant="caption" ink="quiet" centered>
-                {words.key}
-              </Text>
+              <Caption centered>{words.key}</Caption>
               <Text variant="strong" centered selectable testID="two-factor-key">
                 {inFours(setup.secret)}
               </Text>

@@ -9,16 +9,15 @@ import {
   Button,
   Card,
   CheckRow,
+  Column,
   ListRow,
   Notice,
   Screen,
   Segments,
   Sheet,
-  space,
   Text,
 } from '@school-transport/ui';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
@@ -111,7 +110,7 @@ export function MoveForm({
           onPress={() => setChoosing(true)}
         />
       </Card>
-      <View role="radiogroup" aria-label={words.toBus} style={styles.stack}>
+      <Column role="radiogroup" aria-label={words.toBus}>
         <Heading>{words.toBus}</Heading>
         {children.length > 0 && buses.length === 0 && <Text ink="quiet">{words.noBus}</Text>}
         {buses.map(({ id, number, routeName, state, freeSeats }) => (
@@ -126,32 +125,30 @@ export function MoveForm({
             }}
           />
         ))}
-      </View>
-      <Sheet
-        visible={isChoosing}
-        title={words.choose}
-        closeLabel={strings.common.close}
-        onClose={() => setChoosing(false)}
-        footer={<Button label={words.done} onPress={() => setChoosing(false)} />}
-      >
-        <CheckRow
-          label={words.all}
-          checked={childIds.length === everyone.length}
-          onChange={(all) => setStayingIds(all ? [] : everyone)}
-        />
-        {children.map(({ id, name, classSection, stopName, isAboard }) => (
+      </Column>
+      {isChoosing && (
+        <Sheet
+          title={words.choose}
+          onClose={() => setChoosing(false)}
+          footer={<Button label={words.done} onPress={() => setChoosing(false)} />}
+        >
           <CheckRow
-            key={id}
-            label={`${name}\n${dotted(classSection, stopName, isAboard && words.aboard)}`}
-            checked={childIds.includes(id)}
-            onChange={(moves) =>
-              setStayingIds(moves ? stayingIds.filter((it) => it !== id) : [...stayingIds, id])
-            }
+            label={words.all}
+            checked={childIds.length === everyone.length}
+            onChange={(all) => setStayingIds(all ? [] : everyone)}
           />
-        ))}
-      </Sheet>
+          {children.map(({ id, name, classSection, stopName, isAboard }) => (
+            <CheckRow
+              key={id}
+              label={`${name}\n${dotted(classSection, stopName, isAboard && words.aboard)}`}
+              checked={childIds.includes(id)}
+              onChange={(moves) =>
+                setStayingIds(moves ? stayingIds.filter((it) => it !== id) : [...stayingIds, id])
+              }
+            />
+          ))}
+        </Sheet>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: space.sm } });

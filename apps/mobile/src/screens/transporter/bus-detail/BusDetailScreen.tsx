@@ -37,9 +37,7 @@ export function BusDetailScreen({ route }: ScreenProps<'BusDetail'>): ReactEleme
       query={query}
       title={strings.common.busName(busNumber)}
       subtitle={roster && dotted(roster.school.name, roster.bus.routeName)}
-
       actions={<IconButton {...refresh} ink="quiet" />}
-
       footer={roster && <CodeButtons roster={roster} readOnly={readOnly} />}
     >
       <SplitList<RosterEntry>

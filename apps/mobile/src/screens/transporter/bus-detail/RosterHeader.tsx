@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BusOverview, Roster } from '@school-transport/types';
-import { Button, Notice, space } from '@school-transport/ui';
+import { Button, Column, Notice } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
@@ -52,7 +52,7 @@ export function RosterHeader({
   const total = flagTotal(bus.levels);
   const heard = bus.lastHeardAt;
   return (
-    <View style={styles.summary}>
+    <Column>
       {staysBehind && (
         <Notice tone="warning" title={words.newerInList} message={words.olderBelow(news)} />
       )}
@@ -90,8 +90,6 @@ export function RosterHeader({
         onPress={() => navigation.navigate('Breakdown', { busId: bus.id, busNumber: bus.number })}
       />
       <Captions lines={[heard ? words.lastHeard(timeOf(heard, calendar)) : words.neverHeard]} />
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: space.sm } });

@@ -1,6 +1,6 @@
 import { isOverCapacity } from '@school-transport/rules';
 import type { BusOverview } from '@school-transport/types';
-import { IconTile, space, Text, useLargeText, type Tone } from '@school-transport/ui';
+import { Caption, IconTile, space, Text, useLargeText, type Tone } from '@school-transport/ui';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../../strings/english';
@@ -22,18 +22,14 @@ export const BusHeading = memo(function BusHeading({
       {!largeText && <IconTile name="bus" tone={tone} />}
       <View style={!largeText && styles.names}>
         <Text variant="title">{busName(bus.number)}</Text>
-        <Text variant="caption" ink="quiet">
-          {bus.routeName}
-        </Text>
+        <Caption>{bus.routeName}</Caption>
       </View>
       <View style={!largeText && styles.seats}>
         <Text
           variant="heading"
           ink={isOverCapacity(bus) ? 'warning' : 'text'}
         >{`${bus.studentCount}/${bus.capacity}`}</Text>
-        <Text variant="caption" ink="quiet">
-          {bus.hasDriverCode ? words.qrActive : words.qrNone}
-        </Text>
+        <Caption>{bus.hasDriverCode ? words.qrActive : words.qrNone}</Caption>
       </View>
     </View>
   );

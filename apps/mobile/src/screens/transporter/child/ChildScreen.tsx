@@ -1,7 +1,6 @@
 import { HISTORY_DAYS, type ChildHistory } from '@school-transport/types';
-import { EmptyState, IconButton, space } from '@school-transport/ui';
+import { Column, EmptyState, IconButton } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../routes';
 import { strings } from '../../../strings/english';
 import { dotted } from '../../../strings/dotted';
@@ -38,7 +37,6 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
       query={query}
       title={child?.name ?? name}
       subtitle={history && dotted(child?.guest ? guest : child?.classSection, history.school.name)}
-
       actions={<IconButton {...refresh} ink="quiet" />}
     >
       <SplitList<Day>
@@ -46,7 +44,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
         renderItem={
           child &&
           (({ item: { date, rides } }) => (
-            <View style={styles.stack}>
+            <Column>
               <Heading>{otherDay(date, calendar) ?? words.today}</Heading>
               {rides.map((ride) => (
                 <RideCard
@@ -56,14 +54,14 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
                   {...shared}
                 />
               ))}
-            </View>
+            </Column>
           ))
         }
         refresh={refresh}
         initialNumToRender={4}
         summary={
           history && (
-            <View style={styles.stack}>
+            <Column>
               {history.flags.map((flag) => (
                 <FlagCard key={flag.id} flag={flag} unnamed {...shared} />
               ))}
@@ -77,7 +75,7 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
                   readOnly={shared.readOnly}
                 />
               )}
-            </View>
+            </Column>
           )
         }
         ListEmptyComponent={
@@ -96,5 +94,3 @@ export function ChildScreen({ route }: ScreenProps<'Child'>): ReactElement {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -40,7 +40,6 @@ export function ChangeDialog({
 
   return (
     <ConfirmDialog
-      visible
       {...words}
       confirm={{ label: confirm, busy, onPress: save }}
       cancel={{ label: strings.common.cancel, onPress: onCancel }}

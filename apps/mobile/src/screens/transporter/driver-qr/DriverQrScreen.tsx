@@ -1,5 +1,5 @@
 import { queryKeys, useDriverCode, useGenerateCode } from '@school-transport/api-client';
-import { Button, EmptyState, Notice, Screen, Text } from '@school-transport/ui';
+import { Button, Caption, EmptyState, Notice, Screen } from '@school-transport/ui';
 import type { ReactElement } from 'react';
 import { useBack } from '../../../hooks/use-back';
 import type { ScreenProps } from '../../../routes';
@@ -70,9 +70,7 @@ export function DriverQrScreen({ route }: ScreenProps<'DriverQr'>): ReactElement
       {code && (
         <>
           <CodeCard ref={card} code={code} {...labels} />
-          <Text variant="caption" ink="quiet" centered>
-            {words.caution}
-          </Text>
+          <Caption centered>{words.caution}</Caption>
         </>
       )}
     </Screen>

@@ -49,7 +49,6 @@ function RegenerateDialog({ bus, onDone, onCancel }: RegenerateDialogProps): Rea
 
   return (
     <ConfirmDialog
-      visible
       danger
       title={words.regenerateTitle(busName(bus.busNumber), bus.schoolName)}
       message={words.regenerateWarning}

@@ -29,7 +29,6 @@ export function FlagsScreen({ route }: ScreenProps<'Flags'>): ReactElement {
       query={query}
       title={total === undefined ? name : todayWords.withTotal(name, total)}
       subtitle={today?.school.name}
-
       footer={closable && today && <ClosePaperwork today={today} disabled={readOnly} />}
     >
       <PagedList

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAddPlan, useEndPlan } from '@school-transport/api-client';
 import type { PlanReason, PlanWarnings } from '@school-transport/types';
-import { Badge, Button, Card, Notice, sizes, space, Text } from '@school-transport/ui';
+import { Badge, Button, Caption, Card, Notice, sizes, space, Text } from '@school-transport/ui';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../services/ids';
@@ -106,9 +106,7 @@ export const GateRow = memo(function GateRow({
     <Card testID="gate-row" role="group" aria-label={name} style={styles.card}>
       <View>
         <Text variant="strong">{name}</Text>
-        <Text variant="caption" ink="quiet">
-          {dotted(child.classSection, strings.common.busName(child.busNumber))}
-        </Text>
+        <Caption>{dotted(child.classSection, strings.common.busName(child.busNumber))}</Caption>
       </View>
       <View style={styles.choices}>{choices()}</View>
       {isShown && <Notice tone="danger" message={trouble.message} />}

@@ -28,7 +28,6 @@ export function EndPlanDialog({ schoolId, plan, onClose }: EndPlanDialogProps): 
   if (data?.warnings.length) return <WarningSheet warnings={data.warnings} onClose={onClose} />;
   return (
     <ConfirmDialog
-      visible
       title={words.title}
       message={words.message(describePlan(plan))}
       confirm={{

@@ -4,16 +4,15 @@ import {
   Button,
   CheckRow,
   Chips,
+  Column,
   Notice,
   Screen,
   Sheet,
-  space,
   Text,
   useToast,
 } from '@school-transport/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { SubmitFooter } from '../../../forms/SubmitFooter';
 import { useServerForm } from '../../../forms/use-server-form';
 import { useBack } from '../../../hooks/use-back';
@@ -85,7 +84,7 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
       back={useBack()}
       footer={<SubmitFooter form={{ ...form, refusal }} label={words.save} />}
     >
-      <View role="radiogroup" aria-label={words.what} style={styles.stack}>
+      <Column role="radiogroup" aria-label={words.what}>
         {planReasonSchema.options.map((reason) => (
           <CheckRow
             radio
@@ -95,11 +94,11 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
             onChange={() => change({ reason })}
           />
         ))}
-      </View>
-      <View style={styles.stack}>
+      </Column>
+      <Column>
         <Heading>{words.when}</Heading>
         <PlanDays today={today} values={values} onChange={change} />
-      </View>
+      </Column>
       {values.reason === 'absent' && (
         <Chips
           label={words.rides}
@@ -112,9 +111,7 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
       )}
       {overlap && (
         <Sheet
-          visible
           title={overlapWords.title}
-          closeLabel={strings.common.close}
           onClose={() => setOverlap(undefined)}
           footer={
             <>
@@ -133,5 +130,3 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -76,13 +76,7 @@ export function PlanDays({ today, values, onChange }: PlanDaysProps): ReactEleme
       />
       <Button small variant="quiet" label={words.later} onPress={() => setPicking('lastDay')} />
       {picking && (
-        <Sheet
-          visible
-          flush
-          title={words[picking]}
-          closeLabel={strings.common.close}
-          onClose={() => setPicking(undefined)}
-        >
+        <Sheet flush title={words[picking]} onClose={() => setPicking(undefined)}>
           {daysFrom(picking === 'lastDay' ? from : today, DAYS_OFFERED).map((day) => (
             <ListRow divided key={day} title={nameOf(day)} onPress={() => pick(day)} />
           ))}

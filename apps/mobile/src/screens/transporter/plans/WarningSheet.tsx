@@ -14,9 +14,7 @@ export function WarningSheet({
 }): ReactElement {
   return (
     <Sheet
-      visible
       title={words.title}
-      closeLabel={strings.common.close}
       onClose={onClose}
       footer={<Button label={words.done} onPress={onClose} />}
     >

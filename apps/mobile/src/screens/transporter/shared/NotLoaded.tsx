@@ -1,8 +1,7 @@
 import { hasCode, type ApiFailure } from '@school-transport/api-client';
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, Notice, SkeletonList, space } from '@school-transport/ui';
+import { Column, EmptyState, Notice, SkeletonList } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSlow } from '../../../hooks/use-slow';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings/english';
@@ -21,10 +20,10 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
   const slow = useSlow(!error);
   if (!error)
     return (
-      <View style={styles.waiting}>
+      <Column>
         {slow && <Notice tone="warning" icon="clock" message={strings.common.slow} />}
         <SkeletonList label={words.loading} />
-      </View>
+      </Column>
     );
   const outage = error.kind === 'unreachable' ? outageOf(error) : undefined;
   const action = hasCode(error, 'other_school')
@@ -43,5 +42,3 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ waiting: { gap: space.sm } });

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ApiQuery } from '@school-transport/api-client';
 import type { Today } from '@school-transport/types';
-import { Button, Notice, SkeletonList, space, type Offer } from '@school-transport/ui';
+import { Button, Column, Notice, SkeletonList, type Offer } from '@school-transport/ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../../services/failure-message';
 import { strings } from '../../../strings/english';
 import { useIsLive } from '../live/use-is-live';
@@ -45,7 +44,7 @@ export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElemen
 
   const shared = { today, calendar, readOnly: isOutOfReach(query) };
   return (
-    <View style={styles.stack}>
+    <Column>
       <TodayLevels {...shared} live={live} refresh={refresh} />
       <TodayFlags {...shared} urgent />
       <NoBusesToday {...shared} />
@@ -61,8 +60,6 @@ export function TodaySummary({ query, refresh }: TodaySummaryProps): ReactElemen
           onPress={() => navigation.navigate('Corrections', { schoolId: today.school.id })}
         />
       )}
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: space.sm } });

@@ -26,4 +26,12 @@ describe('the open routes', () => {
     const { body } = await api.get('/openapi.json').expect(200);
     expect(body.paths['/api/v1/health'].get['x-access']).toBe('anyone');
   });
+
+  it('declares a path parameter there even if the handler does not take it', async () => {
+    const { body } = await api.get('/openapi.json').expect(200);
+    expect(body.paths['/api/v1/buses/{busId}/trips/{tripId}/end'].post.parameters).toMatchObject([
+      { name: 'busId', in: 'path', required: true },
+      { name: 'tripId', in: 'path', required: true },
+    ]);
+  });
 });

@@ -14,6 +14,24 @@ const outline = new DocumentBuilder()
   })
   .build();
 
+/** Swagger lists only the path parameters that a handler takes as strings. OpenAPI requires them all. */
+function withPathParameters(document: OpenAPIObject): OpenAPIObject {
+  for (const [path, item] of Object.entries(document.paths)) {
+    const names = path.match(/(?<={)\w+/g) ?? [];
+    const inPath = names.map((name) => ({
+      name,
+      in: 'path',
+      required: true,
+      schema: { type: 'string' },
+    }));
+    for (const operation of Object.values(item)) {
+      const given: { in: string }[] = operation.parameters;
+      operation.parameters = [...inPath, ...given.filter((each) => each.in !== 'path')];
+    }
+  }
+  return document;
+}
+
 @Controller()
 export class OpenApiController {
   private app?: INestApplication;
@@ -27,6 +45,7 @@ export class OpenApiController {
   @Get('openapi.json')
   @Endpoint({ access: 'anyone', summary: 'Read this document', reply: z.looseObject({}) })
   read(): OpenAPIObject | undefined {
-    return (this.document ??= this.app && SwaggerModule.createDocument(this.app, outline));
+    return (this.document ??=
+      this.app && withPathParameters(SwaggerModule.createDocument(this.app, outline)));
   }
 }

@@ -1,5 +1,4 @@
 import { Injectable, Param, type PipeTransform } from '@nestjs/common';
-import { ApiParam } from '@nestjs/swagger';
 import type { OfficeSchool } from '@school-transport/types';
 import { Database } from '../../../infra/database/database';
 import { schoolByCode } from './office-schools.repository';
@@ -14,11 +13,4 @@ class SchoolByCode implements PipeTransform<string> {
 }
 
 /** Gives a handler the school that the path's `:code` names. An unknown code is a 404. */
-export function School(): ParameterDecorator {
-  return (controller, method = '', index) => {
-    Param('code', SchoolByCode)(controller, method, index);
-    // Swagger leaves out a parameter whose type is an interface.
-    const handler = Object.getOwnPropertyDescriptor(controller, method) ?? {};
-    ApiParam({ name: 'code', type: String })(controller, method, handler);
-  };
-}
+export const School = (): ParameterDecorator => Param('code', SchoolByCode);

@@ -63,6 +63,7 @@ function withoutLeavers(contents: TripContents, listed: Student[]): TripContents
 }
 
 function ridersOf({ trip, riders, records }: Omit<TripContents, 'aliases'>): Student[] {
+  if (!riders.some(({ guest }) => guest)) return [...riders];
   const states = childStates(trip, riders, records);
   return riders.filter(({ id }) => states.has(id));
 }

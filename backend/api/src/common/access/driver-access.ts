@@ -18,6 +18,8 @@ import {
   type SessionState,
 } from './driver-access.repository';
 
+const MOST_HASHES_KEPT = 20_000;
+
 function refuseUnlessLive(
   session: SessionState | null | undefined,
 ): asserts session is SessionState {
@@ -37,6 +39,9 @@ function readHeldReport(header: string): HeldReport {
 
 @Injectable()
 export class DriverAccess {
+  /** By token, since hashing is a twentieth of a mark's cost. The session is still read each time. */
+  private readonly hashes = new Map<string, string>();
+
   private readonly read = grouped((tokenHashes: string[]) =>
     readSessions(this.database, tokenHashes, this.clock.instant(-HEARD_EVERY_MS)),
   );
@@ -53,8 +58,11 @@ export class DriverAccess {
   ) {}
 
   async identify(token: string): Promise<DriverCaller> {
-    const session = await this.read(this.secrets.hash(token));
+    const hash = this.hashes.get(token) ?? this.secrets.hash(token);
+    const session = await this.read(hash);
     refuseUnlessLive(session);
+    if (this.hashes.size >= MOST_HASHES_KEPT) this.hashes.clear();
+    this.hashes.set(token, hash);
     if (!session.heardLately) await this.noteHeard(session.driver);
     return session.driver;
   }

@@ -1,5 +1,7 @@
-import type { BoardSources, ListedChild } from '@school-transport/rules';
+import type { BoardSources, ListedChild, TripContents } from '@school-transport/rules';
+import type { ChildRecord, Student } from '@school-transport/types';
 import { schoolJson, type StoredSchool } from '../../common/clocked-school';
+import { byColumn, type Columns } from '../../infra/database/by-column';
 import type { Queries } from '../../infra/database/database';
 import { statement } from '../../infra/database/statement';
 import { lengthsSql, type Lengths } from '../habits/habits.repository';
@@ -9,7 +11,7 @@ import {
   toSchedules,
   type StoredSchedules,
 } from '../schedules/schedules.repository';
-import { RECORD_JSON, rodeInSql, TRIP_JSON } from './json-shapes';
+import { RECORD_FIELDS, RIDER_FIELDS, rodeInSql, TRIP_JSON } from './json-shapes';
 
 export interface StoredBoard
   extends
@@ -20,9 +22,9 @@ export interface StoredBoard
 }
 
 interface Row {
-  board: Omit<StoredBoard, 'children'>;
-  /** Those who are listed, or on one of the trips. */
-  students: ListedChild['student'][];
+  board: Omit<StoredBoard, 'children' | 'trips'>;
+  trips: (Omit<TripContents, 'riders' | 'records'> & { riders: Columns; records: Columns })[];
+  students: Columns;
   schedules: StoredSchedules;
 }
 
@@ -39,20 +41,22 @@ const MOST_OPEN_TRIPS = 5;
 
 const IN_FORCE = { at: `'infinity'`, date: '$2::date' };
 
-/** SQL for some rows as JSON objects, without their nulls. */
-const rowsJson = (rows: string): string =>
-  `json_strip_nulls(array_to_json(array(select r from (${rows}) r)))`;
+const RIDERS = byColumn<Pick<Student, keyof typeof RIDER_FIELDS>>(RIDER_FIELDS);
+const RECORDS = byColumn<ChildRecord>(RECORD_FIELDS);
+const STUDENTS = byColumn<Omit<ListedChild['student'], 'guest' | 'plan'>>({
+  id: 'id',
+  name: 'name',
+  classSection: 'class_section',
+  externalId: 'external_id',
+  note: 'driver_note',
+  medicalNote: 'medical_note',
+  metBy: 'met_by',
+});
 
-const RIDERS = rowsJson(`
-  select student_id as id, name, class_section as "classSection", stop_name as "stopName",
-    stop_order as "stopOrder", nullif(guest, false) as guest, plan
-  from trip_riders where trip_id = t.id`);
-
-const STUDENTS = rowsJson(`
-  select id, name, class_section as "classSection", external_id as "externalId",
-    driver_note as note, medical_note as "medicalNote", met_by as "metBy"
-  from students where id = any(listed.ids || array(
-    select student_id from trip_riders where trip_id = any(array(select id from shown)) and not guest))`);
+const LISTED_OR_RIDING = `
+  select * from students where id = any(listed.ids || array(
+    select student_id from trip_riders
+    where trip_id = any(array(select id from shown)) and not guest and student_id <> all(listed.ids)))`;
 
 /** A trip of an earlier day that was over at the scan: it has just ended, or was resumed since. */
 const PREDATES_SCAN = `t.date < $4 and (t.end_received_at < $3 or exists (
@@ -70,10 +74,11 @@ const SHOWN_TRIPS = `
   where ended_at > $5`;
 
 const TRIPS = `array(
-  select json_build_object('trip', ${TRIP_JSON}, 'riders', ${RIDERS}, 'predatesScan', ${PREDATES_SCAN},
-    'records', array(
-      select ${RECORD_JSON} from marks m where trip_id = t.id
-      order by received_at, tapped_at, kind),
+  select json_build_object('trip', ${TRIP_JSON}, 'predatesScan', ${PREDATES_SCAN},
+    'riders', ${RIDERS.sql('select * from trip_riders where trip_id = t.id')},
+    'records', ${RECORDS.sql(
+      'select * from marks where trip_id = t.id order by received_at, tapped_at, kind',
+    )},
     'aliases', array(
       select id from trip_openings where trip_id = t.id and id <> t.id and kind like '%start'))
   from shown t)`;
@@ -97,8 +102,9 @@ const BOARD = statement<{ row: Row }>(`
         'id', b.id, 'number', b.number, 'routeName', b.route_name, 'capacity', b.capacity,
         'lastOrderedStopHome', b.last_ordered_stop_home),
       'longest', s.longest_trip_minutes, 'lengths', ${lengthsSql('b.id', '$2::date')},
-      'trips', ${TRIPS}, 'rodeInElsewhere', ${RODE_IN_ELSEWHERE}),
-    'students', ${STUDENTS}, 'schedules', ${schedulesSql('listed.ids', IN_FORCE)}) as row
+      'rodeInElsewhere', ${RODE_IN_ELSEWHERE}),
+    'trips', ${TRIPS}, 'students', ${STUDENTS.sql(LISTED_OR_RIDING)},
+    'schedules', ${schedulesSql('listed.ids', IN_FORCE)}) as row
   from buses b join schools s on s.id = b.school_id,
     (select array(${childrenOfBusSql('= $1', IN_FORCE)}) as ids offset 0) listed
   where b.id = $1`);
@@ -107,17 +113,19 @@ const BOARD = statement<{ row: Row }>(`
 export async function readBoard(queries: Queries, query: BoardQuery): Promise<StoredBoard> {
   const { busId, today, scan, endedAfter } = query;
   const [found] = await queries.run(BOARD, [busId, today, scan.at, scan.date, endedAfter]);
-  const { board, students, schedules } = found?.row as Row;
-  const byId = new Map(students.map((student) => [student.id, student]));
-  for (const trip of board.trips) {
+  const { board, students, schedules, ...stored } = found?.row as Row;
+  const byId = new Map(STUDENTS.read(students).map((student) => [student.id, student]));
+  const trips = stored.trips.map(({ riders, records, ...trip }) => ({
     // A rider has the name and class of that day, and the notes of today.
-    trip.riders = trip.riders.map((rider) =>
+    riders: RIDERS.read(riders).map((rider) =>
       rider.guest ? rider : Object.assign({}, byId.get(rider.id), rider),
-    );
-  }
+    ),
+    records: RECORDS.read(records),
+    ...trip,
+  }));
   const children = toSchedules(schedules).map((schedule) => ({
     student: byId.get(schedule.studentId) as ListedChild['student'],
     ...schedule,
   }));
-  return { children, ...board };
+  return { children, trips, ...board };
 }

@@ -11,12 +11,36 @@ export const TRIP_JSON = `(jsonb_build_object(
     'otherBusChecks', t.other_bus_checks, 'stillDrivingAt', ${isoText('t.still_driving_at')},
     'switchedAt', ${isoText('t.switched_at')}, 'resumeUntil', ${isoText('t.resume_until')})))`;
 
-/** SQL for a row of `marks`, named m, as the API's ChildRecord. */
-export const RECORD_JSON = `json_strip_nulls(json_build_object(
-  'id', m.id, 'tripId', m.trip_id, 'studentId', m.student_id, 'kind', m.kind,
-  'markedAt', ${isoText('m.marked_at')}, 'tappedAt', ${isoText('m.tapped_at')},
-  'undone', m.undone, 'correctionId', m.correction_id, 'setAsideBy', m.set_aside_by,
-  'untimed', nullif(m.untimed, false), 'metBy', m.met_by))`;
+/** SQL for each field of the API's ChildRecord, given a row of `marks`. */
+export const RECORD_FIELDS = {
+  id: 'id',
+  tripId: 'trip_id',
+  studentId: 'student_id',
+  kind: 'kind',
+  markedAt: isoText('marked_at'),
+  tappedAt: isoText('tapped_at'),
+  undone: 'undone',
+  correctionId: 'correction_id',
+  setAsideBy: 'set_aside_by',
+  untimed: 'nullif(untimed, false)',
+  metBy: 'met_by',
+};
+
+/** The same as one JSON object. */
+export const RECORD_JSON = `json_strip_nulls(json_build_object(${Object.entries(RECORD_FIELDS)
+  .map(([name, value]) => `'${name}', ${value}`)
+  .join()}))`;
+
+/** SQL for each field of a rider, given a row of `trip_riders`. */
+export const RIDER_FIELDS = {
+  id: 'student_id',
+  name: 'name',
+  classSection: 'class_section',
+  stopName: 'stop_name',
+  stopOrder: 'stop_order',
+  guest: 'nullif(guest, false)',
+  plan: 'plan',
+};
 
 /** SQL for whether a child boarded any bus to school on a date. */
 export const rodeInSql = (child: string, date: string): string => `exists (

@@ -1,9 +1,10 @@
-import type { TripFacts } from '@school-transport/rules';
+import type { RecordFacts, RiderFacts, TripFacts } from '@school-transport/rules';
 import type { Trip } from '@school-transport/types';
 import { utcOffsetMinutes } from '../../common/school-clock';
+import { byColumn, type Columns } from '../../infra/database/by-column';
 import type { Queries } from '../../infra/database/database';
 import { isoText, statement } from '../../infra/database/statement';
-import { TRIP_JSON } from '../boards/json-shapes';
+import { RECORD_FIELDS, RIDER_FIELDS, TRIP_JSON } from '../boards/json-shapes';
 import { secondedSql } from '../trips/ledger.repository';
 
 /** A trip, with these of its riders or else with all. */
@@ -12,15 +13,12 @@ export interface WantedTrip {
   riders?: string[];
 }
 
-const RIDER = `json_strip_nulls(json_build_object(
-  'id', student_id, 'name', name, 'classSection', class_section, 'stopName', stop_name,
-  'stopOrder', stop_order, 'guest', nullif(guest, false), 'matchedTo', matched_to, 'plan', plan))`;
+const RIDERS = byColumn<Pick<RiderFacts, keyof typeof RIDER_FIELDS | 'matchedTo'>>({
+  ...RIDER_FIELDS,
+  matchedTo: 'matched_to',
+});
 
-const RECORD = `json_strip_nulls(json_build_object(
-  'id', id, 'tripId', trip_id, 'studentId', student_id, 'kind', kind,
-  'markedAt', ${isoText('marked_at')}, 'tappedAt', ${isoText('tapped_at')}, 'undone', undone,
-  'correctionId', correction_id, 'setAsideBy', set_aside_by, 'untimed', nullif(untimed, false),
-  'markedBy', marked_by, 'metBy', met_by))`;
+const RECORDS = byColumn<RecordFacts>({ ...RECORD_FIELDS, markedBy: 'marked_by' });
 
 // A refused action may hold any id, even that of another school's child.
 const REFUSAL = `json_strip_nulls(json_build_object(
@@ -35,7 +33,9 @@ const REFUSAL = `json_strip_nulls(json_build_object(
 
 const OF_RIDERS = 'trip_id = t.id and (wanted.riders is null or student_id = any(wanted.riders))';
 
-type Row = Omit<TripFacts, keyof Trip | 'utcOffsetMinutes'> & {
+type Row = Omit<TripFacts, keyof Trip | 'utcOffsetMinutes' | 'riders' | 'records'> & {
+  riders: Columns;
+  records: Columns;
   trip: Trip;
   timezone: string;
 };
@@ -45,10 +45,10 @@ const TRIPS = statement<Row>(`
   select ${TRIP_JSON} as trip, t.bus_number as "busNumber", t.driver_name as "driverName",
     t.driver_phone as "driverPhone", t.bus_checked_by as "busCheckedBy",
     t.predates_flags as "predatesFlags", t.timezone,
-    array_to_json(array(select ${RIDER} from trip_riders where ${OF_RIDERS})) as riders,
-    array_to_json(array(
-      select ${RECORD} from marks where ${OF_RIDERS}
-      order by received_at, tapped_at, undone desc, kind)) as records,
+    ${RIDERS.sql(`select * from trip_riders where ${OF_RIDERS}`)} as riders,
+    ${RECORDS.sql(`
+      select * from marks where ${OF_RIDERS}
+      order by received_at, tapped_at, undone desc, kind`)} as records,
     array_to_json(array(
       select ${REFUSAL} from actions tap where ${OF_RIDERS} and outcome = 'refused'
       order by received_at, place, tapped_at)) as refusals
@@ -64,7 +64,9 @@ export async function readTrips(
 ): Promise<TripFacts[]> {
   if (wanted.length === 0) return [];
   const rows = await tx.run(TRIPS, [schoolId, JSON.stringify(wanted)]);
-  return rows.map(({ trip, timezone, ...rest }) => ({
+  return rows.map(({ trip, timezone, riders, records, ...rest }) => ({
+    riders: RIDERS.read(riders),
+    records: RECORDS.read(records),
     ...trip,
     ...rest,
     utcOffsetMinutes: utcOffsetMinutes(timezone, Date.parse(trip.startedAt)),

@@ -31,7 +31,7 @@ export interface Amendment {
   riders: Student[];
   /** New records, and stored ones that no longer stand. A counted one was received earlier. */
   records: (RecordFacts & { receivedAt?: string })[];
-  /** One with no review awaits it again. */
+  /** A tap given no review goes back to waiting for one. */
   reviews: Pick<RefusalFacts, 'id' | 'review' | 'declinedBy'>[];
   match?: { guestId: string; childId: string | null };
   /** The trip becomes void at this moment. */
@@ -92,7 +92,7 @@ export function kindsOf(status: ChildStatus): RecordKind[] {
   return hasBoarded(status) ? ['boarded', status] : [status];
 }
 
-/** Sets aside what no longer holds and adds what is missing, with no time. The rest is the driver's. */
+/** Sets aside the records that contradict a status, and adds the missing ones with no time. */
 function correctedRecords(
   { id: correctionId, now, newId }: Pick<Author, 'id' | 'now' | 'newId'>,
   trip: Pick<TripFacts, 'id' | 'startedAt' | 'endedAt'>,
@@ -121,7 +121,7 @@ function correctedRecords(
   return [...setAside, ...made];
 }
 
-/** What is said of a child on a trip needs them on it, to show in their history and the register. */
+/** Adds the child to the trip's riders if need be, so that their history and the register show it. */
 export function amendmentFor(
   { run, trip, rider, riderId, guestName }: DayRide,
   children: Children,

@@ -12,7 +12,7 @@ export interface ChildDay extends Whereabouts {
   childId: string | null;
   rides: RideWords[];
   due?: Due;
-  /** Theirs, once they have been worked out. Null if there are none. */
+  /** The child's flags: undefined until they are worked out, and null if there are none. */
   flags?: WantedFlag[] | null;
 }
 
@@ -24,7 +24,7 @@ export function personKey({ childId, riderId, run }: DayRide): string {
   return childId ?? `${run.tripId} ${riderId}`;
 }
 
-/** A trip's list stands in for a roster that no longer tells which bus was to take the child. */
+/** If the roster gives the child no bus home, a trip home that lists them is taken as their bus. */
 function withListedHome(due: Due | undefined, rides: RideWords[]): Due | undefined {
   if (due?.home[0]?.busId) return due;
   const listed = rides.find(
@@ -60,7 +60,7 @@ function dayOf(key: string, rides: RideWords[], due: Due | undefined, runs: Runs
 
 const ANY_BUS = 'any';
 
-/** The buses whose runs a child's day turns on. */
+/** The buses on whose runs a child's whereabouts depend. */
 function busesOf(day: ChildDay): string[] {
   const { rides, due } = day;
   const isElsewhere = rides.some(
@@ -73,7 +73,7 @@ function busesOf(day: ChildDay): string[] {
   return isElsewhere || ridesOnlyHome(day) ? [ANY_BUS, ...busIds] : busIds;
 }
 
-/** By bus, everyone whose day has turned on it. It only grows, since one too many does no harm. */
+/** By bus, the children who depend on it. Nobody is removed, since an extra child only costs time. */
 type ChildrenByBus = Map<string, Set<string>>;
 
 const indexes = new WeakMap<ChildDays, ChildrenByBus>();

@@ -59,7 +59,7 @@ export function statusesFor(ride: DayRide, isPastTime: boolean): ChildStatus[] {
   });
 }
 
-/** What a ride can be corrected to. Its own status, offered once it is answered, reopens its flag. */
+/** What a ride can be corrected to. Once its flag is answered, its own status reopens that flag. */
 export function choicesFor(ride: DayRide, isPastTime: boolean): ChildStatus[] {
   return [...(answersOf(ride).length > 0 ? [ride.recorded] : []), ...statusesFor(ride, isPastTime)];
 }

@@ -6,7 +6,7 @@ import type { DayFacts, Due, WantedFlag } from './facts';
 import { FlagList, heldKey } from './flags';
 import { DIRECTIONS, notStartedKey, parseBus, Runs } from './runs';
 
-/** What a day's facts come to, at their moment. */
+/** A school's day as worked out from its facts, at the moment `facts.now`. */
 export interface SchoolDay {
   facts: DayFacts;
   runs: Runs;

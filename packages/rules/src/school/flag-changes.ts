@@ -14,7 +14,7 @@ export interface OpenFlag extends Pick<
   'key' | 'kind' | 'riderId' | 'childId' | 'tripId'
 > {
   id: string;
-  /** What its own day gave it. */
+  /** Its level before any later boarding made it Paperwork. */
   dayLevel: FlagLevel;
 }
 
@@ -24,7 +24,7 @@ export interface FlagChanges {
   releveled: { id: string; dayLevel: FlagLevel }[];
 }
 
-/** Flags with the same subject tell of one trouble as it goes on. */
+/** A flag that closes as another with the same subject opens has been replaced, not resolved. */
 function subjectOf({
   kind,
   childId,
@@ -66,7 +66,7 @@ export function isHigher(level: FlagLevel, than: FlagLevel): boolean {
   return flagLevelSchema.options.indexOf(level) < flagLevelSchema.options.indexOf(than);
 }
 
-/** Within a level, flags go by this and then oldest first. All who may be on a bus share the first. */
+/** A kind's place in the order within a level. Children who may still be on a bus come first. */
 export function rankOf(kind: FlagKind): number {
   return kind === 'child_not_dropped' ? 0 : flagKindSchema.options.indexOf(kind);
 }

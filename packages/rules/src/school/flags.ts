@@ -193,7 +193,7 @@ export class FlagList {
     const { date, carriedOverAt = 0 } = this.facts;
     const { busId, direction, tripId } = run;
     const { bus, answers } = this.runs.buses.get(busId) ?? {};
-    // An answer about where a child is has no key: it is one of the words that `whereabouts` reads.
+    // An answer about where a child is has no key. `whereabouts` has already taken it into account.
     const answer = answers?.size ? answers.get(key) : undefined;
     const isTooEarly = answer && kind === 'no_bus_check' && Date.parse(answer.at) < since;
     if (answer && answer.finding !== 'running_late' && !isTooEarly) return;

@@ -4,7 +4,7 @@ import { addDays } from '../school-day';
 import { USUAL_MINUTES } from '../trip-times';
 import type { Habit } from './facts';
 
-/** A bus's usual length goes by so many of its latest trips, once it has made the fewest. */
+/** A bus's usual length is the median of its `most` latest trips, once it has made `fewest`. */
 export const TRIPS_TIMED = { most: 10, fewest: 3 };
 /** Unless the school sets longer. */
 export const LONGEST_USUAL_MINUTES = 120;

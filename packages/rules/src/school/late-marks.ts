@@ -13,7 +13,7 @@ function actionOf(tap: RefusalFacts): Action {
   return { id, at, type: 'mark', studentId, kind: action, metBy: tap.metBy };
 }
 
-/** A tap that was counted earlier is still the driver's, whose late undo of it must work. */
+/** A late tap that a transporter counted is still the driver's, so the driver may still undo it. */
 function asTapped({ correctionId, ...record }: RecordFacts): ChildRecord {
   return record.untimed ? { ...record, correctionId } : record;
 }
@@ -41,7 +41,7 @@ export function wouldChangeRecord(trip: TripFacts): boolean {
   return results.some(({ outcome }) => outcome === 'applied');
 }
 
-/** Puts a trip's late actions on its record. One that does not fit it is still something said. */
+/** Puts a trip's late actions on its record. One that contradicts the record becomes disputed. */
 export function countLateActions(
   trip: TripFacts,
   children: Children,

@@ -28,7 +28,7 @@ export interface Word {
   knewAboard?: boolean;
 }
 
-/** What the words about one direction come to. */
+/** What is known of a child in one direction, after all the words about it. */
 export interface Leg {
   /** The boardings that nothing has ended. */
   aboard: Word[];
@@ -112,7 +112,7 @@ function hear(leg: Leg, word: Word): void {
 
 const TURN = { excuse: 0, boarding: 1, leaving: 2 };
 
-/** Words of the same moment go in the order in which a day brings them. */
+/** By time. Within one moment: reasons for not riding, then boardings, then leavings, then answers. */
 function inOrder(a: Word, b: Word): number {
   const turn = ({ said }: Word): number => TURN[PART_OF[said as RecordKind]] ?? 3;
   return a.at - b.at || turn(a) - turn(b) || a.run.busId.localeCompare(b.run.busId);

@@ -11,7 +11,7 @@ import { wordsOf, type RideWords } from './words';
 
 export const DIRECTIONS: readonly Direction[] = ['to_school', 'from_school'];
 
-/** After the usual Start, and after "Running late". */
+/** How long after its usual Start, or after "Running late", a bus is flagged as not started. */
 const START_GRACE_MS = 20 * MINUTE_MS;
 const LATEST_START_HOME_MS = 18 * HOUR_MS;
 
@@ -92,12 +92,12 @@ function lullsOf(runs: BusRun[]): number[] {
 export class Runs implements Buses {
   readonly now: number;
   readonly buses: ReadonlyMap<string, ParsedBus>;
-  /** Until one has, the school may be closed. */
+  /** Whether any bus has started a trip. Until one has, the school may be closed. */
   readonly anyStarted: boolean;
   /** The buses home for which someone who rode in is waiting. */
   readonly awaited = new Set<string>();
   private readonly lulls: Record<Direction, number[]>;
-  /** When half of the other buses had ended their trips home, as a bus with no trip sees it. */
+  /** When half of the fleet had ended its trips home. A bus with no usual time is late by then. */
   private readonly halfEndedAt: number;
   private readonly moments: ReadonlyMap<string, string>;
 
@@ -172,7 +172,7 @@ export class Runs implements Buses {
     );
   }
 
-  /** All that this moment tells of a bus. */
+  /** The deadlines of a bus that have passed, as text to compare. */
   private momentOf(busId: string): string {
     return DIRECTIONS.flatMap((direction) => [
       this.ifPassed(this.runOf(busId, direction).overdueAt ?? Infinity),

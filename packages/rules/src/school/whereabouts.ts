@@ -19,7 +19,7 @@ export interface Said {
   due?: Due;
 }
 
-/** What the school's buses have done. Each gives a moment only once it has come. */
+/** What the school's buses have done. A moment that is still to come is given as undefined. */
 export interface Buses {
   now: number;
   runOf(busId: string, direction: Direction): RunTimes;
@@ -112,7 +112,7 @@ function riskOf({ place, alarm }: Whereabouts): number {
   return RISK[alarm?.level ?? place] ?? 0;
 }
 
-/** The least safe of what a leg leaves open. */
+/** Where a leg leaves the child. If it allows several places, the least safe is taken. */
 function endOf({ aboard, last, doubt }: Leg, buses: Buses): Whereabouts | undefined {
   const accounts = aboard.map((word) => whileAboard(word, buses));
   if (last && (aboard.length === 0 || last.said === 'returned'))
@@ -121,7 +121,10 @@ function endOf({ aboard, last, doubt }: Leg, buses: Buses): Whereabouts | undefi
   return maxBy(accounts, riskOf);
 }
 
-/** The booking that stands. A change settles nobody who is already missed, and a roster nobody who rode in. */
+/**
+ * The booking for the ride home that counts. A change is ignored if it came after the child was
+ * missed, after the new bus had left, or if it took the ride away from a child who had ridden in.
+ */
 function rideHome(
   { home: [first, ...changes], isNew }: Due,
   rodeIn: Word | undefined,
@@ -151,7 +154,7 @@ function rideHome(
   return booking;
 }
 
-/** What a booking says, before the day's first tap. */
+/** A booking's reason for not riding, as a word that comes before the day's first tap. */
 function planned(
   { busId, reason, plan }: Booking,
   direction: Direction,
@@ -177,7 +180,7 @@ function accountOf(words: Word[], { childId, due }: Said, buses: Buses): Whereab
     ? undefined
     : (wayIn.boarding ?? (hasArrived ? wayIn.last : undefined));
   const booking = due && rideHome(due, rodeIn, buses);
-  // Of what came before the ride in, only what the school knew ahead is about the way home.
+  // A word from before the morning's boarding counts only if it is the school's reason for not riding home.
   const isAboutWayHome = ({ at, by, said }: Word): boolean =>
     at >= (wayIn.boarding?.at ?? 0) ||
     (by !== 'driver' && PART_OF[said as RecordKind] === 'excuse');

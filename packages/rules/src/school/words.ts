@@ -63,7 +63,7 @@ function inTurn(words: Timed[]): Timed[] {
   return words.map((word) => (isEarly(word) ? { ...word, at: boardedAt } : word));
 }
 
-/** The ride as its phones tell it, if they have said anything that the record does not. */
+/** The ride as it would be if its refused taps stood. Undefined if they would change nothing. */
 function asTapped({ refusals, standing }: DayRide): { told: Timed[]; lastAt: number } | undefined {
   const taps = refusals.filter(awaitsReview);
   const undone = new Set(taps.map(({ markId }) => markId));

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
 import { Database } from '../../infra/database/database';
+import { buses, enrolments } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 import { ApiError } from '../api-error';
 import { Clock } from '../clock';
@@ -21,10 +23,6 @@ const LIVE_SESSIONS = statement<LiveSession>(`
   join transporters t on t.id = s.transporter_id
   where s.id = any($1::uuid[]) and s.expires_at > $2 and t.disabled_at is null`);
 
-const SPEND_QR = statement('delete from enrolments where transporter_id = $1 and session_id = $2');
-
-const BUS_IN_SCHOOLS = statement('select from buses where id = $1 and school_id = any($2::uuid[])');
-
 @Injectable()
 export class TransporterAccess {
   constructor(
@@ -40,7 +38,14 @@ export class TransporterAccess {
     if (!session?.holdsQr) return session;
     // This first request shows that somebody got in with the enrolment QR. The session is read
     // again, because another scan may have replaced it just before.
-    await this.database.run(SPEND_QR, [session.transporterId, sessionId]);
+    await this.database.db
+      .delete(enrolments)
+      .where(
+        and(
+          eq(enrolments.transporterId, session.transporterId),
+          eq(enrolments.sessionId, sessionId),
+        ),
+      );
     return (await this.live([sessionId]))[0];
   }
 
@@ -58,7 +63,13 @@ export class TransporterAccess {
       throw new ApiError('other_school');
     }
     if (busId === undefined) return;
-    const found = await this.database.run(BUS_IN_SCHOOLS, [asId(busId), schoolIds]);
-    if (found.length === 0) throw new ApiError('other_bus');
+    const id = asId(busId);
+    const isTheirs =
+      id &&
+      (await this.database.db.$count(
+        buses,
+        and(eq(buses.id, id), inArray(buses.schoolId, schoolIds)),
+      ));
+    if (!isTheirs) throw new ApiError('other_bus');
   }
 }

@@ -16,11 +16,11 @@ import type { Queries } from '../../infra/database/database';
 import { readHabits } from '../habits/habits.repository';
 import { schedulesOfBuses } from '../schedules/schedules.repository';
 import {
-  busMarks,
+  busStamps,
   busVersions,
   heldRuns,
   helpRequestsOn,
-  type BusMarks,
+  type BusStamps,
   type BusVersion,
 } from './days.repository';
 import { linesOfBuses } from './lines.repository';
@@ -31,7 +31,7 @@ const BUSES_PER_READ = 50;
 
 interface KeptBus {
   version: number;
-  marks: BusMarks;
+  stamps: BusStamps;
   /** Everyone whom a ride or a plan puts on it at some time that day. */
   childIds: string[];
   day: BusDay;
@@ -61,7 +61,7 @@ export class DayReader {
     this.span = daySpan(school.timezone, date);
   }
 
-  /** `tx` must be a snapshot. With `thorough`, it also looks at what changes with no bus's version. */
+  /** `tx` must be a snapshot. With `thorough`, it also reads the buses' habits again. */
   async read(tx: Queries, now: number, thorough: boolean): Promise<DayRead> {
     const { school, span } = this;
     const { date, startsAt } = span;
@@ -92,12 +92,12 @@ export class DayReader {
   private async readBuses(tx: Queries, buses: BusVersion[]): Promise<TripFacts[]> {
     const { school, span } = this;
     const ids = buses.map(({ id }) => id);
-    const marks = new Map((await busMarks(tx, ids, span)).map((bus) => [bus.id, bus]));
+    const stamps = new Map((await busStamps(tx, ids, span)).map((bus) => [bus.id, bus]));
     const childIds = await this.readLists(
       tx,
-      ids.filter((id) => this.buses.get(id)?.marks.list !== marks.get(id)?.list),
+      ids.filter((id) => this.buses.get(id)?.stamps.list !== stamps.get(id)?.list),
     );
-    const changed = [...marks.values()].flatMap(({ id, trips }) =>
+    const changed = [...stamps.values()].flatMap(({ id, trips }) =>
       trips.filter((trip) => !this.isKept(id, trip)),
     );
     const read = await readTrips(
@@ -110,7 +110,7 @@ export class DayReader {
       ({ busId }) => busId,
     );
     for (const { id, number, version } of buses) {
-      const [was, now] = [this.buses.get(id), marks.get(id) as BusMarks];
+      const [was, now] = [this.buses.get(id), stamps.get(id) as BusStamps];
       const known = [...read, ...(was?.day.trips ?? [])];
       const trips = now.trips.flatMap((trip) => known.find((each) => each.id === trip.id) ?? []);
       const listed = childIds.get(id) ?? was?.childIds ?? [];
@@ -119,16 +119,16 @@ export class DayReader {
         listed.flatMap((childId) => this.due.get(childId) ?? []),
       );
       const day = { id, number, listed: counts, trips, lines: lines[id] ?? [] };
-      this.buses.set(id, { version, marks: now, childIds: listed, day });
+      this.buses.set(id, { version, stamps: now, childIds: listed, day });
     }
     return read;
   }
 
-  /** Whatever changes a closed trip updates its row, but for the erasure of a guest's name. */
-  private isKept(busId: string, trip: BusMarks['trips'][number]): boolean {
-    const { marks, day } = this.buses.get(busId) ?? {};
+  /** Whether our copy of a closed trip is still right. Erasing a guest's name changes no stamp. */
+  private isKept(busId: string, trip: BusStamps['trips'][number]): boolean {
+    const { stamps, day } = this.buses.get(busId) ?? {};
     const hasGuest = day?.trips.find(({ id }) => id === trip.id)?.riders.some(({ guest }) => guest);
-    return !trip.running && !hasGuest && Boolean(marks?.trips.some((was) => isEqual(was, trip)));
+    return !trip.running && !hasGuest && Boolean(stamps?.trips.some((was) => isEqual(was, trip)));
   }
 
   /** Brings `due` up to date for these buses' children, and gives their ids by bus. */
@@ -157,7 +157,7 @@ export class DayReader {
     return childIds;
   }
 
-  /** One that has not changed stays the same object, so that what follows from it is kept. */
+  /** An unchanged habit keeps its object, so that its bus is not parsed again. */
   private async readHabits(tx: Queries): Promise<void> {
     const read = await readHabits(tx, this.school, this.span.date);
     for (const [busId, kept] of this.habits ?? [])

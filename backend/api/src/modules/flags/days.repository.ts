@@ -27,8 +27,8 @@ export interface BusVersion {
   version: number;
 }
 
-/** What tells whether something of a bus's day must be read again. */
-export interface BusMarks {
+/** Cheap values that change whenever a part of a bus's day must be read again. */
+export interface BusStamps {
   id: string;
   /** It changes with the bus's lists. */
   list: string;
@@ -36,7 +36,7 @@ export interface BusMarks {
   trips: { id: string; row: string; running: boolean }[];
 }
 
-const MARKS = statement<BusMarks>(`
+const STAMPS = statement<BusStamps>(`
   select b.id,
     concat_ws(' ', (select max(version) from list_changes where bus_id = b.id), (
       select count(*) || ' ' || count(ended_at) from rides
@@ -98,7 +98,7 @@ async function newlyHeldDates(tx: Queries, schoolId: string, today: string): Pro
   return differenceWith(held, flagged, isEqual).map((run) => run.date);
 }
 
-/** The other dates that have something which the stored flags may not yet reflect, latest first. */
+/** The dates other than today whose stored flags may be out of date, latest first. */
 export async function staleDates(tx: Queries, schoolId: string, today: string): Promise<string[]> {
   const rows = await tx.db
     .selectDistinct({ date: trips.date })
@@ -118,12 +118,12 @@ export function busVersions({ db }: Queries, schoolId: string): Promise<BusVersi
   return db.select({ id, number, version }).from(buses).where(eq(buses.schoolId, schoolId));
 }
 
-export function busMarks(
+export function busStamps(
   tx: Queries,
   busIds: string[],
   { date, startsAt }: DaySpan,
-): Promise<BusMarks[]> {
-  return tx.run(MARKS, [busIds, date, toInstant(startsAt)]);
+): Promise<BusStamps[]> {
+  return tx.run(STAMPS, [busIds, date, toInstant(startsAt)]);
 }
 
 export function helpRequestsOn(

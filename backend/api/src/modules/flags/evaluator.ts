@@ -14,6 +14,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Clock } from '../../common/clock';
 import { clocked } from '../../common/clocked-school';
 import { logFault } from '../../common/log';
+import { repeat, type Repeating } from '../../common/repeat';
 import { Database } from '../../infra/database/database';
 import { grouped } from '../../infra/database/grouped';
 import { Hints } from '../hints/hints';
@@ -79,8 +80,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly soon = new Map<string, (dates: string[]) => Promise<void>>();
   private readonly kept = new Map<string, KeptSchool>();
   private readonly unawaited = new Set<Promise<unknown>>();
-  private timer?: NodeJS.Timeout;
-  private isSweeping = false;
+  private sweeps?: Repeating;
   private isClosing = false;
 
   constructor(
@@ -90,16 +90,15 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
   ) {}
 
   onApplicationBootstrap(): void {
-    this.timer = setInterval(() => this.inBackground(this.sweep()), SWEEP_EVERY_MS).unref();
+    this.sweeps = repeat(SWEEP_EVERY_MS, () => this.sweep());
   }
 
   async onModuleDestroy(): Promise<void> {
     this.isClosing = true;
-    clearInterval(this.timer);
-    await Promise.all(this.unawaited);
+    await Promise.all([this.sweeps?.stop(), ...this.unawaited]);
   }
 
-  /** It begins after this call, so it holds whatever was committed before. Callers share one. */
+  /** The result includes whatever was committed before this call. Waiting callers share one. */
   evaluate(schoolId: string, ask: Ask = {}): Promise<Evaluation> {
     const id = schoolId.toLowerCase();
     const queue =
@@ -116,7 +115,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
     return queue(ask);
   }
 
-  /** For a caller that must not wait. It rests after each, so that a fleet's Ends share a few. */
+  /** Evaluates in the background, then rests, so that many Ends cause only a few evaluations. */
   evaluateSoon(schoolId: string, dates: string[] = []): void {
     if (this.isClosing) return;
     const queue =
@@ -129,7 +128,10 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
         return asked.map(() => undefined);
       });
     this.soon.set(schoolId, queue);
-    this.inBackground(queue(dates));
+    const done: Promise<unknown> = queue(dates)
+      .catch(logFault)
+      .finally(() => this.unawaited.delete(done));
+    this.unawaited.add(done);
   }
 
   /** This instance evaluates none of these schools until `work` is done. */
@@ -139,20 +141,9 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
 
   /** Every school. One that fails does not stop the rest. */
   async sweep(): Promise<void> {
-    if (this.isSweeping) return;
-    this.isSweeping = true;
-    try {
-      for (const id of await schoolIds(this.database)) {
-        if (!this.isClosing) await this.evaluate(id, { thorough: true }).catch(logFault);
-      }
-    } finally {
-      this.isSweeping = false;
+    for (const id of await schoolIds(this.database)) {
+      if (!this.isClosing) await this.evaluate(id, { thorough: true }).catch(logFault);
     }
-  }
-
-  private inBackground(work: Promise<unknown>): void {
-    const done: Promise<unknown> = work.catch(logFault).finally(() => this.unawaited.delete(done));
-    this.unawaited.add(done);
   }
 
   private async evaluateSchool(

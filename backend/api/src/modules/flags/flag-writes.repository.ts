@@ -16,8 +16,8 @@ export const hasIdIn = (ids: string[]): SQL => sql`${flags.id} = any(${sql.param
 const isOfDay = (schoolId: string, date: string): SQL | undefined =>
   and(eq(flags.schoolId, schoolId), eq(flags.date, date), isOpen);
 
-/** By bus: its open flags of one day, and a mark that changes whenever they do. */
-export type OpenByBus = ReadonlyMap<string, { mark: string; flags: OpenFlag[] }>;
+/** By bus: its open flags of one day, and a stamp that changes whenever they do. */
+export type OpenByBus = ReadonlyMap<string, { stamp: string; flags: OpenFlag[] }>;
 
 /** It reads only those of the buses whose flags are not as `known`. */
 export async function openFlagsOn(
@@ -27,16 +27,16 @@ export async function openFlagsOn(
   known?: OpenByBus,
 ): Promise<OpenByBus> {
   const { id, key, kind, dayLevel, riderId, childId, tripId, busId } = flags;
-  const marks = await db
+  const stamps = await db
     .select({
       busId,
-      mark: sql<string>`concat(count(*), ' ', sum(uuid_hash(${id}) # hashtext(${dayLevel})))`,
+      stamp: sql<string>`concat(count(*), ' ', sum(uuid_hash(${id}) # hashtext(${dayLevel})))`,
     })
     .from(flags)
     .where(isOfDay(schoolId, date))
     .groupBy(busId);
-  const changed = marks.flatMap((bus) =>
-    known?.get(bus.busId)?.mark === bus.mark ? [] : bus.busId,
+  const changed = stamps.flatMap((bus) =>
+    known?.get(bus.busId)?.stamp === bus.stamp ? [] : bus.busId,
   );
   const read = db
     .select({ id, key, kind, dayLevel, riderId, childId, tripId, busId })
@@ -44,9 +44,9 @@ export async function openFlagsOn(
     .where(and(isOfDay(schoolId, date), inArray(busId, changed)));
   const fresh = groupBy(changed.length > 0 ? await read : [], (flag) => flag.busId);
   return new Map(
-    marks.map((bus) => [
+    stamps.map((bus) => [
       bus.busId,
-      { mark: bus.mark, flags: fresh[bus.busId] ?? known?.get(bus.busId)?.flags ?? [] },
+      { stamp: bus.stamp, flags: fresh[bus.busId] ?? known?.get(bus.busId)?.flags ?? [] },
     ]),
   );
 }
@@ -94,8 +94,8 @@ const leveled = (rows: string) =>
           and not undone offset 0)) as "boardedSince"
   from ${rows}`);
 
-// Statistics say that few flags are open, also just after thousands have opened. So these leave the
-// planner no way to go through the open ones once for each id.
+// The planner may believe that few flags are open just after thousands have opened. `offset 0` and
+// `is true` stop it from scanning the open flags once for each id.
 const OF_FLAGS = leveled(`
   unnest($1::uuid[]) as wanted (id)
   cross join lateral (select * from flags where id = wanted.id offset 0) f
@@ -119,7 +119,7 @@ export async function misleveled(
     : [];
 }
 
-/** A flag that rises needs someone to take it up again. Gives the buses of those that changed. */
+/** Corrects these flags' levels, and gives their buses. One that rises loses its "I'm on it". */
 export async function settleLevels(
   tx: Queries,
   ids: string[],
@@ -147,7 +147,7 @@ export async function settleLevels(
   return wrong.map(({ busId }) => busId);
 }
 
-export interface Stamp {
+export interface Occasion {
   schoolId: string;
   today: string;
   at: string;
@@ -161,10 +161,10 @@ export interface Stamp {
 export async function storeChanges(
   tx: Queries,
   { opened, closed, releveled }: FlagChanges,
-  stamp: Stamp,
+  occasion: Occasion,
 ): Promise<string[]> {
-  const { schoolId, today, at, carriedOver } = stamp;
-  // Another instance has read the day at a later moment, when more was overdue.
+  const { schoolId, today, at, carriedOver } = occasion;
+  // A flag that another instance raised after our moment is left alone, since it knew more.
   const isNoNewer = lte(flags.raisedAt, at);
   const busIds: string[] = [];
   const unsettled = releveled.map(({ id }) => id);
@@ -183,10 +183,10 @@ export async function storeChanges(
     opened.toSorted((a, b) => (a.key < b.key ? -1 : 1)),
     FLAGS_PER_INSERT,
   )) {
-    const stamped = { schoolId, openedAt: at, raisedAt: at, carriedOver };
+    const shared = { schoolId, openedAt: at, raisedAt: at, carriedOver };
     const rows = some.map((flag) => ({
       ...flag,
-      ...stamped,
+      ...shared,
       id: timeOrderedId(),
       dayLevel: flag.level,
     }));

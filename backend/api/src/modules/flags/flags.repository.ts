@@ -179,7 +179,7 @@ export async function datesWithHeldTaps({ db }: Queries, schoolId: string): Prom
   return rows.map(({ date }) => date);
 }
 
-/** One phone call takes up a whole busload, so it covers the same trouble on the same run. */
+/** "I'm on it" covers every flag of the same kind on the same run, since one call deals with all. */
 export async function acknowledge(
   { db }: Queries,
   schoolId: string,

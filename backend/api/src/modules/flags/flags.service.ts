@@ -126,7 +126,7 @@ export class FlagsService {
     return counts;
   }
 
-  /** The first to say so keeps it. */
+  /** "I'm on it". If two transporters say so, the first is shown. */
   async acknowledge(schoolId: string, id: string, transporterId: string): Promise<void> {
     const flag = await namedFlag(this.database, schoolId, id);
     if (flag.closed) return;

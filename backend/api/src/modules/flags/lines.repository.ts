@@ -6,8 +6,10 @@ import {
   type CorrectionLine,
 } from '@school-transport/rules';
 import { MOST_CHILDREN_NAMED, type Correction } from '@school-transport/types';
+import { and, countDistinct, eq, inArray } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { Queries } from '../../infra/database/database';
+import { corrections } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
 
 /** SQL that gives some rows of `corrections` as `CorrectionLine`s, oldest first. */
@@ -51,12 +53,6 @@ const LATELY = statement<CorrectionLine>(
       order by line limit ${MOST_CHILDREN_NAMED}) lines`),
 );
 
-const CHILD_COUNTS = statement<{ id: string; count: number }>(`
-  select id, count(distinct rider_id) from corrections
-  where school_id = $1 and id = any($2::uuid[]) and bus_id = coalesce($3, bus_id) group by id`);
-
-const STORED = statement('select from corrections where school_id = $1 and id = $2 limit 1');
-
 export function linesOfBuses(
   tx: Queries,
   schoolId: string,
@@ -88,13 +84,22 @@ export async function correctionsLately(
   const long = shown
     .filter(({ childCount }) => childCount >= MOST_CHILDREN_NAMED)
     .map(({ id }) => id);
-  const counts = keyBy(
-    long.length > 0 ? await tx.run(CHILD_COUNTS, [schoolId, long, busId]) : [],
-    ({ id }) => id,
-  );
+  if (long.length === 0) return shown;
+  const ofBus = busId ? eq(corrections.busId, busId) : undefined;
+  const counted = await tx.db
+    .select({ id: corrections.id, count: countDistinct(corrections.riderId) })
+    .from(corrections)
+    .where(and(eq(corrections.schoolId, schoolId), inArray(corrections.id, long), ofBus))
+    .groupBy(corrections.id);
+  const counts = keyBy(counted, ({ id }) => id);
   return shown.map((view) => ({ ...view, childCount: counts[view.id]?.count ?? view.childCount }));
 }
 
-export async function isStored(tx: Queries, schoolId: string, id: string): Promise<boolean> {
-  return (await tx.run(STORED, [schoolId, id])).length > 0;
+export async function isStored({ db }: Queries, schoolId: string, id: string): Promise<boolean> {
+  return (
+    (await db.$count(
+      corrections,
+      and(eq(corrections.schoolId, schoolId), eq(corrections.id, id)),
+    )) > 0
+  );
 }

@@ -7,7 +7,7 @@ import { isoText, statement } from '../../infra/database/statement';
 import { RECORD_FIELDS, RIDER_FIELDS, TRIP_JSON } from '../boards/json-shapes';
 import { secondedSql } from '../trips/ledger.repository';
 
-/** A trip, with these of its riders or else with all. */
+/** A trip to read. Without `riders`, all of its riders are read. */
 export interface WantedTrip {
   id: string;
   riders?: string[];
@@ -56,7 +56,7 @@ const TRIPS = statement<Row>(`
   cross join lateral (select * from trips where id = wanted.id offset 0) t
   where (select school_id from buses where id = t.bus_id) = $1`);
 
-/** Those that are the school's. */
+/** A trip of another school is left out. */
 export async function readTrips(
   tx: Queries,
   schoolId: string,

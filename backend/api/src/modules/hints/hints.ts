@@ -5,7 +5,7 @@ import { map, Subject, throttleTime, type Observable } from 'rxjs';
 const COALESCE_MS = 100;
 
 export interface SchoolChanges extends Omit<BusHint, 'version'> {
-  /** The version that each of those buses has reached, where every change to it told one. */
+  /** The version that each of those buses has reached, or null where that is not known. */
   versions: (number | null)[];
 }
 

@@ -21,7 +21,7 @@ export const PLAN_JSON = `json_build_object(
   'stop', case when x.bus_id is not null then json_build_object(${STOP}) end,
   'lateChange', x.late_change, 'rank', x.rank, 'madeBy', x.made_by, 'endedBy', x.ended_by)`;
 
-/** The SQL parameters that hold a `Since`. */
+/** SQL for whether a row x is recent enough. Here `at` and `date` are SQL too. */
 const isRecent = ({ at, date }: Since): string =>
   `coalesce(x.ended_at, 'infinity') >= ${at} and coalesce(x.last_day, 'infinity') >= ${date}`;
 

@@ -103,7 +103,7 @@ export class ActionsService {
     return !answer.entry || (await this.store(answer.entry)) ? answer : undefined;
   }
 
-  /** A lock that stopped the group is one bus's, so each of its batches is then tried alone. */
+  /** One bus's lock can time the whole group out. Each batch is then tried again by itself. */
   private store(entry: LedgerEntry): Promise<boolean> {
     return this.write(entry).catch((error: unknown) => {
       if (isLockTimeout(error)) return false;

@@ -136,7 +136,7 @@ const WRITE = statement<{ busId: string }>(`
 /** What the limits count: the bus's recent taps, and one trip's records. */
 type Sent = typeof MAX_DAILY & { records: number };
 
-// An earlier trip whose late taps raise no flag costs a transporter's screens nothing.
+// Only recent, stale or flagged trips count, since taps on any other slow no transporter's screen.
 const SENT_SINCE = statement<Sent>(`
   select coalesce(sum(m.guests), 0)::int as guests, coalesce(sum(m.undone + a.logged), 0)::int as fruitless,
     (select count(*) from marks where trip_id = $3) as records
@@ -171,7 +171,7 @@ function toParameter({ busId, sessionId, tripId, actions }: LedgerRequest): obje
       action.type === 'undo' ? [] : claimOf(action).studentId,
     ),
     ids: [...actions.map(({ id }) => id), ...undone],
-    // An undo does not name its child.
+    // An undo does not name its child, so all of the trip's records are read.
     undoes: undone.length > 0,
   };
 }

@@ -129,7 +129,7 @@ function isUnrecorded({ db }: Queries, tripId: string): SQL | undefined {
   );
 }
 
-/** At End: undoes what the lists did to the trip after that tap, unless something is recorded. */
+/** At End: takes back list changes made after the driver tapped it, for riders with no record. */
 export async function removeNewcomers(tx: Queries, tripId: string): Promise<void> {
   const { db } = tx;
   const trip = await tripWithId(tx, tripId);

@@ -29,7 +29,7 @@ export function namedTripSql(busId: string, id: string): string {
 const NAMED_TRIP = statement<{ trip: Trip }>(`
   select ${TRIP_JSON} as trip from (${namedTripSql('$1', '$2')}) t`);
 
-// Two days' runs and the first after them are enough for the rule.
+// `decideTrip` needs at most two days' trips and the one after them.
 const TRIPS_FROM = statement<{ trip: Trip }>(`
   select ${TRIP_JSON} as trip from (
     select * from trips where bus_id = $1 and state = 'in_progress'
@@ -79,7 +79,7 @@ export function countOpenings({ db }: Queries, busId: string, since: string): Pr
   );
 }
 
-/** It also records the bus as it is now. */
+/** Copies the bus's number and route onto the trip. */
 async function insertTrip({ db }: Queries, trip: Trip, timezone: string): Promise<void> {
   const ofBus = (column: typeof buses.number | typeof buses.routeName) =>
     sql`(select ${column} from ${buses} where ${buses.id} = ${trip.busId})`;

@@ -11,7 +11,8 @@ import {
   toSchedules,
   type StoredSchedules,
 } from '../schedules/schedules.repository';
-import { RECORD_FIELDS, RIDER_FIELDS, rodeInSql, TRIP_JSON } from './json-shapes';
+import { RECORD_FIELDS, RIDER_FIELDS, TRIP_JSON } from './json-shapes';
+import { rodeInSql } from './rode-in.repository';
 
 export interface StoredBoard
   extends

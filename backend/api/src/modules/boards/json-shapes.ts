@@ -1,4 +1,3 @@
-import { RIDER_CHILD } from '../../infra/database/schema';
 import { isoText } from '../../infra/database/statement';
 
 /** SQL for a row of `trips`, named t, as the API's Trip. */
@@ -41,13 +40,3 @@ export const RIDER_FIELDS = {
   guest: 'nullif(guest, false)',
   plan: 'plan',
 };
-
-/** SQL for whether a child boarded any bus to school on a date. */
-export const rodeInSql = (child: string, date: string): string => `exists (
-  select from (
-    select trip_id, student_id from trip_riders where date = ${date} and ${RIDER_CHILD} = ${child}
-  ) r
-  where (select direction = 'to_school' and state <> 'void' from trips where id = r.trip_id)
-    and exists (
-      select from marks
-      where (trip_id, student_id, kind) = (r.trip_id, r.student_id, 'boarded') and not undone))`;

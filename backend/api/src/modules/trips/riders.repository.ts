@@ -20,7 +20,7 @@ import {
   trips,
 } from '../../infra/database/schema';
 import { statement } from '../../infra/database/statement';
-import { rodeInSql } from '../boards/json-shapes';
+import { whoRodeIn } from '../boards/rode-in.repository';
 import { lockBuses, raiseVersions } from '../boards/versions.repository';
 import { endPlansOfRemovedBuses } from '../schedules/plans.repository';
 import { schedulesOfBuses } from '../schedules/schedules.repository';
@@ -37,9 +37,6 @@ const STORE_RIDERS = statement(`
   on conflict (trip_id, student_id) do update
   set (stop_name, stop_order, plan) = (excluded.stop_name, excluded.stop_order, excluded.plan)
   where not trip_riders.guest`);
-
-const RODE_IN = statement<{ id: string }>(`
-  select id from unnest($1::uuid[]) as id where ${rodeInSql('id', '$2')}`);
 
 function lastMomentOf({ date, timezone, startedAt }: StoredTrip): number {
   return endOfDay(date, utcOffsetMinutes(timezone, Date.parse(startedAt)));
@@ -63,8 +60,12 @@ async function ridersOf({ db }: Queries, tripIds: string[]): Promise<Record<stri
 /** It matters only for those who are planned to be absent from a ride home. */
 async function rodeIn(tx: Queries, trip: StoredTrip, schedules: Schedule[]): Promise<string[]> {
   const absent = schedules.filter(({ plans }) => plans.some(({ kind }) => kind === 'absent'));
-  if (trip.direction === 'to_school' || absent.length === 0) return [];
-  const found = await tx.run(RODE_IN, [absent.map(({ studentId }) => studentId), trip.date]);
+  if (trip.direction === 'to_school') return [];
+  const found = await whoRodeIn(
+    tx,
+    absent.map(({ studentId }) => ({ id: studentId })),
+    trip.date,
+  );
   return found.map(({ id }) => id);
 }
 

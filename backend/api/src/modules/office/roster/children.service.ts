@@ -6,11 +6,12 @@ import { omit, union } from 'es-toolkit';
 import { ApiError } from '../../../common/api-error';
 import { Database, type Queries } from '../../../infra/database/database';
 import { students } from '../../../infra/database/schema';
+import { whoRodeIn } from '../../boards/rode-in.repository';
 import * as rules from '../rules';
 import { onBuses, searchChildren } from './children.repository';
 import { RosterWriter, type Clerk, type RosterTransaction } from './roster-writer';
 import { refuseIfChanged, revisionOf } from './revision';
-import { findChild, readBuses, readRoster, storeHandEdits, whoRodeIn } from './roster.repository';
+import { findChild, readBuses, readRoster, storeHandEdits } from './roster.repository';
 import type { StoredChild } from './roster.repository';
 import { idsReused } from './roster.service';
 

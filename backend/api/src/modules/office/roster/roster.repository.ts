@@ -4,7 +4,6 @@ import { chunk, groupBy } from 'es-toolkit';
 import type { Queries } from '../../../infra/database/database';
 import { buses, plans, rides, students } from '../../../infra/database/schema';
 import { statement } from '../../../infra/database/statement';
-import { rodeInSql } from '../../boards/json-shapes';
 import { byRide, type ListedBus, type ListedChild, type ListedRide, type Stored } from '../rules';
 import { metByText, namesIn } from '../rules/cells';
 
@@ -91,20 +90,6 @@ export async function findChild(
   studentId: string,
 ): Promise<StoredChild | undefined> {
   return (await readRoster(tx, schoolId, eq(students.externalId, studentId))).children[0];
-}
-
-const RODE_IN = statement<{ id: string }>(`
-  select id from unnest($1::uuid[]) as id where ${rodeInSql('id', '$2')}`);
-
-export async function whoRodeIn<Child extends { id: string }>(
-  tx: Queries,
-  children: Child[],
-  date: string,
-): Promise<Child[]> {
-  if (children.length === 0) return [];
-  const found = await tx.run(RODE_IN, [children.map(({ id }) => id), date]);
-  const ids = new Set(found.map(({ id }) => id));
-  return children.filter(({ id }) => ids.has(id));
 }
 
 /** The other buses that the school's children are planned to ride. */

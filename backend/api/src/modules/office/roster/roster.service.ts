@@ -15,16 +15,11 @@ import { setImmediate as otherRequests } from 'node:timers/promises';
 import { ApiError } from '../../../common/api-error';
 import { Database } from '../../../infra/database/database';
 import { buses, students } from '../../../infra/database/schema';
+import { whoRodeIn } from '../../boards/rode-in.repository';
 import * as rules from '../rules';
 import { revisionOf } from './revision';
 import { RosterWriter } from './roster-writer';
-import {
-  currentBuses,
-  readBuses,
-  readRoster,
-  storeHandEdits,
-  whoRodeIn,
-} from './roster.repository';
+import { currentBuses, readBuses, readRoster, storeHandEdits } from './roster.repository';
 import { fieldsInUse, readAnswers, rememberAnswers } from './setup.repository';
 
 const ROWS_PER_TURN = 1000;

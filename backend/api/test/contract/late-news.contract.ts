@@ -78,6 +78,22 @@ export function lateNewsContract(world: World) {
     expect((await today()).allClear).toBe(true);
   });
 
+  it("flags a second phone's taps of yesterday, after the first phone's were sent", async () => {
+    const { one, flags } = await schoolDay(world, [['Asha']]);
+    const { trip } = await one.run('from_school');
+    const held = [{ tripId: trip.id, count: 2 }];
+    await one.line.holding(held).board();
+    world.wait(10);
+    expect(await flags()).toEqual(['taps_held 1']);
+    await one.line.holding([]).board();
+    world.wait(DAY - HOUR);
+    expect(await flags()).toEqual([]);
+
+    const { line } = await world.driver(one);
+    await line.holding(held).board();
+    expect(await flags()).toEqual(['taps_held 1']);
+  });
+
   it('takes an answer to a late change that was flagged before its bus started', async () => {
     const { one, two, id, flags, resolve, history } = await atSchool();
     await two.run('from_school');

@@ -92,7 +92,8 @@ async function newlyHeldDates(tx: Queries, schoolId: string, today: string): Pro
           held.map((run) => run.date),
         ),
         eq(flags.kind, 'taps_held'),
-        or(isNull(flags.closedAt), gte(flags.closedAt, lately)),
+        // One that closed as its taps arrived does not cover another phone's.
+        or(isNull(flags.closedAt), and(isNotNull(flags.closedBy), gte(flags.closedAt, lately))),
       ),
     );
   return differenceWith(held, flagged, isEqual).map((run) => run.date);

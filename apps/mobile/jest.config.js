@@ -10,8 +10,24 @@ const UNCOMPILED_LIBRARIES = [
   'uuid',
 ];
 
+/** Jest's sandbox is slow to look up a global, so each module is handed those most used. */
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'JSON',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'String',
+];
+
 /** The queue touches no React Native, so it is tested once, without loading any. */
-const tripQueue = { displayName: 'queue', roots: ['<rootDir>/test/trip-queue'] };
+const tripQueue = {
+  displayName: 'queue',
+  roots: ['<rootDir>/test/trip-queue'],
+  sandboxInjectedGlobals,
+};
 
 function phone(platform, tests) {
   return {
@@ -26,6 +42,7 @@ function phone(platform, tests) {
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
       '/node_modules/.+/lib/commonjs/.+[.]js$',
     ],
+    sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { device as mockDevice, resetDevice } from './device';
 import { listLayout as mockListLayout } from './fakes/list-layout';
 import { mockStorage } from './fakes/mock-storage';
+import './lean-react';
 import './timers';
 
 jest.mock('expo-audio', () => mockDevice.speaker.module);
@@ -30,9 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...mockListLayout,
 }));
 mockStorage(async () => {});
-
-// React records a stack for each element that it makes, and Jest's are 100 frames deep.
-Error.stackTraceLimit = 12;
 
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(resetDevice);

@@ -1,5 +1,5 @@
 import { beforeEach, describe } from 'vitest';
-import { MONDAY_MORNING, onPostgres, TestClock, useApi } from '../support';
+import { MONDAY_MORNING, onPostgres, TestClock, useApi, withoutSweeps } from '../support';
 import { accountContract } from './account.contract';
 import { fakeBackend, realBackend, type Backend } from './backends';
 import { correctionsContract } from './corrections.contract';
@@ -52,7 +52,7 @@ function keepsTheContract(backend: Backend) {
   describe('feedback', () => feedbackContract(world));
 }
 
-describe('the server', () => keepsTheContract(realBackend(useApi())));
+describe('the server', () => keepsTheContract(realBackend(withoutSweeps(useApi()))));
 
 // This file runs once for each database, and the fake has none.
 if (!onPostgres) describe('the fake', () => keepsTheContract(fakeBackend(new TestClock())));

@@ -3,7 +3,7 @@ import { logFault, logOutput } from '../../src/common/log';
 import { PASSWORD, signIn } from '../accounts/support';
 import { busWithPhone, OFFICE_KEY, SERVER_SECRET } from '../support';
 import { send, useWatchedApi } from '../walk/routes';
-import { CHILD, makeWorld, rightfulRequest } from '../walk/world';
+import { CHILD, rightfulRequest, withWorlds } from '../walk/world';
 import { ownApi } from './support';
 
 const { api, routes } = useWatchedApi({ logLevel: 'debug' });
@@ -22,8 +22,7 @@ const linesOf = (reply: { headers: Record<string, string> }) =>
 describe('the log', () => {
   it('holds no secret, token, email, query or name after a call to every route', async () => {
     const hidden = [PASSWORD, OFFICE_KEY, SERVER_SECRET, 'zuleikha', 'asha', '@', '?', 'Bearer'];
-    for (const route of routes) {
-      const world = await makeWorld(api);
+    for await (const { route, world } of withWorlds(api, routes)) {
       const codes = [world.qr, world.invitation].map((qr) => JSON.parse(qr).k);
       hidden.push(world.user.token, world.trip.token, ...codes);
       await send(api, rightfulRequest(api, world, route));

@@ -1,8 +1,9 @@
 import { API_PREFIX } from '@school-transport/types';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import type { Settings } from '../../src/config/settings';
 import { Database } from '../../src/infra/database/database';
+import { Evaluator } from '../../src/modules/flags/evaluator';
 import { startServer, type RunningServer } from '../../src/server';
 import { Seed } from './seed';
 import { freshSettings } from './settings';
@@ -77,6 +78,12 @@ export function useApi(overrides: Partial<Settings> = {}): TestApi {
   });
   beforeEach(() => api.clock.set(MONDAY_MORNING));
   afterAll(() => api.close());
+  return api;
+}
+
+/** For a file that makes hundreds of schools, each of which the timed sweep would go through. */
+export function withoutSweeps(api: TestApi): TestApi {
+  beforeAll(() => void vi.spyOn(api.app.get(Evaluator), 'sweep').mockResolvedValue());
   return api;
 }
 

@@ -4,7 +4,7 @@ import { runTrip } from '../fleet/support';
 import { OFFICE_KEY } from '../support';
 import { OUTSIDERS, type Outsider } from './outsiders';
 import { databaseDigest, send, useWatchedApi, type Route } from './routes';
-import { CHILD, makeWorld, rightfulRequest, samples } from './world';
+import { CHILD, makeWorld, rightfulRequest, samples, withWorlds } from './world';
 
 const { api, routes } = useWatchedApi();
 
@@ -43,8 +43,8 @@ describe('every route', () => {
   });
 
   it('admits the caller it is meant for', async () => {
-    for (const route of routes) {
-      const { status, text } = await send(api, rightfulRequest(api, await makeWorld(api), route));
+    for await (const { route, world } of withWorlds(api, routes)) {
+      const { status, text } = await send(api, rightfulRequest(api, world, route));
 
       expect.soft(status, `${route.name}: ${text}`).toBeOneOf([200, 204, 401, 409]);
       if (route.endpoint?.access !== 'anyone') expect.soft(status, route.name).not.toBe(401);
@@ -52,8 +52,7 @@ describe('every route', () => {
   });
 
   it("of the office admits the school's staff, and logs what they change, with no child's name", async () => {
-    for (const route of officeRoutes()) {
-      const world = await makeWorld(api);
+    for await (const { route, world } of withWorlds(api, officeRoutes())) {
       const forAll = FOR_STAFF_OF_ALL_SCHOOLS.includes(route.name);
       const { token, email } = await api.seed.staff(forAll ? 'all' : [world.school.id]);
       const { status, text } = await send(api, { ...rightfulRequest(api, world, route), token });

@@ -1,9 +1,11 @@
 import { API_PREFIX } from '@school-transport/types';
 import type { FastifyInstance, RouteOptions } from 'fastify';
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { beforeAll, vi } from 'vitest';
 import type { EndpointSpec } from '../../src/common/access/endpoint';
 import type { Settings } from '../../src/config/settings';
-import { scratchFolder, useApi, type TestApi } from '../support';
+import { Evaluator } from '../../src/modules/flags/evaluator';
+import { scratchFolder, useApi, withoutSweeps, type TestApi } from '../support';
 
 export interface Route {
   /** The method and the path under the API's prefix, such as `GET /buses/:busId/roster`. */
@@ -26,10 +28,17 @@ export function useWatchedApi(overrides: Partial<Settings> = {}): {
       routes.push({ name: `${method} ${path}`, method, path, endpoint: config?.endpoint });
     }
   };
-  subscribe('fastify.initialization', (message) => {
+  const watch = (message: unknown) => {
     (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', note);
+  };
+  subscribe('fastify.initialization', watch);
+  const api = withoutSweeps(useApi({ webDir: scratchFolder(), ...overrides }));
+  beforeAll(() => {
+    unsubscribe('fastify.initialization', watch);
+    // Flags that are stored in the background would look like a later request's doing.
+    vi.spyOn(api.app.get(Evaluator), 'evaluateSoon').mockReturnValue();
   });
-  return { api: useApi({ webDir: scratchFolder(), ...overrides }), routes };
+  return { api, routes };
 }
 
 /** A request exactly as it is to be sent. */

@@ -39,6 +39,16 @@ export async function makeWorld(api: TestApi) {
 
 export type World = Awaited<ReturnType<typeof makeWorld>>;
 
+/** Each route with a world that no earlier route can have changed. */
+export async function* withWorlds(api: TestApi, routes: Route[]) {
+  let world: World | undefined;
+  for (const route of routes) {
+    world ??= await makeWorld(api);
+    yield { route, world };
+    if (route.method !== 'GET') world = undefined;
+  }
+}
+
 type Sample = [access: Access, input?: Record<string, unknown>];
 
 /**

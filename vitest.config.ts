@@ -1,11 +1,13 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
-import { backendProjects, SHARED_LIBRARIES } from './backend/api/test/support/projects.ts';
+import { backendProjects, SHARED_MODULES } from './backend/api/test/support/projects.ts';
+import { PLAIN_WASM, ROOMY_HEAP } from './scripts/test/node-flags.ts';
+import { SlowestFirst } from './scripts/test/order.ts';
 
 const projects: TestProjectInlineConfiguration[] = [
   {
     test: {
       name: 'packages',
-      ...SHARED_LIBRARIES,
+      ...SHARED_MODULES,
       include: ['packages/{types,rules,roster,api-client,fake-api,config,ui}/**/*.spec.ts'],
     },
   },
@@ -13,14 +15,16 @@ const projects: TestProjectInlineConfiguration[] = [
   {
     test: {
       name: 'scripts',
+      ...SHARED_MODULES,
       include: ['{scripts,bench,e2e/support}/**/*.spec.ts'],
     },
   },
   {
     test: {
       name: 'faults',
+      isolate: false,
       include: ['e2e/faults/*.spec.ts'],
-      globalSetup: ['e2e/faults/support/build.ts', 'backend/api/test/support/embedded.setup.ts'],
+      globalSetup: ['e2e/faults/support/build.ts'],
     },
   },
   {
@@ -29,7 +33,7 @@ const projects: TestProjectInlineConfiguration[] = [
       include: ['e2e/**/*.e2e.ts'],
       // A worker keeps its modules and its browsers from one file to the next.
       isolate: false,
-      globalSetup: ['e2e/support/global-setup.ts', 'backend/api/test/support/embedded.setup.ts'],
+      globalSetup: ['e2e/support/global-setup.ts'],
     },
   },
 ];
@@ -40,6 +44,8 @@ export default defineConfig({
     testTimeout: 300_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 60_000 } },
+    execArgv: [ROOMY_HEAP, ...PLAIN_WASM],
+    sequence: { sequencer: SlowestFirst },
     projects: projects.map((project) => ({ ...project, extends: true })),
   },
 });

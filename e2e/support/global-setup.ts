@@ -1,6 +1,8 @@
 import type { TestProject } from 'vitest/node';
+import { ensureEmptyDatabase } from '../../backend/api/test/support/empty-database';
 import { ensureBuilt } from '../../scripts/build/parts';
-import { BuiltServer, type ServerAddress } from './server';
+import { launchOwnServer } from './own-server';
+import type { ServerAddress } from './server';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -11,8 +13,8 @@ declare module 'vitest' {
 export default async function startSharedServer(
   project: TestProject,
 ): Promise<() => Promise<void>> {
-  await ensureBuilt();
-  const server = await BuiltServer.launch();
+  await Promise.all([ensureBuilt(), ensureEmptyDatabase()]);
+  const server = await launchOwnServer();
   project.provide('sharedServer', { url: server.url, officeKey: server.officeKey });
   return () => server.dispose();
 }

@@ -1,5 +1,5 @@
 import { cp } from 'node:fs/promises';
-import { inject } from 'vitest';
+import { EMPTY_DATABASE } from '../../backend/api/test/support/empty-database';
 import { SERVER_SECRET } from '../../backend/api/test/support/templates';
 import { makeScratch } from '../../scripts/lib/scratch';
 import { BuiltServer } from './server';
@@ -7,7 +7,7 @@ import { BuiltServer } from './server';
 /** A folder with an empty embedded database, copied since making one takes seconds. */
 export async function copyEmptyDatabase(): Promise<string> {
   const folder = await makeScratch('server');
-  await cp(inject('template').dataDir!, folder, { recursive: true });
+  await cp(EMPTY_DATABASE, folder, { recursive: true });
   return folder;
 }
 

@@ -5,28 +5,31 @@ import { join } from 'node:path';
 import { ensureBuilt } from '../build/parts';
 import { MOBILE, WORK } from '../lib/paths';
 import { tool } from '../lib/tools';
+import { ROOMY_HEAP } from './node-flags';
 import { totalsOf, type Report, type Totals } from './totals';
 
 export const SUITE_NAMES = ['node', 'app', 'browser'] as const;
 export type SuiteName = (typeof SUITE_NAMES)[number];
 
-// Beyond four, the servers and browsers that the workers start use up a laptop's memory.
-const WORKERS = Math.min(4, availableParallelism());
+// With more, the servers and browsers that the workers start use up a laptop's memory.
+const CORES = Math.min(4, availableParallelism());
 
 interface Runner {
   program: 'jest' | 'vitest';
   options: string[];
   cwd?: string;
+  env?: NodeJS.ProcessEnv;
   /** Its output is printed once this has ended, so that the two are not mixed. */
   printAfter?: Promise<unknown>;
 }
 
-async function run({ program, options, cwd, printAfter }: Runner): Promise<Totals> {
+async function run({ program, options, cwd, env, printAfter }: Runner): Promise<Totals> {
   const file = join(WORK, `${program}-report.json`);
   await mkdir(WORK, { recursive: true });
   await rm(file, { force: true });
   const { failed, all } = await tool(program, [...options, `--outputFile=${file}`], {
     ...(cwd && { cwd }),
+    env,
     ...(printAfter ? { all: true } : { stdio: 'inherit' }),
     reject: false,
   });
@@ -37,7 +40,7 @@ async function run({ program, options, cwd, printAfter }: Runner): Promise<Total
 
 async function runVitest(suites: SuiteName[]): Promise<Totals> {
   await ensureBuilt();
-  const options = ['run', '--reporter=default', '--reporter=json', `--maxWorkers=${WORKERS}`];
+  const options = ['run', '--reporter=default', '--reporter=json', `--maxWorkers=${CORES + 1}`];
   if (!suites.includes('node')) options.push('--project=browser');
   if (!suites.includes('browser')) options.push('--project=!browser');
   return run({ program: 'vitest', options });
@@ -48,8 +51,9 @@ export function runSuites(suites: SuiteName[]): Promise<Totals[]> {
   const vitest = suites.some((suite) => suite !== 'app') ? runVitest(suites) : undefined;
   const runs = vitest ? [vitest] : [];
   if (suites.includes('app')) {
-    const options = ['--json', `--maxWorkers=${vitest ? Math.ceil(WORKERS / 2) : WORKERS}`];
-    runs.push(run({ program: 'jest', options, cwd: MOBILE, printAfter: vitest }));
+    const options = ['--json', `--maxWorkers=${vitest ? Math.ceil(CORES / 2) : CORES}`];
+    const env = { NODE_OPTIONS: ROOMY_HEAP };
+    runs.push(run({ program: 'jest', options, cwd: MOBILE, env, printAfter: vitest }));
   }
   return Promise.all(runs);
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@school-transport/rules';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { AccountLock } from '../../src/modules/auth/account-lock';
 import { passwordMatches } from '../../src/modules/auth/password-hash';
 import { useApi } from '../support';
@@ -15,7 +15,10 @@ import {
   statuses,
 } from './support';
 
+// Files share a worker's modules, and a mock reaches only those that are loaded after it.
+vi.hoisted(() => vi.resetModules());
 vi.mock('../../src/modules/auth/password-hash', { spy: true });
+afterAll(() => void vi.resetModules());
 
 const api = useApi();
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 export const HEADER = 'student_id,name,class,bus,route,capacity,stop,stop_order'.split(',');
 
@@ -22,10 +22,10 @@ export function delimited(rows: string[][], delimiter = ',', end = '\n') {
   return rows.map((cells) => cells.map(quote).join(delimiter) + end).join('');
 }
 
-const folder = mkdtempSync(join(tmpdir(), 'rosters-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
+/** A file in a folder of its own, which is deleted when the test ends. */
 export function saved(content: string | Uint8Array) {
+  const folder = mkdtempSync(join(tmpdir(), 'roster-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
   const path = join(folder, randomUUID());
   writeFileSync(path, content);
   return path;

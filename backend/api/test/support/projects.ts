@@ -3,7 +3,8 @@ import { findPostgres } from './postgres.ts';
 
 const TESTS = 'backend/api/test';
 
-export const SHARED_LIBRARIES = { isolate: false, setupFiles: ['scripts/test/fresh-modules.ts'] };
+/** Loading the modules takes longer than most files' tests, so a worker keeps them. */
+export const SHARED_MODULES = { isolate: false, setupFiles: ['scripts/test/tidy-up.ts'] };
 
 function apiProject(database: 'embedded' | 'postgres', files: { include: string; but?: string }) {
   return {
@@ -11,7 +12,7 @@ function apiProject(database: 'embedded' | 'postgres', files: { include: string;
       name: `api-${database}`,
       include: [`${TESTS}/**/${files.include}.ts`],
       exclude: files.but ? [`${TESTS}/**/${files.but}.ts`] : [],
-      ...SHARED_LIBRARIES,
+      ...SHARED_MODULES,
       globalSetup: [`${TESTS}/support/${database}.setup.ts`],
     },
   };
@@ -32,7 +33,7 @@ function hasPostgres(): boolean {
 export function backendProjects(): TestProjectInlineConfiguration[] {
   const unit = {
     name: 'api-unit',
-    ...SHARED_LIBRARIES,
+    ...SHARED_MODULES,
     include: ['backend/api/src/**/*.spec.ts'],
   };
   if (!hasPostgres()) {

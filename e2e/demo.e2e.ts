@@ -1,47 +1,54 @@
 import { readdir } from 'node:fs/promises';
 import { officeRoleSchema } from '@school-transport/types';
+import type { ResultPromise } from 'execa';
 import { TOTP } from 'otpauth';
+import { afterAll, beforeAll } from 'vitest';
 import { printed, startCli } from '../scripts/lib/built-cli';
 import { makeScratch, removeFolder } from '../scripts/lib/scratch';
-import { expect, signIn, test as browserTest } from './support';
+import { expect, signIn, test } from './support';
 import { readTour } from './support/demo';
 import { Driver } from './support/driver';
 import { submitPassword } from './support/entry';
 import { SCHOOL_ZONE } from './support/morning';
 
-const test = browserTest.extend({
-  // eslint-disable-next-line no-empty-pattern
-  folder: async ({}, use) => {
-    const folder = await makeScratch('demo');
-    await use(folder);
-    await removeFolder(folder);
-  },
+/** A demo that read any of these would not start. */
+const REAL_SETTINGS = {
+  DATABASE_URL: 'not an address',
+  SERVER_SECRET: 'short',
+  OFFICE_KEY: 'short',
+};
 
-  /** Starts the demo in the test's folder, after stopping the one before. */
-  runDemo: async ({ folder }, use) => {
-    let program;
-    const stop = async () => {
-      program?.kill();
-      await program;
-    };
-    await use(async (env = {}) => {
-      await stop();
-      program = startCli(['demo', '--port', '0'], {
-        cwd: folder,
-        env: { TZ: SCHOOL_ZONE, ...env },
-      });
-      const link = printed(program, /http\S+&flag=\S+(?=\n)/).catch(() => []);
-      return { ...(await readTour(program)), link };
-    });
-    await stop();
-  },
+// A first run makes a database and a month of history, so the tests share one.
+let folder: string;
+let program: ResultPromise | undefined;
+let demo: Awaited<ReturnType<typeof runDemo>>;
+
+async function stopDemo() {
+  program?.kill();
+  await program;
+}
+
+async function runDemo() {
+  await stopDemo();
+  const env = { TZ: SCHOOL_ZONE, ...REAL_SETTINGS };
+  program = startCli(['demo', '--port', '0'], { cwd: folder, env });
+  const link = printed(program, /http\S+&flag=\S+(?=\n)/).catch(() => []);
+  return { ...(await readTour(program)), link };
+}
+
+beforeAll(async () => {
+  folder = await makeScratch('demo');
+  demo = await runDemo();
 });
 
-test('the demo loads two schools, and a driver can scan the saved picture', async ({
-  runDemo,
-  openPhone,
-}) => {
-  const { url, api, picture, password, output } = await runDemo();
+afterAll(() => stopDemo().then(() => removeFolder(folder)));
+
+test("the demo ignores a real server's settings and leaves its folder alone", async () => {
+  expect(await readdir(folder)).toEqual(['demo-data']);
+});
+
+test('it loads two schools, and a driver can scan the saved picture', async ({ openPhone }) => {
+  const { url, api, picture, password, output } = demo;
   expect(output).toContain(`Office: open ${url}/office/`);
   const clerk = await signIn(url, { email: 'office@demo.example', password });
   expect(await clerk.api.signedIn.get('/office/staff/me', officeRoleSchema)).toMatchObject({
@@ -68,10 +75,9 @@ test('the demo loads two schools, and a driver can scan the saved picture', asyn
 });
 
 test('the link in an alert that it prints opens that flag, after sign-in', async ({
-  runDemo,
   openPhone,
 }) => {
-  const { url, email, password, link } = await runDemo();
+  const { url, email, password, link } = demo;
   const phone = await openPhone({ server: { url } });
   await phone.page.goto((await link)[0]);
   await submitPassword(phone, { email, password });
@@ -80,12 +86,13 @@ test('the link in an alert that it prints opens that flag, after sign-in', async
   await phone.screenshot('demo-flag');
 });
 
-test('running it again keeps the marks, the code and the sign-in', async ({ runDemo }) => {
-  const first = await runDemo();
+test('running it again keeps the marks, the code and the sign-in', async () => {
+  const first = demo;
   const driver = await Driver.scan(first.api, first.qr);
   await driver.mark((await driver.start('to_school')).students.slice(0, 3));
 
-  const second = await runDemo();
+  demo = await runDemo();
+  const second = demo;
   expect(second).toMatchObject({ qr: first.qr, password: first.password });
   expect(second.output).not.toContain('had been changed');
   const board = await second.api.driver.forBus(driver.token, driver.busId).board();
@@ -93,8 +100,8 @@ test('running it again keeps the marks, the code and the sign-in', async ({ runD
   expect(board.students).toHaveLength(20);
 });
 
-test('what it prints works after the user changed all that they can', async ({ runDemo }) => {
-  const { api, url, email, password, qr } = await runDemo();
+test('what it prints works after the user changed all that they can', async () => {
+  const { api, url, email, password, qr } = demo;
   const regenerated = await api.fleet.regenerateCode(JSON.parse(qr).b);
   await api.account.changePassword({ current: password, next: 'something else 1' });
   const { secret } = await api.account.setUpTwoFactor();
@@ -102,18 +109,11 @@ test('what it prints works after the user changed all that they can', async ({ r
   for (let guess = 0; guess < 5; guess++) await signIn(url, { email, password }).catch(() => {});
   await expect(signIn(url, { email, password })).rejects.toThrow('locked');
 
-  const again = await runDemo();
+  demo = await runDemo();
+  const again = demo;
   expect(again.output).toContain('had been changed');
   expect(again.qr).toBe(regenerated.qr);
   expect((await (await Driver.scan(again.api, again.qr)).board()).bus.number).toBe('7');
-});
-
-test("it ignores a real server's settings and leaves its folder alone", async ({
-  folder,
-  runDemo,
-}) => {
-  await runDemo({ DATABASE_URL: 'not an address', SERVER_SECRET: 'short', OFFICE_KEY: 'short' });
-  expect(await readdir(folder)).toEqual(['demo-data']);
 });
 
 test("it refuses a real server's folder", async ({ ownServer }) => {

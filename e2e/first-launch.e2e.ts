@@ -1,5 +1,6 @@
 import { expect, officeOf, seedSchool, test, type Phone } from './support';
 import { field, pickSchool, seeWelcome, step } from './support/entry';
+import { database } from './support/storage';
 import { TripBoard } from './support/trip-board';
 
 const SEARCH = 'School name or code';
@@ -10,7 +11,14 @@ const WATCH_FOR_WELCOME = `(function look() {
   requestAnimationFrame(look);
 })()`;
 
+/** The screen changes before the choice is stored, and a kill between the two would undo it. */
+async function untilRoleStored(phone: Phone, { chosen }: { chosen: boolean }) {
+  const role = async () => JSON.parse((await database(phone)).session ?? '{}').role;
+  await expect.poll(role).toEqual(chosen ? expect.any(String) : null);
+}
+
 async function relaunchWithoutWelcome(phone: Phone, resumesAt: string) {
+  await untilRoleStored(phone, { chosen: true });
   await phone.context.addInitScript(WATCH_FOR_WELCOME);
   await phone.relaunch();
   await step(phone, resumesAt).waitFor();
@@ -58,6 +66,7 @@ test.for([
 
     await phone.tap('Change role');
     await seeWelcome(phone);
+    await untilRoleStored(phone, { chosen: false });
     await phone.relaunch();
     await seeWelcome(phone);
   },
@@ -82,10 +91,12 @@ test('the browser’s Back and Forward walk the steps, also after a reload', asy
   await phone.page.goForward();
   await step(phone, '3 Sign in').waitFor();
 
+  await untilRoleStored(phone, { chosen: true });
   await phone.page.reload();
   await step(phone, '3 Sign in').waitFor();
   await phone.page.goBack();
   await seeWelcome(phone);
+  await untilRoleStored(phone, { chosen: false });
   await phone.relaunch();
   await seeWelcome(phone);
   expect(await phone.text(school.name).count()).toBe(1);

@@ -1,15 +1,10 @@
 import { DAY_MS } from '@school-transport/rules';
 import { TOTP } from 'otpauth';
-import { expect, officeOf, seedSchool, test, type Phone, type PhoneOptions } from './support';
+import { expect, officeOf, seedSchool, test, type Phone } from './support';
 import { pickSchool, signIn } from './support/entry';
 import { choose, fill, leaveOneOnBus, openBus, tapOnFlag } from './support/fleet';
+import { LOOKS, type Look } from './support/looks';
 import { rosterRows } from './support/roster';
-
-const PHONES: Record<string, PhoneOptions> = {
-  light: {},
-  'dark and small': { dark: true, small: true },
-  'small with 200% text': { small: true, largeText: true },
-};
 
 /** Text that runs off either side of the screen. */
 function textOffScreen(phone: Phone) {
@@ -23,18 +18,21 @@ function textOffScreen(phone: Phone) {
   );
 }
 
-/** Waits for a screen's text, saves its picture, and checks that it fits and passes axe. */
-function checker(phone: Phone, look: string) {
+/** Waits for a screen's text, and checks that it fits and passes axe. */
+function checker(phone: Phone, look: Look) {
   return async (screen: string, text: string | RegExp) => {
     await phone.see(text);
-    await phone.screenshot(`transporter/${look.replace(/\W+/g, '-')}/${screen}`);
-    expect.soft(await phone.accessibilityFaults(), screen).toEqual([]);
+    await phone.screenshot(`transporter/${look.name}/${screen}`);
+    expect.soft(await phone.accessibilityFaults(look.axe), screen).toEqual([]);
     expect.soft(await textOffScreen(phone), screen).toEqual([]);
   };
 }
 
-for (const [look, options] of Object.entries(PHONES)) {
-  test(`the transporter’s screens fit and pass axe: ${look}`, async ({ server, openPhone }) => {
+for (const look of LOOKS) {
+  test(`the transporter’s screens fit and pass axe: ${look.name}`, async ({
+    server,
+    openPhone,
+  }) => {
     const school = await seedSchool(server, {
       buses: [
         { number: '2', students: 18, route: 'North Loop' },
@@ -65,7 +63,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await leaveOneOnBus(second);
     await afternoon.mark(riders.slice(0, 1), 'dropped');
 
-    const phone = await openPhone(options);
+    const phone = await openPhone(look.options);
     const check = checker(phone, look);
 
     await signIn(phone, school);
@@ -143,10 +141,10 @@ for (const [look, options] of Object.entries(PHONES)) {
     await check('offline', 'You are offline');
   });
 
-  test(`so do their rarer states: ${look}`, async ({ server, openPhone }) => {
+  test(`so do their rarer states: ${look.name}`, async ({ server, openPhone }) => {
     const school = await seedSchool(server, { buses: [] });
     const { email } = school.transporter;
-    const phone = await openPhone({ ...options, steerableClock: true });
+    const phone = await openPhone({ ...look.options, steerableClock: true });
     const check = checker(phone, look);
     let failBusList!: () => void;
     const failure = new Promise<void>((resolve) => (failBusList = resolve));

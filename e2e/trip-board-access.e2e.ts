@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@school-transport/rules';
-import { expect, seedSchool, test, type Phone, type PhoneOptions } from './support';
+import { expect, seedSchool, test, type Phone } from './support';
+import { LOOKS } from './support/looks';
 import { TripBoard } from './support/trip-board';
 
 const NAMES = [
@@ -16,12 +17,6 @@ const NAMES = [
 const NOTES = { 'Bea Ito': 'Sits at the front' };
 const COLUMNS = { 'Bea Ito': { medical_note: 'Nut allergy, pen in bag', met_by: 'Kenji Ito' } };
 
-const PHONES: Record<string, PhoneOptions> = {
-  light: {},
-  dark: { dark: true, small: true },
-  large: { small: true, largeText: true },
-};
-
 /** The words that reach past either side of the screen, or are cut short in their line. */
 function spilling({ page }: Phone) {
   return page.locator('[dir="auto"]').evaluateAll((texts) =>
@@ -35,7 +30,7 @@ function spilling({ page }: Phone) {
   );
 }
 
-for (const [look, options] of Object.entries(PHONES)) {
+for (const { name: look, options, axe } of LOOKS) {
   test(`every driver state passes axe: ${look}`, async ({ server, openPhone }) => {
     const school = await seedSchool(server, {
       buses: [{ number: '7', students: NAMES, stops: 3, notes: NOTES, columns: COLUMNS }],
@@ -50,7 +45,7 @@ for (const [look, options] of Object.entries(PHONES)) {
       await phone.screenshot(`driver/${look}-${state}`);
       // A row's Waiting label gives its room back a moment after the tap is saved.
       await expect.poll(() => spilling(phone), { message: state }).toEqual([]);
-      expect.soft(await phone.accessibilityFaults(), state).toEqual([]);
+      expect.soft(await phone.accessibilityFaults(axe), state).toEqual([]);
     }
 
     await phone.setOffline(true);
@@ -90,6 +85,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Done');
     await board.explain(children[1]!, 'Absent');
     await check('explained', '1 not riding');
+    await expect.poll(async () => (await attendant.board()).explanations).toHaveLength(1);
 
     await phone.setOffline(true);
     await board.tap([children[0]!]);
@@ -112,6 +108,7 @@ for (const [look, options] of Object.entries(PHONES)) {
     await phone.tap('Show details');
     await check('details', '1 tap refused');
     await phone.tap('Dismiss');
+    await phone.seeNo('Refused');
     await check('ended', 'was not checked');
     await phone.tap('Check bus');
     await check('late-check', 'no bus check yet');

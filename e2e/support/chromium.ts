@@ -45,6 +45,13 @@ export function findChromium(): string | undefined {
   return undefined;
 }
 
+/** Chromium without its windows and toolbars, which take a third of a test's processor time. */
+export function findHeadlessShell(): string | null {
+  return process.env.CHROMIUM_PATH
+    ? null
+    : which.sync('chromium-headless-shell', { nothrow: true });
+}
+
 export function launchOptions(flags: string[] = []): LaunchOptions {
   const executablePath = findChromium();
   if (!executablePath) throw new Error(NO_CHROMIUM);
@@ -57,6 +64,14 @@ export function launchOptions(flags: string[] = []): LaunchOptions {
       ...flags,
     ],
   };
+}
+
+/** The headless shell if there is one. It cannot ask for the camera, and so always allows it. */
+export function launchLightChromium(flags: string[] = []): Promise<Browser> {
+  const executablePath = findHeadlessShell();
+  if (!executablePath) return launchChromium(flags);
+  const options = launchOptions([...flags, '--use-fake-ui-for-media-stream']);
+  return chromium.launch({ ...options, executablePath });
 }
 
 export function launchChromium(flags?: string[]): Promise<Browser> {

@@ -1,9 +1,8 @@
-import { join } from 'node:path';
 import type { Browser, Locator, Page } from 'playwright-core';
-import { ROOT } from '../../scripts/lib/paths';
 import { SCHOOL_ZONE } from './morning';
 import { office } from './office';
 import { watchForFaults } from './page-faults';
+import { offerPicture } from './pictures';
 import type { ServerAddress } from './server';
 
 export interface DeskOptions {
@@ -14,7 +13,6 @@ export interface DeskOptions {
 export const STAFF_PASSWORD = 'green desk 42';
 
 const WAIT_MS = 30_000;
-const OUTPUT = join(ROOT, 'e2e/output');
 
 /** The link that `office staff invite` prints: for one school, or else for all. */
 export async function inviteStaff(
@@ -111,9 +109,8 @@ export class Desk {
     return sheet;
   }
 
-  /** Saves the window as e2e/output/NAME.png. */
-  screenshot(name: string): Promise<Buffer> {
-    return this.page.screenshot({ path: join(OUTPUT, `${name}.png`), animations: 'disabled' });
+  screenshot(name: string): Promise<void> {
+    return offerPicture(this.page, name);
   }
 
   private async front(): Promise<Page | Locator> {

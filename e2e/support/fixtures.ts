@@ -1,10 +1,11 @@
 import { expect, inject, test as plainTest } from 'vitest';
 import { findChromium, NO_CHROMIUM } from './chromium';
 import { Desk, type DeskOptions } from './desk';
-import { HandsetRack } from './handset';
+import { HandsetRack, newHandset } from './handset';
 import { InstalledPhone } from './installed-phone';
 import { launchOwnServer } from './own-server';
 import { Phone, type PhoneOptions } from './phone';
+import { savePicture } from './pictures';
 import type { BuiltServer, ServerAddress } from './server';
 
 interface Fixtures {
@@ -45,7 +46,8 @@ export const test = plainTest.extend<Fixtures>({
 
   openPhone: ({ server, handsets, phones }, use) =>
     use(async (options = {}) => {
-      const phone = await Phone.open((options.server ?? server).url, options, handsets.lend);
+      const source = options.camera === 'denied' ? newHandset : handsets.lend;
+      const phone = await Phone.open((options.server ?? server).url, options, source);
       phones.push(phone);
       return phone;
     }),
@@ -69,7 +71,7 @@ export const test = plainTest.extend<Fixtures>({
 
     if (task.result?.state === 'fail') {
       await Promise.allSettled(
-        desks.map((desk, n) => desk.screenshot(`failed/${task.id}-desk-${n}`)),
+        desks.map((desk, n) => savePicture(desk.page, `failed/${task.id}-desk-${n}`)),
       );
     }
     await Promise.all(desks.map(({ page }) => page.context().close())).finally(release);
@@ -83,7 +85,9 @@ export const test = plainTest.extend<Fixtures>({
 
     if (task.result?.state === 'fail') {
       const name = task.name.replace(/\W+/g, '-').slice(0, 80);
-      await Promise.allSettled(phones.map((phone, n) => phone.screenshot(`failed/${name}-${n}`)));
+      await Promise.allSettled(
+        phones.map((phone, n) => savePicture(phone.page, `failed/${name}-${n}`)),
+      );
     }
     const faults = phones.flatMap((phone) => phone.faults);
     await Promise.all(phones.map((phone) => phone.close()));

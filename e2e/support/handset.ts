@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Browser } from 'playwright-core';
 import { makeScratch, removeFolder } from '../../scripts/lib/scratch';
 import { cameraFlags, writeFilm } from './camera';
-import { launchChromium } from './chromium';
+import { launchChromium, launchLightChromium } from './chromium';
 
 /** A browser with a camera of its own. Its camera and text size are fixed when it starts. */
 export interface Handset {
@@ -14,15 +14,15 @@ export interface Handset {
 
 export type HandsetSource = (largeText: boolean) => Promise<Handset>;
 
-export const newHandset: HandsetSource = async (largeText) => {
+export async function newHandset(largeText: boolean, launch = launchChromium): Promise<Handset> {
   const folder = await makeScratch('phone');
   const film = join(folder, 'camera.y4m');
   await writeFilm(film, null);
   const rootFontSize = `--blink-settings=defaultFontSize=${largeText ? 32 : 16}`;
-  const browser = await launchChromium([...cameraFlags(film), rootFontSize]);
+  const browser = await launch([...cameraFlags(film), rootFontSize]);
   const release = (): Promise<void> => browser.close().then(() => removeFolder(folder));
   return { browser, film, release };
-};
+}
 
 /** Lends each browser to one phone after another, since starting one costs as much as a test. */
 export class HandsetRack {
@@ -30,7 +30,7 @@ export class HandsetRack {
 
   readonly lend: HandsetSource = async (largeText) => {
     const shelf = this.spare[largeText ? 'large' : 'normal'];
-    const handset = shelf.pop() ?? (await newHandset(largeText));
+    const handset = shelf.pop() ?? (await newHandset(largeText, launchLightChromium));
     async function release(): Promise<void> {
       if (!handset.browser.isConnected()) return handset.release();
       await writeFilm(handset.film, null);

@@ -1,11 +1,11 @@
-import { join } from 'node:path';
 import { API_PREFIX } from '@school-transport/types';
+import type { RunOptions } from 'axe-core';
 import type { BrowserContext, BrowserContextOptions, Locator, Page, Route } from 'playwright-core';
-import { ROOT } from '../../scripts/lib/paths';
 import { seriousFaults } from './accessibility';
 import { writeFilm, type Scene } from './camera';
 import { newHandset, type HandsetSource } from './handset';
 import { watchForFaults } from './page-faults';
+import { offerPicture } from './pictures';
 
 export type CameraPermission = 'granted' | 'denied';
 
@@ -35,7 +35,6 @@ const IPHONE =
 export const WAIT_MS = 30_000;
 /** Playwright stops a clock only at a time to come, so the call must arrive within this. */
 const PAUSE_AHEAD_MS = 700;
-const SCREENSHOTS = join(ROOT, 'e2e/output');
 
 const isAppFile = (url: URL): boolean => !url.pathname.startsWith(API_PREFIX);
 
@@ -166,13 +165,12 @@ export class Phone {
     return this.page.getByRole('button', { name }).tap();
   }
 
-  /** Saves the screen as e2e/output/NAME.png and returns it. */
-  screenshot(name: string): Promise<Buffer> {
-    return this.page.screenshot({ path: join(SCREENSHOTS, `${name}.png`), animations: 'disabled' });
+  screenshot(name: string): Promise<void> {
+    return offerPicture(this.page, name);
   }
 
-  accessibilityFaults(): Promise<string[]> {
-    return seriousFaults(this.page);
+  accessibilityFaults(choice?: RunOptions): Promise<string[]> {
+    return seriousFaults(this.page, choice);
   }
 
   protected async launch(): Promise<void> {

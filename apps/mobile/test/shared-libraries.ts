@@ -13,6 +13,7 @@ const SHARED = [
   'react-native-safe-area-context',
   'react-native-svg',
   'react-native-view-shot',
+  '@hookform/resolvers/zod',
   '@react-navigation/native',
   '@react-navigation/native-stack',
   '@school-transport/rules',
@@ -20,6 +21,7 @@ const SHARED = [
   '@school-transport/ui',
   '@shopify/flash-list',
   'axios',
+  'es-toolkit',
   'expo-constants',
   'expo-haptics',
   'expo-keep-awake',
@@ -28,6 +30,7 @@ const SHARED = [
   'expo-splash-screen',
   'expo-status-bar',
   'socket.io-client',
+  'uuid',
   'zod',
 ];
 

@@ -50,5 +50,6 @@ function phone(platform, tests) {
 /** Every test runs as on iOS, and `*.phones.spec` as on Android too. */
 module.exports = {
   projects: [tripQueue, phone('ios', '*.spec'), phone('android', '*.phones.spec')],
+  testSequencer: './test-order.js',
   testTimeout: 120_000,
 };

@@ -1,6 +1,5 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 import { backendProjects, SHARED_MODULES } from './backend/api/test/support/projects.ts';
-import { PLAIN_WASM, ROOMY_HEAP } from './scripts/test/node-flags.ts';
 import { SlowestFirst } from './scripts/test/order.ts';
 
 const projects: TestProjectInlineConfiguration[] = [
@@ -44,7 +43,8 @@ export default defineConfig({
     testTimeout: 300_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 60_000 } },
-    execArgv: [ROOMY_HEAP, ...PLAIN_WASM],
+    // As `serve` runs the embedded database: optimising it costs more than it saves.
+    execArgv: ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'],
     sequence: { sequencer: SlowestFirst },
     projects: projects.map((project) => ({ ...project, extends: true })),
   },

@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { ensureBuilt } from '../build/parts';
 import { MOBILE, WORK } from '../lib/paths';
 import { tool } from '../lib/tools';
-import { ROOMY_HEAP } from './node-flags';
 import { totalsOf, type Report, type Totals } from './totals';
 
 export const SUITE_NAMES = ['node', 'app', 'browser'] as const;
@@ -18,18 +17,16 @@ interface Runner {
   program: 'jest' | 'vitest';
   options: string[];
   cwd?: string;
-  env?: NodeJS.ProcessEnv;
   /** Its output is printed once this has ended, so that the two are not mixed. */
   printAfter?: Promise<unknown>;
 }
 
-async function run({ program, options, cwd, env, printAfter }: Runner): Promise<Totals> {
+async function run({ program, options, cwd, printAfter }: Runner): Promise<Totals> {
   const file = join(WORK, `${program}-report.json`);
   await mkdir(WORK, { recursive: true });
   await rm(file, { force: true });
   const { failed, all } = await tool(program, [...options, `--outputFile=${file}`], {
     ...(cwd && { cwd }),
-    env,
     ...(printAfter ? { all: true } : { stdio: 'inherit' }),
     reject: false,
   });
@@ -52,8 +49,7 @@ export function runSuites(suites: SuiteName[]): Promise<Totals[]> {
   const runs = vitest ? [vitest] : [];
   if (suites.includes('app')) {
     const options = ['--json', `--maxWorkers=${vitest ? Math.ceil(CORES / 2) : CORES}`];
-    const env = { NODE_OPTIONS: ROOMY_HEAP };
-    runs.push(run({ program: 'jest', options, cwd: MOBILE, env, printAfter: vitest }));
+    runs.push(run({ program: 'jest', options, cwd: MOBILE, printAfter: vitest }));
   }
   return Promise.all(runs);
 }

@@ -97,7 +97,8 @@ function usualGroup(groups: ListGroup[], id: string, direction: Direction): List
 
 /**
  * Who would ride a trip on this date. Beyond the week that the board holds it is that weekday's
- * list with no plans, since they may be over: no reason, no visitor and no planned stop.
+ * list with no plans, since they may be over: no reason, no visitor, and the child's usual stop
+ * if the week shows it.
  */
 export function listOn(board: WithLists, date: string, direction: Direction): Student[] {
   const { firstDay, groups } = board.lists;

@@ -113,7 +113,10 @@ describe('a week of lists', () => {
       { ...ada, stopName: 'Quay', stopOrder: 2, plan: { otherStop: true } },
       { ...ada, id: 'v', name: 'Vic', plan: { fromBus: '4' } },
     ];
-    const lists = packLists(monday, MONDAY, (day) => (day === 0 ? monday : [ada]));
+    const lists = packLists({ students: monday, lists: noLists(MONDAY) }, [
+      ...listedOnDays(monday, 'from_school', [0]),
+      ...listedOnDays([ada], 'from_school', [1, 2, 3, 4, 5, 6]),
+    ]);
     expect(listOn({ students: monday, lists }, addDays(MONDAY, 7), 'from_school')).toEqual([ada]);
   });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@school-transport/rules';
 import { eq } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
-import { flags, trips } from '../../src/infra/database/schema';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { buses, flags, trips } from '../../src/infra/database/schema';
 import { Evaluator } from '../../src/modules/flags/evaluator';
 import { startOwn, useApi } from '../support';
 import { managedSchool, runTrip } from './support';
@@ -79,4 +79,26 @@ it('flags a late tap for a yesterday that it had found clear and forgotten', asy
 
   await trip.mark(bus.students[0]);
   expect(await stored()).toContainEqual(expect.objectContaining({ kind: 'late_action' }));
+});
+
+it('reads a large fleet in short transactions, and misses no tap made between them', async () => {
+  const { school, bus, trip } = await boarded();
+  const more = Array.from({ length: 250 }, (_, n) => ({
+    number: `X${n}`,
+    routeName: '',
+    capacity: 1,
+  }));
+  await api.database.db.insert(buses).values(more.map((it) => ({ ...it, schoolId: school.id })));
+  const snapshot = api.database.snapshot.bind(api.database);
+  let count = 0;
+  let drop: Promise<unknown> | undefined;
+  const watched = vi.spyOn(api.database, 'snapshot').mockImplementation(async (work) => {
+    const result = await snapshot(work);
+    // The sixth is the last of the 251 buses' short ones.
+    if (++count >= 6) await (drop ??= trip.mark(bus.students[0], 'dropped'));
+    return result;
+  });
+  onTestFinished(() => watched.mockRestore());
+
+  expect((await school.today()).counts).toMatchObject({ onBus: 2, dropped: 1 });
 });

@@ -9,10 +9,10 @@ import {
   type Due,
   type TripFacts,
 } from '@school-transport/rules';
-import { groupBy, isEqual, memoize } from 'es-toolkit';
+import { chunk, groupBy, isEqual, memoize } from 'es-toolkit';
 import type { StoredSchool } from '../../common/clocked-school';
 import { daySpan } from '../../common/school-clock';
-import type { Queries } from '../../infra/database/database';
+import type { Database, Queries } from '../../infra/database/database';
 import { readHabits } from '../habits/habits.repository';
 import { schedulesOfBuses } from '../schedules/schedules.repository';
 import {
@@ -28,6 +28,8 @@ import { readTrips } from './trip-facts.repository';
 
 /** Small enough that taking in one reply does not hold up the marks. */
 const BUSES_PER_READ = 50;
+/** More changed buses than this would hold the embedded database's one connection for too long. */
+const BUSES_PER_SNAPSHOT = 200;
 
 interface KeptBus {
   version: number;
@@ -53,6 +55,7 @@ export class DayReader {
   private readonly buses = new Map<string, KeptBus>();
   private due: DayFacts['due'] = new Map();
   private habits?: DayFacts['habits'];
+  private readonly reread: TripFacts[] = [];
 
   constructor(
     readonly school: StoredSchool,
@@ -61,19 +64,27 @@ export class DayReader {
     this.span = daySpan(school.timezone, date);
   }
 
+  /**
+   * Call it before `read`. If many buses have changed, it takes them in through short transactions.
+   * `read` then reads again any that has moved since, so its result is still that of one snapshot.
+   */
+  async catchUp(database: Database): Promise<void> {
+    const moved = this.moved(await busVersions(database, this.school.id));
+    if (moved.length <= BUSES_PER_SNAPSHOT) return;
+    for (const some of chunk(moved, BUSES_PER_READ)) {
+      await database.snapshot(async (tx) => {
+        await tx.keepToIndexes();
+        await this.readBuses(tx, some);
+      });
+    }
+  }
+
   /** `tx` must be a snapshot. With `thorough`, it also reads the buses' habits again. */
   async read(tx: Queries, now: number, thorough: boolean): Promise<DayRead> {
     const { school, span } = this;
     const { date, startsAt } = span;
     const versions = (await busVersions(tx, school.id)).sort(byBusNumber);
-    const moved = versions.filter(({ id, number, version }) => {
-      const kept = this.buses.get(id);
-      return kept?.version !== version || kept.day.number !== number;
-    });
-    const reread: TripFacts[] = [];
-    for (let from = 0; from < moved.length; from += BUSES_PER_READ) {
-      reread.push(...(await this.readBuses(tx, moved.slice(from, from + BUSES_PER_READ))));
-    }
+    for (const some of chunk(this.moved(versions), BUSES_PER_READ)) await this.readBuses(tx, some);
     if (thorough || !this.habits) await this.readHabits(tx);
     const facts = {
       date,
@@ -85,11 +96,18 @@ export class DayReader {
       helpRequests: await helpRequestsOn(tx, school.id, span),
       held: (await heldRuns(tx, school.id)).filter((run) => run.date === date),
     };
-    const riders = reread.flatMap((trip) => trip.riders);
+    const riders = this.reread.splice(0).flatMap((trip) => trip.riders);
     return { facts, versions, reread: riders.map(({ id, matchedTo }) => matchedTo ?? id) };
   }
 
-  private async readBuses(tx: Queries, buses: BusVersion[]): Promise<TripFacts[]> {
+  private moved(versions: BusVersion[]): BusVersion[] {
+    return versions.filter(({ id, number, version }) => {
+      const kept = this.buses.get(id);
+      return kept?.version !== version || kept.day.number !== number;
+    });
+  }
+
+  private async readBuses(tx: Queries, buses: BusVersion[]): Promise<void> {
     const { school, span } = this;
     const ids = buses.map(({ id }) => id);
     const stamps = new Map((await busStamps(tx, ids, span)).map((bus) => [bus.id, bus]));
@@ -121,7 +139,7 @@ export class DayReader {
       const day = { id, number, listed: counts, trips, lines: lines[id] ?? [] };
       this.buses.set(id, { version, stamps: now, childIds: listed, day });
     }
-    return read;
+    this.reread.push(...read);
   }
 
   /** Whether our copy of a closed trip is still right. Erasing a guest's name changes no stamp. */

@@ -198,6 +198,7 @@ export class Evaluator implements OnApplicationBootstrap, OnModuleDestroy {
       carriedOverAt,
       carriedOver,
     } = pass;
+    await kept.reader.catchUp(database);
     const { facts, versions, open, earlier } = await database.snapshot(async (tx) => {
       await tx.keepToIndexes();
       const read = await kept.reader.read(tx, now, thorough);

@@ -83,7 +83,7 @@ it('flags a late tap for a yesterday that it had found clear and forgotten', asy
 
 it('reads a large fleet in short transactions, and misses no tap made between them', async () => {
   const { school, bus, trip } = await boarded();
-  const more = Array.from({ length: 250 }, (_, n) => ({
+  const more = Array.from({ length: 500 }, (_, n) => ({
     number: `X${n}`,
     routeName: '',
     capacity: 1,
@@ -94,8 +94,8 @@ it('reads a large fleet in short transactions, and misses no tap made between th
   let drop: Promise<unknown> | undefined;
   const watched = vi.spyOn(api.database, 'snapshot').mockImplementation(async (work) => {
     const result = await snapshot(work);
-    // The sixth is the last of the 251 buses' short ones.
-    if (++count >= 6) await (drop ??= trip.mark(bus.students[0], 'dropped'));
+    // The eleventh is the last of the 501 buses' short ones.
+    if (++count >= 11) await (drop ??= trip.mark(bus.students[0], 'dropped'));
     return result;
   });
   onTestFinished(() => watched.mockRestore());

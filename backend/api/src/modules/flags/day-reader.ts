@@ -28,8 +28,11 @@ import { readTrips } from './trip-facts.repository';
 
 /** Small enough that taking in one reply does not hold up the marks. */
 const BUSES_PER_READ = 50;
-/** More changed buses than this would hold the embedded database's one connection for too long. */
-const BUSES_PER_SNAPSHOT = 200;
+/**
+ * More changed buses than this would hold the embedded database's one connection for too long.
+ * Fewer are not worth catching up on, since in the rush many would then be read twice.
+ */
+const BUSES_PER_SNAPSHOT = 500;
 
 interface KeptBus {
   version: number;

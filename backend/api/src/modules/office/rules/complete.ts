@@ -20,7 +20,7 @@ export interface CheckedRoster {
   problemCount: number;
 }
 
-export interface ImportContext {
+export interface RosterBasis {
   stored: StoredRoster;
   /** The columns that the file or the platform has. */
   fields: Fields;
@@ -88,7 +88,7 @@ function orderBothWays(
 function busOf(
   draft: BusDraft,
   was: ListedBus | undefined,
-  context: ImportContext,
+  context: RosterBasis,
   faults: Faults,
 ): Omit<ListedBus, 'lastOrderedStopHome'> {
   const { number, spellings } = draft;
@@ -115,7 +115,7 @@ function ridesByBus<Ride extends ListedRide>(
 /** Makes a whole roster of the rows that were read, taking what they lack from the stored one. */
 export function completeRoster(
   { drafts, fleet, faults }: RosterChecker,
-  context: ImportContext,
+  context: RosterBasis,
 ): CheckedRoster {
   const { stored, fields, today } = context;
   const listed = drafts.filter(({ covered }) => covered.length > 0);
